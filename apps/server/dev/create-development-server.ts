@@ -1,0 +1,71 @@
+import cors from '@fastify/cors';
+import type { FastifyInstance } from 'fastify';
+import type { ConstructorOptions } from 'pg-boss';
+import { pino } from 'pino';
+import { createServer } from '../src/create-server.ts';
+import type { Dependencies } from '../src/dependencies.ts';
+import { systemClock } from '../src/infrastructure/clock.ts';
+import { connectDatabase } from '../src/infrastructure/database/database.ts';
+import { migrateDatabase } from '../src/infrastructure/database/migrate.ts';
+import { JobQueue } from '../src/infrastructure/jobs/job-queue.ts';
+import { createDiskFileStorage } from '../src/integrations/file-storage/disk-file-storage.ts';
+import { createControlServer } from './fakes/control-server.ts';
+import { FakeMailer } from './fakes/fake-mailer.ts';
+
+export const DEVELOPMENT_SECRET_KEY = 'development-only-secret-key-0123456789';
+
+export type Fakes = {
+  mailer: FakeMailer;
+};
+
+interface DevelopmentServerOptions {
+  databaseUrl: string;
+  publicUrl: string;
+  fileDirectory: string;
+  jobQueueOptions?: ConstructorOptions;
+  overrides?: Partial<Dependencies>;
+}
+
+export interface DevelopmentServer {
+  app: FastifyInstance;
+  controlApp: FastifyInstance;
+  dependencies: Dependencies;
+  fakes: Fakes;
+}
+
+/** Creates the production server with fakes for the external services. Closing `app` closes everything. */
+export async function createDevelopmentServer({
+  databaseUrl,
+  publicUrl,
+  fileDirectory,
+  jobQueueOptions,
+  overrides,
+}: DevelopmentServerOptions): Promise<DevelopmentServer> {
+  const logger = overrides?.logger ?? pino({ level: 'warn' });
+  const database = await connectDatabase(databaseUrl, logger);
+  await migrateDatabase(database);
+
+  const fakes: Fakes = {
+    mailer: new FakeMailer(),
+  };
+  const dependencies: Dependencies = {
+    database,
+    jobQueue: new JobQueue(databaseUrl, logger, jobQueueOptions),
+    clock: systemClock,
+    logger,
+    mailer: fakes.mailer,
+    fileStorage: createDiskFileStorage(fileDirectory),
+    databaseUrl,
+    publicUrl,
+    secretKey: DEVELOPMENT_SECRET_KEY,
+    ...overrides,
+  };
+  const app = await createServer(dependencies);
+  // The browser preview has its own origin. Phones need no CORS.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
+  const controlApp = await createControlServer(fakes);
+  app.addHook('onClose', async () => {
+    await controlApp.close();
+  });
+  return { app, controlApp, dependencies, fakes };
+}

@@ -1,0 +1,39 @@
+import { Readable } from 'node:stream';
+import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
+import { uploadDocumentFile, uploadPhoto } from '../../src/core/files/upload-files.ts';
+import type { Dependencies } from '../../src/dependencies.ts';
+import type { MemberActor } from '../../src/infrastructure/http/actor.ts';
+import { renderPdf } from '../../src/infrastructure/pdf/pdf-document.ts';
+
+/** Uploads `images/<imageName>.svg` as a photo and returns the file id. */
+export async function uploadDemoPhoto(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  imageName: string,
+): Promise<string> {
+  const imagePath = fileURLToPath(new URL(`images/${imageName}.svg`, import.meta.url));
+  const photo = await uploadPhoto(dependencies, actor, sharp(imagePath).resize(1200).jpeg());
+  return photo.id;
+}
+
+/** Uploads a one-page PDF and returns the file id. */
+export async function uploadDemoPdf(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  title: string,
+  text: string,
+): Promise<string> {
+  const { name, content } = await renderPdf(title, [text], (document) => {
+    document
+      .font('bold')
+      .fontSize(22)
+      .text(title)
+      .moveDown()
+      .font('regular')
+      .fontSize(12)
+      .text(text);
+  });
+  const file = await uploadDocumentFile(dependencies, actor, name, Readable.from(content));
+  return file.id;
+}

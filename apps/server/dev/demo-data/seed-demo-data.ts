@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { listApartments } from '../../src/core/households/apartments.ts';
+import { generateInvite } from '../../src/core/households/invites.ts';
+import type { Dependencies } from '../../src/dependencies.ts';
+import type { Fakes } from '../create-development-server.ts';
+import type { DemoContext } from './demo-context.ts';
+import { seedForum } from './forum.ts';
+import {
+  DEMO_ADMIN_EMAIL,
+  DEMO_RESIDENT_EMAIL,
+  seedHouseholds,
+  signInDemoUser,
+} from './households.ts';
+
+export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fakes): Promise<void> {
+  const association = await dependencies.database
+    .selectFrom('associations')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  if (association !== undefined) {
+    return;
+  }
+  const context: DemoContext = { dependencies, fakes, ...(await seedHouseholds(dependencies)) };
+  await seedForum(context);
+}
+
+/** Only hashes of codes are stored, so each start issues another invite. */
+async function issueDemoInvite(dependencies: Dependencies): Promise<string> {
+  const admin = await signInDemoUser(dependencies, DEMO_ADMIN_EMAIL, 'admin');
+  const apartments = await listApartments(dependencies, admin, { filter: 'notJoined' });
+  const [apartment] = apartments.items;
+  if (apartment === undefined) {
+    return 'none: every apartment has joined';
+  }
+  const { code, values } = generateInvite(dependencies, admin, {
+    id: randomUUID(),
+    householdId: apartment.householdId,
+    issuer: 'admin',
+  });
+  await dependencies.database.insertInto('invites').values(values).execute();
+  return `${code} for apartment ${apartment.apartmentNumber}`;
+}
+
+/** Returns labelled accounts and codes to print, or nothing if the database has no demo admin. */
+export async function describeDemoAccess(
+  dependencies: Dependencies,
+): Promise<Record<string, string>> {
+  const demoAdmin = await dependencies.database
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select('associationId')
+    .where('email', '=', DEMO_ADMIN_EMAIL)
+    .where('role', '=', 'admin')
+    .where('endedAt', 'is', null)
+    .executeTakeFirst();
+  if (demoAdmin === undefined) {
+    return {};
+  }
+  return {
+    'Demo association': demoAdmin.associationId,
+    'Demo resident': DEMO_RESIDENT_EMAIL,
+    'Demo admin': DEMO_ADMIN_EMAIL,
+    'Unused invite': await issueDemoInvite(dependencies),
+  };
+}

@@ -1,0 +1,35 @@
+import formBody from '@fastify/formbody';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { loadTemplate, sendPage } from '../../src/infrastructure/http/pages.ts';
+import type { FakeService } from './fake-service.ts';
+
+const renderControlPage = loadTemplate(new URL('control-page.eta', import.meta.url));
+
+const behaviourSchema = z.object({
+  delayMs: z.coerce.number().min(0).default(0),
+  isFailing: z.union([z.boolean(), z.stringbool()]).default(false),
+});
+
+/** Shows what the fakes have received and sets their behaviour. It reveals sign-in codes: listen on loopback only. */
+export async function createControlServer(
+  fakes: Record<string, FakeService<unknown>>,
+): Promise<FastifyInstance> {
+  const app = Fastify({ forceCloseConnections: true });
+  await app.register(formBody);
+  app.get('/', (_request, reply) =>
+    sendPage(reply, {
+      language: 'en',
+      title: 'Fake services',
+      bodyHtml: renderControlPage({ fakes }),
+    }),
+  );
+  for (const [name, fake] of Object.entries(fakes)) {
+    app.get(`/fakes/${name}`, () => fake.requests);
+    app.post(`/fakes/${name}`, (request, reply) => {
+      fake.behaviour = behaviourSchema.parse(request.body);
+      return reply.code(204).send();
+    });
+  }
+  return app;
+}

@@ -1,0 +1,19 @@
+import { Command } from 'commander';
+import { registerAssociationsCommands } from './core/associations/commands.ts';
+import { registerHouseholdsCommands } from './core/households/commands.ts';
+import { runCommand } from './infrastructure/cli/run-command.ts';
+import { exitWithError } from './infrastructure/exit-with-error.ts';
+
+const program = new Command('npm run cli --')
+  .description('Operator commands. They read DATABASE_URL from the environment or .env.')
+  .option('--json', 'print the result as one JSON object')
+  .configureHelp({ showGlobalOptions: true });
+
+program
+  .command('migrate')
+  .description('apply pending database migrations')
+  .action(() => runCommand(program, async ({ appliedMigrations }) => ({ appliedMigrations })));
+registerAssociationsCommands(program);
+registerHouseholdsCommands(program);
+
+await program.parseAsync().catch(exitWithError);

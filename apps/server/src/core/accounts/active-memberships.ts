@@ -1,0 +1,52 @@
+import type { Role } from '@brf/contract/access';
+import type { ModuleName } from '@brf/contract/modules';
+import { type AliasedExpression, sql } from 'kysely';
+import type { Database } from '../../infrastructure/database/database.ts';
+
+interface ActiveMembershipRow {
+  membershipId: string;
+  userId: string;
+  associationId: string;
+  role: Role;
+  enabledModules: ModuleName[];
+  timeZone: string;
+  today: string;
+  /** Null unless the household occupies its apartment today. */
+  householdId: string | null;
+  apartmentId: string | null;
+}
+
+/**
+ * The memberships that give access at `now`, as a subquery named `activeMemberships`.
+ * A resident has access only while the household occupies its apartment.
+ */
+export function selectActiveMemberships(
+  database: Database,
+  now: Date,
+): AliasedExpression<ActiveMembershipRow, 'activeMemberships'> {
+  const today = sql<string>`(${now}::timestamptz at time zone associations.time_zone)::date`;
+  return database
+    .selectFrom('memberships')
+    .innerJoin('associations', 'associations.id', 'memberships.associationId')
+    .leftJoin('households', (join) =>
+      join
+        .onRef('households.id', '=', 'memberships.householdId')
+        .on(sql`daterange(households.starts_on, households.ends_on)`, '@>', today),
+    )
+    .where('memberships.endedAt', 'is', null)
+    .where((builder) =>
+      builder('households.id', 'is not', null).or('memberships.role', '<>', 'resident'),
+    )
+    .select([
+      'memberships.id as membershipId',
+      'memberships.userId',
+      'memberships.associationId',
+      'memberships.role',
+      'associations.enabledModules',
+      'associations.timeZone',
+      today.as('today'),
+      'households.id as householdId',
+      'households.apartmentId',
+    ])
+    .as('activeMemberships');
+}

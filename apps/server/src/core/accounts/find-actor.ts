@@ -1,0 +1,46 @@
+import type { Dependencies } from '../../dependencies.ts';
+import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
+import type { Actor, MemberActor, UserActor } from '../../infrastructure/http/actor.ts';
+import { hashToken } from '../../infrastructure/secrets.ts';
+import { sql } from 'kysely';
+import { selectActiveMemberships } from './active-memberships.ts';
+import { SESSION_LIFETIME_MS } from './sessions.ts';
+
+/** Loads the session's user and membership in one query, and extends the session at most once a day. */
+export async function findActor(
+  { database, clock }: Dependencies,
+  token: string,
+): Promise<Actor | null> {
+  const now = clock.now();
+  const session = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin(
+      selectActiveMemberships(database, now),
+      'activeMemberships.membershipId',
+      'sessions.membershipId',
+    )
+    .select([
+      'sessions.id as sessionId',
+      'sessions.userId',
+      'sessions.expiresAt',
+      'users.language',
+      sql<Omit<MemberActor, keyof UserActor> | null>`to_json(active_memberships)`.as('membership'),
+    ])
+    .where('sessions.tokenHash', '=', hashToken(token))
+    .where('sessions.expiresAt', '>', now)
+    .executeTakeFirst();
+  if (session === undefined) {
+    return null;
+  }
+
+  const { expiresAt, membership, ...user } = session;
+  if (expiresAt < addMilliseconds(now, SESSION_LIFETIME_MS - DAY_MS)) {
+    await database
+      .updateTable('sessions')
+      .set({ expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS) })
+      .where('id', '=', user.sessionId)
+      .execute();
+  }
+  return { ...user, ...membership };
+}

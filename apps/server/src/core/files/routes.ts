@@ -1,0 +1,13 @@
+import { uploadDocumentFileEndpoint, uploadPhotoEndpoint } from '@brf/contract/files';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
+import { uploadDocumentFile, uploadPhoto } from './upload-files.ts';
+
+export function registerFilesRoutes(router: Router, dependencies: Dependencies): void {
+  router.registerUploadRoute(uploadPhotoEndpoint, ({ actor, upload }) =>
+    uploadPhoto(dependencies, actor, upload),
+  );
+  router.registerUploadRoute(uploadDocumentFileEndpoint, ({ actor, input, upload }) =>
+    uploadDocumentFile(dependencies, actor, input.name, upload),
+  );
+}

@@ -1,0 +1,130 @@
+import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
+import { ApiError } from '@brf/contract/errors';
+import type {
+  ApartmentFields,
+  createApartmentEndpoint,
+  getApartmentEndpoint,
+  listApartmentsEndpoint,
+  updateApartmentEndpoint,
+} from '@brf/contract/households';
+import type { Page } from '@brf/contract/pagination';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Database } from '../../infrastructure/database/database.ts';
+import { fetchPage } from '../../infrastructure/database/pagination.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import { matchSearch } from '../../infrastructure/database/search.ts';
+import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
+import { getHousehold, selectMemberCount } from './household.ts';
+import { insertApartments, lockApartments, updateApartments } from './save-apartments.ts';
+
+export interface ApartmentRow extends ApartmentFields {
+  id: string;
+  householdId: string;
+  memberCount: number;
+}
+
+/** Each apartment with its latest household, which can have a future move-in date. */
+export function selectApartments(
+  database: Database,
+  associationId: string,
+): SelectQueryBuilder<DB, 'apartments' | 'households', ApartmentRow> {
+  return database
+    .selectFrom('apartments')
+    .innerJoin('households', 'households.apartmentId', 'apartments.id')
+    .select([
+      'apartments.id',
+      'apartments.apartmentNumber',
+      'apartments.streetAddress',
+      'apartments.nationalApartmentNumber',
+      'households.id as householdId',
+      'households.startsOn as moveInDate',
+      selectMemberCount().as('memberCount'),
+    ])
+    .where('apartments.associationId', '=', associationId)
+    .where('households.associationId', '=', associationId)
+    .where('households.endsOn', 'is', null);
+}
+
+export async function getApartmentRow(
+  database: Database,
+  actor: MemberActor,
+  apartmentId: string,
+): Promise<ApartmentRow> {
+  return selectApartments(database, actor.associationId)
+    .where('apartments.id', '=', apartmentId)
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { apartmentId }));
+}
+
+export async function listApartments(
+  { database }: Dependencies,
+  actor: MemberActor,
+  { filter, search, cursor }: ParsedInput<typeof listApartmentsEndpoint>,
+): Promise<Page<ApartmentRow>> {
+  const query = selectApartments(database, actor.associationId)
+    .where((builder) =>
+      matchSearch(builder, ['apartmentNumber', 'streetAddress', 'nationalApartmentNumber'], search),
+    )
+    .$if(filter !== 'all', (apartments) =>
+      apartments.where(selectMemberCount(), filter === 'joined' ? '>' : '=', 0),
+    );
+  return fetchPage(query, {
+    orderBy: ['apartments.normalisedNumber'],
+    direction: 'asc',
+    cursor,
+    pageSize: 50,
+  });
+}
+
+export async function getApartment(
+  { database, clock }: Dependencies,
+  actor: MemberActor,
+  apartmentId: string,
+): Promise<EndpointResult<typeof getApartmentEndpoint>> {
+  const apartment = await getApartmentRow(database, actor, apartmentId);
+  return {
+    ...apartment,
+    household: await getHousehold(database, clock.now(), apartment.householdId),
+  };
+}
+
+export async function createApartment(
+  { database, clock }: Dependencies,
+  actor: MemberActor,
+  input: ParsedInput<typeof createApartmentEndpoint>,
+): Promise<ApartmentRow> {
+  return database.transaction().execute(async (transaction) => {
+    await lockApartments(transaction, actor.associationId);
+    const existingApartment = await transaction
+      .selectFrom('apartments')
+      .select('id')
+      .where('id', '=', input.id)
+      .executeTakeFirst();
+    if (existingApartment === undefined) {
+      await insertApartments(transaction, actor.associationId, [input]);
+      await recordAuditEvent(transaction, clock, actor, 'apartment_created', input.apartmentNumber);
+    }
+    return getApartmentRow(transaction, actor, input.id);
+  });
+}
+
+export async function updateApartment(
+  { database, clock }: Dependencies,
+  actor: MemberActor,
+  { apartmentId, ...fields }: ParsedInput<typeof updateApartmentEndpoint>,
+): Promise<ApartmentRow> {
+  return database.transaction().execute(async (transaction) => {
+    await lockApartments(transaction, actor.associationId);
+    const apartment = { ...(await getApartmentRow(transaction, actor, apartmentId)), ...fields };
+    await updateApartments(transaction, actor.associationId, [apartment]);
+    await recordAuditEvent(
+      transaction,
+      clock,
+      actor,
+      'apartment_updated',
+      apartment.apartmentNumber,
+    );
+    return apartment;
+  });
+}

@@ -1,0 +1,62 @@
+import type { EndpointResult } from '@brf/contract/endpoint';
+import type { getHouseholdEndpoint } from '@brf/contract/households';
+import { expressionBuilder, type ExpressionWrapper, type SqlBool } from 'kysely';
+import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+
+/** The number of members of the enclosing query's `households` row. */
+export function selectMemberCount(): ExpressionWrapper<DB, 'households', number> {
+  const builder = expressionBuilder<DB, 'households'>();
+  return builder.parens(
+    builder
+      .selectFrom('memberships')
+      .select((memberships) => memberships.fn.countAll<number>().as('memberCount'))
+      .whereRef('memberships.householdId', '=', 'households.id')
+      .where('memberships.endedAt', 'is', null)
+      .$asScalar(),
+  );
+}
+
+export function isInviteOpen(now: Date): ExpressionWrapper<DB, 'invites', SqlBool> {
+  const builder = expressionBuilder<DB, 'invites'>();
+  return builder.and([
+    builder('invites.usedAt', 'is', null),
+    builder('invites.revokedAt', 'is', null),
+    builder('invites.expiresAt', '>', now),
+  ]);
+}
+
+/** Serialises changes that depend on a count within the household, such as its members. */
+export async function lockHousehold(transaction: Transaction, householdId: string): Promise<void> {
+  await transaction
+    .selectFrom('households')
+    .select('id')
+    .where('id', '=', householdId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Returns the household's members and open invites. The caller has checked access to `householdId`. */
+export async function getHousehold(
+  database: Database,
+  now: Date,
+  householdId: string,
+): Promise<EndpointResult<typeof getHouseholdEndpoint>> {
+  const members = await database
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['memberships.id', 'memberships.role', 'users.name'])
+    .where('memberships.householdId', '=', householdId)
+    .where('memberships.endedAt', 'is', null)
+    .orderBy('memberships.createdAt')
+    .execute();
+  const invites = await database
+    .selectFrom('invites')
+    .select(['id', 'createdAt', 'expiresAt'])
+    .where('householdId', '=', householdId)
+    .where(isInviteOpen(now))
+    .$if(members.length > 0, (query) => query.where('issuer', '=', 'household'))
+    .orderBy('createdAt')
+    .execute();
+  return { members, invites };
+}

@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { ApiError } from '@brf/contract/errors';
+import {
+  type ApartmentFields,
+  type ApartmentImport,
+  MAX_PREVIEW_CHANGE_COUNT,
+} from '@brf/contract/households';
+import type { ImportMode } from '@brf/contract/spreadsheets';
+import { sql } from 'kysely';
+import type { DatabaseDependencies } from '../../dependencies.ts';
+import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
+import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
+import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
+import { normaliseApartmentNumber } from './apartment-number.ts';
+import { type ApartmentRow, selectApartments } from './apartments.ts';
+import { type ApartmentFileRow, readApartmentFile } from './read-apartment-file.ts';
+import {
+  insertApartments,
+  lockApartments,
+  type NewApartment,
+  updateApartments,
+} from './save-apartments.ts';
+
+interface StoredApartment extends ApartmentRow {
+  previousMoveOutDate: string | null;
+}
+
+interface ImportPlan {
+  created: (NewApartment & { rowNumber: number })[];
+  updated: (ApartmentRow & { rowNumber: number })[];
+}
+
+function listStoredApartments(
+  transaction: Transaction,
+  associationId: string,
+): Promise<StoredApartment[]> {
+  return selectApartments(transaction, associationId)
+    .select((builder) =>
+      builder
+        .selectFrom('households as previous')
+        .select((previous) => previous.fn.max('previous.endsOn').as('endsOn'))
+        .whereRef('previous.apartmentId', '=', 'apartments.id')
+        .as('previousMoveOutDate'),
+    )
+    .execute();
+}
+
+/** An empty cell keeps the value in `apartment`. */
+function applyRow<Apartment extends ApartmentFields>(
+  apartment: Apartment,
+  row: ApartmentFileRow,
+): Apartment {
+  return {
+    ...apartment,
+    streetAddress: row.streetAddress ?? apartment.streetAddress,
+    nationalApartmentNumber: row.nationalApartmentNumber ?? apartment.nationalApartmentNumber,
+    moveInDate: row.moveInDate ?? apartment.moveInDate,
+  };
+}
+
+function planImport(
+  rows: ApartmentFileRow[],
+  storedApartments: StoredApartment[],
+  today: string,
+): ImportPlan {
+  const apartmentsByNumber = new Map(
+    storedApartments.map((apartment) => [
+      normaliseApartmentNumber(apartment.apartmentNumber),
+      apartment,
+    ]),
+  );
+  const plan: ImportPlan = { created: [], updated: [] };
+  for (const row of rows) {
+    const { rowNumber, apartmentNumber } = row;
+    const storedApartment = apartmentsByNumber.get(normaliseApartmentNumber(apartmentNumber));
+    if (storedApartment === undefined) {
+      const defaults = { streetAddress: '', nationalApartmentNumber: '', moveInDate: today };
+      plan.created.push(
+        applyRow({ id: randomUUID(), rowNumber, apartmentNumber, ...defaults }, row),
+      );
+      continue;
+    }
+    const apartment = applyRow(storedApartment, row);
+    if (
+      apartment.previousMoveOutDate !== null &&
+      apartment.moveInDate < apartment.previousMoveOutDate
+    ) {
+      throw new ApiError('ROW_MOVE_IN_DATE_CONFLICT', { rowNumber, value: apartment.moveInDate });
+    }
+    if (!isDeepStrictEqual(apartment, storedApartment)) {
+      plan.updated.push({ ...apartment, rowNumber });
+    }
+  }
+  return plan;
+}
+
+/** The database enforces the same rule, but cannot name the row or check a preview. */
+function assertUniqueNationalNumbers(
+  { created, updated }: ImportPlan,
+  storedApartments: StoredApartment[],
+): void {
+  const updatedIds = new Set(updated.map(({ id }) => id));
+  const usedKeys = new Set(
+    storedApartments.filter(({ id }) => !updatedIds.has(id)).map(getNationalNumberKey),
+  );
+  for (const apartment of [...updated, ...created]) {
+    const key = getNationalNumberKey(apartment);
+    if (key !== null && usedKeys.has(key)) {
+      throw new ApiError('ROW_NATIONAL_NUMBER_TAKEN', {
+        rowNumber: apartment.rowNumber,
+        value: apartment.nationalApartmentNumber,
+      });
+    }
+    usedKeys.add(key);
+  }
+}
+
+function getNationalNumberKey({
+  streetAddress,
+  nationalApartmentNumber,
+}: ApartmentFields): string | null {
+  return streetAddress === '' || nationalApartmentNumber === ''
+    ? null
+    : `${nationalApartmentNumber} ${streetAddress}`;
+}
+
+async function savePlan(
+  transaction: Transaction,
+  associationId: string,
+  { created, updated }: ImportPlan,
+): Promise<void> {
+  await sql`set constraints apartments_national_number_unique deferred`.execute(transaction);
+  for (const batch of splitIntoBatches(updated)) {
+    await updateApartments(transaction, associationId, batch);
+  }
+  for (const batch of splitIntoBatches(created)) {
+    await insertApartments(transaction, associationId, batch);
+  }
+}
+
+export async function importApartments(
+  { database, clock }: DatabaseDependencies,
+  actor: AdminOrOperator,
+  content: Buffer,
+  mode: ImportMode,
+): Promise<ApartmentImport> {
+  const rows = await readApartmentFile(content);
+  return database.transaction().execute(async (transaction) => {
+    await lockApartments(transaction, actor.associationId);
+    const storedApartments = await listStoredApartments(transaction, actor.associationId);
+    const plan = planImport(rows, storedApartments, actor.today);
+    assertUniqueNationalNumbers(plan, storedApartments);
+
+    const changes = [
+      ...plan.updated.map((apartment) => ({ ...apartment, action: 'update' as const })),
+      ...plan.created.map((apartment) => ({ ...apartment, action: 'create' as const })),
+    ];
+    if (mode === 'save' && changes.length > 0) {
+      await savePlan(transaction, actor.associationId, plan);
+      await recordAuditEvent(
+        transaction,
+        clock,
+        actor,
+        'apartments_imported',
+        String(changes.length),
+      );
+    }
+    return {
+      createdCount: plan.created.length,
+      updatedCount: plan.updated.length,
+      unchangedCount: rows.length - changes.length,
+      changes: changes.slice(0, MAX_PREVIEW_CHANGE_COUNT),
+    };
+  });
+}

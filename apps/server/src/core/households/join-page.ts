@@ -1,0 +1,20 @@
+import { APP_URL_PREFIX } from '@brf/contract/links';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { getPageLanguage, loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';
+import { parseInput } from '../../infrastructure/http/parse-input.ts';
+import { householdsTranslations } from './translations.ts';
+
+const renderJoinPage = loadTemplate(new URL('join-page.eta', import.meta.url));
+const parametersSchema = z.object({ code: z.string().regex(/^[A-Z\d-]{14}$/) });
+
+/** The target of an invite link. It does not look the code up, so it cannot be used to test guesses. */
+export function registerJoinPage(app: FastifyInstance): void {
+  app.get('/join/:code', (request, reply) => {
+    const { code } = parseInput(parametersSchema, request.params);
+    const language = getPageLanguage(request);
+    const texts = householdsTranslations[language];
+    const bodyHtml = renderJoinPage({ texts, code, appUrl: `${APP_URL_PREFIX}join?code=${code}` });
+    return sendPage(reply, { language, title: texts.pageTitle, bodyHtml });
+  });
+}

@@ -1,0 +1,61 @@
+import { buffer } from 'node:stream/consumers';
+import {
+  createApartmentEndpoint,
+  createApartmentInviteEndpoint,
+  createHouseholdInviteEndpoint,
+  createInviteLettersEndpoint,
+  getApartmentEndpoint,
+  getHouseholdEndpoint,
+  importApartmentsEndpoint,
+  listApartmentsEndpoint,
+  redeemInviteEndpoint,
+  revokeInviteEndpoint,
+  updateApartmentEndpoint,
+} from '@brf/contract/households';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
+import { createApartment, getApartment, listApartments, updateApartment } from './apartments.ts';
+import { getHousehold } from './household.ts';
+import { importApartments } from './import-apartments.ts';
+import { createInviteLetters } from './invite-letters.ts';
+import { createApartmentInvite, createHouseholdInvite, revokeInvite } from './invites.ts';
+import { registerJoinPage } from './join-page.ts';
+import { redeemInvite } from './redeem-invite.ts';
+
+export function registerHouseholdsRoutes(router: Router, dependencies: Dependencies): void {
+  router.registerRoute(listApartmentsEndpoint, ({ actor, input }) =>
+    listApartments(dependencies, actor, input),
+  );
+  router.registerRoute(getApartmentEndpoint, ({ actor, input }) =>
+    getApartment(dependencies, actor, input.apartmentId),
+  );
+  router.registerRoute(createApartmentEndpoint, ({ actor, input }) =>
+    createApartment(dependencies, actor, input),
+  );
+  router.registerRoute(updateApartmentEndpoint, ({ actor, input }) =>
+    updateApartment(dependencies, actor, input),
+  );
+  router.registerUploadRoute(importApartmentsEndpoint, async ({ actor, input, upload }) =>
+    importApartments(dependencies, actor, await buffer(upload), input.mode),
+  );
+
+  router.registerRoute(getHouseholdEndpoint, ({ actor }) =>
+    getHousehold(dependencies.database, dependencies.clock.now(), actor.householdId),
+  );
+  router.registerRoute(createApartmentInviteEndpoint, ({ actor, input }) =>
+    createApartmentInvite(dependencies, actor, input),
+  );
+  router.registerRoute(createHouseholdInviteEndpoint, ({ actor, input }) =>
+    createHouseholdInvite(dependencies, actor, input.id),
+  );
+  router.registerDownloadRoute(createInviteLettersEndpoint, ({ actor }) =>
+    createInviteLetters(dependencies, actor),
+  );
+  router.registerRoute(revokeInviteEndpoint, ({ actor, input }) =>
+    revokeInvite(dependencies, actor, input.inviteId),
+  );
+  router.registerRoute(redeemInviteEndpoint, ({ actor, input }) =>
+    redeemInvite(dependencies, actor, input),
+  );
+  registerJoinPage(router.app);
+}

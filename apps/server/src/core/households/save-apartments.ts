@@ -1,0 +1,114 @@
+import { ApiError } from '@brf/contract/errors';
+import type { ApartmentFields } from '@brf/contract/households';
+import type { Insertable } from 'kysely';
+import { isConstraintViolation } from '../../infrastructure/database/constraints.ts';
+import {
+  acquireTransactionLock,
+  type Transaction,
+} from '../../infrastructure/database/database.ts';
+import type { Apartments } from '../../infrastructure/database/schema.generated.ts';
+import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { normaliseApartmentNumber } from './apartment-number.ts';
+
+export interface NewApartment extends ApartmentFields {
+  id: string;
+}
+
+/** Serialises changes to an association's apartments. */
+export async function lockApartments(
+  transaction: Transaction,
+  associationId: string,
+): Promise<void> {
+  await acquireTransactionLock(transaction, `apartments:${associationId}`);
+}
+
+function getApartmentValues(
+  associationId: string,
+  { id, apartmentNumber, streetAddress, nationalApartmentNumber }: NewApartment,
+): Insertable<Apartments> {
+  return {
+    id,
+    associationId,
+    apartmentNumber,
+    streetAddress,
+    nationalApartmentNumber,
+    normalisedNumber: normaliseApartmentNumber(apartmentNumber),
+  };
+}
+
+function throwConflictError(cause: unknown): never {
+  if (isConstraintViolation(cause, 'apartments_number_unique')) {
+    throw new ApiError('APARTMENT_NUMBER_TAKEN', {}, { cause });
+  }
+  if (isConstraintViolation(cause, 'apartments_national_number_unique')) {
+    throw new ApiError('NATIONAL_NUMBER_TAKEN', {}, { cause });
+  }
+  if (isConstraintViolation(cause, 'households_no_overlap')) {
+    throw new ApiError('MOVE_IN_DATE_CONFLICT', {}, { cause });
+  }
+  throw cause;
+}
+
+/** Inserts apartments, each with its first household. */
+export async function insertApartments(
+  transaction: Transaction,
+  associationId: string,
+  apartments: NewApartment[],
+): Promise<void> {
+  await transaction
+    .insertInto('apartments')
+    .values(apartments.map((apartment) => getApartmentValues(associationId, apartment)))
+    .execute()
+    .catch(throwConflictError);
+  await transaction
+    .insertInto('households')
+    .values(
+      apartments.map(({ id, moveInDate }) => ({
+        associationId,
+        apartmentId: id,
+        startsOn: moveInDate,
+      })),
+    )
+    .execute();
+  await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'apartments' });
+}
+
+/** Updates existing apartments and their households' move-in dates, with one upsert per table. */
+export async function updateApartments(
+  transaction: Transaction,
+  associationId: string,
+  apartments: (NewApartment & { householdId: string })[],
+): Promise<void> {
+  await transaction
+    .insertInto('apartments')
+    .values(apartments.map((apartment) => getApartmentValues(associationId, apartment)))
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet((builder) => ({
+        apartmentNumber: builder.ref('excluded.apartmentNumber'),
+        normalisedNumber: builder.ref('excluded.normalisedNumber'),
+        streetAddress: builder.ref('excluded.streetAddress'),
+        nationalApartmentNumber: builder.ref('excluded.nationalApartmentNumber'),
+      })),
+    )
+    .execute()
+    .catch(throwConflictError);
+  await transaction
+    .insertInto('households')
+    .values(
+      apartments.map(({ id, householdId, moveInDate }) => ({
+        id: householdId,
+        associationId,
+        apartmentId: id,
+        startsOn: moveInDate,
+      })),
+    )
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet((builder) => ({ startsOn: builder.ref('excluded.startsOn') })),
+    )
+    .execute()
+    .catch(throwConflictError);
+  await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'apartments' });
+  await publishChange(transaction, { associationId, topic: 'session' });
+}

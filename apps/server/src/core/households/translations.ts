@@ -1,0 +1,37 @@
+const en = {
+  letterTitle: 'Invite letters',
+  formatWelcome: (associationName: string): string => `Welcome to the ${associationName} app`,
+  formatApartment: (apartmentNumber: string): string => `Apartment ${apartmentNumber}`,
+  introduction: 'News from the board and everything else about your home, in one place.',
+  steps: [
+    'Install the app Min BRF on your phone.',
+    'Sign in with your e-mail address.',
+    'Enter the invite code and your apartment number.',
+  ],
+  codeLabel: 'Invite code',
+  scanHint: 'Or scan the QR code with your phone’s camera.',
+  formatValidity: (date: string): string =>
+    `The code works once and is valid until ${date}. You can then invite the rest of your household in the app. Do not give the code to anyone else.`,
+  pageTitle: 'Join your association',
+  openApp: 'Open in the app',
+};
+
+const sv: typeof en = {
+  letterTitle: 'Inbjudningsbrev',
+  formatWelcome: (associationName) => `Välkommen till appen för ${associationName}`,
+  formatApartment: (apartmentNumber) => `Lägenhet ${apartmentNumber}`,
+  introduction: 'Nyheter från styrelsen och allt annat som rör ditt boende, på ett ställe.',
+  steps: [
+    'Installera appen Min BRF i din telefon.',
+    'Logga in med din e-postadress.',
+    'Ange inbjudningskoden och ditt lägenhetsnummer.',
+  ],
+  codeLabel: 'Inbjudningskod',
+  scanHint: 'Eller skanna QR-koden med telefonens kamera.',
+  formatValidity: (date) =>
+    `Koden kan användas en gång och gäller till ${date}. Sedan kan du bjuda in resten av hushållet i appen. Lämna inte ut koden till någon annan.`,
+  pageTitle: 'Gå med i din förening',
+  openApp: 'Öppna i appen',
+};
+
+export const householdsTranslations = { en, sv };

@@ -1,0 +1,24 @@
+import type { Logger } from 'pino';
+import type { Clock } from './infrastructure/clock.ts';
+import type { Database } from './infrastructure/database/database.ts';
+import type { JobQueue } from './infrastructure/jobs/job-queue.ts';
+import type { FileStorage } from './integrations/file-storage/file-storage.ts';
+import type { Mailer } from './integrations/mail/mailer.ts';
+
+/** Everything external that use cases need. An entry point creates it. */
+export interface Dependencies {
+  database: Database;
+  jobQueue: JobQueue;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  fileStorage: FileStorage;
+  databaseUrl: string;
+  /** The origin at which phones and browsers reach the server, without a trailing slash. */
+  publicUrl: string;
+  /** The HMAC key for codes and other short secrets. */
+  secretKey: string;
+}
+
+/** The subset that the CLI can create from `DATABASE_URL` alone. */
+export type DatabaseDependencies = Pick<Dependencies, 'database' | 'jobQueue' | 'clock'>;

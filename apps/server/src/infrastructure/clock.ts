@@ -1,0 +1,13 @@
+export interface Clock {
+  now: () => Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function addMilliseconds(time: Date, durationMs: number): Date {
+  return new Date(time.getTime() + durationMs);
+}

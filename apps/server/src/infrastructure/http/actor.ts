@@ -1,0 +1,72 @@
+import { type Access, hasAccess, type Role } from '@brf/contract/access';
+import { ApiError } from '@brf/contract/errors';
+import type { Language } from '@brf/contract/fields';
+import type { ModuleName } from '@brf/contract/modules';
+
+export interface UserActor {
+  sessionId: string;
+  userId: string;
+  language: Language;
+}
+
+export interface MemberActor extends UserActor {
+  membershipId: string;
+  associationId: string;
+  role: Role;
+  enabledModules: ModuleName[];
+  timeZone: string;
+  /** The current calendar date in `timeZone`. */
+  today: string;
+  householdId: string | null;
+  apartmentId: string | null;
+}
+
+export interface HouseholdActor extends MemberActor {
+  householdId: string;
+  apartmentId: string;
+}
+
+export type Actor = UserActor | MemberActor;
+
+/** An admin, or the operator at the CLI, whose `membershipId` is null. */
+export interface AdminOrOperator {
+  associationId: string;
+  membershipId: string | null;
+  timeZone: string;
+  today: string;
+}
+
+export interface ActorByAccess {
+  public: Actor | null;
+  user: Actor;
+  member: MemberActor;
+  resident: MemberActor;
+  household: HouseholdActor;
+  staff: MemberActor;
+  admin: MemberActor;
+}
+
+/** Returns null unless `token` belongs to a valid session. */
+export type FindActor = (token: string) => Promise<Actor | null>;
+
+export function isMemberActor(actor: Actor | null): actor is MemberActor {
+  return actor !== null && 'membershipId' in actor;
+}
+
+export function assertAccess<A extends Access>(
+  actor: Actor | null,
+  access: A,
+): asserts actor is ActorByAccess[A] {
+  if (access !== 'public' && actor === null) {
+    throw new ApiError('UNAUTHENTICATED');
+  }
+  if (!hasAccess(access, isMemberActor(actor) ? actor : null)) {
+    throw new ApiError('FORBIDDEN', { access });
+  }
+}
+
+export function assertModuleEnabled(actor: Actor | null, module: ModuleName): void {
+  if (!isMemberActor(actor) || !actor.enabledModules.includes(module)) {
+    throw new ApiError('MODULE_DISABLED', { module });
+  }
+}

@@ -1,0 +1,34 @@
+import type { IncomingMessage } from 'node:http';
+import { ApiError } from '@brf/contract/errors';
+import { assertFileSize, UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
+import type { FastifyRequest } from 'fastify';
+
+export type UploadStream = AsyncIterable<Buffer>;
+
+async function* readChunks(message: IncomingMessage, maxBytes: number): UploadStream {
+  // Destroying the request would close the socket before the error response is sent.
+  const chunks: AsyncIterable<Buffer> = message.iterator({ destroyOnReturn: false });
+  let sizeBytes = 0;
+  try {
+    for await (const chunk of chunks) {
+      sizeBytes += chunk.length;
+      assertFileSize(sizeBytes, maxBytes);
+      yield chunk;
+    }
+  } catch (cause) {
+    throw message.readableAborted
+      ? new ApiError('UPLOAD_INTERRUPTED', { sizeBytes }, { cause })
+      : cause;
+  } finally {
+    message.resume();
+  }
+}
+
+/** Returns the request body as a stream that fails once it exceeds `maxBytes`. */
+export function readUpload(request: FastifyRequest, maxBytes: number): UploadStream {
+  if (request.headers['content-type'] !== UPLOAD_CONTENT_TYPE) {
+    throw new ApiError('INVALID_INPUT', { expectedContentType: UPLOAD_CONTENT_TYPE });
+  }
+  assertFileSize(Number(request.headers['content-length'] ?? 0), maxBytes);
+  return readChunks(request.raw, maxBytes);
+}

@@ -1,0 +1,112 @@
+import { type ConstructorOptions, fromKysely, type JobWithMetadata, PgBoss } from 'pg-boss';
+import type { Logger } from 'pino';
+import { z } from 'zod';
+import type { Database } from '../database/database.ts';
+
+/** A failed job is retried 12 times. The delay doubles from about 10 seconds up to one hour. */
+const QUEUE_OPTIONS = {
+  retryLimit: 12,
+  retryDelay: 10,
+  retryBackoff: true,
+  retryDelayMax: 3600,
+  notify: true,
+};
+
+/** The payload is stored in PostgreSQL, so it must hold no secret. */
+export interface Job<Payload extends object> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+}
+
+export interface ScheduledJob extends Job<object> {
+  /** A cron expression in UTC. */
+  cron: string;
+}
+
+export function defineJob<Payload extends object>(
+  name: string,
+  payloadSchema: z.ZodType<Payload>,
+): Job<Payload> {
+  return { name, payloadSchema };
+}
+
+export function defineScheduledJob(name: string, cron: string): ScheduledJob {
+  return { ...defineJob(name, z.object({})), cron };
+}
+
+/** It must be idempotent, because a job runs again after a crash. */
+type JobHandler<Payload> = (payload: Payload, attempt: { isLastAttempt: boolean }) => Promise<void>;
+
+export class JobQueue {
+  readonly #boss: PgBoss;
+  readonly #logger: Logger;
+
+  constructor(databaseUrl: string, logger: Logger, options: ConstructorOptions = {}) {
+    this.#logger = logger;
+    this.#boss = new PgBoss({
+      connectionString: databaseUrl,
+      max: 3,
+      useListenNotify: true,
+      ...options,
+    });
+    this.#boss.on('error', (error) => logger.warn(`Job queue error: ${error.message}`));
+  }
+
+  async start(): Promise<void> {
+    await this.#boss.start();
+  }
+
+  async stop(): Promise<void> {
+    await this.#boss.stop();
+  }
+
+  /** The job exists only if `transaction` commits. */
+  async enqueueJob<Payload extends object>(
+    transaction: Database,
+    job: Job<Payload>,
+    payload: Payload,
+    options: { startAfter?: Date } = {},
+  ): Promise<void> {
+    await this.#boss.send(job.name, payload, { ...options, db: fromKysely(transaction) });
+  }
+
+  /** A process that enqueues `job` without registering its handler calls this first. */
+  async createQueue(job: Job<object>): Promise<void> {
+    await this.#boss.createQueue(job.name, QUEUE_OPTIONS);
+  }
+
+  async registerJob<Payload extends object>(
+    job: Job<Payload>,
+    handleJob: JobHandler<Payload>,
+  ): Promise<void> {
+    await this.createQueue(job);
+    await this.#boss.work(
+      job.name,
+      { includeMetadata: true, burstWhenBatchFull: true },
+      async (attempts: JobWithMetadata<unknown>[]) => {
+        for (const { id, data, retryCount, retryLimit } of attempts) {
+          const isLastAttempt = retryCount >= retryLimit;
+          try {
+            await handleJob(job.payloadSchema.parse(data), { isLastAttempt });
+          } catch (error) {
+            this.#logger[isLastAttempt ? 'error' : 'warn'](
+              { err: error, jobName: job.name, jobId: id, retryCount },
+              'Job failed',
+            );
+            throw error;
+          }
+        }
+      },
+    );
+  }
+
+  async registerScheduledJob(job: ScheduledJob, handleJob: () => Promise<void>): Promise<void> {
+    await this.registerJob(job, handleJob);
+    await this.#boss.schedule(job.name, job.cron, {});
+  }
+
+  /** Resolves when no job is due. */
+  async drainJobs(): Promise<void> {
+    await this.#boss.drain();
+  }
+}

@@ -1,0 +1,56 @@
+import type { Change } from '@brf/contract/changes';
+import { sql } from 'kysely';
+import type { Transaction } from '../database/database.ts';
+
+export const REALTIME_CHANNEL = 'realtime';
+
+/** `staffOfAssociationId` selects the association's admins and caretakers. */
+export type Audience =
+  | { associationId: string }
+  | { staffOfAssociationId: string }
+  | { householdId: string }
+  | { membershipId: string }
+  | { userId: string };
+
+export type RealtimeMessage =
+  { room: string; type: 'change'; change: Change } | { room: string; type: 'disconnect' };
+
+export function getRoomName(audience: Audience): string {
+  if ('userId' in audience) {
+    return `user:${audience.userId}`;
+  }
+  if ('membershipId' in audience) {
+    return `membership:${audience.membershipId}`;
+  }
+  if ('householdId' in audience) {
+    return `household:${audience.householdId}`;
+  }
+  if ('staffOfAssociationId' in audience) {
+    return `staff:${audience.staffOfAssociationId}`;
+  }
+  return `association:${audience.associationId}`;
+}
+
+async function publishMessage(transaction: Transaction, message: RealtimeMessage): Promise<void> {
+  await sql`select pg_notify(${REALTIME_CHANNEL}, ${JSON.stringify(message)})`.execute(transaction);
+}
+
+/** Sends a live update to the audience's sockets on every process when `transaction` commits. */
+export async function publishChange(
+  transaction: Transaction,
+  change: Audience & Change,
+): Promise<void> {
+  await publishMessage(transaction, {
+    room: getRoomName(change),
+    type: 'change',
+    change: { topic: change.topic, id: change.id },
+  });
+}
+
+/** Closes the audience's sockets after a change of access. The app then authenticates again and refetches. */
+export async function publishDisconnect(
+  transaction: Transaction,
+  audience: Audience,
+): Promise<void> {
+  await publishMessage(transaction, { room: getRoomName(audience), type: 'disconnect' });
+}

@@ -1,0 +1,50 @@
+import { signOutEndpoint } from '@brf/contract/accounts';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { createTestNews, createTestPost } from '../../../test/factories/forum.ts';
+import { createTestResident } from '../../../test/factories/members.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { connectTestSocket } from '../../../test/socket-client.ts';
+
+const server = await setUpTestServer();
+
+test("a socket receives only its own association's changes", async () => {
+  const resident = await createTestResident();
+  const { changes } = await connectTestSocket(resident);
+
+  await createTestPost(await createTestResident());
+  await createTestNews(resident.association);
+
+  await expect.poll(() => changes).toContainEqual({ topic: 'news' });
+  expect(changes).not.toContainEqual({ topic: 'posts' });
+});
+
+test('refuses a socket without a valid session', async () => {
+  await expect(connectTestSocket({ token: 'unknown' })).rejects.toThrow('UNAUTHENTICATED');
+});
+
+test('sign-out closes the socket', async () => {
+  const resident = await createTestResident();
+  const { socket } = await connectTestSocket(resident);
+
+  await resident.apiClient.callEndpoint(signOutEndpoint, {});
+
+  await expect.poll(() => socket.connected).toBe(false);
+});
+
+test('changes arrive again after the LISTEN connection was terminated', async () => {
+  const resident = await createTestResident();
+  const { socket, changes } = await connectTestSocket(resident);
+  const resyncEvent = new Promise((resolve) => {
+    socket.once('resync', resolve);
+  });
+  await sql`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and query = 'listen realtime'`.execute(
+    server.dependencies.database,
+  );
+  await resyncEvent;
+
+  await createTestPost(resident);
+
+  await expect.poll(() => changes).toContainEqual({ topic: 'posts' });
+});

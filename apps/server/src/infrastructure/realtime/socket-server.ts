@@ -1,0 +1,75 @@
+import type { ServerEvents } from '@brf/contract/changes';
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import { Server, type Socket } from 'socket.io';
+import { type Actor, type FindActor, isMemberActor } from '../http/actor.ts';
+import { startListener } from './listener.ts';
+import { type Audience, getRoomName } from './publish.ts';
+import { hasAccess } from '@brf/contract/access';
+
+interface SocketServerOptions {
+  databaseUrl: string;
+  logger: Logger;
+  findActor: FindActor;
+}
+
+function listAudiences(actor: Actor): Audience[] {
+  const audiences: Audience[] = [{ userId: actor.userId }];
+  if (isMemberActor(actor)) {
+    audiences.push({ associationId: actor.associationId }, { membershipId: actor.membershipId });
+    if (actor.householdId !== null) {
+      audiences.push({ householdId: actor.householdId });
+    }
+    if (hasAccess('staff', actor)) {
+      audiences.push({ staffOfAssociationId: actor.associationId });
+    }
+  }
+  return audiences;
+}
+
+/** Relays published changes to this process's authenticated sockets until `app` closes. */
+export async function attachSocketServer(
+  app: FastifyInstance,
+  { databaseUrl, logger, findActor }: SocketServerOptions,
+): Promise<void> {
+  const io = new Server<object, ServerEvents>(app.server, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 1024,
+  });
+
+  async function authenticateSocket(socket: Socket, next: (error?: Error) => void): Promise<void> {
+    try {
+      const token: unknown = socket.handshake.auth.token;
+      const actor = typeof token === 'string' ? await findActor(token) : null;
+      if (actor === null) {
+        next(new Error('UNAUTHENTICATED'));
+        return;
+      }
+      await socket.join(listAudiences(actor).map(getRoomName));
+      next();
+    } catch (error) {
+      logger.warn({ err: error }, 'Socket authentication failed');
+      next(new Error('INTERNAL_ERROR'));
+    }
+  }
+  io.use((socket, next) => void authenticateSocket(socket, next));
+
+  const stopListener = await startListener({
+    databaseUrl,
+    logger,
+    onMessage(message) {
+      if (message.type === 'change') {
+        io.to(message.room).emit('change', message.change);
+      } else {
+        io.in(message.room).disconnectSockets(true);
+      }
+    },
+    onReconnect: () => io.emit('resync'),
+  });
+  app.addHook('preClose', async () => {
+    await stopListener();
+    // Closes the sockets only. Fastify closes the HTTP server after the pending requests.
+    io.engine.close();
+  });
+}

@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import { startSmtpServer } from '../../../test/smtp-server.ts';
+import { createSmtpMailer } from './smtp-mailer.ts';
+
+const fromAddress = 'app@example.com';
+const mail = { to: 'alva@example.com', subject: '123456 är din kod', text: 'Välkommen\n' };
+
+test('delivers Swedish text unchanged', async () => {
+  await using smtpServer = await startSmtpServer();
+
+  await createSmtpMailer({ smtpUrl: smtpServer.smtpUrl, fromAddress }).sendMail(mail);
+
+  expect(smtpServer.mails).toMatchObject([
+    { ...mail, to: { text: mail.to }, from: { text: fromAddress } },
+  ]);
+});
+
+test('a line break in the subject adds no header', async () => {
+  await using smtpServer = await startSmtpServer();
+
+  await createSmtpMailer({ smtpUrl: smtpServer.smtpUrl, fromAddress }).sendMail({
+    ...mail,
+    subject: 'News\r\nCc: other@example.com',
+  });
+
+  expect(smtpServer.mails[0].headers.has('cc')).toBe(false);
+});
+
+test('rejects when the server refuses the password', async () => {
+  await using smtpServer = await startSmtpServer();
+
+  const result = createSmtpMailer({
+    smtpUrl: smtpServer.smtpUrl.replace('secret', 'wrong'),
+    fromAddress,
+  }).sendMail(mail);
+
+  await expect(result).rejects.toMatchObject({ code: 'EAUTH' });
+});

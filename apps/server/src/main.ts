@@ -1,0 +1,43 @@
+import closeWithGrace from 'close-with-grace';
+import { pino } from 'pino';
+import { loadEnvironment, parseEnvironment, serverEnvironmentSchema } from './configuration.ts';
+import { createServer } from './create-server.ts';
+import { systemClock } from './infrastructure/clock.ts';
+import { connectDatabase } from './infrastructure/database/database.ts';
+import { migrateDatabase } from './infrastructure/database/migrate.ts';
+import { exitWithError } from './infrastructure/exit-with-error.ts';
+import { JobQueue } from './infrastructure/jobs/job-queue.ts';
+import { createDiskFileStorage } from './integrations/file-storage/disk-file-storage.ts';
+import { createSmtpMailer } from './integrations/mail/smtp-mailer.ts';
+
+async function main(): Promise<void> {
+  const environment = parseEnvironment(serverEnvironmentSchema, loadEnvironment());
+  const logger = pino({ level: environment.LOG_LEVEL });
+  const database = await connectDatabase(environment.DATABASE_URL, logger);
+  await migrateDatabase(database);
+
+  const server = await createServer({
+    database,
+    jobQueue: new JobQueue(environment.DATABASE_URL, logger),
+    clock: systemClock,
+    logger,
+    mailer: createSmtpMailer({
+      smtpUrl: environment.SMTP_URL,
+      fromAddress:
+        environment.MAIL_FROM ?? `Min BRF <no-reply@${new URL(environment.PUBLIC_URL).hostname}>`,
+    }),
+    fileStorage: createDiskFileStorage(environment.FILE_DIRECTORY),
+    databaseUrl: environment.DATABASE_URL,
+    publicUrl: environment.PUBLIC_URL,
+    secretKey: environment.SECRET_KEY,
+  });
+  closeWithGrace({ logger }, async ({ err }) => {
+    if (err !== undefined) {
+      logger.error({ err }, 'Uncaught error');
+    }
+    await server.close();
+  });
+  await server.listen({ host: environment.HOST, port: environment.PORT });
+}
+
+await main().catch(exitWithError);

@@ -1,0 +1,7 @@
+import * as files from '@brf/contract/files';
+import { defineCase } from '../authorisation-case.ts';
+
+export const cases = [
+  defineCase(files.uploadPhotoEndpoint, { access: 'member' }),
+  defineCase(files.uploadDocumentFileEndpoint, { access: 'resident' }),
+];

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import type { EndpointInput } from '@brf/contract/endpoint';
+import { createCommentEndpoint, createNewsEndpoint, createPostEndpoint } from '@brf/contract/forum';
+import type { TestAssociation, TestUser } from './members.ts';
+
+export function createTestPost(
+  author: TestUser,
+  fields: Partial<EndpointInput<typeof createPostEndpoint>> = {},
+) {
+  return author.apiClient.callEndpoint(createPostEndpoint, {
+    id: randomUUID(),
+    category: 'general',
+    body: 'Hello, neighbours',
+    photoIds: [],
+    ...fields,
+  });
+}
+
+export function createTestNews(
+  association: TestAssociation,
+  fields: Partial<EndpointInput<typeof createNewsEndpoint>> = {},
+) {
+  return association.admin.apiClient.callEndpoint(createNewsEndpoint, {
+    id: randomUUID(),
+    title: 'Annual meeting',
+    body: 'The meeting is on 12 May.',
+    isPinned: false,
+    photoIds: [],
+    attachmentIds: [],
+    ...fields,
+  });
+}
+
+export function createTestComment(author: TestUser, post: { id: string }, body = 'A comment') {
+  return author.apiClient.callEndpoint(createCommentEndpoint, {
+    id: randomUUID(),
+    postId: post.id,
+    body,
+  });
+}

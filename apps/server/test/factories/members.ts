@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import {
+  requestSignInCodeEndpoint,
+  signInEndpoint,
+  updateNameEndpoint,
+} from '@brf/contract/accounts';
+import { changeRoleEndpoint, setModuleEnabledEndpoint } from '@brf/contract/associations';
+import {
+  type ApartmentFields,
+  createApartmentEndpoint,
+  createApartmentInviteEndpoint,
+  createHouseholdInviteEndpoint,
+  redeemInviteEndpoint,
+} from '@brf/contract/households';
+import type { ModuleName } from '@brf/contract/modules';
+import { createTestApiClient } from '../api-client.ts';
+import { callControlRoute, listMails } from '../control-client.ts';
+
+export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
+export type TestAssociation = Awaited<ReturnType<typeof createTestAssociation>>;
+export type TestResident = Awaited<ReturnType<typeof createTestResident>>;
+
+let apartmentCount = 0;
+
+export function createTestEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+export async function getSignInCode(email: string) {
+  const mails = await listMails(email);
+  return mails.flatMap(({ subject }) => subject.match(/^\d{6}/) ?? []).at(-1) ?? '';
+}
+
+/** Signs in, as a new user unless `email` has an account. */
+export async function createTestUser({ email = createTestEmail(), name = 'Test User' } = {}) {
+  const publicClient = createTestApiClient();
+  await publicClient.callEndpoint(requestSignInCodeEndpoint, { email, language: 'en' });
+  const code = await getSignInCode(email);
+  const { token, membershipId } = await publicClient.callEndpoint(signInEndpoint, {
+    email,
+    code,
+    language: 'en',
+    deviceName: 'Test phone',
+  });
+  const apiClient = createTestApiClient(token);
+  await apiClient.callEndpoint(updateNameEndpoint, { name });
+  return { email, name, token, membershipId, apiClient };
+}
+
+export async function setTestModuleEnabled(
+  admin: TestUser,
+  module: ModuleName,
+  isEnabled: boolean,
+) {
+  await admin.apiClient.callEndpoint(setModuleEnabledEndpoint, { module, isEnabled });
+}
+
+/** The admin has no household. `modules` are enabled in addition to the default ones. */
+export async function createTestAssociation({
+  name = 'Brf Test',
+  modules = [] as ModuleName[],
+} = {}) {
+  const adminEmail = createTestEmail();
+  const { associationId } = await callControlRoute('/associations', { name, adminEmail });
+  const admin = await createTestUser({ email: adminEmail, name: 'Karin Lindqvist' });
+  for (const module of modules) {
+    await setTestModuleEnabled(admin, module, true);
+  }
+  return {
+    id: String(associationId),
+    name,
+    admin: { ...admin, membershipId: String(admin.membershipId) },
+  };
+}
+
+export function createTestApartment(
+  association: TestAssociation,
+  fields: Partial<ApartmentFields> = {},
+) {
+  apartmentCount += 1;
+  return association.admin.apiClient.callEndpoint(createApartmentEndpoint, {
+    id: randomUUID(),
+    apartmentNumber: String(5000 + apartmentCount),
+    streetAddress: '',
+    nationalApartmentNumber: '',
+    moveInDate: '2020-01-01',
+    ...fields,
+  });
+}
+
+export async function createTestInvite(
+  association: TestAssociation,
+  fields: Partial<ApartmentFields> = {},
+) {
+  const apartment = await createTestApartment(association, fields);
+  const invite = await association.admin.apiClient.callEndpoint(createApartmentInviteEndpoint, {
+    id: randomUUID(),
+    apartmentId: apartment.id,
+  });
+  return { ...invite, apartment };
+}
+
+/** Creates a resident with an apartment of their own, in a new association unless one is given. */
+export async function createTestResident(
+  existingAssociation?: TestAssociation,
+  { name = 'Alva Sjöberg', ...fields }: Partial<ApartmentFields & { name: string }> = {},
+) {
+  const association = existingAssociation ?? (await createTestAssociation());
+  const invite = await createTestInvite(association, fields);
+  const user = await createTestUser({ name });
+  const membership = await user.apiClient.callEndpoint(redeemInviteEndpoint, invite);
+  return { ...user, ...membership, association, apartment: invite.apartment };
+}
+
+export async function createTestHouseholdMember(
+  resident: TestResident,
+  name = 'Erik Sjöberg',
+): Promise<TestResident> {
+  const invite = await resident.apiClient.callEndpoint(createHouseholdInviteEndpoint, {
+    id: randomUUID(),
+  });
+  const user = await createTestUser({ name });
+  return {
+    ...resident,
+    ...user,
+    ...(await user.apiClient.callEndpoint(redeemInviteEndpoint, invite)),
+  };
+}
+
+/** Creates an admin who has a household. */
+export async function createTestResidentAdmin(association: TestAssociation) {
+  const resident = await createTestResident(association, { name: 'Bo Ek' });
+  await association.admin.apiClient.callEndpoint(changeRoleEndpoint, {
+    membershipId: resident.membershipId,
+    role: 'admin',
+  });
+  return resident;
+}

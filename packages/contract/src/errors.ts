@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { accountsErrors } from './accounts.ts';
+import { associationsErrors } from './associations.ts';
+import { filesErrors } from './files.ts';
+import { forumErrors } from './forum.ts';
+import { householdsErrors } from './households.ts';
+import { spreadsheetsErrors } from './spreadsheets.ts';
+
+/** The HTTP status and technical message of each error code. */
+const errorDefinitions = {
+  INVALID_INPUT: [400, 'The request does not match the input schema'],
+  UNAUTHENTICATED: [401, 'The session token is missing, expired or revoked'],
+  FORBIDDEN: [403, 'The membership lacks the required access'],
+  MODULE_DISABLED: [403, 'The module is disabled for the association'],
+  NOT_FOUND: [404, 'The record does not exist'],
+  ROUTE_NOT_FOUND: [404, 'No endpoint matches the method and path'],
+  REQUEST_TOO_LARGE: [413, 'The request body exceeds the size limit'],
+  TOO_MANY_ATTEMPTS: [429, 'The attempt limit is reached'],
+  INTERNAL_ERROR: [500, 'The server failed to handle the request'],
+  INVALID_RESPONSE: [502, 'The response does not match the output schema'],
+  SERVER_UNREACHABLE: [503, 'The client received no response'],
+  ...accountsErrors,
+  ...associationsErrors,
+  ...filesErrors,
+  ...householdsErrors,
+  ...spreadsheetsErrors,
+  ...forumErrors,
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type ErrorCode = keyof typeof errorDefinitions;
+export type ErrorDetails = Record<string, unknown>;
+
+export const errorResponseSchema = z.object({
+  code: z.custom<ErrorCode>((code) => typeof code === 'string' && code in errorDefinitions),
+  message: z.string(),
+  details: z.record(z.string(), z.unknown()),
+});
+
+/** `details` reaches the client, where it fills the translated text. It must hold no secret. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly status: number;
+  readonly details: ErrorDetails;
+
+  constructor(code: ErrorCode, details: ErrorDetails = {}, options?: ErrorOptions) {
+    const [status, message] = errorDefinitions[code];
+    const detailTexts = Object.entries(details).map(
+      ([name, value]) => `${name}=${JSON.stringify(value)}`,
+    );
+    super(detailTexts.length === 0 ? message : `${message}: ${detailTexts.join(', ')}`, options);
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = status;
+    this.details = details;
+  }
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}

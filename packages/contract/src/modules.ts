@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+export const moduleNameSchema = z.enum([
+  'forum',
+  'documents',
+  'contacts',
+  'faults',
+  'bookings',
+  'fees',
+  'gym',
+  'marketplace',
+  'service-orders',
+  'groceries',
+  'locks',
+  'consumption',
+]);
+export type ModuleName = z.infer<typeof moduleNameSchema>;
