@@ -2,7 +2,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { TestClock } from 'pg-boss';
-import { createDevelopmentServer } from '../dev/create-development-server.ts';
+import {
+  createDevelopmentServer,
+  type DevelopmentServer,
+} from '../dev/create-development-server.ts';
 import { createTemporaryDatabase } from '../dev/databases.ts';
 import { createAssociation } from '../src/core/associations/create-association.ts';
 import type { Dependencies } from '../src/dependencies.ts';
@@ -14,6 +17,7 @@ interface TestServerOptions {
   /** With `manual`, time moves only through `setTime`, and jobs run only through `runJobs`. */
   timeMode: 'manual' | 'real';
   overrides?: Partial<Dependencies>;
+  addRoutes?: (server: DevelopmentServer) => Promise<void>;
 }
 
 /** Starts the server with its fakes, on loopback, with a database and a file directory of its own. */
@@ -21,6 +25,7 @@ export async function startTestServer({
   templateDatabaseName,
   timeMode,
   overrides,
+  addRoutes,
 }: TestServerOptions) {
   const database = await createTemporaryDatabase(templateDatabaseName);
   const fileDirectory = await mkdtemp(path.join(tmpdir(), 'brf-files-'));
@@ -64,6 +69,7 @@ export async function startTestServer({
     Object.values(fakes).forEach((fake) => fake.resetBehaviour()),
   );
 
+  await addRoutes?.({ app, controlApp, dependencies, fakes });
   await app.listen({ host: '127.0.0.1', port });
   const controlUrl = await controlApp.listen({ host: '127.0.0.1', port: 0 });
 

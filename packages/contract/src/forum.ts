@@ -87,7 +87,7 @@ export const getPostEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/posts/:postId',
   access: 'resident',
-  topics: ['posts', 'news'],
+  topics: ['posts', 'news', 'session'],
   input: postIdInputSchema,
   output: postSchema,
 });

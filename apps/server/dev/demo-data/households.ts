@@ -17,10 +17,8 @@ import {
   type HouseholdActor,
   type MemberActor,
 } from '../../src/infrastructure/http/actor.ts';
+import { DEMO_ADMIN_EMAIL, DEMO_RESIDENT_EMAIL } from './accounts.ts';
 import type { DemoMembers } from './demo-context.ts';
-
-export const DEMO_ADMIN_EMAIL = 'admin@example.com';
-export const DEMO_RESIDENT_EMAIL = 'alva@example.com';
 
 export async function signInDemoUser<A extends Access>(
   dependencies: Dependencies,

@@ -3,14 +3,10 @@ import { listApartments } from '../../src/core/households/apartments.ts';
 import { generateInvite } from '../../src/core/households/invites.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { Fakes } from '../create-development-server.ts';
+import { DEMO_ADMIN_EMAIL, DEMO_RESIDENT_EMAIL } from './accounts.ts';
 import type { DemoContext } from './demo-context.ts';
 import { seedForum } from './forum.ts';
-import {
-  DEMO_ADMIN_EMAIL,
-  DEMO_RESIDENT_EMAIL,
-  seedHouseholds,
-  signInDemoUser,
-} from './households.ts';
+import { seedHouseholds, signInDemoUser } from './households.ts';
 
 export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fakes): Promise<void> {
   const association = await dependencies.database

@@ -1,0 +1,21 @@
+// Fails if the source map of an exported phone bundle lists a development or test file.
+import { globSync, readFileSync } from 'node:fs';
+
+for (const platform of ['ios', 'android']) {
+  const [mapPath] = globSync(`apps/mobile/dist/_expo/static/js/${platform}/*.map`);
+  if (mapPath === undefined) {
+    throw new Error(`The ${platform} export has no source map`);
+  }
+  const { sources }: { sources: string[] } = JSON.parse(readFileSync(mapPath, 'utf8'));
+  const projectSources = sources.filter((source) => !source.includes('node_modules/'));
+  if (!projectSources.some((source) => source.endsWith('src/app.tsx'))) {
+    throw new Error(`${mapPath} does not list src/app.tsx`);
+  }
+  const forbiddenSources = projectSources.filter((source) =>
+    /(^|\/)(dev|test)\/|\.test\./.test(source),
+  );
+  if (forbiddenSources.length > 0) {
+    throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
+  }
+  console.log(`${platform}: ${projectSources.length} project files, none from dev/ or test/`);
+}

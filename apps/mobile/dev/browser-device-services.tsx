@@ -1,0 +1,45 @@
+import type { DeviceServices } from '../src/device/device-services.ts';
+import type { KeyValueStorage } from '../src/device/storage.ts';
+import { browserFiles, browserPickers } from './browser-files.ts';
+
+// Session storage is per tab, so each tab acts as a separate phone.
+const browserStorage: KeyValueStorage = {
+  getItem: async (key) => sessionStorage.getItem(key),
+  setItem: async (key, value) => sessionStorage.setItem(key, value),
+  removeItem: async (key) => sessionStorage.removeItem(key),
+  clear: async () => sessionStorage.clear(),
+};
+
+export const browserDeviceServices: DeviceServices = {
+  secureStorage: browserStorage,
+  keyValueStorage: browserStorage,
+  files: browserFiles,
+  pickers: browserPickers,
+  links: {
+    // React Navigation reads the browser's address bar by itself.
+    subscribeToUrls: () => () => {},
+    openDeviceSettings: async () => alert('A phone opens its settings here.'),
+  },
+  system: {
+    deviceName: 'Browser preview',
+    getLanguageCodes: () => navigator.languages.map((tag) => tag.slice(0, 2)),
+    createUuid: () => crypto.randomUUID(),
+    playHaptic() {},
+    showConfirmation: async ({ title, message = '' }) => confirm(`${title}\n${message}`),
+    shareText: async (message) => alert(message),
+  },
+  DateTimePicker: ({ mode, label, value, minDate, maxDate, onChange }) => (
+    <input
+      type={mode}
+      aria-label={label}
+      defaultValue={value}
+      min={minDate}
+      max={maxDate}
+      onChange={({ target }) => target.value !== '' && onChange(target.value)}
+      style={{ padding: 12, fontSize: 16 }}
+    />
+  ),
+  PdfViewer: ({ uri }) => (
+    <embed title="PDF" type="application/pdf" src={uri} style={{ flex: 1, width: '100%' }} />
+  ),
+};

@@ -1,0 +1,27 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/app.tsx';
+import { ExpoDateTimePicker } from './src/device/date-time-picker.tsx';
+import type { DeviceServices } from './src/device/device-services.ts';
+import { expoFiles } from './src/device/files.ts';
+import { expoLinks } from './src/device/links.ts';
+import { NativePdfViewer } from './src/device/pdf-viewer.tsx';
+import { expoPickers } from './src/device/pickers.ts';
+import { expoKeyValueStorage, expoSecureStorage } from './src/device/storage.ts';
+import { expoSystem } from './src/device/system.ts';
+import { parseServerUrl } from './src/server-url.ts';
+
+const serverUrl = parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL);
+
+const deviceServices: DeviceServices = {
+  secureStorage: expoSecureStorage,
+  keyValueStorage: expoKeyValueStorage,
+  files: expoFiles,
+  pickers: expoPickers,
+  links: expoLinks,
+  system: expoSystem,
+  DateTimePicker: ExpoDateTimePicker,
+  PdfViewer: NativePdfViewer,
+};
+
+registerRootComponent(() => createElement(App, { serverUrl, deviceServices }));

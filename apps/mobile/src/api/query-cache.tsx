@@ -1,0 +1,70 @@
+import { getSessionEndpoint } from '@brf/contract/accounts';
+import { ApiError } from '@brf/contract/errors';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  type PersistedClient,
+  PersistQueryClientProvider,
+} from '@tanstack/react-query-persist-client';
+import { type ReactNode, useState } from 'react';
+import { version as appVersion } from '../../package.json';
+import { useAccountStorage } from './account-storage.ts';
+import { getVisibleData } from './visible-data.ts';
+
+const MAX_PERSISTED_QUERY_COUNT = 100;
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: Infinity,
+        // A failed request is how the app learns that it is offline, so requests are never paused.
+        networkMode: 'always',
+        retry: (failureCount, error) =>
+          failureCount < 1 && error instanceof ApiError && error.status >= 500,
+      },
+    },
+  });
+}
+
+function serialiseRecentQueries(client: PersistedClient): string {
+  const queries = [...client.clientState.queries];
+  queries.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  // The app cannot start offline without the session, however old it is.
+  const retainedQueries = queries.filter(
+    ({ queryKey }, index) =>
+      index < MAX_PERSISTED_QUERY_COUNT || queryKey[0] === getSessionEndpoint.path,
+  );
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries: retainedQueries } });
+}
+
+interface QueryCacheProviderProps {
+  membershipId: string | null;
+  children: ReactNode;
+}
+
+/** Holds one membership's server state. A cache stored for another membership or app version is discarded. */
+export function QueryCacheProvider({ membershipId, children }: QueryCacheProviderProps): ReactNode {
+  const storage = useAccountStorage();
+  const [queryClient] = useState(createQueryClient);
+  const [persister] = useState(() =>
+    createAsyncStoragePersister({ storage, key: 'query-cache', serialize: serialiseRecentQueries }),
+  );
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={{
+        persister,
+        buster: `${appVersion}:${membershipId}`,
+        maxAge: Infinity,
+        // The default drops a query whose refetch failed, which would empty the cache while offline.
+        dehydrateOptions: {
+          shouldDehydrateQuery: ({ meta, state }) =>
+            meta !== undefined && getVisibleData(state) !== undefined,
+        },
+      }}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

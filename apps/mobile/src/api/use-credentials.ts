@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import { type DeviceServices, useDeviceServices } from '../device/device-services.ts';
+import { MEMBERSHIP_ID_KEY } from './account-storage.ts';
+
+const TOKEN_KEY = 'session-token';
+
+export interface Credentials {
+  token: string;
+  membershipId: string | null;
+}
+
+interface CredentialsState {
+  /** Undefined while loading, and null when signed out. */
+  credentials: Credentials | null | undefined;
+  saveCredentials: (credentials: Credentials) => Promise<void>;
+  /** Also erases everything that the account has stored on the phone. */
+  eraseCredentials: () => Promise<void>;
+}
+
+async function loadCredentials({
+  secureStorage,
+  keyValueStorage,
+}: DeviceServices): Promise<Credentials | null> {
+  const token = await secureStorage.getItem(TOKEN_KEY);
+  // iOS keeps secure storage after a reinstall, but not key-value storage. Both are required.
+  const membershipId = await keyValueStorage.getItem(MEMBERSHIP_ID_KEY);
+  return token === null || membershipId === null
+    ? null
+    : { token, membershipId: membershipId || null };
+}
+
+export function useCredentials(): CredentialsState {
+  const deviceServices = useDeviceServices();
+  const { secureStorage, keyValueStorage, files } = deviceServices;
+  const [credentials, setCredentials] = useState<Credentials | null>();
+  useEffect(() => {
+    loadCredentials(deviceServices).then(setCredentials, () => setCredentials(null));
+  }, [deviceServices]);
+
+  return {
+    credentials,
+    async saveCredentials(newCredentials) {
+      await secureStorage.setItem(TOKEN_KEY, newCredentials.token);
+      await keyValueStorage.setItem(MEMBERSHIP_ID_KEY, newCredentials.membershipId ?? '');
+      setCredentials(newCredentials);
+    },
+    async eraseCredentials() {
+      setCredentials(null);
+      await secureStorage.removeItem(TOKEN_KEY);
+      await keyValueStorage.clear();
+      await files.eraseFiles();
+    },
+  };
+}

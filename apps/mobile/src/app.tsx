@@ -1,0 +1,38 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Toaster } from 'sonner-native';
+import { type DeviceServices, DeviceServicesContext } from './device/device-services.ts';
+import { createI18n, selectLanguage } from './i18n/create-i18n.ts';
+import { SignInGate } from './navigation/sign-in-gate.tsx';
+import { useColours } from './ui/theme.ts';
+
+interface AppProps {
+  serverUrl: string;
+  deviceServices: DeviceServices;
+}
+
+export function App({ serverUrl, deviceServices }: AppProps): ReactNode {
+  const colours = useColours();
+  const [i18n] = useState(() =>
+    createI18n(selectLanguage(deviceServices.system.getLanguageCodes())),
+  );
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colours.background }}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <DeviceServicesContext value={deviceServices}>
+            <I18nextProvider i18n={i18n}>
+              <SignInGate serverUrl={serverUrl} />
+              <Toaster />
+              <StatusBar />
+            </I18nextProvider>
+          </DeviceServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,27 @@
+import { type ComponentType, createContext } from 'react';
+import { useRequiredContext } from '../use-required-context.ts';
+import type { DateTimePickerProps } from './date-time-picker.tsx';
+import type { Files } from './files.ts';
+import type { Links } from './links.ts';
+import type { PdfViewerProps } from './pdf-viewer.tsx';
+import type { Pickers } from './pickers.ts';
+import type { KeyValueStorage, SecureStorage } from './storage.ts';
+import type { System } from './system.ts';
+
+/** Everything that needs native code. An entry point passes the implementations to `App`. */
+export interface DeviceServices {
+  secureStorage: SecureStorage;
+  keyValueStorage: KeyValueStorage;
+  files: Files;
+  pickers: Pickers;
+  links: Links;
+  system: System;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  PdfViewer: ComponentType<PdfViewerProps>;
+}
+
+export const DeviceServicesContext = createContext<DeviceServices | null>(null);
+
+export function useDeviceServices(): DeviceServices {
+  return useRequiredContext(DeviceServicesContext, 'DeviceServicesContext');
+}

@@ -1,0 +1,82 @@
+import type { TextResponse } from '@brf/contract/response';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { shareAsync } from 'expo-sharing';
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  contentType: string;
+  sizeBytes: number;
+}
+
+interface UploadRequest {
+  url: string;
+  headers: Record<string, string>;
+  file: LocalFile;
+  onProgress: (fraction: number) => void;
+}
+
+export interface Files {
+  /** Posts the file's bytes. It rejects only if no response arrives. */
+  uploadFile: (request: UploadRequest) => Promise<TextResponse>;
+  /** Streams the response body to a temporary file. */
+  saveResponse: (response: Response, name: string) => Promise<LocalFile>;
+  shareFile: (file: LocalFile) => Promise<void>;
+  /** Deletes every downloaded, picked and cached file. */
+  eraseFiles: () => Promise<void>;
+}
+
+const temporaryDirectory = new Directory(Paths.cache, 'temporary-files');
+
+/** Each file gets a directory of its own, so that it keeps `name` when it is shared. */
+function createTemporaryFile(name: string): File {
+  const directory = new Directory(temporaryDirectory, randomUUID());
+  directory.create({ intermediates: true });
+  return new File(directory, name.replace(/[/\\]|^\.+/g, '_'));
+}
+
+/** Moves a picker's output to the directory that `eraseFiles` deletes. */
+export async function adoptFile(
+  uri: string,
+  name: string,
+  contentType: string,
+): Promise<LocalFile> {
+  const file = createTemporaryFile(name);
+  await new File(uri).move(file);
+  return { uri: file.uri, name, contentType, sizeBytes: file.size };
+}
+
+export const expoFiles: Files = {
+  uploadFile: ({ url, headers, file, onProgress }) =>
+    new File(file.uri).upload(url, {
+      httpMethod: 'POST',
+      headers,
+      // A background session waits for a connection instead of failing.
+      sessionType: 'foreground',
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+    }),
+
+  async saveResponse(response, name) {
+    const file = createTemporaryFile(name);
+    file.create();
+    await response.body?.pipeTo(file.writableStream());
+    return {
+      uri: file.uri,
+      name,
+      contentType: response.headers.get('content-type') ?? '',
+      sizeBytes: file.size,
+    };
+  },
+
+  shareFile: (file) => shareAsync(file.uri, { mimeType: file.contentType, dialogTitle: file.name }),
+
+  async eraseFiles() {
+    if (temporaryDirectory.exists) {
+      temporaryDirectory.delete();
+    }
+    await Image.clearMemoryCache();
+    await Image.clearDiskCache();
+  },
+};

@@ -1,0 +1,55 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { adoptFile, type LocalFile } from './files.ts';
+
+const MAX_PHOTO_EDGE_PIXELS = 2048;
+
+export type PhotoSource = 'camera' | 'library';
+
+export interface Pickers {
+  /** Returns resized JPEG files, and none if the user cancels. */
+  pickPhotos: (source: PhotoSource, maxCount: number) => Promise<LocalFile[] | 'permission-denied'>;
+  /** Returns null if the user cancels. */
+  pickFile: (contentTypes: string[]) => Promise<LocalFile | null>;
+}
+
+/** Also converts HEIC, which the server cannot decode. */
+async function resizePhoto({
+  uri,
+  width,
+  height,
+}: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > MAX_PHOTO_EDGE_PIXELS) {
+    context.resize(
+      width > height ? { width: MAX_PHOTO_EDGE_PIXELS } : { height: MAX_PHOTO_EDGE_PIXELS },
+    );
+  }
+  const image = await context.renderAsync();
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  return adoptFile(result.uri, 'photo.jpg', 'image/jpeg');
+}
+
+export const expoPickers: Pickers = {
+  async pickPhotos(source, maxCount) {
+    // The system photo picker needs no permission.
+    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+      return 'permission-denied';
+    }
+    const { assets } =
+      source === 'camera'
+        ? await ImagePicker.launchCameraAsync()
+        : await ImagePicker.launchImageLibraryAsync({
+            allowsMultipleSelection: maxCount > 1,
+            selectionLimit: maxCount,
+          });
+    return Promise.all((assets ?? []).slice(0, maxCount).map(resizePhoto));
+  },
+
+  async pickFile(contentTypes) {
+    const { assets } = await getDocumentAsync({ type: contentTypes });
+    const asset = assets?.[0];
+    return asset === undefined ? null : adoptFile(asset.uri, asset.name, asset.mimeType ?? '');
+  },
+};

@@ -1,0 +1,79 @@
+import { signOutEndpoint } from '@brf/contract/accounts';
+import { redeemInviteEndpoint } from '@brf/contract/households';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createTestNews } from '../../../../server/test/factories/forum.ts';
+import {
+  createTestAssociation,
+  createTestEmail,
+  createTestInvite,
+  createTestResident,
+  createTestUser,
+} from '../../../../server/test/factories/members.ts';
+import { setUpServer } from '../../../test/set-up-server.ts';
+import { renderApp, waitUntilStored } from '../../../test/test-phone.tsx';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  requestSignInCode,
+  signIn,
+} from '../../../test/user-actions.ts';
+
+setUpServer();
+
+test('a wrong code stays on Sign-in and offers a new one', async () => {
+  await renderApp();
+  await requestSignInCode(createTestEmail());
+
+  await fillField('Code', 'XXXXXX');
+  await pressButton('Sign in');
+
+  expect(await screen.findByText(/The code is wrong or has expired/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+});
+
+test('an invite link opened before sign-in fills in the code', async () => {
+  const { email } = await createTestUser();
+  await renderApp(undefined, 'join?code=ABCD-EFGH-JKMN');
+
+  await signIn(email);
+
+  expect(await screen.findByDisplayValue('ABCD-EFGH-JKMN')).toBeOnTheScreen();
+});
+
+test('a revoked session returns to Sign-in', async () => {
+  const resident = await createTestResident();
+  await renderApp(resident);
+  await screen.findByText(/Brf Test/);
+
+  await resident.apiClient.callEndpoint(signOutEndpoint, {});
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('sign-out erases everything stored on the phone', async () => {
+  const resident = await createTestResident();
+  await createTestNews(resident.association, { title: 'Cached headline' });
+  const phone = await renderApp(resident);
+  await waitUntilStored(phone, 'Cached headline');
+
+  await openTab('Me');
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(phone.keyValueStorage.getStoredText()).toBe(''));
+  expect(phone.secureStorage.getStoredText()).toBe('');
+});
+
+test("switching membership shows the other association's Home", async () => {
+  const resident = await createTestResident(await createTestAssociation({ name: 'Brf Linden' }));
+  await createTestNews(resident.association, { title: 'Linden headline' });
+  const secondMembership = await resident.apiClient.callEndpoint(
+    redeemInviteEndpoint,
+    await createTestInvite(await createTestAssociation()),
+  );
+  await renderApp({ ...resident, ...secondMembership }, 'memberships');
+
+  await pressButton(/Brf Linden/);
+
+  expect(await screen.findByText('Linden headline')).toBeOnTheScreen();
+});

@@ -1,0 +1,43 @@
+import { switchMembershipEndpoint } from '@brf/contract/accounts';
+import Building from 'lucide-react-native/icons/building';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useSession } from '../../api/session-context.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+
+export function MembershipList(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const session = useSession();
+  const switchMembership = useEndpointMutation(switchMembershipEndpoint);
+  return (
+    <ListGroup>
+      {session.memberships.map(
+        ({ id, associationName, apartmentNumber, role, moveInDate, isActive }) => {
+          const isCurrent = id === session.membership?.id;
+          return (
+            <ListRow
+              key={id}
+              icon={Building}
+              title={associationName}
+              subtitle={joinDetails(
+                apartmentNumber && t('common.apartment', { apartmentNumber }),
+                !isActive && moveInDate
+                  ? t('accounts.accessFrom', { date: formatDate(moveInDate) })
+                  : t(`associations.roles.${role}`),
+              )}
+              trailing={isCurrent ? <Badge label={t('accounts.currentMembership')} /> : undefined}
+              onPress={
+                isActive && !isCurrent ? () => switchMembership({ membershipId: id }) : undefined
+              }
+            />
+          );
+        },
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,119 @@
+import { SIGN_IN_CODE_LENGTH, signInEndpoint } from '@brf/contract/accounts';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Credentials } from '../../api/use-credentials.ts';
+import { Button } from '../../ui/button.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { ScrollScreen } from '../../ui/scroll-screen.tsx';
+import { TextButton } from '../../ui/text-button.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+import { useSignInRequests } from './queries.ts';
+import { StepHeading } from './step-heading.tsx';
+import { WelcomeIllustration } from './welcome-illustration.tsx';
+
+const emailFormSchema = signInEndpoint.input.pick({ email: true });
+const codeFormSchema = signInEndpoint.input.pick({ code: true });
+
+interface SignInScreenProps {
+  onSignedIn: (credentials: Credentials) => Promise<void>;
+}
+
+function WelcomeStep({ onStart }: { onStart: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen footer={<Button label={t('accounts.signIn')} onPress={onStart} />}>
+      <WelcomeIllustration />
+      <Text variant="title" align="center">
+        {t('accounts.appName')}
+      </Text>
+      <Text colour="textMuted" align="center">
+        {t('accounts.tagline')}
+      </Text>
+    </ScrollScreen>
+  );
+}
+
+function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const { requestCode } = useSignInRequests();
+  const form = useZodForm(emailFormSchema, { email: '' });
+  const submitForm = form.handleSubmit(async ({ email }) => {
+    await requestCode(email);
+    onCodeSent(email);
+  });
+  return (
+    <ScrollScreen footer={<Button label={t('accounts.sendCode')} onPress={submitForm} />}>
+      <StepHeading
+        icon={AtSign}
+        title={t('accounts.emailTitle')}
+        message={t('accounts.emailMessage')}
+      />
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('accounts.email')}
+        invalidMessage={t('accounts.emailInvalid')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+      />
+    </ScrollScreen>
+  );
+}
+
+function CodeStep({
+  email,
+  onChangeEmail,
+  onSignedIn,
+}: SignInScreenProps & { email: string; onChangeEmail: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { showSuccess } = useFeedback();
+  const { requestCode, signIn } = useSignInRequests();
+  const form = useZodForm(codeFormSchema, { code: '' });
+  const submitForm = form.handleSubmit(async ({ code }) => onSignedIn(await signIn(email, code)));
+
+  async function resendCode(): Promise<void> {
+    await requestCode(email);
+    form.reset();
+    showSuccess(t('accounts.codeResent'));
+  }
+
+  return (
+    <ScrollScreen footer={<Button label={t('accounts.signIn')} onPress={submitForm} />}>
+      <StepHeading
+        icon={MailOpen}
+        title={t('accounts.codeTitle')}
+        message={t('accounts.codeMessage', { email })}
+      />
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('accounts.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        maxLength={SIGN_IN_CODE_LENGTH}
+        autoFocus
+      />
+      <TextButton label={t('accounts.resendCode')} onPress={resendCode} />
+      <TextButton label={t('accounts.changeEmail')} onPress={onChangeEmail} />
+    </ScrollScreen>
+  );
+}
+
+export function SignInScreen({ onSignedIn }: SignInScreenProps): ReactNode {
+  const [hasStarted, setHasStarted] = useState(false);
+  const [email, setEmail] = useState<string | null>(null);
+  if (!hasStarted) {
+    return <WelcomeStep onStart={() => setHasStarted(true)} />;
+  }
+  if (email === null) {
+    return <EmailStep onCodeSent={setEmail} />;
+  }
+  return <CodeStep email={email} onChangeEmail={() => setEmail(null)} onSignedIn={onSignedIn} />;
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { type IconSource, IconTile } from '../../ui/icon.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { spacing } from '../../ui/theme.ts';
+
+interface StepHeadingProps {
+  icon: IconSource;
+  title: string;
+  message: string;
+}
+
+/** The heading of a step before Home. */
+export function StepHeading({ icon, title, message }: StepHeadingProps): ReactNode {
+  return (
+    <Column gap="md" style={{ paddingTop: spacing.xxl }}>
+      <IconTile icon={icon} isLarge />
+      <Text variant="title">{title}</Text>
+      <Text colour="textMuted">{message}</Text>
+    </Column>
+  );
+}

@@ -1,0 +1,56 @@
+import { updateAssociationEndpoint } from '@brf/contract/associations';
+import type { ParsedInput } from '@brf/contract/endpoint';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useMembership } from '../../api/session-context.ts';
+import { ChoiceField } from '../../ui/form/choice-field.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { useFeedback } from '../../ui/use-feedback.ts';
+
+const SUGGESTED_TIME_ZONES = ['Europe/Stockholm', 'Europe/Helsinki', 'Europe/London'];
+
+export function AssociationSettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const { association } = useMembership();
+  const updateAssociation = useEndpointMutation(updateAssociationEndpoint);
+  const form = useZodForm(updateAssociationEndpoint.input, association);
+  const timeZones = [...new Set([...SUGGESTED_TIME_ZONES, association.timeZone])];
+
+  async function saveSettings(
+    values: ParsedInput<typeof updateAssociationEndpoint>,
+  ): Promise<void> {
+    await updateAssociation(values);
+    showSuccess(t('common.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveSettings}>
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('associations.name')}
+        autoCapitalize="words"
+      />
+      <TextField
+        control={form.control}
+        name="organisationNumber"
+        label={t('associations.organisationNumber')}
+        invalidMessage={t('associations.organisationNumberInvalid')}
+        inputMode="numeric"
+      />
+      <ChoiceField
+        control={form.control}
+        name="timeZone"
+        label={t('associations.timeZone')}
+        options={timeZones.map((value) => ({ value, label: value.replace('Europe/', '') }))}
+      />
+    </FormScreen>
+  );
+}

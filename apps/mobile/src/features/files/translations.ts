@@ -1,0 +1,47 @@
+const en = {
+  photos: 'Photos',
+  photo: 'Photo {{number}} of {{total}}',
+  previousPhoto: 'Previous photo',
+  nextPhoto: 'Next photo',
+  choosePhotos: 'Choose photos',
+  takePhoto: 'Take a photo',
+  removePhoto: 'Remove photo {{number}}',
+  permissionDenied:
+    'The app has no access to your camera or photos. You can continue without photos, or allow access in the settings.',
+  openSettings: 'Open settings',
+  file: 'Document',
+  cannotDisplay: 'The file cannot be shown here',
+  cannotDisplayHint: 'Share it to open it in another app.',
+  errors: {
+    FILE_TOO_LARGE: 'The file is larger than {{maxMegabytes}} MB.',
+    UPLOAD_INTERRUPTED: 'The upload was interrupted. Try again.',
+    PHOTO_INVALID: 'The photo could not be read. Choose a JPEG, PNG or WebP image.',
+    PHOTO_TOO_MANY_PIXELS: 'The photo is larger than {{maxMegapixels}} megapixels.',
+    DOCUMENT_TYPE_UNSUPPORTED: 'Choose a PDF file, or a JPEG, PNG or WebP image.',
+  },
+};
+
+const sv: typeof en = {
+  photos: 'Bilder',
+  photo: 'Bild {{number}} av {{total}}',
+  previousPhoto: 'Föregående bild',
+  nextPhoto: 'Nästa bild',
+  choosePhotos: 'Välj bilder',
+  takePhoto: 'Ta en bild',
+  removePhoto: 'Ta bort bild {{number}}',
+  permissionDenied:
+    'Appen har inte tillgång till din kamera eller dina bilder. Du kan fortsätta utan bilder eller ge tillgång i inställningarna.',
+  openSettings: 'Öppna inställningar',
+  file: 'Dokument',
+  cannotDisplay: 'Filen kan inte visas här',
+  cannotDisplayHint: 'Dela den för att öppna den i en annan app.',
+  errors: {
+    FILE_TOO_LARGE: 'Filen är större än {{maxMegabytes}} MB.',
+    UPLOAD_INTERRUPTED: 'Uppladdningen avbröts. Försök igen.',
+    PHOTO_INVALID: 'Bilden gick inte att läsa. Välj en JPEG-, PNG- eller WebP-bild.',
+    PHOTO_TOO_MANY_PIXELS: 'Bilden är större än {{maxMegapixels}} megapixel.',
+    DOCUMENT_TYPE_UNSUPPORTED: 'Välj en PDF-fil eller en JPEG-, PNG- eller WebP-bild.',
+  },
+};
+
+export const filesTranslations = { en, sv };

@@ -1,0 +1,163 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createTestComment,
+  createTestNews,
+  createTestPost,
+} from '../../../../server/test/factories/forum.ts';
+import {
+  createTestResident,
+  setTestModuleEnabled,
+} from '../../../../server/test/factories/members.ts';
+import { setUpServer } from '../../../test/set-up-server.ts';
+import { renderApp, restartApp, waitUntilStored } from '../../../test/test-phone.tsx';
+import { fillField, pressButton, setSwitch } from '../../../test/user-actions.ts';
+
+setUpServer();
+
+test("a neighbour's comment appears live", async () => {
+  const resident = await createTestResident();
+  const post = await createTestPost(resident);
+  await renderApp(resident, `posts/${post.id}`);
+  await screen.findByText('No comments yet');
+
+  await createTestComment(await createTestResident(resident.association), post, 'It is ours');
+
+  expect(await screen.findByText('It is ours')).toBeOnTheScreen();
+});
+
+test('an author edits a comment', async () => {
+  const resident = await createTestResident();
+  const post = await createTestPost(resident);
+  await createTestComment(resident, post);
+  await renderApp(resident, `posts/${post.id}`);
+
+  await pressButton('Comment options');
+  await pressButton('Edit');
+  await fillField('Text', 'Corrected');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Corrected')).toBeOnTheScreen();
+});
+
+test('a post that an admin removes shows "Removed by the board"', async () => {
+  const resident = await createTestResident();
+  const post = await createTestPost(resident);
+  await renderApp(resident.association.admin, `posts/${post.id}`);
+
+  await pressButton('Post options');
+  await pressButton('Remove as the board');
+
+  expect(await screen.findByText('Removed by the board')).toBeOnTheScreen();
+});
+
+test('an admin publishes pinned news', async () => {
+  const { association } = await createTestResident();
+  await renderApp(association.admin, 'news');
+
+  await pressButton('Write news');
+  await fillField('Headline', 'Water off on Tuesday');
+  await fillField('Text', 'From 9 to 12.');
+  await setSwitch('Pin to the top', true);
+  await pressButton('Publish');
+
+  expect(
+    await screen.findByRole('button', { name: /Pinned.*Water off on Tuesday/ }),
+  ).toBeOnTheScreen();
+});
+
+test('a resident has no options on news', async () => {
+  const resident = await createTestResident();
+  const news = await createTestNews(resident.association, { body: 'News text' });
+
+  await renderApp(resident, `posts/${news.id}`);
+
+  await screen.findByText('No comments yet');
+  expect(screen.queryByLabelText('Post options')).not.toBeOnTheScreen();
+});
+
+test('disabling the forum removes its tab at once', async () => {
+  const resident = await createTestResident();
+  await renderApp(resident, 'forum');
+  await screen.findByText('No posts yet');
+
+  await setTestModuleEnabled(resident.association.admin, 'forum', false);
+
+  await screen.findByText(/Brf Test/);
+  expect(screen.queryByText('Forum')).not.toBeOnTheScreen();
+});
+
+test('a link to a disabled module opens Home', async () => {
+  const resident = await createTestResident();
+  await setTestModuleEnabled(resident.association.admin, 'forum', false);
+
+  await renderApp(resident, 'forum/new');
+
+  expect(await screen.findByText(/Brf Test/)).toBeOnTheScreen();
+});
+
+test('cached posts show with the Offline banner after a restart', async () => {
+  const resident = await createTestResident();
+  await createTestPost(resident, { body: 'Cached post' });
+  const phone = await renderApp(resident, 'forum');
+  await waitUntilStored(phone, 'Cached post');
+  phone.network.goOffline();
+
+  await restartApp(phone, 'forum');
+
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  expect(await screen.findByText('Cached post')).toBeOnTheScreen();
+});
+
+test('posting is disabled until the connection returns', async () => {
+  const phone = await renderApp(await createTestResident(), 'forum/new');
+  await fillField('Text', 'Draft');
+
+  phone.network.goOffline();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled());
+
+  phone.network.goOnline();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Publish' })).toBeEnabled());
+});
+
+test('a draft survives a restart', async () => {
+  const phone = await renderApp(await createTestResident(), 'forum/new');
+  await fillField('Text', 'Unfinished post');
+
+  await restartApp(phone, 'forum/new');
+
+  expect(await screen.findByDisplayValue('Unfinished post')).toBeOnTheScreen();
+});
+
+test('publishing clears the draft', async () => {
+  await renderApp(await createTestResident(), 'forum');
+  await pressButton('Write');
+  await fillField('Text', 'Finished post');
+  await pressButton('Publish');
+
+  await pressButton('Write');
+
+  expect(await screen.findByLabelText('Text')).toHaveDisplayValue('');
+});
+
+test('a heart is rolled back when the request fails', async () => {
+  const resident = await createTestResident();
+  await createTestPost(resident);
+  const phone = await renderApp(resident, 'forum');
+  await screen.findByLabelText('Like, 0');
+  phone.network.goOffline();
+
+  await pressButton('Like, 0');
+
+  await screen.findByText(/No connection/);
+  expect(await screen.findByLabelText('Like, 0')).toBeOnTheScreen();
+});
+
+test('a denied photo permission offers the device settings', async () => {
+  const phone = await renderApp(await createTestResident(), 'forum/new');
+  phone.pickers.photos = 'permission-denied';
+
+  await pressButton('Take a photo');
+  await pressButton('Open settings');
+
+  expect(phone.links.hasOpenedSettings).toBe(true);
+});

@@ -1,0 +1,60 @@
+import { getHomeEndpoint } from '@brf/contract/home';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useMembership, useSession } from '../../api/session-context.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Column } from '../../ui/layout.tsx';
+import { QueryView } from '../../ui/query-view.tsx';
+import { ScrollScreen } from '../../ui/scroll-screen.tsx';
+import { Caption, Text } from '../../ui/text.tsx';
+import { HomeNews } from './home-news.tsx';
+import { HomeTiles } from './home-tiles.tsx';
+import { SetupChecklist } from './setup-checklist.tsx';
+
+function getDayPeriod(localTime: string): 'morning' | 'day' | 'evening' {
+  if (localTime >= '18:00') {
+    return 'evening';
+  }
+  return localTime >= '05:00' && localTime < '10:00' ? 'morning' : 'day';
+}
+
+function Greeting(): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { user } = useSession();
+  const { association, apartmentNumber } = useMembership();
+  const dayPeriod = getDayPeriod(formatTime(new Date().toISOString()));
+  return (
+    <Column>
+      <Caption>
+        {joinDetails(
+          association.name,
+          apartmentNumber && t('common.apartment', { apartmentNumber }),
+        )}
+      </Caption>
+      <Text variant="title">
+        {t(`home.greetings.${dayPeriod}`, { name: user.name.split(' ')[0] })}
+      </Text>
+    </Column>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const query = useEndpointQuery(getHomeEndpoint, {});
+  return (
+    <ScrollScreen onRefresh={query.refetch}>
+      <Greeting />
+      <QueryView query={query}>
+        {(home) => (
+          <>
+            {home.setupProgress && <SetupChecklist progress={home.setupProgress} />}
+            <HomeNews news={home.news} />
+          </>
+        )}
+      </QueryView>
+      <HomeTiles />
+    </ScrollScreen>
+  );
+}

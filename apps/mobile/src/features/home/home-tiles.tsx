@@ -1,0 +1,55 @@
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useMenuEntries } from '../../navigation/menu.tsx';
+import type { MenuItem } from '../../navigation/screen-definition.ts';
+import { Icon } from '../../ui/icon.tsx';
+import { Text } from '../../ui/text.tsx';
+import { radii, spacing, useColours } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+
+const MIN_TILE_WIDTH = 108;
+const MAX_COLUMN_COUNT = 3;
+
+const tiles: MenuItem[] = [
+  { screen: 'News', titleKey: 'forum.news', icon: Megaphone },
+  { screen: 'Admin', titleKey: 'associations.admin', icon: ShieldCheck },
+];
+
+export function HomeTiles(): ReactNode {
+  const colours = useColours();
+  const entries = useMenuEntries(tiles);
+  const { width, fontScale } = useWindowDimensions();
+  const fittingCount = Math.floor((width - 2 * spacing.lg) / (MIN_TILE_WIDTH * fontScale));
+  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
+  return (
+    <View style={styles.grid}>
+      {entries.map(({ title, icon, onPress }) => (
+        <View
+          key={title}
+          style={{ width: `${Math.floor(10_000 / columnCount) / 100}%`, padding: spacing.xs }}
+        >
+          <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: colours.surface }]}>
+            <Icon icon={icon} colour="primary" size={24} />
+            <Text variant="captionLabel" align="center">
+              {title}
+            </Text>
+          </Touchable>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.card,
+  },
+});

@@ -1,0 +1,64 @@
+import { createApartmentInviteEndpoint, getApartmentEndpoint } from '@brf/contract/households';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { Button } from '../../ui/button.tsx';
+import { DetailRow } from '../../ui/detail-row.tsx';
+import { Card } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { QueryScreen } from '../../ui/scroll-screen.tsx';
+import { HouseholdSections } from './household-sections.tsx';
+import { InviteButton } from './invite-button.tsx';
+
+export function ApartmentScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const { apartmentId } = useRouteParams<'Apartment'>();
+  const query = useEndpointQuery(getApartmentEndpoint, { apartmentId });
+  const createInvite = useEndpointMutation(createApartmentInviteEndpoint);
+  return (
+    <QueryScreen
+      query={query}
+      renderFooter={({ memberCount }) =>
+        memberCount === 0 && (
+          <InviteButton
+            label={t('households.inviteHousehold')}
+            createInvite={(id) => createInvite({ id, apartmentId })}
+          />
+        )
+      }
+    >
+      {(apartment) => (
+        <>
+          <Card>
+            <DetailRow label={t('households.apartmentNumber')} value={apartment.apartmentNumber} />
+            <DetailRow
+              label={t('households.streetAddress')}
+              value={apartment.streetAddress || '–'}
+            />
+            <DetailRow
+              label={t('households.nationalNumber')}
+              value={apartment.nationalApartmentNumber || '–'}
+            />
+            <DetailRow
+              label={t('households.moveInDate')}
+              value={formatDate(apartment.moveInDate)}
+            />
+            <Button
+              variant="secondary"
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('EditApartment', { apartmentId })}
+            />
+          </Card>
+          <HouseholdSections household={apartment.household} />
+          {apartment.memberCount > 0 && <Notice message={t('households.householdInvitesItself')} />}
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { redeemInviteEndpoint } from '@brf/contract/households';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useSession, useSignOut } from '../../api/session-context.ts';
+import type { LinkQueue } from '../../navigation/link-queue.ts';
+import { Button } from '../../ui/button.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { ScrollScreen } from '../../ui/scroll-screen.tsx';
+import { TextButton } from '../../ui/text-button.tsx';
+import { MembershipList } from '../accounts/membership-list.tsx';
+import { StepHeading } from '../accounts/step-heading.tsx';
+import { InviteFields } from './invite-fields.tsx';
+
+/** Shown while the session has no active membership. An invite link fills in the code. */
+export function FirstJoinScreen({ linkQueue }: { linkQueue: LinkQueue }): ReactNode {
+  const { t } = useTranslation();
+  const { memberships } = useSession();
+  const signOut = useSignOut();
+  const redeemInvite = useEndpointMutation(redeemInviteEndpoint);
+  const { control, handleSubmit, setValue } = useZodForm(redeemInviteEndpoint.input, {
+    code: '',
+    apartmentNumber: '',
+  });
+
+  useEffect(() => {
+    function fillCode(url: string | null): void {
+      const code = url?.match(/join\?code=([\w-]+)/)?.[1];
+      if (code !== undefined) {
+        setValue('code', code);
+      }
+    }
+    fillCode(linkQueue.takePendingUrl());
+    return linkQueue.subscribe(fillCode);
+  }, [linkQueue, setValue]);
+
+  return (
+    <ScrollScreen
+      footer={
+        <Button
+          label={t('households.join')}
+          onPress={handleSubmit(redeemInvite)}
+          requiresConnection
+        />
+      }
+    >
+      <StepHeading
+        icon={KeyRound}
+        title={t('households.joinTitle')}
+        message={t('households.joinMessage')}
+      />
+      {memberships.length > 0 && <MembershipList />}
+      <InviteFields control={control} />
+      <TextButton label={t('accounts.signOut')} onPress={signOut} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { type Household, revokeInviteEndpoint } from '@brf/contract/households';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Avatar } from '../../ui/avatar.tsx';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Section } from '../../ui/section.tsx';
+import { TextButton } from '../../ui/text-button.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+
+export function HouseholdSections({ household }: { household: Household }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, getLocalDate } = useFormatters();
+  const { confirmAction } = useFeedback();
+  const revokeInvite = useEndpointMutation(revokeInviteEndpoint);
+
+  async function confirmRevoke(inviteId: string): Promise<void> {
+    if (
+      await confirmAction({
+        title: t('households.revokeQuestion'),
+        confirmLabel: t('households.revoke'),
+      })
+    ) {
+      await revokeInvite({ inviteId });
+    }
+  }
+
+  return (
+    <>
+      <Section title={t('households.members')}>
+        {household.members.length === 0 ? (
+          <Notice message={t('households.noMembers')} />
+        ) : (
+          <ListGroup>
+            {household.members.map(({ id, name, role }) => (
+              <ListRow
+                key={id}
+                leading={<Avatar name={name} />}
+                title={name}
+                subtitle={t(`associations.roles.${role}`)}
+              />
+            ))}
+          </ListGroup>
+        )}
+      </Section>
+      {household.invites.length > 0 && (
+        <Section title={t('households.invites')}>
+          <ListGroup>
+            {household.invites.map(({ id, createdAt, expiresAt }) => (
+              <ListRow
+                key={id}
+                title={t('households.inviteCreated', { date: formatDate(getLocalDate(createdAt)) })}
+                subtitle={t('households.inviteExpires', {
+                  date: formatDate(getLocalDate(expiresAt)),
+                })}
+                trailing={
+                  <TextButton label={t('households.revoke')} onPress={() => confirmRevoke(id)} />
+                }
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ImportMode } from '@brf/contract/spreadsheets';
+import { useNavigation } from '@react-navigation/native';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../device/device-services.ts';
+import type { LocalFile } from '../../device/files.ts';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { ScrollScreen } from '../../ui/scroll-screen.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+
+interface ImportScreenProps<Result> {
+  title: string;
+  instructions: string;
+  importFile: (file: LocalFile, mode: ImportMode) => Promise<Result>;
+  renderPreview: (result: Result) => ReactNode;
+}
+
+/** The flow of every file import: choose a file, check the preview, save. */
+export function ImportScreen<Result>({
+  title,
+  instructions,
+  importFile,
+  renderPreview,
+}: ImportScreenProps<Result>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { pickers } = useDeviceServices();
+  const { showSuccess } = useFeedback();
+  const [preview, setPreview] = useState<{ file: LocalFile; result: Result } | null>(null);
+
+  async function chooseFile(): Promise<void> {
+    // Phones report many different content types for CSV, so the server decides.
+    const file = await pickers.pickFile(['*/*']);
+    if (file !== null) {
+      setPreview(null);
+      setPreview({ file, result: await importFile(file, 'preview') });
+    }
+  }
+
+  async function saveImport(file: LocalFile): Promise<void> {
+    await importFile(file, 'save');
+    showSuccess(t('spreadsheets.imported'));
+    navigation.goBack();
+  }
+
+  return (
+    <ScrollScreen
+      footer={
+        <>
+          {preview && (
+            <Button
+              label={t('spreadsheets.import')}
+              onPress={() => saveImport(preview.file)}
+              requiresConnection
+            />
+          )}
+          <Button
+            variant={preview ? 'secondary' : 'primary'}
+            label={t(preview ? 'spreadsheets.chooseAnotherFile' : 'spreadsheets.chooseFile')}
+            onPress={chooseFile}
+            requiresConnection
+          />
+        </>
+      }
+    >
+      {preview === null ? (
+        <EmptyState icon={FileSpreadsheet} title={title} message={instructions} />
+      ) : (
+        <>
+          <Notice message={t('spreadsheets.previewHint', { fileName: preview.file.name })} />
+          {renderPreview(preview.result)}
+        </>
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,121 @@
+import type { TFunction } from 'i18next';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** `date` is `YYYY-MM-DD`. `timestamp` is ISO 8601, and is shown in the association's time zone. */
+export interface Formatters {
+  getToday: () => string;
+  getLocalDate: (timestamp: string) => string;
+  /** `9 Jan`, with the year unless it is the current one. */
+  formatDate: (date: string) => string;
+  /** `Today`, `Tomorrow`, `Yesterday` or `Sat 9 Jan`. */
+  formatDay: (date: string) => string;
+  /** `17:00` */
+  formatTime: (timestamp: string) => string;
+  /** `Today 17:00` */
+  formatDayAndTime: (timestamp: string) => string;
+  /** `12 min`, `2 h` or the day. */
+  formatAge: (timestamp: string) => string;
+  /** Any other format of a calendar date, such as a weekday or a month name. */
+  formatDateWith: (date: string, options: Intl.DateTimeFormatOptions) => string;
+}
+
+// Creating an Intl.DateTimeFormat is slow on Hermes.
+const formatsByKey = new Map<string, Intl.DateTimeFormat>();
+
+function formatInstant(
+  locale: string,
+  isoText: string,
+  options: Intl.DateTimeFormatOptions,
+): string {
+  const key = JSON.stringify([locale, options]);
+  const format = formatsByKey.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  formatsByKey.set(key, format);
+  return format.format(new Date(isoText));
+}
+
+export function capitaliseText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function createFormatters(t: TFunction, language: string, timeZone: string): Formatters {
+  const locale = language === 'sv' ? 'sv-SE' : 'en-GB';
+
+  function formatDateWith(date: string, options: Intl.DateTimeFormatOptions): string {
+    return formatInstant(locale, date, { ...options, timeZone: 'UTC' });
+  }
+
+  function getLocalDate(timestamp: string): string {
+    // The Swedish numeric date format is YYYY-MM-DD.
+    return formatInstant('sv-SE', timestamp, {
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      timeZone,
+    });
+  }
+
+  function getToday(): string {
+    return getLocalDate(new Date().toISOString());
+  }
+
+  function formatDate(date: string): string {
+    const isCurrentYear = date.slice(0, 4) === getToday().slice(0, 4);
+    return formatDateWith(date, {
+      day: 'numeric',
+      month: 'short',
+      year: isCurrentYear ? undefined : 'numeric',
+    });
+  }
+
+  function formatDay(date: string): string {
+    switch ((Date.parse(date) - Date.parse(getToday())) / DAY_MS) {
+      case -1:
+        return t('time.yesterday');
+      case 0:
+        return t('time.today');
+      case 1:
+        return t('time.tomorrow');
+      default:
+        return `${capitaliseText(formatDateWith(date, { weekday: 'short' }))} ${formatDate(date)}`;
+    }
+  }
+
+  function formatTime(timestamp: string): string {
+    return formatInstant('sv-SE', timestamp, {
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+      timeZone,
+    });
+  }
+
+  function formatDayAndTime(timestamp: string): string {
+    return `${formatDay(getLocalDate(timestamp))} ${formatTime(timestamp)}`;
+  }
+
+  function formatAge(timestamp: string): string {
+    const minuteCount = Math.floor((Date.now() - Date.parse(timestamp)) / MINUTE_MS);
+    if (minuteCount < 1) {
+      return t('time.now');
+    }
+    if (minuteCount < 60) {
+      return t('time.minutes', { count: minuteCount });
+    }
+    return minuteCount < 24 * 60
+      ? t('time.hours', { count: Math.floor(minuteCount / 60) })
+      : formatDay(getLocalDate(timestamp));
+  }
+
+  return {
+    getToday,
+    getLocalDate,
+    formatDate,
+    formatDay,
+    formatTime,
+    formatDayAndTime,
+    formatAge,
+    formatDateWith,
+  };
+}

@@ -1,0 +1,43 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { ApiProvider } from '../api/api-context.tsx';
+import { QueryCacheProvider } from '../api/query-cache.tsx';
+import { useCredentials } from '../api/use-credentials.ts';
+import { useDeviceServices } from '../device/device-services.ts';
+import { SignInScreen } from '../features/accounts/sign-in-screen.tsx';
+import { LinkQueue } from './link-queue.ts';
+import { SessionGate } from './session-gate.tsx';
+
+/** Shows Sign-in without credentials. Other credentials get a new connection and a new query cache. */
+export function SignInGate({ serverUrl }: { serverUrl: string }): ReactNode {
+  const { links } = useDeviceServices();
+  const { credentials, saveCredentials, eraseCredentials } = useCredentials();
+  const [linkQueue] = useState(() => new LinkQueue());
+  useEffect(() => links.subscribeToUrls((url) => linkQueue.pushUrl(url)), [links, linkQueue]);
+
+  if (credentials === undefined) {
+    return null;
+  }
+  return (
+    <ApiProvider
+      key={`${credentials?.token}:${credentials?.membershipId}`}
+      serverUrl={serverUrl}
+      token={credentials?.token ?? null}
+      onUnauthenticated={() => void eraseCredentials()}
+    >
+      {credentials === null ? (
+        <SignInScreen onSignedIn={saveCredentials} />
+      ) : (
+        <QueryCacheProvider membershipId={credentials.membershipId}>
+          <SessionGate
+            membershipId={credentials.membershipId}
+            linkQueue={linkQueue}
+            onMembershipChange={(membershipId) =>
+              void saveCredentials({ ...credentials, membershipId })
+            }
+            onSignedOut={eraseCredentials}
+          />
+        </QueryCacheProvider>
+      )}
+    </ApiProvider>
+  );
+}

@@ -1,0 +1,59 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { type ReactNode, useState } from 'react';
+import { Button } from './button.tsx';
+import { IconButton } from './icon-button.tsx';
+import type { IconSource } from './icon.tsx';
+import { Sheet } from './sheet.tsx';
+import type { LabelledAction } from './text-button.tsx';
+import { useFeedback } from './use-feedback.ts';
+
+export interface MenuAction extends LabelledAction {
+  icon: IconSource;
+  /** Marks the action as destructive. The question is asked before it runs. */
+  confirmation?: string;
+}
+
+/** A "more" button that opens a sheet of actions. It renders nothing if there are none. */
+export function ActionMenu({
+  title,
+  actions,
+}: {
+  title: string;
+  actions: MenuAction[];
+}): ReactNode {
+  const { confirmAction, showError } = useFeedback();
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function selectAction({ label, confirmation, onPress }: MenuAction): Promise<void> {
+    if (
+      confirmation !== undefined &&
+      !(await confirmAction({ title: confirmation, confirmLabel: label }))
+    ) {
+      return;
+    }
+    setIsOpen(false);
+    await Promise.resolve(onPress()).catch(showError);
+  }
+
+  if (actions.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={title} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          {actions.map((action) => (
+            <Button
+              key={action.label}
+              label={action.label}
+              icon={action.icon}
+              variant={action.confirmation === undefined ? 'secondary' : 'danger'}
+              onPress={() => selectAction(action)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { Chips, type Option } from '../chips.tsx';
+import { FieldFrame, type FieldProps } from './field.tsx';
+
+type ChoiceValue = string | number | boolean | null | undefined;
+
+export function ChoiceField<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+}: FieldProps<Input, Output, ChoiceValue> & { options: Option<ChoiceValue>[] }): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+      <Chips options={options} value={field.value} onChange={field.onChange} />
+    </FieldFrame>
+  );
+}

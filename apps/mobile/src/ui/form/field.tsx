@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
+import { ErrorText } from '../error-text.tsx';
+import { Column } from '../layout.tsx';
+import { Caption, Text } from '../text.tsx';
+
+/** The props of a form field whose value has the type `Value`. */
+export interface FieldProps<Input extends FieldValues, Output, Value> {
+  control: Control<Input, unknown, Output>;
+  name: FieldPathByValue<Input, Value>;
+  label: string;
+  hint?: string;
+}
+
+interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  errorMessage?: string;
+  children: ReactNode;
+}
+
+export function FieldFrame({ label, hint, errorMessage, children }: FieldFrameProps): ReactNode {
+  return (
+    <Column gap="xs">
+      <Text variant="label">{label}</Text>
+      {children}
+      <ErrorText message={errorMessage} />
+      {hint !== undefined && <Caption>{hint}</Caption>}
+    </Column>
+  );
+}

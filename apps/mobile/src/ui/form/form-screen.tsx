@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../button.tsx';
+import { ErrorText } from '../error-text.tsx';
+import { ProgressBar } from '../progress-bar.tsx';
+import { ScrollScreen } from '../scroll-screen.tsx';
+import { useDiscardGuard } from './use-discard-guard.ts';
+
+interface FormScreenProps<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>;
+  submitLabel: string;
+  /** Saves the values and navigates away. If it throws, the form shows the error and keeps its input. */
+  onSubmit: (values: Output) => Promise<unknown>;
+  /** From `useFileUploader`. */
+  uploadProgress?: number | null;
+  /** The input is stored as a draft, so leaving needs no confirmation. */
+  hasStoredDraft?: boolean;
+  children: ReactNode;
+}
+
+export function FormScreen<Input extends FieldValues, Output>({
+  form,
+  submitLabel,
+  onSubmit,
+  uploadProgress = null,
+  hasStoredDraft = false,
+  children,
+}: FormScreenProps<Input, Output>): ReactNode {
+  const { t } = useTranslation();
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
+    control: form.control,
+  });
+  useDiscardGuard(isDirty && !hasStoredDraft && !isSubmitting && !isSubmitSuccessful);
+  return (
+    <ScrollScreen
+      footer={
+        <>
+          {uploadProgress !== null && (
+            <ProgressBar label={t('common.uploading')} fraction={uploadProgress} />
+          )}
+          {Object.keys(errors).length > 0 && <ErrorText message={t('validation.summary')} />}
+          <Button label={submitLabel} onPress={form.handleSubmit(onSubmit)} requiresConnection />
+        </>
+      }
+    >
+      {children}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { ListGroup } from '../list-row.tsx';
+import { SwitchRow } from '../switch-row.tsx';
+import type { FieldProps } from './field.tsx';
+
+export function SwitchField<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+}: FieldProps<Input, Output, boolean | undefined>): ReactNode {
+  const { field } = useController({ control, name });
+  return (
+    <ListGroup>
+      <SwitchRow title={label} subtitle={hint} value={field.value} onChange={field.onChange} />
+    </ListGroup>
+  );
+}

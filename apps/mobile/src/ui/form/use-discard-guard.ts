@@ -1,0 +1,22 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../use-feedback.ts';
+
+/** Asks before the user leaves the screen while `hasUnsavedInput` is true. */
+export function useDiscardGuard(hasUnsavedInput: boolean): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirmAction } = useFeedback();
+
+  async function confirmDiscard(leaveScreen: () => void): Promise<void> {
+    if (
+      await confirmAction({ title: t('common.discardQuestion'), confirmLabel: t('common.discard') })
+    ) {
+      leaveScreen();
+    }
+  }
+  usePreventRemove(
+    hasUnsavedInput,
+    ({ data }) => void confirmDiscard(() => navigation.dispatch(data.action)),
+  );
+}

@@ -1,0 +1,34 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+function translateIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
+  if (issue.input === '' || issue.input === undefined || issue.input === null) {
+    return t('validation.required');
+  }
+  if (issue.code === 'too_big') {
+    return t(issue.origin === 'string' ? 'validation.maxLength' : 'validation.maximum', {
+      limit: issue.maximum,
+    });
+  }
+  if (issue.code === 'too_small') {
+    return t(issue.origin === 'string' ? 'validation.minLength' : 'validation.minimum', {
+      limit: issue.minimum,
+    });
+  }
+  return t('validation.invalid');
+}
+
+/** Creates a form that is validated by `schema`, normally an endpoint's input, with translated errors. */
+export function useZodForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+): UseFormReturn<Input, unknown, Output> {
+  const { t } = useTranslation();
+  return useForm({
+    resolver: zodResolver(schema, { error: (issue) => translateIssue(t, issue) }),
+    defaultValues,
+  });
+}

@@ -1,0 +1,92 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Icon, type IconSource, IconTile } from './icon.tsx';
+import { Column } from './layout.tsx';
+import { Caption, Text } from './text.tsx';
+import { radii, spacing, type Tone, useColours } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+import { type Action, useAction } from './use-action.ts';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconSource;
+  tone?: Tone;
+  /** An alternative to `icon`, such as an avatar. */
+  leading?: ReactNode;
+  /** Replaces the chevron. It can be a control only if the row has no `onPress`. */
+  trailing?: ReactNode;
+  onPress?: Action;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+}: ListRowProps): ReactNode {
+  const style = [styles.row, { borderTopColor: useColours().border }];
+  const { runAction, isPending } = useAction(() => onPress?.());
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Column isFlexible>
+        <Text variant="label">{title}</Text>
+        {subtitle ? <Caption>{subtitle}</Caption> : null}
+      </Column>
+      {isPending ? (
+        <ActivityIndicator />
+      ) : (
+        (trailing ?? (onPress && <Icon icon={ChevronRight} size={20} />))
+      )}
+    </>
+  );
+  return onPress ? (
+    <Touchable aria-busy={isPending} onPress={runAction} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}
+
+interface ListGroupProps {
+  children: ReactNode;
+  /** A virtualised list renders one group per row, and rounds only the first and the last. */
+  isStart?: boolean;
+  isEnd?: boolean;
+}
+
+/** A card of `ListRow` elements. It clips the first row's top border. */
+export function ListGroup({ children, isStart = true, isEnd = true }: ListGroupProps): ReactNode {
+  const colours = useColours();
+  return (
+    <View
+      style={[
+        { backgroundColor: colours.surface, overflow: 'hidden' },
+        isStart && styles.groupStart,
+        isEnd && styles.groupEnd,
+      ]}
+    >
+      <View style={isStart && { marginTop: -1 }}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+  },
+  groupStart: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  groupEnd: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+});

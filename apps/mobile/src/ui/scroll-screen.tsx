@@ -1,0 +1,89 @@
+import { type ReactNode, useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getVisibleData } from '../api/visible-data.ts';
+import { Column } from './layout.tsx';
+import { type QueryState, QueryView } from './query-view.tsx';
+import { Screen } from './screen.tsx';
+import { spacing, useColours } from './theme.ts';
+import { type Action, useAction } from './use-action.ts';
+
+interface ScrollScreenProps {
+  children: ReactNode;
+  /** The primary action. It stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?: Action;
+}
+
+export function ScrollScreen({ children, footer, onRefresh }: ScrollScreenProps): ReactNode {
+  const colours = useColours();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const refresh = useAction(() => onRefresh?.());
+  return (
+    <Screen avoidsKeyboard={false}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={
+          onRefresh && (
+            <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.runAction} />
+          )
+        }
+        style={{ flex: 1 }}
+        contentContainerStyle={{ padding: spacing.lg, gap: spacing.lg }}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <Column
+            gap="sm"
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={{
+              padding: spacing.lg,
+              paddingTop: spacing.sm,
+              backgroundColor: colours.background,
+            }}
+          >
+            {footer}
+          </Column>
+        </KeyboardStickyView>
+      ) : null}
+    </Screen>
+  );
+}
+
+interface QueryScreenProps<Data> {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+  renderFooter?: (data: Data) => ReactNode;
+}
+
+/** A scrolling screen for one query, with pull to refresh. */
+export function QueryScreen<Data>({
+  query,
+  children,
+  renderFooter,
+}: QueryScreenProps<Data>): ReactNode {
+  const data = getVisibleData(query);
+  return (
+    <ScrollScreen onRefresh={query.refetch} footer={data !== undefined && renderFooter?.(data)}>
+      <QueryView query={query}>{children}</QueryView>
+    </ScrollScreen>
+  );
+}
+
+/** Renders `children`, which is a whole screen such as a form, once the query has data. */
+export function ScreenLoader<Data>({
+  query,
+  children,
+}: Omit<QueryScreenProps<Data>, 'renderFooter'>): ReactNode {
+  const data = getVisibleData(query);
+  return data === undefined ? (
+    <QueryScreen query={query}>{() => null}</QueryScreen>
+  ) : (
+    children(data)
+  );
+}

@@ -1,0 +1,36 @@
+import { type ReactNode, useState } from 'react';
+import { Switch } from 'react-native';
+import { ListRow, type ListRowProps } from './list-row.tsx';
+import { spacing, useColours } from './theme.ts';
+import { type Action, useAction } from './use-action.ts';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+  value: boolean;
+  /** The switch shows the new value while this is pending. */
+  onChange: Action<[value: boolean]>;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactNode {
+  const colours = useColours();
+  const [requestedValue, setRequestedValue] = useState(value);
+  const { runAction, isPending } = useAction((newValue: boolean) => {
+    setRequestedValue(newValue);
+    return onChange(newValue);
+  });
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={isPending ? requestedValue : value}
+          onValueChange={runAction}
+          disabled={isDisabled}
+          hitSlop={spacing.md}
+          trackColor={{ true: colours.primary, false: colours.textMuted }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { act, configure } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Toasts are global, and their timers would outlive the test.
+afterEach(() => act(() => void toast.dismiss()));
+
+// Responses and live updates from the real server arrive outside act(), as they do on a phone.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));

@@ -1,0 +1,2 @@
+export const DEMO_ADMIN_EMAIL = 'admin@example.com';
+export const DEMO_RESIDENT_EMAIL = 'alva@example.com';

@@ -1,0 +1,30 @@
+import { DEMO_ADMIN_EMAIL as email } from '../../apps/server/dev/demo-data/accounts.ts';
+import { createTestResident } from '../../apps/server/test/factories/members.ts';
+import { captureScreen } from '../capture-screen.ts';
+import { chooseFiles, openPreview, pressButton } from '../preview.ts';
+
+const register = {
+  name: 'lägenheter.csv',
+  buffer: Buffer.from('Lägenhetsnummer;Adress\n1001;Lindvägen 2 A\n3001;Lindvägen 6'),
+};
+
+captureScreen('households-apartments', { email, path: 'admin/apartments' });
+captureScreen('households-apartment', {
+  email,
+  path: 'admin/apartments',
+  prepareScreen: (page) => pressButton(page, /1102/),
+});
+captureScreen('households-new-apartment', { email, path: 'admin/apartments/new' });
+captureScreen('households-import', { email, path: 'admin/apartments/import' });
+captureScreen('households-import-preview', {
+  email,
+  path: 'admin/apartments/import',
+  prepareScreen: (page, t) => chooseFiles(page, t('spreadsheets.chooseFile'), [register]),
+});
+captureScreen('households-join', { email, path: 'join' });
+captureScreen('households-invite', {
+  async prepareScreen(page, t) {
+    await openPreview(page, (await createTestResident()).email, 'household');
+    await pressButton(page, t('households.inviteMember'));
+  },
+});
