@@ -11,13 +11,30 @@ interface ScreenCapture {
   prepareScreen?: (page: Page, t: TFunction) => Promise<unknown>;
 }
 
+const IDLE_DURATION_MS = 400;
+
+/** Playwright's own `networkidle` state covers only the first page load. */
+function observeNetwork(page: Page) {
+  let pendingCount = 0;
+  let lastActivityMs = Date.now();
+  function recordActivity(countChange: number) {
+    pendingCount += countChange;
+    lastActivityMs = Date.now();
+  }
+  page.on('request', () => recordActivity(1));
+  page.on('requestfinished', () => recordActivity(-1));
+  page.on('requestfailed', () => recordActivity(-1));
+  return () => pendingCount === 0 && Date.now() - lastActivityMs > IDLE_DURATION_MS;
+}
+
 /** Saves `screenshots/<variant>/<name>.png` and checks the screen with axe. */
 export function captureScreen(name: string, { email, path, prepareScreen }: ScreenCapture) {
   test(name, async ({ page, locale }, { project }) => {
+    const isNetworkIdle = observeNetwork(page);
     await openPreview(page, email, path);
     await prepareScreen?.(page, createI18n(selectLanguage([locale ?? ''])).t);
     await expect(page.getByRole('heading').first()).toBeVisible();
-    await page.waitForLoadState('networkidle');
+    await expect.poll(isNetworkIdle, { intervals: [50] }).toBe(true);
     await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
 
     await page.screenshot({

@@ -6,6 +6,8 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 /** `date` is `YYYY-MM-DD`. `timestamp` is ISO 8601, and is shown in the association's time zone. */
 export interface Formatters {
   getToday: () => string;
+  /** `HH:mm` */
+  getCurrentTime: () => string;
   getLocalDate: (timestamp: string) => string;
   /** `9 Jan`, with the year unless it is the current one. */
   formatDate: (date: string) => string;
@@ -110,6 +112,7 @@ export function createFormatters(t: TFunction, language: string, timeZone: strin
 
   return {
     getToday,
+    getCurrentTime: () => formatTime(new Date().toISOString()),
     getLocalDate,
     formatDate,
     formatDay,

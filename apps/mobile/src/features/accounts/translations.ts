@@ -33,7 +33,7 @@ const sv: typeof en = {
   appName: 'Min BRF',
   tagline: 'Grannar, bokningar och betalningar på ett ställe.',
   signIn: 'Logga in',
-  emailTitle: 'Vad har du för e-postadress?',
+  emailTitle: 'Din e-postadress',
   emailMessage: 'Vi skickar en kod till dig. Du behöver inget lösenord.',
   email: 'E-postadress',
   emailInvalid: 'Kontrollera e-postadressen',

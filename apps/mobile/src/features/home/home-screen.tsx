@@ -22,10 +22,10 @@ function getDayPeriod(localTime: string): 'morning' | 'day' | 'evening' {
 
 function Greeting(): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { getCurrentTime } = useFormatters();
   const { user } = useSession();
   const { association, apartmentNumber } = useMembership();
-  const dayPeriod = getDayPeriod(formatTime(new Date().toISOString()));
+  const dayPeriod = getDayPeriod(getCurrentTime());
   return (
     <Column>
       <Caption>

@@ -7,7 +7,7 @@ import type {
   PostFilter,
 } from '@brf/contract/forum';
 import type { Page } from '@brf/contract/pagination';
-import type { SelectQueryBuilder } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { openFile } from '../../core/files/files.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
@@ -18,7 +18,6 @@ import { assertModuleEnabled, type MemberActor } from '../../infrastructure/http
 import type { FileResponse } from '../../infrastructure/http/router.ts';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { selectPostAttachments, selectPostPhotos } from './post-files.ts';
-import { type RawBuilder, sql } from 'kysely';
 
 export type PostResult = EndpointResult<typeof getPostEndpoint>;
 type PostsQuery = SelectQueryBuilder<DB, 'posts', PostResult>;
