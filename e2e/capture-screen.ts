@@ -1,4 +1,4 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { createI18n, selectLanguage } from '../apps/mobile/src/i18n/create-i18n.ts';
 import { expectAccessible, openPreview } from './preview.ts';

@@ -2,11 +2,13 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/app.tsx';
 import { ExpoDateTimePicker } from './src/device/date-time-picker.tsx';
+import { expoDeviceAuthentication } from './src/device/device-authentication.ts';
 import type { DeviceServices } from './src/device/device-services.ts';
 import { expoFiles } from './src/device/files.ts';
 import { expoLinks } from './src/device/links.ts';
 import { NativePdfViewer } from './src/device/pdf-viewer.tsx';
 import { expoPickers } from './src/device/pickers.ts';
+import { expoPush } from './src/device/push.ts';
 import { expoKeyValueStorage, expoSecureStorage } from './src/device/storage.ts';
 import { expoSystem } from './src/device/system.ts';
 import { parseServerUrl } from './src/server-url.ts';
@@ -19,6 +21,8 @@ const deviceServices: DeviceServices = {
   files: expoFiles,
   pickers: expoPickers,
   links: expoLinks,
+  push: expoPush,
+  deviceAuthentication: expoDeviceAuthentication,
   system: expoSystem,
   DateTimePicker: ExpoDateTimePicker,
   PdfViewer: NativePdfViewer,

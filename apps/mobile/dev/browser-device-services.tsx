@@ -1,6 +1,8 @@
 import type { DeviceServices } from '../src/device/device-services.ts';
 import type { KeyValueStorage } from '../src/device/storage.ts';
+import { browserDeviceAuthentication } from './browser-device-authentication.ts';
 import { browserFiles, browserPickers } from './browser-files.ts';
+import { browserPush } from './browser-push.ts';
 
 // Session storage is per tab, so each tab acts as a separate phone.
 const browserStorage: KeyValueStorage = {
@@ -10,14 +12,25 @@ const browserStorage: KeyValueStorage = {
   clear: async () => sessionStorage.clear(),
 };
 
+async function openWindowUntilClosed(url: string): Promise<void> {
+  const popup = open(url, '_blank', 'popup,width=390,height=720');
+  while (popup !== null && !popup.closed) {
+    await new Promise((resolve) => setTimeout(resolve, 200));
+  }
+}
+
 export const browserDeviceServices: DeviceServices = {
   secureStorage: browserStorage,
   keyValueStorage: browserStorage,
   files: browserFiles,
   pickers: browserPickers,
+  push: browserPush,
+  deviceAuthentication: browserDeviceAuthentication,
   links: {
     // React Navigation reads the browser's address bar by itself.
     subscribeToUrls: () => () => {},
+    openUrl: async (url) => open(url),
+    openBrowser: openWindowUntilClosed,
     openDeviceSettings: async () => alert('A phone opens its settings here.'),
   },
   system: {
@@ -26,6 +39,7 @@ export const browserDeviceServices: DeviceServices = {
     createUuid: () => crypto.randomUUID(),
     playHaptic() {},
     showConfirmation: async ({ title, message = '' }) => confirm(`${title}\n${message}`),
+    copyText: (text) => navigator.clipboard.writeText(text),
     shareText: async (message) => alert(message),
   },
   DateTimePicker: ({ mode, label, value, minDate, maxDate, onChange }) => (

@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
-import { type DeviceServices, DeviceServicesContext } from './device/device-services.ts';
+import { DeviceServicesContext, type DeviceServices } from './device/device-services.ts';
 import { createI18n, selectLanguage } from './i18n/create-i18n.ts';
 import { SignInGate } from './navigation/sign-in-gate.tsx';
 import { useColours } from './ui/theme.ts';

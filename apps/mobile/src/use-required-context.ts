@@ -1,4 +1,4 @@
-import { type Context, use } from 'react';
+import { use, type Context } from 'react';
 
 export function useRequiredContext<Value>(
   context: Context<Value | null>,

@@ -1,4 +1,4 @@
-import { type ChildProcess, fork } from 'node:child_process';
+import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { resetServer, setTestServerUrls } from '../../server/test/control-client.ts';
 import { getProjectPath } from '../../server/test/project-path.ts';

@@ -4,7 +4,9 @@ import { TextInput, View } from 'react-native';
 import type { TestUser } from '../../server/test/factories/members.ts';
 import { App } from '../src/app.tsx';
 import type { DeviceServices } from '../src/device/device-services.ts';
+import { FakeDeviceAuthentication } from './device/device-authentication.ts';
 import { FakeFiles, FakePickers } from './device/files.ts';
+import { FakePush } from './device/push.ts';
 import { FakeStorage } from './device/storage.ts';
 import { FakeLinks, FakeSystem } from './device/system.ts';
 import { createTestNetwork } from './test-network.ts';
@@ -19,6 +21,8 @@ export async function createTestPhone(user?: TestUser) {
     files: new FakeFiles(),
     pickers: new FakePickers(),
     links: new FakeLinks(),
+    push: new FakePush(),
+    deviceAuthentication: new FakeDeviceAuthentication(),
     system: new FakeSystem(),
     DateTimePicker: ({ label, value, onChange }) => (
       <TextInput aria-label={label} value={value} onChangeText={onChange} />

@@ -9,12 +9,19 @@ import { connectDatabase } from '../src/infrastructure/database/database.ts';
 import { migrateDatabase } from '../src/infrastructure/database/migrate.ts';
 import { JobQueue } from '../src/infrastructure/jobs/job-queue.ts';
 import { createDiskFileStorage } from '../src/integrations/file-storage/disk-file-storage.ts';
+import { createHttpLockGateway } from '../src/integrations/lock-gateway/http-lock-gateway.ts';
 import { createControlServer } from './fakes/control-server.ts';
+import { FakeLockGateway } from './fakes/fake-lock-gateway.ts';
 import { FakeMailer } from './fakes/fake-mailer.ts';
+import { FakePaymentProvider } from './fakes/fake-payment-provider.ts';
+import { FakePushSender } from './fakes/fake-push-sender.ts';
 
 export const DEVELOPMENT_SECRET_KEY = 'development-only-secret-key-0123456789';
 
 export type Fakes = {
+  pushSender: FakePushSender;
+  paymentProvider: FakePaymentProvider;
+  lockGateway: FakeLockGateway;
   mailer: FakeMailer;
 };
 
@@ -46,6 +53,9 @@ export async function createDevelopmentServer({
   await migrateDatabase(database);
 
   const fakes: Fakes = {
+    pushSender: new FakePushSender(),
+    paymentProvider: new FakePaymentProvider(publicUrl),
+    lockGateway: new FakeLockGateway(),
     mailer: new FakeMailer(),
   };
   const dependencies: Dependencies = {
@@ -54,6 +64,9 @@ export async function createDevelopmentServer({
     clock: systemClock,
     logger,
     mailer: fakes.mailer,
+    pushSender: fakes.pushSender,
+    paymentProvider: fakes.paymentProvider,
+    lockGateway: createHttpLockGateway(await fakes.lockGateway.startServer()),
     fileStorage: createDiskFileStorage(fileDirectory),
     databaseUrl,
     publicUrl,
@@ -63,8 +76,10 @@ export async function createDevelopmentServer({
   const app = await createServer(dependencies);
   // The browser preview has its own origin. Phones need no CORS.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
+  fakes.paymentProvider.registerPages(app);
   const controlApp = await createControlServer(fakes);
   app.addHook('onClose', async () => {
+    await fakes.lockGateway.stopServer();
     await controlApp.close();
   });
   return { app, controlApp, dependencies, fakes };

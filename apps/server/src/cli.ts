@@ -3,6 +3,9 @@ import { registerAssociationsCommands } from './core/associations/commands.ts';
 import { registerHouseholdsCommands } from './core/households/commands.ts';
 import { runCommand } from './infrastructure/cli/run-command.ts';
 import { exitWithError } from './infrastructure/exit-with-error.ts';
+import { registerConsumptionCommands } from './modules/consumption/commands.ts';
+import { registerLocksCommands } from './modules/locks/commands.ts';
+import { registerAccountingCommands } from './workflows/accounting/commands.ts';
 
 const program = new Command('npm run cli --')
   .description('Operator commands. They read DATABASE_URL from the environment or .env.')
@@ -15,5 +18,8 @@ program
   .action(() => runCommand(program, async ({ appliedMigrations }) => ({ appliedMigrations })));
 registerAssociationsCommands(program);
 registerHouseholdsCommands(program);
+registerLocksCommands(program);
+registerConsumptionCommands(program);
+registerAccountingCommands(program);
 
 await program.parseAsync().catch(exitWithError);

@@ -3,7 +3,10 @@ import type { Clock } from './infrastructure/clock.ts';
 import type { Database } from './infrastructure/database/database.ts';
 import type { JobQueue } from './infrastructure/jobs/job-queue.ts';
 import type { FileStorage } from './integrations/file-storage/file-storage.ts';
+import type { LockGateway } from './integrations/lock-gateway/lock-gateway.ts';
 import type { Mailer } from './integrations/mail/mailer.ts';
+import type { PaymentProvider } from './integrations/payment-provider/payment-provider.ts';
+import type { PushSender } from './integrations/push/push-sender.ts';
 
 /** Everything external that use cases need. An entry point creates it. */
 export interface Dependencies {
@@ -12,6 +15,11 @@ export interface Dependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  pushSender: PushSender;
+  /** Null if the operator has configured none. */
+  paymentProvider: PaymentProvider | null;
+  /** Null if the operator has configured none. */
+  lockGateway: LockGateway | null;
   fileStorage: FileStorage;
   databaseUrl: string;
   /** The origin at which phones and browsers reach the server, without a trailing slash. */

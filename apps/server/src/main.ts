@@ -8,7 +8,10 @@ import { migrateDatabase } from './infrastructure/database/migrate.ts';
 import { exitWithError } from './infrastructure/exit-with-error.ts';
 import { JobQueue } from './infrastructure/jobs/job-queue.ts';
 import { createDiskFileStorage } from './integrations/file-storage/disk-file-storage.ts';
+import { createHttpLockGateway } from './integrations/lock-gateway/http-lock-gateway.ts';
 import { createSmtpMailer } from './integrations/mail/smtp-mailer.ts';
+import { createStripePaymentProvider } from './integrations/payment-provider/stripe-payment-provider.ts';
+import { createExpoPushSender } from './integrations/push/expo-push-sender.ts';
 
 async function main(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema, loadEnvironment());
@@ -16,6 +19,8 @@ async function main(): Promise<void> {
   const database = await connectDatabase(environment.DATABASE_URL, logger);
   await migrateDatabase(database);
 
+  const { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: webhookSecret } = environment;
+  const { LOCK_GATEWAY_URL: url, LOCK_GATEWAY_TOKEN: token } = environment;
   const server = await createServer({
     database,
     jobQueue: new JobQueue(environment.DATABASE_URL, logger),
@@ -26,6 +31,10 @@ async function main(): Promise<void> {
       fromAddress:
         environment.MAIL_FROM ?? `Min BRF <no-reply@${new URL(environment.PUBLIC_URL).hostname}>`,
     }),
+    pushSender: createExpoPushSender({ accessToken: environment.EXPO_ACCESS_TOKEN }),
+    paymentProvider:
+      secretKey && webhookSecret ? createStripePaymentProvider({ secretKey, webhookSecret }) : null,
+    lockGateway: url && token ? createHttpLockGateway({ url, token }) : null,
     fileStorage: createDiskFileStorage(environment.FILE_DIRECTORY),
     databaseUrl: environment.DATABASE_URL,
     publicUrl: environment.PUBLIC_URL,

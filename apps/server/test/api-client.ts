@@ -1,7 +1,7 @@
 import {
+  encodeRequest,
   type BaseEndpoint,
   type DownloadEndpoint,
-  encodeRequest,
   type EndpointInput,
   type JsonEndpoint,
   type UploadEndpoint,

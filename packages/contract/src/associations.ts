@@ -7,6 +7,8 @@ import { moduleNameSchema } from './modules.ts';
 import { createPageSchema, cursorSchema } from './pagination.ts';
 
 export const associationsErrors = {
+  PAYMENT_PROVIDER_MISSING: [409, 'The server has no payment provider'],
+  LOCK_GATEWAY_MISSING: [409, 'The server has no lock gateway'],
   LAST_ADMIN: [409, 'The association must keep at least one admin'],
 } as const;
 

@@ -1,11 +1,31 @@
+import { accountingAuditActions } from './accounting.ts';
 import { associationsAuditActions } from './associations.ts';
+import { billingAuditActions } from './billing.ts';
+import { bookingsAuditActions } from './bookings.ts';
+import { consumptionAuditActions } from './consumption.ts';
+import { contactsAuditActions } from './contacts.ts';
+import { documentsAuditActions } from './documents.ts';
+import { faultsAuditActions } from './faults.ts';
+import { feesAuditActions } from './fees.ts';
 import { forumAuditActions } from './forum.ts';
+import { gymAuditActions } from './gym.ts';
 import { householdsAuditActions } from './households.ts';
+import { locksAuditActions } from './locks.ts';
 
 const auditActions = [
   ...associationsAuditActions,
   ...householdsAuditActions,
   ...forumAuditActions,
+  ...faultsAuditActions,
+  ...documentsAuditActions,
+  ...contactsAuditActions,
+  ...billingAuditActions,
+  ...feesAuditActions,
+  ...gymAuditActions,
+  ...accountingAuditActions,
+  ...bookingsAuditActions,
+  ...locksAuditActions,
+  ...consumptionAuditActions,
 ] as const;
 
 export type AuditAction = (typeof auditActions)[number];

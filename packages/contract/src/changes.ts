@@ -1,5 +1,35 @@
+import type { AccountingTopic } from './accounting.ts';
+import type { BillingTopic } from './billing.ts';
+import type { BookingsTopic } from './bookings.ts';
+import type { ConsumptionTopic } from './consumption.ts';
+import type { ContactsTopic } from './contacts.ts';
+import type { DocumentsTopic } from './documents.ts';
+import type { FaultsTopic } from './faults.ts';
+import type { FeesTopic } from './fees.ts';
+import type { GymTopic } from './gym.ts';
+import type { LocksTopic } from './locks.ts';
+import type { NotificationsTopic } from './notifications.ts';
+
 export type Topic =
-  'session' | 'apartments' | 'members' | 'invites' | 'news' | 'posts' | 'post' | 'comments';
+  | 'session'
+  | 'apartments'
+  | 'members'
+  | 'invites'
+  | 'news'
+  | 'posts'
+  | 'post'
+  | 'comments'
+  | NotificationsTopic
+  | FaultsTopic
+  | DocumentsTopic
+  | ContactsTopic
+  | BillingTopic
+  | FeesTopic
+  | GymTopic
+  | AccountingTopic
+  | BookingsTopic
+  | LocksTopic
+  | ConsumptionTopic;
 
 /**
  * A live update. It carries no content: the app refetches the endpoints that list `topic`.

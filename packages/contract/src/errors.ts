@@ -1,9 +1,20 @@
 import { z } from 'zod';
+import { accountingErrors } from './accounting.ts';
 import { accountsErrors } from './accounts.ts';
 import { associationsErrors } from './associations.ts';
+import { billingErrors } from './billing.ts';
+import { bookingsErrors } from './bookings.ts';
+import { consumptionErrors } from './consumption.ts';
+import { contactsErrors } from './contacts.ts';
+import { documentsErrors } from './documents.ts';
+import { faultsErrors } from './faults.ts';
+import { feesErrors } from './fees.ts';
 import { filesErrors } from './files.ts';
 import { forumErrors } from './forum.ts';
+import { gymErrors } from './gym.ts';
 import { householdsErrors } from './households.ts';
+import { locksErrors } from './locks.ts';
+import { notificationsErrors } from './notifications.ts';
 import { spreadsheetsErrors } from './spreadsheets.ts';
 
 /** The HTTP status and technical message of each error code. */
@@ -25,6 +36,17 @@ const errorDefinitions = {
   ...householdsErrors,
   ...spreadsheetsErrors,
   ...forumErrors,
+  ...notificationsErrors,
+  ...faultsErrors,
+  ...documentsErrors,
+  ...contactsErrors,
+  ...billingErrors,
+  ...feesErrors,
+  ...gymErrors,
+  ...accountingErrors,
+  ...bookingsErrors,
+  ...locksErrors,
+  ...consumptionErrors,
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof errorDefinitions;

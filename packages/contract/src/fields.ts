@@ -37,3 +37,15 @@ export const timestampSchema = z.preprocess(
 );
 
 export const searchSchema = createOptionalTextSchema(100).optional();
+
+/** A calendar month, `YYYY-MM`. */
+export const monthSchema = z
+  .string()
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
+  .refine(hasSupportedYear);
+
+/** A wall-clock time, `HH:mm`. */
+export const timeSchema = z.iso.time({ precision: -1 });
+
+/** A UTC timestamp in a request. */
+export const timestampInputSchema = z.iso.datetime().max(30).refine(hasSupportedYear);

@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { homeInvoicesSchema } from './billing.ts';
+import { homeBookingsSchema } from './bookings.ts';
 import { defineEndpoint } from './endpoint.ts';
+import { homeFaultsSchema } from './faults.ts';
 import { idSchema, timestampSchema } from './fields.ts';
 
 const newsSummarySchema = z.object({
@@ -23,11 +26,24 @@ export const getHomeEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/home',
   access: 'member',
-  topics: ['session', 'news', 'apartments', 'invites'],
+  topics: [
+    'session',
+    'news',
+    'apartments',
+    'invites',
+    'notifications',
+    'faults',
+    'billing',
+    'bookings',
+  ],
   input: z.object({}),
   output: z.object({
     /** The latest news item, followed by pinned ones. */
     news: z.array(newsSummarySchema),
+    faults: homeFaultsSchema,
+    invoices: homeInvoicesSchema,
+    bookings: homeBookingsSchema,
+    unreadNotificationCount: z.int(),
     /** Null unless the member is an admin. */
     setupProgress: setupProgressSchema.nullable(),
   }),

@@ -43,7 +43,7 @@ export const householdsAuditActions = [
   'invite_revoked',
 ] as const;
 
-export const apartmentNumberSchema = createTextSchema(20);
+export const apartmentNumberSchema = createTextSchema(20).regex(/[\dA-Za-zÅÄÖåäö]/);
 
 export const apartmentFieldsSchema = z.object({
   apartmentNumber: apartmentNumberSchema,

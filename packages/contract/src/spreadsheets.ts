@@ -26,6 +26,11 @@ export const spreadsheetsErrors = {
   ROW_CONFLICT: [400, 'Two rows give different values for the same key'],
   CELL_REQUIRED: [400, 'A required cell is empty'],
   CELL_INVALID: [400, 'The cell value is invalid for its column'],
+  CELL_NUMBER_AMBIGUOUS: [
+    400,
+    'The separator can mark thousands or decimals. Omit thousands separators',
+  ],
+  CELL_PRICE_INVALID: [400, 'A price must be 0, or from 3 to 1,000,000 kr'],
   CELL_DATE_INVALID: [400, 'The cell is not a valid date. Use YYYY-MM-DD'],
   CELL_DATE_AMBIGUOUS: [400, 'The order of day, month and year is ambiguous. Use YYYY-MM-DD'],
 } as const;

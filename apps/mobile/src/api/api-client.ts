@@ -1,7 +1,7 @@
 import {
+  encodeRequest,
   type BaseEndpoint,
   type DownloadEndpoint,
-  encodeRequest,
   type EndpointInput,
   type EndpointOutput,
   type JsonEndpoint,

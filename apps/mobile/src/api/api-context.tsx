@@ -1,5 +1,5 @@
 import type { ServerEvents } from '@brf/contract/changes';
-import { createContext, type ReactNode, use, useState } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { io, type Socket } from 'socket.io-client';
 import { useDeviceServices } from '../device/device-services.ts';
 import { useRequiredContext } from '../use-required-context.ts';

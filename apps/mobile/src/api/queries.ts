@@ -7,13 +7,13 @@ import type {
 } from '@brf/contract/endpoint';
 import type { Page } from '@brf/contract/pagination';
 import {
+  useInfiniteQuery,
+  useQuery,
   type InfiniteData,
   type Query,
   type QueryClient,
   type QueryFilters,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { z } from 'zod';

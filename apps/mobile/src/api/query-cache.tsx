@@ -3,10 +3,10 @@ import { ApiError } from '@brf/contract/errors';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import {
-  type PersistedClient,
   PersistQueryClientProvider,
+  type PersistedClient,
 } from '@tanstack/react-query-persist-client';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { version as appVersion } from '../../package.json';
 import { useAccountStorage } from './account-storage.ts';
 import { getVisibleData } from './visible-data.ts';

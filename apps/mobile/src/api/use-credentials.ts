@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { type DeviceServices, useDeviceServices } from '../device/device-services.ts';
+import { useDeviceServices, type DeviceServices } from '../device/device-services.ts';
 import { MEMBERSHIP_ID_KEY } from './account-storage.ts';
 
 const TOKEN_KEY = 'session-token';

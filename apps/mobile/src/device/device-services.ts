@@ -1,10 +1,12 @@
-import { type ComponentType, createContext } from 'react';
+import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../use-required-context.ts';
 import type { DateTimePickerProps } from './date-time-picker.tsx';
+import type { DeviceAuthentication } from './device-authentication.ts';
 import type { Files } from './files.ts';
 import type { Links } from './links.ts';
 import type { PdfViewerProps } from './pdf-viewer.tsx';
 import type { Pickers } from './pickers.ts';
+import type { Push } from './push.ts';
 import type { KeyValueStorage, SecureStorage } from './storage.ts';
 import type { System } from './system.ts';
 
@@ -15,6 +17,8 @@ export interface DeviceServices {
   files: Files;
   pickers: Pickers;
   links: Links;
+  push: Push;
+  deviceAuthentication: DeviceAuthentication;
   system: System;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PdfViewer: ComponentType<PdfViewerProps>;

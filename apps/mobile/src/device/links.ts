@@ -1,8 +1,14 @@
+import { APP_URL_PREFIX } from '@brf/contract/links';
 import * as Linking from 'expo-linking';
+import { openAuthSessionAsync } from 'expo-web-browser';
 
 export interface Links {
   /** Calls `onUrl` with the URL that started the app, if any, and with each later one. Returns a function that unsubscribes. */
   subscribeToUrls: (onUrl: (url: string) => void) => () => void;
+  /** Opens another app, for a URL such as `tel:` or `mailto:`. */
+  openUrl: (url: string) => Promise<unknown>;
+  /** Shows a web page over the app. Resolves when the user closes it or it redirects to an app link. */
+  openBrowser: (url: string) => Promise<unknown>;
   openDeviceSettings: () => Promise<void>;
 }
 
@@ -15,5 +21,8 @@ export const expoLinks: Links = {
     const subscription = Linking.addEventListener('url', ({ url }) => onUrl(url));
     return () => subscription.remove();
   },
+  openUrl: Linking.openURL,
+  // An ephemeral session avoids the iOS prompt about signing in.
+  openBrowser: (url) => openAuthSessionAsync(url, APP_URL_PREFIX, { preferEphemeralSession: true }),
   openDeviceSettings: Linking.openSettings,
 };

@@ -1,6 +1,7 @@
+import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { Alert, Platform, Share } from 'react-native';
 
@@ -18,6 +19,7 @@ export interface System {
   createUuid: () => string;
   playHaptic: (result: 'success' | 'error') => void;
   showConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+  copyText: (text: string) => Promise<unknown>;
   shareText: (message: string) => Promise<void>;
 }
 
@@ -42,6 +44,7 @@ export const expoSystem: System = {
         { cancelable: true, onDismiss: () => resolve(false) },
       );
     }),
+  copyText: (text) => setStringAsync(text),
   async shareText(message) {
     await Share.share({ message });
   },

@@ -23,6 +23,8 @@ const en = {
     search: 'Search',
     send: 'Send',
     share: 'Share',
+    showMore: 'Show more',
+    free: 'Free',
     showEarlier: 'Show earlier',
     uploading: 'Uploading',
     apartment: 'Apt {{apartmentNumber}}',
@@ -42,6 +44,7 @@ const en = {
     maxLength: 'Enter at most {{limit}} characters',
     minimum: 'The minimum is {{limit}}',
     maximum: 'The maximum is {{limit}}',
+    price: 'Enter an amount in kronor. The lowest price is 3 kr.',
     summary: 'Check the marked fields.',
   },
   errors: {
@@ -84,6 +87,8 @@ const sv: typeof en = {
     search: 'Sök',
     send: 'Skicka',
     share: 'Dela',
+    showMore: 'Visa fler',
+    free: 'Gratis',
     showEarlier: 'Visa tidigare',
     uploading: 'Laddar upp',
     apartment: 'Lgh {{apartmentNumber}}',
@@ -103,6 +108,7 @@ const sv: typeof en = {
     maxLength: 'Skriv högst {{limit}} tecken',
     minimum: 'Ange minst {{limit}}',
     maximum: 'Ange högst {{limit}}',
+    price: 'Ange ett belopp i kronor. Lägsta pris är 3 kr.',
     summary: 'Kontrollera de markerade fälten.',
   },
   errors: {

@@ -1,4 +1,4 @@
-import { type Language, languageSchema } from '@brf/contract/fields';
+import { languageSchema, type Language } from '@brf/contract/fields';
 import { createInstance, type i18n } from 'i18next';
 import { getTranslations } from './translations.ts';
 

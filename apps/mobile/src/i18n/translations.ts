@@ -1,10 +1,21 @@
 import type { Language } from '@brf/contract/fields';
+import { accountingTranslations } from '../features/accounting/translations.ts';
 import { accountsTranslations } from '../features/accounts/translations.ts';
 import { associationsTranslations } from '../features/associations/translations.ts';
+import { billingTranslations } from '../features/billing/translations.ts';
+import { bookingsTranslations } from '../features/bookings/translations.ts';
+import { consumptionTranslations } from '../features/consumption/translations.ts';
+import { contactsTranslations } from '../features/contacts/translations.ts';
+import { documentsTranslations } from '../features/documents/translations.ts';
+import { faultsTranslations } from '../features/faults/translations.ts';
+import { feesTranslations } from '../features/fees/translations.ts';
 import { filesTranslations } from '../features/files/translations.ts';
 import { forumTranslations } from '../features/forum/translations.ts';
+import { gymTranslations } from '../features/gym/translations.ts';
 import { homeTranslations } from '../features/home/translations.ts';
 import { householdsTranslations } from '../features/households/translations.ts';
+import { locksTranslations } from '../features/locks/translations.ts';
+import { notificationsTranslations } from '../features/notifications/translations.ts';
 import { spreadsheetsTranslations } from '../features/spreadsheets/translations.ts';
 import { commonTranslations } from './common-translations.ts';
 
@@ -20,6 +31,17 @@ export function getTranslations(language: Language) {
     households: householdsTranslations[language],
     spreadsheets: spreadsheetsTranslations[language],
     forum: forumTranslations[language],
+    notifications: notificationsTranslations[language],
+    locks: locksTranslations[language],
+    billing: billingTranslations[language],
+    faults: faultsTranslations[language],
+    documents: documentsTranslations[language],
+    consumption: consumptionTranslations[language],
+    contacts: contactsTranslations[language],
+    fees: feesTranslations[language],
+    gym: gymTranslations[language],
+    accounting: accountingTranslations[language],
+    bookings: bookingsTranslations[language],
     errors: {
       ...commonTranslations[language].errors,
       ...accountsTranslations[language].errors,
@@ -28,6 +50,17 @@ export function getTranslations(language: Language) {
       ...householdsTranslations[language].errors,
       ...spreadsheetsTranslations[language].errors,
       ...forumTranslations[language].errors,
+      ...notificationsTranslations[language].errors,
+      ...locksTranslations[language].errors,
+      ...billingTranslations[language].errors,
+      ...faultsTranslations[language].errors,
+      ...documentsTranslations[language].errors,
+      ...consumptionTranslations[language].errors,
+      ...contactsTranslations[language].errors,
+      ...feesTranslations[language].errors,
+      ...gymTranslations[language].errors,
+      ...accountingTranslations[language].errors,
+      ...bookingsTranslations[language].errors,
     },
   };
 }

@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconSource } from '../ui/icon.tsx';
 import { ListGroup, ListRow } from '../ui/list-row.tsx';

@@ -1,4 +1,4 @@
-import { type Access, hasAccess } from '@brf/contract/access';
+import { hasAccess, type Access } from '@brf/contract/access';
 import type { ActiveMembership } from '@brf/contract/accounts';
 import type { ModuleName } from '@brf/contract/modules';
 import type { ParseKeys } from 'i18next';

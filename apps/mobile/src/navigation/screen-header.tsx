@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useLayoutEffect } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 
 interface ScreenHeaderProps {
   /** Replaces the title in the screen's definition. */

@@ -1,13 +1,27 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import { type AccountsParamList, accountsScreens, meTab } from '../features/accounts/screens.ts';
+import { accountingScreens, type AccountingParamList } from '../features/accounting/screens.ts';
+import { accountsScreens, meTab, type AccountsParamList } from '../features/accounts/screens.ts';
 import {
-  type AssociationsParamList,
   associationsScreens,
+  type AssociationsParamList,
 } from '../features/associations/screens.ts';
-import { type FilesParamList, filesScreens } from '../features/files/screens.ts';
-import { type ForumParamList, forumScreens, forumTab } from '../features/forum/screens.ts';
+import { billingScreens, type BillingParamList } from '../features/billing/screens.ts';
+import { bookingsScreens, type BookingsParamList } from '../features/bookings/screens.ts';
+import { consumptionScreens, type ConsumptionParamList } from '../features/consumption/screens.ts';
+import { contactsScreens, type ContactsParamList } from '../features/contacts/screens.ts';
+import { documentsScreens, type DocumentsParamList } from '../features/documents/screens.ts';
+import { faultsScreens, type FaultsParamList } from '../features/faults/screens.ts';
+import { feesScreens, type FeesParamList } from '../features/fees/screens.ts';
+import { filesScreens, type FilesParamList } from '../features/files/screens.ts';
+import { forumScreens, forumTab, type ForumParamList } from '../features/forum/screens.ts';
+import { gymScreens, type GymParamList } from '../features/gym/screens.ts';
 import { homeTab } from '../features/home/screens.ts';
-import { type HouseholdsParamList, householdsScreens } from '../features/households/screens.ts';
+import { householdsScreens, type HouseholdsParamList } from '../features/households/screens.ts';
+import { locksScreens, type LocksParamList } from '../features/locks/screens.ts';
+import {
+  notificationsScreens,
+  type NotificationsParamList,
+} from '../features/notifications/screens.ts';
 import type { ScreenDefinitions } from './screen-definition.ts';
 
 export const tabs = { Home: homeTab, Forum: forumTab, Me: meTab };
@@ -16,7 +30,18 @@ type StackParamList = AccountsParamList &
   AssociationsParamList &
   FilesParamList &
   HouseholdsParamList &
-  ForumParamList;
+  ForumParamList &
+  NotificationsParamList &
+  LocksParamList &
+  BillingParamList &
+  FaultsParamList &
+  DocumentsParamList &
+  ConsumptionParamList &
+  ContactsParamList &
+  FeesParamList &
+  GymParamList &
+  AccountingParamList &
+  BookingsParamList;
 
 export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...accountsScreens,
@@ -24,6 +49,17 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...filesScreens,
   ...householdsScreens,
   ...forumScreens,
+  ...notificationsScreens,
+  ...locksScreens,
+  ...billingScreens,
+  ...faultsScreens,
+  ...documentsScreens,
+  ...consumptionScreens,
+  ...contactsScreens,
+  ...feesScreens,
+  ...gymScreens,
+  ...accountingScreens,
+  ...bookingsScreens,
 };
 
 declare global {

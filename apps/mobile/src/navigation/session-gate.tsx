@@ -1,5 +1,5 @@
-import { getSessionEndpoint, type Session, signOutEndpoint } from '@brf/contract/accounts';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { getSessionEndpoint, signOutEndpoint, type Session } from '@brf/contract/accounts';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useIsOffline } from '../api/api-context.tsx';
 import { useLiveUpdates } from '../api/live-updates.ts';
 import { useEndpointMutation } from '../api/mutations.ts';

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ApiProvider } from '../api/api-context.tsx';
 import { QueryCacheProvider } from '../api/query-cache.tsx';
 import { useCredentials } from '../api/use-credentials.ts';

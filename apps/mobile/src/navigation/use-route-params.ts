@@ -1,4 +1,4 @@
-import { type Route, useRoute } from '@react-navigation/native';
+import { useRoute, type Route } from '@react-navigation/native';
 
 type RootParamList = ReactNavigation.RootParamList;
 

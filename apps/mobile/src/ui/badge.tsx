@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './text.tsx';
-import { radii, spacing, type Tone, tones, useColours } from './theme.ts';
+import { radii, spacing, tones, useColours, type Tone } from './theme.ts';
 
 export function Badge({ label, tone = 'primary' }: { label: string; tone?: Tone }): ReactNode {
   const colours = useColours();

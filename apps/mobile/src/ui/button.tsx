@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useIsOffline } from '../api/api-context.tsx';
@@ -9,7 +9,7 @@ import { Column } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
 import { radii, spacing, tones, useColours } from './theme.ts';
 import { Touchable } from './touchable.tsx';
-import { type Action, useAction } from './use-action.ts';
+import { useAction, type Action } from './use-action.ts';
 
 const variants = {
   primary: { foreground: 'onPrimary', background: 'primary' },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { type ColourName, spacing } from './theme.ts';
+import { spacing, type ColourName } from './theme.ts';
 
 interface DetailRowProps {
   label: string;

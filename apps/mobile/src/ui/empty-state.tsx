@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button } from './button.tsx';
-import { type IconSource, IconTile } from './icon.tsx';
+import { IconTile, type IconSource } from './icon.tsx';
 import { Column } from './layout.tsx';
 import type { LabelledAction } from './text-button.tsx';
 import { Text } from './text.tsx';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Icon, type IconSource } from './icon.tsx';
 import { Text } from './text.tsx';
-import { type ColourName, spacing } from './theme.ts';
+import { spacing, type ColourName } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 import type { Action } from './use-action.ts';
 

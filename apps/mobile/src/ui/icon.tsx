@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { type ColourName, radii, type Tone, tones, useColours } from './theme.ts';
+import { radii, tones, useColours, type ColourName, type Tone } from './theme.ts';
 
 export type IconSource = LucideIcon;
 

@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Icon, type IconSource, IconTile } from './icon.tsx';
+import { Icon, IconTile, type IconSource } from './icon.tsx';
 import { Column } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
-import { radii, spacing, type Tone, useColours } from './theme.ts';
+import { radii, spacing, useColours, type Tone } from './theme.ts';
 import { Touchable } from './touchable.tsx';
-import { type Action, useAction } from './use-action.ts';
+import { useAction, type Action } from './use-action.ts';
 
 export interface ListRowProps {
   title: string;

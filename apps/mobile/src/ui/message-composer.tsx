@@ -1,5 +1,5 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../api/api-context.tsx';
 import { useRecordId } from '../api/use-record-id.ts';

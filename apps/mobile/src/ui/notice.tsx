@@ -2,9 +2,9 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { Icon, type IconSource } from './icon.tsx';
 import { Card, Row } from './layout.tsx';
-import { type LabelledAction, TextButton } from './text-button.tsx';
+import { TextButton, type LabelledAction } from './text-button.tsx';
 import { Caption } from './text.tsx';
-import { spacing, type Tone, tones, useColours } from './theme.ts';
+import { spacing, tones, useColours, type Tone } from './theme.ts';
 
 interface NoticeProps {
   message: string;

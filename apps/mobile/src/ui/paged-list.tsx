@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { getVisibleData } from '../api/visible-data.ts';
 import { EmptyState, type EmptyStateProps } from './empty-state.tsx';
 import { FloatingButton } from './floating-button.tsx';
 import type { IconSource } from './icon.tsx';
 import { Column } from './layout.tsx';
 import { ListGroup } from './list-row.tsx';
-import { type QueryState, QueryView } from './query-view.tsx';
+import { QueryView, type QueryState } from './query-view.tsx';
 import type { LabelledAction } from './text-button.tsx';
 import { spacing } from './theme.ts';
 import { useAction } from './use-action.ts';

@@ -1,13 +1,13 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getVisibleData } from '../api/visible-data.ts';
 import { Column } from './layout.tsx';
-import { type QueryState, QueryView } from './query-view.tsx';
+import { QueryView, type QueryState } from './query-view.tsx';
 import { Screen } from './screen.tsx';
 import { spacing, useColours } from './theme.ts';
-import { type Action, useAction } from './use-action.ts';
+import { useAction, type Action } from './use-action.ts';
 
 interface ScrollScreenProps {
   children: ReactNode;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Column, Row } from './layout.tsx';
-import { type LabelledAction, TextButton } from './text-button.tsx';
+import { TextButton, type LabelledAction } from './text-button.tsx';
 import { Text } from './text.tsx';
 import { spacing } from './theme.ts';
 

@@ -1,8 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Switch } from 'react-native';
 import { ListRow, type ListRowProps } from './list-row.tsx';
 import { spacing, useColours } from './theme.ts';
-import { type Action, useAction } from './use-action.ts';
+import { useAction, type Action } from './use-action.ts';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;

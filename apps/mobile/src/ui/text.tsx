@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { type ColourName, textVariants, useColours } from './theme.ts';
+import { textVariants, useColours, type ColourName } from './theme.ts';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof textVariants;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TARGET_SIZE } from './theme.ts';
-import { type Action, useAction } from './use-action.ts';
+import { useAction, type Action } from './use-action.ts';
 
 interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
   onPress: Action;

@@ -6,12 +6,14 @@ export class FakeSystem implements System {
   readonly deviceName = 'Test phone';
   readonly confirmations: Confirmation[] = [];
   readonly sharedTexts: string[] = [];
+  readonly copiedTexts: string[] = [];
   languageCodes = ['en'];
   confirmationAnswer = true;
 
   getLanguageCodes = () => this.languageCodes;
   createUuid = () => randomUUID();
   playHaptic = () => {};
+  copyText = async (text: string) => this.copiedTexts.push(text);
   shareText = async (message: string) => void this.sharedTexts.push(message);
   showConfirmation = async (confirmation: Confirmation) => {
     this.confirmations.push(confirmation);
@@ -22,6 +24,7 @@ export class FakeSystem implements System {
 export class FakeLinks implements Links {
   initialUrl: string | null = null;
   hasOpenedSettings = false;
+  readonly openedUrls: string[] = [];
   onUrl?: (url: string) => void;
 
   subscribeToUrls = (onUrl: (url: string) => void) => {
@@ -31,6 +34,9 @@ export class FakeLinks implements Links {
     }
     return () => {};
   };
+  openUrl = async (url: string) => this.openedUrls.push(url);
+  /** A test replaces this with what the user does on the page. */
+  openBrowser: Links['openBrowser'] = this.openUrl;
   openDeviceSettings = async () => {
     this.hasOpenedSettings = true;
   };

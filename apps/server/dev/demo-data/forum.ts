@@ -4,7 +4,7 @@ import { createComment } from '../../src/modules/forum/comments.ts';
 import { createNews } from '../../src/modules/forum/news.ts';
 import { createPost } from '../../src/modules/forum/posts.ts';
 import { setHeart } from '../../src/modules/forum/reactions.ts';
-import { type DemoContext, rewindClock } from './demo-context.ts';
+import { rewindClock, type DemoContext } from './demo-context.ts';
 import { uploadDemoPdf, uploadDemoPhoto } from './files.ts';
 
 async function seedNews({ dependencies, admin }: DemoContext): Promise<void> {

@@ -12,8 +12,8 @@ import { createApartmentInvite } from '../../src/core/households/invites.ts';
 import { redeemInvite } from '../../src/core/households/redeem-invite.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import {
-  type ActorByAccess,
   assertAccess,
+  type ActorByAccess,
   type HouseholdActor,
   type MemberActor,
 } from '../../src/infrastructure/http/actor.ts';

@@ -3,10 +3,20 @@ import { listApartments } from '../../src/core/households/apartments.ts';
 import { generateInvite } from '../../src/core/households/invites.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { Fakes } from '../create-development-server.ts';
+import { seedAccounting } from './accounting.ts';
 import { DEMO_ADMIN_EMAIL, DEMO_RESIDENT_EMAIL } from './accounts.ts';
+import { seedBilling } from './billing.ts';
+import { seedBookings } from './bookings.ts';
+import { seedConsumption } from './consumption.ts';
+import { seedContacts } from './contacts.ts';
 import type { DemoContext } from './demo-context.ts';
+import { seedDocuments } from './documents.ts';
+import { seedFaults } from './faults.ts';
+import { seedFees } from './fees.ts';
 import { seedForum } from './forum.ts';
+import { seedGym } from './gym.ts';
 import { seedHouseholds, signInDemoUser } from './households.ts';
+import { seedLocks } from './locks.ts';
 
 export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fakes): Promise<void> {
   const association = await dependencies.database
@@ -19,6 +29,16 @@ export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fak
   }
   const context: DemoContext = { dependencies, fakes, ...(await seedHouseholds(dependencies)) };
   await seedForum(context);
+  await seedBilling(context);
+  await seedFaults(context);
+  await seedDocuments(context);
+  await seedContacts(context);
+  await seedFees(context);
+  await seedGym(context);
+  await seedBookings(context);
+  await seedLocks(context);
+  await seedConsumption(context);
+  await seedAccounting(context);
 }
 
 /** Only hashes of codes are stored, so each start issues another invite. */

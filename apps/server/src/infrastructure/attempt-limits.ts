@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { addMilliseconds, type Clock, HOUR_MS } from './clock.ts';
+import { addMilliseconds, HOUR_MS, type Clock } from './clock.ts';
 import { acquireTransactionLock, type Database } from './database/database.ts';
 import { hashToken } from './secrets.ts';
 

@@ -1,3 +1,4 @@
+import type { Language } from '@brf/contract/fields';
 import { Temporal } from 'temporal-polyfill';
 
 /** Returns the calendar date, `YYYY-MM-DD`, of `time` in `timeZone`. */
@@ -6,4 +7,23 @@ export function getLocalDate(time: Date, timeZone: string): string {
     .toZonedDateTimeISO(timeZone)
     .toPlainDate()
     .toString();
+}
+
+/** Returns the instant of a wall-clock `HH:mm`. A time that daylight saving skips moves forward, and a repeated one is the first. */
+export function getInstant(date: string, time: string, timeZone: string): Date {
+  return new Date(
+    Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(timeZone).epochMilliseconds,
+  );
+}
+
+/** Returns text such as `Sat 9 Jan, 17:00`, for a notification or a page. */
+export function formatLocalTime(time: Date, timeZone: string, language: Language): string {
+  return time.toLocaleString(language === 'sv' ? 'sv-SE' : 'en-GB', {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+    timeZone,
+  });
 }

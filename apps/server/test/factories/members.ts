@@ -6,11 +6,11 @@ import {
 } from '@brf/contract/accounts';
 import { changeRoleEndpoint, setModuleEnabledEndpoint } from '@brf/contract/associations';
 import {
-  type ApartmentFields,
   createApartmentEndpoint,
   createApartmentInviteEndpoint,
   createHouseholdInviteEndpoint,
   redeemInviteEndpoint,
+  type ApartmentFields,
 } from '@brf/contract/households';
 import type { ModuleName } from '@brf/contract/modules';
 import { createTestApiClient } from '../api-client.ts';

@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE_LENGTH, signInEndpoint } from '@brf/contract/accounts';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Credentials } from '../../api/use-credentials.ts';
 import { Button } from '../../ui/button.tsx';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type IconSource, IconTile } from '../../ui/icon.tsx';
+import { IconTile, type IconSource } from '../../ui/icon.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/theme.ts';

@@ -8,14 +8,37 @@ import { useTranslation } from 'react-i18next';
 import { Menu } from '../../navigation/menu.tsx';
 import type { MenuItem } from '../../navigation/screen-definition.ts';
 import { ScrollScreen } from '../../ui/scroll-screen.tsx';
+import { accountingAdminItems } from '../accounting/menu-items.ts';
+import { billingAdminItems } from '../billing/menu-items.ts';
+import { bookingsAdminItems } from '../bookings/menu-items.ts';
+import { consumptionAdminItems } from '../consumption/menu-items.ts';
+import { contactsAdminItems } from '../contacts/menu-items.ts';
+import { documentsAdminItems } from '../documents/menu-items.ts';
+import { faultsAdminItems } from '../faults/menu-items.ts';
+import { feesAdminItems } from '../fees/menu-items.ts';
+import { gymAdminItems } from '../gym/menu-items.ts';
 
-const dailyItems: MenuItem[] = [{ screen: 'News', titleKey: 'forum.news', icon: Megaphone }];
+const dailyItems: MenuItem[] = [
+  { screen: 'News', titleKey: 'forum.news', icon: Megaphone },
+  ...faultsAdminItems,
+  ...documentsAdminItems,
+  ...consumptionAdminItems,
+  ...bookingsAdminItems,
+];
+
+const financeItems: MenuItem[] = [
+  ...billingAdminItems,
+  ...feesAdminItems,
+  ...gymAdminItems,
+  ...accountingAdminItems,
+];
 
 const associationItems: MenuItem[] = [
   { screen: 'Apartments', titleKey: 'households.apartments', icon: DoorClosed },
   { screen: 'Members', titleKey: 'associations.members', icon: UsersRound },
   { screen: 'Modules', titleKey: 'associations.modules', icon: ToggleRight },
   { screen: 'AssociationSettings', titleKey: 'associations.settings', icon: Building },
+  ...contactsAdminItems,
 ];
 
 export function AdminScreen(): ReactNode {
@@ -23,6 +46,7 @@ export function AdminScreen(): ReactNode {
   return (
     <ScrollScreen>
       <Menu title={t('associations.sections.daily')} items={dailyItems} />
+      <Menu title={t('associations.sections.finance')} items={financeItems} />
       <Menu title={t('associations.sections.association')} items={associationItems} />
     </ScrollScreen>
   );

@@ -2,7 +2,7 @@ import { changeRoleEndpoint, listMembersEndpoint, type Member } from '@brf/contr
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';

@@ -47,7 +47,13 @@ const en = {
   revokeAdminQuestion: 'Remove the admin role from {{name}}?',
   revokeExternalAdminQuestion:
     '{{name}} has no apartment and will leave the association. Continue?',
-  errors: { LAST_ADMIN: 'The association needs an admin. Make someone else admin first.' },
+  errors: {
+    PAYMENT_PROVIDER_MISSING:
+      'This needs payment in the app, which the operator of the service has not set up.',
+    LOCK_GATEWAY_MISSING:
+      'This needs a connection to your locks, which the operator of the service has not set up.',
+    LAST_ADMIN: 'The association needs an admin. Make someone else admin first.',
+  },
   auditActions: {
     association_updated: 'Changed the association’s details',
     module_enabled: 'Turned on a feature',
@@ -106,7 +112,13 @@ const sv: typeof en = {
   revokeAdminQuestion: 'Ska {{name}} sluta vara administratör?',
   revokeExternalAdminQuestion:
     '{{name}} har ingen lägenhet och lämnar då föreningen. Vill du fortsätta?',
-  errors: { LAST_ADMIN: 'Föreningen måste ha en administratör. Utse någon annan först.' },
+  errors: {
+    PAYMENT_PROVIDER_MISSING:
+      'Det här kräver betalning i appen, som tjänstens driftansvariga inte har aktiverat.',
+    LOCK_GATEWAY_MISSING:
+      'Det här kräver en koppling till era lås, som tjänstens driftansvariga inte har aktiverat.',
+    LAST_ADMIN: 'Föreningen måste ha en administratör. Utse någon annan först.',
+  },
   auditActions: {
     association_updated: 'Ändrade föreningens uppgifter',
     module_enabled: 'Slog på en funktion',

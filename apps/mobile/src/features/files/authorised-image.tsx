@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
-import { type ReactNode, useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useApiClient } from '../../api/api-context.tsx';
 
 /** Shows a local image, or one from the server with the session's token. */

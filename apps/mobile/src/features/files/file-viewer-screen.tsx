@@ -1,6 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/device-services.ts';
 import type { LocalFile } from '../../device/files.ts';

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { Button } from '../../ui/button.tsx';

@@ -1,4 +1,4 @@
-import { type Comment, deleteCommentEndpoint, removeCommentEndpoint } from '@brf/contract/forum';
+import { deleteCommentEndpoint, removeCommentEndpoint, type Comment } from '@brf/contract/forum';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldX from 'lucide-react-native/icons/shield-x';

@@ -1,10 +1,10 @@
-import { listPostsEndpoint, type PostFilter, postFilterSchema } from '@brf/contract/forum';
+import { listPostsEndpoint, postFilterSchema, type PostFilter } from '@brf/contract/forum';
 import { useNavigation } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
 import { FilterChips } from '../../ui/chips.tsx';

@@ -1,8 +1,8 @@
 import {
   deleteNewsEndpoint,
   deletePostEndpoint,
-  type Post,
   removePostEndpoint,
+  type Post,
 } from '@brf/contract/forum';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';

@@ -2,12 +2,12 @@ import {
   getPostEndpoint,
   listNewsEndpoint,
   listPostsEndpoint,
-  type Post,
   setBookmarkEndpoint,
   setHeartEndpoint,
+  type Post,
 } from '@brf/contract/forum';
 import type { Page } from '@brf/contract/pagination';
-import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { useApiClient } from '../../api/api-context.tsx';
 import { useChangeListener } from '../../api/live-updates.ts';
 import { useEndpointMutation } from '../../api/mutations.ts';

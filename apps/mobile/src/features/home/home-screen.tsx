@@ -5,10 +5,15 @@ import { useEndpointQuery } from '../../api/queries.ts';
 import { useMembership, useSession } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { Column } from '../../ui/layout.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { ListGroup } from '../../ui/list-row.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { ScrollScreen } from '../../ui/scroll-screen.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
+import { InvoicesHomeRows } from '../billing/home-rows.tsx';
+import { BookingsHomeRows } from '../bookings/home-rows.tsx';
+import { FaultsHomeRows } from '../faults/home-rows.tsx';
+import { InboxButton } from '../notifications/inbox-button.tsx';
 import { HomeNews } from './home-news.tsx';
 import { HomeTiles } from './home-tiles.tsx';
 import { SetupChecklist } from './setup-checklist.tsx';
@@ -27,7 +32,7 @@ function Greeting(): ReactNode {
   const { association, apartmentNumber } = useMembership();
   const dayPeriod = getDayPeriod(getCurrentTime());
   return (
-    <Column>
+    <Column isFlexible>
       <Caption>
         {joinDetails(
           association.name,
@@ -45,12 +50,20 @@ export function HomeScreen(): ReactNode {
   const query = useEndpointQuery(getHomeEndpoint, {});
   return (
     <ScrollScreen onRefresh={query.refetch}>
-      <Greeting />
+      <Row gap="sm">
+        <Greeting />
+        <InboxButton unreadCount={query.data?.unreadNotificationCount ?? 0} />
+      </Row>
       <QueryView query={query}>
         {(home) => (
           <>
             {home.setupProgress && <SetupChecklist progress={home.setupProgress} />}
             <HomeNews news={home.news} />
+            <ListGroup>
+              <BookingsHomeRows bookings={home.bookings} />
+              <InvoicesHomeRows invoices={home.invoices} />
+              <FaultsHomeRows faults={home.faults} />
+            </ListGroup>
           </>
         )}
       </QueryView>

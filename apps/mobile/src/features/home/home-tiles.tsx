@@ -8,11 +8,25 @@ import { Icon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { radii, spacing, useColours } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { billingHomeTiles } from '../billing/menu-items.ts';
+import { consumptionHomeTiles } from '../consumption/menu-items.ts';
+import { contactsHomeTiles } from '../contacts/menu-items.ts';
+import { documentsHomeTiles } from '../documents/menu-items.ts';
+import { faultsHomeTiles } from '../faults/menu-items.ts';
+import { gymHomeTiles } from '../gym/menu-items.ts';
+import { locksHomeTiles } from '../locks/menu-items.ts';
 
 const MIN_TILE_WIDTH = 108;
 const MAX_COLUMN_COUNT = 3;
 
 const tiles: MenuItem[] = [
+  ...locksHomeTiles,
+  ...billingHomeTiles,
+  ...faultsHomeTiles,
+  ...documentsHomeTiles,
+  ...consumptionHomeTiles,
+  ...contactsHomeTiles,
+  ...gymHomeTiles,
   { screen: 'News', titleKey: 'forum.news', icon: Megaphone },
   { screen: 'Admin', titleKey: 'associations.admin', icon: ShieldCheck },
 ];

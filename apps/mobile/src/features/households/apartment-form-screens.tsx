@@ -1,9 +1,9 @@
 import {
-  type ApartmentFields,
   apartmentFieldsSchema,
   createApartmentEndpoint,
   getApartmentEndpoint,
   updateApartmentEndpoint,
+  type ApartmentFields,
 } from '@brf/contract/households';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

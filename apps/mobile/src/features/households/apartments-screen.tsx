@@ -4,7 +4,7 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Mails from 'lucide-react-native/icons/mails';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';

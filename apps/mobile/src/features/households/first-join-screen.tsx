@@ -1,6 +1,6 @@
 import { redeemInviteEndpoint } from '@brf/contract/households';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useSession, useSignOut } from '../../api/session-context.ts';

@@ -1,4 +1,4 @@
-import { type Household, revokeInviteEndpoint } from '@brf/contract/households';
+import { revokeInviteEndpoint, type Household } from '@brf/contract/households';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';

@@ -1,4 +1,4 @@
-import { type ApartmentImport, importApartmentsEndpoint } from '@brf/contract/households';
+import { importApartmentsEndpoint, type ApartmentImport } from '@brf/contract/households';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointUpload } from '../../api/mutations.ts';

@@ -1,6 +1,6 @@
 import type { IssuedInvite } from '@brf/contract/households';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../api/session-context.ts';
 import { useRecordId } from '../../api/use-record-id.ts';

@@ -1,7 +1,7 @@
 import type { ImportMode } from '@brf/contract/spreadsheets';
 import { useNavigation } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/device-services.ts';
 import type { LocalFile } from '../../device/files.ts';

@@ -17,6 +17,10 @@ const en = {
     ROW_QUOTES_INVALID: 'Row {{rowNumber}}: a quotation mark is not closed.',
     ROW_TOO_LONG: 'Row {{rowNumber}} has more cells than the header.',
     ROW_CONFLICT: 'Rows {{otherRowNumber}} and {{rowNumber}} give different values for {{key}}.',
+    CELL_NUMBER_AMBIGUOUS:
+      'Row {{rowNumber}}: “{{value}}” can mean two numbers. Write it as 1234,50.',
+    CELL_PRICE_INVALID:
+      'Row {{rowNumber}}: the price “{{value}}” must be 0, or from 3 to 1 000 000 kr.',
     CELL_REQUIRED: 'Row {{rowNumber}}: {{column}} is empty.',
     CELL_INVALID: 'Row {{rowNumber}}: “{{value}}” is not valid as {{column}}.',
     CELL_DATE_INVALID: 'Row {{rowNumber}}: “{{value}}” is not a date. Write it as 2027-01-31.',
@@ -45,6 +49,10 @@ const sv: typeof en = {
     ROW_QUOTES_INVALID: 'Rad {{rowNumber}}: ett citattecken saknar avslutning.',
     ROW_TOO_LONG: 'Rad {{rowNumber}} har fler celler än rubrikraden.',
     ROW_CONFLICT: 'Rad {{otherRowNumber}} och {{rowNumber}} har olika värden för {{key}}.',
+    CELL_NUMBER_AMBIGUOUS:
+      'Rad {{rowNumber}}: ”{{value}}” kan betyda två olika tal. Skriv det som 1234,50.',
+    CELL_PRICE_INVALID:
+      'Rad {{rowNumber}}: priset ”{{value}}” måste vara 0 eller mellan 3 och 1 000 000 kr.',
     CELL_REQUIRED: 'Rad {{rowNumber}}: {{column}} saknas.',
     CELL_INVALID: 'Rad {{rowNumber}}: ”{{value}}” fungerar inte som {{column}}.',
     CELL_DATE_INVALID: 'Rad {{rowNumber}}: ”{{value}}” är inget datum. Skriv det som 2027-01-31.',

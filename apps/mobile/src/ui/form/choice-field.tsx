@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { Chips, type Option } from '../chips.tsx';
 import { FieldFrame, type FieldProps } from './field.tsx';
 

@@ -1,7 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactNode, useState } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { DateTimePickerProps } from '../../device/date-time-picker.tsx';
 import { useDeviceServices } from '../../device/device-services.ts';

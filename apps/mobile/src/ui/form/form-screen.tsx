@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../button.tsx';
 import { ErrorText } from '../error-text.tsx';

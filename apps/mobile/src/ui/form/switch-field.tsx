@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { ListGroup } from '../list-row.tsx';
 import { SwitchRow } from '../switch-row.tsx';
 import type { FieldProps } from './field.tsx';

@@ -1,6 +1,6 @@
 import type { Role } from '@brf/contract/access';
 import type { ModuleName } from '@brf/contract/modules';
-import { type AliasedExpression, sql } from 'kysely';
+import { sql, type AliasedExpression } from 'kysely';
 import type { Database } from '../../infrastructure/database/database.ts';
 
 interface ActiveMembershipRow {

@@ -1,8 +1,8 @@
+import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import type { Actor, MemberActor, UserActor } from '../../infrastructure/http/actor.ts';
 import { hashToken } from '../../infrastructure/secrets.ts';
-import { sql } from 'kysely';
 import { selectActiveMemberships } from './active-memberships.ts';
 import { SESSION_LIFETIME_MS } from './sessions.ts';
 

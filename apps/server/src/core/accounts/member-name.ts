@@ -1,4 +1,4 @@
-import { type AnyColumnWithTable, type RawBuilder, sql } from 'kysely';
+import { sql, type AnyColumnWithTable, type RawBuilder } from 'kysely';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 
 /** The name of the member that a column of the enclosing query refers to. */

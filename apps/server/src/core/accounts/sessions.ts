@@ -1,9 +1,9 @@
 import type { Session } from '@brf/contract/accounts';
 import { ApiError } from '@brf/contract/errors';
 import type { Dependencies } from '../../dependencies.ts';
-import { addMilliseconds, type Clock, DAY_MS } from '../../infrastructure/clock.ts';
+import { addMilliseconds, DAY_MS, type Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
-import { type Actor, isMemberActor } from '../../infrastructure/http/actor.ts';
+import { isMemberActor, type Actor } from '../../infrastructure/http/actor.ts';
 import { publishDisconnect } from '../../infrastructure/realtime/publish.ts';
 import { generateToken, hashToken } from '../../infrastructure/secrets.ts';
 import { selectActiveMemberships } from './active-memberships.ts';

@@ -1,7 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
 import {
-  type requestSignInCodeEndpoint,
   SIGN_IN_CODE_LENGTH,
+  type requestSignInCodeEndpoint,
   type signInEndpoint,
 } from '@brf/contract/accounts';
 import type { ParsedInput } from '@brf/contract/endpoint';

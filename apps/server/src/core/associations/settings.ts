@@ -4,6 +4,7 @@ import type {
 } from '@brf/contract/associations';
 import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
+import type { ModuleName } from '@brf/contract/modules';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
@@ -38,12 +39,27 @@ export async function updateAssociation(
   });
 }
 
+function assertModuleSupported(
+  { paymentProvider, lockGateway }: Dependencies,
+  module: ModuleName,
+): void {
+  if (module === 'locks' && lockGateway === null) {
+    throw new ApiError('LOCK_GATEWAY_MISSING', { module });
+  }
+  if ((module === 'service-orders' || module === 'groceries') && paymentProvider === null) {
+    throw new ApiError('PAYMENT_PROVIDER_MISSING', { module });
+  }
+}
+
 export async function setModuleEnabled(
   dependencies: Dependencies,
   actor: MemberActor,
   { module, isEnabled }: ParsedInput<typeof setModuleEnabledEndpoint>,
 ): Promise<void> {
   const { database, clock } = dependencies;
+  if (isEnabled) {
+    assertModuleSupported(dependencies, module);
+  }
   await database.transaction().execute(async (transaction) => {
     const { enabledModules } = await transaction
       .selectFrom('associations')

@@ -1,3 +1,4 @@
+import { importApartmentsEndpoint } from '@brf/contract/households';
 import { MAX_SPREADSHEET_BYTES } from '@brf/contract/spreadsheets';
 import type { Command } from 'commander';
 import { createAssociationOption, readInputFile } from '../../infrastructure/cli/arguments.ts';
@@ -22,7 +23,9 @@ export function registerHouseholdsCommands(program: Command): void {
           content,
           options.dryRun ? 'preview' : 'save',
         );
-        return options.dryRun ? { ...counts, changes } : counts;
+        return options.dryRun
+          ? importApartmentsEndpoint.output.parse({ ...counts, changes })
+          : counts;
       }),
     );
 }

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@brf/contract/errors';
 import {
+  MAX_PREVIEW_CHANGE_COUNT,
   type ApartmentFields,
   type ApartmentImport,
-  MAX_PREVIEW_CHANGE_COUNT,
 } from '@brf/contract/households';
 import type { ImportMode } from '@brf/contract/spreadsheets';
 import { sql } from 'kysely';
@@ -14,13 +14,13 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
-import { type ApartmentRow, selectApartments } from './apartments.ts';
-import { type ApartmentFileRow, readApartmentFile } from './read-apartment-file.ts';
+import { selectApartments, type ApartmentRow } from './apartments.ts';
+import { readApartmentFile, type ApartmentFileRow } from './read-apartment-file.ts';
 import {
   insertApartments,
   lockApartments,
-  type NewApartment,
   updateApartments,
+  type NewApartment,
 } from './save-apartments.ts';
 
 interface StoredApartment extends ApartmentRow {

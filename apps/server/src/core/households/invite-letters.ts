@@ -5,13 +5,13 @@ import { getLocalDate } from '../../infrastructure/calendar.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
-import { PDF_COLOURS, type PdfDocument, renderPdf } from '../../infrastructure/pdf/pdf-document.ts';
+import { PDF_COLOURS, renderPdf, type PdfDocument } from '../../infrastructure/pdf/pdf-document.ts';
 import { drawQrCode } from '../../infrastructure/pdf/qr-code.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
-import { type ApartmentRow, selectApartments } from './apartments.ts';
+import { selectApartments, type ApartmentRow } from './apartments.ts';
 import { selectMemberCount } from './household.ts';
-import { type GeneratedInvite, generateInvite } from './invites.ts';
+import { generateInvite, type GeneratedInvite } from './invites.ts';
 import { householdsTranslations } from './translations.ts';
 
 interface Letter {

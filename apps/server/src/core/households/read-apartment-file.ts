@@ -1,11 +1,11 @@
 import { apartmentFieldsSchema } from '@brf/contract/households';
-import { type Cell, parseCell } from '../../infrastructure/spreadsheets/cells.ts';
+import { parseCell, type Cell } from '../../infrastructure/spreadsheets/cells.ts';
 import { parseDateCell } from '../../infrastructure/spreadsheets/date-cells.ts';
-import {
-  type Column,
-  readSpreadsheet,
-} from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
 import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';
+import {
+  readSpreadsheet,
+  type Column,
+} from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
 
 export const APARTMENT_NUMBER_COLUMN: Column<'apartmentNumber'> = {

@@ -1,6 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import type { Page } from '@brf/contract/pagination';
-import { type SelectQueryBuilder, sql, type StringReference } from 'kysely';
+import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { DatabaseError } from 'pg';
 import { z } from 'zod';
 

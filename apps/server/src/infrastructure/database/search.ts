@@ -1,7 +1,7 @@
 import {
+  sql,
   type Expression,
   type ExpressionBuilder,
-  sql,
   type SqlBool,
   type StringReference,
 } from 'kysely';

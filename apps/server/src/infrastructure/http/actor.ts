@@ -1,4 +1,4 @@
-import { type Access, hasAccess, type Role } from '@brf/contract/access';
+import { hasAccess, type Access, type Role } from '@brf/contract/access';
 import { ApiError } from '@brf/contract/errors';
 import type { Language } from '@brf/contract/fields';
 import type { ModuleName } from '@brf/contract/modules';

@@ -4,10 +4,10 @@ import { UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
 import formBody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
 import Fastify, {
+  LogController,
   type FastifyBaseLogger,
   type FastifyError,
   type FastifyInstance,
-  LogController,
 } from 'fastify';
 
 const MAX_BODY_BYTES = 256 * 1024;

@@ -1,4 +1,4 @@
-import { type Endpoint, hasJsonBody, isPathParameter } from '@brf/contract/endpoint';
+import { hasJsonBody, isPathParameter, type Endpoint } from '@brf/contract/endpoint';
 import { errorResponseSchema } from '@brf/contract/errors';
 import { UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
 import { z } from 'zod';

@@ -1,17 +1,17 @@
 import type { Readable } from 'node:stream';
 import {
+  hasJsonBody,
   type BaseEndpoint,
   type DownloadEndpoint,
   type Endpoint,
   type EndpointResult,
-  hasJsonBody,
   type JsonEndpoint,
   type ParsedInput,
   type UploadEndpoint,
 } from '@brf/contract/endpoint';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { type ActorByAccess, assertAccess, assertModuleEnabled, type FindActor } from './actor.ts';
+import { assertAccess, assertModuleEnabled, type ActorByAccess, type FindActor } from './actor.ts';
 import { parseInput } from './parse-input.ts';
 import { readUpload, type UploadStream } from './upload.ts';
 

@@ -1,11 +1,11 @@
+import { hasAccess } from '@brf/contract/access';
 import type { ServerEvents } from '@brf/contract/changes';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { Server, type Socket } from 'socket.io';
-import { type Actor, type FindActor, isMemberActor } from '../http/actor.ts';
+import { isMemberActor, type Actor, type FindActor } from '../http/actor.ts';
 import { startListener } from './listener.ts';
-import { type Audience, getRoomName } from './publish.ts';
-import { hasAccess } from '@brf/contract/access';
+import { getRoomName, type Audience } from './publish.ts';
 
 interface SocketServerOptions {
   databaseUrl: string;

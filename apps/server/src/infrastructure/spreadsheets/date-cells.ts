@@ -1,5 +1,5 @@
-import { dateSchema } from '@brf/contract/fields';
-import { type Cell, createCellError } from './cells.ts';
+import { dateSchema, monthSchema } from '@brf/contract/fields';
+import { createCellError, type Cell } from './cells.ts';
 
 const MONTH_NAMES = [
   ['januari', 'january'],
@@ -61,4 +61,26 @@ export function parseDateCell(cell: Cell): string {
     throw createCellError('CELL_DATE_INVALID', cell);
   }
   return date;
+}
+
+const MONTH_PATTERNS = [
+  /^(?<year>\d{4})[-/. m]?(?<month>\d{1,2}|[a-z]{3,})\.?$/,
+  /^(?<month>\d{1,2}|[a-z]{3,})\.?[-/. ](?<year>\d{4})$/,
+  // Excel's own rendering of a month.
+  /^(?<month>[a-z]{3,})\.?[- ](?<year>\d{2})$/,
+];
+
+/** Returns `YYYY-MM`. A full date gives its month, because spreadsheets turn months into dates. */
+export function parseMonthCell(cell: Cell): string {
+  const text = cell.value.toLowerCase().replace(/\p{Dash}/gu, '-');
+  for (const pattern of MONTH_PATTERNS) {
+    const { year = '', month = '' } = pattern.exec(text)?.groups ?? {};
+    const result = monthSchema.safeParse(
+      `${year.length === 2 ? `20${year}` : year}-${parseMonthNumber(month)}`,
+    );
+    if (result.success) {
+      return result.data;
+    }
+  }
+  return parseDateCell(cell).slice(0, 7);
 }

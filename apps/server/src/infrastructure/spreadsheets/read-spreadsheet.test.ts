@@ -26,6 +26,7 @@ test.each([
   ['extra columns', 'owner;apartmentNumber;note\nAlva;0901;1,5'],
   ['empty rows', '\napartmentNumber;note\n;\n0901;1,5\n\n'],
   ['a title', 'Brf Linden, register, 2027\n\napartmentNumber;note\n0901;1,5'],
+  ['a total', 'apartmentNumber;note\n0901;1,5\nSumma;1,5'],
   ['a repeated header', 'apartmentNumber;note\n0901;1,5\napartmentNumber;note'],
 ])('reads a file with %s', async (_variant, content) => {
   expect(await readValues(content)).toEqual([['0901', '1,5']]);

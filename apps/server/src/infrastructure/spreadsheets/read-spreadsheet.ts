@@ -99,7 +99,7 @@ function createRow<Name extends string>(
   };
 }
 
-/** Reads the data rows of a CSV or .xlsx file. Titles, empty rows and repeated headers are skipped. */
+/** Reads the data rows of a CSV or .xlsx file. Titles, totals, empty rows and repeated headers are skipped. */
 export async function readSpreadsheet<Name extends string>(
   content: Buffer,
   columns: Column<Name>[],
@@ -112,7 +112,8 @@ export async function readSpreadsheet<Name extends string>(
   const rows: SpreadsheetRow<Name>[] = [];
   for (const [rowIndex, cells] of header.table.rows.entries()) {
     const hasData = cells.some((text, index) => text !== '' && text !== header.cells[index]);
-    if (rowIndex > header.rowIndex && hasData) {
+    const isTotal = /^(summa|totalt?):?$/i.test(cells.find((text) => text !== '') ?? '');
+    if (rowIndex > header.rowIndex && hasData && !isTotal) {
       rows.push(createRow(header, cells, rowIndex + 1));
     }
     if (rows.length > MAX_SPREADSHEET_ROW_COUNT) {

@@ -7,7 +7,8 @@ import type {
   PostFilter,
 } from '@brf/contract/forum';
 import type { Page } from '@brf/contract/pagination';
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { openFile } from '../../core/files/files.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
@@ -16,7 +17,6 @@ import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { matchSearch } from '../../infrastructure/database/search.ts';
 import { assertModuleEnabled, type MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
-import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { selectPostAttachments, selectPostPhotos } from './post-files.ts';
 
 export type PostResult = EndpointResult<typeof getPostEndpoint>;

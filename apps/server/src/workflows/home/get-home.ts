@@ -1,8 +1,12 @@
 import { hasAccess } from '@brf/contract/access';
 import type { EndpointResult } from '@brf/contract/endpoint';
 import type { getHomeEndpoint } from '@brf/contract/home';
+import { getHomeInvoices } from '../../core/billing/home-invoices.ts';
+import { countUnreadNotifications } from '../../core/notifications/inbox.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { getHomeBookings } from '../../modules/bookings/home-bookings.ts';
+import { getHomeFaults } from '../../modules/faults/home-faults.ts';
 import { listHomeNews } from '../../modules/forum/news.ts';
 import { getSetupProgress } from './setup-progress.ts';
 
@@ -10,9 +14,14 @@ export async function getHome(
   dependencies: Dependencies,
   actor: MemberActor,
 ): Promise<EndpointResult<typeof getHomeEndpoint>> {
-  const [news, setupProgress] = await Promise.all([
-    hasAccess('resident', actor) ? listHomeNews(dependencies, actor) : [],
-    hasAccess('admin', actor) ? getSetupProgress(dependencies, actor) : null,
-  ]);
-  return { news, setupProgress };
+  const [news, setupProgress, faults, invoices, bookings, unreadNotificationCount] =
+    await Promise.all([
+      hasAccess('resident', actor) ? listHomeNews(dependencies, actor) : [],
+      hasAccess('admin', actor) ? getSetupProgress(dependencies, actor) : null,
+      getHomeFaults(dependencies, actor),
+      getHomeInvoices(dependencies, actor),
+      getHomeBookings(dependencies, actor),
+      countUnreadNotifications(dependencies, actor),
+    ]);
+  return { news, setupProgress, faults, invoices, bookings, unreadNotificationCount };
 }

@@ -1,0 +1,3 @@
+import type { DeviceAuthentication } from '../src/device/device-authentication.ts';
+
+export const browserDeviceAuthentication: DeviceAuthentication = {};

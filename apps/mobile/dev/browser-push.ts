@@ -1,0 +1,3 @@
+import type { Push } from '../src/device/push.ts';
+
+export const browserPush: Push = {};

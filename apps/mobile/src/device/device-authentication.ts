@@ -1,0 +1,3 @@
+export type DeviceAuthentication = object;
+
+export const expoDeviceAuthentication: DeviceAuthentication = {};

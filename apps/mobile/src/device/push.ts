@@ -1,0 +1,3 @@
+export type Push = object;
+
+export const expoPush: Push = {};

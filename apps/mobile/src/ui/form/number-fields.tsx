@@ -1,0 +1,45 @@
+import { parseAmount } from '@brf/contract/money';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { FieldProps } from './field.tsx';
+import { TextField } from './text-field.tsx';
+
+/** The form schema of an `AmountField`: text in kronor, validated as öre by the contract's `schema`. */
+export function createAmountFieldSchema(
+  schema: z.ZodType<number, number>,
+): z.ZodType<number, string> {
+  return z
+    .string()
+    .min(1)
+    .transform((text) => parseAmount(text) ?? Number.NaN)
+    .pipe(schema);
+}
+
+/** The form schema of an `IntegerField`: text, validated as a number by the contract's `schema`. */
+export function createIntegerFieldSchema(
+  schema: z.ZodType<number, number>,
+): z.ZodType<number, string> {
+  return z.string().trim().min(1).transform(Number).pipe(schema);
+}
+
+export function AmountField<Input extends FieldValues, Output>(
+  props: FieldProps<Input, Output, string> & { invalidMessage?: string },
+): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      invalidMessage={t('validation.price')}
+      {...props}
+      inputMode="decimal"
+      placeholder="0,00 kr"
+    />
+  );
+}
+
+export function IntegerField<Input extends FieldValues, Output>(
+  props: FieldProps<Input, Output, string>,
+): ReactNode {
+  return <TextField {...props} inputMode="numeric" />;
+}

@@ -1,0 +1,3 @@
+import { FakeService } from './fake-service.ts';
+
+export class FakePushSender extends FakeService<object> {}

@@ -1,0 +1,5 @@
+import type { PushSender } from './push-sender.ts';
+
+export function createExpoPushSender(_options: { accessToken: string | undefined }): PushSender {
+  return {};
+}

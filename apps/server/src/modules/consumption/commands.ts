@@ -1,0 +1,3 @@
+import type { Command } from 'commander';
+
+export function registerConsumptionCommands(_program: Command): void {}

@@ -1,0 +1,3 @@
+import type { Command } from 'commander';
+
+export function registerLocksCommands(_program: Command): void {}

@@ -1,0 +1,5 @@
+export type ConsumptionTopic = 'consumption';
+
+export const consumptionErrors = {} as const;
+
+export const consumptionAuditActions = [] as const;

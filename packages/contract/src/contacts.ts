@@ -1,0 +1,5 @@
+export type ContactsTopic = 'contacts';
+
+export const contactsErrors = {} as const;
+
+export const contactsAuditActions = [] as const;

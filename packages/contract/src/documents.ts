@@ -1,0 +1,5 @@
+export type DocumentsTopic = 'documents';
+
+export const documentsErrors = {} as const;
+
+export const documentsAuditActions = [] as const;

@@ -1,0 +1,5 @@
+export type FeesTopic = 'fees';
+
+export const feesErrors = {} as const;
+
+export const feesAuditActions = [] as const;
