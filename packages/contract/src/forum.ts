@@ -47,6 +47,7 @@ const postSchema = z.object({
   isHearted: z.boolean(),
   isBookmarked: z.boolean(),
   isPinned: z.boolean(),
+  isImportant: z.boolean(),
   createdAt: timestampSchema,
   editedAt: timestampSchema.nullable(),
 });
@@ -62,6 +63,8 @@ export const newsFieldsSchema = z.object({
   title: createTextSchema(120),
   body: createTextSchema(MAX_NEWS_LENGTH),
   isPinned: z.boolean(),
+  /** Important news also goes by e-mail. */
+  isImportant: z.boolean().default(false),
   photoIds: createFileIdsSchema(MAX_PHOTO_COUNT),
   attachmentIds: createFileIdsSchema(MAX_ATTACHMENT_COUNT),
 });

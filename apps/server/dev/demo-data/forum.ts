@@ -13,6 +13,7 @@ async function seedNews({ dependencies, admin }: DemoContext): Promise<void> {
     title: 'Årsstämman hålls den 12 maj',
     body: 'Vi ses i föreningslokalen kl. 18.30. Lämna motioner till styrelsen senast den 31 mars.',
     isPinned: false,
+    isImportant: true,
     photoIds: [],
     attachmentIds: [
       await uploadDemoPdf(
@@ -28,6 +29,7 @@ async function seedNews({ dependencies, admin }: DemoContext): Promise<void> {
     title: 'Vattnet stängs av på tisdag',
     body: 'Kl. 09–12 i port 2 och 4. Tappa gärna upp vatten i förväg.',
     isPinned: false,
+    isImportant: false,
     photoIds: [],
     attachmentIds: [],
   });

@@ -61,6 +61,12 @@ function NewsForm({ defaultValues, submitLabel, onSave }: NewsFormProps): ReactN
       <AttachmentsField control={form.control} name="attachments" label={t('forum.attachments')} />
       <SwitchField
         control={form.control}
+        name="isImportant"
+        label={t('forum.markImportant')}
+        hint={t('forum.markImportantHint')}
+      />
+      <SwitchField
+        control={form.control}
         name="isPinned"
         label={t('forum.pin')}
         hint={t('forum.pinHint')}
@@ -75,7 +81,14 @@ export function NewNewsScreen(): ReactNode {
   const createNews = useEndpointMutation(createNewsEndpoint);
   return (
     <NewsForm
-      defaultValues={{ title: '', body: '', isPinned: false, photos: [], attachments: [] }}
+      defaultValues={{
+        title: '',
+        body: '',
+        isPinned: false,
+        isImportant: false,
+        photos: [],
+        attachments: [],
+      }}
       submitLabel={t('forum.publish')}
       onSave={(fields) => createNews({ id, ...fields })}
     />
@@ -90,12 +103,13 @@ export function EditNewsScreen(): ReactNode {
   const getDraftFiles = usePostDraftFiles(postId);
   return (
     <FormLoader query={query}>
-      {({ title, body, isPinned, photos, attachments }) => (
+      {({ title, body, isPinned, isImportant, photos, attachments }) => (
         <NewsForm
           defaultValues={{
             title: title ?? '',
             body,
             isPinned,
+            isImportant,
             photos: getDraftFiles(photos),
             attachments: getDraftFiles(attachments),
           }}

@@ -1,5 +1,55 @@
-const en = { errors: {} };
+const en = {
+  title: 'Notifications',
+  unread: 'New',
+  markAllRead: 'Mark all as read',
+  noNotifications: 'No notifications yet',
+  noNotificationsHint: 'News, replies and updates about your home appear here.',
+  settings: 'Notification settings',
+  settingsHint: 'Choose what your phone alerts you to.',
+  alwaysOn: 'Always on, for your security',
+  pushDisabled: 'This phone does not show notifications from the app.',
+  enablePush: 'Turn on notifications',
+  categories: {
+    news: 'News from the board',
+    replies: 'Replies in my threads',
+    posts: 'Every new forum post',
+    faults: 'Fault reports',
+    payments: 'Payments',
+    bookings: 'Bookings',
+    locks: 'Door and guests',
+    consumption: 'Consumption',
+    marketplace: 'Marketplace',
+    orders: 'Orders',
+    account: 'Account and household',
+  },
+  errors: { NOTIFICATION_CATEGORY_REQUIRED: 'Security notifications cannot be turned off.' },
+};
 
-const sv: typeof en = { errors: {} };
+const sv: typeof en = {
+  title: 'Notiser',
+  unread: 'Ny',
+  markAllRead: 'Markera alla som lästa',
+  noNotifications: 'Inga notiser än',
+  noNotificationsHint: 'Här visas nyheter, svar och besked om ditt boende.',
+  settings: 'Notisinställningar',
+  settingsHint: 'Välj vad telefonen ska säga till om.',
+  alwaysOn: 'Alltid på, för din säkerhet',
+  pushDisabled: 'Den här telefonen visar inga notiser från appen.',
+  enablePush: 'Slå på notiser',
+  categories: {
+    news: 'Nyheter från styrelsen',
+    replies: 'Svar i mina trådar',
+    posts: 'Alla nya foruminlägg',
+    faults: 'Felanmälningar',
+    payments: 'Betalningar',
+    bookings: 'Bokningar',
+    locks: 'Dörr och gäster',
+    consumption: 'Förbrukning',
+    marketplace: 'Köp & låna',
+    orders: 'Beställningar',
+    account: 'Konto och hushåll',
+  },
+  errors: { NOTIFICATION_CATEGORY_REQUIRED: 'Säkerhetsnotiser går inte att stänga av.' },
+};
 
 export const notificationsTranslations = { en, sv };

@@ -1,14 +1,22 @@
-import type { Role } from '@brf/contract/access';
-import type { Language } from '@brf/contract/fields';
+import { randomUUID } from 'node:crypto';
+import { idSchema, type Language } from '@brf/contract/fields';
 import type { NotificationCategory } from '@brf/contract/notifications';
+import { z } from 'zod';
 import type { DatabaseDependencies } from '../../dependencies.ts';
+import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+import { publishChangeToAudiences } from '../../infrastructure/realtime/publish-changes.ts';
+import { isCategoryEnabled } from './preferences.ts';
+import { findRecipients, loadRecipientIndex, type RecipientFilter } from './recipients.ts';
 
-export interface NewNotification {
-  associationId: string;
-  recipients: { householdId: string } | { membershipIds: string[] } | { roles: Role[] };
-  /** Usually the member who caused the notification. */
-  excludedMembershipId?: string;
+export const deliverNotificationsJob = defineJob(
+  'deliver-notifications',
+  z.object({ notificationIds: z.array(idSchema) }),
+);
+
+export interface NewNotification extends RecipientFilter {
+  /** A member who has disabled it gets no push. The inbox and e-mail are not affected. */
   category: NotificationCategory;
   /** The deep link path of the screen to open, without a leading slash. */
   path: string;
@@ -19,7 +27,39 @@ export interface NewNotification {
 
 /** Stores the notifications and queues their delivery in the caller's transaction. */
 export async function sendNotifications(
-  _transaction: Transaction,
-  _dependencies: DatabaseDependencies,
-  _notifications: NewNotification[],
-): Promise<void> {}
+  transaction: Transaction,
+  { jobQueue, clock }: DatabaseDependencies,
+  notifications: NewNotification[],
+): Promise<void> {
+  const now = clock.now();
+  const recipientIndex = await loadRecipientIndex(transaction, now, notifications);
+  const rows = notifications.flatMap((notification) =>
+    findRecipients(recipientIndex, notification).map((recipient) => {
+      const { title, body } = notification.getText(recipient.language);
+      return {
+        id: randomUUID(),
+        associationId: notification.associationId,
+        membershipId: recipient.membershipId,
+        category: notification.category,
+        path: notification.path,
+        title,
+        body,
+        sendsPush: isCategoryEnabled(recipient.preferences, notification.category),
+        sendsMail: notification.sendsMail ?? false,
+        createdAt: now,
+      };
+    }),
+  );
+
+  for (const batch of splitIntoBatches(rows)) {
+    await transaction.insertInto('notifications').values(batch).execute();
+    await jobQueue.enqueueJob(transaction, deliverNotificationsJob, {
+      notificationIds: batch.map(({ id }) => id),
+    });
+    await publishChangeToAudiences(
+      transaction,
+      batch.map(({ membershipId }) => ({ membershipId })),
+      { topic: 'notifications' },
+    );
+  }
+}

@@ -40,6 +40,7 @@ function selectPosts(database: Database, actor: MemberActor): PostsQuery {
       'heartCount',
       'commentCount',
       'isPinned',
+      'isImportant',
       'createdAt',
       'editedAt',
       selectMemberName('posts.authorMembershipId').as('authorName'),

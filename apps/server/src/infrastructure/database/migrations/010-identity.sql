@@ -21,7 +21,11 @@ create table users (
   id uuid primary key default gen_random_uuid(),
   email text not null unique,
   name text collate swedish not null default '',
+  -- E.164, or empty.
+  phone text not null default '',
   language language not null default 'sv',
+  -- False while the language follows the phone.
+  has_chosen_language boolean not null default false,
   created_at timestamptz not null
 );
 
@@ -61,6 +65,9 @@ create table memberships (
   user_id uuid not null references users,
   household_id uuid,
   role membership_role not null,
+  is_listed boolean not null default false,
+  shows_email boolean not null default false,
+  shows_phone boolean not null default false,
   created_at timestamptz not null,
   ended_at timestamptz,
   unique (association_id, id),

@@ -10,6 +10,7 @@ create table posts (
   title text,
   body text not null,
   is_pinned boolean not null default false,
+  is_important boolean not null default false,
   heart_count integer not null default 0,
   comment_count integer not null default 0,
   created_at timestamptz not null,

@@ -1,0 +1,102 @@
+import type { Role } from '@brf/contract/access';
+import type { Language } from '@brf/contract/fields';
+import type { NotificationPreference } from '@brf/contract/notifications';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Transaction } from '../../infrastructure/database/database.ts';
+import { selectActiveMemberships } from '../accounts/active-memberships.ts';
+
+export interface RecipientFilter {
+  associationId: string;
+  recipients: { householdId: string } | { membershipIds: string[] } | { roles: Role[] };
+  /** Usually the member who caused the notification. */
+  excludedMembershipId?: string;
+}
+
+interface Recipient {
+  membershipId: string;
+  associationId: string;
+  householdId: string | null;
+  role: Role;
+  language: Language;
+  preferences: NotificationPreference[];
+}
+
+interface RecipientIndex {
+  byMembershipId: Map<string, Recipient[]>;
+  byHouseholdId: Map<string | null, Recipient[]>;
+  byRole: Map<Role, Recipient[]>;
+}
+
+async function listActiveRecipients(
+  transaction: Transaction,
+  now: Date,
+  filters: RecipientFilter[],
+): Promise<Recipient[]> {
+  const membershipIds = filters.flatMap(({ recipients }) =>
+    'membershipIds' in recipients ? recipients.membershipIds : [],
+  );
+  const householdIds = filters.flatMap(({ recipients }) =>
+    'householdId' in recipients ? [recipients.householdId] : [],
+  );
+  const associationIds = filters.flatMap(({ recipients, associationId }) =>
+    'roles' in recipients ? [associationId] : [],
+  );
+  if (membershipIds.length + householdIds.length + associationIds.length === 0) {
+    return [];
+  }
+  return transaction
+    .selectFrom(selectActiveMemberships(transaction, now))
+    .innerJoin('users', 'users.id', 'activeMemberships.userId')
+    .select(['membershipId', 'associationId', 'householdId', 'role', 'users.language'])
+    .select((builder) =>
+      jsonArrayFrom(
+        builder
+          .selectFrom('notificationPreferences')
+          .select(['category', 'isEnabled'])
+          .whereRef('notificationPreferences.membershipId', '=', 'activeMemberships.membershipId'),
+      ).as('preferences'),
+    )
+    .where(
+      'membershipId',
+      'in',
+      sql<string>`(
+        select id from memberships
+        where id = any(${membershipIds})
+          or household_id = any(${householdIds})
+          or association_id = any(${associationIds})
+      )`,
+    )
+    .execute();
+}
+
+/** Loads the active memberships that `filters` can match, in at most one query. */
+export async function loadRecipientIndex(
+  transaction: Transaction,
+  now: Date,
+  filters: RecipientFilter[],
+): Promise<RecipientIndex> {
+  const recipients = await listActiveRecipients(transaction, now, filters);
+  return {
+    byMembershipId: Map.groupBy(recipients, ({ membershipId }) => membershipId),
+    byHouseholdId: Map.groupBy(recipients, ({ householdId }) => householdId),
+    byRole: Map.groupBy(recipients, ({ role }) => role),
+  };
+}
+
+function listCandidates(index: RecipientIndex, { recipients }: RecipientFilter): Recipient[] {
+  if ('householdId' in recipients) {
+    return index.byHouseholdId.get(recipients.householdId) ?? [];
+  }
+  if ('membershipIds' in recipients) {
+    return recipients.membershipIds.flatMap((id) => index.byMembershipId.get(id) ?? []);
+  }
+  return recipients.roles.flatMap((role) => index.byRole.get(role) ?? []);
+}
+
+export function findRecipients(index: RecipientIndex, filter: RecipientFilter): Recipient[] {
+  return [...new Set(listCandidates(index, filter))].filter(
+    ({ associationId, membershipId }) =>
+      associationId === filter.associationId && membershipId !== filter.excludedMembershipId,
+  );
+}

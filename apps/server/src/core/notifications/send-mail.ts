@@ -1,0 +1,35 @@
+import { idSchema } from '@brf/contract/fields';
+import { z } from 'zod';
+import type { Dependencies } from '../../dependencies.ts';
+import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+import { notificationsTranslations } from './translations.ts';
+
+export const sendNotificationMailJob = defineJob(
+  'send-notification-mail',
+  z.object({ notificationId: idSchema }),
+);
+
+export async function sendNotificationMail(
+  { database, mailer }: Dependencies,
+  notificationId: string,
+): Promise<void> {
+  const notification = await database
+    .selectFrom('notifications')
+    .innerJoin('associations', 'associations.id', 'notifications.associationId')
+    .innerJoin('memberships', 'memberships.id', 'notifications.membershipId')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['title', 'body', 'email', 'language', 'associations.name as associationName'])
+    .where('notifications.id', '=', notificationId)
+    .where('memberships.endedAt', 'is', null)
+    .executeTakeFirst();
+  if (notification === undefined) {
+    return;
+  }
+
+  const { title, body, email, language, associationName } = notification;
+  await mailer.sendMail({
+    to: email,
+    subject: `${associationName}: ${title}`,
+    text: `${body}\n\n${notificationsTranslations[language].formatMailFooter(associationName)}`,
+  });
+}
