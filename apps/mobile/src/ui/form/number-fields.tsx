@@ -25,7 +25,7 @@ export function createIntegerFieldSchema(
 }
 
 export function AmountField<Input extends FieldValues, Output>(
-  props: FieldProps<Input, Output, string> & { invalidMessage?: string },
+  props: FieldProps<Input, Output, string | undefined> & { invalidMessage?: string },
 ): ReactNode {
   const { t } = useTranslation();
   return (
@@ -39,7 +39,7 @@ export function AmountField<Input extends FieldValues, Output>(
 }
 
 export function IntegerField<Input extends FieldValues, Output>(
-  props: FieldProps<Input, Output, string>,
+  props: FieldProps<Input, Output, string | undefined>,
 ): ReactNode {
   return <TextField {...props} inputMode="numeric" />;
 }
