@@ -1,3 +1,42 @@
+import {
+  getAssociationPayeeId,
+  refreshOnboardingStatus,
+  startPayeeOnboarding,
+} from '../../src/core/billing/payees.ts';
+import { updateBankgiro } from '../../src/core/billing/payment-settings.ts';
+import type { MemberActor } from '../../src/infrastructure/http/actor.ts';
+import { confirmPayment, startPayment } from '../../src/workflows/settlement/start-payment.ts';
+import { getProviderReference, TEST_CARDS } from '../fakes/fake-payment-provider-cards.ts';
 import type { DemoContext } from './demo-context.ts';
 
-export async function seedBilling(_context: DemoContext): Promise<void> {}
+export async function onboardDemoPayee(
+  { dependencies, fakes }: DemoContext,
+  payeeId: string,
+): Promise<void> {
+  const { onboardingUrl } = await startPayeeOnboarding(dependencies, payeeId);
+  fakes.paymentProvider.onboardings.delete(getProviderReference(onboardingUrl));
+  await refreshOnboardingStatus(dependencies, payeeId);
+}
+
+export async function payDemoInvoice(
+  { dependencies, fakes }: DemoContext,
+  actor: MemberActor,
+  invoiceId: string,
+): Promise<void> {
+  const { authorisationUrl } = await startPayment(dependencies, actor, invoiceId);
+  if (authorisationUrl !== null) {
+    // A webhook would date the payment by the server's clock instead of the context's.
+    const reference = getProviderReference(authorisationUrl);
+    await fakes.paymentProvider.submitCard(reference, TEST_CARDS.losesWebhook);
+    await confirmPayment(dependencies, actor, invoiceId);
+  }
+}
+
+export async function seedBilling(context: DemoContext): Promise<void> {
+  const { dependencies, admin } = context;
+  await updateBankgiro(dependencies, admin, '999-9996');
+  await onboardDemoPayee(
+    context,
+    await getAssociationPayeeId(dependencies.database, admin.associationId),
+  );
+}

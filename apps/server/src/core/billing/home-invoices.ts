@@ -1,11 +1,19 @@
-import type { homeInvoicesSchema } from '@brf/contract/billing';
-import type { z } from 'zod';
+import type { HomeInvoices } from '@brf/contract/billing';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { matchVisibleInvoices, selectInvoiceSummaries } from './read-invoices.ts';
+
+const HOME_INVOICE_COUNT = 3;
 
 export async function getHomeInvoices(
-  _dependencies: Dependencies,
-  _actor: MemberActor,
-): Promise<z.input<typeof homeInvoicesSchema>> {
-  return null;
+  { database }: Dependencies,
+  actor: MemberActor,
+): Promise<HomeInvoices> {
+  return selectInvoiceSummaries(database, actor)
+    .where(matchVisibleInvoices(actor))
+    .where('status', '=', 'open')
+    .orderBy('dueDate')
+    .orderBy('id')
+    .limit(HOME_INVOICE_COUNT)
+    .execute();
 }

@@ -1,3 +1,15 @@
 import type { Dependencies } from '../../dependencies.ts';
+import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
+import { sendOverdueReminders } from './send-reminders.ts';
+import { executeTransfer, executeTransferJob } from './transfers.ts';
 
-export async function registerBillingJobs(_dependencies: Dependencies): Promise<void> {}
+export const sendOverdueRemindersJob = defineScheduledJob('send-overdue-reminders', '0 9 * * *');
+
+export async function registerBillingJobs(dependencies: Dependencies): Promise<void> {
+  await dependencies.jobQueue.registerJob(executeTransferJob, ({ transferId }, attempt) =>
+    executeTransfer(dependencies, transferId, attempt),
+  );
+  await dependencies.jobQueue.registerScheduledJob(sendOverdueRemindersJob, () =>
+    sendOverdueReminders(dependencies),
+  );
+}

@@ -1,0 +1,109 @@
+import {
+  getPaymentSettingsEndpoint,
+  startAssociationOnboardingEndpoint,
+  updateBankgiroEndpoint,
+  type OnboardingStatus,
+} from '@brf/contract/billing';
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useDeviceServices } from '../../device/device-services.ts';
+import { Button } from '../../ui/button.tsx';
+import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { Section } from '../../ui/section.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+
+interface OnboardingSectionProps {
+  status: OnboardingStatus;
+  refetchStatus: () => Promise<unknown>;
+}
+
+function OnboardingSection({ status, refetchStatus }: OnboardingSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { links } = useDeviceServices();
+  const startOnboarding = useEndpointMutation(startAssociationOnboardingEndpoint);
+
+  async function openOnboarding(): Promise<void> {
+    const { onboardingUrl } = await startOnboarding({});
+    await links.openBrowser(onboardingUrl);
+    await refetchStatus();
+  }
+
+  return (
+    <Section title={t('billing.settings.inApp')}>
+      <ListGroup>
+        <ListRow
+          icon={status === 'completed' ? CircleCheck : CreditCard}
+          tone={status === 'completed' ? 'primary' : 'warning'}
+          title={t(`billing.settings.statuses.${status}`)}
+          subtitle={t(`billing.settings.hints.${status}`)}
+        />
+      </ListGroup>
+      {(status === 'notStarted' || status === 'started') && (
+        <Button
+          variant="secondary"
+          label={t('billing.settings.activate')}
+          onPress={openOnboarding}
+          requiresConnection
+        />
+      )}
+    </Section>
+  );
+}
+
+function BankgiroForm({
+  bankgiro,
+  children,
+}: {
+  bankgiro: string;
+  children: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const updateBankgiro = useEndpointMutation(updateBankgiroEndpoint);
+  const form = useZodForm(updateBankgiroEndpoint.input, { bankgiro });
+
+  async function saveBankgiro(values: { bankgiro: string }): Promise<void> {
+    await updateBankgiro(values);
+    showSuccess(t('common.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveBankgiro}>
+      {children}
+      <Section title={t('billing.settings.byBank')}>
+        <TextField
+          control={form.control}
+          name="bankgiro"
+          label={t('billing.bankgiro')}
+          hint={t('billing.settings.bankgiroHint')}
+          invalidMessage={t('billing.settings.bankgiroInvalid')}
+          inputMode="numeric"
+        />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function PaymentSettingsScreen(): ReactNode {
+  const query = useEndpointQuery(getPaymentSettingsEndpoint, {});
+  return (
+    <FormLoader query={query}>
+      {({ bankgiro, onboardingStatus }) => (
+        <BankgiroForm bankgiro={bankgiro}>
+          <OnboardingSection status={onboardingStatus} refetchStatus={query.refetch} />
+        </BankgiroForm>
+      )}
+    </FormLoader>
+  );
+}

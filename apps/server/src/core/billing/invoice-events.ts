@@ -1,0 +1,73 @@
+import { getRemainingOre } from '@brf/contract/billing';
+import { formatAmount } from '@brf/contract/money';
+import type { Selectable } from 'kysely';
+import type { Transaction } from '../../infrastructure/database/database.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import type { NewNotification } from '../notifications/send-notifications.ts';
+import { formatInvoiceTitle } from './invoice-title.ts';
+import { billingTranslations } from './translations.ts';
+
+export type InvoiceRow = Selectable<DB['invoices']>;
+
+export async function publishInvoiceChange(
+  transaction: Transaction,
+  { associationId, payeeId, householdId, buyerMembershipId }: InvoiceRow,
+): Promise<void> {
+  if (buyerMembershipId !== null) {
+    await publishChange(transaction, { membershipId: buyerMembershipId, topic: 'billing' });
+  } else if (householdId !== null) {
+    await publishChange(transaction, { householdId, topic: 'billing' });
+  }
+  if (payeeId === associationId) {
+    await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'accounting' });
+  }
+}
+
+/** Replaces a live update per invoice after bulk work. */
+export async function publishBulkInvoiceChange(
+  transaction: Transaction,
+  associationId: string,
+): Promise<void> {
+  await publishChange(transaction, { associationId, topic: 'billing' });
+  await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'accounting' });
+}
+
+function createPayerNotification(
+  { id, associationId, householdId, buyerMembershipId }: InvoiceRow,
+  getText: NewNotification['getText'],
+): NewNotification {
+  const membershipIds = buyerMembershipId === null ? [] : [buyerMembershipId];
+  return {
+    associationId,
+    recipients:
+      buyerMembershipId === null && householdId !== null ? { householdId } : { membershipIds },
+    category: 'payments',
+    path: `payments/${id}`,
+    getText,
+  };
+}
+
+export function createAmountDueNotification(
+  invoice: InvoiceRow,
+  titleKey: 'issuedTitle' | 'overdueTitle',
+): NewNotification {
+  return createPayerNotification(invoice, (language) => ({
+    title: billingTranslations[language][titleKey],
+    body: billingTranslations[language].formatAmountDue(
+      formatInvoiceTitle(invoice, language),
+      formatAmount(getRemainingOre(invoice)),
+      invoice.dueDate,
+    ),
+  }));
+}
+
+export function createSurplusNotification(invoice: InvoiceRow, amountOre: number): NewNotification {
+  return createPayerNotification(invoice, (language) => ({
+    title: billingTranslations[language].surplusTitle,
+    body: billingTranslations[language].formatSurplus(
+      formatInvoiceTitle(invoice, language),
+      formatAmount(amountOre),
+    ),
+  }));
+}

@@ -1,0 +1,148 @@
+import type { OnboardingStatus } from '@brf/contract/billing';
+import { ApiError } from '@brf/contract/errors';
+import type { Selectable } from 'kysely';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Database } from '../../infrastructure/database/database.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import type { PaymentProvider } from '../../integrations/payment-provider/payment-provider.ts';
+import { getReturnUrl } from './return-page.ts';
+
+type ProviderDependencies = Pick<Dependencies, 'paymentProvider'>;
+
+export function getPaymentProvider({ paymentProvider }: ProviderDependencies): PaymentProvider {
+  if (paymentProvider === null) {
+    throw new ApiError('PAYMENT_PROVIDER_MISSING');
+  }
+  return paymentProvider;
+}
+
+/** Runs provider calls and converts their failure to PAYMENT_PROVIDER_UNAVAILABLE. */
+export async function callProvider<Result>(
+  dependencies: Dependencies,
+  sendRequest: (provider: PaymentProvider) => Promise<Result>,
+): Promise<Result> {
+  return sendRequest(getPaymentProvider(dependencies)).catch((cause: unknown) => {
+    dependencies.logger.warn({ err: cause }, 'Payment provider request failed');
+    throw new ApiError('PAYMENT_PROVIDER_UNAVAILABLE', {}, { cause });
+  });
+}
+
+/** `name` appears on invoices and receipts. */
+export async function createPayee(
+  transaction: Database,
+  payee: { kind: 'seller' | 'supplier'; name: string },
+): Promise<{ id: string }> {
+  return transaction.insertInto('payees').values(payee).returning('id').executeTakeFirstOrThrow();
+}
+
+/** Creates the association's payee on first use. */
+export async function getAssociationPayeeId(
+  transaction: Database,
+  associationId: string,
+): Promise<string> {
+  await transaction
+    .insertInto('payees')
+    .columns(['id', 'kind', 'name'])
+    // ON CONFLICT alone would consume a payee_number on every call.
+    .expression((builder) =>
+      builder
+        .selectFrom('associations')
+        .leftJoin('payees as existing', 'existing.id', 'associations.id')
+        .select([
+          'associations.id',
+          builder.val('association').as('kind'),
+          builder.val('').as('name'),
+        ])
+        .where('associations.id', '=', associationId)
+        .where('existing.id', 'is', null),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return associationId;
+}
+
+export function getPayee(database: Database, payeeId: string): Promise<Selectable<DB['payees']>> {
+  return database
+    .selectFrom('payees')
+    .selectAll()
+    .where('id', '=', payeeId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Reads the stored status, without a provider call. */
+export async function getOnboardingStatus(
+  database: Database,
+  { paymentProvider }: ProviderDependencies,
+  payeeId: string,
+): Promise<OnboardingStatus> {
+  if (paymentProvider === null) {
+    return 'providerMissing';
+  }
+  const payee = await getPayee(database, payeeId);
+  if (payee.isOnboarded) {
+    return 'completed';
+  }
+  return payee.providerAccountId === null ? 'notStarted' : 'started';
+}
+
+export async function assertPayeeCanBePaid(
+  database: Database,
+  dependencies: ProviderDependencies,
+  payeeId: string,
+): Promise<void> {
+  const status = await getOnboardingStatus(database, dependencies, payeeId);
+  if (status !== 'completed') {
+    throw new ApiError(
+      status === 'providerMissing' ? 'PAYMENT_PROVIDER_MISSING' : 'PAYEE_NOT_ONBOARDED',
+    );
+  }
+}
+
+/** Returns a single-use link to the provider's onboarding. Call it outside a transaction. */
+export async function startPayeeOnboarding(
+  dependencies: Dependencies,
+  payeeId: string,
+  returnUrl = getReturnUrl(dependencies),
+): Promise<{ onboardingUrl: string }> {
+  const { database } = dependencies;
+  const payee = await getPayee(database, payeeId);
+  const providerAccountId =
+    payee.providerAccountId ??
+    (await callProvider(dependencies, (provider) =>
+      provider.createPayeeAccount({ payeeId, isIndividual: payee.kind === 'seller' }),
+    ));
+  await database
+    .updateTable('payees')
+    .set({ providerAccountId })
+    .where('id', '=', payeeId)
+    .execute();
+  const onboardingUrl = await callProvider(dependencies, (provider) =>
+    provider.createOnboardingUrl(providerAccountId, returnUrl),
+  );
+  return { onboardingUrl };
+}
+
+/**
+ * Asks the provider whether a started onboarding is complete, and returns the stored status if it
+ * does not answer. Call it outside a transaction.
+ */
+export async function refreshOnboardingStatus(
+  dependencies: Dependencies,
+  payeeId: string,
+): Promise<OnboardingStatus> {
+  const { database, paymentProvider } = dependencies;
+  const { providerAccountId, isOnboarded } = await getPayee(database, payeeId);
+  if (paymentProvider !== null && providerAccountId !== null && !isOnboarded) {
+    const isComplete = await callProvider(dependencies, (provider) =>
+      provider.isPayeeOnboarded(providerAccountId),
+    ).catch(() => false);
+    if (isComplete) {
+      await database
+        .updateTable('payees')
+        .set({ isOnboarded: true })
+        .where('id', '=', payeeId)
+        .execute();
+    }
+  }
+  return getOnboardingStatus(database, dependencies, payeeId);
+}

@@ -1,0 +1,75 @@
+import { sql, type Selectable } from 'kysely';
+import { z } from 'zod';
+import type { DatabaseDependencies } from '../../dependencies.ts';
+import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+
+export type PaymentRow = Selectable<DB['payments']>;
+
+/** The settlement workflow handles it, because the payment may turn out to have succeeded. */
+export const cancelPaymentJob = defineJob('cancel-payment', z.object({ paymentId: z.uuid() }));
+
+export function findPendingPayment(
+  database: Database,
+  invoiceId: string,
+): Promise<PaymentRow | undefined> {
+  return database
+    .selectFrom('payments')
+    .selectAll()
+    .where('invoiceId', '=', invoiceId)
+    .where('status', '=', 'pending')
+    .executeTakeFirst();
+}
+
+/** A provider payment covers the whole remainder, so an invoice accepts at most one. */
+export function findAcceptedProviderPayment(
+  database: Database,
+  invoiceId: string,
+): Promise<PaymentRow | undefined> {
+  return database
+    .selectFrom('payments')
+    .selectAll()
+    .where('invoiceId', '=', invoiceId)
+    .where('method', '=', 'provider')
+    .where('status', '=', 'succeeded')
+    .where('isSurplus', '=', false)
+    .executeTakeFirst();
+}
+
+/** A payment stays pending until the provider confirms the cancellation. */
+export async function cancelPendingPayments(
+  transaction: Transaction,
+  { jobQueue }: DatabaseDependencies,
+  invoiceIds: string[],
+): Promise<void> {
+  const payments = await transaction
+    .selectFrom('payments')
+    .select('id as paymentId')
+    .where('invoiceId', '=', sql<string>`any(${invoiceIds})`)
+    .where('status', '=', 'pending')
+    .execute();
+  for (const payment of payments) {
+    await jobQueue.enqueueJob(transaction, cancelPaymentJob, payment);
+  }
+}
+
+/** Recomputes the paid amount and status of open, locked invoices from their payments. */
+export async function updatePaidAmounts(
+  transaction: Transaction,
+  invoiceIds: string[],
+): Promise<void> {
+  await sql`
+    update invoices set
+      paid_ore = totals.paid_ore,
+      status = case when totals.paid_ore = amount_ore then 'paid' else status end,
+      paid_on = case when totals.paid_ore = amount_ore then totals.paid_on end
+    from (
+      select invoice_id, sum(amount_ore) as paid_ore, max(paid_on) as paid_on
+      from payments
+      where invoice_id = any(${invoiceIds}) and status = 'succeeded' and not is_surplus
+      group by invoice_id
+    ) totals
+    where invoices.id = totals.invoice_id
+  `.execute(transaction);
+}

@@ -1,0 +1,22 @@
+import { APP_URL_PREFIX } from '@brf/contract/links';
+import type { FastifyInstance } from 'fastify';
+import type { Dependencies } from '../../dependencies.ts';
+import { getPageLanguage, loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';
+import { billingTranslations } from './translations.ts';
+
+const RETURN_PATH = '/return-to-app';
+const renderReturnPage = loadTemplate(new URL('return-page.eta', import.meta.url));
+
+export function getReturnUrl({ publicUrl }: Dependencies): string {
+  return `${publicUrl}${RETURN_PATH}`;
+}
+
+/** Where the provider's pages end. Reaching it proves nothing, so it states no result. */
+export function registerReturnPage(app: FastifyInstance): void {
+  app.get(RETURN_PATH, (request, reply) => {
+    const language = getPageLanguage(request);
+    const texts = billingTranslations[language].returnPage;
+    const bodyHtml = renderReturnPage({ texts, appUrl: APP_URL_PREFIX });
+    return sendPage(reply, { language, title: texts.title, bodyHtml });
+  });
+}

@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import type { Dependencies } from '../../dependencies.ts';
+import { getLocalDate } from '../../infrastructure/calendar.ts';
+import { sendNotifications } from '../notifications/send-notifications.ts';
+import { createAmountDueNotification } from './invoice-events.ts';
+import { matchOverdueInvoices } from './read-invoices.ts';
+
+/** Notifies the payer of each overdue invoice once. */
+export async function sendOverdueReminders(dependencies: Dependencies): Promise<void> {
+  const now = dependencies.clock.now();
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const invoices = await transaction
+      .updateTable('invoices')
+      .from('associations')
+      .set({ remindedAt: now })
+      .whereRef('associations.id', '=', 'invoices.associationId')
+      .where('remindedAt', 'is', null)
+      // This bound holds in every time zone, and lets PostgreSQL use the index on due_date.
+      .where('dueDate', '<=', getLocalDate(now, 'UTC'))
+      .where(matchOverdueInvoices(sql`(${now}::timestamptz at time zone time_zone)::date`))
+      .returningAll('invoices')
+      .execute();
+    await sendNotifications(
+      transaction,
+      dependencies,
+      invoices.map((invoice) => ({
+        ...createAmountDueNotification(invoice, 'overdueTitle'),
+        sendsMail: true,
+      })),
+    );
+  });
+}

@@ -1,0 +1,46 @@
+import { callProvider } from '../../core/billing/payees.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../infrastructure/clock.ts';
+import { recordFailure, settlePayment } from './settle-payment.ts';
+
+const RECONCILIATION_DELAY_MS = MINUTE_MS;
+const PAYMENT_LIFETIME_MS = 2 * HOUR_MS;
+
+/** If it is too late to cancel the payment, it is settled as usual. */
+export async function cancelPayment(dependencies: Dependencies, paymentId: string): Promise<void> {
+  const payment = await dependencies.database
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', paymentId)
+    .executeTakeFirstOrThrow();
+  const { providerReference } = payment;
+  if (providerReference === null) {
+    return recordFailure(dependencies, payment);
+  }
+  await callProvider(dependencies, (provider) => provider.cancelPayment(providerReference));
+  await settlePayment(dependencies, providerReference);
+}
+
+/** Settles pending payments whose webhook was lost, and cancels abandoned ones. */
+export async function reconcilePayments(dependencies: Dependencies): Promise<void> {
+  const { database, clock, logger } = dependencies;
+  const now = clock.now();
+  const payments = await database
+    .selectFrom('payments')
+    .select(['id', 'providerReference', 'createdAt'])
+    .where('status', '=', 'pending')
+    .where('createdAt', '<', addMilliseconds(now, -RECONCILIATION_DELAY_MS))
+    .execute();
+  for (const { id, providerReference, createdAt } of payments) {
+    try {
+      if (providerReference === null || addMilliseconds(createdAt, PAYMENT_LIFETIME_MS) < now) {
+        await cancelPayment(dependencies, id);
+      } else {
+        await settlePayment(dependencies, providerReference);
+      }
+    } catch (error) {
+      // One failure must not block the other payments. The next run tries again.
+      logger.error({ err: error, paymentId: id }, 'Payment reconciliation failed');
+    }
+  }
+}

@@ -1,0 +1,79 @@
+import {
+  confirmPaymentEndpoint,
+  getInvoiceEndpoint,
+  getPaymentSettingsEndpoint,
+  startAssociationOnboardingEndpoint,
+  startPaymentEndpoint,
+} from '@brf/contract/billing';
+import {
+  getProviderReference,
+  TEST_CARDS,
+  type TestCard,
+} from '../../dev/fakes/fake-payment-provider-cards.ts';
+import { listFakeRequests } from '../control-client.ts';
+import type { TestAssociation, TestUser } from './members.ts';
+
+type Payer = Pick<TestUser, 'apiClient'>;
+
+async function submitProviderForm(url: string, fields: Record<string, string>) {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(fields),
+  });
+  const text = await response.text();
+  if (response.status >= 400) {
+    throw new Error(`Provider page ${url} returned status ${response.status}: ${text}`);
+  }
+}
+
+/** The server learns of it when it next refreshes the payee's onboarding status. */
+export async function completeTestOnboarding(onboardingUrl: string) {
+  await submitProviderForm(onboardingUrl, {});
+}
+
+export async function onboardTestAssociation({ admin: { apiClient } }: TestAssociation) {
+  const { onboardingStatus } = await apiClient.callEndpoint(getPaymentSettingsEndpoint, {});
+  if (onboardingStatus !== 'completed') {
+    const { onboardingUrl } = await apiClient.callEndpoint(startAssociationOnboardingEndpoint, {});
+    await completeTestOnboarding(onboardingUrl);
+    await apiClient.callEndpoint(getPaymentSettingsEndpoint, {});
+  }
+}
+
+/** Returns the URL of the provider's card page. */
+export async function startTestPayment(member: Payer, invoiceId: string) {
+  const { authorisationUrl } = await member.apiClient.callEndpoint(startPaymentEndpoint, {
+    invoiceId,
+  });
+  if (authorisationUrl === null) {
+    throw new Error(`Invoice ${invoiceId} is paid or has a processing payment`);
+  }
+  return authorisationUrl;
+}
+
+/** Resolves after the server has handled the webhook. After `delayed`, a second card decides the result. */
+export async function submitTestCard(authorisationUrl: string, card: TestCard = 'succeeds') {
+  await submitProviderForm(authorisationUrl, { cardNumber: TEST_CARDS[card] });
+}
+
+export async function payTestInvoice(member: Payer, invoiceId: string) {
+  await submitTestCard(await startTestPayment(member, invoiceId));
+  return member.apiClient.callEndpoint(confirmPaymentEndpoint, { invoiceId });
+}
+
+export function getTestInvoice(member: Payer, invoiceId: string) {
+  return member.apiClient.callEndpoint(getInvoiceEndpoint, { invoiceId });
+}
+
+/** Returns the money that the fake provider has moved for one payment, in order. */
+export async function listTestLedgerEntries(authorisationUrl: string) {
+  const entries = await listFakeRequests<{
+    type: string;
+    paymentReference: string;
+    amountOre: number;
+  }>('paymentProvider');
+  return entries
+    .filter(({ paymentReference }) => paymentReference === getProviderReference(authorisationUrl))
+    .map(({ type, amountOre }) => ({ type, amountOre }));
+}
