@@ -11,3 +11,12 @@ export function addMonths(month: string, monthCount: number): string {
   firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
   return firstDay.toISOString().slice(0, 7);
 }
+
+export function listMonthDates(month: string): string[] {
+  return Array.from({ length: 31 }, (_value, index) => addDays(`${month}-01`, index)).filter((date) => date.startsWith(month));
+}
+
+/** ISO 8601 numbering: Monday is 1 and Sunday is 7. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay() || 7;
+}

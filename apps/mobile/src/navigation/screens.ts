@@ -6,7 +6,7 @@ import {
   type AssociationsParamList,
 } from '../features/associations/screens.ts';
 import { billingScreens, type BillingParamList } from '../features/billing/screens.ts';
-import { bookingsScreens, type BookingsParamList } from '../features/bookings/screens.ts';
+import { bookingsScreens, bookingsTab, type BookingsParamList } from '../features/bookings/screens.ts';
 import { consumptionScreens, type ConsumptionParamList } from '../features/consumption/screens.ts';
 import { contactsScreens, type ContactsParamList } from '../features/contacts/screens.ts';
 import { documentsScreens, type DocumentsParamList } from '../features/documents/screens.ts';
@@ -24,7 +24,7 @@ import {
 } from '../features/notifications/screens.ts';
 import type { ScreenDefinitions } from './screen-definition.ts';
 
-export const tabs = { Home: homeTab, Forum: forumTab, Me: meTab };
+export const tabs = { Home: homeTab, Forum: forumTab, Bookings: bookingsTab, Me: meTab };
 
 type StackParamList = AccountsParamList &
   AssociationsParamList &

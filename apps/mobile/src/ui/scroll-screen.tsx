@@ -59,6 +59,8 @@ interface QueryScreenProps<Data> {
   query: QueryState<Data>;
   children: (data: Data) => ReactNode;
   renderFooter?: (data: Data) => ReactNode;
+  /** Refetches the screen's other queries. */
+  onRefresh?: Action;
 }
 
 /** A scrolling screen for one query, with pull to refresh. */
@@ -66,10 +68,11 @@ export function QueryScreen<Data>({
   query,
   children,
   renderFooter,
+  onRefresh,
 }: QueryScreenProps<Data>): ReactNode {
   const data = getVisibleData(query);
   return (
-    <ScrollScreen onRefresh={query.refetch} footer={data !== undefined && renderFooter?.(data)}>
+    <ScrollScreen onRefresh={() => Promise.all([query.refetch(), onRefresh?.()])} footer={data !== undefined && renderFooter?.(data)}>
       <QueryView query={query}>{children}</QueryView>
     </ScrollScreen>
   );
@@ -79,7 +82,7 @@ export function QueryScreen<Data>({
 export function ScreenLoader<Data>({
   query,
   children,
-}: Omit<QueryScreenProps<Data>, 'renderFooter'>): ReactNode {
+}: Pick<QueryScreenProps<Data>, 'query' | 'children'>): ReactNode {
   const data = getVisibleData(query);
   return data === undefined ? (
     <QueryScreen query={query}>{() => null}</QueryScreen>

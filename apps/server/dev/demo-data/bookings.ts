@@ -1,3 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { RESOURCE_PRESETS } from '@brf/contract/booking-presets';
+import type { Resource, ResourceKind } from '@brf/contract/bookings';
+import { addDays } from '@brf/contract/dates';
+import { createBooking } from '../../src/modules/bookings/create-booking.ts';
+import { createResource } from '../../src/modules/bookings/resources.ts';
+import { computeSlots } from '../../src/modules/bookings/schedule.ts';
+import { payDemoInvoice } from './billing.ts';
 import type { DemoContext } from './demo-context.ts';
 
-export async function seedBookings(_context: DemoContext): Promise<void> {}
+export async function seedBookings(context: DemoContext): Promise<void> {
+  const { dependencies, admin, resident, neighbours } = context;
+
+  function addResource(kind: ResourceKind, name: string, priceOre: number, houseRules = ''): Promise<Resource> {
+    return createResource(dependencies, admin, { ...RESOURCE_PRESETS[kind], id: randomUUID(), kind, name, priceOre, houseRules, isArchived: false });
+  }
+  const laundry = await addResource('laundry', 'Tvättstuga 1', 0, 'Rensa luddfiltret och torka av maskinerna efter dig.');
+  const sauna = await addResource('sauna', 'Bastu', 0, 'Sitt på en handduk och vädra efteråt.');
+  const guestApartment = await addResource('guest_apartment', 'Gästlägenhet', 35_000, 'Ta med egna lakan och städa före utcheckningen.');
+  await addResource('padel', 'Padelbana', 12_000);
+
+  const bookings = [
+    { actor: neighbours.nils, resource: laundry, dayCount: 1, slotIndex: 0 },
+    { actor: resident, resource: laundry, dayCount: 1, slotIndex: 2 },
+    { actor: neighbours.gunnel, resource: laundry, dayCount: 2, slotIndex: 1 },
+    { actor: neighbours.lukasz, resource: sauna, dayCount: 1, slotIndex: 3 },
+    { actor: neighbours.samira, resource: guestApartment, dayCount: 7, slotIndex: 0 },
+  ];
+  for (const { actor, resource, dayCount, slotIndex } of bookings) {
+    const slots = computeSlots(resource.schedule, addDays(actor.today, dayCount), actor.timeZone);
+    for (const { startsAt, endsAt } of slots.slice(slotIndex, slotIndex + 1)) {
+      const { invoiceId } = await createBooking(dependencies, actor, { id: randomUUID(), resourceId: resource.id, startsAt: startsAt.toISOString(), endsAt: endsAt.toISOString() });
+      if (invoiceId !== null) {
+        await payDemoInvoice(context, actor, invoiceId);
+      }
+    }
+  }
+}

@@ -9,11 +9,15 @@ export function getLocalDate(time: Date, timeZone: string): string {
     .toString();
 }
 
-/** Returns the instant of a wall-clock `HH:mm`. A time that daylight saving skips moves forward, and a repeated one is the first. */
+/**
+ * Returns the instant of a wall-clock `HH:mm`. A time that daylight saving repeats gives the first
+ * instant, and a skipped time gives the instant of the change, so later times are never earlier.
+ */
 export function getInstant(date: string, time: string, timeZone: string): Date {
-  return new Date(
-    Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(timeZone).epochMilliseconds,
-  );
+  const wallClockTime = Temporal.PlainDateTime.from(`${date}T${time}`);
+  const zonedTime = wallClockTime.toZonedDateTime(timeZone, { disambiguation: 'earlier' });
+  const transition = zonedTime.toPlainDateTime().equals(wallClockTime) ? null : zonedTime.getTimeZoneTransition('next');
+  return new Date((transition ?? zonedTime).epochMilliseconds);
 }
 
 /** Returns text such as `Sat 9 Jan, 17:00`, for a notification or a page. */

@@ -11,7 +11,7 @@ import { QueryView } from '../../ui/query-view.tsx';
 import { ScrollScreen } from '../../ui/scroll-screen.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
 import { InvoicesHomeRows } from '../billing/home-rows.tsx';
-import { BookingsHomeRows } from '../bookings/home-rows.tsx';
+import { BookingRows } from '../bookings/booking-rows.tsx';
 import { FaultsHomeRows } from '../faults/home-rows.tsx';
 import { InboxButton } from '../notifications/inbox-button.tsx';
 import { HomeNews } from './home-news.tsx';
@@ -60,7 +60,7 @@ export function HomeScreen(): ReactNode {
             {home.setupProgress && <SetupChecklist progress={home.setupProgress} />}
             <HomeNews news={home.news} />
             <ListGroup>
-              <BookingsHomeRows bookings={home.bookings} />
+              <BookingRows bookings={home.bookings} />
               <InvoicesHomeRows invoices={home.invoices} />
               <FaultsHomeRows faults={home.faults} />
             </ListGroup>

@@ -31,26 +31,17 @@ export function getRoomName(audience: Audience): string {
   return `association:${audience.associationId}`;
 }
 
-async function publishMessage(transaction: Transaction, message: RealtimeMessage): Promise<void> {
-  await sql`select pg_notify(${REALTIME_CHANNEL}, ${JSON.stringify(message)})`.execute(transaction);
+async function publishMessages(transaction: Transaction, messages: RealtimeMessage[]): Promise<void> {
+  const payloads = messages.map((message) => JSON.stringify(message));
+  await sql`select pg_notify(${REALTIME_CHANNEL}, unnest(${payloads}::text[]))`.execute(transaction);
 }
 
-/** Sends a live update to the audience's sockets on every process when `transaction` commits. */
-export async function publishChange(
-  transaction: Transaction,
-  change: Audience & Change,
-): Promise<void> {
-  await publishMessage(transaction, {
-    room: getRoomName(change),
-    type: 'change',
-    change: { topic: change.topic, id: change.id },
-  });
+/** Sends live updates to their audiences' sockets on every process when `transaction` commits. */
+export async function publishChange(transaction: Transaction, ...changes: (Audience & Change)[]): Promise<void> {
+  await publishMessages(transaction, changes.map((change) => ({ room: getRoomName(change), type: 'change', change: { topic: change.topic, id: change.id } })));
 }
 
 /** Closes the audience's sockets after a change of access. The app then authenticates again and refetches. */
-export async function publishDisconnect(
-  transaction: Transaction,
-  audience: Audience,
-): Promise<void> {
-  await publishMessage(transaction, { room: getRoomName(audience), type: 'disconnect' });
+export async function publishDisconnect(transaction: Transaction, audience: Audience): Promise<void> {
+  await publishMessages(transaction, [{ room: getRoomName(audience), type: 'disconnect' }]);
 }

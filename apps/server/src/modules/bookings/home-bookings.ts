@@ -1,11 +1,10 @@
-import type { homeBookingsSchema } from '@brf/contract/bookings';
-import type { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { type BookingRow, selectHouseholdBookings } from './bookings.ts';
 
-export async function getHomeBookings(
-  _dependencies: Dependencies,
-  _actor: MemberActor,
-): Promise<z.input<typeof homeBookingsSchema>> {
-  return null;
+export async function getHomeBookings({ database, clock }: Dependencies, actor: MemberActor): Promise<BookingRow[]> {
+  if (!actor.enabledModules.includes('bookings')) {
+    return [];
+  }
+  return selectHouseholdBookings(database, clock.now(), actor.householdId).limit(1).execute();
 }

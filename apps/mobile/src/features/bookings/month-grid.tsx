@@ -1,0 +1,89 @@
+import { WEEKDAYS } from '@brf/contract/booking-schedules';
+import type { Slot } from '@brf/contract/bookings';
+import { addDays, addMonths, getWeekday, listMonthDates } from '@brf/contract/dates';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { capitaliseText } from '../../i18n/formatters.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Caption, Text } from '../../ui/text.tsx';
+import { MIN_TARGET_SIZE, radii, spacing, useColours } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import type { DateSelectorProps, SlotGridProps } from './day-grid.tsx';
+import { getSlotState, slotAppearances } from './slot-appearance.ts';
+import { useBookingFormatters } from './use-booking-formatters.ts';
+
+// Seven columns leave no room for larger text.
+const MAX_FONT_SCALE = 1.3;
+
+export function MonthSelector({ date, maxAdvanceDays, onChange }: DateSelectorProps): ReactNode {
+  const { t } = useTranslation();
+  const { getToday, formatDateWith } = useFormatters();
+  const month = date.slice(0, 7);
+  const hasPrevious = month > getToday().slice(0, 7);
+  const hasNext = month < addDays(getToday(), maxAdvanceDays).slice(0, 7);
+  return (
+    <Row style={{ justifyContent: 'space-between' }}>
+      <IconButton icon={ChevronLeft} label={t('bookings.previousMonth')} colour={hasPrevious ? 'primary' : 'border'} isDisabled={!hasPrevious} onPress={() => onChange(`${addMonths(month, -1)}-01`)} />
+      <Text variant="heading">{capitaliseText(formatDateWith(date, { month: 'long', year: 'numeric' }))}</Text>
+      <IconButton icon={ChevronRight} label={t('bookings.nextMonth')} colour={hasNext ? 'primary' : 'border'} isDisabled={!hasNext} onPress={() => onChange(`${addMonths(month, 1)}-01`)} />
+    </Row>
+  );
+}
+
+interface NightCellProps {
+  date: string;
+  /** Undefined if the night is outside the booking window. */
+  slot: Slot | undefined;
+  onSelect: (slot: Slot) => void;
+}
+
+function NightCell({ date, slot, onSelect }: NightCellProps): ReactNode {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const { formatDay } = useFormatters();
+  const dayNumber = Number(date.slice(8));
+  if (slot === undefined) {
+    return (
+      <View style={[styles.cell, { minHeight: MIN_TARGET_SIZE }]}>
+        <Caption align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>{dayNumber}</Caption>
+      </View>
+    );
+  }
+  const state = getSlotState(slot);
+  const { foreground, background, border, icon } = slotAppearances[state];
+  return (
+    <Touchable aria-label={`${formatDay(date)}, ${t(`bookings.slotStatuses.${state}`)}`} disabled={state === 'blocked'} onPress={() => onSelect(slot)} style={styles.cell}>
+      <View style={[styles.night, { backgroundColor: colours[background], borderColor: colours[border] }]}>
+        <Text variant="label" colour={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE}>{dayNumber}</Text>
+        {icon && <Icon icon={icon} colour={foreground} size={12} />}
+      </View>
+    </Touchable>
+  );
+}
+
+export function MonthGrid({ month, slots, onSelect }: SlotGridProps & { month: string }): ReactNode {
+  const { getLocalDate } = useFormatters();
+  const { formatWeekday } = useBookingFormatters();
+  const slotsByDate = new Map(slots.map((slot) => [getLocalDate(slot.startsAt), slot]));
+  const leadingWeekdays = WEEKDAYS.filter((weekday) => weekday < getWeekday(`${month}-01`));
+  return (
+    <Row canWrap style={{ marginHorizontal: -spacing.xs }}>
+      {WEEKDAYS.map((weekday) => (
+        <Caption key={weekday} aria-hidden align="center" maxFontSizeMultiplier={1} style={styles.cell}>{formatWeekday(weekday, 'short')}</Caption>
+      ))}
+      {leadingWeekdays.map((weekday) => <View key={weekday} style={styles.cell} />)}
+      {listMonthDates(month).map((date) => <NightCell key={date} date={date} slot={slotsByDate.get(date)} onSelect={onSelect} />)}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { width: '14.28%', minWidth: 0, padding: 2, justifyContent: 'center' },
+  night: { minHeight: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.control, borderWidth: 1 },
+});

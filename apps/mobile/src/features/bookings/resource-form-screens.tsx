@@ -1,0 +1,70 @@
+import { RESOURCE_PRESETS } from '@brf/contract/booking-presets';
+import { getResourceEndpoint, type ResourceFields } from '@brf/contract/bookings';
+import { createResourceEndpoint, updateResourceEndpoint } from '@brf/contract/bookings-admin';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useRecordId } from '../../api/use-record-id.ts';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { AmountField, IntegerField } from '../../ui/form/number-fields.tsx';
+import { SwitchField } from '../../ui/form/switch-field.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { Notice } from '../../ui/notice.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+import { convertToFormValues, resourceFormSchema } from './resource-form-schema.ts';
+import { ScheduleFields } from './schedule-fields.tsx';
+
+interface ResourceFormProps {
+  resource: ResourceFields;
+  isExisting?: boolean;
+  onSave: (fields: ResourceFields) => Promise<unknown>;
+}
+
+function ResourceForm({ resource, isExisting = false, onSave }: ResourceFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const form = useZodForm(resourceFormSchema, convertToFormValues(resource));
+  const { control } = form;
+
+  async function saveResource(fields: ResourceFields): Promise<void> {
+    await onSave(fields);
+    showSuccess(t('common.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveResource}>
+      {isExisting && <Notice message={t('bookings.admin.editHint')} />}
+      <TextField control={control} name="name" label={t('bookings.admin.name')} />
+      <ScheduleFields control={control} />
+      <AmountField control={control} name="priceOre" label={t('bookings.price')} hint={t('bookings.admin.priceHint')} />
+      <IntegerField control={control} name="maxActivePerHousehold" label={t('bookings.admin.maxActive')} />
+      <IntegerField control={control} name="maxAdvanceDays" label={t('bookings.admin.maxAdvanceDays')} />
+      <IntegerField control={control} name="cancelHours" label={t('bookings.admin.cancelHours')} />
+      <TextField control={control} name="houseRules" label={t('bookings.houseRules')} multiline />
+      {isExisting && <SwitchField control={control} name="isArchived" label={t('bookings.admin.archived')} hint={t('bookings.admin.archivedHint')} />}
+    </FormScreen>
+  );
+}
+
+export function NewResourceScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { kind } = useRouteParams<'NewResource'>();
+  const [id] = useRecordId();
+  const createResource = useEndpointMutation(createResourceEndpoint);
+  const name = kind === 'other' ? '' : t(`bookings.admin.kinds.${kind}`);
+  return <ResourceForm resource={{ ...RESOURCE_PRESETS[kind], kind, name, priceOre: 0, houseRules: '', isArchived: false }} onSave={(fields) => createResource({ id, ...fields })} />;
+}
+
+export function EditResourceScreen(): ReactNode {
+  const { resourceId } = useRouteParams<'EditResource'>();
+  const query = useEndpointQuery(getResourceEndpoint, { resourceId });
+  const updateResource = useEndpointMutation(updateResourceEndpoint);
+  return <FormLoader query={query}>{(resource) => <ResourceForm resource={resource} isExisting onSave={(fields) => updateResource({ resourceId, ...fields })} />}</FormLoader>;
+}

@@ -1,0 +1,43 @@
+import type { Resource, TimeRange } from '@brf/contract/bookings';
+import { addDays } from '@brf/contract/dates';
+import { formatAmount } from '@brf/contract/money';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+
+const REFERENCE_SUNDAY = '2027-01-03';
+
+interface BookingFormatters {
+  /** `17:00–22:00` */
+  formatHours: (range: TimeRange) => string;
+  /** `Today 17:00–22:00`, or both days for a stay. */
+  formatRange: (range: TimeRange) => string;
+  formatResourcePrice: (resource: Resource) => string;
+  formatWeekday: (weekday: number, style: 'short' | 'long') => string;
+}
+
+export function useBookingFormatters(): BookingFormatters {
+  const { t } = useTranslation();
+  const { formatTime, formatDay, formatDayAndTime, formatDateWith, getLocalDate } = useFormatters();
+
+  function formatHours({ startsAt, endsAt }: TimeRange): string {
+    return `${formatTime(startsAt)}–${formatTime(endsAt)}`;
+  }
+
+  return {
+    formatHours,
+    formatRange(range) {
+      const date = getLocalDate(range.startsAt);
+      // A slot that ends at midnight belongs to one day.
+      const lastDate = getLocalDate(new Date(Date.parse(range.endsAt) - 1).toISOString());
+      return date === lastDate ? `${formatDay(date)} ${formatHours(range)}` : `${formatDayAndTime(range.startsAt)} – ${formatDayAndTime(range.endsAt)}`;
+    },
+    formatResourcePrice({ priceOre, schedule }) {
+      if (priceOre === 0) {
+        return t('common.free');
+      }
+      const price = formatAmount(priceOre);
+      return schedule.type === 'nights' ? t('bookings.perNight', { price }) : price;
+    },
+    formatWeekday: (weekday, style) => formatDateWith(addDays(REFERENCE_SUNDAY, weekday), { weekday: style }),
+  };
+}

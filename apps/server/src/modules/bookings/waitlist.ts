@@ -1,0 +1,54 @@
+import type { setWaitlistEntryEndpoint } from '@brf/contract/bookings';
+import type { ParsedInput } from '@brf/contract/endpoint';
+import { sql } from 'kysely';
+import { sendNotifications } from '../../core/notifications/send-notifications.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { getLocalDate } from '../../infrastructure/calendar.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
+import type { HouseholdActor } from '../../infrastructure/http/actor.ts';
+import { getResource } from './resources.ts';
+import { getOfferedInterval } from './schedule.ts';
+import { bookingsTranslations, describeSlot } from './translations.ts';
+
+export async function setWaitlistEntry({ database, clock }: Dependencies, actor: HouseholdActor, input: ParsedInput<typeof setWaitlistEntryEndpoint>): Promise<void> {
+  const resource = await getResource(database, actor, input.resourceId);
+  const { startsAt, endsAt } = getOfferedInterval(resource, input, { ...actor, now: clock.now() });
+  if (input.isWaitlisted) {
+    await database
+      .insertInto('waitlistEntries')
+      .values({ associationId: actor.associationId, membershipId: actor.membershipId, resourceId: resource.id, startsAt, endsAt })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  } else {
+    await database.deleteFrom('waitlistEntries').where('membershipId', '=', actor.membershipId).where('resourceId', '=', resource.id).where('startsAt', '<', endsAt).where('endsAt', '>', startsAt).execute();
+  }
+}
+
+/** Notifies everyone whose slot has become free, once. The first to book gets it. */
+export async function notifyWaitlist(transaction: Transaction, dependencies: Dependencies, resourceId: string): Promise<void> {
+  const overlapsEntry = sql`resource_id = ${resourceId}
+    and starts_at < waitlist_entries.ends_at and ends_at > waitlist_entries.starts_at`;
+  const entries = await transaction
+    .deleteFrom('waitlistEntries')
+    .using(['resources', 'associations'])
+    .whereRef('resources.id', '=', 'resourceId')
+    .whereRef('associations.id', '=', 'resources.associationId')
+    .where('resourceId', '=', resourceId)
+    .where('isArchived', '=', false)
+    .where('endsAt', '>', dependencies.clock.now())
+    .where(sql<boolean>`not exists (select from bookings where status <> 'cancelled' and ${overlapsEntry})`)
+    .where(sql<boolean>`not exists (select from resource_blocks where ${overlapsEntry})`)
+    .returning(['resources.associationId', 'membershipId', 'startsAt', 'resources.name as resourceName', 'timeZone'])
+    .execute();
+  await sendNotifications(
+    transaction,
+    dependencies,
+    entries.map((entry) => ({
+      associationId: entry.associationId,
+      recipients: { membershipIds: [entry.membershipId] },
+      category: 'bookings',
+      path: `resources/${resourceId}?date=${getLocalDate(entry.startsAt, entry.timeZone)}`,
+      getText: (language) => ({ title: bookingsTranslations[language].slotFreeTitle, body: describeSlot(entry, language) }),
+    })),
+  );
+}

@@ -1,0 +1,45 @@
+import * as bookings from '@brf/contract/bookings';
+import * as bookingsAdmin from '@brf/contract/bookings-admin';
+import { createBlockInput, createSlotInput, createTestBlock, createTestBooking, createTestResource } from '../../factories/bookings.ts';
+import type { TestResident } from '../../factories/members.ts';
+import { defineCase } from '../authorisation-case.ts';
+
+async function createResourceInput({ association, apartment }: TestResident) {
+  const resource = await createTestResource(association);
+  return { ...createBlockInput(resource), ...createSlotInput(resource), ...resource, date: '2027-02-01', apartmentId: apartment.id, isWaitlisted: true };
+}
+
+async function createBookingInput(owner: TestResident) {
+  const booking = await createTestBooking(owner, await createTestResource(owner.association));
+  return { ...booking, bookingId: booking.id };
+}
+
+const resident = { access: 'resident', module: 'bookings' } as const;
+const household = { access: 'household', module: 'bookings' } as const;
+const admin = { access: 'admin', module: 'bookings' } as const;
+const ownBooking = { ...household, isPrivate: true, createInput: createBookingInput };
+const adminResource = { ...admin, createInput: createResourceInput };
+
+export const cases = [
+  defineCase(bookings.getBookingOverviewEndpoint, resident),
+  defineCase(bookings.getResourceEndpoint, { ...resident, createInput: createResourceInput }),
+  defineCase(bookings.listSlotsEndpoint, { ...resident, createInput: createResourceInput }),
+  defineCase(bookings.setWaitlistEntryEndpoint, { ...household, createInput: createResourceInput }),
+  defineCase(bookings.createBookingEndpoint, ownBooking),
+  defineCase(bookings.getBookingEndpoint, ownBooking),
+  defineCase(bookings.cancelBookingEndpoint, ownBooking),
+  defineCase(bookings.downloadCalendarEventEndpoint, ownBooking),
+  defineCase(bookingsAdmin.listResourcesEndpoint, admin),
+  defineCase(bookingsAdmin.createResourceEndpoint, adminResource),
+  defineCase(bookingsAdmin.updateResourceEndpoint, adminResource),
+  defineCase(bookingsAdmin.listResourceBookingsEndpoint, adminResource),
+  defineCase(bookingsAdmin.createApartmentBookingEndpoint, adminResource),
+  defineCase(bookingsAdmin.previewBlockEndpoint, adminResource),
+  defineCase(bookingsAdmin.createBlockEndpoint, adminResource),
+  defineCase(bookingsAdmin.listBlocksEndpoint, adminResource),
+  defineCase(bookingsAdmin.cancelBookingAsAdminEndpoint, { ...admin, createInput: createBookingInput }),
+  defineCase(bookingsAdmin.deleteBlockEndpoint, {
+    ...admin,
+    createInput: async ({ association }) => ({ blockId: (await createTestBlock(association, await createTestResource(association))).id }),
+  }),
+];
