@@ -1,5 +1,8 @@
-import { expect, type Page, test } from '@playwright/test';
-import { createTestAssociation, createTestResidentAdmin } from '../apps/server/test/factories/members.ts';
+import { expect, test, type Page } from '@playwright/test';
+import {
+  createTestAssociation,
+  createTestResidentAdmin,
+} from '../apps/server/test/factories/members.ts';
 import { openPreview, pressButton } from './preview.ts';
 
 async function createAndOpenResource(page: Page, presetName: string) {
@@ -11,7 +14,10 @@ async function createAndOpenResource(page: Page, presetName: string) {
   await pressButton(page, /All times/);
 }
 
-for (const { presetName, hours } of [{ presetName: 'Laundry room', hours: '17:00–22:00' }, { presetName: 'Sauna', hours: '12:00–14:00' }]) {
+for (const { presetName, hours } of [
+  { presetName: 'Laundry room', hours: '17:00–22:00' },
+  { presetName: 'Sauna', hours: '12:00–14:00' },
+]) {
   test(`the preset ${presetName} can be booked ${hours}`, async ({ page }) => {
     await createAndOpenResource(page, presetName);
 

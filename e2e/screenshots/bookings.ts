@@ -21,14 +21,44 @@ async function openLaundryGrid(page: Page, t: TFunction, ...buttonNames: RegExp[
 }
 
 captureScreen('bookings-tab', resident);
-captureScreen('bookings-empty', { prepareScreen: async (page) => openPreview(page, (await createTestAssociation()).admin.email, 'bookings') });
-captureScreen('bookings-grid', { ...resident, prepareScreen: (page, t) => openLaundryGrid(page, t) });
-captureScreen('bookings-confirmation', { ...resident, prepareScreen: (page, t) => openLaundryGrid(page, t, /^11:00/) });
-captureScreen('bookings-waitlist', { ...resident, prepareScreen: (page, t) => openLaundryGrid(page, t, /^08:00/) });
-captureScreen('bookings-booking', { ...resident, prepareScreen: (page) => pressButton(page, /14:00–17:00/) });
-captureScreen('bookings-nights', { ...resident, prepareScreen: (page) => pressButton(page, /Gästlägenhet/) });
-captureScreen('bookings-stay', { ...resident, prepareScreen: (page, t) => pressButtons(page, /Gästlägenhet/, t('bookings.nextMonth'), / 20 /) });
+captureScreen('bookings-empty', {
+  prepareScreen: async (page) =>
+    openPreview(page, (await createTestAssociation()).admin.email, 'bookings'),
+});
+captureScreen('bookings-grid', {
+  ...resident,
+  prepareScreen: (page, t) => openLaundryGrid(page, t),
+});
+captureScreen('bookings-confirmation', {
+  ...resident,
+  prepareScreen: (page, t) => openLaundryGrid(page, t, /^11:00/),
+});
+captureScreen('bookings-waitlist', {
+  ...resident,
+  prepareScreen: (page, t) => openLaundryGrid(page, t, /^08:00/),
+});
+captureScreen('bookings-booking', {
+  ...resident,
+  prepareScreen: (page) => pressButton(page, /14:00–17:00/),
+});
+captureScreen('bookings-nights', {
+  ...resident,
+  prepareScreen: (page) => pressButton(page, /Gästlägenhet/),
+});
+captureScreen('bookings-stay', {
+  ...resident,
+  prepareScreen: (page, t) => pressButtons(page, /Gästlägenhet/, t('bookings.nextMonth'), / 20 /),
+});
 captureScreen('bookings-admin-resources', admin);
-captureScreen('bookings-admin-resource', { ...admin, prepareScreen: (page) => pressButton(page, /Tvättstuga/) });
-captureScreen('bookings-admin-form', { ...admin, prepareScreen: (page, t) => pressButtons(page, /Bastu/, t('bookings.admin.settings')) });
-captureScreen('bookings-admin-block', { ...admin, prepareScreen: (page, t) => pressButtons(page, /Bastu/, t('bookings.admin.block')) });
+captureScreen('bookings-admin-resource', {
+  ...admin,
+  prepareScreen: (page) => pressButton(page, /Tvättstuga/),
+});
+captureScreen('bookings-admin-form', {
+  ...admin,
+  prepareScreen: (page, t) => pressButtons(page, /Bastu/, t('bookings.admin.settings')),
+});
+captureScreen('bookings-admin-block', {
+  ...admin,
+  prepareScreen: (page, t) => pressButtons(page, /Bastu/, t('bookings.admin.block')),
+});

@@ -30,6 +30,7 @@ export const browserDeviceServices: DeviceServices = {
     // React Navigation reads the browser's address bar by itself.
     subscribeToUrls: () => () => {},
     openUrl: async (url) => open(url),
+    openFile: browserFiles.shareFile,
     openBrowser: openWindowUntilClosed,
     openDeviceSettings: async () => alert('A phone opens its settings here.'),
   },

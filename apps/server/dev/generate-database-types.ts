@@ -12,10 +12,14 @@ try {
     camelCase: true,
     dateParser: 'string',
     typeMapping: { int8: 'number' },
-    customImports: { ModuleName: '@brf/contract/modules', Schedule: '@brf/contract/booking-schedules' },
+    customImports: {
+      ModuleName: '@brf/contract/modules',
+      Schedule: '@brf/contract/booking-schedules',
+    },
     overrides: {
       columns: {
-        'resources.schedule': new IdentifierNode('Schedule'), 'associations.enabled_modules': new ArrayExpressionNode(new IdentifierNode('ModuleName')),
+        'resources.schedule': new IdentifierNode('Schedule'),
+        'associations.enabled_modules': new ArrayExpressionNode(new IdentifierNode('ModuleName')),
       },
     },
   });

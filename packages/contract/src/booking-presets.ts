@@ -1,7 +1,10 @@
-import { type Period, WEEKDAYS } from './booking-schedules.ts';
+import { WEEKDAYS, type Period } from './booking-schedules.ts';
 import type { ResourceFields, ResourceKind } from './bookings.ts';
 
-type ResourcePreset = Pick<ResourceFields, 'schedule' | 'maxActivePerHousehold' | 'maxAdvanceDays' | 'cancelHours'>;
+type ResourcePreset = Pick<
+  ResourceFields,
+  'schedule' | 'maxActivePerHousehold' | 'maxAdvanceDays' | 'cancelHours'
+>;
 
 function createPeriod(openFrom: string, openTo: string, weekdays = WEEKDAYS): Period {
   return { weekdays, openFrom, openTo };
@@ -12,11 +15,44 @@ const defaultRules = { maxActivePerHousehold: 2, maxAdvanceDays: 30, cancelHours
 export const RESOURCE_PRESETS = {
   laundry: {
     ...defaultRules,
-    schedule: { type: 'fixedPeriods', periods: [createPeriod('08:00', '11:00'), createPeriod('11:00', '14:00'), createPeriod('14:00', '17:00'), createPeriod('17:00', '22:00')] },
+    schedule: {
+      type: 'fixedPeriods',
+      periods: [
+        createPeriod('08:00', '11:00'),
+        createPeriod('11:00', '14:00'),
+        createPeriod('14:00', '17:00'),
+        createPeriod('17:00', '22:00'),
+      ],
+    },
   },
-  sauna: { ...defaultRules, cancelHours: 1, schedule: { type: 'equalSlots', slotMinutes: 120, periods: [createPeriod('10:00', '22:00')] } },
-  guest_apartment: { ...defaultRules, maxAdvanceDays: 180, cancelHours: 72, schedule: { type: 'nights', checkIn: '15:00', checkOut: '12:00', maxNightCount: 7 } },
-  padel: { ...defaultRules, maxAdvanceDays: 14, cancelHours: 12, schedule: { type: 'equalSlots', slotMinutes: 90, periods: [createPeriod('07:00', '22:00')] } },
-  personal_training: { ...defaultRules, cancelHours: 24, schedule: { type: 'equalSlots', slotMinutes: 60, periods: [createPeriod('16:00', '20:00', [1, 2, 3, 4, 5])] } },
-  other: { ...defaultRules, schedule: { type: 'equalSlots', slotMinutes: 60, periods: [createPeriod('08:00', '22:00')] } },
+  sauna: {
+    ...defaultRules,
+    cancelHours: 1,
+    schedule: { type: 'equalSlots', slotMinutes: 120, periods: [createPeriod('10:00', '22:00')] },
+  },
+  guest_apartment: {
+    ...defaultRules,
+    maxAdvanceDays: 180,
+    cancelHours: 72,
+    schedule: { type: 'nights', checkIn: '15:00', checkOut: '12:00', maxNightCount: 7 },
+  },
+  padel: {
+    ...defaultRules,
+    maxAdvanceDays: 14,
+    cancelHours: 12,
+    schedule: { type: 'equalSlots', slotMinutes: 90, periods: [createPeriod('07:00', '22:00')] },
+  },
+  personal_training: {
+    ...defaultRules,
+    cancelHours: 24,
+    schedule: {
+      type: 'equalSlots',
+      slotMinutes: 60,
+      periods: [createPeriod('16:00', '20:00', [1, 2, 3, 4, 5])],
+    },
+  },
+  other: {
+    ...defaultRules,
+    schedule: { type: 'equalSlots', slotMinutes: 60, periods: [createPeriod('08:00', '22:00')] },
+  },
 } satisfies Record<ResourceKind, ResourcePreset>;

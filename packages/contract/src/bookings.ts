@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { scheduleSchema } from './booking-schedules.ts';
 import { defineEndpoint } from './endpoint.ts';
-import { createOptionalTextSchema, createTextSchema, dateSchema, idSchema, timestampInputSchema, timestampSchema } from './fields.ts';
+import {
+  createOptionalTextSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  timestampInputSchema,
+  timestampSchema,
+} from './fields.ts';
 import { priceOreSchema } from './money.ts';
 
 export type BookingsTopic = 'bookings' | 'resources' | 'slots';
@@ -15,9 +22,23 @@ export const bookingsErrors = {
   TOO_MANY_RESOURCES: [409, 'The association has the maximum number of resources'],
 } as const;
 
-export const bookingsAuditActions = ['resource_created', 'resource_updated', 'block_created', 'block_deleted', 'booking_created', 'booking_cancelled'] as const;
+export const bookingsAuditActions = [
+  'resource_created',
+  'resource_updated',
+  'block_created',
+  'block_deleted',
+  'booking_created',
+  'booking_cancelled',
+] as const;
 
-export const resourceKindSchema = z.enum(['laundry', 'sauna', 'guest_apartment', 'padel', 'personal_training', 'other']);
+export const resourceKindSchema = z.enum([
+  'laundry',
+  'sauna',
+  'guest_apartment',
+  'padel',
+  'personal_training',
+  'other',
+]);
 export type ResourceKind = z.infer<typeof resourceKindSchema>;
 
 export const resourceFieldsSchema = z.object({
@@ -65,7 +86,11 @@ const slotSchema = timeRangeSchema.extend({
 });
 export type Slot = z.infer<typeof slotSchema>;
 
-export const slotInputSchema = z.object({ resourceId: idSchema, startsAt: timestampInputSchema, endsAt: timestampInputSchema });
+export const slotInputSchema = z.object({
+  resourceId: idSchema,
+  startsAt: timestampInputSchema,
+  endsAt: timestampInputSchema,
+});
 const bookingIdInputSchema = z.object({ bookingId: idSchema });
 
 export const getBookingOverviewEndpoint = defineEndpoint({

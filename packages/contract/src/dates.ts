@@ -13,7 +13,9 @@ export function addMonths(month: string, monthCount: number): string {
 }
 
 export function listMonthDates(month: string): string[] {
-  return Array.from({ length: 31 }, (_value, index) => addDays(`${month}-01`, index)).filter((date) => date.startsWith(month));
+  return Array.from({ length: 31 }, (_value, index) => addDays(`${month}-01`, index)).filter(
+    (date) => date.startsWith(month),
+  );
 }
 
 /** ISO 8601 numbering: Monday is 1 and Sunday is 7. */

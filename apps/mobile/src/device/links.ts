@@ -1,6 +1,8 @@
 import { APP_URL_PREFIX } from '@brf/contract/links';
+import { File } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import type { LocalFile } from './files.ts';
 
 export interface Links {
   /** Calls `onUrl` with the URL that started the app, if any, and with each later one. Returns a function that unsubscribes. */
@@ -9,6 +11,8 @@ export interface Links {
   openUrl: (url: string) => Promise<unknown>;
   /** Shows a web page over the app. Resolves when the user closes it or it redirects to an app link. */
   openBrowser: (url: string) => Promise<unknown>;
+  /** Opens a file in the app that the system has for its type, such as the calendar. */
+  openFile: (file: LocalFile) => Promise<unknown>;
   openDeviceSettings: () => Promise<void>;
 }
 
@@ -24,5 +28,6 @@ export const expoLinks: Links = {
   openUrl: Linking.openURL,
   // An ephemeral session avoids the iOS prompt about signing in.
   openBrowser: (url) => openAuthSessionAsync(url, APP_URL_PREFIX, { preferEphemeralSession: true }),
+  openFile: (file) => new File(file.uri).preview({ mimeType: file.contentType }),
   openDeviceSettings: Linking.openSettings,
 };

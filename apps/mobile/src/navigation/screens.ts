@@ -6,7 +6,11 @@ import {
   type AssociationsParamList,
 } from '../features/associations/screens.ts';
 import { billingScreens, type BillingParamList } from '../features/billing/screens.ts';
-import { bookingsScreens, bookingsTab, type BookingsParamList } from '../features/bookings/screens.ts';
+import {
+  bookingsScreens,
+  bookingsTab,
+  type BookingsParamList,
+} from '../features/bookings/screens.ts';
 import { consumptionScreens, type ConsumptionParamList } from '../features/consumption/screens.ts';
 import { contactsScreens, type ContactsParamList } from '../features/contacts/screens.ts';
 import { documentsScreens, type DocumentsParamList } from '../features/documents/screens.ts';

@@ -72,7 +72,10 @@ export function QueryScreen<Data>({
 }: QueryScreenProps<Data>): ReactNode {
   const data = getVisibleData(query);
   return (
-    <ScrollScreen onRefresh={() => Promise.all([query.refetch(), onRefresh?.()])} footer={data !== undefined && renderFooter?.(data)}>
+    <ScrollScreen
+      onRefresh={() => Promise.all([query.refetch(), onRefresh?.()])}
+      footer={data !== undefined && renderFooter?.(data)}
+    >
       <QueryView query={query}>{children}</QueryView>
     </ScrollScreen>
   );

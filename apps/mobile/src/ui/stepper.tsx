@@ -21,9 +21,23 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
   const colours = useColours();
   return (
     <Row style={{ borderRadius: radii.pill, backgroundColor: colours.primaryMuted }}>
-      <IconButton icon={Minus} label={t('common.decrease', { label })} colour={value > min ? 'primary' : 'border'} isDisabled={value <= min} onPress={() => onChange(value - 1)} />
-      <Text variant="label" aria-live="polite">{value}</Text>
-      <IconButton icon={Plus} label={t('common.increase', { label })} colour={value < max ? 'primary' : 'border'} isDisabled={value >= max} onPress={() => onChange(value + 1)} />
+      <IconButton
+        icon={Minus}
+        label={t('common.decrease', { label })}
+        colour={value > min ? 'primary' : 'border'}
+        isDisabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text variant="label" aria-live="polite">
+        {value}
+      </Text>
+      <IconButton
+        icon={Plus}
+        label={t('common.increase', { label })}
+        colour={value < max ? 'primary' : 'border'}
+        isDisabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
     </Row>
   );
 }

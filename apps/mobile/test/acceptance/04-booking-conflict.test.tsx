@@ -1,10 +1,9 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { createResidentAndResource } from '../../../server/test/factories/bookings.ts';
 import { createTestResident } from '../../../server/test/factories/members.ts';
 import { setUpServer } from '../set-up-server.ts';
 import { createTestPhone, TestApp } from '../test-phone.tsx';
-import { waitFor } from '@testing-library/react-native';
 
 setUpServer();
 

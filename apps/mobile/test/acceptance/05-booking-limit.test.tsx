@@ -1,6 +1,9 @@
 import { addDays } from '@brf/contract/dates';
 import { screen } from '@testing-library/react-native';
-import { createResidentAndResource, createTestBooking } from '../../../server/test/factories/bookings.ts';
+import {
+  createResidentAndResource,
+  createTestBooking,
+} from '../../../server/test/factories/bookings.ts';
 import { setUpServer } from '../set-up-server.ts';
 import { renderApp } from '../test-phone.tsx';
 import { pressButton } from '../user-actions.ts';

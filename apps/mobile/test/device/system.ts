@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { LocalFile } from '../../src/device/files.ts';
 import type { Links } from '../../src/device/links.ts';
 import type { Confirmation, System } from '../../src/device/system.ts';
 
@@ -24,6 +25,7 @@ export class FakeSystem implements System {
 export class FakeLinks implements Links {
   initialUrl: string | null = null;
   hasOpenedSettings = false;
+  readonly openedFiles: LocalFile[] = [];
   readonly openedUrls: string[] = [];
   onUrl?: (url: string) => void;
 
@@ -37,6 +39,7 @@ export class FakeLinks implements Links {
   openUrl = async (url: string) => this.openedUrls.push(url);
   /** A test replaces this with what the user does on the page. */
   openBrowser: Links['openBrowser'] = this.openUrl;
+  openFile = async (file: LocalFile) => this.openedFiles.push(file);
   openDeviceSettings = async () => {
     this.hasOpenedSettings = true;
   };

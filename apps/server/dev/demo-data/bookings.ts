@@ -11,12 +11,35 @@ import type { DemoContext } from './demo-context.ts';
 export async function seedBookings(context: DemoContext): Promise<void> {
   const { dependencies, admin, resident, neighbours } = context;
 
-  function addResource(kind: ResourceKind, name: string, priceOre: number, houseRules = ''): Promise<Resource> {
-    return createResource(dependencies, admin, { ...RESOURCE_PRESETS[kind], id: randomUUID(), kind, name, priceOre, houseRules, isArchived: false });
+  function addResource(
+    kind: ResourceKind,
+    name: string,
+    priceOre: number,
+    houseRules = '',
+  ): Promise<Resource> {
+    return createResource(dependencies, admin, {
+      ...RESOURCE_PRESETS[kind],
+      id: randomUUID(),
+      kind,
+      name,
+      priceOre,
+      houseRules,
+      isArchived: false,
+    });
   }
-  const laundry = await addResource('laundry', 'Tvättstuga 1', 0, 'Rensa luddfiltret och torka av maskinerna efter dig.');
+  const laundry = await addResource(
+    'laundry',
+    'Tvättstuga 1',
+    0,
+    'Rensa luddfiltret och torka av maskinerna efter dig.',
+  );
   const sauna = await addResource('sauna', 'Bastu', 0, 'Sitt på en handduk och vädra efteråt.');
-  const guestApartment = await addResource('guest_apartment', 'Gästlägenhet', 35_000, 'Ta med egna lakan och städa före utcheckningen.');
+  const guestApartment = await addResource(
+    'guest_apartment',
+    'Gästlägenhet',
+    35_000,
+    'Ta med egna lakan och städa före utcheckningen.',
+  );
   await addResource('padel', 'Padelbana', 12_000);
 
   const bookings = [
@@ -29,7 +52,12 @@ export async function seedBookings(context: DemoContext): Promise<void> {
   for (const { actor, resource, dayCount, slotIndex } of bookings) {
     const slots = computeSlots(resource.schedule, addDays(actor.today, dayCount), actor.timeZone);
     for (const { startsAt, endsAt } of slots.slice(slotIndex, slotIndex + 1)) {
-      const { invoiceId } = await createBooking(dependencies, actor, { id: randomUUID(), resourceId: resource.id, startsAt: startsAt.toISOString(), endsAt: endsAt.toISOString() });
+      const { invoiceId } = await createBooking(dependencies, actor, {
+        id: randomUUID(),
+        resourceId: resource.id,
+        startsAt: startsAt.toISOString(),
+        endsAt: endsAt.toISOString(),
+      });
       if (invoiceId !== null) {
         await payDemoInvoice(context, actor, invoiceId);
       }

@@ -16,7 +16,9 @@ export function getLocalDate(time: Date, timeZone: string): string {
 export function getInstant(date: string, time: string, timeZone: string): Date {
   const wallClockTime = Temporal.PlainDateTime.from(`${date}T${time}`);
   const zonedTime = wallClockTime.toZonedDateTime(timeZone, { disambiguation: 'earlier' });
-  const transition = zonedTime.toPlainDateTime().equals(wallClockTime) ? null : zonedTime.getTimeZoneTransition('next');
+  const transition = zonedTime.toPlainDateTime().equals(wallClockTime)
+    ? null
+    : zonedTime.getTimeZoneTransition('next');
   return new Date((transition ?? zonedTime).epochMilliseconds);
 }
 

@@ -1,12 +1,18 @@
 import { getResourceEndpoint } from '@brf/contract/bookings';
-import { type AdminBooking, cancelBookingAsAdminEndpoint, deleteBlockEndpoint, listBlocksEndpoint, listResourceBookingsEndpoint } from '@brf/contract/bookings-admin';
+import {
+  cancelBookingAsAdminEndpoint,
+  deleteBlockEndpoint,
+  listBlocksEndpoint,
+  listResourceBookingsEndpoint,
+  type AdminBooking,
+} from '@brf/contract/bookings-admin';
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
@@ -29,10 +35,29 @@ function ResourceActions({ resourceId }: { resourceId: string }): ReactNode {
   const [isChoosingApartment, setIsChoosingApartment] = useState(false);
   return (
     <ListGroup>
-      <ListRow icon={Settings} title={t('bookings.admin.settings')} onPress={() => navigation.navigate('EditResource', { resourceId })} />
-      <ListRow icon={CalendarPlus} title={t('bookings.admin.bookForApartment')} onPress={() => setIsChoosingApartment(true)} />
-      <ListRow icon={Ban} title={t('bookings.admin.block')} onPress={() => navigation.navigate('NewBlock', { resourceId })} />
-      {isChoosingApartment && <ApartmentSheet onChoose={({ id, apartmentNumber }) => navigation.navigate('Resource', { resourceId, apartmentId: id, apartmentNumber })} onClose={() => setIsChoosingApartment(false)} />}
+      <ListRow
+        icon={Settings}
+        title={t('bookings.admin.settings')}
+        onPress={() => navigation.navigate('EditResource', { resourceId })}
+      />
+      <ListRow
+        icon={CalendarPlus}
+        title={t('bookings.admin.bookForApartment')}
+        onPress={() => setIsChoosingApartment(true)}
+      />
+      <ListRow
+        icon={Ban}
+        title={t('bookings.admin.block')}
+        onPress={() => navigation.navigate('NewBlock', { resourceId })}
+      />
+      {isChoosingApartment && (
+        <ApartmentSheet
+          onChoose={({ id, apartmentNumber }) =>
+            navigation.navigate('Resource', { resourceId, apartmentId: id, apartmentNumber })
+          }
+          onClose={() => setIsChoosingApartment(false)}
+        />
+      )}
     </ListGroup>
   );
 }
@@ -41,11 +66,20 @@ function BlockList({ resourceId }: { resourceId: string }): ReactNode {
   const { t } = useTranslation();
   const { confirmAction } = useFeedback();
   const { formatRange } = useBookingFormatters();
-  const { data: blocks = [], hasNextPage, fetchNextPage } = usePagedQuery(listBlocksEndpoint, { resourceId });
+  const {
+    data: blocks = [],
+    hasNextPage,
+    fetchNextPage,
+  } = usePagedQuery(listBlocksEndpoint, { resourceId });
   const deleteBlock = useEndpointMutation(deleteBlockEndpoint);
 
   async function confirmReopening(blockId: string): Promise<void> {
-    if (await confirmAction({ title: t('bookings.admin.reopenQuestion'), confirmLabel: t('bookings.admin.reopen') })) {
+    if (
+      await confirmAction({
+        title: t('bookings.admin.reopenQuestion'),
+        confirmLabel: t('bookings.admin.reopen'),
+      })
+    ) {
       await deleteBlock({ blockId });
     }
   }
@@ -57,7 +91,17 @@ function BlockList({ resourceId }: { resourceId: string }): ReactNode {
     <Section title={t('bookings.admin.blocks')}>
       <ListGroup>
         {blocks.map((block) => (
-          <ListRow key={block.id} title={block.reason} subtitle={formatRange(block)} trailing={<TextButton label={t('bookings.admin.reopen')} onPress={() => confirmReopening(block.id)} />} />
+          <ListRow
+            key={block.id}
+            title={block.reason}
+            subtitle={formatRange(block)}
+            trailing={
+              <TextButton
+                label={t('bookings.admin.reopen')}
+                onPress={() => confirmReopening(block.id)}
+              />
+            }
+          />
         ))}
       </ListGroup>
       {hasNextPage && <TextButton label={t('common.showMore')} onPress={() => fetchNextPage()} />}
@@ -69,11 +113,19 @@ function AdminBookingRow({ booking }: { booking: AdminBooking }): ReactNode {
   const { t } = useTranslation();
   const { formatRange } = useBookingFormatters();
   const cancelBooking = useEndpointMutation(cancelBookingAsAdminEndpoint);
-  const cancelAction = { label: t('bookings.cancel'), icon: CalendarX, confirmation: t('bookings.admin.cancelQuestion'), onPress: () => cancelBooking({ bookingId: booking.id }) };
+  const cancelAction = {
+    label: t('bookings.cancel'),
+    icon: CalendarX,
+    confirmation: t('bookings.admin.cancelQuestion'),
+    onPress: () => cancelBooking({ bookingId: booking.id }),
+  };
   return (
     <ListRow
       title={formatRange(booking)}
-      subtitle={joinDetails(t('common.apartment', { apartmentNumber: booking.apartmentNumber }), t(`bookings.statuses.${booking.status}`))}
+      subtitle={joinDetails(
+        t('common.apartment', { apartmentNumber: booking.apartmentNumber }),
+        t(`bookings.statuses.${booking.status}`),
+      )}
       trailing={<ActionMenu title={t('bookings.admin.bookingOptions')} actions={[cancelAction]} />}
     />
   );
@@ -98,7 +150,11 @@ export function AdminResourceScreen(): ReactNode {
           </>
         }
         renderItem={(booking) => <AdminBookingRow booking={booking} />}
-        empty={{ icon: CalendarDays, title: t('bookings.admin.noBookings'), message: t('bookings.admin.noBookingsHint') }}
+        empty={{
+          icon: CalendarDays,
+          title: t('bookings.admin.noBookings'),
+          message: t('bookings.admin.noBookingsHint'),
+        }}
       />
     </Screen>
   );

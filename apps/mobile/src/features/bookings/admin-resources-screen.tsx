@@ -29,12 +29,22 @@ export function AdminResourcesScreen(): ReactNode {
             icon={resourceIcons[resource.kind]}
             tone={resource.isArchived ? 'neutral' : 'primary'}
             title={resource.name}
-            subtitle={resource.isArchived ? t('bookings.admin.archived') : formatResourcePrice(resource)}
+            subtitle={
+              resource.isArchived ? t('bookings.admin.archived') : formatResourcePrice(resource)
+            }
             onPress={() => navigation.navigate('AdminResource', { resourceId: resource.id })}
           />
         )}
-        empty={{ icon: CalendarDays, title: t('bookings.noResources'), message: t('bookings.noResourcesAdminHint') }}
-        floatingAction={{ label: t('bookings.addResource'), icon: Plus, onPress: () => navigation.navigate('ResourcePresets') }}
+        empty={{
+          icon: CalendarDays,
+          title: t('bookings.noResources'),
+          message: t('bookings.noResourcesAdminHint'),
+        }}
+        floatingAction={{
+          label: t('bookings.addResource'),
+          icon: Plus,
+          onPress: () => navigation.navigate('ResourcePresets'),
+        }}
       />
     </Screen>
   );
@@ -48,7 +58,12 @@ export function ResourcePresetsScreen(): ReactNode {
       <Section title={t('bookings.admin.choosePreset')}>
         <ListGroup>
           {resourceKindSchema.options.map((kind) => (
-            <ListRow key={kind} icon={resourceIcons[kind]} title={t(`bookings.admin.kinds.${kind}`)} onPress={() => navigation.dispatch(StackActions.replace('NewResource', { kind }))} />
+            <ListRow
+              key={kind}
+              icon={resourceIcons[kind]}
+              title={t(`bookings.admin.kinds.${kind}`)}
+              onPress={() => navigation.dispatch(StackActions.replace('NewResource', { kind }))}
+            />
           ))}
         </ListGroup>
       </Section>

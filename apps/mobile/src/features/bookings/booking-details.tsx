@@ -10,7 +10,11 @@ export function isBeforeDeadline(cancelDeadline: string): boolean {
   return Date.now() < Date.parse(cancelDeadline);
 }
 
-export function BookingDetails({ booking }: { booking: TimeRange & Pick<Booking, 'priceOre' | 'cancelDeadline'> }): ReactNode {
+export function BookingDetails({
+  booking,
+}: {
+  booking: TimeRange & Pick<Booking, 'priceOre' | 'cancelDeadline'>;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const { formatRange } = useBookingFormatters();
@@ -18,8 +22,18 @@ export function BookingDetails({ booking }: { booking: TimeRange & Pick<Booking,
   return (
     <>
       <DetailRow label={t('bookings.time')} value={formatRange(booking)} />
-      <DetailRow label={t('bookings.price')} value={priceOre === 0 ? t('common.free') : formatAmount(priceOre)} />
-      <DetailRow label={t('bookings.cancelBy')} value={isBeforeDeadline(cancelDeadline) ? formatDayAndTime(cancelDeadline) : t('bookings.cannotCancel')} />
+      <DetailRow
+        label={t('bookings.price')}
+        value={priceOre === 0 ? t('common.free') : formatAmount(priceOre)}
+      />
+      <DetailRow
+        label={t('bookings.cancelBy')}
+        value={
+          isBeforeDeadline(cancelDeadline)
+            ? formatDayAndTime(cancelDeadline)
+            : t('bookings.cannotCancel')
+        }
+      />
     </>
   );
 }

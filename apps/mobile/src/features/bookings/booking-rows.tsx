@@ -17,7 +17,11 @@ export function BookingRows({ bookings }: { bookings: HomeBookings }): ReactNode
       icon={resourceIcons[booking.resourceKind]}
       title={booking.resourceName}
       subtitle={formatRange(booking)}
-      trailing={booking.status === 'held' ? <Badge tone="warning" label={t('bookings.statuses.held')} /> : undefined}
+      trailing={
+        booking.status === 'held' ? (
+          <Badge tone="warning" label={t('bookings.statuses.held')} />
+        ) : undefined
+      }
       onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
     />
   ));

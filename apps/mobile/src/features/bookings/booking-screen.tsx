@@ -1,4 +1,9 @@
-import { type Booking, cancelBookingEndpoint, downloadCalendarEventEndpoint, getBookingEndpoint } from '@brf/contract/bookings';
+import {
+  cancelBookingEndpoint,
+  downloadCalendarEventEndpoint,
+  getBookingEndpoint,
+  type Booking,
+} from '@brf/contract/bookings';
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
@@ -25,7 +30,7 @@ const statusTones = { held: 'warning', confirmed: 'primary', cancelled: 'neutral
 function BookingActions({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { files } = useDeviceServices();
+  const { links } = useDeviceServices();
   const { confirmAction, showSuccess } = useFeedback();
   const cancelBooking = useEndpointMutation(cancelBookingEndpoint);
   const downloadCalendarEvent = useEndpointDownload(downloadCalendarEventEndpoint);
@@ -33,7 +38,13 @@ function BookingActions({ booking }: { booking: Booking }): ReactNode {
 
   async function confirmCancellation(): Promise<void> {
     const message = invoiceId === null ? undefined : t('bookings.refundHint');
-    if (await confirmAction({ title: t('bookings.cancelQuestion'), message, confirmLabel: t('bookings.cancel') })) {
+    if (
+      await confirmAction({
+        title: t('bookings.cancelQuestion'),
+        message,
+        confirmLabel: t('bookings.cancel'),
+      })
+    ) {
       await cancelBooking({ bookingId });
       showSuccess(t('bookings.statuses.cancelled'));
       navigation.goBack();
@@ -41,14 +52,33 @@ function BookingActions({ booking }: { booking: Booking }): ReactNode {
   }
 
   async function addToCalendar(): Promise<void> {
-    await files.openInSystemViewer(await downloadCalendarEvent({ bookingId }, `${booking.resourceName}.ics`));
+    await links.openFile(await downloadCalendarEvent({ bookingId }, `${booking.resourceName}.ics`));
   }
 
   return (
     <>
-      {status === 'held' && invoiceId !== null && <Button label={t('bookings.pay')} onPress={() => navigation.navigate('Payment', { invoiceId })} />}
-      {status === 'confirmed' && <Button variant="secondary" icon={CalendarPlus} label={t('bookings.addToCalendar')} onPress={addToCalendar} />}
-      {(status === 'held' || isBeforeDeadline(booking.cancelDeadline)) && <Button variant="danger" label={t('bookings.cancel')} onPress={confirmCancellation} requiresConnection />}
+      {status === 'held' && invoiceId !== null && (
+        <Button
+          label={t('bookings.pay')}
+          onPress={() => navigation.navigate('Payment', { invoiceId })}
+        />
+      )}
+      {status === 'confirmed' && (
+        <Button
+          variant="secondary"
+          icon={CalendarPlus}
+          label={t('bookings.addToCalendar')}
+          onPress={addToCalendar}
+        />
+      )}
+      {(status === 'held' || isBeforeDeadline(booking.cancelDeadline)) && (
+        <Button
+          variant="danger"
+          label={t('bookings.cancel')}
+          onPress={confirmCancellation}
+          requiresConnection
+        />
+      )}
     </>
   );
 }
@@ -59,19 +89,38 @@ export function BookingScreen(): ReactNode {
   const { bookingId } = useRouteParams<'Booking'>();
   const query = useEndpointQuery(getBookingEndpoint, { bookingId });
   return (
-    <QueryScreen query={query} renderFooter={(booking) => booking.status !== 'cancelled' && <BookingActions booking={booking} />}>
+    <QueryScreen
+      query={query}
+      renderFooter={(booking) =>
+        booking.status !== 'cancelled' && <BookingActions booking={booking} />
+      }
+    >
       {(booking) => (
         <>
           <Card>
             <Row gap="md">
               <IconTile icon={resourceIcons[booking.resourceKind]} />
-              <Text variant="label" style={{ flex: 1 }}>{booking.resourceName}</Text>
-              <Badge label={t(`bookings.statuses.${booking.status}`)} tone={statusTones[booking.status]} />
+              <Text variant="label" style={{ flex: 1 }}>
+                {booking.resourceName}
+              </Text>
+              <Badge
+                label={t(`bookings.statuses.${booking.status}`)}
+                tone={statusTones[booking.status]}
+              />
             </Row>
             <BookingDetails booking={booking} />
           </Card>
-          {booking.holdExpiresAt !== null && <Notice tone="warning" message={t('bookings.holdHint', { time: formatTime(booking.holdExpiresAt) })} />}
-          {booking.houseRules !== '' && <Section title={t('bookings.houseRules')}><Text>{booking.houseRules}</Text></Section>}
+          {booking.holdExpiresAt !== null && (
+            <Notice
+              tone="warning"
+              message={t('bookings.holdHint', { time: formatTime(booking.holdExpiresAt) })}
+            />
+          )}
+          {booking.houseRules !== '' && (
+            <Section title={t('bookings.houseRules')}>
+              <Text>{booking.houseRules}</Text>
+            </Section>
+          )}
         </>
       )}
     </QueryScreen>

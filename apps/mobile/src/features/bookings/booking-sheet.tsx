@@ -2,20 +2,20 @@ import { getCancelDeadline } from '@brf/contract/booking-schedules';
 import { createBookingEndpoint, type Resource, type TimeRange } from '@brf/contract/bookings';
 import { createApartmentBookingEndpoint } from '@brf/contract/bookings-admin';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useMembership } from '../../api/session-context.ts';
 import { useRecordId } from '../../api/use-record-id.ts';
 import { Button } from '../../ui/button.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Stepper } from '../../ui/stepper.tsx';
-import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
-import { useFollowingNights } from './use-following-nights.ts';
 import { BookingDetails } from './booking-details.tsx';
+import { useFollowingNights } from './use-following-nights.ts';
 
 interface BookingSheetProps {
   resource: Resource;
@@ -25,7 +25,12 @@ interface BookingSheetProps {
   onClose: () => void;
 }
 
-export function BookingSheet({ resource, slot, apartmentId, onClose }: BookingSheetProps): ReactNode {
+export function BookingSheet({
+  resource,
+  slot,
+  apartmentId,
+  onClose,
+}: BookingSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
@@ -37,13 +42,23 @@ export function BookingSheet({ resource, slot, apartmentId, onClose }: BookingSh
   const [extraNights, setExtraNights] = useState<TimeRange[]>([]);
 
   const slotCount = extraNights.length + 1;
-  const input = { id, resourceId: resource.id, startsAt: slot.startsAt, endsAt: (extraNights.at(-1) ?? slot).endsAt };
+  const input = {
+    id,
+    resourceId: resource.id,
+    startsAt: slot.startsAt,
+    endsAt: (extraNights.at(-1) ?? slot).endsAt,
+  };
   const priceOre = resource.priceOre * slotCount;
-  const cancelDeadline = getCancelDeadline(new Date(slot.startsAt), resource.cancelHours).toISOString();
+  const cancelDeadline = getCancelDeadline(
+    new Date(slot.startsAt),
+    resource.cancelHours,
+  ).toISOString();
   const isOwnBooking = apartmentId === undefined;
 
   async function bookSlot(): Promise<void> {
-    const { status, invoiceId } = isOwnBooking ? await createBooking(input) : await createApartmentBooking({ ...input, apartmentId });
+    const { status, invoiceId } = isOwnBooking
+      ? await createBooking(input)
+      : await createApartmentBooking({ ...input, apartmentId });
     onClose();
     if (status === 'held' && invoiceId !== null) {
       navigation.navigate('Payment', { invoiceId });
@@ -57,15 +72,27 @@ export function BookingSheet({ resource, slot, apartmentId, onClose }: BookingSh
       {resource.schedule.type === 'nights' && (
         <Row style={{ justifyContent: 'space-between' }}>
           <Text colour="textMuted">{t('bookings.nightCount')}</Text>
-          <Stepper label={t('bookings.nightCount')} value={slotCount} min={1} max={followingNights.length + 1} onChange={(count) => setExtraNights(followingNights.slice(0, count - 1))} />
+          <Stepper
+            label={t('bookings.nightCount')}
+            value={slotCount}
+            min={1}
+            max={followingNights.length + 1}
+            onChange={(count) => setExtraNights(followingNights.slice(0, count - 1))}
+          />
         </Row>
       )}
       <BookingDetails booking={{ ...input, priceOre, cancelDeadline }} />
-      {!isOwnBooking && priceOre > 0 && <Notice tone="warning" message={t('bookings.admin.noInvoiceHint')} />}
+      {!isOwnBooking && priceOre > 0 && (
+        <Notice tone="warning" message={t('bookings.admin.noInvoiceHint')} />
+      )}
       {isOwnBooking && householdId === null ? (
         <Notice message={t('bookings.needsApartment')} />
       ) : (
-        <Button label={t(isOwnBooking && priceOre > 0 ? 'bookings.bookAndPay' : 'bookings.book')} onPress={bookSlot} requiresConnection />
+        <Button
+          label={t(isOwnBooking && priceOre > 0 ? 'bookings.bookAndPay' : 'bookings.book')}
+          onPress={bookSlot}
+          requiresConnection
+        />
       )}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { getBookingOverviewEndpoint, type Resource, type TimeRange } from '@brf/contract/bookings';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useChangeListener } from '../../api/live-updates.ts';
@@ -22,7 +22,11 @@ import { BookingSheet } from './booking-sheet.tsx';
 import { resourceIcons } from './resource-icons.ts';
 import { useBookingFormatters } from './use-booking-formatters.ts';
 
-function ResourceCard({ resource }: { resource: Resource & { nextFreeSlot: TimeRange | null } }): ReactNode {
+function ResourceCard({
+  resource,
+}: {
+  resource: Resource & { nextFreeSlot: TimeRange | null };
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayAndTime } = useFormatters();
@@ -35,15 +39,28 @@ function ResourceCard({ resource }: { resource: Resource & { nextFreeSlot: TimeR
       <ListRow
         icon={resourceIcons[resource.kind]}
         title={resource.name}
-        subtitle={joinDetails(formatResourcePrice(resource), t(nextFreeSlot ? 'bookings.allTimes' : 'bookings.fullyBooked'))}
+        subtitle={joinDetails(
+          formatResourcePrice(resource),
+          t(nextFreeSlot ? 'bookings.allTimes' : 'bookings.fullyBooked'),
+        )}
         onPress={() => navigation.navigate('Resource', { resourceId: resource.id })}
       />
       {nextFreeSlot && (
         <View style={{ padding: spacing.lg, paddingTop: 0 }}>
-          <Button variant="secondary" label={t('bookings.bookNext', { time: formatDayAndTime(nextFreeSlot.startsAt) })} onPress={() => setSelectedSlot(nextFreeSlot)} />
+          <Button
+            variant="secondary"
+            label={t('bookings.bookNext', { time: formatDayAndTime(nextFreeSlot.startsAt) })}
+            onPress={() => setSelectedSlot(nextFreeSlot)}
+          />
         </View>
       )}
-      {selectedSlot && <BookingSheet resource={resource} slot={selectedSlot} onClose={() => setSelectedSlot(null)} />}
+      {selectedSlot && (
+        <BookingSheet
+          resource={resource}
+          slot={selectedSlot}
+          onClose={() => setSelectedSlot(null)}
+        />
+      )}
     </ListGroup>
   );
 }
@@ -52,8 +69,18 @@ function NoResources(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
-  const addAction = { label: t('bookings.addResource'), onPress: () => navigation.navigate('ResourcePresets') };
-  return <EmptyState icon={CalendarDays} title={t('bookings.noResources')} message={t(isAdmin ? 'bookings.noResourcesAdminHint' : 'bookings.noResourcesHint')} action={isAdmin ? addAction : undefined} />;
+  const addAction = {
+    label: t('bookings.addResource'),
+    onPress: () => navigation.navigate('ResourcePresets'),
+  };
+  return (
+    <EmptyState
+      icon={CalendarDays}
+      title={t('bookings.noResources')}
+      message={t(isAdmin ? 'bookings.noResourcesAdminHint' : 'bookings.noResourcesHint')}
+      action={isAdmin ? addAction : undefined}
+    />
+  );
 }
 
 export function BookingsScreen(): ReactNode {
@@ -83,7 +110,9 @@ export function BookingsScreen(): ReactNode {
               <NoResources />
             ) : (
               <Section title={t('bookings.newBooking')}>
-                {resources.map((resource) => <ResourceCard key={resource.id} resource={resource} />)}
+                {resources.map((resource) => (
+                  <ResourceCard key={resource.id} resource={resource} />
+                ))}
               </Section>
             )}
           </>

@@ -1,6 +1,9 @@
 import { addDays } from '@brf/contract/dates';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createResidentAndResource, createTestBooking } from '../../../../server/test/factories/bookings.ts';
+import {
+  createResidentAndResource,
+  createTestBooking,
+} from '../../../../server/test/factories/bookings.ts';
 import { createTestResident } from '../../../../server/test/factories/members.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, restartApp, waitUntilStored } from '../../../test/test-phone.tsx';
@@ -61,7 +64,11 @@ test('"Add to calendar" opens an .ics file', async () => {
 
   await pressButton('Add to calendar');
 
-  await waitFor(() => expect(phone.files.openedFiles).toMatchObject([{ name: 'Sauna.ics', contentType: 'text/calendar' }]));
+  await waitFor(() =>
+    expect(phone.links.openedFiles).toMatchObject([
+      { name: 'Sauna.ics', contentType: 'text/calendar' },
+    ]),
+  );
 });
 
 test('offline, cached bookings show and booking is disabled', async () => {

@@ -1,9 +1,9 @@
-import { capitaliseText } from '../../i18n/formatters.ts';
 import type { Slot } from '@brf/contract/bookings';
 import { addDays } from '@brf/contract/dates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { capitaliseText } from '../../i18n/formatters.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout.tsx';
@@ -31,22 +31,37 @@ export function DaySelector({ date, maxAdvanceDays, onChange }: DateSelectorProp
   const today = getToday();
   return (
     <>
-    <FlatList
-      horizontal
-      role="radiogroup"
-      data={Array.from({ length: maxAdvanceDays + 1 }, (_value, index) => addDays(today, index))}
-      keyExtractor={(day) => day}
-      showsHorizontalScrollIndicator={false}
-      style={{ marginHorizontal: -spacing.lg, flexGrow: 0 }}
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, gap: spacing.sm }}
-      renderItem={({ item: day }) => (
-        <Touchable role="radio" aria-label={formatDay(day)} aria-checked={day === date} onPress={() => onChange(day)} style={[styles.day, { backgroundColor: day === date ? colours.primary : colours.surface }]}>
-          <Caption colour={day === date ? 'onPrimary' : 'textMuted'}>{formatDateWith(day, { weekday: 'short' })}</Caption>
-          <Text variant="label" colour={day === date ? 'onPrimary' : 'text'}>{formatDateWith(day, { day: 'numeric' })}</Text>
-        </Touchable>
-      )}
-    />
-    <Text variant="heading">{capitaliseText(formatDateWith(date, { weekday: 'long', day: 'numeric', month: 'long' }))}</Text>
+      <FlatList
+        horizontal
+        role="radiogroup"
+        data={Array.from({ length: maxAdvanceDays + 1 }, (_value, index) => addDays(today, index))}
+        keyExtractor={(day) => day}
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -spacing.lg, flexGrow: 0 }}
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, gap: spacing.sm }}
+        renderItem={({ item: day }) => (
+          <Touchable
+            role="radio"
+            aria-label={formatDay(day)}
+            aria-checked={day === date}
+            onPress={() => onChange(day)}
+            style={[
+              styles.day,
+              { backgroundColor: day === date ? colours.primary : colours.surface },
+            ]}
+          >
+            <Caption colour={day === date ? 'onPrimary' : 'textMuted'}>
+              {formatDateWith(day, { weekday: 'short' })}
+            </Caption>
+            <Text variant="label" colour={day === date ? 'onPrimary' : 'text'}>
+              {formatDateWith(day, { day: 'numeric' })}
+            </Text>
+          </Touchable>
+        )}
+      />
+      <Text variant="heading">
+        {capitaliseText(formatDateWith(date, { weekday: 'long', day: 'numeric', month: 'long' }))}
+      </Text>
     </>
   );
 }
@@ -65,9 +80,21 @@ export function DayGrid({ slots, onSelect }: SlotGridProps): ReactNode {
         const state = getSlotState(slot);
         const { foreground, background, border, icon } = slotAppearances[state];
         return (
-          <View key={slot.startsAt} style={{ width: fontScale > 1.3 ? '100%' : '50%', padding: spacing.xs }}>
-            <Touchable disabled={state === 'blocked'} onPress={() => onSelect(slot)} style={[styles.slot, { backgroundColor: colours[background], borderColor: colours[border] }]}>
-              <Text variant="label" colour={state === 'free' ? 'text' : foreground}>{formatHours(slot)}</Text>
+          <View
+            key={slot.startsAt}
+            style={{ width: fontScale > 1.3 ? '100%' : '50%', padding: spacing.xs }}
+          >
+            <Touchable
+              disabled={state === 'blocked'}
+              onPress={() => onSelect(slot)}
+              style={[
+                styles.slot,
+                { backgroundColor: colours[background], borderColor: colours[border] },
+              ]}
+            >
+              <Text variant="label" colour={state === 'free' ? 'text' : foreground}>
+                {formatHours(slot)}
+              </Text>
               <Row gap="xs">
                 {icon && <Icon icon={icon} colour={foreground} size={16} />}
                 <Caption colour={foreground}>{t(`bookings.slotStatuses.${state}`)}</Caption>
@@ -83,5 +110,10 @@ export function DayGrid({ slots, onSelect }: SlotGridProps): ReactNode {
 const styles = StyleSheet.create({
   day: { minWidth: 54, alignItems: 'center', padding: spacing.sm, borderRadius: radii.control },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  slot: { paddingVertical: spacing.lg, paddingHorizontal: spacing.md, borderRadius: radii.control, borderWidth: 1 },
+  slot: {
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
 });

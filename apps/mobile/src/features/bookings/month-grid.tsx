@@ -29,9 +29,23 @@ export function MonthSelector({ date, maxAdvanceDays, onChange }: DateSelectorPr
   const hasNext = month < addDays(getToday(), maxAdvanceDays).slice(0, 7);
   return (
     <Row style={{ justifyContent: 'space-between' }}>
-      <IconButton icon={ChevronLeft} label={t('bookings.previousMonth')} colour={hasPrevious ? 'primary' : 'border'} isDisabled={!hasPrevious} onPress={() => onChange(`${addMonths(month, -1)}-01`)} />
-      <Text variant="heading">{capitaliseText(formatDateWith(date, { month: 'long', year: 'numeric' }))}</Text>
-      <IconButton icon={ChevronRight} label={t('bookings.nextMonth')} colour={hasNext ? 'primary' : 'border'} isDisabled={!hasNext} onPress={() => onChange(`${addMonths(month, 1)}-01`)} />
+      <IconButton
+        icon={ChevronLeft}
+        label={t('bookings.previousMonth')}
+        colour={hasPrevious ? 'primary' : 'border'}
+        isDisabled={!hasPrevious}
+        onPress={() => onChange(`${addMonths(month, -1)}-01`)}
+      />
+      <Text variant="heading">
+        {capitaliseText(formatDateWith(date, { month: 'long', year: 'numeric' }))}
+      </Text>
+      <IconButton
+        icon={ChevronRight}
+        label={t('bookings.nextMonth')}
+        colour={hasNext ? 'primary' : 'border'}
+        isDisabled={!hasNext}
+        onPress={() => onChange(`${addMonths(month, 1)}-01`)}
+      />
     </Row>
   );
 }
@@ -51,23 +65,41 @@ function NightCell({ date, slot, onSelect }: NightCellProps): ReactNode {
   if (slot === undefined) {
     return (
       <View style={[styles.cell, { minHeight: MIN_TARGET_SIZE }]}>
-        <Caption align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>{dayNumber}</Caption>
+        <Caption align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {dayNumber}
+        </Caption>
       </View>
     );
   }
   const state = getSlotState(slot);
   const { foreground, background, border, icon } = slotAppearances[state];
   return (
-    <Touchable aria-label={`${formatDay(date)}, ${t(`bookings.slotStatuses.${state}`)}`} disabled={state === 'blocked'} onPress={() => onSelect(slot)} style={styles.cell}>
-      <View style={[styles.night, { backgroundColor: colours[background], borderColor: colours[border] }]}>
-        <Text variant="label" colour={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE}>{dayNumber}</Text>
+    <Touchable
+      aria-label={`${formatDay(date)}, ${t(`bookings.slotStatuses.${state}`)}`}
+      disabled={state === 'blocked'}
+      onPress={() => onSelect(slot)}
+      style={styles.cell}
+    >
+      <View
+        style={[
+          styles.night,
+          { backgroundColor: colours[background], borderColor: colours[border] },
+        ]}
+      >
+        <Text variant="label" colour={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {dayNumber}
+        </Text>
         {icon && <Icon icon={icon} colour={foreground} size={12} />}
       </View>
     </Touchable>
   );
 }
 
-export function MonthGrid({ month, slots, onSelect }: SlotGridProps & { month: string }): ReactNode {
+export function MonthGrid({
+  month,
+  slots,
+  onSelect,
+}: SlotGridProps & { month: string }): ReactNode {
   const { getLocalDate } = useFormatters();
   const { formatWeekday } = useBookingFormatters();
   const slotsByDate = new Map(slots.map((slot) => [getLocalDate(slot.startsAt), slot]));
@@ -75,15 +107,33 @@ export function MonthGrid({ month, slots, onSelect }: SlotGridProps & { month: s
   return (
     <Row canWrap style={{ marginHorizontal: -spacing.xs }}>
       {WEEKDAYS.map((weekday) => (
-        <Caption key={weekday} aria-hidden align="center" maxFontSizeMultiplier={1} style={styles.cell}>{formatWeekday(weekday, 'short')}</Caption>
+        <Caption
+          key={weekday}
+          aria-hidden
+          align="center"
+          maxFontSizeMultiplier={1}
+          style={styles.cell}
+        >
+          {formatWeekday(weekday, 'short')}
+        </Caption>
       ))}
-      {leadingWeekdays.map((weekday) => <View key={weekday} style={styles.cell} />)}
-      {listMonthDates(month).map((date) => <NightCell key={date} date={date} slot={slotsByDate.get(date)} onSelect={onSelect} />)}
+      {leadingWeekdays.map((weekday) => (
+        <View key={weekday} style={styles.cell} />
+      ))}
+      {listMonthDates(month).map((date) => (
+        <NightCell key={date} date={date} slot={slotsByDate.get(date)} onSelect={onSelect} />
+      ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { width: '14.28%', minWidth: 0, padding: 2, justifyContent: 'center' },
-  night: { minHeight: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.control, borderWidth: 1 },
+  night: {
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
 });

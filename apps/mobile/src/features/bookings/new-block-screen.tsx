@@ -1,6 +1,11 @@
-import { type AdminBooking, blockFieldsSchema, createBlockEndpoint, previewBlockEndpoint } from '@brf/contract/bookings-admin';
+import {
+  blockFieldsSchema,
+  createBlockEndpoint,
+  previewBlockEndpoint,
+  type AdminBooking,
+} from '@brf/contract/bookings-admin';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
@@ -22,7 +27,11 @@ interface BlockPreview {
   bookings: AdminBooking[];
 }
 
-function BlockPreviewSheet({ fields, bookings, onClose }: BlockPreview & { onClose: () => void }): ReactNode {
+function BlockPreviewSheet({
+  fields,
+  bookings,
+  onClose,
+}: BlockPreview & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRange } = useBookingFormatters();
@@ -30,7 +39,11 @@ function BlockPreviewSheet({ fields, bookings, onClose }: BlockPreview & { onClo
   const createBlock = useEndpointMutation(createBlockEndpoint);
 
   async function saveBlock(): Promise<void> {
-    await createBlock({ id, ...fields, confirmedBookingIds: bookings.map((booking) => booking.id) });
+    await createBlock({
+      id,
+      ...fields,
+      confirmedBookingIds: bookings.map((booking) => booking.id),
+    });
     onClose();
     navigation.goBack();
   }
@@ -39,9 +52,18 @@ function BlockPreviewSheet({ fields, bookings, onClose }: BlockPreview & { onClo
     <Sheet title={t('bookings.admin.block')} onClose={onClose}>
       <Text>{t('bookings.admin.affected', { count: bookings.length })}</Text>
       {bookings.map((booking) => (
-        <DetailRow key={booking.id} label={t('common.apartment', { apartmentNumber: booking.apartmentNumber })} value={formatRange(booking)} />
+        <DetailRow
+          key={booking.id}
+          label={t('common.apartment', { apartmentNumber: booking.apartmentNumber })}
+          value={formatRange(booking)}
+        />
       ))}
-      <Button variant={bookings.length > 0 ? 'danger' : 'primary'} label={t('bookings.admin.confirmBlock')} onPress={saveBlock} requiresConnection />
+      <Button
+        variant={bookings.length > 0 ? 'danger' : 'primary'}
+        label={t('bookings.admin.confirmBlock')}
+        onPress={saveBlock}
+        requiresConnection
+      />
     </Sheet>
   );
 }
@@ -52,14 +74,52 @@ export function NewBlockScreen(): ReactNode {
   const { resourceId } = useRouteParams<'NewBlock'>();
   const previewBlock = useEndpointMutation(previewBlockEndpoint);
   const [preview, setPreview] = useState<BlockPreview | null>(null);
-  const form = useZodForm(blockFieldsSchema, { resourceId, reason: '', startDate: today, startTime: '00:00', endDate: today, endTime: '23:59' });
+  const form = useZodForm(blockFieldsSchema, {
+    resourceId,
+    reason: '',
+    startDate: today,
+    startTime: '00:00',
+    endDate: today,
+    endTime: '23:59',
+  });
   return (
-    <FormScreen form={form} submitLabel={t('common.continue')} onSubmit={async (fields) => setPreview({ fields, bookings: await previewBlock(fields) })}>
-      <TextField control={form.control} name="reason" label={t('bookings.admin.reason')} hint={t('bookings.admin.reasonHint')} />
-      <DateTimeField control={form.control} name="startDate" mode="date" minDate={today} label={t('bookings.admin.startDate')} />
-      <DateTimeField control={form.control} name="startTime" mode="time" label={t('bookings.admin.from')} />
-      <DateTimeField control={form.control} name="endDate" mode="date" minDate={today} label={t('bookings.admin.endDate')} />
-      <DateTimeField control={form.control} name="endTime" mode="time" label={t('bookings.admin.to')} />
+    <FormScreen
+      form={form}
+      submitLabel={t('common.continue')}
+      onSubmit={async (fields) => setPreview({ fields, bookings: await previewBlock(fields) })}
+    >
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('bookings.admin.reason')}
+        hint={t('bookings.admin.reasonHint')}
+      />
+      <DateTimeField
+        control={form.control}
+        name="startDate"
+        mode="date"
+        minDate={today}
+        label={t('bookings.admin.startDate')}
+      />
+      <DateTimeField
+        control={form.control}
+        name="startTime"
+        mode="time"
+        label={t('bookings.admin.from')}
+      />
+      <DateTimeField
+        control={form.control}
+        name="endDate"
+        mode="date"
+        minDate={today}
+        label={t('bookings.admin.endDate')}
+      />
+      <DateTimeField
+        control={form.control}
+        name="endTime"
+        mode="time"
+        label={t('bookings.admin.to')}
+      />
       {preview && <BlockPreviewSheet {...preview} onClose={() => setPreview(null)} />}
     </FormScreen>
   );

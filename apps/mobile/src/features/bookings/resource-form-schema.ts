@@ -1,6 +1,11 @@
 import { RESOURCE_PRESETS } from '@brf/contract/booking-presets';
-import { equalSlotsScheduleSchema, fixedPeriodsScheduleSchema, nightsScheduleSchema, scheduleSchema } from '@brf/contract/booking-schedules';
-import { type ResourceFields, resourceFieldsSchema } from '@brf/contract/bookings';
+import {
+  equalSlotsScheduleSchema,
+  fixedPeriodsScheduleSchema,
+  nightsScheduleSchema,
+  scheduleSchema,
+} from '@brf/contract/booking-schedules';
+import { resourceFieldsSchema, type ResourceFields } from '@brf/contract/bookings';
 import { formatPlainAmount } from '@brf/contract/money';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
@@ -15,9 +20,13 @@ export const resourceFormSchema = resourceFieldsSchema.extend({
   cancelHours: createIntegerFieldSchema(fieldSchemas.cancelHours),
   schedule: z
     .discriminatedUnion('type', [
-      equalSlotsScheduleSchema.extend({ slotMinutes: createIntegerFieldSchema(equalSlotsScheduleSchema.shape.slotMinutes) }),
+      equalSlotsScheduleSchema.extend({
+        slotMinutes: createIntegerFieldSchema(equalSlotsScheduleSchema.shape.slotMinutes),
+      }),
       fixedPeriodsScheduleSchema,
-      nightsScheduleSchema.extend({ maxNightCount: createIntegerFieldSchema(nightsScheduleSchema.shape.maxNightCount) }),
+      nightsScheduleSchema.extend({
+        maxNightCount: createIntegerFieldSchema(nightsScheduleSchema.shape.maxNightCount),
+      }),
     ])
     .pipe(scheduleSchema),
 });
@@ -27,8 +36,16 @@ export type ResourceFormControl = Control<ResourceFormValues, unknown, ResourceF
 
 export function convertToFormValues(resource: ResourceFields): ResourceFormValues {
   // Holds the fields of every schedule type, so that changing the type starts from usable values.
-  const schedule = { ...RESOURCE_PRESETS.other.schedule, ...RESOURCE_PRESETS.guest_apartment.schedule, ...resource.schedule };
-  const scheduleValues = { ...schedule, slotMinutes: String(schedule.slotMinutes), maxNightCount: String(schedule.maxNightCount) };
+  const schedule = {
+    ...RESOURCE_PRESETS.other.schedule,
+    ...RESOURCE_PRESETS.guest_apartment.schedule,
+    ...resource.schedule,
+  };
+  const scheduleValues = {
+    ...schedule,
+    slotMinutes: String(schedule.slotMinutes),
+    maxNightCount: String(schedule.maxNightCount),
+  };
   return {
     ...resource,
     priceOre: formatPlainAmount(resource.priceOre),

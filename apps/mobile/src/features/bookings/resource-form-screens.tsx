@@ -43,12 +43,32 @@ function ResourceForm({ resource, isExisting = false, onSave }: ResourceFormProp
       {isExisting && <Notice message={t('bookings.admin.editHint')} />}
       <TextField control={control} name="name" label={t('bookings.admin.name')} />
       <ScheduleFields control={control} />
-      <AmountField control={control} name="priceOre" label={t('bookings.price')} hint={t('bookings.admin.priceHint')} />
-      <IntegerField control={control} name="maxActivePerHousehold" label={t('bookings.admin.maxActive')} />
-      <IntegerField control={control} name="maxAdvanceDays" label={t('bookings.admin.maxAdvanceDays')} />
+      <AmountField
+        control={control}
+        name="priceOre"
+        label={t('bookings.price')}
+        hint={t('bookings.admin.priceHint')}
+      />
+      <IntegerField
+        control={control}
+        name="maxActivePerHousehold"
+        label={t('bookings.admin.maxActive')}
+      />
+      <IntegerField
+        control={control}
+        name="maxAdvanceDays"
+        label={t('bookings.admin.maxAdvanceDays')}
+      />
       <IntegerField control={control} name="cancelHours" label={t('bookings.admin.cancelHours')} />
       <TextField control={control} name="houseRules" label={t('bookings.houseRules')} multiline />
-      {isExisting && <SwitchField control={control} name="isArchived" label={t('bookings.admin.archived')} hint={t('bookings.admin.archivedHint')} />}
+      {isExisting && (
+        <SwitchField
+          control={control}
+          name="isArchived"
+          label={t('bookings.admin.archived')}
+          hint={t('bookings.admin.archivedHint')}
+        />
+      )}
     </FormScreen>
   );
 }
@@ -59,12 +79,34 @@ export function NewResourceScreen(): ReactNode {
   const [id] = useRecordId();
   const createResource = useEndpointMutation(createResourceEndpoint);
   const name = kind === 'other' ? '' : t(`bookings.admin.kinds.${kind}`);
-  return <ResourceForm resource={{ ...RESOURCE_PRESETS[kind], kind, name, priceOre: 0, houseRules: '', isArchived: false }} onSave={(fields) => createResource({ id, ...fields })} />;
+  return (
+    <ResourceForm
+      resource={{
+        ...RESOURCE_PRESETS[kind],
+        kind,
+        name,
+        priceOre: 0,
+        houseRules: '',
+        isArchived: false,
+      }}
+      onSave={(fields) => createResource({ id, ...fields })}
+    />
+  );
 }
 
 export function EditResourceScreen(): ReactNode {
   const { resourceId } = useRouteParams<'EditResource'>();
   const query = useEndpointQuery(getResourceEndpoint, { resourceId });
   const updateResource = useEndpointMutation(updateResourceEndpoint);
-  return <FormLoader query={query}>{(resource) => <ResourceForm resource={resource} isExisting onSave={(fields) => updateResource({ resourceId, ...fields })} />}</FormLoader>;
+  return (
+    <FormLoader query={query}>
+      {(resource) => (
+        <ResourceForm
+          resource={resource}
+          isExisting
+          onSave={(fields) => updateResource({ resourceId, ...fields })}
+        />
+      )}
+    </FormLoader>
+  );
 }

@@ -7,4 +7,11 @@ import Volleyball from 'lucide-react-native/icons/volleyball';
 import WashingMachine from 'lucide-react-native/icons/washing-machine';
 import type { IconSource } from '../../ui/icon.tsx';
 
-export const resourceIcons: Record<ResourceKind, IconSource> = { laundry: WashingMachine, sauna: Heater, guest_apartment: BedDouble, padel: Volleyball, personal_training: Dumbbell, other: CalendarDays };
+export const resourceIcons: Record<ResourceKind, IconSource> = {
+  laundry: WashingMachine,
+  sauna: Heater,
+  guest_apartment: BedDouble,
+  padel: Volleyball,
+  personal_training: Dumbbell,
+  other: CalendarDays,
+};

@@ -1,7 +1,7 @@
 import { getResourceEndpoint, listSlotsEndpoint, type Slot } from '@brf/contract/bookings';
 import { dateSchema } from '@brf/contract/fields';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
@@ -45,20 +45,57 @@ export function ResourceScreen(): ReactNode {
         return (
           <>
             <ScreenHeader title={resource.name} />
-            {apartmentNumber !== undefined && <Notice tone="warning" message={t('bookings.admin.bookingFor', { apartmentNumber })} />}
-            <DateSelector date={date} maxAdvanceDays={resource.maxAdvanceDays} onChange={(newDate) => navigation.navigate('Resource', { ...params, date: newDate })} />
+            {apartmentNumber !== undefined && (
+              <Notice
+                tone="warning"
+                message={t('bookings.admin.bookingFor', { apartmentNumber })}
+              />
+            )}
+            <DateSelector
+              date={date}
+              maxAdvanceDays={resource.maxAdvanceDays}
+              onChange={(newDate) => navigation.navigate('Resource', { ...params, date: newDate })}
+            />
             <QueryView query={slotsQuery}>
               {({ slots, activeBookingCount }) => (
                 <Column gap="md">
                   {isNightly && <Text colour="textMuted">{t('bookings.chooseFirstNight')}</Text>}
-                  {isNightly ? <MonthGrid month={date.slice(0, 7)} slots={slots} onSelect={selectSlot} /> : <DayGrid slots={slots} onSelect={selectSlot} />}
-                  {apartmentId === undefined && <Caption>{t('bookings.activeCount', { count: activeBookingCount, limit: resource.maxActivePerHousehold })}</Caption>}
+                  {isNightly ? (
+                    <MonthGrid month={date.slice(0, 7)} slots={slots} onSelect={selectSlot} />
+                  ) : (
+                    <DayGrid slots={slots} onSelect={selectSlot} />
+                  )}
+                  {apartmentId === undefined && (
+                    <Caption>
+                      {t('bookings.activeCount', {
+                        count: activeBookingCount,
+                        limit: resource.maxActivePerHousehold,
+                      })}
+                    </Caption>
+                  )}
                 </Column>
               )}
             </QueryView>
-            {resource.houseRules !== '' && <Section title={t('bookings.houseRules')}><Text>{resource.houseRules}</Text></Section>}
-            {selectedSlot?.status === 'free' && <BookingSheet resource={resource} slot={selectedSlot} apartmentId={apartmentId} onClose={() => setSelectedSlot(null)} />}
-            {selectedSlot?.status === 'taken' && <WaitlistSheet resourceId={resourceId} slot={selectedSlot} onClose={() => setSelectedSlot(null)} />}
+            {resource.houseRules !== '' && (
+              <Section title={t('bookings.houseRules')}>
+                <Text>{resource.houseRules}</Text>
+              </Section>
+            )}
+            {selectedSlot?.status === 'free' && (
+              <BookingSheet
+                resource={resource}
+                slot={selectedSlot}
+                apartmentId={apartmentId}
+                onClose={() => setSelectedSlot(null)}
+              />
+            )}
+            {selectedSlot?.status === 'taken' && (
+              <WaitlistSheet
+                resourceId={resourceId}
+                slot={selectedSlot}
+                onClose={() => setSelectedSlot(null)}
+              />
+            )}
           </>
         );
       }}

@@ -2,7 +2,7 @@ import { MAX_PERIOD_COUNT, WEEKDAYS } from '@brf/contract/booking-schedules';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { get, useFormState, useController, useFieldArray, useWatch } from 'react-hook-form';
+import { get, useController, useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button.tsx';
 import { ErrorText } from '../../ui/error-text.tsx';
@@ -20,11 +20,20 @@ import { useBookingFormatters } from './use-booking-formatters.ts';
 
 const scheduleTypes = ['equalSlots', 'fixedPeriods', 'nights'] as const;
 
-function WeekdaysField({ control, periodIndex }: { control: ResourceFormControl; periodIndex: number }): ReactNode {
+function WeekdaysField({
+  control,
+  periodIndex,
+}: {
+  control: ResourceFormControl;
+  periodIndex: number;
+}): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
   const { formatWeekday } = useBookingFormatters();
-  const { field, fieldState } = useController({ control, name: `schedule.periods.${periodIndex}.weekdays` });
+  const { field, fieldState } = useController({
+    control,
+    name: `schedule.periods.${periodIndex}.weekdays`,
+  });
   const weekdays = field.value;
   return (
     <FieldFrame label={t('bookings.admin.weekdays')} errorMessage={fieldState.error?.message}>
@@ -37,10 +46,26 @@ function WeekdaysField({ control, periodIndex }: { control: ResourceFormControl;
               role="checkbox"
               aria-checked={isChecked}
               aria-label={formatWeekday(weekday, 'long')}
-              onPress={() => field.onChange(isChecked ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday])}
-              style={{ flexBasis: '18%', borderRadius: radii.control, backgroundColor: isChecked ? colours.primary : colours.surfaceMuted }}
+              onPress={() =>
+                field.onChange(
+                  isChecked
+                    ? weekdays.filter((other) => other !== weekday)
+                    : [...weekdays, weekday],
+                )
+              }
+              style={{
+                flexBasis: '18%',
+                borderRadius: radii.control,
+                backgroundColor: isChecked ? colours.primary : colours.surfaceMuted,
+              }}
             >
-              <Text variant="captionLabel" align="center" colour={isChecked ? 'onPrimary' : 'textMuted'} maxFontSizeMultiplier={1.4} style={!isChecked && { textDecorationLine: 'line-through' }}>
+              <Text
+                variant="captionLabel"
+                align="center"
+                colour={isChecked ? 'onPrimary' : 'textMuted'}
+                maxFontSizeMultiplier={1.4}
+                style={!isChecked && { textDecorationLine: 'line-through' }}
+              >
                 {formatWeekday(weekday, 'short')}
               </Text>
             </Touchable>
@@ -51,11 +76,19 @@ function WeekdaysField({ control, periodIndex }: { control: ResourceFormControl;
   );
 }
 
-function PeriodsField({ control, type }: { control: ResourceFormControl; type: 'equalSlots' | 'fixedPeriods' }): ReactNode {
+function PeriodsField({
+  control,
+  type,
+}: {
+  control: ResourceFormControl;
+  type: 'equalSlots' | 'fixedPeriods';
+}): ReactNode {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'schedule.periods' });
   const { errors } = useFormState({ control });
-  const hasOverlap = Boolean(get(errors, 'schedule.periods.root') ?? get(errors, 'schedule.periods.message'));
+  const hasOverlap = Boolean(
+    get(errors, 'schedule.periods.root') ?? get(errors, 'schedule.periods.message'),
+  );
   return (
     <>
       {fields.map(({ id }, index) => {
@@ -64,16 +97,39 @@ function PeriodsField({ control, type }: { control: ResourceFormControl; type: '
           <Card key={id}>
             <Row style={{ justifyContent: 'space-between' }}>
               <Text variant="heading">{title}</Text>
-              {fields.length > 1 && <IconButton icon={Trash} label={t('bookings.admin.removePeriod', { title })} onPress={() => remove(index)} />}
+              {fields.length > 1 && (
+                <IconButton
+                  icon={Trash}
+                  label={t('bookings.admin.removePeriod', { title })}
+                  onPress={() => remove(index)}
+                />
+              )}
             </Row>
-            <DateTimeField control={control} name={`schedule.periods.${index}.openFrom`} mode="time" label={t('bookings.admin.from')} />
-            <DateTimeField control={control} name={`schedule.periods.${index}.openTo`} mode="time" label={t('bookings.admin.to')} />
+            <DateTimeField
+              control={control}
+              name={`schedule.periods.${index}.openFrom`}
+              mode="time"
+              label={t('bookings.admin.from')}
+            />
+            <DateTimeField
+              control={control}
+              name={`schedule.periods.${index}.openTo`}
+              mode="time"
+              label={t('bookings.admin.to')}
+            />
             <WeekdaysField control={control} periodIndex={index} />
           </Card>
         );
       })}
       {hasOverlap && <ErrorText message={t('bookings.admin.periodsOverlap')} />}
-      {fields.length < MAX_PERIOD_COUNT && <Button variant="secondary" icon={Plus} label={t('bookings.admin.addPeriod')} onPress={() => append({ weekdays: [6, 7], openFrom: '10:00', openTo: '18:00' })} />}
+      {fields.length < MAX_PERIOD_COUNT && (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('bookings.admin.addPeriod')}
+          onPress={() => append({ weekdays: [6, 7], openFrom: '10:00', openTo: '18:00' })}
+        />
+      )}
     </>
   );
 }
@@ -83,13 +139,43 @@ export function ScheduleFields({ control }: { control: ResourceFormControl }): R
   const type = useWatch({ control, name: 'schedule.type' });
   return (
     <Column gap="lg">
-      <ChoiceField control={control} name="schedule.type" label={t('bookings.admin.scheduleType')} options={scheduleTypes.map((value) => ({ value, label: t(`bookings.admin.scheduleTypes.${value}`) }))} />
-      {type === 'equalSlots' && <IntegerField control={control} name="schedule.slotMinutes" label={t('bookings.admin.slotMinutes')} hint={t('bookings.admin.slotMinutesHint')} />}
+      <ChoiceField
+        control={control}
+        name="schedule.type"
+        label={t('bookings.admin.scheduleType')}
+        options={scheduleTypes.map((value) => ({
+          value,
+          label: t(`bookings.admin.scheduleTypes.${value}`),
+        }))}
+      />
+      {type === 'equalSlots' && (
+        <IntegerField
+          control={control}
+          name="schedule.slotMinutes"
+          label={t('bookings.admin.slotMinutes')}
+          hint={t('bookings.admin.slotMinutesHint')}
+        />
+      )}
       {type === 'nights' ? (
         <>
-          <DateTimeField control={control} name="schedule.checkIn" mode="time" label={t('bookings.admin.checkIn')} />
-          <DateTimeField control={control} name="schedule.checkOut" mode="time" label={t('bookings.admin.checkOut')} hint={t('bookings.admin.checkOutHint')} />
-          <IntegerField control={control} name="schedule.maxNightCount" label={t('bookings.admin.maxNightCount')} />
+          <DateTimeField
+            control={control}
+            name="schedule.checkIn"
+            mode="time"
+            label={t('bookings.admin.checkIn')}
+          />
+          <DateTimeField
+            control={control}
+            name="schedule.checkOut"
+            mode="time"
+            label={t('bookings.admin.checkOut')}
+            hint={t('bookings.admin.checkOutHint')}
+          />
+          <IntegerField
+            control={control}
+            name="schedule.maxNightCount"
+            label={t('bookings.admin.maxNightCount')}
+          />
         </>
       ) : (
         <PeriodsField control={control} type={type} />

@@ -15,7 +15,11 @@ interface SlotAppearance {
   icon?: IconSource;
 }
 
-const unavailable = { foreground: 'textMuted', background: 'surfaceMuted', border: 'surfaceMuted' } as const;
+const unavailable = {
+  foreground: 'textMuted',
+  background: 'surfaceMuted',
+  border: 'surfaceMuted',
+} as const;
 
 export const slotAppearances: Record<SlotState, SlotAppearance> = {
   free: { foreground: 'primary', background: 'surface', border: 'primary' },

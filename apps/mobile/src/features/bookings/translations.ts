@@ -1,6 +1,7 @@
 const en = {
   title: 'Bookings',
-  ownBookings: 'Your bookings', newBooking: 'New booking',
+  ownBookings: 'Your bookings',
+  newBooking: 'New booking',
   noResources: 'No resources yet',
   noResourcesHint: 'The board has not added anything to book.',
   noResourcesAdminHint: 'Add the laundry room, sauna or guest apartment so that everyone can book.',
@@ -11,7 +12,13 @@ const en = {
   perNight: '{{price}} per night',
   activeCount: 'You have {{count}} of {{limit}} bookings',
   noSlots: 'There are no slots on this day. Choose another day.',
-  slotStatuses: { free: 'Free', own: 'Mine', taken: 'Taken', blocked: 'Closed', waitlisted: 'On waitlist' },
+  slotStatuses: {
+    free: 'Free',
+    own: 'Mine',
+    taken: 'Taken',
+    blocked: 'Closed',
+    waitlisted: 'On waitlist',
+  },
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   chooseFirstNight: 'Choose the first night.',
@@ -40,9 +47,11 @@ const en = {
   errors: {
     SLOT_TAKEN: 'Slot just taken',
     SLOT_NOT_OFFERED: 'This slot can no longer be booked. Choose another one.',
-    BOOKING_LIMIT_REACHED: 'The limit here is {{limit}} per apartment. Cancel a booking to make a new one.',
+    BOOKING_LIMIT_REACHED:
+      'The limit here is {{limit}} per apartment. Cancel a booking to make a new one.',
     CANCEL_DEADLINE_PASSED: 'It is too late to cancel. Contact the board.',
-    BLOCK_PREVIEW_OUTDATED: 'Someone has just booked in this period. Close this list and continue again.',
+    BLOCK_PREVIEW_OUTDATED:
+      'Someone has just booked in this period. Close this list and continue again.',
     TOO_MANY_RESOURCES: 'An association can have {{maxCount}} resources. Archive one first.',
   },
   auditActions: {
@@ -56,7 +65,14 @@ const en = {
   admin: {
     resources: 'Bookable resources',
     choosePreset: 'What do you want to add?',
-    kinds: { laundry: 'Laundry room', sauna: 'Sauna', guest_apartment: 'Guest apartment', padel: 'Padel', personal_training: 'Personal training', other: 'Something else' },
+    kinds: {
+      laundry: 'Laundry room',
+      sauna: 'Sauna',
+      guest_apartment: 'Guest apartment',
+      padel: 'Padel',
+      personal_training: 'Personal training',
+      other: 'Something else',
+    },
     archived: 'Archived',
     archivedHint: 'Hides it from residents. Existing bookings stay.',
     settings: 'Times and rules',
@@ -88,7 +104,8 @@ const en = {
     cancelQuestion: 'Cancel the booking? The household is told and refunded.',
     bookForApartment: 'Book for an apartment',
     bookingFor: 'You are booking for apartment {{apartmentNumber}}.',
-    noInvoiceHint: 'No invoice is issued. Collect the amount yourself, for example as a one-off charge.',
+    noInvoiceHint:
+      'No invoice is issued. Collect the amount yourself, for example as a one-off charge.',
     block: 'Block a period',
     blocks: 'Blocked periods',
     reopen: 'Reopen',
@@ -99,14 +116,16 @@ const en = {
     endDate: 'Last day',
     affected_zero: 'No bookings are affected.',
     affected_one: 'This booking is cancelled and refunded, and the household is told.',
-    affected_other: 'These {{count}} bookings are cancelled and refunded, and the households are told.',
+    affected_other:
+      'These {{count}} bookings are cancelled and refunded, and the households are told.',
     confirmBlock: 'Block',
   },
 };
 
 const sv: typeof en = {
   title: 'Boka',
-  ownBookings: 'Era bokningar', newBooking: 'Ny bokning',
+  ownBookings: 'Era bokningar',
+  newBooking: 'Ny bokning',
   noResources: 'Inget att boka än',
   noResourcesHint: 'Styrelsen har inte lagt till något att boka.',
   noResourcesAdminHint: 'Lägg till tvättstugan, bastun eller gästlägenheten så kan alla boka.',
@@ -117,7 +136,13 @@ const sv: typeof en = {
   perNight: '{{price}} per natt',
   activeCount: 'Ni har {{count}} av {{limit}} bokningar',
   noSlots: 'Det finns inga tider den här dagen. Välj en annan dag.',
-  slotStatuses: { free: 'Ledig', own: 'Din tid', taken: 'Upptagen', blocked: 'Stängt', waitlisted: 'Bevakas' },
+  slotStatuses: {
+    free: 'Ledig',
+    own: 'Din tid',
+    taken: 'Upptagen',
+    blocked: 'Stängt',
+    waitlisted: 'Bevakas',
+  },
   previousMonth: 'Föregående månad',
   nextMonth: 'Nästa månad',
   chooseFirstNight: 'Välj den första natten.',
@@ -132,7 +157,8 @@ const sv: typeof en = {
   cancelBy: 'Avboka senast',
   cannotCancel: 'Kan inte avbokas',
   houseRules: 'Ordningsregler',
-  waitlistHint: 'Tiden är upptagen. Vi kan säga till om den blir ledig. Den som bokar först får tiden.',
+  waitlistHint:
+    'Tiden är upptagen. Vi kan säga till om den blir ledig. Den som bokar först får tiden.',
   joinWaitlist: 'Bevaka tiden',
   leaveWaitlist: 'Sluta bevaka',
   booking: 'Bokning',
@@ -146,9 +172,11 @@ const sv: typeof en = {
   errors: {
     SLOT_TAKEN: 'Tiden blev precis bokad',
     SLOT_NOT_OFFERED: 'Tiden går inte längre att boka. Välj en annan.',
-    BOOKING_LIMIT_REACHED: 'Här är gränsen {{limit}} per lägenhet. Avboka en tid för att boka en ny.',
+    BOOKING_LIMIT_REACHED:
+      'Här är gränsen {{limit}} per lägenhet. Avboka en tid för att boka en ny.',
     CANCEL_DEADLINE_PASSED: 'Det är för sent att avboka. Kontakta styrelsen.',
-    BLOCK_PREVIEW_OUTDATED: 'Någon har precis bokat under perioden. Stäng listan och fortsätt på nytt.',
+    BLOCK_PREVIEW_OUTDATED:
+      'Någon har precis bokat under perioden. Stäng listan och fortsätt på nytt.',
     TOO_MANY_RESOURCES: 'En förening kan ha {{maxCount}} bokningsobjekt. Arkivera ett först.',
   },
   auditActions: {
@@ -162,7 +190,14 @@ const sv: typeof en = {
   admin: {
     resources: 'Bokningsobjekt',
     choosePreset: 'Vad vill du lägga till?',
-    kinds: { laundry: 'Tvättstuga', sauna: 'Bastu', guest_apartment: 'Gästlägenhet', padel: 'Padel', personal_training: 'Personlig träning', other: 'Något annat' },
+    kinds: {
+      laundry: 'Tvättstuga',
+      sauna: 'Bastu',
+      guest_apartment: 'Gästlägenhet',
+      padel: 'Padel',
+      personal_training: 'Personlig träning',
+      other: 'Något annat',
+    },
     archived: 'Arkiverat',
     archivedHint: 'Döljs för de boende. Befintliga bokningar ligger kvar.',
     settings: 'Tider och regler',

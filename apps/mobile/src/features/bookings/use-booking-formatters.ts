@@ -29,7 +29,9 @@ export function useBookingFormatters(): BookingFormatters {
       const date = getLocalDate(range.startsAt);
       // A slot that ends at midnight belongs to one day.
       const lastDate = getLocalDate(new Date(Date.parse(range.endsAt) - 1).toISOString());
-      return date === lastDate ? `${formatDay(date)} ${formatHours(range)}` : `${formatDayAndTime(range.startsAt)} – ${formatDayAndTime(range.endsAt)}`;
+      return date === lastDate
+        ? `${formatDay(date)} ${formatHours(range)}`
+        : `${formatDayAndTime(range.startsAt)} – ${formatDayAndTime(range.endsAt)}`;
     },
     formatResourcePrice({ priceOre, schedule }) {
       if (priceOre === 0) {
@@ -38,6 +40,7 @@ export function useBookingFormatters(): BookingFormatters {
       const price = formatAmount(priceOre);
       return schedule.type === 'nights' ? t('bookings.perNight', { price }) : price;
     },
-    formatWeekday: (weekday, style) => formatDateWith(addDays(REFERENCE_SUNDAY, weekday), { weekday: style }),
+    formatWeekday: (weekday, style) =>
+      formatDateWith(addDays(REFERENCE_SUNDAY, weekday), { weekday: style }),
   };
 }

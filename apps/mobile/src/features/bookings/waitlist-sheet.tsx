@@ -27,7 +27,11 @@ export function WaitlistSheet({ resourceId, slot, onClose }: WaitlistSheetProps)
   return (
     <Sheet title={formatRange(slot)} onClose={onClose}>
       <Text colour="textMuted">{t('bookings.waitlistHint')}</Text>
-      <Button label={t(isWaitlisted ? 'bookings.leaveWaitlist' : 'bookings.joinWaitlist')} onPress={toggleEntry} requiresConnection />
+      <Button
+        label={t(isWaitlisted ? 'bookings.leaveWaitlist' : 'bookings.joinWaitlist')}
+        onPress={toggleEntry}
+        requiresConnection
+      />
     </Sheet>
   );
 }

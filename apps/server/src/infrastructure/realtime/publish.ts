@@ -31,17 +31,35 @@ export function getRoomName(audience: Audience): string {
   return `association:${audience.associationId}`;
 }
 
-async function publishMessages(transaction: Transaction, messages: RealtimeMessage[]): Promise<void> {
+async function publishMessages(
+  transaction: Transaction,
+  messages: RealtimeMessage[],
+): Promise<void> {
   const payloads = messages.map((message) => JSON.stringify(message));
-  await sql`select pg_notify(${REALTIME_CHANNEL}, unnest(${payloads}::text[]))`.execute(transaction);
+  await sql`select pg_notify(${REALTIME_CHANNEL}, unnest(${payloads}::text[]))`.execute(
+    transaction,
+  );
 }
 
 /** Sends live updates to their audiences' sockets on every process when `transaction` commits. */
-export async function publishChange(transaction: Transaction, ...changes: (Audience & Change)[]): Promise<void> {
-  await publishMessages(transaction, changes.map((change) => ({ room: getRoomName(change), type: 'change', change: { topic: change.topic, id: change.id } })));
+export async function publishChange(
+  transaction: Transaction,
+  ...changes: (Audience & Change)[]
+): Promise<void> {
+  await publishMessages(
+    transaction,
+    changes.map((change) => ({
+      room: getRoomName(change),
+      type: 'change',
+      change: { topic: change.topic, id: change.id },
+    })),
+  );
 }
 
 /** Closes the audience's sockets after a change of access. The app then authenticates again and refetches. */
-export async function publishDisconnect(transaction: Transaction, audience: Audience): Promise<void> {
+export async function publishDisconnect(
+  transaction: Transaction,
+  audience: Audience,
+): Promise<void> {
   await publishMessages(transaction, [{ room: getRoomName(audience), type: 'disconnect' }]);
 }

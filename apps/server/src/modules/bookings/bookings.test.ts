@@ -1,8 +1,19 @@
-import { cancelBookingEndpoint, downloadCalendarEventEndpoint, getBookingOverviewEndpoint, setWaitlistEntryEndpoint } from '@brf/contract/bookings';
+import {
+  cancelBookingEndpoint,
+  downloadCalendarEventEndpoint,
+  getBookingOverviewEndpoint,
+  setWaitlistEntryEndpoint,
+} from '@brf/contract/bookings';
 import { getHomeEndpoint } from '@brf/contract/home';
 import { expect, test } from 'vitest';
 import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
-import { createResidentAndResource, createSlotInput, createTestBooking, createTestResource, getTestSlot } from '../../../test/factories/bookings.ts';
+import {
+  createResidentAndResource,
+  createSlotInput,
+  createTestBooking,
+  createTestResource,
+  getTestSlot,
+} from '../../../test/factories/bookings.ts';
 import { createTestHouseholdMember, createTestResident } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
@@ -34,19 +45,29 @@ test('refuses a cancellation after the deadline', async () => {
   const booking = await createTestBooking(resident, resource, '2027-02-01T17:00:00Z');
   await setServerTime('2027-02-01T15:01:00Z');
 
-  await expect(resident.apiClient.callEndpoint(cancelBookingEndpoint, { bookingId: booking.id })).rejects.toMatchObject({ code: 'CANCEL_DEADLINE_PASSED' });
+  await expect(
+    resident.apiClient.callEndpoint(cancelBookingEndpoint, { bookingId: booking.id }),
+  ).rejects.toMatchObject({ code: 'CANCEL_DEADLINE_PASSED' });
 });
 
 test('the cancellation deadline counts elapsed hours across a daylight saving change', async () => {
-  const { resident, resource } = await createResidentAndResource({ cancelHours: 24, maxAdvanceDays: 90 });
+  const { resident, resource } = await createResidentAndResource({
+    cancelHours: 24,
+    maxAdvanceDays: 90,
+  });
 
-  expect(await createTestBooking(resident, resource, '2027-03-28T10:00:00Z')).toMatchObject({ cancelDeadline: '2027-03-27T10:00:00.000Z' });
+  expect(await createTestBooking(resident, resource, '2027-03-28T10:00:00Z')).toMatchObject({
+    cancelDeadline: '2027-03-27T10:00:00.000Z',
+  });
 });
 
 test('the overview lists the most recently used resource first', async () => {
   const { resident, resource } = await createResidentAndResource({ name: 'Sauna' });
   await createTestResource(resident.association, { name: 'Gym' });
-  await createTestBooking(resident, await createTestResource(resident.association, { name: 'Laundry' }));
+  await createTestBooking(
+    resident,
+    await createTestResource(resident.association, { name: 'Laundry' }),
+  );
   await createTestBooking(resident, resource);
 
   const { resources } = await resident.apiClient.callEndpoint(getBookingOverviewEndpoint, {});
@@ -68,41 +89,55 @@ test('Home shows the next booking', async () => {
   await createTestBooking(resident, resource, '2027-02-03T10:00:00Z');
   const nextBooking = await createTestBooking(resident, resource, '2027-02-02T10:00:00Z');
 
-  expect(await resident.apiClient.callEndpoint(getHomeEndpoint, {})).toMatchObject({ bookings: [nextBooking] });
+  expect(await resident.apiClient.callEndpoint(getHomeEndpoint, {})).toMatchObject({
+    bookings: [nextBooking],
+  });
 });
 
 test.each([
   { time: '2027-02-01T15:55:00Z', expectedCount: 0 },
   { time: '2027-02-01T16:00:00Z', expectedCount: 1 },
-])('one reminder is sent an hour before the start: $time gives $expectedCount', async ({ time, expectedCount }) => {
-  const { resident, resource } = await createResidentAndResource();
-  await createTestBooking(resident, resource, '2027-02-01T17:00:00Z');
-  await setServerTime(time);
+])(
+  'one reminder is sent an hour before the start: $time gives $expectedCount',
+  async ({ time, expectedCount }) => {
+    const { resident, resource } = await createResidentAndResource();
+    await createTestBooking(resident, resource, '2027-02-01T17:00:00Z');
+    await setServerTime(time);
 
-  await runScheduledJob(sendBookingRemindersJob);
-  await runScheduledJob(sendBookingRemindersJob);
+    await runScheduledJob(sendBookingRemindersJob);
+    await runScheduledJob(sendBookingRemindersJob);
 
-  expect(await listTestNotifications(resident)).toHaveLength(expectedCount);
-});
+    expect(await listTestNotifications(resident)).toHaveLength(expectedCount);
+  },
+);
 
 test('the calendar file has the times and an escaped name', async () => {
   const { resident, resource } = await createResidentAndResource({ name: 'Sauna; top floor' });
   const booking = await createTestBooking(resident, resource);
 
-  const { content } = await resident.apiClient.downloadFile(downloadCalendarEventEndpoint, { bookingId: booking.id });
+  const { content } = await resident.apiClient.downloadFile(downloadCalendarEventEndpoint, {
+    bookingId: booking.id,
+  });
 
-  expect(content.toString()).toContain('DTSTART:20270201T170000Z\r\nDTEND:20270201T180000Z\r\nSUMMARY:Sauna\\; top floor');
+  expect(content.toString()).toContain(
+    'DTSTART:20270201T170000Z\r\nDTEND:20270201T180000Z\r\nSUMMARY:Sauna\\; top floor',
+  );
 });
 
 test('the waitlist is notified when the slot becomes free', async () => {
   const { resident, resource } = await createResidentAndResource();
   const booking = await createTestBooking(resident, resource);
   const neighbour = await createTestResident(resident.association);
-  await neighbour.apiClient.callEndpoint(setWaitlistEntryEndpoint, { ...createSlotInput(resource), isWaitlisted: true });
+  await neighbour.apiClient.callEndpoint(setWaitlistEntryEndpoint, {
+    ...createSlotInput(resource),
+    isWaitlisted: true,
+  });
 
   await resident.apiClient.callEndpoint(cancelBookingEndpoint, { bookingId: booking.id });
 
-  expect(await listTestNotifications(neighbour)).toMatchObject([{ path: `resources/${resource.id}?date=2027-02-01` }]);
+  expect(await listTestNotifications(neighbour)).toMatchObject([
+    { path: `resources/${resource.id}?date=2027-02-01` },
+  ]);
 });
 
 test('the waitlist is not notified when another slot becomes free', async () => {
@@ -110,7 +145,10 @@ test('the waitlist is not notified when another slot becomes free', async () => 
   await createTestBooking(resident, resource);
   const otherBooking = await createTestBooking(resident, resource, '2027-02-01T18:00:00Z');
   const neighbour = await createTestResident(resident.association);
-  await neighbour.apiClient.callEndpoint(setWaitlistEntryEndpoint, { ...createSlotInput(resource), isWaitlisted: true });
+  await neighbour.apiClient.callEndpoint(setWaitlistEntryEndpoint, {
+    ...createSlotInput(resource),
+    isWaitlisted: true,
+  });
 
   await resident.apiClient.callEndpoint(cancelBookingEndpoint, { bookingId: otherBooking.id });
 

@@ -1,7 +1,12 @@
 import { cancelBookingEndpoint, createBookingEndpoint } from '@brf/contract/bookings';
 import { expect, test } from 'vitest';
 import { setServerTime } from '../../../test/control-client.ts';
-import { createResidentAndResource, createSlotInput, createTestBooking, NIGHTS_SCHEDULE } from '../../../test/factories/bookings.ts';
+import {
+  createResidentAndResource,
+  createSlotInput,
+  createTestBooking,
+  NIGHTS_SCHEDULE,
+} from '../../../test/factories/bookings.ts';
 import { createTestHouseholdMember, createTestResident } from '../../../test/factories/members.ts';
 import { countResults } from '../../../test/results.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
@@ -10,9 +15,15 @@ await setUpTestServer();
 
 test('100 concurrent requests for one slot give one booking', async () => {
   const { resident, resource } = await createResidentAndResource();
-  const neighbours = await Promise.all(Array.from({ length: 25 }, () => createTestResident(resident.association)));
+  const neighbours = await Promise.all(
+    Array.from({ length: 25 }, () => createTestResident(resident.association)),
+  );
 
-  const results = await countResults(Array.from({ length: 100 }, (_value, index) => createTestBooking(neighbours[index % 25], resource)));
+  const results = await countResults(
+    Array.from({ length: 100 }, (_value, index) =>
+      createTestBooking(neighbours[index % 25], resource),
+    ),
+  );
 
   expect(results).toEqual({ OK: 1, SLOT_TAKEN: 99 });
 });
@@ -22,7 +33,10 @@ test('two household members racing for the last allowed booking get one', async 
   const partner = await createTestHouseholdMember(resident);
   await createTestBooking(resident, resource);
 
-  const results = await countResults([createTestBooking(resident, resource, '2027-02-02T10:00:00Z'), createTestBooking(partner, resource, '2027-02-03T10:00:00Z')]);
+  const results = await countResults([
+    createTestBooking(resident, resource, '2027-02-02T10:00:00Z'),
+    createTestBooking(partner, resource, '2027-02-03T10:00:00Z'),
+  ]);
 
   expect(results).toEqual({ OK: 1, BOOKING_LIMIT_REACHED: 1 });
 });
@@ -32,7 +46,9 @@ test('a past booking does not count towards the limit', async () => {
   const booking = await createTestBooking(resident, resource);
   await setServerTime(booking.endsAt);
 
-  await expect(createTestBooking(resident, resource, '2027-02-02T10:00:00Z')).resolves.toMatchObject({ status: 'confirmed' });
+  await expect(
+    createTestBooking(resident, resource, '2027-02-02T10:00:00Z'),
+  ).resolves.toMatchObject({ status: 'confirmed' });
 });
 
 test('a cancelled booking does not count towards the limit', async () => {
@@ -40,7 +56,9 @@ test('a cancelled booking does not count towards the limit', async () => {
   const booking = await createTestBooking(resident, resource);
   await resident.apiClient.callEndpoint(cancelBookingEndpoint, { bookingId: booking.id });
 
-  await expect(createTestBooking(resident, resource)).resolves.toMatchObject({ status: 'confirmed' });
+  await expect(createTestBooking(resident, resource)).resolves.toMatchObject({
+    status: 'confirmed',
+  });
 });
 
 test('a repeated request returns the same booking', async () => {
@@ -55,7 +73,9 @@ test('adjacent bookings do not conflict', async () => {
   const { resident, resource } = await createResidentAndResource();
   const booking = await createTestBooking(resident, resource);
 
-  await expect(createTestBooking(resident, resource, booking.endsAt)).resolves.toMatchObject({ status: 'confirmed' });
+  await expect(createTestBooking(resident, resource, booking.endsAt)).resolves.toMatchObject({
+    status: 'confirmed',
+  });
 });
 
 test.each([
@@ -66,7 +86,11 @@ test.each([
 ])('refuses %s', async (_problem, startsAt, endsAt) => {
   const { resident, resource } = await createResidentAndResource({ maxAdvanceDays: 30 });
 
-  const response = resident.apiClient.callEndpoint(createBookingEndpoint, { ...createSlotInput(resource), startsAt, endsAt });
+  const response = resident.apiClient.callEndpoint(createBookingEndpoint, {
+    ...createSlotInput(resource),
+    startsAt,
+    endsAt,
+  });
 
   await expect(response).rejects.toMatchObject({ code: 'SLOT_NOT_OFFERED' });
 });
@@ -74,10 +98,16 @@ test.each([
 test.each([
   { endsAt: '2027-02-08T11:00:00Z', expected: { OK: 1 } },
   { endsAt: '2027-02-09T11:00:00Z', expected: { SLOT_NOT_OFFERED: 1 } },
-])('a stay from 5 February has at most 3 nights: $endsAt gives $expected', async ({ endsAt, expected }) => {
-  const { resident, resource } = await createResidentAndResource({ schedule: NIGHTS_SCHEDULE });
+])(
+  'a stay from 5 February has at most 3 nights: $endsAt gives $expected',
+  async ({ endsAt, expected }) => {
+    const { resident, resource } = await createResidentAndResource({ schedule: NIGHTS_SCHEDULE });
 
-  const response = resident.apiClient.callEndpoint(createBookingEndpoint, { ...createSlotInput(resource, '2027-02-05T14:00:00Z'), endsAt });
+    const response = resident.apiClient.callEndpoint(createBookingEndpoint, {
+      ...createSlotInput(resource, '2027-02-05T14:00:00Z'),
+      endsAt,
+    });
 
-  expect(await countResults([response])).toEqual(expected);
-});
+    expect(await countResults([response])).toEqual(expected);
+  },
+);

@@ -1,8 +1,11 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { type BookingRow, selectHouseholdBookings } from './bookings.ts';
+import { selectHouseholdBookings, type BookingRow } from './bookings.ts';
 
-export async function getHomeBookings({ database, clock }: Dependencies, actor: MemberActor): Promise<BookingRow[]> {
+export async function getHomeBookings(
+  { database, clock }: Dependencies,
+  actor: MemberActor,
+): Promise<BookingRow[]> {
   if (!actor.enabledModules.includes('bookings')) {
     return [];
   }

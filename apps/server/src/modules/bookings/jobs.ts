@@ -8,6 +8,10 @@ export const sendBookingRemindersJob = defineScheduledJob('send-booking-reminder
 
 export async function registerBookingsJobs(dependencies: Dependencies): Promise<void> {
   const { jobQueue } = dependencies;
-  await jobQueue.registerScheduledJob(releaseExpiredHoldsJob, () => releaseAllExpiredHolds(dependencies));
-  await jobQueue.registerScheduledJob(sendBookingRemindersJob, () => sendBookingReminders(dependencies));
+  await jobQueue.registerScheduledJob(releaseExpiredHoldsJob, () =>
+    releaseAllExpiredHolds(dependencies),
+  );
+  await jobQueue.registerScheduledJob(sendBookingRemindersJob, () =>
+    sendBookingReminders(dependencies),
+  );
 }

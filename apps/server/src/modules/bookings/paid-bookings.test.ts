@@ -1,9 +1,26 @@
 import { getInvoiceEndpoint } from '@brf/contract/billing';
-import { cancelBookingEndpoint, createBookingEndpoint, getBookingEndpoint, type ResourceFields } from '@brf/contract/bookings';
+import {
+  cancelBookingEndpoint,
+  createBookingEndpoint,
+  getBookingEndpoint,
+  type ResourceFields,
+} from '@brf/contract/bookings';
 import { expect, test } from 'vitest';
 import { runJobs, runScheduledJob, setServerTime } from '../../../test/control-client.ts';
-import { onboardTestAssociation, payTestInvoice, startTestPayment, submitTestCard } from '../../../test/factories/billing.ts';
-import { createResidentAndResource, createSlotInput, createTestBlock, createTestBooking, createTestResource, NIGHTS_SCHEDULE } from '../../../test/factories/bookings.ts';
+import {
+  onboardTestAssociation,
+  payTestInvoice,
+  startTestPayment,
+  submitTestCard,
+} from '../../../test/factories/billing.ts';
+import {
+  createResidentAndResource,
+  createSlotInput,
+  createTestBlock,
+  createTestBooking,
+  createTestResource,
+  NIGHTS_SCHEDULE,
+} from '../../../test/factories/bookings.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { countResults } from '../../../test/results.ts';
@@ -17,7 +34,10 @@ const AFTER_HOLD_TIME = '2027-02-01T08:10:01Z';
 async function createPaidResource(fields: Partial<ResourceFields> = {}) {
   const resident = await createTestResident();
   await onboardTestAssociation(resident.association);
-  return { resident, resource: await createTestResource(resident.association, { priceOre: 5000, ...fields }) };
+  return {
+    resident,
+    resource: await createTestResource(resident.association, { priceOre: 5000, ...fields }),
+  };
 }
 
 async function createHold() {
@@ -28,7 +48,9 @@ async function createHold() {
 }
 
 test('a price requires that the association can be paid', async () => {
-  await expect(createResidentAndResource({ priceOre: 5000 })).rejects.toMatchObject({ code: 'PAYEE_NOT_ONBOARDED' });
+  await expect(createResidentAndResource({ priceOre: 5000 })).rejects.toMatchObject({
+    code: 'PAYEE_NOT_ONBOARDED',
+  });
 });
 
 test('payment confirms a held booking', async () => {
@@ -36,13 +58,18 @@ test('payment confirms a held booking', async () => {
 
   await payTestInvoice(resident, invoiceId);
 
-  expect(await resident.apiClient.callEndpoint(getBookingEndpoint, { bookingId })).toMatchObject({ status: 'confirmed' });
+  expect(await resident.apiClient.callEndpoint(getBookingEndpoint, { bookingId })).toMatchObject({
+    status: 'confirmed',
+  });
 });
 
 test('a stay is priced per night', async () => {
   const { resident, resource } = await createPaidResource({ schedule: NIGHTS_SCHEDULE });
 
-  const booking = await resident.apiClient.callEndpoint(createBookingEndpoint, { ...createSlotInput(resource, '2027-02-05T14:00:00Z'), endsAt: '2027-02-07T11:00:00Z' });
+  const booking = await resident.apiClient.callEndpoint(createBookingEndpoint, {
+    ...createSlotInput(resource, '2027-02-05T14:00:00Z'),
+    endsAt: '2027-02-07T11:00:00Z',
+  });
 
   expect(booking).toMatchObject({ status: 'held', priceOre: 10_000 });
 });
@@ -50,19 +77,24 @@ test('a stay is priced per night', async () => {
 test('a held booking counts towards the limit, which the refusal names', async () => {
   const { resident, resource } = await createHold();
 
-  await expect(createTestBooking(resident, resource, '2027-02-02T10:00:00Z')).rejects.toMatchObject({ code: 'BOOKING_LIMIT_REACHED', details: { limit: 1 } });
+  await expect(createTestBooking(resident, resource, '2027-02-02T10:00:00Z')).rejects.toMatchObject(
+    { code: 'BOOKING_LIMIT_REACHED', details: { limit: 1 } },
+  );
 });
 
 test.each([
   { time: '2027-02-01T08:09:59Z', expected: { SLOT_TAKEN: 1 } },
   { time: AFTER_HOLD_TIME, expected: { OK: 1 } },
-])('a hold lasts 10 minutes even if no job runs: $time gives $expected', async ({ time, expected }) => {
-  const { resident, resource } = await createHold();
-  const neighbour = await createTestResident(resident.association);
-  await setServerTime(time);
+])(
+  'a hold lasts 10 minutes even if no job runs: $time gives $expected',
+  async ({ time, expected }) => {
+    const { resident, resource } = await createHold();
+    const neighbour = await createTestResident(resident.association);
+    await setServerTime(time);
 
-  expect(await countResults([createTestBooking(neighbour, resource)])).toEqual(expected);
-});
+    expect(await countResults([createTestBooking(neighbour, resource)])).toEqual(expected);
+  },
+);
 
 test('the job voids the invoice of an expired hold', async () => {
   const { getInvoice } = await createHold();
@@ -83,14 +115,18 @@ test('a payment that succeeds after the hold was released is refunded, and the r
   await runJobs();
 
   expect(await getInvoice()).toMatchObject({ refunds: [{ amountOre: 5000, status: 'succeeded' }] });
-  expect(await listTestNotifications(resident)).toContainEqual(expect.objectContaining({ category: 'payments' }));
+  expect(await listTestNotifications(resident)).toContainEqual(
+    expect.objectContaining({ category: 'payments' }),
+  );
 });
 
 test('a paid booking cancelled in time is refunded once', async () => {
   const { resident, bookingId, invoiceId, getInvoice } = await createHold();
   await payTestInvoice(resident, invoiceId);
 
-  await Promise.all([1, 2].map(() => resident.apiClient.callEndpoint(cancelBookingEndpoint, { bookingId })));
+  await Promise.all(
+    [1, 2].map(() => resident.apiClient.callEndpoint(cancelBookingEndpoint, { bookingId })),
+  );
   await runJobs();
 
   expect(await getInvoice()).toMatchObject({ refunds: [{ amountOre: 5000, status: 'succeeded' }] });

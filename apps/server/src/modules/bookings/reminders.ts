@@ -15,11 +15,26 @@ export function getReminderTime({ schedule }: Resource, startsAt: Date, now: Dat
 export async function sendBookingReminders(dependencies: Dependencies): Promise<void> {
   const now = dependencies.clock.now();
   await dependencies.database.transaction().execute(async (transaction) => {
-    const dueBookings = await selectBookings(transaction).where('remindAt', '<=', now).where('status', '=', 'confirmed').forUpdate('bookings').skipLocked().execute();
+    const dueBookings = await selectBookings(transaction)
+      .where('remindAt', '<=', now)
+      .where('status', '=', 'confirmed')
+      .forUpdate('bookings')
+      .skipLocked()
+      .execute();
     for (const bookings of splitIntoBatches(dueBookings)) {
-      await transaction.updateTable('bookings').set({ remindAt: null }).where('id', 'in', bookings.map(({ id }) => id)).execute();
+      await transaction
+        .updateTable('bookings')
+        .set({ remindAt: null })
+        .where(
+          'id',
+          'in',
+          bookings.map(({ id }) => id),
+        )
+        .execute();
       // After downtime, a booking can be over before its reminder is due to be sent.
-      const reminders = bookings.filter(({ endsAt }) => endsAt > now).map((booking) => createBookingNotification(booking, 'reminderTitle'));
+      const reminders = bookings
+        .filter(({ endsAt }) => endsAt > now)
+        .map((booking) => createBookingNotification(booking, 'reminderTitle'));
       await sendNotifications(transaction, dependencies, reminders);
     }
   });

@@ -1,22 +1,35 @@
-import { type Schedule, scheduleSchema, WEEKDAYS } from '@brf/contract/booking-schedules';
+import { scheduleSchema, WEEKDAYS, type Schedule } from '@brf/contract/booking-schedules';
 import { addDays } from '@brf/contract/dates';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { computeSlots } from './schedule.ts';
 
 const timeZone = 'Europe/Stockholm';
-const wallClockFormat = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+const wallClockFormat = new Intl.DateTimeFormat('sv-SE', {
+  timeZone,
+  dateStyle: 'short',
+  timeStyle: 'short',
+});
 
 function listUtcTimes(schedule: Schedule, date: string) {
-  return computeSlots(schedule, date, timeZone).map(({ startsAt, endsAt }) => [startsAt, endsAt].map((time) => time.toISOString().slice(11, 16)).join('-'));
+  return computeSlots(schedule, date, timeZone).map(({ startsAt, endsAt }) =>
+    [startsAt, endsAt].map((time) => time.toISOString().slice(11, 16)).join('-'),
+  );
 }
 
 function createHourlySchedule(openFrom: string, openTo: string): Schedule {
-  return { type: 'equalSlots', slotMinutes: 60, periods: [{ weekdays: WEEKDAYS, openFrom, openTo }] };
+  return {
+    type: 'equalSlots',
+    slotMinutes: 60,
+    periods: [{ weekdays: WEEKDAYS, openFrom, openTo }],
+  };
 }
 
 test('equal slots omit a remainder that is too short', () => {
-  expect(listUtcTimes(createHourlySchedule('08:00', '10:30'), '2027-02-01')).toEqual(['07:00-08:00', '08:00-09:00']);
+  expect(listUtcTimes(createHourlySchedule('08:00', '10:30'), '2027-02-01')).toEqual([
+    '07:00-08:00',
+    '08:00-09:00',
+  ]);
 });
 
 test.each([
@@ -24,7 +37,10 @@ test.each([
   { date: '2027-02-06', expected: [] },
   { date: '2027-02-07', expected: ['19:00-23:00'] },
 ])('periods differ by weekday: $date has $expected', ({ date, expected }) => {
-  const periods = [{ weekdays: [5], openFrom: '08:00', openTo: '11:00' }, { weekdays: [7], openFrom: '20:00', openTo: '00:00' }];
+  const periods = [
+    { weekdays: [5], openFrom: '08:00', openTo: '11:00' },
+    { weekdays: [7], openFrom: '20:00', openTo: '00:00' },
+  ];
 
   expect(listUtcTimes({ type: 'fixedPeriods', periods }, date)).toEqual(expected);
 });
@@ -32,12 +48,24 @@ test.each([
 test.each([
   { date: '2027-03-28', expected: ['00:00-01:00', '01:00-02:00'] },
   { date: '2027-10-31', expected: ['23:00-00:00', '00:00-02:00', '02:00-03:00'] },
-])('slots follow the wall clock across the daylight saving change on $date', ({ date, expected }) => {
-  expect(listUtcTimes(createHourlySchedule('01:00', '04:00'), date)).toEqual(expected);
-});
+])(
+  'slots follow the wall clock across the daylight saving change on $date',
+  ({ date, expected }) => {
+    expect(listUtcTimes(createHourlySchedule('01:00', '04:00'), date)).toEqual(expected);
+  },
+);
 
-const timeArbitrary = fc.nat(287).map((step) => new Date(step * 5 * 60_000).toISOString().slice(11, 16));
-const periodsArbitrary = fc.array(fc.record({ weekdays: fc.subarray(WEEKDAYS, { minLength: 3 }), openFrom: timeArbitrary, openTo: timeArbitrary }), { minLength: 1, maxLength: 3 });
+const timeArbitrary = fc
+  .nat(287)
+  .map((step) => new Date(step * 5 * 60_000).toISOString().slice(11, 16));
+const periodsArbitrary = fc.array(
+  fc.record({
+    weekdays: fc.subarray(WEEKDAYS, { minLength: 3 }),
+    openFrom: timeArbitrary,
+    openTo: timeArbitrary,
+  }),
+  { minLength: 1, maxLength: 3 },
+);
 const scheduleArbitrary = fc
   .record({
     type: fc.constantFrom('equalSlots', 'fixedPeriods', 'nights'),
@@ -48,14 +76,22 @@ const scheduleArbitrary = fc
     maxNightCount: fc.constant(7),
   })
   .filter((schedule) => scheduleSchema.safeParse(schedule).success);
-const dateArbitrary = fc.oneof(fc.constantFrom('2027-03-28', '2027-10-31'), fc.nat(730).map((dayCount) => addDays('2027-01-01', dayCount)));
+const dateArbitrary = fc.oneof(
+  fc.constantFrom('2027-03-28', '2027-10-31'),
+  fc.nat(730).map((dayCount) => addDays('2027-01-01', dayCount)),
+);
 
 test('slots never overlap', () => {
   fc.assert(
     fc.property(scheduleArbitrary, dateArbitrary, (schedule, date) => {
-      const slots = [-1, 0, 1].flatMap((dayCount) => computeSlots(schedule, addDays(date, dayCount), timeZone));
+      const slots = [-1, 0, 1].flatMap((dayCount) =>
+        computeSlots(schedule, addDays(date, dayCount), timeZone),
+      );
 
-      const boundaries = slots.flatMap(({ startsAt, endsAt }) => [startsAt.toISOString(), endsAt.toISOString()]);
+      const boundaries = slots.flatMap(({ startsAt, endsAt }) => [
+        startsAt.toISOString(),
+        endsAt.toISOString(),
+      ]);
       expect(boundaries).toEqual(boundaries.toSorted());
     }),
     { seed: 5, numRuns: 300 },
@@ -64,16 +100,23 @@ test('slots never overlap', () => {
 
 test('slots stay inside the opening hours', () => {
   fc.assert(
-    fc.property(scheduleArbitrary.filter(({ type }) => type !== 'nights'), dateArbitrary, (schedule, date) => {
-      const outsideSlots = computeSlots(schedule, date, timeZone).filter(
-        ({ startsAt, endsAt }) =>
-          !schedule.periods.some(
-            ({ openFrom, openTo }) => wallClockFormat.format(startsAt) >= `${date} ${openFrom}` && wallClockFormat.format(endsAt.getTime() - 1) < `${date} ${openTo.replace('00:00', '24:00')}`,
-          ),
-      );
+    fc.property(
+      scheduleArbitrary.filter(({ type }) => type !== 'nights'),
+      dateArbitrary,
+      (schedule, date) => {
+        const outsideSlots = computeSlots(schedule, date, timeZone).filter(
+          ({ startsAt, endsAt }) =>
+            !schedule.periods.some(
+              ({ openFrom, openTo }) =>
+                wallClockFormat.format(startsAt) >= `${date} ${openFrom}` &&
+                wallClockFormat.format(endsAt.getTime() - 1) <
+                  `${date} ${openTo.replace('00:00', '24:00')}`,
+            ),
+        );
 
-      expect(outsideSlots).toEqual([]);
-    }),
+        expect(outsideSlots).toEqual([]);
+      },
+    ),
     { seed: 5, numRuns: 300 },
   );
 });

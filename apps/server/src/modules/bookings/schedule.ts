@@ -23,31 +23,48 @@ function getInstantAtMinute(date: string, minuteOfDay: number, timeZone: string)
   if (minuteOfDay === MINUTES_PER_DAY) {
     return getInstant(addDays(date, 1), '00:00', timeZone);
   }
-  const time = [Math.floor(minuteOfDay / 60), minuteOfDay % 60].map((part) => String(part).padStart(2, '0')).join(':');
+  const time = [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
   return getInstant(date, time, timeZone);
 }
 
 /** Returns the slots that start on `date`, in order. They follow the wall clock across daylight saving changes. */
 export function computeSlots(schedule: Schedule, date: string, timeZone: string): Interval[] {
   if (schedule.type === 'nights') {
-    return [{ startsAt: getInstant(date, schedule.checkIn, timeZone), endsAt: getInstant(addDays(date, 1), schedule.checkOut, timeZone) }];
+    return [
+      {
+        startsAt: getInstant(date, schedule.checkIn, timeZone),
+        endsAt: getInstant(addDays(date, 1), schedule.checkOut, timeZone),
+      },
+    ];
   }
 
   const weekday = getWeekday(date);
   const slots: Interval[] = [];
   for (const period of schedule.periods.filter(({ weekdays }) => weekdays.includes(weekday))) {
     const { startMinute, endMinute } = getMinuteRange(period);
-    const slotMinutes = schedule.type === 'equalSlots' ? schedule.slotMinutes : endMinute - startMinute;
+    const slotMinutes =
+      schedule.type === 'equalSlots' ? schedule.slotMinutes : endMinute - startMinute;
     for (let minute = startMinute; minute + slotMinutes <= endMinute; minute += slotMinutes) {
-      slots.push({ startsAt: getInstantAtMinute(date, minute, timeZone), endsAt: getInstantAtMinute(date, minute + slotMinutes, timeZone) });
+      slots.push({
+        startsAt: getInstantAtMinute(date, minute, timeZone),
+        endsAt: getInstantAtMinute(date, minute + slotMinutes, timeZone),
+      });
     }
   }
   // A slot inside the hour that daylight saving skips has no duration.
-  return slots.filter(({ startsAt, endsAt }) => startsAt < endsAt).toSorted((first, second) => first.startsAt.getTime() - second.startsAt.getTime());
+  return slots
+    .filter(({ startsAt, endsAt }) => startsAt < endsAt)
+    .toSorted((first, second) => first.startsAt.getTime() - second.startsAt.getTime());
 }
 
 /** Returns the slots of `date` that are within the booking window. A slot is bookable until it ends. */
-export function listOfferedSlots(resource: Resource, date: string, { now, today, timeZone }: LocalTime): Interval[] {
+export function listOfferedSlots(
+  resource: Resource,
+  date: string,
+  { now, today, timeZone }: LocalTime,
+): Interval[] {
   if (resource.isArchived || date < today || date > addDays(today, resource.maxAdvanceDays)) {
     return [];
   }
@@ -55,11 +72,17 @@ export function listOfferedSlots(resource: Resource, date: string, { now, today,
 }
 
 /** Accepts exactly one offered slot, or consecutive nights up to the maximum stay. */
-export function getOfferedInterval(resource: Resource, request: { startsAt: string; endsAt: string }, localTime: LocalTime): Interval & { slotCount: number } {
+export function getOfferedInterval(
+  resource: Resource,
+  request: { startsAt: string; endsAt: string },
+  localTime: LocalTime,
+): Interval & { slotCount: number } {
   const startsAt = new Date(request.startsAt);
   const endsAt = new Date(request.endsAt);
   const date = getLocalDate(startsAt, localTime.timeZone);
-  const slots = listOfferedSlots(resource, date, localTime).filter((slot) => slot.startsAt.getTime() === startsAt.getTime());
+  const slots = listOfferedSlots(resource, date, localTime).filter(
+    (slot) => slot.startsAt.getTime() === startsAt.getTime(),
+  );
   if (resource.schedule.type === 'nights' && slots.length > 0) {
     for (let nightIndex = 1; nightIndex < resource.schedule.maxNightCount; nightIndex += 1) {
       slots.push(...listOfferedSlots(resource, addDays(date, nightIndex), localTime));

@@ -1,4 +1,8 @@
-import type { getBookingOverviewEndpoint, listSlotsEndpoint, Resource } from '@brf/contract/bookings';
+import type {
+  getBookingOverviewEndpoint,
+  listSlotsEndpoint,
+  Resource,
+} from '@brf/contract/bookings';
 import { addDays, listMonthDates } from '@brf/contract/dates';
 import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
 import { sql } from 'kysely';
@@ -8,7 +12,7 @@ import type { Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { isBookingActive, selectHouseholdBookings } from './bookings.ts';
 import { getResource, selectResources } from './resources.ts';
-import { areOverlapping, type Interval, listOfferedSlots, type LocalTime } from './schedule.ts';
+import { areOverlapping, listOfferedSlots, type Interval, type LocalTime } from './schedule.ts';
 
 type SlotResult = EndpointResult<typeof listSlotsEndpoint>['slots'][number];
 
@@ -19,7 +23,13 @@ interface CalendarEntry extends Interval {
 }
 
 /** Lists the bookings, blocks and the actor's waitlist entries in `interval`, and all of the household's active bookings. */
-async function listCalendarEntries(database: Database, now: Date, actor: MemberActor, resourceIds: string[], interval: Interval): Promise<CalendarEntry[]> {
+async function listCalendarEntries(
+  database: Database,
+  now: Date,
+  actor: MemberActor,
+  resourceIds: string[],
+  interval: Interval,
+): Promise<CalendarEntry[]> {
   const isInInterval = sql`starts_at < ${interval.endsAt} and ends_at > ${interval.startsAt}`;
   const isOwn = sql`household_id = ${actor.householdId}`;
   const { rows } = await sql<CalendarEntry>`
@@ -38,21 +48,43 @@ async function listCalendarEntries(database: Database, now: Date, actor: MemberA
 }
 
 function addSlotStatus(slot: Interval, entries: CalendarEntry[]): SlotResult {
-  const findEntry = (type: CalendarEntry['type']): CalendarEntry | undefined => entries.find((entry) => entry.type === type && areOverlapping(entry, slot));
+  const findEntry = (type: CalendarEntry['type']): CalendarEntry | undefined =>
+    entries.find((entry) => entry.type === type && areOverlapping(entry, slot));
   const status = (['own', 'blocked', 'taken'] as const).find(findEntry) ?? 'free';
-  return { ...slot, status, bookingId: findEntry('own')?.bookingId ?? undefined, isWaitlisted: findEntry('waitlisted') !== undefined };
+  return {
+    ...slot,
+    status,
+    bookingId: findEntry('own')?.bookingId ?? undefined,
+    isWaitlisted: findEntry('waitlisted') !== undefined,
+  };
 }
 
-export async function listSlots({ database, clock }: Dependencies, actor: MemberActor, { resourceId, date }: ParsedInput<typeof listSlotsEndpoint>): Promise<EndpointResult<typeof listSlotsEndpoint>> {
+export async function listSlots(
+  { database, clock }: Dependencies,
+  actor: MemberActor,
+  { resourceId, date }: ParsedInput<typeof listSlotsEndpoint>,
+): Promise<EndpointResult<typeof listSlotsEndpoint>> {
   const now = clock.now();
   const resource = await getResource(database, actor, resourceId);
   const dates = resource.schedule.type === 'nights' ? listMonthDates(date.slice(0, 7)) : [date];
-  const slots = dates.flatMap((slotDate) => listOfferedSlots(resource, slotDate, { ...actor, now }));
-  const entries = await listCalendarEntries(database, now, actor, [resourceId], { startsAt: slots[0]?.startsAt ?? now, endsAt: slots.at(-1)?.endsAt ?? now });
-  return { slots: slots.map((slot) => addSlotStatus(slot, entries)), activeBookingCount: entries.filter(({ type }) => type === 'own').length };
+  const slots = dates.flatMap((slotDate) =>
+    listOfferedSlots(resource, slotDate, { ...actor, now }),
+  );
+  const entries = await listCalendarEntries(database, now, actor, [resourceId], {
+    startsAt: slots[0]?.startsAt ?? now,
+    endsAt: slots.at(-1)?.endsAt ?? now,
+  });
+  return {
+    slots: slots.map((slot) => addSlotStatus(slot, entries)),
+    activeBookingCount: entries.filter(({ type }) => type === 'own').length,
+  };
 }
 
-function findNextFreeSlot(resource: Resource, entries: CalendarEntry[], localTime: LocalTime): Interval | null {
+function findNextFreeSlot(
+  resource: Resource,
+  entries: CalendarEntry[],
+  localTime: LocalTime,
+): Interval | null {
   for (let dayIndex = 0; dayIndex <= resource.maxAdvanceDays; dayIndex += 1) {
     const freeSlot = listOfferedSlots(resource, addDays(localTime.today, dayIndex), localTime).find(
       (slot) => slot.startsAt > localTime.now && addSlotStatus(slot, entries).status === 'free',
@@ -64,7 +96,10 @@ function findNextFreeSlot(resource: Resource, entries: CalendarEntry[], localTim
   return null;
 }
 
-export async function getBookingOverview({ database, clock }: Dependencies, actor: MemberActor): Promise<EndpointResult<typeof getBookingOverviewEndpoint>> {
+export async function getBookingOverview(
+  { database, clock }: Dependencies,
+  actor: MemberActor,
+): Promise<EndpointResult<typeof getBookingOverviewEndpoint>> {
   const now = clock.now();
   const resources = await selectResources(database, actor)
     .where('isArchived', '=', false)
@@ -81,10 +116,22 @@ export async function getBookingOverview({ database, clock }: Dependencies, acto
     .execute();
   // The last bookable night ends on the day after the booking window.
   const dayCount = Math.max(0, ...resources.map(({ maxAdvanceDays }) => maxAdvanceDays)) + 3;
-  const entries = await listCalendarEntries(database, now, actor, resources.map(({ id }) => id), { startsAt: now, endsAt: addMilliseconds(now, dayCount * DAY_MS) });
+  const entries = await listCalendarEntries(
+    database,
+    now,
+    actor,
+    resources.map(({ id }) => id),
+    { startsAt: now, endsAt: addMilliseconds(now, dayCount * DAY_MS) },
+  );
   const entriesByResource = Map.groupBy(entries, ({ resourceId }) => resourceId);
   return {
     bookings: await selectHouseholdBookings(database, now, actor.householdId).execute(),
-    resources: resources.map((resource) => ({ ...resource, nextFreeSlot: findNextFreeSlot(resource, entriesByResource.get(resource.id) ?? [], { ...actor, now }) })),
+    resources: resources.map((resource) => ({
+      ...resource,
+      nextFreeSlot: findNextFreeSlot(resource, entriesByResource.get(resource.id) ?? [], {
+        ...actor,
+        now,
+      }),
+    })),
   };
 }

@@ -21,6 +21,9 @@ const sv: typeof en = {
 
 export const bookingsTranslations = { en, sv };
 
-export function describeSlot(slot: { resourceName: string; startsAt: Date; timeZone: string }, language: Language): string {
+export function describeSlot(
+  slot: { resourceName: string; startsAt: Date; timeZone: string },
+  language: Language,
+): string {
   return `${slot.resourceName}, ${formatLocalTime(slot.startsAt, slot.timeZone, language)}`;
 }

@@ -1,12 +1,25 @@
 import * as bookings from '@brf/contract/bookings';
 import * as bookingsAdmin from '@brf/contract/bookings-admin';
-import { createBlockInput, createSlotInput, createTestBlock, createTestBooking, createTestResource } from '../../factories/bookings.ts';
+import {
+  createBlockInput,
+  createSlotInput,
+  createTestBlock,
+  createTestBooking,
+  createTestResource,
+} from '../../factories/bookings.ts';
 import type { TestResident } from '../../factories/members.ts';
 import { defineCase } from '../authorisation-case.ts';
 
 async function createResourceInput({ association, apartment }: TestResident) {
   const resource = await createTestResource(association);
-  return { ...createBlockInput(resource), ...createSlotInput(resource), ...resource, date: '2027-02-01', apartmentId: apartment.id, isWaitlisted: true };
+  return {
+    ...createBlockInput(resource),
+    ...createSlotInput(resource),
+    ...resource,
+    date: '2027-02-01',
+    apartmentId: apartment.id,
+    isWaitlisted: true,
+  };
 }
 
 async function createBookingInput(owner: TestResident) {
@@ -37,9 +50,14 @@ export const cases = [
   defineCase(bookingsAdmin.previewBlockEndpoint, adminResource),
   defineCase(bookingsAdmin.createBlockEndpoint, adminResource),
   defineCase(bookingsAdmin.listBlocksEndpoint, adminResource),
-  defineCase(bookingsAdmin.cancelBookingAsAdminEndpoint, { ...admin, createInput: createBookingInput }),
+  defineCase(bookingsAdmin.cancelBookingAsAdminEndpoint, {
+    ...admin,
+    createInput: createBookingInput,
+  }),
   defineCase(bookingsAdmin.deleteBlockEndpoint, {
     ...admin,
-    createInput: async ({ association }) => ({ blockId: (await createTestBlock(association, await createTestResource(association))).id }),
+    createInput: async ({ association }) => ({
+      blockId: (await createTestBlock(association, await createTestResource(association))).id,
+    }),
   }),
 ];
