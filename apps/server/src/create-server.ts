@@ -30,6 +30,7 @@ import { registerLocksJobs } from './modules/locks/jobs.ts';
 import { registerLocksRoutes } from './modules/locks/routes.ts';
 import { registerAccountingRoutes } from './workflows/accounting/routes.ts';
 import { registerHomeRoutes } from './workflows/home/routes.ts';
+import { registerModuleSettingsRoutes } from './workflows/module-settings/routes.ts';
 import { registerSettlementJobs } from './workflows/settlement/jobs.ts';
 import { registerSettlementRoutes } from './workflows/settlement/routes.ts';
 
@@ -51,6 +52,7 @@ function registerRoutes(router: Router, dependencies: Dependencies): void {
   registerConsumptionRoutes(router, dependencies);
   registerSettlementRoutes(router, dependencies);
   registerAccountingRoutes(router, dependencies);
+  registerModuleSettingsRoutes(router, dependencies);
   registerHomeRoutes(router, dependencies);
 }
 

@@ -1,3 +1,18 @@
-export type DeviceAuthentication = object;
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 
-export const expoDeviceAuthentication: DeviceAuthentication = {};
+export type AuthenticationResult = 'authenticated' | 'rejected' | 'no-screen-lock';
+
+export interface DeviceAuthentication {
+  /** Asks for biometrics or the passcode. The system's prompt shows `reason`. */
+  authenticateUser: (reason: string) => Promise<AuthenticationResult>;
+}
+
+export const expoDeviceAuthentication: DeviceAuthentication = {
+  async authenticateUser(reason) {
+    if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) {
+      return 'no-screen-lock';
+    }
+    const { success } = await authenticateAsync({ promptMessage: reason });
+    return success ? 'authenticated' : 'rejected';
+  },
+};

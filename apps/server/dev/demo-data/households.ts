@@ -5,7 +5,7 @@ import { findActor } from '../../src/core/accounts/find-actor.ts';
 import { createSession } from '../../src/core/accounts/sessions.ts';
 import { findOrCreateUser, updateName } from '../../src/core/accounts/users.ts';
 import { createAssociation } from '../../src/core/associations/create-association.ts';
-import { setModuleEnabled, updateAssociation } from '../../src/core/associations/settings.ts';
+import { updateAssociation } from '../../src/core/associations/settings.ts';
 import { selectApartments } from '../../src/core/households/apartments.ts';
 import { importApartments } from '../../src/core/households/import-apartments.ts';
 import { createApartmentInvite } from '../../src/core/households/invites.ts';
@@ -17,6 +17,7 @@ import {
   type HouseholdActor,
   type MemberActor,
 } from '../../src/infrastructure/http/actor.ts';
+import { setModuleEnabled } from '../../src/workflows/module-settings/set-module-enabled.ts';
 import { DEMO_ADMIN_EMAIL, DEMO_RESIDENT_EMAIL } from './accounts.ts';
 import type { DemoMembers } from './demo-context.ts';
 

@@ -16,7 +16,7 @@ import { seedFees } from './fees.ts';
 import { seedForum } from './forum.ts';
 import { seedGym } from './gym.ts';
 import { seedHouseholds, signInDemoUser } from './households.ts';
-import { seedLocks } from './locks.ts';
+import { issueDemoDoorCode, seedLocks } from './locks.ts';
 
 export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fakes): Promise<void> {
   const association = await dependencies.database
@@ -76,6 +76,7 @@ export async function describeDemoAccess(
   return {
     'Demo association': demoAdmin.associationId,
     'Demo resident': DEMO_RESIDENT_EMAIL,
+    'Demo door code': await issueDemoDoorCode(dependencies),
     'Demo admin': DEMO_ADMIN_EMAIL,
     'Unused invite': await issueDemoInvite(dependencies),
   };

@@ -1,20 +1,16 @@
 import {
   changeRoleEndpoint,
   listMembersEndpoint,
-  setModuleEnabledEndpoint,
   updateAssociationEndpoint,
 } from '@brf/contract/associations';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { changeRole, listMembers } from './members.ts';
-import { setModuleEnabled, updateAssociation } from './settings.ts';
+import { updateAssociation } from './settings.ts';
 
 export function registerAssociationsRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(updateAssociationEndpoint, ({ actor, input }) =>
     updateAssociation(dependencies, actor, input),
-  );
-  router.registerRoute(setModuleEnabledEndpoint, ({ actor, input }) =>
-    setModuleEnabled(dependencies, actor, input),
   );
   router.registerRoute(listMembersEndpoint, ({ actor, input }) =>
     listMembers(dependencies, actor, input),

@@ -1,10 +1,6 @@
-import type {
-  setModuleEnabledEndpoint,
-  updateAssociationEndpoint,
-} from '@brf/contract/associations';
+import type { updateAssociationEndpoint } from '@brf/contract/associations';
 import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { ModuleName } from '@brf/contract/modules';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
@@ -35,54 +31,6 @@ export async function updateAssociation(
       .where('id', '=', actor.associationId)
       .execute();
     await recordAuditEvent(transaction, clock, actor, 'association_updated', input.name);
-    await publishChange(transaction, { associationId: actor.associationId, topic: 'session' });
-  });
-}
-
-function assertModuleSupported(
-  { paymentProvider, lockGateway }: Dependencies,
-  module: ModuleName,
-): void {
-  if (module === 'locks' && lockGateway === null) {
-    throw new ApiError('LOCK_GATEWAY_MISSING', { module });
-  }
-  if ((module === 'service-orders' || module === 'groceries') && paymentProvider === null) {
-    throw new ApiError('PAYMENT_PROVIDER_MISSING', { module });
-  }
-}
-
-export async function setModuleEnabled(
-  dependencies: Dependencies,
-  actor: MemberActor,
-  { module, isEnabled }: ParsedInput<typeof setModuleEnabledEndpoint>,
-): Promise<void> {
-  const { database, clock } = dependencies;
-  if (isEnabled) {
-    assertModuleSupported(dependencies, module);
-  }
-  await database.transaction().execute(async (transaction) => {
-    const { enabledModules } = await transaction
-      .selectFrom('associations')
-      .select('enabledModules')
-      .where('id', '=', actor.associationId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
-    const otherModules = enabledModules.filter((name) => name !== module);
-    await transaction
-      .updateTable('associations')
-      .set({
-        enabledModules: isEnabled ? [...otherModules, module] : otherModules,
-        hasChosenModules: true,
-      })
-      .where('id', '=', actor.associationId)
-      .execute();
-    await recordAuditEvent(
-      transaction,
-      clock,
-      actor,
-      isEnabled ? 'module_enabled' : 'module_disabled',
-      module,
-    );
     await publishChange(transaction, { associationId: actor.associationId, topic: 'session' });
   });
 }

@@ -1,3 +1,13 @@
 import type { Dependencies } from '../../dependencies.ts';
+import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
+import { deleteExpiredGuestAccesses } from './guest-accesses.ts';
+import { deleteOldLockEvents } from './lock-events.ts';
 
-export async function registerLocksJobs(_dependencies: Dependencies): Promise<void> {}
+export const deleteOldLockDataJob = defineScheduledJob('delete-old-lock-data', '20 * * * *');
+
+export async function registerLocksJobs(dependencies: Dependencies): Promise<void> {
+  await dependencies.jobQueue.registerScheduledJob(deleteOldLockDataJob, async () => {
+    await deleteOldLockEvents(dependencies);
+    await deleteExpiredGuestAccesses(dependencies);
+  });
+}

@@ -1,0 +1,108 @@
+import {
+  listApprovedDevicesEndpoint,
+  removeApprovedDeviceEndpoint,
+  replaceActivationCodeEndpoint,
+} from '@brf/contract/locks';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Button } from '../../ui/button.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { QueryScreen } from '../../ui/scroll-screen.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+
+function ReplaceCodeButton(): ReactNode {
+  const { t } = useTranslation();
+  const { confirmAction } = useFeedback();
+  const replaceActivationCode = useEndpointMutation(replaceActivationCodeEndpoint);
+  const [code, setCode] = useState<string | null>(null);
+
+  async function confirmReplace(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('locks.replaceCodeQuestion'),
+      message: t('locks.replaceCodeHint'),
+      confirmLabel: t('locks.replaceCode'),
+    });
+    if (isConfirmed) {
+      setCode((await replaceActivationCode({})).code);
+    }
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={t('locks.replaceCode')}
+        onPress={confirmReplace}
+        requiresConnection
+      />
+      {code !== null && (
+        <Sheet title={t('locks.activationCode')} onClose={() => setCode(null)}>
+          <Text variant="title" align="center" selectable>
+            {code}
+          </Text>
+          <Text colour="textMuted" align="center">
+            {t('locks.newCodeHint')}
+          </Text>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function ApprovedDevicesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
+  const { confirmAction } = useFeedback();
+  const query = useEndpointQuery(listApprovedDevicesEndpoint, {});
+  const removeDevice = useEndpointMutation(removeApprovedDeviceEndpoint);
+
+  async function confirmRemove(deviceId: string, name: string): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('locks.removeDeviceQuestion', { name }),
+      message: t('locks.removeDeviceHint'),
+      confirmLabel: t('locks.remove'),
+    });
+    if (isConfirmed) {
+      await removeDevice({ deviceId });
+    }
+  }
+
+  return (
+    <QueryScreen query={query} renderFooter={() => <ReplaceCodeButton />}>
+      {(devices) => (
+        <>
+          <Text colour="textMuted">{t('locks.approvedDevicesHint')}</Text>
+          <ListGroup>
+            {devices.map(({ id, deviceName, memberName, approvedAt, isCurrent }) => (
+              <ListRow
+                key={id}
+                icon={Smartphone}
+                title={isCurrent ? t('locks.thisPhone') : deviceName}
+                subtitle={joinDetails(memberName, formatDayAndTime(approvedAt))}
+                trailing={
+                  !isCurrent && (
+                    <IconButton
+                      icon={Trash}
+                      colour="danger"
+                      label={t('locks.removeDevice', { name: deviceName })}
+                      onPress={() => confirmRemove(id, deviceName)}
+                    />
+                  )
+                }
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import type { IssuedGuestAccess } from '@brf/contract/locks';
+import { useNavigation } from '@react-navigation/native';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../device/device-services.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Button } from '../../ui/button.tsx';
+import { DetailRow } from '../../ui/detail-row.tsx';
+import { Card, Divider } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { ScrollScreen } from '../../ui/scroll-screen.tsx';
+import { Caption, Text } from '../../ui/text.tsx';
+
+export function ShareGuestScreen({ access }: { access: IssuedGuestAccess }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { system } = useDeviceServices();
+  const { formatDate, formatTime, getLocalDate } = useFormatters();
+
+  // The guest may read the message on another day, so it cannot say "today".
+  function formatDateAndTime(timestamp: string): string {
+    return `${formatDate(getLocalDate(timestamp))} ${formatTime(timestamp)}`;
+  }
+
+  const start = formatDateAndTime(access.validFrom);
+  const end = formatDateAndTime(access.validTo);
+  const message = t('locks.guestMessage', { ...access, start, end });
+  return (
+    <ScrollScreen
+      footer={
+        <>
+          <Button
+            label={t('common.share')}
+            icon={Share}
+            onPress={() => system.shareText(message)}
+          />
+          <Button variant="secondary" label={t('locks.done')} onPress={() => navigation.goBack()} />
+        </>
+      }
+    >
+      <Card>
+        <Caption align="center">{t('locks.guestCode', { name: access.guestName })}</Caption>
+        <Text variant="title" align="center" selectable>
+          {access.code}
+        </Text>
+        <Divider />
+        <DetailRow label={t('locks.title')} value={access.lockName} />
+        <DetailRow label={t('locks.starts')} value={start} />
+        <DetailRow label={t('locks.ends')} value={end} />
+      </Card>
+      <Notice message={t('locks.shareHint')} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import * as locks from '@brf/contract/locks';
+import { addTestDoor, createTestGuestAccess } from '../../factories/locks.ts';
+import type { TestResident } from '../../factories/members.ts';
+import { importTestLocks } from '../../import-test-locks.ts';
+import { defineCase } from '../authorisation-case.ts';
+
+function addDoor(resident: TestResident) {
+  return addTestDoor(resident, importTestLocks);
+}
+
+const household = { access: 'household', module: 'locks' } as const;
+const privateRecord = { ...household, isPrivate: true, prepareCaller: addDoor };
+
+export const cases = [
+  defineCase(locks.getDoorEndpoint, household),
+  defineCase(locks.listLockEventsEndpoint, household),
+  defineCase(locks.approveDeviceEndpoint, household),
+  defineCase(locks.listApprovedDevicesEndpoint, household),
+  defineCase(locks.replaceActivationCodeEndpoint, household),
+  defineCase(locks.listGuestAccessesEndpoint, household),
+  defineCase(locks.sendLockCommandEndpoint, {
+    ...privateRecord,
+    createInput: async (owner) => ({
+      id: randomUUID(),
+      lockId: (await addDoor(owner)).lockId,
+      action: 'unlock',
+    }),
+  }),
+  defineCase(locks.removeApprovedDeviceEndpoint, {
+    ...privateRecord,
+    async createInput({ apiClient }) {
+      const [device] = await apiClient.callEndpoint(locks.listApprovedDevicesEndpoint, {});
+      return { deviceId: String(device?.id) };
+    },
+  }),
+  defineCase(locks.createGuestAccessEndpoint, {
+    ...privateRecord,
+    createInput: async (owner) => ({
+      id: randomUUID(),
+      lockId: (await addDoor(owner)).lockId,
+      guestName: 'Plumber',
+      start: null,
+      durationHours: 2,
+    }),
+  }),
+  defineCase(locks.revokeGuestAccessEndpoint, {
+    ...privateRecord,
+    createInput: async (owner) => ({
+      guestAccessId: (await createTestGuestAccess(await addDoor(owner))).id,
+    }),
+  }),
+];
