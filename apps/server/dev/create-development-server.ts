@@ -1,3 +1,4 @@
+import { DEFAULT_TAX_DEDUCTION_PERIODS } from '@brf/contract/tax-deduction';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import type { ConstructorOptions } from 'pg-boss';
@@ -10,11 +11,13 @@ import { migrateDatabase } from '../src/infrastructure/database/migrate.ts';
 import { JobQueue } from '../src/infrastructure/jobs/job-queue.ts';
 import { createDiskFileStorage } from '../src/integrations/file-storage/disk-file-storage.ts';
 import { createHttpLockGateway } from '../src/integrations/lock-gateway/http-lock-gateway.ts';
+import { createHttpSupplierWebhook } from '../src/integrations/supplier-webhook/http-supplier-webhook.ts';
 import { createControlServer } from './fakes/control-server.ts';
 import { FakeLockGateway } from './fakes/fake-lock-gateway.ts';
 import { FakeMailer } from './fakes/fake-mailer.ts';
 import { FakePaymentProvider } from './fakes/fake-payment-provider.ts';
 import { FakePushSender } from './fakes/fake-push-sender.ts';
+import { FakeSupplier } from './fakes/fake-supplier.ts';
 
 export const DEVELOPMENT_SECRET_KEY = 'development-only-secret-key-0123456789';
 
@@ -22,6 +25,7 @@ export type Fakes = {
   pushSender: FakePushSender;
   paymentProvider: FakePaymentProvider;
   lockGateway: FakeLockGateway;
+  supplier: FakeSupplier;
   mailer: FakeMailer;
 };
 
@@ -56,6 +60,7 @@ export async function createDevelopmentServer({
     pushSender: new FakePushSender(),
     paymentProvider: new FakePaymentProvider(publicUrl),
     lockGateway: new FakeLockGateway(),
+    supplier: new FakeSupplier(publicUrl),
     mailer: new FakeMailer(),
   };
   const dependencies: Dependencies = {
@@ -67,12 +72,15 @@ export async function createDevelopmentServer({
     pushSender: fakes.pushSender,
     paymentProvider: fakes.paymentProvider,
     lockGateway: createHttpLockGateway(await fakes.lockGateway.startServer()),
+    supplierWebhook: createHttpSupplierWebhook(),
+    taxDeductionPeriods: DEFAULT_TAX_DEDUCTION_PERIODS,
     fileStorage: createDiskFileStorage(fileDirectory),
     databaseUrl,
     publicUrl,
     secretKey: DEVELOPMENT_SECRET_KEY,
     ...overrides,
   };
+  await fakes.supplier.startServer();
   const app = await createServer(dependencies);
   // The browser preview has its own origin. Phones need no CORS.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
@@ -80,6 +88,7 @@ export async function createDevelopmentServer({
   const controlApp = await createControlServer(fakes);
   app.addHook('onClose', async () => {
     await fakes.lockGateway.stopServer();
+    await fakes.supplier.stopServer();
     await controlApp.close();
   });
   return { app, controlApp, dependencies, fakes };

@@ -1,9 +1,11 @@
 import { Command } from 'commander';
 import { registerAssociationsCommands } from './core/associations/commands.ts';
 import { registerHouseholdsCommands } from './core/households/commands.ts';
+import { registerSuppliersCommands } from './core/suppliers/commands.ts';
 import { runCommand } from './infrastructure/cli/run-command.ts';
 import { exitWithError } from './infrastructure/exit-with-error.ts';
 import { registerConsumptionCommands } from './modules/consumption/commands.ts';
+import { registerGroceriesCommands } from './modules/groceries/commands.ts';
 import { registerLocksCommands } from './modules/locks/commands.ts';
 import { registerAccountingCommands } from './workflows/accounting/commands.ts';
 
@@ -21,5 +23,7 @@ registerHouseholdsCommands(program);
 registerLocksCommands(program);
 registerConsumptionCommands(program);
 registerAccountingCommands(program);
+registerSuppliersCommands(program);
+registerGroceriesCommands(program);
 
 await program.parseAsync().catch(exitWithError);

@@ -1,5 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import {
+  DEFAULT_TAX_DEDUCTION_PERIODS,
+  taxDeductionPeriodsSchema,
+} from '@brf/contract/tax-deduction';
 import { z } from 'zod';
 
 const ENVIRONMENT_FILE_PATH = path.join(import.meta.dirname, '../../../.env');
@@ -11,6 +15,15 @@ export function loadEnvironment(): NodeJS.ProcessEnv {
   }
   return process.env;
 }
+
+const jsonTextSchema = z.string().transform((text, context): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue('Expected JSON');
+    return z.NEVER;
+  }
+});
 
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
@@ -27,6 +40,9 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   STRIPE_WEBHOOK_SECRET: z.string().optional(),
   LOCK_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
   LOCK_GATEWAY_TOKEN: z.string().optional(),
+  TAX_DEDUCTION_PERIODS: jsonTextSchema
+    .pipe(taxDeductionPeriodsSchema)
+    .default(DEFAULT_TAX_DEDUCTION_PERIODS),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),

@@ -9,6 +9,8 @@ import { registerFilesRoutes } from './core/files/routes.ts';
 import { registerHouseholdsRoutes } from './core/households/routes.ts';
 import { registerNotificationsJobs } from './core/notifications/jobs.ts';
 import { registerNotificationsRoutes } from './core/notifications/routes.ts';
+import { registerSuppliersJobs } from './core/suppliers/jobs.ts';
+import { registerSuppliersRoutes } from './core/suppliers/routes.ts';
 import type { Dependencies } from './dependencies.ts';
 import type { FindActor } from './infrastructure/http/actor.ts';
 import { createApp } from './infrastructure/http/create-app.ts';
@@ -24,15 +26,22 @@ import { registerFaultsRoutes } from './modules/faults/routes.ts';
 import { registerFeesJobs } from './modules/fees/jobs.ts';
 import { registerFeesRoutes } from './modules/fees/routes.ts';
 import { registerForumRoutes } from './modules/forum/routes.ts';
+import { registerGroceriesJobs } from './modules/groceries/jobs.ts';
+import { registerGroceriesRoutes } from './modules/groceries/routes.ts';
 import { registerGymJobs } from './modules/gym/jobs.ts';
 import { registerGymRoutes } from './modules/gym/routes.ts';
 import { registerLocksJobs } from './modules/locks/jobs.ts';
 import { registerLocksRoutes } from './modules/locks/routes.ts';
+import { registerMarketplaceJobs } from './modules/marketplace/jobs.ts';
+import { registerMarketplaceRoutes } from './modules/marketplace/routes.ts';
+import { registerServiceOrdersJobs } from './modules/service-orders/jobs.ts';
+import { registerServiceOrdersRoutes } from './modules/service-orders/routes.ts';
 import { registerAccountingRoutes } from './workflows/accounting/routes.ts';
 import { registerHomeRoutes } from './workflows/home/routes.ts';
 import { registerModuleSettingsRoutes } from './workflows/module-settings/routes.ts';
 import { registerSettlementJobs } from './workflows/settlement/jobs.ts';
 import { registerSettlementRoutes } from './workflows/settlement/routes.ts';
+import { registerSupplierUpdatesRoutes } from './workflows/supplier-updates/routes.ts';
 
 function registerRoutes(router: Router, dependencies: Dependencies): void {
   registerAccountsRoutes(router, dependencies);
@@ -53,6 +62,11 @@ function registerRoutes(router: Router, dependencies: Dependencies): void {
   registerSettlementRoutes(router, dependencies);
   registerAccountingRoutes(router, dependencies);
   registerModuleSettingsRoutes(router, dependencies);
+  registerMarketplaceRoutes(router, dependencies);
+  registerSuppliersRoutes(router, dependencies);
+  registerServiceOrdersRoutes(router, dependencies);
+  registerGroceriesRoutes(router, dependencies);
+  registerSupplierUpdatesRoutes(router, dependencies);
   registerHomeRoutes(router, dependencies);
 }
 
@@ -65,6 +79,10 @@ async function registerJobs(dependencies: Dependencies): Promise<void> {
   await registerBookingsJobs(dependencies);
   await registerLocksJobs(dependencies);
   await registerSettlementJobs(dependencies);
+  await registerMarketplaceJobs(dependencies);
+  await registerSuppliersJobs(dependencies);
+  await registerServiceOrdersJobs(dependencies);
+  await registerGroceriesJobs(dependencies);
 }
 
 /** Creates the HTTP server and starts the job workers. Closing it also closes the queue and the database. */

@@ -1,3 +1,4 @@
+import type { TaxDeductionPeriods } from '@brf/contract/tax-deduction';
 import type { Logger } from 'pino';
 import type { Clock } from './infrastructure/clock.ts';
 import type { Database } from './infrastructure/database/database.ts';
@@ -7,6 +8,7 @@ import type { LockGateway } from './integrations/lock-gateway/lock-gateway.ts';
 import type { Mailer } from './integrations/mail/mailer.ts';
 import type { PaymentProvider } from './integrations/payment-provider/payment-provider.ts';
 import type { PushSender } from './integrations/push/push-sender.ts';
+import type { SupplierWebhook } from './integrations/supplier-webhook/supplier-webhook.ts';
 
 /** Everything external that use cases need. An entry point creates it. */
 export interface Dependencies {
@@ -20,7 +22,9 @@ export interface Dependencies {
   paymentProvider: PaymentProvider | null;
   /** Null if the operator has configured none. */
   lockGateway: LockGateway | null;
+  supplierWebhook: SupplierWebhook;
   fileStorage: FileStorage;
+  taxDeductionPeriods: TaxDeductionPeriods;
   databaseUrl: string;
   /** The origin at which phones and browsers reach the server, without a trailing slash. */
   publicUrl: string;

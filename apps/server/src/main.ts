@@ -12,6 +12,7 @@ import { createHttpLockGateway } from './integrations/lock-gateway/http-lock-gat
 import { createSmtpMailer } from './integrations/mail/smtp-mailer.ts';
 import { createStripePaymentProvider } from './integrations/payment-provider/stripe-payment-provider.ts';
 import { createExpoPushSender } from './integrations/push/expo-push-sender.ts';
+import { createHttpSupplierWebhook } from './integrations/supplier-webhook/http-supplier-webhook.ts';
 
 async function main(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema, loadEnvironment());
@@ -35,6 +36,8 @@ async function main(): Promise<void> {
     paymentProvider:
       secretKey && webhookSecret ? createStripePaymentProvider({ secretKey, webhookSecret }) : null,
     lockGateway: url && token ? createHttpLockGateway({ url, token }) : null,
+    supplierWebhook: createHttpSupplierWebhook(),
+    taxDeductionPeriods: environment.TAX_DEDUCTION_PERIODS,
     fileStorage: createDiskFileStorage(environment.FILE_DIRECTORY),
     databaseUrl: environment.DATABASE_URL,
     publicUrl: environment.PUBLIC_URL,

@@ -8,9 +8,13 @@ import { documentsAuditActions } from './documents.ts';
 import { faultsAuditActions } from './faults.ts';
 import { feesAuditActions } from './fees.ts';
 import { forumAuditActions } from './forum.ts';
+import { groceriesAuditActions } from './groceries.ts';
 import { gymAuditActions } from './gym.ts';
 import { householdsAuditActions } from './households.ts';
 import { locksAuditActions } from './locks.ts';
+import { marketplaceAuditActions } from './marketplace.ts';
+import { serviceOrdersAuditActions } from './service-orders.ts';
+import { suppliersAuditActions } from './suppliers.ts';
 
 const auditActions = [
   ...associationsAuditActions,
@@ -26,6 +30,10 @@ const auditActions = [
   ...bookingsAuditActions,
   ...locksAuditActions,
   ...consumptionAuditActions,
+  ...marketplaceAuditActions,
+  ...suppliersAuditActions,
+  ...serviceOrdersAuditActions,
+  ...groceriesAuditActions,
 ] as const;
 
 export type AuditAction = (typeof auditActions)[number];

@@ -6,9 +6,13 @@ import type { ContactsTopic } from './contacts.ts';
 import type { DocumentsTopic } from './documents.ts';
 import type { FaultsTopic } from './faults.ts';
 import type { FeesTopic } from './fees.ts';
+import type { GroceriesTopic } from './groceries.ts';
 import type { GymTopic } from './gym.ts';
 import type { LocksTopic } from './locks.ts';
+import type { MarketplaceTopic } from './marketplace.ts';
 import type { NotificationsTopic } from './notifications.ts';
+import type { ServiceOrdersTopic } from './service-orders.ts';
+import type { SuppliersTopic } from './suppliers.ts';
 
 export type Topic =
   | 'session'
@@ -29,7 +33,11 @@ export type Topic =
   | AccountingTopic
   | BookingsTopic
   | LocksTopic
-  | ConsumptionTopic;
+  | ConsumptionTopic
+  | MarketplaceTopic
+  | SuppliersTopic
+  | ServiceOrdersTopic
+  | GroceriesTopic;
 
 /**
  * A live update. It carries no content: the app refetches the endpoints that list `topic`.

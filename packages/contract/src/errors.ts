@@ -11,11 +11,15 @@ import { faultsErrors } from './faults.ts';
 import { feesErrors } from './fees.ts';
 import { filesErrors } from './files.ts';
 import { forumErrors } from './forum.ts';
+import { groceriesErrors } from './groceries.ts';
 import { gymErrors } from './gym.ts';
 import { householdsErrors } from './households.ts';
 import { locksErrors } from './locks.ts';
+import { marketplaceErrors } from './marketplace.ts';
 import { notificationsErrors } from './notifications.ts';
+import { serviceOrdersErrors } from './service-orders.ts';
 import { spreadsheetsErrors } from './spreadsheets.ts';
+import { suppliersErrors } from './suppliers.ts';
 
 /** The HTTP status and technical message of each error code. */
 const errorDefinitions = {
@@ -47,6 +51,10 @@ const errorDefinitions = {
   ...bookingsErrors,
   ...locksErrors,
   ...consumptionErrors,
+  ...marketplaceErrors,
+  ...suppliersErrors,
+  ...serviceOrdersErrors,
+  ...groceriesErrors,
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof errorDefinitions;

@@ -11,12 +11,16 @@ import { faultsTranslations } from '../features/faults/translations.ts';
 import { feesTranslations } from '../features/fees/translations.ts';
 import { filesTranslations } from '../features/files/translations.ts';
 import { forumTranslations } from '../features/forum/translations.ts';
+import { groceriesTranslations } from '../features/groceries/translations.ts';
 import { gymTranslations } from '../features/gym/translations.ts';
 import { homeTranslations } from '../features/home/translations.ts';
 import { householdsTranslations } from '../features/households/translations.ts';
 import { locksTranslations } from '../features/locks/translations.ts';
+import { marketplaceTranslations } from '../features/marketplace/translations.ts';
 import { notificationsTranslations } from '../features/notifications/translations.ts';
+import { serviceOrdersTranslations } from '../features/service-orders/translations.ts';
 import { spreadsheetsTranslations } from '../features/spreadsheets/translations.ts';
+import { suppliersTranslations } from '../features/suppliers/translations.ts';
 import { commonTranslations } from './common-translations.ts';
 
 /** Each feature's texts are under its name. Its `errors` are also merged into one table by error code. */
@@ -42,6 +46,10 @@ export function getTranslations(language: Language) {
     gym: gymTranslations[language],
     accounting: accountingTranslations[language],
     bookings: bookingsTranslations[language],
+    marketplace: marketplaceTranslations[language],
+    suppliers: suppliersTranslations[language],
+    serviceOrders: serviceOrdersTranslations[language],
+    groceries: groceriesTranslations[language],
     errors: {
       ...commonTranslations[language].errors,
       ...accountsTranslations[language].errors,
@@ -61,6 +69,10 @@ export function getTranslations(language: Language) {
       ...gymTranslations[language].errors,
       ...accountingTranslations[language].errors,
       ...bookingsTranslations[language].errors,
+      ...marketplaceTranslations[language].errors,
+      ...suppliersTranslations[language].errors,
+      ...serviceOrdersTranslations[language].errors,
+      ...groceriesTranslations[language].errors,
     },
   };
 }

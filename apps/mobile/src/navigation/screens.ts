@@ -18,14 +18,21 @@ import { faultsScreens, type FaultsParamList } from '../features/faults/screens.
 import { feesScreens, type FeesParamList } from '../features/fees/screens.ts';
 import { filesScreens, type FilesParamList } from '../features/files/screens.ts';
 import { forumScreens, forumTab, type ForumParamList } from '../features/forum/screens.ts';
+import { groceriesScreens, type GroceriesParamList } from '../features/groceries/screens.ts';
 import { gymScreens, type GymParamList } from '../features/gym/screens.ts';
 import { homeTab } from '../features/home/screens.ts';
 import { householdsScreens, type HouseholdsParamList } from '../features/households/screens.ts';
 import { locksScreens, type LocksParamList } from '../features/locks/screens.ts';
+import { marketplaceScreens, type MarketplaceParamList } from '../features/marketplace/screens.ts';
 import {
   notificationsScreens,
   type NotificationsParamList,
 } from '../features/notifications/screens.ts';
+import {
+  serviceOrdersScreens,
+  type ServiceOrdersParamList,
+} from '../features/service-orders/screens.ts';
+import { suppliersScreens, type SuppliersParamList } from '../features/suppliers/screens.ts';
 import type { ScreenDefinitions } from './screen-definition.ts';
 
 export const tabs = { Home: homeTab, Forum: forumTab, Bookings: bookingsTab, Me: meTab };
@@ -45,7 +52,11 @@ type StackParamList = AccountsParamList &
   FeesParamList &
   GymParamList &
   AccountingParamList &
-  BookingsParamList;
+  BookingsParamList &
+  MarketplaceParamList &
+  SuppliersParamList &
+  ServiceOrdersParamList &
+  GroceriesParamList;
 
 export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...accountsScreens,
@@ -64,6 +75,10 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...gymScreens,
   ...accountingScreens,
   ...bookingsScreens,
+  ...marketplaceScreens,
+  ...suppliersScreens,
+  ...serviceOrdersScreens,
+  ...groceriesScreens,
 };
 
 declare global {

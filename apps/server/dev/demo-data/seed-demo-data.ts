@@ -14,9 +14,13 @@ import { seedDocuments } from './documents.ts';
 import { seedFaults } from './faults.ts';
 import { seedFees } from './fees.ts';
 import { seedForum } from './forum.ts';
+import { seedGroceries } from './groceries.ts';
 import { seedGym } from './gym.ts';
 import { seedHouseholds, signInDemoUser } from './households.ts';
 import { issueDemoDoorCode, seedLocks } from './locks.ts';
+import { seedMarketplace } from './marketplace.ts';
+import { seedServiceOrders } from './service-orders.ts';
+import { seedSuppliers } from './suppliers.ts';
 
 export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fakes): Promise<void> {
   const association = await dependencies.database
@@ -39,6 +43,10 @@ export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fak
   await seedLocks(context);
   await seedConsumption(context);
   await seedAccounting(context);
+  await seedMarketplace(context);
+  await seedSuppliers(context);
+  await seedServiceOrders(context);
+  await seedGroceries(context);
 }
 
 /** Only hashes of codes are stored, so each start issues another invite. */

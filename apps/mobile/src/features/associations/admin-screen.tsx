@@ -16,7 +16,10 @@ import { contactsAdminItems } from '../contacts/menu-items.ts';
 import { documentsAdminItems } from '../documents/menu-items.ts';
 import { faultsAdminItems } from '../faults/menu-items.ts';
 import { feesAdminItems } from '../fees/menu-items.ts';
+import { groceriesAdminItems } from '../groceries/menu-items.ts';
 import { gymAdminItems } from '../gym/menu-items.ts';
+import { marketplaceAdminItems } from '../marketplace/menu-items.ts';
+import { suppliersAdminItems } from '../suppliers/menu-items.ts';
 
 const dailyItems: MenuItem[] = [
   { screen: 'News', titleKey: 'forum.news', icon: Megaphone },
@@ -24,6 +27,7 @@ const dailyItems: MenuItem[] = [
   ...documentsAdminItems,
   ...consumptionAdminItems,
   ...bookingsAdminItems,
+  ...marketplaceAdminItems,
 ];
 
 const financeItems: MenuItem[] = [
@@ -39,6 +43,8 @@ const associationItems: MenuItem[] = [
   { screen: 'Modules', titleKey: 'associations.modules', icon: ToggleRight },
   { screen: 'AssociationSettings', titleKey: 'associations.settings', icon: Building },
   ...contactsAdminItems,
+  ...suppliersAdminItems,
+  ...groceriesAdminItems,
 ];
 
 export function AdminScreen(): ReactNode {

@@ -27,7 +27,7 @@ export interface SlotGridProps {
 
 export function DaySelector({ date, maxAdvanceDays, onChange }: DateSelectorProps): ReactNode {
   const colours = useColours();
-  const { getToday, formatDay, formatDateWith } = useFormatters();
+  const { getToday, formatDateWith } = useFormatters();
   const today = getToday();
   return (
     <>
@@ -42,7 +42,6 @@ export function DaySelector({ date, maxAdvanceDays, onChange }: DateSelectorProp
         renderItem={({ item: day }) => (
           <Touchable
             role="radio"
-            aria-label={formatDay(day)}
             aria-checked={day === date}
             onPress={() => onChange(day)}
             style={[

@@ -60,7 +60,7 @@ interface NightCellProps {
 function NightCell({ date, slot, onSelect }: NightCellProps): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
-  const { formatDay } = useFormatters();
+  const { formatDate } = useFormatters();
   const dayNumber = Number(date.slice(8));
   if (slot === undefined) {
     return (
@@ -75,7 +75,7 @@ function NightCell({ date, slot, onSelect }: NightCellProps): ReactNode {
   const { foreground, background, border, icon } = slotAppearances[state];
   return (
     <Touchable
-      aria-label={`${formatDay(date)}, ${t(`bookings.slotStatuses.${state}`)}`}
+      aria-label={`${formatDate(date)}, ${t(`bookings.slotStatuses.${state}`)}`}
       disabled={state === 'blocked'}
       onPress={() => onSelect(slot)}
       style={styles.cell}

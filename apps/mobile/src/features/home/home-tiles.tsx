@@ -13,8 +13,11 @@ import { consumptionHomeTiles } from '../consumption/menu-items.ts';
 import { contactsHomeTiles } from '../contacts/menu-items.ts';
 import { documentsHomeTiles } from '../documents/menu-items.ts';
 import { faultsHomeTiles } from '../faults/menu-items.ts';
+import { groceriesHomeTiles } from '../groceries/menu-items.ts';
 import { gymHomeTiles } from '../gym/menu-items.ts';
 import { locksHomeTiles } from '../locks/menu-items.ts';
+import { marketplaceHomeTiles } from '../marketplace/menu-items.ts';
+import { serviceOrdersHomeTiles } from '../service-orders/menu-items.ts';
 
 const MIN_TILE_WIDTH = 108;
 const MAX_COLUMN_COUNT = 3;
@@ -27,6 +30,9 @@ const tiles: MenuItem[] = [
   ...consumptionHomeTiles,
   ...contactsHomeTiles,
   ...gymHomeTiles,
+  ...marketplaceHomeTiles,
+  ...serviceOrdersHomeTiles,
+  ...groceriesHomeTiles,
   { screen: 'News', titleKey: 'forum.news', icon: Megaphone },
   { screen: 'Admin', titleKey: 'associations.admin', icon: ShieldCheck },
 ];

@@ -8,7 +8,7 @@ import {
   revokeInviteEndpoint,
 } from '@brf/contract/households';
 import { expect, test } from 'vitest';
-import { setServerTime } from '../../../test/control-client.ts';
+import { listMails, runJobs, setServerTime } from '../../../test/control-client.ts';
 import {
   createTestApartment,
   createTestAssociation,
@@ -166,6 +166,15 @@ test('a resident invites another member of the household', async () => {
 
   const { members } = await resident.apiClient.callEndpoint(getHouseholdEndpoint, {});
   expect(members.map(({ id }) => id)).toEqual([resident.membershipId, partner.membershipId]);
+});
+
+test('the household is told of a new member by e-mail', async () => {
+  const resident = await createTestResident();
+
+  const partner = await createTestHouseholdMember(resident);
+  await runJobs();
+
+  expect((await listMails(resident.email)).at(-1)?.text).toContain(partner.email);
 });
 
 test('the PDF has one letter per apartment that has not joined', async () => {

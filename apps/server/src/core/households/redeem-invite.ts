@@ -9,8 +9,10 @@ import type { Actor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { hashCode } from '../../infrastructure/secrets.ts';
 import { setSessionMembership } from '../accounts/sessions.ts';
+import { sendNotifications } from '../notifications/send-notifications.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
 import { isInviteOpen, lockHousehold } from './household.ts';
+import { householdsTranslations } from './translations.ts';
 
 const FAILURES_PER_USER = { name: 'invite-failures-per-user', maxCountPerHour: 10 };
 // Accounts are free to create, so guesses of the apartment number are also limited per code.
@@ -105,6 +107,34 @@ async function addHouseholdMember(
   return membership.id;
 }
 
+async function announceNewMember(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  { associationId, householdId }: OpenInvite,
+  membershipId: string,
+): Promise<void> {
+  const { name, email } = await transaction
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['name', 'email'])
+    .where('memberships.id', '=', membershipId)
+    .executeTakeFirstOrThrow();
+  await sendNotifications(transaction, dependencies, [
+    {
+      associationId,
+      recipients: { householdId },
+      excludedMembershipId: membershipId,
+      category: 'account',
+      path: 'household',
+      sendsMail: true,
+      getText: (language) => ({
+        title: householdsTranslations[language].newMemberTitle,
+        body: householdsTranslations[language].formatNewMember(name, email),
+      }),
+    },
+  ]);
+}
+
 async function joinHousehold(
   dependencies: Dependencies,
   actor: Actor,
@@ -124,6 +154,7 @@ async function joinHousehold(
       .where('id', '=', invite.id)
       .execute();
     await setSessionMembership(transaction, actor, membershipId);
+    await announceNewMember(transaction, dependencies, invite, membershipId);
     await publishChange(transaction, { householdId, topic: 'members' });
     await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'members' });
     return { membershipId, householdId };

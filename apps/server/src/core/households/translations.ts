@@ -12,6 +12,9 @@ const en = {
   scanHint: 'Or scan the QR code with your phone’s camera.',
   formatValidity: (date: string): string =>
     `The code works once and is valid until ${date}. You can then invite the rest of your household in the app. Do not give the code to anyone else.`,
+  newMemberTitle: 'Your household has a new member',
+  formatNewMember: (name: string, email: string): string =>
+    `${name} (${email}) has joined. Contact the board if you do not know who this is.`,
   pageTitle: 'Join your association',
   openApp: 'Open in the app',
 };
@@ -30,6 +33,9 @@ const sv: typeof en = {
   scanHint: 'Eller skanna QR-koden med telefonens kamera.',
   formatValidity: (date) =>
     `Koden kan användas en gång och gäller till ${date}. Sedan kan du bjuda in resten av hushållet i appen. Lämna inte ut koden till någon annan.`,
+  newMemberTitle: 'Ert hushåll har en ny medlem',
+  formatNewMember: (name, email) =>
+    `${name} (${email}) har gått med. Kontakta styrelsen om du inte vet vem det är.`,
   pageTitle: 'Gå med i din förening',
   openApp: 'Öppna i appen',
 };

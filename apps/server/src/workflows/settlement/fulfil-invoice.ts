@@ -2,6 +2,9 @@ import type { InvoiceRow } from '../../core/billing/invoice-events.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { confirmPaidBooking } from '../../modules/bookings/holds.ts';
+import { fulfilGroceryOrder } from '../../modules/groceries/fulfil-grocery-order.ts';
+import { fulfilSale } from '../../modules/marketplace/fulfil-sale.ts';
+import { fulfilServiceOrder } from '../../modules/service-orders/fulfil-service-order.ts';
 
 /**
  * Lets the owning module deliver what `invoice` is for, in the transaction that then marks it paid.
@@ -9,17 +12,20 @@ import { confirmPaidBooking } from '../../modules/bookings/holds.ts';
  */
 export async function fulfilInvoice(
   transaction: Transaction,
-  _dependencies: Dependencies,
+  dependencies: Dependencies,
   invoice: InvoiceRow,
 ): Promise<boolean> {
   switch (invoice.kind) {
     case 'booking':
       return confirmPaidBooking(transaction, invoice.id);
+    case 'market':
+      return fulfilSale(transaction, dependencies, invoice.id);
+    case 'service':
+      return fulfilServiceOrder(transaction, dependencies, invoice.id);
+    case 'grocery':
+      return fulfilGroceryOrder(transaction, dependencies, invoice.id);
     case 'fee':
     case 'gym':
-    case 'market':
-    case 'service':
-    case 'grocery':
       return true;
   }
 }

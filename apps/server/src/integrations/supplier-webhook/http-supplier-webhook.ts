@@ -1,0 +1,5 @@
+import type { SupplierWebhook } from './supplier-webhook.ts';
+
+export function createHttpSupplierWebhook(): SupplierWebhook {
+  return {};
+}

@@ -1,0 +1,10 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
+
+export async function fulfilServiceOrder(
+  _transaction: Transaction,
+  _dependencies: Dependencies,
+  _invoiceId: string,
+): Promise<boolean> {
+  return true;
+}

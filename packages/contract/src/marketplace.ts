@@ -1,0 +1,5 @@
+export type MarketplaceTopic = 'marketplace';
+
+export const marketplaceErrors = {} as const;
+
+export const marketplaceAuditActions = [] as const;

@@ -1,0 +1,5 @@
+export type ServiceOrdersTopic = 'service-orders';
+
+export const serviceOrdersErrors = {} as const;
+
+export const serviceOrdersAuditActions = [] as const;
