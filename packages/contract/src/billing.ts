@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from './endpoint.ts';
 import { dateSchema, idSchema, monthSchema, timestampSchema } from './fields.ts';
 import { hasValidLuhnDigit } from './luhn.ts';
+import { amountOreSchema, MIN_PRICE_ORE } from './money.ts';
 import { createPageSchema, cursorSchema } from './pagination.ts';
 
 export type BillingTopic = 'billing' | 'payees';
@@ -18,6 +19,9 @@ export const billingErrors = {
 } as const;
 
 export const billingAuditActions = ['bankgiro_updated', 'payee_onboarding_started'] as const;
+
+/** An amount that can be invoiced. */
+export const chargeOreSchema = amountOreSchema.min(MIN_PRICE_ORE);
 
 const invoiceKindSchema = z.enum(['fee', 'gym', 'booking', 'market', 'service', 'grocery']);
 export type InvoiceKind = z.infer<typeof invoiceKindSchema>;

@@ -1,3 +1,30 @@
+import { addDays } from '@brf/contract/dates';
+import { importBankFile } from '../../src/workflows/accounting/import-bank-file.ts';
+import { createBankFile } from '../fakes/bank-file.ts';
 import type { DemoContext } from './demo-context.ts';
 
-export async function seedAccounting(_context: DemoContext): Promise<void> {}
+/** Pays the fees that are due, except one neighbour's. He pays once without an OCR reference. */
+export async function seedAccounting({
+  dependencies,
+  admin,
+  neighbours,
+}: DemoContext): Promise<void> {
+  const invoices = await dependencies.database
+    .selectFrom('invoices')
+    .select(['ocr', 'amountOre', 'dueDate'])
+    .where('kind', '=', 'fee')
+    .where('dueDate', '<', admin.today)
+    .where('householdId', '<>', neighbours.nils.householdId)
+    .execute();
+  const content = createBankFile([
+    ...invoices.map(({ ocr, amountOre, dueDate }) => ({
+      bookedOn: addDays(dueDate, -3),
+      transactions: [{ amountOre, references: ocr ?? '' }],
+    })),
+    {
+      bookedOn: addDays(admin.today, -1),
+      transactions: [{ amountOre: 294_000, message: 'Avgift', payerName: 'BERG, NILS' }],
+    },
+  ]);
+  await importBankFile(dependencies, admin, Buffer.from(content), 'save');
+}

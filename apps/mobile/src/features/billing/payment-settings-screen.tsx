@@ -4,7 +4,6 @@ import {
   updateBankgiroEndpoint,
   type OnboardingStatus,
 } from '@brf/contract/billing';
-import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
@@ -16,10 +15,10 @@ import { Button } from '../../ui/button.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { Section } from '../../ui/section.tsx';
-import { useFeedback } from '../../ui/use-feedback.ts';
 
 interface OnboardingSectionProps {
   status: OnboardingStatus;
@@ -67,19 +66,15 @@ function BankgiroForm({
   children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { showSuccess } = useFeedback();
+  const closeAfterSave = useCloseAfterSave();
   const updateBankgiro = useEndpointMutation(updateBankgiroEndpoint);
   const form = useZodForm(updateBankgiroEndpoint.input, { bankgiro });
-
-  async function saveBankgiro(values: { bankgiro: string }): Promise<void> {
-    await updateBankgiro(values);
-    showSuccess(t('common.saved'));
-    navigation.goBack();
-  }
-
   return (
-    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveBankgiro}>
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(values) => closeAfterSave(updateBankgiro(values))}
+    >
       {children}
       <Section title={t('billing.settings.byBank')}>
         <TextField

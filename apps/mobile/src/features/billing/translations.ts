@@ -51,6 +51,8 @@ const en = {
   copied: 'Copied',
   showReceipt: 'Show receipt',
   showPdf: 'Show as PDF',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
   settings: {
     title: 'Payment settings',
     inApp: 'Payments in the app',
@@ -144,6 +146,8 @@ const sv: typeof en = {
   copied: 'Kopierat',
   showReceipt: 'Visa kvitto',
   showPdf: 'Visa som PDF',
+  previousMonth: 'Föregående månad',
+  nextMonth: 'Nästa månad',
   settings: {
     title: 'Betalningsinställningar',
     inApp: 'Betalningar i appen',

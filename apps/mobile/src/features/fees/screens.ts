@@ -1,5 +1,42 @@
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
+import { ApartmentFeesScreen } from './apartment-fees-screen.tsx';
+import { AdjustFeesScreen, ImportFeesScreen } from './bulk-fee-screens.tsx';
+import { NewChargeScreen, NewFeeExtraScreen, SetFeeScreen } from './fee-form-screens.tsx';
+import { FeesScreen } from './fees-screen.tsx';
 
-export type FeesParamList = Record<never, undefined>;
+export type FeesParamList = {
+  Fees: undefined;
+  ImportFees: undefined;
+  AdjustFees: undefined;
+  ApartmentFees: { apartmentId: string };
+  SetFee: { apartmentId: string; minMonth: string };
+  NewFeeExtra: { apartmentId: string; minMonth: string };
+  NewCharge: { apartmentId: string };
+};
 
-export const feesScreens: ScreenDefinitions<FeesParamList> = {};
+const feesAdminAccess = { access: 'admin', module: 'fees' } as const;
+
+export const feesScreens: ScreenDefinitions<FeesParamList> = {
+  Fees: { component: FeesScreen, titleKey: 'fees.title', path: 'admin/fees', ...feesAdminAccess },
+  ImportFees: {
+    component: ImportFeesScreen,
+    titleKey: 'fees.import',
+    path: 'admin/fees/import',
+    ...feesAdminAccess,
+  },
+  AdjustFees: {
+    component: AdjustFeesScreen,
+    titleKey: 'fees.adjust',
+    path: 'admin/fees/adjust',
+    ...feesAdminAccess,
+  },
+  ApartmentFees: {
+    component: ApartmentFeesScreen,
+    titleKey: 'fees.monthlyFee',
+    path: 'admin/fees/apartments/:apartmentId',
+    ...feesAdminAccess,
+  },
+  SetFee: { component: SetFeeScreen, titleKey: 'fees.setFee', ...feesAdminAccess },
+  NewFeeExtra: { component: NewFeeExtraScreen, titleKey: 'fees.newExtra', ...feesAdminAccess },
+  NewCharge: { component: NewChargeScreen, titleKey: 'fees.charge', ...feesAdminAccess },
+};

@@ -1,5 +1,111 @@
-const en = { errors: {} };
+const en = {
+  title: 'Monthly fees',
+  monthlyFee: 'Monthly fee',
+  noFee: 'No fee set',
+  from: 'from {{month}}',
+  startMonth: 'First month',
+  startMonthHint: 'Invoices that are already issued do not change.',
+  pending: 'Invoices for {{month}} that go out next morning: {{invoiceCount}}',
+  issueNow: 'Issue now',
+  issueQuestion: 'Issue the invoices for {{month}}?',
+  issueWarning: 'The residents are notified, and the amounts can no longer change.',
+  issued: 'The invoices are issued',
+  import: 'Import fees',
+  importHint:
+    'Use an Excel or CSV file with the columns Lägenhetsnummer and Månadsavgift. Without a Startmånad column, the fees apply from the first month that is not invoiced.',
+  adjust: 'Change all by a percentage',
+  percent: 'Percent',
+  percentHint: 'Each fee is rounded to whole kronor. Extras do not change.',
+  direction: 'Change',
+  increase: 'Increase',
+  decrease: 'Decrease',
+  preview: 'Preview',
+  changedCount: 'Changed fees',
+  unchangedCount: 'Unchanged',
+  difference: 'Difference per month',
+  setFee: 'Set the monthly fee',
+  extras: 'Extras',
+  extrasHint:
+    'Parking, storage and the like are separate lines on the monthly invoice. They end when the household moves.',
+  newExtra: 'New extra',
+  endExtra: 'End the extra',
+  endExtraQuestion: 'Stop charging for {{description}}?',
+  description: 'Description',
+  amountPerMonth: 'Amount per month',
+  charge: 'One-off charge',
+  sendInvoice: 'Send invoice',
+  auditActions: {
+    fee_updated: 'Set a monthly fee',
+    fees_imported: 'Imported monthly fees',
+    fees_adjusted: 'Changed all monthly fees',
+    fee_extra_created: 'Added an extra to a fee',
+    fee_extra_deleted: 'Ended an extra',
+    charge_created: 'Sent a one-off charge',
+    fee_invoices_issued: 'Issued fee invoices',
+  },
+  errors: {
+    FEE_MONTH_INVOICED:
+      'Apartment {{apartmentNumber}} is already invoiced for {{lastInvoicedMonth}}. Choose a later month.',
+    FEE_APARTMENT_UNKNOWN: 'Row {{rowNumber}}: there is no apartment {{apartmentNumber}}.',
+    FEE_OUT_OF_RANGE:
+      'The fee of apartment {{apartmentNumber}} would be under 3 kr or over 1,000,000 kr.',
+    TOO_MANY_FEE_EXTRAS: 'An apartment can have at most {{maxCount}} extras.',
+  },
+};
 
-const sv: typeof en = { errors: {} };
+const sv: typeof en = {
+  title: 'Månadsavgifter',
+  monthlyFee: 'Månadsavgift',
+  noFee: 'Ingen avgift angiven',
+  from: 'från {{month}}',
+  startMonth: 'Gäller från',
+  startMonthHint: 'Fakturor som redan har skickats ändras inte.',
+  pending: 'Fakturor för {{month}} som skickas nästa förmiddag: {{invoiceCount}}',
+  issueNow: 'Skicka nu',
+  issueQuestion: 'Skicka fakturorna för {{month}}?',
+  issueWarning: 'De boende får en avisering och beloppen går inte längre att ändra.',
+  issued: 'Fakturorna har skickats',
+  import: 'Importera avgifter',
+  importHint:
+    'Använd en Excel- eller CSV-fil med kolumnerna Lägenhetsnummer och Månadsavgift. Utan kolumnen Startmånad gäller avgifterna från den första månad som inte är fakturerad.',
+  adjust: 'Ändra alla i procent',
+  percent: 'Procent',
+  percentHint: 'Varje avgift avrundas till hela kronor. Tillägg ändras inte.',
+  direction: 'Ändring',
+  increase: 'Höjning',
+  decrease: 'Sänkning',
+  preview: 'Förhandsgranska',
+  changedCount: 'Ändrade avgifter',
+  unchangedCount: 'Oförändrade',
+  difference: 'Skillnad per månad',
+  setFee: 'Ange månadsavgift',
+  extras: 'Tillägg',
+  extrasHint:
+    'Parkering, förråd och liknande blir egna rader på månadsfakturan. De upphör när hushållet flyttar.',
+  newExtra: 'Nytt tillägg',
+  endExtra: 'Avsluta tillägget',
+  endExtraQuestion: 'Sluta debitera {{description}}?',
+  description: 'Beskrivning',
+  amountPerMonth: 'Belopp per månad',
+  charge: 'Engångsdebitering',
+  sendInvoice: 'Skicka faktura',
+  auditActions: {
+    fee_updated: 'Angav en månadsavgift',
+    fees_imported: 'Importerade månadsavgifter',
+    fees_adjusted: 'Ändrade alla månadsavgifter',
+    fee_extra_created: 'Lade till ett avgiftstillägg',
+    fee_extra_deleted: 'Avslutade ett avgiftstillägg',
+    charge_created: 'Skickade en engångsdebitering',
+    fee_invoices_issued: 'Skickade avgiftsfakturor',
+  },
+  errors: {
+    FEE_MONTH_INVOICED:
+      'Lägenhet {{apartmentNumber}} är redan fakturerad för {{lastInvoicedMonth}}. Välj en senare månad.',
+    FEE_APARTMENT_UNKNOWN: 'Rad {{rowNumber}}: lägenhet {{apartmentNumber}} finns inte.',
+    FEE_OUT_OF_RANGE:
+      'Avgiften för lägenhet {{apartmentNumber}} skulle bli under 3 kr eller över 1 000 000 kr.',
+    TOO_MANY_FEE_EXTRAS: 'En lägenhet kan ha högst {{maxCount}} tillägg.',
+  },
+};
 
 export const feesTranslations = { en, sv };

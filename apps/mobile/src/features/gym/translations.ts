@@ -1,5 +1,57 @@
-const en = { errors: {} };
+const en = {
+  title: 'Gym',
+  pricePerMonth: 'Price per month',
+  priceHint: 'A new price applies from each member’s next invoice, and the members are notified.',
+  noPrice: 'Set a price so that residents can join',
+  notOpen: 'The gym is not open for members yet',
+  notOpenHint: 'You can join when the board has set the price.',
+  setPrice: 'Set the price',
+  offer: 'Join the gym',
+  active: 'You are a member',
+  cancelled: 'Your membership is cancelled',
+  terms:
+    'You get one invoice per calendar month, starting with the month in which you join. Cancel at any time.',
+  memberSince: 'Member since',
+  validUntil: 'Valid until',
+  start: 'Start membership',
+  started: 'Welcome to the gym',
+  resume: 'Resume membership',
+  cancel: 'Cancel membership',
+  cancelQuestion: 'Cancel your gym membership?',
+  cancelHint: 'It is valid for the rest of the month.',
+  members: 'Members',
+  noMembers: 'No members yet',
+  noMembersHint: 'Residents join under Gym on Home.',
+  auditActions: { gym_price_updated: 'Changed the gym price' },
+  errors: { GYM_PRICE_CHANGED: 'The price has changed. Check it and try again.' },
+};
 
-const sv: typeof en = { errors: {} };
+const sv: typeof en = {
+  title: 'Gym',
+  pricePerMonth: 'Pris per månad',
+  priceHint: 'Ett nytt pris gäller från nästa faktura, och de som har gymkort får en avisering.',
+  noPrice: 'Ange ett pris så att de boende kan skaffa gymkort',
+  notOpen: 'Det går inte att skaffa gymkort än',
+  notOpenHint: 'Du kan skaffa ett när styrelsen har angett priset.',
+  setPrice: 'Ange pris',
+  offer: 'Träna i föreningens gym',
+  active: 'Du har gymkort',
+  cancelled: 'Ditt gymkort är uppsagt',
+  terms:
+    'Du får en faktura per kalendermånad, från och med månaden då du börjar. Säg upp när du vill.',
+  memberSince: 'Gymkort sedan',
+  validUntil: 'Gäller till',
+  start: 'Skaffa gymkort',
+  started: 'Välkommen till gymmet',
+  resume: 'Återuppta gymkortet',
+  cancel: 'Säg upp gymkortet',
+  cancelQuestion: 'Vill du säga upp gymkortet?',
+  cancelHint: 'Det gäller månaden ut.',
+  members: 'Har gymkort',
+  noMembers: 'Ingen har gymkort än',
+  noMembersHint: 'De boende skaffar gymkort under Gym på Hem.',
+  auditActions: { gym_price_updated: 'Ändrade gympriset' },
+  errors: { GYM_PRICE_CHANGED: 'Priset har ändrats. Kontrollera det och försök igen.' },
+};
 
 export const gymTranslations = { en, sv };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { chargeOreSchema } from '@brf/contract/billing';
 import { ApiError } from '@brf/contract/errors';
-import { formatAmount, MAX_AMOUNT_ORE, MIN_PRICE_ORE } from '@brf/contract/money';
+import { formatAmount } from '@brf/contract/money';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { publishInvoiceChange, type InvoiceRow } from './invoice-events.ts';
@@ -19,7 +20,7 @@ export async function createInvoice(
   draft: InvoiceIssuer & InvoiceDraft,
 ): Promise<{ id: string }> {
   const amountOre = sumAmounts(draft.lines);
-  if (amountOre < MIN_PRICE_ORE || amountOre > MAX_AMOUNT_ORE) {
+  if (!chargeOreSchema.safeParse(amountOre).success) {
     throw new ApiError('INVOICE_AMOUNT_INVALID', { amountOre });
   }
   const id = randomUUID();

@@ -1,6 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 import { z } from 'zod';
 import type { DatabaseDependencies } from '../../dependencies.ts';
+import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
@@ -72,4 +73,33 @@ export async function updatePaidAmounts(
     ) totals
     where invoices.id = totals.invoice_id
   `.execute(transaction);
+}
+
+export interface ReceivedPayment {
+  id?: string;
+  invoiceId: string;
+  method: 'bank' | 'manual';
+  amountOre: number;
+  paidOn: string;
+}
+
+/** Records money received outside the provider for open, locked invoices, and cancels their pending payments. */
+export async function recordReceivedPayments(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  associationId: string,
+  payments: ReceivedPayment[],
+): Promise<void> {
+  const createdAt = dependencies.clock.now();
+  for (const batch of splitIntoBatches(payments)) {
+    await transaction
+      .insertInto('payments')
+      .values(
+        batch.map((payment) => ({ ...payment, associationId, status: 'succeeded', createdAt })),
+      )
+      .execute();
+  }
+  const invoiceIds = payments.map(({ invoiceId }) => invoiceId);
+  await updatePaidAmounts(transaction, invoiceIds);
+  await cancelPendingPayments(transaction, dependencies, invoiceIds);
 }

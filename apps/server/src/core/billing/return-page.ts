@@ -17,6 +17,8 @@ export function registerReturnPage(app: FastifyInstance): void {
     const language = getPageLanguage(request);
     const texts = billingTranslations[language].returnPage;
     const bodyHtml = renderReturnPage({ texts, appUrl: APP_URL_PREFIX });
+    // The app link closes the in-app browser. The button is for browsers that block the refresh.
+    reply.header('refresh', `0; url=${APP_URL_PREFIX}`);
     return sendPage(reply, { language, title: texts.title, bodyHtml });
   });
 }

@@ -1,3 +1,12 @@
 import type { Dependencies } from '../../dependencies.ts';
+import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
+import { issueAllFeeInvoices } from './fee-run.ts';
 
-export async function registerFeesJobs(_dependencies: Dependencies): Promise<void> {}
+/** The run on the 1st issues next month's invoices. Later runs issue those that are missing. */
+export const issueFeeInvoicesJob = defineScheduledJob('issue-fee-invoices', '0 8 * * *');
+
+export async function registerFeesJobs(dependencies: Dependencies): Promise<void> {
+  await dependencies.jobQueue.registerScheduledJob(issueFeeInvoicesJob, () =>
+    issueAllFeeInvoices(dependencies),
+  );
+}

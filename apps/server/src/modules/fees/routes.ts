@@ -1,4 +1,55 @@
+import { buffer } from 'node:stream/consumers';
+import {
+  adjustFeesEndpoint,
+  createChargeEndpoint,
+  createFeeExtraEndpoint,
+  deleteFeeExtraEndpoint,
+  getApartmentFeesEndpoint,
+  getFeeScheduleEndpoint,
+  importFeesEndpoint,
+  issueFeeInvoicesEndpoint,
+  listApartmentFeesEndpoint,
+  setApartmentFeeEndpoint,
+} from '@brf/contract/fees';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
+import { createCharge } from './create-charge.ts';
+import { getFeeSchedule } from './fee-drafts.ts';
+import { createFeeExtra, deleteFeeExtra } from './fee-extras.ts';
+import { adjustFees, setApartmentFee } from './fee-rates.ts';
+import { issueFeeInvoices } from './fee-run.ts';
+import { importFees } from './import-fees.ts';
+import { getApartmentFees, listApartmentFees } from './read-fees.ts';
 
-export function registerFeesRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function registerFeesRoutes(router: Router, dependencies: Dependencies): void {
+  router.registerRoute(getFeeScheduleEndpoint, ({ actor }) => getFeeSchedule(dependencies, actor));
+  router.registerRoute(listApartmentFeesEndpoint, ({ actor, input }) =>
+    listApartmentFees(dependencies, actor, input),
+  );
+  router.registerRoute(getApartmentFeesEndpoint, ({ actor, input }) =>
+    getApartmentFees(dependencies, actor, input.apartmentId),
+  );
+
+  router.registerRoute(setApartmentFeeEndpoint, ({ actor, input }) =>
+    setApartmentFee(dependencies, actor, input),
+  );
+  router.registerUploadRoute(importFeesEndpoint, async ({ actor, input, upload }) =>
+    importFees(dependencies, actor, await buffer(upload), input.mode),
+  );
+  router.registerRoute(adjustFeesEndpoint, ({ actor, input }) =>
+    adjustFees(dependencies, actor, input),
+  );
+  router.registerRoute(createFeeExtraEndpoint, ({ actor, input }) =>
+    createFeeExtra(dependencies, actor, input),
+  );
+  router.registerRoute(deleteFeeExtraEndpoint, ({ actor, input }) =>
+    deleteFeeExtra(dependencies, actor, input.extraId),
+  );
+
+  router.registerRoute(createChargeEndpoint, ({ actor, input }) =>
+    createCharge(dependencies, actor, input),
+  );
+  router.registerRoute(issueFeeInvoicesEndpoint, ({ actor }) =>
+    issueFeeInvoices(dependencies, actor),
+  );
+}

@@ -1,0 +1,127 @@
+import {
+  downloadNoticesEndpoint,
+  getMonthOverviewEndpoint,
+  type MonthOverview,
+} from '@brf/contract/accounting';
+import { formatAmount } from '@brf/contract/money';
+import { useNavigation } from '@react-navigation/native';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Landmark from 'lucide-react-native/icons/landmark';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Printer from 'lucide-react-native/icons/printer';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Button } from '../../ui/button.tsx';
+import { DetailRow } from '../../ui/detail-row.tsx';
+import { Card } from '../../ui/layout.tsx';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { ProgressBar } from '../../ui/progress-bar.tsx';
+import { QueryView } from '../../ui/query-view.tsx';
+import { ScrollScreen } from '../../ui/scroll-screen.tsx';
+import { MonthStepper } from '../billing/month-stepper.tsx';
+import { useOpenFile } from '../files/use-open-file.ts';
+
+interface OverviewProps {
+  month: string;
+  overview: MonthOverview;
+}
+
+function MonthTotals({ month, overview }: OverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { invoicedOre, paidOre, overdueOre, paidCount, invoiceCount } = overview;
+  return (
+    <Card>
+      <DetailRow isTotal label={t('accounting.invoiced')} value={formatAmount(invoicedOre)} />
+      <DetailRow label={t('accounting.paid')} value={formatAmount(paidOre)} valueColour="primary" />
+      <DetailRow
+        label={t('accounting.overdue')}
+        value={formatAmount(overdueOre)}
+        valueColour={overdueOre > 0 ? 'danger' : 'text'}
+      />
+      {invoiceCount > 0 && (
+        <ProgressBar
+          label={t('accounting.paidProgress', { paidCount, invoiceCount })}
+          fraction={paidCount / invoiceCount}
+        />
+      )}
+      <Button
+        label={t('accounting.showInvoices')}
+        onPress={() => navigation.navigate('AssociationInvoices', { month, filter: 'all' })}
+      />
+    </Card>
+  );
+}
+
+function TreasurerMenu({ month, overview }: OverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openNotices = useOpenFile(downloadNoticesEndpoint);
+  const { failedTransferCount, reviewItemCount } = overview;
+  return (
+    <ListGroup>
+      {failedTransferCount > 0 && (
+        <ListRow
+          icon={TriangleAlert}
+          tone="danger"
+          title={t('accounting.transfers.title')}
+          trailing={<Badge tone="danger" label={String(failedTransferCount)} />}
+          onPress={() => navigation.navigate('FailedTransfers')}
+        />
+      )}
+      <ListRow
+        icon={Landmark}
+        title={t('accounting.bankImport.title')}
+        onPress={() => navigation.navigate('ImportBankFile')}
+      />
+      <ListRow
+        icon={ListChecks}
+        title={t('accounting.review.title')}
+        trailing={
+          reviewItemCount > 0 ? <Badge tone="warning" label={String(reviewItemCount)} /> : undefined
+        }
+        onPress={() => navigation.navigate('ReviewItems')}
+      />
+      <ListRow
+        icon={ClockAlert}
+        title={t('accounting.allOverdue')}
+        onPress={() => navigation.navigate('AssociationInvoices', { filter: 'overdue' })}
+      />
+      <ListRow
+        icon={Printer}
+        title={t('accounting.notices')}
+        subtitle={t('accounting.noticesHint')}
+        onPress={() => openNotices({ month }, `${t('accounting.notices')} ${month}.pdf`)}
+      />
+      <ListRow
+        icon={FileSpreadsheet}
+        title={t('accounting.export.title')}
+        onPress={() => navigation.navigate('ExportAccounts')}
+      />
+    </ListGroup>
+  );
+}
+
+export function AccountingScreen(): ReactNode {
+  const { getToday } = useFormatters();
+  const [month, setMonth] = useState(() => getToday().slice(0, 7));
+  const query = useEndpointQuery(getMonthOverviewEndpoint, { month });
+  return (
+    <ScrollScreen onRefresh={query.refetch}>
+      <MonthStepper month={month} onChange={setMonth} />
+      <QueryView query={query}>
+        {(overview) => (
+          <>
+            <MonthTotals month={month} overview={overview} />
+            <TreasurerMenu month={month} overview={overview} />
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}

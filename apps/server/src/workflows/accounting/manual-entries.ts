@@ -1,0 +1,93 @@
+import type { recordPaymentEndpoint, voidInvoiceEndpoint } from '@brf/contract/accounting';
+import { getRemainingOre, isPayableByBank } from '@brf/contract/billing';
+import type { ParsedInput } from '@brf/contract/endpoint';
+import { ApiError } from '@brf/contract/errors';
+import { formatAmount } from '@brf/contract/money';
+import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
+import { publishInvoiceChange, type InvoiceRow } from '../../core/billing/invoice-events.ts';
+import { getInvoiceForUpdate, voidInvoice } from '../../core/billing/invoices.ts';
+import { recordReceivedPayments } from '../../core/billing/payments.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
+import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { addInvoiceToReview } from './review-items.ts';
+
+async function getBankInvoiceForUpdate(
+  transaction: Transaction,
+  actor: MemberActor,
+  invoiceId: string,
+): Promise<InvoiceRow> {
+  const invoice = await getInvoiceForUpdate(transaction, invoiceId);
+  if (invoice.payeeId !== actor.associationId) {
+    throw new ApiError('NOT_FOUND', { invoiceId });
+  }
+  if (!isPayableByBank(invoice.kind)) {
+    throw new ApiError('INVOICE_NOT_PAYABLE_BY_BANK', { invoiceId, kind: invoice.kind });
+  }
+  return invoice;
+}
+
+function assertOpen({ id, status }: InvoiceRow): void {
+  if (status !== 'open') {
+    throw new ApiError('INVOICE_NOT_OPEN', { invoiceId: id, status });
+  }
+}
+
+export async function recordManualPayment(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  payment: ParsedInput<typeof recordPaymentEndpoint>,
+): Promise<void> {
+  const { id, invoiceId, amountOre, paidOn } = payment;
+  if (paidOn > actor.today) {
+    throw new ApiError('INVALID_INPUT', { paidOn, maxDate: actor.today });
+  }
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const invoice = await getBankInvoiceForUpdate(transaction, actor, invoiceId);
+    const existingPayment = await transaction
+      .selectFrom('payments')
+      .select('invoiceId')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (existingPayment?.invoiceId === invoiceId) {
+      return;
+    }
+    if (existingPayment !== undefined) {
+      throw new ApiError('NOT_FOUND', { id });
+    }
+    assertOpen(invoice);
+    if (amountOre > getRemainingOre(invoice)) {
+      throw new ApiError('PAYMENT_EXCEEDS_REMAINDER', {
+        maxAmount: formatAmount(getRemainingOre(invoice)),
+      });
+    }
+
+    await recordReceivedPayments(transaction, dependencies, actor.associationId, [
+      { ...payment, method: 'manual' },
+    ]);
+    const subject = `${invoice.invoiceNumber}, ${formatAmount(amountOre)}`;
+    await recordAuditEvent(transaction, dependencies.clock, actor, 'payment_recorded', subject);
+    await publishInvoiceChange(transaction, invoice);
+  });
+}
+
+export async function voidInvoiceManually(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  { invoiceId, reason }: ParsedInput<typeof voidInvoiceEndpoint>,
+): Promise<void> {
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const invoice = await getBankInvoiceForUpdate(transaction, actor, invoiceId);
+    if (invoice.status === 'void') {
+      return;
+    }
+    assertOpen(invoice);
+
+    await voidInvoice(transaction, dependencies, invoiceId, reason);
+    if (invoice.paidOre > 0) {
+      await addInvoiceToReview(transaction, invoice, 'invoice_void', actor.today);
+    }
+    const subject = `${invoice.invoiceNumber}, ${reason}`;
+    await recordAuditEvent(transaction, dependencies.clock, actor, 'invoice_voided', subject);
+  });
+}

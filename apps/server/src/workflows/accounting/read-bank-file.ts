@@ -1,0 +1,123 @@
+import { hash } from 'node:crypto';
+import { ApiError } from '@brf/contract/errors';
+import { sumAmounts } from '../../core/billing/issue-invoices.ts';
+import { parseCamtEntries, type CamtEntry, type CamtTransaction } from './camt-document.ts';
+
+export interface PaymentShare {
+  reference: string;
+  amountOre: number;
+}
+
+export interface BankPayment {
+  /** The same in every file that reports the payment. */
+  fingerprint: string;
+  amountOre: number;
+  bookedOn: string;
+  payerName: string;
+  isReversal: boolean;
+  /** As the file states them. They may not add up to `amountOre`. */
+  shares: PaymentShare[];
+}
+
+interface ReportedPayment extends Omit<BankPayment, 'fingerprint'> {
+  transactionReference: string | undefined;
+  entryReference: string | undefined;
+}
+
+export interface BankFile {
+  payments: BankPayment[];
+  ignoredCount: number;
+}
+
+function readShares({ RmtInf }: CamtTransaction, amountOre: number): PaymentShare[] {
+  const shares = (RmtInf?.Strd ?? []).map(({ CdtrRefInf, RfrdDocInf, RfrdDocAmt }) => ({
+    reference: CdtrRefInf?.Ref ?? RfrdDocInf?.[0]?.Nb ?? '',
+    amountOre: (RfrdDocAmt?.RmtdAmt?.ore ?? 0) - (RfrdDocAmt?.CdtNoteAmt?.ore ?? 0),
+  }));
+  // A credit note is a share of its own, which subtracts from the share with the same reference.
+  const sharesByReference = Map.groupBy(
+    shares.filter((share) => share.reference !== '' || share.amountOre !== 0),
+    ({ reference }) => reference,
+  );
+  if (sharesByReference.size > 1) {
+    return [...sharesByReference].map(([reference, group]) => ({
+      reference,
+      amountOre: sumAmounts(group),
+    }));
+  }
+  const [reference] = sharesByReference.keys();
+  return [{ reference: reference || (RmtInf?.Ustrd?.join(' ') ?? ''), amountOre }];
+}
+
+function readPayments(entry: CamtEntry, entryNumber: number): ReportedPayment[] {
+  const bookedOn = entry.BookgDt ?? entry.ValDt;
+  if (bookedOn === undefined) {
+    throw new ApiError('BANK_FILE_INVALID', { entryNumber, element: 'BookgDt' });
+  }
+  const entryFields = {
+    bookedOn,
+    isReversal: entry.RvslInd,
+    entryReference: entry.AcctSvcrRef ?? entry.NtryRef,
+  };
+  const transactions = entry.NtryDtls.flatMap(({ TxDtls }) => TxDtls);
+  const payments = transactions.map((transaction) => {
+    // The only transaction of an entry can omit its amount, or state it in the payer's currency.
+    const amount =
+      transactions.length === 1 ? entry.Amt : (transaction.Amt ?? transaction.AmtDtls?.TxAmt?.Amt);
+    const amountOre = amount?.ore ?? 0;
+    const payer = transaction.RltdPties?.Dbtr;
+    return {
+      ...entryFields,
+      amountOre,
+      payerName: payer?.Nm ?? payer?.Pty?.Nm ?? '',
+      transactionReference: transaction.Refs?.AcctSvcrRef,
+      shares: readShares(transaction, amountOre),
+    };
+  });
+  if (sumAmounts(payments) === entry.Amt.ore) {
+    return payments;
+  }
+  // The details are missing or contradict the booked amount, so the entry is one payment to review.
+  const shares = payments.flatMap((payment) => payment.shares);
+  return [
+    {
+      ...entryFields,
+      amountOre: entry.Amt.ore,
+      payerName: '',
+      transactionReference: undefined,
+      shares,
+    },
+  ];
+}
+
+/** Equal payments without a bank reference of their own are told apart by their order in the file. */
+function addFingerprints(payments: ReportedPayment[]): BankPayment[] {
+  const occurrenceCounts = new Map<string, number>();
+  return payments.map(({ transactionReference, entryReference, ...payment }) => {
+    const key = JSON.stringify([
+      transactionReference || entryReference,
+      payment.bookedOn,
+      payment.isReversal,
+      payment.amountOre,
+      payment.shares.map(({ reference }) => reference),
+    ]);
+    const occurrence = transactionReference ? 1 : (occurrenceCounts.get(key) ?? 0) + 1;
+    occurrenceCounts.set(key, occurrence);
+    return { ...payment, fingerprint: hash('sha256', `${key}${occurrence}`) };
+  });
+}
+
+/** Reads the booked SEK credits and reversals, and counts the other entries. */
+export function readBankFile(content: Buffer): BankFile {
+  const entries = parseCamtEntries(content);
+  const acceptedEntries = [...entries.entries()].filter(
+    ([, { Sts, Amt, CdtDbtInd, RvslInd }]) =>
+      Sts === 'BOOK' && Amt.currency === 'SEK' && (CdtDbtInd === 'CRDT' || RvslInd),
+  );
+  return {
+    payments: addFingerprints(
+      acceptedEntries.flatMap(([index, entry]) => readPayments(entry, index + 1)),
+    ),
+    ignoredCount: entries.length - acceptedEntries.length,
+  };
+}
