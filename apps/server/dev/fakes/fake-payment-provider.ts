@@ -20,7 +20,9 @@ import { FakeService } from './fake-service.ts';
 
 const DELAYED_CARD_DELAY_MS = 15_000;
 
-export interface LedgerEntry {
+type PaymentEvent = { reference: string } & Partial<ProviderPayment>;
+
+interface LedgerEntry {
   id: string;
   type: 'charge' | 'refund' | 'payout' | 'payoutReversal';
   paymentReference: string;
@@ -141,20 +143,24 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
     }
   }
 
-  async sendWebhook(event: { reference: string } & Partial<ProviderPayment>): Promise<void> {
+  createWebhook(event: PaymentEvent): { payload: string; headers: Record<string, string> } {
     const eventId = randomUUID();
     const time = new Date();
     const payload = JSON.stringify(event);
+    const headers = {
+      'content-type': 'application/json',
+      'webhook-id': eventId,
+      'webhook-timestamp': String(Math.floor(time.getTime() / 1000)),
+      'webhook-signature': this.#webhook.sign(eventId, time, payload),
+    };
+    return { payload, headers };
+  }
+
+  async sendWebhook(event: PaymentEvent): Promise<void> {
     await this.#app?.inject({
       method: 'POST',
       url: PAYMENT_WEBHOOK_PATH,
-      headers: {
-        'content-type': 'application/json',
-        'webhook-id': eventId,
-        'webhook-timestamp': String(Math.floor(time.getTime() / 1000)),
-        'webhook-signature': this.#webhook.sign(eventId, time, payload),
-      },
-      payload,
+      ...this.createWebhook(event),
     });
   }
 

@@ -2,6 +2,7 @@ import {
   confirmPaymentEndpoint,
   getInvoiceEndpoint,
   getPaymentSettingsEndpoint,
+  listInvoicesEndpoint,
   startAssociationOnboardingEndpoint,
   startPaymentEndpoint,
 } from '@brf/contract/billing';
@@ -64,6 +65,12 @@ export async function payTestInvoice(member: Payer, invoiceId: string) {
 
 export function getTestInvoice(member: Payer, invoiceId: string) {
   return member.apiClient.callEndpoint(getInvoiceEndpoint, { invoiceId });
+}
+
+/** Returns the open invoices, by due date. */
+export async function listTestInvoices(member: Payer) {
+  const { items } = await member.apiClient.callEndpoint(listInvoicesEndpoint, { filter: 'open' });
+  return items;
 }
 
 /** Returns the money that the fake provider has moved for one payment, in order. */

@@ -1,0 +1,130 @@
+import {
+  downloadInvoiceEndpoint,
+  getPaymentSettingsEndpoint,
+  startAssociationOnboardingEndpoint,
+  updateBankgiroEndpoint,
+} from '@brf/contract/billing';
+import { getHomeEndpoint } from '@brf/contract/home';
+import { expect, test } from 'vitest';
+import { createPurchaseInvoice } from '../../../test/billing-operations.ts';
+import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import {
+  getTestInvoice,
+  listTestInvoices,
+  payTestInvoice,
+} from '../../../test/factories/billing.ts';
+import {
+  createTestCharge,
+  createTestFeeInvoice,
+  createTestFeePayer,
+} from '../../../test/factories/fees.ts';
+import {
+  createTestAssociation,
+  createTestHouseholdMember,
+  createTestResident,
+} from '../../../test/factories/members.ts';
+import { listTestNotifications } from '../../../test/factories/notifications.ts';
+import { readPdfPages } from '../../../test/read-pdf.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { sendOverdueRemindersJob } from './jobs.ts';
+import { createOcr } from './ocr.ts';
+
+const server = await setUpTestServer();
+
+test('an OCR reference ends with its length digit and check digit', () => {
+  expect(createOcr('1234567890')).toBe('123456789023');
+});
+
+test('a fee is visible to the whole household and a purchase only to its buyer', async () => {
+  const { resident, invoiceId } = await createTestFeeInvoice();
+  await createPurchaseInvoice(server, resident);
+
+  const partner = await createTestHouseholdMember(resident);
+
+  expect(await listTestInvoices(resident)).toHaveLength(2);
+  expect(await listTestInvoices(partner)).toMatchObject([{ id: invoiceId }]);
+});
+
+test('concurrent invoices of one payee are numbered without gaps', async () => {
+  const resident = await createTestFeePayer();
+
+  await Promise.all(Array.from({ length: 5 }, () => createTestCharge(resident)));
+
+  const invoices = await listTestInvoices(resident);
+  expect(new Set(invoices.map(({ invoiceNumber }) => invoiceNumber))).toEqual(
+    new Set([1, 2, 3, 4, 5]),
+  );
+});
+
+test('a purchase has its own payee’s numbering and no OCR reference', async () => {
+  const { resident } = await createTestFeeInvoice();
+
+  const invoiceId = await createPurchaseInvoice(server, resident);
+
+  expect(await getTestInvoice(resident, invoiceId)).toMatchObject({
+    invoiceNumber: 1,
+    ocr: null,
+    payeeName: 'Nils Berg',
+  });
+});
+
+test('rejects an invoice under 3 kr', async () => {
+  const lines = [{ description: 'Pencil', amountOre: 299 }];
+
+  const response = createPurchaseInvoice(server, await createTestResident(), { lines });
+
+  await expect(response).rejects.toMatchObject({ code: 'INVOICE_AMOUNT_INVALID' });
+});
+
+test('Home lists only open invoices', async () => {
+  const { resident, invoiceId } = await createTestFeeInvoice();
+  await payTestInvoice(resident, (await createTestCharge(resident)).id);
+
+  const home = await resident.apiClient.callEndpoint(getHomeEndpoint, {});
+
+  expect(home.invoices).toMatchObject([{ id: invoiceId, amountOre: 420_000 }]);
+});
+
+test('a receipt names the payee, the month and the payment', async () => {
+  const { resident, invoiceId } = await createTestFeeInvoice();
+  await payTestInvoice(resident, invoiceId);
+
+  const { content } = await resident.apiClient.downloadFile(downloadInvoiceEndpoint, { invoiceId });
+
+  const [page] = await readPdfPages(content);
+  expect(page).toMatch(/Receipt\sBrf Test\sMonthly fee March 2027/);
+  expect(page).toMatch(/Paid in the app 2027-02-01/);
+});
+
+test.each([
+  { time: '2027-02-28T22:59:00Z', expectedCount: 0 },
+  { time: '2027-03-01T09:00:00Z', expectedCount: 1 },
+])('two reminder runs at $time send $expectedCount', async ({ time, expectedCount }) => {
+  const { resident } = await createTestFeeInvoice();
+  await setServerTime(time);
+
+  await runScheduledJob(sendOverdueRemindersJob);
+  await runScheduledJob(sendOverdueRemindersJob);
+
+  const notifications = await listTestNotifications(resident);
+  expect(notifications.filter(({ title }) => title.includes('reminder'))).toHaveLength(
+    expectedCount,
+  );
+});
+
+test('opening the onboarding page does not complete the onboarding', async () => {
+  const { admin } = await createTestAssociation();
+
+  await admin.apiClient.callEndpoint(startAssociationOnboardingEndpoint, {});
+
+  const settings = await admin.apiClient.callEndpoint(getPaymentSettingsEndpoint, {});
+  expect(settings.onboardingStatus).toBe('started');
+});
+
+test('rejects a bankgiro number with a wrong check digit', async () => {
+  const { admin } = await createTestAssociation();
+
+  const response = admin.apiClient.callEndpoint(updateBankgiroEndpoint, { bankgiro: '999-9995' });
+
+  await expect(response).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+});

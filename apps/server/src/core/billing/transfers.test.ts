@@ -1,0 +1,144 @@
+import { retryTransferEndpoint } from '@brf/contract/accounting';
+import { pino } from 'pino';
+import { expect, test } from 'vitest';
+import { callBilling, createPurchaseInvoice } from '../../../test/billing-operations.ts';
+import { runJobs } from '../../../test/control-client.ts';
+import { failTestTransfers } from '../../../test/factories/accounting.ts';
+import {
+  getTestInvoice,
+  listTestLedgerEntries,
+  startTestPayment,
+  submitTestCard,
+} from '../../../test/factories/billing.ts';
+import { createTestResident } from '../../../test/factories/members.ts';
+import { listTestNotifications } from '../../../test/factories/notifications.ts';
+import { countResults } from '../../../test/results.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { refundInvoice, requestPayout, voidOrRefundInvoice } from './invoices.ts';
+import { registerBillingJobs } from './jobs.ts';
+import { executeTransfer } from './transfers.ts';
+
+const server = await setUpTestServer({ logger: pino({ level: 'silent' }) });
+
+async function createPaidPurchase() {
+  const buyer = await createTestResident();
+  const invoiceId = await createPurchaseInvoice(server, buyer);
+  const url = await startTestPayment(buyer, invoiceId);
+  await submitTestCard(url);
+  return { buyer, admin: buyer.association.admin, invoiceId, url };
+}
+
+/** Returns the ledger without the charge. */
+async function listTransfers(url: string) {
+  return (await listTestLedgerEntries(url)).slice(1);
+}
+
+test('a seller is not paid out before the module requests it', async () => {
+  const { url } = await createPaidPurchase();
+
+  await runJobs();
+
+  expect(await listTransfers(url)).toEqual([]);
+});
+
+test('a payout that is requested twice is sent once, net of refunds', async () => {
+  const { invoiceId, url } = await createPaidPurchase();
+  await callBilling(server, refundInvoice, invoiceId, 10_000);
+  await runJobs();
+
+  await callBilling(server, requestPayout, invoiceId);
+  await callBilling(server, requestPayout, invoiceId);
+  await runJobs();
+
+  expect(await listTransfers(url)).toEqual([
+    { type: 'refund', amountOre: 10_000 },
+    { type: 'payout', amountOre: 40_000 },
+  ]);
+});
+
+test('a refund after a payout reverses that part of it', async () => {
+  const { invoiceId, url } = await createPaidPurchase();
+  await callBilling(server, requestPayout, invoiceId);
+  await runJobs();
+
+  await callBilling(server, refundInvoice, invoiceId, 10_000);
+  await runJobs();
+
+  expect(await listTransfers(url)).toContainEqual({ type: 'payoutReversal', amountOre: 10_000 });
+});
+
+test('concurrent refunds never total more than was paid', async () => {
+  const { invoiceId } = await createPaidPurchase();
+
+  const results = await countResults(
+    Array.from({ length: 4 }, () => callBilling(server, refundInvoice, invoiceId, 20_000)),
+  );
+
+  expect(results).toEqual({ OK: 2, REFUND_TOO_LARGE: 2 });
+});
+
+test('voidOrRefundInvoice refunds a paid invoice once', async () => {
+  const { buyer, invoiceId, url } = await createPaidPurchase();
+
+  await callBilling(server, voidOrRefundInvoice, invoiceId);
+  await callBilling(server, voidOrRefundInvoice, invoiceId);
+  await runJobs();
+
+  expect(await listTransfers(url)).toEqual([{ type: 'refund', amountOre: 50_000 }]);
+  expect(await getTestInvoice(buyer, invoiceId)).toMatchObject({ status: 'refunded' });
+});
+
+test('a queued refund and payout survive a restart of the workers', async () => {
+  const { invoiceId, url } = await createPaidPurchase();
+  await callBilling(server, refundInvoice, invoiceId, 10_000);
+  await callBilling(server, requestPayout, invoiceId);
+  await server.dependencies.jobQueue.stop();
+
+  await server.dependencies.jobQueue.start();
+  await registerBillingJobs(server.dependencies);
+  await runJobs();
+
+  expect((await listTransfers(url)).map(({ type }) => type).toSorted()).toEqual([
+    'payout',
+    'refund',
+  ]);
+});
+
+test('a refund that two workers execute is sent once', async () => {
+  const { buyer, invoiceId, url } = await createPaidPurchase();
+  await callBilling(server, refundInvoice, invoiceId, 10_000);
+  const { refunds } = await getTestInvoice(buyer, invoiceId);
+
+  await Promise.all(
+    [...refunds, ...refunds].map(({ id }) =>
+      executeTransfer(server.dependencies, id, { isLastAttempt: false }),
+    ),
+  );
+
+  expect(await listTransfers(url)).toEqual([{ type: 'refund', amountOre: 10_000 }]);
+});
+
+test('a refund that finally fails is shown to the admin, without the purchase', async () => {
+  const { admin, invoiceId } = await createPaidPurchase();
+  await callBilling(server, voidOrRefundInvoice, invoiceId);
+
+  const failedTransfers = await failTestTransfers(admin);
+
+  expect(failedTransfers).toMatchObject([
+    { kind: 'refund', amountOre: 50_000, invoiceNumber: null },
+  ]);
+  expect(await listTestNotifications(admin)).toMatchObject([
+    { title: 'A refund or payout failed' },
+  ]);
+});
+
+test('the admin’s retry sends a failed payout', async () => {
+  const { admin, invoiceId, url } = await createPaidPurchase();
+  await callBilling(server, requestPayout, invoiceId);
+  const [transfer] = await failTestTransfers(admin);
+
+  await admin.apiClient.callEndpoint(retryTransferEndpoint, { transferId: String(transfer?.id) });
+  await runJobs();
+
+  expect(await listTransfers(url)).toEqual([{ type: 'payout', amountOre: 50_000 }]);
+});

@@ -1,0 +1,109 @@
+import {
+  cancelGymSubscriptionEndpoint,
+  getGymEndpoint,
+  listGymSubscribersEndpoint,
+  setGymPriceEndpoint,
+  startGymSubscriptionEndpoint,
+} from '@brf/contract/gym';
+import { expect, test } from 'vitest';
+import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { listTestInvoices } from '../../../test/factories/billing.ts';
+import { createTestGymResident, startTestGymSubscription } from '../../../test/factories/gym.ts';
+import { setTestModuleEnabled } from '../../../test/factories/members.ts';
+import { listTestNotifications } from '../../../test/factories/notifications.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { issueAllGymInvoices } from './gym-invoices.ts';
+import { issueGymInvoicesJob } from './jobs.ts';
+
+const { dependencies } = await setUpTestServer();
+
+async function createSubscriber() {
+  const resident = await createTestGymResident();
+  await startTestGymSubscription(resident);
+  return resident;
+}
+
+async function runMarchJob() {
+  await setServerTime('2027-03-01T08:10:00Z');
+  await runScheduledJob(issueGymInvoicesJob);
+}
+
+test('starting a subscription invoices the current month', async () => {
+  const resident = await createSubscriber();
+
+  expect(await listTestInvoices(resident)).toMatchObject([
+    { kind: 'gym', month: '2027-02', amountOre: 15_000, ocr: expect.stringMatching(/^\d+$/) },
+  ]);
+});
+
+test('concurrent runs invoice a new month once', async () => {
+  const resident = await createSubscriber();
+  await setServerTime('2027-03-01T08:10:00Z');
+
+  await Promise.all([issueAllGymInvoices(dependencies), issueAllGymInvoices(dependencies)]);
+
+  expect(await listTestInvoices(resident)).toMatchObject([
+    { month: '2027-02' },
+    { month: '2027-03' },
+  ]);
+});
+
+test('a cancelled subscription is listed as valid until the end of the month', async () => {
+  const resident = await createSubscriber();
+
+  await resident.apiClient.callEndpoint(cancelGymSubscriptionEndpoint, {});
+
+  const { items } = await resident.association.admin.apiClient.callEndpoint(
+    listGymSubscribersEndpoint,
+    {},
+  );
+  expect(items).toMatchObject([{ name: resident.name, validUntil: '2027-02-28' }]);
+});
+
+test('a cancelled subscription ends without another invoice', async () => {
+  const resident = await createSubscriber();
+  await resident.apiClient.callEndpoint(cancelGymSubscriptionEndpoint, {});
+
+  await runMarchJob();
+
+  expect(await listTestInvoices(resident)).toHaveLength(1);
+  expect(await resident.apiClient.callEndpoint(getGymEndpoint, {})).toMatchObject({
+    subscription: null,
+  });
+});
+
+test('resuming in the same month issues no second invoice', async () => {
+  const resident = await createSubscriber();
+  await resident.apiClient.callEndpoint(cancelGymSubscriptionEndpoint, {});
+
+  await startTestGymSubscription(resident);
+
+  expect(await listTestInvoices(resident)).toHaveLength(1);
+});
+
+test('nothing is invoiced while the module is disabled', async () => {
+  const resident = await createSubscriber();
+  await setTestModuleEnabled(resident.association.admin, 'gym', false);
+
+  await runMarchJob();
+
+  expect(await listTestInvoices(resident)).toHaveLength(1);
+});
+
+test('rejects a start at another price than the current one', async () => {
+  const resident = await createTestGymResident();
+
+  const response = resident.apiClient.callEndpoint(startGymSubscriptionEndpoint, { priceOre: 300 });
+
+  await expect(response).rejects.toMatchObject({ code: 'GYM_PRICE_CHANGED' });
+});
+
+test('subscribers are notified of a new price', async () => {
+  const resident = await createSubscriber();
+
+  await resident.association.admin.apiClient.callEndpoint(setGymPriceEndpoint, {
+    priceOre: 20_000,
+  });
+
+  expect((await listTestNotifications(resident))[0]?.body).toMatch(/200,00\skr/);
+});

@@ -1,0 +1,27 @@
+import * as billing from '@brf/contract/billing';
+import { createTestFeeInvoice } from '../../factories/fees.ts';
+import { setTestModuleEnabled, type TestResident } from '../../factories/members.ts';
+import { defineCase } from '../authorisation-case.ts';
+
+export async function createInvoiceInput(owner: TestResident) {
+  await setTestModuleEnabled(owner, 'fees', true);
+  const { invoiceId } = await createTestFeeInvoice(owner);
+  return { invoiceId };
+}
+
+const ownInvoice = {
+  access: 'resident',
+  isPrivate: true,
+  createInput: createInvoiceInput,
+} as const;
+
+export const cases = [
+  defineCase(billing.listInvoicesEndpoint, { access: 'resident' }),
+  defineCase(billing.getInvoiceEndpoint, ownInvoice),
+  defineCase(billing.downloadInvoiceEndpoint, ownInvoice),
+  defineCase(billing.startPaymentEndpoint, ownInvoice),
+  defineCase(billing.confirmPaymentEndpoint, ownInvoice),
+  defineCase(billing.getPaymentSettingsEndpoint, { access: 'admin' }),
+  defineCase(billing.updateBankgiroEndpoint, { access: 'admin' }),
+  defineCase(billing.startAssociationOnboardingEndpoint, { access: 'admin' }),
+];

@@ -1,0 +1,10 @@
+import * as gym from '@brf/contract/gym';
+import { defineCase } from '../authorisation-case.ts';
+
+export const cases = [
+  defineCase(gym.getGymEndpoint, { access: 'resident', module: 'gym' }),
+  defineCase(gym.startGymSubscriptionEndpoint, { access: 'household', module: 'gym' }),
+  defineCase(gym.cancelGymSubscriptionEndpoint, { access: 'household', module: 'gym' }),
+  defineCase(gym.setGymPriceEndpoint, { access: 'admin', module: 'gym' }),
+  defineCase(gym.listGymSubscribersEndpoint, { access: 'admin', module: 'gym' }),
+];

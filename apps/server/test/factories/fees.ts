@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { addMonths } from '@brf/contract/dates';
+import {
+  createChargeEndpoint,
+  createFeeExtraEndpoint,
+  getFeeScheduleEndpoint,
+  issueFeeInvoicesEndpoint,
+  setApartmentFeeEndpoint,
+} from '@brf/contract/fees';
+import { getTestInvoice, listTestInvoices, onboardTestAssociation } from './billing.ts';
+import { createTestAssociation, createTestResident, type TestResident } from './members.ts';
+
+type ApartmentOwner = Pick<TestResident, 'association' | 'apartment'>;
+
+/** Creates a resident of a new association that has the fees module. */
+export async function createTestFeePayer(fields?: Parameters<typeof createTestResident>[1]) {
+  return createTestResident(await createTestAssociation({ modules: ['fees'] }), fields);
+}
+
+export async function setTestFee(
+  { association, apartment }: ApartmentOwner,
+  { amountOre = 420_000, startMonth = '2020-01' } = {},
+) {
+  await association.admin.apiClient.callEndpoint(setApartmentFeeEndpoint, {
+    apartmentId: apartment.id,
+    amountOre,
+    startMonth,
+  });
+}
+
+export async function createTestFeeExtra({ association, apartment }: ApartmentOwner) {
+  const extra = {
+    id: randomUUID(),
+    apartmentId: apartment.id,
+    description: 'Parking',
+    amountOre: 45_000,
+    startMonth: '2020-01',
+  };
+  await association.admin.apiClient.callEndpoint(createFeeExtraEndpoint, extra);
+  return extra;
+}
+
+/** Issues next month's fee of 4,200 kr, payable in the app unless `isOnboarded` is false. */
+export async function createTestFeeInvoice(
+  existingResident?: TestResident,
+  { isOnboarded = true } = {},
+) {
+  const resident = existingResident ?? (await createTestFeePayer());
+  const { admin } = resident.association;
+  if (isOnboarded) {
+    await onboardTestAssociation(resident.association);
+  }
+  await setTestFee(resident);
+  await admin.apiClient.callEndpoint(issueFeeInvoicesEndpoint, {});
+  const [invoice] = await listTestInvoices(resident);
+  if (invoice === undefined) {
+    throw new Error(`Apartment ${resident.apartment.id} got no fee invoice`);
+  }
+  return { resident, admin, invoiceId: invoice.id, ocr: String(invoice.ocr) };
+}
+
+export async function createTestCharge(
+  resident: TestResident,
+  { description = 'Extra key', amountOre = 25_000 } = {},
+) {
+  const { apiClient } = resident.association.admin;
+  const { nextMonth } = await apiClient.callEndpoint(getFeeScheduleEndpoint, {});
+  const charge = {
+    id: randomUUID(),
+    apartmentId: resident.apartment.id,
+    description,
+    amountOre,
+    dueDate: `${addMonths(nextMonth, 1)}-15`,
+  };
+  await apiClient.callEndpoint(createChargeEndpoint, charge);
+  const { ocr } = await getTestInvoice(resident, charge.id);
+  return { ...charge, ocr: String(ocr) };
+}
