@@ -1,2 +1,3 @@
 export const DEMO_ADMIN_EMAIL = 'admin@example.com';
 export const DEMO_RESIDENT_EMAIL = 'alva@example.com';
+export const DEMO_CARETAKER_EMAIL = 'jonas@example.com';

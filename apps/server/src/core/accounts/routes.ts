@@ -1,16 +1,23 @@
 import {
+  chooseLanguageEndpoint,
   getSessionEndpoint,
+  listDevicesEndpoint,
+  reportDeviceLanguageEndpoint,
   requestSignInCodeEndpoint,
   signInEndpoint,
+  signOutDeviceEndpoint,
   signOutEndpoint,
   switchMembershipEndpoint,
   updateNameEndpoint,
+  updateProfileEndpoint,
 } from '@brf/contract/accounts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { getSession, signOut, switchMembership } from './sessions.ts';
+import { listDevices, signOutDevice } from './devices.ts';
+import { applyDeviceLanguage, chooseLanguage } from './language.ts';
+import { getSession, switchMembership } from './sessions.ts';
 import { requestSignInCode, signIn } from './sign-in.ts';
-import { updateName } from './users.ts';
+import { updateName, updateUser } from './users.ts';
 
 export function registerAccountsRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(requestSignInCodeEndpoint, ({ input, ipAddress }) =>
@@ -18,11 +25,28 @@ export function registerAccountsRoutes(router: Router, dependencies: Dependencie
   );
   router.registerRoute(signInEndpoint, ({ input }) => signIn(dependencies, input));
   router.registerRoute(getSessionEndpoint, ({ actor }) => getSession(dependencies, actor));
-  router.registerRoute(signOutEndpoint, ({ actor }) => signOut(dependencies, actor));
+  router.registerRoute(signOutEndpoint, ({ actor }) =>
+    signOutDevice(dependencies, actor, actor.sessionId),
+  );
   router.registerRoute(switchMembershipEndpoint, ({ actor, input }) =>
     switchMembership(dependencies, actor, input.membershipId),
   );
   router.registerRoute(updateNameEndpoint, ({ actor, input }) =>
     updateName(dependencies, actor, input.name),
+  );
+  router.registerRoute(updateProfileEndpoint, ({ actor, input }) =>
+    updateUser(dependencies, actor, input),
+  );
+  router.registerRoute(chooseLanguageEndpoint, ({ actor, input }) =>
+    chooseLanguage(dependencies, actor, input.language),
+  );
+  router.registerRoute(reportDeviceLanguageEndpoint, ({ actor, input }) =>
+    applyDeviceLanguage(dependencies.database, actor.userId, input.language),
+  );
+  router.registerRoute(listDevicesEndpoint, ({ actor, input }) =>
+    listDevices(dependencies, actor, input.cursor),
+  );
+  router.registerRoute(signOutDeviceEndpoint, ({ actor, input }) =>
+    signOutDevice(dependencies, actor, input.sessionId),
   );
 }

@@ -50,7 +50,7 @@ export async function getSession(
 ): Promise<Session> {
   const user = await database
     .selectFrom('users')
-    .select(['id', 'email', 'name', 'language'])
+    .select(['id', 'email', 'name', 'phone', 'language', 'hasChosenLanguage'])
     .where('id', '=', actor.userId)
     .executeTakeFirstOrThrow();
   const memberships = await database
@@ -97,13 +97,6 @@ export async function getSession(
       association,
     },
   };
-}
-
-export async function signOut({ database }: Dependencies, actor: Actor): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    await transaction.deleteFrom('sessions').where('id', '=', actor.sessionId).execute();
-    await publishDisconnect(transaction, { userId: actor.userId });
-  });
 }
 
 export async function setSessionMembership(

@@ -11,6 +11,7 @@ import { limitFailures, recordAttempt } from '../../infrastructure/attempt-limit
 import { addMilliseconds, MINUTE_MS } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { generateNumericCode, hashCode } from '../../infrastructure/secrets.ts';
+import { applyDeviceLanguage } from './language.ts';
 import { createSession, type NewSession } from './sessions.ts';
 import { accountsTranslations } from './translations.ts';
 import { findOrCreateUser } from './users.ts';
@@ -98,7 +99,7 @@ export async function signIn(
         return null;
       }
       const userId = await findOrCreateUser(transaction, clock, email);
-      await transaction.updateTable('users').set({ language }).where('id', '=', userId).execute();
+      await applyDeviceLanguage(transaction, userId, language);
       return createSession(transaction, clock, { userId, deviceName });
     });
     if (session === null) {

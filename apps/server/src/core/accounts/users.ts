@@ -1,6 +1,8 @@
+import type { Updateable } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { Actor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 
@@ -20,13 +22,21 @@ export async function findOrCreateUser(
   return user.id;
 }
 
-export async function updateName(
+export async function updateUser(
   { database }: Dependencies,
+  actor: Actor,
+  values: Updateable<DB['users']>,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await transaction.updateTable('users').set(values).where('id', '=', actor.userId).execute();
+    await publishChange(transaction, { userId: actor.userId, topic: 'session' });
+  });
+}
+
+export async function updateName(
+  dependencies: Dependencies,
   actor: Actor,
   name: string,
 ): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    await transaction.updateTable('users').set({ name }).where('id', '=', actor.userId).execute();
-    await publishChange(transaction, { userId: actor.userId, topic: 'session' });
-  });
+  await updateUser(dependencies, actor, { name });
 }

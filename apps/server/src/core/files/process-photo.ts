@@ -1,8 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
+import { IMAGE_CONTENT_TYPES } from '@brf/contract/files';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
-
-export const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 const MAX_MEGAPIXELS = 50;
 const FULL_EDGE_PIXELS = 2048;

@@ -1,15 +1,13 @@
 import { buffer } from 'node:stream/consumers';
 import { ApiError } from '@brf/contract/errors';
-import type { DocumentFile, Photo } from '@brf/contract/files';
+import { DOCUMENT_CONTENT_TYPES, type DocumentFile, type Photo } from '@brf/contract/files';
 import { fileTypeStream } from 'file-type';
 import type { Dependencies } from '../../dependencies.ts';
 import type { FileKind } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { UploadStream } from '../../infrastructure/http/upload.ts';
 import { deleteFile, getStorageKey } from './files.ts';
-import { IMAGE_CONTENT_TYPES, processPhoto } from './process-photo.ts';
-
-const DOCUMENT_CONTENT_TYPES = new Set(['application/pdf', ...IMAGE_CONTENT_TYPES]);
+import { processPhoto } from './process-photo.ts';
 
 interface FileMetadata {
   contentType: string;
@@ -73,7 +71,7 @@ export async function uploadDocumentFile(
   return storeFile(dependencies, actor, { kind: 'document', name }, async (fileId) => {
     const content = await fileTypeStream(ReadableStream.from(upload));
     const contentType = content.fileType?.mime ?? 'unknown';
-    if (!DOCUMENT_CONTENT_TYPES.has(contentType)) {
+    if (!DOCUMENT_CONTENT_TYPES.includes(contentType)) {
       await content.cancel();
       throw new ApiError('DOCUMENT_TYPE_UNSUPPORTED', { contentType });
     }

@@ -8,6 +8,7 @@ import { expect, test } from 'vitest';
 import {
   listMails,
   runJobs,
+  runScheduledJob,
   setFakeBehaviour,
   setServerTime,
 } from '../../../test/control-client.ts';
@@ -26,6 +27,7 @@ import {
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 import { connectTestSocket } from '../../../test/socket-client.ts';
 import { deliverNotifications } from './deliver-notifications.ts';
+import { deleteOldNotificationsJob } from './jobs.ts';
 import { sendNotifications, type NewNotification } from './send-notifications.ts';
 
 const { dependencies } = await setUpTestServer();
@@ -217,4 +219,16 @@ test('a repeated delivery job sends one e-mail', async () => {
 
   const mails = await listMails(resident.email);
   expect(mails.filter(({ subject }) => subject === 'Brf Test: Title in en')).toHaveLength(1);
+});
+
+test('a notification is deleted after a year', async () => {
+  const resident = await createTestResident();
+  await notifyHousehold(resident, { path: 'recent' });
+  await setServerTime('2026-01-31T08:00:00Z');
+  await notifyHousehold(resident, { path: 'old' });
+  await setServerTime('2027-02-01T09:00:00Z');
+
+  await runScheduledJob(deleteOldNotificationsJob);
+
+  expect(await listTestNotifications(resident)).toMatchObject([{ path: 'recent' }]);
 });

@@ -23,6 +23,8 @@ export function createExpoPushSender({
           to: pushToken,
           title,
           data: target,
+          // The Android channel that the app creates.
+          channelId: 'default',
           sound: 'default',
           priority: 'high',
         })),

@@ -1,4 +1,47 @@
+import {
+  createApartmentDocumentEndpoint,
+  createAssociationDocumentEndpoint,
+  createHouseholdDocumentEndpoint,
+  deleteDocumentEndpoint,
+  downloadDocumentEndpoint,
+  listDocumentFoldersEndpoint,
+  listDocumentsEndpoint,
+  updateDocumentEndpoint,
+} from '@brf/contract/documents';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
+import {
+  createApartmentDocument,
+  createAssociationDocument,
+  createHouseholdDocument,
+  deleteDocument,
+  updateDocument,
+} from './documents.ts';
+import { downloadDocument, listDocumentFolders, listDocuments } from './read-documents.ts';
 
-export function registerDocumentsRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function registerDocumentsRoutes(router: Router, dependencies: Dependencies): void {
+  router.registerRoute(listDocumentsEndpoint, ({ actor, input }) =>
+    listDocuments(dependencies, actor, input),
+  );
+  router.registerRoute(listDocumentFoldersEndpoint, ({ actor, input }) =>
+    listDocumentFolders(dependencies, actor, input.scope),
+  );
+  router.registerDownloadRoute(downloadDocumentEndpoint, ({ actor, input }) =>
+    downloadDocument(dependencies, actor, input.documentId),
+  );
+  router.registerRoute(createAssociationDocumentEndpoint, ({ actor, input }) =>
+    createAssociationDocument(dependencies, actor, input),
+  );
+  router.registerRoute(createApartmentDocumentEndpoint, ({ actor, input }) =>
+    createApartmentDocument(dependencies, actor, input),
+  );
+  router.registerRoute(createHouseholdDocumentEndpoint, ({ actor, input }) =>
+    createHouseholdDocument(dependencies, actor, input),
+  );
+  router.registerRoute(updateDocumentEndpoint, ({ actor, input }) =>
+    updateDocument(dependencies, actor, input),
+  );
+  router.registerRoute(deleteDocumentEndpoint, ({ actor, input }) =>
+    deleteDocument(dependencies, actor, input.documentId),
+  );
+}

@@ -1,11 +1,38 @@
+import { hasAccess } from '@brf/contract/access';
 import type { homeFaultsSchema } from '@brf/contract/faults';
 import type { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
+import type { Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { isOwnFault, OPEN_STATUSES, selectFaults } from './read-faults.ts';
+
+const HOME_FAULT_COUNT = 3;
+
+async function countNewFaults(database: Database, associationId: string): Promise<number> {
+  const { faultCount } = await database
+    .selectFrom('faults')
+    .select((builder) => builder.fn.countAll<number>().as('faultCount'))
+    .where('associationId', '=', associationId)
+    .where('status', '=', 'new')
+    .executeTakeFirstOrThrow();
+  return faultCount;
+}
 
 export async function getHomeFaults(
-  _dependencies: Dependencies,
-  _actor: MemberActor,
+  { database }: Dependencies,
+  actor: MemberActor,
 ): Promise<z.input<typeof homeFaultsSchema>> {
-  return null;
+  if (!actor.enabledModules.includes('faults')) {
+    return null;
+  }
+  const openFaults = await selectFaults(database, actor)
+    .where(isOwnFault(actor))
+    .where('status', 'in', OPEN_STATUSES)
+    .orderBy('updatedAt', 'desc')
+    .limit(HOME_FAULT_COUNT)
+    .execute();
+  const newFaultCount = hasAccess('staff', actor)
+    ? await countNewFaults(database, actor.associationId)
+    : 0;
+  return { openFaults, newFaultCount };
 }

@@ -5,6 +5,7 @@ import {
   deleteCommentEndpoint,
   deleteNewsEndpoint,
   deletePostEndpoint,
+  downloadPaperCopiesEndpoint,
   downloadPostFileEndpoint,
   getPostEndpoint,
   listCommentsEndpoint,
@@ -28,6 +29,7 @@ import {
   updateComment,
 } from './comments.ts';
 import { createNews, deleteNews, updateNews } from './news.ts';
+import { renderPaperCopies } from './paper-copies.ts';
 import { createPost, deletePost, removePost, updatePost } from './posts.ts';
 import { setBookmark, setHeart } from './reactions.ts';
 import { downloadPostFile, getPost, listPosts } from './read-posts.ts';
@@ -72,6 +74,9 @@ export function registerForumRoutes(router: Router, dependencies: Dependencies):
   );
   router.registerRoute(deleteNewsEndpoint, ({ actor, input }) =>
     deleteNews(dependencies, actor, input.postId),
+  );
+  router.registerDownloadRoute(downloadPaperCopiesEndpoint, ({ actor, input }) =>
+    renderPaperCopies(dependencies, actor, input.postId),
   );
 
   router.registerRoute(listCommentsEndpoint, ({ actor, input }) =>

@@ -7,6 +7,18 @@ export const cases = [
   defineCase(accounts.getSessionEndpoint, { access: 'user' }),
   defineCase(accounts.signOutEndpoint, { access: 'user' }),
   defineCase(accounts.updateNameEndpoint, { access: 'user' }),
+  defineCase(accounts.updateProfileEndpoint, { access: 'user' }),
+  defineCase(accounts.chooseLanguageEndpoint, { access: 'user' }),
+  defineCase(accounts.reportDeviceLanguageEndpoint, { access: 'user' }),
+  defineCase(accounts.listDevicesEndpoint, { access: 'user' }),
+  defineCase(accounts.signOutDeviceEndpoint, {
+    access: 'user',
+    isPrivate: true,
+    async createInput({ apiClient }) {
+      const { items } = await apiClient.callEndpoint(accounts.listDevicesEndpoint, {});
+      return { sessionId: String(items[0]?.id) };
+    },
+  }),
   defineCase(accounts.switchMembershipEndpoint, {
     access: 'user',
     isPrivate: true,

@@ -1,0 +1,31 @@
+import type { setVisibilityEndpoint, Visibility } from '@brf/contract/contacts';
+import type { ParsedInput } from '@brf/contract/endpoint';
+import type { Dependencies } from '../../dependencies.ts';
+import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { publishChange } from '../../infrastructure/realtime/publish.ts';
+
+export async function getVisibility(
+  { database }: Dependencies,
+  actor: MemberActor,
+): Promise<Visibility> {
+  return database
+    .selectFrom('memberships')
+    .select(['isListed', 'showsEmail', 'showsPhone'])
+    .where('id', '=', actor.membershipId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function setVisibility(
+  { database }: Dependencies,
+  { associationId, membershipId }: MemberActor,
+  { setting, isEnabled }: ParsedInput<typeof setVisibilityEndpoint>,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('memberships')
+      .set(setting, isEnabled)
+      .where('id', '=', membershipId)
+      .execute();
+    await publishChange(transaction, { associationId, topic: 'contacts' });
+  });
+}

@@ -1,0 +1,146 @@
+import { hasAccess } from '@brf/contract/access';
+import type {
+  createAssociationDocumentEndpoint,
+  DocumentScope,
+  listDocumentsEndpoint,
+} from '@brf/contract/documents';
+import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
+import { ApiError } from '@brf/contract/errors';
+import type { Page } from '@brf/contract/pagination';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { openFile } from '../../core/files/files.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import { fetchPage } from '../../infrastructure/database/pagination.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import { matchSearch } from '../../infrastructure/database/search.ts';
+import { assertAccess, type MemberActor } from '../../infrastructure/http/actor.ts';
+import type { FileResponse } from '../../infrastructure/http/router.ts';
+
+const MAX_LISTED_FOLDER_COUNT = 100;
+
+export type DocumentRow = EndpointResult<typeof createAssociationDocumentEndpoint> & {
+  apartmentId: string | null;
+  householdId: string | null;
+  fileId: string;
+};
+type DocumentsQuery = SelectQueryBuilder<DB, 'documents', DocumentRow>;
+
+function isInOwnApartment({ apartmentId, householdId }: MemberActor): RawBuilder<boolean> {
+  return sql`(
+    documents.apartment_id = ${apartmentId}
+    and (documents.household_id is null or documents.household_id = ${householdId})
+  )`;
+}
+
+function isReadable(actor: MemberActor): RawBuilder<boolean> {
+  return sql`(documents.apartment_id is null or ${isInOwnApartment(actor)})`;
+}
+
+/** Excludes the documents of a household that has moved out, so that no admin can pass them on to the buyer. */
+function isManagedByBoard({ today }: MemberActor): RawBuilder<boolean> {
+  return sql`(
+    documents.is_from_board
+    and (select true from households where id = documents.household_id and ends_on <= ${today}) is null
+  )`;
+}
+
+function selectDocuments(database: Database, actor: MemberActor): DocumentsQuery {
+  return database
+    .selectFrom('documents')
+    .selectAll()
+    .select((builder) => [
+      sql<boolean>`apartment_id is not null and household_id is null`.as('staysWithApartment'),
+      builder
+        .selectFrom('apartments')
+        .select('apartmentNumber')
+        .whereRef('apartments.id', '=', 'documents.apartmentId')
+        .as('apartmentNumber'),
+      jsonObjectFrom(
+        builder
+          .selectFrom('files')
+          .select(['name', 'contentType', 'sizeBytes'])
+          .whereRef('files.id', '=', 'documents.fileId')
+          .where(isReadable(actor)),
+      ).as('file'),
+    ])
+    .where('associationId', '=', actor.associationId);
+}
+
+function selectScope(database: Database, actor: MemberActor, scope: DocumentScope): DocumentsQuery {
+  const query = selectDocuments(database, actor);
+  switch (scope) {
+    case 'association':
+      return query.where('apartmentId', 'is', null);
+    case 'apartment':
+      return query.where(isInOwnApartment(actor));
+    case 'managed':
+      assertAccess(actor, 'admin');
+      return query.where('apartmentId', 'is not', null).where(isManagedByBoard(actor));
+  }
+}
+
+/** Admins change the board's documents, and a household changes those that residents have added. */
+export async function getDocumentForUpdate(
+  transaction: Transaction,
+  actor: MemberActor,
+  documentId: string,
+): Promise<DocumentRow> {
+  const isManagedByHousehold = sql<boolean>`(not documents.is_from_board and ${isInOwnApartment(actor)})`;
+  const conditions = hasAccess('admin', actor)
+    ? [isManagedByHousehold, isManagedByBoard(actor)]
+    : [isManagedByHousehold];
+  return selectDocuments(transaction, actor)
+    .where('id', '=', documentId)
+    .where((builder) => builder.or(conditions))
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { documentId }));
+}
+
+export async function listDocuments(
+  { database }: Dependencies,
+  actor: MemberActor,
+  { scope, folder, search, cursor }: ParsedInput<typeof listDocumentsEndpoint>,
+): Promise<Page<DocumentRow>> {
+  const query = database
+    .selectFrom(selectScope(database, actor, scope).as('scopedDocuments'))
+    .selectAll()
+    .where((builder) =>
+      matchSearch(builder, scope === 'managed' ? ['title', 'apartmentNumber'] : ['title'], search),
+    );
+  return fetchPage(folder === undefined ? query : query.where('folder', '=', folder), {
+    orderBy: ['folder', 'title', 'id'],
+    direction: 'asc',
+    cursor,
+    pageSize: 50,
+  });
+}
+
+export async function listDocumentFolders(
+  { database }: Dependencies,
+  actor: MemberActor,
+  scope: DocumentScope,
+): Promise<string[]> {
+  const rows = await selectScope(database, actor, scope)
+    .clearSelect()
+    .select('folder')
+    .distinct()
+    .where('folder', '<>', '')
+    .orderBy('folder')
+    .limit(MAX_LISTED_FOLDER_COUNT)
+    .execute();
+  return rows.map(({ folder }) => folder);
+}
+
+export async function downloadDocument(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  documentId: string,
+): Promise<FileResponse> {
+  const { fileId } = await selectDocuments(dependencies.database, actor)
+    .where('id', '=', documentId)
+    .where(isReadable(actor))
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { documentId }));
+  return openFile(dependencies, fileId, 'full');
+}

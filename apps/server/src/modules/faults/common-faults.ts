@@ -1,0 +1,78 @@
+import type { ParsedInput } from '@brf/contract/endpoint';
+import { ApiError } from '@brf/contract/errors';
+import type {
+  CommonFault,
+  listCommonFaultsEndpoint,
+  setFaultFollowedEndpoint,
+} from '@brf/contract/faults';
+import type { Page } from '@brf/contract/pagination';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Database } from '../../infrastructure/database/database.ts';
+import { fetchPage } from '../../infrastructure/database/pagination.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { OPEN_STATUSES } from './read-faults.ts';
+
+function selectOpenCommonFaults(
+  database: Database,
+  { associationId, membershipId }: MemberActor,
+): SelectQueryBuilder<DB, 'faults', CommonFault> {
+  return database
+    .selectFrom('faults')
+    .select([
+      'id',
+      'category',
+      'locationDetail',
+      'status',
+      sql<boolean>`reporter_membership_id = ${membershipId}`.as('isOwn'),
+      sql<boolean>`(select true from fault_followers where fault_id = faults.id and membership_id = ${membershipId}) is not null`.as(
+        'isFollowed',
+      ),
+    ])
+    .where('associationId', '=', associationId)
+    .where('householdId', 'is', null)
+    .where('status', 'in', OPEN_STATUSES);
+}
+
+export async function listCommonFaults(
+  { database }: Dependencies,
+  actor: MemberActor,
+  { category, cursor }: ParsedInput<typeof listCommonFaultsEndpoint>,
+): Promise<Page<CommonFault>> {
+  const query = selectOpenCommonFaults(database, actor);
+  return fetchPage(category === undefined ? query : query.where('category', '=', category), {
+    orderBy: ['createdAt', 'id'],
+    direction: 'desc',
+    cursor,
+  });
+}
+
+export async function setFaultFollowed(
+  { database }: Dependencies,
+  actor: MemberActor,
+  { faultId, isFollowed }: ParsedInput<typeof setFaultFollowedEndpoint>,
+): Promise<void> {
+  const { associationId, membershipId } = actor;
+  await database.transaction().execute(async (transaction) => {
+    await selectOpenCommonFaults(transaction, actor)
+      .where('id', '=', faultId)
+      .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { faultId }));
+
+    if (isFollowed) {
+      await transaction
+        .insertInto('faultFollowers')
+        .values({ associationId, faultId, membershipId })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    } else {
+      await transaction
+        .deleteFrom('faultFollowers')
+        .where('faultId', '=', faultId)
+        .where('membershipId', '=', membershipId)
+        .execute();
+    }
+    await publishChange(transaction, { membershipId, topic: 'faults' });
+  });
+}

@@ -1,0 +1,212 @@
+import { randomUUID } from 'node:crypto';
+import type { EndpointInput } from '@brf/contract/endpoint';
+import {
+  getFaultEndpoint,
+  listCommonFaultsEndpoint,
+  listFaultEventsEndpoint,
+  listFaultQueueEndpoint,
+  listOwnFaultsEndpoint,
+  setFaultFollowedEndpoint,
+  setServiceKeyPermissionEndpoint,
+} from '@brf/contract/faults';
+import { getHomeEndpoint } from '@brf/contract/home';
+import { expect, test } from 'vitest';
+import {
+  assignTestFault,
+  createTestCaretaker,
+  createTestFault,
+  createTestFaultMessage,
+  setTestFaultStatus,
+} from '../../../test/factories/faults.ts';
+import { uploadTestPhoto } from '../../../test/factories/files.ts';
+import {
+  createTestAssociation,
+  createTestHouseholdMember,
+  createTestResident,
+  createTestResidentAdmin,
+  setTestModuleEnabled,
+  type TestAssociation,
+} from '../../../test/factories/members.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+
+await setUpTestServer();
+
+async function listQueueDescriptions(
+  { admin }: TestAssociation,
+  filters: EndpointInput<typeof listFaultQueueEndpoint> = {},
+) {
+  const { items } = await admin.apiClient.callEndpoint(listFaultQueueEndpoint, filters);
+  return items.map(({ description }) => description);
+}
+
+test('a caretaker reads an apartment fault in full', async () => {
+  const resident = await createTestResident();
+  const caretaker = await createTestCaretaker(resident.association);
+  const photo = await uploadTestPhoto(resident);
+
+  const { id } = await createTestFault(resident, {
+    isUrgent: true,
+    allowsServiceKey: true,
+    photoIds: [photo.id],
+  });
+
+  expect(await caretaker.apiClient.callEndpoint(getFaultEndpoint, { faultId: id })).toMatchObject({
+    status: 'new',
+    apartmentNumber: resident.apartment.apartmentNumber,
+    reporterName: resident.name,
+    isUrgent: true,
+    allowsServiceKey: true,
+    photos: [photo],
+  });
+});
+
+test('a repeated report creates one fault', async () => {
+  const resident = await createTestResident();
+  const fields = { id: randomUUID(), photoIds: [(await uploadTestPhoto(resident)).id] };
+
+  await Promise.all([createTestFault(resident, fields), createTestFault(resident, fields)]);
+
+  expect(await listQueueDescriptions(resident.association)).toHaveLength(1);
+});
+
+test('a member without a household cannot report an apartment fault', async () => {
+  const { admin } = await createTestAssociation();
+
+  await expect(createTestFault(admin)).rejects.toMatchObject({ code: 'FORBIDDEN' });
+});
+
+test('an apartment fault is listed to the household and not to a neighbour', async () => {
+  const resident = await createTestResident();
+  const partner = await createTestHouseholdMember(resident);
+  const { apiClient } = await createTestResident(resident.association);
+
+  const fault = await createTestFault(resident);
+
+  expect((await partner.apiClient.callEndpoint(listOwnFaultsEndpoint, {})).items).toEqual([fault]);
+  expect((await apiClient.callEndpoint(listOwnFaultsEndpoint, {})).items).toEqual([]);
+  expect((await apiClient.callEndpoint(listCommonFaultsEndpoint, {})).items).toEqual([]);
+});
+
+test('a neighbour sees only the category, location and status of a common-area fault', async () => {
+  const resident = await createTestResident();
+  const { apiClient } = await createTestResident(resident.association);
+
+  const { id } = await createTestFault(resident, { location: 'common', locationDetail: 'Attic' });
+
+  expect((await apiClient.callEndpoint(listCommonFaultsEndpoint, {})).items).toEqual([
+    {
+      id,
+      category: 'plumbing',
+      locationDetail: 'Attic',
+      status: 'new',
+      isOwn: false,
+      isFollowed: false,
+    },
+  ]);
+  await expect(apiClient.callEndpoint(getFaultEndpoint, { faultId: id })).rejects.toMatchObject({
+    code: 'NOT_FOUND',
+  });
+});
+
+test('a resolved common-area fault is not listed', async () => {
+  const resident = await createTestResident();
+  const fault = await createTestFault(resident, { location: 'common' });
+
+  await setTestFaultStatus(resident.association, fault, 'resolved');
+
+  expect((await resident.apiClient.callEndpoint(listCommonFaultsEndpoint, {})).items).toEqual([]);
+});
+
+test('an apartment fault cannot be followed', async () => {
+  const resident = await createTestResident();
+  const { apiClient } = await createTestResident(resident.association);
+  const { id } = await createTestFault(resident);
+
+  await expect(
+    apiClient.callEndpoint(setFaultFollowedEndpoint, { faultId: id, isFollowed: true }),
+  ).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
+test("an admin cannot allow the service key for a neighbour's apartment", async () => {
+  const resident = await createTestResident();
+  const { apiClient } = await createTestResidentAdmin(resident.association);
+  const { id: faultId } = await createTestFault(resident);
+
+  await expect(
+    apiClient.callEndpoint(setServiceKeyPermissionEndpoint, { faultId, allowsServiceKey: true }),
+  ).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
+test('the timeline has the status changes and messages, newest first', async () => {
+  const resident = await createTestResident();
+  const fault = await createTestFault(resident);
+  await setTestFaultStatus(resident.association, fault, 'in_progress');
+  await createTestFaultMessage(resident, fault);
+
+  const { items } = await resident.apiClient.callEndpoint(listFaultEventsEndpoint, {
+    faultId: fault.id,
+  });
+
+  expect(items).toMatchObject([
+    { status: null, body: 'A message', authorName: resident.name },
+    { status: 'in_progress', authorName: resident.association.admin.name },
+    { status: 'new', authorName: resident.name },
+  ]);
+});
+
+test('a closed fault accepts no message', async () => {
+  const resident = await createTestResident();
+  const fault = await createTestFault(resident);
+  await setTestFaultStatus(resident.association, fault, 'closed');
+
+  await expect(createTestFaultMessage(resident, fault)).rejects.toMatchObject({
+    code: 'FAULT_CLOSED',
+  });
+});
+
+test.each([
+  { filters: {}, expected: ['Urgent', 'Assigned'] },
+  { filters: { status: 'resolved' }, expected: ['Resolved'] },
+  { filters: { assignee: 'own' }, expected: ['Assigned'] },
+  { filters: { assignee: 'unassigned' }, expected: ['Urgent'] },
+  { filters: { search: 'urg' }, expected: ['Urgent'] },
+  { filters: { search: '1102' }, expected: ['Assigned'] },
+] as const)('the queue with $filters lists $expected', async ({ filters, expected }) => {
+  const resident = await createTestResident(undefined, { apartmentNumber: '1102' });
+  const { association } = resident;
+  await createTestFault(resident, { description: 'Urgent', isUrgent: true, location: 'common' });
+  const assignedFault = await createTestFault(resident, { description: 'Assigned' });
+  await assignTestFault(association, assignedFault, association.admin);
+  const resolvedFault = await createTestFault(resident, { description: 'Resolved' });
+  await setTestFaultStatus(association, resolvedFault, 'resolved');
+
+  expect(await listQueueDescriptions(association, filters)).toEqual(expected);
+});
+
+test('a resident cannot be the assignee', async () => {
+  const resident = await createTestResident();
+  const fault = await createTestFault(resident);
+
+  await expect(assignTestFault(resident.association, fault, resident)).rejects.toMatchObject({
+    code: 'NOT_FOUND',
+  });
+});
+
+test("Home has the resident's open faults", async () => {
+  const resident = await createTestResident();
+  const openFault = await createTestFault(resident);
+  await setTestFaultStatus(resident.association, await createTestFault(resident), 'closed');
+
+  const { faults } = await resident.apiClient.callEndpoint(getHomeEndpoint, {});
+
+  expect(faults).toEqual({ openFaults: [openFault], newFaultCount: 0 });
+});
+
+test('Home has no faults while the module is disabled', async () => {
+  const resident = await createTestResident();
+  await createTestFault(resident);
+
+  await setTestModuleEnabled(resident.association.admin, 'faults', false);
+
+  expect((await resident.apiClient.callEndpoint(getHomeEndpoint, {})).faults).toBeNull();
+});

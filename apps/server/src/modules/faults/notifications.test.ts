@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { setFaultFollowedEndpoint } from '@brf/contract/faults';
+import { expect, test } from 'vitest';
+import { listMails, runJobs } from '../../../test/control-client.ts';
+import {
+  assignTestFault,
+  createTestCaretaker,
+  createTestFault,
+  createTestFaultMessage,
+  setTestFaultStatus,
+} from '../../../test/factories/faults.ts';
+import { createTestResident, type TestUser } from '../../../test/factories/members.ts';
+import {
+  deliverTestPushes,
+  listTestNotifications,
+  registerTestPushToken,
+} from '../../../test/factories/notifications.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+
+await setUpTestServer();
+
+const MESSAGE_TITLE = 'New message about a fault report';
+
+async function listTitles(member: TestUser) {
+  const notifications = await listTestNotifications(member);
+  return notifications.map(({ title }) => title);
+}
+
+test("the board's push for a new report has no details", async () => {
+  const resident = await createTestResident();
+  const pushToken = await registerTestPushToken(resident.association.admin);
+
+  const fault = await createTestFault(resident);
+
+  expect(await deliverTestPushes(pushToken)).toMatchObject([
+    { title: 'New fault report', target: { path: `faults/${fault.id}` } },
+  ]);
+});
+
+test('an urgent report also goes by e-mail', async () => {
+  const resident = await createTestResident();
+
+  await createTestFault(resident, { isUrgent: true });
+  await runJobs();
+
+  const mails = await listMails(resident.association.admin.email);
+  expect(mails.at(-1)?.subject).toBe('Brf Test: Urgent fault report');
+});
+
+test('setting the same status twice notifies the household once', async () => {
+  const resident = await createTestResident();
+  const fault = await createTestFault(resident);
+
+  await setTestFaultStatus(resident.association, fault, 'in_progress');
+  await setTestFaultStatus(resident.association, fault, 'in_progress');
+
+  expect(await listTitles(resident)).toEqual(['Work on the fault has started']);
+});
+
+test('a follower is notified of a status change but not of a message', async () => {
+  const { association, ...follower } = await createTestResident();
+  const fault = await createTestFault(association.admin, {
+    location: 'common',
+    locationDetail: 'Attic',
+  });
+  await follower.apiClient.callEndpoint(setFaultFollowedEndpoint, {
+    faultId: fault.id,
+    isFollowed: true,
+  });
+
+  await createTestFaultMessage(association.admin, fault);
+  await setTestFaultStatus(association, fault, 'resolved');
+
+  expect(await listTestNotifications(follower)).toMatchObject([
+    { title: 'The fault has been fixed', body: 'Water and drains · Attic' },
+  ]);
+});
+
+test('a repeated message from the board notifies the household once', async () => {
+  const resident = await createTestResident();
+  const fault = await createTestFault(resident);
+  const messageId = randomUUID();
+
+  await createTestFaultMessage(resident.association.admin, fault, messageId);
+  await createTestFaultMessage(resident.association.admin, fault, messageId);
+
+  expect(await listTitles(resident)).toEqual([MESSAGE_TITLE]);
+});
+
+test("the reporter's message notifies only the assignee", async () => {
+  const resident = await createTestResident();
+  const caretaker = await createTestCaretaker(resident.association);
+  const fault = await createTestFault(resident);
+  await assignTestFault(resident.association, fault, caretaker);
+
+  await createTestFaultMessage(resident, fault);
+
+  expect(await listTitles(caretaker)).toContain(MESSAGE_TITLE);
+  expect(await listTitles(resident.association.admin)).not.toContain(MESSAGE_TITLE);
+});

@@ -1,0 +1,57 @@
+const en = {
+  titles: {
+    report: 'New fault report',
+    urgentReport: 'Urgent fault report',
+    assignment: 'A fault report has been assigned to you',
+    message: 'New message about a fault report',
+    new: 'The fault report is waiting to be handled',
+    in_progress: 'Work on the fault has started',
+    resolved: 'The fault has been fixed',
+    closed: 'The fault report has been closed',
+  },
+  categories: {
+    plumbing: 'Water and drains',
+    heating: 'Heating',
+    ventilation: 'Ventilation',
+    electricity: 'Power and lighting',
+    appliances: 'Appliances',
+    doors: 'Doors and windows',
+    lift: 'Lift',
+    pests: 'Pests',
+    other: 'Other',
+  },
+  formatApartment: (apartmentNumber: string): string => `Apt ${apartmentNumber}`,
+  inviteTitle: 'You have been invited as a caretaker',
+  formatInviteBody: (email: string): string =>
+    `The board has given you access to the association’s fault reports. Sign in to the app Min BRF with ${email}.`,
+};
+
+const sv: typeof en = {
+  titles: {
+    report: 'Ny felanmälan',
+    urgentReport: 'Brådskande felanmälan',
+    assignment: 'Du har tilldelats en felanmälan',
+    message: 'Nytt meddelande om en felanmälan',
+    new: 'Felanmälan väntar på att hanteras',
+    in_progress: 'Arbetet med felet har påbörjats',
+    resolved: 'Felet är åtgärdat',
+    closed: 'Felanmälan är avslutad',
+  },
+  categories: {
+    plumbing: 'Vatten och avlopp',
+    heating: 'Värme',
+    ventilation: 'Ventilation',
+    electricity: 'El och belysning',
+    appliances: 'Vitvaror',
+    doors: 'Dörrar och fönster',
+    lift: 'Hiss',
+    pests: 'Skadedjur',
+    other: 'Övrigt',
+  },
+  formatApartment: (apartmentNumber) => `Lgh ${apartmentNumber}`,
+  inviteTitle: 'Du är inbjuden som fastighetsskötare',
+  formatInviteBody: (email) =>
+    `Styrelsen har gett dig tillgång till föreningens felanmälningar. Logga in i appen Min BRF med ${email}.`,
+};
+
+export const faultsTranslations = { en, sv };

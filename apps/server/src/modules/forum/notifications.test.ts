@@ -1,0 +1,107 @@
+import { downloadPaperCopiesEndpoint, updateNewsEndpoint } from '@brf/contract/forum';
+import { expect, test } from 'vitest';
+import { listMails, runJobs } from '../../../test/control-client.ts';
+import {
+  createTestComment,
+  createTestNews,
+  createTestPost,
+} from '../../../test/factories/forum.ts';
+import {
+  createTestApartment,
+  createTestResident,
+  type TestUser,
+} from '../../../test/factories/members.ts';
+import {
+  deliverTestPushes,
+  listTestNotifications,
+  registerTestPushToken,
+  setTestPreference,
+} from '../../../test/factories/notifications.ts';
+import { readPdfPages } from '../../../test/read-pdf.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+
+await setUpTestServer();
+
+async function deliverNewsMails({ email }: TestUser) {
+  await runJobs();
+  const mails = await listMails(email);
+  return mails.filter(({ subject }) => subject.startsWith('Brf Test'));
+}
+
+test('ordinary news is pushed by default and not e-mailed', async () => {
+  const resident = await createTestResident();
+  const pushToken = await registerTestPushToken(resident);
+
+  await createTestNews(resident.association);
+
+  expect(await deliverTestPushes(pushToken)).toMatchObject([{ title: 'News from the board' }]);
+  expect(await deliverNewsMails(resident)).toEqual([]);
+});
+
+test('important news is e-mailed in full, also with news pushes disabled', async () => {
+  const resident = await createTestResident();
+  await setTestPreference(resident, 'news', false);
+
+  await createTestNews(resident.association, { isImportant: true });
+
+  expect(await deliverNewsMails(resident)).toMatchObject([
+    { text: expect.stringContaining('Annual meeting\n\nThe meeting is on 12 May.') },
+  ]);
+});
+
+test('only the edit that marks news as important sends an e-mail', async () => {
+  const resident = await createTestResident();
+  const { apiClient } = resident.association.admin;
+  const news = await createTestNews(resident.association);
+  const edit = {
+    ...news,
+    postId: news.id,
+    title: 'New date',
+    isImportant: true,
+    photoIds: [],
+    attachmentIds: [],
+  };
+
+  await apiClient.callEndpoint(updateNewsEndpoint, edit);
+  await apiClient.callEndpoint(updateNewsEndpoint, edit);
+
+  expect(await deliverNewsMails(resident)).toHaveLength(1);
+});
+
+test('paper copies are addressed to the apartments without an account', async () => {
+  const { association } = await createTestResident();
+  await createTestApartment(association, { apartmentNumber: '1203' });
+  const news = await createTestNews(association, { isImportant: true });
+
+  const { content } = await association.admin.apiClient.downloadFile(downloadPaperCopiesEndpoint, {
+    postId: news.id,
+  });
+
+  expect(await readPdfPages(content)).toEqual([
+    expect.stringMatching(/Apartment 1203.*Annual meeting/s),
+  ]);
+});
+
+test('a new post notifies only the members who have asked for it', async () => {
+  const subscriber = await createTestResident();
+  const neighbour = await createTestResident(subscriber.association);
+  await setTestPreference(subscriber, 'posts', true);
+
+  const post = await createTestPost(subscriber.association.admin);
+
+  expect(await listTestNotifications(subscriber)).toMatchObject([{ path: `posts/${post.id}` }]);
+  expect(await listTestNotifications(neighbour)).toEqual([]);
+});
+
+test("a reply notifies the thread's other participants", async () => {
+  const author = await createTestResident();
+  const commenter = await createTestResident(author.association);
+  const post = await createTestPost(author);
+  await createTestComment(commenter, post);
+
+  await createTestComment(author.association.admin, post);
+
+  expect(await listTestNotifications(author)).toHaveLength(2);
+  expect(await listTestNotifications(commenter)).toMatchObject([{ category: 'replies' }]);
+  expect(await listTestNotifications(author.association.admin)).toEqual([]);
+});

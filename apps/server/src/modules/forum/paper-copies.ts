@@ -1,0 +1,38 @@
+import { ApiError } from '@brf/contract/errors';
+import { selectApartments } from '../../core/households/apartments.ts';
+import { selectMemberCount } from '../../core/households/household.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import type { FileResponse } from '../../infrastructure/http/router.ts';
+import { PDF_COLOURS, renderPdf } from '../../infrastructure/pdf/pdf-document.ts';
+import { getPost } from './read-posts.ts';
+import { forumTranslations } from './translations.ts';
+
+/** Renders one addressed copy of the news for each apartment in which nobody has an account. */
+export async function renderPaperCopies(
+  { database }: Dependencies,
+  actor: MemberActor,
+  postId: string,
+): Promise<FileResponse> {
+  const { title, body } = await getPost(database, actor, postId);
+  // Only published news has a title.
+  if (title === null) {
+    throw new ApiError('NOT_FOUND', { postId });
+  }
+  const apartments = await selectApartments(database, actor.associationId)
+    .where(selectMemberCount(), '=', 0)
+    .orderBy('apartments.normalisedNumber')
+    .execute();
+  if (apartments.length === 0) {
+    throw new ApiError('NO_PAPER_COPIES_NEEDED');
+  }
+
+  const texts = forumTranslations[actor.language];
+  return renderPdf(texts.paperCopies, apartments, (document, apartment) => {
+    document.font('bold').text(texts.formatApartment(apartment.apartmentNumber));
+    document.font('regular').text(apartment.streetAddress).moveDown(3);
+    document.fillColor(PDF_COLOURS.primary).text(texts.newsTitle);
+    document.fillColor(PDF_COLOURS.text).font('bold').fontSize(22).text(title).moveDown(0.5);
+    document.font('regular').fontSize(13).text(body, { lineGap: 4 });
+  });
+}

@@ -1,0 +1,23 @@
+import * as contacts from '@brf/contract/contacts';
+import { createTestContact } from '../../factories/contacts.ts';
+import type { TestResident } from '../../factories/members.ts';
+import { defineCase } from '../authorisation-case.ts';
+
+async function createInput({ association }: TestResident) {
+  const contact = await createTestContact(association);
+  return { ...contact, contactId: contact.id };
+}
+
+const resident = { access: 'resident', module: 'contacts' } as const;
+const admin = { access: 'admin', module: 'contacts', createInput } as const;
+
+export const cases = [
+  defineCase(contacts.listContactsEndpoint, { access: 'member', module: 'contacts' }),
+  defineCase(contacts.listEmergencyContactsEndpoint, { access: 'member' }),
+  defineCase(contacts.getContactEndpoint, admin),
+  defineCase(contacts.createContactEndpoint, admin),
+  defineCase(contacts.updateContactEndpoint, admin),
+  defineCase(contacts.deleteContactEndpoint, admin),
+  defineCase(contacts.getVisibilityEndpoint, resident),
+  defineCase(contacts.setVisibilityEndpoint, resident),
+];
