@@ -27,6 +27,9 @@ captureScreen('accounts-first-join', {
   prepareScreen: async (page) => openPreview(page, (await createTestUser()).email),
 });
 captureScreen('accounts-me', { email: DEMO_RESIDENT_EMAIL, path: 'me' });
+captureScreen('accounts-profile', { email: DEMO_RESIDENT_EMAIL, path: 'me/profile' });
+captureScreen('accounts-language', { email: DEMO_RESIDENT_EMAIL, path: 'me/language' });
+captureScreen('accounts-devices', { email: DEMO_RESIDENT_EMAIL, path: 'me/devices' });
 captureScreen('accounts-memberships', { email: DEMO_RESIDENT_EMAIL, path: 'memberships' });
 captureScreen('home', { email: DEMO_RESIDENT_EMAIL });
 captureScreen('home-checklist', {

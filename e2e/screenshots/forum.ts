@@ -26,6 +26,14 @@ captureScreen('forum-news-menu', {
     await pressButton(page, t('forum.postOptions'));
   },
 });
+captureScreen('forum-paper-copies', {
+  email: DEMO_ADMIN_EMAIL,
+  path: 'news',
+  async prepareScreen(page, t) {
+    await pressButton(page, /Årsstämman/);
+    await page.getByText(t('forum.paperCopies')).click();
+  },
+});
 captureScreen('forum-new-news', { email: DEMO_ADMIN_EMAIL, path: 'admin/news/new' });
 captureScreen('forum-offline', {
   email,

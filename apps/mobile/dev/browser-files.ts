@@ -30,6 +30,9 @@ export const browserPickers: Pickers = {
   pickFile: async (contentTypes) => (await openFileDialog(contentTypes, 1))[0] ?? null,
 };
 
+// Object URLs end with the page, so a reload loses the kept files.
+const keptUrisByKey = new Map<string, string>();
+
 export const browserFiles: Files = {
   async uploadFile({ url, headers, file, onProgress }) {
     const content = await fetch(file.uri);
@@ -41,6 +44,8 @@ export const browserFiles: Files = {
   async shareFile(file) {
     Object.assign(document.createElement('a'), { href: file.uri, download: file.name }).click();
   },
-  // Object URLs end with the page.
-  async eraseFiles() {},
+  keepFile: async (key, file) => void keptUrisByKey.set(key, file.uri),
+  findKeptFileUri: (key) => keptUrisByKey.get(key) ?? null,
+  deleteKeptFile: (key) => void keptUrisByKey.delete(key),
+  eraseFiles: async () => keptUrisByKey.clear(),
 };

@@ -1,3 +1,11 @@
 import type { Push } from '../src/device/push.ts';
 
-export const browserPush: Push = {};
+const pushToken = `ExponentPushToken[browser-${crypto.randomUUID()}]`;
+
+/** The development server's control page lists the pushes that are sent to the token. */
+export const browserPush: Push = {
+  requestPermission: async () => true,
+  getPushToken: async () => pushToken,
+  async stopPushes() {},
+  subscribeToTaps: () => () => {},
+};

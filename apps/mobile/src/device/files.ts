@@ -24,11 +24,22 @@ export interface Files {
   /** Streams the response body to a temporary file. */
   saveResponse: (response: Response, name: string) => Promise<LocalFile>;
   shareFile: (file: LocalFile) => Promise<void>;
-  /** Deletes every downloaded, picked and cached file. */
+  /** Moves a temporary file to storage that the operating system does not clear. */
+  keepFile: (key: string, file: LocalFile) => Promise<void>;
+  findKeptFileUri: (key: string) => string | null;
+  deleteKeptFile: (key: string) => void;
+  /** Deletes every kept, downloaded, picked and cached file. */
   eraseFiles: () => Promise<void>;
 }
 
 const temporaryDirectory = new Directory(Paths.cache, 'temporary-files');
+const keptDirectory = new Directory(Paths.document, 'kept-files');
+
+function deleteDirectory(directory: Directory): void {
+  if (directory.exists) {
+    directory.delete();
+  }
+}
 
 /** Each file gets a directory of its own, so that it keeps `name` when it is shared. */
 function createTemporaryFile(name: string): File {
@@ -61,7 +72,12 @@ export const expoFiles: Files = {
   async saveResponse(response, name) {
     const file = createTemporaryFile(name);
     file.create();
-    await response.body?.pipeTo(file.writableStream());
+    try {
+      await response.body?.pipeTo(file.writableStream());
+    } catch (error) {
+      deleteDirectory(file.parentDirectory);
+      throw error;
+    }
     return {
       uri: file.uri,
       name,
@@ -72,10 +88,24 @@ export const expoFiles: Files = {
 
   shareFile: (file) => shareAsync(file.uri, { mimeType: file.contentType, dialogTitle: file.name }),
 
+  async keepFile(key, file) {
+    const directory = new Directory(keptDirectory, key);
+    deleteDirectory(directory);
+    directory.create({ intermediates: true });
+    await new File(file.uri).move(directory);
+  },
+
+  // The URI is never stored, because an iOS update of the app changes its directory.
+  findKeptFileUri(key) {
+    const directory = new Directory(keptDirectory, key);
+    return directory.exists ? (directory.list()[0]?.uri ?? null) : null;
+  },
+
+  deleteKeptFile: (key) => deleteDirectory(new Directory(keptDirectory, key)),
+
   async eraseFiles() {
-    if (temporaryDirectory.exists) {
-      temporaryDirectory.delete();
-    }
+    deleteDirectory(temporaryDirectory);
+    deleteDirectory(keptDirectory);
     await Image.clearMemoryCache();
     await Image.clearDiskCache();
   },

@@ -1,13 +1,15 @@
-import { getSessionEndpoint, signOutEndpoint, type Session } from '@brf/contract/accounts';
+import { getSessionEndpoint } from '@brf/contract/accounts';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useIsOffline } from '../api/api-context.tsx';
 import { useLiveUpdates } from '../api/live-updates.ts';
-import { useEndpointMutation } from '../api/mutations.ts';
 import { useEndpointQuery } from '../api/queries.ts';
-import { SessionContext, SignOutContext } from '../api/session-context.ts';
+import { SessionContext, SignOutContext, useSession } from '../api/session-context.ts';
 import { NameScreen } from '../features/accounts/name-screen.tsx';
+import { useAccountLanguage } from '../features/accounts/use-account-language.ts';
 import { useLivePostUpdates } from '../features/forum/queries.ts';
 import { FirstJoinScreen } from '../features/households/first-join-screen.tsx';
+import { usePushRegistration } from '../features/notifications/push-registration.ts';
+import { useOpenTappedPush, type TappedPush } from '../features/notifications/tapped-push.ts';
 import { ScreenLoader } from '../ui/scroll-screen.tsx';
 import type { LinkQueue } from './link-queue.ts';
 import { Navigator } from './navigator.tsx';
@@ -18,24 +20,31 @@ interface SessionGateProps {
   /** The membership that the query cache belongs to. */
   membershipId: string | null;
   linkQueue: LinkQueue;
+  tappedPush: TappedPush;
   onMembershipChange: (membershipId: string | null) => void;
-  onSignedOut: () => Promise<void>;
+  onSignOut: () => Promise<void>;
+}
+
+/** The push permission is requested here, once the user has joined an association. */
+function MemberScreens({ linkQueue }: { linkQueue: LinkQueue }): ReactNode {
+  usePushRegistration();
+  return <Navigator linkQueue={linkQueue} />;
 }
 
 function SessionScreens({
-  session,
   linkQueue,
-}: {
-  session: Session;
-  linkQueue: LinkQueue;
-}): ReactNode {
-  if (session.user.name === '') {
+  tappedPush,
+}: Pick<SessionGateProps, 'linkQueue' | 'tappedPush'>): ReactNode {
+  const { user, membership } = useSession();
+  useAccountLanguage();
+  useOpenTappedPush(tappedPush, linkQueue);
+  if (user.name === '') {
     return <NameScreen />;
   }
-  return session.membership === null ? (
+  return membership === null ? (
     <FirstJoinScreen linkQueue={linkQueue} />
   ) : (
-    <Navigator linkQueue={linkQueue} />
+    <MemberScreens linkQueue={linkQueue} />
   );
 }
 
@@ -43,8 +52,9 @@ function SessionScreens({
 export function SessionGate({
   membershipId,
   linkQueue,
+  tappedPush,
   onMembershipChange,
-  onSignedOut,
+  onSignOut,
 }: SessionGateProps): ReactNode {
   const isOffline = useIsOffline();
   const query = useEndpointQuery(
@@ -52,7 +62,6 @@ export function SessionGate({
     {},
     { refetchInterval: isOffline && OFFLINE_POLL_INTERVAL_MS },
   );
-  const revokeSession = useEndpointMutation(signOutEndpoint);
   useLiveUpdates();
   useLivePostUpdates();
 
@@ -66,12 +75,6 @@ export function SessionGate({
     }
   }, [hasMembershipChanged, currentMembershipId]);
 
-  async function signOut(): Promise<void> {
-    // The phone erases its token and data even if the server is unreachable.
-    await Promise.allSettled([revokeSession({})]);
-    await onSignedOut();
-  }
-
   if (hasMembershipChanged) {
     return null;
   }
@@ -79,8 +82,8 @@ export function SessionGate({
     <ScreenLoader query={query}>
       {(session) => (
         <SessionContext value={session}>
-          <SignOutContext value={signOut}>
-            <SessionScreens session={session} linkQueue={linkQueue} />
+          <SignOutContext value={onSignOut}>
+            <SessionScreens linkQueue={linkQueue} tappedPush={tappedPush} />
           </SignOutContext>
         </SessionContext>
       )}

@@ -3,16 +3,27 @@ import { ApiProvider } from '../api/api-context.tsx';
 import { QueryCacheProvider } from '../api/query-cache.tsx';
 import { useCredentials } from '../api/use-credentials.ts';
 import { useDeviceServices } from '../device/device-services.ts';
+import { useSessionRevocation } from '../features/accounts/session-revocation.ts';
 import { SignInScreen } from '../features/accounts/sign-in-screen.tsx';
+import { useTappedPush } from '../features/notifications/tapped-push.ts';
 import { LinkQueue } from './link-queue.ts';
 import { SessionGate } from './session-gate.tsx';
 
 /** Shows Sign-in without credentials. Other credentials get a new connection and a new query cache. */
 export function SignInGate({ serverUrl }: { serverUrl: string }): ReactNode {
-  const { links } = useDeviceServices();
+  const { links, push } = useDeviceServices();
   const { credentials, saveCredentials, eraseCredentials } = useCredentials();
   const [linkQueue] = useState(() => new LinkQueue());
   useEffect(() => links.subscribeToUrls((url) => linkQueue.pushUrl(url)), [links, linkQueue]);
+  const tappedPush = useTappedPush();
+  const queueRevocation = useSessionRevocation(serverUrl);
+
+  async function signOut(token: string): Promise<void> {
+    await queueRevocation(token);
+    // On Android this needs a connection. The queued revocation covers a failure.
+    void Promise.allSettled([push.stopPushes()]);
+    await eraseCredentials();
+  }
 
   if (credentials === undefined) {
     return null;
@@ -31,10 +42,11 @@ export function SignInGate({ serverUrl }: { serverUrl: string }): ReactNode {
           <SessionGate
             membershipId={credentials.membershipId}
             linkQueue={linkQueue}
+            tappedPush={tappedPush}
             onMembershipChange={(membershipId) =>
               void saveCredentials({ ...credentials, membershipId })
             }
-            onSignedOut={eraseCredentials}
+            onSignOut={() => signOut(credentials.token)}
           />
         </QueryCacheProvider>
       )}

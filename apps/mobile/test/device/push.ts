@@ -1,1 +1,25 @@
-export class FakePush {}
+import { randomUUID } from 'node:crypto';
+import type { PushTarget } from '@brf/contract/notifications';
+import type { Push } from '../../src/device/push.ts';
+
+export class FakePush implements Push {
+  readonly pushToken = `ExponentPushToken[${randomUUID()}]`;
+  isPermitted = true;
+  isStopped = false;
+  /** The push that starts the app. */
+  initialTarget?: PushTarget;
+  onTap?: (target: PushTarget) => void;
+
+  requestPermission = async () => this.isPermitted;
+  getPushToken = async () => this.pushToken;
+  stopPushes = async () => {
+    this.isStopped = true;
+  };
+  subscribeToTaps = (onTap: (target: PushTarget) => void) => {
+    this.onTap = onTap;
+    if (this.initialTarget !== undefined) {
+      onTap(this.initialTarget);
+    }
+    return () => {};
+  };
+}

@@ -1,4 +1,4 @@
-import { signOutEndpoint } from '@brf/contract/accounts';
+import { getSessionEndpoint, signOutEndpoint } from '@brf/contract/accounts';
 import { redeemInviteEndpoint } from '@brf/contract/households';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestNews } from '../../../../server/test/factories/forum.ts';
@@ -10,13 +10,21 @@ import {
   createTestUser,
 } from '../../../../server/test/factories/members.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
-import { renderApp, waitUntilStored } from '../../../test/test-phone.tsx';
 import {
+  createTestPhone,
+  renderApp,
+  restartApp,
+  startApp,
+  waitUntilStored,
+} from '../../../test/test-phone.tsx';
+import {
+  chooseOption,
   fillField,
   openTab,
   pressButton,
   requestSignInCode,
   signIn,
+  waitUntilHidden,
 } from '../../../test/user-actions.ts';
 
 setUpServer();
@@ -61,7 +69,7 @@ test('sign-out erases everything stored on the phone', async () => {
   await pressButton('Sign out');
 
   await waitFor(() => expect(phone.keyValueStorage.getStoredText()).toBe(''));
-  expect(phone.secureStorage.getStoredText()).toBe('');
+  await waitFor(() => expect(phone.secureStorage.getStoredText()).toBe(''));
 });
 
 test("switching membership shows the other association's Home", async () => {
@@ -76,4 +84,59 @@ test("switching membership shows the other association's Home", async () => {
   await pressButton(/Brf Linden/);
 
   expect(await screen.findByText('Linden headline')).toBeOnTheScreen();
+});
+
+test('an invalid phone number gets an inline error', async () => {
+  await renderApp(await createTestResident(), 'me/profile');
+
+  await fillField('Phone number', '070-12');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Check the phone number')).toBeOnTheScreen();
+});
+
+test("a chosen language overrides the phone's after a restart", async () => {
+  const phone = await renderApp(await createTestResident(), 'me/language');
+  await chooseOption('Svenska');
+  await screen.findByText('Samma som telefonen');
+
+  await restartApp(phone, 'me');
+
+  expect(await screen.findByText('Inställningar')).toBeOnTheScreen();
+});
+
+test('"Same as the phone" ends the override', async () => {
+  await renderApp(await createTestResident(), 'me/language');
+  await chooseOption('Svenska');
+
+  await chooseOption('Samma som telefonen');
+
+  expect(await screen.findByText('Same as the phone')).toBeOnTheScreen();
+});
+
+test("the server learns of a change of the phone's language", async () => {
+  const resident = await createTestResident();
+  const phone = await createTestPhone(resident);
+  phone.system.languageCodes = ['sv'];
+
+  await startApp(phone);
+
+  await waitFor(async () =>
+    expect(await resident.apiClient.callEndpoint(getSessionEndpoint, {})).toMatchObject({
+      user: { language: 'sv' },
+    }),
+  );
+});
+
+test('a resident signs out another device', async () => {
+  const resident = await createTestResident();
+  const lostPhone = await createTestUser(resident);
+  await renderApp(resident, 'me/devices');
+
+  await pressButton('Sign out');
+
+  await waitUntilHidden(/Last used/);
+  await expect(lostPhone.apiClient.callEndpoint(getSessionEndpoint, {})).rejects.toMatchObject({
+    code: 'UNAUTHENTICATED',
+  });
 });

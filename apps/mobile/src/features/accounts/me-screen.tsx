@@ -1,5 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
+import Languages from 'lucide-react-native/icons/languages';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +16,7 @@ import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { ScrollScreen } from '../../ui/scroll-screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
+import { contactsSettingsItems } from '../contacts/menu-items.ts';
 
 const menuItems: MenuItem[] = [
   { screen: 'Household', titleKey: 'households.household', icon: UsersRound },
@@ -19,8 +24,16 @@ const menuItems: MenuItem[] = [
   { screen: 'Admin', titleKey: 'associations.admin', icon: ShieldCheck },
 ];
 
+const settingsItems: MenuItem[] = [
+  ...contactsSettingsItems,
+  { screen: 'NotificationSettings', titleKey: 'notifications.title', icon: Bell },
+  { screen: 'Language', titleKey: 'accounts.language', icon: Languages },
+  { screen: 'Devices', titleKey: 'accounts.devices', icon: Smartphone },
+];
+
 export function MeScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { confirmAction } = useFeedback();
   const { user } = useSession();
   const signOut = useSignOut();
@@ -40,9 +53,15 @@ export function MeScreen(): ReactNode {
     <ScrollScreen>
       <Text variant="title">{t('accounts.me')}</Text>
       <ListGroup>
-        <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
+        <ListRow
+          leading={<Avatar name={user.name} />}
+          title={user.name}
+          subtitle={user.email}
+          onPress={() => navigation.navigate('Profile')}
+        />
       </ListGroup>
       <Menu items={menuItems} />
+      <Menu title={t('accounts.settings')} items={settingsItems} />
       <Button variant="danger" label={t('accounts.signOut')} onPress={confirmSignOut} />
     </ScrollScreen>
   );

@@ -1,10 +1,16 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ScreenDefinitions, TabDefinition } from '../../navigation/screen-definition.ts';
+import { DevicesScreen } from './devices-screen.tsx';
+import { LanguageScreen } from './language-screen.tsx';
 import { MeScreen } from './me-screen.tsx';
 import { MembershipsScreen } from './memberships-screen.tsx';
+import { ProfileScreen } from './profile-screen.tsx';
 
 export type AccountsParamList = {
   Memberships: undefined;
+  Profile: undefined;
+  Language: undefined;
+  Devices: undefined;
 };
 
 export const meTab: TabDefinition = {
@@ -20,6 +26,24 @@ export const accountsScreens: ScreenDefinitions<AccountsParamList> = {
     component: MembershipsScreen,
     titleKey: 'accounts.memberships',
     path: 'memberships',
+    access: 'member',
+  },
+  Profile: {
+    component: ProfileScreen,
+    titleKey: 'accounts.profile',
+    path: 'me/profile',
+    access: 'member',
+  },
+  Language: {
+    component: LanguageScreen,
+    titleKey: 'accounts.language',
+    path: 'me/language',
+    access: 'member',
+  },
+  Devices: {
+    component: DevicesScreen,
+    titleKey: 'accounts.devices',
+    path: 'me/devices',
     access: 'member',
   },
 };

@@ -11,6 +11,7 @@ import { ScrollScreen } from '../../ui/scroll-screen.tsx';
 import { TextButton } from '../../ui/text-button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
+import { EmailField } from './email-field.tsx';
 import { useSignInRequests } from './queries.ts';
 import { StepHeading } from './step-heading.tsx';
 import { WelcomeIllustration } from './welcome-illustration.tsx';
@@ -52,17 +53,7 @@ function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): Rea
         title={t('accounts.emailTitle')}
         message={t('accounts.emailMessage')}
       />
-      <TextField
-        control={form.control}
-        name="email"
-        label={t('accounts.email')}
-        invalidMessage={t('accounts.emailInvalid')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-      />
+      <EmailField control={form.control} name="email" autoComplete="email" autoFocus />
     </ScrollScreen>
   );
 }

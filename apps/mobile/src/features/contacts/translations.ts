@@ -1,5 +1,79 @@
-const en = { errors: {} };
+const en = {
+  title: 'Contacts',
+  kinds: {
+    emergency: 'Emergency',
+    board: 'The board',
+    caretaker: 'Caretaker',
+    supplier: 'Suppliers',
+    neighbour: 'Neighbours',
+  },
+  noContacts: 'No contacts yet',
+  noContactsHint: 'The board’s contacts appear here, with the neighbours who choose to be listed.',
+  noContactsAdminHint: 'Add the board, the caretaker and an emergency number.',
+  call: 'Call {{phone}}',
+  sendEmail: 'E-mail {{email}}',
+  emergencyHint: 'A water leak or another emergency? Call at once.',
+  options: 'Options for {{name}}',
+  deleteQuestion: 'Delete {{name}} from the contacts?',
+  newContact: 'New contact',
+  editContact: 'Edit contact',
+  kind: 'Group',
+  kindHint: 'An emergency contact needs a phone number, which the fault report form shows.',
+  description: 'Role or opening hours',
+  visibility: 'What neighbours see',
+  settings: {
+    isListed: 'List me in Contacts',
+    showsEmail: 'Show my e-mail address',
+    showsPhone: 'Show my phone number',
+  },
+  listedHint: 'Your name and apartment number',
+  unlistedHint: 'You are not listed, so your neighbours see none of these details in Contacts.',
+  addPhone: 'Add a phone number',
+  errors: { EMERGENCY_PHONE_MISSING: 'An emergency contact needs a phone number.' },
+  auditActions: {
+    contact_created: 'Added a contact',
+    contact_updated: 'Edited a contact',
+    contact_deleted: 'Deleted a contact',
+  },
+};
 
-const sv: typeof en = { errors: {} };
+const sv: typeof en = {
+  title: 'Kontakter',
+  kinds: {
+    emergency: 'Jour',
+    board: 'Styrelsen',
+    caretaker: 'Fastighetsskötare',
+    supplier: 'Leverantörer',
+    neighbour: 'Grannar',
+  },
+  noContacts: 'Inga kontakter än',
+  noContactsHint: 'Här visas styrelsens kontakter och de grannar som har valt att synas.',
+  noContactsAdminHint: 'Lägg till styrelsen, fastighetsskötaren och ett journummer.',
+  call: 'Ring {{phone}}',
+  sendEmail: 'Mejla {{email}}',
+  emergencyHint: 'Vattenläcka eller något annat akut? Ring direkt.',
+  options: 'Hantera {{name}}',
+  deleteQuestion: 'Vill du radera {{name}} från kontakterna?',
+  newContact: 'Ny kontakt',
+  editContact: 'Ändra kontakt',
+  kind: 'Grupp',
+  kindHint: 'En jourkontakt behöver ett telefonnummer, som visas vid felanmälan.',
+  description: 'Roll eller öppettider',
+  visibility: 'Vad grannarna ser',
+  settings: {
+    isListed: 'Visa mig i Kontakter',
+    showsEmail: 'Visa min e-postadress',
+    showsPhone: 'Visa mitt telefonnummer',
+  },
+  listedHint: 'Ditt namn och lägenhetsnummer',
+  unlistedHint: 'Du visas inte i Kontakter, så grannarna ser ingen av de här uppgifterna där.',
+  addPhone: 'Lägg till ett telefonnummer',
+  errors: { EMERGENCY_PHONE_MISSING: 'En jourkontakt behöver ett telefonnummer.' },
+  auditActions: {
+    contact_created: 'Lade till en kontakt',
+    contact_updated: 'Ändrade en kontakt',
+    contact_deleted: 'Raderade en kontakt',
+  },
+};
 
 export const contactsTranslations = { en, sv };

@@ -1,5 +1,12 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import FolderLock from 'lucide-react-native/icons/folder-lock';
 import type { MenuItem } from '../../navigation/screen-definition.ts';
 
-export const documentsHomeTiles: MenuItem[] = [];
+const binderItem: MenuItem = { screen: 'Binder', titleKey: 'documents.title', icon: BookOpen };
 
-export const documentsAdminItems: MenuItem[] = [];
+export const documentsHomeTiles: MenuItem[] = [binderItem];
+
+export const documentsAdminItems: MenuItem[] = [
+  binderItem,
+  { screen: 'ApartmentDocuments', titleKey: 'documents.apartmentDocuments', icon: FolderLock },
+];

@@ -1,6 +1,30 @@
 import type { HomeFaults } from '@brf/contract/faults';
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../ui/list-row.tsx';
+import { FaultRow } from './fault-row.tsx';
 
-export function FaultsHomeRows(_props: { faults: HomeFaults }): ReactNode {
-  return null;
+export function FaultsHomeRows({ faults }: { faults: HomeFaults }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (faults === null) {
+    return null;
+  }
+  return (
+    <>
+      {faults.openFaults.map((fault) => (
+        <FaultRow key={fault.id} fault={fault} />
+      ))}
+      {faults.newFaultCount > 0 && (
+        <ListRow
+          icon={ClipboardList}
+          tone="warning"
+          title={t('faults.newFaults', { count: faults.newFaultCount })}
+          onPress={() => navigation.navigate('FaultQueue')}
+        />
+      )}
+    </>
+  );
 }

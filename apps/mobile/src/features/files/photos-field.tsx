@@ -12,10 +12,10 @@ import { Button } from '../../ui/button.tsx';
 import { FieldFrame, type FieldProps } from '../../ui/form/field.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { radii, spacing, useColours } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { AuthorisedImage } from './authorised-image.tsx';
+import { PhotoPermissionNotice } from './photo-permission-notice.tsx';
 import type { DraftFile } from './use-file-uploader.ts';
 
 function RemovablePhoto({
@@ -46,7 +46,7 @@ export function PhotosField<Input extends FieldValues, Output>({
   name,
 }: Pick<FieldProps<Input, Output, DraftFile[]>, 'control' | 'name'>): ReactNode {
   const { t } = useTranslation();
-  const { pickers, links } = useDeviceServices();
+  const { pickers } = useDeviceServices();
   const { field } = useController({ control, name });
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   const photos: DraftFile[] = field.value;
@@ -90,13 +90,7 @@ export function PhotosField<Input extends FieldValues, Output>({
             />
           </Row>
         )}
-        {isPermissionDenied && (
-          <Notice
-            tone="warning"
-            message={t('files.permissionDenied')}
-            action={{ label: t('files.openSettings'), onPress: links.openDeviceSettings }}
-          />
-        )}
+        {isPermissionDenied && <PhotoPermissionNotice />}
       </Column>
     </FieldFrame>
   );

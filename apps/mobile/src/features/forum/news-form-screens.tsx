@@ -4,7 +4,7 @@ import {
   newsFieldsSchema,
   updateNewsEndpoint,
 } from '@brf/contract/forum';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -17,6 +17,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { useFeedback } from '../../ui/use-feedback.ts';
 import { PhotosField } from '../files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../files/use-file-uploader.ts';
 import { AttachmentsField } from './attachments-field.tsx';
@@ -30,22 +31,28 @@ type FormValues = z.infer<typeof formSchema>;
 interface NewsFormProps {
   defaultValues: FormValues;
   submitLabel: string;
-  onSave: (fields: z.infer<typeof newsFieldsSchema>) => Promise<unknown>;
+  onSave: (fields: z.infer<typeof newsFieldsSchema>) => Promise<{ id: string }>;
 }
 
 function NewsForm({ defaultValues, submitLabel, onSave }: NewsFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
   const { uploadPhotos, uploadDocuments, uploadProgress } = useFileUploader();
   const form = useZodForm(formSchema, defaultValues);
 
   async function saveNews({ photos, attachments, ...fields }: FormValues): Promise<void> {
-    await onSave({
+    const news = await onSave({
       ...fields,
       photoIds: await uploadPhotos(photos),
       attachmentIds: await uploadDocuments(attachments),
     });
-    navigation.goBack();
+    if (fields.isImportant && !defaultValues.isImportant) {
+      showSuccess(t('forum.importantNewsSent'));
+      navigation.dispatch(StackActions.replace('PaperCopies', { postId: news.id }));
+    } else {
+      navigation.goBack();
+    }
   }
 
   return (

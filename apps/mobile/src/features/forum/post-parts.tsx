@@ -39,7 +39,7 @@ export function PostByline({ post }: { post: Post }): ReactNode {
       </Column>
       {post.category !== 'general' && (
         <Badge
-          label={t(`forum.categories.${post.category}`)}
+          label={t(post.isImportant ? 'forum.important' : `forum.categories.${post.category}`)}
           tone={isNews ? 'warning' : 'primary'}
         />
       )}

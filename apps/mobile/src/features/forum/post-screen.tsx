@@ -6,12 +6,14 @@ import {
   MAX_COMMENT_LENGTH,
   type Post,
 } from '@brf/contract/forum';
+import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
+import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
-import { useIsModuleEnabled } from '../../api/session-context.ts';
+import { useIsAdmin, useIsModuleEnabled } from '../../api/session-context.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Card } from '../../ui/layout.tsx';
@@ -26,6 +28,8 @@ import { PostByline, PostPhotos, PostReactionBar, PostText } from './post-parts.
 
 function PostDetail({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
   const openFile = useOpenFile(downloadPostFileEndpoint);
   return (
     <>
@@ -49,6 +53,16 @@ function PostDetail({ post }: { post: Post }): ReactNode {
               onPress={() => openFile({ postId: post.id, fileId: id, variant: 'full' }, name)}
             />
           ))}
+        </ListGroup>
+      )}
+      {isAdmin && post.isImportant && (
+        <ListGroup>
+          <ListRow
+            icon={Printer}
+            title={t('forum.paperCopies')}
+            subtitle={t('forum.paperCopiesHint')}
+            onPress={() => navigation.navigate('PaperCopies', { postId: post.id })}
+          />
         </ListGroup>
       )}
     </>

@@ -47,6 +47,7 @@ const en = {
   important: 'Important',
   markImportant: 'Mark as important',
   markImportantHint: 'Also goes by e-mail to everyone with an account',
+  importantNewsSent: 'The news is published and the e-mails are on their way',
   paperCopies: 'Paper copies',
   paperCopiesHint: 'Apartments that have no account',
   paperCopiesMessage: 'Nobody in these apartments has an account. Give them the news on paper.',
@@ -56,7 +57,10 @@ const en = {
   attachments: 'Attachments',
   attachPdf: 'Attach a PDF',
   removeAttachment: 'Remove {{name}}',
-  errors: { CONTENT_REMOVED: 'This has been removed.' },
+  errors: {
+    CONTENT_REMOVED: 'This has been removed.',
+    NO_PAPER_COPIES_NEEDED: 'Every apartment has an account.',
+  },
   auditActions: {
     news_created: 'Published news',
     news_updated: 'Edited news',
@@ -115,6 +119,7 @@ const sv: typeof en = {
   important: 'Viktigt',
   markImportant: 'Markera som viktig',
   markImportantHint: 'Skickas även med e-post till alla som har ett konto',
+  importantNewsSent: 'Nyheten är publicerad och mejlen är på väg',
   paperCopies: 'Papperskopior',
   paperCopiesHint: 'Lägenheter som saknar konto',
   paperCopiesMessage: 'Ingen i de här lägenheterna har ett konto. Ge dem nyheten på papper.',
@@ -124,7 +129,10 @@ const sv: typeof en = {
   attachments: 'Bilagor',
   attachPdf: 'Bifoga en PDF',
   removeAttachment: 'Ta bort {{name}}',
-  errors: { CONTENT_REMOVED: 'Det här har tagits bort.' },
+  errors: {
+    CONTENT_REMOVED: 'Det här har tagits bort.',
+    NO_PAPER_COPIES_NEEDED: 'Alla lägenheter har ett konto.',
+  },
   auditActions: {
     news_created: 'Publicerade en nyhet',
     news_updated: 'Ändrade en nyhet',

@@ -1,0 +1,61 @@
+import { listDevicesEndpoint, signOutDeviceEndpoint, type Device } from '@brf/contract/accounts';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { usePagedQuery } from '../../api/queries.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { ListRow } from '../../ui/list-row.tsx';
+import { PagedList } from '../../ui/paged-list.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { TextButton } from '../../ui/text-button.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+
+function DeviceRow({ device }: { device: Device }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, getLocalDate } = useFormatters();
+  const { confirmAction } = useFeedback();
+  const signOutDevice = useEndpointMutation(signOutDeviceEndpoint);
+  const { id, deviceName, lastUsedAt, isCurrent } = device;
+
+  async function confirmSignOut(): Promise<void> {
+    const title = t('accounts.signOutDeviceQuestion', { deviceName });
+    if (await confirmAction({ title, confirmLabel: t('accounts.signOut') })) {
+      await signOutDevice({ sessionId: id });
+    }
+  }
+
+  if (isCurrent) {
+    return <ListRow icon={Smartphone} title={deviceName} subtitle={t('accounts.thisDevice')} />;
+  }
+  return (
+    <ListRow
+      icon={Smartphone}
+      tone="neutral"
+      title={deviceName}
+      subtitle={t('accounts.lastUsed', { date: formatDate(getLocalDate(lastUsedAt)) })}
+      trailing={<TextButton label={t('accounts.signOut')} onPress={confirmSignOut} />}
+    />
+  );
+}
+
+export function DevicesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = usePagedQuery(listDevicesEndpoint, {});
+  return (
+    <Screen>
+      <PagedList
+        query={query}
+        layout="rows"
+        header={<Text colour="textMuted">{t('accounts.devicesHint')}</Text>}
+        renderItem={(device) => <DeviceRow device={device} />}
+        empty={{
+          icon: Smartphone,
+          title: t('accounts.devices'),
+          message: t('errors.UNAUTHENTICATED'),
+        }}
+      />
+    </Screen>
+  );
+}

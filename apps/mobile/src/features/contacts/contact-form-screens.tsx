@@ -1,0 +1,98 @@
+import {
+  contactFieldsSchema,
+  createContactEndpoint,
+  editableContactKindSchema,
+  getContactEndpoint,
+  hasRequiredPhone,
+  updateContactEndpoint,
+  type ContactFields,
+} from '@brf/contract/contacts';
+import { formatPhone } from '@brf/contract/phone';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useRecordId } from '../../api/use-record-id.ts';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { ChoiceField } from '../../ui/form/choice-field.tsx';
+import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { EmailField } from '../accounts/email-field.tsx';
+
+const formSchema = contactFieldsSchema.refine(hasRequiredPhone, { path: ['phone'] });
+
+interface ContactFormProps {
+  defaultValues: ContactFields;
+  onSave: (fields: ContactFields) => Promise<unknown>;
+}
+
+function ContactForm({ defaultValues, onSave }: ContactFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useZodForm(formSchema, defaultValues);
+
+  async function saveContact(fields: ContactFields): Promise<void> {
+    await onSave(fields);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveContact}>
+      <ChoiceField
+        control={form.control}
+        name="kind"
+        label={t('contacts.kind')}
+        hint={t('contacts.kindHint')}
+        options={editableContactKindSchema.options.map((value) => ({
+          value,
+          label: t(`contacts.kinds.${value}`),
+        }))}
+      />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('accounts.name')}
+        autoCapitalize="words"
+      />
+      <TextField control={form.control} name="description" label={t('contacts.description')} />
+      <TextField
+        control={form.control}
+        name="phone"
+        label={t('accounts.phone')}
+        invalidMessage={t('accounts.phoneInvalid')}
+        inputMode="tel"
+      />
+      <EmailField control={form.control} name="email" />
+    </FormScreen>
+  );
+}
+
+export function NewContactScreen(): ReactNode {
+  const [id] = useRecordId();
+  const createContact = useEndpointMutation(createContactEndpoint);
+  return (
+    <ContactForm
+      defaultValues={{ kind: 'board', name: '', description: '', phone: '', email: '' }}
+      onSave={(fields) => createContact({ id, ...fields })}
+    />
+  );
+}
+
+export function EditContactScreen(): ReactNode {
+  const { contactId } = useRouteParams<'EditContact'>();
+  const query = useEndpointQuery(getContactEndpoint, { contactId });
+  const updateContact = useEndpointMutation(updateContactEndpoint);
+  return (
+    <FormLoader query={query}>
+      {(contact) => (
+        <ContactForm
+          defaultValues={{ ...contact, phone: formatPhone(contact.phone) }}
+          onSave={(fields) => updateContact({ contactId, ...fields })}
+        />
+      )}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,28 @@
+import { listEmergencyContactsEndpoint } from '@brf/contract/contacts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { Card, Column } from '../../ui/layout.tsx';
+import { Caption } from '../../ui/text.tsx';
+import { spacing, useColours } from '../../ui/theme.ts';
+import { PhoneLink } from './contact-links.tsx';
+
+/** Renders nothing if the association has no emergency contact. */
+export function EmergencyNotice(): ReactNode {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const { data: contacts = [] } = useEndpointQuery(listEmergencyContactsEndpoint, {});
+  if (contacts.length === 0) {
+    return null;
+  }
+  return (
+    <Card style={{ backgroundColor: colours.warningMuted, paddingBottom: spacing.xs }}>
+      <Column>
+        <Caption colour="warning">{t('contacts.emergencyHint')}</Caption>
+        {contacts.map(({ id, name, phone }) => (
+          <PhoneLink key={id} name={name} phone={phone} />
+        ))}
+      </Column>
+    </Card>
+  );
+}

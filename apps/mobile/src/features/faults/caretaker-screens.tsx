@@ -1,0 +1,97 @@
+import {
+  inviteCaretakerEndpoint,
+  listCaretakersEndpoint,
+  removeCaretakerEndpoint,
+  type Caretaker,
+} from '@brf/contract/caretakers';
+import type { ParsedInput } from '@brf/contract/endpoint';
+import { useNavigation } from '@react-navigation/native';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { usePagedQuery } from '../../api/queries.ts';
+import { ActionMenu } from '../../ui/action-menu.tsx';
+import { Avatar } from '../../ui/avatar.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { PagedList } from '../../ui/paged-list.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+import { EmailField } from '../accounts/email-field.tsx';
+
+function CaretakerRow({ caretaker: { id, name, email } }: { caretaker: Caretaker }): ReactNode {
+  const { t } = useTranslation();
+  const removeCaretaker = useEndpointMutation(removeCaretakerEndpoint);
+  const removeAction = {
+    label: t('faults.removeCaretaker'),
+    icon: Trash,
+    confirmation: t('faults.removeCaretakerQuestion', { name }),
+    onPress: () => removeCaretaker({ membershipId: id }),
+  };
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={email}
+      trailing={<ActionMenu title={t('contacts.options', { name })} actions={[removeAction]} />}
+    />
+  );
+}
+
+export function CaretakersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = usePagedQuery(listCaretakersEndpoint, {});
+  return (
+    <Screen>
+      <PagedList
+        query={query}
+        layout="rows"
+        renderItem={(caretaker) => <CaretakerRow caretaker={caretaker} />}
+        empty={{
+          icon: HardHat,
+          title: t('faults.noCaretakers'),
+          message: t('faults.caretakerHint'),
+        }}
+        floatingAction={{
+          label: t('faults.invite'),
+          icon: Plus,
+          onPress: () => navigation.navigate('InviteCaretaker'),
+        }}
+      />
+    </Screen>
+  );
+}
+
+export function InviteCaretakerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const inviteCaretaker = useEndpointMutation(inviteCaretakerEndpoint);
+  const form = useZodForm(inviteCaretakerEndpoint.input, { name: '', email: '' });
+
+  async function sendInvite(invite: ParsedInput<typeof inviteCaretakerEndpoint>): Promise<void> {
+    await inviteCaretaker(invite);
+    showSuccess(t('faults.caretakerInvited'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitLabel={t('faults.sendInvite')} onSubmit={sendInvite}>
+      <Notice message={t('faults.caretakerHint')} />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('accounts.name')}
+        autoCapitalize="words"
+      />
+      <EmailField control={form.control} name="email" />
+    </FormScreen>
+  );
+}

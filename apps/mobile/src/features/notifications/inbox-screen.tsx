@@ -1,0 +1,88 @@
+import {
+  listNotificationsEndpoint,
+  markAllNotificationsReadEndpoint,
+  markNotificationReadEndpoint,
+  type InboxNotification,
+} from '@brf/contract/notifications';
+import { useLinkTo, useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { usePagedQuery } from '../../api/queries.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { ScreenHeader } from '../../navigation/screen-header.tsx';
+import { Badge } from '../../ui/badge.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { PagedList } from '../../ui/paged-list.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { TextButton } from '../../ui/text-button.tsx';
+import { categoryDefinitions } from './categories.ts';
+
+function NotificationRow({ notification }: { notification: InboxNotification }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAge } = useFormatters();
+  const linkTo = useLinkTo();
+  const markRead = useEndpointMutation(markNotificationReadEndpoint);
+  const { id, category, path, title, body, isRead, createdAt } = notification;
+  const [firstParagraph] = body.split('\n\n');
+
+  function openNotification(): void {
+    if (!isRead) {
+      // The screen opens offline too. The notification then stays unread.
+      void Promise.allSettled([markRead({ notificationId: id })]);
+    }
+    linkTo(`/${path}`);
+  }
+
+  return (
+    <ListRow
+      icon={categoryDefinitions[category].icon}
+      tone={isRead ? 'neutral' : 'primary'}
+      title={title}
+      subtitle={`${firstParagraph}\n${formatAge(createdAt)}`.trim()}
+      trailing={isRead ? undefined : <Badge label={t('notifications.unread')} />}
+      onPress={openNotification}
+    />
+  );
+}
+
+export function InboxScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = usePagedQuery(listNotificationsEndpoint, {});
+  const markAllRead = useEndpointMutation(markAllNotificationsReadEndpoint);
+  const hasUnread = query.data?.some(({ isRead }) => !isRead);
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('notifications.title')}
+        action={
+          <IconButton
+            icon={Settings}
+            colour="primary"
+            label={t('notifications.settings')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        }
+      />
+      <PagedList
+        query={query}
+        layout="rows"
+        header={
+          hasUnread && (
+            <TextButton label={t('notifications.markAllRead')} onPress={() => markAllRead({})} />
+          )
+        }
+        renderItem={(notification) => <NotificationRow notification={notification} />}
+        empty={{
+          icon: Bell,
+          title: t('notifications.noNotifications'),
+          message: t('notifications.noNotificationsHint'),
+        }}
+      />
+    </Screen>
+  );
+}
