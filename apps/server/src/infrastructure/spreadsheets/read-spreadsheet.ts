@@ -12,6 +12,13 @@ export interface Column<Name extends string> {
   isRequired: boolean;
 }
 
+/** A column order that a file can have without a header. */
+export interface HeaderlessLayout<Name extends string> {
+  namesByIndex: Record<number, Name>;
+  /** Recognises a data row of this layout. */
+  matchesRow: (cells: string[]) => boolean;
+}
+
 export interface SpreadsheetRow<Name extends string> {
   rowNumber: number;
   /** The cell's value is empty if the file lacks the column. */
@@ -31,14 +38,36 @@ function normaliseHeader(text: string): string {
   return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** Returns the row, in any table, that names the most columns. */
-function findHeader<Name extends string>(tables: Table[], columns: Column<Name>[]): Header<Name> {
+/** Returns a header for each table that has one of `layouts`, positioned above its first data row. */
+function inferHeaders<Name extends string>(
+  tables: Table[],
+  layouts: HeaderlessLayout<Name>[],
+): Header<Name>[] {
+  return tables.flatMap((table) =>
+    layouts.flatMap(({ namesByIndex, matchesRow }) => {
+      const names = table.rows.find(matchesRow)?.map((_text, index) => namesByIndex[index]);
+      if (names === undefined) {
+        return [];
+      }
+      // Only single-cell rows count as titles, so an invalid first row is reported and not skipped.
+      const firstRowIndex = table.rows.findIndex((cells) => cells.filter(Boolean).length > 1);
+      const cells = names.map((name) => name ?? '');
+      return { table, rowIndex: firstRowIndex - 1, cells, names, matchCount: 0 };
+    }),
+  );
+}
+
+/** Returns the top rows of every table, with the one that names the most columns first. */
+function listHeaderCandidates<Name extends string>(
+  tables: Table[],
+  columns: Column<Name>[],
+): Header<Name>[] {
   const namesByHeader = new Map(
     columns.flatMap(({ name, aliases }) =>
       [name, ...aliases].map((text) => [normaliseHeader(text), name] as const),
     ),
   );
-  const candidates = tables
+  return tables
     .flatMap((table) =>
       table.rows.slice(0, MAX_HEADER_ROW_NUMBER).map((cells, rowIndex) => {
         const names = cells.map((text) => namesByHeader.get(normaliseHeader(text)));
@@ -55,7 +84,16 @@ function findHeader<Name extends string>(tables: Table[], columns: Column<Name>[
       (first, second) =>
         second.matchCount - first.matchCount || second.cells.length - first.cells.length,
     );
+}
 
+function findHeader<Name extends string>(
+  tables: Table[],
+  columns: Column<Name>[],
+  layouts: HeaderlessLayout<Name>[],
+): Header<Name> {
+  const headerRows = listHeaderCandidates(tables, columns);
+  const inferredHeaders = headerRows[0]?.matchCount === 0 ? inferHeaders(tables, layouts) : [];
+  const candidates = inferredHeaders.length > 0 ? inferredHeaders : headerRows;
   const [header] = candidates;
   if (header === undefined) {
     throw new ApiError('SPREADSHEET_EMPTY');
@@ -103,8 +141,9 @@ function createRow<Name extends string>(
 export async function readSpreadsheet<Name extends string>(
   content: Buffer,
   columns: Column<Name>[],
+  headerlessLayouts: HeaderlessLayout<Name>[] = [],
 ): Promise<SpreadsheetRow<Name>[]> {
-  const header = findHeader(await readTables(content), columns);
+  const header = findHeader(await readTables(content), columns, headerlessLayouts);
   if (header.table.malformedRowNumber !== undefined) {
     throw new ApiError('ROW_QUOTES_INVALID', { rowNumber: header.table.malformedRowNumber });
   }

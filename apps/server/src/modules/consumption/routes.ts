@@ -1,4 +1,41 @@
+import { buffer } from 'node:stream/consumers';
+import {
+  getConsumptionEndpoint,
+  getLeaderboardEndpoint,
+  getLeaderboardNameEndpoint,
+  getTariffsEndpoint,
+  importMeterReadingsEndpoint,
+  listPointsEntriesEndpoint,
+  setLeaderboardNameEndpoint,
+  updateTariffsEndpoint,
+} from '@brf/contract/consumption';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
+import { getConsumption, listPointsEntries } from './household-consumption.ts';
+import { importMeterReadings } from './import-meter-readings.ts';
+import { getLeaderboard, getLeaderboardName, setLeaderboardName } from './leaderboard.ts';
+import { getTariffs, updateTariffs } from './tariffs.ts';
 
-export function registerConsumptionRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function registerConsumptionRoutes(router: Router, dependencies: Dependencies): void {
+  router.registerRoute(getConsumptionEndpoint, ({ actor }) => getConsumption(dependencies, actor));
+  router.registerRoute(listPointsEntriesEndpoint, ({ actor, input }) =>
+    listPointsEntries(dependencies, actor, input.year),
+  );
+  router.registerRoute(getLeaderboardEndpoint, ({ actor, input }) =>
+    getLeaderboard(dependencies, actor, input.year),
+  );
+  router.registerRoute(getLeaderboardNameEndpoint, ({ actor }) =>
+    getLeaderboardName(dependencies, actor),
+  );
+  router.registerRoute(setLeaderboardNameEndpoint, ({ actor, input }) =>
+    setLeaderboardName(dependencies, actor, input.isShown),
+  );
+
+  router.registerRoute(getTariffsEndpoint, ({ actor }) => getTariffs(dependencies.database, actor));
+  router.registerRoute(updateTariffsEndpoint, ({ actor, input }) =>
+    updateTariffs(dependencies, actor, input),
+  );
+  router.registerUploadRoute(importMeterReadingsEndpoint, async ({ actor, input, upload }) =>
+    importMeterReadings(dependencies, actor, await buffer(upload), input.mode),
+  );
+}

@@ -1,0 +1,56 @@
+import { getConsumptionEndpoint, meterKindSchema, type MeterKind } from '@brf/contract/consumption';
+import { useNavigation } from '@react-navigation/native';
+import Droplets from 'lucide-react-native/icons/droplets';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useIsModuleEnabled } from '../../api/session-context.ts';
+import { Notice } from '../../ui/notice.tsx';
+import { QueryScreen } from '../../ui/scroll-screen.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { ConsumptionCard } from './consumption-card.tsx';
+import { LeaderboardSection } from './leaderboard-section.tsx';
+import { useConsumptionFormatters } from './use-consumption-formatters.ts';
+
+function LeakNotice({ month }: { month: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMonth } = useConsumptionFormatters();
+  const canReportFault = useIsModuleEnabled('faults');
+  const reportAction = {
+    label: t('consumption.reportFault'),
+    onPress: () => navigation.navigate('NewFault'),
+  };
+  return (
+    <Notice
+      tone="warning"
+      icon={Droplets}
+      message={t('consumption.possibleLeak', { month: formatMonth(month) })}
+      action={canReportFault ? reportAction : undefined}
+    />
+  );
+}
+
+export function ConsumptionScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useEndpointQuery(getConsumptionEndpoint, {});
+  const [kind, setKind] = useState<MeterKind>('water');
+  const kindOptions = meterKindSchema.options.map((value) => ({
+    value,
+    label: t(`consumption.kinds.${value}`),
+  }));
+  return (
+    <QueryScreen query={query}>
+      {(consumption) => (
+        <>
+          {consumption.possibleLeakMonth !== null && (
+            <LeakNotice month={consumption.possibleLeakMonth} />
+          )}
+          <SegmentedControl options={kindOptions} value={kind} onChange={setKind} />
+          <ConsumptionCard kind={kind} months={consumption[kind]} />
+          <LeaderboardSection />
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { getLeaderboardNameEndpoint, setLeaderboardNameEndpoint } from '@brf/contract/consumption';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useIsModuleEnabled, useMembership } from '../../api/session-context.ts';
+import { SwitchRow } from '../../ui/switch-row.tsx';
+
+/** A row for a `ListGroup`. It renders nothing without a household or while the module is disabled. */
+export function LeaderboardNameSwitch(): ReactNode {
+  const { t } = useTranslation();
+  const { householdId } = useMembership();
+  const isAvailable = useIsModuleEnabled('consumption') && householdId !== null;
+  const { data } = useEndpointQuery(getLeaderboardNameEndpoint, {}, { enabled: isAvailable });
+  const setLeaderboardName = useEndpointMutation(setLeaderboardNameEndpoint);
+  if (!isAvailable) {
+    return null;
+  }
+  return (
+    <SwitchRow
+      title={t('consumption.showName')}
+      subtitle={t('consumption.showNameHint')}
+      value={data?.isShown ?? false}
+      isDisabled={data === undefined}
+      onChange={(isShown) => setLeaderboardName({ isShown })}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import {
+  getLeaderboardEndpoint,
+  type Leaderboard,
+  type LeaderboardRow,
+} from '@brf/contract/consumption';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { FilterChips } from '../../ui/chips.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { QueryView } from '../../ui/query-view.tsx';
+import { Section } from '../../ui/section.tsx';
+import { TextButton } from '../../ui/text-button.tsx';
+import { Text } from '../../ui/text.tsx';
+import { spacing, useColours } from '../../ui/theme.ts';
+import { LeaderboardNameSwitch } from './leaderboard-name-switch.tsx';
+
+const COLLAPSED_ROW_COUNT = 5;
+
+function HouseholdRow({ rank, points, name, isOwn }: LeaderboardRow): ReactNode {
+  const { t } = useTranslation();
+  const colours = useColours();
+  return (
+    <Column accessible style={isOwn && { backgroundColor: colours.primaryMuted }}>
+      <ListRow
+        leading={
+          <Text variant="label" style={{ minWidth: spacing.xl }}>
+            {rank}
+          </Text>
+        }
+        title={isOwn ? t('consumption.you') : (name ?? t('consumption.neighbour'))}
+        subtitle={isOwn && name !== null ? t('consumption.shownAs', { name }) : undefined}
+        trailing={<Text variant="label">{t('consumption.points', { points })}</Text>}
+      />
+    </Column>
+  );
+}
+
+function LeaderboardRows({ year, hasReadings, rows }: Leaderboard): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!hasReadings) {
+    return <Notice message={t('consumption.contestNotStarted', { year })} />;
+  }
+  const visibleRows = rows.filter(
+    (row, index) => isExpanded || index < COLLAPSED_ROW_COUNT || row.isOwn,
+  );
+  return (
+    <>
+      <ListGroup>
+        {visibleRows.map((row, index) => (
+          <HouseholdRow key={index} {...row} />
+        ))}
+      </ListGroup>
+      {visibleRows.length < rows.length && (
+        <TextButton label={t('common.showMore')} onPress={() => setIsExpanded(true)} />
+      )}
+    </>
+  );
+}
+
+function YearLeaderboard({ year: defaultYear, selectableYears }: Leaderboard): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [selectedYear, setSelectedYear] = useState<number>();
+  const query = useEndpointQuery(getLeaderboardEndpoint, { year: selectedYear });
+  const year = selectedYear ?? defaultYear;
+  const yearOptions = selectableYears.map((value) => ({ value, label: String(value) }));
+  return (
+    <Section title={t('consumption.contest', { year })}>
+      {yearOptions.length > 1 && (
+        <FilterChips options={yearOptions} value={year} onChange={setSelectedYear} />
+      )}
+      <QueryView query={query}>{(leaderboard) => <LeaderboardRows {...leaderboard} />}</QueryView>
+      <ListGroup>
+        <ListRow
+          title={t('consumption.yourPoints')}
+          subtitle={t('consumption.yourPointsHint')}
+          onPress={() => navigation.navigate('Points', { year })}
+        />
+        <LeaderboardNameSwitch />
+      </ListGroup>
+    </Section>
+  );
+}
+
+export function LeaderboardSection(): ReactNode {
+  const query = useEndpointQuery(getLeaderboardEndpoint, {});
+  return (
+    <QueryView query={query}>{(leaderboard) => <YearLeaderboard {...leaderboard} />}</QueryView>
+  );
+}

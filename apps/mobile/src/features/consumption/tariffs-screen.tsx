@@ -1,0 +1,71 @@
+import {
+  getTariffsEndpoint,
+  meterKindSchema,
+  unitPriceOreSchema,
+  updateTariffsEndpoint,
+  type Tariffs,
+} from '@brf/contract/consumption';
+import { formatPlainAmount } from '@brf/contract/money';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { Text } from '../../ui/text.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+
+const priceFieldSchema = z
+  .string()
+  .trim()
+  .transform((text) => text || null)
+  .pipe(createAmountFieldSchema(unitPriceOreSchema).nullable());
+const formSchema = z.object({
+  waterPriceOre: priceFieldSchema,
+  electricityPriceOre: priceFieldSchema,
+});
+
+function formatPrice(priceOre: number | null): string {
+  return priceOre === null ? '' : formatPlainAmount(priceOre);
+}
+
+function TariffsForm({ tariffs }: { tariffs: Tariffs }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const updateTariffs = useEndpointMutation(updateTariffsEndpoint);
+  const form = useZodForm(formSchema, {
+    waterPriceOre: formatPrice(tariffs.waterPriceOre),
+    electricityPriceOre: formatPrice(tariffs.electricityPriceOre),
+  });
+
+  async function saveTariffs(values: Tariffs): Promise<void> {
+    await updateTariffs(values);
+    showSuccess(t('common.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveTariffs}>
+      <Text colour="textMuted">{t('consumption.tariffsHint')}</Text>
+      {meterKindSchema.options.map((kind) => (
+        <AmountField
+          key={kind}
+          control={form.control}
+          name={`${kind}PriceOre`}
+          label={t(`consumption.unitPrices.${kind}`)}
+          invalidMessage={t('consumption.unitPriceInvalid')}
+        />
+      ))}
+    </FormScreen>
+  );
+}
+
+export function TariffsScreen(): ReactNode {
+  const query = useEndpointQuery(getTariffsEndpoint, {});
+  return <FormLoader query={query}>{(tariffs) => <TariffsForm tariffs={tariffs} />}</FormLoader>;
+}

@@ -1,0 +1,145 @@
+import { meterKindSchema, type MeterImport, type MeterKind } from '@brf/contract/consumption';
+import type { ImportMode } from '@brf/contract/spreadsheets';
+import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
+import type { DatabaseDependencies } from '../../dependencies.ts';
+import {
+  acquireTransactionLock,
+  type Transaction,
+} from '../../infrastructure/database/database.ts';
+import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
+import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { includesMonth, listCurrentPeriods, type HouseholdPeriod } from './household-periods.ts';
+import { sendLeakAlerts } from './leaks.ts';
+import { readMeterFile, type FileReading } from './read-meter-file.ts';
+import { saveReadings, THOUSANDTHS_PER_UNIT, type Reading } from './readings.ts';
+
+interface ImportedReading {
+  apartmentNumber: string;
+  kind: MeterKind;
+  month: string;
+  value: number;
+}
+
+type ImportPlan = Record<'created' | 'replaced' | 'removed' | 'unchanged', Reading[]>;
+
+function getReadingKey({ apartmentId, kind, month }: Reading): string {
+  return `${apartmentId} ${kind} ${month}`;
+}
+
+async function planImport(
+  transaction: Transaction,
+  associationId: string,
+  readings: Reading[],
+): Promise<ImportPlan> {
+  const months = [...new Set(readings.map((reading) => reading.month))];
+  const storedReadings = await transaction
+    .selectFrom('meterReadings')
+    .select(['apartmentId', 'kind', 'month', 'valueThousandths'])
+    .where('associationId', '=', associationId)
+    .where((builder) => builder('month', '=', builder.fn.any(builder.val(months))))
+    .execute();
+  const storedValuesByKey = new Map(
+    storedReadings.map((reading) => [getReadingKey(reading), reading.valueThousandths]),
+  );
+
+  const plan: ImportPlan = { created: [], replaced: [], removed: [], unchanged: [] };
+  for (const reading of readings) {
+    const storedValue = storedValuesByKey.get(getReadingKey(reading)) ?? null;
+    if (storedValue === reading.valueThousandths) {
+      plan.unchanged.push(reading);
+    } else if (storedValue === null) {
+      plan.created.push(reading);
+    } else if (reading.valueThousandths === null) {
+      plan.removed.push(reading);
+    } else {
+      plan.replaced.push(reading);
+    }
+  }
+  return plan;
+}
+
+function getTotals(readings: ImportedReading[]): MeterImport['totals'] {
+  return meterKindSchema.options.flatMap((kind) => {
+    const kindReadings = readings.filter((reading) => reading.kind === kind);
+    const months = kindReadings.map((reading) => reading.month).toSorted();
+    const firstMonth = months.at(0);
+    const lastMonth = months.at(-1);
+    if (firstMonth === undefined || lastMonth === undefined) {
+      return [];
+    }
+    const sum = kindReadings.reduce((total, { value }) => total + value, 0);
+    const apartmentCount = new Set(kindReadings.map((reading) => reading.apartmentNumber)).size;
+    return { kind, value: Number(sum.toFixed(3)), apartmentCount, firstMonth, lastMonth };
+  });
+}
+
+function listApartmentsWithHiddenMonths(
+  readings: FileReading[],
+  periods: HouseholdPeriod[],
+): string[] {
+  const periodsByApartment = Map.groupBy(periods, (period) => period.apartmentId);
+  const hiddenReadings = readings.filter(
+    ({ apartmentId, month, valueThousandths }) =>
+      valueThousandths !== null &&
+      !periodsByApartment.get(apartmentId)?.some((period) => includesMonth(period, month)),
+  );
+  return [...new Set(hiddenReadings.map((reading) => reading.apartmentNumber))];
+}
+
+function listImportedReadings(readings: FileReading[]): ImportedReading[] {
+  return readings.flatMap(({ apartmentNumber, kind, month, valueThousandths }) =>
+    valueThousandths === null
+      ? []
+      : { apartmentNumber, kind, month, value: valueThousandths / THOUSANDTHS_PER_UNIT },
+  );
+}
+
+export async function importMeterReadings(
+  dependencies: DatabaseDependencies,
+  actor: AdminOrOperator,
+  content: Buffer,
+  mode: ImportMode,
+): Promise<MeterImport & { readings: ImportedReading[] }> {
+  const { database, clock } = dependencies;
+  const { associationId, today } = actor;
+  const apartments = await database
+    .selectFrom('apartments')
+    .select(['id', 'apartmentNumber', 'normalisedNumber'])
+    .where('associationId', '=', associationId)
+    .execute();
+  const periods = await listCurrentPeriods(database, associationId, today);
+  const file = await readMeterFile(content, apartments, today);
+
+  const { created, replaced, removed, unchanged } = await database
+    .transaction()
+    .execute(async (transaction) => {
+      await acquireTransactionLock(transaction, `meter-import:${associationId}`);
+      const plan = await planImport(transaction, associationId, file.readings);
+      const changes = [...plan.created, ...plan.replaced, ...plan.removed];
+      if (mode === 'save' && changes.length > 0) {
+        await saveReadings(transaction, associationId, changes);
+        await sendLeakAlerts(transaction, dependencies, actor, periods, changes);
+        await recordAuditEvent(
+          transaction,
+          clock,
+          actor,
+          'meter_readings_imported',
+          String(changes.length),
+        );
+        await publishChange(transaction, { associationId, topic: 'consumption' });
+      }
+      return plan;
+    });
+
+  const readings = listImportedReadings(file.readings);
+  return {
+    createdCount: created.length,
+    replacedCount: replaced.length,
+    removedCount: removed.length,
+    unchangedCount: unchanged.length,
+    totals: getTotals(readings),
+    skippedApartments: file.skippedApartments,
+    apartmentsWithHiddenMonths: listApartmentsWithHiddenMonths(file.readings, periods),
+    readings,
+  };
+}

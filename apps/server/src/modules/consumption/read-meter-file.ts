@@ -1,0 +1,168 @@
+import { METER_UNITS, type MeterKind } from '@brf/contract/consumption';
+import { addMonths } from '@brf/contract/dates';
+import { createTextSchema } from '@brf/contract/fields';
+import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
+import { APARTMENT_NUMBER_COLUMN } from '../../core/households/read-apartment-file.ts';
+import { createCellError, parseCell, type Cell } from '../../infrastructure/spreadsheets/cells.ts';
+import { parseDateCell, parseMonthCell } from '../../infrastructure/spreadsheets/date-cells.ts';
+import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';
+import { parseNumberCell } from '../../infrastructure/spreadsheets/number-cells.ts';
+import {
+  readSpreadsheet,
+  type Column,
+  type HeaderlessLayout,
+  type SpreadsheetRow,
+} from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
+import { THOUSANDTHS_PER_UNIT, type Reading } from './readings.ts';
+
+const MAX_VALUE = 1_000_000;
+
+type ColumnName = 'apartmentNumber' | 'kind' | 'month' | 'value' | 'unit' | 'periodEnd';
+type Row = SpreadsheetRow<ColumnName>;
+
+export interface FileReading extends Reading {
+  rowNumber: number;
+  apartmentNumber: string;
+}
+
+/** Longer than an apartment number, because the column also names meters in common areas. */
+const meterNameSchema = createTextSchema(200);
+
+const kindsByName = new Map<string, MeterKind>([
+  ['water', 'water'],
+  ['vatten', 'water'],
+  ['electricity', 'electricity'],
+  ['el', 'electricity'],
+]);
+
+function findKind(name = ''): MeterKind | undefined {
+  return kindsByName.get(name.toLowerCase());
+}
+
+const COLUMNS: Column<ColumnName>[] = [
+  APARTMENT_NUMBER_COLUMN,
+  { name: 'kind', aliases: ['Typ', 'Type'], isRequired: true },
+  { name: 'month', aliases: ['Månad', 'Period'], isRequired: true },
+  { name: 'value', aliases: ['Värde', 'Förbrukning'], isRequired: true },
+  { name: 'unit', aliases: ['Enhet'], isRequired: false },
+];
+
+const FOUR_COLUMN_LAYOUT: HeaderlessLayout<ColumnName> = {
+  namesByIndex: { 0: 'apartmentNumber', 1: 'kind', 2: 'month', 3: 'value' },
+  matchesRow: (cells) =>
+    findKind(cells[1]) !== undefined && cells.length >= 4 && cells.slice(4).join('') === '',
+};
+
+const INFOMETRIC_LAYOUT: HeaderlessLayout<ColumnName> = {
+  namesByIndex: {
+    0: 'apartmentNumber',
+    1: 'month',
+    2: 'periodEnd',
+    3: 'kind',
+    6: 'value',
+    10: 'unit',
+  },
+  matchesRow: (cells) => findKind(cells[3]) !== undefined && cells.length > 10,
+};
+
+function isUnitOf(kind: MeterKind, text: string): boolean {
+  return text.toLowerCase().replace('3', '³') === METER_UNITS[kind].toLowerCase();
+}
+
+function parseKind({ getCell }: Row): MeterKind {
+  const kindCell = getCell('kind');
+  const kind = findKind(kindCell.value);
+  if (kind === undefined) {
+    throw createCellError(kindCell.value === '' ? 'CELL_REQUIRED' : 'CELL_INVALID', kindCell);
+  }
+  const unitCell = getCell('unit');
+  if (unitCell.value !== '' && !isUnitOf(kind, unitCell.value)) {
+    throw createCellError('CELL_INVALID', unitCell);
+  }
+  return kind;
+}
+
+function parseMonth({ getCell }: Row, today: string): string {
+  const month = parseMonthCell(getCell('month'));
+  if (`${month}-01` > today) {
+    throw createCellError('CELL_MONTH_IN_FUTURE', getCell('month'));
+  }
+  const endCell = getCell('periodEnd');
+  if (endCell.value !== '') {
+    const endDate = parseDateCell(endCell);
+    if (endDate < `${month}-01` || endDate > `${addMonths(month, 1)}-01`) {
+      throw createCellError('CELL_PERIOD_INVALID', endCell);
+    }
+  }
+  return month;
+}
+
+function parseValueThousandths(cell: Cell): number | null {
+  if (cell.value === '') {
+    return null;
+  }
+  const value = parseNumberCell(cell);
+  if (value < 0 || value > MAX_VALUE) {
+    throw createCellError(value < 0 ? 'CELL_READING_NEGATIVE' : 'CELL_INVALID', cell);
+  }
+  return Math.round(value * THOUSANDTHS_PER_UNIT);
+}
+
+/** `1,234` kWh is plausible both as 1.234 and as 1234, unless another value shows the decimal separator. */
+function assertUnambiguousElectricity(rows: Row[]): void {
+  const ambiguousPattern = /^[1-9][.,]\d{3}$/;
+  const cells = rows
+    .filter(({ getCell }) => findKind(getCell('kind').value) === 'electricity')
+    .map(({ getCell }) => getCell('value'));
+  const decimalSeparators = new Set(
+    cells
+      .filter(({ value }) => !ambiguousPattern.test(value))
+      .map(({ value }) => /([.,])\d+$/.exec(value)?.[1]),
+  );
+  const ambiguousCell = cells.find(
+    ({ value }) => ambiguousPattern.test(value) && !decimalSeparators.has(value[1]),
+  );
+  if (ambiguousCell !== undefined) {
+    throw createCellError('CELL_NUMBER_AMBIGUOUS', ambiguousCell);
+  }
+}
+
+/** Rows for other meters than those of `apartments` are skipped without validation. */
+export async function readMeterFile(
+  content: Buffer,
+  apartments: { id: string; apartmentNumber: string; normalisedNumber: string }[],
+  today: string,
+): Promise<{ readings: FileReading[]; skippedApartments: string[] }> {
+  const rows = await readSpreadsheet(content, COLUMNS, [FOUR_COLUMN_LAYOUT, INFOMETRIC_LAYOUT]);
+  const apartmentsByNumber = new Map(
+    apartments.map((apartment) => [apartment.normalisedNumber, apartment]),
+  );
+  const apartmentRows: Row[] = [];
+  const readings: FileReading[] = [];
+  const skippedApartments = new Set<string>();
+  for (const row of rows) {
+    const meterName = parseCell(row.getCell('apartmentNumber'), meterNameSchema);
+    const apartment = apartmentsByNumber.get(normaliseApartmentNumber(meterName));
+    if (apartment === undefined) {
+      skippedApartments.add(meterName);
+      continue;
+    }
+    apartmentRows.push(row);
+    readings.push({
+      rowNumber: row.rowNumber,
+      apartmentId: apartment.id,
+      apartmentNumber: apartment.apartmentNumber,
+      kind: parseKind(row),
+      month: parseMonth(row, today),
+      valueThousandths: parseValueThousandths(row.getCell('value')),
+    });
+  }
+  assertUnambiguousElectricity(apartmentRows);
+  return {
+    readings: removeDuplicateRows(
+      readings,
+      ({ apartmentNumber, kind, month }) => `${apartmentNumber}, ${month} (${METER_UNITS[kind]})`,
+    ),
+    skippedApartments: [...skippedApartments],
+  };
+}

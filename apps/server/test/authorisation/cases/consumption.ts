@@ -1,0 +1,16 @@
+import * as consumption from '@brf/contract/consumption';
+import { defineCase } from '../authorisation-case.ts';
+
+const household = { access: 'household', module: 'consumption' } as const;
+const admin = { access: 'admin', module: 'consumption' } as const;
+
+export const cases = [
+  defineCase(consumption.getConsumptionEndpoint, household),
+  defineCase(consumption.listPointsEntriesEndpoint, household),
+  defineCase(consumption.getLeaderboardEndpoint, household),
+  defineCase(consumption.getLeaderboardNameEndpoint, household),
+  defineCase(consumption.setLeaderboardNameEndpoint, household),
+  defineCase(consumption.getTariffsEndpoint, admin),
+  defineCase(consumption.updateTariffsEndpoint, admin),
+  defineCase(consumption.importMeterReadingsEndpoint, admin),
+];
