@@ -18,11 +18,13 @@ import { QueryScreen } from '../../ui/scroll-screen.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
+import { useDeviceAuthentication } from './use-device-authentication.ts';
 
 function ReplaceCodeButton(): ReactNode {
   const { t } = useTranslation();
   const { confirmAction } = useFeedback();
   const replaceActivationCode = useEndpointMutation(replaceActivationCodeEndpoint);
+  const authenticateUser = useDeviceAuthentication();
   const [code, setCode] = useState<string | null>(null);
 
   async function confirmReplace(): Promise<void> {
@@ -31,7 +33,8 @@ function ReplaceCodeButton(): ReactNode {
       message: t('locks.replaceCodeHint'),
       confirmLabel: t('locks.replaceCode'),
     });
-    if (isConfirmed) {
+    // The new code approves any phone, so it needs the same protection as unlocking.
+    if (isConfirmed && (await authenticateUser(t('locks.replaceCode')))) {
       setCode((await replaceActivationCode({})).code);
     }
   }

@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useIsOffline } from '../../api/api-context.tsx';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Button } from '../../ui/button.tsx';
 import { IconTile } from '../../ui/icon.tsx';
@@ -43,7 +42,8 @@ function LockStatus({ lock }: { lock: Lock }): ReactNode {
       <Text variant="title" align="center">
         {t(`locks.states.${status}`)}
       </Text>
-      <Caption align="center">{joinDetails(lock.name, confirmation)}</Caption>
+      <Text align="center">{lock.name}</Text>
+      <Caption align="center">{confirmation}</Caption>
     </Column>
   );
 }

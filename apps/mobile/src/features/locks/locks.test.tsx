@@ -115,6 +115,16 @@ test('a resident removes another device', async () => {
   expect(screen.getByText('This phone')).toBeOnTheScreen();
 });
 
+test('replacing the activation code needs device authentication', async () => {
+  const { resident } = await createTestDoor();
+  const phone = await renderApp(resident, 'door/devices');
+
+  await pressButton('Replace activation code');
+
+  expect(await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).toBeOnTheScreen();
+  expect(phone.deviceAuthentication.reasons).toEqual(['Replace activation code']);
+});
+
 test('a resident revokes a guest', async () => {
   const door = await createTestDoor();
   const { code } = await createTestGuestAccess(door);
