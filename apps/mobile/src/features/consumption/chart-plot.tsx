@@ -51,7 +51,7 @@ export function ChartPlot({
   const barWidth = columnWidth * BAR_WIDTH_FRACTION;
 
   function getY(value: number): number {
-    return PLOT_PADDING + (1 - value / axisMaximum) * (PLOT_HEIGHT - 2 * PLOT_PADDING);
+    return Math.max(0, PLOT_PADDING + (1 - value / axisMaximum) * (PLOT_HEIGHT - 2 * PLOT_PADDING));
   }
 
   function renderMonth({ month, value }: ConsumptionMonth, index: number): ReactNode {
@@ -83,6 +83,22 @@ export function ChartPlot({
     );
   }
 
+  function renderAxisBreak({ month, value }: ConsumptionMonth, index: number): ReactNode {
+    return (
+      (value ?? 0) > axisMaximum && (
+        <Line
+          key={month}
+          x1={index * columnWidth}
+          x2={(index + 1) * columnWidth}
+          y1={3 * PLOT_PADDING}
+          y2={2 * PLOT_PADDING}
+          stroke={colours.surface}
+          strokeWidth={5}
+        />
+      )
+    );
+  }
+
   return (
     <View aria-hidden onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <Svg width={width} height={PLOT_HEIGHT}>
@@ -97,6 +113,7 @@ export function ChartPlot({
           />
         ))}
         {months.map(renderMonth)}
+        {months.map(renderAxisBreak)}
         <Path
           d={createMedianPath(months, columnWidth, getY)}
           fill="none"

@@ -1,4 +1,4 @@
-import type { ConsumptionMonth, MeterKind } from '@brf/contract/consumption';
+import type { MeterKind } from '@brf/contract/consumption';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Minus from 'lucide-react-native/icons/minus';
 import Square from 'lucide-react-native/icons/square';
@@ -11,20 +11,9 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { getAxisMaximum } from './chart-axis.ts';
 import { ChartPlot, PLOT_HEIGHT, type ChartData } from './chart-plot.tsx';
 import { useConsumptionFormatters } from './use-consumption-formatters.ts';
-
-/** Multiples of a power of ten whose halves are also round. */
-const AXIS_STEPS = [1, 1.2, 1.6, 2, 3, 4, 6, 8];
-
-function getAxisMaximum(months: ConsumptionMonth[]): number {
-  const largestValue = Math.max(
-    1,
-    ...months.flatMap(({ value, median }) => [value ?? 0, median ?? 0]),
-  );
-  const magnitude = 10 ** Math.floor(Math.log10(largestValue));
-  return magnitude * (AXIS_STEPS.find((step) => step * magnitude >= largestValue) ?? 10);
-}
 
 function Legend({ kind }: { kind: MeterKind }): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +41,9 @@ export function ConsumptionChart({
   const { formatDateWith } = useFormatters();
   const { formatMonth, formatNumber, formatReading } = useConsumptionFormatters();
   const { kind, months, selectedMonth } = data;
-  const axisMaximum = getAxisMaximum(months);
+  const axisMaximum = getAxisMaximum(
+    months.map(({ value, median }) => Math.max(value ?? 0, median ?? 0)),
+  );
   return (
     <Column gap="sm">
       <Row gap="sm" style={{ alignItems: 'flex-start' }}>

@@ -10,6 +10,7 @@ import {
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp } from '../../../test/test-phone.tsx';
 import { chooseOption, fillField, pressButton, setSwitch } from '../../../test/user-actions.ts';
+import { getAxisMaximum } from './chart-axis.ts';
 
 setUpServer();
 
@@ -68,6 +69,15 @@ test('tapping a bar shows its value, the median and the same month last year', a
   expect(await screen.findByText('5.5 m³')).toBeOnTheScreen();
   expect(screen.getByText('7 m³')).toBeOnTheScreen();
   expect(screen.getByText('4.2 m³')).toBeOnTheScreen();
+});
+
+test.each([
+  { values: [0, 0], expectedMaximum: 1 },
+  { values: [0, 5.8], expectedMaximum: 6 },
+  { values: [190, 262], expectedMaximum: 300 },
+  { values: [6, 7, 412], expectedMaximum: 16 },
+])('the axis for $values ends at $expectedMaximum', ({ values, expectedMaximum }) => {
+  expect(getAxisMaximum(values)).toBe(expectedMaximum);
 });
 
 test('a missing month says "No data"', async () => {

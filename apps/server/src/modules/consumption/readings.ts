@@ -1,5 +1,5 @@
 import type { MeterKind } from '@brf/contract/consumption';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 
 export const THOUSANDTHS_PER_UNIT = 1000;
@@ -42,30 +42,35 @@ async function updateMedians(
     .execute();
 }
 
+/** Passes `readings` as four arrays, so that one statement holds any number of them. */
+function createReadingsTable(readings: Reading[]): RawBuilder<unknown> {
+  return sql`unnest(
+    ${readings.map((reading) => reading.apartmentId)}::uuid[],
+    ${readings.map((reading) => reading.month)}::text[],
+    ${readings.map((reading) => reading.kind)}::meter_kind[],
+    ${readings.map((reading) => reading.valueThousandths)}::integer[]
+  ) as readings (apartment_id, month, kind, value_thousandths)`;
+}
+
 /** Inserts, replaces or deletes each reading, and recomputes the medians of their months. */
 export async function saveReadings(
   transaction: Transaction,
   associationId: string,
   readings: Reading[],
 ): Promise<void> {
-  const months = readings.map((reading) => reading.month);
+  const emptyReadings = readings.filter((reading) => reading.valueThousandths === null);
+  const readingsWithValue = readings.filter((reading) => reading.valueThousandths !== null);
   await sql`
-    merge into meter_readings stored
-    using unnest(
-      ${readings.map((reading) => reading.apartmentId)}::uuid[],
-      ${readings.map((reading) => reading.kind)}::meter_kind[],
-      ${months}::text[],
-      ${readings.map((reading) => reading.valueThousandths)}::integer[]
-    ) as reading (apartment_id, kind, month, value)
-    on stored.association_id = ${associationId}
-      and stored.apartment_id = reading.apartment_id
-      and stored.kind = reading.kind
-      and stored.month = reading.month
-    when matched and reading.value is null then delete
-    when matched then update set value_thousandths = reading.value
-    when not matched and reading.value is not null then
-      insert (association_id, apartment_id, kind, month, value_thousandths)
-      values (${associationId}, reading.apartment_id, reading.kind, reading.month, reading.value)
+    delete from meter_readings where (apartment_id, month, kind) in
+      (select apartment_id, month, kind from ${createReadingsTable(emptyReadings)})
   `.execute(transaction);
-  await updateMedians(transaction, associationId, [...new Set(months)]);
+  await sql`
+    insert into meter_readings (association_id, apartment_id, month, kind, value_thousandths)
+    select ${associationId}, * from ${createReadingsTable(readingsWithValue)}
+    on conflict (apartment_id, month, kind)
+    do update set value_thousandths = excluded.value_thousandths
+  `.execute(transaction);
+
+  const months = new Set(readings.map((reading) => reading.month));
+  await updateMedians(transaction, associationId, [...months]);
 }
