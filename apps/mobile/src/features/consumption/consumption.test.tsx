@@ -1,5 +1,5 @@
 import { addMonths } from '@brf/contract/dates';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createHistoryRows,
   createMonthRows,
@@ -9,7 +9,7 @@ import {
 } from '../../../../server/test/factories/consumption.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp } from '../../../test/test-phone.tsx';
-import { chooseOption, fillField, pressButton, setSwitch } from '../../../test/user-actions.ts';
+import { chooseOption, fillField, pressButton } from '../../../test/user-actions.ts';
 import { getAxisMaximum } from './chart-axis.ts';
 
 setUpServer();
@@ -109,9 +109,9 @@ test("an earlier year's points show their reason", async () => {
 
 test('a resident chooses to show their name', async () => {
   await openConsumption(createMonthRows(month, [1]));
-  await screen.findByRole('switch', { disabled: false });
+  const nameSwitch = await screen.findByLabelText('Show my name on the leaderboard');
 
-  await setSwitch('Show my name on the leaderboard', true);
+  await fireEvent(nameSwitch, 'valueChange', true);
 
   expect(await screen.findByText('Shown as Alva Sjöberg')).toBeOnTheScreen();
 });

@@ -13,15 +13,15 @@ export function LeaderboardNameSwitch(): ReactNode {
   const isAvailable = useIsModuleEnabled('consumption') && householdId !== null;
   const { data } = useEndpointQuery(getLeaderboardNameEndpoint, {}, { enabled: isAvailable });
   const setLeaderboardName = useEndpointMutation(setLeaderboardNameEndpoint);
-  if (!isAvailable) {
+  if (!isAvailable || data === undefined) {
     return null;
   }
   return (
     <SwitchRow
       title={t('consumption.showName')}
       subtitle={t('consumption.showNameHint')}
-      value={data?.isShown ?? false}
-      isDisabled={data === undefined}
+      value={data.isShown}
+
       onChange={(isShown) => setLeaderboardName({ isShown })}
     />
   );
