@@ -7,6 +7,7 @@ const en = {
   organisationNumberInvalid: 'Check the organisation number. It has ten digits.',
   timeZone: 'Time zone',
   modules: 'Features',
+  disableLocksQuestion: 'Turning Door off ends all guest access for good. Continue?',
   modulesHint: 'Residents see only the features that are on. Turning one off deletes nothing.',
   moduleNames: {
     forum: 'Forum',
@@ -72,6 +73,7 @@ const sv: typeof en = {
   organisationNumberInvalid: 'Kontrollera organisationsnumret. Det har tio siffror.',
   timeZone: 'Tidszon',
   modules: 'Funktioner',
+  disableLocksQuestion: 'Om du stänger av Dörr slutar alla gästkoder att gälla. Vill du fortsätta?',
   modulesHint: 'De boende ser bara funktioner som är på. Inget raderas när du stänger av en.',
   moduleNames: {
     forum: 'Forum',
