@@ -6,7 +6,7 @@ interface InvoiceTexts {
   /** `March`, with the year unless it is the current one. */
   formatMonth: (month: string) => string;
   formatTitle: (invoice: InvoiceSummary) => string;
-  /** `due 31 Jan` or `was due 31 Jan`. */
+  /** `due 31 Jan` or `was due 31 Jan`, with no-break spaces. */
   formatDue: (invoice: InvoiceSummary) => string;
 }
 
@@ -28,7 +28,8 @@ export function useInvoiceTexts(): InvoiceTexts {
   }
 
   function formatDue({ isOverdue, dueDate }: InvoiceSummary): string {
-    return t(isOverdue ? 'billing.overdueSince' : 'billing.due', { date: formatDate(dueDate) });
+    const key = isOverdue ? 'billing.overdueSince' : 'billing.due';
+    return t(key, { date: formatDate(dueDate) }).replaceAll(' ', '\u00A0');
   }
 
   return { formatMonth, formatTitle, formatDue };

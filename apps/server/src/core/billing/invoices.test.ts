@@ -9,6 +9,7 @@ import { expect, test } from 'vitest';
 import { createPurchaseInvoice } from '../../../test/billing-operations.ts';
 import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
 import {
+  completeTestOnboarding,
   getTestInvoice,
   listTestInvoices,
   payTestInvoice,
@@ -26,7 +27,7 @@ import {
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { readPdfPages } from '../../../test/read-pdf.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { sendOverdueRemindersJob } from './jobs.ts';
+import { refreshOnboardingsJob, sendOverdueRemindersJob } from './jobs.ts';
 import { createOcr } from './ocr.ts';
 
 const server = await setUpTestServer();
@@ -119,6 +120,17 @@ test('opening the onboarding page does not complete the onboarding', async () =>
 
   const settings = await admin.apiClient.callEndpoint(getPaymentSettingsEndpoint, {});
   expect(settings.onboardingStatus).toBe('started');
+});
+
+test('a job notices an onboarding that the provider approves later', async () => {
+  const resident = await createTestFeePayer();
+  const { admin, invoiceId } = await createTestFeeInvoice(resident, { isOnboarded: false });
+  const onboarding = await admin.apiClient.callEndpoint(startAssociationOnboardingEndpoint, {});
+  await completeTestOnboarding(onboarding.onboardingUrl);
+
+  await runScheduledJob(refreshOnboardingsJob);
+
+  expect(await getTestInvoice(resident, invoiceId)).toMatchObject({ isPayableInApp: true });
 });
 
 test('rejects a bankgiro number with a wrong check digit', async () => {

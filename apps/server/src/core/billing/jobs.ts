@@ -1,9 +1,11 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
+import { refreshRecentOnboardings } from './payees.ts';
 import { sendOverdueReminders } from './send-reminders.ts';
 import { executeTransfer, executeTransferJob } from './transfers.ts';
 
 export const sendOverdueRemindersJob = defineScheduledJob('send-overdue-reminders', '0 9 * * *');
+export const refreshOnboardingsJob = defineScheduledJob('refresh-onboardings', '20 * * * *');
 
 export async function registerBillingJobs(dependencies: Dependencies): Promise<void> {
   await dependencies.jobQueue.registerJob(executeTransferJob, ({ transferId }, attempt) =>
@@ -11,5 +13,8 @@ export async function registerBillingJobs(dependencies: Dependencies): Promise<v
   );
   await dependencies.jobQueue.registerScheduledJob(sendOverdueRemindersJob, () =>
     sendOverdueReminders(dependencies),
+  );
+  await dependencies.jobQueue.registerScheduledJob(refreshOnboardingsJob, () =>
+    refreshRecentOnboardings(dependencies),
   );
 }

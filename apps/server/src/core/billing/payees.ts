@@ -2,10 +2,13 @@ import type { OnboardingStatus } from '@brf/contract/billing';
 import { ApiError } from '@brf/contract/errors';
 import type { Selectable } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
+import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { PaymentProvider } from '../../integrations/payment-provider/payment-provider.ts';
 import { getReturnUrl } from './return-page.ts';
+
+const ONBOARDING_REVIEW_PERIOD_MS = 14 * DAY_MS;
 
 type ProviderDependencies = Pick<Dependencies, 'paymentProvider'>;
 
@@ -113,7 +116,7 @@ export async function startPayeeOnboarding(
     ));
   await database
     .updateTable('payees')
-    .set({ providerAccountId })
+    .set({ providerAccountId, onboardingOpenedAt: dependencies.clock.now() })
     .where('id', '=', payeeId)
     .execute();
   const onboardingUrl = await callProvider(dependencies, (provider) =>
@@ -145,4 +148,18 @@ export async function refreshOnboardingStatus(
     }
   }
   return getOnboardingStatus(database, dependencies, payeeId);
+}
+
+/** A provider can approve a payee days after the onboarding page was closed. */
+export async function refreshRecentOnboardings(dependencies: Dependencies): Promise<void> {
+  const { database, clock } = dependencies;
+  const payees = await database
+    .selectFrom('payees')
+    .select('id')
+    .where('isOnboarded', '=', false)
+    .where('onboardingOpenedAt', '>', addMilliseconds(clock.now(), -ONBOARDING_REVIEW_PERIOD_MS))
+    .execute();
+  for (const { id } of payees) {
+    await refreshOnboardingStatus(dependencies, id);
+  }
 }

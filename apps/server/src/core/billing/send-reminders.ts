@@ -9,16 +9,22 @@ import { matchOverdueInvoices } from './read-invoices.ts';
 export async function sendOverdueReminders(dependencies: Dependencies): Promise<void> {
   const now = dependencies.clock.now();
   await dependencies.database.transaction().execute(async (transaction) => {
-    const invoices = await transaction
-      .updateTable('invoices')
-      .from('associations')
-      .set({ remindedAt: now })
-      .whereRef('associations.id', '=', 'invoices.associationId')
+    const overdueInvoiceIds = transaction
+      .selectFrom('invoices')
+      .innerJoin('associations', 'associations.id', 'invoices.associationId')
+      .select('invoices.id')
       .where('remindedAt', 'is', null)
       // This bound holds in every time zone, and lets PostgreSQL use the index on due_date.
       .where('dueDate', '<=', getLocalDate(now, 'UTC'))
       .where(matchOverdueInvoices(sql`(${now}::timestamptz at time zone time_zone)::date`))
-      .returningAll('invoices')
+      // A locked invoice is probably being paid, and waiting for it can deadlock with a bank import.
+      .forNoKeyUpdate('invoices')
+      .skipLocked();
+    const invoices = await transaction
+      .updateTable('invoices')
+      .set({ remindedAt: now })
+      .where('id', 'in', overdueInvoiceIds)
+      .returningAll()
       .execute();
     await sendNotifications(
       transaction,

@@ -10,29 +10,43 @@ import type { Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { getFirstUninvoicedMonth, getNextMonth } from './fee-schedule.ts';
 
-/** A void invoice counts only for its own household, so that the next household is invoiced after a move. */
-function matchUninvoicedHouseholds(month: string): RawBuilder<boolean> {
-  return sql`(
-    select count(*) from households invoiced
-    join invoices on invoices.household_id = invoiced.id
-    where invoiced.apartment_id = households.apartment_id
-      and invoices.kind = 'fee' and invoices.is_recurring and invoices.month = ${month}
-      and (invoices.status <> 'void' or invoiced.id = households.id)
-  ) = 0`;
+/** The household that lives in the apartment on the 1st owes the month. */
+function matchOwingHouseholds(month: string): RawBuilder<boolean> {
+  return sql`daterange(households.starts_on, households.ends_on) @> ${`${month}-01`}::date`;
 }
 
-/** Returns the invoices for `month` that are not issued yet. The household on the 1st owes each. */
+/** A void invoice counts only for its own household, so that the next household is invoiced after a move. */
+async function findInvoicedApartmentIds(
+  database: Database,
+  associationId: string,
+  month: string,
+): Promise<Set<string>> {
+  const invoices = await database
+    .selectFrom('invoices')
+    .innerJoin('households', 'households.id', 'invoices.householdId')
+    .select('apartmentId')
+    .where('payeeId', '=', associationId)
+    .where('month', '=', month)
+    .where('kind', '=', 'fee')
+    .where('isRecurring', '=', true)
+    .where((builder) => builder('status', '<>', 'void').or(matchOwingHouseholds(month)))
+    .execute();
+  return new Set(invoices.map(({ apartmentId }) => apartmentId));
+}
+
+/** Returns the invoices for `month` that are not issued yet. */
 export async function listFeeDrafts(
   database: Database,
   associationId: string,
   month: string,
 ): Promise<InvoiceDraft[]> {
-  const firstDay = `${month}-01`;
+  const invoicedApartmentIds = await findInvoicedApartmentIds(database, associationId, month);
   const households = await database
     .selectFrom('households')
     .innerJoin('apartments', 'apartments.id', 'households.apartmentId')
     .select((builder) => [
       'households.id',
+      'households.apartmentId',
       builder
         .selectFrom('feeRates')
         .select('amountOre')
@@ -51,20 +65,20 @@ export async function listFeeDrafts(
       ).as('extras'),
     ])
     .where('apartments.associationId', '=', associationId)
-    .where(sql`daterange(households.starts_on, households.ends_on)`, '@>', sql`${firstDay}::date`)
-    .where(matchUninvoicedHouseholds(month))
+    .where(matchOwingHouseholds(month))
     .orderBy('apartments.normalisedNumber')
     .execute();
 
   const description = formatRecurringTitle('fee', month, 'sv');
   return households
+    .filter(({ apartmentId }) => !invoicedApartmentIds.has(apartmentId))
     .map(({ id, feeOre, extras }): InvoiceDraft => ({
       kind: 'fee',
       householdId: id,
       buyerMembershipId: null,
       description,
       lines: feeOre ? [{ description, amountOre: feeOre }, ...extras] : extras,
-      dueDate: addDays(firstDay, -1),
+      dueDate: addDays(`${month}-01`, -1),
       recurringMonth: month,
     }))
     .filter(({ lines }) => lines.length > 0);

@@ -73,7 +73,7 @@ export async function listAssociationInvoices(
     .where((builder) =>
       builder.or([
         matchSearch(builder, ['apartmentNumber', 'description'], search),
-        builder('ocr', '=', search ?? ''),
+        sql<boolean>`${search ?? ''} in (ocr, invoice_number::text)`,
       ]),
     );
   if (month !== undefined) {

@@ -120,7 +120,7 @@ test('another association’s OCR reference is unknown', async () => {
 });
 
 test('a reversal goes to review and is no payment', async () => {
-  const { admin, ocr } = await createTestFeeInvoice();
+  const { admin, invoiceId, ocr } = await createTestFeeInvoice();
   const transactions = [{ amountOre: 420_000, references: ocr }];
 
   const result = await importTestBankFile(
@@ -129,7 +129,7 @@ test('a reversal goes to review and is no payment', async () => {
   );
 
   expect(result).toMatchObject({ paymentCount: 0, totalOre: 0, reversalCount: 1 });
-  expect(await listTestReviewItems(admin)).toMatchObject([{ reason: 'reversal' }]);
+  expect(await listTestReviewItems(admin)).toMatchObject([{ reason: 'reversal', invoiceId }]);
 });
 
 test('concurrent imports of one payment record it once', async () => {

@@ -82,9 +82,12 @@ export function matchBankPayment(
     amountOre,
     reference: shares.map(({ reference }) => reference).join(', '),
   };
-  if (isReversal || shares.length === 0) {
-    const reason = isReversal ? 'reversal' : 'unknown_reference';
-    return createUnmatchedResult(createReviewItem(payment, wholePayment, reason));
+  if (isReversal) {
+    const invoiceId = balancesByOcr.get(extractOcr(wholePayment.reference))?.invoiceId;
+    return createUnmatchedResult(createReviewItem(payment, wholePayment, 'reversal', invoiceId));
+  }
+  if (shares.length === 0) {
+    return createUnmatchedResult(createReviewItem(payment, wholePayment, 'unknown_reference'));
   }
   if (sumAmounts(shares) !== amountOre || shares.some((share) => share.amountOre <= 0)) {
     return createUnmatchedResult(createReviewItem(payment, wholePayment, 'unclear_split'));

@@ -48,7 +48,9 @@ async function startPayment({ invoiceId, urls }: Scenario) {
   }
 }
 
-const actions = {
+type Action = (scenario: Scenario) => Promise<unknown>;
+
+const actions: Record<string, Action> = {
   startPayment,
   pay: (scenario) => startPayment(scenario).then(() => submitCards(scenario, 'succeeds')),
   approveCard: (scenario) => submitCards(scenario, 'succeeds'),
@@ -69,8 +71,7 @@ const actions = {
   stopProvider: () => setFakeBehaviour('paymentProvider', { isFailing: true }),
   restoreProvider: () => setFakeBehaviour('paymentProvider', { isFailing: false }),
   runJobs,
-} satisfies Record<string, (scenario: Scenario) => Promise<unknown>>;
-type ActionName = keyof typeof actions;
+};
 
 function ignoreRefusal(error: unknown) {
   if (!(error instanceof ApiError) || error.status >= 500) {
@@ -79,12 +80,12 @@ function ignoreRefusal(error: unknown) {
 }
 
 /** The actions of one step run concurrently. */
-async function runScenario(steps: ActionName[][]) {
+async function runScenario(steps: Action[][]) {
   await resetServer('2027-02-01T08:00:00Z');
   const scenario = { invoiceId: (await createTestCharge(resident)).id, urls: new Set<string>() };
   await startPayment(scenario);
   for (const step of steps) {
-    await Promise.all(step.map((name) => actions[name](scenario).catch(ignoreRefusal)));
+    await Promise.all(step.map((runAction) => runAction(scenario).catch(ignoreRefusal)));
   }
   await resetServer('2027-02-01T09:00:00Z');
   await runScheduledJob(reconcilePaymentsJob);
@@ -95,8 +96,8 @@ test(
   'the provider’s net total equals the recorded total after any sequence of actions',
   { timeout: 120_000 },
   async () => {
-    const actionName = fc.constantFrom(...(Object.keys(actions) as ActionName[]));
-    const stepLists = fc.array(fc.array(actionName, { minLength: 1, maxLength: 3 }), {
+    const action = fc.constantFrom(...Object.values(actions));
+    const stepLists = fc.array(fc.array(action, { minLength: 1, maxLength: 3 }), {
       minLength: 3,
       maxLength: 8,
     });

@@ -16,9 +16,11 @@ create table payees (
   name text not null,
   bankgiro text not null default '',
   provider_account_id text,
+  onboarding_opened_at timestamptz,
   is_onboarded boolean not null default false,
   last_invoice_number integer not null default 0
 );
+create index on payees (onboarding_opened_at) where not is_onboarded;
 
 create table invoices (
   id uuid primary key,
