@@ -30,8 +30,8 @@ export const browserPickers: Pickers = {
   pickFile: async (contentTypes) => (await openFileDialog(contentTypes, 1))[0] ?? null,
 };
 
-// Object URLs end with the page, so a reload loses the kept files.
-const keptUrisByKey = new Map<string, string>();
+// Object URLs end with the page, so a reload loses the persisted files.
+const persistedUrisByKey = new Map<string, string>();
 
 export const browserFiles: Files = {
   async uploadFile({ url, headers, file, onProgress }) {
@@ -44,8 +44,8 @@ export const browserFiles: Files = {
   async shareFile(file) {
     Object.assign(document.createElement('a'), { href: file.uri, download: file.name }).click();
   },
-  keepFile: async (key, file) => void keptUrisByKey.set(key, file.uri),
-  findKeptFileUri: (key) => keptUrisByKey.get(key) ?? null,
-  deleteKeptFile: (key) => void keptUrisByKey.delete(key),
-  eraseFiles: async () => keptUrisByKey.clear(),
+  persistFile: async (key, file) => void persistedUrisByKey.set(key, file.uri),
+  findPersistedFileUri: (key) => persistedUrisByKey.get(key) ?? null,
+  deletePersistedFile: (key) => void persistedUrisByKey.delete(key),
+  eraseFiles: async () => persistedUrisByKey.clear(),
 };

@@ -93,6 +93,7 @@ export type FaultEvent = z.infer<typeof faultEventSchema>;
 /** Null while the module is disabled. */
 export const homeFaultsSchema = z
   .object({
+    /** The member's own faults and those assigned to the member. */
     openFaults: z.array(faultSchema),
     /** The association's reports with the status `new`. It is 0 for a resident. */
     newFaultCount: z.int(),

@@ -24,7 +24,7 @@ export const forumAuditActions = [
 ] as const;
 
 export const MAX_POST_LENGTH = 2000;
-export const MAX_NEWS_LENGTH = 10_000;
+const MAX_NEWS_LENGTH = 10_000;
 export const MAX_COMMENT_LENGTH = 1000;
 export const MAX_ATTACHMENT_COUNT = 5;
 

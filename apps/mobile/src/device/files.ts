@@ -25,15 +25,15 @@ export interface Files {
   saveResponse: (response: Response, name: string) => Promise<LocalFile>;
   shareFile: (file: LocalFile) => Promise<void>;
   /** Moves a temporary file to storage that the operating system does not clear. */
-  keepFile: (key: string, file: LocalFile) => Promise<void>;
-  findKeptFileUri: (key: string) => string | null;
-  deleteKeptFile: (key: string) => void;
-  /** Deletes every kept, downloaded, picked and cached file. */
+  persistFile: (key: string, file: LocalFile) => Promise<void>;
+  findPersistedFileUri: (key: string) => string | null;
+  deletePersistedFile: (key: string) => void;
+  /** Deletes every persisted, downloaded, picked and cached file. */
   eraseFiles: () => Promise<void>;
 }
 
 const temporaryDirectory = new Directory(Paths.cache, 'temporary-files');
-const keptDirectory = new Directory(Paths.document, 'kept-files');
+const persistedDirectory = new Directory(Paths.document, 'persisted-files');
 
 function deleteDirectory(directory: Directory): void {
   if (directory.exists) {
@@ -88,24 +88,24 @@ export const expoFiles: Files = {
 
   shareFile: (file) => shareAsync(file.uri, { mimeType: file.contentType, dialogTitle: file.name }),
 
-  async keepFile(key, file) {
-    const directory = new Directory(keptDirectory, key);
+  async persistFile(key, file) {
+    const directory = new Directory(persistedDirectory, key);
     deleteDirectory(directory);
     directory.create({ intermediates: true });
     await new File(file.uri).move(directory);
   },
 
   // The URI is never stored, because an iOS update of the app changes its directory.
-  findKeptFileUri(key) {
-    const directory = new Directory(keptDirectory, key);
+  findPersistedFileUri(key) {
+    const directory = new Directory(persistedDirectory, key);
     return directory.exists ? (directory.list()[0]?.uri ?? null) : null;
   },
 
-  deleteKeptFile: (key) => deleteDirectory(new Directory(keptDirectory, key)),
+  deletePersistedFile: (key) => deleteDirectory(new Directory(persistedDirectory, key)),
 
   async eraseFiles() {
     deleteDirectory(temporaryDirectory);
-    deleteDirectory(keptDirectory);
+    deleteDirectory(persistedDirectory);
     await Image.clearMemoryCache();
     await Image.clearDiskCache();
   },

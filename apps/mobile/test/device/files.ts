@@ -4,7 +4,7 @@ import type { Pickers } from '../../src/device/pickers.ts';
 
 export class FakeFiles implements Files {
   readonly contentsByUri = new Map<string, Buffer>();
-  readonly keptUrisByKey = new Map<string, string>();
+  readonly persistedUrisByKey = new Map<string, string>();
   readonly sharedFiles: LocalFile[] = [];
 
   createFile(name: string, content: Uint8Array | string, contentType = ''): LocalFile {
@@ -30,12 +30,13 @@ export class FakeFiles implements Files {
       response.headers.get('content-type') ?? '',
     );
   shareFile = async (file: LocalFile) => void this.sharedFiles.push(file);
-  keepFile = async (key: string, file: LocalFile) => void this.keptUrisByKey.set(key, file.uri);
-  findKeptFileUri = (key: string) => this.keptUrisByKey.get(key) ?? null;
-  deleteKeptFile = (key: string) => void this.keptUrisByKey.delete(key);
+  persistFile = async (key: string, file: LocalFile) =>
+    void this.persistedUrisByKey.set(key, file.uri);
+  findPersistedFileUri = (key: string) => this.persistedUrisByKey.get(key) ?? null;
+  deletePersistedFile = (key: string) => void this.persistedUrisByKey.delete(key);
   eraseFiles = async () => {
     this.contentsByUri.clear();
-    this.keptUrisByKey.clear();
+    this.persistedUrisByKey.clear();
   };
 }
 

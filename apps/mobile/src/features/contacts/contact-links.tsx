@@ -4,7 +4,6 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/device-services.ts';
-import { joinDetails } from '../../i18n/join-details.ts';
 import { Icon, type IconSource } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -34,7 +33,7 @@ function ContactLink({ icon, text, label, url }: ContactLinkProps): ReactNode {
 
 export function PhoneLink({ phone, name }: { phone: string; name?: string }): ReactNode {
   const { t } = useTranslation();
-  const text = joinDetails(name, formatPhone(phone));
+  const text = [name, formatPhone(phone)].filter(Boolean).join('\n');
   return (
     <ContactLink
       icon={Phone}

@@ -2,9 +2,9 @@ import { listEmergencyContactsEndpoint } from '@brf/contract/contacts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { Card, Column } from '../../ui/layout.tsx';
+import { Card } from '../../ui/layout.tsx';
 import { Caption } from '../../ui/text.tsx';
-import { spacing, useColours } from '../../ui/theme.ts';
+import { useColours } from '../../ui/theme.ts';
 import { PhoneLink } from './contact-links.tsx';
 
 /** Renders nothing if the association has no emergency contact. */
@@ -16,13 +16,11 @@ export function EmergencyNotice(): ReactNode {
     return null;
   }
   return (
-    <Card style={{ backgroundColor: colours.warningMuted, paddingBottom: spacing.xs }}>
-      <Column>
-        <Caption colour="warning">{t('contacts.emergencyHint')}</Caption>
-        {contacts.map(({ id, name, phone }) => (
-          <PhoneLink key={id} name={name} phone={phone} />
-        ))}
-      </Column>
+    <Card gap="sm" style={{ backgroundColor: colours.warningMuted }}>
+      <Caption colour="warning">{t('contacts.emergencyHint')}</Caption>
+      {contacts.map(({ id, name, phone }) => (
+        <PhoneLink key={id} name={name} phone={phone} />
+      ))}
     </Card>
   );
 }

@@ -98,6 +98,6 @@ test('sign-out erases the downloads', async () => {
 
   await pressButton('Sign out');
 
-  await waitFor(() => expect(phone.files.keptUrisByKey.size).toBe(0));
+  await waitFor(() => expect(phone.files.persistedUrisByKey.size).toBe(0));
   expect(phone.keyValueStorage.getStoredText()).toBe('');
 });

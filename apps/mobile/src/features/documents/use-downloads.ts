@@ -15,9 +15,9 @@ import type { LocalFile } from '../../device/files.ts';
 const downloadsSchema = z.array(documentSchema);
 
 export interface Downloads {
-  /** The documents that are kept on the phone. Undefined while loading. */
+  /** The documents that are persisted on the phone. Undefined while loading. */
   documents: BinderDocument[] | undefined;
-  /** Opens the kept copy if there is one. A document's file never changes, so the copy is never outdated. */
+  /** Opens the persisted copy if there is one. A document's file never changes, so the copy is never outdated. */
   openDocument: (document: BinderDocument) => Promise<void>;
   addDownload: (document: BinderDocument) => Promise<void>;
   removeDownload: (document: BinderDocument) => Promise<void>;
@@ -55,7 +55,7 @@ export function useDownloads(): Downloads {
   return {
     documents: value === null ? [] : value,
     async openDocument(document) {
-      const uri = files.findKeptFileUri(getFileKey(document));
+      const uri = files.findPersistedFileUri(getFileKey(document));
       const file =
         uri === null || document.file === null
           ? await fetchFile(document)
@@ -63,11 +63,11 @@ export function useDownloads(): Downloads {
       navigation.navigate('FileViewer', { file });
     },
     async addDownload(document) {
-      await files.keepFile(getFileKey(document), await fetchFile(document));
+      await files.persistFile(getFileKey(document), await fetchFile(document));
       await storeDownloads([document, ...listOtherDownloads(document)]);
     },
     async removeDownload(document) {
-      files.deleteKeptFile(getFileKey(document));
+      files.deletePersistedFile(getFileKey(document));
       await storeDownloads(listOtherDownloads(document));
     },
   };

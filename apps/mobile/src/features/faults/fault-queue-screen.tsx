@@ -53,7 +53,7 @@ export function FaultQueueScreen(): ReactNode {
         query={query}
         layout="rows"
         header={header}
-        renderItem={(fault) => <FaultRow fault={fault} showsAssignee />}
+        renderItem={(fault) => <FaultRow fault={fault} />}
         isFiltered={status !== 'open' || assignee !== 'all' || search !== ''}
         empty={{
           icon: ClipboardCheck,

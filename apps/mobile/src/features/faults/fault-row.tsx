@@ -16,7 +16,7 @@ import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Badge } from '../../ui/badge.tsx';
 import type { IconSource } from '../../ui/icon.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
+import { SummaryRow } from '../../ui/summary-row.tsx';
 import type { Tone } from '../../ui/theme.ts';
 
 export const categoryIcons: Record<FaultCategory, IconSource> = {
@@ -48,30 +48,26 @@ export function formatLocation(t: TFunction, { apartmentNumber, locationDetail }
   return joinDetails(apartment, locationDetail) || t('faults.locations.common');
 }
 
-export function FaultRow({
-  fault,
-  showsAssignee = false,
-}: {
-  fault: Fault;
-  showsAssignee?: boolean;
-}): ReactNode {
+export function FaultRow({ fault }: { fault: Fault }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAge } = useFormatters();
   return (
-    <ListRow
+    <SummaryRow
       icon={categoryIcons[fault.category]}
       tone={fault.isUrgent ? 'danger' : 'primary'}
       title={joinDetails(
         fault.isUrgent && t('faults.urgent'),
         t(`faults.categories.${fault.category}`),
       )}
-      subtitle={joinDetails(
+      body={fault.description}
+      maxLineCount={2}
+      details={joinDetails(
         formatLocation(t, fault),
         formatAge(fault.updatedAt),
-        showsAssignee && fault.assigneeName,
+        fault.assigneeName,
       )}
-      trailing={<FaultStatusBadge status={fault.status} />}
+      badge={<FaultStatusBadge status={fault.status} />}
       onPress={() => navigation.navigate('Fault', { faultId: fault.id })}
     />
   );

@@ -18,7 +18,7 @@ test('the form offers a call to the emergency number', async () => {
   await createTestContact(resident.association, { kind: 'emergency' });
   const phone = await renderApp(resident, 'faults/new');
 
-  await pressButton(/Call .*08-465 004 00/);
+  await pressButton(/08-465 004 00/);
 
   expect(phone.links.openedUrls).toEqual(['tel:+46846500400']);
 });

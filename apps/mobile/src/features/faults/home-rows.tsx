@@ -4,7 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../ui/list-row.tsx';
-import { FaultRow } from './fault-row.tsx';
+import { categoryIcons, FaultStatusBadge, formatLocation } from './fault-row.tsx';
 
 export function FaultsHomeRows({ faults }: { faults: HomeFaults }): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +15,14 @@ export function FaultsHomeRows({ faults }: { faults: HomeFaults }): ReactNode {
   return (
     <>
       {faults.openFaults.map((fault) => (
-        <FaultRow key={fault.id} fault={fault} />
+        <ListRow
+          key={fault.id}
+          icon={categoryIcons[fault.category]}
+          title={t(`faults.categories.${fault.category}`)}
+          subtitle={formatLocation(t, fault)}
+          trailing={<FaultStatusBadge status={fault.status} />}
+          onPress={() => navigation.navigate('Fault', { faultId: fault.id })}
+        />
       ))}
       {faults.newFaultCount > 0 && (
         <ListRow

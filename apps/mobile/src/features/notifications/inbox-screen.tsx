@@ -15,9 +15,9 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { Badge } from '../../ui/badge.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SummaryRow } from '../../ui/summary-row.tsx';
 import { TextButton } from '../../ui/text-button.tsx';
 import { categoryDefinitions } from './categories.ts';
 
@@ -27,7 +27,6 @@ function NotificationRow({ notification }: { notification: InboxNotification }):
   const linkTo = useLinkTo();
   const markRead = useEndpointMutation(markNotificationReadEndpoint);
   const { id, category, path, title, body, isRead, createdAt } = notification;
-  const [firstParagraph] = body.split('\n\n');
 
   function openNotification(): void {
     if (!isRead) {
@@ -38,12 +37,13 @@ function NotificationRow({ notification }: { notification: InboxNotification }):
   }
 
   return (
-    <ListRow
+    <SummaryRow
       icon={categoryDefinitions[category].icon}
       tone={isRead ? 'neutral' : 'primary'}
       title={title}
-      subtitle={`${firstParagraph}\n${formatAge(createdAt)}`.trim()}
-      trailing={isRead ? undefined : <Badge label={t('notifications.unread')} />}
+      body={body.replaceAll('\n\n', '\n')}
+      details={formatAge(createdAt)}
+      badge={!isRead && <Badge label={t('notifications.unread')} />}
       onPress={openNotification}
     />
   );

@@ -5,7 +5,7 @@ const en = {
   noNotifications: 'No notifications yet',
   noNotificationsHint: 'News, replies and updates about your home appear here.',
   settings: 'Notification settings',
-  settingsHint: 'Choose what your phone alerts you to.',
+  settingsHint: 'Choose what reaches your phone.',
   alwaysOn: 'Always on, for your security',
   pushDisabled: 'This phone does not show notifications from the app.',
   enablePush: 'Turn on notifications',

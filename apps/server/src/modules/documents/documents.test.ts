@@ -180,6 +180,14 @@ test("an admin does not see a resident's own document", async () => {
   await expect(deleteDocument(admin, document)).rejects.toMatchObject(NOT_FOUND);
 });
 
+test("a resident's own document is not in the audit log", async () => {
+  await createTestHouseholdDocument(await createTestResident(), { title: 'Private title' });
+
+  const events = await dependencies.database.selectFrom('auditEvents').select('subject').execute();
+
+  expect(events).not.toContainEqual({ subject: 'Private title' });
+});
+
 test('a buyer gets only the documents that stay with the apartment', async () => {
   const seller = await createTestResident();
   await createTestApartmentDocument(seller, { title: 'Floor plan', staysWithApartment: true });

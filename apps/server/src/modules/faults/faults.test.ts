@@ -202,6 +202,18 @@ test("Home has the resident's open faults", async () => {
   expect(faults).toEqual({ openFaults: [openFault], newFaultCount: 0 });
 });
 
+test("a caretaker's Home has the assigned faults and the count of new ones", async () => {
+  const resident = await createTestResident();
+  const caretaker = await createTestCaretaker(resident.association);
+  const assignedFault = await createTestFault(resident);
+  await assignTestFault(resident.association, assignedFault, caretaker);
+  await createTestFault(resident);
+
+  const { faults } = await caretaker.apiClient.callEndpoint(getHomeEndpoint, {});
+
+  expect(faults).toMatchObject({ openFaults: [{ id: assignedFault.id }], newFaultCount: 2 });
+});
+
 test('Home has no faults while the module is disabled', async () => {
   const resident = await createTestResident();
   await createTestFault(resident);

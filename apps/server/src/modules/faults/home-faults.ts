@@ -26,7 +26,9 @@ export async function getHomeFaults(
     return null;
   }
   const openFaults = await selectFaults(database, actor)
-    .where(isOwnFault(actor))
+    .where((builder) =>
+      builder('assigneeMembershipId', '=', actor.membershipId).or(isOwnFault(actor)),
+    )
     .where('status', 'in', OPEN_STATUSES)
     .orderBy('updatedAt', 'desc')
     .limit(HOME_FAULT_COUNT)

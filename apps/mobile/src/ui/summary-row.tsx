@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { IconTile, type IconSource } from './icon.tsx';
+import { Column, Divider, Row } from './layout.tsx';
+import { Caption, Text } from './text.tsx';
+import { spacing, type Tone } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+import type { Action } from './use-action.ts';
+
+interface SummaryRowProps {
+  icon: IconSource;
+  tone: Tone;
+  title: string;
+  body: string;
+  maxLineCount?: number;
+  /** The last line, beside `badge`. */
+  details: string;
+  badge: ReactNode;
+  onPress: Action;
+}
+
+/** A `ListRow` for running text. Its badge is below the text, which keeps the full width. */
+export function SummaryRow({
+  icon,
+  tone,
+  title,
+  body,
+  maxLineCount,
+  details,
+  badge,
+  onPress,
+}: SummaryRowProps): ReactNode {
+  return (
+    <Touchable onPress={onPress}>
+      <Divider />
+      <Row
+        gap="md"
+        style={{
+          alignItems: 'flex-start',
+          paddingHorizontal: spacing.lg,
+          paddingVertical: spacing.md,
+        }}
+      >
+        <IconTile icon={icon} tone={tone} />
+        <Column isFlexible gap="xs">
+          <Text variant="label">{title}</Text>
+          <Caption colour="text" numberOfLines={maxLineCount}>
+            {body}
+          </Caption>
+          <Row canWrap gap="xs" style={{ justifyContent: 'space-between' }}>
+            <Caption>{details}</Caption>
+            {badge}
+          </Row>
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}
