@@ -21,8 +21,8 @@ test.each([
   expect(parseAmount(text)).toBe(expected);
 });
 
-test('parsing inverts formatting', () => {
-  fc.assert(
+test('parsing inverts formatting', async () => {
+  await fc.assert(
     fc.property(fc.nat(MAX_AMOUNT_ORE), (amountOre) => {
       expect(parseAmount(formatAmount(amountOre))).toBe(amountOre);
     }),

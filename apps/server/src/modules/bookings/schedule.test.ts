@@ -81,8 +81,8 @@ const dateArbitrary = fc.oneof(
   fc.nat(730).map((dayCount) => addDays('2027-01-01', dayCount)),
 );
 
-test('slots never overlap', () => {
-  fc.assert(
+test('slots never overlap', async () => {
+  await fc.assert(
     fc.property(scheduleArbitrary, dateArbitrary, (schedule, date) => {
       const slots = [-1, 0, 1].flatMap((dayCount) =>
         computeSlots(schedule, addDays(date, dayCount), timeZone),
@@ -98,8 +98,8 @@ test('slots never overlap', () => {
   );
 });
 
-test('slots stay inside the opening hours', () => {
-  fc.assert(
+test('slots stay inside the opening hours', async () => {
+  await fc.assert(
     fc.property(
       scheduleArbitrary.filter(({ type }) => type !== 'nights'),
       dateArbitrary,
