@@ -4,7 +4,7 @@ import { generateInvite } from '../../src/core/households/invites.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { Fakes } from '../create-development-server.ts';
 import { seedAccounting } from './accounting.ts';
-import { DEMO_ADMIN_EMAIL, DEMO_RESIDENT_EMAIL } from './accounts.ts';
+import { DEMO_ADMIN_EMAIL, DEMO_CARETAKER_EMAIL, DEMO_RESIDENT_EMAIL } from './accounts.ts';
 import { seedBilling } from './billing.ts';
 import { seedBookings } from './bookings.ts';
 import { seedConsumption } from './consumption.ts';
@@ -86,6 +86,7 @@ export async function describeDemoAccess(
     'Demo resident': DEMO_RESIDENT_EMAIL,
     'Demo door code': await issueDemoDoorCode(dependencies),
     'Demo admin': DEMO_ADMIN_EMAIL,
+    'Demo caretaker': DEMO_CARETAKER_EMAIL,
     'Unused invite': await issueDemoInvite(dependencies),
   };
 }

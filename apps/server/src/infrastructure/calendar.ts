@@ -1,5 +1,9 @@
 import type { Language } from '@brf/contract/fields';
 import { Temporal } from 'temporal-polyfill';
+import { LruMap } from 'toad-cache';
+
+// A conversion takes about 50 µs, and slot grids repeat the same few times.
+const epochMsByWallClock = new LruMap<number>(50_000);
 
 /** Returns the calendar date, `YYYY-MM-DD`, of `time` in `timeZone`. */
 export function getLocalDate(time: Date, timeZone: string): string {
@@ -14,12 +18,19 @@ export function getLocalDate(time: Date, timeZone: string): string {
  * instant, and a skipped time gives the instant of the change, so later times are never earlier.
  */
 export function getInstant(date: string, time: string, timeZone: string): Date {
+  const key = `${date}T${time} ${timeZone}`;
+  const epochMs = epochMsByWallClock.get(key) ?? computeEpochMs(date, time, timeZone);
+  epochMsByWallClock.set(key, epochMs);
+  return new Date(epochMs);
+}
+
+function computeEpochMs(date: string, time: string, timeZone: string): number {
   const wallClockTime = Temporal.PlainDateTime.from(`${date}T${time}`);
   const zonedTime = wallClockTime.toZonedDateTime(timeZone, { disambiguation: 'earlier' });
   const transition = zonedTime.toPlainDateTime().equals(wallClockTime)
     ? null
     : zonedTime.getTimeZoneTransition('next');
-  return new Date((transition ?? zonedTime).epochMilliseconds);
+  return (transition ?? zonedTime).epochMilliseconds;
 }
 
 /** Returns text such as `Sat 9 Jan, 17:00`, for a notification or a page. */

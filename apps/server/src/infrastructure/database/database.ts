@@ -8,6 +8,7 @@ import {
 import { Pool, TypeOverrides, types } from 'pg';
 import type { Logger } from 'pino';
 import { connectClient } from './connect-client.ts';
+import { enablePreparedStatements } from './prepared-statements.ts';
 import type { DB } from './schema.generated.ts';
 
 export type Database = Kysely<DB>;
@@ -36,7 +37,7 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     client.on('error', (error) => logger.warn(`PostgreSQL connection lost: ${error.message}`));
   });
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 }

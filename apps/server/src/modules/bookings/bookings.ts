@@ -7,6 +7,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { HouseholdActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
@@ -53,7 +54,7 @@ export function selectBookings(database: Database): BookingsQuery {
 }
 
 /** A booking that occupies its slot. An expired hold does not, even before the job has released it. */
-export function isBookingActive(now: Date): ExpressionWrapper<DB, 'bookings', SqlBool> {
+export function isBookingActive(now: QueryValue<Date>): ExpressionWrapper<DB, 'bookings', SqlBool> {
   const builder = expressionBuilder<DB, 'bookings'>();
   return builder.and([
     builder('bookings.endsAt', '>', now),

@@ -9,11 +9,15 @@ import { lockHousehold } from '../../core/households/household.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, MINUTE_MS } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import {
+  precompileQuery,
+  type GetParameter,
+} from '../../infrastructure/database/precompile-query.ts';
 import type { HouseholdActor, MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishBookingChange, selectBookings, type BookingRow } from './bookings.ts';
 import { releaseExpiredHolds } from './holds.ts';
 import { getReminderTime } from './reminders.ts';
-import { lockResource } from './resources.ts';
+import { getResource } from './resources.ts';
 import { getOfferedInterval } from './schedule.ts';
 import { describeSlot } from './translations.ts';
 
@@ -25,35 +29,28 @@ interface BookingRequest extends ParsedInput<typeof createBookingEndpoint> {
   requiresPayment: boolean;
 }
 
-interface Preconditions {
-  isRepeatedRequest: boolean;
-  isBlocked: boolean;
-  hasExpiredHolds: boolean;
-  activeBookingCount: number;
-}
-
 /** Runs after the locks are held, in a statement of its own, so that it sees concurrent commits. */
-async function readPreconditions(
-  transaction: Transaction,
-  now: Date,
-  { id, resourceId, householdId, startsAt, endsAt }: BookingRequest,
-): Promise<Preconditions> {
-  return transaction
-    .selectNoFrom([
-      sql<boolean>`exists (select from bookings where id = ${id})`.as('isRepeatedRequest'),
-      sql<boolean>`exists (select from resource_blocks
-        where resource_id = ${resourceId} and starts_at < ${endsAt} and ends_at > ${startsAt})`.as(
+const preconditionsQuery = precompileQuery(
+  (database, getParameter: GetParameter<BookingRequest & { now: Date }>) => {
+    const now = getParameter('now');
+    const isForResource = sql`resource_id = ${getParameter('resourceId')}`;
+    return database.selectNoFrom([
+      sql<boolean>`exists (select from bookings where id = ${getParameter('id')})`.as(
+        'isRepeatedRequest',
+      ),
+      sql<boolean>`exists (select from resource_blocks where ${isForResource}
+        and starts_at < ${getParameter('endsAt')} and ends_at > ${getParameter('startsAt')})`.as(
         'isBlocked',
       ),
       sql<boolean>`exists (select from bookings
-        where resource_id = ${resourceId} and hold_expires_at <= ${now})`.as('hasExpiredHolds'),
-      sql<number>`(select count(*) from bookings where household_id = ${householdId}
-        and resource_id = ${resourceId} and status <> 'cancelled' and ends_at > ${now})`.as(
+        where ${isForResource} and hold_expires_at <= ${now})`.as('hasExpiredHolds'),
+      sql<number>`(select count(*) from bookings where household_id = ${getParameter('householdId')}
+        and ${isForResource} and status <> 'cancelled' and ends_at > ${now})`.as(
         'activeBookingCount',
       ),
-    ])
-    .executeTakeFirstOrThrow();
-}
+    ]);
+  },
+);
 
 async function insertBooking(
   transaction: Transaction,
@@ -106,12 +103,18 @@ export async function reserveSlot(
   request: BookingRequest,
 ): Promise<{ booking: BookingRow; isNew: boolean }> {
   const now = dependencies.clock.now();
-  const resource = await lockResource(transaction, actor, request.resourceId, 'shared');
+  const resource = await getResource(transaction, actor, request.resourceId, 'shared');
   await lockHousehold(transaction, request.householdId);
-  let preconditions = await readPreconditions(transaction, now, request);
+  let preconditions = await preconditionsQuery.executeTakeFirstOrThrow(transaction, {
+    ...request,
+    now,
+  });
   if (preconditions.hasExpiredHolds) {
     await releaseExpiredHolds(transaction, dependencies, resource.id);
-    preconditions = await readPreconditions(transaction, now, request);
+    preconditions = await preconditionsQuery.executeTakeFirstOrThrow(transaction, {
+      ...request,
+      now,
+    });
   }
 
   if (preconditions.isRepeatedRequest) {

@@ -9,6 +9,11 @@ import { assertPayeeCanBePaid, getAssociationPayeeId } from '../../core/billing/
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
+import {
+  precompileQuery,
+  type GetParameter,
+  type QueryValue,
+} from '../../infrastructure/database/precompile-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
@@ -17,7 +22,7 @@ const MAX_RESOURCE_COUNT = 100;
 
 export function selectResources(
   database: Database,
-  actor: MemberActor,
+  actor: { associationId: QueryValue<string> },
 ): SelectQueryBuilder<DB, 'resources', Resource> {
   return database
     .selectFrom('resources')
@@ -36,25 +41,37 @@ export function selectResources(
     .where('associationId', '=', actor.associationId);
 }
 
-export async function getResource(
+function selectResource(
   database: Database,
-  actor: MemberActor,
-  resourceId: string,
-): Promise<Resource> {
-  return selectResources(database, actor)
-    .where('id', '=', resourceId)
-    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { resourceId }));
+  getParameter: GetParameter<{ associationId: string; resourceId: string }>,
+): SelectQueryBuilder<DB, 'resources', Resource> {
+  return selectResources(database, { associationId: getParameter('associationId') }).where(
+    'id',
+    '=',
+    getParameter('resourceId'),
+  );
 }
 
+const resourceQueries = {
+  none: precompileQuery(selectResource),
+  shared: precompileQuery((...inputs: Parameters<typeof selectResource>) =>
+    selectResource(...inputs).forKeyShare(),
+  ),
+  exclusive: precompileQuery((...inputs: Parameters<typeof selectResource>) =>
+    selectResource(...inputs).forUpdate(),
+  ),
+};
+
 /** Bookings take a `shared` lock and blocks an `exclusive` one, so a block sees every booking that it overlaps. */
-export async function lockResource(
-  transaction: Transaction,
-  actor: MemberActor,
+export async function getResource(
+  database: Database,
+  { associationId }: MemberActor,
   resourceId: string,
-  mode: 'shared' | 'exclusive',
+  lockMode: keyof typeof resourceQueries = 'none',
 ): Promise<Resource> {
-  const query = selectResources(transaction, actor).where('id', '=', resourceId);
-  return (mode === 'shared' ? query.forKeyShare() : query.forUpdate()).executeTakeFirstOrThrow(
+  return resourceQueries[lockMode].executeTakeFirstOrThrow(
+    database,
+    { associationId, resourceId },
     () => new ApiError('NOT_FOUND', { resourceId }),
   );
 }
@@ -127,7 +144,7 @@ export async function updateResource(
   { resourceId, ...fields }: ParsedInput<typeof updateResourceEndpoint>,
 ): Promise<void> {
   await dependencies.database.transaction().execute(async (transaction) => {
-    await lockResource(transaction, actor, resourceId, 'exclusive');
+    await getResource(transaction, actor, resourceId, 'exclusive');
     await assertCanCharge(transaction, dependencies, actor, fields);
 
     await transaction.updateTable('resources').set(fields).where('id', '=', resourceId).execute();

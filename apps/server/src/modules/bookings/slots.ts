@@ -8,7 +8,10 @@ import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
-import type { Database } from '../../infrastructure/database/database.ts';
+import {
+  precompileQuery,
+  type GetParameter,
+} from '../../infrastructure/database/precompile-query.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { isBookingActive, selectHouseholdBookings } from './bookings.ts';
 import { getResource, selectResources } from './resources.ts';
@@ -22,30 +25,33 @@ interface CalendarEntry extends Interval {
   bookingId: string | null;
 }
 
-/** Lists the bookings, blocks and the actor's waitlist entries in `interval`, and all of the household's active bookings. */
-async function listCalendarEntries(
-  database: Database,
-  now: Date,
-  actor: MemberActor,
-  resourceIds: string[],
-  interval: Interval,
-): Promise<CalendarEntry[]> {
-  const isInInterval = sql`starts_at < ${interval.endsAt} and ends_at > ${interval.startsAt}`;
-  const isOwn = sql`household_id = ${actor.householdId}`;
-  const { rows } = await sql<CalendarEntry>`
-    select resource_id, starts_at, ends_at, id as booking_id,
-      case when ${isOwn} then 'own' else 'taken' end as type
-    from bookings
-    where resource_id = any(${resourceIds}) and ${isBookingActive(now)} and (${isOwn} or ${isInInterval})
-    union all
-    select resource_id, starts_at, ends_at, null, 'blocked' from resource_blocks
-    where resource_id = any(${resourceIds}) and ${isInInterval}
-    union all
-    select resource_id, starts_at, ends_at, null, 'waitlisted' from waitlist_entries
-    where membership_id = ${actor.membershipId} and resource_id = any(${resourceIds}) and ${isInInterval}
-  `.execute(database);
-  return rows;
+interface CalendarFilter extends Interval, Pick<MemberActor, 'householdId' | 'membershipId'> {
+  resourceIds: string[];
+  now: Date;
 }
+
+/** Lists the bookings, blocks and the actor's waitlist entries in `interval`, and all of the household's active bookings. */
+const calendarEntriesQuery = precompileQuery(
+  (database, getParameter: GetParameter<CalendarFilter>) => {
+    const isForResource = sql<boolean>`resource_id = any(${getParameter('resourceIds')})`;
+    const isInInterval = sql<boolean>`starts_at < ${getParameter('endsAt')} and ends_at > ${getParameter('startsAt')}`;
+    const isOwn = sql`household_id = ${getParameter('householdId')}`;
+    const entries = sql<CalendarEntry>`(
+      select resource_id, starts_at, ends_at, id as booking_id,
+        case when ${isOwn} then 'own' else 'taken' end as type
+      from bookings where ${isBookingActive(getParameter('now'))} and (${isOwn} or ${isInInterval})
+      union all
+      select resource_id, starts_at, ends_at, null, 'blocked' from resource_blocks where ${isInInterval}
+      union all
+      select resource_id, starts_at, ends_at, null, 'waitlisted' from waitlist_entries
+      where membership_id = ${getParameter('membershipId')} and ${isInInterval}
+    )`;
+    return database
+      .selectFrom(entries.as('entries'))
+      .select(['type', 'resourceId', 'bookingId', 'startsAt', 'endsAt'])
+      .where(isForResource);
+  },
+);
 
 function addSlotStatus(slot: Interval, entries: CalendarEntry[]): SlotResult {
   const findEntry = (type: CalendarEntry['type']): CalendarEntry | undefined =>
@@ -70,7 +76,10 @@ export async function listSlots(
   const slots = dates.flatMap((slotDate) =>
     listOfferedSlots(resource, slotDate, { ...actor, now }),
   );
-  const entries = await listCalendarEntries(database, now, actor, [resourceId], {
+  const entries = await calendarEntriesQuery.execute(database, {
+    ...actor,
+    now,
+    resourceIds: [resourceId],
     startsAt: slots[0]?.startsAt ?? now,
     endsAt: slots.at(-1)?.endsAt ?? now,
   });
@@ -116,13 +125,13 @@ export async function getBookingOverview(
     .execute();
   // The last bookable night ends on the day after the booking window.
   const dayCount = Math.max(0, ...resources.map(({ maxAdvanceDays }) => maxAdvanceDays)) + 3;
-  const entries = await listCalendarEntries(
-    database,
+  const entries = await calendarEntriesQuery.execute(database, {
+    ...actor,
     now,
-    actor,
-    resources.map(({ id }) => id),
-    { startsAt: now, endsAt: addMilliseconds(now, dayCount * DAY_MS) },
-  );
+    resourceIds: resources.map(({ id }) => id),
+    startsAt: now,
+    endsAt: addMilliseconds(now, dayCount * DAY_MS),
+  });
   const entriesByResource = Map.groupBy(entries, ({ resourceId }) => resourceId);
   return {
     bookings: await selectHouseholdBookings(database, now, actor.householdId).execute(),
