@@ -38,7 +38,12 @@ import { registerServiceOrdersJobs } from './modules/service-orders/jobs.ts';
 import { registerServiceOrdersRoutes } from './modules/service-orders/routes.ts';
 import { registerAccountingRoutes } from './workflows/accounting/routes.ts';
 import { registerHomeRoutes } from './workflows/home/routes.ts';
+import { registerModerationRoutes } from './workflows/moderation/routes.ts';
 import { registerModuleSettingsRoutes } from './workflows/module-settings/routes.ts';
+import { registerMoveOutJobs } from './workflows/move-out/jobs.ts';
+import { registerMoveOutRoutes } from './workflows/move-out/routes.ts';
+import { registerPersonalDataJobs } from './workflows/personal-data/jobs.ts';
+import { registerPersonalDataRoutes } from './workflows/personal-data/routes.ts';
 import { registerSettlementJobs } from './workflows/settlement/jobs.ts';
 import { registerSettlementRoutes } from './workflows/settlement/routes.ts';
 import { registerSupplierUpdatesRoutes } from './workflows/supplier-updates/routes.ts';
@@ -67,6 +72,9 @@ function registerRoutes(router: Router, dependencies: Dependencies): void {
   registerServiceOrdersRoutes(router, dependencies);
   registerGroceriesRoutes(router, dependencies);
   registerSupplierUpdatesRoutes(router, dependencies);
+  registerMoveOutRoutes(router, dependencies);
+  registerPersonalDataRoutes(router, dependencies);
+  registerModerationRoutes(router, dependencies);
   registerHomeRoutes(router, dependencies);
 }
 
@@ -83,6 +91,8 @@ async function registerJobs(dependencies: Dependencies): Promise<void> {
   await registerSuppliersJobs(dependencies);
   await registerServiceOrdersJobs(dependencies);
   await registerGroceriesJobs(dependencies);
+  await registerMoveOutJobs(dependencies);
+  await registerPersonalDataJobs(dependencies);
 }
 
 /** Creates the HTTP server and starts the job workers. Closing it also closes the queue and the database. */

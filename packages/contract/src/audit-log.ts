@@ -13,6 +13,8 @@ import { gymAuditActions } from './gym.ts';
 import { householdsAuditActions } from './households.ts';
 import { locksAuditActions } from './locks.ts';
 import { marketplaceAuditActions } from './marketplace.ts';
+import { moderationAuditActions } from './moderation.ts';
+import { moveOutAuditActions } from './move-out.ts';
 import { serviceOrdersAuditActions } from './service-orders.ts';
 import { suppliersAuditActions } from './suppliers.ts';
 
@@ -34,6 +36,8 @@ const auditActions = [
   ...suppliersAuditActions,
   ...serviceOrdersAuditActions,
   ...groceriesAuditActions,
+  ...moveOutAuditActions,
+  ...moderationAuditActions,
 ] as const;
 
 export type AuditAction = (typeof auditActions)[number];

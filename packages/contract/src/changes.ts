@@ -10,7 +10,10 @@ import type { GroceriesTopic } from './groceries.ts';
 import type { GymTopic } from './gym.ts';
 import type { LocksTopic } from './locks.ts';
 import type { MarketplaceTopic } from './marketplace.ts';
+import type { ModerationTopic } from './moderation.ts';
+import type { MoveOutTopic } from './move-out.ts';
 import type { NotificationsTopic } from './notifications.ts';
+import type { PersonalDataTopic } from './personal-data.ts';
 import type { ServiceOrdersTopic } from './service-orders.ts';
 import type { SuppliersTopic } from './suppliers.ts';
 
@@ -37,7 +40,10 @@ export type Topic =
   | MarketplaceTopic
   | SuppliersTopic
   | ServiceOrdersTopic
-  | GroceriesTopic;
+  | GroceriesTopic
+  | MoveOutTopic
+  | PersonalDataTopic
+  | ModerationTopic;
 
 /**
  * A live update. It carries no content: the app refetches the endpoints that list `topic`.

@@ -16,7 +16,10 @@ import { gymErrors } from './gym.ts';
 import { householdsErrors } from './households.ts';
 import { locksErrors } from './locks.ts';
 import { marketplaceErrors } from './marketplace.ts';
+import { moderationErrors } from './moderation.ts';
+import { moveOutErrors } from './move-out.ts';
 import { notificationsErrors } from './notifications.ts';
+import { personalDataErrors } from './personal-data.ts';
 import { serviceOrdersErrors } from './service-orders.ts';
 import { spreadsheetsErrors } from './spreadsheets.ts';
 import { suppliersErrors } from './suppliers.ts';
@@ -55,6 +58,9 @@ const errorDefinitions = {
   ...suppliersErrors,
   ...serviceOrdersErrors,
   ...groceriesErrors,
+  ...moveOutErrors,
+  ...personalDataErrors,
+  ...moderationErrors,
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof errorDefinitions;

@@ -11,6 +11,7 @@ import {
 import { createPageSchema, cursorSchema } from './pagination.ts';
 
 export const forumErrors = {
+  TOO_MANY_POSTS: [409, 'The member has the maximum number of stored posts or comments'],
   CONTENT_REMOVED: [409, 'The post or comment has been removed'],
   NO_PAPER_COPIES_NEEDED: [409, 'Every apartment has a member with an account'],
 } as const;

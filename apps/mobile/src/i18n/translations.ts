@@ -17,7 +17,10 @@ import { homeTranslations } from '../features/home/translations.ts';
 import { householdsTranslations } from '../features/households/translations.ts';
 import { locksTranslations } from '../features/locks/translations.ts';
 import { marketplaceTranslations } from '../features/marketplace/translations.ts';
+import { moderationTranslations } from '../features/moderation/translations.ts';
+import { moveOutTranslations } from '../features/move-out/translations.ts';
 import { notificationsTranslations } from '../features/notifications/translations.ts';
+import { personalDataTranslations } from '../features/personal-data/translations.ts';
 import { serviceOrdersTranslations } from '../features/service-orders/translations.ts';
 import { spreadsheetsTranslations } from '../features/spreadsheets/translations.ts';
 import { suppliersTranslations } from '../features/suppliers/translations.ts';
@@ -50,6 +53,9 @@ export function getTranslations(language: Language) {
     suppliers: suppliersTranslations[language],
     serviceOrders: serviceOrdersTranslations[language],
     groceries: groceriesTranslations[language],
+    moveOut: moveOutTranslations[language],
+    personalData: personalDataTranslations[language],
+    moderation: moderationTranslations[language],
     errors: {
       ...commonTranslations[language].errors,
       ...accountsTranslations[language].errors,
@@ -73,6 +79,9 @@ export function getTranslations(language: Language) {
       ...suppliersTranslations[language].errors,
       ...serviceOrdersTranslations[language].errors,
       ...groceriesTranslations[language].errors,
+      ...moveOutTranslations[language].errors,
+      ...personalDataTranslations[language].errors,
+      ...moderationTranslations[language].errors,
     },
   };
 }

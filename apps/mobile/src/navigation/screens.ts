@@ -24,10 +24,16 @@ import { homeTab } from '../features/home/screens.ts';
 import { householdsScreens, type HouseholdsParamList } from '../features/households/screens.ts';
 import { locksScreens, type LocksParamList } from '../features/locks/screens.ts';
 import { marketplaceScreens, type MarketplaceParamList } from '../features/marketplace/screens.ts';
+import { moderationScreens, type ModerationParamList } from '../features/moderation/screens.ts';
+import { moveOutScreens, type MoveOutParamList } from '../features/move-out/screens.ts';
 import {
   notificationsScreens,
   type NotificationsParamList,
 } from '../features/notifications/screens.ts';
+import {
+  personalDataScreens,
+  type PersonalDataParamList,
+} from '../features/personal-data/screens.ts';
 import {
   serviceOrdersScreens,
   type ServiceOrdersParamList,
@@ -56,7 +62,10 @@ type StackParamList = AccountsParamList &
   MarketplaceParamList &
   SuppliersParamList &
   ServiceOrdersParamList &
-  GroceriesParamList;
+  GroceriesParamList &
+  MoveOutParamList &
+  PersonalDataParamList &
+  ModerationParamList;
 
 export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...accountsScreens,
@@ -79,6 +88,9 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...suppliersScreens,
   ...serviceOrdersScreens,
   ...groceriesScreens,
+  ...moveOutScreens,
+  ...personalDataScreens,
+  ...moderationScreens,
 };
 
 declare global {

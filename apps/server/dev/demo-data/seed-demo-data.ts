@@ -19,6 +19,7 @@ import { seedGym } from './gym.ts';
 import { seedHouseholds, signInDemoUser } from './households.ts';
 import { issueDemoDoorCode, seedLocks } from './locks.ts';
 import { seedMarketplace } from './marketplace.ts';
+import { seedModeration } from './moderation.ts';
 import { seedServiceOrders } from './service-orders.ts';
 import { seedSuppliers } from './suppliers.ts';
 
@@ -47,6 +48,7 @@ export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fak
   await seedSuppliers(context);
   await seedServiceOrders(context);
   await seedGroceries(context);
+  await seedModeration(context);
 }
 
 /** Only hashes of codes are stored, so each start issues another invite. */

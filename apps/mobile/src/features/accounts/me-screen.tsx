@@ -16,7 +16,10 @@ import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { ScrollScreen } from '../../ui/scroll-screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
+import { LeaderboardNameSwitch } from '../consumption/leaderboard-name-switch.tsx';
 import { contactsSettingsItems } from '../contacts/menu-items.ts';
+import { moderationSettingsItems } from '../moderation/menu-items.ts';
+import { personalDataSettingsItems } from '../personal-data/menu-items.ts';
 
 const menuItems: MenuItem[] = [
   { screen: 'Household', titleKey: 'households.household', icon: UsersRound },
@@ -29,6 +32,8 @@ const settingsItems: MenuItem[] = [
   { screen: 'NotificationSettings', titleKey: 'notifications.title', icon: Bell },
   { screen: 'Language', titleKey: 'accounts.language', icon: Languages },
   { screen: 'Devices', titleKey: 'accounts.devices', icon: Smartphone },
+  ...moderationSettingsItems,
+  ...personalDataSettingsItems,
 ];
 
 export function MeScreen(): ReactNode {
@@ -62,6 +67,9 @@ export function MeScreen(): ReactNode {
       </ListGroup>
       <Menu items={menuItems} />
       <Menu title={t('accounts.settings')} items={settingsItems} />
+      <ListGroup>
+        <LeaderboardNameSwitch />
+      </ListGroup>
       <Button variant="danger" label={t('accounts.signOut')} onPress={confirmSignOut} />
     </ScrollScreen>
   );

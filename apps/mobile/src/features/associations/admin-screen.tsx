@@ -19,6 +19,7 @@ import { feesAdminItems } from '../fees/menu-items.ts';
 import { groceriesAdminItems } from '../groceries/menu-items.ts';
 import { gymAdminItems } from '../gym/menu-items.ts';
 import { marketplaceAdminItems } from '../marketplace/menu-items.ts';
+import { moderationAdminItems } from '../moderation/menu-items.ts';
 import { suppliersAdminItems } from '../suppliers/menu-items.ts';
 
 const dailyItems: MenuItem[] = [
@@ -28,6 +29,7 @@ const dailyItems: MenuItem[] = [
   ...consumptionAdminItems,
   ...bookingsAdminItems,
   ...marketplaceAdminItems,
+  ...moderationAdminItems,
 ];
 
 const financeItems: MenuItem[] = [

@@ -58,6 +58,8 @@ const en = {
   attachPdf: 'Attach a PDF',
   removeAttachment: 'Remove {{name}}',
   errors: {
+    TOO_MANY_POSTS:
+      'You have reached the limit of {{maxCount}}. Delete something that you have written first.',
     CONTENT_REMOVED: 'This has been removed.',
     NO_PAPER_COPIES_NEEDED: 'Every apartment has an account.',
   },
@@ -130,6 +132,7 @@ const sv: typeof en = {
   attachPdf: 'Bifoga en PDF',
   removeAttachment: 'Ta bort {{name}}',
   errors: {
+    TOO_MANY_POSTS: 'Du har nått gränsen på {{maxCount}}. Radera något du har skrivit först.',
     CONTENT_REMOVED: 'Det här har tagits bort.',
     NO_PAPER_COPIES_NEEDED: 'Alla lägenheter har ett konto.',
   },

@@ -2,12 +2,14 @@ import type { Role } from '@brf/contract/access';
 import type { ModuleName } from '@brf/contract/modules';
 import { sql, type AliasedExpression } from 'kysely';
 import type { Database } from '../../infrastructure/database/database.ts';
+import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
 
 interface ActiveMembershipRow {
   membershipId: string;
   userId: string;
   associationId: string;
   role: Role;
+  isPostingSuspended: boolean;
   enabledModules: ModuleName[];
   timeZone: string;
   today: string;
@@ -22,7 +24,7 @@ interface ActiveMembershipRow {
  */
 export function selectActiveMemberships(
   database: Database,
-  now: Date,
+  now: QueryValue<Date>,
 ): AliasedExpression<ActiveMembershipRow, 'activeMemberships'> {
   const today = sql<string>`(${now}::timestamptz at time zone associations.time_zone)::date`;
   return database
@@ -42,6 +44,7 @@ export function selectActiveMemberships(
       'memberships.userId',
       'memberships.associationId',
       'memberships.role',
+      'memberships.isPostingSuspended',
       'associations.enabledModules',
       'associations.timeZone',
       today.as('today'),

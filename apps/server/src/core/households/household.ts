@@ -2,6 +2,10 @@ import type { EndpointResult } from '@brf/contract/endpoint';
 import type { getHouseholdEndpoint } from '@brf/contract/households';
 import { expressionBuilder, type ExpressionWrapper, type SqlBool } from 'kysely';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import {
+  precompileQuery,
+  type GetParameter,
+} from '../../infrastructure/database/precompile-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 
 /** The number of members of the enclosing query's `households` row. */
@@ -26,14 +30,18 @@ export function isInviteOpen(now: Date): ExpressionWrapper<DB, 'invites', SqlBoo
   ]);
 }
 
+const householdLockQuery = precompileQuery(
+  (database, getParameter: GetParameter<{ householdId: string }>) =>
+    database
+      .selectFrom('households')
+      .select('id')
+      .where('id', '=', getParameter('householdId'))
+      .forNoKeyUpdate(),
+);
+
 /** Serialises changes that depend on a count within the household, such as its members. */
 export async function lockHousehold(transaction: Transaction, householdId: string): Promise<void> {
-  await transaction
-    .selectFrom('households')
-    .select('id')
-    .where('id', '=', householdId)
-    .forNoKeyUpdate()
-    .execute();
+  await householdLockQuery.execute(transaction, { householdId });
 }
 
 /** Returns the household's members and open invites. The caller has checked access to `householdId`. */

@@ -7,6 +7,10 @@ import {
 } from '@brf/contract/notifications';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import {
+  precompileQuery,
+  type GetParameter,
+} from '../../infrastructure/database/precompile-query.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 
@@ -19,18 +23,22 @@ export function isCategoryEnabled(
   return preference?.isEnabled ?? category !== 'posts';
 }
 
+const postSubscribersQuery = precompileQuery(
+  (database, getParameter: GetParameter<{ associationId: string }>) =>
+    database
+      .selectFrom('notificationPreferences')
+      .select('membershipId')
+      .where('associationId', '=', getParameter('associationId'))
+      .where('category', '=', 'posts')
+      .where('isEnabled', '=', true),
+);
+
 /** Returns the ids of the memberships that have asked to be notified of every forum post. */
 export async function listPostSubscriberIds(
   transaction: Transaction,
   associationId: string,
 ): Promise<string[]> {
-  const preferences = await transaction
-    .selectFrom('notificationPreferences')
-    .select('membershipId')
-    .where('associationId', '=', associationId)
-    .where('category', '=', 'posts')
-    .where('isEnabled', '=', true)
-    .execute();
+  const preferences = await postSubscribersQuery.execute(transaction, { associationId });
   return preferences.map(({ membershipId }) => membershipId);
 }
 

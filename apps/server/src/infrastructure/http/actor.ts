@@ -13,6 +13,7 @@ export interface MemberActor extends UserActor {
   membershipId: string;
   associationId: string;
   role: Role;
+  isPostingSuspended: boolean;
   enabledModules: ModuleName[];
   timeZone: string;
   /** The current calendar date in `timeZone`. */

@@ -1,6 +1,7 @@
 import type { Change } from '@brf/contract/changes';
 import { sql } from 'kysely';
 import type { Transaction } from '../database/database.ts';
+import { precompileQuery, type GetParameter } from '../database/precompile-query.ts';
 
 export const REALTIME_CHANNEL = 'realtime';
 
@@ -31,14 +32,19 @@ export function getRoomName(audience: Audience): string {
   return `association:${audience.associationId}`;
 }
 
+const notifyQuery = precompileQuery(
+  (database, getParameter: GetParameter<{ payloads: string[] }>) =>
+    database.selectNoFrom(
+      sql`pg_notify(${REALTIME_CHANNEL}, unnest(${getParameter('payloads')}::text[]))`.as('result'),
+    ),
+);
+
 async function publishMessages(
   transaction: Transaction,
   messages: RealtimeMessage[],
 ): Promise<void> {
   const payloads = messages.map((message) => JSON.stringify(message));
-  await sql`select pg_notify(${REALTIME_CHANNEL}, unnest(${payloads}::text[]))`.execute(
-    transaction,
-  );
+  await notifyQuery.execute(transaction, { payloads });
 }
 
 /** Sends live updates to their audiences' sockets on every process when `transaction` commits. */

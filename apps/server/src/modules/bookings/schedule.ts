@@ -15,10 +15,6 @@ export interface LocalTime {
   timeZone: string;
 }
 
-export function areOverlapping(first: Interval, second: Interval): boolean {
-  return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
-}
-
 function getInstantAtMinute(date: string, minuteOfDay: number, timeZone: string): Date {
   if (minuteOfDay === MINUTES_PER_DAY) {
     return getInstant(addDays(date, 1), '00:00', timeZone);

@@ -5,61 +5,51 @@ import type {
 } from '@brf/contract/bookings';
 import { addDays, listMonthDates } from '@brf/contract/dates';
 import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
+import { ApiError } from '@brf/contract/errors';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
-import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import {
   precompileQuery,
   type GetParameter,
 } from '../../infrastructure/database/precompile-query.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { isBookingActive, selectHouseholdBookings } from './bookings.ts';
-import { getResource, selectResources } from './resources.ts';
-import { areOverlapping, listOfferedSlots, type Interval, type LocalTime } from './schedule.ts';
+import { selectHouseholdBookings } from './bookings.ts';
+import { selectCalendarEntries, type CalendarEntry } from './calendar-entries.ts';
+import { selectResources } from './resources.ts';
+import { listOfferedSlots, type Interval, type LocalTime } from './schedule.ts';
 
 type SlotResult = EndpointResult<typeof listSlotsEndpoint>['slots'][number];
 
-interface CalendarEntry extends Interval {
-  type: 'own' | 'taken' | 'blocked' | 'waitlisted';
-  resourceId: string;
-  bookingId: string | null;
-}
-
-interface CalendarFilter extends Interval, Pick<MemberActor, 'householdId' | 'membershipId'> {
-  resourceIds: string[];
-  now: Date;
-}
-
-/** Lists the bookings, blocks and the actor's waitlist entries in `interval`, and all of the household's active bookings. */
-const calendarEntriesQuery = precompileQuery(
-  (database, getParameter: GetParameter<CalendarFilter>) => {
-    const isForResource = sql<boolean>`resource_id = any(${getParameter('resourceIds')})`;
-    const isInInterval = sql<boolean>`starts_at < ${getParameter('endsAt')} and ends_at > ${getParameter('startsAt')}`;
-    const isOwn = sql`household_id = ${getParameter('householdId')}`;
-    const entries = sql<CalendarEntry>`(
-      select resource_id, starts_at, ends_at, id as booking_id,
-        case when ${isOwn} then 'own' else 'taken' end as type
-      from bookings where ${isBookingActive(getParameter('now'))} and (${isOwn} or ${isInInterval})
-      union all
-      select resource_id, starts_at, ends_at, null, 'blocked' from resource_blocks where ${isInInterval}
-      union all
-      select resource_id, starts_at, ends_at, null, 'waitlisted' from waitlist_entries
-      where membership_id = ${getParameter('membershipId')} and ${isInInterval}
-    )`;
-    return database
-      .selectFrom(entries.as('entries'))
-      .select(['type', 'resourceId', 'bookingId', 'startsAt', 'endsAt'])
-      .where(isForResource);
+const resourceCalendarQuery = precompileQuery(
+  (
+    database,
+    getParameter: GetParameter<MemberActor & { resourceId: string; date: string; now: Date }>,
+  ) => {
+    // Wide enough for the day, or for the month of nights, in any time zone.
+    const marginDays = sql`case when schedule ->> 'type' = 'nights' then 33 else 2 end`;
+    const entries = selectCalendarEntries({
+      householdId: getParameter('householdId'),
+      membershipId: getParameter('membershipId'),
+      now: getParameter('now'),
+      startsAt: sql`${getParameter('date')}::date - ${marginDays} + 1`,
+      endsAt: sql`${getParameter('date')}::date + ${marginDays}`,
+    });
+    return selectResources(database, { associationId: getParameter('associationId') })
+      .select(entries.as('entries'))
+      .where('id', '=', getParameter('resourceId'));
   },
 );
 
-function addSlotStatus(slot: Interval, entries: CalendarEntry[]): SlotResult {
+function addSlotStatus({ startsAt, endsAt }: Interval, entries: CalendarEntry[]): SlotResult {
+  const slotEntries = entries.filter(
+    ({ startMs, endMs }) => startMs < endsAt.getTime() && startsAt.getTime() < endMs,
+  );
   const findEntry = (type: CalendarEntry['type']): CalendarEntry | undefined =>
-    entries.find((entry) => entry.type === type && areOverlapping(entry, slot));
-  const status = (['own', 'blocked', 'taken'] as const).find(findEntry) ?? 'free';
+    slotEntries.find((entry) => entry.type === type);
   return {
-    ...slot,
-    status,
+    startsAt,
+    endsAt,
+    status: (['own', 'blocked', 'taken'] as const).find(findEntry) ?? 'free',
     bookingId: findEntry('own')?.bookingId ?? undefined,
     isWaitlisted: findEntry('waitlisted') !== undefined,
   };
@@ -71,21 +61,18 @@ export async function listSlots(
   { resourceId, date }: ParsedInput<typeof listSlotsEndpoint>,
 ): Promise<EndpointResult<typeof listSlotsEndpoint>> {
   const now = clock.now();
-  const resource = await getResource(database, actor, resourceId);
+  const resource = await resourceCalendarQuery.executeTakeFirstOrThrow(
+    database,
+    { ...actor, resourceId, date, now },
+    () => new ApiError('NOT_FOUND', { resourceId }),
+  );
   const dates = resource.schedule.type === 'nights' ? listMonthDates(date.slice(0, 7)) : [date];
   const slots = dates.flatMap((slotDate) =>
     listOfferedSlots(resource, slotDate, { ...actor, now }),
   );
-  const entries = await calendarEntriesQuery.execute(database, {
-    ...actor,
-    now,
-    resourceIds: [resourceId],
-    startsAt: slots[0]?.startsAt ?? now,
-    endsAt: slots.at(-1)?.endsAt ?? now,
-  });
   return {
-    slots: slots.map((slot) => addSlotStatus(slot, entries)),
-    activeBookingCount: entries.filter(({ type }) => type === 'own').length,
+    slots: slots.map((slot) => addSlotStatus(slot, resource.entries)),
+    activeBookingCount: resource.entries.filter(({ type }) => type === 'own').length,
   };
 }
 
@@ -111,6 +98,11 @@ export async function getBookingOverview(
 ): Promise<EndpointResult<typeof getBookingOverviewEndpoint>> {
   const now = clock.now();
   const resources = await selectResources(database, actor)
+    .select(
+      selectCalendarEntries({ ...actor, now, startsAt: now, endsAt: sql`'infinity'` }).as(
+        'entries',
+      ),
+    )
     .where('isArchived', '=', false)
     .orderBy(
       (builder) =>
@@ -123,21 +115,11 @@ export async function getBookingOverview(
     )
     .orderBy('name')
     .execute();
-  // The last bookable night ends on the day after the booking window.
-  const dayCount = Math.max(0, ...resources.map(({ maxAdvanceDays }) => maxAdvanceDays)) + 3;
-  const entries = await calendarEntriesQuery.execute(database, {
-    ...actor,
-    now,
-    resourceIds: resources.map(({ id }) => id),
-    startsAt: now,
-    endsAt: addMilliseconds(now, dayCount * DAY_MS),
-  });
-  const entriesByResource = Map.groupBy(entries, ({ resourceId }) => resourceId);
   return {
     bookings: await selectHouseholdBookings(database, now, actor.householdId).execute(),
     resources: resources.map((resource) => ({
       ...resource,
-      nextFreeSlot: findNextFreeSlot(resource, entriesByResource.get(resource.id) ?? [], {
+      nextFreeSlot: findNextFreeSlot(resource, resource.entries, {
         ...actor,
         now,
       }),

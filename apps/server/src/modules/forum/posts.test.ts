@@ -127,6 +127,13 @@ test('an edit replaces the text and the photos', async () => {
   expect(post).toMatchObject({ body: 'Edited', photos: [third, first] });
 });
 
+test('a member can create 120 posts per hour', async () => {
+  const resident = await createTestResident();
+  await Promise.all(Array.from({ length: 120 }, () => createTestPost(resident)));
+
+  await expect(createTestPost(resident)).rejects.toMatchObject({ code: 'TOO_MANY_ATTEMPTS' });
+});
+
 test('a deleted post leaves the feed', async () => {
   const resident = await createTestResident();
   const post = await createTestPost(resident);

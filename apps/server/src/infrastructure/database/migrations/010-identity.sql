@@ -65,6 +65,7 @@ create table memberships (
   user_id uuid not null references users,
   household_id uuid,
   role membership_role not null,
+  is_posting_suspended boolean not null default false,
   is_listed boolean not null default false,
   shows_email boolean not null default false,
   shows_phone boolean not null default false,

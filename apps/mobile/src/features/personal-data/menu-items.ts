@@ -1,0 +1,3 @@
+import type { MenuItem } from '../../navigation/screen-definition.ts';
+
+export const personalDataSettingsItems: MenuItem[] = [];

@@ -1,0 +1,4 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
+
+export function registerPersonalDataRoutes(_router: Router, _dependencies: Dependencies): void {}

@@ -1,0 +1,5 @@
+export type ModerationTopic = 'moderation';
+
+export const moderationErrors = {} as const;
+
+export const moderationAuditActions = [] as const;

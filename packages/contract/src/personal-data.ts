@@ -1,0 +1,3 @@
+export type PersonalDataTopic = 'personal-data';
+
+export const personalDataErrors = {} as const;
