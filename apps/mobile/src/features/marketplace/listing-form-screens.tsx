@@ -1,0 +1,184 @@
+import { addDays } from '@brf/contract/dates';
+import {
+  createListingEndpoint,
+  downloadListingPhotoEndpoint,
+  getListingEndpoint,
+  listingFieldsSchema,
+  listingTypeSchema,
+  sellTermsSchema,
+  unpricedTermsSchema,
+  updateListingEndpoint,
+  type Listing,
+  type ListingFields,
+} from '@brf/contract/marketplace';
+import { formatPlainAmount } from '@brf/contract/money';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useRecordId } from '../../api/use-record-id.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { ChoiceField } from '../../ui/form/choice-field.tsx';
+import { DateTimeField } from '../../ui/form/date-time-field.tsx';
+import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { useFeedback } from '../../ui/use-feedback.ts';
+import { PhotosField } from '../files/photos-field.tsx';
+import { draftFilesSchema, useFileUploader } from '../files/use-file-uploader.ts';
+import { useFileUrl } from '../files/use-file-url.ts';
+import { listingTemplates } from './listing-templates.ts';
+import { SellerOnboardingNotice } from './seller-onboarding-notice.tsx';
+
+const DEFAULT_LENDING_DAY_COUNT = 180;
+
+const formSchema = listingFieldsSchema.omit({ photoIds: true }).extend({
+  photos: draftFilesSchema,
+  terms: z.discriminatedUnion('type', [
+    sellTermsSchema.extend({ priceOre: createAmountFieldSchema(sellTermsSchema.shape.priceOre) }),
+    unpricedTermsSchema,
+  ]),
+});
+
+interface ListingFormProps {
+  defaultValues: z.input<typeof formSchema>;
+  canChooseType?: boolean;
+  submitLabel: string;
+  onSave: (fields: ListingFields) => Promise<void>;
+}
+
+function ListingForm({
+  defaultValues,
+  canChooseType = false,
+  submitLabel,
+  onSave,
+}: ListingFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { getToday } = useFormatters();
+  const { uploadPhotos, uploadProgress } = useFileUploader();
+  const form = useZodForm(formSchema, defaultValues);
+  const { control } = form;
+  const listingType = useWatch({ control, name: 'terms.type' });
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={submitLabel}
+      onSubmit={async ({ photos, ...fields }) =>
+        onSave({ ...fields, photoIds: await uploadPhotos(photos) })
+      }
+      uploadProgress={uploadProgress}
+    >
+      {canChooseType && (
+        <ChoiceField
+          control={control}
+          name="terms.type"
+          label={t('marketplace.form.type')}
+          options={listingTypeSchema.options.map((value) => ({
+            value,
+            label: t(`marketplace.types.${value}`),
+          }))}
+        />
+      )}
+      {listingType === 'sell' && <SellerOnboardingNotice />}
+      <TextField control={control} name="title" label={t('marketplace.form.title')} />
+      {listingType === 'sell' && (
+        <AmountField
+          control={control}
+          name="terms.priceOre"
+          label={t('marketplace.form.price')}
+          hint={t('marketplace.form.priceHint')}
+        />
+      )}
+      {listingType === 'lend' && (
+        <DateTimeField
+          control={control}
+          name="terms.lendUntil"
+          label={t('marketplace.form.lendUntil')}
+          mode="date"
+          minDate={getToday()}
+        />
+      )}
+      <TextField
+        control={control}
+        name="description"
+        label={t('marketplace.form.description')}
+        multiline
+      />
+      <PhotosField control={control} name="photos" />
+    </FormScreen>
+  );
+}
+
+export function NewListingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getToday } = useFormatters();
+  const { showSuccess } = useFeedback();
+  const { template } = useRouteParams<'NewListing'>();
+  const [id] = useRecordId();
+  const createListing = useEndpointMutation(createListingEndpoint);
+  const isBlank = template === 'blank';
+  const description = isBlank ? '' : t(`marketplace.templates.${template}.description`);
+  const terms = {
+    type: listingTemplates[template].type,
+    priceOre: '',
+    lendUntil: addDays(getToday(), DEFAULT_LENDING_DAY_COUNT),
+  };
+
+  async function publishListing(fields: ListingFields): Promise<void> {
+    await createListing({ id, ...fields });
+    showSuccess(t('marketplace.form.published'));
+    navigation.goBack();
+  }
+
+  return (
+    <ListingForm
+      defaultValues={{ title: '', description, terms, photos: [] }}
+      canChooseType={isBlank}
+      submitLabel={t('marketplace.form.publish')}
+      onSave={publishListing}
+    />
+  );
+}
+
+export function EditListingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { listingId } = useRouteParams<'EditListing'>();
+  const query = useEndpointQuery(getListingEndpoint, { listingId });
+  const updateListing = useEndpointMutation(updateListingEndpoint);
+  const closeAfterSave = useCloseAfterSave();
+  const getFileUrl = useFileUrl(downloadListingPhotoEndpoint);
+
+  function getFormValues(listing: Listing): z.input<typeof formSchema> {
+    const terms = {
+      type: listing.type,
+      priceOre: formatPlainAmount(listing.priceOre),
+      lendUntil: listing.lendUntil ?? '',
+    };
+    const photos = listing.photos.map(({ id }) => ({
+      id,
+      name: '',
+      uri: getFileUrl({ listingId, fileId: id, variant: 'thumbnail' }),
+    }));
+    return { title: listing.title, description: listing.description, terms, photos };
+  }
+
+  return (
+    <FormLoader query={query}>
+      {(listing) => (
+        <ListingForm
+          defaultValues={getFormValues(listing)}
+          submitLabel={t('common.save')}
+          onSave={(fields) => closeAfterSave(updateListing({ listingId, ...fields }))}
+        />
+      )}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,93 @@
+import {
+  downloadListingPhotoEndpoint,
+  getListingEndpoint,
+  type Listing,
+} from '@brf/contract/marketplace';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useMembership } from '../../api/session-context.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { ScreenHeader } from '../../navigation/screen-header.tsx';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { Avatar } from '../../ui/avatar.tsx';
+import { Badge } from '../../ui/badge.tsx';
+import { Card, Row } from '../../ui/layout.tsx';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { QueryScreen } from '../../ui/scroll-screen.tsx';
+import { Section } from '../../ui/section.tsx';
+import { Caption, Text } from '../../ui/text.tsx';
+import { PhotoGrid } from '../files/photo-grid.tsx';
+import { useFileUrl } from '../files/use-file-url.ts';
+import { ListingAction } from './listing-action.tsx';
+import { ListingMenu } from './listing-menu.tsx';
+import { RequestCard } from './request-parts.tsx';
+import { useListingTerms } from './use-listing-terms.ts';
+import { useOpenThread } from './use-open-thread.ts';
+
+function ListingDetails({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAge } = useFormatters();
+  const membership = useMembership();
+  const terms = useListingTerms(listing);
+  const getFileUrl = useFileUrl(downloadListingPhotoEndpoint);
+  const openThread = useOpenThread(listing.id, membership.id);
+  const isOwner = membership.id === listing.ownerMembershipId;
+  return (
+    <>
+      <ScreenHeader
+        title={t(`marketplace.types.${listing.type}`)}
+        action={<ListingMenu listing={listing} />}
+      />
+      <PhotoGrid
+        photos={listing.photos}
+        getUrl={(fileId, variant) => getFileUrl({ listingId: listing.id, fileId, variant })}
+      />
+      <Card gap="sm">
+        <Text variant="heading">{listing.title}</Text>
+        <Row canWrap gap="sm" style={{ justifyContent: 'space-between' }}>
+          <Text variant="label" colour="primary">
+            {terms}
+          </Text>
+          {listing.status !== 'active' && (
+            <Badge tone="warning" label={t(`marketplace.statuses.${listing.status}`)} />
+          )}
+        </Row>
+        {listing.description !== '' && <Text selectable>{listing.description}</Text>}
+        <Caption>{formatAge(listing.createdAt)}</Caption>
+      </Card>
+      {!isOwner && (
+        <ListGroup>
+          <ListRow
+            leading={<Avatar name={listing.ownerName} />}
+            title={listing.ownerName}
+            subtitle={t('marketplace.threads.open')}
+            onPress={openThread}
+          />
+        </ListGroup>
+      )}
+      {listing.openRequests.length > 0 && (
+        <Section title={t(isOwner ? 'marketplace.requests.title' : 'marketplace.requests.own')}>
+          {listing.openRequests.map((request) => (
+            <RequestCard key={request.id} request={request} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function ListingScreen(): ReactNode {
+  const { listingId } = useRouteParams<'Listing'>();
+  const query = useEndpointQuery(getListingEndpoint, { listingId });
+  return (
+    <QueryScreen
+      query={query}
+      renderFooter={(listing) => (
+        <ListingAction key={listing.id} listing={listing} refetchListing={query.refetch} />
+      )}
+    >
+      {(listing) => <ListingDetails listing={listing} />}
+    </QueryScreen>
+  );
+}

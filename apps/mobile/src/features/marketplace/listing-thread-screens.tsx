@@ -1,0 +1,126 @@
+import {
+  createListingMessageEndpoint,
+  getListingThreadEndpoint,
+  listListingMessagesEndpoint,
+  listListingThreadsEndpoint,
+  MAX_LISTING_MESSAGE_LENGTH,
+  type ListingMessage,
+} from '@brf/contract/marketplace-threads';
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
+import { useMembership } from '../../api/session-context.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { ScreenHeader } from '../../navigation/screen-header.tsx';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { Avatar } from '../../ui/avatar.tsx';
+import { Card } from '../../ui/layout.tsx';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { PagedList } from '../../ui/paged-list.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { ScreenLoader } from '../../ui/scroll-screen.tsx';
+import { Caption, Text } from '../../ui/text.tsx';
+import { spacing, useColours } from '../../ui/theme.ts';
+import { ThreadScreen } from '../../ui/thread-screen.tsx';
+
+export function ListingThreadsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAge } = useFormatters();
+  const query = usePagedQuery(listListingThreadsEndpoint, {});
+  return (
+    <Screen>
+      <PagedList
+        query={query}
+        layout="rows"
+        renderItem={(thread) => (
+          <ListRow
+            leading={<Avatar name={thread.counterpartName} />}
+            title={joinDetails(thread.counterpartName, thread.listingTitle)}
+            subtitle={joinDetails(
+              thread.lastMessageAt && formatAge(thread.lastMessageAt),
+              thread.lastMessageExcerpt,
+            )}
+            onPress={() => navigation.navigate('ListingThread', { threadId: thread.id })}
+          />
+        )}
+        empty={{
+          icon: MessageCircle,
+          title: t('marketplace.threads.empty'),
+          message: t('marketplace.threads.emptyHint'),
+        }}
+      />
+    </Screen>
+  );
+}
+
+interface MessageBubbleProps {
+  message: ListingMessage;
+  counterpartName: string;
+}
+
+function MessageBubble({ message, counterpartName }: MessageBubbleProps): ReactNode {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const { formatDayAndTime } = useFormatters();
+  const isOwn = useMembership().id === message.authorMembershipId;
+  const authorName = isOwn ? t('marketplace.threads.you') : counterpartName;
+  return (
+    <Card
+      gap="xs"
+      style={{
+        maxWidth: '85%',
+        paddingVertical: spacing.md,
+        alignSelf: isOwn ? 'flex-end' : 'flex-start',
+        backgroundColor: isOwn ? colours.primaryMuted : colours.surface,
+      }}
+    >
+      <Text selectable>{message.body}</Text>
+      <Caption>{joinDetails(authorName, formatDayAndTime(message.createdAt))}</Caption>
+    </Card>
+  );
+}
+
+export function ListingThreadScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { threadId } = useRouteParams<'ListingThread'>();
+  const threadQuery = useEndpointQuery(getListingThreadEndpoint, { threadId });
+  const messagesQuery = usePagedQuery(listListingMessagesEndpoint, { threadId });
+  const createMessage = useEndpointMutation(createListingMessageEndpoint);
+  return (
+    <ScreenLoader query={threadQuery}>
+      {({ listingId, listingTitle, counterpartName }) => (
+        <ThreadScreen
+          query={messagesQuery}
+          header={
+            <>
+              <ScreenHeader title={counterpartName} />
+              <ListGroup>
+                <ListRow
+                  icon={Tag}
+                  title={listingTitle}
+                  onPress={() => navigation.navigate('Listing', { listingId })}
+                />
+              </ListGroup>
+            </>
+          }
+          renderItem={(message) => (
+            <MessageBubble message={message} counterpartName={counterpartName} />
+          )}
+          emptyMessage={t('marketplace.threads.noMessages', { name: counterpartName })}
+          composer={{
+            label: t('marketplace.threads.write'),
+            maxLength: MAX_LISTING_MESSAGE_LENGTH,
+            onSend: (message) => createMessage({ threadId, ...message }),
+          }}
+        />
+      )}
+    </ScreenLoader>
+  );
+}

@@ -1,0 +1,75 @@
+import { getListingEndpoint, type Listing } from '@brf/contract/marketplace';
+import {
+  createListingRequestEndpoint,
+  loanPeriodSchema,
+  type LoanPeriod,
+} from '@brf/contract/marketplace-requests';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useRecordId } from '../../api/use-record-id.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { DateTimeField } from '../../ui/form/date-time-field.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { ScreenLoader } from '../../ui/scroll-screen.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+import { listingTypeIcons } from './listing-templates.ts';
+import { useListingTerms } from './use-listing-terms.ts';
+
+function LoanRequestForm({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const today = useFormatters().getToday();
+  const terms = useListingTerms(listing);
+  const [id] = useRecordId();
+  const createRequest = useEndpointMutation(createListingRequestEndpoint);
+  const form = useZodForm(loanPeriodSchema, { startsOn: today, endsOn: today });
+  const startsOn = useWatch({ control: form.control, name: 'startsOn' });
+  const maxDate = listing.lendUntil ?? undefined;
+
+  async function sendRequest(loanPeriod: LoanPeriod): Promise<void> {
+    await createRequest({ id, listingId: listing.id, loanPeriod });
+    showSuccess(t('marketplace.requests.sent'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen form={form} submitLabel={t('marketplace.requests.send')} onSubmit={sendRequest}>
+      <ListGroup>
+        <ListRow icon={listingTypeIcons.lend} title={listing.title} subtitle={terms} />
+      </ListGroup>
+      <DateTimeField
+        control={form.control}
+        name="startsOn"
+        label={t('marketplace.requests.startsOn')}
+        mode="date"
+        minDate={today}
+        maxDate={maxDate}
+      />
+      <DateTimeField
+        control={form.control}
+        name="endsOn"
+        label={t('marketplace.requests.endsOn')}
+        hint={t('marketplace.requests.endsOnHint')}
+        mode="date"
+        minDate={startsOn}
+        maxDate={maxDate}
+      />
+    </FormScreen>
+  );
+}
+
+export function LoanRequestScreen(): ReactNode {
+  const { listingId } = useRouteParams<'LoanRequest'>();
+  const query = useEndpointQuery(getListingEndpoint, { listingId });
+  return (
+    <ScreenLoader query={query}>{(listing) => <LoanRequestForm listing={listing} />}</ScreenLoader>
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  listingTypeSchema,
+  listListingsEndpoint,
+  type ListingType,
+} from '@brf/contract/marketplace';
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePagedQuery } from '../../api/queries.ts';
+import { ScreenHeader } from '../../navigation/screen-header.tsx';
+import { FilterChips } from '../../ui/chips.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { SearchInput } from '../../ui/search-input.tsx';
+import { spacing } from '../../ui/theme.ts';
+import { ListingGrid } from './listing-grid.tsx';
+
+function HeaderActions(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row>
+      <IconButton
+        icon={MessageCircle}
+        colour="primary"
+        label={t('marketplace.threads.title')}
+        onPress={() => navigation.navigate('ListingThreads')}
+      />
+      <IconButton
+        icon={ShoppingBag}
+        colour="primary"
+        label={t('marketplace.own.title')}
+        onPress={() => navigation.navigate('OwnTrades')}
+      />
+    </Row>
+  );
+}
+
+export function MarketplaceScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [type, setType] = useState<ListingType>();
+  const [search, setSearch] = useState('');
+  const query = usePagedQuery(listListingsEndpoint, { type, search });
+  const typeOptions = listingTypeSchema.options.map((value) => ({
+    value,
+    label: t(`marketplace.types.${value}`),
+  }));
+  return (
+    <Screen>
+      <ScreenHeader title={t('marketplace.title')} action={<HeaderActions />} />
+      <Column gap="xs" style={{ paddingHorizontal: spacing.lg, paddingTop: spacing.sm }}>
+        <SearchInput onSearch={setSearch} />
+        <FilterChips
+          options={[{ value: undefined, label: t('common.all') }, ...typeOptions]}
+          value={type}
+          onChange={setType}
+        />
+      </Column>
+      <ListingGrid key={type} query={query} isFiltered={type !== undefined || search !== ''} />
+    </Screen>
+  );
+}

@@ -1,0 +1,149 @@
+import { screen } from '@testing-library/react-native';
+import {
+  completeTestOnboarding,
+  submitTestCard,
+} from '../../../../server/test/factories/billing.ts';
+import {
+  createTestDispute,
+  createTestListingMessage,
+  createTestPaidSale,
+  createTestReservation,
+  createTestThread,
+  createTestTraders,
+  createTradersAndListing,
+  executeTestTransfers,
+  setTestListingPrice,
+} from '../../../../server/test/factories/marketplace.ts';
+import {
+  createTestResident,
+  setTestModuleEnabled,
+  type TestResident,
+} from '../../../../server/test/factories/members.ts';
+import { setUpServer } from '../../../test/set-up-server.ts';
+import { renderApp, restartApp } from '../../../test/test-phone.tsx';
+import {
+  chooseOption,
+  fillField,
+  pressButton,
+  waitUntilHidden,
+} from '../../../test/user-actions.ts';
+
+setUpServer();
+
+async function switchPhone(resident: TestResident, path: string) {
+  await screen.unmount();
+  return renderApp(resident, path);
+}
+
+test('two residents complete a sale, from onboarding to payout', async () => {
+  const { owner, neighbour } = await createTestTraders();
+  const sellerPhone = await renderApp(owner, 'marketplace');
+  sellerPhone.links.openBrowser = completeTestOnboarding;
+  await pressButton('New listing');
+  await pressButton(/Furniture for sale/);
+  await pressButton('Activate payouts');
+  await waitUntilHidden('Activate payouts');
+  await fillField('Title', 'Armchair');
+  await fillField('Price', '450');
+  await pressButton('Publish');
+  await screen.findByText('Your listing is published');
+
+  const buyerPhone = await switchPhone(neighbour, 'marketplace');
+  let paymentUrl = '';
+  buyerPhone.links.openBrowser = (url) => {
+    paymentUrl = url;
+    return submitTestCard(url);
+  };
+  await pressButton(/Armchair/);
+  await pressButton('Buy');
+  await pressButton(/^Pay 450,00\skr$/);
+  await screen.findByText('Show receipt');
+  await restartApp(buyerPhone, 'marketplace/own');
+  await chooseOption('Purchases');
+  await pressButton(/Armchair/);
+  await pressButton('Confirm delivery');
+
+  expect(await screen.findByText('Completed')).toBeOnTheScreen();
+  expect(await executeTestTransfers(paymentUrl)).toEqual(['charge', 'payout']);
+});
+
+test('two residents complete a loan, from request to return', async () => {
+  const { owner, neighbour, listingId } = await createTradersAndListing('lend');
+  await renderApp(neighbour, `listings/${listingId}`);
+  await pressButton('Request to borrow');
+  await pressButton('Send request');
+  await screen.findByText('Waiting');
+
+  await switchPhone(owner, `listings/${listingId}`);
+  await pressButton('Approve');
+  await screen.findByText('Lent out');
+  await pressButton('Mark as returned');
+  await waitUntilHidden('Lent out');
+
+  await switchPhone(neighbour, 'marketplace/own');
+  await chooseOption('Loans and gifts');
+  expect(await screen.findByText('Returned')).toBeOnTheScreen();
+});
+
+test('a price that changes while the listing is open is pointed out', async () => {
+  const { owner, neighbour, listingId } = await createTradersAndListing('sell');
+  await renderApp(neighbour, `listings/${listingId}`);
+  await screen.findByText('Buy');
+
+  await setTestListingPrice(owner, listingId, 60_000);
+
+  expect(await screen.findByText(/changed from 500,00\skr to 600,00\skr/)).toBeOnTheScreen();
+});
+
+test('a second buyer is told that a neighbour is paying', async () => {
+  const { owner, listingId } = await createTestReservation();
+
+  await renderApp(await createTestResident(owner.association), `listings/${listingId}`);
+
+  expect(await screen.findByText(/A neighbour is paying for this/)).toBeOnTheScreen();
+  expect(screen.queryByText('Buy')).toBeNull();
+});
+
+test('an owner edits the price', async () => {
+  const { owner, listingId } = await createTradersAndListing('sell');
+  await renderApp(owner, `listings/${listingId}`);
+
+  await pressButton('Listing options');
+  await pressButton('Edit');
+  await fillField('Price', '399,50');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/399,50\skr/)).toBeOnTheScreen();
+});
+
+test('a message appears in an open thread', async () => {
+  const { owner, neighbour, threadId } = await createTestThread();
+  await renderApp(neighbour, `marketplace/messages/${threadId}`);
+  await screen.findByText(/Only you and Nils Berg/);
+
+  await createTestListingMessage(owner, threadId, 'Come by at six');
+
+  expect(await screen.findByText('Come by at six')).toBeOnTheScreen();
+});
+
+test('a buyer reports a problem', async () => {
+  const { neighbour, saleId } = await createTestPaidSale();
+  await renderApp(neighbour, `sales/${saleId}`);
+
+  await pressButton('Report a problem');
+  await fillField('What is wrong?', 'A shelf is missing');
+  await pressButton('Send');
+
+  expect(await screen.findByText(/paused until the seller refunds/)).toBeOnTheScreen();
+});
+
+test('an admin decides a dispute from its notification while the module is disabled', async () => {
+  const { admin } = await createTestDispute();
+  await setTestModuleEnabled(admin, 'marketplace', false);
+  await renderApp(admin, 'notifications');
+
+  await pressButton(/A buyer has reported a problem/);
+  await pressButton('Refund the buyer');
+
+  expect(await screen.findByText('Refunded')).toBeOnTheScreen();
+});

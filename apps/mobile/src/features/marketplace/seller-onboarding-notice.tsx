@@ -1,0 +1,44 @@
+import {
+  getSellerOnboardingEndpoint,
+  startSellerOnboardingEndpoint,
+} from '@brf/contract/marketplace-sales';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useDeviceServices } from '../../device/device-services.ts';
+import { Button } from '../../ui/button.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+
+/** Renders nothing once the member can be paid. */
+export function SellerOnboardingNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { links } = useDeviceServices();
+  const query = useEndpointQuery(getSellerOnboardingEndpoint, {});
+  const startOnboarding = useEndpointMutation(startSellerOnboardingEndpoint);
+  const status = query.data?.status;
+
+  async function openOnboarding(): Promise<void> {
+    const { onboardingUrl } = await startOnboarding({});
+    await links.openBrowser(onboardingUrl);
+    await query.refetch();
+  }
+
+  if (status === undefined || status === 'completed') {
+    return null;
+  }
+  return (
+    <Column gap="sm">
+      <Notice tone="warning" message={t(`marketplace.onboarding.${status}`)} />
+      {status !== 'providerMissing' && (
+        <Button
+          variant="secondary"
+          label={t('marketplace.onboarding.start')}
+          onPress={openOnboarding}
+          requiresConnection
+        />
+      )}
+    </Column>
+  );
+}
