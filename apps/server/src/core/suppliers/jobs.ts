@@ -1,3 +1,21 @@
 import type { Dependencies } from '../../dependencies.ts';
+import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
+import { deleteExpiredSupplierLinks } from './links.ts';
+import {
+  refreshStartedOnboardings,
+  sendOnboardingMail,
+  sendOnboardingMailJob,
+} from './onboarding.ts';
 
-export async function registerSuppliersJobs(_dependencies: Dependencies): Promise<void> {}
+const refreshSupplierLinksJob = defineScheduledJob('refresh-supplier-links', '35 * * * *');
+
+export async function registerSuppliersJobs(dependencies: Dependencies): Promise<void> {
+  const { jobQueue } = dependencies;
+  await jobQueue.registerJob(sendOnboardingMailJob, ({ supplierId }) =>
+    sendOnboardingMail(dependencies, supplierId),
+  );
+  await jobQueue.registerScheduledJob(refreshSupplierLinksJob, async () => {
+    await deleteExpiredSupplierLinks(dependencies);
+    await refreshStartedOnboardings(dependencies);
+  });
+}

@@ -1,3 +1,38 @@
+import { storeSettingsSchema } from '@brf/contract/groceries-store';
+import { MAX_SPREADSHEET_BYTES } from '@brf/contract/spreadsheets';
 import type { Command } from 'commander';
+import {
+  addSupplierCommand,
+  readJsonFile,
+  type SupplierOptions,
+} from '../../core/suppliers/commands.ts';
+import { readInputFile } from '../../infrastructure/cli/arguments.ts';
+import { runCommand } from '../../infrastructure/cli/run-command.ts';
+import { importCatalogue } from './catalogue.ts';
+import { updateStoreSettings } from './store.ts';
 
-export function registerGroceriesCommands(_program: Command): void {}
+export function registerGroceriesCommands(program: Command): void {
+  addSupplierCommand(program, 'import-catalogue', "replace a store's products")
+    .option('--dry-run', 'print the counts and save nothing', false)
+    .argument('<file>', 'CSV or .xlsx file')
+    .action((filePath: string, { supplier, dryRun }: SupplierOptions & { dryRun: boolean }) =>
+      runCommand(program, async (dependencies) =>
+        importCatalogue(
+          dependencies,
+          'operator',
+          { supplierId: supplier, mode: dryRun ? 'preview' : 'save' },
+          await readInputFile(filePath, MAX_SPREADSHEET_BYTES),
+        ),
+      ),
+    );
+
+  addSupplierCommand(program, 'update-store', "replace a store's delivery fee and time windows")
+    .argument('<file>', 'JSON file')
+    .action((filePath: string, { supplier }: SupplierOptions) =>
+      runCommand(program, async (dependencies) => {
+        const settings = await readJsonFile(filePath, storeSettingsSchema);
+        await updateStoreSettings(dependencies, 'operator', { supplierId: supplier, ...settings });
+        return settings;
+      }),
+    );
+}

@@ -1,4 +1,61 @@
+import { buffer } from 'node:stream/consumers';
+import {
+  cancelGroceryOrderEndpoint,
+  createGroceryOrderEndpoint,
+  getGroceryOrderEndpoint,
+  listGroceryOrdersEndpoint,
+} from '@brf/contract/groceries';
+import {
+  getStoreEndpoint,
+  importCatalogueEndpoint,
+  listCartProductsEndpoint,
+  listGroceryWindowsEndpoint,
+  listProductsEndpoint,
+  updateStoreSettingsEndpoint,
+} from '@brf/contract/groceries-store';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
+import { cancelGroceryOrder } from './cancel-order.ts';
+import { importCatalogue } from './catalogue.ts';
+import { createGroceryOrder } from './create-order.ts';
+import { getGroceryOrder, listGroceryOrders } from './orders.ts';
+import { listAvailableProducts, listProducts } from './products.ts';
+import { findStore, getAssociationStore, getStoreId, updateStoreSettings } from './store.ts';
+import { listOpenWindows } from './windows.ts';
 
-export function registerGroceriesRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function registerGroceriesRoutes(router: Router, dependencies: Dependencies): void {
+  const { database, clock } = dependencies;
+  router.registerRoute(getStoreEndpoint, async ({ actor }) => ({
+    store: await findStore(database, actor),
+  }));
+  router.registerRoute(listProductsEndpoint, ({ actor, input }) =>
+    listProducts(database, actor, input),
+  );
+  router.registerRoute(listCartProductsEndpoint, ({ actor, input }) =>
+    listAvailableProducts(database, actor, input.supplierId, input.skus.split(',')),
+  );
+  router.registerRoute(listGroceryWindowsEndpoint, async ({ actor, input }) => {
+    const store = await getAssociationStore(database, actor, input.supplierId);
+    return listOpenWindows(database, actor, store.id, clock.now());
+  });
+  router.registerRoute(updateStoreSettingsEndpoint, ({ actor, input }) =>
+    updateStoreSettings(dependencies, actor, input),
+  );
+  router.registerUploadRoute(importCatalogueEndpoint, async ({ actor, input, upload }) => {
+    const supplierId = await getStoreId(database, actor);
+    return importCatalogue(dependencies, actor, { ...input, supplierId }, await buffer(upload));
+  });
+
+  router.registerRoute(createGroceryOrderEndpoint, ({ actor, input }) =>
+    createGroceryOrder(dependencies, actor, input),
+  );
+  router.registerRoute(listGroceryOrdersEndpoint, ({ actor, input }) =>
+    listGroceryOrders(database, actor, input.cursor),
+  );
+  router.registerRoute(getGroceryOrderEndpoint, ({ actor, input }) =>
+    getGroceryOrder(database, actor, input.orderId),
+  );
+  router.registerRoute(cancelGroceryOrderEndpoint, ({ actor, input }) =>
+    cancelGroceryOrder(dependencies, actor, input.orderId),
+  );
+}

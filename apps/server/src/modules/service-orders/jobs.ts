@@ -1,3 +1,18 @@
 import type { Dependencies } from '../../dependencies.ts';
+import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
+import { withdrawUnsentOrder, withdrawUnsentOrderJob } from './send-new-order.ts';
+import { sendQueuedServiceOrder, sendServiceOrderJob } from './supplier-messages.ts';
+import { orderAllDueVisits } from './visits.ts';
 
-export async function registerServiceOrdersJobs(_dependencies: Dependencies): Promise<void> {}
+export const orderDueVisitsJob = defineScheduledJob('order-due-visits', '10 7 * * *');
+
+export async function registerServiceOrdersJobs(dependencies: Dependencies): Promise<void> {
+  const { jobQueue } = dependencies;
+  await jobQueue.registerJob(sendServiceOrderJob, (payload) =>
+    sendQueuedServiceOrder(dependencies, payload),
+  );
+  await jobQueue.registerJob(withdrawUnsentOrderJob, ({ orderId }) =>
+    withdrawUnsentOrder(dependencies, orderId),
+  );
+  await jobQueue.registerScheduledJob(orderDueVisitsJob, () => orderAllDueVisits(dependencies));
+}

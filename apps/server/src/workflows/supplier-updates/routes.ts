@@ -1,4 +1,10 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
+import { registerOrderPages } from './order-pages.ts';
+import { registerSupplierWebhook } from './supplier-webhook.ts';
 
-export function registerSupplierUpdatesRoutes(_router: Router, _dependencies: Dependencies): void {}
+/** Neither route checks the module, so existing orders continue after it is disabled. */
+export function registerSupplierUpdatesRoutes(router: Router, dependencies: Dependencies): void {
+  registerSupplierWebhook(router.app, dependencies);
+  registerOrderPages(router.app, dependencies);
+}

@@ -1,0 +1,114 @@
+import { idSchema } from '@brf/contract/fields';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import type { Dependencies } from '../../dependencies.ts';
+import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
+import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';
+import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+import { refreshOnboardingStatus, startPayeeOnboarding } from '../billing/payees.ts';
+import { publishSupplierChange } from './edit-supplier.ts';
+import { registerLinkPage } from './link-page.ts';
+import { createSupplierLink } from './links.ts';
+import { getAssociationSupplier, getSupplier, type SupplierRow } from './read-suppliers.ts';
+import { SUPPLIER_MAIL_LANGUAGE, suppliersTranslations } from './translations.ts';
+
+const MAILS_PER_SUPPLIER = { name: 'onboarding-mails-per-supplier', maxCountPerHour: 5 };
+
+const renderOnboardingPage = loadTemplate(new URL('onboarding-page.eta', import.meta.url));
+
+export const sendOnboardingMailJob = defineJob(
+  'send-supplier-onboarding-mail',
+  z.object({ supplierId: idSchema }),
+);
+
+/** The provider's own link lasts only minutes, so the mail links to a page that requests one. */
+export async function sendOnboardingMail(
+  dependencies: Dependencies,
+  supplierId: string,
+): Promise<void> {
+  const { name, email, payeeId, isOnboarded } = await getSupplier(
+    dependencies.database,
+    supplierId,
+  );
+  if (isOnboarded) {
+    return;
+  }
+  const url = await createSupplierLink(dependencies, {
+    supplierId,
+    kind: 'onboarding',
+    targetId: payeeId,
+  });
+  const texts = suppliersTranslations[SUPPLIER_MAIL_LANGUAGE].onboarding;
+  await dependencies.mailer.sendMail({
+    to: email,
+    subject: texts.title,
+    text: texts.formatMail(name, url),
+  });
+}
+
+export async function requestOnboardingMail(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  supplierId: string,
+): Promise<void> {
+  const { database, jobQueue } = dependencies;
+  await getAssociationSupplier(database, actor, supplierId);
+  await recordAttempt(dependencies, MAILS_PER_SUPPLIER, supplierId);
+  await jobQueue.enqueueJob(database, sendOnboardingMailJob, { supplierId });
+}
+
+/** Asks the provider about an incomplete onboarding. Call it outside a transaction. */
+export async function refreshSupplierOnboarding(
+  dependencies: Dependencies,
+  supplier: SupplierRow,
+): Promise<SupplierRow> {
+  if (
+    supplier.isOnboarded ||
+    (await refreshOnboardingStatus(dependencies, supplier.payeeId)) !== 'completed'
+  ) {
+    return supplier;
+  }
+  await dependencies.database
+    .transaction()
+    .execute((transaction) => publishSupplierChange(transaction, supplier.id));
+  return { ...supplier, isOnboarded: true };
+}
+
+/** The provider can approve an account long after the supplier has left its pages. */
+export async function refreshStartedOnboardings(dependencies: Dependencies): Promise<void> {
+  const { database } = dependencies;
+  const links = await database
+    .selectFrom('supplierLinks')
+    .innerJoin('payees', 'payees.id', 'supplierLinks.targetId')
+    .select('supplierId')
+    .distinct()
+    .where('supplierLinks.kind', '=', 'onboarding')
+    .where('providerAccountId', 'is not', null)
+    .where('isOnboarded', '=', false)
+    .execute();
+  for (const { supplierId } of links) {
+    await refreshSupplierOnboarding(dependencies, await getSupplier(database, supplierId));
+  }
+}
+
+export function registerOnboardingPage(app: FastifyInstance, dependencies: Dependencies): void {
+  registerLinkPage(app, dependencies, 'onboarding', async ({ link, language, request, reply }) => {
+    const supplier = await refreshSupplierOnboarding(
+      dependencies,
+      await getSupplier(dependencies.database, link.supplierId),
+    );
+    const pageUrl = `${dependencies.publicUrl}${request.url}`;
+    const onboarding =
+      request.method === 'POST' && !supplier.isOnboarded
+        ? await startPayeeOnboarding(dependencies, supplier.payeeId, pageUrl)
+        : null;
+    if (onboarding !== null) {
+      // The content security policy forbids a form to redirect to another origin.
+      reply.header('refresh', `0; url=${onboarding.onboardingUrl}`);
+    }
+    const texts = suppliersTranslations[language].onboarding;
+    const bodyHtml = renderOnboardingPage({ texts, supplier, ...onboarding });
+    return sendPage(reply, { language, title: texts.title, bodyHtml });
+  });
+}

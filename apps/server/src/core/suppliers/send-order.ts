@@ -1,0 +1,57 @@
+import type { Language } from '@brf/contract/fields';
+import type { Dependencies } from '../../dependencies.ts';
+import { createSupplierLink } from './links.ts';
+import { getSupplier } from './read-suppliers.ts';
+import { SUPPLIER_MAIL_LANGUAGE, suppliersTranslations } from './translations.ts';
+import { findSupplierWebhook } from './webhooks.ts';
+
+/** A fact with an empty value is not shown. */
+export type OrderFact = [label: string, value: string];
+
+/** An order as a person at the supplier reads it, in an e-mail or on the order's page. */
+export interface OrderDescription {
+  title: string;
+  facts: OrderFact[];
+}
+
+interface OrderMessage {
+  type: 'service_order' | 'grocery_order';
+  orderId: string;
+  supplierId: string;
+  /** When the work or the delivery takes place. */
+  dueAt: Date;
+  /** The other fields of the webhook body. */
+  payload: object;
+  describeOrder: (language: Language) => OrderDescription;
+}
+
+/** Continuation lines are indented, so that a resident's text cannot pose as another fact. */
+function formatFacts(facts: OrderFact[]): string {
+  return facts
+    .filter(([, value]) => value !== '')
+    .map(([label, value]) => `${label}: ${value.replace(/\r\n?|\n/g, '\n    ')}`)
+    .join('\n');
+}
+
+/** Uses the supplier's webhook, or e-mail if it has none. Call it outside a transaction. */
+export async function sendOrderToSupplier(
+  dependencies: Dependencies,
+  { type, orderId, supplierId, dueAt, payload, describeOrder }: OrderMessage,
+): Promise<void> {
+  const webhook = await findSupplierWebhook(dependencies, supplierId);
+  if (webhook !== null) {
+    await dependencies.supplierWebhook.sendMessage(webhook, { type, orderId, ...payload });
+    return;
+  }
+
+  const { email } = await getSupplier(dependencies.database, supplierId);
+  const link = { supplierId, kind: type, targetId: orderId };
+  const url = await createSupplierLink(dependencies, link, dueAt);
+  const { title, facts } = describeOrder(SUPPLIER_MAIL_LANGUAGE);
+  const { formatOrderLink } = suppliersTranslations[SUPPLIER_MAIL_LANGUAGE];
+  await dependencies.mailer.sendMail({
+    to: email,
+    subject: title,
+    text: `${formatOrderLink(url)}\n\n${formatFacts(facts)}`,
+  });
+}

@@ -1,0 +1,68 @@
+import type { Language } from '@brf/contract/fields';
+
+/** A supplier has no language setting. Its pages follow the browser. */
+export const SUPPLIER_MAIL_LANGUAGE: Language = 'sv';
+
+const en = {
+  linkInvalid: {
+    title: 'The link does not work',
+    message: 'It is incomplete or has expired. Use the link in the latest e-mail.',
+  },
+  providerUnavailable: {
+    title: 'The payment service is not responding',
+    message: 'Open the link again in a moment.',
+  },
+  onboarding: {
+    title: 'Get paid through Min BRF',
+    instructions:
+      'Register your company and bank account with our payment provider. Residents can then order from you.',
+    start: 'Register',
+    continue: 'Continue to the payment provider',
+    completed: 'Registration is complete. Residents can now order from you.',
+    formatMail: (name: string, url: string): string =>
+      `A housing association has added ${name} as a supplier in its resident app. Register your company and bank account to receive orders and payments:\n${url}\n\nThe link is valid for 30 days. Do not forward it.`,
+  },
+  customer: {
+    name: 'Customer',
+    association: 'Association',
+    streetAddress: 'Address',
+    apartmentNumber: 'Apartment number',
+    nationalApartmentNumber: 'National apartment number',
+    phone: 'Phone',
+    email: 'E-mail',
+  },
+  formatOrderLink: (url: string): string => `Answer and update the order here:\n${url}`,
+};
+
+const sv: typeof en = {
+  linkInvalid: {
+    title: 'Länken fungerar inte',
+    message: 'Den är ofullständig eller har gått ut. Använd länken i det senaste mejlet.',
+  },
+  providerUnavailable: {
+    title: 'Betaltjänsten svarar inte',
+    message: 'Öppna länken igen om en stund.',
+  },
+  onboarding: {
+    title: 'Få betalt via Min BRF',
+    instructions:
+      'Registrera företaget och ert bankkonto hos vår betaltjänst. Sedan kan de boende beställa av er.',
+    start: 'Registrera',
+    continue: 'Fortsätt till betaltjänsten',
+    completed: 'Registreringen är klar. Nu kan de boende beställa av er.',
+    formatMail: (name, url) =>
+      `En bostadsrättsförening har lagt till ${name} som leverantör i sin boendeapp. Registrera företaget och ert bankkonto för att ta emot beställningar och betalningar:\n${url}\n\nLänken gäller i 30 dagar. Skicka den inte vidare.`,
+  },
+  customer: {
+    name: 'Kund',
+    association: 'Förening',
+    streetAddress: 'Adress',
+    apartmentNumber: 'Lägenhetsnummer',
+    nationalApartmentNumber: 'Lantmäterinummer',
+    phone: 'Telefon',
+    email: 'E-post',
+  },
+  formatOrderLink: (url) => `Svara på och uppdatera beställningen här:\n${url}`,
+};
+
+export const suppliersTranslations = { en, sv };

@@ -1,0 +1,95 @@
+import { idSchema, type Language } from '@brf/contract/fields';
+import { formatAmount } from '@brf/contract/money';
+import { z } from 'zod';
+import { getCustomer, listCustomerFacts, type Customer } from '../../core/suppliers/customer.ts';
+import {
+  sendOrderToSupplier,
+  type OrderDescription,
+  type OrderFact,
+} from '../../core/suppliers/send-order.ts';
+import type { DatabaseDependencies, Dependencies } from '../../dependencies.ts';
+import { formatLocalTime } from '../../infrastructure/calendar.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
+import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+import { getGroceryOrder, type GroceryOrderRow } from './orders.ts';
+import { groceriesTranslations } from './translations.ts';
+
+const storeMessageSchema = z.object({
+  orderId: idSchema,
+  supplierId: idSchema,
+  status: z.enum(['placed', 'cancelled']),
+});
+type StoreMessage = z.infer<typeof storeMessageSchema>;
+
+export const sendGroceryOrderJob = defineJob('send-grocery-order', storeMessageSchema);
+
+export async function enqueueStoreMessage(
+  transaction: Transaction,
+  { jobQueue }: DatabaseDependencies,
+  { id: orderId, supplierId }: { id: string; supplierId: string },
+  status: StoreMessage['status'],
+): Promise<void> {
+  await jobQueue.enqueueJob(transaction, sendGroceryOrderJob, { orderId, supplierId, status });
+}
+
+export function describeGroceryOrder(
+  order: GroceryOrderRow,
+  customer: Customer,
+  language: Language,
+): OrderDescription {
+  const { labels, modes, statuses } = groceriesTranslations[language];
+  const startTime = formatLocalTime(order.windowStart, order.timeZone, language);
+  const endTime = formatLocalTime(order.windowEnd, order.timeZone, language);
+  return {
+    title: `${statuses[order.status]}: ${modes[order.mode]} ${startTime}`,
+    facts: [
+      [labels.window, `${startTime} – ${endTime}`],
+      ...order.items.map(({ sku, name, quantity, priceOre }): OrderFact => [
+        `${name} (${sku})`,
+        `${quantity} × ${formatAmount(priceOre)}`,
+      ]),
+      [labels.deliveryFee, order.deliveryFeeOre === 0 ? '' : formatAmount(order.deliveryFeeOre)],
+      [labels.total, formatAmount(order.totalOre)],
+      [labels.refunded, order.refundedOre === 0 ? '' : formatAmount(order.refundedOre)],
+      [labels.note, order.note],
+      ...listCustomerFacts(customer, language),
+      [labels.orderId, order.id],
+    ],
+  };
+}
+
+/** Sends nothing if the order has left `status`, so a late retry cannot undo a cancellation. */
+export async function sendGroceryOrder(
+  dependencies: Dependencies,
+  { orderId, supplierId, status }: StoreMessage,
+): Promise<void> {
+  const order = await getGroceryOrder(dependencies.database, { supplierId }, orderId);
+  if (order.status !== status) {
+    return;
+  }
+  const customer = await getCustomer(dependencies.database, order);
+  await sendOrderToSupplier(dependencies, {
+    type: 'grocery_order',
+    orderId,
+    supplierId,
+    dueAt: order.windowEnd,
+    payload: {
+      status,
+      items: order.items.map(({ sku, name, quantity: qty, priceOre }) => ({
+        sku,
+        name,
+        qty,
+        priceOre,
+      })),
+      mode: order.mode,
+      windowStart: order.windowStart,
+      windowEnd: order.windowEnd,
+      deliveryFeeOre: order.deliveryFeeOre,
+      totalOre: order.totalOre,
+      note: order.note,
+      address: customer.address,
+      contact: customer.contact,
+    },
+    describeOrder: (language) => describeGroceryOrder(order, customer, language),
+  });
+}

@@ -1,0 +1,81 @@
+import { ApiError } from '@brf/contract/errors';
+import type { Selectable, SelectQueryBuilder, Updateable } from 'kysely';
+import {
+  acquireTransactionLock,
+  type Database,
+  type Transaction,
+} from '../../infrastructure/database/database.ts';
+import type { DB, SupplierCategory } from '../../infrastructure/database/schema.generated.ts';
+import { publishChange } from '../../infrastructure/realtime/publish.ts';
+
+export interface ServiceOrderRow extends Selectable<DB['serviceOrders']> {
+  userId: string;
+  timeZone: string;
+  supplierName: string;
+  supplierPhone: string;
+  category: SupplierCategory;
+  payeeId: string;
+}
+
+/** A resident reaches only the membership's orders, and a supplier only its own. */
+export type OrderParty = { membershipId: string } | { supplierId: string };
+
+type JoinedTable = 'serviceOrders' | 'memberships' | 'associations' | 'suppliers';
+
+export function selectServiceOrders(
+  database: Database,
+): SelectQueryBuilder<DB, JoinedTable, ServiceOrderRow> {
+  return database
+    .selectFrom('serviceOrders')
+    .innerJoin('memberships', 'memberships.id', 'serviceOrders.membershipId')
+    .innerJoin('associations', 'associations.id', 'serviceOrders.associationId')
+    .innerJoin('suppliers', 'suppliers.id', 'serviceOrders.supplierId')
+    .selectAll('serviceOrders')
+    .select(['memberships.userId', 'associations.timeZone'])
+    .select(['suppliers.name as supplierName', 'suppliers.phone as supplierPhone'])
+    .select(['suppliers.category', 'suppliers.payeeId']);
+}
+
+export function getServiceOrderRow(
+  database: Database,
+  party: OrderParty,
+  orderId: string,
+): Promise<ServiceOrderRow> {
+  const query = selectServiceOrders(database).where('serviceOrders.id', '=', orderId);
+  const partyQuery =
+    'membershipId' in party
+      ? query.where('membershipId', '=', party.membershipId).where('isSent', '=', true)
+      : query.where('supplierId', '=', party.supplierId);
+  return partyQuery.executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { orderId }));
+}
+
+/** One lock covers all of a user's orders and series, because they share the yearly limit. */
+export async function lockUserOrders(transaction: Transaction, userId: string): Promise<void> {
+  await acquireTransactionLock(transaction, `service-orders:${userId}`);
+}
+
+export async function lockServiceOrder(
+  transaction: Transaction,
+  party: OrderParty,
+  orderId: string,
+): Promise<ServiceOrderRow> {
+  const { userId } = await getServiceOrderRow(transaction, party, orderId);
+  await lockUserOrders(transaction, userId);
+  return getServiceOrderRow(transaction, party, orderId);
+}
+
+export async function publishServiceOrderChange(
+  transaction: Transaction,
+  { membershipId }: { membershipId: string },
+): Promise<void> {
+  await publishChange(transaction, { membershipId, topic: 'service-orders' });
+}
+
+export async function updateServiceOrder(
+  transaction: Transaction,
+  order: ServiceOrderRow,
+  fields: Updateable<DB['serviceOrders']>,
+): Promise<void> {
+  await transaction.updateTable('serviceOrders').set(fields).where('id', '=', order.id).execute();
+  await publishServiceOrderChange(transaction, order);
+}

@@ -1,0 +1,60 @@
+import { ApiError } from '@brf/contract/errors';
+import type { Page } from '@brf/contract/pagination';
+import type { ServiceOrder, ServiceOrderSummary } from '@brf/contract/service-orders';
+import type { Service } from '@brf/contract/suppliers';
+import { getDeductionDate } from '@brf/contract/tax-deduction';
+import { getAssociationSupplier, type SupplierRow } from '../../core/suppliers/read-suppliers.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Database } from '../../infrastructure/database/database.ts';
+import { fetchPage } from '../../infrastructure/database/pagination.ts';
+import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { getServiceOrderRow, selectServiceOrders } from './orders.ts';
+import { getStoredPrice, repriceOrder } from './pricing.ts';
+import { findSeries } from './series.ts';
+
+export async function getOfferedService(
+  database: Database,
+  actor: MemberActor,
+  { supplierId, serviceId }: { supplierId: string; serviceId: string },
+): Promise<{ supplier: SupplierRow; service: Service }> {
+  const supplier = await getAssociationSupplier(database, actor, supplierId);
+  const service = supplier.services.find(({ id }) => id === serviceId);
+  if (service === undefined || !supplier.isOnboarded) {
+    throw new ApiError('NOT_FOUND', { serviceId });
+  }
+  return { supplier, service };
+}
+
+export function listServiceOrders(
+  database: Database,
+  actor: MemberActor,
+  cursor: string | undefined,
+): Promise<Page<ServiceOrderSummary>> {
+  const query = selectServiceOrders(database)
+    .where('membershipId', '=', actor.membershipId)
+    .where('isSent', '=', true);
+  return fetchPage(query, {
+    orderBy: ['preferredDate', 'serviceOrders.id'],
+    direction: 'desc',
+    cursor,
+  });
+}
+
+export async function getServiceOrder(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  orderId: string,
+): Promise<ServiceOrder> {
+  const { database } = dependencies;
+  const order = await getServiceOrderRow(database, actor, orderId);
+  const deductionDate = getDeductionDate(order.preferredDate, actor.today);
+  return {
+    ...order,
+    // A quote reserves nothing, so its deduction follows the resident's other orders.
+    price:
+      order.status === 'quoted'
+        ? await repriceOrder(database, dependencies, order, deductionDate)
+        : getStoredPrice(order),
+    isSeriesActive: (await findSeries(database, order)) !== undefined,
+  };
+}

@@ -1,0 +1,146 @@
+import { hasErrorCode } from '@brf/contract/errors';
+import { parseAmount } from '@brf/contract/money';
+import {
+  groceryOrderUpdateSchema,
+  serviceOrderUpdateSchema,
+  type GroceryOrderUpdate,
+  type ServiceOrderUpdate,
+} from '@brf/contract/supplier-updates';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import { z } from 'zod';
+import { getCustomer } from '../../core/suppliers/customer.ts';
+import { registerLinkPage, type LinkPageContext } from '../../core/suppliers/link-page.ts';
+import type { OrderDescription } from '../../core/suppliers/send-order.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';
+import { parseInput } from '../../infrastructure/http/parse-input.ts';
+import {
+  applyGroceryOrderUpdate,
+  listStoreTransitions,
+} from '../../modules/groceries/apply-store-update.ts';
+import { getGroceryOrder } from '../../modules/groceries/orders.ts';
+import { describeGroceryOrder } from '../../modules/groceries/store-messages.ts';
+import {
+  applyServiceOrderUpdate,
+  supplierTransitions,
+} from '../../modules/service-orders/apply-supplier-update.ts';
+import { getServiceOrderRow } from '../../modules/service-orders/orders.ts';
+import { describeServiceOrder } from '../../modules/service-orders/supplier-messages.ts';
+import { supplierUpdatesTranslations } from './translations.ts';
+
+const MISSING_FIELD_PREFIX = 'missing:';
+
+const renderOrderPage = loadTemplate(new URL('order-page.eta', import.meta.url));
+const renderServiceFields = loadTemplate(new URL('service-order-fields.eta', import.meta.url));
+const renderGroceryFields = loadTemplate(new URL('grocery-order-fields.eta', import.meta.url));
+
+const formSchema = z.record(z.string(), z.string());
+type FormFields = Partial<z.infer<typeof formSchema>>;
+
+interface Submission {
+  outcome?: keyof typeof supplierUpdatesTranslations.en.outcomes;
+  /** The input to show again after an error. */
+  fields: FormFields;
+}
+
+interface OrderPage extends OrderDescription, Submission {
+  allowedStatuses: string[];
+  fieldsHtml: string;
+}
+
+function parseServiceForm(orderId: string, fields: FormFields): ServiceOrderUpdate {
+  const { status, message, gross = '', labour = '' } = fields;
+  return parseInput(serviceOrderUpdateSchema, {
+    type: 'service_order',
+    orderId,
+    status,
+    message,
+    grossOre: parseAmount(gross),
+    labourOre: labour.trim() === '' ? undefined : parseAmount(labour),
+  });
+}
+
+function parseGroceryForm(orderId: string, fields: FormFields): GroceryOrderUpdate {
+  const missingItems = Object.entries(fields)
+    .filter(([name]) => name.startsWith(MISSING_FIELD_PREFIX))
+    .map(([name, value]) => ({ sku: name.slice(MISSING_FIELD_PREFIX.length), qty: Number(value) }));
+  const update = { type: 'grocery_order', orderId, status: fields.status, missingItems };
+  return parseInput(groceryOrderUpdateSchema, update);
+}
+
+/** Mail scanners open links with GET and HEAD, which therefore change nothing. */
+async function handleSubmission(
+  { request, reply }: LinkPageContext,
+  applyForm: (fields: FormFields) => Promise<void>,
+): Promise<Submission> {
+  if (request.method !== 'POST') {
+    return { fields: {} };
+  }
+  const fields = formSchema.safeParse(request.body).data ?? {};
+  try {
+    await applyForm(fields);
+    return { outcome: 'saved', fields: {} };
+  } catch (error) {
+    if (hasErrorCode(error, 'ORDER_TRANSITION_INVALID')) {
+      reply.code(409);
+      return { outcome: 'statusChanged', fields };
+    }
+    if (hasErrorCode(error, 'INVALID_INPUT') || hasErrorCode(error, 'GROCERY_ITEM_INVALID')) {
+      reply.code(400);
+      return { outcome: fields.status === 'quoted' ? 'quoteInvalid' : 'inputInvalid', fields };
+    }
+    throw error;
+  }
+}
+
+function sendOrderPage({ reply, language }: LinkPageContext, page: OrderPage): FastifyReply {
+  const bodyHtml = renderOrderPage({ ...page, texts: supplierUpdatesTranslations[language] });
+  return sendPage(reply, { language, title: page.title, bodyHtml });
+}
+
+async function handleServiceOrderPage(
+  dependencies: Dependencies,
+  context: LinkPageContext,
+): Promise<FastifyReply> {
+  const { database } = dependencies;
+  const { supplierId, targetId: orderId } = context.link;
+  const submission = await handleSubmission(context, (fields) =>
+    applyServiceOrderUpdate(dependencies, supplierId, parseServiceForm(orderId, fields)),
+  );
+  const order = await getServiceOrderRow(database, { supplierId }, orderId);
+  const texts = supplierUpdatesTranslations[context.language];
+  return sendOrderPage(context, {
+    ...submission,
+    ...describeServiceOrder(order, await getCustomer(database, order), context.language),
+    allowedStatuses: supplierTransitions[order.status],
+    fieldsHtml: renderServiceFields({ texts, order, fields: submission.fields }),
+  });
+}
+
+async function handleGroceryOrderPage(
+  dependencies: Dependencies,
+  context: LinkPageContext,
+): Promise<FastifyReply> {
+  const { database } = dependencies;
+  const { supplierId, targetId: orderId } = context.link;
+  const submission = await handleSubmission(context, (fields) =>
+    applyGroceryOrderUpdate(dependencies, supplierId, parseGroceryForm(orderId, fields)),
+  );
+  const order = await getGroceryOrder(database, { supplierId }, orderId);
+  const texts = supplierUpdatesTranslations[context.language];
+  return sendOrderPage(context, {
+    ...submission,
+    ...describeGroceryOrder(order, await getCustomer(database, order), context.language),
+    allowedStatuses: listStoreTransitions(order),
+    fieldsHtml: renderGroceryFields({ texts, order, ...submission, prefix: MISSING_FIELD_PREFIX }),
+  });
+}
+
+export function registerOrderPages(app: FastifyInstance, dependencies: Dependencies): void {
+  registerLinkPage(app, dependencies, 'service_order', (context) =>
+    handleServiceOrderPage(dependencies, context),
+  );
+  registerLinkPage(app, dependencies, 'grocery_order', (context) =>
+    handleGroceryOrderPage(dependencies, context),
+  );
+}

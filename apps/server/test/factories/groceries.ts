@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import type { EndpointInput } from '@brf/contract/endpoint';
+import { createGroceryOrderEndpoint, getGroceryOrderEndpoint } from '@brf/contract/groceries';
+import {
+  groceryModeSchema,
+  importCatalogueEndpoint,
+  listGroceryWindowsEndpoint,
+  updateStoreSettingsEndpoint,
+} from '@brf/contract/groceries-store';
+import { startTestPayment, submitTestCard } from './billing.ts';
+import {
+  createTestAssociation,
+  createTestResident,
+  type TestAssociation,
+  type TestResident,
+} from './members.ts';
+import { createTestSupplier } from './suppliers.ts';
+
+export const TEST_CATALOGUE = [
+  'sku;name;category;price;unitPrice;unit;available',
+  'milk;Milk 1.5 l;Dairy;21,00;14,00;l;yes',
+  'bread;Rye bread;Bread;30,00;;;yes',
+  'saffron;Saffron;Pantry;25,00;;;no',
+].join('\n');
+
+type OrderInput = EndpointInput<typeof createGroceryOrderEndpoint>;
+
+interface OrderParties {
+  resident: TestResident;
+  store: { id: string };
+}
+
+export function importTestCatalogue({ admin }: TestAssociation, content: string) {
+  return admin.apiClient.uploadFile(importCatalogueEndpoint, { mode: 'save' }, content);
+}
+
+/** Creates a store with `TEST_CATALOGUE`, a 49 kr delivery fee and a daily 17:00 window per mode. */
+export async function createTestStore(association: TestAssociation, capacity = 5) {
+  const store = await createTestSupplier(association, {
+    name: 'Corner Shop',
+    category: 'groceries',
+  });
+  await importTestCatalogue(association, TEST_CATALOGUE);
+  await association.admin.apiClient.callEndpoint(updateStoreSettingsEndpoint, {
+    supplierId: store.id,
+    deliveryFeeOre: 4900,
+    windowRules: groceryModeSchema.options.map((mode) => ({
+      mode,
+      weekdays: [1, 2, 3, 4, 5, 6, 7],
+      startTime: '17:00',
+      endTime: '19:00',
+      capacity,
+      deadlineHours: 2,
+    })),
+  });
+  return store;
+}
+
+export async function createGroceryCustomer(capacity?: number) {
+  const association = await createTestAssociation({ modules: ['groceries'] });
+  const store = await createTestStore(association, capacity);
+  return { association, store, resident: await createTestResident(association) };
+}
+
+/** By default, two milk and one bread for 72 kr, picked up in the first open window. */
+export async function createGroceryOrderInput(
+  { resident, store }: OrderParties,
+  fields: Partial<OrderInput> = {},
+): Promise<OrderInput> {
+  const supplierId = store.id;
+  const [window] = await resident.apiClient.callEndpoint(listGroceryWindowsEndpoint, {
+    supplierId,
+  });
+  return {
+    id: randomUUID(),
+    supplierId,
+    items: [
+      { sku: 'milk', quantity: 2, priceOre: 2100 },
+      { sku: 'bread', quantity: 1, priceOre: 3000 },
+    ],
+    mode: 'pickup',
+    windowStart: window?.windowStart ?? '',
+    deliveryFeeOre: 0,
+    note: '',
+    ...fields,
+  };
+}
+
+export async function createTestGroceryOrder(parties: OrderParties, fields?: Partial<OrderInput>) {
+  const input = await createGroceryOrderInput(parties, fields);
+  return parties.resident.apiClient.callEndpoint(createGroceryOrderEndpoint, input);
+}
+
+export async function createPaidGroceryOrder(parties: OrderParties, fields?: Partial<OrderInput>) {
+  const order = await createTestGroceryOrder(parties, fields);
+  const paymentUrl = await startTestPayment(parties.resident, order.invoiceId);
+  await submitTestCard(paymentUrl);
+  return { orderId: order.id, paymentUrl };
+}
+
+export function getTestGroceryOrder(resident: TestResident, orderId: string) {
+  return resident.apiClient.callEndpoint(getGroceryOrderEndpoint, { orderId });
+}
