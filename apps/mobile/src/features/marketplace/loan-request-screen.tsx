@@ -5,7 +5,7 @@ import {
   type LoanPeriod,
 } from '@brf/contract/marketplace-requests';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
@@ -33,6 +33,11 @@ function LoanRequestForm({ listing }: { listing: Listing }): ReactNode {
   const form = useZodForm(loanPeriodSchema, { startsOn: today, endsOn: today });
   const startsOn = useWatch({ control: form.control, name: 'startsOn' });
   const maxDate = listing.lendUntil ?? undefined;
+  useEffect(() => {
+    if (form.getValues('endsOn') < startsOn) {
+      form.setValue('endsOn', startsOn);
+    }
+  }, [form, startsOn]);
 
   async function sendRequest(loanPeriod: LoanPeriod): Promise<void> {
     await createRequest({ id, listingId: listing.id, loanPeriod });
@@ -57,7 +62,6 @@ function LoanRequestForm({ listing }: { listing: Listing }): ReactNode {
         control={form.control}
         name="endsOn"
         label={t('marketplace.requests.endsOn')}
-        hint={t('marketplace.requests.endsOnHint')}
         mode="date"
         minDate={startsOn}
         maxDate={maxDate}

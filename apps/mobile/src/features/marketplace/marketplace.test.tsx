@@ -147,3 +147,26 @@ test('an admin decides a dispute from its notification while the module is disab
 
   expect(await screen.findByText('Refunded')).toBeOnTheScreen();
 });
+
+test('a later first day of a loan moves the return date with it', async () => {
+  const { neighbour, listingId } = await createTradersAndListing('lend');
+  await renderApp(neighbour, `listings/${listingId}`);
+  await pressButton('Request to borrow');
+
+  await pressButton(/^From,/);
+  await fillField('From', '2099-06-01');
+
+  expect(await screen.findByLabelText('Return on, 1 Jun 2099')).toBeOnTheScreen();
+});
+
+test('the template "Looking to buy" publishes a purchase request', async () => {
+  const { owner } = await createTestTraders();
+  await renderApp(owner, 'marketplace');
+
+  await pressButton('New listing');
+  await pressButton(/Looking to buy/);
+  await fillField('Title', 'High chair');
+  await pressButton('Publish');
+
+  expect(await screen.findByRole('button', { name: /High chair.*Wanted/ })).toBeOnTheScreen();
+});

@@ -37,7 +37,7 @@ const statusTones: Record<ListingRequest['status'], Tone> = {
 };
 
 /** Returns text such as `3 Feb – 5 Feb`, or null for a gift. */
-export function useLoanPeriod({ startsOn, endsOn }: ListingRequest): string | null {
+function useLoanPeriod({ startsOn, endsOn }: ListingRequest): string | null {
   const { formatDate } = useFormatters();
   return startsOn === null || endsOn === null
     ? null

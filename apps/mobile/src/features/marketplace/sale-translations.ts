@@ -39,7 +39,7 @@ const en = {
     problem: 'Reported problem',
     problemLabel: 'What is wrong?',
     problemHint:
-      'The payout is paused. The seller and the board can read this, but the board cannot read your messages.',
+      'A report pauses the payout. The seller and the board can read this, but the board cannot read your messages.',
     empty: {
       buyer: { title: 'No purchases yet', message: 'What you buy from neighbours is listed here.' },
       seller: { title: 'No sales yet', message: 'Create a listing to sell something.' },

@@ -69,17 +69,17 @@ test('selling requires completed onboarding', async () => {
 
 test('an edit keeps, adds and orders photos', async () => {
   const { owner } = await createTestTraders();
-  const keptPhoto = await uploadTestPhoto(owner);
+  const existingPhoto = await uploadTestPhoto(owner);
   const addedPhoto = await uploadTestPhoto(owner);
-  const listingId = await createTestListing(owner, 'give', { photoIds: [keptPhoto.id] });
+  const listingId = await createTestListing(owner, 'give', { photoIds: [existingPhoto.id] });
 
   const { photos } = await owner.apiClient.callEndpoint(updateListingEndpoint, {
     ...LISTING_FIELDS.give,
     listingId,
-    photoIds: [addedPhoto.id, keptPhoto.id],
+    photoIds: [addedPhoto.id, existingPhoto.id],
   });
 
-  expect(photos).toEqual([addedPhoto, keptPhoto]);
+  expect(photos).toEqual([addedPhoto, existingPhoto]);
 });
 
 test('an edit cannot change the type', async () => {

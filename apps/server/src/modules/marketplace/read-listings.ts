@@ -81,7 +81,7 @@ export function listOwnListings(
   return fetchPage(query, { orderBy: ['createdAt', 'id'], direction: 'desc', cursor });
 }
 
-export function getListingRow(
+function getListingRow(
   database: Database,
   actor: MemberActor,
   listingId: string,

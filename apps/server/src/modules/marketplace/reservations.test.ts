@@ -1,4 +1,5 @@
-import { removeListingEndpoint } from '@brf/contract/marketplace';
+import { redeemInviteEndpoint } from '@brf/contract/households';
+import { listOwnListingsEndpoint, removeListingEndpoint } from '@brf/contract/marketplace';
 import { cancelReservationEndpoint } from '@brf/contract/marketplace-sales';
 import { expect, test } from 'vitest';
 import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
@@ -19,7 +20,11 @@ import {
   reserveTestListing,
   setTestListingPrice,
 } from '../../../test/factories/marketplace.ts';
-import { createTestResident, setTestModuleEnabled } from '../../../test/factories/members.ts';
+import {
+  createTestInvite,
+  createTestResident,
+  setTestModuleEnabled,
+} from '../../../test/factories/members.ts';
 import { countResults } from '../../../test/results.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 import { releaseExpiredReservationsJob } from './jobs.ts';
@@ -93,6 +98,19 @@ test('nobody can buy their own item', async () => {
 
   await expect(reserveTestListing(owner, listingId)).rejects.toMatchObject({
     code: 'LISTING_OWNED_BY_CALLER',
+  });
+});
+
+test('nobody can buy their own item through a second apartment', async () => {
+  const { owner, listingId } = await createTradersAndListing('sell');
+  const invite = await createTestInvite(owner.association);
+  await owner.apiClient.callEndpoint(redeemInviteEndpoint, invite);
+
+  const response = reserveTestListing(owner, listingId);
+
+  await expect(response).rejects.toMatchObject({ code: 'LISTING_OWNED_BY_CALLER' });
+  expect(await owner.apiClient.callEndpoint(listOwnListingsEndpoint, {})).toMatchObject({
+    items: [],
   });
 });
 
