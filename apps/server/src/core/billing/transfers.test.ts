@@ -1,7 +1,7 @@
 import { retryTransferEndpoint } from '@brf/contract/accounting';
 import { pino } from 'pino';
 import { expect, test } from 'vitest';
-import { callBilling, createPurchaseInvoice } from '../../../test/billing-operations.ts';
+import { callBilling } from '../../../test/billing-operations.ts';
 import { runJobs } from '../../../test/control-client.ts';
 import { failTestTransfers } from '../../../test/factories/accounting.ts';
 import {
@@ -10,7 +10,7 @@ import {
   startTestPayment,
   submitTestCard,
 } from '../../../test/factories/billing.ts';
-import { createTestResident } from '../../../test/factories/members.ts';
+import { createTestReservation } from '../../../test/factories/marketplace.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { countResults } from '../../../test/results.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
@@ -21,8 +21,7 @@ import { executeTransfer } from './transfers.ts';
 const server = await setUpTestServer({ logger: pino({ level: 'silent' }) });
 
 async function createPaidPurchase() {
-  const buyer = await createTestResident();
-  const invoiceId = await createPurchaseInvoice(server, buyer);
+  const { neighbour: buyer, invoiceId } = await createTestReservation();
   const url = await startTestPayment(buyer, invoiceId);
   await submitTestCard(url);
   return { buyer, admin: buyer.association.admin, invoiceId, url };

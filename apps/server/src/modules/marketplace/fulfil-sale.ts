@@ -4,7 +4,7 @@ import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { changeListingStatus } from './listing-status.ts';
 import { createSaleNotification } from './notifications.ts';
-import { updateSale } from './sale-status.ts';
+import { getSaleForUpdate, updateSale } from './sale-status.ts';
 
 const AUTOMATIC_PAYOUT_DELAY_MS = 14 * DAY_MS;
 
@@ -15,16 +15,7 @@ export async function fulfilSale(
   invoiceId: string,
 ): Promise<boolean> {
   const now = dependencies.clock.now();
-  const sale = await transaction
-    .selectFrom('sales')
-    .selectAll()
-    .where('invoiceId', '=', invoiceId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (sale === undefined) {
-    // An invoice without a sale has no reservation to check.
-    return true;
-  }
+  const sale = await getSaleForUpdate(transaction, invoiceId);
   if (sale.status !== 'reserved' || sale.reservedUntil <= now) {
     return false;
   }

@@ -18,6 +18,7 @@ import {
 import { getTestInvoice, payTestInvoice } from '../../../test/factories/billing.ts';
 import { createTestFeeInvoice, createTestFeePayer } from '../../../test/factories/fees.ts';
 import { createTestGymResident, startTestGymSubscription } from '../../../test/factories/gym.ts';
+import { createTestReservation } from '../../../test/factories/marketplace.ts';
 import { createTestResident, type TestUser } from '../../../test/factories/members.ts';
 import { readPdfPages } from '../../../test/read-pdf.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
@@ -56,9 +57,7 @@ test('the overview sums what is invoiced, paid and overdue', async () => {
 });
 
 test('an admin cannot list, open or export a resident’s purchase', async () => {
-  const buyer = await createTestResident();
-  const { admin } = buyer.association;
-  const invoiceId = await createPurchaseInvoice(server, buyer);
+  const { neighbour: buyer, admin, invoiceId } = await createTestReservation();
   await payTestInvoice(buyer, invoiceId);
 
   const { items } = await admin.apiClient.callEndpoint(listAssociationInvoicesEndpoint, {
