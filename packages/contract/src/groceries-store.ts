@@ -74,7 +74,6 @@ export type StoreSettings = z.infer<typeof storeSettingsSchema>;
 const storeSchema = storeSettingsSchema.extend({
   supplierId: idSchema,
   name: z.string(),
-  isShared: z.boolean(),
   isOnboarded: z.boolean(),
   categories: z.array(z.string()),
   productCount: z.int(),
@@ -82,7 +81,6 @@ const storeSchema = storeSettingsSchema.extend({
 export type Store = z.infer<typeof storeSchema>;
 
 const groceryWindowSchema = z.object({
-  mode: groceryModeSchema,
   windowStart: timestampSchema,
   windowEnd: timestampSchema,
   orderDeadline: timestampSchema,
@@ -142,7 +140,7 @@ export const listGroceryWindowsEndpoint = defineEndpoint({
   access: 'resident',
   module: 'groceries',
   topics: ['suppliers', 'grocery-windows'],
-  input: supplierIdInputSchema,
+  input: supplierIdInputSchema.extend({ mode: groceryModeSchema }),
   output: z.array(groceryWindowSchema),
 });
 

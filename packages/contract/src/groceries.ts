@@ -78,7 +78,7 @@ const groceryOrderSchema = groceryOrderSummarySchema.extend({
 });
 export type GroceryOrder = z.infer<typeof groceryOrderSchema>;
 
-/** Holds a place in the window for 10 minutes. The store receives the order once it is paid. */
+/** Holds capacity in the window for 10 minutes. The store receives the order once it is paid. */
 export const createGroceryOrderEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/grocery-orders',

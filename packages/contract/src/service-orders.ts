@@ -45,10 +45,9 @@ const serviceOrderSummarySchema = z.object({
   status: serviceOrderStatusSchema,
   serviceName: z.string(),
   supplierName: z.string(),
-  category: supplierSchema.shape.category,
   preferredDate: dateSchema,
   /** Null unless the order is a visit in a series. */
-  intervalWeeks: z.int().nullable(),
+  intervalWeeks: z.int().pipe(z.literal(INTERVALS_WEEKS)).nullable(),
 });
 export type ServiceOrderSummary = z.infer<typeof serviceOrderSummarySchema>;
 

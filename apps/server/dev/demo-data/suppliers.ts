@@ -1,3 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import type { Service, SupplierFields } from '@brf/contract/suppliers';
+import { saveService } from '../../src/core/suppliers/price-list.ts';
+import { createSupplier } from '../../src/core/suppliers/suppliers.ts';
+import { setSupplierWebhook } from '../../src/core/suppliers/webhooks.ts';
+import { onboardDemoPayee } from './billing.ts';
 import type { DemoContext } from './demo-context.ts';
 
-export async function seedSuppliers(_context: DemoContext): Promise<void> {}
+interface DemoSupplier extends SupplierFields {
+  /** With a webhook, the fake supplier advances the orders. Without one, they arrive as mail. */
+  hasWebhook: boolean;
+  services: Omit<Service, 'id'>[];
+}
+
+const RUT = { deductionType: 'rut', labourPercent: 100, allowsRecurrence: false } as const;
+const ROT = { deductionType: 'rot', labourPercent: 75, allowsRecurrence: false } as const;
+
+const SUPPLIERS: DemoSupplier[] = [
+  {
+    name: 'Exempelstäd AB',
+    category: 'cleaning',
+    description: 'Kollektivavtal och miljömärkta medel',
+    email: 'stad@example.com',
+    phone: '+46846500410',
+    hasWebhook: true,
+    services: [
+      { ...RUT, name: 'Hemstädning', priceOre: 100_000, allowsRecurrence: true },
+      { ...RUT, name: 'Fönsterputs', priceOre: 120_000 },
+      { ...RUT, name: 'Flyttstädning', priceOre: null },
+    ],
+  },
+  {
+    name: 'Lindens Snickeri',
+    category: 'carpentry',
+    description: 'Platsbyggt, golv och dörrar',
+    email: 'snickeri@example.com',
+    phone: '+46846500411',
+    hasWebhook: true,
+    services: [
+      { ...ROT, name: 'Byte av innerdörr', priceOre: 320_000 },
+      { ...ROT, name: 'Platsbyggd förvaring', priceOre: null },
+    ],
+  },
+  {
+    name: 'Rörjouren Exempel',
+    category: 'plumbing',
+    description: 'Kan husets stammar',
+    email: 'ror@example.com',
+    phone: '+46846500412',
+    hasWebhook: false,
+    services: [
+      { ...ROT, name: 'Byte av köksblandare', priceOre: 240_000 },
+      { ...ROT, name: 'Annat rörarbete', priceOre: null },
+    ],
+  },
+];
+
+export async function createDemoSupplier(
+  context: DemoContext,
+  { hasWebhook, services, ...fields }: DemoSupplier,
+): Promise<string> {
+  const { dependencies, fakes, admin } = context;
+  const supplierId = randomUUID();
+  const { payeeId } = await createSupplier(dependencies, admin, { id: supplierId, ...fields });
+  await onboardDemoPayee(context, payeeId);
+  for (const service of services) {
+    await saveService(dependencies, admin, { supplierId, id: randomUUID(), ...service });
+  }
+  if (hasWebhook) {
+    const target = fakes.supplier.getWebhookTarget(supplierId, 'automatic');
+    await setSupplierWebhook(dependencies, supplierId, target);
+  }
+  return supplierId;
+}
+
+export async function seedSuppliers(context: DemoContext): Promise<void> {
+  for (const supplier of SUPPLIERS) {
+    await createDemoSupplier(context, supplier);
+  }
+}

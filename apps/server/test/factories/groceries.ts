@@ -69,6 +69,7 @@ export async function createGroceryOrderInput(
 ): Promise<OrderInput> {
   const supplierId = store.id;
   const [window] = await resident.apiClient.callEndpoint(listGroceryWindowsEndpoint, {
+    mode: 'pickup',
     supplierId,
   });
   return {
@@ -79,7 +80,7 @@ export async function createGroceryOrderInput(
       { sku: 'bread', quantity: 1, priceOre: 3000 },
     ],
     mode: 'pickup',
-    windowStart: window?.windowStart ?? '',
+    windowStart: window.windowStart,
     deliveryFeeOre: 0,
     note: '',
     ...fields,

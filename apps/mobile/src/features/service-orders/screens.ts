@@ -1,5 +1,41 @@
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
+import { NewServiceOrderScreen } from './new-service-order-screen.tsx';
+import { ServiceOrderScreen } from './service-order-screen.tsx';
+import { ServiceOrdersScreen } from './service-orders-screen.tsx';
+import { ServicesScreen } from './services-screen.tsx';
 
-export type ServiceOrdersParamList = Record<never, undefined>;
+export type ServiceOrdersParamList = {
+  Services: undefined;
+  NewServiceOrder: { supplierId: string; serviceId: string };
+  ServiceOrders: undefined;
+  ServiceOrder: { orderId: string };
+};
 
-export const serviceOrdersScreens: ScreenDefinitions<ServiceOrdersParamList> = {};
+const household = { access: 'household', module: 'service-orders' } as const;
+
+export const serviceOrdersScreens: ScreenDefinitions<ServiceOrdersParamList> = {
+  Services: {
+    ...household,
+    component: ServicesScreen,
+    titleKey: 'serviceOrders.title',
+    path: 'services',
+  },
+  NewServiceOrder: {
+    ...household,
+    component: NewServiceOrderScreen,
+    titleKey: 'serviceOrders.order',
+    path: 'services/:supplierId/:serviceId',
+  },
+  ServiceOrders: {
+    ...household,
+    component: ServiceOrdersScreen,
+    titleKey: 'serviceOrders.myOrders',
+    path: 'service-orders',
+  },
+  ServiceOrder: {
+    ...household,
+    component: ServiceOrderScreen,
+    titleKey: 'serviceOrders.order',
+    path: 'service-orders/:orderId',
+  },
+};

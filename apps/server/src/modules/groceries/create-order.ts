@@ -63,9 +63,9 @@ async function insertOrder(
   const store = await getAssociationStore(transaction, actor, supplierId);
   await assertPayeeCanBePaid(transaction, dependencies, store.payeeId);
   const items = await priceCart(transaction, actor, input);
-  const windows = await listOpenWindows(transaction, actor, supplierId, now);
+  const windows = await listOpenWindows(transaction, actor, input, now);
   const window = windows.find(
-    (other) => other.mode === mode && other.windowStart.getTime() === Date.parse(input.windowStart),
+    (other) => other.windowStart.getTime() === Date.parse(input.windowStart),
   );
   if (window === undefined) {
     throw new ApiError('GROCERY_WINDOW_UNAVAILABLE', { mode, windowStart: input.windowStart });

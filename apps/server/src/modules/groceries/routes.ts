@@ -35,8 +35,8 @@ export function registerGroceriesRoutes(router: Router, dependencies: Dependenci
     listAvailableProducts(database, actor, input.supplierId, input.skus.split(',')),
   );
   router.registerRoute(listGroceryWindowsEndpoint, async ({ actor, input }) => {
-    const store = await getAssociationStore(database, actor, input.supplierId);
-    return listOpenWindows(database, actor, store.id, clock.now());
+    await getAssociationStore(database, actor, input.supplierId);
+    return listOpenWindows(database, actor, input, clock.now());
   });
   router.registerRoute(updateStoreSettingsEndpoint, ({ actor, input }) =>
     updateStoreSettings(dependencies, actor, input),

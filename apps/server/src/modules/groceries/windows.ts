@@ -13,7 +13,6 @@ import { getStoreSettings } from './store.ts';
 const OFFERED_DAY_COUNT = 8;
 
 interface OfferedWindow {
-  mode: GroceryMode;
   windowStart: Date;
   windowEnd: Date;
   orderDeadline: Date;
@@ -31,7 +30,6 @@ function expandRule(rule: WindowRule, { today, timeZone }: MemberActor): Offered
     .map((date) => {
       const windowStart = getInstant(date, rule.startTime, timeZone);
       return {
-        mode: rule.mode,
         windowStart,
         windowEnd: getInstant(date, rule.endTime, timeZone),
         orderDeadline: addMilliseconds(windowStart, -rule.deadlineHours * HOUR_MS),
@@ -40,31 +38,31 @@ function expandRule(rule: WindowRule, { today, timeZone }: MemberActor): Offered
     });
 }
 
-function getWindowKey({ mode, windowStart }: Pick<OfferedWindow, 'mode' | 'windowStart'>): string {
-  return `${mode} ${windowStart.toISOString()}`;
-}
-
 /** Lists the windows that accept another order at `now`, earliest first. */
 export async function listOpenWindows(
   database: Database,
   actor: MemberActor,
-  supplierId: string,
+  { supplierId, mode }: { supplierId: string; mode: GroceryMode },
   now: Date,
 ): Promise<OfferedWindow[]> {
   const { windowRules } = await getStoreSettings(database, supplierId);
   const usedWindows = await database
     .selectFrom('groceryOrders')
-    .select((builder) => ['mode', 'windowStart', builder.fn.countAll<number>().as('orderCount')])
+    .select((builder) => ['windowStart', builder.fn.countAll<number>().as('orderCount')])
     .where('supplierId', '=', supplierId)
+    .where('mode', '=', mode)
     .where('windowStart', '>', now)
     .where('status', '<>', 'cancelled')
     .where((builder) => builder('status', '<>', 'unpaid').or('holdExpiresAt', '>', now))
-    .groupBy(['mode', 'windowStart'])
+    .groupBy('windowStart')
     .execute();
-  const orderCounts = new Map(usedWindows.map((row) => [getWindowKey(row), row.orderCount]));
+  const orderCounts = new Map(
+    usedWindows.map((row) => [row.windowStart.getTime(), row.orderCount]),
+  );
   return windowRules
+    .filter((rule) => rule.mode === mode)
     .flatMap((rule) => expandRule(rule, actor))
     .filter((window) => window.orderDeadline > now)
-    .filter((window) => (orderCounts.get(getWindowKey(window)) ?? 0) < window.capacity)
+    .filter((window) => (orderCounts.get(window.windowStart.getTime()) ?? 0) < window.capacity)
     .toSorted((first, second) => first.windowStart.getTime() - second.windowStart.getTime());
 }

@@ -5,7 +5,7 @@ import {
   type Database,
   type Transaction,
 } from '../../infrastructure/database/database.ts';
-import type { DB, SupplierCategory } from '../../infrastructure/database/schema.generated.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 
 export interface ServiceOrderRow extends Selectable<DB['serviceOrders']> {
@@ -13,7 +13,6 @@ export interface ServiceOrderRow extends Selectable<DB['serviceOrders']> {
   timeZone: string;
   supplierName: string;
   supplierPhone: string;
-  category: SupplierCategory;
   payeeId: string;
 }
 
@@ -33,7 +32,7 @@ export function selectServiceOrders(
     .selectAll('serviceOrders')
     .select(['memberships.userId', 'associations.timeZone'])
     .select(['suppliers.name as supplierName', 'suppliers.phone as supplierPhone'])
-    .select(['suppliers.category', 'suppliers.payeeId']);
+    .select('suppliers.payeeId');
 }
 
 export function getServiceOrderRow(

@@ -1,6 +1,7 @@
+import type { EndpointResult } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
 import type { Page } from '@brf/contract/pagination';
-import type { ServiceOrder, ServiceOrderSummary } from '@brf/contract/service-orders';
+import type { getServiceOrderEndpoint } from '@brf/contract/service-orders';
 import type { Service } from '@brf/contract/suppliers';
 import { getDeductionDate } from '@brf/contract/tax-deduction';
 import { getAssociationSupplier, type SupplierRow } from '../../core/suppliers/read-suppliers.ts';
@@ -8,9 +9,11 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { getServiceOrderRow, selectServiceOrders } from './orders.ts';
+import { getServiceOrderRow, selectServiceOrders, type ServiceOrderRow } from './orders.ts';
 import { getStoredPrice, repriceOrder } from './pricing.ts';
 import { findSeries } from './series.ts';
+
+export type ServiceOrderResult = EndpointResult<typeof getServiceOrderEndpoint>;
 
 export async function getOfferedService(
   database: Database,
@@ -29,7 +32,7 @@ export function listServiceOrders(
   database: Database,
   actor: MemberActor,
   cursor: string | undefined,
-): Promise<Page<ServiceOrderSummary>> {
+): Promise<Page<ServiceOrderRow>> {
   const query = selectServiceOrders(database)
     .where('membershipId', '=', actor.membershipId)
     .where('isSent', '=', true);
@@ -44,7 +47,7 @@ export async function getServiceOrder(
   dependencies: Dependencies,
   actor: MemberActor,
   orderId: string,
-): Promise<ServiceOrder> {
+): Promise<ServiceOrderResult> {
   const { database } = dependencies;
   const order = await getServiceOrderRow(database, actor, orderId);
   const deductionDate = getDeductionDate(order.preferredDate, actor.today);

@@ -73,6 +73,8 @@ export async function sendServiceOrder(
     dueAt: new Date(order.preferredDate),
     payload: {
       status: order.status,
+      // Differs per attempt, so that an order sent again after its withdrawal gets a new message id.
+      createdAt: order.createdAt,
       service: order.serviceName,
       description: order.description,
       preferredDate: order.preferredDate,

@@ -6,7 +6,13 @@ import { defineCase } from '../authorisation-case.ts';
 
 async function createStoreInput({ association }: TestResident) {
   const store = await createTestStore(association);
-  return { supplierId: store.id, skus: 'milk', deliveryFeeOre: 0, windowRules: [] };
+  return {
+    supplierId: store.id,
+    skus: 'milk',
+    mode: 'pickup' as const,
+    deliveryFeeOre: 0,
+    windowRules: [],
+  };
 }
 
 async function createOrderInput(resident: TestResident) {

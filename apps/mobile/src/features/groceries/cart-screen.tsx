@@ -1,0 +1,150 @@
+import { createGroceryOrderEndpoint, sumItemPrices } from '@brf/contract/groceries';
+import {
+  groceryModeSchema,
+  listCartProductsEndpoint,
+  listGroceryWindowsEndpoint,
+  type GroceryWindow,
+  type ProductFields,
+  type Store,
+} from '@brf/contract/groceries-store';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { refetchChanges, useEndpointQuery } from '../../api/queries.ts';
+import { useRecordId } from '../../api/use-record-id.ts';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useDiscardGuard } from '../../ui/form/use-discard-guard.ts';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { QueryView } from '../../ui/query-view.tsx';
+import { ScreenLoader, ScrollScreen } from '../../ui/scroll-screen.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { Caption } from '../../ui/text.tsx';
+import { CartLines } from './cart-lines.tsx';
+import { StoreLoader } from './store-loader.tsx';
+import { TotalsCard } from './totals-card.tsx';
+import { useCart } from './use-cart.ts';
+import { WindowPicker } from './window-picker.tsx';
+
+const formSchema = createGroceryOrderEndpoint.input.pick({ note: true });
+
+function Checkout({ store, products }: { store: Store; products: ProductFields[] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { supplierId, windowRules } = store;
+  const cart = useCart(supplierId);
+  const [id] = useRecordId();
+  const [mode, setMode] = useState(windowRules[0]?.mode ?? 'delivery');
+  const [selectedStart, setSelectedStart] = useState<string>();
+  const windowsQuery = useEndpointQuery(listGroceryWindowsEndpoint, { supplierId, mode });
+  const createOrder = useEndpointMutation(createGroceryOrderEndpoint);
+  const form = useZodForm(formSchema, { note: '' });
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  useDiscardGuard(isDirty && !isSubmitting && !isSubmitSuccessful);
+
+  const lines = cart.items.map((item) => ({
+    item,
+    product: products.find(({ sku }) => sku === item.sku),
+  }));
+  const items = lines.flatMap(({ item, product }) =>
+    product ? { ...item, priceOre: product.priceOre } : [],
+  );
+  const deliveryFeeOre = mode === 'delivery' ? store.deliveryFeeOre : 0;
+  const window = windowsQuery.data?.find(({ windowStart }) => windowStart === selectedStart);
+
+  async function submitOrder({ windowStart }: GroceryWindow, note: string): Promise<void> {
+    try {
+      await createOrder({ id, supplierId, items, mode, windowStart, deliveryFeeOre, note });
+    } catch (error) {
+      // A refusal means that a price, the fee or a window on screen is outdated.
+      await refetchChanges(queryClient, [{ topic: 'suppliers' }]);
+      throw error;
+    }
+    navigation.dispatch(StackActions.replace('GroceryOrder', { orderId: id }));
+    await cart.clearCart();
+  }
+
+  return (
+    <ScrollScreen
+      footer={
+        <>
+          {window === undefined && <Caption align="center">{t('groceries.chooseWindow')}</Caption>}
+          <Button
+            label={t('groceries.pay')}
+            onPress={form.handleSubmit(({ note }) => window && submitOrder(window, note))}
+            isDisabled={window === undefined || items.length === 0}
+            requiresConnection
+          />
+        </>
+      }
+    >
+      <CartLines supplierId={supplierId} lines={lines} />
+      <SegmentedControl
+        options={groceryModeSchema.options.map((value) => ({
+          value,
+          label: t(`groceries.modes.${value}`),
+        }))}
+        value={mode}
+        onChange={setMode}
+      />
+      <QueryView query={windowsQuery}>
+        {(windows) => <WindowPicker windows={windows} value={window} onChange={setSelectedStart} />}
+      </QueryView>
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('groceries.note')}
+        hint={t('groceries.sharingHint')}
+      />
+      <TotalsCard
+        totalOre={sumItemPrices(items) + deliveryFeeOre}
+        deliveryFeeOre={deliveryFeeOre}
+      />
+    </ScrollScreen>
+  );
+}
+
+function PricedCart({ store }: { store: Store }): ReactNode {
+  const { supplierId } = store;
+  const { items } = useCart(supplierId);
+  // The query keeps removed products, so that removing one does not reload the form.
+  const [skus, setSkus] = useState<string[]>([]);
+  if (items.some(({ sku }) => !skus.includes(sku))) {
+    setSkus(items.map(({ sku }) => sku));
+  }
+  const query = useEndpointQuery(listCartProductsEndpoint, { supplierId, skus: skus.join(',') });
+  return (
+    <ScreenLoader query={query}>
+      {(products) => <Checkout store={store} products={products} />}
+    </ScreenLoader>
+  );
+}
+
+function StoreCart({ store }: { store: Store }): ReactNode {
+  const { t } = useTranslation();
+  const { items, isLoaded } = useCart(store.supplierId);
+  if (items.length > 0) {
+    return <PricedCart store={store} />;
+  }
+  return (
+    <ScrollScreen>
+      {isLoaded && (
+        <EmptyState
+          icon={ShoppingBasket}
+          title={t('groceries.emptyCart')}
+          message={t('groceries.emptyCartHint')}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+export function CartScreen(): ReactNode {
+  return <StoreLoader>{(store) => <StoreCart store={store} />}</StoreLoader>;
+}

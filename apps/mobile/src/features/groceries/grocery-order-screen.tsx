@@ -1,0 +1,131 @@
+import { getInvoiceEndpoint } from '@brf/contract/billing';
+import {
+  cancelGroceryOrderEndpoint,
+  getGroceryOrderEndpoint,
+  isBeforePacking,
+  type GroceryOrder,
+} from '@brf/contract/groceries';
+import { getStoreEndpoint } from '@brf/contract/groceries-store';
+import { formatAmount } from '@brf/contract/money';
+import { useNavigation } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { Button } from '../../ui/button.tsx';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { QueryScreen } from '../../ui/scroll-screen.tsx';
+import { Section } from '../../ui/section.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+import { PayButton } from '../billing/pay-button.tsx';
+import { OrderProgress } from './order-progress.tsx';
+import { OrderSummary } from './order-summary.tsx';
+import { TotalsCard } from './totals-card.tsx';
+import { useCart } from './use-cart.ts';
+
+function PayOrderButton({ invoiceId }: { invoiceId: string }): ReactNode {
+  const { data: invoice } = useEndpointQuery(getInvoiceEndpoint, { invoiceId });
+  return invoice?.status === 'open' && <PayButton invoice={invoice} />;
+}
+
+/** Renders nothing if the association has changed store since the order. */
+function OrderAgainButton({ order }: { order: GroceryOrder }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data } = useEndpointQuery(getStoreEndpoint, {});
+  const { isLoaded, putItems } = useCart(order.supplierId);
+
+  async function fillCart(): Promise<void> {
+    await putItems(order.items);
+    navigation.navigate('GroceryCart');
+  }
+
+  return (
+    data?.store?.supplierId === order.supplierId && (
+      <Button
+        variant="secondary"
+        icon={Repeat}
+        label={t('groceries.orderAgain')}
+        onPress={fillCart}
+        isDisabled={!isLoaded}
+      />
+    )
+  );
+}
+
+function ItemRow({ item }: { item: GroceryOrder['items'][number] }): ReactNode {
+  const { t } = useTranslation();
+  const { name, quantity, missingQuantity, priceOre } = item;
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinDetails(
+        `${quantity} × ${formatAmount(priceOre)}`,
+        missingQuantity > 0 && t('groceries.missing', { quantity: missingQuantity }),
+      )}
+      trailing={<Text>{formatAmount(quantity * priceOre)}</Text>}
+    />
+  );
+}
+
+export function GroceryOrderScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { confirmAction } = useFeedback();
+  const { orderId } = useRouteParams<'GroceryOrder'>();
+  const query = useEndpointQuery(getGroceryOrderEndpoint, { orderId });
+  const cancelOrder = useEndpointMutation(cancelGroceryOrderEndpoint);
+
+  async function confirmCancellation(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('groceries.cancelQuestion'),
+      message: t('groceries.cancelHint'),
+      confirmLabel: t('groceries.cancel'),
+    });
+    if (isConfirmed) {
+      await cancelOrder({ orderId });
+    }
+  }
+
+  return (
+    <QueryScreen
+      query={query}
+      renderFooter={(order) =>
+        order.status === 'unpaid' ? (
+          <PayOrderButton invoiceId={order.invoiceId} />
+        ) : (
+          <OrderAgainButton order={order} />
+        )
+      }
+    >
+      {(order) => (
+        <>
+          <ListGroup>
+            <OrderSummary order={order} />
+            {order.note !== '' && <ListRow title={t('groceries.note')} subtitle={order.note} />}
+          </ListGroup>
+          <OrderProgress order={order} />
+          <Section title={order.storeName}>
+            <ListGroup>
+              {order.items.map((item) => (
+                <ItemRow key={item.sku} item={item} />
+              ))}
+            </ListGroup>
+          </Section>
+          <TotalsCard {...order} />
+          {isBeforePacking(order.status) && (
+            <Button
+              variant="danger"
+              label={t('groceries.cancel')}
+              onPress={confirmCancellation}
+              requiresConnection
+            />
+          )}
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { GroceryOrderSummary } from '@brf/contract/groceries';
+import { formatAmount } from '@brf/contract/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/join-details.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import type { Tone } from '../../ui/theme.ts';
+
+const statusTones: Partial<Record<GroceryOrderSummary['status'], Tone>> = {
+  unpaid: 'warning',
+  completed: 'neutral',
+  cancelled: 'neutral',
+};
+
+export function OrderSummary({
+  order,
+  onPress,
+}: {
+  order: GroceryOrderSummary;
+  onPress?: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { getLocalDate, formatDay, formatTime } = useFormatters();
+  const { windowStart, windowEnd, mode, totalOre, status } = order;
+  const details = joinDetails(t(`groceries.modes.${mode}`), formatAmount(totalOre));
+  return (
+    <ListRow
+      title={formatDay(getLocalDate(windowStart))}
+      subtitle={`${formatTime(windowStart)}–${formatTime(windowEnd)}\n${details}`}
+      trailing={<Badge label={t(`groceries.statuses.${status}`)} tone={statusTones[status]} />}
+      onPress={onPress}
+    />
+  );
+}

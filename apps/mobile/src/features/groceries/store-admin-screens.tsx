@@ -1,0 +1,71 @@
+import { importCatalogueEndpoint, type Store } from '@brf/contract/groceries-store';
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointUpload } from '../../api/mutations.ts';
+import { DetailRow } from '../../ui/detail-row.tsx';
+import { Card } from '../../ui/layout.tsx';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { ImportScreen } from '../spreadsheets/import-screen.tsx';
+import { SupplierOverview } from '../suppliers/supplier-screen.tsx';
+import { StoreLoader } from './store-loader.tsx';
+
+const COUNT_NAMES = ['createdCount', 'updatedCount', 'unchangedCount', 'removedCount'] as const;
+
+function StoreMenu({ productCount, windowRules }: Store): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListGroup>
+      <ListRow
+        icon={FileSpreadsheet}
+        title={t('groceries.admin.import')}
+        subtitle={t('groceries.admin.productCount', { productCount })}
+        onPress={() => navigation.navigate('ImportCatalogue')}
+      />
+      <ListRow
+        icon={Clock}
+        title={t('groceries.admin.settings')}
+        subtitle={windowRules.length === 0 ? t('groceries.admin.noWindowRules') : undefined}
+        onPress={() => navigation.navigate('StoreSettings')}
+      />
+    </ListGroup>
+  );
+}
+
+export function GroceryStoreScreen(): ReactNode {
+  return (
+    <StoreLoader>
+      {(store) => (
+        <SupplierOverview supplierId={store.supplierId}>
+          {({ isShared }) => !isShared && <StoreMenu {...store} />}
+        </SupplierOverview>
+      )}
+    </StoreLoader>
+  );
+}
+
+export function ImportCatalogueScreen(): ReactNode {
+  const { t } = useTranslation();
+  const importCatalogue = useEndpointUpload(importCatalogueEndpoint);
+  return (
+    <ImportScreen
+      title={t('spreadsheets.chooseSpreadsheet')}
+      instructions={t('groceries.admin.importHint')}
+      importFile={(file, mode) => importCatalogue({ mode }, file)}
+      renderPreview={(changes) => (
+        <Card>
+          {COUNT_NAMES.map((name) => (
+            <DetailRow
+              key={name}
+              label={t(`groceries.admin.${name}`)}
+              value={String(changes[name])}
+            />
+          ))}
+        </Card>
+      )}
+    />
+  );
+}

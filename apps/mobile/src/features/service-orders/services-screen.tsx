@@ -1,0 +1,95 @@
+import { listServiceSuppliersEndpoint } from '@brf/contract/service-orders';
+import {
+  serviceCategorySchema,
+  type ServiceCategory,
+  type Supplier,
+} from '@brf/contract/suppliers';
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePagedQuery } from '../../api/queries.ts';
+import { useIsAdmin } from '../../api/session-context.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
+import { Menu } from '../../navigation/menu.tsx';
+import { FilterChips } from '../../ui/chips.tsx';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { PagedList } from '../../ui/paged-list.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { categoryIcons } from '../suppliers/category-icons.ts';
+import { ServiceRow } from '../suppliers/service-row.tsx';
+
+function SupplierCard({ supplier }: { supplier: Supplier }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: supplierId, name, category, description, services } = supplier;
+  return (
+    <ListGroup>
+      <ListRow
+        icon={categoryIcons[category]}
+        title={name}
+        subtitle={joinDetails(t(`suppliers.categories.${category}`), description)}
+      />
+      {services.map((service) => (
+        <ServiceRow
+          key={service.id}
+          service={service}
+          onPress={() =>
+            navigation.navigate('NewServiceOrder', { supplierId, serviceId: service.id })
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+export function ServicesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
+  const [category, setCategory] = useState<ServiceCategory>();
+  const query = usePagedQuery(listServiceSuppliersEndpoint, { category });
+  const categoryOptions = serviceCategorySchema.options.map((value) => ({
+    value,
+    label: t(`suppliers.categories.${value}`),
+  }));
+  const addAction = {
+    label: t('suppliers.add'),
+    onPress: () => navigation.navigate('NewSupplier', { category: 'cleaning' }),
+  };
+  return (
+    <Screen>
+      <PagedList
+        query={query}
+        layout="cards"
+        header={
+          <>
+            <Menu
+              items={[
+                {
+                  screen: 'ServiceOrders',
+                  titleKey: 'serviceOrders.myOrders',
+                  icon: ClipboardList,
+                },
+              ]}
+            />
+            <FilterChips
+              options={[{ value: undefined, label: t('common.all') }, ...categoryOptions]}
+              value={category}
+              onChange={setCategory}
+            />
+          </>
+        }
+        renderItem={(supplier) => <SupplierCard supplier={supplier} />}
+        isFiltered={category !== undefined}
+        empty={{
+          icon: Sparkles,
+          title: t('suppliers.noSuppliers'),
+          message: t('serviceOrders.noSuppliersHint'),
+          action: isAdmin ? addAction : undefined,
+        }}
+      />
+    </Screen>
+  );
+}

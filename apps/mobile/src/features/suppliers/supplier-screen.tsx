@@ -1,0 +1,126 @@
+import {
+  getSupplierEndpoint,
+  removeSupplierEndpoint,
+  sendSupplierOnboardingEndpoint,
+  type Supplier,
+} from '@brf/contract/suppliers';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { Button } from '../../ui/button.tsx';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { QueryScreen } from '../../ui/scroll-screen.tsx';
+import { Section } from '../../ui/section.tsx';
+import { Caption } from '../../ui/text.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+import { categoryIcons } from './category-icons.ts';
+import { ServiceRow } from './service-row.tsx';
+
+interface SupplierOverviewProps {
+  supplierId: string;
+  /** Renders what the supplier sells. */
+  children: (supplier: Supplier) => ReactNode;
+}
+
+/** The admin's screen for one supplier or store. */
+export function SupplierOverview({ supplierId, children }: SupplierOverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirmAction, showSuccess } = useFeedback();
+  const query = useEndpointQuery(getSupplierEndpoint, { supplierId });
+  const sendOnboarding = useEndpointMutation(sendSupplierOnboardingEndpoint);
+  const removeSupplier = useEndpointMutation(removeSupplierEndpoint);
+
+  async function resendOnboarding(): Promise<void> {
+    await sendOnboarding({ supplierId });
+    showSuccess(t('suppliers.onboardingSent'));
+  }
+
+  async function confirmRemoval({ name }: Supplier): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('suppliers.removeQuestion', { name }),
+      message: t('suppliers.removeHint'),
+      confirmLabel: t('suppliers.remove'),
+    });
+    if (isConfirmed) {
+      await removeSupplier({ supplierId });
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <QueryScreen query={query}>
+      {(supplier) => (
+        <>
+          <ListGroup>
+            <ListRow
+              icon={categoryIcons[supplier.category]}
+              title={supplier.name}
+              subtitle={supplier.email}
+            />
+            <ListRow
+              title={t('suppliers.orderChannel')}
+              subtitle={t(supplier.hasWebhook ? 'suppliers.byWebhook' : 'suppliers.byEmail')}
+            />
+            {!supplier.isShared && (
+              <ListRow
+                title={t('suppliers.edit')}
+                onPress={() => navigation.navigate('EditSupplier', { supplierId })}
+              />
+            )}
+          </ListGroup>
+          {!supplier.isOnboarded && (
+            <Notice
+              tone="warning"
+              message={t('suppliers.onboardingHint')}
+              action={{ label: t('suppliers.resendOnboarding'), onPress: resendOnboarding }}
+            />
+          )}
+          {supplier.isShared && <Notice message={t('suppliers.sharedHint')} />}
+          {children(supplier)}
+          <Button
+            variant="danger"
+            label={t('suppliers.remove')}
+            onPress={() => confirmRemoval(supplier)}
+            requiresConnection
+          />
+        </>
+      )}
+    </QueryScreen>
+  );
+}
+
+function PriceList({ id: supplierId, services, isShared }: Supplier): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openForm = (serviceId?: string): void =>
+    navigation.navigate('EditService', { supplierId, serviceId });
+  const addAction = { label: t('suppliers.addService'), onPress: () => openForm() };
+  return (
+    <Section title={t('suppliers.priceList')} action={isShared ? undefined : addAction}>
+      {services.length === 0 && <Caption>{t('suppliers.noServices')}</Caption>}
+      <ListGroup>
+        {services.map((service) => (
+          <ServiceRow
+            key={service.id}
+            service={service}
+            onPress={isShared ? undefined : () => openForm(service.id)}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+export function SupplierScreen(): ReactNode {
+  const { supplierId } = useRouteParams<'Supplier'>();
+  return (
+    <SupplierOverview supplierId={supplierId}>
+      {(supplier) => <PriceList {...supplier} />}
+    </SupplierOverview>
+  );
+}

@@ -1,0 +1,84 @@
+import { addDays } from '@brf/contract/dates';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Icon } from '../icon.tsx';
+import { Row } from '../layout.tsx';
+import { Text } from '../text.tsx';
+import { radii, spacing, useColours } from '../theme.ts';
+import { Touchable } from '../touchable.tsx';
+import { FieldFrame, type FieldProps } from './field.tsx';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const ANY_SUNDAY = '2023-12-31';
+
+interface WeekdayCheckboxProps {
+  weekday: number;
+  isChecked: boolean;
+  onPress: () => void;
+}
+
+function WeekdayCheckbox({ weekday, isChecked, onPress }: WeekdayCheckboxProps): ReactNode {
+  const colours = useColours();
+  const { formatDateWith } = useFormatters();
+  const date = addDays(ANY_SUNDAY, weekday);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      aria-label={formatDateWith(date, { weekday: 'long' })}
+      onPress={onPress}
+      style={[
+        styles.checkbox,
+        { backgroundColor: colours[isChecked ? 'primary' : 'surfaceMuted'] },
+      ]}
+    >
+      {isChecked && <Icon icon={Check} colour="onPrimary" size={16} />}
+      <Text variant="captionLabel" colour={isChecked ? 'onPrimary' : 'text'}>
+        {formatDateWith(date, { weekday: 'short' })}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Edits a list of ISO 8601 weekdays, where Monday is 1. */
+export function WeekdaysField<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: FieldProps<Input, Output, number[]>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const weekdays: number[] = field.value;
+
+  function toggleWeekday(weekday: number): void {
+    const otherWeekdays = weekdays.filter((other) => other !== weekday);
+    field.onChange(weekdays.includes(weekday) ? otherWeekdays : [...weekdays, weekday]);
+  }
+
+  return (
+    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+      <Row canWrap gap="xs">
+        {WEEKDAYS.map((weekday) => (
+          <WeekdayCheckbox
+            key={weekday}
+            weekday={weekday}
+            isChecked={weekdays.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+          />
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
+});
