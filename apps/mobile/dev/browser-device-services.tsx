@@ -26,6 +26,8 @@ export const browserDeviceServices: DeviceServices = {
   pickers: browserPickers,
   push: browserPush,
   deviceAuthentication: browserDeviceAuthentication,
+  monitoring: { reportError: console.error },
+  release: { appVersion: '1.0.0' },
   links: {
     // React Navigation reads the browser's address bar by itself.
     subscribeToUrls: () => () => {},

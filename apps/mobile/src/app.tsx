@@ -8,6 +8,8 @@ import { Toaster } from 'sonner-native';
 import { DeviceServicesContext, type DeviceServices } from './device/device-services.ts';
 import { createI18n, selectLanguage } from './i18n/create-i18n.ts';
 import { SignInGate } from './navigation/sign-in-gate.tsx';
+import { UpdateGate } from './navigation/update-gate.tsx';
+import { ErrorBoundary } from './ui/error-boundary.tsx';
 import { useColours } from './ui/theme.ts';
 
 interface AppProps {
@@ -26,7 +28,11 @@ export function App({ serverUrl, deviceServices }: AppProps): ReactNode {
         <KeyboardProvider>
           <DeviceServicesContext value={deviceServices}>
             <I18nextProvider i18n={i18n}>
-              <SignInGate serverUrl={serverUrl} />
+              <ErrorBoundary onError={deviceServices.monitoring.reportError}>
+                <UpdateGate>
+                  <SignInGate serverUrl={serverUrl} />
+                </UpdateGate>
+              </ErrorBoundary>
               <Toaster />
               <StatusBar />
             </I18nextProvider>

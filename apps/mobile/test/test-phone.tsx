@@ -6,6 +6,7 @@ import { App } from '../src/app.tsx';
 import type { DeviceServices } from '../src/device/device-services.ts';
 import { FakeDeviceAuthentication } from './device/device-authentication.ts';
 import { FakeFiles, FakePickers } from './device/files.ts';
+import { FakeMonitoring } from './device/monitoring.ts';
 import { FakePush } from './device/push.ts';
 import { FakeStorage } from './device/storage.ts';
 import { FakeLinks, FakeSystem } from './device/system.ts';
@@ -24,6 +25,8 @@ export async function createTestPhone(user?: TestUser) {
     push: new FakePush(),
     deviceAuthentication: new FakeDeviceAuthentication(),
     system: new FakeSystem(),
+    monitoring: new FakeMonitoring(),
+    release: { appVersion: '1.0.0', storeUrl: 'https://store.example.com/min-brf' },
     DateTimePicker: ({ label, value, onChange }) => (
       <TextInput aria-label={label} value={value} onChangeText={onChange} />
     ),

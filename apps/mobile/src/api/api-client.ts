@@ -1,3 +1,4 @@
+import { APP_VERSION_HEADER } from '@brf/contract/app-version';
 import {
   encodeRequest,
   type BaseEndpoint,
@@ -22,6 +23,8 @@ interface ApiClientOptions {
   files: Files;
   onReachabilityChange: (isReachable: boolean) => void;
   onUnauthenticated: () => void;
+  /** Without it, the server accepts the requests of any app version. */
+  versionCheck?: { appVersion: string; onUpdateRequired: () => void };
 }
 
 async function readResponse(response: Response): Promise<TextResponse> {
@@ -34,7 +37,10 @@ export class ApiClient {
 
   constructor(options: ApiClientOptions) {
     this.#options = options;
-    this.#headers = options.token === null ? {} : { authorization: `Bearer ${options.token}` };
+    this.#headers = {
+      ...(options.token !== null && { authorization: `Bearer ${options.token}` }),
+      ...(options.versionCheck && { [APP_VERSION_HEADER]: options.versionCheck.appVersion }),
+    };
   }
 
   async callEndpoint<E extends JsonEndpoint>(
@@ -112,6 +118,9 @@ export class ApiClient {
     this.#options.onReachabilityChange(true);
     if (response.status === 401) {
       this.#options.onUnauthenticated();
+    }
+    if (response.status === 426) {
+      this.#options.versionCheck?.onUpdateRequired();
     }
     return response;
   }

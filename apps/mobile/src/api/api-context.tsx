@@ -12,6 +12,8 @@ interface Connection {
 
 const ConnectionContext = createContext<Connection | null>(null);
 const IsOfflineContext = createContext(false);
+/** The function to call when the server refuses the app's version. */
+export const UpdateRequiredContext = createContext<(() => void) | null>(null);
 
 interface ApiProviderProps {
   serverUrl: string;
@@ -27,7 +29,8 @@ export function ApiProvider({
   onUnauthenticated,
   children,
 }: ApiProviderProps): ReactNode {
-  const { files } = useDeviceServices();
+  const { files, release } = useDeviceServices();
+  const onUpdateRequired = useRequiredContext(UpdateRequiredContext, 'UpdateRequiredContext');
   const [isReachable, setIsReachable] = useState(true);
   const [connection] = useState<Connection>(() => ({
     apiClient: new ApiClient({
@@ -36,6 +39,7 @@ export function ApiProvider({
       files,
       onReachabilityChange: setIsReachable,
       onUnauthenticated,
+      versionCheck: { appVersion: release.appVersion, onUpdateRequired },
     }),
     socket: io(serverUrl, {
       transports: ['websocket'],

@@ -4,9 +4,11 @@ import type { DateTimePickerProps } from './date-time-picker.tsx';
 import type { DeviceAuthentication } from './device-authentication.ts';
 import type { Files } from './files.ts';
 import type { Links } from './links.ts';
+import type { Monitoring } from './monitoring.ts';
 import type { PdfViewerProps } from './pdf-viewer.tsx';
 import type { Pickers } from './pickers.ts';
 import type { Push } from './push.ts';
+import type { Release } from './release.ts';
 import type { KeyValueStorage, SecureStorage } from './storage.ts';
 import type { System } from './system.ts';
 
@@ -20,6 +22,8 @@ export interface DeviceServices {
   push: Push;
   deviceAuthentication: DeviceAuthentication;
   system: System;
+  monitoring: Monitoring;
+  release: Release;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PdfViewer: ComponentType<PdfViewerProps>;
 }
