@@ -3,11 +3,14 @@ import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import type { ConstructorOptions } from 'pg-boss';
 import { pino } from 'pino';
+import { loadEnvironment } from '../src/configuration.ts';
 import { createServer } from '../src/create-server.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { systemClock } from '../src/infrastructure/clock.ts';
 import { connectDatabase } from '../src/infrastructure/database/database.ts';
 import { migrateDatabase } from '../src/infrastructure/database/migrate.ts';
+import { registerHealthRoutes } from '../src/infrastructure/http/health-routes.ts';
+import { requireAppVersion } from '../src/infrastructure/http/require-app-version.ts';
 import { JobQueue } from '../src/infrastructure/jobs/job-queue.ts';
 import { createDiskFileStorage } from '../src/integrations/file-storage/disk-file-storage.ts';
 import { createHttpLockGateway } from '../src/integrations/lock-gateway/http-lock-gateway.ts';
@@ -19,7 +22,10 @@ import { FakePaymentProvider } from './fakes/fake-payment-provider.ts';
 import { FakePushSender } from './fakes/fake-push-sender.ts';
 import { FakeSupplier } from './fakes/fake-supplier.ts';
 
-export const DEVELOPMENT_SECRET_KEY = 'development-only-secret-key-0123456789';
+/** `SECRET_KEY` takes precedence, so that codes created with the CLI are valid on this server. */
+export const DEVELOPMENT_SECRET_KEY =
+  loadEnvironment().SECRET_KEY || 'development-only-secret-key-0123456789';
+const MIN_APP_VERSION = '1.0.0';
 
 export type Fakes = {
   pushSender: FakePushSender;
@@ -78,10 +84,13 @@ export async function createDevelopmentServer({
     databaseUrl,
     publicUrl,
     secretKey: DEVELOPMENT_SECRET_KEY,
+    trustedProxies: [],
     ...overrides,
   };
   await fakes.supplier.startServer();
   const app = await createServer(dependencies);
+  registerHealthRoutes(app, database);
+  requireAppVersion(app, MIN_APP_VERSION);
   // The browser preview has its own origin. Phones need no CORS.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
   fakes.paymentProvider.registerPages(app);

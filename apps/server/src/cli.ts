@@ -4,6 +4,7 @@ import { registerHouseholdsCommands } from './core/households/commands.ts';
 import { registerSuppliersCommands } from './core/suppliers/commands.ts';
 import { runCommand } from './infrastructure/cli/run-command.ts';
 import { exitWithError } from './infrastructure/exit-with-error.ts';
+import { registerJobsCommands } from './infrastructure/jobs/commands.ts';
 import { registerConsumptionCommands } from './modules/consumption/commands.ts';
 import { registerGroceriesCommands } from './modules/groceries/commands.ts';
 import { registerLocksCommands } from './modules/locks/commands.ts';
@@ -18,6 +19,7 @@ program
   .command('migrate')
   .description('apply pending database migrations')
   .action(() => runCommand(program, async ({ appliedMigrations }) => ({ appliedMigrations })));
+registerJobsCommands(program);
 registerAssociationsCommands(program);
 registerHouseholdsCommands(program);
 registerLocksCommands(program);

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { appVersionSchema } from '@brf/contract/app-version';
 import {
   DEFAULT_TAX_DEDUCTION_PERIODS,
   taxDeductionPeriodsSchema,
@@ -25,28 +26,68 @@ const jsonTextSchema = z.string().transform((text, context): unknown => {
   }
 });
 
+const proxyListSchema = z
+  .string()
+  .transform((text) => text.split(',').map((address) => address.trim()))
+  .pipe(
+    z.array(
+      z.union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+        'Expected an IP address or a CIDR range',
+      ),
+    ),
+  );
+
+/** A service is configured with all of its variables or with none. */
+const VARIABLE_GROUPS = [
+  ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET'],
+  ['LOCK_GATEWAY_URL', 'LOCK_GATEWAY_TOKEN'],
+];
+
+function checkVariableGroups(variables: Record<string, unknown>, context: z.RefinementCtx): void {
+  for (const names of VARIABLE_GROUPS) {
+    const setName = names.find((name) => variables[name] !== undefined);
+    const missingName = names.find((name) => variables[name] === undefined);
+    if (setName !== undefined && missingName !== undefined) {
+      context.addIssue({
+        code: 'custom',
+        path: [missingName],
+        message: `Required with ${setName}`,
+      });
+    }
+  }
+}
+
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
 });
 
-export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
-  SECRET_KEY: z.string().min(32),
-  FILE_DIRECTORY: z.string(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().optional(),
-  EXPO_ACCESS_TOKEN: z.string().optional(),
-  STRIPE_SECRET_KEY: z.string().optional(),
-  STRIPE_WEBHOOK_SECRET: z.string().optional(),
-  LOCK_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
-  LOCK_GATEWAY_TOKEN: z.string().optional(),
-  TAX_DEDUCTION_PERIODS: jsonTextSchema
-    .pipe(taxDeductionPeriodsSchema)
-    .default(DEFAULT_TAX_DEDUCTION_PERIODS),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
-});
+export const serverEnvironmentSchema = databaseEnvironmentSchema
+  .extend({
+    PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+    SECRET_KEY: z.string().min(32),
+    FILE_DIRECTORY: z.string(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().optional(),
+    EXPO_ACCESS_TOKEN: z.string().optional(),
+    STRIPE_SECRET_KEY: z.string().optional(),
+    STRIPE_WEBHOOK_SECRET: z.string().optional(),
+    LOCK_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+    LOCK_GATEWAY_TOKEN: z.string().optional(),
+    TAX_DEDUCTION_PERIODS: jsonTextSchema
+      .pipe(taxDeductionPeriodsSchema)
+      .default(DEFAULT_TAX_DEDUCTION_PERIODS),
+    SENTRY_DSN: z
+      .url({ protocol: /^https?$/ })
+      .regex(/\/\/\w+@.+\/\d+$/, 'Expected a Sentry DSN')
+      .optional(),
+    MIN_APP_VERSION: appVersionSchema.optional(),
+    TRUSTED_PROXIES: proxyListSchema.default([]),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+  })
+  .superRefine(checkVariableGroups, { when: () => true });
 
 /** Throws one error that names every missing or invalid variable. An empty variable counts as missing. */
 export function parseEnvironment<Schema extends z.ZodType>(

@@ -30,6 +30,8 @@ export interface Dependencies {
   publicUrl: string;
   /** The HMAC key for codes and other short secrets. */
   secretKey: string;
+  /** The addresses and CIDR ranges whose `X-Forwarded-For` header is trusted. */
+  trustedProxies: string[];
 }
 
 /** The subset that the CLI can create from `DATABASE_URL` alone. */

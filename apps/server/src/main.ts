@@ -1,22 +1,33 @@
 import closeWithGrace from 'close-with-grace';
-import { pino } from 'pino';
 import { loadEnvironment, parseEnvironment, serverEnvironmentSchema } from './configuration.ts';
 import { createServer } from './create-server.ts';
 import { systemClock } from './infrastructure/clock.ts';
 import { connectDatabase } from './infrastructure/database/database.ts';
 import { migrateDatabase } from './infrastructure/database/migrate.ts';
 import { exitWithError } from './infrastructure/exit-with-error.ts';
+import { registerHealthRoutes } from './infrastructure/http/health-routes.ts';
+import { requireAppVersion } from './infrastructure/http/require-app-version.ts';
 import { JobQueue } from './infrastructure/jobs/job-queue.ts';
-import { createDiskFileStorage } from './integrations/file-storage/disk-file-storage.ts';
+import { createLogger } from './infrastructure/logger.ts';
+import {
+  createDiskFileStorage,
+  prepareFileDirectory,
+} from './integrations/file-storage/disk-file-storage.ts';
 import { createHttpLockGateway } from './integrations/lock-gateway/http-lock-gateway.ts';
 import { createSmtpMailer } from './integrations/mail/smtp-mailer.ts';
+import { createSentryMonitoring } from './integrations/monitoring/sentry-monitoring.ts';
 import { createStripePaymentProvider } from './integrations/payment-provider/stripe-payment-provider.ts';
 import { createExpoPushSender } from './integrations/push/expo-push-sender.ts';
 import { createHttpSupplierWebhook } from './integrations/supplier-webhook/http-supplier-webhook.ts';
 
+// Longer than the 30 seconds that the job queue waits for running jobs.
+const SHUTDOWN_TIMEOUT_MS = 45_000;
+
 async function main(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema, loadEnvironment());
-  const logger = pino({ level: environment.LOG_LEVEL });
+  const monitoring = environment.SENTRY_DSN ? createSentryMonitoring(environment.SENTRY_DSN) : null;
+  const logger = createLogger({ level: environment.LOG_LEVEL, monitoring });
+  await prepareFileDirectory(environment.FILE_DIRECTORY);
   const database = await connectDatabase(environment.DATABASE_URL, logger);
   await migrateDatabase(database);
 
@@ -42,12 +53,19 @@ async function main(): Promise<void> {
     databaseUrl: environment.DATABASE_URL,
     publicUrl: environment.PUBLIC_URL,
     secretKey: environment.SECRET_KEY,
+    trustedProxies: environment.TRUSTED_PROXIES,
   });
-  closeWithGrace({ logger }, async ({ err }) => {
+  registerHealthRoutes(server, database);
+  if (environment.MIN_APP_VERSION !== undefined) {
+    requireAppVersion(server, environment.MIN_APP_VERSION);
+  }
+
+  closeWithGrace({ logger, delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
     if (err !== undefined) {
       logger.error({ err }, 'Uncaught error');
     }
     await server.close();
+    await monitoring?.flushReports();
   });
   await server.listen({ host: environment.HOST, port: environment.PORT });
 }

@@ -15,6 +15,9 @@ export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const STATEMENT_TIMEOUT_MS = 30_000;
+// Releases the locks of a process that has stopped responding in a transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 /** Fails at once if PostgreSQL is unreachable. The pool itself connects on first use. */
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
@@ -28,6 +31,10 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types: typeParsers,
   });
   // An `error` event without a listener terminates the process. The pool emits it for idle

@@ -21,10 +21,15 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 
 /** Applies pending migrations in one transaction, under a lock, and returns their names. */
 export async function migrateDatabase(database: Database): Promise<string[]> {
-  const migrator = new Migrator({ db: database, provider: { getMigrations } });
-  const { error, results = [] } = await migrator.migrateToLatest();
-  if (error !== undefined) {
-    throw error;
-  }
-  return results.map((result) => result.migrationName);
+  return database.connection().execute(async (connection) => {
+    // A migration, or the wait for another process's migration, can exceed the statement timeout.
+    await sql`set statement_timeout = 0`.execute(connection);
+    const migrator = new Migrator({ db: connection, provider: { getMigrations } });
+    const { error, results = [] } = await migrator.migrateToLatest();
+    if (error !== undefined) {
+      throw error;
+    }
+    await sql`reset statement_timeout`.execute(connection);
+    return results.map((result) => result.migrationName);
+  });
 }

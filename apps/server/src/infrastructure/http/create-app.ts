@@ -8,9 +8,13 @@ import Fastify, {
   type FastifyBaseLogger,
   type FastifyError,
   type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
 } from 'fastify';
 
 const MAX_BODY_BYTES = 256 * 1024;
+// The time to receive a whole request. It allows a 20 MB upload on a slow mobile connection.
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
 function convertToApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) {
@@ -26,14 +30,37 @@ function convertToApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError('INTERNAL_ERROR');
 }
 
+function sendError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, code, message, details } = convertToApiError(error);
+  if (status >= 500) {
+    request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
+  }
+  reply
+    .code(status)
+    .header('x-request-id', request.id)
+    .type('application/json')
+    .send({ code, message, details });
+}
+
 /** Creates the Fastify instance with body parsers, response headers, logging and error handling. */
-export async function createApp(logger: FastifyBaseLogger): Promise<FastifyInstance> {
+export async function createApp(
+  logger: FastifyBaseLogger,
+  trustedProxies: string[] = [],
+): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: logger,
     // The default request log contains the URL, which can hold a link token.
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    // A malformed URL fails in the router, before the error handler applies.
+    frameworkErrors: sendError,
   });
   await app.register(helmet, {
     // Pages use relative URLs, and a development server on the LAN has no TLS.
@@ -60,12 +87,6 @@ export async function createApp(logger: FastifyBaseLogger): Promise<FastifyInsta
   app.setNotFoundHandler(() => {
     throw new ApiError('ROUTE_NOT_FOUND');
   });
-  app.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
-    const { status, code, message, details } = convertToApiError(error);
-    if (status >= 500) {
-      request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
-    }
-    return reply.code(status).type('application/json').send({ code, message, details });
-  });
+  app.setErrorHandler(sendError);
   return app;
 }

@@ -1,3 +1,4 @@
+import { redactSecrets } from '@brf/contract/redaction';
 import { fromKysely, PgBoss, type ConstructorOptions, type JobWithMetadata } from 'pg-boss';
 import type { Logger } from 'pino';
 import { z } from 'zod';
@@ -9,8 +10,21 @@ const QUEUE_OPTIONS = {
   retryDelay: 10,
   retryBackoff: true,
   retryDelayMax: 3600,
+  // Without a heartbeat, the job of a killed process would wait 15 minutes for its retry.
+  heartbeatSeconds: 20,
+  // The time that the operator has to retry a failed job.
+  deleteAfterSeconds: 30 * 24 * 3600,
   notify: true,
 };
+
+const jobErrorSchema = z.object({ message: z.string() }).catch({ message: 'Interrupted' });
+
+interface FailedJob {
+  id: string;
+  name: string;
+  failedAt: Date | null;
+  error: string;
+}
 
 /** The payload is stored in PostgreSQL, so it must hold no secret. */
 export interface Job<Payload extends object> {
@@ -103,6 +117,26 @@ export class JobQueue {
   async registerScheduledJob(job: ScheduledJob, handleJob: () => Promise<void>): Promise<void> {
     await this.registerJob(job, handleJob);
     await this.#boss.schedule(job.name, job.cron, {});
+  }
+
+  /** Returns up to 1,000 jobs per queue that have exhausted their retries, or only the one with `jobId`. */
+  async listFailedJobs(jobId?: string): Promise<FailedJob[]> {
+    const queues = await this.#boss.getQueues();
+    const jobsByQueue = await Promise.all(
+      queues.map(({ name }) =>
+        this.#boss.findJobs(name, { where: { id: jobId, state: 'failed' } }),
+      ),
+    );
+    return jobsByQueue.flat().map(({ id, name, completedOn, output }) => ({
+      id,
+      name,
+      failedAt: completedOn,
+      error: redactSecrets(jobErrorSchema.parse(output).message),
+    }));
+  }
+
+  async retryJob({ name, id }: FailedJob): Promise<void> {
+    await this.#boss.retry(name, id);
   }
 
   /** Resolves when no job is due. */

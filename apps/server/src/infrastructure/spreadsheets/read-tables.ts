@@ -4,6 +4,7 @@ import { assertFileSize } from '@brf/contract/uploads';
 import { unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/node';
+import { assertCsvSize, assertXlsxSize } from './cell-limits.ts';
 
 const MAX_UNCOMPRESSED_BYTES = 50 * 1024 * 1024;
 const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 0x03, 0x04]);
@@ -23,6 +24,7 @@ function normaliseCell(text: string): string {
 
 function readCsvTables(content: Buffer): Table[] {
   const text = new TextDecoder('utf-8', { fatal: true }).decode(content).replace(/\r\n?/g, '\n');
+  assertCsvSize(text, DELIMITERS);
   return DELIMITERS.map((delimiter) => {
     const { data, errors } = Papa.parse<string[]>(text, { delimiter, transform: normaliseCell });
     const malformedRowIndex = errors[0]?.row;
@@ -41,14 +43,15 @@ function readCsvTables(content: Buffer): Table[] {
 function decompressArchive(content: Buffer): Buffer {
   let uncompressedBytes = 0;
   const entries = unzipSync(content, {
-    filter({ originalSize }) {
-      uncompressedBytes += originalSize;
+    filter({ size, originalSize }) {
+      uncompressedBytes += Math.max(size, originalSize);
       if (uncompressedBytes > MAX_UNCOMPRESSED_BYTES) {
         throw new ApiError('SPREADSHEET_CONTENT_TOO_LARGE', { maxBytes: MAX_UNCOMPRESSED_BYTES });
       }
       return true;
     },
   });
+  assertXlsxSize(Object.values(entries));
   return Buffer.from(zipSync(entries, { level: 0 }));
 }
 

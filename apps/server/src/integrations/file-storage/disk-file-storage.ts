@@ -1,6 +1,25 @@
-import { mkdir, open, rm, stat, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, open, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { ApiError } from '@brf/contract/errors';
 import type { FileStorage } from './file-storage.ts';
+
+function isDiskFullError(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    'code' in error &&
+    (error.code === 'ENOSPC' || error.code === 'EDQUOT')
+  );
+}
+
+/** Creates the directory if it is missing, and throws unless it is writable. */
+export async function prepareFileDirectory(rootDirectory: string): Promise<void> {
+  try {
+    await mkdir(rootDirectory, { recursive: true });
+    await access(rootDirectory, constants.W_OK);
+  } catch (cause) {
+    throw new Error(`FILE_DIRECTORY is not a writable directory: ${rootDirectory}`, { cause });
+  }
+}
 
 export function createDiskFileStorage(rootDirectory: string): FileStorage {
   function getFilePath(key: string): string {
@@ -11,8 +30,12 @@ export function createDiskFileStorage(rootDirectory: string): FileStorage {
   return {
     async writeFile(key, content) {
       const filePath = getFilePath(key);
-      await mkdir(path.dirname(filePath), { recursive: true });
-      await writeFile(filePath, content, { mode: 0o600, flush: true });
+      try {
+        await mkdir(path.dirname(filePath), { recursive: true });
+        await writeFile(filePath, content, { mode: 0o600, flush: true });
+      } catch (cause) {
+        throw isDiskFullError(cause) ? new ApiError('STORAGE_FULL', {}, { cause }) : cause;
+      }
       const { size } = await stat(filePath);
       return { sizeBytes: size };
     },
