@@ -33,6 +33,7 @@ export const marketplaceErrors = {
 
 export const marketplaceAuditActions = [
   'listing_removed',
+  'listing_message_removed',
   'sale_dispute_refunded',
   'sale_dispute_paid_out',
 ] as const;

@@ -13,6 +13,7 @@ import { ActionMenu, type MenuAction } from '../../ui/action-menu.tsx';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Card, Column, Row } from '../../ui/layout.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
+import { useModerationActions } from '../moderation/use-moderation-actions.ts';
 
 function CommentMenu({ comment }: { comment: Comment }): ReactNode {
   const { t } = useTranslation();
@@ -21,8 +22,12 @@ function CommentMenu({ comment }: { comment: Comment }): ReactNode {
   const deleteComment = useEndpointMutation(deleteCommentEndpoint);
   const removeComment = useEndpointMutation(removeCommentEndpoint);
   const { id: commentId, body } = comment;
+  const moderationActions = useModerationActions(
+    { contentType: 'comment', contentId: commentId },
+    comment,
+  );
 
-  const actions: MenuAction[] = [];
+  const actions: MenuAction[] = [...moderationActions];
   if (comment.authorMembershipId === membership.id) {
     actions.push(
       {

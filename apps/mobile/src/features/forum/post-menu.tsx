@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useIsAdmin, useMembership } from '../../api/session-context.ts';
 import { ActionMenu, type MenuAction } from '../../ui/action-menu.tsx';
+import { useModerationActions } from '../moderation/use-moderation-actions.ts';
 
 export function PostMenu({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export function PostMenu({ post }: { post: Post }): ReactNode {
   const postId = post.id;
   const isOwner = isNews ? isAdmin : post.authorMembershipId === membership.id;
   const isPublished = post.status === 'published';
+  const moderationActions = useModerationActions({ contentType: 'post', contentId: postId }, post);
 
   async function deleteAndLeave(): Promise<void> {
     await deletePost({ postId });
@@ -46,6 +48,9 @@ export function PostMenu({ post }: { post: Post }): ReactNode {
       confirmation: t('forum.deletePostQuestion'),
       onPress: deleteAndLeave,
     });
+  }
+  if (!isNews && isPublished) {
+    actions.push(...moderationActions);
   }
   if (isAdmin && !isOwner && isPublished) {
     actions.push({

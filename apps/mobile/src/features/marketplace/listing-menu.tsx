@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useIsAdmin, useMembership } from '../../api/session-context.ts';
 import { ActionMenu, type MenuAction } from '../../ui/action-menu.tsx';
+import { useModerationActions } from '../moderation/use-moderation-actions.ts';
 
 export function ListingMenu({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
@@ -23,13 +24,17 @@ export function ListingMenu({ listing }: { listing: Listing }): ReactNode {
   const setClosed = useEndpointMutation(setListingClosedEndpoint);
   const removeListing = useEndpointMutation(removeListingEndpoint);
   const listingId = listing.id;
+  const moderationActions = useModerationActions(
+    { contentType: 'listing', contentId: listingId },
+    { authorMembershipId: listing.ownerMembershipId, authorName: listing.ownerName },
+  );
 
   async function removeAndLeave(): Promise<void> {
     await removeListing({ listingId });
     navigation.goBack();
   }
 
-  const actions: MenuAction[] = [];
+  const actions: MenuAction[] = [...moderationActions];
   if (isOwner && isListingEditable(listing)) {
     actions.push({
       label: t('common.edit'),

@@ -18,8 +18,9 @@ import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { ActionMenu } from '../../ui/action-menu.tsx';
 import { Avatar } from '../../ui/avatar.tsx';
-import { Card } from '../../ui/layout.tsx';
+import { Card, Row } from '../../ui/layout.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -27,6 +28,7 @@ import { ScreenLoader } from '../../ui/scroll-screen.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
 import { spacing, useColours } from '../../ui/theme.ts';
 import { ThreadScreen } from '../../ui/thread-screen.tsx';
+import { useModerationActions } from '../moderation/use-moderation-actions.ts';
 
 export function ListingThreadsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -70,19 +72,26 @@ function MessageBubble({ message, counterpartName }: MessageBubbleProps): ReactN
   const { formatDayAndTime } = useFormatters();
   const isOwn = useMembership().id === message.authorMembershipId;
   const authorName = isOwn ? t('marketplace.threads.you') : counterpartName;
+  const moderationActions = useModerationActions(
+    { contentType: 'message', contentId: message.id },
+    { authorMembershipId: message.authorMembershipId, authorName },
+  );
   return (
-    <Card
-      gap="xs"
-      style={{
-        maxWidth: '85%',
-        paddingVertical: spacing.md,
-        alignSelf: isOwn ? 'flex-end' : 'flex-start',
-        backgroundColor: isOwn ? colours.primaryMuted : colours.surface,
-      }}
-    >
-      <Text selectable>{message.body}</Text>
-      <Caption>{joinDetails(authorName, formatDayAndTime(message.createdAt))}</Caption>
-    </Card>
+    <Row style={{ justifyContent: isOwn ? 'flex-end' : 'flex-start' }}>
+      <Card
+        gap="xs"
+        style={{
+          flexShrink: 1,
+          maxWidth: '85%',
+          paddingVertical: spacing.md,
+          backgroundColor: isOwn ? colours.primaryMuted : colours.surface,
+        }}
+      >
+        <Text selectable>{message.body}</Text>
+        <Caption>{joinDetails(authorName, formatDayAndTime(message.createdAt))}</Caption>
+      </Card>
+      <ActionMenu title={t('moderation.messageOptions')} actions={moderationActions} />
+    </Row>
   );
 }
 

@@ -117,6 +117,7 @@ const en = {
   ...saleTranslations.en,
   auditActions: {
     listing_removed: 'Removed a listing',
+    listing_message_removed: 'Removed a private message',
     sale_dispute_refunded: 'Refunded the buyer after a reported problem',
     sale_dispute_paid_out: 'Paid out the seller after a reported problem',
   },
@@ -253,6 +254,7 @@ const sv: typeof en = {
   ...saleTranslations.sv,
   auditActions: {
     listing_removed: 'Tog bort en annons',
+    listing_message_removed: 'Tog bort ett privat meddelande',
     sale_dispute_refunded: 'Betalade tillbaka till köparen efter ett anmält problem',
     sale_dispute_paid_out: 'Betalade ut till säljaren efter ett anmält problem',
   },

@@ -1,5 +1,15 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Flag from 'lucide-react-native/icons/flag';
+import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { MenuItem } from '../../navigation/screen-definition.ts';
 
-export const moderationAdminItems: MenuItem[] = [];
+export const moderationAdminItems: MenuItem[] = [
+  { screen: 'ContentReports', titleKey: 'moderation.queue.title', icon: Flag },
+  { screen: 'Suspensions', titleKey: 'moderation.suspensions.title', icon: MessageSquareOff },
+  { screen: 'AuditLog', titleKey: 'moderation.auditLog.title', icon: ScrollText },
+];
 
-export const moderationSettingsItems: MenuItem[] = [];
+export const moderationSettingsItems: MenuItem[] = [
+  { screen: 'UserBlocks', titleKey: 'moderation.blocks.title', icon: Ban },
+];

@@ -8,7 +8,12 @@ import type {
 import type { Page } from '@brf/contract/pagination';
 import type { SelectQueryBuilder } from 'kysely';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
+import { assertPostingAllowed } from '../../core/accounts/posting-suspension.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
+import {
+  isNotBlockedBy,
+  selectBlockerMembershipIds,
+} from '../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
@@ -41,18 +46,25 @@ function selectComments(
     .where('associationId', '=', actor.associationId);
 }
 
+export function getComment(
+  database: Database,
+  actor: MemberActor,
+  commentId: string,
+): Promise<CommentRow> {
+  return selectComments(database, actor)
+    .where('id', '=', commentId)
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { commentId }));
+}
+
 /** Every change to a thread locks its post first. That keeps the comment count exact and avoids deadlocks. */
 async function getCommentForUpdate(
   transaction: Transaction,
   actor: MemberActor,
   commentId: string,
 ): Promise<CommentRow> {
-  const query = selectComments(transaction, actor).where('id', '=', commentId);
-  const { postId } = await query.executeTakeFirstOrThrow(
-    () => new ApiError('NOT_FOUND', { commentId }),
-  );
+  const { postId } = await getComment(transaction, actor, commentId);
   await getPostForUpdate(transaction, actor, postId);
-  return query.executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { commentId }));
+  return getComment(transaction, actor, commentId);
 }
 
 async function getOwnCommentForUpdate(
@@ -93,7 +105,10 @@ export async function listComments(
   { postId, cursor }: ParsedInput<typeof listCommentsEndpoint>,
 ): Promise<Page<CommentRow>> {
   await getPost(database, actor, postId);
-  return fetchPage(selectComments(database, actor).where('postId', '=', postId), {
+  const query = selectComments(database, actor)
+    .where('postId', '=', postId)
+    .where(isNotBlockedBy(actor.userId, 'comments.authorMembershipId'));
+  return fetchPage(query, {
     orderBy: ['createdAt', 'id'],
     direction: 'desc',
     cursor,
@@ -107,6 +122,7 @@ export async function createComment(
   input: ParsedInput<typeof createCommentEndpoint>,
 ): Promise<CommentRow> {
   const { database, clock } = dependencies;
+  assertPostingAllowed(actor);
   return database.transaction().execute(async (transaction) => {
     assertPublished(await getPostForUpdate(transaction, actor, input.postId));
 
@@ -119,7 +135,10 @@ export async function createComment(
         createdAt: clock.now(),
       })
       .onConflict((conflict) => conflict.doNothing())
-      .returning(selectPostingUsage('comments').as('usage'))
+      .returning([
+        selectPostingUsage('comments').as('usage'),
+        selectBlockerMembershipIds(actor.userId).as('blockerIds'),
+      ])
       .executeTakeFirst();
     const comment = await selectComments(transaction, actor)
       .where('id', '=', input.id)
@@ -128,7 +147,7 @@ export async function createComment(
     if (insertedComment !== undefined) {
       assertWithinPostingLimits(insertedComment.usage);
       await updateCommentCount(transaction, actor, input.postId);
-      await notifyOfReply(transaction, dependencies, actor, comment);
+      await notifyOfReply(transaction, dependencies, actor, comment, insertedComment.blockerIds);
     }
     return comment;
   });
@@ -139,6 +158,7 @@ export async function updateComment(
   actor: MemberActor,
   { commentId, body }: ParsedInput<typeof updateCommentEndpoint>,
 ): Promise<void> {
+  assertPostingAllowed(actor);
   await database.transaction().execute(async (transaction) => {
     const comment = await getOwnCommentForUpdate(transaction, actor, commentId);
     assertPublished(comment);

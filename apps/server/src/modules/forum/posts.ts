@@ -1,7 +1,9 @@
 import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
 import type { createPostEndpoint, updatePostEndpoint } from '@brf/contract/forum';
+import { assertPostingAllowed } from '../../core/accounts/posting-suspension.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
+import { selectBlockerMembershipIds } from '../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { ContentStatus } from '../../infrastructure/database/schema.generated.ts';
@@ -56,6 +58,7 @@ export async function createPost(
   { photoIds, ...fields }: ParsedInput<typeof createPostEndpoint>,
 ): Promise<PostResult> {
   const { database, clock } = dependencies;
+  assertPostingAllowed(actor);
   return database.transaction().execute(async (transaction) => {
     const insertedPost = await transaction
       .insertInto('posts')
@@ -66,7 +69,10 @@ export async function createPost(
         createdAt: clock.now(),
       })
       .onConflict((conflict) => conflict.doNothing())
-      .returning(selectPostingUsage('posts').as('usage'))
+      .returning([
+        selectPostingUsage('posts').as('usage'),
+        selectBlockerMembershipIds(actor.userId).as('blockerIds'),
+      ])
       .executeTakeFirst();
     if (insertedPost === undefined) {
       return getOwnPost(transaction, actor, fields.id);
@@ -75,7 +81,7 @@ export async function createPost(
 
     await addPostFiles(transaction, actor, fields.id, { photoIds });
     const post = await getOwnPost(transaction, actor, fields.id);
-    await notifyOfPost(transaction, dependencies, actor, post);
+    await notifyOfPost(transaction, dependencies, actor, post, insertedPost.blockerIds);
     await publishChange(transaction, { associationId: actor.associationId, topic: 'posts' });
     return post;
   });
@@ -86,6 +92,7 @@ export async function updatePost(
   actor: MemberActor,
   { postId, photoIds, ...fields }: ParsedInput<typeof updatePostEndpoint>,
 ): Promise<PostResult> {
+  assertPostingAllowed(actor);
   return database.transaction().execute(async (transaction) => {
     assertPublished(await getOwnPostForUpdate(transaction, actor, postId));
 

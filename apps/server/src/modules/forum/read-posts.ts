@@ -10,6 +10,7 @@ import type { Page } from '@brf/contract/pagination';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { openFile } from '../../core/files/files.ts';
+import { isNotBlockedBy } from '../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import {
@@ -34,6 +35,7 @@ type PostsQuery = SelectQueryBuilder<DB, 'posts', PostResult>;
 interface Reader {
   associationId: QueryValue<string>;
   membershipId: QueryValue<string>;
+  userId: QueryValue<string>;
 }
 
 const FEED_ORDER = { orderBy: ['isPinned', 'createdAt', 'id'], direction: 'desc' } as const;
@@ -68,6 +70,15 @@ function selectPosts(database: Database, actor: Reader): PostsQuery {
     .where('associationId', '=', actor.associationId);
 }
 
+/** A block never hides the board's news. */
+function isVisibleTo({ userId }: Reader): RawBuilder<boolean> {
+  return sql`(category = 'news' or ${isNotBlockedBy(userId, 'posts.authorMembershipId')})`;
+}
+
+function selectFeed(database: Database, actor: Reader): PostsQuery {
+  return selectPosts(database, actor).where(isVisibleTo(actor));
+}
+
 function applyFilter(query: PostsQuery, actor: Reader, filter: PostFilter): PostsQuery {
   switch (filter) {
     case 'all':
@@ -92,20 +103,22 @@ function getReaderParameters(getParameter: GetParameter<MemberActor>): Reader {
   return {
     associationId: getParameter('associationId'),
     membershipId: getParameter('membershipId'),
+    userId: getParameter('userId'),
   };
 }
 
 const feedQuery = precompileQuery((database, getParameter: GetParameter<MemberActor>) =>
-  selectFirstPage(selectPosts(database, getReaderParameters(getParameter)), FEED_ORDER),
+  selectFirstPage(selectFeed(database, getReaderParameters(getParameter)), FEED_ORDER),
 );
 
+// An admin can open a blocked neighbour's post, to review a report about it.
 const postQuery = precompileQuery(
-  (database, getParameter: GetParameter<MemberActor & { postId: string }>) =>
-    selectPosts(database, getReaderParameters(getParameter)).where(
-      'id',
-      '=',
-      getParameter('postId'),
-    ),
+  (database, getParameter: GetParameter<MemberActor & { postId: string }>) => {
+    const reader = getReaderParameters(getParameter);
+    return selectPosts(database, reader)
+      .where('id', '=', getParameter('postId'))
+      .where(sql<boolean>`(${getParameter('role')} = 'admin' or ${isVisibleTo(reader)})`);
+  },
 );
 
 export async function listPosts(
@@ -116,7 +129,7 @@ export async function listPosts(
   if (filter === 'all' && !search && cursor === undefined) {
     return createPage(await feedQuery.execute(database, actor));
   }
-  const query = applyFilter(selectPosts(database, actor), actor, filter).where((builder) =>
+  const query = applyFilter(selectFeed(database, actor), actor, filter).where((builder) =>
     matchSearch(builder, ['title', 'body'], search),
   );
   return fetchPage(query, { ...FEED_ORDER, cursor });

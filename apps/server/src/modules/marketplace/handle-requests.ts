@@ -1,6 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import { isRequestWithdrawable } from '@brf/contract/marketplace-requests';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
+import { hasBlockBetween } from '../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { changeListingStatus } from './listing-status.ts';
@@ -87,9 +88,11 @@ export async function withdrawListingRequest(
     if (request.status === 'approved') {
       await changeListingStatus(transaction, listing.id, { from: 'lent', to: 'active' });
     }
-    await sendNotifications(transaction, dependencies, [
-      createListingNotification(listing, 'requestWithdrawn', [request.ownerMembershipId]),
-    ]);
+    if (!(await hasBlockBetween(transaction, actor.userId, request.ownerMembershipId))) {
+      await sendNotifications(transaction, dependencies, [
+        createListingNotification(listing, 'requestWithdrawn', [request.ownerMembershipId]),
+      ]);
+    }
   });
 }
 

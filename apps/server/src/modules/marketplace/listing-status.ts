@@ -1,5 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import type { ListingType } from '@brf/contract/marketplace';
+import { hasBlockBetween } from '../../core/user-blocks/block-conditions.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { ListingStatus } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
@@ -54,6 +55,9 @@ export async function assertOnOffer(
     .executeTakeFirstOrThrow();
   if (owner.userId === actor.userId) {
     throw new ApiError('LISTING_OWNED_BY_CALLER', { listingId });
+  }
+  if (await hasBlockBetween(transaction, actor.userId, listing.ownerMembershipId)) {
+    throw new ApiError('LISTING_UNAVAILABLE', { listingId });
   }
   await selectListingsOnOffer(transaction, actor, now)
     .where('id', '=', listingId)

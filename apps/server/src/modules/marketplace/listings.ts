@@ -7,6 +7,7 @@ import {
   type setListingClosedEndpoint,
   type updateListingEndpoint,
 } from '@brf/contract/marketplace';
+import { assertPostingAllowed } from '../../core/accounts/posting-suspension.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -51,6 +52,7 @@ export async function createListing(
 ): Promise<ListingResult> {
   const { database, clock } = dependencies;
   const { associationId, membershipId } = actor;
+  assertPostingAllowed(actor);
   return database.transaction().execute(async (transaction) => {
     await assertValidTerms(transaction, dependencies, actor, terms);
 
@@ -81,6 +83,7 @@ export async function updateListing(
   actor: MemberActor,
   { listingId, photoIds, terms, ...fields }: ParsedInput<typeof updateListingEndpoint>,
 ): Promise<ListingResult> {
+  assertPostingAllowed(actor);
   return dependencies.database.transaction().execute(async (transaction) => {
     const listing = await getListingForUpdate(transaction, actor, listingId);
     assertOwner(actor, listing);
@@ -108,6 +111,9 @@ export async function setListingClosed(
   actor: MemberActor,
   { listingId, isClosed }: ParsedInput<typeof setListingClosedEndpoint>,
 ): Promise<void> {
+  if (!isClosed) {
+    assertPostingAllowed(actor);
+  }
   await dependencies.database.transaction().execute(async (transaction) => {
     const listing = await getListingForUpdate(transaction, actor, listingId);
     const { status } = listing;

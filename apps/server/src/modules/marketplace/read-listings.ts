@@ -11,6 +11,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { openFile } from '../../core/files/files.ts';
+import { isNotBlockedBy } from '../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
@@ -62,9 +63,9 @@ export function listListings(
   actor: MemberActor,
   { type, search, cursor }: ParsedInput<typeof listListingsEndpoint>,
 ): Promise<Page<ListingSummary>> {
-  const query = selectListingsOnOffer(database, actor, clock.now()).where((builder) =>
-    matchSearch(builder, ['title', 'description'], search),
-  );
+  const query = selectListingsOnOffer(database, actor, clock.now())
+    .where(isNotBlockedBy(actor.userId, 'listings.ownerMembershipId'))
+    .where((builder) => matchSearch(builder, ['title', 'description'], search));
   return fetchPage(type === undefined ? query : query.where('type', '=', type), {
     orderBy: ['createdAt', 'id'],
     direction: 'desc',

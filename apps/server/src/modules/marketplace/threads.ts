@@ -4,6 +4,7 @@ import type { openListingThreadEndpoint } from '@brf/contract/marketplace-thread
 import type { Page } from '@brf/contract/pagination';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
+import { isNotBlockedBy } from '../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
@@ -21,7 +22,7 @@ type ThreadRow = Selectable<DB['listingThreads']> & {
 /** Selects the threads in which the actor takes part. The admin role gives no further access. */
 function selectThreads(
   database: Database,
-  { membershipId }: MemberActor,
+  { membershipId, userId }: MemberActor,
 ): SelectQueryBuilder<DB, 'listingThreads', ThreadRow> {
   return database
     .selectFrom('listingThreads')
@@ -36,6 +37,7 @@ function selectThreads(
       sql<string | null>`(
         select left(body, ${EXCERPT_LENGTH}) from listing_messages
         where thread_id = listing_threads.id
+          and ${isNotBlockedBy(userId, 'listingMessages.authorMembershipId')}
         order by created_at desc, id desc
         limit 1
       )`.as('lastMessageExcerpt'),
@@ -60,7 +62,10 @@ export function listListingThreads(
   actor: MemberActor,
   cursor: string | undefined,
 ): Promise<Page<ThreadRow>> {
-  const query = selectThreads(database, actor).where('lastMessageAt', 'is not', null);
+  const query = selectThreads(database, actor)
+    .where('lastMessageAt', 'is not', null)
+    .where(isNotBlockedBy(actor.userId, 'listingThreads.ownerMembershipId'))
+    .where(isNotBlockedBy(actor.userId, 'listingThreads.neighbourMembershipId'));
   return fetchPage(query, { orderBy: ['lastMessageAt', 'id'], direction: 'desc', cursor });
 }
 

@@ -1,4 +1,51 @@
+import { listAuditEventsEndpoint } from '@brf/contract/audit-log';
+import {
+  listContentReportsEndpoint,
+  listPostingStatusesEndpoint,
+  reportContentEndpoint,
+  resolveContentReportEndpoint,
+  setPostingSuspendedEndpoint,
+} from '@brf/contract/moderation';
+import {
+  blockUserEndpoint,
+  listUserBlocksEndpoint,
+  unblockUserEndpoint,
+} from '@brf/contract/user-blocks';
+import { listAuditEvents } from '../../core/audit-log/list-audit-events.ts';
+import { blockUser, listUserBlocks, unblockUser } from '../../core/user-blocks/user-blocks.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
+import { reportContent } from './report-content.ts';
+import { listContentReports, resolveContentReport } from './report-queue.ts';
+import { listPostingStatuses, setPostingSuspended } from './suspensions.ts';
 
-export function registerModerationRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function registerModerationRoutes(router: Router, dependencies: Dependencies): void {
+  router.registerRoute(reportContentEndpoint, ({ actor, input }) =>
+    reportContent(dependencies, actor, input),
+  );
+  router.registerRoute(listContentReportsEndpoint, ({ actor, input }) =>
+    listContentReports(dependencies, actor, input.cursor),
+  );
+  router.registerRoute(resolveContentReportEndpoint, ({ actor, input }) =>
+    resolveContentReport(dependencies, actor, input),
+  );
+  router.registerRoute(listPostingStatusesEndpoint, ({ actor, input }) =>
+    listPostingStatuses(dependencies, actor, input),
+  );
+  router.registerRoute(setPostingSuspendedEndpoint, ({ actor, input }) =>
+    setPostingSuspended(dependencies, actor, input),
+  );
+  router.registerRoute(listAuditEventsEndpoint, ({ actor, input }) =>
+    listAuditEvents(dependencies, actor, input.cursor),
+  );
+
+  router.registerRoute(listUserBlocksEndpoint, ({ actor, input }) =>
+    listUserBlocks(dependencies, actor, input.cursor),
+  );
+  router.registerRoute(blockUserEndpoint, ({ actor, input }) =>
+    blockUser(dependencies, actor, input.membershipId),
+  );
+  router.registerRoute(unblockUserEndpoint, ({ actor, input }) =>
+    unblockUser(dependencies, actor, input.blockId),
+  );
+}

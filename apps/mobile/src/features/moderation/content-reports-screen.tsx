@@ -1,0 +1,139 @@
+import {
+  listContentReportsEndpoint,
+  resolveContentReportEndpoint,
+  setPostingSuspendedEndpoint,
+  type ContentReport,
+} from '@brf/contract/moderation';
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { usePagedQuery } from '../../api/queries.ts';
+import { useIsModuleEnabled } from '../../api/session-context.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { ActionMenu, type MenuAction } from '../../ui/action-menu.tsx';
+import { Avatar } from '../../ui/avatar.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Card, Column, Row } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { PagedList } from '../../ui/paged-list.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { TextButton } from '../../ui/text-button.tsx';
+import { Caption, Text } from '../../ui/text.tsx';
+import { useFeedback } from '../../ui/use-feedback.ts';
+
+function AuthorRow({ report }: { report: ContentReport }): ReactNode {
+  const { t } = useTranslation();
+  const setSuspended = useEndpointMutation(setPostingSuspendedEndpoint);
+  const { authorMembershipId: membershipId, authorName: name, isAuthorSuspended } = report;
+  const suspendAction: MenuAction = {
+    label: t('moderation.suspensions.suspend'),
+    icon: MessageSquareOff,
+    confirmation: t('moderation.suspensions.question', { name }),
+    onPress: () => setSuspended({ membershipId, isSuspended: true }),
+  };
+  return (
+    <Row gap="md">
+      <Avatar name={name} />
+      <Column isFlexible>
+        <Text variant="label">{name}</Text>
+        <Caption>
+          {joinDetails(
+            t(`moderation.contentTypes.${report.contentType}`),
+            isAuthorSuspended && t('moderation.suspensions.suspended'),
+          )}
+        </Caption>
+      </Column>
+      {!isAuthorSuspended && (
+        <ActionMenu title={t('moderation.queue.options', { name })} actions={[suspendAction]} />
+      )}
+    </Row>
+  );
+}
+
+/** A report holds only text, so the admin opens a post or a listing to see its photos. */
+function ContentLink({ report: { contentType, contentId } }: { report: ContentReport }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isForumEnabled = useIsModuleEnabled('forum');
+  const isMarketplaceEnabled = useIsModuleEnabled('marketplace');
+  if (contentType === 'post' && isForumEnabled) {
+    return (
+      <TextButton
+        label={t('moderation.queue.openPost')}
+        onPress={() => navigation.navigate('Post', { postId: contentId })}
+      />
+    );
+  }
+  if (contentType === 'listing' && isMarketplaceEnabled) {
+    return (
+      <TextButton
+        label={t('moderation.queue.openListing')}
+        onPress={() => navigation.navigate('Listing', { listingId: contentId })}
+      />
+    );
+  }
+  return null;
+}
+
+function ReportCard({ report }: { report: ContentReport }): ReactNode {
+  const { t } = useTranslation();
+  const { formatAge } = useFormatters();
+  const { confirmAction } = useFeedback();
+  const resolveReport = useEndpointMutation(resolveContentReportEndpoint);
+  const summary = joinDetails(
+    t(`moderation.reasons.${report.reason}`),
+    t('moderation.queue.reporter', { name: report.reporterName }),
+    formatAge(report.createdAt),
+  );
+
+  async function confirmDecision(decision: 'remove' | 'dismiss'): Promise<void> {
+    const title = t(`moderation.queue.${decision}Question`);
+    if (await confirmAction({ title, confirmLabel: t(`moderation.queue.${decision}`) })) {
+      await resolveReport({ reportId: report.id, decision });
+    }
+  }
+
+  return (
+    <Card>
+      <AuthorRow report={report} />
+      <Text selectable>{report.contentText}</Text>
+      <Notice tone="warning" icon={Flag} message={`${summary}\n${report.note}`.trim()} />
+      <ContentLink report={report} />
+      <Button
+        variant="secondary"
+        label={t('moderation.queue.dismiss')}
+        onPress={() => confirmDecision('dismiss')}
+        requiresConnection
+      />
+      <Button
+        variant="danger"
+        label={t('moderation.queue.remove')}
+        onPress={() => confirmDecision('remove')}
+        requiresConnection
+      />
+    </Card>
+  );
+}
+
+export function ContentReportsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = usePagedQuery(listContentReportsEndpoint, {});
+  return (
+    <Screen>
+      <PagedList
+        query={query}
+        layout="cards"
+        renderItem={(report) => <ReportCard report={report} />}
+        empty={{
+          icon: Flag,
+          title: t('moderation.queue.empty'),
+          message: t('moderation.queue.emptyHint'),
+        }}
+      />
+    </Screen>
+  );
+}
