@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
-export const roleSchema = z.enum(['resident', 'admin', 'caretaker']);
+/** `former_resident` is not stored. It follows from the end of a membership or of its household. */
+export const roleSchema = z.enum(['resident', 'admin', 'caretaker', 'former_resident']);
 export type Role = z.infer<typeof roleSchema>;
 
 /** Who may call an endpoint or open a screen. Every level except `public` requires a session. */
-export type Access = 'public' | 'user' | 'member' | 'resident' | 'household' | 'staff' | 'admin';
+export type Access =
+  'public' | 'user' | 'payer' | 'member' | 'resident' | 'household' | 'staff' | 'admin';
 
 interface AccessSubject {
   role: Role;
@@ -17,8 +19,10 @@ export function hasAccess(access: Access, membership: AccessSubject | null): boo
     case 'public':
     case 'user':
       return true;
+    case 'payer':
+      return membership !== null && membership.role !== 'caretaker';
     case 'member':
-      return membership !== null;
+      return membership !== null && membership.role !== 'former_resident';
     case 'resident':
       return membership?.role === 'resident' || membership?.role === 'admin';
     case 'household':

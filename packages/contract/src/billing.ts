@@ -93,7 +93,7 @@ export type HomeInvoices = z.infer<typeof homeInvoicesSchema>;
 export const listInvoicesEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/invoices',
-  access: 'resident',
+  access: 'payer',
   topics: ['billing'],
   input: z.object({ filter: z.enum(['open', 'history']), cursor: cursorSchema }),
   output: createPageSchema(invoiceSchema),
@@ -102,7 +102,7 @@ export const listInvoicesEndpoint = defineEndpoint({
 export const getInvoiceEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/invoices/:invoiceId',
-  access: 'resident',
+  access: 'payer',
   topics: ['billing', 'payees'],
   input: z.object({ invoiceId: idSchema }),
   output: invoiceSchema,
@@ -112,7 +112,7 @@ export const getInvoiceEndpoint = defineEndpoint({
 export const downloadInvoiceEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/invoices/:invoiceId/pdf',
-  access: 'resident',
+  access: 'payer',
   input: z.object({ invoiceId: idSchema }),
   output: 'file',
 });
@@ -120,7 +120,7 @@ export const downloadInvoiceEndpoint = defineEndpoint({
 export const startPaymentEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/invoices/:invoiceId/payment',
-  access: 'resident',
+  access: 'payer',
   topics: ['billing'],
   input: z.object({ invoiceId: idSchema }),
   /** The URL is null if the invoice is paid, or an earlier attempt is being processed. */
@@ -131,7 +131,7 @@ export const startPaymentEndpoint = defineEndpoint({
 export const confirmPaymentEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/invoices/:invoiceId/payment/confirm',
-  access: 'resident',
+  access: 'payer',
   topics: ['billing'],
   input: z.object({ invoiceId: idSchema }),
   output: invoiceSchema,

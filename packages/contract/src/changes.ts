@@ -11,7 +11,6 @@ import type { GymTopic } from './gym.ts';
 import type { LocksTopic } from './locks.ts';
 import type { MarketplaceTopic } from './marketplace.ts';
 import type { ModerationTopic } from './moderation.ts';
-import type { MoveOutTopic } from './move-out.ts';
 import type { NotificationsTopic } from './notifications.ts';
 import type { PersonalDataTopic } from './personal-data.ts';
 import type { ServiceOrdersTopic } from './service-orders.ts';
@@ -41,7 +40,6 @@ export type Topic =
   | SuppliersTopic
   | ServiceOrdersTopic
   | GroceriesTopic
-  | MoveOutTopic
   | PersonalDataTopic
   | ModerationTopic;
 

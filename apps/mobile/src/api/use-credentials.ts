@@ -12,7 +12,10 @@ export interface Credentials {
 interface CredentialsState {
   /** Undefined while loading, and null when signed out. */
   credentials: Credentials | null | undefined;
-  saveCredentials: (credentials: Credentials) => Promise<void>;
+  saveCredentials: (
+    credentials: Credentials,
+    options?: { erasesStoredData: boolean },
+  ) => Promise<void>;
   /** Also erases everything that the account has stored on the phone. */
   eraseCredentials: () => Promise<void>;
 }
@@ -37,9 +40,17 @@ export function useCredentials(): CredentialsState {
     loadCredentials(deviceServices).then(setCredentials, () => setCredentials(null));
   }, [deviceServices]);
 
+  async function eraseStoredData(): Promise<void> {
+    await files.eraseFiles();
+    await keyValueStorage.clear();
+  }
+
   return {
     credentials,
-    async saveCredentials(newCredentials) {
+    async saveCredentials(newCredentials, options) {
+      if (options?.erasesStoredData) {
+        await eraseStoredData();
+      }
       await secureStorage.setItem(TOKEN_KEY, newCredentials.token);
       await keyValueStorage.setItem(MEMBERSHIP_ID_KEY, newCredentials.membershipId ?? '');
       setCredentials(newCredentials);
@@ -47,8 +58,7 @@ export function useCredentials(): CredentialsState {
     async eraseCredentials() {
       setCredentials(null);
       await secureStorage.removeItem(TOKEN_KEY);
-      await keyValueStorage.clear();
-      await files.eraseFiles();
+      await eraseStoredData();
     },
   };
 }

@@ -1,4 +1,5 @@
-import { getSessionEndpoint } from '@brf/contract/accounts';
+import { hasAccess } from '@brf/contract/access';
+import { getSessionEndpoint, type Session } from '@brf/contract/accounts';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useIsOffline } from '../api/api-context.tsx';
 import { useLiveUpdates } from '../api/live-updates.ts';
@@ -21,7 +22,8 @@ interface SessionGateProps {
   membershipId: string | null;
   linkQueue: LinkQueue;
   tappedPush: TappedPush;
-  onMembershipChange: (membershipId: string | null) => void;
+  /** `hasLostAccess` is true if the previous membership has ended. */
+  onMembershipChange: (membershipId: string | null, hasLostAccess: boolean) => void;
   onSignOut: () => Promise<void>;
 }
 
@@ -48,6 +50,10 @@ function SessionScreens({
   );
 }
 
+function getActiveMembershipId({ membership }: Session): string | null {
+  return membership !== null && hasAccess('member', membership) ? membership.id : null;
+}
+
 /** Loads the session, then shows the remaining first-time step or the app's screens. */
 export function SessionGate({
   membershipId,
@@ -66,14 +72,17 @@ export function SessionGate({
   useLivePostUpdates();
 
   const currentMembershipId =
-    query.data === undefined ? membershipId : (query.data.membership?.id ?? null);
+    query.data === undefined ? membershipId : getActiveMembershipId(query.data);
   const hasMembershipChanged = currentMembershipId !== membershipId;
+  const hasLostAccess =
+    membershipId !== null &&
+    query.data?.memberships.some(({ id, isActive }) => id === membershipId && isActive) === false;
   const reportMembershipChange = useEffectEvent(onMembershipChange);
   useEffect(() => {
     if (hasMembershipChanged) {
-      reportMembershipChange(currentMembershipId);
+      reportMembershipChange(currentMembershipId, hasLostAccess);
     }
-  }, [hasMembershipChanged, currentMembershipId]);
+  }, [hasMembershipChanged, currentMembershipId, hasLostAccess]);
 
   if (hasMembershipChanged) {
     return null;

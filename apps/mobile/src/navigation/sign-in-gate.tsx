@@ -43,8 +43,11 @@ export function SignInGate({ serverUrl }: { serverUrl: string }): ReactNode {
             membershipId={credentials.membershipId}
             linkQueue={linkQueue}
             tappedPush={tappedPush}
-            onMembershipChange={(membershipId) =>
-              void saveCredentials({ ...credentials, membershipId })
+            onMembershipChange={(membershipId, hasLostAccess) =>
+              void saveCredentials(
+                { ...credentials, membershipId },
+                { erasesStoredData: hasLostAccess },
+              )
             }
             onSignOut={() => signOut(credentials.token)}
           />

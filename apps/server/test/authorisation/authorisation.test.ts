@@ -1,6 +1,7 @@
 import type { Access } from '@brf/contract/access';
 import type { Endpoint } from '@brf/contract/endpoint';
 import { moduleNameSchema } from '@brf/contract/modules';
+import { leaveHouseholdEndpoint } from '@brf/contract/move-out';
 import { describe, expect, test } from 'vitest';
 import { createTestApiClient } from '../api-client.ts';
 import { contractEndpoints } from '../contract-endpoints.ts';
@@ -37,7 +38,9 @@ const callers = {
   resident: await createTestResident(association),
   caretaker: await createTestResident(association),
   'admin without household': association.admin,
+  'former resident': await createTestResident(association),
 };
+await callers['former resident'].apiClient.callEndpoint(leaveHouseholdEndpoint, {});
 await server.dependencies.database
   .updateTable('memberships')
   .set({ role: 'caretaker', householdId: null })
@@ -47,11 +50,12 @@ await server.dependencies.database
 const forbiddenCallers: Record<Access, (keyof typeof callers)[]> = {
   public: [],
   user: [],
-  member: ['user without membership'],
-  resident: ['user without membership', 'caretaker'],
-  household: ['user without membership', 'caretaker', 'admin without household'],
-  staff: ['user without membership', 'resident'],
-  admin: ['user without membership', 'resident', 'caretaker'],
+  payer: ['user without membership', 'caretaker'],
+  member: ['user without membership', 'former resident'],
+  resident: ['user without membership', 'former resident', 'caretaker'],
+  household: ['user without membership', 'former resident', 'caretaker', 'admin without household'],
+  staff: ['user without membership', 'former resident', 'resident'],
+  admin: ['user without membership', 'former resident', 'resident', 'caretaker'],
 };
 
 async function getResultCode(

@@ -19,6 +19,7 @@ import { useFeedback } from '../../ui/use-feedback.ts';
 import { LeaderboardNameSwitch } from '../consumption/leaderboard-name-switch.tsx';
 import { contactsSettingsItems } from '../contacts/menu-items.ts';
 import { moderationSettingsItems } from '../moderation/menu-items.ts';
+import { FormerResidentSection } from '../move-out/former-resident-section.tsx';
 import { personalDataSettingsItems } from '../personal-data/menu-items.ts';
 
 const menuItems: MenuItem[] = [
@@ -65,6 +66,7 @@ export function MeScreen(): ReactNode {
           onPress={() => navigation.navigate('Profile')}
         />
       </ListGroup>
+      <FormerResidentSection />
       <Menu items={menuItems} />
       <Menu title={t('accounts.settings')} items={settingsItems} />
       <ListGroup>

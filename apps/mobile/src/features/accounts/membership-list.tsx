@@ -18,6 +18,7 @@ export function MembershipList(): ReactNode {
     <ListGroup>
       {session.memberships.map(
         ({ id, associationName, apartmentNumber, role, moveInDate, isActive }) => {
+          const isSelectable = isActive || role === 'former_resident';
           const isCurrent = id === session.membership?.id;
           return (
             <ListRow
@@ -26,13 +27,15 @@ export function MembershipList(): ReactNode {
               title={associationName}
               subtitle={joinDetails(
                 apartmentNumber && t('common.apartment', { apartmentNumber }),
-                !isActive && moveInDate
+                !isSelectable && moveInDate
                   ? t('accounts.accessFrom', { date: formatDate(moveInDate) })
                   : t(`associations.roles.${role}`),
               )}
               trailing={isCurrent ? <Badge label={t('accounts.currentMembership')} /> : undefined}
               onPress={
-                isActive && !isCurrent ? () => switchMembership({ membershipId: id }) : undefined
+                isSelectable && !isCurrent
+                  ? () => switchMembership({ membershipId: id })
+                  : undefined
               }
             />
           );

@@ -18,7 +18,7 @@ export const meTab: TabDefinition = {
   titleKey: 'accounts.me',
   icon: UserRound,
   path: 'me',
-  access: 'member',
+  access: 'user',
 };
 
 export const accountsScreens: ScreenDefinitions<AccountsParamList> = {
@@ -26,24 +26,24 @@ export const accountsScreens: ScreenDefinitions<AccountsParamList> = {
     component: MembershipsScreen,
     titleKey: 'accounts.memberships',
     path: 'memberships',
-    access: 'member',
+    access: 'user',
   },
   Profile: {
     component: ProfileScreen,
     titleKey: 'accounts.profile',
     path: 'me/profile',
-    access: 'member',
+    access: 'user',
   },
   Language: {
     component: LanguageScreen,
     titleKey: 'accounts.language',
     path: 'me/language',
-    access: 'member',
+    access: 'user',
   },
   Devices: {
     component: DevicesScreen,
     titleKey: 'accounts.devices',
     path: 'me/devices',
-    access: 'member',
+    access: 'user',
   },
 };

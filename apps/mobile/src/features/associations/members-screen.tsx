@@ -1,6 +1,8 @@
 import { changeRoleEndpoint, listMembersEndpoint, type Member } from '@brf/contract/associations';
+import { removeMemberEndpoint } from '@brf/contract/move-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +19,7 @@ import { SearchInput } from '../../ui/search-input.tsx';
 function MemberRow({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const changeRole = useEndpointMutation(changeRoleEndpoint);
+  const removeMember = useEndpointMutation(removeMemberEndpoint);
   const { id: membershipId, name, role, apartmentNumber } = member;
   const grantAction: MenuAction = {
     label: t('associations.grantAdmin'),
@@ -35,6 +38,15 @@ function MemberRow({ member }: { member: Member }): ReactNode {
     ),
     onPress: () => changeRole({ membershipId, role: 'resident' }),
   };
+  const actions = [role === 'admin' ? revokeAction : grantAction];
+  if (apartmentNumber !== null) {
+    actions.push({
+      label: t('moveOut.removeMember'),
+      icon: UserMinus,
+      confirmation: t('moveOut.removeMemberQuestion', { name }),
+      onPress: () => removeMember({ membershipId }),
+    });
+  }
   return (
     <ListRow
       leading={<Avatar name={name} />}
@@ -43,12 +55,7 @@ function MemberRow({ member }: { member: Member }): ReactNode {
         t(`associations.roles.${role}`),
         apartmentNumber && t('common.apartment', { apartmentNumber }),
       )}
-      trailing={
-        <ActionMenu
-          title={t('associations.memberOptions', { name })}
-          actions={[role === 'admin' ? revokeAction : grantAction]}
-        />
-      }
+      trailing={<ActionMenu title={t('associations.memberOptions', { name })} actions={actions} />}
     />
   );
 }

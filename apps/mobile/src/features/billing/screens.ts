@@ -14,13 +14,13 @@ export const billingScreens: ScreenDefinitions<BillingParamList> = {
     component: PaymentsScreen,
     titleKey: 'billing.title',
     path: 'payments',
-    access: 'resident',
+    access: 'payer',
   },
   Payment: {
     component: PaymentScreen,
     titleKey: 'billing.invoice',
     path: 'payments/:invoiceId',
-    access: 'resident',
+    access: 'payer',
   },
   PaymentSettings: {
     component: PaymentSettingsScreen,

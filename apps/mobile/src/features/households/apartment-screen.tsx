@@ -1,4 +1,5 @@
 import { createApartmentInviteEndpoint, getApartmentEndpoint } from '@brf/contract/households';
+import { getMoveOutEndpoint } from '@brf/contract/move-out';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { DetailRow } from '../../ui/detail-row.tsx';
 import { Card } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { QueryScreen } from '../../ui/scroll-screen.tsx';
+import { ScheduledMoveOutNotice } from '../move-out/scheduled-move-out-notice.tsx';
 import { HouseholdSections } from './household-sections.tsx';
 import { InviteButton } from './invite-button.tsx';
 
@@ -20,6 +22,7 @@ export function ApartmentScreen(): ReactNode {
   const { formatDate } = useFormatters();
   const { apartmentId } = useRouteParams<'Apartment'>();
   const query = useEndpointQuery(getApartmentEndpoint, { apartmentId });
+  const moveOutDate = useEndpointQuery(getMoveOutEndpoint, { apartmentId }).data?.scheduledDate;
   const createInvite = useEndpointMutation(createApartmentInviteEndpoint);
   return (
     <QueryScreen
@@ -35,6 +38,7 @@ export function ApartmentScreen(): ReactNode {
     >
       {(apartment) => (
         <>
+          {moveOutDate && <ScheduledMoveOutNotice apartmentId={apartmentId} date={moveOutDate} />}
           <Card>
             <DetailRow label={t('households.apartmentNumber')} value={apartment.apartmentNumber} />
             <DetailRow
@@ -57,6 +61,13 @@ export function ApartmentScreen(): ReactNode {
           </Card>
           <HouseholdSections household={apartment.household} />
           {apartment.memberCount > 0 && <Notice message={t('households.householdInvitesItself')} />}
+          {moveOutDate === null && (
+            <Button
+              variant="danger"
+              label={t('moveOut.register')}
+              onPress={() => navigation.navigate('MoveOut', { apartmentId })}
+            />
+          )}
         </>
       )}
     </QueryScreen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { QueryScreen } from '../../ui/scroll-screen.tsx';
+import { LeaveHouseholdButton } from '../move-out/leave-household-button.tsx';
 import { HouseholdSections } from './household-sections.tsx';
 import { InviteButton } from './invite-button.tsx';
 
@@ -21,7 +22,12 @@ export function HouseholdScreen(): ReactNode {
         />
       )}
     >
-      {(household) => <HouseholdSections household={household} />}
+      {(household) => (
+        <>
+          <HouseholdSections household={household} />
+          <LeaveHouseholdButton />
+        </>
+      )}
     </QueryScreen>
   );
 }

@@ -9,7 +9,7 @@ import { Button } from '../../ui/button.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 
-function InviteSheet({
+export function InviteSheet({
   invite,
   onClose,
 }: {

@@ -21,7 +21,7 @@ export const householdsScreens: ScreenDefinitions<HouseholdsParamList> = {
     component: JoinScreen,
     titleKey: 'households.enterInvite',
     path: 'join',
-    access: 'member',
+    access: 'user',
   },
   Household: {
     component: HouseholdScreen,

@@ -1,5 +1,94 @@
-const en = { errors: {} };
+const en = {
+  title: 'Move-out',
+  register: 'Register a move-out',
+  date: 'The next household takes over',
+  dateHint: 'The current household’s access ends at 00:00 on this day.',
+  consequences: 'What happens',
+  members: 'Lose access',
+  bookingCount: 'Bookings cancelled and refunded',
+  listingCount: 'Listings closed',
+  openFeeCount: 'Unpaid fees moved to the buyer',
+  paidFeeCount: 'Paid fees for the treasurer to review',
+  privacyNote:
+    'Door access, gym cards and recurring cleaning end. The next household sees nothing of the current one’s, except documents that stay with the apartment.',
+  immediateWarning: 'This takes effect at once and cannot be undone.',
+  confirm: 'Register',
+  confirmQuestion: 'Register the move-out? The household is told at once.',
+  scheduled: 'The current household moves out on {{date}}. The details below are for the next one.',
+  undo: 'Undo the move-out',
+  undoQuestion: 'Undo the move-out? The next household’s invite stops working.',
+  leave: 'Leave the household',
+  leaveQuestion: 'Leave the household?',
+  leaveMessage:
+    'You keep only your invoices and receipts. Your listings and your guests’ access end.',
+  removeMember: 'Remove from the household',
+  removeMemberQuestion: 'Remove {{name}} from the household? The household is told.',
+  formerNotice:
+    'You no longer live in {{associationName}}. Your invoices, receipts and payouts remain here.',
+  payouts: 'Payouts',
+  noPayouts: 'No payouts',
+  noPayoutsHint: 'Money from things you have sold to neighbours appears here.',
+  paidOut: 'Paid out {{date}}',
+  awaitingPayout: 'Not paid out yet',
+  errors: {
+    MOVE_OUT_ALREADY_SCHEDULED: 'A move-out is already registered. Undo it first.',
+    MOVE_OUT_DATE_INVALID:
+      'The household moved in on {{moveInDate}}. Choose a later date, or correct the move-in date first.',
+    MOVE_OUT_NOT_SCHEDULED: 'The move-out has taken effect and cannot be undone.',
+    LAST_HOUSEHOLD_MEMBER:
+      'This is the household’s only member. Register a move-out under Apartments instead.',
+  },
+  auditActions: {
+    move_out_scheduled: 'Registered a move-out',
+    move_out_undone: 'Undid a move-out',
+    member_removed: 'Removed a household member',
+  },
+};
 
-const sv: typeof en = { errors: {} };
+const sv: typeof en = {
+  title: 'Utflytt',
+  register: 'Registrera utflytt',
+  date: 'Tillträdesdag för nästa hushåll',
+  dateHint: 'Det nuvarande hushållets åtkomst upphör kl. 00:00 den dagen.',
+  consequences: 'Det här händer',
+  members: 'Förlorar åtkomst',
+  bookingCount: 'Bokningar som avbokas',
+  listingCount: 'Annonser som stängs',
+  openFeeCount: 'Avgifter som flyttas till köparen',
+  paidFeeCount: 'Betalda avgifter att granska',
+  privacyNote:
+    'Dörråtkomst, gymkort och återkommande städning upphör. Nästa hushåll ser inget av det nuvarande, utom dokument som följer med lägenheten.',
+  immediateWarning: 'Det här gäller direkt och går inte att ångra.',
+  confirm: 'Registrera',
+  confirmQuestion: 'Vill du registrera utflytten? Hushållet får besked direkt.',
+  scheduled: 'Det nuvarande hushållet flyttar ut den {{date}} och uppgifterna nedan gäller nästa.',
+  undo: 'Ångra utflytten',
+  undoQuestion: 'Vill du ångra utflytten? Nästa hushålls inbjudan slutar gälla.',
+  leave: 'Lämna hushållet',
+  leaveQuestion: 'Vill du lämna hushållet?',
+  leaveMessage: 'Du behåller bara fakturor och kvitton. Dina annonser och gästnycklar upphör.',
+  removeMember: 'Ta bort från hushållet',
+  removeMemberQuestion: 'Vill du ta bort {{name}} från hushållet? Hushållet får besked.',
+  formerNotice:
+    'Du bor inte längre i {{associationName}}. Dina fakturor, kvitton och utbetalningar finns kvar här.',
+  payouts: 'Utbetalningar',
+  noPayouts: 'Inga utbetalningar',
+  noPayoutsHint: 'Här visas pengar för sådant du har sålt till grannar.',
+  paidOut: 'Utbetalt {{date}}',
+  awaitingPayout: 'Inte utbetalt än',
+  errors: {
+    MOVE_OUT_ALREADY_SCHEDULED: 'En utflytt är redan registrerad. Ångra den först.',
+    MOVE_OUT_DATE_INVALID:
+      'Hushållet flyttade in {{moveInDate}}. Välj ett senare datum eller rätta inflyttningsdatumet först.',
+    MOVE_OUT_NOT_SCHEDULED: 'Utflytten har trätt i kraft och går inte att ångra.',
+    LAST_HOUSEHOLD_MEMBER:
+      'Det här är hushållets enda medlem. Registrera i stället en utflytt under Lägenheter.',
+  },
+  auditActions: {
+    move_out_scheduled: 'Registrerade en utflytt',
+    move_out_undone: 'Ångrade en utflytt',
+    member_removed: 'Tog bort en hushållsmedlem',
+  },
+};
 
 export const moveOutTranslations = { en, sv };

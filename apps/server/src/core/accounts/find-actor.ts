@@ -8,6 +8,7 @@ import {
 import type { Actor, MemberActor, UserActor } from '../../infrastructure/http/actor.ts';
 import { hashToken } from '../../infrastructure/secrets.ts';
 import { selectActiveMemberships } from './active-memberships.ts';
+import { listFormerMemberships } from './former-memberships.ts';
 import { SESSION_LIFETIME_MS } from './sessions.ts';
 
 const sessionQuery = precompileQuery(
@@ -23,6 +24,7 @@ const sessionQuery = precompileQuery(
       .select([
         'sessions.id as sessionId',
         'sessions.userId',
+        'sessions.membershipId',
         'sessions.expiresAt',
         'users.language',
         sql<Omit<MemberActor, keyof UserActor> | null>`to_json(active_memberships)`.as(
@@ -44,13 +46,17 @@ export async function findActor(
     return null;
   }
 
-  const { expiresAt, membership, ...user } = session;
+  const { expiresAt, membershipId, membership, ...user } = session;
   if (expiresAt < addMilliseconds(now, SESSION_LIFETIME_MS - DAY_MS)) {
     await database
       .updateTable('sessions')
       .set({ expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS) })
       .where('id', '=', user.sessionId)
       .execute();
+  }
+  if (membership === null && membershipId !== null) {
+    const formerMemberships = await listFormerMemberships(database, now, user.userId);
+    return { ...user, ...formerMemberships.find((former) => former.membershipId === membershipId) };
   }
   return { ...user, ...membership };
 }

@@ -7,6 +7,7 @@ import { isMemberActor, type Actor } from '../../infrastructure/http/actor.ts';
 import { publishDisconnect } from '../../infrastructure/realtime/publish.ts';
 import { generateToken, hashToken } from '../../infrastructure/secrets.ts';
 import { selectActiveMemberships } from './active-memberships.ts';
+import { listFormerMemberships } from './former-memberships.ts';
 
 /** Counted from the session's last use. */
 export const SESSION_LIFETIME_MS = 180 * DAY_MS;
@@ -16,19 +17,29 @@ export interface NewSession {
   membershipId: string | null;
 }
 
+/** Lists the user's homes first, then other active memberships, then former ones. */
+async function listSelectableMembershipIds(
+  transaction: Transaction,
+  now: Date,
+  userId: string,
+): Promise<string[]> {
+  const activeMemberships = await transaction
+    .selectFrom(selectActiveMemberships(transaction, now))
+    .select('membershipId')
+    .where('userId', '=', userId)
+    .orderBy('householdId', (order) => order.asc().nullsLast())
+    .execute();
+  const formerMemberships = await listFormerMemberships(transaction, now, userId);
+  return [...activeMemberships, ...formerMemberships].map(({ membershipId }) => membershipId);
+}
+
 export async function createSession(
   transaction: Transaction,
   clock: Clock,
   { userId, deviceName }: { userId: string; deviceName: string },
 ): Promise<NewSession> {
   const now = clock.now();
-  const membership = await transaction
-    .selectFrom(selectActiveMemberships(transaction, now))
-    .select('membershipId')
-    .where('userId', '=', userId)
-    .orderBy('householdId', (order) => order.asc().nullsLast())
-    .executeTakeFirst();
-  const membershipId = membership?.membershipId ?? null;
+  const [membershipId = null] = await listSelectableMembershipIds(transaction, now, userId);
   const token = generateToken();
   await transaction
     .insertInto('sessions')
@@ -44,15 +55,10 @@ export async function createSession(
   return { token, membershipId };
 }
 
-export async function getSession(
+async function listUserMemberships(
   { database, clock }: Dependencies,
   actor: Actor,
-): Promise<Session> {
-  const user = await database
-    .selectFrom('users')
-    .select(['id', 'email', 'name', 'phone', 'language', 'hasChosenLanguage'])
-    .where('id', '=', actor.userId)
-    .executeTakeFirstOrThrow();
+): Promise<Session['memberships']> {
   const memberships = await database
     .selectFrom('memberships')
     .innerJoin('associations', 'associations.id', 'memberships.associationId')
@@ -66,15 +72,32 @@ export async function getSession(
     .select((builder) => [
       'memberships.id',
       'memberships.role',
+      'memberships.endedAt',
       'associations.name as associationName',
       'apartments.apartmentNumber',
       'households.startsOn as moveInDate',
       builder('activeMemberships.membershipId', 'is not', null).$castTo<boolean>().as('isActive'),
     ])
     .where('memberships.userId', '=', actor.userId)
-    .where('memberships.endedAt', 'is', null)
     .orderBy('memberships.createdAt')
     .execute();
+  const formerMemberships = await listFormerMemberships(database, clock.now(), actor.userId);
+  return memberships.flatMap<Session['memberships'][number]>((membership) => {
+    if (formerMemberships.some(({ membershipId }) => membershipId === membership.id)) {
+      return { ...membership, role: 'former_resident' };
+    }
+    return membership.endedAt === null ? membership : [];
+  });
+}
+
+export async function getSession(dependencies: Dependencies, actor: Actor): Promise<Session> {
+  const { database } = dependencies;
+  const user = await database
+    .selectFrom('users')
+    .select(['id', 'email', 'name', 'phone', 'language', 'hasChosenLanguage'])
+    .where('id', '=', actor.userId)
+    .executeTakeFirstOrThrow();
+  const memberships = await listUserMemberships(dependencies, actor);
   if (!isMemberActor(actor)) {
     return { user, memberships, membership: null };
   }
@@ -118,12 +141,10 @@ export async function switchMembership(
   membershipId: string,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
-    await transaction
-      .selectFrom(selectActiveMemberships(transaction, clock.now()))
-      .select('membershipId')
-      .where('membershipId', '=', membershipId)
-      .where('userId', '=', actor.userId)
-      .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { membershipId }));
+    const selectableIds = await listSelectableMembershipIds(transaction, clock.now(), actor.userId);
+    if (!selectableIds.includes(membershipId)) {
+      throw new ApiError('NOT_FOUND', { membershipId });
+    }
     await setSessionMembership(transaction, actor, membershipId);
   });
 }

@@ -14,11 +14,17 @@ import type { InvoiceRow } from './invoice-events.ts';
 export type InvoiceResult = InvoiceRow &
   Omit<Invoice, 'expiresAt'> & { organisationNumber: string | null; streetAddress: string | null };
 
-export function matchVisibleInvoices(actor: MemberActor): RawBuilder<boolean> {
-  return sql`(
-    invoices.buyer_membership_id = ${actor.membershipId}
-    or (invoices.buyer_membership_id is null and invoices.household_id = ${actor.householdId})
-  )`;
+/** A member who has left a household sees only the invoices that it had by then. */
+export function matchVisibleInvoices({
+  membershipId,
+  householdId,
+  formerHousehold,
+}: MemberActor): RawBuilder<boolean> {
+  return sql`(invoices.buyer_membership_id = ${membershipId} or (
+    invoices.buyer_membership_id is null
+    and invoices.household_id = ${formerHousehold?.id ?? householdId}
+    and invoices.created_at < ${formerHousehold?.leftAt ?? 'infinity'}
+  ))`;
 }
 
 /** An invoice that expires is voided instead of becoming overdue. */

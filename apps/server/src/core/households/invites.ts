@@ -70,7 +70,7 @@ async function publishInviteChange(
 }
 
 /** A repeated request replaces the code, because the original cannot be recovered from its hash. */
-async function issueInvite(
+export async function issueInvite(
   transaction: Transaction,
   dependencies: Dependencies,
   actor: MemberActor,

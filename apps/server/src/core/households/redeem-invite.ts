@@ -8,6 +8,7 @@ import type { InviteIssuer } from '../../infrastructure/database/schema.generate
 import type { Actor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { hashCode } from '../../infrastructure/secrets.ts';
+import { selectLocalDate } from '../accounts/active-memberships.ts';
 import { setSessionMembership } from '../accounts/sessions.ts';
 import { sendNotifications } from '../notifications/send-notifications.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
@@ -36,6 +37,7 @@ async function getOpenInviteForUpdate(
 ): Promise<OpenInvite> {
   const invite = await transaction
     .selectFrom('invites')
+    .innerJoin('associations', 'associations.id', 'invites.associationId')
     .innerJoin('households', 'households.id', 'invites.householdId')
     .innerJoin('apartments', 'apartments.id', 'households.apartmentId')
     .select([
@@ -48,6 +50,7 @@ async function getOpenInviteForUpdate(
     ])
     .where('invites.codeHash', '=', codeHash)
     .where(isInviteOpen(now))
+    .where((builder) => builder('endsOn', 'is', null).or('endsOn', '>', selectLocalDate(now)))
     .forUpdate('invites')
     .executeTakeFirstOrThrow(() => new ApiError('INVITE_INVALID'));
   const acceptedNumbers = [invite.apartmentNumber, invite.nationalApartmentNumber].map(

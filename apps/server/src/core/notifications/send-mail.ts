@@ -20,7 +20,8 @@ export async function sendNotificationMail(
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select(['title', 'body', 'email', 'language', 'associations.name as associationName'])
     .where('notifications.id', '=', notificationId)
-    .where('memberships.endedAt', 'is', null)
+    // The notice of an immediate move-out is sent after the membership has ended.
+    .where((builder) => builder('memberships.endedAt', 'is', null).or('category', '=', 'account'))
     .executeTakeFirst();
   if (notification === undefined) {
     return;

@@ -20,6 +20,8 @@ export interface MemberActor extends UserActor {
   today: string;
   householdId: string | null;
   apartmentId: string | null;
+  /** Set for a former resident. `leftAt` is null if the whole household moved out. */
+  formerHousehold?: { id: string; leftAt: Date | null };
 }
 
 export interface HouseholdActor extends MemberActor {
@@ -40,6 +42,7 @@ export interface AdminOrOperator {
 export interface ActorByAccess {
   public: Actor | null;
   user: Actor;
+  payer: MemberActor;
   member: MemberActor;
   resident: MemberActor;
   household: HouseholdActor;

@@ -7,6 +7,7 @@ import {
   getHouseholdBooking,
   publishBookingChange,
   selectBookings,
+  selectHouseholdBookings,
   type BookingRow,
 } from './bookings.ts';
 import { notifyWaitlist } from './waitlist.ts';
@@ -64,4 +65,18 @@ export async function cancelBooking(
     }
     await releaseBooking(transaction, dependencies, booking);
   });
+}
+
+/** Cancels and refunds the bookings that have not started, whatever their deadline. */
+export async function cancelHouseholdBookings(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  householdId: string,
+): Promise<void> {
+  const now = dependencies.clock.now();
+  for (const booking of await selectHouseholdBookings(transaction, now, householdId)
+    .where('startsAt', '>', now)
+    .execute()) {
+    await releaseBooking(transaction, dependencies, await lockBooking(transaction, booking));
+  }
 }

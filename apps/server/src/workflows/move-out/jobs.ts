@@ -1,3 +1,11 @@
 import type { Dependencies } from '../../dependencies.ts';
+import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
+import { completeDueMoveOuts } from './complete-move-out.ts';
 
-export async function registerMoveOutJobs(_dependencies: Dependencies): Promise<void> {}
+export const completeMoveOutsJob = defineScheduledJob('complete-move-outs', '* * * * *');
+
+export async function registerMoveOutJobs(dependencies: Dependencies): Promise<void> {
+  await dependencies.jobQueue.registerScheduledJob(completeMoveOutsJob, () =>
+    completeDueMoveOuts(dependencies),
+  );
+}

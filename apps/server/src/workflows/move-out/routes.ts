@@ -1,4 +1,36 @@
+import {
+  getMoveOutEndpoint,
+  leaveHouseholdEndpoint,
+  listPayoutsEndpoint,
+  previewMoveOutEndpoint,
+  removeMemberEndpoint,
+  scheduleMoveOutEndpoint,
+  undoMoveOutEndpoint,
+} from '@brf/contract/move-out';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
+import { listPayouts } from './payouts.ts';
+import { leaveHousehold, removeMember } from './remove-member.ts';
+import { getMoveOut, previewMoveOut, scheduleMoveOut, undoMoveOut } from './schedule-move-out.ts';
 
-export function registerMoveOutRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function registerMoveOutRoutes(router: Router, dependencies: Dependencies): void {
+  router.registerRoute(getMoveOutEndpoint, ({ actor, input }) =>
+    getMoveOut(dependencies, actor, input.apartmentId),
+  );
+  router.registerRoute(previewMoveOutEndpoint, ({ actor, input }) =>
+    previewMoveOut(dependencies, actor, input),
+  );
+  router.registerRoute(scheduleMoveOutEndpoint, ({ actor, input }) =>
+    scheduleMoveOut(dependencies, actor, input),
+  );
+  router.registerRoute(undoMoveOutEndpoint, ({ actor, input }) =>
+    undoMoveOut(dependencies, actor, input.apartmentId),
+  );
+  router.registerRoute(leaveHouseholdEndpoint, ({ actor }) => leaveHousehold(dependencies, actor));
+  router.registerRoute(removeMemberEndpoint, ({ actor, input }) =>
+    removeMember(dependencies, actor, input.membershipId),
+  );
+  router.registerRoute(listPayoutsEndpoint, ({ actor, input }) =>
+    listPayouts(dependencies, actor, input.cursor),
+  );
+}

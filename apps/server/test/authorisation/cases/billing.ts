@@ -10,13 +10,13 @@ export async function createInvoiceInput(owner: TestResident) {
 }
 
 const ownInvoice = {
-  access: 'resident',
+  access: 'payer',
   isPrivate: true,
   createInput: createInvoiceInput,
 } as const;
 
 export const cases = [
-  defineCase(billing.listInvoicesEndpoint, { access: 'resident' }),
+  defineCase(billing.listInvoicesEndpoint, { access: 'payer' }),
   defineCase(billing.getInvoiceEndpoint, ownInvoice),
   defineCase(billing.downloadInvoiceEndpoint, ownInvoice),
   defineCase(billing.startPaymentEndpoint, ownInvoice),

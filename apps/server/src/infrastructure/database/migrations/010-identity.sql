@@ -52,12 +52,15 @@ create table households (
   starts_on date not null,
   -- The first day without access. Each apartment has exactly one household where it is null.
   ends_on date check (ends_on >= starts_on),
+  -- True from the scheduling of a move-out until its bookings, fees and memberships are dealt with.
+  is_move_out_pending boolean not null default false,
   unique (association_id, id),
   foreign key (association_id, apartment_id) references apartments (association_id, id),
   constraint households_no_overlap
     exclude using gist (apartment_id with =, daterange(starts_on, ends_on) with &&)
 );
 create index on households (apartment_id, ends_on);
+create index on households (ends_on) where is_move_out_pending is true;
 
 create table memberships (
   id uuid primary key default gen_random_uuid(),

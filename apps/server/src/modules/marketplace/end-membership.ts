@@ -1,0 +1,48 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { declinePendingRequests, publishRequestChange } from './request-status.ts';
+
+const OPEN_STATUSES = ['active', 'reserved', 'lent'] as const;
+
+export async function countOpenListings(database: Database, householdId: string): Promise<number> {
+  const listings = await database
+    .selectFrom('listings')
+    .innerJoin('memberships', 'memberships.id', 'listings.ownerMembershipId')
+    .select('listings.id')
+    .where('householdId', '=', householdId)
+    .where('status', 'in', OPEN_STATUSES)
+    .execute();
+  return listings.length;
+}
+
+/** Closes the member's listings and withdraws their requests. A paid sale continues, and a payment for a closed listing is refunded. */
+export async function closeMemberListings(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  membershipId: string,
+): Promise<void> {
+  const listings = await transaction
+    .updateTable('listings')
+    .set({ status: 'closed' })
+    .where('ownerMembershipId', '=', membershipId)
+    .where('status', 'in', OPEN_STATUSES)
+    .returning(['id', 'associationId', 'ownerMembershipId', 'title'])
+    .execute();
+  for (const listing of listings) {
+    await declinePendingRequests(transaction, dependencies, listing, 'requestDeclined');
+    await publishChange(transaction, { associationId: listing.associationId, topic: 'listings' });
+  }
+
+  const requests = await transaction
+    .updateTable('listingRequests')
+    .set({ status: 'withdrawn' })
+    .where('requesterMembershipId', '=', membershipId)
+    .where('status', '=', 'pending')
+    .returning('ownerMembershipId')
+    .execute();
+  await publishRequestChange(
+    transaction,
+    requests.map(({ ownerMembershipId }) => ownerMembershipId),
+  );
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { redeemInviteEndpoint } from '@brf/contract/households';
+import { scheduleMoveOutEndpoint } from '@brf/contract/move-out';
+import { createTestUser, type TestResident } from './members.ts';
+
+/** The default date is the day on which server tests start, so it takes effect at once. */
+export function scheduleTestMoveOut(
+  { association, apartment }: TestResident,
+  moveOutDate = '2027-02-01',
+  id: string = randomUUID(),
+) {
+  return association.admin.apiClient.callEndpoint(scheduleMoveOutEndpoint, {
+    id,
+    apartmentId: apartment.id,
+    moveOutDate,
+  });
+}
+
+/** Registers the seller's move-out and returns the buyer, who has redeemed the invite. */
+export async function sellTestApartment(
+  seller: TestResident,
+  moveOutDate?: string,
+): Promise<TestResident> {
+  const invite = await scheduleTestMoveOut(seller, moveOutDate);
+  const buyer = await createTestUser({ name: 'Maja Holm' });
+  return {
+    ...seller,
+    ...buyer,
+    ...(await buyer.apiClient.callEndpoint(redeemInviteEndpoint, invite)),
+  };
+}
