@@ -60,6 +60,7 @@ const serviceOrderSchema = serviceOrderSummarySchema.extend({
   price: servicePriceSchema.nullable(),
   invoiceId: idSchema.nullable(),
   isSeriesActive: z.boolean(),
+  canCancel: z.boolean(),
 });
 export type ServiceOrder = z.infer<typeof serviceOrderSchema>;
 

@@ -4,7 +4,6 @@ import {
   cancelServiceOrderEndpoint,
   endServiceSeriesEndpoint,
   getServiceOrderEndpoint,
-  OPEN_SERVICE_STATUSES,
   type ServiceOrder,
 } from '@brf/contract/service-orders';
 import { useNavigation } from '@react-navigation/native';
@@ -18,6 +17,7 @@ import { Button } from '../../ui/button.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { QueryScreen } from '../../ui/scroll-screen.tsx';
+import { Caption } from '../../ui/text.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
 import { PhoneLink } from '../contacts/contact-links.tsx';
 import { OrderSummary } from './order-summary.tsx';
@@ -128,7 +128,10 @@ export function ServiceOrderScreen(): ReactNode {
           )}
           {order.supplierPhone !== '' && <PhoneLink phone={order.supplierPhone} />}
           {order.isSeriesActive && <SeriesNotice orderId={orderId} />}
-          {OPEN_SERVICE_STATUSES.includes(order.status) && <CancelButton order={order} />}
+          {order.canCancel && <CancelButton order={order} />}
+          {order.status === 'accepted' && !order.canCancel && (
+            <Caption>{t('serviceOrders.lateCancellationHint')}</Caption>
+          )}
         </>
       )}
     </QueryScreen>

@@ -16,8 +16,9 @@ const en = {
   personalIdPlaceholder: 'YYYYMMDDXXXX',
   personalIdHint: 'Needed for the deduction. It goes to the supplier and is not saved in the app.',
   personalIdInvalid: 'Check the personal ID number',
+  lateCancellationHint: 'To cancel now, contact the supplier.',
   termsHint:
-    'You pay when the work is done. The supplier gets your name, address, e-mail address and phone number.',
+    'You pay when the work is done, and can cancel until the day before. The supplier gets your name, address, e-mail address and phone number.',
   gross: 'Price',
   deduction: 'Preliminary {{deduction}} deduction',
   toPay: 'You pay',
@@ -78,8 +79,9 @@ const sv: typeof en = {
   personalIdPlaceholder: 'ÅÅÅÅMMDDXXXX',
   personalIdHint: 'Behövs för avdraget. Det skickas till leverantören och sparas inte i appen.',
   personalIdInvalid: 'Kontrollera personnumret',
+  lateCancellationHint: 'Kontakta leverantören om du vill avboka nu.',
   termsHint:
-    'Du betalar när arbetet är klart. Leverantören får ditt namn, din adress, din e-postadress och ditt telefonnummer.',
+    'Du betalar när arbetet är klart och kan avboka till och med dagen innan. Leverantören får ditt namn, din adress, din e-postadress och ditt telefonnummer.',
   gross: 'Pris',
   deduction: 'Preliminärt {{deduction}}-avdrag',
   toPay: 'Du betalar',

@@ -1,4 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
+import { OPEN_SERVICE_STATUSES } from '@brf/contract/service-orders';
 import type { Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import {
   acquireTransactionLock,
@@ -20,6 +21,13 @@ export interface ServiceOrderRow extends Selectable<DB['serviceOrders']> {
 export type OrderParty = { membershipId: string } | { supplierId: string };
 
 type JoinedTable = 'serviceOrders' | 'memberships' | 'associations' | 'suppliers';
+
+/** From its date, accepted work may have been carried out, so only the supplier can cancel it. */
+export function canResidentCancel(order: ServiceOrderRow, today: string): boolean {
+  return order.status === 'accepted'
+    ? order.preferredDate > today
+    : OPEN_SERVICE_STATUSES.includes(order.status);
+}
 
 export function selectServiceOrders(
   database: Database,

@@ -9,7 +9,12 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { getServiceOrderRow, selectServiceOrders, type ServiceOrderRow } from './orders.ts';
+import {
+  canResidentCancel,
+  getServiceOrderRow,
+  selectServiceOrders,
+  type ServiceOrderRow,
+} from './orders.ts';
 import { getStoredPrice, repriceOrder } from './pricing.ts';
 import { findSeries } from './series.ts';
 
@@ -59,5 +64,6 @@ export async function getServiceOrder(
         ? await repriceOrder(database, dependencies, order, deductionDate)
         : getStoredPrice(order),
     isSeriesActive: (await findSeries(database, order)) !== undefined,
+    canCancel: canResidentCancel(order, actor.today),
   };
 }

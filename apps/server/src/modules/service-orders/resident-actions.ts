@@ -1,9 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
-import { OPEN_SERVICE_STATUSES } from '@brf/contract/service-orders';
 import { getDeductionDate } from '@brf/contract/tax-deduction';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { lockServiceOrder, updateServiceOrder } from './orders.ts';
+import { canResidentCancel, lockServiceOrder, updateServiceOrder } from './orders.ts';
 import { repriceOrder } from './pricing.ts';
 import { cancelSeries } from './series.ts';
 import { enqueueSupplierMessage } from './supplier-messages.ts';
@@ -52,7 +51,7 @@ export async function cancelServiceOrder(
     if (order.status === 'cancelled') {
       return;
     }
-    if (!OPEN_SERVICE_STATUSES.includes(order.status)) {
+    if (!canResidentCancel(order, actor.today)) {
       throw new ApiError('ORDER_TRANSITION_INVALID', { status: order.status });
     }
     await updateServiceOrder(transaction, order, { status: 'cancelled' });

@@ -81,6 +81,17 @@ test('the series continues after a skipped visit', async () => {
   });
 });
 
+test('a resident cannot cancel accepted work on its date', async () => {
+  const { resident, firstOrder } = await createWeeklySeries();
+  await setServerTime('2027-02-08T06:00:00Z');
+
+  const request = resident.apiClient.callEndpoint(cancelServiceOrderEndpoint, {
+    orderId: firstOrder.id,
+  });
+
+  await expect(request).rejects.toMatchObject({ code: 'ORDER_TRANSITION_INVALID' });
+});
+
 test('ending the series cancels the visits after today and orders no more', async () => {
   const { resident, secondVisit } = await createWeeklySeries();
   await setServerTime('2027-02-08T12:00:00Z');
