@@ -1,5 +1,6 @@
-import { WEEKDAYS, type Period } from './booking-schedules.ts';
+import type { Period } from './booking-schedules.ts';
 import type { ResourceFields, ResourceKind } from './bookings.ts';
+import { WEEKDAYS } from './dates.ts';
 
 type ResourcePreset = Pick<
   ResourceFields,

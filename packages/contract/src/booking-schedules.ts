@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { timeSchema } from './fields.ts';
 
 export const MINUTES_PER_DAY = 24 * 60;
-/** ISO 8601 numbering: Monday is 1 and Sunday is 7. */
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const MAX_PERIOD_COUNT = 50;
 
 function parseMinuteOfDay(time: string): number {

@@ -19,6 +19,8 @@ export function listMonthDates(month: string): string[] {
 }
 
 /** ISO 8601 numbering: Monday is 1 and Sunday is 7. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 export function getWeekday(date: string): number {
   return new Date(date).getUTCDay() || 7;
 }

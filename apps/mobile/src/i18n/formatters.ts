@@ -1,7 +1,9 @@
+import { addDays } from '@brf/contract/dates';
 import type { TFunction } from 'i18next';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
+const REFERENCE_SUNDAY = '2027-01-03';
 
 /** `date` is `YYYY-MM-DD`. `timestamp` is ISO 8601, and is shown in the association's time zone. */
 export interface Formatters {
@@ -19,7 +21,9 @@ export interface Formatters {
   formatDayAndTime: (timestamp: string) => string;
   /** `12 min`, `2 h` or the day. */
   formatAge: (timestamp: string) => string;
-  /** Any other format of a calendar date, such as a weekday or a month name. */
+  /** `weekday` is 1 for Monday. */
+  formatWeekday: (weekday: number, style: 'short' | 'long') => string;
+  /** Any other format of a calendar date, such as a month name. */
   formatDateWith: (date: string, options: Intl.DateTimeFormatOptions) => string;
 }
 
@@ -119,6 +123,8 @@ export function createFormatters(t: TFunction, language: string, timeZone: strin
     formatTime,
     formatDayAndTime,
     formatAge,
+    formatWeekday: (weekday, style) =>
+      formatDateWith(addDays(REFERENCE_SUNDAY, weekday), { weekday: style }),
     formatDateWith,
   };
 }

@@ -1,6 +1,5 @@
 import { updateAssociationEndpoint } from '@brf/contract/associations';
 import type { ParsedInput } from '@brf/contract/endpoint';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
@@ -8,15 +7,14 @@ import { useMembership } from '../../api/session-context.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
-import { useFeedback } from '../../ui/use-feedback.ts';
 
 const SUGGESTED_TIME_ZONES = ['Europe/Stockholm', 'Europe/Helsinki', 'Europe/London'];
 
 export function AssociationSettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { showSuccess } = useFeedback();
+  const closeAfterSave = useCloseAfterSave();
   const { association } = useMembership();
   const updateAssociation = useEndpointMutation(updateAssociationEndpoint);
   const form = useZodForm(updateAssociationEndpoint.input, association);
@@ -25,9 +23,7 @@ export function AssociationSettingsScreen(): ReactNode {
   async function saveSettings(
     values: ParsedInput<typeof updateAssociationEndpoint>,
   ): Promise<void> {
-    await updateAssociation(values);
-    showSuccess(t('common.saved'));
-    navigation.goBack();
+    await closeAfterSave(updateAssociation(values));
   }
 
   return (

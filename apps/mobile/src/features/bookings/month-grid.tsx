@@ -1,6 +1,5 @@
-import { WEEKDAYS } from '@brf/contract/booking-schedules';
 import type { Slot } from '@brf/contract/bookings';
-import { addDays, addMonths, getWeekday, listMonthDates } from '@brf/contract/dates';
+import { addDays, addMonths, getWeekday, listMonthDates, WEEKDAYS } from '@brf/contract/dates';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -16,7 +15,6 @@ import { MIN_TARGET_SIZE, radii, spacing, useColours } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import type { DateSelectorProps, SlotGridProps } from './day-grid.tsx';
 import { getSlotState, slotAppearances } from './slot-appearance.ts';
-import { useBookingFormatters } from './use-booking-formatters.ts';
 
 // Seven columns leave no room for larger text.
 const MAX_FONT_SCALE = 1.3;
@@ -100,8 +98,7 @@ export function MonthGrid({
   slots,
   onSelect,
 }: SlotGridProps & { month: string }): ReactNode {
-  const { getLocalDate } = useFormatters();
-  const { formatWeekday } = useBookingFormatters();
+  const { getLocalDate, formatWeekday } = useFormatters();
   const slotsByDate = new Map(slots.map((slot) => [getLocalDate(slot.startsAt), slot]));
   const leadingWeekdays = WEEKDAYS.filter((weekday) => weekday < getWeekday(`${month}-01`));
   return (

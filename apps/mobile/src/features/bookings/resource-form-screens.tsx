@@ -1,7 +1,6 @@
 import { RESOURCE_PRESETS } from '@brf/contract/booking-presets';
 import { getResourceEndpoint, type ResourceFields } from '@brf/contract/bookings';
 import { createResourceEndpoint, updateResourceEndpoint } from '@brf/contract/bookings-admin';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
@@ -13,9 +12,9 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { AmountField, IntegerField } from '../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { Notice } from '../../ui/notice.tsx';
-import { useFeedback } from '../../ui/use-feedback.ts';
 import { convertToFormValues, resourceFormSchema } from './resource-form-schema.ts';
 import { ScheduleFields } from './schedule-fields.tsx';
 
@@ -27,15 +26,12 @@ interface ResourceFormProps {
 
 function ResourceForm({ resource, isExisting = false, onSave }: ResourceFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { showSuccess } = useFeedback();
+  const closeAfterSave = useCloseAfterSave();
   const form = useZodForm(resourceFormSchema, convertToFormValues(resource));
   const { control } = form;
 
   async function saveResource(fields: ResourceFields): Promise<void> {
-    await onSave(fields);
-    showSuccess(t('common.saved'));
-    navigation.goBack();
+    await closeAfterSave(onSave(fields));
   }
 
   return (

@@ -1,80 +1,21 @@
-import { MAX_PERIOD_COUNT, WEEKDAYS } from '@brf/contract/booking-schedules';
+import { MAX_PERIOD_COUNT } from '@brf/contract/booking-schedules';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { get, useController, useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { get, useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button.tsx';
 import { ErrorText } from '../../ui/error-text.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { DateTimeField } from '../../ui/form/date-time-field.tsx';
-import { FieldFrame } from '../../ui/form/field.tsx';
 import { IntegerField } from '../../ui/form/number-fields.tsx';
+import { WeekdaysField } from '../../ui/form/weekdays-field.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Card, Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-import { radii, useColours } from '../../ui/theme.ts';
-import { Touchable } from '../../ui/touchable.tsx';
 import type { ResourceFormControl } from './resource-form-schema.ts';
-import { useBookingFormatters } from './use-booking-formatters.ts';
 
 const scheduleTypes = ['equalSlots', 'fixedPeriods', 'nights'] as const;
-
-function WeekdaysField({
-  control,
-  periodIndex,
-}: {
-  control: ResourceFormControl;
-  periodIndex: number;
-}): ReactNode {
-  const { t } = useTranslation();
-  const colours = useColours();
-  const { formatWeekday } = useBookingFormatters();
-  const { field, fieldState } = useController({
-    control,
-    name: `schedule.periods.${periodIndex}.weekdays`,
-  });
-  const weekdays = field.value;
-  return (
-    <FieldFrame label={t('bookings.admin.weekdays')} errorMessage={fieldState.error?.message}>
-      <Row canWrap gap="xs">
-        {WEEKDAYS.map((weekday) => {
-          const isChecked = weekdays.includes(weekday);
-          return (
-            <Touchable
-              key={weekday}
-              role="checkbox"
-              aria-checked={isChecked}
-              aria-label={formatWeekday(weekday, 'long')}
-              onPress={() =>
-                field.onChange(
-                  isChecked
-                    ? weekdays.filter((other) => other !== weekday)
-                    : [...weekdays, weekday],
-                )
-              }
-              style={{
-                flexBasis: '18%',
-                borderRadius: radii.control,
-                backgroundColor: isChecked ? colours.primary : colours.surfaceMuted,
-              }}
-            >
-              <Text
-                variant="captionLabel"
-                align="center"
-                colour={isChecked ? 'onPrimary' : 'textMuted'}
-                maxFontSizeMultiplier={1.4}
-                style={!isChecked && { textDecorationLine: 'line-through' }}
-              >
-                {formatWeekday(weekday, 'short')}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </Row>
-    </FieldFrame>
-  );
-}
 
 function PeriodsField({
   control,
@@ -117,7 +58,11 @@ function PeriodsField({
               mode="time"
               label={t('bookings.admin.to')}
             />
-            <WeekdaysField control={control} periodIndex={index} />
+            <WeekdaysField
+              control={control}
+              name={`schedule.periods.${index}.weekdays`}
+              label={t('bookings.admin.weekdays')}
+            />
           </Card>
         );
       })}

@@ -1,10 +1,7 @@
 import type { Resource, TimeRange } from '@brf/contract/bookings';
-import { addDays } from '@brf/contract/dates';
 import { formatAmount } from '@brf/contract/money';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-
-const REFERENCE_SUNDAY = '2027-01-03';
 
 interface BookingFormatters {
   /** `17:00–22:00` */
@@ -12,12 +9,11 @@ interface BookingFormatters {
   /** `Today 17:00–22:00`, or both days for a stay. */
   formatRange: (range: TimeRange) => string;
   formatResourcePrice: (resource: Resource) => string;
-  formatWeekday: (weekday: number, style: 'short' | 'long') => string;
 }
 
 export function useBookingFormatters(): BookingFormatters {
   const { t } = useTranslation();
-  const { formatTime, formatDay, formatDayAndTime, formatDateWith, getLocalDate } = useFormatters();
+  const { formatTime, formatDay, formatDayAndTime, getLocalDate } = useFormatters();
 
   function formatHours({ startsAt, endsAt }: TimeRange): string {
     return `${formatTime(startsAt)}–${formatTime(endsAt)}`;
@@ -40,7 +36,5 @@ export function useBookingFormatters(): BookingFormatters {
       const price = formatAmount(priceOre);
       return schedule.type === 'nights' ? t('bookings.perNight', { price }) : price;
     },
-    formatWeekday: (weekday, style) =>
-      formatDateWith(addDays(REFERENCE_SUNDAY, weekday), { weekday: style }),
   };
 }

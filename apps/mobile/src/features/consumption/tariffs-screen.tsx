@@ -6,7 +6,6 @@ import {
   type Tariffs,
 } from '@brf/contract/consumption';
 import { formatPlainAmount } from '@brf/contract/money';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -15,9 +14,9 @@ import { useEndpointQuery } from '../../api/queries.ts';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { Text } from '../../ui/text.tsx';
-import { useFeedback } from '../../ui/use-feedback.ts';
 
 const priceFieldSchema = z
   .string()
@@ -35,8 +34,7 @@ function formatPrice(priceOre: number | null): string {
 
 function TariffsForm({ tariffs }: { tariffs: Tariffs }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { showSuccess } = useFeedback();
+  const closeAfterSave = useCloseAfterSave();
   const updateTariffs = useEndpointMutation(updateTariffsEndpoint);
   const form = useZodForm(formSchema, {
     waterPriceOre: formatPrice(tariffs.waterPriceOre),
@@ -44,9 +42,7 @@ function TariffsForm({ tariffs }: { tariffs: Tariffs }): ReactNode {
   });
 
   async function saveTariffs(values: Tariffs): Promise<void> {
-    await updateTariffs(values);
-    showSuccess(t('common.saved'));
-    navigation.goBack();
+    await closeAfterSave(updateTariffs(values));
   }
 
   return (

@@ -11,15 +11,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useState, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { refetchChanges, useEndpointQuery } from '../../api/queries.ts';
 import { useRecordId } from '../../api/use-record-id.ts';
-import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
-import { useDiscardGuard } from '../../ui/form/use-discard-guard.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { QueryView } from '../../ui/query-view.tsx';
 import { ScreenLoader, ScrollScreen } from '../../ui/scroll-screen.tsx';
@@ -45,8 +43,6 @@ function Checkout({ store, products }: { store: Store; products: ProductFields[]
   const windowsQuery = useEndpointQuery(listGroceryWindowsEndpoint, { supplierId, mode });
   const createOrder = useEndpointMutation(createGroceryOrderEndpoint);
   const form = useZodForm(formSchema, { note: '' });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
-  useDiscardGuard(isDirty && !isSubmitting && !isSubmitSuccessful);
 
   const lines = cart.items.map((item) => ({
     item,
@@ -71,17 +67,13 @@ function Checkout({ store, products }: { store: Store; products: ProductFields[]
   }
 
   return (
-    <ScrollScreen
-      footer={
-        <>
-          {window === undefined && <Caption align="center">{t('groceries.chooseWindow')}</Caption>}
-          <Button
-            label={t('groceries.pay')}
-            onPress={form.handleSubmit(({ note }) => window && submitOrder(window, note))}
-            isDisabled={window === undefined || items.length === 0}
-            requiresConnection
-          />
-        </>
+    <FormScreen
+      form={form}
+      submitLabel={t('groceries.pay')}
+      onSubmit={async ({ note }) => window && submitOrder(window, note)}
+      isSubmitDisabled={window === undefined || items.length === 0}
+      footerNote={
+        window === undefined && <Caption align="center">{t('groceries.chooseWindow')}</Caption>
       }
     >
       <CartLines supplierId={supplierId} lines={lines} />
@@ -106,7 +98,7 @@ function Checkout({ store, products }: { store: Store; products: ProductFields[]
         totalOre={sumItemPrices(items) + deliveryFeeOre}
         deliveryFeeOre={deliveryFeeOre}
       />
-    </ScrollScreen>
+    </FormScreen>
   );
 }
 

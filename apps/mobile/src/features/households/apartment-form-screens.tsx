@@ -5,7 +5,6 @@ import {
   updateApartmentEndpoint,
   type ApartmentFields,
 } from '@brf/contract/households';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
@@ -17,8 +16,8 @@ import { DateTimeField } from '../../ui/form/date-time-field.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
-import { useFeedback } from '../../ui/use-feedback.ts';
 
 interface ApartmentFormProps {
   defaultValues: ApartmentFields;
@@ -27,14 +26,11 @@ interface ApartmentFormProps {
 
 function ApartmentForm({ defaultValues, onSave }: ApartmentFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { showSuccess } = useFeedback();
+  const closeAfterSave = useCloseAfterSave();
   const form = useZodForm(apartmentFieldsSchema, defaultValues);
 
   async function saveApartment(values: ApartmentFields): Promise<void> {
-    await onSave(values);
-    showSuccess(t('common.saved'));
-    navigation.goBack();
+    await closeAfterSave(onSave(values));
   }
 
   return (

@@ -14,13 +14,11 @@ import { useEndpointQuery } from '../../api/queries.ts';
 import { useRecordId } from '../../api/use-record-id.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
-import { Button } from '../../ui/button.tsx';
-import { ErrorText } from '../../ui/error-text.tsx';
-import { useDiscardGuard } from '../../ui/form/use-discard-guard.ts';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { ScreenLoader, ScrollScreen } from '../../ui/scroll-screen.tsx';
+import { ScreenLoader } from '../../ui/scroll-screen.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
 import { categoryIcons } from '../suppliers/category-icons.ts';
@@ -43,11 +41,9 @@ function OrderForm({ offer }: { offer: ServiceOffer }): ReactNode {
     personalIdNumber: service.deductionType === 'none' ? undefined : '',
   });
   const { control } = form;
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  useDiscardGuard(isDirty && !isSubmitting && !isSubmitSuccessful);
+  const { errors } = useFormState({ control });
   const preferredDate = useWatch({ control, name: 'preferredDate' });
   const { price, isCorrected, correctPrice } = useOrderPrice(offer, preferredDate);
-  const hasErrors = Object.keys(errors).length > 0;
 
   async function sendOrder(values: FormValues): Promise<void> {
     const ids = { id, supplierId: supplier.id, serviceId: service.id };
@@ -71,18 +67,13 @@ function OrderForm({ offer }: { offer: ServiceOffer }): ReactNode {
   }
 
   return (
-    <ScrollScreen
-      footer={
-        <>
-          {isCorrected && <Notice tone="warning" message={t('serviceOrders.priceChangedHint')} />}
-          {hasErrors && <ErrorText message={t('validation.summary')} />}
-          <Button
-            label={getSubmitLabel()}
-            onPress={form.handleSubmit(sendOrder)}
-            isDisabled={hasErrors}
-            requiresConnection
-          />
-        </>
+    <FormScreen
+      form={form}
+      submitLabel={getSubmitLabel()}
+      onSubmit={sendOrder}
+      isSubmitDisabled={Object.keys(errors).length > 0}
+      footerNote={
+        isCorrected && <Notice tone="warning" message={t('serviceOrders.priceChangedHint')} />
       }
     >
       <ListGroup>
@@ -95,7 +86,7 @@ function OrderForm({ offer }: { offer: ServiceOffer }): ReactNode {
       <PriceCard price={price} deductionType={service.deductionType} />
       <OrderFields form={form} service={service} />
       <Caption>{t('serviceOrders.termsHint')}</Caption>
-    </ScrollScreen>
+    </FormScreen>
   );
 }
 

@@ -16,6 +16,9 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   uploadProgress?: number | null;
   /** The input is stored as a draft, so leaving needs no confirmation. */
   hasStoredDraft?: boolean;
+  isSubmitDisabled?: boolean;
+  /** Shown above the submit button. */
+  footerNote?: ReactNode;
   children: ReactNode;
 }
 
@@ -25,6 +28,8 @@ export function FormScreen<Input extends FieldValues, Output>({
   onSubmit,
   uploadProgress = null,
   hasStoredDraft = false,
+  isSubmitDisabled = false,
+  footerNote,
   children,
 }: FormScreenProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
@@ -39,8 +44,14 @@ export function FormScreen<Input extends FieldValues, Output>({
           {uploadProgress !== null && (
             <ProgressBar label={t('common.uploading')} fraction={uploadProgress} />
           )}
+          {footerNote}
           {Object.keys(errors).length > 0 && <ErrorText message={t('validation.summary')} />}
-          <Button label={submitLabel} onPress={form.handleSubmit(onSubmit)} requiresConnection />
+          <Button
+            label={submitLabel}
+            onPress={form.handleSubmit(onSubmit)}
+            isDisabled={isSubmitDisabled}
+            requiresConnection
+          />
         </>
       }
     >

@@ -1,4 +1,4 @@
-import { addDays } from '@brf/contract/dates';
+import { WEEKDAYS } from '@brf/contract/dates';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
@@ -11,9 +11,6 @@ import { radii, spacing, useColours } from '../theme.ts';
 import { Touchable } from '../touchable.tsx';
 import { FieldFrame, type FieldProps } from './field.tsx';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-const ANY_SUNDAY = '2023-12-31';
-
 interface WeekdayCheckboxProps {
   weekday: number;
   isChecked: boolean;
@@ -22,13 +19,12 @@ interface WeekdayCheckboxProps {
 
 function WeekdayCheckbox({ weekday, isChecked, onPress }: WeekdayCheckboxProps): ReactNode {
   const colours = useColours();
-  const { formatDateWith } = useFormatters();
-  const date = addDays(ANY_SUNDAY, weekday);
+  const { formatWeekday } = useFormatters();
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChecked}
-      aria-label={formatDateWith(date, { weekday: 'long' })}
+      aria-label={formatWeekday(weekday, 'long')}
       onPress={onPress}
       style={[
         styles.checkbox,
@@ -37,7 +33,7 @@ function WeekdayCheckbox({ weekday, isChecked, onPress }: WeekdayCheckboxProps):
     >
       {isChecked && <Icon icon={Check} colour="onPrimary" size={16} />}
       <Text variant="captionLabel" colour={isChecked ? 'onPrimary' : 'text'}>
-        {formatDateWith(date, { weekday: 'short' })}
+        {formatWeekday(weekday, 'short')}
       </Text>
     </Touchable>
   );

@@ -6,7 +6,7 @@ import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
-import { publishChangeToAudiences } from '../../infrastructure/realtime/publish-changes.ts';
+import { publishChangeToAudiences } from '../../infrastructure/realtime/publish.ts';
 import { isCategoryEnabled } from './preferences.ts';
 import { findRecipients, loadRecipientIndex, type RecipientFilter } from './recipients.ts';
 

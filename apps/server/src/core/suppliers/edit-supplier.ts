@@ -7,7 +7,7 @@ import {
   type Transaction,
 } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { publishChangeToAudiences } from '../../infrastructure/realtime/publish-changes.ts';
+import { publishChangeToAudiences } from '../../infrastructure/realtime/publish.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 import { getAssociationSupplier, getSupplier, type SupplierRow } from './read-suppliers.ts';
 

@@ -34,8 +34,8 @@ export function enablePreparedStatements(pool: Pool): PostgresPool {
       const client = await pool.connect();
       const executeQuery = (text: string, values: unknown[]): unknown =>
         client.query({ name: getStatementName(text, values.length), text, values });
-      // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- The other overload is for cursors, which are not configured.
       return {
+        // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- The other overload is for cursors, which are not configured.
         query: executeQuery as PostgresPoolClient['query'],
         release: (isBroken) => client.release(isBroken),
       };

@@ -62,6 +62,18 @@ export async function publishChange(
   );
 }
 
+/** Sends one live update to any number of audiences. */
+export async function publishChangeToAudiences(
+  transaction: Transaction,
+  audiences: Audience[],
+  change: Change,
+): Promise<void> {
+  await publishMessages(
+    transaction,
+    audiences.map((audience) => ({ room: getRoomName(audience), type: 'change', change })),
+  );
+}
+
 /** Closes the audience's sockets after a change of access. The app then authenticates again and refetches. */
 export async function publishDisconnect(
   transaction: Transaction,

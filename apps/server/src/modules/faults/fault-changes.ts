@@ -4,7 +4,7 @@ import type { Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { publishChangeToAudiences } from '../../infrastructure/realtime/publish-changes.ts';
+import { publishChangeToAudiences } from '../../infrastructure/realtime/publish.ts';
 import type { FaultRow } from './read-faults.ts';
 
 export async function publishFaultChange(

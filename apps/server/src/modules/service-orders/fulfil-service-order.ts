@@ -1,11 +1,9 @@
-import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { publishServiceOrderChange } from './orders.ts';
 
 /** Called by settlement, which has locked the invoice. An invoiced order cannot be cancelled, so it returns true. */
 export async function fulfilServiceOrder(
   transaction: Transaction,
-  _dependencies: Dependencies,
   invoiceId: string,
 ): Promise<boolean> {
   const order = await transaction

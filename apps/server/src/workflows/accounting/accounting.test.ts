@@ -8,7 +8,7 @@ import {
 } from '@brf/contract/accounting';
 import { updateBankgiroEndpoint } from '@brf/contract/billing';
 import { expect, test } from 'vitest';
-import { callBilling, createPurchaseInvoice } from '../../../test/billing-operations.ts';
+import { callBilling } from '../../../test/billing-operations.ts';
 import { runJobs, setServerTime } from '../../../test/control-client.ts';
 import {
   listTestReviewItems,

@@ -21,7 +21,7 @@ export async function fulfilInvoice(
     case 'market':
       return fulfilSale(transaction, dependencies, invoice.id);
     case 'service':
-      return fulfilServiceOrder(transaction, dependencies, invoice.id);
+      return fulfilServiceOrder(transaction, invoice.id);
     case 'grocery':
       return fulfilGroceryOrder(transaction, dependencies, invoice.id);
     case 'fee':
