@@ -22,6 +22,7 @@ import { createHttpSupplierWebhook } from './integrations/supplier-webhook/http-
 
 // Longer than the 30 seconds that the job queue waits for running jobs.
 const SHUTDOWN_TIMEOUT_MS = 45_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 async function main(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema, loadEnvironment());
@@ -64,6 +65,8 @@ async function main(): Promise<void> {
     if (err !== undefined) {
       logger.error({ err }, 'Uncaught error');
     }
+    // A keep-alive connection whose request ends during the shutdown would otherwise stay open.
+    setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     await server.close();
     await monitoring?.flushReports();
   });

@@ -1,8 +1,9 @@
 const UUID_PATTERN = /\b([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\b/;
 
+// It also matches the credentials in a URL.
+const EMAIL_PATTERN = /[^\s<>"(=/@]{1,256}@[\p{L}\d.-]+/gu;
+
 const SECRET_PATTERNS = [
-  // An e-mail address, or the credentials in a URL.
-  /[^\s<>"(=/@]{1,256}@[\p{L}\d.-]+/gu,
   // A token or an API key. Lower-case identifiers, such as constraint names, are kept.
   /(?=[\w-]{0,64}[A-Z\d])[\w-]{20,}/g,
   // An invite, activation or guest code, with or without its dashes.
@@ -18,6 +19,7 @@ function redactSegment(segment: string): string {
 /** Removes tokens, codes and personal identifiers from an error message. Record ids are kept. */
 export function redactSecrets(message: string): string {
   return message
+    .replace(EMAIL_PATTERN, '[redacted]')
     .split(UUID_PATTERN)
     .map((segment) => (UUID_PATTERN.test(segment) ? segment : redactSegment(segment)))
     .join('');
