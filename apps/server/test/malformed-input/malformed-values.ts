@@ -12,15 +12,17 @@ export const UNSTORABLE_JSON_TEXTS = [
 
 /** Values that are malformed in most fields, and boundary cases in the others. */
 export const UNUSUAL_JSON_TEXTS = [
-  ...[null, true, '', ' ', 'text', '%', '\\', "'", '__proto__', '😀'.repeat(50), [], [null], {}],
-  ...[0, -1, 0.5, 2 ** 31, -(2 ** 31) - 1, Number.MAX_SAFE_INTEGER],
-  ...['2027-02-30', '0000-01-01', '1900-01-01', '2199-12-31', '9999-12-31'],
-  ...['2027-13', '1900-01', '2199-12', '24:60'],
-  ...['2027-02-30T10:00:00Z', '1900-01-01T00:00:00Z', '2199-12-31T23:59:59Z'],
-  ...['[1e99]', '["x","y"]', String.raw`["\u0000",true,1]`].map((cursor) =>
+  [null, true, '', ' ', 'text', '%', '\\', "'", '__proto__', '😀'.repeat(50), [], [null], {}],
+  [0, -1, 0.5, 2 ** 31, -(2 ** 31) - 1, Number.MAX_SAFE_INTEGER],
+  ['2027-02-30', '0000-01-01', '1900-01-01', '2199-12-31', '9999-12-31'],
+  ['2027-13', '1900-01', '2199-12', '24:60'],
+  ['2027-02-30T10:00:00Z', '1900-01-01T00:00:00Z', '2199-12-31T23:59:59Z'],
+  ['[1e99]', '["x","y"]', String.raw`["\u0000",true,1]`].map((cursor) =>
     Buffer.from(cursor).toString('base64url'),
   ),
-].map((value) => JSON.stringify(value));
+]
+  .flat()
+  .map((value) => JSON.stringify(value));
 
 /** Percent-encoded texts that are malformed in every path and query parameter. */
 export const UNSTORABLE_URL_TEXTS = ['a%00b', 'x'.repeat(8000)];

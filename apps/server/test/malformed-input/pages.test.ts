@@ -6,7 +6,7 @@ import { PAYMENT_WEBHOOK_PATH } from '../../src/integrations/payment-provider/pa
 import { setUpTestServer } from '../set-up-test-server.ts';
 import { MALFORMED_BODIES, UNSTORABLE_URL_TEXTS } from './malformed-values.ts';
 
-const MALFORMED_FORMS = ['code=a%00b', 'code=a&code=b', '=&%'].map((body) => ({
+const MALFORMED_FORMS = ['code=a%00b', 'code=a&code=b', 'code=%'].map((body) => ({
   contentType: 'application/x-www-form-urlencoded',
   body,
 }));

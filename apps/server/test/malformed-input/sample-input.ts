@@ -1,10 +1,18 @@
 import { z } from 'zod';
 
 const SAMPLE_VALUES = [
-  ...['Text', '2027-02-10', '2027-03', '10:00', '2027-02-10T10:00:00Z', 'alva@example.com'],
-  ...['123456', '+46701234567', '00000000-0000-4000-8000-000000000000', 'ExponentPushToken[a]', ''],
-  ...[10_000, 10, 1, 2027, true, null],
-];
+  [
+    'Text',
+    '+46701234567',
+    '2027-02-10',
+    '2027-03',
+    '10:00',
+    '2027-02-10T10:00:00Z',
+    'alva@example.com',
+  ],
+  ['123456', '00000000-0000-4000-8000-000000000000', 'ExponentPushToken[a]', ''],
+  [10_000, 10, 1, 2027, true, null],
+].flat();
 
 /** Returns a value that `schema` accepts, so that a request is invalid only where a test changes it. */
 export function createSampleValue(schema: z.core.$ZodType): unknown {
