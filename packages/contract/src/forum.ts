@@ -29,7 +29,8 @@ const MAX_NEWS_LENGTH = 10_000;
 export const MAX_COMMENT_LENGTH = 1000;
 export const MAX_ATTACHMENT_COUNT = 5;
 
-const contentStatusSchema = z.enum(['published', 'removed']);
+/** `removed` means by an admin, and `erased` with the author's account. */
+const contentStatusSchema = z.enum(['published', 'removed', 'erased']);
 
 export const postFilterSchema = z.enum(['all', 'news', 'question', 'market', 'bookmarked', 'own']);
 export type PostFilter = z.infer<typeof postFilterSchema>;

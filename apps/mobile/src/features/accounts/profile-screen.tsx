@@ -2,6 +2,7 @@ import { updateProfileEndpoint } from '@brf/contract/accounts';
 import type { ParsedInput } from '@brf/contract/endpoint';
 import { formatPhone } from '@brf/contract/phone';
 import { useNavigation } from '@react-navigation/native';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
@@ -9,6 +10,7 @@ import { useSession } from '../../api/session-context.ts';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
 
 export function ProfileScreen(): ReactNode {
@@ -47,6 +49,14 @@ export function ProfileScreen(): ReactNode {
         inputMode="tel"
         autoComplete="tel"
       />
+      <ListGroup>
+        <ListRow
+          icon={AtSign}
+          title={t('personalData.email.title')}
+          subtitle={user.email}
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
+      </ListGroup>
     </FormScreen>
   );
 }

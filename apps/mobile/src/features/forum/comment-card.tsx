@@ -56,13 +56,15 @@ function CommentMenu({ comment }: { comment: Comment }): ReactNode {
 export function CommentCard({ comment }: { comment: Comment }): ReactNode {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
-  const isPublished = comment.status === 'published';
+  const { status } = comment;
+  const isPublished = status === 'published';
+  const authorName = status === 'erased' ? t('forum.deletedAccount') : comment.authorName;
   return (
     <Card gap="sm">
       <Row gap="md">
-        <Avatar name={comment.authorName} />
+        <Avatar name={authorName} />
         <Column isFlexible>
-          <Text variant="label">{comment.authorName}</Text>
+          <Text variant="label">{authorName}</Text>
           <Caption>
             {joinDetails(formatAge(comment.createdAt), comment.editedAt && t('forum.edited'))}
           </Caption>
@@ -72,7 +74,7 @@ export function CommentCard({ comment }: { comment: Comment }): ReactNode {
       {isPublished ? (
         <Text selectable>{comment.body}</Text>
       ) : (
-        <Text colour="textMuted">{t('forum.removed')}</Text>
+        <Text colour="textMuted">{t(`forum.${status}`)}</Text>
       )}
     </Card>
   );

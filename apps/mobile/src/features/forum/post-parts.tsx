@@ -24,11 +24,12 @@ export function PostByline({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
   const isNews = post.category === 'news';
+  const authorName = post.status === 'erased' ? t('forum.deletedAccount') : post.authorName;
   return (
     <Row gap="md">
-      {isNews ? <IconTile icon={Megaphone} /> : <Avatar name={post.authorName} />}
+      {isNews ? <IconTile icon={Megaphone} /> : <Avatar name={authorName} />}
       <Column isFlexible>
-        <Text variant="label">{isNews ? t('common.board') : post.authorName}</Text>
+        <Text variant="label">{isNews ? t('common.board') : authorName}</Text>
         <Caption>
           {joinDetails(
             post.isPinned && t('forum.pinned'),
@@ -49,8 +50,8 @@ export function PostByline({ post }: { post: Post }): ReactNode {
 
 export function PostText({ post, maxLineCount }: { post: Post; maxLineCount?: number }): ReactNode {
   const { t } = useTranslation();
-  if (post.status === 'removed') {
-    return <Text colour="textMuted">{t('forum.removed')}</Text>;
+  if (post.status !== 'published') {
+    return <Text colour="textMuted">{t(`forum.${post.status}`)}</Text>;
   }
   return (
     <Column gap="xs">

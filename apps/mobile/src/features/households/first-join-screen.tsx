@@ -11,6 +11,7 @@ import { ScrollScreen } from '../../ui/scroll-screen.tsx';
 import { TextButton } from '../../ui/text-button.tsx';
 import { MembershipList } from '../accounts/membership-list.tsx';
 import { StepHeading } from '../accounts/step-heading.tsx';
+import { PrivacyButton } from '../personal-data/privacy-button.tsx';
 import { InviteFields } from './invite-fields.tsx';
 
 /** Shown while the session has no active membership. An invite link fills in the code. */
@@ -53,6 +54,7 @@ export function FirstJoinScreen({ linkQueue }: { linkQueue: LinkQueue }): ReactN
       {memberships.length > 0 && <MembershipList />}
       <InviteFields control={control} />
       <TextButton label={t('accounts.signOut')} onPress={signOut} />
+      <PrivacyButton />
     </ScrollScreen>
   );
 }

@@ -1,5 +1,5 @@
 create type post_category as enum ('general', 'question', 'news', 'market');
-create type content_status as enum ('published', 'removed');
+create type content_status as enum ('published', 'removed', 'erased');
 
 create table posts (
   id uuid primary key,

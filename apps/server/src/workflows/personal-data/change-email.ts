@@ -1,0 +1,84 @@
+import type { ParsedInput } from '@brf/contract/endpoint';
+import { ApiError } from '@brf/contract/errors';
+import { languageSchema } from '@brf/contract/fields';
+import type { changeEmailEndpoint } from '@brf/contract/personal-data';
+import { z } from 'zod';
+import { redeemEmailCode, sendEmailCode } from '../../core/accounts/email-codes.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
+import { isConstraintViolation } from '../../infrastructure/database/constraints.ts';
+import type { Actor } from '../../infrastructure/http/actor.ts';
+import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { personalDataTranslations } from './translations.ts';
+
+const REQUESTS_PER_USER = { name: 'email-change-requests', maxCountPerHour: 10 };
+
+const emailChangeSchema = z.object({
+  previousEmail: z.string(),
+  newEmail: z.string(),
+  language: languageSchema,
+});
+
+export const announceEmailChangeJob = defineJob('announce-email-change', emailChangeSchema);
+
+export async function requestEmailChange(
+  dependencies: Dependencies,
+  { userId, language }: Actor,
+  email: string,
+  ipAddress: string,
+): Promise<void> {
+  const user = await dependencies.database
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (user.email === email) {
+    throw new ApiError('EMAIL_UNCHANGED');
+  }
+  await recordAttempt(dependencies, REQUESTS_PER_USER, userId);
+  await sendEmailCode(
+    dependencies,
+    { email, userId, purpose: 'changeEmail' },
+    { language, ipAddress },
+  );
+}
+
+export async function changeEmail(
+  dependencies: Dependencies,
+  { userId, language }: Actor,
+  { email, code }: ParsedInput<typeof changeEmailEndpoint>,
+): Promise<void> {
+  const scopedCode = { email, code, userId, purpose: 'changeEmail' } as const;
+  await redeemEmailCode(dependencies, scopedCode, async (transaction) => {
+    const { email: previousEmail } = await transaction
+      .selectFrom('users')
+      .select('email')
+      .where('id', '=', userId)
+      .forUpdate()
+      .executeTakeFirstOrThrow();
+
+    await transaction
+      .updateTable('users')
+      .set({ email })
+      .where('id', '=', userId)
+      .execute()
+      .catch((cause: unknown) => {
+        throw isConstraintViolation(cause, 'users_email_key') ? new ApiError('EMAIL_TAKEN') : cause;
+      });
+    await dependencies.jobQueue.enqueueJob(transaction, announceEmailChangeJob, {
+      previousEmail,
+      newEmail: email,
+      language,
+    });
+    await publishChange(transaction, { userId, topic: 'session' });
+  });
+}
+
+export async function announceEmailChange(
+  { mailer }: Dependencies,
+  { previousEmail, newEmail, language }: z.infer<typeof emailChangeSchema>,
+): Promise<void> {
+  const { subject, formatText } = personalDataTranslations[language].emailChanged;
+  await mailer.sendMail({ to: previousEmail, subject, text: formatText(newEmail) });
+}

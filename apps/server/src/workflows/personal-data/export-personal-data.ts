@@ -1,0 +1,69 @@
+import { Readable } from 'node:stream';
+import { sql } from 'kysely';
+import { getStorageKey } from '../../core/files/files.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
+import type { Database } from '../../infrastructure/database/database.ts';
+import type { Actor } from '../../infrastructure/http/actor.ts';
+import type { FileResponse } from '../../infrastructure/http/router.ts';
+import { ownFiles } from './tables/file-tables.ts';
+import { tableRules } from './tables/table-rules.ts';
+import { personalDataTranslations } from './translations.ts';
+import { generateZipArchive, type ArchiveEntry } from './zip-archive.ts';
+
+const EXPORTS_PER_USER = { name: 'personal-data-exports', maxCountPerHour: 5 };
+const MAX_FILE_NAME_LENGTH = 60;
+
+async function readTables(database: Database, userId: string): Promise<Record<string, unknown[]>> {
+  const rowsByTable: Record<string, unknown[]> = {};
+  const exportedRules = tableRules.filter(({ isExported }) => isExported !== false);
+  for (const { table, rows, omittedColumns = [] } of exportedRules) {
+    const result = await sql<{ fields: unknown }>`
+      select to_jsonb(${sql.table(table)}) - ${omittedColumns}::text[] as fields
+      from ${sql.table(table)} where ${rows(userId)}
+    `.execute(database);
+    rowsByTable[table] = [
+      ...(rowsByTable[table] ?? []),
+      ...result.rows.map(({ fields }) => fields),
+    ];
+  }
+  return rowsByTable;
+}
+
+/** The uploader chose `name`, so it must not be able to add a path segment. */
+function getFilePath({ id, name }: { id: string; name: string }): string {
+  const safeName = name.slice(-MAX_FILE_NAME_LENGTH).replace(/[^\p{L}\p{N} .-]/gu, '_');
+  return `files/${id}-${safeName}`;
+}
+
+function createTextEntry(path: string, text: string): ArchiveEntry {
+  return { path, openContent: () => Promise.resolve([Buffer.from(text)]) };
+}
+
+export async function exportPersonalData(
+  dependencies: Dependencies,
+  { userId, language }: Actor,
+): Promise<FileResponse> {
+  const { database, fileStorage } = dependencies;
+  await recordAttempt(dependencies, EXPORTS_PER_USER, userId);
+  const rowsByTable = await readTables(database, userId);
+  const files = await database
+    .selectFrom('files')
+    .select(['id', 'name'])
+    .where(ownFiles(userId))
+    .execute();
+
+  const entries = [
+    createTextEntry('README.txt', personalDataTranslations[language].exportReadme),
+    createTextEntry('data.json', JSON.stringify(rowsByTable, null, 2)),
+    ...files.map((file) => ({
+      path: getFilePath(file),
+      openContent: () => fileStorage.openFile(getStorageKey(file.id, 'full')),
+    })),
+  ];
+  return {
+    name: 'min-brf.zip',
+    contentType: 'application/zip',
+    content: Readable.from(generateZipArchive(entries), { objectMode: false }),
+  };
+}
