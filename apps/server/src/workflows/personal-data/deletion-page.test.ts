@@ -83,3 +83,12 @@ test('shows an invalid address again as text', async () => {
   expect(html).toContain('Check what you have entered');
   expect(html).toContain('value="&quot;&gt;&lt;b&gt;"');
 });
+
+test.each([
+  ['no fields', {}],
+  ['NUL in the address', { email: 'a\0@example.com' }],
+  ['NUL in the code', { email: 'alva@example.com', code: '12\0' }],
+  ['an oversized code', { email: 'alva@example.com', code: '1'.repeat(100_000) }],
+])('shows the form again after %s', async (_title, fields) => {
+  expect(await submitForm(fields)).toMatch(/role="alert".*<form/s);
+});
