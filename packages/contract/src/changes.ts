@@ -12,7 +12,6 @@ import type { LocksTopic } from './locks.ts';
 import type { MarketplaceTopic } from './marketplace.ts';
 import type { ModerationTopic } from './moderation.ts';
 import type { NotificationsTopic } from './notifications.ts';
-import type { PersonalDataTopic } from './personal-data.ts';
 import type { ServiceOrdersTopic } from './service-orders.ts';
 import type { SuppliersTopic } from './suppliers.ts';
 
@@ -40,7 +39,6 @@ export type Topic =
   | SuppliersTopic
   | ServiceOrdersTopic
   | GroceriesTopic
-  | PersonalDataTopic
   | ModerationTopic;
 
 /**

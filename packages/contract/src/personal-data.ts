@@ -3,8 +3,6 @@ import { signInEndpoint } from './accounts.ts';
 import { defineEndpoint } from './endpoint.ts';
 import { emailSchema } from './fields.ts';
 
-export type PersonalDataTopic = 'personal-data';
-
 export const personalDataErrors = {
   ACCOUNT_DELETION_BLOCKED: [409, 'The account has unsettled money or is the last admin'],
   EMAIL_UNCHANGED: [400, 'email is the current address of the account'],

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { WEEKDAYS } from '@brf/contract/booking-schedules';
 import {
   createBookingEndpoint,
   listSlotsEndpoint,
   type ResourceFields,
 } from '@brf/contract/bookings';
 import { createBlockEndpoint, createResourceEndpoint } from '@brf/contract/bookings-admin';
+import { WEEKDAYS } from '@brf/contract/dates';
 import { createTestResident, type TestAssociation, type TestUser } from './members.ts';
 
 export const NIGHTS_SCHEDULE = {
