@@ -2,6 +2,7 @@ import { updateCommentEndpoint, updatePostEndpoint } from '@brf/contract/forum';
 import { redeemInviteEndpoint } from '@brf/contract/households';
 import { setListingClosedEndpoint, updateListingEndpoint } from '@brf/contract/marketplace';
 import { listPostingStatusesEndpoint, setPostingSuspendedEndpoint } from '@brf/contract/moderation';
+import { leaveHouseholdEndpoint } from '@brf/contract/move-out';
 import { expect, test } from 'vitest';
 import { createTestFault } from '../../../test/factories/faults.ts';
 import { createTestComment, createTestPost } from '../../../test/factories/forum.ts';
@@ -122,4 +123,17 @@ test('an admin cannot lift their own suspension', async () => {
   });
 
   await expect(response).rejects.toMatchObject({ code: 'TARGET_IS_CALLER' });
+});
+
+test('a suspension remains after leaving and joining again', async () => {
+  const resident = await createTestResident();
+  await setTestSuspended(resident);
+
+  await resident.apiClient.callEndpoint(leaveHouseholdEndpoint, {});
+  await resident.apiClient.callEndpoint(
+    redeemInviteEndpoint,
+    await createTestInvite(resident.association),
+  );
+
+  await expect(createTestPost(resident)).rejects.toMatchObject({ code: 'POSTING_SUSPENDED' });
 });

@@ -217,6 +217,15 @@ test('cancels an open service order, erases its details and tells the supplier',
   expect(mails.at(-1)?.subject).toMatch(/avbok|avbeställ/i);
 });
 
+test('accepted work whose date has come blocks the deletion', async () => {
+  const customer = await createServiceCustomer();
+  await createTestServiceOrder(customer, { preferredDate: '2027-02-01' });
+
+  await expect(deleteTestAccount(customer.resident)).rejects.toMatchObject({
+    details: { blockers: ['open_trade'] },
+  });
+});
+
 test("ends the sessions on the user's other devices", async () => {
   const user = await createTestUser();
   const otherDevice = await createTestUser({ email: user.email });

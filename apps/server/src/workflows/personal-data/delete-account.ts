@@ -94,7 +94,7 @@ export async function deleteAccount(
   // This precedes the check, because its locks stop a concurrent reservation or another admin's
   // departure. A last admin keeps the role, which the check then finds.
   await endMemberships(transaction, dependencies, membershipIds);
-  const blockers = await listDeletionBlockers(transaction, userId);
+  const blockers = await listDeletionBlockers(transaction, dependencies.clock.now(), userId);
   if (blockers.length > 0) {
     throw new ApiError('ACCOUNT_DELETION_BLOCKED', { blockers });
   }

@@ -19,7 +19,7 @@ export function registerPersonalDataRoutes(router: Router, dependencies: Depende
     exportPersonalData(dependencies, actor),
   );
   router.registerRoute(listDeletionBlockersEndpoint, ({ actor }) =>
-    listDeletionBlockers(database, actor.userId),
+    listDeletionBlockers(database, dependencies.clock.now(), actor.userId),
   );
   router.registerRoute(deleteAccountEndpoint, ({ actor }) =>
     database

@@ -38,7 +38,7 @@ The directory "files" holds your photos and documents. Each name starts with the
       unpaid_invoice: 'You have an unpaid purchase. Pay it in the app, or contact the board.',
       pending_payment: 'A payment is in progress. It completes or expires within two hours.',
       open_trade:
-        'A sale, a purchase or a grocery order is not complete. Finish or cancel it first. A paid sale completes by itself after 14 days.',
+        'A sale, a purchase or an order is not complete. Finish or cancel it first. A paid sale completes by itself after 14 days.',
       pending_refund: 'A refund is on its way to you. Contact the board if it is delayed.',
       pending_payout: 'A payout is on its way to you. Contact the board if it is delayed.',
     },
@@ -85,7 +85,7 @@ I mappen "files" finns dina foton och dokument. Varje namn börjar med filens id
       unpaid_invoice: 'Du har ett obetalt köp. Betala det i appen eller kontakta styrelsen.',
       pending_payment: 'En betalning pågår. Den slutförs eller avbryts inom två timmar.',
       open_trade:
-        'En försäljning, ett köp eller en matbeställning är inte klar. Slutför eller avbryt den först. En betald affär slutförs av sig själv efter 14 dagar.',
+        'En försäljning, ett köp eller en beställning är inte klar. Slutför eller avbryt den först. En betald affär slutförs av sig själv efter 14 dagar.',
       pending_refund: 'En återbetalning är på väg till dig. Kontakta styrelsen om den dröjer.',
       pending_payout: 'En utbetalning är på väg till dig. Kontakta styrelsen om den dröjer.',
     },
