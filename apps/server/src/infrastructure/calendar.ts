@@ -2,7 +2,7 @@ import type { Language } from '@brf/contract/fields';
 import { Temporal } from 'temporal-polyfill';
 import { LruMap } from 'toad-cache';
 
-// A conversion takes about 50 µs, and slot grids repeat the same few times.
+// A conversion takes about 25 µs, and slot grids repeat the same few times.
 const epochMsByWallClock = new LruMap<number>(50_000);
 
 /** Returns the calendar date, `YYYY-MM-DD`, of `time` in `timeZone`. */
