@@ -100,7 +100,7 @@ export async function createServer(dependencies: Dependencies): Promise<FastifyI
   const { database, databaseUrl, jobQueue, logger } = dependencies;
   const findActorByToken: FindActor = (token) => findActor(dependencies, token);
 
-  const app = await createApp(logger);
+  const app = await createApp(logger, dependencies.trustedProxies);
   const router = new Router(app, findActorByToken);
   registerRoutes(router, dependencies);
   let openApiDocument: object | undefined;
