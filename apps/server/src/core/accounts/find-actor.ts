@@ -1,38 +1,40 @@
 import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
-import {
-  precompileQuery,
-  type GetParameter,
-} from '../../infrastructure/database/precompile-query.ts';
+import { createBatchQuery } from '../../infrastructure/database/batch-query.ts';
+import type { GetParameter } from '../../infrastructure/database/precompile-query.ts';
 import type { Actor, MemberActor, UserActor } from '../../infrastructure/http/actor.ts';
 import { hashToken } from '../../infrastructure/secrets.ts';
 import { selectActiveMemberships } from './active-memberships.ts';
 import { listFormerMemberships } from './former-memberships.ts';
 import { SESSION_LIFETIME_MS } from './sessions.ts';
 
-const sessionQuery = precompileQuery(
-  (database, getParameter: GetParameter<{ tokenHash: Buffer; now: Date }>) =>
-    database
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .leftJoin(
-        selectActiveMemberships(database, getParameter('now')),
-        'activeMemberships.membershipId',
-        'sessions.membershipId',
-      )
-      .select([
-        'sessions.id as sessionId',
-        'sessions.userId',
-        'sessions.membershipId',
-        'sessions.expiresAt',
-        'users.language',
-        sql<Omit<MemberActor, keyof UserActor> | null>`to_json(active_memberships)`.as(
-          'membership',
-        ),
-      ])
-      .where('sessions.tokenHash', '=', getParameter('tokenHash'))
-      .where('sessions.expiresAt', '>', getParameter('now')),
+const loadSession = createBatchQuery(
+  { tokenHash: 'text', now: 'timestamptz' },
+  (database, getParameter: GetParameter<{ tokenHash: string; now: Date }>) =>
+    jsonObjectFrom(
+      database
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'sessions.userId')
+        .leftJoin(
+          selectActiveMemberships(database, getParameter('now')),
+          'activeMemberships.membershipId',
+          'sessions.membershipId',
+        )
+        .select([
+          'sessions.id as sessionId',
+          'sessions.userId',
+          'sessions.membershipId',
+          'sessions.expiresAt',
+          'users.language',
+          sql<Omit<MemberActor, keyof UserActor> | null>`to_json(active_memberships)`.as(
+            'membership',
+          ),
+        ])
+        .where('sessions.tokenHash', '=', sql<Buffer>`decode(${getParameter('tokenHash')}, 'hex')`)
+        .where('sessions.expiresAt', '>', getParameter('now')),
+    ),
 );
 
 /** Loads the session's user and membership in one query, and extends the session at most once a day. */
@@ -41,13 +43,16 @@ export async function findActor(
   token: string,
 ): Promise<Actor | null> {
   const now = clock.now();
-  const [session] = await sessionQuery.execute(database, { tokenHash: hashToken(token), now });
-  if (session === undefined) {
+  const session = await loadSession(database, {
+    tokenHash: hashToken(token).toString('hex'),
+    now,
+  });
+  if (session === null) {
     return null;
   }
 
   const { expiresAt, membershipId, membership, ...user } = session;
-  if (expiresAt < addMilliseconds(now, SESSION_LIFETIME_MS - DAY_MS)) {
+  if (new Date(expiresAt) < addMilliseconds(now, SESSION_LIFETIME_MS - DAY_MS)) {
     await database
       .updateTable('sessions')
       .set({ expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS) })

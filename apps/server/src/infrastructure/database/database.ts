@@ -33,6 +33,8 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // PostgreSQL overestimates the cost of a batch query, and would compile it on every execution.
+    options: '-c jit=off',
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types: typeParsers,

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@brf/contract/errors';
 import { UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
 import formBody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -11,10 +10,16 @@ import Fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
+import helmet from 'helmet';
 
 const MAX_BODY_BYTES = 256 * 1024;
 // The time to receive a whole request. It allows a 20 MB upload on a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
+
+const setSecurityHeaders = helmet({
+  // Pages use relative URLs, and a development server on the LAN has no TLS.
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+});
 
 function convertToApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) {
@@ -49,7 +54,7 @@ function sendError(
 /** Creates the Fastify instance with body parsers, response headers, logging and error handling. */
 export async function createApp(
   logger: FastifyBaseLogger,
-  trustedProxies: string[] = [],
+  trustedProxies: string[],
 ): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: logger,
@@ -62,17 +67,13 @@ export async function createApp(
     // A malformed URL fails in the router, before the error handler applies.
     frameworkErrors: sendError,
   });
-  await app.register(helmet, {
-    // Pages use relative URLs, and a development server on the LAN has no TLS.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
   await app.register(formBody);
   // Upload routes read the body as a stream after the access check.
   app.addContentTypeParser(UPLOAD_CONTENT_TYPE, (_request, _payload, done) => done(null));
 
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   app.addHook('onResponse', (request, reply, done) => {
     request.log.info({

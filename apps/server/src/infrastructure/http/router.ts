@@ -11,6 +11,7 @@ import {
 } from '@brf/contract/endpoint';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { assertAccess, assertModuleEnabled, type ActorByAccess, type FindActor } from './actor.ts';
 import { parseInput } from './parse-input.ts';
 import { readUpload, type UploadStream } from './upload.ts';
@@ -27,9 +28,9 @@ export interface FileResponse {
   content: Readable | Buffer;
 }
 
-function sendOutput(reply: FastifyReply, endpoint: JsonEndpoint, result: unknown): FastifyReply {
+function sendOutput(reply: FastifyReply, outputSchema: z.ZodType, result: unknown): FastifyReply {
   // Parsing drops every field that the output schema does not declare.
-  const output = endpoint.output.parse(result);
+  const output = outputSchema.parse(result);
   return reply.code(output === undefined ? 204 : 200).send(output);
 }
 
@@ -49,8 +50,9 @@ export class Router {
     endpoint: E,
     handleRequest: (context: RouteContext<E>) => Promise<EndpointResult<E>>,
   ): void {
+    const outputSchema = z.compile(endpoint.output);
     this.#addRoute(endpoint, async (context, reply) =>
-      sendOutput(reply, endpoint, await handleRequest(context)),
+      sendOutput(reply, outputSchema, await handleRequest(context)),
     );
   }
 
@@ -62,7 +64,7 @@ export class Router {
   ): void {
     this.#addRoute(endpoint, async (context, reply) => {
       const upload = readUpload(reply.request, endpoint.maxUploadBytes);
-      return sendOutput(reply, endpoint, await handleRequest({ ...context, upload }));
+      return sendOutput(reply, endpoint.output, await handleRequest({ ...context, upload }));
     });
   }
 

@@ -7,11 +7,10 @@ import { addDays, listMonthDates } from '@brf/contract/dates';
 import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
 import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Dependencies } from '../../dependencies.ts';
-import {
-  precompileQuery,
-  type GetParameter,
-} from '../../infrastructure/database/precompile-query.ts';
+import { createBatchQuery } from '../../infrastructure/database/batch-query.ts';
+import type { GetParameter } from '../../infrastructure/database/precompile-query.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { selectHouseholdBookings } from './bookings.ts';
 import { selectCalendarEntries, type CalendarEntry } from './calendar-entries.ts';
@@ -20,11 +19,25 @@ import { listOfferedSlots, type Interval, type LocalTime } from './schedule.ts';
 
 type SlotResult = EndpointResult<typeof listSlotsEndpoint>['slots'][number];
 
-const resourceCalendarQuery = precompileQuery(
-  (
-    database,
-    getParameter: GetParameter<MemberActor & { resourceId: string; date: string; now: Date }>,
-  ) => {
+interface CalendarRequest extends Pick<
+  MemberActor,
+  'associationId' | 'householdId' | 'membershipId'
+> {
+  resourceId: string;
+  date: string;
+  now: Date;
+}
+
+const loadResourceCalendar = createBatchQuery(
+  {
+    associationId: 'uuid',
+    householdId: 'uuid',
+    membershipId: 'uuid',
+    resourceId: 'uuid',
+    date: 'date',
+    now: 'timestamptz',
+  },
+  (database, getParameter: GetParameter<CalendarRequest>) => {
     // Wide enough for the day, or for the month of nights, in any time zone.
     const marginDays = sql`case when schedule ->> 'type' = 'nights' then 33 else 2 end`;
     const entries = selectCalendarEntries({
@@ -34,9 +47,11 @@ const resourceCalendarQuery = precompileQuery(
       startsAt: sql`${getParameter('date')}::date - ${marginDays} + 1`,
       endsAt: sql`${getParameter('date')}::date + ${marginDays}`,
     });
-    return selectResources(database, { associationId: getParameter('associationId') })
-      .select(entries.as('entries'))
-      .where('id', '=', getParameter('resourceId'));
+    return jsonObjectFrom(
+      selectResources(database, { associationId: getParameter('associationId') })
+        .select(entries.as('entries'))
+        .where('id', '=', getParameter('resourceId')),
+    );
   },
 );
 
@@ -61,11 +76,18 @@ export async function listSlots(
   { resourceId, date }: ParsedInput<typeof listSlotsEndpoint>,
 ): Promise<EndpointResult<typeof listSlotsEndpoint>> {
   const now = clock.now();
-  const resource = await resourceCalendarQuery.executeTakeFirstOrThrow(
-    database,
-    { ...actor, resourceId, date, now },
-    () => new ApiError('NOT_FOUND', { resourceId }),
-  );
+  const { associationId, householdId, membershipId } = actor;
+  const resource = await loadResourceCalendar(database, {
+    associationId,
+    householdId,
+    membershipId,
+    resourceId,
+    date,
+    now,
+  });
+  if (resource === null) {
+    throw new ApiError('NOT_FOUND', { resourceId });
+  }
   const dates = resource.schedule.type === 'nights' ? listMonthDates(date.slice(0, 7)) : [date];
   const slots = dates.flatMap((slotDate) =>
     listOfferedSlots(resource, slotDate, { ...actor, now }),

@@ -8,10 +8,12 @@ import type {
 } from '@brf/contract/forum';
 import type { Page } from '@brf/contract/pagination';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { openFile } from '../../core/files/files.ts';
 import { isNotBlockedBy } from '../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { createBatchQuery } from '../../infrastructure/database/batch-query.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import {
   createPage,
@@ -99,7 +101,7 @@ function applyFilter(query: PostsQuery, actor: Reader, filter: PostFilter): Post
   }
 }
 
-function getReaderParameters(getParameter: GetParameter<MemberActor>): Reader {
+function getReaderParameters(getParameter: GetParameter<Pick<MemberActor, keyof Reader>>): Reader {
   return {
     associationId: getParameter('associationId'),
     membershipId: getParameter('membershipId'),
@@ -107,8 +109,12 @@ function getReaderParameters(getParameter: GetParameter<MemberActor>): Reader {
   };
 }
 
-const feedQuery = precompileQuery((database, getParameter: GetParameter<MemberActor>) =>
-  selectFirstPage(selectFeed(database, getReaderParameters(getParameter)), FEED_ORDER),
+const loadFeed = createBatchQuery(
+  { associationId: 'uuid', membershipId: 'uuid', userId: 'uuid' },
+  (database, getParameter: GetParameter<Pick<MemberActor, keyof Reader>>) =>
+    jsonArrayFrom(
+      selectFirstPage(selectFeed(database, getReaderParameters(getParameter)), FEED_ORDER),
+    ),
 );
 
 // An admin can open a blocked neighbour's post, to review a report about it.
@@ -127,7 +133,8 @@ export async function listPosts(
   { filter, search, cursor }: ParsedInput<typeof listPostsEndpoint>,
 ): Promise<Page<PostResult>> {
   if (filter === 'all' && !search && cursor === undefined) {
-    return createPage(await feedQuery.execute(database, actor));
+    const { associationId, membershipId, userId } = actor;
+    return createPage(await loadFeed(database, { associationId, membershipId, userId }));
   }
   const query = applyFilter(selectFeed(database, actor), actor, filter).where((builder) =>
     matchSearch(builder, ['title', 'body'], search),
