@@ -1,8 +1,13 @@
 import type { Files, LocalFile } from '../src/device/files.ts';
 import type { Pickers } from '../src/device/pickers.ts';
 
+// Object URLs end with the page, so a reload loses every file, persisted or not.
+const objectUrls = new Set<string>();
+
 function createLocalFile(blob: Blob, name: string): LocalFile {
-  return { uri: URL.createObjectURL(blob), name, contentType: blob.type, sizeBytes: blob.size };
+  const uri = URL.createObjectURL(blob);
+  objectUrls.add(uri);
+  return { uri, name, contentType: blob.type, sizeBytes: blob.size };
 }
 
 function openFileDialog(contentTypes: string[], maxCount: number): Promise<LocalFile[]> {
@@ -30,7 +35,6 @@ export const browserPickers: Pickers = {
   pickFile: async (contentTypes) => (await openFileDialog(contentTypes, 1))[0] ?? null,
 };
 
-// Object URLs end with the page, so a reload loses the persisted files.
 const persistedUrisByKey = new Map<string, string>();
 
 export const browserFiles: Files = {
@@ -44,6 +48,7 @@ export const browserFiles: Files = {
   async shareFile(file) {
     Object.assign(document.createElement('a'), { href: file.uri, download: file.name }).click();
   },
+  hasFile: (uri) => objectUrls.has(uri),
   persistFile: async (key, file) => void persistedUrisByKey.set(key, file.uri),
   findPersistedFileUri: (key) => persistedUrisByKey.get(key) ?? null,
   deletePersistedFile: (key) => void persistedUrisByKey.delete(key),

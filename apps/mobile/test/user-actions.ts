@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { getSignInCode } from '../../server/test/factories/members.ts';
 
 export async function pressButton(name: string | RegExp) {
@@ -37,4 +38,14 @@ export async function signIn(email: string) {
   await requestSignInCode(email);
   await fillField('Code', await getSignInCode(email));
   await pressButton('Sign in');
+}
+
+/** Moves the app to the background and back. React Native's Jest mock only records the listeners. */
+export async function suspendAndResumeApp() {
+  const { calls, results } = jest.mocked(AppState).addEventListener.mock;
+  const listeners = calls
+    .filter((_call, index) => results[index].value.remove.mock.calls.length === 0)
+    .map(([_eventName, listener]) => listener);
+  await act(() => listeners.forEach((listener) => listener('background')));
+  await act(() => listeners.forEach((listener) => listener('active')));
 }

@@ -1,5 +1,7 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -20,46 +22,63 @@ function parseDate(date: string): Date {
   return new Date(`${date}T12:00:00`);
 }
 
-function formatWallClock(time: Date): string {
-  return new Date(time.getTime() - time.getTimezoneOffset() * 60_000).toISOString();
+function formatValue(mode: DateTimePickerProps['mode'], time: Date): string {
+  const wallClock = new Date(time.getTime() - time.getTimezoneOffset() * 60_000).toISOString();
+  return mode === 'date' ? wallClock.slice(0, 10) : wallClock.slice(11, 16);
 }
 
-/** A dialog on Android, and an inline picker on iOS. */
-export function ExpoDateTimePicker({
-  mode,
-  label,
-  value,
-  minDate,
-  maxDate,
-  onChange,
-  onClose,
-}: DateTimePickerProps): ReactNode {
-  const { i18n } = useTranslation();
-  const isDate = mode === 'date';
+interface NativePickerProps {
+  mode: 'date' | 'time';
+  value: Date;
+  minimumDate: Date | undefined;
+  maximumDate: Date | undefined;
+}
 
-  function handleChange(_event: unknown, time: Date): void {
-    if (Platform.OS === 'android') {
-      onClose();
-    }
-    const wallClock = formatWallClock(time);
-    onChange(isDate ? wallClock.slice(0, 10) : wallClock.slice(11, 16));
-  }
-
-  const sharedProps = {
-    accessibilityLabel: label,
+function getNativeProps({ mode, value, minDate, maxDate }: DateTimePickerProps): NativePickerProps {
+  return {
     mode,
-    value: isDate ? parseDate(value) : new Date(`2000-01-01T${value}:00`),
+    value: mode === 'date' ? parseDate(value) : new Date(`2000-01-01T${value}:00`),
     minimumDate: minDate === undefined ? undefined : parseDate(minDate),
     maximumDate: maxDate === undefined ? undefined : parseDate(maxDate),
-    onValueChange: handleChange,
   };
-  return Platform.OS === 'android' ? (
-    <NativeDateTimePicker {...sharedProps} is24Hour firstDayOfWeek={1} onDismiss={onClose} />
-  ) : (
+}
+
+function AndroidDialog(props: DateTimePickerProps): null {
+  const { mode, onChange, onClose } = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...getNativeProps(props),
+      is24Hour: true,
+      firstDayOfWeek: 1,
+      onValueChange(_event, time) {
+        onClose();
+        onChange(formatValue(mode, time));
+      },
+      onDismiss: onClose,
+    }),
+  );
+  // The library's component reopens the dialog on every render, which resets the user's selection.
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+function IosInlinePicker(props: DateTimePickerProps): ReactNode {
+  const { mode, label, onChange } = props;
+  const { i18n } = useTranslation();
+  return (
     <NativeDateTimePicker
-      {...sharedProps}
-      display={isDate ? 'inline' : 'spinner'}
+      {...getNativeProps(props)}
+      accessibilityLabel={label}
+      display={mode === 'date' ? 'inline' : 'spinner'}
       locale={`${i18n.language}-SE`}
+      onValueChange={(_event, time) => onChange(formatValue(mode, time))}
     />
   );
+}
+
+export function ExpoDateTimePicker(props: DateTimePickerProps): ReactNode {
+  return Platform.OS === 'android' ? <AndroidDialog {...props} /> : <IosInlinePicker {...props} />;
 }

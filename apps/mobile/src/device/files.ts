@@ -24,6 +24,8 @@ export interface Files {
   /** Streams the response body to a temporary file. */
   saveResponse: (response: Response, name: string) => Promise<LocalFile>;
   shareFile: (file: LocalFile) => Promise<void>;
+  /** The operating system can delete a temporary file while the app is not running. */
+  hasFile: (uri: string) => boolean;
   /** Moves a temporary file to storage that the operating system does not clear. */
   persistFile: (key: string, file: LocalFile) => Promise<void>;
   findPersistedFileUri: (key: string) => string | null;
@@ -87,6 +89,8 @@ export const expoFiles: Files = {
   },
 
   shareFile: (file) => shareAsync(file.uri, { mimeType: file.contentType, dialogTitle: file.name }),
+
+  hasFile: (uri) => new File(uri).exists,
 
   async persistFile(key, file) {
     const directory = new Directory(persistedDirectory, key);

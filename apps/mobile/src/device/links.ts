@@ -23,7 +23,11 @@ export const expoLinks: Links = {
       onUrl(initialUrl);
     }
     const subscription = Linking.addEventListener('url', ({ url }) => onUrl(url));
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // The native module retains the latest URL, which the next subscriber would open again.
+      Linking.clearInitialURL();
+    };
   },
   openUrl: Linking.openURL,
   // An ephemeral session avoids the iOS prompt about signing in.

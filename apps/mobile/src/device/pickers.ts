@@ -28,6 +28,8 @@ async function resizePhoto({
   }
   const image = await context.renderAsync();
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  image.release();
+  context.release();
   return adoptFile(result.uri, 'photo.jpg', 'image/jpeg');
 }
 
@@ -44,7 +46,12 @@ export const expoPickers: Pickers = {
             allowsMultipleSelection: maxCount > 1,
             selectionLimit: maxCount,
           });
-    return Promise.all((assets ?? []).slice(0, maxCount).map(resizePhoto));
+    const photos: LocalFile[] = [];
+    // One at a time, because a decoded 50-megapixel photo takes 200 MB.
+    for (const asset of (assets ?? []).slice(0, maxCount)) {
+      photos.push(await resizePhoto(asset));
+    }
+    return photos;
   },
 
   async pickFile(contentTypes) {

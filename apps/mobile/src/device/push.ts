@@ -2,7 +2,8 @@ import { pushTargetSchema, type PushTarget } from '@brf/contract/notifications';
 import * as Notifications from 'expo-notifications';
 
 export interface Push {
-  /** Asks the user only the first time. Android shows `channelName` in its settings. */
+  hasPermission: () => Promise<boolean>;
+  /** Shows the system's prompt, unless the system has a final answer. Android shows `channelName` in its settings. */
   requestPermission: (channelName: string) => Promise<boolean>;
   /** Requires a network connection. */
   getPushToken: () => Promise<string>;
@@ -23,16 +24,18 @@ Notifications.setNotificationHandler({
 });
 
 export const expoPush: Push = {
+  async hasPermission() {
+    const { granted } = await Notifications.getPermissionsAsync();
+    return granted;
+  },
+
   async requestPermission(channelName) {
     // Android shows the permission prompt only once a channel exists.
     await Notifications.setNotificationChannelAsync('default', {
       name: channelName,
       importance: Notifications.AndroidImportance.HIGH,
     });
-    const permission = await Notifications.getPermissionsAsync();
-    if (permission.status !== Notifications.PermissionStatus.UNDETERMINED) {
-      return permission.granted;
-    }
+
     const { granted } = await Notifications.requestPermissionsAsync();
     return granted;
   },

@@ -30,6 +30,8 @@ export class FakeFiles implements Files {
       response.headers.get('content-type') ?? '',
     );
   shareFile = async (file: LocalFile) => void this.sharedFiles.push(file);
+  hasFile = (uri: string) => this.contentsByUri.has(uri);
+
   persistFile = async (key: string, file: LocalFile) =>
     void this.persistedUrisByKey.set(key, file.uri);
   findPersistedFileUri = (key: string) => this.persistedUrisByKey.get(key) ?? null;

@@ -5,12 +5,17 @@ import type { Push } from '../../src/device/push.ts';
 export class FakePush implements Push {
   readonly pushToken = `ExponentPushToken[${randomUUID()}]`;
   isPermitted = true;
+  permissionRequestCount = 0;
   isStopped = false;
   /** The push that starts the app. */
   initialTarget?: PushTarget;
   onTap?: (target: PushTarget) => void;
 
-  requestPermission = async () => this.isPermitted;
+  hasPermission = async () => this.isPermitted;
+  requestPermission = async () => {
+    this.permissionRequestCount += 1;
+    return this.isPermitted;
+  };
   getPushToken = async () => this.pushToken;
   stopPushes = async () => {
     this.isStopped = true;

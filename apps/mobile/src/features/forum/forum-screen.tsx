@@ -50,6 +50,7 @@ export function ForumScreen(): ReactNode {
         key={filter}
         query={query}
         layout="cards"
+        hasStatelessItems
         renderItem={(post) => <PostCard post={post} />}
         isFiltered={filter !== 'all' || Boolean(search)}
         empty={{ icon: MessagesSquare, title: t('forum.noPosts'), message: t('forum.noPostsHint') }}

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { TEST_IMAGE } from '../../../../server/test/factories/files.ts';
 import {
   createTestComment,
   createTestNews,
@@ -11,9 +12,15 @@ import {
 } from '../../../../server/test/factories/members.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, restartApp, waitUntilStored } from '../../../test/test-phone.tsx';
-import { fillField, pressButton, setSwitch } from '../../../test/user-actions.ts';
+import {
+  fillField,
+  pressButton,
+  setSwitch,
+  suspendAndResumeApp,
+} from '../../../test/user-actions.ts';
 
 setUpServer();
+afterEach(() => jest.restoreAllMocks());
 
 test("a neighbour's comment appears live", async () => {
   const resident = await createTestResident();
@@ -175,4 +182,30 @@ test('publishing important news lists the apartments that need a paper copy', as
 
   expect(await screen.findByText('Apt 1203')).toBeOnTheScreen();
   expect(screen.queryByText('Apt 1101')).not.toBeOnTheScreen();
+});
+
+test('a draft drops a photo that the operating system has deleted', async () => {
+  const phone = await renderApp(await createTestResident(), 'forum/new');
+  const photo = phone.files.createFile('photo.jpg', TEST_IMAGE);
+  phone.pickers.photos = [photo];
+  await pressButton('Choose photos');
+  await waitUntilStored(phone, photo.uri);
+
+  phone.files.contentsByUri.delete(photo.uri);
+  await restartApp(phone, 'forum/new');
+  await screen.findByLabelText('Text');
+
+  expect(screen.queryByLabelText('Remove photo 1')).not.toBeOnTheScreen();
+});
+
+test("a post's age is current after the app returns from the background", async () => {
+  const resident = await createTestResident();
+  await createTestPost(resident);
+  await renderApp(resident, 'forum');
+  await screen.findByText('Just now');
+
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 150 * 60_000);
+  await suspendAndResumeApp();
+
+  expect(screen.getByText('2 h')).toBeOnTheScreen();
 });

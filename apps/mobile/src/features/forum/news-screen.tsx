@@ -25,6 +25,7 @@ export function NewsScreen(): ReactNode {
       <PagedList
         query={query}
         layout="cards"
+        hasStatelessItems
         renderItem={(post) => <PostCard post={post} />}
         empty={{ icon: Megaphone, title: t('forum.noNews'), message: t('forum.noNewsHint') }}
         floatingAction={isAdmin ? writeAction : undefined}

@@ -14,6 +14,7 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useRecordId } from '../../api/use-record-id.ts';
 import { useStoredValue } from '../../api/use-stored-value.ts';
+import { useDeviceServices } from '../../device/device-services.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
@@ -91,15 +92,17 @@ function PostForm({ defaultValues, submitLabel, onSave, storeDraft }: PostFormPr
 
 export function NewPostScreen(): ReactNode {
   const { t } = useTranslation();
+  const { files } = useDeviceServices();
   const [id] = useRecordId();
   const draft = useStoredValue('post-draft', draftSchema);
   const createPost = useEndpointMutation(createPostEndpoint);
   if (draft.value === undefined) {
     return null;
   }
+  const { category, body, photos } = draft.value ?? { category: 'general', body: '', photos: [] };
   return (
     <PostForm
-      defaultValues={draft.value ?? { category: 'general', body: '', photos: [] }}
+      defaultValues={{ category, body, photos: photos.filter(({ uri }) => files.hasFile(uri)) }}
       submitLabel={t('forum.publish')}
       onSave={(fields) => createPost({ id, ...fields })}
       storeDraft={draft.storeValue}

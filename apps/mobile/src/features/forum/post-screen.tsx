@@ -93,6 +93,7 @@ export function PostScreen(): ReactNode {
     <ScreenLoader query={postQuery}>
       {(post) => (
         <ThreadScreen
+          key={postId}
           query={commentsQuery}
           header={
             <>

@@ -20,7 +20,7 @@ export function useDeviceAuthentication(): (reason: string) => Promise<boolean> 
   }
 
   return async (reason) => {
-    const result = await deviceAuthentication.authenticateUser(reason);
+    const result = await deviceAuthentication.authenticateUser(reason, t('common.cancel'));
     if (result === 'no-screen-lock') {
       await requestScreenLock();
     }

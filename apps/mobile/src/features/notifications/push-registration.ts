@@ -2,10 +2,13 @@ import { ApiError } from '@brf/contract/errors';
 import { registerPushTokenEndpoint } from '@brf/contract/notifications';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+import { useAccountStorage } from '../../api/account-storage.ts';
 import { useIsOffline } from '../../api/api-context.tsx';
 import { useEndpointMutation } from '../../api/mutations.ts';
+import { subscribeToResume } from '../../app-state.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
+
+const PERMISSION_REQUESTED_KEY = 'push-permission-requested';
 
 /** The app already shows a lost connection or session. Other errors come from the phone's push service. */
 function logDeviceError(error: unknown): void {
@@ -22,23 +25,27 @@ function useForegroundTask(task: () => Promise<void>, isEnabled = true): void {
       return undefined;
     }
     runTask();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') {
-        runTask();
-      }
-    });
-    return () => subscription.remove();
+    return subscribeToResume(() => runTask());
   }, [isEnabled]);
 }
 
-/** Undefined until the user has answered. It follows changes in the device settings. */
+/** Asks the user once, then follows changes in the device settings. Undefined until there is an answer. */
 export function useIsPushPermitted(): boolean | undefined {
   const { t } = useTranslation();
   const { push } = useDeviceServices();
+  const storage = useAccountStorage();
   const [isPermitted, setIsPermitted] = useState<boolean>();
-  useForegroundTask(async () =>
-    setIsPermitted(await push.requestPermission(t('notifications.title'))),
-  );
+
+  // Android 13 reports the permission as denied before the first request, so the app records the request.
+  async function getPermission(): Promise<boolean> {
+    if ((await storage.getItem(PERMISSION_REQUESTED_KEY)) !== null) {
+      return push.hasPermission();
+    }
+    await storage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+    return push.requestPermission(t('notifications.title'));
+  }
+
+  useForegroundTask(async () => setIsPermitted(await getPermission()));
   return isPermitted;
 }
 
