@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -15,18 +16,30 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal bottom sheet. It is open while it is rendered. */
+/** Like `useIsFocused`, but also works outside a navigator. */
+function useIsScreenFocused(): boolean {
+  const navigation = use(NavigationContext);
+  const [isFocused, setIsFocused] = useState(() => navigation?.isFocused() ?? true);
+  useEffect(() => navigation?.addListener('focus', () => setIsFocused(true)), [navigation]);
+  useEffect(() => navigation?.addListener('blur', () => setIsFocused(false)), [navigation]);
+  return isFocused;
+}
+
+/** A modal bottom sheet. It is open while it is rendered, except while a push or a link covers its screen. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsScreenFocused();
   return (
     <Modal
       aria-label={title}
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS cannot present a sheet, a picker or a share sheet during a modal's closing animation.
+      animationType="none"
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colours.scrim }}>

@@ -1,6 +1,7 @@
 import { getSessionEndpoint, signOutEndpoint } from '@brf/contract/accounts';
 import { redeemInviteEndpoint } from '@brf/contract/households';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { createTestNews } from '../../../../server/test/factories/forum.ts';
 import {
   createTestAssociation,
@@ -139,4 +140,15 @@ test('a resident signs out another device', async () => {
   await expect(lostPhone.apiClient.callEndpoint(getSessionEndpoint, {})).rejects.toMatchObject({
     code: 'UNAUTHENTICATED',
   });
+});
+
+test('the back button returns from the code to the e-mail address', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const email = createTestEmail();
+  await renderApp();
+  await requestSignInCode(email);
+
+  await act(() => addEventListener.mock.lastCall?.[1]());
+
+  expect(await screen.findByDisplayValue(email)).toBeOnTheScreen();
 });

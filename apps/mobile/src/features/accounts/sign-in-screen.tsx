@@ -1,16 +1,19 @@
-import { SIGN_IN_CODE_LENGTH, signInEndpoint } from '@brf/contract/accounts';
+import { signInEndpoint } from '@brf/contract/accounts';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Credentials } from '../../api/use-credentials.ts';
+import { useHeaderOptions, useNavigationTheme } from '../../navigation/navigation-theme.ts';
 import { Button } from '../../ui/button.tsx';
-import { TextField } from '../../ui/form/text-field.tsx';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ScrollScreen } from '../../ui/scroll-screen.tsx';
 import { TextButton } from '../../ui/text-button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
+import { CodeField } from './code-field.tsx';
 import { EmailField } from './email-field.tsx';
 import { useSignInRequests } from './queries.ts';
 import { StepHeading } from './step-heading.tsx';
@@ -18,6 +21,12 @@ import { WelcomeIllustration } from './welcome-illustration.tsx';
 
 const emailFormSchema = signInEndpoint.input.pick({ email: true });
 const codeFormSchema = signInEndpoint.input.pick({ code: true });
+
+const Stack = createNativeStackNavigator<{
+  Welcome: undefined;
+  Email: undefined;
+  Code: { email: string };
+}>();
 
 interface SignInScreenProps {
   onSignedIn: (credentials: Credentials) => Promise<void>;
@@ -82,29 +91,39 @@ function CodeStep({
         title={t('accounts.codeTitle')}
         message={t('accounts.codeMessage', { email })}
       />
-      <TextField
-        control={form.control}
-        name="code"
-        label={t('accounts.code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        maxLength={SIGN_IN_CODE_LENGTH}
-        autoFocus
-      />
+      <CodeField control={form.control} name="code" />
       <TextButton label={t('accounts.resendCode')} onPress={resendCode} />
       <TextButton label={t('accounts.changeEmail')} onPress={onChangeEmail} />
     </ScrollScreen>
   );
 }
 
+/** The steps form a stack, so that the back button and the back gesture return to the previous one. */
 export function SignInScreen({ onSignedIn }: SignInScreenProps): ReactNode {
-  const [hasStarted, setHasStarted] = useState(false);
-  const [email, setEmail] = useState<string | null>(null);
-  if (!hasStarted) {
-    return <WelcomeStep onStart={() => setHasStarted(true)} />;
-  }
-  if (email === null) {
-    return <EmailStep onCodeSent={setEmail} />;
-  }
-  return <CodeStep email={email} onChangeEmail={() => setEmail(null)} onSignedIn={onSignedIn} />;
+  const theme = useNavigationTheme();
+  const headerOptions = useHeaderOptions();
+  const { t } = useTranslation();
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ ...headerOptions, title: t('accounts.signIn') }}>
+        <Stack.Screen name="Welcome" options={{ headerShown: false }}>
+          {({ navigation }) => <WelcomeStep onStart={() => navigation.navigate('Email')} />}
+        </Stack.Screen>
+        <Stack.Screen name="Email">
+          {({ navigation }) => (
+            <EmailStep onCodeSent={(email) => navigation.navigate('Code', { email })} />
+          )}
+        </Stack.Screen>
+        <Stack.Screen name="Code">
+          {({ navigation, route }) => (
+            <CodeStep
+              email={route.params.email}
+              onChangeEmail={() => navigation.goBack()}
+              onSignedIn={onSignedIn}
+            />
+          )}
+        </Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
 }

@@ -1,4 +1,5 @@
 import { updateBankgiroEndpoint } from '@brf/contract/billing';
+import { APP_URL_PREFIX } from '@brf/contract/links';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setFakeBehaviour } from '../../../../server/test/control-client.ts';
 import {
@@ -105,4 +106,17 @@ test('a cancelled gym membership shows its last day', async () => {
   await pressButton('Cancel membership');
 
   expect(await screen.findByText('Valid until')).toBeOnTheScreen();
+});
+
+test('the return link, which Android also delivers to the app, leaves the invoice on screen', async () => {
+  const { phone } = await openFeeInvoice();
+  phone.links.openBrowser = async (url) => {
+    await submitTestCard(url);
+    phone.links.onUrl?.(APP_URL_PREFIX);
+  };
+
+  await pressButton(/^Pay /);
+  await screen.findByText('Thank you, the invoice is paid');
+
+  expect(screen.getByRole('button', { name: 'Show receipt' })).toBeOnTheScreen();
 });

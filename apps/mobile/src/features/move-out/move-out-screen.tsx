@@ -71,6 +71,11 @@ export function MoveOutScreen(): ReactNode {
     }
   }
 
+  function closeInvite(): void {
+    setInvite(null);
+    navigation.goBack();
+  }
+
   return (
     <FormScreen form={form} submitLabel={t('moveOut.confirm')} onSubmit={confirmMoveOut}>
       <DateTimeField
@@ -82,7 +87,7 @@ export function MoveOutScreen(): ReactNode {
       />
       {moveOutDate <= today && <Notice tone="danger" message={t('moveOut.immediateWarning')} />}
       <MoveOutPreview apartmentId={apartmentId} moveOutDate={moveOutDate} />
-      {invite && <InviteSheet invite={invite} onClose={() => navigation.goBack()} />}
+      {invite && <InviteSheet invite={invite} onClose={closeInvite} />}
     </FormScreen>
   );
 }

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { PathGuardContext } from '../../navigation/path-guard.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { Badge } from '../../ui/badge.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -19,12 +20,14 @@ import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SummaryRow } from '../../ui/summary-row.tsx';
 import { TextButton } from '../../ui/text-button.tsx';
+import { useRequiredContext } from '../../use-required-context.ts';
 import { categoryDefinitions } from './categories.ts';
 
 function NotificationRow({ notification }: { notification: InboxNotification }): ReactNode {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
   const linkTo = useLinkTo();
+  const guardPath = useRequiredContext(PathGuardContext, 'PathGuardContext');
   const markRead = useEndpointMutation(markNotificationReadEndpoint);
   const { id, category, path, title, body, isRead, createdAt } = notification;
 
@@ -33,7 +36,9 @@ function NotificationRow({ notification }: { notification: InboxNotification }):
       // The screen opens offline too. The notification then stays unread.
       void Promise.allSettled([markRead({ notificationId: id })]);
     }
-    linkTo(`/${path}`);
+    if (guardPath(path)) {
+      linkTo(`/${path}`);
+    }
   }
 
   return (
@@ -76,6 +81,7 @@ export function InboxScreen(): ReactNode {
             <TextButton label={t('notifications.markAllRead')} onPress={() => markAllRead({})} />
           )
         }
+        hasStatelessItems
         renderItem={(notification) => <NotificationRow notification={notification} />}
         empty={{
           icon: Bell,

@@ -1,11 +1,13 @@
 import { redeemInviteEndpoint } from '@brf/contract/households';
 import { listNotificationPreferencesEndpoint, pushTargetSchema } from '@brf/contract/notifications';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { createTestFault } from '../../../../server/test/factories/faults.ts';
 import { createTestNews } from '../../../../server/test/factories/forum.ts';
 import {
   createTestAssociation,
   createTestInvite,
   createTestResident,
+  setTestModuleEnabled,
   type TestResident,
 } from '../../../../server/test/factories/members.ts';
 import {
@@ -14,7 +16,12 @@ import {
 } from '../../../../server/test/factories/notifications.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { createTestPhone, renderApp, restartApp, startApp } from '../../../test/test-phone.tsx';
-import { pressButton, setSwitch, waitUntilHidden } from '../../../test/user-actions.ts';
+import {
+  pressButton,
+  setSwitch,
+  suspendAndResumeApp,
+  waitUntilHidden,
+} from '../../../test/user-actions.ts';
 
 setUpServer();
 
@@ -122,4 +129,68 @@ test('a denied push permission offers the device settings', async () => {
   await pressButton('Turn on notifications');
 
   expect(phone.links.hasOpenedSettings).toBe(true);
+});
+
+test('a denied push permission is not requested again', async () => {
+  const phone = await createTestPhone(await createTestResident());
+  phone.push.isPermitted = false;
+  await startApp(phone);
+  await waitFor(() => expect(phone.push.permissionRequestCount).toBe(1));
+
+  await restartApp(phone, 'me/notifications');
+  await screen.findByText('Turn on notifications');
+
+  expect(phone.push.permissionRequestCount).toBe(1);
+});
+
+test('a push permission granted in the device settings is noticed on return', async () => {
+  const phone = await createTestPhone(await createTestResident());
+  phone.push.isPermitted = false;
+  await startApp(phone, 'me/notifications');
+  await screen.findByText('Turn on notifications');
+
+  phone.push.isPermitted = true;
+  await suspendAndResumeApp();
+
+  await waitUntilHidden('Turn on notifications');
+});
+
+test('a notification from a disabled module says why it does not open', async () => {
+  const resident = await createTestResident();
+  const { admin } = resident.association;
+  await createTestFault(resident);
+  await setTestModuleEnabled(admin, 'faults', false);
+  await renderApp(admin, 'notifications');
+
+  await pressButton(/fault report/i);
+
+  expect(await screen.findByText(/does not use this feature/)).toBeOnTheScreen();
+});
+
+test('a push from a disabled module says why it does not open', async () => {
+  const resident = await createTestResident();
+  const { admin } = resident.association;
+  const pushToken = await registerTestPushToken(admin);
+  await createTestFault(resident);
+  const [push] = await deliverTestPushes(pushToken);
+  await setTestModuleEnabled(admin, 'faults', false);
+  const phone = await createTestPhone(admin);
+  phone.push.initialTarget = pushTargetSchema.parse(push?.target);
+
+  await startApp(phone);
+
+  expect(await screen.findByText(/does not use this feature/)).toBeOnTheScreen();
+});
+
+test('an open sheet does not cover the screen that a push opens', async () => {
+  const resident = await createTestResident();
+  const target = await pushNews(resident);
+  const phone = await renderApp(resident, 'household');
+  await pressButton('Invite to the household');
+  await screen.findByText('Invite code');
+
+  await act(() => phone.push.onTap?.(target));
+  await screen.findByText('No comments yet');
+
+  expect(screen.queryByText('Invite code', { includeHiddenElements: true })).toBeNull();
 });

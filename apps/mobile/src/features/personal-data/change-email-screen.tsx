@@ -1,16 +1,15 @@
-import { SIGN_IN_CODE_LENGTH } from '@brf/contract/accounts';
 import { changeEmailEndpoint, requestEmailChangeEndpoint } from '@brf/contract/personal-data';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useSession } from '../../api/session-context.ts';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
-import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { TextButton } from '../../ui/text-button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
+import { CodeField } from '../accounts/code-field.tsx';
 import { EmailField } from '../accounts/email-field.tsx';
 
 function AddressStep({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
@@ -53,15 +52,7 @@ function CodeStep({ email, onRestart }: { email: string; onRestart: () => void }
       onSubmit={(values) => closeAfterSave(changeEmail(values))}
     >
       <Text colour="textMuted">{t('accounts.codeMessage', { email })}</Text>
-      <TextField
-        control={form.control}
-        name="code"
-        label={t('accounts.code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        maxLength={SIGN_IN_CODE_LENGTH}
-        autoFocus
-      />
+      <CodeField control={form.control} name="code" />
       <TextButton label={t('accounts.resendCode')} onPress={resendCode} />
       <TextButton label={t('accounts.changeEmail')} onPress={onRestart} />
     </FormScreen>
