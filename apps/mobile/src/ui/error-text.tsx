@@ -1,10 +1,18 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Caption } from './text.tsx';
 
 export function ErrorText({ message }: { message: string | undefined }): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message !== undefined && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (message === undefined) {
     return null;
   }

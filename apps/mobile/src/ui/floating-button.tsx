@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.lg,
     bottom: spacing.lg,
+    maxWidth: '90%',
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,12 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, IconTile, type IconSource } from './icon.tsx';
 import { Column } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
 import { radii, spacing, useColours, type Tone } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 import { useAction, type Action } from './use-action.ts';
+
+/** At normal text size. A trailing element that leaves the title less room moves below it. */
+const MIN_TITLE_WIDTH = 72;
+const MAX_TITLE_WIDTH_SCALE = 2;
 
 export interface ListRowProps {
   title: string;
@@ -31,10 +35,12 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const style = [styles.row, { borderTopColor: useColours().border }];
   const { runAction, isPending } = useAction(() => onPress?.());
+  const { fontScale } = useWindowDimensions();
+  const minWidth = MIN_TITLE_WIDTH * Math.min(fontScale, MAX_TITLE_WIDTH_SCALE);
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <Column isFlexible>
+      <Column isFlexible style={{ minWidth }}>
         <Text variant="label">{title}</Text>
         {subtitle ? <Caption>{subtitle}</Caption> : null}
       </Column>
@@ -81,6 +87,9 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 56,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

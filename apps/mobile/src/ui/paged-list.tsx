@@ -31,6 +31,11 @@ interface PagedListProps<Item> {
   empty: EmptyStateProps;
   /** With a search or filter in effect, an empty list says that nothing matches. */
   isFiltered?: boolean;
+  /**
+   * Lets an item reuse the components of another, which makes scrolling faster. An item with
+   * state, such as an open menu or an error message, would pass that state on.
+   */
+  hasStatelessItems?: boolean;
   /** Scrolls with the list. */
   header?: ReactNode;
   floatingAction?: LabelledAction & { icon: IconSource };
@@ -43,6 +48,7 @@ export function PagedList<Item extends { id: string }>({
   layout,
   empty,
   isFiltered = false,
+  hasStatelessItems = false,
   header,
   floatingAction,
 }: PagedListProps<Item>): ReactNode {
@@ -56,15 +62,16 @@ export function PagedList<Item extends { id: string }>({
   };
 
   function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
+    const key = hasStatelessItems ? undefined : item.id;
     if (layout !== 'rows') {
       return (
-        <View style={{ paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md }}>
+        <View key={key} style={{ paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md }}>
           {renderItem(item)}
         </View>
       );
     }
     return (
-      <View style={{ paddingHorizontal: CELL_PADDING }}>
+      <View key={key} style={{ paddingHorizontal: CELL_PADDING }}>
         <ListGroup isStart={index === 0} isEnd={index === items.length - 1}>
           {renderItem(item)}
         </ListGroup>

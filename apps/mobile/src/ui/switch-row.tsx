@@ -18,6 +18,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
     setRequestedValue(newValue);
     return onChange(newValue);
   });
+  // react-native-web has a separate prop for the thumb of a switch that is on.
+  const thumbColours = { thumbColor: colours.switchThumb, activeThumbColor: colours.switchThumb };
   return (
     <ListRow
       {...rowProps}
@@ -29,6 +31,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
           disabled={isDisabled}
           hitSlop={spacing.md}
           trackColor={{ true: colours.primary, false: colours.textMuted }}
+          {...thumbColours}
         />
       }
     />

@@ -17,6 +17,7 @@ const lightColours = {
   water: '#1F6BA5',
   electricity: '#A86400',
   scrim: '#00000066',
+  switchThumb: '#FFFFFF',
 };
 
 const darkColours: typeof lightColours = {
@@ -36,6 +37,7 @@ const darkColours: typeof lightColours = {
   water: '#7DBCEE',
   electricity: '#F0B455',
   scrim: '#000000AA',
+  switchThumb: '#EDF1EE',
 };
 
 export type ColourName = keyof typeof lightColours;

@@ -49,7 +49,10 @@ export function ThreadScreen<Item extends { id: string }>({
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
-          <View style={{ paddingBottom: spacing.sm }}>{renderItem(item)}</View>
+          // The key keeps a recycled cell from passing an open menu on to another item.
+          <View key={item.id} style={{ paddingBottom: spacing.sm }}>
+            {renderItem(item)}
+          </View>
         )}
         ListHeaderComponent={
           <Column gap="lg" style={{ paddingBottom: spacing.sm }}>
@@ -70,6 +73,7 @@ export function ThreadScreen<Item extends { id: string }>({
         refreshing={refresh.isPending}
         onRefresh={refresh.runAction}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={{ padding: spacing.lg }}
       />
       {composer && <MessageComposer {...composer} onSend={sendMessage} />}

@@ -1,3 +1,4 @@
+import { deleteContactEndpoint } from '@brf/contract/contacts';
 import { screen } from '@testing-library/react-native';
 import { createTestContact } from '../../../../server/test/factories/contacts.ts';
 import {
@@ -46,4 +47,19 @@ test('an admin edits a contact', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Chair')).toBeOnTheScreen();
+});
+
+test("a deleted contact's open menu does not pass to the next contact", async () => {
+  const association = await createTestAssociation();
+  const { id: contactId } = await createTestContact(association);
+  const phone = await renderApp(association.admin, 'contacts');
+  await pressButton('Options for Eva Holm');
+
+  phone.network.goOffline();
+  await association.admin.apiClient.callEndpoint(deleteContactEndpoint, { contactId });
+  await createTestContact(association, { name: 'Nils Berg' });
+  phone.network.goOnline();
+  await screen.findByText('Nils Berg');
+
+  expect(screen.queryByText('Delete')).not.toBeOnTheScreen();
 });

@@ -118,7 +118,7 @@ export function DocumentRow(props: DocumentRowProps): ReactNode {
           borderTopColor: colours.border,
         }}
       >
-        <DocumentMenu key={document.id} {...props} />
+        <DocumentMenu {...props} />
       </Column>
     </Row>
   );

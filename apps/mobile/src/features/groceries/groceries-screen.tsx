@@ -92,6 +92,7 @@ function Catalogue({ store }: { store: Store }): ReactNode {
             />
           </>
         }
+        hasStatelessItems
         renderItem={(product) => <ProductRow supplierId={supplierId} product={product} />}
         isFiltered={search !== '' || category !== undefined}
         empty={{

@@ -20,6 +20,7 @@ export function ListingGrid({ query, isFiltered }: ListingGridProps): ReactNode 
       <PagedList
         query={query}
         layout="grid"
+        hasStatelessItems
         renderItem={(listing) => <ListingTile listing={listing} />}
         isFiltered={isFiltered}
         empty={{

@@ -106,6 +106,7 @@ export function ListingThreadScreen(): ReactNode {
     <ScreenLoader query={threadQuery}>
       {({ listingId, listingTitle, counterpartName }) => (
         <ThreadScreen
+          key={threadId}
           query={messagesQuery}
           header={
             <>
