@@ -72,6 +72,9 @@ export async function createGroceryOrderInput(
     mode: 'pickup',
     supplierId,
   });
+  if (window === undefined) {
+    throw new Error(`Store ${supplierId} has no open pickup window`);
+  }
   return {
     id: randomUUID(),
     supplierId,
