@@ -1,19 +1,10 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import { ApiError } from '@brf/contract/errors';
 import { dateSchema } from '@brf/contract/fields';
-import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 
 const MAX_TEXT_LENGTH = 140;
-const REPEATED_ELEMENTS = [
-  'Ntfctn',
-  'Stmt',
-  'Ntry',
-  'NtryDtls',
-  'TxDtls',
-  'Strd',
-  'Ustrd',
-  'RfrdDocInf',
-];
 
 /** The parser returns an empty element as an empty string. */
 function createElementSchema<Shape extends z.ZodRawShape>(
@@ -90,29 +81,27 @@ const fileSchema = z.object({
   ]),
 });
 
-function parseEntryElements(content: Buffer): unknown[] {
+async function parseEntryElements(content: Buffer): Promise<unknown[]> {
   try {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(content);
     // camt has no DTD, and a DTD is the only way to declare entities that expand.
     if (/<!DOCTYPE/i.test(text)) {
       throw new Error('The document has a DTD');
     }
-    const parser = new XMLParser({
-      ignoreAttributes: false,
-      removeNSPrefix: true,
-      parseTagValue: false,
-      htmlEntities: true,
-      isArray: (name) => REPEATED_ELEMENTS.includes(name),
+    const worker = new Worker(new URL('camt-parser-worker.ts', import.meta.url), {
+      workerData: text.trim(),
     });
-    return fileSchema.parse(parser.parse(text.trim(), true)).Document.flatMap(({ Ntry }) => Ntry);
+    const [document] = await once(worker, 'message');
+    return fileSchema.parse(document).Document.flatMap(({ Ntry }) => Ntry);
   } catch (cause) {
     throw new ApiError('BANK_FILE_UNREADABLE', {}, { cause });
   }
 }
 
 /** Returns the entries of every notification in a camt.054 file, or of every statement in a camt.053 file. */
-export function parseCamtEntries(content: Buffer): CamtEntry[] {
-  return parseEntryElements(content).map((element, index) => {
+export async function parseCamtEntries(content: Buffer): Promise<CamtEntry[]> {
+  const elements = await parseEntryElements(content);
+  return elements.map((element, index) => {
     const result = entrySchema.safeParse(element);
     if (!result.success) {
       const path = result.error.issues[0]?.path.filter((name) => /^[A-Z]/.test(String(name)));

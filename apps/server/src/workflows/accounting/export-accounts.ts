@@ -8,7 +8,7 @@ import Papa from 'papaparse';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { selectApartmentColumn } from '../../core/billing/read-invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import type { Database } from '../../infrastructure/database/database.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
 import { matchAssociationInvoices } from './association-invoices.ts';
@@ -34,13 +34,15 @@ interface AccountEvent {
   buyerName: string | null;
 }
 
-async function listEvents(
-  database: Database,
+/** A cursor limits memory use, and lets the server handle other requests between batches. */
+async function* readEventBatches(
+  transaction: Transaction,
   actor: MemberActor,
   { startDate, endDate }: Period,
-): Promise<AccountEvent[]> {
+): AsyncGenerator<AccountEvent[]> {
   const { associationId, timeZone } = actor;
-  const { rows } = await sql<AccountEvent>`
+  await sql`
+    declare account_events cursor for
     with events (association_id, invoice_id, sort_index, type, date, amount_ore) as (
       select association_id, id, 0, 'invoice', (created_at at time zone ${timeZone})::date, amount_ore
       from invoices
@@ -63,8 +65,34 @@ async function listEvents(
     where events.association_id = ${associationId} and ${matchAssociationInvoices(actor)}
       and date between ${startDate} and ${endDate}
     order by date, invoice_number, sort_index
-  `.execute(database);
-  return rows;
+  `.execute(transaction);
+  while (true) {
+    const { rows } = await sql<AccountEvent>`fetch 1000 from account_events`.execute(transaction);
+    if (rows.length === 0) {
+      return;
+    }
+    yield rows;
+  }
+}
+
+function createRow(event: AccountEvent, { language }: MemberActor): unknown[] {
+  const texts = accountingTranslations[language];
+  return [
+    event.date,
+    texts.eventTypes[event.type],
+    event.invoiceNumber,
+    texts.kinds[event.kind],
+    event.apartmentNumber && texts.formatApartment(event.apartmentNumber),
+    event.buyerName,
+    event.description,
+    event.dueDate,
+    formatPlainAmount(event.amountOre),
+  ];
+}
+
+function encodeRows(rows: unknown[][]): Buffer {
+  const text = Papa.unparse(rows, { delimiter: ';', escapeFormulae: FORMULA_PATTERN });
+  return Buffer.from(`${text}\r\n`);
 }
 
 export async function exportAccounts(
@@ -77,25 +105,15 @@ export async function exportAccounts(
     throw new ApiError('EXPORT_PERIOD_INVALID', period);
   }
   const texts = accountingTranslations[actor.language];
-  const events = await listEvents(database, actor, period);
-  const rows = events.map((event) => [
-    event.date,
-    texts.eventTypes[event.type],
-    event.invoiceNumber,
-    texts.kinds[event.kind],
-    event.apartmentNumber && texts.formatApartment(event.apartmentNumber),
-    event.buyerName,
-    event.description,
-    event.dueDate,
-    formatPlainAmount(event.amountOre),
-  ]);
-  const text = Papa.unparse([texts.columns, ...rows], {
-    delimiter: ';',
-    escapeFormulae: FORMULA_PATTERN,
+  const chunks = [Buffer.from(BYTE_ORDER_MARK), encodeRows([texts.columns])];
+  await database.transaction().execute(async (transaction) => {
+    for await (const events of readEventBatches(transaction, actor, period)) {
+      chunks.push(encodeRows(events.map((event) => createRow(event, actor))));
+    }
   });
   return {
     name: `${texts.accounts} ${startDate} ${endDate}.csv`,
     contentType: 'text/csv',
-    content: Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`),
+    content: Buffer.concat(chunks),
   };
 }

@@ -93,7 +93,7 @@ export async function importBankFile(
   mode: ImportMode,
 ): Promise<BankImport> {
   const { associationId } = actor;
-  const { payments, ignoredCount } = readBankFile(content);
+  const { payments, ignoredCount } = await readBankFile(content);
   const credits = payments.filter(isCredit);
   return dependencies.database.transaction().execute(async (transaction) => {
     await acquireTransactionLock(transaction, `bank-import:${associationId}`);

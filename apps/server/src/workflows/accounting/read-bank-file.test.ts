@@ -35,8 +35,10 @@ test.each([
     text: file.replaceAll('CdtrRefInf', 'RfrdDocInf').replaceAll(/\bRef>/g, 'Nb>'),
   },
   { variant: 'three decimals', text: file.replaceAll('4200.50', '4200.500') },
-])('reads $variant', ({ text }) => {
-  expect(readText(text).payments).toMatchObject([
+])('reads $variant', async ({ text }) => {
+  const { payments } = await readText(text);
+
+  expect(payments).toMatchObject([
     {
       amountOre: 420_050,
       bookedOn: '2027-02-01',
@@ -48,18 +50,20 @@ test.each([
 
 test.each<Partial<BankFileEntry>>([{ direction: 'DBIT' }, { status: 'PDNG' }, { currency: 'EUR' }])(
   'counts an entry with %o as ignored',
-  (fields) => {
-    expect(readText(createBankFile([{ transactions, ...fields }]))).toEqual({
+  async (fields) => {
+    expect(await readText(createBankFile([{ transactions, ...fields }]))).toEqual({
       payments: [],
       ignoredCount: 1,
     });
   },
 );
 
-test('an entry whose details do not add up is one payment of the booked amount', () => {
+test('an entry whose details do not add up is one payment of the booked amount', async () => {
   const text = createBankFile([{ transactions: [{ amountOre: 100 }, { amountOre: 200 }] }]);
 
-  expect(readText(text.replace('3.00', '5.00')).payments).toMatchObject([{ amountOre: 500 }]);
+  const { payments } = await readText(text.replace('3.00', '5.00'));
+
+  expect(payments).toMatchObject([{ amountOre: 500 }]);
 });
 
 test.each([
@@ -74,15 +78,13 @@ test.each([
       '<!DOCTYPE d [<!ENTITY a "x"><!ENTITY b "&a;&a;&a;">]><Document',
     ),
   },
-])('refuses a file that $problem', ({ text }) => {
-  expect(() => readText(text)).toThrow(expect.objectContaining({ code: 'BANK_FILE_UNREADABLE' }));
+])('refuses a file that $problem', async ({ text }) => {
+  await expect(readText(text)).rejects.toMatchObject({ code: 'BANK_FILE_UNREADABLE' });
 });
 
-test('an invalid amount is reported with its entry and element', () => {
-  expect(() => readText(file.replace('4200.50', '4200,50'))).toThrow(
-    expect.objectContaining({
-      code: 'BANK_FILE_INVALID',
-      details: { entryNumber: 1, element: 'Amt' },
-    }),
-  );
+test('an invalid amount is reported with its entry and element', async () => {
+  await expect(readText(file.replace('4200.50', '4200,50'))).rejects.toMatchObject({
+    code: 'BANK_FILE_INVALID',
+    details: { entryNumber: 1, element: 'Amt' },
+  });
 });

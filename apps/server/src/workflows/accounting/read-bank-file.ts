@@ -108,8 +108,8 @@ function addFingerprints(payments: ReportedPayment[]): BankPayment[] {
 }
 
 /** Reads the booked SEK credits and reversals, and counts the other entries. */
-export function readBankFile(content: Buffer): BankFile {
-  const entries = parseCamtEntries(content);
+export async function readBankFile(content: Buffer): Promise<BankFile> {
+  const entries = await parseCamtEntries(content);
   const acceptedEntries = [...entries.entries()].filter(
     ([, { Sts, Amt, CdtDbtInd, RvslInd }]) =>
       Sts === 'BOOK' && Amt.currency === 'SEK' && (CdtDbtInd === 'CRDT' || RvslInd),
