@@ -7,6 +7,7 @@ import {
   type Transaction,
 } from '../../infrastructure/database/database.ts';
 import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
+import { iterateWithoutBlocking } from '../../infrastructure/iterate-without-blocking.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { includesMonth, listCurrentPeriods, type HouseholdPeriod } from './household-periods.ts';
 import { sendLeakAlerts } from './leaks.ts';
@@ -43,7 +44,7 @@ async function planImport(
   );
 
   const plan: ImportPlan = { created: [], replaced: [], removed: [], unchanged: [] };
-  for (const reading of readings) {
+  for await (const reading of iterateWithoutBlocking(readings)) {
     const storedValue = storedValuesByKey.get(getReadingKey(reading)) ?? null;
     if (storedValue === reading.valueThousandths) {
       plan.unchanged.push(reading);

@@ -3,6 +3,7 @@ import { addMonths } from '@brf/contract/dates';
 import { createTextSchema } from '@brf/contract/fields';
 import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
 import { APARTMENT_NUMBER_COLUMN } from '../../core/households/read-apartment-file.ts';
+import { iterateWithoutBlocking } from '../../infrastructure/iterate-without-blocking.ts';
 import { createCellError, parseCell, type Cell } from '../../infrastructure/spreadsheets/cells.ts';
 import { parseDateCell, parseMonthCell } from '../../infrastructure/spreadsheets/date-cells.ts';
 import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';
@@ -140,7 +141,7 @@ export async function readMeterFile(
   const apartmentRows: Row[] = [];
   const readings: FileReading[] = [];
   const skippedApartments = new Set<string>();
-  for (const row of rows) {
+  for await (const row of iterateWithoutBlocking(rows)) {
     const meterName = parseCell(row.getCell('apartmentNumber'), meterNameSchema);
     const apartment = apartmentsByNumber.get(normaliseApartmentNumber(meterName));
     if (apartment === undefined) {

@@ -1,5 +1,6 @@
 import type { MeterKind } from '@brf/contract/consumption';
 import { sql, type RawBuilder } from 'kysely';
+import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 
 export const THOUSANDTHS_PER_UNIT = 1000;
@@ -42,7 +43,7 @@ async function updateMedians(
     .execute();
 }
 
-/** Passes `readings` as four arrays, so that one statement holds any number of them. */
+/** Passes `readings` as four arrays, which is faster than one parameter per value. */
 function createReadingsTable(readings: Reading[]): RawBuilder<unknown> {
   return sql`unnest(
     ${readings.map((reading) => reading.apartmentId)}::uuid[],
@@ -64,12 +65,14 @@ export async function saveReadings(
     delete from meter_readings where (apartment_id, month, kind) in
       (select apartment_id, month, kind from ${createReadingsTable(emptyReadings)})
   `.execute(transaction);
-  await sql`
-    insert into meter_readings (association_id, apartment_id, month, kind, value_thousandths)
-    select ${associationId}, * from ${createReadingsTable(readingsWithValue)}
-    on conflict (apartment_id, month, kind)
-    do update set value_thousandths = excluded.value_thousandths
-  `.execute(transaction);
+  for (const batch of splitIntoBatches(readingsWithValue)) {
+    await sql`
+      insert into meter_readings (association_id, apartment_id, month, kind, value_thousandths)
+      select ${associationId}, * from ${createReadingsTable(batch)}
+      on conflict (apartment_id, month, kind)
+      do update set value_thousandths = excluded.value_thousandths
+    `.execute(transaction);
+  }
 
   const months = new Set(readings.map((reading) => reading.month));
   await updateMedians(transaction, associationId, [...months]);

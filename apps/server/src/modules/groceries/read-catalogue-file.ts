@@ -1,5 +1,6 @@
 import { productFieldsSchema, type ProductFields } from '@brf/contract/groceries-store';
 import { z } from 'zod';
+import { iterateWithoutBlocking } from '../../infrastructure/iterate-without-blocking.ts';
 import { createCellError, parseCell, type Cell } from '../../infrastructure/spreadsheets/cells.ts';
 import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';
 import { parseNumberCell } from '../../infrastructure/spreadsheets/number-cells.ts';
@@ -38,19 +39,22 @@ export async function readCatalogueFile(content: Buffer): Promise<ProductFields[
     { name: 'unit', aliases: ['Enhet', 'Jämförenhet'], isRequired: false },
     { name: 'available', aliases: ['I lager', 'Tillgänglig', 'In stock'], isRequired: false },
   ]);
-  const productRows = rows.map(({ rowNumber, getCell }) => ({
-    rowNumber,
-    product: {
-      sku: parseCell(getCell('sku'), skuCellSchema),
-      name: parseCell(getCell('name'), shape.name),
-      category: parseCell(getCell('category'), shape.category),
-      priceOre: parseProductPriceCell(getCell('price')),
-      unitPriceOre:
-        getCell('unitPrice').value === '' ? null : parseProductPriceCell(getCell('unitPrice')),
-      unit: parseCell(getCell('unit'), shape.unit),
-      isAvailable: parseCell(getCell('available'), availabilitySchema),
-    },
-  }));
+  const productRows = await Array.fromAsync(
+    iterateWithoutBlocking(rows),
+    ({ rowNumber, getCell }) => ({
+      rowNumber,
+      product: {
+        sku: parseCell(getCell('sku'), skuCellSchema),
+        name: parseCell(getCell('name'), shape.name),
+        category: parseCell(getCell('category'), shape.category),
+        priceOre: parseProductPriceCell(getCell('price')),
+        unitPriceOre:
+          getCell('unitPrice').value === '' ? null : parseProductPriceCell(getCell('unitPrice')),
+        unit: parseCell(getCell('unit'), shape.unit),
+        isAvailable: parseCell(getCell('available'), availabilitySchema),
+      },
+    }),
+  );
   return removeDuplicateRows(productRows, ({ product }) => product.sku).map(
     ({ product }) => product,
   );
