@@ -31,6 +31,7 @@ create table approved_devices (
   foreign key (association_id, membership_id) references memberships (association_id, id)
 );
 create index on approved_devices (household_id);
+create index on approved_devices (membership_id);
 
 -- Revoking an access deletes its row.
 create table guest_accesses (
@@ -51,6 +52,7 @@ create table guest_accesses (
 );
 create index on guest_accesses (association_id, lock_id);
 create index on guest_accesses (household_id);
+create index on guest_accesses (creator_membership_id);
 create index on guest_accesses (valid_to);
 
 -- A lock's state is derived from the household's latest event.
