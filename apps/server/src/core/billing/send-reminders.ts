@@ -23,7 +23,8 @@ export async function sendOverdueReminders(dependencies: Dependencies): Promise<
     const invoices = await transaction
       .updateTable('invoices')
       .set({ remindedAt: now })
-      .where('id', 'in', overdueInvoiceIds)
+      // With `in`, PostgreSQL overestimates the row count and scans every invoice.
+      .where('id', '=', sql<string>`any(array(${overdueInvoiceIds}))`)
       .returningAll()
       .execute();
     await sendNotifications(

@@ -66,8 +66,16 @@ export async function listAssociationInvoices(
   { month, filter, search, cursor }: ParsedInput<typeof listAssociationInvoicesEndpoint>,
 ): Promise<EndpointResult<typeof listAssociationInvoicesEndpoint>> {
   let query = selectInvoiceSummaries(database, actor)
-    .leftJoin('households', 'households.id', 'invoices.householdId')
-    .leftJoin('apartments', 'apartments.id', 'households.apartmentId')
+    .leftJoin('households', (join) =>
+      join
+        .onRef('households.id', '=', 'invoices.householdId')
+        .on('households.associationId', '=', actor.associationId),
+    )
+    .leftJoin('apartments', (join) =>
+      join
+        .onRef('apartments.id', '=', 'households.apartmentId')
+        .on('apartments.associationId', '=', actor.associationId),
+    )
     .select('apartmentNumber')
     .where(matchAssociationInvoices(actor))
     .where((builder) =>

@@ -56,8 +56,10 @@ create table households (
   is_move_out_pending boolean not null default false,
   unique (association_id, id),
   foreign key (association_id, apartment_id) references apartments (association_id, id),
+  -- The explicit bounds keep queries on the period from using this index, which would read the
+  -- households of every association.
   constraint households_no_overlap
-    exclude using gist (apartment_id with =, daterange(starts_on, ends_on) with &&)
+    exclude using gist (apartment_id with =, daterange(starts_on, ends_on, '[)') with &&)
 );
 create index on households (apartment_id, ends_on);
 create index on households (ends_on) where is_move_out_pending is true;

@@ -36,7 +36,7 @@ create table faults (
 create index on faults (association_id, status, is_urgent, created_at, id);
 create index on faults (household_id);
 create index on faults (reporter_membership_id);
-create index on faults (assignee_membership_id, status);
+create index on faults (assignee_membership_id, status) where assignee_membership_id is not null;
 
 create table fault_photos (
   file_id uuid primary key,

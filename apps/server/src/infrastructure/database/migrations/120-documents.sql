@@ -20,3 +20,4 @@ create table documents (
     deferrable initially deferred
 );
 create index on documents (association_id, apartment_id, folder, title, id);
+create index on documents (uploader_membership_id);
