@@ -1,17 +1,12 @@
-import { getSessionEndpoint } from '@brf/contract/accounts';
 import { ApiError } from '@brf/contract/errors';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import {
-  PersistQueryClientProvider,
-  type PersistedClient,
-} from '@tanstack/react-query-persist-client';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState, type ReactNode } from 'react';
 import { version as appVersion } from '../../package.json';
 import { useAccountStorage } from './account-storage.ts';
+import { serialiseCache } from './serialise-cache.ts';
 import { getVisibleData } from './visible-data.ts';
-
-const MAX_PERSISTED_QUERY_COUNT = 100;
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -27,17 +22,6 @@ function createQueryClient(): QueryClient {
   });
 }
 
-function serialiseRecentQueries(client: PersistedClient): string {
-  const queries = [...client.clientState.queries];
-  queries.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
-  // The app cannot start offline without the session, however old it is.
-  const retainedQueries = queries.filter(
-    ({ queryKey }, index) =>
-      index < MAX_PERSISTED_QUERY_COUNT || queryKey[0] === getSessionEndpoint.path,
-  );
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries: retainedQueries } });
-}
-
 interface QueryCacheProviderProps {
   membershipId: string | null;
   children: ReactNode;
@@ -48,7 +32,7 @@ export function QueryCacheProvider({ membershipId, children }: QueryCacheProvide
   const storage = useAccountStorage();
   const [queryClient] = useState(createQueryClient);
   const [persister] = useState(() =>
-    createAsyncStoragePersister({ storage, key: 'query-cache', serialize: serialiseRecentQueries }),
+    createAsyncStoragePersister({ storage, key: 'query-cache', serialize: serialiseCache }),
   );
   return (
     <PersistQueryClientProvider
