@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import { getSignInCode } from '../../server/test/factories/members.ts';
 
 export async function pressButton(name: string | RegExp) {
@@ -38,6 +38,11 @@ export async function signIn(email: string) {
   await requestSignInCode(email);
   await fillField('Code', await getSignInCode(email));
   await pressButton('Sign in');
+}
+
+/** Presses Android's back button. */
+export async function pressBackButton() {
+  await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 /** Moves the app to the background and back. React Native's Jest mock only records the listeners. */

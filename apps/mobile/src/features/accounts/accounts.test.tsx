@@ -1,7 +1,6 @@
 import { getSessionEndpoint, signOutEndpoint } from '@brf/contract/accounts';
 import { redeemInviteEndpoint } from '@brf/contract/households';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestNews } from '../../../../server/test/factories/forum.ts';
 import {
   createTestAssociation,
@@ -22,6 +21,7 @@ import {
   chooseOption,
   fillField,
   openTab,
+  pressBackButton,
   pressButton,
   requestSignInCode,
   signIn,
@@ -143,12 +143,11 @@ test('a resident signs out another device', async () => {
 });
 
 test('the back button returns from the code to the e-mail address', async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const email = createTestEmail();
   await renderApp();
   await requestSignInCode(email);
 
-  await act(() => addEventListener.mock.lastCall?.[1]());
+  await pressBackButton();
 
   expect(await screen.findByDisplayValue(email)).toBeOnTheScreen();
 });

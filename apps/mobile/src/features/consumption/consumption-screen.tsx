@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useIsModuleEnabled } from '../../api/session-context.ts';
 import { Notice } from '../../ui/notice.tsx';
-import { QueryScreen } from '../../ui/scroll-screen.tsx';
+import { QueryView } from '../../ui/query-view.tsx';
+import { ScrollScreen } from '../../ui/scroll-screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { ConsumptionCard } from './consumption-card.tsx';
 import { LeaderboardSection } from './leaderboard-section.tsx';
@@ -40,17 +41,19 @@ export function ConsumptionScreen(): ReactNode {
     label: t(`consumption.kinds.${value}`),
   }));
   return (
-    <QueryScreen query={query}>
-      {(consumption) => (
-        <>
-          {consumption.possibleLeakMonth !== null && (
-            <LeakNotice month={consumption.possibleLeakMonth} />
-          )}
-          <SegmentedControl options={kindOptions} value={kind} onChange={setKind} />
-          <ConsumptionCard kind={kind} months={consumption[kind]} />
-          <LeaderboardSection />
-        </>
-      )}
-    </QueryScreen>
+    <ScrollScreen onRefresh={query.refetch}>
+      <QueryView query={query}>
+        {(consumption) => (
+          <>
+            {consumption.possibleLeakMonth !== null && (
+              <LeakNotice month={consumption.possibleLeakMonth} />
+            )}
+            <SegmentedControl options={kindOptions} value={kind} onChange={setKind} />
+            <ConsumptionCard kind={kind} months={consumption[kind]} />
+          </>
+        )}
+      </QueryView>
+      <LeaderboardSection />
+    </ScrollScreen>
   );
 }

@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { FilterChips } from '../../ui/chips.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
@@ -62,13 +63,19 @@ function LeaderboardRows({ year, hasReadings, rows }: Leaderboard): ReactNode {
   );
 }
 
-function YearLeaderboard({ year: defaultYear, selectableYears }: Leaderboard): ReactNode {
+export function LeaderboardSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const currentYear = Number(useFormatters().getToday().slice(0, 4));
   const [selectedYear, setSelectedYear] = useState<number>();
+  // Until a year is selected, both queries share one request.
+  const { data: defaultLeaderboard } = useEndpointQuery(getLeaderboardEndpoint, {});
   const query = useEndpointQuery(getLeaderboardEndpoint, { year: selectedYear });
-  const year = selectedYear ?? defaultYear;
-  const yearOptions = selectableYears.map((value) => ({ value, label: String(value) }));
+  const year = selectedYear ?? defaultLeaderboard?.year ?? currentYear;
+  const yearOptions = (defaultLeaderboard?.selectableYears ?? []).map((value) => ({
+    value,
+    label: String(value),
+  }));
   return (
     <Section title={t('consumption.contest', { year })}>
       {yearOptions.length > 1 && (
@@ -84,12 +91,5 @@ function YearLeaderboard({ year: defaultYear, selectableYears }: Leaderboard): R
         <LeaderboardNameSwitch />
       </ListGroup>
     </Section>
-  );
-}
-
-export function LeaderboardSection(): ReactNode {
-  const query = useEndpointQuery(getLeaderboardEndpoint, {});
-  return (
-    <QueryView query={query}>{(leaderboard) => <YearLeaderboard {...leaderboard} />}</QueryView>
   );
 }

@@ -3,6 +3,7 @@ import {
   groceryModeSchema,
   listCartProductsEndpoint,
   listGroceryWindowsEndpoint,
+  type GroceryMode,
   type GroceryWindow,
   type ProductFields,
   type Store,
@@ -19,7 +20,7 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
-import { QueryView } from '../../ui/query-view.tsx';
+import { QueryView, type QueryState } from '../../ui/query-view.tsx';
 import { ScreenLoader, ScrollScreen } from '../../ui/scroll-screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Caption } from '../../ui/text.tsx';
@@ -31,16 +32,22 @@ import { WindowPicker } from './window-picker.tsx';
 
 const formSchema = createGroceryOrderEndpoint.input.pick({ note: true });
 
-function Checkout({ store, products }: { store: Store; products: ProductFields[] }): ReactNode {
+interface CheckoutProps {
+  store: Store;
+  products: ProductFields[];
+  mode: GroceryMode;
+  onModeChange: (mode: GroceryMode) => void;
+  windowsQuery: QueryState<GroceryWindow[]>;
+}
+
+function Checkout({ store, products, mode, onModeChange, windowsQuery }: CheckoutProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const { supplierId, windowRules } = store;
+  const { supplierId } = store;
   const cart = useCart(supplierId);
   const [id] = useRecordId();
-  const [mode, setMode] = useState(windowRules[0]?.mode ?? 'delivery');
   const [selectedStart, setSelectedStart] = useState<string>();
-  const windowsQuery = useEndpointQuery(listGroceryWindowsEndpoint, { supplierId, mode });
   const createOrder = useEndpointMutation(createGroceryOrderEndpoint);
   const form = useZodForm(formSchema, { note: '' });
 
@@ -55,14 +62,14 @@ function Checkout({ store, products }: { store: Store; products: ProductFields[]
   const window = windowsQuery.data?.find(({ windowStart }) => windowStart === selectedStart);
 
   async function submitOrder({ windowStart }: GroceryWindow, note: string): Promise<void> {
-    try {
-      await createOrder({ id, supplierId, items, mode, windowStart, deliveryFeeOre, note });
-    } catch (error) {
+    const order = { id, supplierId, items, mode, windowStart, deliveryFeeOre, note };
+    const { invoiceId } = await createOrder(order).catch(async (error: unknown) => {
       // A refusal means that a price, the fee or a window on screen is outdated.
       await refetchChanges(queryClient, [{ topic: 'suppliers' }]);
       throw error;
-    }
+    });
     navigation.dispatch(StackActions.replace('GroceryOrder', { orderId: id }));
+    navigation.navigate('Payment', { invoiceId });
     await cart.clearCart();
   }
 
@@ -83,7 +90,7 @@ function Checkout({ store, products }: { store: Store; products: ProductFields[]
           label: t(`groceries.modes.${value}`),
         }))}
         value={mode}
-        onChange={setMode}
+        onChange={onModeChange}
       />
       <QueryView query={windowsQuery}>
         {(windows) => <WindowPicker windows={windows} value={window} onChange={setSelectedStart} />}
@@ -111,9 +118,19 @@ function PricedCart({ store }: { store: Store }): ReactNode {
     setSkus(items.map(({ sku }) => sku));
   }
   const query = useEndpointQuery(listCartProductsEndpoint, { supplierId, skus: skus.join(',') });
+  const [mode, setMode] = useState(store.windowRules[0]?.mode ?? 'delivery');
+  const windowsQuery = useEndpointQuery(listGroceryWindowsEndpoint, { supplierId, mode });
   return (
     <ScreenLoader query={query}>
-      {(products) => <Checkout store={store} products={products} />}
+      {(products) => (
+        <Checkout
+          store={store}
+          products={products}
+          mode={mode}
+          onModeChange={setMode}
+          windowsQuery={windowsQuery}
+        />
+      )}
     </ScreenLoader>
   );
 }

@@ -19,7 +19,7 @@ import { Badge } from '../../ui/badge.tsx';
 import { FilterChips } from '../../ui/chips.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { PagedList } from '../../ui/paged-list.tsx';
+import { PagedList, type PagedQueryState } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SearchInput } from '../../ui/search-input.tsx';
 import { QuantityControl } from './quantity-control.tsx';
@@ -51,15 +51,24 @@ function ProductRow({
   );
 }
 
-function Catalogue({ store }: { store: Store }): ReactNode {
+interface ProductFilter {
+  search: string;
+  category?: string;
+}
+
+interface CatalogueProps {
+  store: Store;
+  query: PagedQueryState<ProductFields & { id: string }>;
+  filter: ProductFilter;
+  onFilterChange: (filter: ProductFilter) => void;
+}
+
+function Catalogue({ store, query, filter, onFilterChange }: CatalogueProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const { supplierId } = store;
   const { items } = useCart(supplierId);
-  const [search, setSearch] = useState('');
-  const [category, setCategory] = useState<string>();
-  const query = usePagedQuery(listProductsEndpoint, { supplierId, category, search });
   const categoryOptions = store.categories.map((value) => ({ value, label: value }));
   const cartAction = {
     label: t('groceries.openCart', { amount: formatAmount(sumItemPrices(items)) }),
@@ -84,17 +93,17 @@ function Catalogue({ store }: { store: Store }): ReactNode {
                 { screen: 'GroceryOrders', titleKey: 'groceries.myOrders', icon: ClipboardList },
               ]}
             />
-            <SearchInput onSearch={setSearch} />
+            <SearchInput onSearch={(search) => onFilterChange({ ...filter, search })} />
             <FilterChips
               options={[{ value: undefined, label: t('common.all') }, ...categoryOptions]}
-              value={category}
-              onChange={setCategory}
+              value={filter.category}
+              onChange={(category) => onFilterChange({ ...filter, category })}
             />
           </>
         }
         hasStatelessItems
         renderItem={(product) => <ProductRow supplierId={supplierId} product={product} />}
-        isFiltered={search !== '' || category !== undefined}
+        isFiltered={filter.search !== '' || filter.category !== undefined}
         empty={{
           icon: ShoppingBasket,
           title: t('groceries.noProducts'),
@@ -108,5 +117,13 @@ function Catalogue({ store }: { store: Store }): ReactNode {
 }
 
 export function GroceriesScreen(): ReactNode {
-  return <StoreLoader>{(store) => <Catalogue store={store} />}</StoreLoader>;
+  const [filter, setFilter] = useState<ProductFilter>({ search: '' });
+  const query = usePagedQuery(listProductsEndpoint, filter);
+  return (
+    <StoreLoader>
+      {(store) => (
+        <Catalogue store={store} query={query} filter={filter} onFilterChange={setFilter} />
+      )}
+    </StoreLoader>
+  );
 }

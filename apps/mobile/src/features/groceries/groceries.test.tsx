@@ -9,7 +9,7 @@ import {
 import { submitOrderPage } from '../../../../server/test/factories/suppliers.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, restartApp } from '../../../test/test-phone.tsx';
-import { chooseOption, pressButton } from '../../../test/user-actions.ts';
+import { chooseOption, pressBackButton, pressButton } from '../../../test/user-actions.ts';
 
 setUpServer();
 
@@ -24,6 +24,8 @@ test('an order goes from the cart to completed', async () => {
   await chooseOption('Tomorrow');
   await pressButton('Go to payment');
   await pressButton(/^Pay 91,00\skr$/);
+  await screen.findByText('Show receipt');
+  await pressBackButton();
   await screen.findByLabelText('Placed, done');
 
   const { items: orders } = await resident.apiClient.callEndpoint(listGroceryOrdersEndpoint, {});

@@ -1,4 +1,3 @@
-import { getInvoiceEndpoint } from '@brf/contract/billing';
 import {
   cancelGroceryOrderEndpoint,
   getGroceryOrderEndpoint,
@@ -21,22 +20,14 @@ import { QueryScreen } from '../../ui/scroll-screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
-import { PayButton } from '../billing/pay-button.tsx';
 import { OrderProgress } from './order-progress.tsx';
 import { OrderSummary } from './order-summary.tsx';
 import { TotalsCard } from './totals-card.tsx';
 import { useCart } from './use-cart.ts';
 
-function PayOrderButton({ invoiceId }: { invoiceId: string }): ReactNode {
-  const { data: invoice } = useEndpointQuery(getInvoiceEndpoint, { invoiceId });
-  return invoice?.status === 'open' && <PayButton invoice={invoice} />;
-}
-
-/** Renders nothing if the association has changed store since the order. */
 function OrderAgainButton({ order }: { order: GroceryOrder }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data } = useEndpointQuery(getStoreEndpoint, {});
   const { isLoaded, putItems } = useCart(order.supplierId);
 
   async function fillCart(): Promise<void> {
@@ -45,15 +36,13 @@ function OrderAgainButton({ order }: { order: GroceryOrder }): ReactNode {
   }
 
   return (
-    data?.store?.supplierId === order.supplierId && (
-      <Button
-        variant="secondary"
-        icon={Repeat}
-        label={t('groceries.orderAgain')}
-        onPress={fillCart}
-        isDisabled={!isLoaded}
-      />
-    )
+    <Button
+      variant="secondary"
+      icon={Repeat}
+      label={t('groceries.orderAgain')}
+      onPress={fillCart}
+      isDisabled={!isLoaded}
+    />
   );
 }
 
@@ -74,9 +63,11 @@ function ItemRow({ item }: { item: GroceryOrder['items'][number] }): ReactNode {
 
 export function GroceryOrderScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { confirmAction } = useFeedback();
   const { orderId } = useRouteParams<'GroceryOrder'>();
   const query = useEndpointQuery(getGroceryOrderEndpoint, { orderId });
+  const store = useEndpointQuery(getStoreEndpoint, {}).data?.store;
   const cancelOrder = useEndpointMutation(cancelGroceryOrderEndpoint);
 
   async function confirmCancellation(): Promise<void> {
@@ -90,17 +81,21 @@ export function GroceryOrderScreen(): ReactNode {
     }
   }
 
+  function renderFooter(order: GroceryOrder): ReactNode {
+    if (order.status === 'unpaid') {
+      return (
+        <Button
+          label={t('groceries.pay')}
+          onPress={() => navigation.navigate('Payment', { invoiceId: order.invoiceId })}
+        />
+      );
+    }
+    // The association may have changed store since the order.
+    return order.supplierId === store?.supplierId && <OrderAgainButton order={order} />;
+  }
+
   return (
-    <QueryScreen
-      query={query}
-      renderFooter={(order) =>
-        order.status === 'unpaid' ? (
-          <PayOrderButton invoiceId={order.invoiceId} />
-        ) : (
-          <OrderAgainButton order={order} />
-        )
-      }
-    >
+    <QueryScreen query={query} renderFooter={renderFooter}>
       {(order) => (
         <>
           <ListGroup>

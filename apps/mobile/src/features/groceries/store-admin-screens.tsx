@@ -1,10 +1,15 @@
-import { importCatalogueEndpoint, type Store } from '@brf/contract/groceries-store';
+import {
+  getStoreSupplierEndpoint,
+  importCatalogueEndpoint,
+  type Store,
+} from '@brf/contract/groceries-store';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointUpload } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
 import { DetailRow } from '../../ui/detail-row.tsx';
 import { Card } from '../../ui/layout.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
@@ -36,10 +41,11 @@ function StoreMenu({ productCount, windowRules }: Store): ReactNode {
 }
 
 export function GroceryStoreScreen(): ReactNode {
+  const supplierQuery = useEndpointQuery(getStoreSupplierEndpoint, {});
   return (
     <StoreLoader>
       {(store) => (
-        <SupplierOverview supplierId={store.supplierId}>
+        <SupplierOverview query={supplierQuery}>
           {({ isShared }) => !isShared && <StoreMenu {...store} />}
         </SupplierOverview>
       )}

@@ -1,9 +1,14 @@
-import { getDoorEndpoint, type Door } from '@brf/contract/locks';
+import {
+  getDoorEndpoint,
+  listGuestAccessesEndpoint,
+  listLockEventsEndpoint,
+  type Door,
+} from '@brf/contract/locks';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEndpointQuery } from '../../api/queries.ts';
+import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
 import { Menu } from '../../navigation/menu.tsx';
 import type { MenuItem } from '../../navigation/screen-definition.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
@@ -13,11 +18,15 @@ import { GuestsSection } from './guests-section.tsx';
 import { LockCard } from './lock-card.tsx';
 import { RecentEventsSection } from './lock-events.tsx';
 
+/** A guest's window starts and ends without a live update. */
+const GUESTS_REFETCH_INTERVAL_MS = 60_000;
+
 const menuItems: MenuItem[] = [
   { screen: 'ApprovedDevices', titleKey: 'locks.approvedDevices', icon: Smartphone },
 ];
 
-function DoorContent({ door }: { door: Door }): ReactNode {
+/** Renders `children` below the locks, once the phone is approved. */
+function DoorContent({ door, children }: { door: Door; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   if (!door.hasLocks) {
     return (
@@ -32,14 +41,31 @@ function DoorContent({ door }: { door: Door }): ReactNode {
       {door.locks.map((lock) => (
         <LockCard key={lock.id} lock={lock} />
       ))}
-      <GuestsSection />
-      <RecentEventsSection />
-      <Menu items={menuItems} />
+      {children}
     </>
   );
 }
 
 export function DoorScreen(): ReactNode {
   const query = useEndpointQuery(getDoorEndpoint, {});
-  return <QueryScreen query={query}>{(door) => <DoorContent door={door} />}</QueryScreen>;
+  const guestsQuery = useEndpointQuery(
+    listGuestAccessesEndpoint,
+    {},
+    { refetchInterval: GUESTS_REFETCH_INTERVAL_MS },
+  );
+  const eventsQuery = usePagedQuery(listLockEventsEndpoint, {});
+  return (
+    <QueryScreen
+      query={query}
+      onRefresh={() => Promise.all([guestsQuery.refetch(), eventsQuery.refetch()])}
+    >
+      {(door) => (
+        <DoorContent door={door}>
+          <GuestsSection query={guestsQuery} />
+          <RecentEventsSection query={eventsQuery} />
+          <Menu items={menuItems} />
+        </DoorContent>
+      )}
+    </QueryScreen>
+  );
 }

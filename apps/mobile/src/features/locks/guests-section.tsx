@@ -1,27 +1,19 @@
-import {
-  listGuestAccessesEndpoint,
-  revokeGuestAccessEndpoint,
-  type GuestAccess,
-} from '@brf/contract/locks';
+import { revokeGuestAccessEndpoint, type GuestAccess } from '@brf/contract/locks';
 import { useNavigation } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useEndpointQuery } from '../../api/queries.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { DetailRow } from '../../ui/detail-row.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
-import { QueryView } from '../../ui/query-view.tsx';
+import { QueryView, type QueryState } from '../../ui/query-view.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Caption } from '../../ui/text.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
-
-/** A window starts and ends without a live update. */
-const REFETCH_INTERVAL_MS = 60_000;
 
 function GuestRow({ access }: { access: GuestAccess }): ReactNode {
   const { t } = useTranslation();
@@ -65,14 +57,10 @@ function GuestRow({ access }: { access: GuestAccess }): ReactNode {
   );
 }
 
-export function GuestsSection(): ReactNode {
+export function GuestsSection({ query }: { query: QueryState<GuestAccess[]> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useEndpointQuery(
-    listGuestAccessesEndpoint,
-    {},
-    { refetchInterval: REFETCH_INTERVAL_MS },
-  );
+
   return (
     <Section
       title={t('locks.guests')}

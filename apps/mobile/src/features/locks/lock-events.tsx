@@ -11,7 +11,7 @@ import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
-import { QueryView } from '../../ui/query-view.tsx';
+import { QueryView, type QueryState } from '../../ui/query-view.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Caption } from '../../ui/text.tsx';
@@ -51,10 +51,9 @@ function LockEventRow({ event }: { event: LockEvent }): ReactNode {
   );
 }
 
-export function RecentEventsSection(): ReactNode {
+export function RecentEventsSection({ query }: { query: QueryState<LockEvent[]> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = usePagedQuery(listLockEventsEndpoint, {});
   const hasMore = (query.data?.length ?? 0) > RECENT_EVENT_COUNT;
   const showAllAction = {
     label: t('locks.showAll'),

@@ -11,6 +11,7 @@ import {
   type Listing,
   type ListingFields,
 } from '@brf/contract/marketplace';
+import { getSellerOnboardingEndpoint } from '@brf/contract/marketplace-sales';
 import { formatPlainAmount } from '@brf/contract/money';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -35,7 +36,7 @@ import { PhotosField } from '../files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../files/use-file-uploader.ts';
 import { useFileUrl } from '../files/use-file-url.ts';
 import { listingTemplates } from './listing-templates.ts';
-import { SellerOnboardingNotice } from './seller-onboarding-notice.tsx';
+import { SellerOnboardingNotice, type SellerOnboardingQuery } from './seller-onboarding-notice.tsx';
 
 const DEFAULT_LENDING_DAY_COUNT = 180;
 
@@ -50,6 +51,7 @@ const formSchema = listingFieldsSchema.omit({ photoIds: true }).extend({
 interface ListingFormProps {
   defaultValues: z.input<typeof formSchema>;
   canChooseType?: boolean;
+  onboardingQuery: SellerOnboardingQuery;
   submitLabel: string;
   onSave: (fields: ListingFields) => Promise<void>;
 }
@@ -57,6 +59,7 @@ interface ListingFormProps {
 function ListingForm({
   defaultValues,
   canChooseType = false,
+  onboardingQuery,
   submitLabel,
   onSave,
 }: ListingFormProps): ReactNode {
@@ -86,7 +89,7 @@ function ListingForm({
           }))}
         />
       )}
-      {listingType === 'sell' && <SellerOnboardingNotice />}
+      {listingType === 'sell' && <SellerOnboardingNotice query={onboardingQuery} />}
       <TextField control={control} name="title" label={t('marketplace.form.title')} />
       {listingType === 'sell' && (
         <AmountField
@@ -123,6 +126,7 @@ export function NewListingScreen(): ReactNode {
   const { showSuccess } = useFeedback();
   const { template } = useRouteParams<'NewListing'>();
   const [id] = useRecordId();
+  const onboardingQuery = useEndpointQuery(getSellerOnboardingEndpoint, {});
   const createListing = useEndpointMutation(createListingEndpoint);
   const isBlank = template === 'blank';
   const description = isBlank ? '' : t(`marketplace.templates.${template}.description`);
@@ -142,6 +146,7 @@ export function NewListingScreen(): ReactNode {
     <ListingForm
       defaultValues={{ title: '', description, terms, photos: [] }}
       canChooseType={isBlank}
+      onboardingQuery={onboardingQuery}
       submitLabel={t('marketplace.form.publish')}
       onSave={publishListing}
     />
@@ -152,6 +157,7 @@ export function EditListingScreen(): ReactNode {
   const { t } = useTranslation();
   const { listingId } = useRouteParams<'EditListing'>();
   const query = useEndpointQuery(getListingEndpoint, { listingId });
+  const onboardingQuery = useEndpointQuery(getSellerOnboardingEndpoint, {});
   const updateListing = useEndpointMutation(updateListingEndpoint);
   const closeAfterSave = useCloseAfterSave();
   const getFileUrl = useFileUrl(downloadListingPhotoEndpoint);
@@ -175,6 +181,7 @@ export function EditListingScreen(): ReactNode {
       {(listing) => (
         <ListingForm
           defaultValues={getFormValues(listing)}
+          onboardingQuery={onboardingQuery}
           submitLabel={t('common.save')}
           onSave={(fields) => closeAfterSave(updateListing({ listingId, ...fields }))}
         />

@@ -1,21 +1,20 @@
-import {
-  getSellerOnboardingEndpoint,
-  startSellerOnboardingEndpoint,
-} from '@brf/contract/marketplace-sales';
+import type { OnboardingStatus } from '@brf/contract/billing';
+import { startSellerOnboardingEndpoint } from '@brf/contract/marketplace-sales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useEndpointQuery } from '../../api/queries.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import type { QueryState } from '../../ui/query-view.tsx';
+
+export type SellerOnboardingQuery = QueryState<{ status: OnboardingStatus }>;
 
 /** Renders nothing once the member can be paid. */
-export function SellerOnboardingNotice(): ReactNode {
+export function SellerOnboardingNotice({ query }: { query: SellerOnboardingQuery }): ReactNode {
   const { t } = useTranslation();
   const { links } = useDeviceServices();
-  const query = useEndpointQuery(getSellerOnboardingEndpoint, {});
   const startOnboarding = useEndpointMutation(startSellerOnboardingEndpoint);
   const status = query.data?.status;
 

@@ -13,6 +13,7 @@ import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/button.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import type { QueryState } from '../../ui/query-view.tsx';
 import { QueryScreen } from '../../ui/scroll-screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Caption } from '../../ui/text.tsx';
@@ -21,26 +22,25 @@ import { categoryIcons } from './category-icons.ts';
 import { ServiceRow } from './service-row.tsx';
 
 interface SupplierOverviewProps {
-  supplierId: string;
+  query: QueryState<Supplier>;
   /** Renders what the supplier sells. */
   children: (supplier: Supplier) => ReactNode;
 }
 
 /** The admin's screen for one supplier or store. */
-export function SupplierOverview({ supplierId, children }: SupplierOverviewProps): ReactNode {
+export function SupplierOverview({ query, children }: SupplierOverviewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmAction, showSuccess } = useFeedback();
-  const query = useEndpointQuery(getSupplierEndpoint, { supplierId });
   const sendOnboarding = useEndpointMutation(sendSupplierOnboardingEndpoint);
   const removeSupplier = useEndpointMutation(removeSupplierEndpoint);
 
-  async function resendOnboarding(): Promise<void> {
+  async function resendOnboarding(supplierId: string): Promise<void> {
     await sendOnboarding({ supplierId });
     showSuccess(t('suppliers.onboardingSent'));
   }
 
-  async function confirmRemoval({ name }: Supplier): Promise<void> {
+  async function confirmRemoval({ id: supplierId, name }: Supplier): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('suppliers.removeQuestion', { name }),
       message: t('suppliers.removeHint'),
@@ -69,7 +69,7 @@ export function SupplierOverview({ supplierId, children }: SupplierOverviewProps
             {!supplier.isShared && (
               <ListRow
                 title={t('suppliers.edit')}
-                onPress={() => navigation.navigate('EditSupplier', { supplierId })}
+                onPress={() => navigation.navigate('EditSupplier', { supplierId: supplier.id })}
               />
             )}
           </ListGroup>
@@ -77,7 +77,10 @@ export function SupplierOverview({ supplierId, children }: SupplierOverviewProps
             <Notice
               tone="warning"
               message={t('suppliers.onboardingHint')}
-              action={{ label: t('suppliers.resendOnboarding'), onPress: resendOnboarding }}
+              action={{
+                label: t('suppliers.resendOnboarding'),
+                onPress: () => resendOnboarding(supplier.id),
+              }}
             />
           )}
           {supplier.isShared && <Notice message={t('suppliers.sharedHint')} />}
@@ -118,9 +121,8 @@ function PriceList({ id: supplierId, services, isShared }: Supplier): ReactNode 
 
 export function SupplierScreen(): ReactNode {
   const { supplierId } = useRouteParams<'Supplier'>();
+  const query = useEndpointQuery(getSupplierEndpoint, { supplierId });
   return (
-    <SupplierOverview supplierId={supplierId}>
-      {(supplier) => <PriceList {...supplier} />}
-    </SupplierOverview>
+    <SupplierOverview query={query}>{(supplier) => <PriceList {...supplier} />}</SupplierOverview>
   );
 }

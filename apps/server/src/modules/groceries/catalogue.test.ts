@@ -18,11 +18,10 @@ const server = await setUpTestServer();
 const HEADER = 'Artikelnummer;Namn;Kategori;Pris';
 
 async function listProductNames(
-  { resident, store }: Awaited<ReturnType<typeof createGroceryCustomer>>,
+  { resident }: Awaited<ReturnType<typeof createGroceryCustomer>>,
   filter = {},
 ) {
-  const input = { supplierId: store.id, ...filter };
-  const { items } = await resident.apiClient.callEndpoint(listProductsEndpoint, input);
+  const { items } = await resident.apiClient.callEndpoint(listProductsEndpoint, filter);
   return items.map(({ name }) => name);
 }
 

@@ -7,7 +7,7 @@ import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { matchSearch } from '../../infrastructure/database/search.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { getAssociationStore } from './store.ts';
+import { getAssociationStore, getStoreId } from './store.ts';
 
 type Product = ProductFields & { id: string };
 
@@ -24,10 +24,9 @@ export function selectProducts(
 export async function listProducts(
   database: Database,
   actor: MemberActor,
-  { supplierId, category, search, cursor }: ParsedInput<typeof listProductsEndpoint>,
+  { category, search, cursor }: ParsedInput<typeof listProductsEndpoint>,
 ): Promise<Page<Product>> {
-  const store = await getAssociationStore(database, actor, supplierId);
-  const query = selectProducts(database, store.id)
+  const query = selectProducts(database, await getStoreId(database, actor))
     .select('id')
     .where((builder) => builder.and({ category }))
     .where((builder) => matchSearch(builder, ['name'], search));

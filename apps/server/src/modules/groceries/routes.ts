@@ -7,12 +7,14 @@ import {
 } from '@brf/contract/groceries';
 import {
   getStoreEndpoint,
+  getStoreSupplierEndpoint,
   importCatalogueEndpoint,
   listCartProductsEndpoint,
   listGroceryWindowsEndpoint,
   listProductsEndpoint,
   updateStoreSettingsEndpoint,
 } from '@brf/contract/groceries-store';
+import { refreshSupplierOnboarding } from '../../core/suppliers/onboarding.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { cancelGroceryOrder } from './cancel-order.ts';
@@ -28,6 +30,10 @@ export function registerGroceriesRoutes(router: Router, dependencies: Dependenci
   router.registerRoute(getStoreEndpoint, async ({ actor }) => ({
     store: await findStore(database, actor),
   }));
+  router.registerRoute(getStoreSupplierEndpoint, async ({ actor }) => {
+    const store = await getAssociationStore(database, actor, await getStoreId(database, actor));
+    return refreshSupplierOnboarding(dependencies, store);
+  });
   router.registerRoute(listProductsEndpoint, ({ actor, input }) =>
     listProducts(database, actor, input),
   );

@@ -33,7 +33,8 @@ const orderCase = {
 
 export const cases = [
   defineCase(stores.getStoreEndpoint, { access: 'resident', module }),
-  defineCase(stores.listProductsEndpoint, storeCase),
+  defineCase(stores.getStoreSupplierEndpoint, { access: 'admin', module }),
+  defineCase(stores.listProductsEndpoint, { access: 'resident', module }),
   defineCase(stores.listCartProductsEndpoint, storeCase),
   defineCase(stores.listGroceryWindowsEndpoint, storeCase),
   defineCase(stores.updateStoreSettingsEndpoint, { ...storeCase, access: 'admin' }),

@@ -1,0 +1,210 @@
+import { getSessionEndpoint } from '@brf/contract/accounts';
+import {
+  getConsumptionEndpoint,
+  getLeaderboardEndpoint,
+  getLeaderboardNameEndpoint,
+} from '@brf/contract/consumption';
+import type { BaseEndpoint } from '@brf/contract/endpoint';
+import { getPostEndpoint, listCommentsEndpoint, setHeartEndpoint } from '@brf/contract/forum';
+import { getGroceryOrderEndpoint } from '@brf/contract/groceries';
+import {
+  getStoreEndpoint,
+  getStoreSupplierEndpoint,
+  listGroceryWindowsEndpoint,
+  listProductsEndpoint,
+} from '@brf/contract/groceries-store';
+import { getHomeEndpoint } from '@brf/contract/home';
+import {
+  getDoorEndpoint,
+  listGuestAccessesEndpoint,
+  listLockEventsEndpoint,
+} from '@brf/contract/locks';
+import { moduleNameSchema } from '@brf/contract/modules';
+import { dehydrate, QueryClient } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestFeeInvoice } from '../../../server/test/factories/fees.ts';
+import { uploadTestPhoto } from '../../../server/test/factories/files.ts';
+import { createTestNews, createTestPost } from '../../../server/test/factories/forum.ts';
+import { createGroceryCustomer } from '../../../server/test/factories/groceries.ts';
+import {
+  createTestAssociation,
+  createTestResident,
+  createTestResidentAdmin,
+} from '../../../server/test/factories/members.ts';
+import { setUpServer } from '../../test/set-up-server.ts';
+import { renderApp, restartApp, waitUntilStored } from '../../test/test-phone.tsx';
+import { pressButton } from '../../test/user-actions.ts';
+import * as forumQueries from '../features/forum/queries.ts';
+import { ApiClient } from './api-client.ts';
+import { serialiseCache } from './serialise-cache.ts';
+
+setUpServer();
+afterEach(() => jest.restoreAllMocks());
+
+type CallEndpoint = ApiClient['callEndpoint'];
+
+function isScreenRequest({ method, path }: BaseEndpoint) {
+  return method === 'GET' && path !== getSessionEndpoint.path;
+}
+
+/** From now on, no screen gets a response. Returns the paths that the screens request. */
+function withholdResponses() {
+  const requestedPaths = new Set<string>();
+  const callEndpoint: CallEndpoint = Reflect.get(ApiClient.prototype, 'callEndpoint');
+  jest.spyOn(ApiClient.prototype, 'callEndpoint').mockImplementation(function (
+    this: ApiClient,
+    endpoint,
+    input,
+  ) {
+    if (!isScreenRequest(endpoint)) {
+      return callEndpoint.call(this, endpoint, input);
+    }
+    requestedPaths.add(endpoint.path);
+    return new Promise(() => {});
+  });
+  return requestedPaths;
+}
+
+function getPaths(endpoints: BaseEndpoint[]) {
+  return new Set(endpoints.map(({ path }) => path));
+}
+
+/** The feed has three posts. The last one arrives live, so the socket is connected. */
+async function openFeed() {
+  const resident = await createTestResident();
+  await createTestPost(resident, { body: 'First post' });
+  await createTestPost(resident);
+  await renderApp(resident, 'forum');
+  await screen.findByText('First post');
+  const post = await createTestPost(resident, { body: 'Latest post' });
+  await screen.findByText('Latest post');
+  return { admin: resident.association.admin, postId: post.id };
+}
+
+/** Later entries count as fetched more recently. Returns the data that is stored, by path. */
+function storeQueries(entries: [path: string, data: unknown][]) {
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  entries.forEach(([path, data], index) =>
+    queryClient.setQueryData([path], data, { updatedAt: index + 1 }),
+  );
+  const stored: PersistedClient = JSON.parse(
+    serialiseCache({ timestamp: 0, buster: '', clientState: dehydrate(queryClient) }),
+  );
+  return new Map(
+    stored.clientState.queries.map(({ queryKey, state }) => [queryKey[0], state.data]),
+  );
+}
+
+function createEntries(entryCount: number, data: string) {
+  return Array.from({ length: entryCount }, (_value, index): [string, string] => [
+    `/v1/${index}`,
+    data,
+  ]);
+}
+
+test('Home reads one endpoint', async () => {
+  const { resident } = await createTestFeeInvoice();
+  await createTestNews(resident.association, { title: 'Headline' });
+  const callEndpoint = jest.spyOn(ApiClient.prototype, 'callEndpoint');
+
+  await waitUntilStored(await renderApp(resident), 'Headline');
+
+  const endpoints = callEndpoint.mock.calls.map(([endpoint]) => endpoint).filter(isScreenRequest);
+  expect(getPaths(endpoints)).toEqual(getPaths([getHomeEndpoint]));
+});
+
+test('a warm start shows the cached Home before any response', async () => {
+  const resident = await createTestResident();
+  await createTestNews(resident.association, { title: 'Cached headline' });
+  const phone = await renderApp(resident);
+  await waitUntilStored(phone, 'Cached headline');
+  jest.spyOn(ApiClient.prototype, 'callEndpoint').mockReturnValue(new Promise(() => {}));
+
+  await restartApp(phone);
+
+  expect(await screen.findByText('Cached headline')).toBeOnTheScreen();
+});
+
+test.each([
+  ['door', [getDoorEndpoint, listGuestAccessesEndpoint, listLockEventsEndpoint]],
+  ['consumption', [getConsumptionEndpoint, getLeaderboardEndpoint, getLeaderboardNameEndpoint]],
+  ['posts/1', [getPostEndpoint, listCommentsEndpoint]],
+  ['groceries', [getStoreEndpoint, listProductsEndpoint]],
+  ['grocery-orders/1', [getGroceryOrderEndpoint, getStoreEndpoint]],
+  ['admin/grocery-store', [getStoreEndpoint, getStoreSupplierEndpoint]],
+])('the screen at %s sends all its requests before any response', async (path, endpoints) => {
+  const association = await createTestAssociation({ modules: moduleNameSchema.options });
+  const admin = await createTestResidentAdmin(association);
+  const requestedPaths = withholdResponses();
+
+  await renderApp(admin, path);
+
+  // A link also mounts Home, below its screen.
+  await waitFor(() => expect(requestedPaths).toEqual(getPaths([getHomeEndpoint, ...endpoints])));
+});
+
+test('the cart requests its windows without waiting for its prices', async () => {
+  const { resident } = await createGroceryCustomer();
+  await renderApp(resident, 'groceries');
+  await pressButton('Add Rye bread');
+  const requestedPaths = withholdResponses();
+
+  await pressButton(/^Cart/);
+
+  await waitFor(() => expect(requestedPaths).toContain(listGroceryWindowsEndpoint.path));
+});
+
+test('a heart re-renders one row of three', async () => {
+  await openFeed();
+  const usePostReactions = jest.spyOn(forumQueries, 'usePostReactions');
+
+  await fireEvent.press(screen.getAllByLabelText('Like, 0')[0]);
+  await screen.findByLabelText('Remove like, 1');
+
+  const renderedPostIds = usePostReactions.mock.calls.map(([post]) => post.id);
+  expect(new Set(renderedPostIds).size).toBe(1);
+});
+
+test("a neighbour's heart refetches one post and not the feed", async () => {
+  const { admin, postId } = await openFeed();
+  const callEndpoint = jest.spyOn(ApiClient.prototype, 'callEndpoint');
+
+  await admin.apiClient.callEndpoint(setHeartEndpoint, { postId, isHearted: true });
+  await screen.findByLabelText('Like, 1');
+
+  const endpoints = callEndpoint.mock.calls.map(([endpoint]) => endpoint).filter(isScreenRequest);
+  expect(endpoints.map(({ path }) => path)).toEqual([getPostEndpoint.path]);
+});
+
+test('the feed loads a photo only as a thumbnail', async () => {
+  const resident = await createTestResident();
+  const photo = await uploadTestPhoto(resident);
+  await createTestPost(resident, { photoIds: [photo.id] });
+  const getImageSource = jest.spyOn(ApiClient.prototype, 'getImageSource');
+
+  await renderApp(resident, 'forum');
+  await screen.findByLabelText('Photo 1 of 1');
+
+  expect(getImageSource.mock.calls).toEqual([[expect.stringContaining('thumbnail')]]);
+});
+
+test('the stored cache holds at most 100 queries', () => {
+  expect(storeQueries(createEntries(150, '')).size).toBe(100);
+});
+
+test('the stored cache holds at most 1,000,000 characters', () => {
+  expect(storeQueries(createEntries(5, 'x'.repeat(300_000))).size).toBe(3);
+});
+
+test('the stored cache keeps Home when it is the oldest query', () => {
+  const dataByPath = storeQueries([[getHomeEndpoint.path, 'Home'], ...createEntries(150, '')]);
+
+  expect(dataByPath.get(getHomeEndpoint.path)).toBe('Home');
+});
+
+test('the stored cache holds only the first page of a list', () => {
+  const dataByPath = storeQueries([['/v1/posts', { pages: [1, 2], pageParams: ['', 'cursor'] }]]);
+
+  expect(dataByPath.get('/v1/posts')).toEqual({ pages: [1], pageParams: [''] });
+});
