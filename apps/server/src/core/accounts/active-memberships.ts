@@ -1,22 +1,9 @@
-import type { Role } from '@brf/contract/access';
-import type { ModuleName } from '@brf/contract/modules';
 import { sql, type AliasedExpression, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
+import type { MemberActor } from '../../infrastructure/http/actor.ts';
 
-interface ActiveMembershipRow {
-  membershipId: string;
-  userId: string;
-  associationId: string;
-  role: Role;
-  isPostingSuspended: boolean;
-  enabledModules: ModuleName[];
-  timeZone: string;
-  today: string;
-  /** Null unless the household occupies its apartment today. */
-  householdId: string | null;
-  apartmentId: string | null;
-}
+type ActiveMembershipRow = Omit<MemberActor, 'sessionId' | 'language' | 'formerHousehold'>;
 
 /** The date at `now` in the time zone of the enclosing query's `associations` row. */
 export function selectLocalDate(now: QueryValue<Date>): RawBuilder<string> {

@@ -18,6 +18,7 @@ export interface MemberActor extends UserActor {
   timeZone: string;
   /** The current calendar date in `timeZone`. */
   today: string;
+  /** Null unless the household occupies its apartment today. */
   householdId: string | null;
   apartmentId: string | null;
   /** Set for a former resident. `leftAt` is null if the whole household moved out. */

@@ -38,6 +38,11 @@ export async function attachSocketServer(
     maxHttpBufferSize: 1024,
   });
 
+  // Socket.IO otherwise keeps the HTTP request in memory for the life of the socket.
+  io.engine.on('connection', (connection: { request: unknown }) => {
+    connection.request = null;
+  });
+
   async function authenticateSocket(socket: Socket, next: (error?: Error) => void): Promise<void> {
     try {
       const token: unknown = socket.handshake.auth.token;
