@@ -145,7 +145,7 @@ const sv: typeof en = {
   transfers: {
     title: 'Misslyckade överföringar',
     empty: 'Inget har misslyckats',
-    emptyHint: 'Du får en avisering om en återbetalning eller utbetalning misslyckas.',
+    emptyHint: 'Du får en notis om en återbetalning eller utbetalning misslyckas.',
     hint: 'Misslyckas det igen kan du be driftansvarig att kontrollera betaltjänsten.',
     kinds: {
       refund: 'Återbetalning',

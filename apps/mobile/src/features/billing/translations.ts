@@ -98,7 +98,7 @@ const sv: typeof en = {
   empty: {
     open: {
       title: 'Inget att betala',
-      message: 'Du får en avisering när det kommer en ny faktura.',
+      message: 'Du får en notis när det kommer en ny faktura.',
     },
     history: {
       title: 'Inga kvitton än',

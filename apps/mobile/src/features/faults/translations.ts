@@ -149,7 +149,7 @@ const sv: typeof en = {
     resolved: 'Åtgärdade',
     closed: 'Avslutade',
   },
-  assigneeFilters: { all: 'Alla', own: 'Mina', unassigned: 'Ej tilldelade' },
+  assigneeFilters: { all: 'Alla', own: 'Mina', unassigned: 'Lediga' },
   changeStatus: 'Ändra status',
   reporter: 'Anmält av',
   assignee: 'Ansvarig',

@@ -63,7 +63,7 @@ const sv: typeof en = {
   pending: 'Fakturor för {{month}} som skickas nästa förmiddag: {{invoiceCount}}',
   issueNow: 'Skicka nu',
   issueQuestion: 'Skicka fakturorna för {{month}}?',
-  issueWarning: 'De boende får en avisering och beloppen går inte längre att ändra.',
+  issueWarning: 'De boende får en notis och beloppen går inte längre att ändra.',
   issued: 'Fakturorna har skickats',
   import: 'Importera avgifter',
   importHint:

@@ -29,7 +29,7 @@ const en = {
 const sv: typeof en = {
   title: 'Gym',
   pricePerMonth: 'Pris per månad',
-  priceHint: 'Ett nytt pris gäller från nästa faktura, och de som har gymkort får en avisering.',
+  priceHint: 'Ett nytt pris gäller från nästa faktura, och de som har gymkort får en notis.',
   noPrice: 'Ange ett pris så att de boende kan skaffa gymkort',
   notOpen: 'Det går inte att skaffa gymkort än',
   notOpenHint: 'Du kan skaffa ett när styrelsen har angett priset.',

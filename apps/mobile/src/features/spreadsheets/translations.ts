@@ -30,7 +30,7 @@ const en = {
 };
 
 const sv: typeof en = {
-  chooseSpreadsheet: 'Välj en Excel- eller CSV-fil',
+  chooseSpreadsheet: 'Välj en CSV- eller Excelfil',
   chooseFile: 'Välj fil',
   chooseAnotherFile: 'Välj en annan fil',
   previewHint: 'Förhandsvisning av {{fileName}}. Inget har sparats än.',
