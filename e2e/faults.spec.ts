@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { createTestCaretaker } from '../apps/server/test/factories/faults.ts';
 import { TEST_IMAGE } from '../apps/server/test/factories/files.ts';
 import { createTestResident } from '../apps/server/test/factories/members.ts';
-import { chooseFiles, fillField, openPreview, pressButton } from './preview.ts';
+import { chooseFiles, chooseOption, fillField, openPreview, pressButton } from './preview.ts';
 
 test('a resident reports a fault, an admin assigns it and a caretaker fixes it', async ({
   page,
@@ -11,7 +11,7 @@ test('a resident reports a fault, an admin assigns it and a caretaker fixes it',
   const resident = await createTestResident();
   const caretaker = await createTestCaretaker(resident.association);
   await openPreview(page, resident.email, 'faults/new');
-  await page.getByRole('radio', { name: 'Heating' }).click();
+  await chooseOption(page, 'Heating');
   await fillField(page, 'Description', 'The radiator is cold');
   await chooseFiles(page, 'Choose photos', [{ name: 'radiator.png', buffer: TEST_IMAGE }]);
   await pressButton(page, 'Send report');
@@ -20,7 +20,7 @@ test('a resident reports a fault, an admin assigns it and a caretaker fixes it',
   await openPreview(adminPage, resident.association.admin.email, 'admin/faults');
   await pressButton(adminPage, /Heating/);
   await pressButton(adminPage, /Assigned to/);
-  await adminPage.getByRole('radio', { name: caretaker.name }).click();
+  await chooseOption(adminPage, caretaker.name);
 
   const caretakerPage = await context.newPage();
   await openPreview(caretakerPage, caretaker.email, 'notifications');
@@ -28,7 +28,7 @@ test('a resident reports a fault, an admin assigns it and a caretaker fixes it',
   await fillField(caretakerPage, 'Write a message', 'I have bled the radiator');
   await pressButton(caretakerPage, 'Send');
   await pressButton(caretakerPage, 'Change status');
-  await caretakerPage.getByRole('radio', { name: 'Resolved' }).click();
+  await chooseOption(caretakerPage, 'Resolved');
 
   await expect(page.getByText('Resolved').last()).toBeVisible();
   await expect(page.getByText('I have bled the radiator')).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createAuthorAndReader } from '../apps/server/test/factories/moderation.ts';
-import { openPreview, pressButton } from './preview.ts';
+import { chooseOption, openPreview, pressButton } from './preview.ts';
 
 test("a report reaches an admin's open queue, and the removal reaches the reporter", async ({
   page,
@@ -13,7 +13,7 @@ test("a report reaches an admin's open queue, and the removal reaches the report
 
   await pressButton(page, 'Post options');
   await pressButton(page, 'Report to the board');
-  await page.getByRole('radio', { name: 'Offensive' }).click();
+  await chooseOption(page, 'Offensive');
   await pressButton(page, 'Send report');
   await pressButton(adminPage, 'Remove the content');
 

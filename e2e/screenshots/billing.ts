@@ -5,10 +5,10 @@ import {
   DEMO_RESIDENT_EMAIL as email,
 } from '../../apps/server/dev/demo-data/accounts.ts';
 import { captureScreen } from '../capture-screen.ts';
-import { pressButton } from '../preview.ts';
+import { chooseOption, pressButton } from '../preview.ts';
 
 function openHistory(page: Page, t: TFunction) {
-  return page.getByRole('radio', { name: t('billing.filters.history') }).click();
+  return chooseOption(page, t('billing.filters.history'));
 }
 
 captureScreen('billing-home', { email });

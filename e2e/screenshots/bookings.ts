@@ -47,7 +47,7 @@ captureScreen('bookings-nights', {
 });
 captureScreen('bookings-stay', {
   ...resident,
-  prepareScreen: (page, t) => pressButtons(page, /Gästlägenhet/, t('bookings.nextMonth'), /^20 /),
+  prepareScreen: (page, t) => pressButtons(page, /Gästlägenhet/, t('time.nextMonth'), /^20 /),
 });
 captureScreen('bookings-admin-resources', admin);
 captureScreen('bookings-admin-resource', {

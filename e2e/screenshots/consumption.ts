@@ -10,7 +10,7 @@ import {
   importTestReadings,
 } from '../../apps/server/test/factories/consumption.ts';
 import { captureScreen } from '../capture-screen.ts';
-import { chooseFiles, openPreview, pressButton } from '../preview.ts';
+import { chooseFiles, chooseOption, openPreview, pressButton } from '../preview.ts';
 
 const path = 'consumption';
 const month = getPreviousMonth();
@@ -33,8 +33,7 @@ captureScreen('consumption-water', { email, path });
 captureScreen('consumption-electricity', {
   email,
   path,
-  prepareScreen: (page, t) =>
-    page.getByRole('radio', { name: t('consumption.kinds.electricity'), exact: true }).click(),
+  prepareScreen: (page, t) => chooseOption(page, t('consumption.kinds.electricity')),
 });
 captureScreen('consumption-leaderboard', {
   email,

@@ -3,14 +3,13 @@ import {
   DEMO_RESIDENT_EMAIL as email,
 } from '../../apps/server/dev/demo-data/accounts.ts';
 import { captureScreen } from '../capture-screen.ts';
-import { pressButton } from '../preview.ts';
+import { chooseOption, pressButton } from '../preview.ts';
 
 captureScreen('documents-association', { email, path: 'documents' });
 captureScreen('documents-apartment', {
   email,
   path: 'documents',
-  prepareScreen: (page, t) =>
-    page.getByRole('radio', { name: t('documents.scopes.apartment') }).click(),
+  prepareScreen: (page, t) => chooseOption(page, t('documents.scopes.apartment')),
 });
 captureScreen('documents-downloads', { email, path: 'documents/downloads' });
 captureScreen('documents-managed', { email: DEMO_ADMIN_EMAIL, path: 'admin/documents' });

@@ -3,7 +3,7 @@ import {
   DEMO_RESIDENT_EMAIL as email,
 } from '../../apps/server/dev/demo-data/accounts.ts';
 import { captureScreen } from '../capture-screen.ts';
-import { pressButton } from '../preview.ts';
+import { chooseOption, pressButton } from '../preview.ts';
 
 captureScreen('forum-feed', { email, path: 'forum' });
 captureScreen('forum-post', {
@@ -41,6 +41,6 @@ captureScreen('forum-offline', {
   async prepareScreen(page, t) {
     await page.getByText(/barncykel/).waitFor();
     await page.route('**/v1/**', (route) => route.abort());
-    await page.getByRole('radio', { name: t('forum.filters.question') }).click();
+    await chooseOption(page, t('forum.filters.question'));
   },
 });

@@ -1,6 +1,6 @@
 import { DEMO_ADMIN_EMAIL, DEMO_RESIDENT_EMAIL } from '../../apps/server/dev/demo-data/accounts.ts';
 import { captureScreen } from '../capture-screen.ts';
-import { pressButton } from '../preview.ts';
+import { chooseOption, pressButton } from '../preview.ts';
 
 const orders = { email: DEMO_RESIDENT_EMAIL, path: 'grocery-orders' };
 
@@ -15,7 +15,7 @@ captureScreen('groceries-cart', {
   async prepareScreen(page, t) {
     await pressButton(page, /\d\d:00–/);
     await pressButton(page, t('groceries.orderAgain'));
-    await page.getByRole('radio', { name: t('time.tomorrow') }).click();
+    await chooseOption(page, t('time.tomorrow'));
   },
 });
 captureScreen('groceries-orders', orders);

@@ -8,7 +8,7 @@ import {
   unlockWithGuestCode,
 } from '../../apps/server/test/factories/locks.ts';
 import { captureScreen } from '../capture-screen.ts';
-import { fillField, openPreview, pressButton } from '../preview.ts';
+import { chooseOption, fillField, openPreview, pressButton } from '../preview.ts';
 
 async function openApprovedDoor(page: Page, t: TFunction) {
   const door = await createTestDoor();
@@ -45,7 +45,7 @@ captureApprovedScreen('locks-devices', (page, t) => pressButton(page, t('locks.a
 captureApprovedScreen('locks-guest', (page) => pressButton(page, /Plumber/));
 captureApprovedScreen('locks-new-guest', async (page, t) => {
   await pressButton(page, t('locks.newGuest'));
-  await page.getByRole('radio', { name: t('locks.later') }).click();
+  await chooseOption(page, t('locks.later'));
 });
 captureApprovedScreen('locks-share', async (page, t) => {
   await pressButton(page, t('locks.newGuest'));

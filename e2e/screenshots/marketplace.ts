@@ -5,7 +5,7 @@ import {
   DEMO_RESIDENT_EMAIL as email,
 } from '../../apps/server/dev/demo-data/accounts.ts';
 import { captureScreen } from '../capture-screen.ts';
-import { pressButton } from '../preview.ts';
+import { chooseOption, pressButton } from '../preview.ts';
 
 const grid = { email, path: 'marketplace' };
 const ownTrades = { email, path: 'marketplace/own' };
@@ -13,7 +13,7 @@ const threads = { email, path: 'marketplace/messages' };
 const disputes = { email: DEMO_ADMIN_EMAIL, path: 'admin/sale-disputes' };
 
 async function openPurchase(page: Page, t: TFunction) {
-  await page.getByRole('radio', { name: t('marketplace.own.views.purchases') }).click();
+  await chooseOption(page, t('marketplace.own.views.purchases'));
   await pressButton(page, /Bordslampa/);
 }
 
@@ -46,8 +46,7 @@ captureScreen('marketplace-loan-request', {
 });
 captureScreen('marketplace-own-trades', {
   ...ownTrades,
-  prepareScreen: (page, t) =>
-    page.getByRole('radio', { name: t('marketplace.own.views.requests') }).click(),
+  prepareScreen: (page, t) => chooseOption(page, t('marketplace.own.views.requests')),
 });
 captureScreen('marketplace-sale', { ...ownTrades, prepareScreen: openPurchase });
 captureScreen('marketplace-sale-problem', {

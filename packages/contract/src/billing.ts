@@ -137,7 +137,12 @@ export const confirmPaymentEndpoint = defineEndpoint({
   output: invoiceSchema,
 });
 
-const onboardingStatusSchema = z.enum(['providerMissing', 'notStarted', 'started', 'completed']);
+export const onboardingStatusSchema = z.enum([
+  'providerMissing',
+  'notStarted',
+  'started',
+  'completed',
+]);
 export type OnboardingStatus = z.infer<typeof onboardingStatusSchema>;
 
 export const getPaymentSettingsEndpoint = defineEndpoint({

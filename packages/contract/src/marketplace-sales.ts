@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { getPaymentSettingsEndpoint } from './billing.ts';
+import { onboardingStatusSchema } from './billing.ts';
 import { defineEndpoint } from './endpoint.ts';
 import { createTextSchema, idSchema, timestampSchema } from './fields.ts';
 import { amountOreSchema } from './money.ts';
@@ -43,7 +43,7 @@ export const getSellerOnboardingEndpoint = defineEndpoint({
   module: 'marketplace',
   topics: ['payees'],
   input: z.object({}),
-  output: z.object({ status: getPaymentSettingsEndpoint.output.shape.onboardingStatus }),
+  output: z.object({ status: onboardingStatusSchema }),
 });
 
 export const startSellerOnboardingEndpoint = defineEndpoint({

@@ -42,8 +42,6 @@ import { serialiseCache } from './serialise-cache.ts';
 setUpServer();
 afterEach(() => jest.restoreAllMocks());
 
-type CallEndpoint = ApiClient['callEndpoint'];
-
 function isScreenRequest({ method, path }: BaseEndpoint) {
   return method === 'GET' && path !== getSessionEndpoint.path;
 }
@@ -51,7 +49,7 @@ function isScreenRequest({ method, path }: BaseEndpoint) {
 /** From now on, no screen gets a response. Returns the paths that the screens request. */
 function withholdResponses() {
   const requestedPaths = new Set<string>();
-  const callEndpoint: CallEndpoint = Reflect.get(ApiClient.prototype, 'callEndpoint');
+  const callEndpoint = Reflect.get(ApiClient.prototype, 'callEndpoint');
   jest.spyOn(ApiClient.prototype, 'callEndpoint').mockImplementation(function (
     this: ApiClient,
     endpoint,

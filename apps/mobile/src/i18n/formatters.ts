@@ -13,10 +13,16 @@ export interface Formatters {
   getLocalDate: (timestamp: string) => string;
   /** `9 Jan`, with the year unless it is the current one. */
   formatDate: (date: string) => string;
+  /** `formatDate` for the day of a timestamp. */
+  formatLocalDate: (timestamp: string) => string;
+  /** `December 2026` for `2026-12`. */
+  formatMonthAndYear: (month: string) => string;
   /** `Today`, `Tomorrow`, `Yesterday` or `Sat 9 Jan`. */
   formatDay: (date: string) => string;
   /** `17:00` */
   formatTime: (timestamp: string) => string;
+  /** `17:00–22:00` */
+  formatTimeRange: (startTimestamp: string, endTimestamp: string) => string;
   /** `Today 17:00` */
   formatDayAndTime: (timestamp: string) => string;
   /** `12 min`, `2 h` or the day. */
@@ -119,8 +125,13 @@ export function createFormatters(t: TFunction, language: string, timeZone: strin
     getCurrentTime: () => formatTime(new Date().toISOString()),
     getLocalDate,
     formatDate,
+    formatLocalDate: (timestamp) => formatDate(getLocalDate(timestamp)),
+    formatMonthAndYear: (month) =>
+      capitaliseText(formatDateWith(`${month}-01`, { month: 'long', year: 'numeric' })),
     formatDay,
     formatTime,
+    formatTimeRange: (startTimestamp, endTimestamp) =>
+      `${formatTime(startTimestamp)}–${formatTime(endTimestamp)}`,
     formatDayAndTime,
     formatAge,
     formatWeekday: (weekday, style) =>

@@ -20,10 +20,10 @@ import { Button } from '../../ui/button.tsx';
 import { DetailRow } from '../../ui/detail-row.tsx';
 import { Card } from '../../ui/layout.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
+import { MonthStepper } from '../../ui/month-stepper.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { ScrollScreen } from '../../ui/scroll-screen.tsx';
-import { MonthStepper } from '../billing/month-stepper.tsx';
 import { useOpenFile } from '../files/use-open-file.ts';
 
 interface OverviewProps {

@@ -7,7 +7,7 @@ import { DetailRow } from '../../ui/detail-row.tsx';
 import { Card, Divider } from '../../ui/layout.tsx';
 import { ImportScreen } from '../spreadsheets/import-screen.tsx';
 
-const countNames = [
+const COUNT_NAMES = [
   'paymentCount',
   'matchedCount',
   'unmatchedCount',
@@ -26,7 +26,7 @@ export function ImportBankFileScreen(): ReactNode {
       importFile={(file, mode) => importBankFile({ mode }, file)}
       renderPreview={(preview) => (
         <Card>
-          {countNames.map((name) => (
+          {COUNT_NAMES.map((name) => (
             <DetailRow
               key={name}
               label={t(`accounting.bankImport.${name}`)}

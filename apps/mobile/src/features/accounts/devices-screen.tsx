@@ -14,7 +14,7 @@ import { useFeedback } from '../../ui/use-feedback.ts';
 
 function DeviceRow({ device }: { device: Device }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, getLocalDate } = useFormatters();
+  const { formatLocalDate } = useFormatters();
   const { confirmAction } = useFeedback();
   const signOutDevice = useEndpointMutation(signOutDeviceEndpoint);
   const { id, deviceName, lastUsedAt, isCurrent } = device;
@@ -34,7 +34,7 @@ function DeviceRow({ device }: { device: Device }): ReactNode {
       icon={Smartphone}
       tone="neutral"
       title={deviceName}
-      subtitle={t('accounts.lastUsed', { date: formatDate(getLocalDate(lastUsedAt)) })}
+      subtitle={t('accounts.lastUsed', { date: formatLocalDate(lastUsedAt) })}
       trailing={<TextButton label={t('accounts.signOut')} onPress={confirmSignOut} />}
     />
   );

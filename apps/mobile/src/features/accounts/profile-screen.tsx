@@ -1,5 +1,4 @@
 import { updateProfileEndpoint } from '@brf/contract/accounts';
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { formatPhone } from '@brf/contract/phone';
 import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
@@ -9,14 +8,15 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useSession } from '../../api/session-context.ts';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
-import { useFeedback } from '../../ui/use-feedback.ts';
+import { PhoneField } from './phone-field.tsx';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showSuccess } = useFeedback();
+  const closeAfterSave = useCloseAfterSave();
   const { user } = useSession();
   const updateProfile = useEndpointMutation(updateProfileEndpoint);
   const form = useZodForm(updateProfileEndpoint.input, {
@@ -24,14 +24,12 @@ export function ProfileScreen(): ReactNode {
     phone: formatPhone(user.phone),
   });
 
-  async function saveProfile(profile: ParsedInput<typeof updateProfileEndpoint>): Promise<void> {
-    await updateProfile(profile);
-    showSuccess(t('common.saved'));
-    navigation.goBack();
-  }
-
   return (
-    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveProfile}>
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(profile) => closeAfterSave(updateProfile(profile))}
+    >
       <TextField
         control={form.control}
         name="name"
@@ -40,13 +38,10 @@ export function ProfileScreen(): ReactNode {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <TextField
+      <PhoneField
         control={form.control}
         name="phone"
-        label={t('accounts.phone')}
         hint={t('accounts.phoneHint')}
-        invalidMessage={t('accounts.phoneInvalid')}
-        inputMode="tel"
         autoComplete="tel"
       />
       <ListGroup>

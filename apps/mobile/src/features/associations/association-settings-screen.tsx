@@ -1,5 +1,4 @@
 import { updateAssociationEndpoint } from '@brf/contract/associations';
-import type { ParsedInput } from '@brf/contract/endpoint';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
@@ -20,14 +19,12 @@ export function AssociationSettingsScreen(): ReactNode {
   const form = useZodForm(updateAssociationEndpoint.input, association);
   const timeZones = [...new Set([...SUGGESTED_TIME_ZONES, association.timeZone])];
 
-  async function saveSettings(
-    values: ParsedInput<typeof updateAssociationEndpoint>,
-  ): Promise<void> {
-    await closeAfterSave(updateAssociation(values));
-  }
-
   return (
-    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveSettings}>
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(values) => closeAfterSave(updateAssociation(values))}
+    >
       <TextField
         control={form.control}
         name="name"

@@ -10,8 +10,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useDeviceServices } from '../../device/device-services.ts';
-import { Button } from '../../ui/button.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
@@ -19,6 +17,7 @@ import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { Section } from '../../ui/section.tsx';
+import { OnboardingButton } from './onboarding-button.tsx';
 
 interface OnboardingSectionProps {
   status: OnboardingStatus;
@@ -27,14 +26,7 @@ interface OnboardingSectionProps {
 
 function OnboardingSection({ status, refetchStatus }: OnboardingSectionProps): ReactNode {
   const { t } = useTranslation();
-  const { links } = useDeviceServices();
   const startOnboarding = useEndpointMutation(startAssociationOnboardingEndpoint);
-
-  async function openOnboarding(): Promise<void> {
-    const { onboardingUrl } = await startOnboarding({});
-    await links.openBrowser(onboardingUrl);
-    await refetchStatus();
-  }
 
   return (
     <Section title={t('billing.settings.inApp')}>
@@ -47,11 +39,10 @@ function OnboardingSection({ status, refetchStatus }: OnboardingSectionProps): R
         />
       </ListGroup>
       {(status === 'notStarted' || status === 'started') && (
-        <Button
-          variant="secondary"
+        <OnboardingButton
           label={t('billing.settings.activate')}
-          onPress={openOnboarding}
-          requiresConnection
+          startOnboarding={() => startOnboarding({})}
+          refetchStatus={refetchStatus}
         />
       )}
     </Section>

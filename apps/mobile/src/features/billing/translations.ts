@@ -51,8 +51,6 @@ const en = {
   copied: 'Copied',
   showReceipt: 'Show receipt',
   showPdf: 'Show as PDF',
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
   settings: {
     title: 'Payment settings',
     inApp: 'Payments in the app',
@@ -146,8 +144,6 @@ const sv: typeof en = {
   copied: 'Kopierat',
   showReceipt: 'Visa kvitto',
   showPdf: 'Visa som PDF',
-  previousMonth: 'Föregående månad',
-  nextMonth: 'Nästa månad',
   settings: {
     title: 'Betalningsinställningar',
     inApp: 'Betalningar i appen',

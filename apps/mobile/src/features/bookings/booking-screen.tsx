@@ -15,6 +15,7 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
+import { ConfirmationButton } from '../../ui/confirmation-button.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { Card, Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -31,24 +32,15 @@ function BookingActions({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { links } = useDeviceServices();
-  const { confirmAction, showSuccess } = useFeedback();
+  const { showSuccess } = useFeedback();
   const cancelBooking = useEndpointMutation(cancelBookingEndpoint);
   const downloadCalendarEvent = useEndpointDownload(downloadCalendarEventEndpoint);
   const { id: bookingId, status, invoiceId } = booking;
 
-  async function confirmCancellation(): Promise<void> {
-    const message = invoiceId === null ? undefined : t('bookings.refundHint');
-    if (
-      await confirmAction({
-        title: t('bookings.cancelQuestion'),
-        message,
-        confirmLabel: t('bookings.cancel'),
-      })
-    ) {
-      await cancelBooking({ bookingId });
-      showSuccess(t('bookings.statuses.cancelled'));
-      navigation.goBack();
-    }
+  async function cancelAndLeave(): Promise<void> {
+    await cancelBooking({ bookingId });
+    showSuccess(t('bookings.statuses.cancelled'));
+    navigation.goBack();
   }
 
   async function addToCalendar(): Promise<void> {
@@ -72,11 +64,12 @@ function BookingActions({ booking }: { booking: Booking }): ReactNode {
         />
       )}
       {(status === 'held' || isBeforeDeadline(booking.cancelDeadline)) && (
-        <Button
+        <ConfirmationButton
           variant="danger"
           label={t('bookings.cancel')}
-          onPress={confirmCancellation}
-          requiresConnection
+          question={t('bookings.cancelQuestion')}
+          message={invoiceId === null ? undefined : t('bookings.refundHint')}
+          onConfirm={cancelAndLeave}
         />
       )}
     </>

@@ -1,15 +1,12 @@
 import type { Slot } from '@brf/contract/bookings';
-import { addDays, addMonths, getWeekday, listMonthDates, WEEKDAYS } from '@brf/contract/dates';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { addDays, getWeekday, listMonthDates, WEEKDAYS } from '@brf/contract/dates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { capitaliseText } from '../../i18n/formatters.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { IconButton } from '../../ui/icon-button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { MonthStepper } from '../../ui/month-stepper.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
 import { MIN_TARGET_SIZE, radii, spacing, useColours } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
@@ -20,31 +17,14 @@ import { getSlotState, slotAppearances } from './slot-appearance.ts';
 const MAX_FONT_SCALE = 1.3;
 
 export function MonthSelector({ date, maxAdvanceDays, onChange }: DateSelectorProps): ReactNode {
-  const { t } = useTranslation();
-  const { getToday, formatDateWith } = useFormatters();
-  const month = date.slice(0, 7);
-  const hasPrevious = month > getToday().slice(0, 7);
-  const hasNext = month < addDays(getToday(), maxAdvanceDays).slice(0, 7);
+  const today = useFormatters().getToday();
   return (
-    <Row style={{ justifyContent: 'space-between' }}>
-      <IconButton
-        icon={ChevronLeft}
-        label={t('bookings.previousMonth')}
-        colour={hasPrevious ? 'primary' : 'border'}
-        isDisabled={!hasPrevious}
-        onPress={() => onChange(`${addMonths(month, -1)}-01`)}
-      />
-      <Text variant="heading">
-        {capitaliseText(formatDateWith(date, { month: 'long', year: 'numeric' }))}
-      </Text>
-      <IconButton
-        icon={ChevronRight}
-        label={t('bookings.nextMonth')}
-        colour={hasNext ? 'primary' : 'border'}
-        isDisabled={!hasNext}
-        onPress={() => onChange(`${addMonths(month, 1)}-01`)}
-      />
-    </Row>
+    <MonthStepper
+      month={date.slice(0, 7)}
+      minMonth={today.slice(0, 7)}
+      maxMonth={addDays(today, maxAdvanceDays).slice(0, 7)}
+      onChange={(month) => onChange(`${month}-01`)}
+    />
   );
 }
 

@@ -30,12 +30,12 @@ function ResourceForm({ resource, isExisting = false, onSave }: ResourceFormProp
   const form = useZodForm(resourceFormSchema, convertToFormValues(resource));
   const { control } = form;
 
-  async function saveResource(fields: ResourceFields): Promise<void> {
-    await closeAfterSave(onSave(fields));
-  }
-
   return (
-    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveResource}>
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(fields) => closeAfterSave(onSave(fields))}
+    >
       {isExisting && <Notice message={t('bookings.admin.editHint')} />}
       <TextField control={control} name="name" label={t('bookings.admin.name')} />
       <ScheduleFields control={control} />

@@ -13,10 +13,10 @@ interface BookingFormatters {
 
 export function useBookingFormatters(): BookingFormatters {
   const { t } = useTranslation();
-  const { formatTime, formatDay, formatDayAndTime, getLocalDate } = useFormatters();
+  const { formatDay, formatDayAndTime, getLocalDate, formatTimeRange } = useFormatters();
 
   function formatHours({ startsAt, endsAt }: TimeRange): string {
-    return `${formatTime(startsAt)}–${formatTime(endsAt)}`;
+    return formatTimeRange(startsAt, endsAt);
   }
 
   return {

@@ -25,8 +25,8 @@ import { useConsumptionFormatters } from './use-consumption-formatters.ts';
 
 /** The chart's columns are narrower than the minimum touch target, so these buttons also select. */
 const monthSteps = [
-  { monthCount: -1, icon: ChevronLeft, labelKey: 'consumption.previousMonth' },
-  { monthCount: 1, icon: ChevronRight, labelKey: 'consumption.nextMonth' },
+  { monthCount: -1, icon: ChevronLeft, labelKey: 'time.previousMonth' },
+  { monthCount: 1, icon: ChevronRight, labelKey: 'time.nextMonth' },
 ] as const;
 
 function MedianBadge({ value, median }: ConsumptionMonth): ReactNode {

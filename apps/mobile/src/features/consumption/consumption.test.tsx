@@ -1,5 +1,5 @@
 import { addMonths } from '@brf/contract/dates';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createHistoryRows,
   createMonthRows,
@@ -9,7 +9,7 @@ import {
 } from '../../../../server/test/factories/consumption.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp } from '../../../test/test-phone.tsx';
-import { chooseOption, fillField, pressButton } from '../../../test/user-actions.ts';
+import { chooseOption, fillField, pressButton, setSwitch } from '../../../test/user-actions.ts';
 import { getAxisMaximum } from './chart-axis.ts';
 
 setUpServer();
@@ -22,7 +22,7 @@ async function openConsumption(rows: string[]) {
   await renderApp(resident, 'consumption');
 }
 
-test("an admin's import reaches the resident's chart and the leaderboard", async () => {
+test("an admin's import reaches the resident's chart", async () => {
   const resident = await createTestMeteredResident();
   const phone = await renderApp(resident.association.admin, 'admin/meter-readings');
   phone.pickers.file = phone.files.createFile(
@@ -38,7 +38,17 @@ test("an admin's import reaches the resident's chart and the leaderboard", async
   await pressButton('Consumption');
 
   expect(await screen.findByRole('radio', { name: /, 6\sm³/, checked: true })).toBeOnTheScreen();
-  expect(screen.getByText('25% below the median')).toBeOnTheScreen();
+});
+
+test('the latest month is compared with the median', async () => {
+  await openConsumption(createMonthRows(month, [6, 7, 8, 9, 10]));
+
+  expect(await screen.findByText('25% below the median')).toBeOnTheScreen();
+});
+
+test("the leaderboard shows points without the neighbours' names", async () => {
+  await openConsumption(createMonthRows(month, [6, 7, 8, 9, 10]));
+
   expect(await screen.findAllByText('10 pts')).toHaveLength(2);
   expect(screen.getAllByText('A neighbour')).toHaveLength(4);
 });
@@ -109,9 +119,8 @@ test("an earlier year's points show their reason", async () => {
 
 test('a resident chooses to show their name', async () => {
   await openConsumption(createMonthRows(month, [1]));
-  const nameSwitch = await screen.findByLabelText('Show my name on the leaderboard');
 
-  await fireEvent(nameSwitch, 'valueChange', true);
+  await setSwitch('Show my name on the leaderboard', true);
 
   expect(await screen.findByText('Shown as Alva Sjöberg')).toBeOnTheScreen();
 });

@@ -41,12 +41,12 @@ function TariffsForm({ tariffs }: { tariffs: Tariffs }): ReactNode {
     electricityPriceOre: formatPrice(tariffs.electricityPriceOre),
   });
 
-  async function saveTariffs(values: Tariffs): Promise<void> {
-    await closeAfterSave(updateTariffs(values));
-  }
-
   return (
-    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveTariffs}>
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(values) => closeAfterSave(updateTariffs(values))}
+    >
       <Text colour="textMuted">{t('consumption.tariffsHint')}</Text>
       {meterKindSchema.options.map((kind) => (
         <AmountField

@@ -1,6 +1,5 @@
 import { METER_UNITS, type MeterKind } from '@brf/contract/consumption';
 import { useTranslation } from 'react-i18next';
-import { capitaliseText } from '../../i18n/formatters.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 
 const numberFormats = {
@@ -18,7 +17,7 @@ interface ConsumptionFormatters {
 
 export function useConsumptionFormatters(): ConsumptionFormatters {
   const { t, i18n } = useTranslation();
-  const { formatDateWith } = useFormatters();
+  const { formatMonthAndYear } = useFormatters();
   const numberFormat = numberFormats[i18n.language === 'sv' ? 'sv' : 'en'];
   return {
     formatNumber: (value) => numberFormat.format(value),
@@ -26,7 +25,6 @@ export function useConsumptionFormatters(): ConsumptionFormatters {
       value === null
         ? t('consumption.noData')
         : `${numberFormat.format(value)}\u00A0${METER_UNITS[kind]}`,
-    formatMonth: (month) =>
-      capitaliseText(formatDateWith(`${month}-01`, { month: 'long', year: 'numeric' })),
+    formatMonth: formatMonthAndYear,
   };
 }

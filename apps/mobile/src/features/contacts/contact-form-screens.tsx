@@ -8,7 +8,6 @@ import {
   type ContactFields,
 } from '@brf/contract/contacts';
 import { formatPhone } from '@brf/contract/phone';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
@@ -19,8 +18,10 @@ import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { EmailField } from '../accounts/email-field.tsx';
+import { PhoneField } from '../accounts/phone-field.tsx';
 
 const formSchema = contactFieldsSchema.refine(hasRequiredPhone, { path: ['phone'] });
 
@@ -31,16 +32,15 @@ interface ContactFormProps {
 
 function ContactForm({ defaultValues, onSave }: ContactFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeAfterSave = useCloseAfterSave();
   const form = useZodForm(formSchema, defaultValues);
 
-  async function saveContact(fields: ContactFields): Promise<void> {
-    await onSave(fields);
-    navigation.goBack();
-  }
-
   return (
-    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveContact}>
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(fields) => closeAfterSave(onSave(fields))}
+    >
       <ChoiceField
         control={form.control}
         name="kind"
@@ -58,13 +58,7 @@ function ContactForm({ defaultValues, onSave }: ContactFormProps): ReactNode {
         autoCapitalize="words"
       />
       <TextField control={form.control} name="description" label={t('contacts.description')} />
-      <TextField
-        control={form.control}
-        name="phone"
-        label={t('accounts.phone')}
-        invalidMessage={t('accounts.phoneInvalid')}
-        inputMode="tel"
-      />
+      <PhoneField control={form.control} name="phone" />
       <EmailField control={form.control} name="email" />
     </FormScreen>
   );

@@ -86,12 +86,12 @@ export function DocumentRow(props: DocumentRowProps): ReactNode {
   const { document, downloads, scope } = props;
   const { t } = useTranslation();
   const colours = useColours();
-  const { formatDate, getLocalDate } = useFormatters();
+  const { formatLocalDate } = useFormatters();
   const { title, file, apartmentNumber } = document;
   const subtitle = joinDetails(
     scope === 'managed' && t('common.apartment', { apartmentNumber }),
     document.folder,
-    formatDate(getLocalDate(document.createdAt)),
+    formatLocalDate(document.createdAt),
     document.staysWithApartment && t('documents.staysWithApartment'),
     isDownloaded(props) && t('documents.downloaded'),
   );

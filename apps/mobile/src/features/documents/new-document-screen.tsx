@@ -5,7 +5,6 @@ import {
   documentFieldsSchema,
   MAX_DOCUMENT_TITLE_LENGTH,
 } from '@brf/contract/documents';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useRecordId } from '../../api/use-record-id.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { draftFilesSchema, useFileUploader } from '../files/use-file-uploader.ts';
@@ -30,7 +30,7 @@ type FormValues = z.infer<typeof formSchema>;
 
 export function NewDocumentScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeAfterSave = useCloseAfterSave();
   const { scope } = useRouteParams<'NewDocument'>();
   const [id] = useRecordId();
   const createAssociationDocument = useEndpointMutation(createAssociationDocumentEndpoint);
@@ -59,14 +59,13 @@ export function NewDocumentScreen(): ReactNode {
     } else {
       await createHouseholdDocument(document);
     }
-    navigation.goBack();
   }
 
   return (
     <FormScreen
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={saveDocument}
+      onSubmit={(values) => closeAfterSave(saveDocument(values))}
       uploadProgress={uploadProgress}
     >
       <Notice message={t(`documents.accessHints.${scope}`)} />

@@ -4,7 +4,6 @@ import {
   removeCaretakerEndpoint,
   type Caretaker,
 } from '@brf/contract/caretakers';
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { useNavigation } from '@react-navigation/native';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Plus from 'lucide-react-native/icons/plus';
@@ -17,12 +16,12 @@ import { ActionMenu } from '../../ui/action-menu.tsx';
 import { Avatar } from '../../ui/avatar.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { useFeedback } from '../../ui/use-feedback.ts';
 import { EmailField } from '../accounts/email-field.tsx';
 
 function CaretakerRow({ caretaker: { id, name, email } }: { caretaker: Caretaker }): ReactNode {
@@ -71,19 +70,16 @@ export function CaretakersScreen(): ReactNode {
 
 export function InviteCaretakerScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { showSuccess } = useFeedback();
+  const closeAfterSave = useCloseAfterSave(t('faults.caretakerInvited'));
   const inviteCaretaker = useEndpointMutation(inviteCaretakerEndpoint);
   const form = useZodForm(inviteCaretakerEndpoint.input, { name: '', email: '' });
 
-  async function sendInvite(invite: ParsedInput<typeof inviteCaretakerEndpoint>): Promise<void> {
-    await inviteCaretaker(invite);
-    showSuccess(t('faults.caretakerInvited'));
-    navigation.goBack();
-  }
-
   return (
-    <FormScreen form={form} submitLabel={t('faults.sendInvite')} onSubmit={sendInvite}>
+    <FormScreen
+      form={form}
+      submitLabel={t('faults.sendInvite')}
+      onSubmit={(invite) => closeAfterSave(inviteCaretaker(invite))}
+    >
       <Notice message={t('faults.caretakerHint')} />
       <TextField
         control={form.control}

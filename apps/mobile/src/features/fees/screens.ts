@@ -14,29 +14,29 @@ export type FeesParamList = {
   NewCharge: { apartmentId: string };
 };
 
-const feesAdminAccess = { access: 'admin', module: 'fees' } as const;
+const adminAccess = { access: 'admin', module: 'fees' } as const;
 
 export const feesScreens: ScreenDefinitions<FeesParamList> = {
-  Fees: { component: FeesScreen, titleKey: 'fees.title', path: 'admin/fees', ...feesAdminAccess },
+  Fees: { component: FeesScreen, titleKey: 'fees.title', path: 'admin/fees', ...adminAccess },
   ImportFees: {
     component: ImportFeesScreen,
     titleKey: 'fees.import',
     path: 'admin/fees/import',
-    ...feesAdminAccess,
+    ...adminAccess,
   },
   AdjustFees: {
     component: AdjustFeesScreen,
     titleKey: 'fees.adjust',
     path: 'admin/fees/adjust',
-    ...feesAdminAccess,
+    ...adminAccess,
   },
   ApartmentFees: {
     component: ApartmentFeesScreen,
     titleKey: 'fees.monthlyFee',
     path: 'admin/fees/apartments/:apartmentId',
-    ...feesAdminAccess,
+    ...adminAccess,
   },
-  SetFee: { component: SetFeeScreen, titleKey: 'fees.setFee', ...feesAdminAccess },
-  NewFeeExtra: { component: NewFeeExtraScreen, titleKey: 'fees.newExtra', ...feesAdminAccess },
-  NewCharge: { component: NewChargeScreen, titleKey: 'fees.charge', ...feesAdminAccess },
+  SetFee: { component: SetFeeScreen, titleKey: 'fees.setFee', ...adminAccess },
+  NewFeeExtra: { component: NewFeeExtraScreen, titleKey: 'fees.newExtra', ...adminAccess },
+  NewCharge: { component: NewChargeScreen, titleKey: 'fees.charge', ...adminAccess },
 };

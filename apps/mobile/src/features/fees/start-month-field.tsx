@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame, type FieldProps } from '../../ui/form/field.tsx';
-import { MonthStepper } from '../billing/month-stepper.tsx';
+import { MonthStepper } from '../../ui/month-stepper.tsx';
 
 export function StartMonthField<Input extends FieldValues, Output>({
   control,

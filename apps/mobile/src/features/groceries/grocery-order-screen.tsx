@@ -15,11 +15,11 @@ import { useEndpointQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/button.tsx';
+import { ConfirmationButton } from '../../ui/confirmation-button.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { QueryScreen } from '../../ui/scroll-screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useFeedback } from '../../ui/use-feedback.ts';
 import { OrderProgress } from './order-progress.tsx';
 import { OrderSummary } from './order-summary.tsx';
 import { TotalsCard } from './totals-card.tsx';
@@ -64,22 +64,10 @@ function ItemRow({ item }: { item: GroceryOrder['items'][number] }): ReactNode {
 export function GroceryOrderScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirmAction } = useFeedback();
   const { orderId } = useRouteParams<'GroceryOrder'>();
   const query = useEndpointQuery(getGroceryOrderEndpoint, { orderId });
   const store = useEndpointQuery(getStoreEndpoint, {}).data?.store;
   const cancelOrder = useEndpointMutation(cancelGroceryOrderEndpoint);
-
-  async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('groceries.cancelQuestion'),
-      message: t('groceries.cancelHint'),
-      confirmLabel: t('groceries.cancel'),
-    });
-    if (isConfirmed) {
-      await cancelOrder({ orderId });
-    }
-  }
 
   function renderFooter(order: GroceryOrder): ReactNode {
     if (order.status === 'unpaid') {
@@ -112,11 +100,12 @@ export function GroceryOrderScreen(): ReactNode {
           </Section>
           <TotalsCard {...order} />
           {isBeforePacking(order.status) && (
-            <Button
+            <ConfirmationButton
               variant="danger"
               label={t('groceries.cancel')}
-              onPress={confirmCancellation}
-              requiresConnection
+              question={t('groceries.cancelQuestion')}
+              message={t('groceries.cancelHint')}
+              onConfirm={() => cancelOrder({ orderId })}
             />
           )}
         </>

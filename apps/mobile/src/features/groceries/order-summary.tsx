@@ -22,13 +22,13 @@ export function OrderSummary({
   onPress?: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { getLocalDate, formatDay, formatTime } = useFormatters();
+  const { getLocalDate, formatDay, formatTimeRange } = useFormatters();
   const { windowStart, windowEnd, mode, totalOre, status } = order;
   const details = joinDetails(t(`groceries.modes.${mode}`), formatAmount(totalOre));
   return (
     <ListRow
       title={formatDay(getLocalDate(windowStart))}
-      subtitle={`${formatTime(windowStart)}–${formatTime(windowEnd)}\n${details}`}
+      subtitle={`${formatTimeRange(windowStart, windowEnd)}\n${details}`}
       trailing={<Badge label={t(`groceries.statuses.${status}`)} tone={statusTones[status]} />}
       onPress={onPress}
     />

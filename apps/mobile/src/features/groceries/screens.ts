@@ -16,48 +16,48 @@ export type GroceriesParamList = {
   ImportCatalogue: undefined;
 };
 
-const household = { access: 'household', module: 'groceries' } as const;
-const admin = { access: 'admin', module: 'groceries' } as const;
+const householdAccess = { access: 'household', module: 'groceries' } as const;
+const adminAccess = { access: 'admin', module: 'groceries' } as const;
 
 export const groceriesScreens: ScreenDefinitions<GroceriesParamList> = {
   Groceries: {
-    ...household,
+    ...householdAccess,
     component: GroceriesScreen,
     titleKey: 'groceries.title',
     path: 'groceries',
   },
   GroceryCart: {
-    ...household,
+    ...householdAccess,
     component: CartScreen,
     titleKey: 'groceries.cart',
     path: 'groceries/cart',
   },
   GroceryOrders: {
-    ...household,
+    ...householdAccess,
     component: GroceryOrdersScreen,
     titleKey: 'groceries.myOrders',
     path: 'grocery-orders',
   },
   GroceryOrder: {
-    ...household,
+    ...householdAccess,
     component: GroceryOrderScreen,
     titleKey: 'groceries.order',
     path: 'grocery-orders/:orderId',
   },
   GroceryStore: {
-    ...admin,
+    ...adminAccess,
     component: GroceryStoreScreen,
     titleKey: 'groceries.admin.title',
     path: 'admin/grocery-store',
   },
   StoreSettings: {
-    ...admin,
+    ...adminAccess,
     component: StoreSettingsScreen,
     titleKey: 'groceries.admin.settings',
     path: 'admin/grocery-store/settings',
   },
   ImportCatalogue: {
-    ...admin,
+    ...adminAccess,
     component: ImportCatalogueScreen,
     titleKey: 'groceries.admin.import',
     path: 'admin/grocery-store/import',

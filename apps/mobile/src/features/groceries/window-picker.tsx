@@ -15,7 +15,7 @@ interface WindowPickerProps {
 /** Choosing a day selects its first window. */
 export function WindowPicker({ windows, value, onChange }: WindowPickerProps): ReactNode {
   const { t } = useTranslation();
-  const { getLocalDate, formatDay, formatTime, formatDayAndTime } = useFormatters();
+  const { getLocalDate, formatDay, formatDayAndTime, formatTimeRange } = useFormatters();
   if (windows.length === 0) {
     return <Notice tone="warning" message={t('groceries.noWindows')} />;
   }
@@ -40,7 +40,7 @@ export function WindowPicker({ windows, value, onChange }: WindowPickerProps): R
         <Chips
           options={listWindowsOn(selectedDate).map(({ windowStart, windowEnd }) => ({
             value: windowStart,
-            label: `${formatTime(windowStart)}–${formatTime(windowEnd)}`,
+            label: formatTimeRange(windowStart, windowEnd),
           }))}
           value={value.windowStart}
           onChange={onChange}

@@ -14,6 +14,7 @@ import { useEndpointQuery } from '../../api/queries.ts';
 import { useIsAdmin } from '../../api/session-context.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Button } from '../../ui/button.tsx';
+import { ConfirmationButton } from '../../ui/confirmation-button.tsx';
 import { DetailRow } from '../../ui/detail-row.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Card } from '../../ui/layout.tsx';
@@ -31,7 +32,7 @@ function getSubscriptionStatus(
 
 function SubscriptionButton({ priceOre, subscription }: Gym & { priceOre: number }): ReactNode {
   const { t } = useTranslation();
-  const { confirmAction, showSuccess } = useFeedback();
+  const { showSuccess } = useFeedback();
   const startSubscription = useEndpointMutation(startGymSubscriptionEndpoint);
   const cancelSubscription = useEndpointMutation(cancelGymSubscriptionEndpoint);
 
@@ -40,23 +41,13 @@ function SubscriptionButton({ priceOre, subscription }: Gym & { priceOre: number
     showSuccess(t('gym.started'));
   }
 
-  async function confirmAndCancel(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('gym.cancelQuestion'),
-      message: t('gym.cancelHint'),
-      confirmLabel: t('gym.cancel'),
-    });
-    if (isConfirmed) {
-      await cancelSubscription({});
-    }
-  }
-
   return getSubscriptionStatus(subscription) === 'active' ? (
-    <Button
+    <ConfirmationButton
       variant="danger"
       label={t('gym.cancel')}
-      onPress={confirmAndCancel}
-      requiresConnection
+      question={t('gym.cancelQuestion')}
+      message={t('gym.cancelHint')}
+      onConfirm={() => cancelSubscription({})}
     />
   ) : (
     <Button

@@ -29,12 +29,12 @@ function ApartmentForm({ defaultValues, onSave }: ApartmentFormProps): ReactNode
   const closeAfterSave = useCloseAfterSave();
   const form = useZodForm(apartmentFieldsSchema, defaultValues);
 
-  async function saveApartment(values: ApartmentFields): Promise<void> {
-    await closeAfterSave(onSave(values));
-  }
-
   return (
-    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveApartment}>
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(values) => closeAfterSave(onSave(values))}
+    >
       <TextField
         control={form.control}
         name="apartmentNumber"

@@ -12,7 +12,7 @@ import { useFeedback } from '../../ui/use-feedback.ts';
 
 export function HouseholdSections({ household }: { household: Household }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, getLocalDate } = useFormatters();
+  const { formatLocalDate } = useFormatters();
   const { confirmAction } = useFeedback();
   const revokeInvite = useEndpointMutation(revokeInviteEndpoint);
 
@@ -51,9 +51,9 @@ export function HouseholdSections({ household }: { household: Household }): Reac
             {household.invites.map(({ id, createdAt, expiresAt }) => (
               <ListRow
                 key={id}
-                title={t('households.inviteCreated', { date: formatDate(getLocalDate(createdAt)) })}
+                title={t('households.inviteCreated', { date: formatLocalDate(createdAt) })}
                 subtitle={t('households.inviteExpires', {
-                  date: formatDate(getLocalDate(expiresAt)),
+                  date: formatLocalDate(expiresAt),
                 })}
                 trailing={
                   <TextButton label={t('households.revoke')} onPress={() => confirmRevoke(id)} />

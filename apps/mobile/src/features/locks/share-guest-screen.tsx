@@ -16,11 +16,11 @@ export function ShareGuestScreen({ access }: { access: IssuedGuestAccess }): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { system } = useDeviceServices();
-  const { formatDate, formatTime, getLocalDate } = useFormatters();
+  const { formatTime, formatLocalDate } = useFormatters();
 
   // The guest may read the message on another day, so it cannot say "today".
   function formatDateAndTime(timestamp: string): string {
-    return `${formatDate(getLocalDate(timestamp))} ${formatTime(timestamp)}`;
+    return `${formatLocalDate(timestamp)} ${formatTime(timestamp)}`;
   }
 
   const start = formatDateAndTime(access.validFrom);

@@ -13,7 +13,6 @@ import {
 } from '@brf/contract/marketplace';
 import { getSellerOnboardingEndpoint } from '@brf/contract/marketplace-sales';
 import { formatPlainAmount } from '@brf/contract/money';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +30,6 @@ import { AmountField, createAmountFieldSchema } from '../../ui/form/number-field
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
-import { useFeedback } from '../../ui/use-feedback.ts';
 import { PhotosField } from '../files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../files/use-file-uploader.ts';
 import { useFileUrl } from '../files/use-file-url.ts';
@@ -121,9 +119,8 @@ function ListingForm({
 
 export function NewListingScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { getToday } = useFormatters();
-  const { showSuccess } = useFeedback();
+  const closeAfterSave = useCloseAfterSave(t('marketplace.form.published'));
   const { template } = useRouteParams<'NewListing'>();
   const [id] = useRecordId();
   const onboardingQuery = useEndpointQuery(getSellerOnboardingEndpoint, {});
@@ -136,19 +133,13 @@ export function NewListingScreen(): ReactNode {
     lendUntil: addDays(getToday(), DEFAULT_LENDING_DAY_COUNT),
   };
 
-  async function publishListing(fields: ListingFields): Promise<void> {
-    await createListing({ id, ...fields });
-    showSuccess(t('marketplace.form.published'));
-    navigation.goBack();
-  }
-
   return (
     <ListingForm
       defaultValues={{ title: '', description, terms, photos: [] }}
       canChooseType={isBlank}
       onboardingQuery={onboardingQuery}
       submitLabel={t('marketplace.form.publish')}
-      onSave={publishListing}
+      onSave={(fields) => closeAfterSave(createListing({ id, ...fields }))}
     />
   );
 }

@@ -1,10 +1,5 @@
 import { getListingEndpoint, type Listing } from '@brf/contract/marketplace';
-import {
-  createListingRequestEndpoint,
-  loanPeriodSchema,
-  type LoanPeriod,
-} from '@brf/contract/marketplace-requests';
-import { useNavigation } from '@react-navigation/native';
+import { createListingRequestEndpoint, loanPeriodSchema } from '@brf/contract/marketplace-requests';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,17 +10,16 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { DateTimeField } from '../../ui/form/date-time-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { ScreenLoader } from '../../ui/scroll-screen.tsx';
-import { useFeedback } from '../../ui/use-feedback.ts';
 import { listingTypeIcons } from './listing-templates.ts';
 import { useListingTerms } from './use-listing-terms.ts';
 
 function LoanRequestForm({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { showSuccess } = useFeedback();
+  const closeAfterSave = useCloseAfterSave(t('marketplace.requests.sent'));
   const today = useFormatters().getToday();
   const terms = useListingTerms(listing);
   const [id] = useRecordId();
@@ -39,14 +33,14 @@ function LoanRequestForm({ listing }: { listing: Listing }): ReactNode {
     }
   }, [form, startsOn]);
 
-  async function sendRequest(loanPeriod: LoanPeriod): Promise<void> {
-    await createRequest({ id, listingId: listing.id, loanPeriod });
-    showSuccess(t('marketplace.requests.sent'));
-    navigation.goBack();
-  }
-
   return (
-    <FormScreen form={form} submitLabel={t('marketplace.requests.send')} onSubmit={sendRequest}>
+    <FormScreen
+      form={form}
+      submitLabel={t('marketplace.requests.send')}
+      onSubmit={(loanPeriod) =>
+        closeAfterSave(createRequest({ id, listingId: listing.id, loanPeriod }))
+      }
+    >
       <ListGroup>
         <ListRow icon={listingTypeIcons.lend} title={listing.title} subtitle={terms} />
       </ListGroup>

@@ -16,7 +16,7 @@ import { ListingGrid } from './listing-grid.tsx';
 import { RequestRow } from './request-parts.tsx';
 import { SaleRow } from './sale-parts.tsx';
 
-const VIEWS = ['listings', 'sales', 'purchases', 'requests'] as const;
+const views = ['listings', 'sales', 'purchases', 'requests'] as const;
 
 function OwnListings(): ReactNode {
   return <ListingGrid query={usePagedQuery(listOwnListingsEndpoint, {})} />;
@@ -65,12 +65,12 @@ function OwnRequests(): ReactNode {
 
 export function OwnTradesScreen(): ReactNode {
   const { t } = useTranslation();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('listings');
+  const [view, setView] = useState<(typeof views)[number]>('listings');
   return (
     <Screen>
       <Column style={{ paddingHorizontal: spacing.lg }}>
         <FilterChips
-          options={VIEWS.map((value) => ({ value, label: t(`marketplace.own.views.${value}`) }))}
+          options={views.map((value) => ({ value, label: t(`marketplace.own.views.${value}`) }))}
           value={view}
           onChange={setView}
         />

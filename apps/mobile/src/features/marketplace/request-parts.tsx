@@ -16,12 +16,12 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
+import { ConfirmationButton } from '../../ui/confirmation-button.tsx';
 import { Card, Column, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { TextButton } from '../../ui/text-button.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
 import type { Tone } from '../../ui/theme.ts';
-import { ConfirmationButton } from './confirmation-button.tsx';
 import { useOpenThread } from './use-open-thread.ts';
 
 interface RequestProps {

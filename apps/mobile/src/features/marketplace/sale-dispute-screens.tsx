@@ -12,13 +12,13 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { ConfirmationButton } from '../../ui/confirmation-button.tsx';
 import { Card } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryScreen } from '../../ui/scroll-screen.tsx';
 import { Text } from '../../ui/text.tsx';
-import { ConfirmationButton } from './confirmation-button.tsx';
 import { SaleRow, SaleSummary } from './sale-parts.tsx';
 
 export function SaleDisputesScreen(): ReactNode {

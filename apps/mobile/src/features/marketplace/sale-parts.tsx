@@ -46,10 +46,10 @@ export function SaleRow({ sale, partyName, onPress }: SaleRowProps): ReactNode {
 
 export function SaleSummary({ sale }: { sale: Sale }): ReactNode {
   const { t } = useTranslation();
-  const { formatTime, formatDate, getLocalDate } = useFormatters();
+  const { formatTime, formatLocalDate } = useFormatters();
   const hint = t(`marketplace.sales.hints.${sale.status}`, {
     time: formatTime(sale.reservedUntil),
-    date: sale.payoutDueAt && formatDate(getLocalDate(sale.payoutDueAt)),
+    date: sale.payoutDueAt && formatLocalDate(sale.payoutDueAt),
   });
   return (
     <>

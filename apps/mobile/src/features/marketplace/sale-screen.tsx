@@ -19,9 +19,9 @@ import { useIsModuleEnabled, useMembership } from '../../api/session-context.ts'
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/button.tsx';
+import { ConfirmationButton } from '../../ui/confirmation-button.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { QueryScreen } from '../../ui/scroll-screen.tsx';
-import { ConfirmationButton } from './confirmation-button.tsx';
 import { SaleSummary } from './sale-parts.tsx';
 import { useOpenThread } from './use-open-thread.ts';
 

@@ -25,42 +25,50 @@ export type MarketplaceParamList = {
   SaleDispute: { saleId: string };
 };
 
-const inModule = { access: 'resident', module: 'marketplace' } as const;
+const residentAccess = { access: 'resident', module: 'marketplace' } as const;
 
 export const marketplaceScreens: ScreenDefinitions<MarketplaceParamList> = {
   Marketplace: {
-    ...inModule,
+    ...residentAccess,
     component: MarketplaceScreen,
     titleKey: 'marketplace.title',
     path: 'marketplace',
   },
   OwnTrades: {
-    ...inModule,
+    ...residentAccess,
     component: OwnTradesScreen,
     titleKey: 'marketplace.own.title',
     path: 'marketplace/own',
   },
-  NewListing: { ...inModule, component: NewListingScreen, titleKey: 'marketplace.newListing' },
+  NewListing: {
+    ...residentAccess,
+    component: NewListingScreen,
+    titleKey: 'marketplace.newListing',
+  },
   Listing: {
-    ...inModule,
+    ...residentAccess,
     component: ListingScreen,
     titleKey: 'marketplace.listing',
     path: 'listings/:listingId',
   },
-  EditListing: { ...inModule, component: EditListingScreen, titleKey: 'marketplace.editListing' },
+  EditListing: {
+    ...residentAccess,
+    component: EditListingScreen,
+    titleKey: 'marketplace.editListing',
+  },
   LoanRequest: {
-    ...inModule,
+    ...residentAccess,
     component: LoanRequestScreen,
     titleKey: 'marketplace.requests.borrow',
   },
   ListingThreads: {
-    ...inModule,
+    ...residentAccess,
     component: ListingThreadsScreen,
     titleKey: 'marketplace.threads.title',
     path: 'marketplace/messages',
   },
   ListingThread: {
-    ...inModule,
+    ...residentAccess,
     component: ListingThreadScreen,
     titleKey: 'marketplace.threads.title',
     path: 'marketplace/messages/:threadId',

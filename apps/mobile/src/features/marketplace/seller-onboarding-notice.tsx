@@ -3,26 +3,18 @@ import { startSellerOnboardingEndpoint } from '@brf/contract/marketplace-sales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useDeviceServices } from '../../device/device-services.ts';
-import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import type { QueryState } from '../../ui/query-view.tsx';
+import { OnboardingButton } from '../billing/onboarding-button.tsx';
 
 export type SellerOnboardingQuery = QueryState<{ status: OnboardingStatus }>;
 
 /** Renders nothing once the member can be paid. */
 export function SellerOnboardingNotice({ query }: { query: SellerOnboardingQuery }): ReactNode {
   const { t } = useTranslation();
-  const { links } = useDeviceServices();
   const startOnboarding = useEndpointMutation(startSellerOnboardingEndpoint);
   const status = query.data?.status;
-
-  async function openOnboarding(): Promise<void> {
-    const { onboardingUrl } = await startOnboarding({});
-    await links.openBrowser(onboardingUrl);
-    await query.refetch();
-  }
 
   if (status === undefined || status === 'completed') {
     return null;
@@ -31,11 +23,10 @@ export function SellerOnboardingNotice({ query }: { query: SellerOnboardingQuery
     <Column gap="sm">
       <Notice tone="warning" message={t(`marketplace.onboarding.${status}`)} />
       {status !== 'providerMissing' && (
-        <Button
-          variant="secondary"
+        <OnboardingButton
           label={t('marketplace.onboarding.start')}
-          onPress={openOnboarding}
-          requiresConnection
+          startOnboarding={() => startOnboarding({})}
+          refetchStatus={query.refetch}
         />
       )}
     </Column>

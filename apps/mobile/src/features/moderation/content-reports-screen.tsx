@@ -16,14 +16,13 @@ import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ActionMenu, type MenuAction } from '../../ui/action-menu.tsx';
 import { Avatar } from '../../ui/avatar.tsx';
-import { Button } from '../../ui/button.tsx';
+import { ConfirmationButton } from '../../ui/confirmation-button.tsx';
 import { Card, Column, Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TextButton } from '../../ui/text-button.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
-import { useFeedback } from '../../ui/use-feedback.ts';
 
 function AuthorRow({ report }: { report: ContentReport }): ReactNode {
   const { t } = useTranslation();
@@ -82,7 +81,6 @@ function ContentLink({ report: { contentType, contentId } }: { report: ContentRe
 function ReportCard({ report }: { report: ContentReport }): ReactNode {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
-  const { confirmAction } = useFeedback();
   const resolveReport = useEndpointMutation(resolveContentReportEndpoint);
   const summary = joinDetails(
     t(`moderation.reasons.${report.reason}`),
@@ -90,30 +88,23 @@ function ReportCard({ report }: { report: ContentReport }): ReactNode {
     formatAge(report.createdAt),
   );
 
-  async function confirmDecision(decision: 'remove' | 'dismiss'): Promise<void> {
-    const title = t(`moderation.queue.${decision}Question`);
-    if (await confirmAction({ title, confirmLabel: t(`moderation.queue.${decision}`) })) {
-      await resolveReport({ reportId: report.id, decision });
-    }
-  }
-
   return (
     <Card>
       <AuthorRow report={report} />
       <Text selectable>{report.contentText}</Text>
       <Notice tone="warning" icon={Flag} message={`${summary}\n${report.note}`.trim()} />
       <ContentLink report={report} />
-      <Button
+      <ConfirmationButton
         variant="secondary"
         label={t('moderation.queue.dismiss')}
-        onPress={() => confirmDecision('dismiss')}
-        requiresConnection
+        question={t('moderation.queue.dismissQuestion')}
+        onConfirm={() => resolveReport({ reportId: report.id, decision: 'dismiss' })}
       />
-      <Button
+      <ConfirmationButton
         variant="danger"
         label={t('moderation.queue.remove')}
-        onPress={() => confirmDecision('remove')}
-        requiresConnection
+        question={t('moderation.queue.removeQuestion')}
+        onConfirm={() => resolveReport({ reportId: report.id, decision: 'remove' })}
       />
     </Card>
   );

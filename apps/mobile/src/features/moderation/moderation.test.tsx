@@ -94,7 +94,7 @@ test('a resident unblocks a neighbour', async () => {
   expect(await screen.findByText('You have not blocked anyone')).toBeOnTheScreen();
 });
 
-test('an admin removes reported content, and the audit log shows it', async () => {
+test("an admin's removal of reported content appears in the audit log", async () => {
   const { reader, admin, post } = await createAuthorAndReader();
   await reportTestContent(reader, 'post', post.id);
   const phone = await renderApp(admin, 'admin/reports');

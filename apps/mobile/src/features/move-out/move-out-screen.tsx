@@ -22,7 +22,7 @@ import { Caption } from '../../ui/text.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
 import { InviteSheet } from '../households/invite-button.tsx';
 
-const countNames = ['bookingCount', 'listingCount', 'openFeeCount', 'paidFeeCount'] as const;
+const COUNT_NAMES = ['bookingCount', 'listingCount', 'openFeeCount', 'paidFeeCount'] as const;
 
 function MoveOutPreview(input: { apartmentId: string; moveOutDate: string }): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ function MoveOutPreview(input: { apartmentId: string; moveOutDate: string }): Re
         {(preview) => (
           <Card>
             <DetailRow label={t('moveOut.members')} value={preview.memberNames.join(', ') || '–'} />
-            {countNames.map((name) => (
+            {COUNT_NAMES.map((name) => (
               <DetailRow key={name} label={t(`moveOut.${name}`)} value={String(preview[name])} />
             ))}
             <Caption>{t('moveOut.privacyNote')}</Caption>

@@ -12,7 +12,7 @@ import { Text } from '../../ui/text.tsx';
 
 export function PayoutsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, getLocalDate } = useFormatters();
+  const { formatLocalDate } = useFormatters();
   const query = usePagedQuery(listPayoutsEndpoint, {});
   return (
     <Screen>
@@ -25,7 +25,7 @@ export function PayoutsScreen(): ReactNode {
             subtitle={
               paidOutAt === null
                 ? t('moveOut.awaitingPayout')
-                : t('moveOut.paidOut', { date: formatDate(getLocalDate(paidOutAt)) })
+                : t('moveOut.paidOut', { date: formatLocalDate(paidOutAt) })
             }
             trailing={<Text variant="label">{formatAmount(priceOre)}</Text>}
           />

@@ -11,29 +11,29 @@ export type ServiceOrdersParamList = {
   ServiceOrder: { orderId: string };
 };
 
-const household = { access: 'household', module: 'service-orders' } as const;
+const householdAccess = { access: 'household', module: 'service-orders' } as const;
 
 export const serviceOrdersScreens: ScreenDefinitions<ServiceOrdersParamList> = {
   Services: {
-    ...household,
+    ...householdAccess,
     component: ServicesScreen,
     titleKey: 'serviceOrders.title',
     path: 'services',
   },
   NewServiceOrder: {
-    ...household,
+    ...householdAccess,
     component: NewServiceOrderScreen,
     titleKey: 'serviceOrders.order',
     path: 'services/:supplierId/:serviceId',
   },
   ServiceOrders: {
-    ...household,
+    ...householdAccess,
     component: ServiceOrdersScreen,
     titleKey: 'serviceOrders.myOrders',
     path: 'service-orders',
   },
   ServiceOrder: {
-    ...household,
+    ...householdAccess,
     component: ServiceOrderScreen,
     titleKey: 'serviceOrders.order',
     path: 'service-orders/:orderId',

@@ -14,6 +14,7 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/button.tsx';
+import { ConfirmationButton } from '../../ui/confirmation-button.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { QueryScreen } from '../../ui/scroll-screen.tsx';
@@ -32,18 +33,16 @@ function getCancelAction({ status, intervalWeeks }: ServiceOrder): 'skip' | 'dec
 
 function CancelButton({ order }: { order: ServiceOrder }): ReactNode {
   const { t } = useTranslation();
-  const { confirmAction } = useFeedback();
   const cancelOrder = useEndpointMutation(cancelServiceOrderEndpoint);
   const action = getCancelAction(order);
-  const label = t(`serviceOrders.${action}`);
-
-  async function confirmCancellation(): Promise<void> {
-    if (await confirmAction({ title: t(`serviceOrders.${action}Question`), confirmLabel: label })) {
-      await cancelOrder({ orderId: order.id });
-    }
-  }
-
-  return <Button variant="danger" label={label} onPress={confirmCancellation} requiresConnection />;
+  return (
+    <ConfirmationButton
+      variant="danger"
+      label={t(`serviceOrders.${action}`)}
+      question={t(`serviceOrders.${action}Question`)}
+      onConfirm={() => cancelOrder({ orderId: order.id })}
+    />
+  );
 }
 
 function SeriesNotice({ orderId }: { orderId: string }): ReactNode {

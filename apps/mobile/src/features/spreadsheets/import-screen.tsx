@@ -1,5 +1,4 @@
 import type { ImportMode } from '@brf/contract/spreadsheets';
-import { useNavigation } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,9 @@ import { useDeviceServices } from '../../device/device-services.ts';
 import type { LocalFile } from '../../device/files.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { ScrollScreen } from '../../ui/scroll-screen.tsx';
-import { useFeedback } from '../../ui/use-feedback.ts';
 
 interface ImportScreenProps<Result> {
   title: string;
@@ -26,9 +25,8 @@ export function ImportScreen<Result>({
   renderPreview,
 }: ImportScreenProps<Result>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { pickers } = useDeviceServices();
-  const { showSuccess } = useFeedback();
+  const closeAfterSave = useCloseAfterSave(t('spreadsheets.imported'));
   const [preview, setPreview] = useState<{ file: LocalFile; result: Result } | null>(null);
 
   async function chooseFile(): Promise<void> {
@@ -40,12 +38,6 @@ export function ImportScreen<Result>({
     }
   }
 
-  async function saveImport(file: LocalFile): Promise<void> {
-    await importFile(file, 'save');
-    showSuccess(t('spreadsheets.imported'));
-    navigation.goBack();
-  }
-
   return (
     <ScrollScreen
       footer={
@@ -53,7 +45,7 @@ export function ImportScreen<Result>({
           {preview && (
             <Button
               label={t('spreadsheets.import')}
-              onPress={() => saveImport(preview.file)}
+              onPress={() => closeAfterSave(importFile(preview.file, 'save'))}
               requiresConnection
             />
           )}

@@ -16,7 +16,7 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useRecordId } from '../../api/use-record-id.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
-import { Button } from '../../ui/button.tsx';
+import { ConfirmationButton } from '../../ui/confirmation-button.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
@@ -30,7 +30,6 @@ import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
-import { useFeedback } from '../../ui/use-feedback.ts';
 
 const formSchema = serviceSchema.extend({
   priceOre: z.union([z.literal('').transform(() => null), createAmountFieldSchema(grossOreSchema)]),
@@ -48,23 +47,19 @@ const NEW_SERVICE = {
 function DeleteServiceButton(input: { supplierId: string; id: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirmAction } = useFeedback();
   const deleteService = useEndpointMutation(deleteServiceEndpoint);
 
-  async function confirmDeletion(): Promise<void> {
-    const title = t('suppliers.deleteServiceQuestion');
-    if (await confirmAction({ title, confirmLabel: t('common.delete') })) {
-      await deleteService(input);
-      navigation.goBack();
-    }
+  async function deleteAndLeave(): Promise<void> {
+    await deleteService(input);
+    navigation.goBack();
   }
 
   return (
-    <Button
+    <ConfirmationButton
       variant="danger"
       label={t('suppliers.deleteService')}
-      onPress={confirmDeletion}
-      requiresConnection
+      question={t('suppliers.deleteServiceQuestion')}
+      onConfirm={deleteAndLeave}
     />
   );
 }

@@ -14,22 +14,22 @@ export type SuppliersParamList = {
   EditService: { supplierId: string; serviceId?: string };
 };
 
-const servicesAdmin = { access: 'admin', module: 'service-orders' } as const;
+const adminAccess = { access: 'admin', module: 'service-orders' } as const;
 
 export const suppliersScreens: ScreenDefinitions<SuppliersParamList> = {
   Suppliers: {
-    ...servicesAdmin,
+    ...adminAccess,
     component: SuppliersScreen,
     titleKey: 'suppliers.title',
     path: 'admin/suppliers',
   },
   Supplier: {
-    ...servicesAdmin,
+    ...adminAccess,
     component: SupplierScreen,
     titleKey: 'suppliers.supplier',
     path: 'admin/suppliers/:supplierId',
   },
-  EditService: { ...servicesAdmin, component: EditServiceScreen, titleKey: 'suppliers.priceList' },
+  EditService: { ...adminAccess, component: EditServiceScreen, titleKey: 'suppliers.priceList' },
   NewSupplier: { access: 'admin', component: NewSupplierScreen, titleKey: 'suppliers.add' },
   EditSupplier: { access: 'admin', component: EditSupplierScreen, titleKey: 'suppliers.edit' },
 };

@@ -22,6 +22,7 @@ import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { Caption } from '../../ui/text.tsx';
 import { EmailField } from '../accounts/email-field.tsx';
+import { PhoneField } from '../accounts/phone-field.tsx';
 
 interface SupplierFormProps {
   defaultValues: SupplierFields;
@@ -47,13 +48,7 @@ function SupplierForm({ defaultValues, onSubmit }: SupplierFormProps): ReactNode
         />
       )}
       <TextField control={control} name="description" label={t('suppliers.description')} />
-      <TextField
-        control={control}
-        name="phone"
-        label={t('accounts.phone')}
-        invalidMessage={t('accounts.phoneInvalid')}
-        inputMode="tel"
-      />
+      <PhoneField control={control} name="phone" />
       <EmailField control={control} name="email" />
       <Caption>{t('suppliers.emailHint')}</Caption>
     </FormScreen>

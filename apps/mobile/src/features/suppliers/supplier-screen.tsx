@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
-import { Button } from '../../ui/button.tsx';
+import { ConfirmationButton } from '../../ui/confirmation-button.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import type { QueryState } from '../../ui/query-view.tsx';
@@ -31,7 +31,7 @@ interface SupplierOverviewProps {
 export function SupplierOverview({ query, children }: SupplierOverviewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirmAction, showSuccess } = useFeedback();
+  const { showSuccess } = useFeedback();
   const sendOnboarding = useEndpointMutation(sendSupplierOnboardingEndpoint);
   const removeSupplier = useEndpointMutation(removeSupplierEndpoint);
 
@@ -40,16 +40,9 @@ export function SupplierOverview({ query, children }: SupplierOverviewProps): Re
     showSuccess(t('suppliers.onboardingSent'));
   }
 
-  async function confirmRemoval({ id: supplierId, name }: Supplier): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('suppliers.removeQuestion', { name }),
-      message: t('suppliers.removeHint'),
-      confirmLabel: t('suppliers.remove'),
-    });
-    if (isConfirmed) {
-      await removeSupplier({ supplierId });
-      navigation.goBack();
-    }
+  async function removeAndLeave(supplierId: string): Promise<void> {
+    await removeSupplier({ supplierId });
+    navigation.goBack();
   }
 
   return (
@@ -85,11 +78,12 @@ export function SupplierOverview({ query, children }: SupplierOverviewProps): Re
           )}
           {supplier.isShared && <Notice message={t('suppliers.sharedHint')} />}
           {children(supplier)}
-          <Button
+          <ConfirmationButton
             variant="danger"
             label={t('suppliers.remove')}
-            onPress={() => confirmRemoval(supplier)}
-            requiresConnection
+            question={t('suppliers.removeQuestion', { name: supplier.name })}
+            message={t('suppliers.removeHint')}
+            onConfirm={() => removeAndLeave(supplier.id)}
           />
         </>
       )}

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../use-feedback.ts';
 
 /** Returns a function that awaits a form's request, then confirms it and closes the screen. */
-export function useCloseAfterSave(): (request: Promise<unknown>) => Promise<void> {
+export function useCloseAfterSave(
+  successMessage?: string,
+): (request: Promise<unknown>) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   return async (request) => {
     await request;
-    showSuccess(t('common.saved'));
+    showSuccess(successMessage ?? t('common.saved'));
     navigation.goBack();
   };
 }

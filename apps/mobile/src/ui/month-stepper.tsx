@@ -3,38 +3,46 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { capitaliseText } from '../../i18n/formatters.ts';
-import { useFormatters } from '../../i18n/use-formatters.ts';
-import { IconButton } from '../../ui/icon-button.tsx';
-import { Card, Row } from '../../ui/layout.tsx';
-import { Text } from '../../ui/text.tsx';
+import { useFormatters } from '../i18n/use-formatters.ts';
+import { IconButton } from './icon-button.tsx';
+import { Card, Row } from './layout.tsx';
+import { Text } from './text.tsx';
 
 interface MonthStepperProps {
   month: string;
   minMonth?: string;
+  maxMonth?: string;
   onChange: (month: string) => void;
 }
 
-export function MonthStepper({ month, minMonth = '', onChange }: MonthStepperProps): ReactNode {
+export function MonthStepper({
+  month,
+  minMonth,
+  maxMonth,
+  onChange,
+}: MonthStepperProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateWith } = useFormatters();
+  const { formatMonthAndYear } = useFormatters();
+  const hasPrevious = minMonth === undefined || month > minMonth;
+  const hasNext = maxMonth === undefined || month < maxMonth;
   return (
     <Card style={{ padding: 0 }}>
       <Row>
         <IconButton
           icon={ChevronLeft}
-          label={t('billing.previousMonth')}
-          colour={month > minMonth ? 'primary' : 'border'}
-          isDisabled={month <= minMonth}
+          label={t('time.previousMonth')}
+          colour={hasPrevious ? 'primary' : 'border'}
+          isDisabled={!hasPrevious}
           onPress={() => onChange(addMonths(month, -1))}
         />
         <Text variant="label" align="center" aria-live="polite" style={{ flex: 1 }}>
-          {capitaliseText(formatDateWith(`${month}-01`, { month: 'long', year: 'numeric' }))}
+          {formatMonthAndYear(month)}
         </Text>
         <IconButton
           icon={ChevronRight}
-          label={t('billing.nextMonth')}
-          colour="primary"
+          label={t('time.nextMonth')}
+          colour={hasNext ? 'primary' : 'border'}
+          isDisabled={!hasNext}
           onPress={() => onChange(addMonths(month, 1))}
         />
       </Row>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../ui/button.tsx';
-import { useFeedback } from '../../ui/use-feedback.ts';
+import { Button } from './button.tsx';
+import { useFeedback } from './use-feedback.ts';
 
 interface ConfirmationButtonProps {
   label: string;
   question: string;
+  /** Shown below `question`. */
+  message?: string;
   variant?: 'primary' | 'secondary' | 'danger';
   onConfirm: () => Promise<unknown>;
 }
@@ -13,13 +15,14 @@ interface ConfirmationButtonProps {
 export function ConfirmationButton({
   label,
   question,
+  message,
   variant,
   onConfirm,
 }: ConfirmationButtonProps): ReactNode {
   const { confirmAction } = useFeedback();
 
   async function confirmAndSend(): Promise<void> {
-    if (await confirmAction({ title: question, confirmLabel: label })) {
+    if (await confirmAction({ title: question, message, confirmLabel: label })) {
       await onConfirm();
     }
   }
