@@ -5,6 +5,7 @@ import { CONTROL_PORT, LAN_ADDRESS, METRO_PORT, PREVIEW_PORT, SERVER_PORT } from
 import { createDevelopmentServer } from './create-development-server.ts';
 import { getDevelopmentDatabaseUrl } from './databases.ts';
 import { describeDemoAccess, seedDemoDataIfEmpty } from './demo-data/seed-demo-data.ts';
+import { reconnectDemoSuppliers } from './demo-data/suppliers.ts';
 
 async function main(): Promise<void> {
   const publicUrl = `http://${LAN_ADDRESS}:${SERVER_PORT}`;
@@ -17,6 +18,7 @@ async function main(): Promise<void> {
   await app.listen({ host: '0.0.0.0', port: SERVER_PORT });
   await controlApp.listen({ host: '127.0.0.1', port: CONTROL_PORT });
   await seedDemoDataIfEmpty(dependencies, fakes);
+  await reconnectDemoSuppliers(dependencies, fakes.supplier);
   fakes.mailer.onMail = ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`);
 
   const summary = {

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { Service, SupplierFields } from '@brf/contract/suppliers';
 import { saveService } from '../../src/core/suppliers/price-list.ts';
 import { createSupplier } from '../../src/core/suppliers/suppliers.ts';
-import { setSupplierWebhook } from '../../src/core/suppliers/webhooks.ts';
+import { findSupplierWebhook, setSupplierWebhook } from '../../src/core/suppliers/webhooks.ts';
+import type { Dependencies } from '../../src/dependencies.ts';
+import type { FakeSupplier } from '../fakes/fake-supplier.ts';
 import { onboardDemoPayee } from './billing.ts';
 import type { DemoContext } from './demo-context.ts';
 
@@ -76,5 +78,25 @@ export async function createDemoSupplier(
 export async function seedSuppliers(context: DemoContext): Promise<void> {
   for (const supplier of SUPPLIERS) {
     await createDemoSupplier(context, supplier);
+  }
+}
+
+/** Webhook secrets are encrypted with `SECRET_KEY`, which can change after the demo data is seeded. */
+export async function reconnectDemoSuppliers(
+  dependencies: Dependencies,
+  fakeSupplier: FakeSupplier,
+): Promise<void> {
+  const suppliers = await dependencies.database
+    .selectFrom('suppliers')
+    .select(['id', 'webhookUrl'])
+    .execute();
+  for (const { id, webhookUrl } of suppliers) {
+    const target = fakeSupplier.getWebhookTarget(id, 'automatic');
+    if (webhookUrl === target.url) {
+      // Only a secret that cannot be decrypted is replaced, because each change is an audit event.
+      await findSupplierWebhook(dependencies, id).catch(() =>
+        setSupplierWebhook(dependencies, id, target),
+      );
+    }
   }
 }
