@@ -2,6 +2,7 @@ import {
   deleteContactEndpoint,
   getVisibilityEndpoint,
   listContactsEndpoint,
+  listEmergencyContactsEndpoint,
   updateContactEndpoint,
 } from '@brf/contract/contacts';
 import { expect, test } from 'vitest';
@@ -16,6 +17,7 @@ import {
   createTestResident,
   type TestUser,
 } from '../../../test/factories/members.ts';
+import { createTestSupplier } from '../../../test/factories/suppliers.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 await setUpTestServer();
@@ -138,4 +140,24 @@ test('an emergency contact requires a phone number', async () => {
   await expect(
     createTestContact(await createTestAssociation(), { kind: 'emergency', phone: '' }),
   ).rejects.toMatchObject({ code: 'EMERGENCY_PHONE_MISSING' });
+});
+
+test("the directory has none of another association's entries", async () => {
+  const { admin } = await createTestAssociation({ modules: ['service-orders'] });
+  const otherAssociation = await createTestAssociation({ modules: ['service-orders'] });
+  await createTestContact(otherAssociation);
+  await createTestSupplier(otherAssociation);
+  await enableTestVisibility(await createTestResident(otherAssociation), ['isListed']);
+
+  expect(await listContacts(admin)).toEqual([]);
+});
+
+test("a resident gets only their own association's emergency contacts", async () => {
+  const resident = await createTestResident();
+  const { id } = await createTestContact(resident.association, { kind: 'emergency' });
+  await createTestContact(await createTestAssociation(), { kind: 'emergency' });
+
+  const contacts = await resident.apiClient.callEndpoint(listEmergencyContactsEndpoint, {});
+
+  expect(contacts).toMatchObject([{ id }]);
 });

@@ -1,5 +1,6 @@
 import { acceptQuoteEndpoint, cancelServiceOrderEndpoint } from '@brf/contract/service-orders';
 import { expect, test } from 'vitest';
+import { listTestInvoices, payTestInvoice } from '../../../test/factories/billing.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
 import {
   createServiceCustomer,
@@ -69,6 +70,26 @@ test('of two quotes accepted concurrently, 1,000 kr is deducted in total', async
     accepted: 100_000,
     quoted: 0,
   });
+});
+
+test('an order that is done counts towards the limit', async () => {
+  const customer = await createCustomerNearLimit();
+  await submitOrderPage(customer.supplier, customer.largeOrder.id, { status: 'done' });
+
+  const order = await createTestServiceOrder(customer, REMAINING_DEDUCTION);
+
+  expect(order.price?.deductionOre).toBe(100_000);
+});
+
+test('a paid order counts towards the limit', async () => {
+  const customer = await createCustomerNearLimit();
+  await submitOrderPage(customer.supplier, customer.largeOrder.id, { status: 'done' });
+  const [invoice] = await listTestInvoices(customer.resident);
+  await payTestInvoice(customer.resident, invoice.id);
+
+  const order = await createTestServiceOrder(customer, REMAINING_DEDUCTION);
+
+  expect(order.price?.deductionOre).toBe(100_000);
 });
 
 test('a cancelled order releases its deduction', async () => {
