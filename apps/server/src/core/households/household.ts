@@ -1,11 +1,13 @@
 import type { EndpointResult } from '@brf/contract/endpoint';
 import type { getHouseholdEndpoint } from '@brf/contract/households';
-import { expressionBuilder, type ExpressionWrapper, type SqlBool } from 'kysely';
-import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import {
-  precompileQuery,
-  type GetParameter,
-} from '../../infrastructure/database/precompile-query.ts';
+  expressionBuilder,
+  type ExpressionWrapper,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
+import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 
 /** The number of members of the enclosing query's `households` row. */
@@ -30,18 +32,20 @@ export function isInviteOpen(now: Date): ExpressionWrapper<DB, 'invites', SqlBoo
   ]);
 }
 
-const householdLockQuery = precompileQuery(
-  (database, getParameter: GetParameter<{ householdId: string }>) =>
-    database
-      .selectFrom('households')
-      .select('id')
-      .where('id', '=', getParameter('householdId'))
-      .forNoKeyUpdate(),
-);
+export function selectHouseholdForUpdate(
+  database: Database,
+  householdId: QueryValue<string>,
+): SelectQueryBuilder<DB, 'households', { id: string }> {
+  return database
+    .selectFrom('households')
+    .select('id')
+    .where('id', '=', householdId)
+    .forNoKeyUpdate();
+}
 
 /** Serialises changes that depend on a count within the household, such as its members. */
 export async function lockHousehold(transaction: Transaction, householdId: string): Promise<void> {
-  await householdLockQuery.execute(transaction, { householdId });
+  await selectHouseholdForUpdate(transaction, householdId).execute();
 }
 
 /** Returns the household's members and open invites. The caller has checked access to `householdId`. */

@@ -68,7 +68,7 @@ export async function createBlock(
   const { id, resourceId, reason, confirmedBookingIds } = input;
   const interval = getBlockInterval(input, actor.timeZone);
   await database.transaction().execute(async (transaction) => {
-    const resource = await getResource(transaction, actor, resourceId, 'exclusive');
+    const resource = await getResource(transaction, actor, resourceId, { isForUpdate: true });
     // An expired hold could otherwise still be confirmed by a late payment.
     await releaseExpiredHolds(transaction, dependencies, resourceId);
     const bookings = await listOverlappingBookings(transaction, clock.now(), resourceId, interval);

@@ -4,16 +4,20 @@ import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
 import { createInvoice } from '../../core/billing/invoices.ts';
 import { assertPayeeCanBePaid, getAssociationPayeeId } from '../../core/billing/payees.ts';
-import { lockHousehold } from '../../core/households/household.ts';
+import { selectHouseholdForUpdate } from '../../core/households/household.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, MINUTE_MS } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import {
+  precompileQuery,
+  type GetParameter,
+} from '../../infrastructure/database/precompile-query.ts';
 import type { HouseholdActor, MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishBookingChange, selectBookings, type BookingRow } from './bookings.ts';
 import { releaseExpiredHolds } from './holds.ts';
 import { insertBooking, type NewBooking } from './insert-booking.ts';
 import { getReminderTime } from './reminders.ts';
-import { getResource } from './resources.ts';
+import { selectResources } from './resources.ts';
 import { getOfferedInterval } from './schedule.ts';
 import { describeSlot } from './translations.ts';
 
@@ -24,6 +28,20 @@ interface BookingRequest extends ParsedInput<typeof createBookingEndpoint> {
   /** If false, a booking with a price is confirmed without payment. */
   requiresPayment: boolean;
 }
+
+/**
+ * The household's lock protects its booking limit. The shared lock on the resource makes a new
+ * block wait, so that it sees every booking that it overlaps.
+ */
+const lockedResourceQuery = precompileQuery(
+  (database, getParameter: GetParameter<BookingRequest & { associationId: string }>) =>
+    selectResources(database, { associationId: getParameter('associationId') })
+      .select(
+        selectHouseholdForUpdate(database, getParameter('householdId')).as('lockedHouseholdId'),
+      )
+      .where('id', '=', getParameter('resourceId'))
+      .forKeyShare(),
+);
 
 function buildBooking(
   actor: MemberActor,
@@ -57,8 +75,11 @@ export async function reserveSlot(
   actor: MemberActor,
   request: BookingRequest,
 ): Promise<{ booking: BookingRow; isNew: boolean }> {
-  const resource = await getResource(transaction, actor, request.resourceId, 'shared');
-  await lockHousehold(transaction, request.householdId);
+  const resource = await lockedResourceQuery.executeTakeFirstOrThrow(
+    transaction,
+    { ...request, associationId: actor.associationId },
+    () => new ApiError('NOT_FOUND', { resourceId: request.resourceId }),
+  );
   const newBooking = buildBooking(actor, resource, request, dependencies.clock.now());
   let result = await insertBooking(transaction, newBooking);
   if (result === undefined || result.hasExpiredHolds) {

@@ -9,11 +9,7 @@ import { assertPayeeCanBePaid, getAssociationPayeeId } from '../../core/billing/
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
-import {
-  precompileQuery,
-  type GetParameter,
-  type QueryValue,
-} from '../../infrastructure/database/precompile-query.ts';
+import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
@@ -41,39 +37,16 @@ export function selectResources(
     .where('associationId', '=', actor.associationId);
 }
 
-function selectResource(
-  database: Database,
-  getParameter: GetParameter<{ associationId: string; resourceId: string }>,
-): SelectQueryBuilder<DB, 'resources', Resource> {
-  return selectResources(database, { associationId: getParameter('associationId') }).where(
-    'id',
-    '=',
-    getParameter('resourceId'),
-  );
-}
-
-const resourceQueries = {
-  none: precompileQuery(selectResource),
-  shared: precompileQuery((...inputs: Parameters<typeof selectResource>) =>
-    selectResource(...inputs).forKeyShare(),
-  ),
-  exclusive: precompileQuery((...inputs: Parameters<typeof selectResource>) =>
-    selectResource(...inputs).forUpdate(),
-  ),
-};
-
-/** Bookings take a `shared` lock and blocks an `exclusive` one, so a block sees every booking that it overlaps. */
 export async function getResource(
   database: Database,
-  { associationId }: MemberActor,
+  actor: MemberActor,
   resourceId: string,
-  lockMode: keyof typeof resourceQueries = 'none',
+  { isForUpdate = false } = {},
 ): Promise<Resource> {
-  return resourceQueries[lockMode].executeTakeFirstOrThrow(
-    database,
-    { associationId, resourceId },
-    () => new ApiError('NOT_FOUND', { resourceId }),
-  );
+  return selectResources(database, actor)
+    .where('id', '=', resourceId)
+    .$if(isForUpdate, (query) => query.forUpdate())
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { resourceId }));
 }
 
 export async function listResources(
@@ -144,7 +117,7 @@ export async function updateResource(
   { resourceId, ...fields }: ParsedInput<typeof updateResourceEndpoint>,
 ): Promise<void> {
   await dependencies.database.transaction().execute(async (transaction) => {
-    await getResource(transaction, actor, resourceId, 'exclusive');
+    await getResource(transaction, actor, resourceId, { isForUpdate: true });
     await assertCanCharge(transaction, dependencies, actor, fields);
 
     await transaction.updateTable('resources').set(fields).where('id', '=', resourceId).execute();
