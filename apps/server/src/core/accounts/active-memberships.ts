@@ -31,10 +31,17 @@ export function selectActiveMemberships(
   return database
     .selectFrom('memberships')
     .innerJoin('associations', 'associations.id', 'memberships.associationId')
-    .leftJoin('households', (join) =>
-      join
-        .onRef('households.id', '=', 'memberships.householdId')
-        .on(sql`daterange(households.starts_on, households.ends_on)`, '@>', today),
+    .leftJoinLateral(
+      (builder) =>
+        builder
+          .selectFrom('households')
+          .select(['households.id', 'households.apartmentId'])
+          .whereRef('households.id', '=', 'memberships.householdId')
+          .where(sql`daterange(households.starts_on, households.ends_on)`, '@>', today)
+          // The limit forces a lookup by id. Without it, PostgreSQL hashes every household.
+          .limit(sql.lit(1))
+          .as('households'),
+      (join) => join.onTrue(),
     )
     .where('memberships.endedAt', 'is', null)
     .where((builder) => builder('households.id', 'is not', null).or(hasStaffAccess))

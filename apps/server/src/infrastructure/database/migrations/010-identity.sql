@@ -83,6 +83,7 @@ create unique index on memberships (user_id, association_id, household_id) nulls
   where ended_at is null;
 create index on memberships (user_id);
 create index on memberships (household_id);
+create index on memberships (association_id) where role = 'admin' and ended_at is null;
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),

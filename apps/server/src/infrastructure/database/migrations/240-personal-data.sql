@@ -8,4 +8,5 @@ create index on content_reports (created_at);
 -- For exporting and deleting an account, where no other index leads to the user's rows.
 create index on fault_events (author_membership_id);
 create index on fault_followers (membership_id);
+create index on bookings (creator_membership_id);
 create index on lock_events (membership_id);

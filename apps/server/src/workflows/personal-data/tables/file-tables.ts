@@ -1,10 +1,25 @@
 import { sql } from 'kysely';
-import { matchMember, restrictRows, type RowCondition, type TableRule } from './table-rule.ts';
+import {
+  matchMember,
+  matchParent,
+  matchUser,
+  restrictRows,
+  type RowCondition,
+  type TableRule,
+} from './table-rule.ts';
 
 const uploadedRows = matchMember('uploaderMembershipId');
+const associationRows = matchParent(
+  'associationId',
+  'memberships',
+  matchUser('userId'),
+  'associationId',
+);
 
 /** What the board addressed to the user's household before the membership ended. */
-const receivedDocuments: RowCondition = (userId) => sql`is_from_board and exists (
+const receivedDocuments: RowCondition = (
+  userId,
+) => sql`${associationRows(userId)} and is_from_board and exists (
   select from memberships
   where memberships.user_id = ${userId}
     and memberships.association_id = documents.association_id

@@ -3,6 +3,7 @@ import {
   DELETED_USER_NAME,
   matchMember,
   matchParent,
+  matchUser,
   restrictRows,
   type RowCondition,
   type TableRule,
@@ -11,9 +12,11 @@ import {
 const createdRows = matchMember('creatorMembershipId');
 const authoredRows = matchMember('authorMembershipId');
 const ownFaults = matchMember('reporterMembershipId');
+const ownHouseholds = matchParent('id', 'memberships', matchUser('userId'), 'householdId');
+const apartmentRows = matchParent('apartmentId', 'households', ownHouseholds, 'apartmentId');
 
 /** The whole months in which the household lived in the apartment, until the membership ended. */
-const ownMeterReadings: RowCondition = (userId) => sql`exists (
+const ownMeterReadings: RowCondition = (userId) => sql`${apartmentRows(userId)} and exists (
   select from memberships join households on households.id = memberships.household_id
   where memberships.user_id = ${userId}
     and households.apartment_id = meter_readings.apartment_id
