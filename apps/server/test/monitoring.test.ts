@@ -31,7 +31,7 @@ await sql`
 beforeEach(() => void Object.assign(sentryServer.state, { envelopes: [], isResponding: true }));
 
 /** Places an order whose description holds every kind of secret, and waits for Sentry to receive a report. */
-async function placeFailingOrder() {
+async function sendFailingOrder() {
   const { association, resident, service } = await createServiceCustomer();
   const invite = await createTestInvite(association);
   const secrets = [
@@ -54,7 +54,7 @@ async function placeFailingOrder() {
 }
 
 test('the report names the error, the route and the request id', async () => {
-  const { report, response } = await placeFailingOrder();
+  const { report, response } = await sendFailingOrder();
 
   const [, , eventJson] = report.split('\n');
   expect(JSON.parse(eventJson)).toMatchObject({
@@ -64,13 +64,13 @@ test('the report names the error, the route and the request id', async () => {
 });
 
 test('the report holds no token, code, e-mail address or personal ID number', async () => {
-  const { report, secretPattern } = await placeFailingOrder();
+  const { report, secretPattern } = await sendFailingOrder();
 
   expect(report).not.toMatch(secretPattern);
 });
 
 test('the log holds no token, code, e-mail address or personal ID number', async () => {
-  const { secretPattern } = await placeFailingOrder();
+  const { secretPattern } = await sendFailingOrder();
 
   expect(logLines.join('')).toContain('Forced failure');
   expect(logLines.join('')).not.toMatch(secretPattern);
@@ -79,7 +79,7 @@ test('the log holds no token, code, e-mail address or personal ID number', async
 test('a Sentry that does not respond delays no response', async () => {
   sentryServer.state.isResponding = false;
 
-  const { durationMs } = await placeFailingOrder();
+  const { durationMs } = await sendFailingOrder();
 
   expect(durationMs).toBeLessThan(2000);
 });

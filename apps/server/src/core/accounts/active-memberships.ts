@@ -2,6 +2,7 @@ import { sql, type AliasedExpression, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { isOccupyingOn } from '../households/occupancy.ts';
 
 type ActiveMembershipRow = Omit<MemberActor, 'sessionId' | 'language' | 'formerHousehold'>;
 
@@ -37,7 +38,7 @@ export function selectActiveMemberships(
           .selectFrom('households')
           .select(['households.id', 'households.apartmentId'])
           .whereRef('households.id', '=', 'memberships.householdId')
-          .where(sql`daterange(households.starts_on, households.ends_on)`, '@>', today)
+          .where(isOccupyingOn(today))
           // The limit forces a lookup by id. Without it, PostgreSQL hashes every household.
           .limit(sql.lit(1))
           .as('households'),

@@ -14,6 +14,7 @@ import { setSessionMembership } from '../accounts/sessions.ts';
 import { sendNotifications } from '../notifications/send-notifications.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
 import { isInviteOpen, lockHousehold } from './household.ts';
+import { hasNotMovedOutBy } from './occupancy.ts';
 import { householdsTranslations } from './translations.ts';
 
 const FAILURES_PER_USER = { name: 'invite-failures-per-user', maxCountPerHour: 10 };
@@ -51,7 +52,7 @@ async function getOpenInviteForUpdate(
     ])
     .where('invites.codeHash', '=', codeHash)
     .where(isInviteOpen(now))
-    .where((builder) => builder('endsOn', 'is', null).or('endsOn', '>', selectLocalDate(now)))
+    .where(hasNotMovedOutBy(selectLocalDate(now)))
     .forUpdate('invites')
     .executeTakeFirstOrThrow(() => new ApiError('INVITE_INVALID'));
   const acceptedNumbers = [invite.apartmentNumber, invite.nationalApartmentNumber].map(

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ApiError } from '@brf/contract/errors';
 import { MAX_SPREADSHEET_BYTES } from '@brf/contract/spreadsheets';
 import { assertFileSize } from '@brf/contract/uploads';
@@ -22,18 +23,21 @@ function normaliseCell(text: string): string {
   return text.normalize().replaceAll('\u200B', '').replace(/\s+/g, ' ').trim();
 }
 
-function readCsvTables(content: Buffer): Table[] {
+async function readCsvTables(content: Buffer): Promise<Table[]> {
   const text = new TextDecoder('utf-8', { fatal: true }).decode(content).replace(/\r\n?/g, '\n');
   assertCsvSize(text, DELIMITERS);
-  return DELIMITERS.map((delimiter) => {
+  const tables: Table[] = [];
+  for (const delimiter of DELIMITERS) {
+    await yieldToEventLoop();
     const { data, errors } = Papa.parse<string[]>(text, { delimiter, transform: normaliseCell });
     const malformedRowIndex = errors[0]?.row;
-    return {
+    tables.push({
       format: 'csv',
       rows: data,
       malformedRowNumber: malformedRowIndex === undefined ? undefined : malformedRowIndex + 1,
-    };
-  });
+    });
+  }
+  return tables;
 }
 
 /**
@@ -82,7 +86,7 @@ export async function readTables(content: Buffer): Promise<Table[]> {
   try {
     return content.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)
       ? await readXlsxTables(content)
-      : readCsvTables(content);
+      : await readCsvTables(content);
   } catch (cause) {
     throw cause instanceof ApiError ? cause : new ApiError('SPREADSHEET_UNREADABLE', {}, { cause });
   }

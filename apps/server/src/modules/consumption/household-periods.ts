@@ -1,4 +1,5 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 
@@ -32,9 +33,7 @@ export function listCurrentPeriods(
   associationId: string,
   today: string,
 ): Promise<HouseholdPeriod[]> {
-  return selectHouseholdPeriods(database, associationId)
-    .where((builder) => builder('endsOn', 'is', null).or('endsOn', '>', today))
-    .execute();
+  return selectHouseholdPeriods(database, associationId).where(hasNotMovedOutBy(today)).execute();
 }
 
 export function includesMonth(period: HouseholdPeriod, month: string): boolean {

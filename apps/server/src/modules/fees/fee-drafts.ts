@@ -1,10 +1,11 @@
 import { addDays } from '@brf/contract/dates';
 import type { EndpointResult } from '@brf/contract/endpoint';
 import type { getFeeScheduleEndpoint } from '@brf/contract/fees';
-import { sql, type RawBuilder } from 'kysely';
+import { type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { formatRecurringTitle } from '../../core/billing/invoice-title.ts';
 import type { InvoiceDraft } from '../../core/billing/issue-invoices.ts';
+import { isOccupyingOn } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
@@ -12,7 +13,7 @@ import { getFirstUninvoicedMonth, getNextMonth } from './fee-schedule.ts';
 
 /** The household that lives in the apartment on the 1st owes the month. */
 function matchOwingHouseholds(month: string): RawBuilder<boolean> {
-  return sql`daterange(households.starts_on, households.ends_on) @> ${`${month}-01`}::date`;
+  return isOccupyingOn(`${month}-01`);
 }
 
 /** A void invoice counts only for its own household, so that the next household is invoiced after a move. */

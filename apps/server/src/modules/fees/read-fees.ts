@@ -3,6 +3,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { getApartmentFeesEndpoint, listApartmentFeesEndpoint } from '@brf/contract/fees';
 import type { SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
@@ -64,7 +65,7 @@ export function selectHouseholdsFrom(
     .selectFrom('households')
     .select('id')
     .where('apartmentId', '=', apartmentId)
-    .where((builder) => builder('endsOn', 'is', null).or('endsOn', '>', date))
+    .where(hasNotMovedOutBy(date))
     .orderBy('startsOn');
 }
 

@@ -2,6 +2,7 @@ import { ApiError } from '@brf/contract/errors';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
+import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
@@ -44,7 +45,7 @@ export function selectHouseholdsWithLocks(
       sql<string>`string_agg(gateway_lock_id, ', ' order by gateway_lock_id)`.as('lockIds'),
     ])
     .where('households.associationId', '=', associationId)
-    .where((builder) => builder('endsOn', 'is', null).or('endsOn', '>', date))
+    .where(hasNotMovedOutBy(date))
     .groupBy(['households.id', 'apartments.id'])
     .orderBy('apartments.normalisedNumber')
     .orderBy('households.startsOn');
