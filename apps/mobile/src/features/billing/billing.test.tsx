@@ -118,5 +118,5 @@ test('the return link, which Android also delivers to the app, leaves the invoic
   await pressButton(/^Pay /);
   await screen.findByText('Thank you, the invoice is paid');
 
-  expect(screen.getByRole('button', { name: 'Show receipt' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Show receipt' })).toBeOnTheScreen();
 });
