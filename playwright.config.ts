@@ -16,18 +16,11 @@ function findChromium(): string {
   return executablePath;
 }
 
-const screenshotProjects = (['light', 'dark'] as const).flatMap((colorScheme) =>
-  ['sv', 'en'].flatMap((locale) =>
-    [
-      { width: 390, height: 844 },
-      { width: 320, height: 640 },
-    ].map((viewport) => ({
-      name: `screens-${colorScheme}-${locale}-${viewport.width}`,
-      testMatch: 'screenshots/*.ts',
-      use: { colorScheme, locale, viewport },
-    })),
-  ),
-);
+const screenshotProjects = ['sv', 'en'].map((locale) => ({
+  name: `screens-${locale}`,
+  testMatch: 'screenshots/*.ts',
+  use: { locale },
+}));
 
 export default defineConfig({
   testDir: 'e2e',
@@ -35,12 +28,12 @@ export default defineConfig({
   reporter: 'dot',
   timeout: 60_000,
   expect: { timeout: 15_000 },
-  use: { launchOptions: { executablePath: findChromium() } },
+  use: { viewport: { width: 390, height: 844 }, launchOptions: { executablePath: findChromium() } },
   projects: [
     {
       name: 'browser',
       testMatch: '*.spec.ts',
-      use: { locale: 'en', viewport: { width: 390, height: 844 } },
+      use: { locale: 'en' },
     },
     ...screenshotProjects,
   ],

@@ -12,6 +12,10 @@ interface ScreenCapture {
 }
 
 const IDLE_DURATION_MS = 400;
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 640 },
+];
 
 /** Playwright's own `networkidle` state covers only the first page load. */
 function observeNetwork(page: Page) {
@@ -27,9 +31,16 @@ function observeNetwork(page: Page) {
   return () => pendingCount === 0 && Date.now() - lastActivityMs > IDLE_DURATION_MS;
 }
 
-/** Saves `screenshots/<variant>/<name>.png` and checks the screen with axe. */
+/** The browser reports a new size or colour scheme in the next frame, and React renders after that. */
+function waitForRendering(page: Page) {
+  return page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+  );
+}
+
+/** Saves `screenshots/<variant>/<name>.png` per colour scheme and width, and checks each with axe. */
 export function captureScreen(name: string, { email, path, prepareScreen }: ScreenCapture) {
-  test(name, async ({ page, locale }, { project }) => {
+  test(name, async ({ page, locale }) => {
     const isNetworkIdle = observeNetwork(page);
     await openPreview(page, email, path);
     await prepareScreen?.(page, createI18n(selectLanguage([locale ?? ''])).t);
@@ -37,10 +48,17 @@ export function captureScreen(name: string, { email, path, prepareScreen }: Scre
     await expect.poll(isNetworkIdle, { intervals: [50] }).toBe(true);
     await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
 
-    await page.screenshot({
-      path: `screenshots/${project.name.replace('screens-', '')}/${name}.png`,
-      animations: 'disabled',
-    });
-    await expectAccessible(page);
+    for (const viewport of VIEWPORTS) {
+      await page.setViewportSize(viewport);
+      for (const colorScheme of ['light', 'dark'] as const) {
+        await page.emulateMedia({ colorScheme });
+        await waitForRendering(page);
+        await expectAccessible(page);
+        await page.screenshot({
+          path: `screenshots/${colorScheme}-${locale}-${viewport.width}/${name}.png`,
+          animations: 'disabled',
+        });
+      }
+    }
   });
 }
