@@ -78,8 +78,21 @@ test('paper copies are addressed to the apartments without an account', async ()
   });
 
   expect(await readPdfPages(content)).toEqual([
-    expect.stringMatching(/Apartment 1203.*Annual meeting/s),
+    expect.stringMatching(/Lägenhet 1203.*Annual meeting/s),
   ]);
+});
+
+test('a paper copy names the association and the date of the news', async () => {
+  const { association } = await createTestResident();
+  await createTestApartment(association);
+  const news = await createTestNews(association, { isImportant: true });
+
+  const { content } = await association.admin.apiClient.downloadFile(downloadPaperCopiesEndpoint, {
+    postId: news.id,
+  });
+
+  const [page] = await readPdfPages(content);
+  expect(page).toContain('Brf Test · Nyhet från styrelsen · 2027-02-01');
 });
 
 test('a new post notifies only the members who have asked for it', async () => {

@@ -2,6 +2,7 @@ import { ApiError } from '@brf/contract/errors';
 import { selectApartments } from '../../core/households/apartments.ts';
 import { selectMemberCount } from '../../core/households/household.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getLocalDate } from '../../infrastructure/calendar.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
 import { PDF_COLOURS, renderPdf } from '../../infrastructure/pdf/pdf-document.ts';
@@ -14,12 +15,14 @@ export async function renderPaperCopies(
   actor: MemberActor,
   postId: string,
 ): Promise<FileResponse> {
-  const { title, body } = await getPost(database, actor, postId);
+  const { title, body, createdAt } = await getPost(database, actor, postId);
   // Only published news has a title.
   if (title === null) {
     throw new ApiError('NOT_FOUND', { postId });
   }
   const apartments = await selectApartments(database, actor.associationId)
+    .innerJoin('associations', 'associations.id', 'apartments.associationId')
+    .select('associations.name as associationName')
     .where(selectMemberCount(), '=', 0)
     .orderBy('apartments.normalisedNumber')
     .execute();
@@ -27,12 +30,20 @@ export async function renderPaperCopies(
     throw new ApiError('NO_PAPER_COPIES_NEEDED');
   }
 
-  const texts = forumTranslations[actor.language];
-  return renderPdf(texts.paperCopies, apartments, (document, apartment) => {
-    document.font('bold').text(texts.formatApartment(apartment.apartmentNumber));
-    document.font('regular').text(apartment.streetAddress).moveDown(3);
-    document.fillColor(PDF_COLOURS.primary).text(texts.newsTitle);
-    document.fillColor(PDF_COLOURS.text).font('bold').fontSize(22).text(title).moveDown(0.5);
-    document.font('regular').fontSize(13).text(body, { lineGap: 4 });
-  });
+  // The recipients have no account, and so no language setting.
+  const texts = forumTranslations.sv;
+  const date = getLocalDate(new Date(createdAt), actor.timeZone);
+  return renderPdf(
+    forumTranslations[actor.language].paperCopies,
+    apartments,
+    (document, apartment) => {
+      document.font('bold').text(texts.formatApartment(apartment.apartmentNumber));
+      document.font('regular').text(apartment.streetAddress).moveDown(3);
+      document
+        .fillColor(PDF_COLOURS.primary)
+        .text(`${apartment.associationName} · ${texts.newsTitle} · ${date}`);
+      document.fillColor(PDF_COLOURS.text).font('bold').fontSize(22).text(title).moveDown(0.5);
+      document.font('regular').fontSize(13).text(body, { lineGap: 4 });
+    },
+  );
 }
