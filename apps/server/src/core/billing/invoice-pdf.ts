@@ -5,7 +5,12 @@ import type { Dependencies } from '../../dependencies.ts';
 import { getLocalDate } from '../../infrastructure/calendar.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
-import { PDF_COLOURS, renderPdf, type PdfDocument } from '../../infrastructure/pdf/pdf-document.ts';
+import {
+  PDF_COLOURS,
+  removeEmoji,
+  renderPdf,
+  type PdfDocument,
+} from '../../infrastructure/pdf/pdf-document.ts';
 import { formatInvoiceTitle } from './invoice-title.ts';
 import { getInvoice, type InvoiceResult } from './read-invoices.ts';
 import { billingTranslations } from './translations.ts';
@@ -32,7 +37,7 @@ function drawRows(document: PdfDocument, rows: Row[], font: 'regular' | 'bold' =
     const top = document.y;
     document.text(value, right - VALUE_WIDTH, top, { width: VALUE_WIDTH, align: 'right' });
     const valueBottom = document.y;
-    document.text(label, left, top, { width: right - left - VALUE_WIDTH });
+    document.text(removeEmoji(label), left, top, { width: right - left - VALUE_WIDTH });
     document.y = Math.max(document.y, valueBottom) + ROW_GAP;
   }
 }
@@ -63,8 +68,12 @@ export function drawInvoice(
     .fontSize(26)
     .fillColor(PDF_COLOURS.primary)
     .text(texts.headings[invoice.status]);
-  document.fontSize(14).fillColor(PDF_COLOURS.text).moveDown(0.5).text(invoice.payeeName);
-  document.font('regular').fontSize(12).text(title).moveDown();
+  document
+    .fontSize(14)
+    .fillColor(PDF_COLOURS.text)
+    .moveDown(0.5)
+    .text(removeEmoji(invoice.payeeName));
+  document.font('regular').fontSize(12).text(removeEmoji(title)).moveDown();
 
   drawRows(document, [
     [texts.apartment, [invoice.apartmentNumber, invoice.streetAddress].filter(Boolean).join(', ')],

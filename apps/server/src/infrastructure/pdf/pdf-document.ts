@@ -16,6 +16,11 @@ const FONT_PATHS = {
   bold: fileURLToPath(import.meta.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf')),
 };
 
+/** The fonts have no emoji, and would print a box for each. */
+export function removeEmoji(text: string): string {
+  return text.replace(/\p{RGI_Emoji}/gv, '');
+}
+
 /** Renders an A4 document in which each item starts a page. The fonts are `regular` and `bold`. */
 export async function renderPdf<Item>(
   title: string,

@@ -95,6 +95,19 @@ test('a paper copy names the association and the date of the news', async () => 
   expect(page).toContain('Brf Test · Nyhet från styrelsen · 2027-02-01');
 });
 
+test('a paper copy omits emoji', async () => {
+  const { association } = await createTestResident();
+  await createTestApartment(association);
+  const news = await createTestNews(association, { isImportant: true, body: 'At 9👨‍🔧, door 2😊.' });
+
+  const { content } = await association.admin.apiClient.downloadFile(downloadPaperCopiesEndpoint, {
+    postId: news.id,
+  });
+
+  const [page] = await readPdfPages(content);
+  expect(page).toContain('At 9, door 2.');
+});
+
 test('a new post notifies only the members who have asked for it', async () => {
   const subscriber = await createTestResident();
   const neighbour = await createTestResident(subscriber.association);

@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { getLocalDate } from '../../infrastructure/calendar.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
-import { PDF_COLOURS, renderPdf } from '../../infrastructure/pdf/pdf-document.ts';
+import { PDF_COLOURS, removeEmoji, renderPdf } from '../../infrastructure/pdf/pdf-document.ts';
 import { getPost } from './read-posts.ts';
 import { forumTranslations } from './translations.ts';
 
@@ -42,8 +42,13 @@ export async function renderPaperCopies(
       document
         .fillColor(PDF_COLOURS.primary)
         .text(`${apartment.associationName} · ${texts.newsTitle} · ${date}`);
-      document.fillColor(PDF_COLOURS.text).font('bold').fontSize(22).text(title).moveDown(0.5);
-      document.font('regular').fontSize(13).text(body, { lineGap: 4 });
+      document
+        .fillColor(PDF_COLOURS.text)
+        .font('bold')
+        .fontSize(22)
+        .text(removeEmoji(title))
+        .moveDown(0.5);
+      document.font('regular').fontSize(13).text(removeEmoji(body), { lineGap: 4 });
     },
   );
 }
