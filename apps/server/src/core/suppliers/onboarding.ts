@@ -31,7 +31,13 @@ export async function sendOnboardingMail(
     dependencies.database,
     supplierId,
   );
-  if (isOnboarded) {
+  const association = await dependencies.database
+    .selectFrom('associationSuppliers')
+    .innerJoin('associations', 'associations.id', 'associationSuppliers.associationId')
+    .select('associations.name')
+    .where('supplierId', '=', supplierId)
+    .executeTakeFirst();
+  if (isOnboarded || association === undefined) {
     return;
   }
   const url = await createSupplierLink(dependencies, {
@@ -43,7 +49,7 @@ export async function sendOnboardingMail(
   await dependencies.mailer.sendMail({
     to: email,
     subject: texts.title,
-    text: texts.formatMail(name, url),
+    text: texts.formatMail(association.name, name, url),
   });
 }
 

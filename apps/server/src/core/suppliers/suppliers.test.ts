@@ -7,6 +7,7 @@ import {
   updateSupplierEndpoint,
 } from '@brf/contract/suppliers';
 import { expect, test } from 'vitest';
+import { listMails, runJobs } from '../../../test/control-client.ts';
 import { createTestStore } from '../../../test/factories/groceries.ts';
 import {
   createTestAssociation,
@@ -38,6 +39,18 @@ async function createSharedSupplier() {
   await shareSupplier(dependencies, operator, customer.supplier.id);
   return { ...customer, otherAssociation };
 }
+
+test('the onboarding mail names the association that added the supplier', async () => {
+  const { admin } = await createTestAssociation();
+  const { email } = await admin.apiClient.callEndpoint(
+    createSupplierEndpoint,
+    createSupplierInput(),
+  );
+
+  await runJobs();
+
+  expect(await listMails(email)).toMatchObject([{ text: expect.stringContaining('Brf Test') }]);
+});
 
 test('residents see only the suppliers that have completed onboarding', async () => {
   const { association, resident, supplier } = await createServiceCustomer();

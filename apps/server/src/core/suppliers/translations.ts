@@ -19,8 +19,8 @@ const en = {
     start: 'Register',
     continue: 'Continue to the payment provider',
     completed: 'Registration is complete. Residents can now order from you.',
-    formatMail: (name: string, url: string): string =>
-      `A housing association has added ${name} as a supplier in its resident app. Register your company and bank account to receive orders and payments:\n${url}\n\nThe link is valid for 30 days. Do not forward it.`,
+    formatMail: (associationName: string, name: string, url: string): string =>
+      `${associationName} has added ${name} as a supplier in its resident app. Register your company and bank account to receive orders and payments:\n${url}\n\nThe link is valid for 30 days. Do not forward it.`,
   },
   customer: {
     name: 'Customer',
@@ -50,8 +50,8 @@ const sv: typeof en = {
     start: 'Registrera',
     continue: 'Fortsätt till betaltjänsten',
     completed: 'Registreringen är klar. Nu kan de boende beställa av er.',
-    formatMail: (name, url) =>
-      `En bostadsrättsförening har lagt till ${name} som leverantör i sin boendeapp. Registrera företaget och ert bankkonto för att ta emot beställningar och betalningar:\n${url}\n\nLänken gäller i 30 dagar. Skicka den inte vidare.`,
+    formatMail: (associationName, name, url) =>
+      `${associationName} har lagt till ${name} som leverantör i sin boendeapp. Registrera företaget och ert bankkonto för att ta emot beställningar och betalningar:\n${url}\n\nLänken gäller i 30 dagar. Skicka den inte vidare.`,
   },
   customer: {
     name: 'Kund',
