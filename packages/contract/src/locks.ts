@@ -12,6 +12,10 @@ export const locksErrors = {
   GUEST_WINDOW_INVALID: [400, 'The guest window has ended or starts too far in the future'],
   TOO_MANY_GUESTS: [409, 'The household has the maximum number of open guest accesses'],
   ROW_LOCK_TAKEN: [400, "The row's lock id belongs to another apartment. Run remove-lock first"],
+  ROW_LOCK_ZEROS_DIFFER: [
+    400,
+    "The row's lock id differs from one of the apartment's only in leading zeros. Format the column as text, or run remove-lock first",
+  ],
   ROW_LOCK_APARTMENT_UNKNOWN: [400, "The association has no apartment with the row's number"],
 } as const;
 

@@ -99,6 +99,7 @@ const en = {
       'Choose a time that has not passed and starts within {{maxDaysAhead}} days.',
     TOO_MANY_GUESTS: 'You can have at most {{maxCount}} guests. Revoke one first.',
     ROW_LOCK_TAKEN: 'Row {{rowNumber}}: the lock {{value}} belongs to another apartment.',
+    ROW_LOCK_ZEROS_DIFFER: 'Row {{rowNumber}}: check the leading zeros of the lock {{value}}.',
     ROW_LOCK_APARTMENT_UNKNOWN: 'Row {{rowNumber}}: there is no apartment {{value}}.',
   },
 };
@@ -198,6 +199,7 @@ const sv: typeof en = {
       'Välj en tid som inte har passerat och som börjar inom {{maxDaysAhead}} dagar.',
     TOO_MANY_GUESTS: 'Ni kan ha högst {{maxCount}} gästnycklar. Spärra en först.',
     ROW_LOCK_TAKEN: 'Rad {{rowNumber}}: låset {{value}} hör till en annan lägenhet.',
+    ROW_LOCK_ZEROS_DIFFER: 'Rad {{rowNumber}}: kontrollera inledande nollor för låset {{value}}.',
     ROW_LOCK_APARTMENT_UNKNOWN: 'Rad {{rowNumber}}: lägenhet {{value}} finns inte.',
   },
 };

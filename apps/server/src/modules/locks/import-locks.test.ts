@@ -52,6 +52,15 @@ test('importing the same file again issues no codes', async () => {
   });
 });
 
+test('refuses a known lock id that has lost its leading zeros', async () => {
+  const door = await createTestDoor(importTestLocks);
+  await importApartmentLocks(door, '00417;Storage');
+
+  await expect(importApartmentLocks(door, '417;Storage')).rejects.toMatchObject({
+    code: 'ROW_LOCK_ZEROS_DIFFER',
+  });
+});
+
 test('renaming a lock keeps the approvals', async () => {
   const door = await createTestDoor(importTestLocks);
 

@@ -62,6 +62,11 @@ async function readLockFile(content: Buffer): Promise<LockFileRow[]> {
   return removeDuplicateRows(locks, (lock) => lock.gatewayLockId);
 }
 
+/** Excel drops leading zeros. Taking the result for a new lock would reset the household's access. */
+function getUnpaddedLockKey(lock: Omit<LockChange, 'name'>): string {
+  return `${lock.apartmentId}:${lock.gatewayLockId.replace(/^0+/, '')}`;
+}
+
 async function planImport(
   transaction: Transaction,
   associationId: string,
@@ -76,10 +81,13 @@ async function planImport(
   const storedLocks = await transaction
     .selectFrom('locks')
     .select(['gatewayLockId', 'apartmentId', 'name'])
-    .where('gatewayLockId', 'in', gatewayLockIds)
+    .where((builder) =>
+      builder('gatewayLockId', 'in', gatewayLockIds).or('associationId', '=', associationId),
+    )
     .execute();
   const apartmentIdsByNumber = new Map(apartments.map((row) => [row.normalisedNumber, row.id]));
   const storedLocksById = new Map(storedLocks.map((lock) => [lock.gatewayLockId, lock]));
+  const unpaddedLockKeys = new Set(storedLocks.map(getUnpaddedLockKey));
 
   const created: LockChange[] = [];
   const renamed: LockChange[] = [];
@@ -90,6 +98,9 @@ async function planImport(
     }
     const storedLock = storedLocksById.get(gatewayLockId);
     if (storedLock === undefined) {
+      if (unpaddedLockKeys.has(getUnpaddedLockKey({ apartmentId, gatewayLockId }))) {
+        throw new ApiError('ROW_LOCK_ZEROS_DIFFER', { rowNumber, value: gatewayLockId });
+      }
       created.push({ apartmentId, gatewayLockId, name });
     } else if (storedLock.apartmentId !== apartmentId) {
       throw new ApiError('ROW_LOCK_TAKEN', { rowNumber, value: gatewayLockId });
