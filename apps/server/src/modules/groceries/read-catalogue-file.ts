@@ -8,9 +8,6 @@ import { readSpreadsheet } from '../../infrastructure/spreadsheets/read-spreadsh
 
 const { shape } = productFieldsSchema;
 
-// Some exports write the article number 101 as 101.0.
-const skuCellSchema = shape.sku.overwrite((text) => text.replace(/^(\d+)\.0$/, '$1'));
-
 const availabilitySchema = z.stringbool({
   truthy: ['', 'ja', 'j', 'yes', 'y', 'sant', 'true', '1'],
   falsy: ['nej', 'n', 'no', 'falskt', 'false', '0', 'slut'],
@@ -44,7 +41,7 @@ export async function readCatalogueFile(content: Buffer): Promise<ProductFields[
     ({ rowNumber, getCell }) => ({
       rowNumber,
       product: {
-        sku: parseCell(getCell('sku'), skuCellSchema),
+        sku: parseCell(getCell('sku'), shape.sku),
         name: parseCell(getCell('name'), shape.name),
         category: parseCell(getCell('category'), shape.category),
         priceOre: parseProductPriceCell(getCell('price')),
