@@ -3,6 +3,7 @@ import {
   getMonthOverviewEndpoint,
   type MonthOverview,
 } from '@brf/contract/accounting';
+import { addMonths } from '@brf/contract/dates';
 import { formatAmount } from '@brf/contract/money';
 import { useNavigation } from '@react-navigation/native';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
@@ -14,6 +15,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { useIsModuleEnabled } from '../../api/session-context.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -109,7 +111,9 @@ function TreasurerMenu({ month, overview }: OverviewProps): ReactNode {
 
 export function AccountingScreen(): ReactNode {
   const { getToday } = useFormatters();
-  const [month, setMonth] = useState(() => getToday().slice(0, 7));
+  // Fees are paid in advance, so the invoices being collected are next month's.
+  const monthOffset = useIsModuleEnabled('fees') ? 1 : 0;
+  const [month, setMonth] = useState(() => addMonths(getToday().slice(0, 7), monthOffset));
   const query = useEndpointQuery(getMonthOverviewEndpoint, { month });
   return (
     <ScrollScreen onRefresh={query.refetch}>

@@ -46,7 +46,6 @@ test('an imported bank file shows in the month’s overview', async () => {
   const phone = await renderApp(admin, 'admin/accounting');
   const content = createBankFile([{ transactions: [{ amountOre: 420_000, references: ocr }] }]);
   phone.pickers.file = phone.files.createFile('bank.xml', content);
-  await pressButton('Next month');
 
   await pressButton('Import bank file');
   await pressButton('Choose file');
