@@ -33,7 +33,7 @@ import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { PhotosField } from '../files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../files/use-file-uploader.ts';
 import { useFileUrl } from '../files/use-file-url.ts';
-import { listingTemplates } from './listing-templates.ts';
+import { listingTemplates, removeEmptyPrompts } from './listing-templates.ts';
 import { SellerOnboardingNotice, type SellerOnboardingQuery } from './seller-onboarding-notice.tsx';
 
 const DEFAULT_LENDING_DAY_COUNT = 180;
@@ -139,7 +139,15 @@ export function NewListingScreen(): ReactNode {
       canChooseType={isBlank}
       onboardingQuery={onboardingQuery}
       submitLabel={t('marketplace.form.publish')}
-      onSave={(fields) => closeAfterSave(createListing({ id, ...fields }))}
+      onSave={(fields) =>
+        closeAfterSave(
+          createListing({
+            id,
+            ...fields,
+            description: removeEmptyPrompts(fields.description, description),
+          }),
+        )
+      }
     />
   );
 }

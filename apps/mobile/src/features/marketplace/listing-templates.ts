@@ -24,3 +24,12 @@ export const listingTemplates: Record<ListingTemplate, { type: ListingType; icon
   purchaseRequest: { type: 'purchase_request', icon: Search },
   blank: { type: 'give', icon: FilePlus },
 };
+
+/** Removes the template's prompts that have no answer, such as "Condition:". */
+export function removeEmptyPrompts(description: string, templateText: string): string {
+  const prompts = templateText.split('\n').map((line) => line.trim());
+  return description
+    .split('\n')
+    .filter((line) => line === '' || !prompts.includes(line.trim()))
+    .join('\n');
+}

@@ -170,3 +170,17 @@ test('the template "Looking to buy" publishes a purchase request', async () => {
 
   expect(await screen.findByRole('button', { name: /High chair.*Wanted/ })).toBeOnTheScreen();
 });
+
+test('a template prompt that has no answer is not published', async () => {
+  const { owner } = await createTestTraders();
+  await renderApp(owner, 'marketplace');
+  await pressButton('New listing');
+  await pressButton(/Tool to lend/);
+  await fillField('Title', 'Drill');
+  await fillField('Description', 'Make and model: \nIncluded: Two batteries\nGood to know: ');
+
+  await pressButton('Publish');
+  await pressButton(/Drill/);
+
+  expect(await screen.findByText('Included: Two batteries')).toBeOnTheScreen();
+});
