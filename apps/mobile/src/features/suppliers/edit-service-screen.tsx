@@ -5,6 +5,7 @@ import {
   saveServiceEndpoint,
   serviceSchema,
   type Service,
+  type Supplier,
 } from '@brf/contract/suppliers';
 import { deductionTypeSchema, grossOreSchema } from '@brf/contract/tax-deduction';
 import { useNavigation } from '@react-navigation/native';
@@ -36,13 +37,16 @@ const formSchema = serviceSchema.extend({
   labourPercent: createIntegerFieldSchema(serviceSchema.shape.labourPercent),
 });
 
-const NEW_SERVICE = {
-  name: '',
-  priceOre: null,
-  labourPercent: 100,
-  deductionType: 'none',
-  allowsRecurrence: false,
-} as const;
+function createEmptyService(id: string, category: Supplier['category']): Service {
+  return {
+    id,
+    name: '',
+    priceOre: null,
+    labourPercent: 100,
+    deductionType: category === 'cleaning' ? 'rut' : 'none',
+    allowsRecurrence: false,
+  };
+}
 
 function DeleteServiceButton(input: { supplierId: string; id: string }): ReactNode {
   const { t } = useTranslation();
@@ -123,9 +127,11 @@ export function EditServiceScreen(): ReactNode {
   const query = useEndpointQuery(getSupplierEndpoint, { supplierId });
   return (
     <FormLoader query={query}>
-      {({ services }) => (
+      {({ services, category }) => (
         <ServiceForm
-          service={services.find(({ id }) => id === serviceId) ?? { ...NEW_SERVICE, id: serviceId }}
+          service={
+            services.find(({ id }) => id === serviceId) ?? createEmptyService(serviceId, category)
+          }
         />
       )}
     </FormLoader>
