@@ -21,6 +21,15 @@ test('lists the latest news item and the pinned ones', async () => {
   expect(news.map(({ title }) => title)).toEqual(['Latest', 'Pinned']);
 });
 
+test('a news excerpt has no line breaks', async () => {
+  const { apiClient, association } = await createTestResident();
+  await createTestNews(association, { body: 'Hello!\n\nThe water is off on Tuesday.' });
+
+  const { news } = await apiClient.callEndpoint(getHomeEndpoint, {});
+
+  expect(news).toMatchObject([{ excerpt: 'Hello! The water is off on Tuesday.' }]);
+});
+
 test("an admin's checklist reflects the completed steps", async () => {
   const association = await createTestAssociation();
   await createTestApartment(association);
