@@ -16,6 +16,7 @@ test("a sale moves access and next month's fee from the seller to the buyer", as
   await pressButton(page, /The next household takes over/);
   await page.locator('input[type=date]').fill(new Date().toISOString().slice(0, 10));
   await pressButton(page, 'Register');
+  await page.getByText('Invite code for the buyer').waitFor();
   const buyerPage = await context.newPage();
   await openPreview(buyerPage, (await createTestUser()).email);
   await fillField(

@@ -10,9 +10,11 @@ import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 
 export function InviteSheet({
+  title,
   invite,
   onClose,
 }: {
+  title?: string;
   invite: IssuedInvite;
   onClose: () => void;
 }): ReactNode {
@@ -21,7 +23,7 @@ export function InviteSheet({
   const { association } = useMembership();
   const message = t('households.inviteMessage', { ...invite, associationName: association.name });
   return (
-    <Sheet title={t('households.inviteCode')} onClose={onClose}>
+    <Sheet title={title ?? t('households.inviteCode')} onClose={onClose}>
       <Text variant="title" align="center" selectable>
         {invite.code}
       </Text>

@@ -87,7 +87,9 @@ export function MoveOutScreen(): ReactNode {
       />
       {moveOutDate <= today && <Notice tone="danger" message={t('moveOut.immediateWarning')} />}
       <MoveOutPreview apartmentId={apartmentId} moveOutDate={moveOutDate} />
-      {invite && <InviteSheet invite={invite} onClose={closeInvite} />}
+      {invite && (
+        <InviteSheet title={t('moveOut.buyerInvite')} invite={invite} onClose={closeInvite} />
+      )}
     </FormScreen>
   );
 }
