@@ -15,7 +15,7 @@ import {
 } from './integrations/file-storage/disk-file-storage.ts';
 import { createHttpLockGateway } from './integrations/lock-gateway/http-lock-gateway.ts';
 import { createSmtpMailer } from './integrations/mail/smtp-mailer.ts';
-import { createSentryMonitoring } from './integrations/monitoring/sentry-monitoring.ts';
+import type { Monitoring } from './integrations/monitoring/monitoring.ts';
 import { createStripePaymentProvider } from './integrations/payment-provider/stripe-payment-provider.ts';
 import { createExpoPushSender } from './integrations/push/expo-push-sender.ts';
 import { createHttpSupplierWebhook } from './integrations/supplier-webhook/http-supplier-webhook.ts';
@@ -24,9 +24,15 @@ import { createHttpSupplierWebhook } from './integrations/supplier-webhook/http-
 const SHUTDOWN_TIMEOUT_MS = 45_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
+/** Sentry's SDK is large, so a server without a DSN does not load it. */
+async function loadMonitoring(dsn: string): Promise<Monitoring> {
+  const { createSentryMonitoring } = await import('./integrations/monitoring/sentry-monitoring.ts');
+  return createSentryMonitoring(dsn);
+}
+
 async function main(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema, loadEnvironment());
-  const monitoring = environment.SENTRY_DSN ? createSentryMonitoring(environment.SENTRY_DSN) : null;
+  const monitoring = environment.SENTRY_DSN ? await loadMonitoring(environment.SENTRY_DSN) : null;
   const logger = createLogger({ level: environment.LOG_LEVEL, monitoring });
   await prepareFileDirectory(environment.FILE_DIRECTORY);
   const database = await connectDatabase(environment.DATABASE_URL, logger);
