@@ -31,11 +31,35 @@ function observeNetwork(page: Page) {
   return () => pendingCount === 0 && Date.now() - lastActivityMs > IDLE_DURATION_MS;
 }
 
-/** The browser reports a new size or colour scheme in the next frame, and React renders after that. */
+/** The browser reports a new size in the next frame, and React renders after that. */
 function waitForRendering(page: Page) {
   return page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
   );
+}
+
+async function captureViewports(page: Page, variantPrefix: string, name: string) {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await waitForRendering(page);
+    await expectAccessible(page);
+    await page.screenshot({
+      path: `screenshots/${variantPrefix}-${viewport.width}/${name}.png`,
+      animations: 'disabled',
+    });
+  }
+}
+
+async function switchToDarkScheme(page: Page) {
+  const heading = page.getByRole('heading').first();
+  const lightColour = await heading.evaluate((element) => getComputedStyle(element).color);
+  // Chromium drops the change event if a render reads the scheme first.
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: 'light' });
+    await waitForRendering(page);
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(heading).not.toHaveCSS('color', lightColour, { timeout: 2000 });
+  }).toPass();
 }
 
 /** Saves `screenshots/<variant>/<name>.png` per colour scheme and width, and checks each with axe. */
@@ -48,17 +72,8 @@ export function captureScreen(name: string, { email, path, prepareScreen }: Scre
     await expect.poll(isNetworkIdle, { intervals: [50] }).toBe(true);
     await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
 
-    for (const viewport of VIEWPORTS) {
-      await page.setViewportSize(viewport);
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await waitForRendering(page);
-        await expectAccessible(page);
-        await page.screenshot({
-          path: `screenshots/${colorScheme}-${locale}-${viewport.width}/${name}.png`,
-          animations: 'disabled',
-        });
-      }
-    }
+    await captureViewports(page, `light-${locale}`, name);
+    await switchToDarkScheme(page);
+    await captureViewports(page, `dark-${locale}`, name);
   });
 }
