@@ -11,7 +11,7 @@ async function createAndOpenResource(page: Page, presetName: string) {
   await pressButton(page, 'Add resource');
   await pressButton(page, presetName);
   await pressButton(page, 'Save');
-  await pressButton(page, /All times/);
+  await pressButton(page, /Show times/);
 }
 
 for (const { presetName, hours } of [

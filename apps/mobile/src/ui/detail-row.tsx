@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { spacing, type ColourName } from './theme.ts';
+
+/** At normal text size. A value that leaves the label less room moves below it. */
+const MIN_LABEL_WIDTH = 104;
 
 interface DetailRowProps {
   label: string;
@@ -17,9 +21,14 @@ export function DetailRow({
   valueColour,
   isTotal = false,
 }: DetailRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row accessible canWrap style={{ columnGap: spacing.md }}>
-      <Text variant={isTotal ? 'label' : 'body'} colour={isTotal ? 'text' : 'textMuted'}>
+      <Text
+        variant={isTotal ? 'label' : 'body'}
+        colour={isTotal ? 'text' : 'textMuted'}
+        style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH * fontScale }}
+      >
         {label}
       </Text>
       <Text
@@ -27,7 +36,7 @@ export function DetailRow({
         variant={isTotal ? 'heading' : 'label'}
         colour={valueColour}
         align="right"
-        style={{ flexGrow: 1 }}
+        style={{ marginLeft: 'auto' }}
       >
         {value}
       </Text>

@@ -16,6 +16,7 @@ const lightColours = {
   dangerMuted: '#FBE7E4',
   water: '#1F6BA5',
   electricity: '#A86400',
+  sun: '#F0B455',
   scrim: '#00000066',
   switchThumb: '#FFFFFF',
 };
@@ -36,6 +37,7 @@ const darkColours: typeof lightColours = {
   dangerMuted: '#44201D',
   water: '#7DBCEE',
   electricity: '#F0B455',
+  sun: '#F0B455',
   scrim: '#000000AA',
   switchThumb: '#EDF1EE',
 };

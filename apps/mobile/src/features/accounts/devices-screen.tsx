@@ -27,12 +27,10 @@ function DeviceRow({ device }: { device: Device }): ReactNode {
   }
 
   if (isCurrent) {
-    return <ListRow icon={Smartphone} title={deviceName} subtitle={t('accounts.thisDevice')} />;
+    return <ListRow title={deviceName} subtitle={t('accounts.thisDevice')} />;
   }
   return (
     <ListRow
-      icon={Smartphone}
-      tone="neutral"
       title={deviceName}
       subtitle={t('accounts.lastUsed', { date: formatLocalDate(lastUsedAt) })}
       trailing={<TextButton label={t('accounts.signOut')} onPress={confirmSignOut} />}

@@ -18,7 +18,7 @@ export function WelcomeIllustration(): ReactNode {
     <View aria-hidden style={{ width: '100%', maxWidth: 420, aspectRatio: 1, alignSelf: 'center' }}>
       <Svg width="100%" height="100%" viewBox="0 0 320 320">
         <Path d="M34 270a150 150 0 1 1 252 0z" fill={colours.primaryMuted} />
-        <Circle cx={232} cy={100} r={18} fill={colours.electricity} />
+        <Circle cx={232} cy={100} r={18} fill={colours.sun} />
         <Path d="M176 270V150l40-22 40 22v120z" fill={colours.surface} />
         {renderWindows([194, 224], [164, 198, 232], colours.primaryMuted)}
         <Path d="M74 270V112l54-32 54 32v158z" fill={colours.primary} />

@@ -28,16 +28,16 @@ const dailyItems: MenuItem[] = [
   ...documentsAdminItems,
   ...consumptionAdminItems,
   ...bookingsAdminItems,
-  ...marketplaceAdminItems,
-  ...moderationAdminItems,
 ];
 
 const financeItems: MenuItem[] = [
-  ...billingAdminItems,
+  ...accountingAdminItems,
   ...feesAdminItems,
   ...gymAdminItems,
-  ...accountingAdminItems,
+  ...billingAdminItems,
 ];
+
+const moderationItems: MenuItem[] = [...marketplaceAdminItems, ...moderationAdminItems];
 
 const associationItems: MenuItem[] = [
   { screen: 'Apartments', titleKey: 'households.apartments', icon: DoorClosed },
@@ -55,6 +55,7 @@ export function AdminScreen(): ReactNode {
     <ScrollScreen>
       <Menu title={t('associations.sections.daily')} items={dailyItems} />
       <Menu title={t('associations.sections.finance')} items={financeItems} />
+      <Menu title={t('associations.sections.moderation')} items={moderationItems} />
       <Menu title={t('associations.sections.association')} items={associationItems} />
     </ScrollScreen>
   );

@@ -1,6 +1,11 @@
 const en = {
   admin: 'Admin',
-  sections: { daily: 'Day to day', finance: 'Finance', association: 'The association' },
+  sections: {
+    daily: 'Day to day',
+    moderation: 'Moderation',
+    finance: 'Finance',
+    association: 'The association',
+  },
   settings: 'Association details',
   name: 'Name',
   organisationNumber: 'Organisation number',
@@ -71,7 +76,12 @@ const en = {
 
 const sv: typeof en = {
   admin: 'Styrelse',
-  sections: { daily: 'Löpande', finance: 'Ekonomi', association: 'Föreningen' },
+  sections: {
+    daily: 'Löpande',
+    moderation: 'Granskning',
+    finance: 'Ekonomi',
+    association: 'Föreningen',
+  },
   settings: 'Föreningens uppgifter',
   name: 'Namn',
   organisationNumber: 'Organisationsnummer',

@@ -7,7 +7,7 @@ const en = {
   noResourcesAdminHint: 'Add the laundry room, sauna or guest apartment so that everyone can book.',
   addResource: 'Add resource',
   fullyBooked: 'Fully booked',
-  allTimes: 'All times',
+  allTimes: 'Show times',
   bookNext: 'Next free: {{time}}',
   perNight: '{{price}} per night',
   activeCount: 'You have {{count}} of {{limit}} bookings',

@@ -60,7 +60,7 @@ const en = {
     resolved: 'Resolved',
     closed: 'Closed',
   },
-  assigneeFilters: { all: 'All', own: 'Mine', unassigned: 'Not assigned' },
+  assigneeFilters: { all: 'All', own: 'Mine', unassigned: 'Unassigned' },
   changeStatus: 'Change status',
   reporter: 'Reported by',
   assignee: 'Assigned to',

@@ -44,13 +44,21 @@ function SupplierCard({ supplier }: { supplier: Supplier }): ReactNode {
   );
 }
 
+/** Omits the categories that are known to have no supplier. */
+function useOfferedCategories(): ServiceCategory[] {
+  const { data: suppliers = [], hasNextPage } = usePagedQuery(listServiceSuppliersEndpoint, {});
+  return serviceCategorySchema.options.filter(
+    (value) => hasNextPage || suppliers.some(({ category }) => category === value),
+  );
+}
+
 export function ServicesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const [category, setCategory] = useState<ServiceCategory>();
   const query = usePagedQuery(listServiceSuppliersEndpoint, { category });
-  const categoryOptions = serviceCategorySchema.options.map((value) => ({
+  const categoryOptions = useOfferedCategories().map((value) => ({
     value,
     label: t(`suppliers.categories.${value}`),
   }));
