@@ -13,7 +13,7 @@ function selectBlockedMembershipIds(userId: QueryValue<string>): RawBuilder<stri
 }
 
 /** The memberships of the users who have blocked `userId`. */
-export function selectBlockerMembershipIds(userId: string): RawBuilder<string[]> {
+export function selectBlockerMembershipIds(userId: QueryValue<string>): RawBuilder<string[]> {
   return sql`array(
     select memberships.id from user_blocks
     join memberships on memberships.user_id = blocker_user_id

@@ -40,8 +40,11 @@ const insertQuery = precompileQuery((database, getParameter: GetParameter<NewBoo
     .returning([
       sql<boolean>`exists (select from resource_blocks where resource_id = bookings.resource_id
         and starts_at < bookings.ends_at and ends_at > bookings.starts_at)`.as('isBlocked'),
-      sql<boolean>`exists (select from bookings hold where resource_id = bookings.resource_id
-        and hold_expires_at <= bookings.created_at)`.as('hasExpiredHolds'),
+      // PostgreSQL plans EXISTS as a sequential scan here.
+      sql<boolean>`(select count(*) > 0 from bookings hold where household_id = bookings.household_id
+        and resource_id = bookings.resource_id and hold_expires_at <= bookings.created_at)`.as(
+        'hasExpiredHolds',
+      ),
       database
         .selectFrom('bookings')
         .select(({ fn }) => fn.countAll<number>().as('count'))
