@@ -90,8 +90,10 @@ export async function reserveSlot(
   if (result === undefined) {
     const booking = await selectBookings(transaction)
       .where('bookings.id', '=', request.id)
-      .where('householdId', '=', request.householdId)
       .executeTakeFirstOrThrow(() => new ApiError('SLOT_TAKEN', { startsAt: request.startsAt }));
+    if (booking.householdId !== request.householdId) {
+      throw new ApiError('NOT_FOUND', { bookingId: request.id });
+    }
     return { booking, isNew: false };
   }
   if (result.isBlocked) {
