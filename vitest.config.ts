@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const serverTimeouts = {
@@ -6,15 +7,29 @@ const serverTimeouts = {
   expect: { poll: { timeout: 10_000 } },
 };
 
+/** These change a module or its environment before import, so they need a module cache of their own. */
+const isolatedFiles = ['apps/server/src/**/{expo-push-sender,upload-limits}.test.ts'];
+
 export default defineConfig({
   test: {
+    // Each worker has a server, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       { test: { name: 'contract', include: ['packages/contract/src/**/*.test.ts'] } },
       {
         test: {
           name: 'server',
           include: ['apps/server/{src,test}/**/*.test.ts'],
-          exclude: ['apps/server/test/{production,resilience}/**'],
+          exclude: ['apps/server/test/{production,resilience}/**', ...isolatedFiles],
+          isolate: false,
+          globalSetup: 'apps/server/test/global-setup.ts',
+          ...serverTimeouts,
+        },
+      },
+      {
+        test: {
+          name: 'server-isolated',
+          include: isolatedFiles,
           globalSetup: 'apps/server/test/global-setup.ts',
           ...serverTimeouts,
         },

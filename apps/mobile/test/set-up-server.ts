@@ -9,7 +9,9 @@ export function setUpServer() {
   let exitEvent: ReturnType<typeof once>;
 
   beforeAll(async () => {
-    serverProcess = fork(getProjectPath('apps/server/test/server-process.ts'));
+    serverProcess = fork(getProjectPath('apps/server/test/server-process.ts'), {
+      env: { ...process.env, NODE_COMPILE_CACHE: getProjectPath('node_modules/.cache/node') },
+    });
     exitEvent = once(serverProcess, 'exit');
     const [urls] = await Promise.race([once(serverProcess, 'message'), exitEvent]);
     if (serverProcess.exitCode !== null) {
