@@ -60,7 +60,7 @@ const en = {
     resolved: 'Resolved',
     closed: 'Closed',
   },
-  assigneeFilters: { all: 'All', own: 'Mine', unassigned: 'Unassigned' },
+  assigneeFilters: { all: 'All', own: 'Mine', unassigned: 'Not assigned' },
   changeStatus: 'Change status',
   reporter: 'Reported by',
   assignee: 'Assigned to',
