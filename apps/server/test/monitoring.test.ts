@@ -30,7 +30,7 @@ await sql`
 
 beforeEach(() => void Object.assign(sentryServer.state, { envelopes: [], isResponding: true }));
 
-/** Places an order whose description holds every kind of secret, and waits for Sentry to receive a report. */
+/** Sends an order whose description holds every kind of secret, and waits for Sentry to receive a report. */
 async function sendFailingOrder() {
   const { association, resident, service } = await createServiceCustomer();
   const invite = await createTestInvite(association);

@@ -28,14 +28,14 @@ function readRows(content: Buffer) {
   return readSpreadsheet(content, [{ name: 'number', aliases: [], isRequired: true }]);
 }
 
-/** Measures CPU time, which other processes on the machine do not affect. */
+/** Measures CPU time in all threads, which other processes on the machine do not affect. */
 async function measureRefusal(readFile: (content: Buffer) => unknown, content: Buffer | string) {
-  const startUsage = process.threadCpuUsage();
+  const startUsage = process.cpuUsage();
   const error = await Promise.try(readFile, Buffer.from(content)).then(
     () => null,
     (reason) => reason,
   );
-  return { code: error?.code, cpuTimeMs: process.threadCpuUsage(startUsage).user / 1000 };
+  return { code: error?.code, cpuTimeMs: process.cpuUsage(startUsage).user / 1000 };
 }
 
 test.each([
