@@ -38,7 +38,10 @@ export async function grantAdminRole(
       .returning('users.name')
       .executeTakeFirstOrThrow();
 
-    await recordAuditEvent(transaction, clock, operator, 'admin_role_granted', name || email);
+    await recordAuditEvent(transaction, clock, operator, 'admin_role_granted', {
+      membershipId,
+      name: name || email,
+    });
     await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'members' });
     await publishChange(transaction, { userId, topic: 'session' });
     await publishDisconnect(transaction, { membershipId });

@@ -141,6 +141,7 @@ async function announceNewMember(
       excludedMembershipId: membershipId,
       category: 'account',
       path: 'household',
+      subjectMembershipId: membershipId,
       sendsMail: true,
       getText: (language) => ({
         title: householdsTranslations[language].newMemberTitle,

@@ -22,6 +22,8 @@ export interface NewNotification extends RecipientFilter {
   path: string;
   /** A push shows only `title`, so it must hold no private detail. The inbox and e-mail add `body`. */
   getText: (language: Language) => { title: string; body: string };
+  /** The member whose name is in the text. Deleting that account deletes the notification. */
+  subjectMembershipId?: string;
   sendsMail?: boolean;
 }
 
@@ -44,6 +46,7 @@ export async function sendNotifications(
         path: notification.path,
         title,
         body,
+        subjectMembershipId: notification.subjectMembershipId,
         sendsPush: isCategoryEnabled(recipient.preferences, notification.category),
         sendsMail: notification.sendsMail ?? false,
         createdAt: now,

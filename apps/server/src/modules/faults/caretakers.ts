@@ -95,7 +95,10 @@ export async function inviteCaretaker(
     await sendNotifications(transaction, dependencies, [
       createInviteNotification(associationId, caretaker),
     ]);
-    await recordAuditEvent(transaction, clock, actor, 'caretaker_invited', name);
+    await recordAuditEvent(transaction, clock, actor, 'caretaker_invited', {
+      membershipId: membership.id,
+      name,
+    });
     await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'members' });
     await publishChange(transaction, { userId, topic: 'session' });
     return caretaker;
@@ -126,7 +129,7 @@ export async function removeCaretaker(
       .where('status', 'in', OPEN_STATUSES)
       .where('assigneeMembershipId', '=', membershipId)
       .execute();
-    await recordAuditEvent(transaction, clock, actor, 'caretaker_removed', name);
+    await recordAuditEvent(transaction, clock, actor, 'caretaker_removed', { membershipId, name });
     await publishDisconnect(transaction, { membershipId });
     await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'members' });
     await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'faults' });

@@ -47,6 +47,7 @@ export async function notifyOfPost(
       excludedMembershipId: actor.membershipId,
       category: 'posts',
       path: `posts/${post.id}`,
+      subjectMembershipId: actor.membershipId,
       getText: (language) => ({
         title: forumTranslations[language].postTitle,
         body: forumTranslations[language].formatPostBody(post.authorName),
@@ -79,6 +80,7 @@ export async function notifyOfReply(
       excludedMembershipId: actor.membershipId,
       category: 'replies',
       path: `posts/${postId}`,
+      subjectMembershipId: actor.membershipId,
       getText: (language) => ({
         title: forumTranslations[language].replyTitle,
         body: forumTranslations[language].formatReplyBody(authorName),

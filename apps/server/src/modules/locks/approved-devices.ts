@@ -38,7 +38,7 @@ export async function assertDeviceApproved(
 async function notifyHouseholdOfApproval(
   transaction: Transaction,
   dependencies: Dependencies,
-  { associationId, householdId, sessionId }: HouseholdActor,
+  { associationId, householdId, membershipId, sessionId }: HouseholdActor,
 ): Promise<void> {
   const { name, deviceName } = await transaction
     .selectFrom('sessions')
@@ -52,6 +52,7 @@ async function notifyHouseholdOfApproval(
       recipients: { householdId },
       category: 'locks',
       path: 'door',
+      subjectMembershipId: membershipId,
       getText: (language) => ({
         title: locksTranslations[language].deviceApproved,
         body: locksTranslations[language].formatDeviceApproval(name, deviceName),

@@ -60,7 +60,7 @@ export async function setPostingSuspended(
       return;
     }
     const action = isSuspended ? 'posting_suspended' : 'posting_restored';
-    await recordAuditEvent(transaction, clock, actor, action, name);
+    await recordAuditEvent(transaction, clock, actor, action, { membershipId, name });
     await sendNotifications(transaction, dependencies, [
       {
         associationId,

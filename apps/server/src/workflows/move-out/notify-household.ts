@@ -10,7 +10,7 @@ export async function notifyHousehold(
   transaction: Transaction,
   dependencies: Dependencies,
   { associationId, householdId }: { associationId: string; householdId: string },
-  getText: NewNotification['getText'],
+  content: Pick<NewNotification, 'getText' | 'subjectMembershipId'>,
 ): Promise<void> {
   await sendNotifications(transaction, dependencies, [
     {
@@ -19,7 +19,7 @@ export async function notifyHousehold(
       category: 'account',
       path: 'household',
       sendsMail: true,
-      getText,
+      ...content,
     },
   ]);
 }

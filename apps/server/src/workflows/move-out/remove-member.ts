@@ -38,9 +38,10 @@ async function removeFromHousehold(
   dependencies: Dependencies,
   member: HouseholdMember,
 ): Promise<void> {
-  await notifyHousehold(transaction, dependencies, member, (language) =>
-    moveOutTranslations[language].formatMemberLeft(member.name),
-  );
+  await notifyHousehold(transaction, dependencies, member, {
+    getText: (language) => moveOutTranslations[language].formatMemberLeft(member.name),
+    subjectMembershipId: member.id,
+  });
   await endMemberships(transaction, dependencies, [member.id]);
 }
 
@@ -73,6 +74,9 @@ export async function removeMember(
     }
 
     await removeFromHousehold(transaction, dependencies, member);
-    await recordAuditEvent(transaction, clock, actor, 'member_removed', member.name);
+    await recordAuditEvent(transaction, clock, actor, 'member_removed', {
+      membershipId,
+      name: member.name,
+    });
   });
 }

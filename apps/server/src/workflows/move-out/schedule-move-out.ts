@@ -96,8 +96,13 @@ async function replaceHousehold(
   const { householdId, apartmentNumber } = apartment;
   await assertCanMoveOut(transaction, apartment, moveOutDate);
 
-  await notifyHousehold(transaction, dependencies, { associationId, householdId }, (language) =>
-    moveOutTranslations[language].formatScheduled(moveOutDate),
+  await notifyHousehold(
+    transaction,
+    dependencies,
+    { associationId, householdId },
+    {
+      getText: (language) => moveOutTranslations[language].formatScheduled(moveOutDate),
+    },
   );
   await transaction
     .updateTable('households')
@@ -182,7 +187,7 @@ export async function undoMoveOut(
       transaction,
       dependencies,
       { associationId, householdId: household.id },
-      (language) => moveOutTranslations[language].undone,
+      { getText: (language) => moveOutTranslations[language].undone },
     );
     await recordAuditEvent(
       transaction,

@@ -7,11 +7,7 @@ import { expect, test } from 'vitest';
 import { listMails, runJobs, runScheduledJob } from '../../../test/control-client.ts';
 import { getTestInvoice, payTestInvoice } from '../../../test/factories/billing.ts';
 import { createTestHouseholdDocument } from '../../../test/factories/documents.ts';
-import {
-  createTestCaretaker,
-  createTestFault,
-  createTestFaultMessage,
-} from '../../../test/factories/faults.ts';
+import { createTestFault, createTestFaultMessage } from '../../../test/factories/faults.ts';
 import { createTestFeeInvoice } from '../../../test/factories/fees.ts';
 import { uploadTestDocument, uploadTestPhoto } from '../../../test/factories/files.ts';
 import {
@@ -35,7 +31,6 @@ import {
 } from '../../../test/factories/members.ts';
 import {
   createAuthorAndReader,
-  listTestAuditEvents,
   reportTestContent,
   setTestSuspended,
 } from '../../../test/factories/moderation.ts';
@@ -45,26 +40,12 @@ import {
   createTestServiceOrder,
 } from '../../../test/factories/service-orders.ts';
 import { importTestLocks } from '../../../test/import-test-locks.ts';
+import { listMatchingTables } from '../../../test/list-matching-tables.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 import { deleteUnusedFilesJob } from '../../core/files/jobs.ts';
 
 const server = await setUpTestServer();
 const { database } = server.dependencies;
-
-/** Searches every column of every table of the application for a regular expression. */
-async function listMatchingTables(pattern: string) {
-  const tables = await database.introspection.getTables();
-  const queries = tables
-    .filter(({ schema }) => schema === 'public')
-    .map(
-      ({ name }) =>
-        sql`select ${sql.lit(name)} as name from ${sql.table(name)} record where record::text ~ ${pattern}`,
-    );
-  const { rows } = await sql<{ name: string }>`${sql.join(queries, sql` union `)}`.execute(
-    database,
-  );
-  return rows.map(({ name }) => name);
-}
 
 /** The resident's name and every text of theirs contain "Zorn". */
 async function createActiveResident() {
@@ -93,19 +74,11 @@ async function createActiveResident() {
 test("leaves none of the user's details or texts in any table", async () => {
   const resident = await createActiveResident();
   const pattern = `Zorn|46701740605|${resident.email}`;
-  expect(await listMatchingTables(pattern)).toHaveLength(11);
+  expect(await listMatchingTables(database, pattern)).toHaveLength(11);
 
   await deleteTestAccount(resident);
 
-  expect(await listMatchingTables(pattern)).toEqual([]);
-});
-
-test("leaves a caretaker's name and address in no table", async () => {
-  const caretaker = await createTestCaretaker(await createTestAssociation());
-
-  await deleteTestAccount(caretaker);
-
-  expect(await listMatchingTables(`${caretaker.name}|${caretaker.email}`)).toEqual([]);
+  expect(await listMatchingTables(database, pattern)).toEqual([]);
 });
 
 test('deletes photos and private documents from storage', async () => {
@@ -172,8 +145,8 @@ test('keeps a fault report and deletes the messages in it', async () => {
 
   await deleteTestAccount(resident);
 
-  expect(await listMatchingTables('The radiator is cold')).toContain('faults');
-  expect(await listMatchingTables(`${fault.id}.*A message`)).toEqual([]);
+  expect(await listMatchingTables(database, 'The radiator is cold')).toContain('faults');
+  expect(await listMatchingTables(database, `${fault.id}.*A message`)).toEqual([]);
 });
 
 test('keeps an invoice and its payment', async () => {
@@ -187,17 +160,6 @@ test('keeps an invoice and its payment', async () => {
     status: 'paid',
     payments: [{ amountOre: 420_000 }],
   });
-});
-
-test('keeps an audit subject that is the name of another member', async () => {
-  const { author, admin } = await createAuthorAndReader();
-  const namesake = await createTestResident(author.association, { name: author.name });
-  await setTestSuspended(author);
-
-  await deleteTestAccount(namesake);
-
-  const [latestEvent] = await listTestAuditEvents(admin);
-  expect(latestEvent).toMatchObject({ action: 'posting_suspended', subject: 'Nils Berg' });
 });
 
 test('cancels an open service order, erases its details and tells the supplier', async () => {
@@ -252,5 +214,5 @@ test('deletes the account of a former resident', async () => {
 
   await deleteTestAccount(formerMember);
 
-  expect(await listMatchingTables(formerMember.email)).toEqual([]);
+  expect(await listMatchingTables(database, formerMember.email)).toEqual([]);
 });

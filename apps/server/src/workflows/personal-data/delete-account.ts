@@ -15,7 +15,6 @@ import {
 import { enqueueSupplierMessage } from '../../modules/service-orders/supplier-messages.ts';
 import { endMemberships } from '../move-out/end-memberships.ts';
 import { listDeletionBlockers } from './deletion-blockers.ts';
-import { eraseNameCopies } from './erase-name-copies.ts';
 import type { TableRule } from './tables/table-rule.ts';
 import { tableRules } from './tables/table-rules.ts';
 
@@ -78,9 +77,9 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   // The lock makes a concurrent sign-in or invite redemption wait.
-  const user = await transaction
+  await transaction
     .selectFrom('users')
-    .select(['id', 'name'])
+    .select('id')
     .where('id', '=', userId)
     .forUpdate()
     .executeTakeFirstOrThrow();
@@ -100,7 +99,6 @@ export async function deleteAccount(
   }
 
   await cancelOpenServiceOrders(transaction, dependencies, userId);
-  await eraseNameCopies(transaction, user);
   await subtractMemberCounts(transaction, membershipIds);
   // In reverse, so that no condition reads a row that is already erased.
   for (const rule of tableRules.toReversed()) {

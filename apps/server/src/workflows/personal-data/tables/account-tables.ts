@@ -54,13 +54,30 @@ export const accountTableRules: TableRule[] = [
     omittedColumns: ['code_hash'],
     onDeletion: 'keep',
   },
-  { table: 'notifications', rows: matchMember(), onDeletion: 'delete' },
+  {
+    table: 'notifications',
+    rows: matchMember(),
+    omittedColumns: ['subject_membership_id'],
+    onDeletion: 'delete',
+  },
+  {
+    table: 'notifications',
+    rows: matchMember('subjectMembershipId'),
+    isExported: false,
+    onDeletion: 'delete',
+  },
   { table: 'notificationPreferences', rows: matchMember(), onDeletion: 'delete' },
   {
     table: 'auditEvents',
     rows: matchMember('actorMembershipId'),
-    omittedColumns: ['subject'],
+    omittedColumns: ['subject', 'subject_membership_id'],
     onDeletion: 'keep',
+  },
+  {
+    table: 'auditEvents',
+    rows: matchMember('subjectMembershipId'),
+    isExported: false,
+    onDeletion: { set: sql`subject = ${DELETED_USER_NAME}` },
   },
   { table: 'userBlocks', rows: matchUser('blockerUserId'), onDeletion: 'delete' },
   {
