@@ -1,3 +1,5 @@
+import { sharedTranslations } from '@brf/contract/translations';
+
 const en = {
   title: 'Fault reports',
   fault: 'Fault report',
@@ -9,17 +11,7 @@ const en = {
     resolved: 'Fault fixed',
     closed: 'Report closed',
   },
-  categories: {
-    plumbing: 'Water and drains',
-    heating: 'Heating',
-    ventilation: 'Ventilation',
-    electricity: 'Power and lighting',
-    appliances: 'Appliances',
-    doors: 'Doors and windows',
-    lift: 'Lift',
-    pests: 'Pests',
-    other: 'Other',
-  },
+  categories: sharedTranslations.en.faultCategories,
   noFaults: 'No fault reports yet',
   noOpenFaults: 'No open faults',
   noFaultsHint: 'Is something broken? Report it and follow the work here.',
@@ -98,17 +90,7 @@ const sv: typeof en = {
     resolved: 'Felet åtgärdat',
     closed: 'Ärendet avslutat',
   },
-  categories: {
-    plumbing: 'Vatten och avlopp',
-    heating: 'Värme',
-    ventilation: 'Ventilation',
-    electricity: 'El och belysning',
-    appliances: 'Vitvaror',
-    doors: 'Dörrar och fönster',
-    lift: 'Hiss',
-    pests: 'Skadedjur',
-    other: 'Övrigt',
-  },
+  categories: sharedTranslations.sv.faultCategories,
   noFaults: 'Inga felanmälningar än',
   noOpenFaults: 'Inga öppna ärenden',
   noFaultsHint: 'Är något trasigt? Anmäl det och följ arbetet här.',

@@ -1,3 +1,5 @@
+import { sharedTranslations } from '@brf/contract/translations';
+
 const en = {
   title: 'Groceries',
   noStore: 'No store yet',
@@ -16,7 +18,7 @@ const en = {
   previousPrice: 'New price. It was {{price}}.',
   unavailable: 'Not available, and not included in the order.',
   cartChanged: 'Some products have changed since you added them. They are marked below.',
-  modes: { delivery: 'Delivery', pickup: 'Pickup' },
+  modes: sharedTranslations.en.groceryModes,
   window: 'Time',
   chooseWindow: 'Choose a time to continue.',
   noWindows: 'No times are available in the coming week.',
@@ -40,16 +42,7 @@ const en = {
   cancel: 'Cancel order',
   cancelQuestion: 'Cancel this order?',
   cancelHint: 'Whatever you have paid is refunded.',
-  statuses: {
-    unpaid: 'Unpaid',
-    placed: 'Placed',
-    acknowledged: 'Confirmed',
-    packed: 'Packed',
-    out: 'On its way',
-    ready: 'Ready for pickup',
-    completed: 'Completed',
-    cancelled: 'Cancelled',
-  },
+  statuses: sharedTranslations.en.groceryStatuses,
   cancelReasons: {
     expired: 'The order was not paid in time.',
     resident: 'You cancelled the order.',
@@ -110,7 +103,7 @@ const sv: typeof en = {
   previousPrice: 'Nytt pris. Det var {{price}}.',
   unavailable: 'Finns inte just nu och ingår inte i beställningen.',
   cartChanged: 'Några varor har ändrats sedan du lade till dem. De är markerade nedan.',
-  modes: { delivery: 'Hemleverans', pickup: 'Upphämtning' },
+  modes: sharedTranslations.sv.groceryModes,
   window: 'Tid',
   chooseWindow: 'Välj en tid för att fortsätta.',
   noWindows: 'Det finns inga lediga tider den närmaste veckan.',
@@ -134,16 +127,7 @@ const sv: typeof en = {
   cancel: 'Avbeställ',
   cancelQuestion: 'Vill du avbeställa?',
   cancelHint: 'Det du har betalat får du tillbaka.',
-  statuses: {
-    unpaid: 'Obetald',
-    placed: 'Beställd',
-    acknowledged: 'Bekräftad',
-    packed: 'Packad',
-    out: 'På väg',
-    ready: 'Klar att hämta',
-    completed: 'Slutförd',
-    cancelled: 'Avbruten',
-  },
+  statuses: sharedTranslations.sv.groceryStatuses,
   cancelReasons: {
     expired: 'Beställningen betalades inte i tid.',
     resident: 'Du har avbeställt.',

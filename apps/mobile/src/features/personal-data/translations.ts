@@ -1,3 +1,5 @@
+import { sharedTranslations } from '@brf/contract/translations';
+
 const en = {
   privacy: {
     title: 'Privacy and my data',
@@ -42,15 +44,7 @@ const en = {
       text: 'Invoices, payments, bookings and fault reports, without your name. Your apartment and its fees are not affected.',
     },
     blocked: 'Your account cannot be deleted yet',
-    blockers: {
-      last_admin: 'You are the association’s only admin. Make another member an admin first.',
-      unpaid_invoice: 'You have an unpaid purchase. Pay it under Payments, or contact the board.',
-      pending_payment: 'A payment is in progress. It completes or expires within two hours.',
-      open_trade:
-        'A sale, a purchase or an order is not complete. Finish or cancel it first. A paid sale completes by itself after 14 days.',
-      pending_refund: 'A refund is on its way to you. Contact the board if it is delayed.',
-      pending_payout: 'A payout is on its way to you. Contact the board if it is delayed.',
-    },
+    blockers: sharedTranslations.en.deletionBlockers,
     confirm: 'Delete permanently',
     question: 'Delete your account?',
     warning: 'The account {{email}} is deleted in all your associations. This cannot be undone.',
@@ -113,16 +107,7 @@ const sv: typeof en = {
       text: 'Fakturor, betalningar, bokningar och felanmälningar, utan ditt namn. Din lägenhet och dess avgifter påverkas inte.',
     },
     blocked: 'Ditt konto kan inte raderas än',
-    blockers: {
-      last_admin: 'Du är föreningens enda administratör. Gör någon annan till administratör först.',
-      unpaid_invoice:
-        'Du har ett obetalt köp. Betala det under Betalningar eller kontakta styrelsen.',
-      pending_payment: 'En betalning pågår. Den slutförs eller avbryts inom två timmar.',
-      open_trade:
-        'En försäljning, ett köp eller en beställning är inte klar. Slutför eller avbryt den först. En betald affär slutförs av sig själv efter 14 dagar.',
-      pending_refund: 'En återbetalning är på väg till dig. Kontakta styrelsen om den dröjer.',
-      pending_payout: 'En utbetalning är på väg till dig. Kontakta styrelsen om den dröjer.',
-    },
+    blockers: sharedTranslations.sv.deletionBlockers,
     confirm: 'Radera permanent',
     question: 'Vill du radera ditt konto?',
     warning: 'Kontot {{email}} raderas i alla dina föreningar. Det går inte att ångra.',

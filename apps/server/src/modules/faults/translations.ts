@@ -1,3 +1,5 @@
+import { sharedTranslations } from '@brf/contract/translations';
+
 const en = {
   titles: {
     report: 'New fault report',
@@ -9,17 +11,7 @@ const en = {
     resolved: 'The fault has been fixed',
     closed: 'The fault report has been closed',
   },
-  categories: {
-    plumbing: 'Water and drains',
-    heating: 'Heating',
-    ventilation: 'Ventilation',
-    electricity: 'Power and lighting',
-    appliances: 'Appliances',
-    doors: 'Doors and windows',
-    lift: 'Lift',
-    pests: 'Pests',
-    other: 'Other',
-  },
+  categories: sharedTranslations.en.faultCategories,
   formatApartment: (apartmentNumber: string): string => `Apt ${apartmentNumber}`,
   inviteTitle: 'You have been invited as a caretaker',
   formatInviteBody: (email: string): string =>
@@ -37,17 +29,7 @@ const sv: typeof en = {
     resolved: 'Felet är åtgärdat',
     closed: 'Felanmälan är avslutad',
   },
-  categories: {
-    plumbing: 'Vatten och avlopp',
-    heating: 'Värme',
-    ventilation: 'Ventilation',
-    electricity: 'El och belysning',
-    appliances: 'Vitvaror',
-    doors: 'Dörrar och fönster',
-    lift: 'Hiss',
-    pests: 'Skadedjur',
-    other: 'Övrigt',
-  },
+  categories: sharedTranslations.sv.faultCategories,
   formatApartment: (apartmentNumber) => `Lgh ${apartmentNumber}`,
   inviteTitle: 'Du är inbjuden som fastighetsskötare',
   formatInviteBody: (email) =>

@@ -1,15 +1,8 @@
+import { sharedTranslations } from '@brf/contract/translations';
+
 const en = {
-  modes: { delivery: 'Delivery', pickup: 'Pickup' },
-  statuses: {
-    unpaid: 'Unpaid',
-    placed: 'New order',
-    acknowledged: 'Confirmed',
-    packed: 'Packed',
-    out: 'On its way',
-    ready: 'Ready for pickup',
-    completed: 'Completed',
-    cancelled: 'Cancelled',
-  },
+  modes: sharedTranslations.en.groceryModes,
+  statuses: { ...sharedTranslations.en.groceryStatuses, placed: 'New order' },
   labels: {
     orderId: 'Order number',
     window: 'Time',
@@ -32,17 +25,8 @@ const en = {
 };
 
 const sv: typeof en = {
-  modes: { delivery: 'Hemleverans', pickup: 'Upphämtning' },
-  statuses: {
-    unpaid: 'Obetald',
-    placed: 'Ny beställning',
-    acknowledged: 'Bekräftad',
-    packed: 'Packad',
-    out: 'På väg',
-    ready: 'Klar att hämta',
-    completed: 'Slutförd',
-    cancelled: 'Avbruten',
-  },
+  modes: sharedTranslations.sv.groceryModes,
+  statuses: { ...sharedTranslations.sv.groceryStatuses, placed: 'Ny beställning' },
   labels: {
     orderId: 'Ordernummer',
     window: 'Tid',

@@ -1,3 +1,5 @@
+import { sharedTranslations } from '@brf/contract/translations';
+
 const en = {
   exportReadme: `Your data from Min BRF
 
@@ -33,15 +35,7 @@ The directory "files" holds your photos and documents. Each name starts with the
       NOT_FOUND: 'This address has no account.',
       ACCOUNT_DELETION_BLOCKED: 'The account cannot be deleted yet.',
     },
-    blockers: {
-      last_admin: 'You are the association’s only admin. Make another member an admin first.',
-      unpaid_invoice: 'You have an unpaid purchase. Pay it in the app, or contact the board.',
-      pending_payment: 'A payment is in progress. It completes or expires within two hours.',
-      open_trade:
-        'A sale, a purchase or an order is not complete. Finish or cancel it first. A paid sale completes by itself after 14 days.',
-      pending_refund: 'A refund is on its way to you. Contact the board if it is delayed.',
-      pending_payout: 'A payout is on its way to you. Contact the board if it is delayed.',
-    },
+    blockers: sharedTranslations.en.deletionBlockers,
   },
 };
 
@@ -80,15 +74,7 @@ I mappen "files" finns dina foton och dokument. Varje namn börjar med filens id
       NOT_FOUND: 'Det finns inget konto med den här adressen.',
       ACCOUNT_DELETION_BLOCKED: 'Kontot kan inte raderas än.',
     },
-    blockers: {
-      last_admin: 'Du är föreningens enda administratör. Gör någon annan till administratör först.',
-      unpaid_invoice: 'Du har ett obetalt köp. Betala det i appen eller kontakta styrelsen.',
-      pending_payment: 'En betalning pågår. Den slutförs eller avbryts inom två timmar.',
-      open_trade:
-        'En försäljning, ett köp eller en beställning är inte klar. Slutför eller avbryt den först. En betald affär slutförs av sig själv efter 14 dagar.',
-      pending_refund: 'En återbetalning är på väg till dig. Kontakta styrelsen om den dröjer.',
-      pending_payout: 'En utbetalning är på väg till dig. Kontakta styrelsen om den dröjer.',
-    },
+    blockers: sharedTranslations.sv.deletionBlockers,
   },
 };
 
