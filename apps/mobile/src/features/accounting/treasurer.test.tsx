@@ -8,7 +8,12 @@ import {
 } from '../../../../server/test/factories/fees.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, restartApp } from '../../../test/test-phone.tsx';
-import { fillField, pressButton, waitUntilHidden } from '../../../test/user-actions.ts';
+import {
+  fillField,
+  pressBackButton,
+  pressButton,
+  waitUntilHidden,
+} from '../../../test/user-actions.ts';
 
 setUpServer();
 
@@ -75,4 +80,16 @@ test('a handled payment leaves the review list', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+});
+
+test('leaving a previewed adjustment asks before discarding it', async () => {
+  const { admin } = await createTestFeeInvoice();
+  const phone = await renderApp(admin, 'admin/fees/adjust');
+  await fillField('Percent', '2,5');
+  await pressButton('Preview');
+  await screen.findByText(/4\s305,00\skr/);
+
+  await pressBackButton();
+
+  expect(phone.system.confirmations).toMatchObject([{ title: 'Discard your changes?' }]);
 });

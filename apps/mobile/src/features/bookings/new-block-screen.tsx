@@ -87,6 +87,7 @@ export function NewBlockScreen(): ReactNode {
       form={form}
       submitLabel={t('common.continue')}
       onSubmit={async (fields) => setPreview({ fields, bookings: await previewBlock(fields) })}
+      canLeave={preview !== null}
     >
       <TextField
         control={form.control}

@@ -111,6 +111,7 @@ function AdjustFeesForm({ minMonth }: { minMonth: string }): ReactNode {
       form={form}
       submitLabel={t(isPreviewed ? 'common.save' : 'fees.preview')}
       onSubmit={submitAdjustment}
+      canLeave={false}
     >
       <ChoiceField
         control={form.control}

@@ -66,7 +66,7 @@ function PostForm({ defaultValues, submitLabel, onSave, storeDraft }: PostFormPr
       submitLabel={submitLabel}
       onSubmit={savePost}
       uploadProgress={uploadProgress}
-      hasStoredDraft={storeDraft !== undefined}
+      canLeave={storeDraft !== undefined}
     >
       <ChoiceField
         control={form.control}

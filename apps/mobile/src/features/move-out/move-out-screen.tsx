@@ -77,7 +77,12 @@ export function MoveOutScreen(): ReactNode {
   }
 
   return (
-    <FormScreen form={form} submitLabel={t('moveOut.confirm')} onSubmit={confirmMoveOut}>
+    <FormScreen
+      form={form}
+      submitLabel={t('moveOut.confirm')}
+      onSubmit={confirmMoveOut}
+      canLeave={invite !== null}
+    >
       <DateTimeField
         control={form.control}
         name="moveOutDate"

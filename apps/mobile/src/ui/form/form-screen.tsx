@@ -14,8 +14,11 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   onSubmit: (values: Output) => Promise<unknown>;
   /** From `useFileUploader`. */
   uploadProgress?: number | null;
-  /** The input is stored as a draft, so leaving needs no confirmation. */
-  hasStoredDraft?: boolean;
+  /**
+   * Whether an edited form closes without a question. By default it does after a successful submit,
+   * so a form whose `onSubmit` can return without saving must set this.
+   */
+  canLeave?: boolean;
   isSubmitDisabled?: boolean;
   /** Shown above the submit button. */
   footerNote?: ReactNode;
@@ -27,7 +30,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   submitLabel,
   onSubmit,
   uploadProgress = null,
-  hasStoredDraft = false,
+  canLeave,
   isSubmitDisabled = false,
   footerNote,
   children,
@@ -36,7 +39,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control: form.control,
   });
-  useDiscardGuard(isDirty && !hasStoredDraft && !isSubmitting && !isSubmitSuccessful);
+  useDiscardGuard(isDirty && !isSubmitting && !(canLeave ?? isSubmitSuccessful));
   return (
     <ScrollScreen
       footer={
