@@ -5,6 +5,9 @@ import { createPageSchema, cursorSchema } from './pagination.ts';
 
 export const MAX_LISTING_MESSAGE_LENGTH = 1000;
 
+/** Followed by a thread's id, the path of the notifications about its messages. */
+export const LISTING_THREAD_PATH_PREFIX = 'marketplace/messages/';
+
 const listingThreadSchema = z.object({
   id: idSchema,
   listingId: idSchema,
@@ -13,6 +16,8 @@ const listingThreadSchema = z.object({
   counterpartName: z.string(),
   lastMessageExcerpt: z.string().nullable(),
   lastMessageAt: timestampSchema.nullable(),
+  /** The caller has an unread notification about a message in the thread. */
+  isUnread: z.boolean(),
 });
 
 const listingMessageSchema = z.object({
@@ -44,7 +49,7 @@ export const listListingThreadsEndpoint = defineEndpoint({
   path: '/v1/listing-threads',
   access: 'resident',
   module: 'marketplace',
-  topics: ['listingThreads'],
+  topics: ['listingThreads', 'notifications'],
   input: z.object({ cursor: cursorSchema }),
   output: createPageSchema(listingThreadSchema),
 });

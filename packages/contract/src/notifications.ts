@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint.ts';
-import { idSchema, timestampSchema } from './fields.ts';
+import { createTextSchema, idSchema, timestampSchema } from './fields.ts';
 import { createPageSchema, cursorSchema } from './pagination.ts';
 
 export type NotificationsTopic = 'notifications' | 'notificationPreferences';
@@ -67,12 +67,13 @@ export const markNotificationReadEndpoint = defineEndpoint({
   output: z.void(),
 });
 
+/** With `path`, marks only the notifications that open that screen. */
 export const markAllNotificationsReadEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/notifications/read',
   access: 'member',
   topics: ['notifications'],
-  input: z.object({}),
+  input: z.object({ path: createTextSchema(200).optional() }),
   output: z.void(),
 });
 

@@ -1,6 +1,7 @@
 import {
   createListingMessageEndpoint,
   getListingThreadEndpoint,
+  LISTING_THREAD_PATH_PREFIX,
   listListingMessagesEndpoint,
   listListingThreadsEndpoint,
   MAX_LISTING_MESSAGE_LENGTH,
@@ -20,6 +21,7 @@ import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { ActionMenu } from '../../ui/action-menu.tsx';
 import { Avatar } from '../../ui/avatar.tsx';
+import { Badge } from '../../ui/badge.tsx';
 import { Card, Row } from '../../ui/layout.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
@@ -29,6 +31,7 @@ import { Caption, Text } from '../../ui/text.tsx';
 import { spacing, useColours } from '../../ui/theme.ts';
 import { ThreadScreen } from '../../ui/thread-screen.tsx';
 import { useModerationActions } from '../moderation/use-moderation-actions.ts';
+import { useMarkRead } from '../notifications/use-mark-read.ts';
 
 export function ListingThreadsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -48,6 +51,9 @@ export function ListingThreadsScreen(): ReactNode {
               thread.lastMessageAt && formatAge(thread.lastMessageAt),
               thread.lastMessageExcerpt,
             )}
+            trailing={
+              thread.isUnread ? <Badge label={t('marketplace.threads.unread')} /> : undefined
+            }
             onPress={() => navigation.navigate('ListingThread', { threadId: thread.id })}
           />
         )}
@@ -102,6 +108,7 @@ export function ListingThreadScreen(): ReactNode {
   const threadQuery = useEndpointQuery(getListingThreadEndpoint, { threadId });
   const messagesQuery = usePagedQuery(listListingMessagesEndpoint, { threadId });
   const createMessage = useEndpointMutation(createListingMessageEndpoint);
+  useMarkRead(LISTING_THREAD_PATH_PREFIX + threadId, messagesQuery.data?.[0]?.id);
   return (
     <ScreenLoader query={threadQuery}>
       {({ listingId, listingTitle, counterpartName }) => (

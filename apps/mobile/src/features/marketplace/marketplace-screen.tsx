@@ -3,6 +3,7 @@ import {
   listListingsEndpoint,
   type ListingType,
 } from '@brf/contract/marketplace';
+import { listListingThreadsEndpoint } from '@brf/contract/marketplace-threads';
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -21,12 +22,16 @@ import { ListingGrid } from './listing-grid.tsx';
 function HeaderActions(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const threads = usePagedQuery(listListingThreadsEndpoint, {}).data ?? [];
+  const unreadCount = threads.filter(({ isUnread }) => isUnread).length;
   return (
     <Row>
       <IconButton
         icon={MessageCircle}
         colour="primary"
         label={t('marketplace.threads.title')}
+        count={unreadCount > 0 ? unreadCount : undefined}
+        isFilled={unreadCount > 0}
         onPress={() => navigation.navigate('ListingThreads')}
       />
       <IconButton

@@ -24,6 +24,7 @@ import { renderApp, restartApp } from '../../../test/test-phone.tsx';
 import {
   chooseOption,
   fillField,
+  pressBackButton,
   pressButton,
   waitUntilHidden,
 } from '../../../test/user-actions.ts';
@@ -124,6 +125,21 @@ test('a message appears in an open thread', async () => {
   await createTestListingMessage(owner, threadId, 'Come by at six');
 
   expect(await screen.findByText('Come by at six')).toBeOnTheScreen();
+});
+
+test('a thread is marked as new until it has been opened', async () => {
+  const { owner, neighbour, threadId } = await createTestThread();
+  await createTestListingMessage(owner, threadId, 'Come by at six');
+  await renderApp(neighbour, 'marketplace');
+  await pressButton('Messages, 1');
+  await screen.findByText('New');
+
+  await pressButton(/Come by at six/);
+  await screen.findByText('Come by at six');
+  await pressBackButton();
+
+  await screen.findByRole('button', { name: /Come by at six/ });
+  await waitUntilHidden('New');
 });
 
 test('a buyer reports a problem', async () => {

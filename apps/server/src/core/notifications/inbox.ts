@@ -1,7 +1,7 @@
 import type { EndpointResult } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
 import type { listNotificationsEndpoint } from '@brf/contract/notifications';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
@@ -37,6 +37,15 @@ export async function countUnreadNotifications(
   return unreadCount;
 }
 
+export function hasUnreadNotification(
+  membershipId: string,
+  path: Expression<string>,
+): RawBuilder<boolean> {
+  return sql`exists (
+    select from notifications where membership_id = ${membershipId} and not is_read and path = ${path}
+  )`;
+}
+
 export async function markNotificationRead(
   { database }: Dependencies,
   { membershipId }: MemberActor,
@@ -57,13 +66,13 @@ export async function markNotificationRead(
 export async function markAllNotificationsRead(
   { database }: Dependencies,
   { membershipId }: MemberActor,
+  path: string | undefined,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await transaction
       .updateTable('notifications')
       .set({ isRead: true })
-      .where('membershipId', '=', membershipId)
-      .where('isRead', '=', false)
+      .where((builder) => builder.and({ membershipId, isRead: false, path }))
       .execute();
     await publishChange(transaction, { membershipId, topic: 'notifications' });
   });

@@ -19,8 +19,8 @@ export function registerNotificationsRoutes(router: Router, dependencies: Depend
   router.registerRoute(markNotificationReadEndpoint, ({ actor, input }) =>
     markNotificationRead(dependencies, actor, input.notificationId),
   );
-  router.registerRoute(markAllNotificationsReadEndpoint, ({ actor }) =>
-    markAllNotificationsRead(dependencies, actor),
+  router.registerRoute(markAllNotificationsReadEndpoint, ({ actor, input }) =>
+    markAllNotificationsRead(dependencies, actor, input.path),
   );
   router.registerRoute(listNotificationPreferencesEndpoint, ({ actor }) =>
     listPreferences(dependencies, actor),

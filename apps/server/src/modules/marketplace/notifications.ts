@@ -1,3 +1,4 @@
+import { LISTING_THREAD_PATH_PREFIX } from '@brf/contract/marketplace-threads';
 import type { NewNotification } from '../../core/notifications/send-notifications.ts';
 import { marketplaceTranslations, type MarketplaceEvent } from './translations.ts';
 
@@ -47,6 +48,6 @@ export function createDisputeNotification(sale: Subject): NewNotification {
 }
 
 export function createMessageNotification(thread: Subject, membershipId: string): NewNotification {
-  const path = `marketplace/messages/${thread.id}`;
+  const path = LISTING_THREAD_PATH_PREFIX + thread.id;
   return createNotification(thread, 'messageReceived', { membershipIds: [membershipId] }, path);
 }

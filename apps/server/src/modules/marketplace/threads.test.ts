@@ -1,9 +1,11 @@
 import {
   createListingMessageEndpoint,
+  getListingThreadEndpoint,
   listListingMessagesEndpoint,
   listListingThreadsEndpoint,
   openListingThreadEndpoint,
 } from '@brf/contract/marketplace-threads';
+import { markAllNotificationsReadEndpoint } from '@brf/contract/notifications';
 import { expect, test } from 'vitest';
 import {
   createTestListingMessage,
@@ -76,4 +78,28 @@ test('a repeated request creates one message', async () => {
     threadId,
   });
   expect(items).toEqual([message]);
+});
+
+test('a message makes the thread unread for its recipient only', async () => {
+  const { owner, neighbour, threadId } = await createTestThread();
+
+  await createTestListingMessage(neighbour, threadId);
+
+  expect(await owner.apiClient.callEndpoint(getListingThreadEndpoint, { threadId })).toMatchObject({
+    isUnread: true,
+  });
+  expect(
+    await neighbour.apiClient.callEndpoint(getListingThreadEndpoint, { threadId }),
+  ).toMatchObject({ isUnread: false });
+});
+
+test("marking another screen's notifications as read leaves a thread unread", async () => {
+  const { owner, neighbour, threadId } = await createTestThread();
+  await createTestListingMessage(neighbour, threadId);
+
+  await owner.apiClient.callEndpoint(markAllNotificationsReadEndpoint, { path: 'marketplace' });
+
+  expect(await owner.apiClient.callEndpoint(getListingThreadEndpoint, { threadId })).toMatchObject({
+    isUnread: true,
+  });
 });

@@ -1,9 +1,13 @@
 import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { openListingThreadEndpoint } from '@brf/contract/marketplace-threads';
+import {
+  LISTING_THREAD_PATH_PREFIX,
+  type openListingThreadEndpoint,
+} from '@brf/contract/marketplace-threads';
 import type { Page } from '@brf/contract/pagination';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
+import { hasUnreadNotification } from '../../core/notifications/inbox.ts';
 import { isNotBlockedBy } from '../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
@@ -17,6 +21,7 @@ type ThreadRow = Selectable<DB['listingThreads']> & {
   listingTitle: string;
   counterpartName: string;
   lastMessageExcerpt: string | null;
+  isUnread: boolean;
 };
 
 /** Selects the threads in which the actor takes part. The admin role gives no further access. */
@@ -41,6 +46,10 @@ function selectThreads(
         order by created_at desc, id desc
         limit 1
       )`.as('lastMessageExcerpt'),
+      hasUnreadNotification(
+        membershipId,
+        sql`${LISTING_THREAD_PATH_PREFIX} || listing_threads.id`,
+      ).as('isUnread'),
     ])
     .where((builder) =>
       builder.or({ ownerMembershipId: membershipId, neighbourMembershipId: membershipId }),
