@@ -25,3 +25,4 @@ captureScreen('moderation-blocks', {
 captureScreen('moderation-queue', { email: DEMO_ADMIN_EMAIL, path: 'admin/reports' });
 captureScreen('moderation-suspensions', { email: DEMO_ADMIN_EMAIL, path: 'admin/suspensions' });
 captureScreen('moderation-audit-log', { email: DEMO_ADMIN_EMAIL, path: 'admin/audit-log' });
+captureScreen('moderation-terms', { email: DEMO_RESIDENT_EMAIL, path: 'me/terms' });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { TermsOfUseButton } from '../moderation/terms-of-use.tsx';
 
 export type InviteValues = EndpointInput<typeof redeemInviteEndpoint>;
 
@@ -27,6 +28,7 @@ export function InviteFields({ control }: { control: Control<InviteValues> }): R
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
       />
+      <TermsOfUseButton />
     </>
   );
 }

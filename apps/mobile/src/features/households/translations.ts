@@ -1,7 +1,7 @@
 const en = {
   joinTitle: 'Join your association',
   joinMessage:
-    'You get the invite code from the board or from someone in your household. By joining, you agree not to post anything abusive or illegal.',
+    'You get the invite code from the board or from someone in your household. By joining, you accept the terms of use.',
   enterInvite: 'Enter an invite code',
   inviteCode: 'Invite code',
   apartmentNumber: 'Apartment number',
@@ -68,7 +68,7 @@ const en = {
 const sv: typeof en = {
   joinTitle: 'Gå med i din förening',
   joinMessage:
-    'Inbjudningskoden får du av styrelsen eller av någon i ditt hushåll. När du går med lovar du att inte skriva något kränkande eller olagligt.',
+    'Inbjudningskoden får du av styrelsen eller av någon i ditt hushåll. När du går med godkänner du användarvillkoren.',
   enterInvite: 'Ange inbjudningskod',
   inviteCode: 'Inbjudningskod',
   apartmentNumber: 'Lägenhetsnummer',

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
+import Handshake from 'lucide-react-native/icons/handshake';
 import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { MenuItem } from '../../navigation/screen-definition.ts';
@@ -12,4 +13,5 @@ export const moderationAdminItems: MenuItem[] = [
 
 export const moderationSettingsItems: MenuItem[] = [
   { screen: 'UserBlocks', titleKey: 'moderation.blocks.title', icon: Ban },
+  { screen: 'TermsOfUse', titleKey: 'moderation.terms.title', icon: Handshake },
 ];

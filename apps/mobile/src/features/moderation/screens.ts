@@ -4,11 +4,13 @@ import { AuditLogScreen } from './audit-log-screen.tsx';
 import { ContentReportsScreen } from './content-reports-screen.tsx';
 import { ReportContentScreen } from './report-content-screen.tsx';
 import { SuspensionsScreen } from './suspensions-screen.tsx';
+import { TermsOfUseScreen } from './terms-of-use.tsx';
 import { UserBlocksScreen } from './user-blocks-screen.tsx';
 
 export type ModerationParamList = {
   ReportContent: ContentReference;
   UserBlocks: undefined;
+  TermsOfUse: undefined;
   ContentReports: undefined;
   Suspensions: undefined;
   AuditLog: undefined;
@@ -25,6 +27,12 @@ export const moderationScreens: ScreenDefinitions<ModerationParamList> = {
     titleKey: 'moderation.blocks.title',
     path: 'me/blocked',
     access: 'resident',
+  },
+  TermsOfUse: {
+    component: TermsOfUseScreen,
+    titleKey: 'moderation.terms.title',
+    path: 'me/terms',
+    access: 'user',
   },
   ContentReports: {
     component: ContentReportsScreen,

@@ -5,11 +5,11 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useSession, useSignOut } from '../../api/session-context.ts';
 import { Button } from '../../ui/button.tsx';
-import { Card, Column } from '../../ui/layout.tsx';
+import { Card } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { Section } from '../../ui/section.tsx';
-import { Text } from '../../ui/text.tsx';
+import { TextSection } from '../../ui/text-section.tsx';
 import { useFeedback } from '../../ui/use-feedback.ts';
 
 const SECTIONS = ['erased', 'ended', 'retained'] as const;
@@ -58,12 +58,11 @@ export function AccountDeletion(): ReactNode {
           )}
           <Card gap="lg">
             {SECTIONS.map((section) => (
-              <Column key={section} gap="xs">
-                <Text variant="label" role="heading">
-                  {t(`personalData.deletion.${section}.title`)}
-                </Text>
-                <Text colour="textMuted">{t(`personalData.deletion.${section}.text`)}</Text>
-              </Column>
+              <TextSection
+                key={section}
+                title={t(`personalData.deletion.${section}.title`)}
+                text={t(`personalData.deletion.${section}.text`)}
+              />
             ))}
           </Card>
           <Button

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointDownload } from '../../api/mutations.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { Button } from '../../ui/button.tsx';
-import { Card, Column } from '../../ui/layout.tsx';
+import { Card } from '../../ui/layout.tsx';
+import { TextSection } from '../../ui/text-section.tsx';
 import { Text } from '../../ui/text.tsx';
 
 const SECTIONS = ['controller', 'data', 'recipients', 'retention', 'rights'] as const;
@@ -40,12 +41,11 @@ export function PrivacyOverview({ onDeleteAccount }: { onDeleteAccount: () => vo
       </Card>
       <Card gap="lg">
         {SECTIONS.map((section) => (
-          <Column key={section} gap="xs">
-            <Text variant="label" role="heading">
-              {t(`personalData.privacy.${section}.title`)}
-            </Text>
-            <Text colour="textMuted">{t(`personalData.privacy.${section}.text`)}</Text>
-          </Column>
+          <TextSection
+            key={section}
+            title={t(`personalData.privacy.${section}.title`)}
+            text={t(`personalData.privacy.${section}.text`)}
+          />
         ))}
       </Card>
     </>
