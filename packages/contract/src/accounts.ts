@@ -35,6 +35,8 @@ const sessionSchema = z.object({
     email: z.string(),
     /** Empty until a first-time user has entered it. */
     name: z.string(),
+    /** What an inviting admin entered, for a first-time user to confirm. Otherwise empty. */
+    suggestedName: z.string(),
     /** E.164, or empty. */
     phone: z.string(),
     /** The language of notifications and e-mail. */

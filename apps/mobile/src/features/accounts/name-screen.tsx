@@ -3,6 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
+import { useSession } from '../../api/session-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
@@ -11,8 +12,9 @@ import { StepHeading } from './step-heading.tsx';
 
 export function NameScreen(): ReactNode {
   const { t } = useTranslation();
+  const { user } = useSession();
   const updateName = useEndpointMutation(updateNameEndpoint);
-  const form = useZodForm(updateNameEndpoint.input, { name: '' });
+  const form = useZodForm(updateNameEndpoint.input, { name: user.suggestedName });
   return (
     <ScrollScreen
       footer={

@@ -1,7 +1,11 @@
 import { getFaultEndpoint } from '@brf/contract/faults';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestContact } from '../../../../server/test/factories/contacts.ts';
-import { createTestCaretaker, createTestFault } from '../../../../server/test/factories/faults.ts';
+import {
+  createTestCaretaker,
+  createTestFault,
+  inviteTestCaretaker,
+} from '../../../../server/test/factories/faults.ts';
 import {
   createTestAssociation,
   createTestEmail,
@@ -9,7 +13,13 @@ import {
 } from '../../../../server/test/factories/members.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp } from '../../../test/test-phone.tsx';
-import { chooseOption, fillField, pressButton, setSwitch } from '../../../test/user-actions.ts';
+import {
+  chooseOption,
+  fillField,
+  pressButton,
+  setSwitch,
+  signIn,
+} from '../../../test/user-actions.ts';
 
 setUpServer();
 
@@ -84,4 +94,13 @@ test('an admin invites a caretaker', async () => {
   await pressButton('Send invite');
 
   expect(await screen.findByText(email)).toBeOnTheScreen();
+});
+
+test("a caretaker's first sign-in suggests the name in the invite", async () => {
+  const { email } = await inviteTestCaretaker(await createTestAssociation());
+  await renderApp();
+
+  await signIn(email);
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Jonas Falk');
 });

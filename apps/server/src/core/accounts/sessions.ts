@@ -94,7 +94,7 @@ export async function getSession(dependencies: Dependencies, actor: Actor): Prom
   const { database } = dependencies;
   const user = await database
     .selectFrom('users')
-    .select(['id', 'email', 'name', 'phone', 'language', 'hasChosenLanguage'])
+    .select(['id', 'email', 'name', 'suggestedName', 'phone', 'language', 'hasChosenLanguage'])
     .where('id', '=', actor.userId)
     .executeTakeFirstOrThrow();
   const memberships = await listUserMemberships(dependencies, actor);

@@ -73,7 +73,7 @@ export async function inviteCaretaker(
   const { associationId } = actor;
   await recordAttempt(dependencies, INVITES_PER_ASSOCIATION, associationId);
   return database.transaction().execute(async (transaction) => {
-    const userId = await findOrCreateUser(transaction, clock, email);
+    const userId = await findOrCreateUser(transaction, clock, email, name);
     const membership = await transaction
       .insertInto('memberships')
       .values({ associationId, userId, role: 'caretaker', createdAt: clock.now() })

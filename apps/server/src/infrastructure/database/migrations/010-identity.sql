@@ -21,6 +21,8 @@ create table users (
   id uuid primary key default gen_random_uuid(),
   email text not null unique,
   name text collate swedish not null default '',
+  -- The name in the invite that created the account. Cleared when the user sets their name.
+  suggested_name text not null default '',
   -- E.164, or empty.
   phone text not null default '',
   language language not null default 'sv',

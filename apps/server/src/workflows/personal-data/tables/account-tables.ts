@@ -16,7 +16,7 @@ export const accountTableRules: TableRule[] = [
     rows: matchUser('id'),
     // The new value of `email` is not an address, so nobody can sign in to the row.
     onDeletion: {
-      set: sql`email = 'deleted-' || id, name = ${DELETED_USER_NAME}, phone = '', language = default, has_chosen_language = false`,
+      set: sql`email = 'deleted-' || id, name = ${DELETED_USER_NAME}, suggested_name = '', phone = '', language = default, has_chosen_language = false`,
     },
   },
   {
