@@ -128,17 +128,17 @@ async function announceNewMember(
   { associationId, householdId }: OpenInvite,
   membershipId: string,
 ): Promise<void> {
-  const { name, email } = await transaction
+  const { userId, name, email } = await transaction
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['name', 'email'])
+    .select(['userId', 'name', 'email'])
     .where('memberships.id', '=', membershipId)
     .executeTakeFirstOrThrow();
   await sendNotifications(transaction, dependencies, [
     {
       associationId,
       recipients: { householdId },
-      excludedMembershipId: membershipId,
+      excludedUserId: userId,
       category: 'account',
       path: 'household',
       subjectMembershipId: membershipId,

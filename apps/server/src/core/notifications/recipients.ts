@@ -9,17 +9,20 @@ import { selectActiveMemberships } from '../accounts/active-memberships.ts';
 export interface RecipientFilter {
   associationId: string;
   recipients: { householdId: string } | { membershipIds: string[] } | { roles: Role[] };
-  /** Usually the member who caused the notification. */
-  excludedMembershipId?: string;
+  /** Usually the user who caused the notification. */
+  excludedUserId?: string;
 }
 
-interface Recipient {
+export interface Recipient {
   membershipId: string;
+  userId: string;
   associationId: string;
   householdId: string | null;
   role: Role;
   language: Language;
   preferences: NotificationPreference[];
+  /** The number of the user's devices that have this membership open. */
+  sessionCount: number;
 }
 
 interface RecipientIndex {
@@ -48,15 +51,19 @@ async function listActiveRecipients(
   return transaction
     .selectFrom(selectActiveMemberships(transaction, now))
     .innerJoin('users', 'users.id', 'activeMemberships.userId')
-    .select(['membershipId', 'associationId', 'householdId', 'role', 'users.language'])
-    .select((builder) =>
+    .select(['membershipId', 'userId', 'associationId', 'householdId', 'role', 'users.language'])
+    .select((builder) => [
       jsonArrayFrom(
         builder
           .selectFrom('notificationPreferences')
           .select(['category', 'isEnabled'])
           .whereRef('notificationPreferences.membershipId', '=', 'activeMemberships.membershipId'),
       ).as('preferences'),
-    )
+      sql<number>`(
+        select count(*) from sessions
+        where user_id = users.id and membership_id = active_memberships.membership_id
+      )`.as('sessionCount'),
+    ])
     .where(
       'membershipId',
       'in',
@@ -96,7 +103,19 @@ function listCandidates(index: RecipientIndex, { recipients }: RecipientFilter):
 
 export function findRecipients(index: RecipientIndex, filter: RecipientFilter): Recipient[] {
   return [...new Set(listCandidates(index, filter))].filter(
-    ({ associationId, membershipId }) =>
-      associationId === filter.associationId && membershipId !== filter.excludedMembershipId,
+    ({ associationId, userId }) =>
+      associationId === filter.associationId && userId !== filter.excludedUserId,
   );
+}
+
+/** It prefers the membership that the user has open, because a tap on a push switches to it. */
+export function pickOneRecipientPerUser(recipients: Recipient[]): Set<Recipient> {
+  const recipientsByUserId = new Map<string, Recipient>();
+  for (const recipient of recipients) {
+    const pickedRecipient = recipientsByUserId.get(recipient.userId);
+    if (pickedRecipient === undefined || recipient.sessionCount > pickedRecipient.sessionCount) {
+      recipientsByUserId.set(recipient.userId, recipient);
+    }
+  }
+  return new Set(recipientsByUserId.values());
 }

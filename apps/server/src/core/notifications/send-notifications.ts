@@ -1,14 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { idSchema, type Language } from '@brf/contract/fields';
 import type { NotificationCategory } from '@brf/contract/notifications';
+import type { Insertable } from 'kysely';
 import { z } from 'zod';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 import { publishChangeToAudiences } from '../../infrastructure/realtime/publish.ts';
 import { isCategoryEnabled } from './preferences.ts';
-import { findRecipients, loadRecipientIndex, type RecipientFilter } from './recipients.ts';
+import {
+  findRecipients,
+  loadRecipientIndex,
+  pickOneRecipientPerUser,
+  type Recipient,
+  type RecipientFilter,
+} from './recipients.ts';
 
 export const deliverNotificationsJob = defineJob(
   'deliver-notifications',
@@ -27,6 +35,35 @@ export interface NewNotification extends RecipientFilter {
   sendsMail?: boolean;
 }
 
+/** Every membership gets a row in its inbox, but a user gets at most one push and one e-mail. */
+function createRows(
+  notification: NewNotification,
+  recipients: Recipient[],
+  createdAt: Date,
+): Insertable<DB['notifications']>[] {
+  const { associationId, category, path, subjectMembershipId } = notification;
+  const pushRecipients = pickOneRecipientPerUser(
+    recipients.filter(({ preferences }) => isCategoryEnabled(preferences, category)),
+  );
+  const mailRecipients = pickOneRecipientPerUser(notification.sendsMail ? recipients : []);
+  return recipients.map((recipient) => {
+    const { title, body } = notification.getText(recipient.language);
+    return {
+      id: randomUUID(),
+      associationId,
+      membershipId: recipient.membershipId,
+      category,
+      path,
+      title,
+      body,
+      subjectMembershipId,
+      sendsPush: pushRecipients.has(recipient),
+      sendsMail: mailRecipients.has(recipient),
+      createdAt,
+    };
+  });
+}
+
 /** Stores the notifications and queues their delivery in the caller's transaction. */
 export async function sendNotifications(
   transaction: Transaction,
@@ -36,22 +73,7 @@ export async function sendNotifications(
   const now = clock.now();
   const recipientIndex = await loadRecipientIndex(transaction, now, notifications);
   const rows = notifications.flatMap((notification) =>
-    findRecipients(recipientIndex, notification).map((recipient) => {
-      const { title, body } = notification.getText(recipient.language);
-      return {
-        id: randomUUID(),
-        associationId: notification.associationId,
-        membershipId: recipient.membershipId,
-        category: notification.category,
-        path: notification.path,
-        title,
-        body,
-        subjectMembershipId: notification.subjectMembershipId,
-        sendsPush: isCategoryEnabled(recipient.preferences, notification.category),
-        sendsMail: notification.sendsMail ?? false,
-        createdAt: now,
-      };
-    }),
+    createRows(notification, findRecipients(recipientIndex, notification), now),
   );
 
   for (const batch of splitIntoBatches(rows)) {

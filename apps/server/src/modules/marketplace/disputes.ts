@@ -30,7 +30,7 @@ export async function reportSaleProblem(
     await updateSale(transaction, sale, { status: 'disputed', problemDescription });
     await sendNotifications(transaction, dependencies, [
       createSaleNotification(sale, 'problemReported', [sale.sellerMembershipId]),
-      { ...createDisputeNotification(sale), excludedMembershipId: actor.membershipId },
+      { ...createDisputeNotification(sale), excludedUserId: actor.userId },
     ]);
   });
 }

@@ -21,7 +21,7 @@ export async function reportContent(
   await recordAttempt(dependencies, REPORTS_PER_USER, actor.userId);
   await database.transaction().execute(async (transaction) => {
     const { authorMembershipId, body } = await getReportableContent(transaction, actor, input);
-    await getOtherMember(transaction, actor, authorMembershipId);
+    const author = await getOtherMember(transaction, actor, authorMembershipId);
 
     const insertedReport = await transaction
       .insertInto('contentReports')
@@ -43,7 +43,7 @@ export async function reportContent(
       {
         associationId,
         recipients: { roles: ['admin'] },
-        excludedMembershipId: authorMembershipId,
+        excludedUserId: author.userId,
         category: 'account',
         path: 'admin/reports',
         getText: (language) => moderationTranslations[language].contentReported,
