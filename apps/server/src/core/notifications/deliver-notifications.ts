@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { MAX_PUSH_BATCH_SIZE } from '../../integrations/push/push-sender.ts';
+import { getDeliveryPriority } from './delivery-priority.ts';
 import { sendNotificationMailJob } from './send-mail.ts';
 import { sendPushesJob } from './send-pushes.ts';
 
@@ -15,16 +16,19 @@ async function enqueuePushes(
     .innerJoin('memberships', 'memberships.id', 'notifications.membershipId')
     .innerJoin('sessions', 'sessions.userId', 'memberships.userId')
     .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
-    .select(['notifications.id as notificationId', 'pushTokens.sessionId'])
+    .select(['notifications.id as notificationId', 'pushTokens.sessionId', 'category'])
     .where('notifications.id', 'in', notificationIds)
     .where('notifications.sendsPush', '=', true)
     .where('sessions.expiresAt', '>', clock.now())
     .execute();
   for (let index = 0; index < deliveries.length; index += MAX_PUSH_BATCH_SIZE) {
-    await jobQueue.enqueueJob(transaction, sendPushesJob, {
-      deliveries: deliveries.slice(index, index + MAX_PUSH_BATCH_SIZE),
-      resendCount: 0,
-    });
+    const batch = deliveries.slice(index, index + MAX_PUSH_BATCH_SIZE);
+    await jobQueue.enqueueJob(
+      transaction,
+      sendPushesJob,
+      { deliveries: batch, resendCount: 0 },
+      { priority: getDeliveryPriority(batch) },
+    );
   }
 }
 
@@ -39,7 +43,7 @@ export async function deliverNotifications(
       .set({ isDispatched: true })
       .where('id', 'in', notificationIds)
       .where('isDispatched', '=', false)
-      .returning(['id', 'sendsMail'])
+      .returning(['id', 'category', 'sendsMail'])
       .execute();
     if (notifications.length === 0) {
       return;
@@ -50,10 +54,12 @@ export async function deliverNotifications(
       dependencies,
       notifications.map(({ id }) => id),
     );
-    for (const { id } of notifications.filter(({ sendsMail }) => sendsMail)) {
-      await dependencies.jobQueue.enqueueJob(transaction, sendNotificationMailJob, {
-        notificationId: id,
-      });
-    }
+    const mails = notifications.filter(({ sendsMail }) => sendsMail);
+    await dependencies.jobQueue.enqueueJobs(
+      transaction,
+      sendNotificationMailJob,
+      mails.map(({ id }) => ({ notificationId: id })),
+      { priority: getDeliveryPriority(mails) },
+    );
   });
 }

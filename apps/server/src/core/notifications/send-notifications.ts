@@ -9,6 +9,7 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 import { publishChangeToAudiences } from '../../infrastructure/realtime/publish.ts';
+import { getDeliveryPriority } from './delivery-priority.ts';
 import { isCategoryEnabled } from './preferences.ts';
 import {
   findRecipients,
@@ -78,9 +79,12 @@ export async function sendNotifications(
 
   for (const batch of splitIntoBatches(rows)) {
     await transaction.insertInto('notifications').values(batch).execute();
-    await jobQueue.enqueueJob(transaction, deliverNotificationsJob, {
-      notificationIds: batch.map(({ id }) => id),
-    });
+    await jobQueue.enqueueJob(
+      transaction,
+      deliverNotificationsJob,
+      { notificationIds: batch.map(({ id }) => id) },
+      { priority: getDeliveryPriority(batch) },
+    );
     await publishChangeToAudiences(
       transaction,
       batch.map(({ membershipId }) => ({ membershipId })),

@@ -1,17 +1,23 @@
 import { idSchema } from '@brf/contract/fields';
+import { notificationCategorySchema } from '@brf/contract/notifications';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, MINUTE_MS } from '../../infrastructure/clock.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 import type { Push, PushFailure } from '../../integrations/push/push-sender.ts';
+import { getDeliveryPriority } from './delivery-priority.ts';
 
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 const FIRST_RESEND_DELAY_MS = MINUTE_MS;
 const MAX_RESEND_COUNT = 5;
 
 // The token is read when the push is sent, so a sign-out also stops the queued pushes.
-const deliverySchema = z.object({ notificationId: idSchema, sessionId: idSchema });
+const deliverySchema = z.object({
+  notificationId: idSchema,
+  sessionId: idSchema,
+  category: notificationCategorySchema,
+});
 type Delivery = z.infer<typeof deliverySchema>;
 type FailedDelivery = PushFailure & { delivery: Delivery };
 
@@ -78,11 +84,15 @@ async function handleFailures(
       .execute();
   }
   if (rateLimited !== undefined && resendCount < MAX_RESEND_COUNT) {
+    const deliveries = rateLimited.map(({ delivery }) => delivery);
     await jobQueue.enqueueJob(
       database,
       sendPushesJob,
-      { deliveries: rateLimited.map(({ delivery }) => delivery), resendCount: resendCount + 1 },
-      { startAfter: addMilliseconds(clock.now(), FIRST_RESEND_DELAY_MS * 2 ** resendCount) },
+      { deliveries, resendCount: resendCount + 1 },
+      {
+        priority: getDeliveryPriority(deliveries),
+        startAfter: addMilliseconds(clock.now(), FIRST_RESEND_DELAY_MS * 2 ** resendCount),
+      },
     );
   }
   if (rejected !== undefined) {

@@ -48,6 +48,12 @@ export function defineScheduledJob(name: string, cron: string): ScheduledJob {
   return { ...defineJob(name, z.object({})), cron };
 }
 
+interface EnqueueOptions {
+  startAfter?: Date;
+  /** Among a queue's due jobs, a higher priority runs first. The default is 0. */
+  priority?: number;
+}
+
 /** It must be idempotent, because a job runs again after a crash. */
 type JobHandler<Payload> = (payload: Payload, attempt: { isLastAttempt: boolean }) => Promise<void>;
 
@@ -79,9 +85,22 @@ export class JobQueue {
     transaction: Database,
     job: Job<Payload>,
     payload: Payload,
-    options: { startAfter?: Date } = {},
+    options: EnqueueOptions = {},
   ): Promise<void> {
     await this.#boss.send(job.name, payload, { ...options, db: fromKysely(transaction) });
+  }
+
+  /** Like `enqueueJob`, with one statement for any number of payloads. */
+  async enqueueJobs<Payload extends object>(
+    transaction: Database,
+    job: Job<Payload>,
+    payloads: Payload[],
+    options: EnqueueOptions = {},
+  ): Promise<void> {
+    if (payloads.length > 0) {
+      const jobs = payloads.map((data) => ({ ...options, data }));
+      await this.#boss.insert(job.name, jobs, { db: fromKysely(transaction) });
+    }
   }
 
   /** A process that enqueues `job` without registering its handler calls this first. */

@@ -1,0 +1,27 @@
+import type { NotificationCategory } from '@brf/contract/notifications';
+
+/** Someone is waiting for it, or must act soon. */
+const URGENT = 2;
+/** It goes to a whole association. */
+const BROADCAST = 1;
+/** The fee run and the reminders send it in every association at the same time. */
+const BULK = 0;
+
+const PRIORITIES: Record<NotificationCategory, number> = {
+  locks: URGENT,
+  account: URGENT,
+  consumption: URGENT,
+  faults: URGENT,
+  bookings: URGENT,
+  marketplace: URGENT,
+  orders: URGENT,
+  replies: URGENT,
+  news: BROADCAST,
+  posts: BROADCAST,
+  payments: BULK,
+};
+
+/** Returns the job priority of a batch, which is that of its most urgent notification. */
+export function getDeliveryPriority(notifications: { category: NotificationCategory }[]): number {
+  return Math.max(BULK, ...notifications.map(({ category }) => PRIORITIES[category]));
+}
