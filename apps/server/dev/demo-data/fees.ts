@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addMonths } from '@brf/contract/dates';
 import { selectApartments } from '../../src/core/households/apartments.ts';
 import { createFeeExtra } from '../../src/modules/fees/fee-extras.ts';
-import { issueAllFeeInvoices } from '../../src/modules/fees/fee-run.ts';
+import { executeFeeRun } from '../../src/modules/fees/fee-run.ts';
 import { importFees } from '../../src/modules/fees/import-fees.ts';
 import { rewindClock, type DemoContext } from './demo-context.ts';
 
@@ -29,9 +29,10 @@ export async function seedFees({ dependencies, admin, resident }: DemoContext): 
 
   for (const monthOffset of [-2, -1]) {
     const runTime = Date.parse(`${addMonths(month, monthOffset)}-01T08:00:00Z`);
-    await issueAllFeeInvoices(
+    await executeFeeRun(
       rewindClock(dependencies, dependencies.clock.now().getTime() - runTime),
+      admin.associationId,
     );
   }
-  await issueAllFeeInvoices(dependencies);
+  await executeFeeRun(dependencies, admin.associationId);
 }

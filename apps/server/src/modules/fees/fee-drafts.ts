@@ -1,38 +1,49 @@
 import { addDays } from '@brf/contract/dates';
 import type { EndpointResult } from '@brf/contract/endpoint';
 import type { getFeeScheduleEndpoint } from '@brf/contract/fees';
-import { type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { formatRecurringTitle } from '../../core/billing/invoice-title.ts';
 import type { InvoiceDraft } from '../../core/billing/issue-invoices.ts';
 import { isOccupyingOn } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
+import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { getFirstUninvoicedMonth, getNextMonth } from './fee-schedule.ts';
 
-/** The household that lives in the apartment on the 1st owes the month. */
-function matchOwingHouseholds(month: string): RawBuilder<boolean> {
-  return isOccupyingOn(`${month}-01`);
+/** The fee for `month` of the enclosing query's `apartments` row. */
+function selectFeeOre(month: QueryValue<string>): RawBuilder<number | null> {
+  return sql`(
+    select amount_ore from fee_rates
+    where apartment_id = apartments.id and start_month <= ${month}
+    order by start_month desc limit 1
+  )`;
 }
 
-/** A void invoice counts only for its own household, so that the next household is invoiced after a move. */
-async function findInvoicedApartmentIds(
-  database: Database,
-  associationId: string,
-  month: string,
-): Promise<Set<string>> {
-  const invoices = await database
-    .selectFrom('invoices')
-    .innerJoin('households', 'households.id', 'invoices.householdId')
-    .select('apartmentId')
-    .where('payeeId', '=', associationId)
-    .where('month', '=', month)
-    .where('kind', '=', 'fee')
-    .where('isRecurring', '=', true)
-    .where((builder) => builder('status', '<>', 'void').or(matchOwingHouseholds(month)))
-    .execute();
-  return new Set(invoices.map(({ apartmentId }) => apartmentId));
+/**
+ * True if the enclosing query's `apartments` and `households` rows have an amount to pay for `month`
+ * and no invoice for it. The household that lives in the apartment on the 1st owes the month.
+ */
+export function isAwaitingFeeInvoice(
+  associationId: QueryValue<string>,
+  month: QueryValue<string>,
+): RawBuilder<boolean> {
+  const isOwing = isOccupyingOn(sql`(${month} || '-01')`);
+  // A void invoice counts only for its own household, so that the next household is invoiced after a move.
+  const invoicedApartmentIds = sql`(
+    select households.apartment_id from invoices
+    join households on households.id = invoices.household_id
+    where payee_id = ${associationId} and month = ${month} and kind = 'fee' and is_recurring
+      and (status <> 'void' or ${isOwing})
+  )`;
+  const extraCount = sql`(
+    select count(*) from fee_extras where household_id = households.id and start_month <= ${month}
+  )`;
+  return sql`apartments.association_id = ${associationId}
+    and apartments.id not in ${invoicedApartmentIds}
+    and ${isOwing}
+    and (${selectFeeOre(month)} > 0 or ${extraCount} > 0)`;
 }
 
 /** Returns the invoices for `month` that are not issued yet. */
@@ -41,21 +52,12 @@ export async function listFeeDrafts(
   associationId: string,
   month: string,
 ): Promise<InvoiceDraft[]> {
-  const invoicedApartmentIds = await findInvoicedApartmentIds(database, associationId, month);
   const households = await database
     .selectFrom('households')
     .innerJoin('apartments', 'apartments.id', 'households.apartmentId')
     .select((builder) => [
       'households.id',
-      'households.apartmentId',
-      builder
-        .selectFrom('feeRates')
-        .select('amountOre')
-        .whereRef('feeRates.apartmentId', '=', 'apartments.id')
-        .where('startMonth', '<=', month)
-        .orderBy('startMonth', 'desc')
-        .limit(1)
-        .as('feeOre'),
+      selectFeeOre(month).as('feeOre'),
       jsonArrayFrom(
         builder
           .selectFrom('feeExtras')
@@ -65,24 +67,20 @@ export async function listFeeDrafts(
           .orderBy('description'),
       ).as('extras'),
     ])
-    .where('apartments.associationId', '=', associationId)
-    .where(matchOwingHouseholds(month))
+    .where(isAwaitingFeeInvoice(associationId, month))
     .orderBy('apartments.normalisedNumber')
     .execute();
 
   const description = formatRecurringTitle('fee', month, 'sv');
-  return households
-    .filter(({ apartmentId }) => !invoicedApartmentIds.has(apartmentId))
-    .map(({ id, feeOre, extras }): InvoiceDraft => ({
-      kind: 'fee',
-      householdId: id,
-      buyerMembershipId: null,
-      description,
-      lines: feeOre ? [{ description, amountOre: feeOre }, ...extras] : extras,
-      dueDate: addDays(`${month}-01`, -1),
-      recurringMonth: month,
-    }))
-    .filter(({ lines }) => lines.length > 0);
+  return households.map(({ id, feeOre, extras }): InvoiceDraft => ({
+    kind: 'fee',
+    householdId: id,
+    buyerMembershipId: null,
+    description,
+    lines: feeOre ? [{ description, amountOre: feeOre }, ...extras] : extras,
+    dueDate: addDays(`${month}-01`, -1),
+    recurringMonth: month,
+  }));
 }
 
 export async function getFeeSchedule(

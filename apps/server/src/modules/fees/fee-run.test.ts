@@ -1,7 +1,9 @@
 import { listAssociationInvoicesEndpoint } from '@brf/contract/accounting';
 import { createChargeEndpoint, deleteFeeExtraEndpoint } from '@brf/contract/fees';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { exhaustInvoiceNumbers } from '../../../test/exhaust-invoice-numbers.ts';
 import { voidTestInvoice } from '../../../test/factories/accounting.ts';
 import { listTestInvoices } from '../../../test/factories/billing.ts';
 import {
@@ -14,13 +16,14 @@ import {
 import {
   createTestApartment,
   createTestAssociation,
+  createTestResident,
   setTestModuleEnabled,
   type TestAssociation,
   type TestResident,
 } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { issueAllFeeInvoices } from './fee-run.ts';
+import { executeFeeRun, executeFeeRunJob } from './fee-run.ts';
 import { issueFeeInvoicesJob } from './jobs.ts';
 
 const { dependencies } = await setUpTestServer();
@@ -36,6 +39,13 @@ async function listOpenInvoices({ admin }: TestAssociation) {
     filter: 'open',
   });
   return items;
+}
+
+async function listFeeRunJobs({ id }: TestAssociation) {
+  const { rows } = await sql`
+    select id from pgboss.job where name = ${executeFeeRunJob.name} and data ->> 'associationId' = ${id}
+  `.execute(dependencies.database);
+  return rows;
 }
 
 async function replaceHousehold({ association, apartment }: TestResident, date: string) {
@@ -78,10 +88,46 @@ test('notifies the household of a new invoice', async () => {
 test('concurrent and repeated runs issue one invoice', async () => {
   const resident = await createResidentWithFee();
 
-  await Promise.all([issueAllFeeInvoices(dependencies), issueAllFeeInvoices(dependencies)]);
+  await Promise.all([
+    executeFeeRun(dependencies, resident.association.id),
+    executeFeeRun(dependencies, resident.association.id),
+  ]);
   await runScheduledJob(issueFeeInvoicesJob);
 
   expect(await listTestInvoices(resident)).toMatchObject([{ invoiceNumber: 1 }]);
+});
+
+test('a failure in one association does not stop the run of another', async () => {
+  const { resident: failingResident } = await createTestFeeInvoice();
+  const { resident } = await createTestFeeInvoice();
+  await exhaustInvoiceNumbers(dependencies.database, failingResident.association.id);
+  await setServerTime('2027-03-01T08:00:00Z');
+
+  await runScheduledJob(issueFeeInvoicesJob);
+
+  expect(await listTestInvoices(failingResident)).toHaveLength(1);
+  expect(await listTestInvoices(resident)).toHaveLength(2);
+});
+
+test('an association with nothing left to invoice gets no second job', async () => {
+  const { association } = await createResidentWithFee();
+  const apartment = await createTestApartment(association);
+  await setTestFee({ association, apartment }, { amountOre: 0 });
+  await runScheduledJob(issueFeeInvoicesJob);
+
+  await runScheduledJob(issueFeeInvoicesJob);
+
+  expect(await listFeeRunJobs(association)).toHaveLength(1);
+});
+
+test('a later run invoices an apartment that has got only an extra', async () => {
+  const { resident } = await createTestFeeInvoice();
+  const neighbour = await createTestResident(resident.association);
+  await createTestFeeExtra(neighbour);
+
+  await runScheduledJob(issueFeeInvoicesJob);
+
+  expect(await listTestInvoices(neighbour)).toMatchObject([{ amountOre: 45_000 }]);
 });
 
 test('a run after downtime issues each missed month at that month’s rate', async () => {

@@ -1,19 +1,26 @@
 import { addMonths } from '@brf/contract/dates';
+import { idSchema } from '@brf/contract/fields';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { selectLocalDate } from '../../core/accounts/active-memberships.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { issueAssociationInvoices, type InvoiceDraft } from '../../core/billing/issue-invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getLocalDate } from '../../infrastructure/calendar.ts';
-import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { listFeeDrafts } from './fee-drafts.ts';
+import { isAwaitingFeeInvoice, listFeeDrafts } from './fee-drafts.ts';
 import { getNextMonth, lockFeeSchedule, type FeeContext } from './fee-schedule.ts';
 
+export const executeFeeRunJob = defineJob('execute-fee-run', z.object({ associationId: idSchema }));
+
 async function advanceFeeSchedule(
-  database: Database,
+  transaction: Transaction,
   { associationId, today }: FeeContext,
 ): Promise<void> {
-  await database
+  await transaction
     .updateTable('feeSchedules')
     .set({ nextMonth: getNextMonth(today) })
     .where('associationId', '=', associationId)
@@ -50,27 +57,39 @@ export async function issueFeeInvoices(
   });
 }
 
-export async function issueAllFeeInvoices(dependencies: Dependencies): Promise<void> {
-  const { database, clock, logger } = dependencies;
+export async function executeFeeRun(
+  dependencies: Dependencies,
+  associationId: string,
+): Promise<void> {
+  const { database, clock } = dependencies;
+  await database.transaction().execute(async (transaction) => {
+    const { timeZone, enabledModules } = await transaction
+      .selectFrom('associations')
+      .select(['timeZone', 'enabledModules'])
+      .where('id', '=', associationId)
+      .executeTakeFirstOrThrow();
+    const context = { associationId, today: getLocalDate(clock.now(), timeZone) };
+    if (enabledModules.includes('fees')) {
+      await issueDueInvoices(transaction, dependencies, context);
+    } else {
+      // Months that pass while the module is disabled are not invoiced later.
+      await advanceFeeSchedule(transaction, context);
+    }
+  });
+}
+
+/** Enqueues a job for each association in which a month has started or an invoice is missing. */
+export async function enqueueFeeRuns({ database, clock, jobQueue }: Dependencies): Promise<void> {
+  const nextMonth = sql<string>`to_char(${selectLocalDate(clock.now())} + interval '1 month', 'YYYY-MM')`;
+  const hasMissingInvoice = sql<boolean>`'fees' = any(enabled_modules) and exists (
+    select from apartments join households on households.apartment_id = apartments.id
+    where ${isAwaitingFeeInvoice(sql.ref('associations.id'), nextMonth)}
+  )`;
   const associations = await database
     .selectFrom('feeSchedules')
     .innerJoin('associations', 'associations.id', 'feeSchedules.associationId')
-    .select(['associationId', 'timeZone', 'enabledModules'])
+    .select('associationId')
+    .where((builder) => builder('nextMonth', '<', nextMonth).or(hasMissingInvoice))
     .execute();
-  for (const { associationId, timeZone, enabledModules } of associations) {
-    const context = { associationId, today: getLocalDate(clock.now(), timeZone) };
-    try {
-      if (enabledModules.includes('fees')) {
-        await database
-          .transaction()
-          .execute((transaction) => issueDueInvoices(transaction, dependencies, context));
-      } else {
-        // Months that pass while the module is disabled are not invoiced later.
-        await advanceFeeSchedule(database, context);
-      }
-    } catch (error) {
-      // One failure must not block the other associations. The next run tries again.
-      logger.error({ err: error, associationId }, 'Fee run failed');
-    }
-  }
+  await jobQueue.enqueueJobs(database, executeFeeRunJob, associations);
 }

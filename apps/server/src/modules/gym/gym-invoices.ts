@@ -1,13 +1,18 @@
 import { addDays } from '@brf/contract/dates';
+import { idSchema } from '@brf/contract/fields';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
 import { formatRecurringTitle } from '../../core/billing/invoice-title.ts';
 import { issueAssociationInvoices, type InvoiceDraft } from '../../core/billing/issue-invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 
 const PAYMENT_TERM_DAYS = 20;
+
+export const executeGymRunJob = defineJob('execute-gym-run', z.object({ associationId: idSchema }));
 
 interface UninvoicedSubscription {
   associationId: string;
@@ -102,15 +107,20 @@ export async function issueGymInvoices(
   );
 }
 
-export async function issueAllGymInvoices(dependencies: Dependencies): Promise<void> {
-  const { database, clock } = dependencies;
+export async function executeGymRun(
+  dependencies: Dependencies,
+  associationId: string,
+): Promise<void> {
+  await dependencies.database
+    .transaction()
+    .execute((transaction) => issueGymInvoices(transaction, dependencies, associationId));
+}
+
+/** Enqueues a job for each association in which an invoice is missing. */
+export async function enqueueGymRuns({ database, clock, jobQueue }: Dependencies): Promise<void> {
   const associations = await selectUninvoicedSubscriptions(database, clock.now())
     .select('associationId')
     .distinct()
     .execute();
-  for (const { associationId } of associations) {
-    await database
-      .transaction()
-      .execute((transaction) => issueGymInvoices(transaction, dependencies, associationId));
-  }
+  await jobQueue.enqueueJobs(database, executeGymRunJob, associations);
 }

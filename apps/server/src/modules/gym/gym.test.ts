@@ -7,12 +7,13 @@ import {
 } from '@brf/contract/gym';
 import { expect, test } from 'vitest';
 import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { exhaustInvoiceNumbers } from '../../../test/exhaust-invoice-numbers.ts';
 import { listTestInvoices } from '../../../test/factories/billing.ts';
 import { createTestGymResident, startTestGymSubscription } from '../../../test/factories/gym.ts';
 import { setTestModuleEnabled } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { issueAllGymInvoices } from './gym-invoices.ts';
+import { executeGymRun } from './gym-invoices.ts';
 import { issueGymInvoicesJob } from './jobs.ts';
 
 const { dependencies } = await setUpTestServer();
@@ -40,12 +41,26 @@ test('concurrent runs invoice a new month once', async () => {
   const resident = await createSubscriber();
   await setServerTime('2027-03-01T08:10:00Z');
 
-  await Promise.all([issueAllGymInvoices(dependencies), issueAllGymInvoices(dependencies)]);
+  await Promise.all([
+    executeGymRun(dependencies, resident.association.id),
+    executeGymRun(dependencies, resident.association.id),
+  ]);
 
   expect(await listTestInvoices(resident)).toMatchObject([
     { month: '2027-02' },
     { month: '2027-03' },
   ]);
+});
+
+test('a failure in one association does not stop the run of another', async () => {
+  const failingResident = await createSubscriber();
+  const resident = await createSubscriber();
+  await exhaustInvoiceNumbers(dependencies.database, failingResident.association.id);
+
+  await runMarchJob();
+
+  expect(await listTestInvoices(failingResident)).toHaveLength(1);
+  expect(await listTestInvoices(resident)).toHaveLength(2);
 });
 
 test('a cancelled subscription is listed as valid until the end of the month', async () => {
