@@ -2,6 +2,12 @@ import type { Language } from '@brf/contract/fields';
 import { Temporal } from 'temporal-polyfill';
 import { LruMap } from 'toad-cache';
 
+const LOCALES: Record<Language, string> = { sv: 'sv-SE', en: 'en-GB' };
+
+// Creating a format takes far longer than using it, and a fee run formats a date per invoice.
+const dateFormats = createCalendarFormats({ day: 'numeric', month: 'long', year: 'numeric' });
+const monthFormats = createCalendarFormats({ month: 'long', year: 'numeric' });
+
 // A conversion takes about 25 µs, and slot grids repeat the same few times.
 const epochMsByWallClock = new LruMap<number>(50_000);
 
@@ -35,7 +41,7 @@ function computeEpochMs(date: string, time: string, timeZone: string): number {
 
 /** Returns text such as `Sat 9 Jan, 17:00`, for a notification or a page. */
 export function formatLocalTime(time: Date, timeZone: string, language: Language): string {
-  return time.toLocaleString(language === 'sv' ? 'sv-SE' : 'en-GB', {
+  return time.toLocaleString(LOCALES[language], {
     weekday: 'short',
     day: 'numeric',
     month: 'short',
@@ -43,4 +49,23 @@ export function formatLocalTime(time: Date, timeZone: string, language: Language
     minute: '2-digit',
     timeZone,
   });
+}
+
+function createCalendarFormats(
+  options: Intl.DateTimeFormatOptions,
+): Record<Language, Intl.DateTimeFormat> {
+  return {
+    sv: new Intl.DateTimeFormat(LOCALES.sv, { ...options, timeZone: 'UTC' }),
+    en: new Intl.DateTimeFormat(LOCALES.en, { ...options, timeZone: 'UTC' }),
+  };
+}
+
+/** Returns `26 January 2027` for `2027-01-26`. */
+export function formatDate(date: string, language: Language): string {
+  return dateFormats[language].format(new Date(date));
+}
+
+/** Returns `January 2027` for `2027-01`. */
+export function formatMonth(month: string, language: Language): string {
+  return monthFormats[language].format(new Date(`${month}-01`));
 }

@@ -1,6 +1,7 @@
 import { getRemainingOre } from '@brf/contract/billing';
 import { formatAmount } from '@brf/contract/money';
 import type { Selectable } from 'kysely';
+import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
@@ -57,7 +58,7 @@ export function createAmountDueNotification(
     body: billingTranslations[language].formatAmountDue(
       formatInvoiceTitle(invoice, language),
       formatAmount(getRemainingOre(invoice)),
-      invoice.dueDate,
+      formatDate(invoice.dueDate, language),
     ),
   }));
 }

@@ -2,7 +2,7 @@ import { getRemainingOre } from '@brf/contract/billing';
 import type { Language } from '@brf/contract/fields';
 import { formatAmount } from '@brf/contract/money';
 import type { Dependencies } from '../../dependencies.ts';
-import { getLocalDate } from '../../infrastructure/calendar.ts';
+import { formatDate, getLocalDate } from '../../infrastructure/calendar.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
 import {
@@ -46,7 +46,7 @@ function listPaymentRows({ payments, refunds }: InvoiceResult, language: Languag
   const texts = billingTranslations[language].pdf;
   return [
     ...payments.map(({ method, paidOn, amountOre }): Row => [
-      `${texts.methods[method]} ${paidOn}`,
+      `${texts.methods[method]} ${formatDate(paidOn, language)}`,
       formatAmount(amountOre),
     ]),
     ...refunds.map(({ status, amountOre }): Row => [
@@ -78,7 +78,7 @@ export function drawInvoice(
   drawRows(document, [
     [texts.apartment, [invoice.apartmentNumber, invoice.streetAddress].filter(Boolean).join(', ')],
     [texts.invoiceNumber, String(invoice.invoiceNumber)],
-    [texts.invoiceDate, getLocalDate(invoice.createdAt, timeZone)],
+    [texts.invoiceDate, formatDate(getLocalDate(invoice.createdAt, timeZone), language)],
     [texts.organisationNumber, invoice.organisationNumber],
   ]);
   drawRows(
@@ -93,7 +93,7 @@ export function drawInvoice(
   if (invoice.status === 'open') {
     const paymentInstructions: Row[] = [
       [texts.amountDue, formatAmount(getRemainingOre(invoice))],
-      [texts.dueDate, invoice.dueDate],
+      [texts.dueDate, formatDate(invoice.dueDate, language)],
       [texts.bankgiro, invoice.ocr === null ? null : invoice.bankgiro],
       [texts.ocr, invoice.ocr],
     ];

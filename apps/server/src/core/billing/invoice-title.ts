@@ -1,16 +1,12 @@
 import type { InvoiceKind, InvoiceSummary } from '@brf/contract/billing';
 import type { Language } from '@brf/contract/fields';
+import { formatMonth } from '../../infrastructure/calendar.ts';
 import { billingTranslations } from './translations.ts';
 
 /** Returns text such as `Monthly fee March 2027`. An invoice stores it in Swedish, the language of the accounts. */
 export function formatRecurringTitle(kind: InvoiceKind, month: string, language: Language): string {
   const texts = billingTranslations[language];
-  const monthName = new Date(`${month}-01`).toLocaleDateString(texts.locale, {
-    month: 'long',
-    year: 'numeric',
-    timeZone: 'UTC',
-  });
-  return `${kind === 'gym' ? texts.gymMembership : texts.monthlyFee} ${monthName}`;
+  return `${kind === 'gym' ? texts.gymMembership : texts.monthlyFee} ${formatMonth(month, language)}`;
 }
 
 export function formatInvoiceTitle(

@@ -86,6 +86,15 @@ test('Home lists only open invoices', async () => {
   expect(home.invoices).toMatchObject([{ id: invoiceId, amountOre: 420_000 }]);
 });
 
+test('a notice has its invoice date and due date in words', async () => {
+  const { resident, invoiceId } = await createTestFeeInvoice();
+
+  const { content } = await resident.apiClient.downloadFile(downloadInvoiceEndpoint, { invoiceId });
+
+  const [page] = await readPdfPages(content);
+  expect(page).toMatch(/\b1 February 2027.*28 February 2027/s);
+});
+
 test('a receipt names the payee, the month and the payment', async () => {
   const { resident, invoiceId } = await createTestFeeInvoice();
   await payTestInvoice(resident, invoiceId);
@@ -94,7 +103,7 @@ test('a receipt names the payee, the month and the payment', async () => {
 
   const [page] = await readPdfPages(content);
   expect(page).toMatch(/Receipt\sBrf Test\sMonthly fee March 2027/);
-  expect(page).toMatch(/Paid in the app 2027-02-01/);
+  expect(page).toMatch(/Paid in the app 1 February 2027/);
 });
 
 test.each([

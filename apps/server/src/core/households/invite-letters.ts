@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@brf/contract/errors';
 import type { Dependencies } from '../../dependencies.ts';
-import { getLocalDate } from '../../infrastructure/calendar.ts';
+import { formatDate, getLocalDate } from '../../infrastructure/calendar.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
@@ -59,7 +59,7 @@ function drawLetter(
   document.text(`${sv.codeLabel} / ${en.codeLabel}`, left, 405);
   document.font('bold').fontSize(26).text(invite.code);
   document.font('regular').fontSize(12).moveDown(0.5).text(sv.scanHint);
-  document.text(sv.formatValidity(expiryDate), left, 545);
+  document.text(sv.formatValidity(formatDate(expiryDate, 'sv')), left, 545);
 
   document
     .fontSize(10)
@@ -67,7 +67,7 @@ function drawLetter(
     .font('bold')
     .text(en.formatWelcome(associationName), left, 640);
   drawSteps(document.font('regular').moveDown(0.5), en.steps);
-  document.text(en.formatValidity(expiryDate));
+  document.text(en.formatValidity(formatDate(expiryDate, 'en')));
 }
 
 async function issueLetters(dependencies: Dependencies, actor: MemberActor): Promise<Letter[]> {

@@ -208,3 +208,12 @@ test("an invite's URL leads to a page that opens the app with the code", async (
 
   expect(await response.text()).toContain(`href="minbrf://join?code=${invite.code}"`);
 });
+
+test('a letter has the expiry date in both languages', async () => {
+  const association = await createTestAssociation();
+  await createTestApartment(association);
+
+  const [letter] = await createLetters(association);
+
+  expect(letter).toMatch(/till\s2\smaj\s2027.*until\s2\sMay\s2027/s);
+});

@@ -11,6 +11,7 @@ import {
   setTestFee,
 } from '../../../test/factories/fees.ts';
 import type { TestResident } from '../../../test/factories/members.ts';
+import { listTestAuditEvents } from '../../../test/factories/moderation.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
 await setUpTestServer();
@@ -102,4 +103,15 @@ test.each([
 
   await expect(response).rejects.toMatchObject({ code, details: { rowNumber: 3 } });
   expect(await listRates(resident)).toEqual([]);
+});
+
+test('the audit log names the start month of a change in words', async () => {
+  const resident = await createTestFeePayer();
+  await setTestFee(resident, { startMonth: '2027-03' });
+
+  await raiseFees(resident, 'save');
+
+  const [adjustment, update] = await listTestAuditEvents(resident.association.admin);
+  expect(adjustment?.subject).toBe('3.25 %, April 2027');
+  expect(update?.subject).toMatch(/, March 2027$/);
 });

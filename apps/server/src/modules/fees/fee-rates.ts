@@ -5,6 +5,7 @@ import { formatAmount, priceOreSchema } from '@brf/contract/money';
 import type { ImportMode } from '@brf/contract/spreadsheets';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { formatMonth } from '../../infrastructure/calendar.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
@@ -87,7 +88,7 @@ export async function setApartmentFee(
     await lockFeeSchedule(transaction, actor);
     const apartment = await getFeeApartment(transaction, actor, apartmentId);
     await applyFeeRates(transaction, actor.associationId, [{ apartment, ...rate }], 'save');
-    const subject = `${apartment.apartmentNumber}, ${formatAmount(rate.amountOre)}, ${rate.startMonth}`;
+    const subject = `${apartment.apartmentNumber}, ${formatAmount(rate.amountOre)}, ${formatMonth(rate.startMonth, actor.language)}`;
     await recordAuditEvent(transaction, clock, actor, 'fee_updated', subject);
   });
 }
@@ -130,7 +131,7 @@ export async function adjustFees(
         clock,
         actor,
         'fees_adjusted',
-        `${percent} %, ${startMonth}`,
+        `${percent.toLocaleString(actor.language)} %, ${formatMonth(startMonth, actor.language)}`,
       );
     }
     return result;

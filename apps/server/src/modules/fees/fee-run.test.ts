@@ -81,7 +81,11 @@ test('notifies the household of a new invoice', async () => {
   const { resident, invoiceId } = await createTestFeeInvoice();
 
   expect(await listTestNotifications(resident)).toMatchObject([
-    { title: 'You have a new invoice', path: `payments/${invoiceId}` },
+    {
+      title: 'You have a new invoice',
+      body: 'Monthly fee March 2027: 4\u00A0200,00\u00A0kr, due 28 February 2027.',
+      path: `payments/${invoiceId}`,
+    },
   ]);
 });
 

@@ -92,7 +92,7 @@ test('a paper copy names the association and the date of the news', async () => 
   });
 
   const [page] = await readPdfPages(content);
-  expect(page).toContain('Brf Test · Nyhet från styrelsen · 2027-02-01');
+  expect(page).toContain('Brf Test · Nyhet från styrelsen · 1 februari 2027');
 });
 
 test('a paper copy omits emoji', async () => {

@@ -2,7 +2,7 @@ import { ApiError } from '@brf/contract/errors';
 import { selectApartments } from '../../core/households/apartments.ts';
 import { selectMemberCount } from '../../core/households/household.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getLocalDate } from '../../infrastructure/calendar.ts';
+import { formatDate, getLocalDate } from '../../infrastructure/calendar.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
 import { PDF_COLOURS, removeEmoji, renderPdf } from '../../infrastructure/pdf/pdf-document.ts';
@@ -32,7 +32,7 @@ export async function renderPaperCopies(
 
   // The recipients have no account, and so no language setting.
   const texts = forumTranslations.sv;
-  const date = getLocalDate(new Date(createdAt), actor.timeZone);
+  const date = formatDate(getLocalDate(new Date(createdAt), actor.timeZone), 'sv');
   return renderPdf(
     forumTranslations[actor.language].paperCopies,
     apartments,

@@ -5,7 +5,7 @@ import type { ServiceOrderUpdate } from '@brf/contract/supplier-updates';
 import { computeLabourOre, getDeductionDate } from '@brf/contract/tax-deduction';
 import { createInvoice } from '../../core/billing/invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getLocalDate } from '../../infrastructure/calendar.ts';
+import { formatDate, getLocalDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { notifyResident } from './notifications.ts';
 import { lockServiceOrder, updateServiceOrder, type ServiceOrderRow } from './orders.ts';
@@ -73,7 +73,10 @@ async function invoiceOrder(
     order.deductionType.toUpperCase(),
   );
   const lines = [
-    { description: `${order.serviceName} ${order.preferredDate}`, amountOre: grossOre },
+    {
+      description: `${order.serviceName} ${formatDate(order.preferredDate, 'sv')}`,
+      amountOre: grossOre,
+    },
     { description: deductionText, amountOre: -deductionOre },
   ];
   const { id: invoiceId } = await createInvoice(transaction, dependencies, {

@@ -1,5 +1,6 @@
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
+import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { ServiceOrderRow } from './orders.ts';
 import { serviceOrdersTranslations } from './translations.ts';
@@ -19,7 +20,7 @@ export async function notifyResident(
       path: order.invoiceId === null ? `service-orders/${order.id}` : `payments/${order.invoiceId}`,
       getText: (language) => ({
         title: serviceOrdersTranslations[language].notifications[titleKey],
-        body: `${order.serviceName} · ${order.supplierName} · ${order.preferredDate}`,
+        body: `${order.serviceName} · ${order.supplierName} · ${formatDate(order.preferredDate, language)}`,
       }),
     },
   ]);

@@ -9,6 +9,7 @@ import {
   type OrderFact,
 } from '../../core/suppliers/send-order.ts';
 import type { DatabaseDependencies, Dependencies } from '../../dependencies.ts';
+import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 import { selectServiceOrders, type ServiceOrderRow } from './orders.ts';
@@ -45,7 +46,7 @@ export function describeServiceOrder(
   return {
     title: `${statuses[order.status]}: ${order.serviceName}`,
     facts: [
-      [labels.preferredDate, order.preferredDate],
+      [labels.preferredDate, formatDate(order.preferredDate, language)],
       [labels.interval, intervalWeeks === null ? '' : formatInterval(intervalWeeks)],
       [labels.description, order.description],
       ...listCustomerFacts(customer, language),

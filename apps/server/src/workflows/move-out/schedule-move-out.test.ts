@@ -66,15 +66,18 @@ test('the preview counts what comes after the date', async () => {
   });
 });
 
-test.each([MOVE_OUT_DATE, '2027-01-20'])(
-  'the household is told at once by e-mail of a move-out on %s',
-  async (date) => {
+test.each([
+  { date: MOVE_OUT_DATE, expectedText: '15 February 2027' },
+  { date: '2027-01-20', expectedText: '20 January 2027' },
+])(
+  'the household is told at once by e-mail of a move-out on $date',
+  async ({ date, expectedText }) => {
     const seller = await createTestResident();
 
     await scheduleTestMoveOut(seller, date);
     await runJobs();
 
-    expect((await listMails(seller.email)).at(-1)?.text).toContain(date);
+    expect((await listMails(seller.email)).at(-1)?.text).toContain(expectedText);
   },
 );
 

@@ -8,7 +8,7 @@ import { getHousehold } from '../../core/households/household.ts';
 import { issueInvite } from '../../core/households/invites.ts';
 import { lockApartments } from '../../core/households/save-apartments.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getInstant } from '../../infrastructure/calendar.ts';
+import { formatDate, getInstant } from '../../infrastructure/calendar.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
@@ -101,7 +101,8 @@ async function replaceHousehold(
     dependencies,
     { associationId, householdId },
     {
-      getText: (language) => moveOutTranslations[language].formatScheduled(moveOutDate),
+      getText: (language) =>
+        moveOutTranslations[language].formatScheduled(formatDate(moveOutDate, language)),
     },
   );
   await transaction
@@ -121,7 +122,7 @@ async function replaceHousehold(
     dependencies.clock,
     actor,
     'move_out_scheduled',
-    `${apartmentNumber}, ${moveOutDate}`,
+    `${apartmentNumber}, ${formatDate(moveOutDate, actor.language)}`,
   );
   await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'apartments' });
 }
