@@ -9,6 +9,11 @@ import type { FileResponse } from '../../infrastructure/http/router.ts';
 
 const UNATTACHED_LIFETIME_MS = DAY_MS;
 
+export interface AttachedFileIds {
+  photoIds: string[];
+  attachmentIds?: string[];
+}
+
 export function getStorageKey(fileId: string, variant: FileVariant): string {
   return `${fileId}-${variant}`;
 }
@@ -46,6 +51,20 @@ export async function detachFiles(transaction: Transaction, fileIds: string[]): 
       .where('id', 'in', fileIds)
       .execute();
   }
+}
+
+/** Attaches the files that a record gains and detaches those that it loses. The caller stores the references. */
+export async function replaceAttachedFiles(
+  transaction: Transaction,
+  actor: MemberActor,
+  previousIds: string[],
+  { photoIds, attachmentIds = [] }: AttachedFileIds,
+): Promise<void> {
+  const isAdded = (id: string): boolean => !previousIds.includes(id);
+  const isRemoved = (id: string): boolean => !photoIds.includes(id) && !attachmentIds.includes(id);
+  await attachFiles(transaction, actor, 'photo', photoIds.filter(isAdded));
+  await attachFiles(transaction, actor, 'document', attachmentIds.filter(isAdded));
+  await detachFiles(transaction, previousIds.filter(isRemoved));
 }
 
 /** The caller has checked that the actor may read the record that refers to `fileId`. */

@@ -9,8 +9,7 @@ import { PDF_COLOURS, renderPdf, type PdfDocument } from '../../infrastructure/p
 import { drawQrCode } from '../../infrastructure/pdf/qr-code.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
-import { selectApartments, type ApartmentRow } from './apartments.ts';
-import { selectMemberCount } from './household.ts';
+import { listApartmentsWithoutMembers, type ApartmentRow } from './apartments.ts';
 import { generateInvite, type GeneratedInvite } from './invites.ts';
 import { householdsTranslations } from './translations.ts';
 
@@ -72,12 +71,7 @@ function drawLetter(
 
 async function issueLetters(dependencies: Dependencies, actor: MemberActor): Promise<Letter[]> {
   return dependencies.database.transaction().execute(async (transaction) => {
-    const apartments = await selectApartments(transaction, actor.associationId)
-      .innerJoin('associations', 'associations.id', 'apartments.associationId')
-      .select('associations.name as associationName')
-      .where(selectMemberCount(), '=', 0)
-      .orderBy('apartments.normalisedNumber')
-      .execute();
+    const apartments = await listApartmentsWithoutMembers(transaction, actor.associationId);
     if (apartments.length === 0) {
       throw new ApiError('NO_APARTMENTS_TO_INVITE');
     }

@@ -1,6 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { selectApartments } from '../../core/households/apartments.ts';
-import { selectMemberCount } from '../../core/households/household.ts';
+import { listApartmentsWithoutMembers } from '../../core/households/apartments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatDate, getLocalDate } from '../../infrastructure/calendar.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
@@ -20,12 +19,7 @@ export async function renderPaperCopies(
   if (title === null) {
     throw new ApiError('NOT_FOUND', { postId });
   }
-  const apartments = await selectApartments(database, actor.associationId)
-    .innerJoin('associations', 'associations.id', 'apartments.associationId')
-    .select('associations.name as associationName')
-    .where(selectMemberCount(), '=', 0)
-    .orderBy('apartments.normalisedNumber')
-    .execute();
+  const apartments = await listApartmentsWithoutMembers(database, actor.associationId);
   if (apartments.length === 0) {
     throw new ApiError('NO_PAPER_COPIES_NEEDED');
   }

@@ -1,7 +1,7 @@
 import type { Photo } from '@brf/contract/files';
 import { expressionBuilder, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { attachFiles, detachFiles } from '../../core/files/files.ts';
+import { replaceAttachedFiles } from '../../core/files/files.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
@@ -30,10 +30,7 @@ export async function setListingPhotos(
     .returning('fileId')
     .execute();
   const previousIds = previousPhotos.map(({ fileId }) => fileId);
-  const addedIds = photoIds.filter((id) => !previousIds.includes(id));
-  const removedIds = previousIds.filter((id) => !photoIds.includes(id));
-  await attachFiles(transaction, actor, 'photo', addedIds);
-  await detachFiles(transaction, removedIds);
+  await replaceAttachedFiles(transaction, actor, previousIds, { photoIds });
 
   const { associationId } = actor;
   const rows = photoIds.map((fileId, sortIndex) => ({
