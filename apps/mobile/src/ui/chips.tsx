@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+  type ScrollViewInstance,
+} from 'react-native';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { radii, spacing, useColours } from './theme.ts';
@@ -16,8 +23,17 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface ChipsProps<Value> extends ChoiceProps<Value> {
+  onChipLayout?: (value: Value, layout: LayoutRectangle) => void;
+}
+
 /** A single choice. The chips wrap onto further lines. */
-export function Chips<Value>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function Chips<Value>({
+  options,
+  value,
+  onChange,
+  onChipLayout,
+}: ChipsProps<Value>): ReactNode {
   const colours = useColours();
   return (
     <Row role="radiogroup" canWrap style={{ columnGap: spacing.sm }}>
@@ -29,6 +45,7 @@ export function Chips<Value>({ options, value, onChange }: ChoiceProps<Value>): 
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={(event) => onChipLayout?.(option.value, event.nativeEvent.layout)}
           >
             <View
               style={[
@@ -47,17 +64,32 @@ export function Chips<Value>({ options, value, onChange }: ChoiceProps<Value>): 
   );
 }
 
-/** Chips on one line that scrolls to the screen's edges. */
-export function FilterChips<Value>(props: ChoiceProps<Value>): ReactNode {
+/** Chips on one line that scrolls to the screen's edges. A pressed chip scrolls to the centre. */
+export function FilterChips<Value>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const centresByValue = useRef(new Map<Value, number>());
+  const visibleWidth = useWindowDimensions().width - 2 * spacing.lg;
+
+  function storeCentre(chipValue: Value, { x, width }: LayoutRectangle): void {
+    centresByValue.current.set(chipValue, x + width / 2);
+  }
+
+  function selectChip(chipValue: Value): void {
+    const centre = centresByValue.current.get(chipValue) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, centre - visibleWidth / 2) });
+    onChange(chipValue);
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={{ paddingHorizontal: spacing.lg }}
     >
-      <Chips {...props} />
+      <Chips options={options} value={value} onChange={selectChip} onChipLayout={storeCentre} />
     </ScrollView>
   );
 }

@@ -34,7 +34,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[
               { flex: 1, paddingHorizontal: spacing.xs, borderRadius: radii.control - INSET },
-              isSelected && { backgroundColor: colours.surface },
+              isSelected && { backgroundColor: colours.selectedSegment },
             ]}
           >
             <Text

@@ -19,6 +19,7 @@ const lightColours = {
   sun: '#F0B455',
   scrim: '#00000066',
   switchThumb: '#FFFFFF',
+  selectedSegment: '#FFFFFF',
 };
 
 const darkColours: typeof lightColours = {
@@ -40,6 +41,7 @@ const darkColours: typeof lightColours = {
   sun: '#F0B455',
   scrim: '#000000AA',
   switchThumb: '#EDF1EE',
+  selectedSegment: '#3D4943',
 };
 
 export type ColourName = keyof typeof lightColours;
@@ -64,6 +66,7 @@ export const MIN_TARGET_SIZE = 48;
 export const textVariants = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '600' },
+  code: { fontSize: 24, lineHeight: 32, fontWeight: '700' },
   body: { fontSize: 16, lineHeight: 22 },
   label: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   caption: { fontSize: 14, lineHeight: 20 },

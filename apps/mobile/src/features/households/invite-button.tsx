@@ -24,7 +24,7 @@ export function InviteSheet({
   const message = t('households.inviteMessage', { ...invite, associationName: association.name });
   return (
     <Sheet title={title ?? t('households.inviteCode')} onClose={onClose}>
-      <Text variant="title" align="center" selectable>
+      <Text variant="code" align="center" selectable>
         {invite.code}
       </Text>
       <Text colour="textMuted" align="center">

@@ -49,7 +49,7 @@ function ReplaceCodeButton(): ReactNode {
       />
       {code !== null && (
         <Sheet title={t('locks.activationCode')} onClose={() => setCode(null)}>
-          <Text variant="title" align="center" selectable>
+          <Text variant="code" align="center" selectable>
             {code}
           </Text>
           <Text colour="textMuted" align="center">

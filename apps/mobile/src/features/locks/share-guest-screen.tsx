@@ -41,7 +41,7 @@ export function ShareGuestScreen({ access }: { access: IssuedGuestAccess }): Rea
     >
       <Card>
         <Caption align="center">{t('locks.guestCode', { name: access.guestName })}</Caption>
-        <Text variant="title" align="center" selectable>
+        <Text variant="code" align="center" selectable>
           {access.code}
         </Text>
         <Divider />
