@@ -137,7 +137,7 @@ export async function createTestResidentAdmin(association: TestAssociation) {
   return resident;
 }
 
-/** Adds a second home in the same association. The resident's session switches to it. */
+/** Adds another home in the same association. The resident's session switches to it. */
 export async function addTestHome(resident: TestResident) {
   const invite = await createTestInvite(resident.association);
   return resident.apiClient.callEndpoint(redeemInviteEndpoint, invite);

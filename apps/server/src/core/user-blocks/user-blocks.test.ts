@@ -1,5 +1,4 @@
 import { getPostEndpoint, listCommentsEndpoint, listPostsEndpoint } from '@brf/contract/forum';
-import { redeemInviteEndpoint } from '@brf/contract/households';
 import { listListingsEndpoint } from '@brf/contract/marketplace';
 import { withdrawListingRequestEndpoint } from '@brf/contract/marketplace-requests';
 import {
@@ -21,7 +20,7 @@ import {
   createTradersAndListing,
   reserveTestListing,
 } from '../../../test/factories/marketplace.ts';
-import { createTestInvite, createTestResident } from '../../../test/factories/members.ts';
+import { addTestHome, createTestResident } from '../../../test/factories/members.ts';
 import { blockTestUser, createAuthorAndReader } from '../../../test/factories/moderation.ts';
 import { listTestNotifications, setTestPreference } from '../../../test/factories/notifications.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
@@ -86,8 +85,7 @@ describe('in the forum, a block', () => {
   test("hides posts from the neighbour's second apartment", async () => {
     const { author, reader } = await createAuthorAndReader();
     await blockTestUser(reader, author);
-    const invite = await createTestInvite(author.association);
-    await author.apiClient.callEndpoint(redeemInviteEndpoint, invite);
+    await addTestHome(author);
     await createTestPost(author);
 
     const { items } = await reader.apiClient.callEndpoint(listPostsEndpoint, {});

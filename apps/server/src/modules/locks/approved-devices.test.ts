@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { redeemInviteEndpoint } from '@brf/contract/households';
 import * as locks from '@brf/contract/locks';
 import { expect, test } from 'vitest';
 import { listMails } from '../../../test/control-client.ts';
@@ -11,8 +10,8 @@ import {
   type TestDoor,
 } from '../../../test/factories/locks.ts';
 import {
+  addTestHome,
   createTestHouseholdMember,
-  createTestInvite,
   createTestUser,
 } from '../../../test/factories/members.ts';
 import { deliverTestPushes, registerTestPushToken } from '../../../test/factories/notifications.ts';
@@ -80,10 +79,7 @@ test("an unapproved session does not see the lock's state", async () => {
 test('an approval does not follow the session into another household', async () => {
   const { resident } = await createTestDoor(importTestLocks);
 
-  await resident.apiClient.callEndpoint(
-    redeemInviteEndpoint,
-    await createTestInvite(resident.association),
-  );
+  await addTestHome(resident);
 
   expect(await resident.apiClient.callEndpoint(locks.getDoorEndpoint, {})).toMatchObject({
     isDeviceApproved: false,

@@ -1,5 +1,4 @@
 import { updateCommentEndpoint, updatePostEndpoint } from '@brf/contract/forum';
-import { redeemInviteEndpoint } from '@brf/contract/households';
 import { setListingClosedEndpoint, updateListingEndpoint } from '@brf/contract/marketplace';
 import { listPostingStatusesEndpoint, setPostingSuspendedEndpoint } from '@brf/contract/moderation';
 import { leaveHouseholdEndpoint } from '@brf/contract/move-out';
@@ -13,8 +12,8 @@ import {
   LISTING_FIELDS,
 } from '../../../test/factories/marketplace.ts';
 import {
+  addTestHome,
   createTestAssociation,
-  createTestInvite,
   createTestResident,
   createTestResidentAdmin,
 } from '../../../test/factories/members.ts';
@@ -76,8 +75,7 @@ test('a member can post again after the suspension is lifted', async () => {
 
 test("a suspension covers the member's second apartment", async () => {
   const resident = await createTestResident();
-  const invite = await createTestInvite(resident.association);
-  await resident.apiClient.callEndpoint(redeemInviteEndpoint, invite);
+  await addTestHome(resident);
 
   await setTestSuspended(resident);
 
@@ -130,10 +128,7 @@ test('a suspension remains after leaving and joining again', async () => {
   await setTestSuspended(resident);
 
   await resident.apiClient.callEndpoint(leaveHouseholdEndpoint, {});
-  await resident.apiClient.callEndpoint(
-    redeemInviteEndpoint,
-    await createTestInvite(resident.association),
-  );
+  await addTestHome(resident);
 
   await expect(createTestPost(resident)).rejects.toMatchObject({ code: 'POSTING_SUSPENDED' });
 });

@@ -2,7 +2,6 @@ import { readdir } from 'node:fs/promises';
 import { getSessionEndpoint, updateProfileEndpoint } from '@brf/contract/accounts';
 import { getPostEndpoint, listCommentsEndpoint, setHeartEndpoint } from '@brf/contract/forum';
 import { leaveHouseholdEndpoint } from '@brf/contract/move-out';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { listMails, runJobs, runScheduledJob } from '../../../test/control-client.ts';
 import { getTestInvoice, payTestInvoice } from '../../../test/factories/billing.ts';
