@@ -4,7 +4,6 @@ import {
   listAssociationInvoicesEndpoint,
 } from '@brf/contract/accounting';
 import { getRemainingOre, isPayableByBank, type Invoice } from '@brf/contract/billing';
-import { formatAmount } from '@brf/contract/money';
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
@@ -16,18 +15,18 @@ import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/button.tsx';
 import { FilterChips } from '../../ui/chips.tsx';
 import { DetailRow } from '../../ui/detail-row.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryScreen } from '../../ui/scroll-screen.tsx';
 import { SearchInput } from '../../ui/search-input.tsx';
-import { InvoiceBadge, InvoiceCard, InvoiceFacts } from '../billing/invoice-parts.tsx';
+import { InvoiceCard, InvoiceFacts } from '../billing/invoice-parts.tsx';
 import { useInvoiceTexts } from '../billing/use-invoice-texts.ts';
+import { AssociationInvoiceRow } from './association-invoice-row.tsx';
 
 export function AssociationInvoicesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMonth, formatTitle } = useInvoiceTexts();
+  const { formatMonth } = useInvoiceTexts();
   const { month, filter: initialFilter } = useRouteParams<'AssociationInvoices'>();
   const [filter, setFilter] = useState(initialFilter);
   const [search, setSearch] = useState('');
@@ -48,20 +47,9 @@ export function AssociationInvoicesScreen(): ReactNode {
             <FilterChips options={options} value={filter} onChange={setFilter} />
           </>
         }
-        renderItem={({ apartmentNumber, ...invoice }) => (
-          <ListRow
-            title={
-              apartmentNumber === null
-                ? t('billing.invoice')
-                : t('common.apartment', { apartmentNumber })
-            }
-            subtitle={joinDetails(
-              formatTitle(invoice),
-              formatAmount(
-                invoice.status === 'open' ? getRemainingOre(invoice) : invoice.amountOre,
-              ),
-            )}
-            trailing={<InvoiceBadge invoice={invoice} />}
+        renderItem={(invoice) => (
+          <AssociationInvoiceRow
+            invoice={invoice}
             onPress={() => navigation.navigate('AssociationInvoice', { invoiceId: invoice.id })}
           />
         )}

@@ -1,8 +1,13 @@
-import { recordPaymentEndpoint, voidInvoiceEndpoint } from '@brf/contract/accounting';
+import {
+  getAssociationInvoiceEndpoint,
+  recordPaymentEndpoint,
+  voidInvoiceEndpoint,
+} from '@brf/contract/accounting';
 import { formatPlainAmount } from '@brf/contract/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
 import { useRecordId } from '../../api/use-record-id.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
@@ -12,10 +17,26 @@ import { AmountField, createAmountFieldSchema } from '../../ui/form/number-field
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { ListGroup } from '../../ui/list-row.tsx';
+import { QueryView } from '../../ui/query-view.tsx';
+import { AssociationInvoiceRow } from './association-invoice-row.tsx';
 
 const paymentFormSchema = recordPaymentEndpoint.input.extend({
   amountOre: createAmountFieldSchema(recordPaymentEndpoint.input.shape.amountOre),
 });
+
+function InvoiceSummary({ invoiceId }: { invoiceId: string }): ReactNode {
+  const query = useEndpointQuery(getAssociationInvoiceEndpoint, { invoiceId });
+  return (
+    <QueryView query={query}>
+      {(invoice) => (
+        <ListGroup>
+          <AssociationInvoiceRow invoice={invoice} />
+        </ListGroup>
+      )}
+    </QueryView>
+  );
+}
 
 export function RecordPaymentScreen(): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +57,7 @@ export function RecordPaymentScreen(): ReactNode {
       submitLabel={t('common.save')}
       onSubmit={(values) => closeAfterSave(recordPayment(values))}
     >
+      <InvoiceSummary invoiceId={invoiceId} />
       <AmountField
         control={form.control}
         name="amountOre"
@@ -66,6 +88,7 @@ export function VoidInvoiceScreen(): ReactNode {
       submitLabel={t('accounting.voidInvoice')}
       onSubmit={(values) => closeAfterSave(voidInvoice(values))}
     >
+      <InvoiceSummary invoiceId={invoiceId} />
       <TextField
         control={form.control}
         name="reason"

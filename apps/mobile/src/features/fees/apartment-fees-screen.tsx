@@ -48,10 +48,10 @@ export function ApartmentFeesScreen(): ReactNode {
   return (
     <QueryScreen
       query={query}
-      renderFooter={({ firstUninvoicedMonth: minMonth }) => (
+      renderFooter={({ apartmentNumber, firstUninvoicedMonth: minMonth }) => (
         <Button
           label={t('fees.setFee')}
-          onPress={() => navigation.navigate('SetFee', { apartmentId, minMonth })}
+          onPress={() => navigation.navigate('SetFee', { apartmentId, apartmentNumber, minMonth })}
         />
       )}
     >
@@ -74,7 +74,8 @@ export function ApartmentFeesScreen(): ReactNode {
             title={t('fees.extras')}
             action={{
               label: t('common.add'),
-              onPress: () => navigation.navigate('NewFeeExtra', { apartmentId, minMonth }),
+              onPress: () =>
+                navigation.navigate('NewFeeExtra', { apartmentId, apartmentNumber, minMonth }),
             }}
           >
             <ListGroup>
@@ -87,7 +88,7 @@ export function ApartmentFeesScreen(): ReactNode {
           <Button
             variant="secondary"
             label={t('fees.charge')}
-            onPress={() => navigation.navigate('NewCharge', { apartmentId })}
+            onPress={() => navigation.navigate('NewCharge', { apartmentId, apartmentNumber })}
           />
         </>
       )}

@@ -6,6 +6,7 @@ import {
   setApartmentFeeEndpoint,
 } from '@brf/contract/fees';
 import { priceOreSchema } from '@brf/contract/money';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
@@ -18,6 +19,7 @@ import { AmountField, createAmountFieldSchema } from '../../ui/form/number-field
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { StartMonthField } from './start-month-field.tsx';
 
 const DEFAULT_PAYMENT_TERM_DAYS = 30;
@@ -29,9 +31,18 @@ const chargeAmountShape = { amountOre: createAmountFieldSchema(chargeOreSchema) 
 const extraFormSchema = createFeeExtraEndpoint.input.extend(chargeAmountShape);
 const chargeFormSchema = createChargeEndpoint.input.extend(chargeAmountShape);
 
+function ApartmentSummary({ apartmentNumber }: { apartmentNumber: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListGroup>
+      <ListRow icon={DoorClosed} title={t('common.apartment', { apartmentNumber })} />
+    </ListGroup>
+  );
+}
+
 export function SetFeeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { apartmentId, minMonth } = useRouteParams<'SetFee'>();
+  const { apartmentId, apartmentNumber, minMonth } = useRouteParams<'SetFee'>();
   const closeAfterSave = useCloseAfterSave();
   const setFee = useEndpointMutation(setApartmentFeeEndpoint);
   const form = useZodForm(feeFormSchema, { apartmentId, amountOre: '', startMonth: minMonth });
@@ -41,6 +52,7 @@ export function SetFeeScreen(): ReactNode {
       submitLabel={t('common.save')}
       onSubmit={(values) => closeAfterSave(setFee(values))}
     >
+      <ApartmentSummary apartmentNumber={apartmentNumber} />
       <AmountField control={form.control} name="amountOre" label={t('fees.amountPerMonth')} />
       <StartMonthField control={form.control} name="startMonth" minMonth={minMonth} />
     </FormScreen>
@@ -49,7 +61,7 @@ export function SetFeeScreen(): ReactNode {
 
 export function NewFeeExtraScreen(): ReactNode {
   const { t } = useTranslation();
-  const { apartmentId, minMonth } = useRouteParams<'NewFeeExtra'>();
+  const { apartmentId, apartmentNumber, minMonth } = useRouteParams<'NewFeeExtra'>();
   const [id] = useRecordId();
   const closeAfterSave = useCloseAfterSave();
   const createExtra = useEndpointMutation(createFeeExtraEndpoint);
@@ -66,6 +78,7 @@ export function NewFeeExtraScreen(): ReactNode {
       submitLabel={t('common.save')}
       onSubmit={(values) => closeAfterSave(createExtra(values))}
     >
+      <ApartmentSummary apartmentNumber={apartmentNumber} />
       <TextField control={form.control} name="description" label={t('fees.description')} />
       <AmountField control={form.control} name="amountOre" label={t('fees.amountPerMonth')} />
       <StartMonthField control={form.control} name="startMonth" minMonth={minMonth} />
@@ -75,7 +88,7 @@ export function NewFeeExtraScreen(): ReactNode {
 
 export function NewChargeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { apartmentId } = useRouteParams<'NewCharge'>();
+  const { apartmentId, apartmentNumber } = useRouteParams<'NewCharge'>();
   const today = useFormatters().getToday();
   const [id] = useRecordId();
   const closeAfterSave = useCloseAfterSave();
@@ -93,6 +106,7 @@ export function NewChargeScreen(): ReactNode {
       submitLabel={t('fees.sendInvoice')}
       onSubmit={(values) => closeAfterSave(createCharge(values))}
     >
+      <ApartmentSummary apartmentNumber={apartmentNumber} />
       <TextField control={form.control} name="description" label={t('fees.description')} />
       <AmountField control={form.control} name="amountOre" label={t('billing.amount')} />
       <DateTimeField

@@ -4,14 +4,16 @@ import { AdjustFeesScreen, ImportFeesScreen } from './bulk-fee-screens.tsx';
 import { NewChargeScreen, NewFeeExtraScreen, SetFeeScreen } from './fee-form-screens.tsx';
 import { FeesScreen } from './fees-screen.tsx';
 
+type ApartmentParams = { apartmentId: string; apartmentNumber: string };
+
 export type FeesParamList = {
   Fees: undefined;
   ImportFees: undefined;
   AdjustFees: undefined;
   ApartmentFees: { apartmentId: string };
-  SetFee: { apartmentId: string; minMonth: string };
-  NewFeeExtra: { apartmentId: string; minMonth: string };
-  NewCharge: { apartmentId: string };
+  SetFee: ApartmentParams & { minMonth: string };
+  NewFeeExtra: ApartmentParams & { minMonth: string };
+  NewCharge: ApartmentParams;
 };
 
 const adminAccess = { access: 'admin', module: 'fees' } as const;

@@ -12,7 +12,7 @@ const en = {
   issued: 'The invoices are issued',
   import: 'Import fees',
   importHint:
-    'Use an Excel or CSV file with the columns Lägenhetsnummer and Månadsavgift. Without a Startmånad column, the fees apply from the first month that is not invoiced.',
+    'The file needs the columns Lägenhetsnummer and Månadsavgift. Without a Startmånad column, the fees apply from the first month that is not invoiced.',
   adjust: 'Change all by a percentage',
   percent: 'Percent',
   percentHint: 'Each fee is rounded to whole kronor. Extras do not change.',
@@ -67,7 +67,7 @@ const sv: typeof en = {
   issued: 'Fakturorna har skickats',
   import: 'Importera avgifter',
   importHint:
-    'Använd en Excel- eller CSV-fil med kolumnerna Lägenhetsnummer och Månadsavgift. Utan kolumnen Startmånad gäller avgifterna från den första månad som inte är fakturerad.',
+    'Filen behöver kolumnerna Lägenhetsnummer och Månadsavgift. Utan kolumnen Startmånad gäller avgifterna från den första månad som inte är fakturerad.',
   adjust: 'Ändra alla i procent',
   percent: 'Procent',
   percentHint: 'Varje avgift avrundas till hela kronor. Tillägg ändras inte.',
