@@ -34,7 +34,7 @@ test('a resident joins one of 120 imported apartments', async ({ page, context }
   ]);
   await pressButton(page, 'Import');
   await fillField(page, 'Search', '1120');
-  await pressButton(page, /Apt 1120/);
+  await pressButton(page, /Apt\s1120/);
   await pressButton(page, 'Invite the household');
   const inviteCode = await page.getByText(/^\w{4}-\w{4}-\w{4}$/).innerText();
 

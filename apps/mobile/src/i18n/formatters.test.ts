@@ -7,19 +7,19 @@ beforeEach(() => void jest.useFakeTimers({ now: new Date('2027-01-08T12:00:00Z')
 afterEach(() => void jest.useRealTimers());
 
 test.each([
-  ['2027-01-08T16:00:00Z', 'I dag 17:00'],
-  ['2027-01-08T23:30:00Z', 'I morgon 00:30'],
-  ['2027-07-03T10:00:00Z', 'Lör 3 juli 12:00'],
-  ['2026-05-12T10:00:00Z', 'Tis 12 maj 2026 12:00'],
+  ['2027-01-08T16:00:00Z', 'I\u00a0dag 17:00'],
+  ['2027-01-08T23:30:00Z', 'I\u00a0morgon 00:30'],
+  ['2027-07-03T10:00:00Z', 'Lör 3\u00a0juli 12:00'],
+  ['2026-05-12T10:00:00Z', 'Tis 12\u00a0maj\u00a02026 12:00'],
 ])("shows %s as %s in the association's time zone", (timestamp, expected) => {
   expect(formatters.formatDayAndTime(timestamp)).toBe(expected);
 });
 
 test.each([
   ['2027-01-08T11:59:30Z', 'Nyss'],
-  ['2027-01-08T11:48:00Z', '12 min'],
-  ['2027-01-08T10:00:00Z', '2 tim'],
-  ['2027-01-07T10:00:00Z', 'I går'],
+  ['2027-01-08T11:48:00Z', '12\u00a0min'],
+  ['2027-01-08T10:00:00Z', '2\u00a0tim'],
+  ['2027-01-07T10:00:00Z', 'I\u00a0går'],
 ])('the age of %s is %s', (timestamp, expected) => {
   expect(formatters.formatAge(timestamp)).toBe(expected);
 });

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
+const NO_BREAK_SPACE = '\u00a0';
 const REFERENCE_SUNDAY = '2027-01-03';
 
 /** `date` is `YYYY-MM-DD`. `timestamp` is ISO 8601, and is shown in the association's time zone. */
@@ -11,7 +12,7 @@ export interface Formatters {
   /** `HH:mm` */
   getCurrentTime: () => string;
   getLocalDate: (timestamp: string) => string;
-  /** `9 Jan`, with the year unless it is the current one. */
+  /** `9 Jan`, with the year unless it is the current one. It stays on one line. */
   formatDate: (date: string) => string;
   /** `formatDate` for the day of a timestamp. */
   formatLocalDate: (timestamp: string) => string;
@@ -78,7 +79,7 @@ export function createFormatters(t: TFunction, language: string, timeZone: strin
       day: 'numeric',
       month: 'short',
       year: isCurrentYear ? undefined : 'numeric',
-    });
+    }).replaceAll(' ', NO_BREAK_SPACE);
   }
 
   function formatDay(date: string): string {

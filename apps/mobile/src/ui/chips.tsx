@@ -50,7 +50,9 @@ export function Chips<Value>({
             <View
               style={[
                 styles.chip,
-                { backgroundColor: isSelected ? colours.primary : colours.surface },
+                isSelected
+                  ? { backgroundColor: colours.primary, borderColor: colours.primary }
+                  : { backgroundColor: colours.surface, borderColor: colours.border },
               ]}
             >
               <Text variant="captionLabel" colour={isSelected ? 'onPrimary' : 'text'}>
@@ -95,6 +97,11 @@ export function FilterChips<Value>({ options, value, onChange }: ChoiceProps<Val
 }
 
 const styles = StyleSheet.create({
-  chip: { borderRadius: radii.pill, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  chip: {
+    borderWidth: 1,
+    borderRadius: radii.pill,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
 });

@@ -4,8 +4,9 @@ import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { spacing, type ColourName } from './theme.ts';
 
-/** At normal text size. A value that leaves the label less room moves below it. */
+/** At normal text size. A value that leaves a long label less room moves below it. */
 const MIN_LABEL_WIDTH = 104;
+const CHARACTER_WIDTH = 11;
 
 interface DetailRowProps {
   label: string;
@@ -22,12 +23,13 @@ export function DetailRow({
   isTotal = false,
 }: DetailRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const labelWidth = Math.min(label.length * CHARACTER_WIDTH, MIN_LABEL_WIDTH) * fontScale;
   return (
     <Row accessible canWrap style={{ columnGap: spacing.md }}>
       <Text
         variant={isTotal ? 'label' : 'body'}
         colour={isTotal ? 'text' : 'textMuted'}
-        style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH * fontScale }}
+        style={{ flexGrow: 1, flexShrink: 1, flexBasis: labelWidth }}
       >
         {label}
       </Text>

@@ -52,7 +52,7 @@ const sv: typeof en = {
   email: 'E-postadress',
   emailInvalid: 'Kontrollera e-postadressen',
   sendCode: 'Skicka kod',
-  codeTitle: 'Titta i din e-post',
+  codeTitle: 'Kolla din e-post',
   codeMessage: 'Vi har skickat en sexsiffrig kod till {{email}}. Den gäller i 10 minuter.',
   code: 'Kod',
   resendCode: 'Skicka en ny kod',

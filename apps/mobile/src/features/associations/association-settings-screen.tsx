@@ -42,7 +42,10 @@ export function AssociationSettingsScreen(): ReactNode {
         control={form.control}
         name="timeZone"
         label={t('associations.timeZone')}
-        options={timeZones.map((value) => ({ value, label: value.replace('Europe/', '') }))}
+        options={timeZones.map((value) => ({
+          value,
+          label: t(`associations.timeZones.${value}`, { defaultValue: value }),
+        }))}
       />
     </FormScreen>
   );

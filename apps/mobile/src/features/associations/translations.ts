@@ -11,6 +11,11 @@ const en = {
   organisationNumber: 'Organisation number',
   organisationNumberInvalid: 'Check the organisation number. It has ten digits.',
   timeZone: 'Time zone',
+  timeZones: {
+    'Europe/Stockholm': 'Stockholm',
+    'Europe/Helsinki': 'Helsinki',
+    'Europe/London': 'London',
+  },
   modules: 'Features',
   disableLocksQuestion: 'Turning Door off ends all guest access for good. Continue?',
   modulesHint: 'Residents see only the features that are on. Turning one off deletes nothing.',
@@ -87,9 +92,15 @@ const sv: typeof en = {
   organisationNumber: 'Organisationsnummer',
   organisationNumberInvalid: 'Kontrollera organisationsnumret. Det har tio siffror.',
   timeZone: 'Tidszon',
+  timeZones: {
+    'Europe/Stockholm': 'Stockholm',
+    'Europe/Helsinki': 'Helsingfors',
+    'Europe/London': 'London',
+  },
   modules: 'Funktioner',
   disableLocksQuestion: 'Om du stänger av Dörr slutar alla gästkoder att gälla. Vill du fortsätta?',
-  modulesHint: 'De boende ser bara funktioner som är på. Inget raderas när du stänger av en.',
+  modulesHint:
+    'De boende ser bara påslagna funktioner. Inget raderas när du stänger av en funktion.',
   moduleNames: {
     forum: 'Forum',
     documents: 'Pärm',

@@ -59,7 +59,7 @@ test('an admin uploads a document to an apartment and cannot open it', async () 
   const { association } = await createTestResident(undefined, { apartmentNumber: '1102' });
   const phone = await renderApp(association.admin, 'admin/documents');
   await chooseUpload(phone, 'Contract.pdf');
-  await pressButton('Choose apartment');
+  await pressButton('Apartment, Choose apartment');
   await pressButton('Apt 1102');
 
   await pressButton('Save');

@@ -1,18 +1,17 @@
 import { listApartmentsEndpoint } from '@brf/contract/households';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { usePagedQuery } from '../../api/queries.ts';
 import { FieldFrame, type FieldProps } from '../../ui/form/field.tsx';
+import { PickerButton } from '../../ui/form/picker-button.tsx';
 import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { SearchInput } from '../../ui/search-input.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { TextButton } from '../../ui/text-button.tsx';
-import { useInputStyle } from '../../ui/text-input.tsx';
-import { Text } from '../../ui/text.tsx';
-import { Touchable } from '../../ui/touchable.tsx';
 
 /** The form schema of an `ApartmentField`. Leave the field out of the default values to start with no choice. */
 export const apartmentChoiceSchema = z.object({ id: z.string(), apartmentNumber: z.string() });
@@ -67,18 +66,22 @@ export function ApartmentField<Input extends FieldValues, Output>({
 }: FieldProps<Input, Output, ApartmentChoice | undefined>): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const inputStyle = useInputStyle(fieldState.invalid);
   const [isOpen, setIsOpen] = useState(false);
   const apartmentNumber: string | undefined = field.value?.apartmentNumber;
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <Touchable onPress={() => setIsOpen(true)} style={inputStyle}>
-        <Text>
-          {apartmentNumber === undefined
+      <PickerButton
+        icon={DoorClosed}
+        label={label}
+        valueText={
+          apartmentNumber === undefined
             ? t('households.chooseApartment')
-            : t('common.apartment', { apartmentNumber })}
-        </Text>
-      </Touchable>
+            : t('common.apartment', { apartmentNumber })
+        }
+        hasError={fieldState.invalid}
+        isOpen={isOpen}
+        onOpenChange={setIsOpen}
+      />
       {isOpen && <ApartmentSheet onChoose={field.onChange} onClose={() => setIsOpen(false)} />}
     </FieldFrame>
   );

@@ -98,12 +98,21 @@ function GiftRequestButton({ listing }: ListingProps): ReactNode {
   );
 }
 
-/** The member's next step with the listing, or the reason why there is none. */
+export function hasListingAction(listing: Listing, membershipId: string): boolean {
+  const { saleId, status, type, ownerMembershipId, openRequests } = listing;
+  if (saleId !== null || status === 'reserved' || status === 'removed') {
+    return true;
+  }
+  const isOnOffer = (status === 'active' || status === 'lent') && type !== 'purchase_request';
+  return isOnOffer && ownerMembershipId !== membershipId && openRequests.length === 0;
+}
+
+/** The member's next step with the listing, or the reason why there is none. Requires `hasListingAction`. */
 export function ListingAction({ listing, refetchListing }: ListingActionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useMembership().id === listing.ownerMembershipId;
-  const { saleId, status } = listing;
+  const { saleId, status, type } = listing;
 
   if (saleId !== null) {
     return (
@@ -116,18 +125,12 @@ export function ListingAction({ listing, refetchListing }: ListingActionProps): 
   if (status === 'reserved' || status === 'removed') {
     return <Notice tone="warning" message={t(`marketplace.statusHints.${status}`)} />;
   }
-  const isOnOffer = status === 'active' || status === 'lent';
-  if (isOwner || !isOnOffer || listing.openRequests.length > 0) {
-    return null;
+  if (type === 'sell') {
+    return <BuyButton listing={listing} refetchListing={refetchListing} />;
   }
-  switch (listing.type) {
-    case 'sell':
-      return <BuyButton listing={listing} refetchListing={refetchListing} />;
-    case 'lend':
-      return <BorrowButton listing={listing} />;
-    case 'give':
-      return <GiftRequestButton listing={listing} />;
-    case 'purchase_request':
-      return null;
-  }
+  return type === 'lend' ? (
+    <BorrowButton listing={listing} />
+  ) : (
+    <GiftRequestButton listing={listing} />
+  );
 }

@@ -19,7 +19,7 @@ import { Section } from '../../ui/section.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
 import { PhotoGrid } from '../files/photo-grid.tsx';
 import { useFileUrl } from '../files/use-file-url.ts';
-import { ListingAction } from './listing-action.tsx';
+import { hasListingAction, ListingAction } from './listing-action.tsx';
 import { ListingMenu } from './listing-menu.tsx';
 import { RequestCard } from './request-parts.tsx';
 import { useListingTerms } from './use-listing-terms.ts';
@@ -78,14 +78,17 @@ function ListingDetails({ listing }: { listing: Listing }): ReactNode {
 }
 
 export function ListingScreen(): ReactNode {
+  const membership = useMembership();
   const { listingId } = useRouteParams<'Listing'>();
   const query = useEndpointQuery(getListingEndpoint, { listingId });
   return (
     <QueryScreen
       query={query}
-      renderFooter={(listing) => (
-        <ListingAction key={listing.id} listing={listing} refetchListing={query.refetch} />
-      )}
+      renderFooter={(listing) =>
+        hasListingAction(listing, membership.id) && (
+          <ListingAction key={listing.id} listing={listing} refetchListing={query.refetch} />
+        )
+      }
     >
       {(listing) => <ListingDetails listing={listing} />}
     </QueryScreen>

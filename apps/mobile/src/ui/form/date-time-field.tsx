@@ -2,16 +2,11 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import type { DateTimePickerProps } from '../../device/date-time-picker.tsx';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { Icon } from '../icon.tsx';
-import { Row } from '../layout.tsx';
-import { useInputStyle } from '../text-input.tsx';
-import { Text } from '../text.tsx';
-import { Touchable } from '../touchable.tsx';
 import { FieldFrame, type FieldProps } from './field.tsx';
+import { PickerButton } from './picker-button.tsx';
 
 type DateTimeFieldProps<Input extends FieldValues, Output> = FieldProps<Input, Output, string> &
   Pick<DateTimePickerProps, 'mode' | 'minDate' | 'maxDate'>;
@@ -27,29 +22,19 @@ export function DateTimeField<Input extends FieldValues, Output>({
   const { DateTimePicker } = useDeviceServices();
   const { formatDate } = useFormatters();
   const { field, fieldState } = useController({ control, name });
-  const inputStyle = useInputStyle(fieldState.invalid);
   const [isOpen, setIsOpen] = useState(false);
   const isDate = pickerProps.mode === 'date';
   const valueText: string = isDate ? formatDate(field.value) : field.value;
-
-  function togglePicker(): void {
-    Keyboard.dismiss();
-    setIsOpen(!isOpen);
-  }
-
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <Touchable
-        aria-label={`${label}, ${valueText}`}
-        aria-expanded={isOpen}
-        onPress={togglePicker}
-        style={inputStyle}
-      >
-        <Row gap="md">
-          <Icon icon={isDate ? Calendar : Clock} size={20} />
-          <Text>{valueText}</Text>
-        </Row>
-      </Touchable>
+      <PickerButton
+        icon={isDate ? Calendar : Clock}
+        label={label}
+        valueText={valueText}
+        hasError={fieldState.invalid}
+        isOpen={isOpen}
+        onOpenChange={setIsOpen}
+      />
       {isOpen && (
         <DateTimePicker
           {...pickerProps}

@@ -74,7 +74,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    // Four equal columns, so that no checkbox moves when one is toggled.
+    minWidth: '23.5%',
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
   },
 });
