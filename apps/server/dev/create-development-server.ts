@@ -59,12 +59,13 @@ export async function createDevelopmentServer({
   overrides,
 }: DevelopmentServerOptions): Promise<DevelopmentServer> {
   const logger = overrides?.logger ?? pino({ level: 'warn' });
+  const clock = overrides?.clock ?? systemClock;
   const database = await connectDatabase(databaseUrl, logger);
   await migrateDatabase(database);
 
   const fakes: Fakes = {
     pushSender: new FakePushSender(),
-    paymentProvider: new FakePaymentProvider(publicUrl),
+    paymentProvider: new FakePaymentProvider(publicUrl, clock),
     lockGateway: new FakeLockGateway(),
     supplier: new FakeSupplier(publicUrl),
     mailer: new FakeMailer(),
@@ -72,7 +73,7 @@ export async function createDevelopmentServer({
   const dependencies: Dependencies = {
     database,
     jobQueue: new JobQueue(databaseUrl, logger, jobQueueOptions),
-    clock: systemClock,
+    clock,
     logger,
     mailer: fakes.mailer,
     pushSender: fakes.pushSender,

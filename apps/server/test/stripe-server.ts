@@ -8,7 +8,7 @@ type Fields = Record<string, string>;
 type Request = FastifyRequest<{ Body: Fields; Querystring: Fields; Params: { id: string } }>;
 type Movement = { id: string; amount: number; status: string; metadata: { transferId?: string } };
 
-/** A Checkout Session, whose id also names its charge, transfer and transfer group. */
+/** A Checkout Session, whose id also names its PaymentIntent, charge, transfer and transfer group. */
 interface Payment {
   id: string;
   amount: number;
@@ -18,6 +18,14 @@ interface Payment {
   refunds: Movement[];
   transfers: Movement[];
   reversals: Movement[];
+  disputes: { status: string; balance_transactions: { amount: number }[] }[];
+}
+
+interface Event {
+  id: string;
+  type: string;
+  created: number;
+  data: { object: object };
 }
 
 function addMovement(movements: Movement[], fields: Fields) {
@@ -66,9 +74,23 @@ function renderTransfers({ id, transfers, reversals }: Payment) {
   }));
 }
 
+function renderEventPage(events: Event[], query: Fields) {
+  const types = Object.keys(query)
+    .filter((key) => key.startsWith('types['))
+    .map((key) => query[key]);
+  const matches = events
+    .slice(events.findIndex(({ id }) => id === query.starting_after) + 1)
+    .filter(
+      ({ type, created }) => types.includes(type) && created >= Number(query['created[gte]']),
+    );
+  const limit = Number(query.limit);
+  return { data: matches.slice(0, limit), has_more: matches.length > limit };
+}
+
 /** Starts a local stand-in for the part of Stripe's API that the adapter uses. It is written from the SDK's types. */
 export async function startStripeServer() {
   const payments = new Map<string, Payment>();
+  const events: Event[] = [];
   const activeAccountIds = new Set<string>();
   const responsesByIdempotencyKey = new Map<unknown, object>();
   const app = Fastify({ forceCloseConnections: true });
@@ -101,6 +123,7 @@ export async function startStripeServer() {
       refunds: [],
       transfers: [],
       reversals: [],
+      disputes: [],
     };
     payments.set(payment.id, payment);
     return renderSession(payment);
@@ -128,7 +151,18 @@ export async function startStripeServer() {
   app.get('/v1/checkout/sessions/:id', ({ params, query }: Request) =>
     renderSession(getPayment(params.id), query['expand[0]']),
   );
-  app.get('/v1/refunds', ({ query }: Request) => ({ data: getPayment(query.charge).refunds }));
+  app.get('/v1/checkout/sessions', ({ query }: Request) => ({
+    data: [...payments.values()]
+      .filter(({ id }) => id === query.payment_intent)
+      .map((payment) => renderSession(payment)),
+  }));
+  app.get('/v1/refunds', ({ query }: Request) => ({
+    data: getPayment(query.charge ?? query.payment_intent).refunds,
+  }));
+  app.get('/v1/disputes', ({ query }: Request) => ({
+    data: getPayment(query.payment_intent).disputes,
+  }));
+  app.get('/v1/events', ({ query }: Request) => renderEventPage(events, query));
   app.get('/v1/transfers', ({ query }: Request) => ({
     data: renderTransfers(getPayment(query.transfer_group)),
   }));
@@ -146,6 +180,7 @@ export async function startStripeServer() {
   return {
     clientOptions: { host: '127.0.0.1', port, protocol: 'http' } as const,
     getPayment,
+    events,
     activeAccountIds,
     expireIdempotencyKeys: () => responsesByIdempotencyKey.clear(),
     stopServer: () => app.close(),

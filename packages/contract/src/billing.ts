@@ -15,7 +15,6 @@ export const billingErrors = {
   INVOICE_NOT_OPEN: [409, 'The invoice is paid, void or refunded'],
   INVOICE_EXPIRED: [409, 'The invoice is past expiresAt'],
   INVOICE_AMOUNT_INVALID: [400, 'An invoice total must be from 3 to 1,000,000 kr'],
-  REFUND_TOO_LARGE: [409, 'Refunds would total more than was paid through the provider'],
 } as const;
 
 export const billingAuditActions = ['bankgiro_updated', 'payee_onboarding_started'] as const;
@@ -80,6 +79,8 @@ export const invoiceSchema = invoiceSummarySchema.extend({
     z.object({
       id: idSchema,
       status: z.enum(['pending', 'succeeded', 'failed']),
+      /** The payer's bank took the money back in a dispute. */
+      isChargeback: z.boolean(),
       amountOre: z.int(),
     }),
   ),

@@ -2,6 +2,8 @@ import formBody from '@fastify/formbody';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { loadTemplate, sendPage } from '../../src/infrastructure/http/pages.ts';
+import { chargeEventSchema } from './fake-charge.ts';
+import type { FakePaymentProvider } from './fake-payment-provider.ts';
 import type { FakeService } from './fake-service.ts';
 
 const renderControlPage = loadTemplate(new URL('control-page.eta', import.meta.url));
@@ -13,7 +15,7 @@ const behaviourSchema = z.object({
 
 /** Shows what the fakes have received and sets their behaviour. It reveals sign-in codes: listen on loopback only. */
 export async function createControlServer(
-  fakes: Record<string, FakeService<unknown>>,
+  fakes: Record<string, FakeService<unknown>> & { paymentProvider: FakePaymentProvider },
 ): Promise<FastifyInstance> {
   const app = Fastify({ forceCloseConnections: true });
   await app.register(formBody);
@@ -31,5 +33,9 @@ export async function createControlServer(
       return reply.code(204).send();
     });
   }
+  app.post('/charge-events', async (request, reply) => {
+    await fakes.paymentProvider.applyChargeEvent(chargeEventSchema.parse(request.body));
+    return reply.code(204).send();
+  });
   return app;
 }

@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
+import type { Clock } from '../../src/infrastructure/clock.ts';
 import {
   PAYMENT_WEBHOOK_PATH,
   PROVIDER_TIMEOUT_MS,
@@ -11,22 +12,31 @@ import {
   type NewPayeeAccount,
   type NewProviderPayment,
   type PaymentProvider,
+  type ProviderCharge,
+  type ProviderEvent,
   type ProviderPayment,
   type ProviderTransfer,
 } from '../../src/integrations/payment-provider/payment-provider.ts';
+import { FakeCharge, type ChargeEvent } from './fake-charge.ts';
 import { TEST_CARDS } from './fake-payment-provider-cards.ts';
 import { registerProviderPages } from './fake-payment-provider-pages.ts';
 import { FakeService } from './fake-service.ts';
 
 const DELAYED_CARD_DELAY_MS = 15_000;
+const CHARGE_CHANGE_TYPES: LedgerEntry['type'][] = ['refund', 'refundReturn', 'chargeback'];
 
-type PaymentEvent = { reference: string } & Partial<ProviderPayment>;
+const eventSchema = z.object({
+  subject: z.enum(['payment', 'charge']).default('payment'),
+  reference: z.string(),
+});
+type PaymentEvent = z.input<typeof eventSchema> & Partial<ProviderPayment>;
 
 interface LedgerEntry {
   id: string;
-  type: 'charge' | 'refund' | 'payout' | 'payoutReversal';
+  type: 'charge' | 'refund' | 'refundReturn' | 'chargeback' | 'payout' | 'payoutReversal';
   paymentReference: string;
   amountOre: number;
+  time: Date;
 }
 
 /** `requests` is the ledger of all money moved. The state is in memory, so a restart fails open payments. */
@@ -34,13 +44,17 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
   readonly payments = new Map<string, NewProviderPayment & ProviderPayment>();
   /** The return URL of each account whose onboarding is incomplete. */
   readonly onboardings = new Map<string, string>();
+  /** A charge has its payment's reference. */
+  readonly #charges = new Map<string, FakeCharge>();
   readonly #webhook = new Webhook(randomBytes(32).toString('base64'));
   readonly #publicUrl: string;
+  readonly #clock: Clock;
   #app: FastifyInstance | null = null;
 
-  constructor(publicUrl: string) {
+  constructor(publicUrl: string, clock: Clock) {
     super();
     this.#publicUrl = publicUrl;
+    this.#clock = clock;
   }
 
   registerPages(app: FastifyInstance): void {
@@ -82,16 +96,41 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
     }
   }
 
-  refundPayment(refund: ProviderTransfer): Promise<void> {
-    return this.#recordTransfer('refund', refund);
+  async findCharge(reference: string): Promise<ProviderCharge | null> {
+    await this.applyBehaviour();
+    if (!this.payments.has(reference)) {
+      return null;
+    }
+    const { refunds, chargedBackOre } = this.#getCharge(reference);
+    return { paymentReference: reference, refunds: structuredClone(refunds), chargedBackOre };
   }
 
-  createPayout(payout: ProviderTransfer): Promise<void> {
+  async listChangedCharges(startTime: Date): Promise<string[]> {
+    await this.applyBehaviour();
+    const references = this.requests
+      .filter(({ type, time }) => CHARGE_CHANGE_TYPES.includes(type) && time >= startTime)
+      .map(({ paymentReference }) => paymentReference);
+    return [...new Set(references)];
+  }
+
+  async refundPayment({
+    transferId,
+    paymentReference,
+    amountOre,
+  }: ProviderTransfer): Promise<string> {
+    await this.applyBehaviour();
+    const reference = this.#getCharge(paymentReference).createRefund(amountOre, transferId);
+    // As with Stripe, the webhook can arrive before the response.
+    await this.sendWebhook({ subject: 'charge', reference: paymentReference });
+    return reference;
+  }
+
+  createPayout(payout: ProviderTransfer): Promise<number> {
     return this.#recordTransfer('payout', payout);
   }
 
-  reversePayout(reversal: ProviderTransfer): Promise<void> {
-    return this.#recordTransfer('payoutReversal', reversal);
+  async reversePayout(reversal: ProviderTransfer): Promise<void> {
+    await this.#recordTransfer('payoutReversal', reversal);
   }
 
   async createPayeeAccount({ payeeId }: NewPayeeAccount): Promise<string> {
@@ -114,9 +153,9 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
     return !this.onboardings.has(accountId);
   }
 
-  verifyWebhook(rawBody: Buffer, headers: IncomingHttpHeaders): string {
+  verifyWebhook(rawBody: Buffer, headers: IncomingHttpHeaders): ProviderEvent {
     const event = this.#webhook.verify(rawBody, z.record(z.string(), z.string()).parse(headers));
-    return z.object({ reference: z.string() }).parse(event).reference;
+    return eventSchema.parse(event);
   }
 
   /** A card submitted for a `processing` payment decides its result. An unknown card is declined. */
@@ -134,12 +173,23 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
     } else if (cardNumber === TEST_CARDS.succeeds || cardNumber === TEST_CARDS.losesWebhook) {
       payment.status = 'succeeded';
       const { paymentId: id, amountOre } = payment;
-      this.requests.push({ id, type: 'charge', paymentReference: reference, amountOre });
+      this.#addLedgerEntry({ id, type: 'charge', paymentReference: reference, amountOre });
     } else {
       payment.status = 'failed';
     }
     if (cardNumber !== TEST_CARDS.losesWebhook) {
       await this.sendWebhook({ reference, status: payment.status, amountOre: payment.amountOre });
+    }
+  }
+
+  async applyChargeEvent(event: ChargeEvent): Promise<void> {
+    const { reference, webhook } = event;
+    if (this.payments.get(reference)?.status !== 'succeeded') {
+      throw new Error(`Payment ${reference} has not succeeded`);
+    }
+    this.#getCharge(reference).applyEvent(event);
+    if (webhook === 'sent') {
+      await this.sendWebhook({ subject: 'charge', reference });
     }
   }
 
@@ -164,13 +214,33 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
     });
   }
 
+  #addLedgerEntry(entry: Omit<LedgerEntry, 'time'>): void {
+    this.requests.push({ ...entry, time: this.#clock.now() });
+  }
+
+  /** A payment from before a restart has no known amount, so its refunds have no limit. */
+  #getCharge(paymentReference: string): FakeCharge {
+    const charge =
+      this.#charges.get(paymentReference) ??
+      new FakeCharge(
+        this.payments.get(paymentReference)?.amountOre ?? Infinity,
+        (type, amountOre) =>
+          this.#addLedgerEntry({ id: randomUUID(), type, paymentReference, amountOre }),
+      );
+    this.#charges.set(paymentReference, charge);
+    return charge;
+  }
+
+  /** Returns the amount of the first call with `transferId`. */
   async #recordTransfer(
     type: LedgerEntry['type'],
     { transferId, paymentReference, amountOre }: ProviderTransfer,
-  ): Promise<void> {
+  ): Promise<number> {
     await this.applyBehaviour();
-    if (!this.requests.some(({ id }) => id === transferId)) {
-      this.requests.push({ id: transferId, type, paymentReference, amountOre });
+    const earlierEntry = this.requests.find(({ id }) => id === transferId);
+    if (earlierEntry === undefined && amountOre > 0) {
+      this.#addLedgerEntry({ id: transferId, type, paymentReference, amountOre });
     }
+    return earlierEntry?.amountOre ?? amountOre;
   }
 }

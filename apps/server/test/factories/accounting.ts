@@ -4,6 +4,7 @@ import {
   listFailedTransfersEndpoint,
   listReviewItemsEndpoint,
   recordPaymentEndpoint,
+  retryTransferEndpoint,
   voidInvoiceEndpoint,
 } from '@brf/contract/accounting';
 import { addDays } from '@brf/contract/dates';
@@ -36,6 +37,11 @@ export async function voidTestInvoice(admin: TestUser, invoiceId: string) {
   await admin.apiClient.callEndpoint(voidInvoiceEndpoint, { invoiceId, reason: 'Wrong amount' });
 }
 
+export async function listTestFailedTransfers(admin: TestUser) {
+  const { items } = await admin.apiClient.callEndpoint(listFailedTransfersEndpoint, {});
+  return items;
+}
+
 /** Fails every attempt of the queued refunds and payouts, which takes the time to 2027-02-14. Returns the admin's list. */
 export async function failTestTransfers(admin: TestUser) {
   await setFakeBehaviour('paymentProvider', { isFailing: true });
@@ -44,6 +50,13 @@ export async function failTestTransfers(admin: TestUser) {
     await runJobs();
   }
   await setFakeBehaviour('paymentProvider', { isFailing: false });
-  const { items } = await admin.apiClient.callEndpoint(listFailedTransfersEndpoint, {});
-  return items;
+  return listTestFailedTransfers(admin);
+}
+
+/** Retries every failed refund and payout, and runs the jobs. */
+export async function retryTestTransfers(admin: TestUser) {
+  for (const { id } of await listTestFailedTransfers(admin)) {
+    await admin.apiClient.callEndpoint(retryTransferEndpoint, { transferId: id });
+  }
+  await runJobs();
 }

@@ -6,12 +6,13 @@ import {
   startAssociationOnboardingEndpoint,
   startPaymentEndpoint,
 } from '@brf/contract/billing';
+import type { ChargeEvent } from '../../dev/fakes/fake-charge.ts';
 import {
   getProviderReference,
   TEST_CARDS,
   type TestCard,
 } from '../../dev/fakes/fake-payment-provider-cards.ts';
-import { listFakeRequests } from '../control-client.ts';
+import { callControlRoute, listFakeRequests, runJobs } from '../control-client.ts';
 import type { TestAssociation, TestUser } from './members.ts';
 
 type Payer = Pick<TestUser, 'apiClient'>;
@@ -61,6 +62,25 @@ export async function submitTestCard(authorisationUrl: string, card: TestCard = 
 export async function payTestInvoice(member: Payer, invoiceId: string) {
   await submitTestCard(await startTestPayment(member, invoiceId));
   return member.apiClient.callEndpoint(confirmPaymentEndpoint, { invoiceId });
+}
+
+/** Pays the invoice and runs the jobs, which send its payout. Returns the URL of the card page. */
+export async function completeTestPayment(member: Payer, invoiceId: string) {
+  const authorisationUrl = await startTestPayment(member, invoiceId);
+  await submitTestCard(authorisationUrl);
+  await runJobs();
+  return authorisationUrl;
+}
+
+/** Acts at the provider, as the operator or the payer's bank, and runs the jobs. */
+export async function sendTestChargeEvent(
+  authorisationUrl: string,
+  type: ChargeEvent['type'],
+  fields: Partial<ChargeEvent> = {},
+) {
+  const reference = getProviderReference(authorisationUrl);
+  await callControlRoute('/charge-events', { reference, type, ...fields });
+  await runJobs();
 }
 
 export function getTestInvoice(member: Payer, invoiceId: string) {

@@ -35,15 +35,15 @@ function InvoicePayments({ invoice }: { invoice: Invoice }): ReactNode {
           value={formatAmount(amountOre)}
         />
       ))}
-      {invoice.refunds.map(({ id, status, amountOre }) => (
+      {invoice.refunds.map(({ id, status, isChargeback, amountOre }) => (
         <DetailRow
           key={id}
-          label={t(`billing.refundStatuses.${status}`)}
+          label={t(isChargeback ? 'billing.chargedBack' : `billing.refundStatuses.${status}`)}
           value={formatAmount(-amountOre)}
-          valueColour="primary"
+          valueColour={isChargeback ? 'danger' : 'primary'}
         />
       ))}
-      {invoice.status === 'open' && invoice.paidOre > 0 && (
+      {invoice.status === 'open' && invoice.payments.length > 0 && (
         <DetailRow
           isTotal
           label={t('billing.remaining')}

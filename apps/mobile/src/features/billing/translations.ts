@@ -38,6 +38,7 @@ const en = {
     succeeded: 'Refunded',
     failed: 'Refund delayed. The board is notified',
   },
+  chargedBack: 'Charged back',
   payee: 'Recipient',
   invoiceNumber: 'Invoice number',
   dueDate: 'Due date',
@@ -84,7 +85,6 @@ const en = {
     INVOICE_NOT_OPEN: 'The invoice is already paid or cancelled.',
     INVOICE_EXPIRED: 'The time to pay has run out. Nothing was charged.',
     INVOICE_AMOUNT_INVALID: 'The total must be between 3 kr and 1,000,000 kr.',
-    REFUND_TOO_LARGE: 'At most {{maxAmount}} can be refunded.',
   },
 };
 
@@ -131,6 +131,7 @@ const sv: typeof en = {
     succeeded: 'Återbetalt',
     failed: 'Återbetalningen dröjer. Styrelsen är meddelad',
   },
+  chargedBack: 'Återfört efter kortreklamation',
   payee: 'Mottagare',
   invoiceNumber: 'Fakturanummer',
   dueDate: 'Förfallodag',
@@ -177,7 +178,6 @@ const sv: typeof en = {
     INVOICE_NOT_OPEN: 'Fakturan är redan betald eller makulerad.',
     INVOICE_EXPIRED: 'Tiden för att betala har gått ut. Inga pengar har dragits.',
     INVOICE_AMOUNT_INVALID: 'Summan måste vara mellan 3 kr och 1 000 000 kr.',
-    REFUND_TOO_LARGE: 'Högst {{maxAmount}} kan återbetalas.',
   },
 };
 

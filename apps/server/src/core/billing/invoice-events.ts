@@ -51,7 +51,7 @@ function createPayerNotification(
 
 export function createAmountDueNotification(
   invoice: InvoiceRow,
-  titleKey: 'issuedTitle' | 'overdueTitle',
+  titleKey: 'issuedTitle' | 'overdueTitle' | 'reopenedTitle',
 ): NewNotification {
   return createPayerNotification(invoice, (language) => ({
     title: billingTranslations[language][titleKey],
@@ -71,4 +71,28 @@ export function createSurplusNotification(invoice: InvoiceRow, amountOre: number
       formatAmount(amountOre),
     ),
   }));
+}
+
+/** For admins, who must not learn what a resident has bought. */
+export function createExternalRefundNotification(
+  { id, associationId, payeeId, invoiceNumber }: InvoiceRow,
+  { amountOre, isChargeback }: { amountOre: number; isChargeback: boolean },
+): NewNotification {
+  const isAssociationInvoice = payeeId === associationId;
+  return {
+    associationId,
+    recipients: { roles: ['admin'] },
+    category: 'payments',
+    path: isAssociationInvoice ? `admin/invoices/${id}` : 'admin/accounting',
+    getText(language) {
+      const texts = billingTranslations[language].externalRefund;
+      const amount = formatAmount(amountOre);
+      return {
+        title: isChargeback ? texts.chargebackTitle : texts.refundTitle,
+        body: isAssociationInvoice
+          ? texts.formatInvoiceBody(amount, invoiceNumber)
+          : texts.formatPurchaseBody(amount),
+      };
+    },
+  };
 }

@@ -49,8 +49,10 @@ function listPaymentRows({ payments, refunds }: InvoiceResult, language: Languag
       `${texts.methods[method]} ${formatDate(paidOn, language)}`,
       formatAmount(amountOre),
     ]),
-    ...refunds.map(({ status, amountOre }): Row => [
-      status === 'succeeded' ? texts.refunded : texts.refundPending,
+    ...refunds.map(({ status, isChargeback, amountOre }): Row => [
+      isChargeback
+        ? texts.chargedBack
+        : texts[status === 'succeeded' ? 'refunded' : 'refundPending'],
       formatAmount(-amountOre),
     ]),
   ];

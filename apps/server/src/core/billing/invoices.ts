@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chargeOreSchema } from '@brf/contract/billing';
 import { ApiError } from '@brf/contract/errors';
-import { formatAmount } from '@brf/contract/money';
+import { sql } from 'kysely';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { publishInvoiceChange, type InvoiceRow } from './invoice-events.ts';
@@ -11,8 +11,12 @@ import {
   type InvoiceDraft,
   type InvoiceIssuer,
 } from './issue-invoices.ts';
-import { cancelPendingPayments, findAcceptedProviderPayment } from './payments.ts';
-import { hasPayout, requestTransfer } from './transfers.ts';
+import {
+  cancelPendingPayments,
+  listAcceptedProviderPayments,
+  type PaymentRow,
+} from './payments.ts';
+import { findPayout, getRefundableOre, reducePayout, requestTransfer } from './transfers.ts';
 
 export async function createInvoice(
   transaction: Transaction,
@@ -63,57 +67,53 @@ export async function voidInvoice(
   }
 }
 
-/** Refunds part or all of what was paid through the provider, and reverses that part of a payout. */
+/** Records on a locked invoice that `amountOre` of `payment` is refunded, and takes it from the payee. */
+export async function creditInvoice(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  payment: PaymentRow,
+  amountOre: number,
+): Promise<void> {
+  const refundedOre = sql<number>`refunded_ore + ${amountOre}`;
+  await transaction
+    .updateTable('invoices')
+    .set({
+      refundedOre,
+      status: sql`case when ${refundedOre} = amount_ore then 'refunded' else status end`,
+    })
+    .where('id', '=', payment.invoiceId)
+    .execute();
+  await reducePayout(transaction, dependencies, payment, amountOre);
+}
+
+/** Refunds `maxAmountOre`, or what remains of the payments through the provider if that is less. */
 export async function refundInvoice(
   transaction: Transaction,
   dependencies: DatabaseDependencies,
   invoiceId: string,
-  amountOre: number,
+  maxAmountOre: number,
 ): Promise<void> {
-  if (amountOre === 0) {
-    return;
-  }
   const invoice = await getInvoiceForUpdate(transaction, invoiceId);
-  const payment = await findAcceptedProviderPayment(transaction, invoiceId);
-  const refundableOre = (payment?.amountOre ?? 0) - invoice.refundedOre;
-  if (payment === undefined || amountOre > refundableOre) {
-    throw new ApiError('REFUND_TOO_LARGE', { invoiceId, maxAmount: formatAmount(refundableOre) });
-  }
-
-  const refundedOre = invoice.refundedOre + amountOre;
-  await transaction
-    .updateTable('invoices')
-    .set({ refundedOre, status: refundedOre === invoice.amountOre ? 'refunded' : 'paid' })
-    .where('id', '=', invoiceId)
-    .execute();
-  await requestTransfer(transaction, dependencies, payment, { kind: 'refund', amountOre });
-  if (await hasPayout(transaction, payment.id)) {
-    await requestTransfer(transaction, dependencies, payment, {
-      kind: 'payout_reversal',
-      amountOre,
-    });
+  let remainingOre = maxAmountOre;
+  for (const payment of await listAcceptedProviderPayments(transaction, invoiceId)) {
+    const amountOre = Math.min(remainingOre, await getRefundableOre(transaction, payment));
+    if (amountOre > 0) {
+      await requestTransfer(transaction, dependencies, payment, { kind: 'refund', amountOre });
+      await creditInvoice(transaction, dependencies, payment, amountOre);
+      remainingOre -= amountOre;
+    }
   }
   await publishInvoiceChange(transaction, invoice);
 }
 
-/** Voids an open invoice, or refunds the rest of what was paid through the provider. It is idempotent. */
+/** Voids an open invoice, and refunds the rest of what was paid through the provider. It is idempotent. */
 export async function voidOrRefundInvoice(
   transaction: Transaction,
   dependencies: DatabaseDependencies,
   invoiceId: string,
 ): Promise<void> {
-  const invoice = await getInvoiceForUpdate(transaction, invoiceId);
-  const payment = await findAcceptedProviderPayment(transaction, invoiceId);
-  if (payment === undefined) {
-    await voidInvoice(transaction, dependencies, invoiceId);
-  } else {
-    await refundInvoice(
-      transaction,
-      dependencies,
-      invoiceId,
-      payment.amountOre - invoice.refundedOre,
-    );
-  }
+  await voidInvoice(transaction, dependencies, invoiceId);
+  await refundInvoice(transaction, dependencies, invoiceId, Infinity);
 }
 
 /** Sends the payee what was paid through the provider, net of refunds. It is idempotent. */
@@ -122,13 +122,11 @@ export async function requestPayout(
   dependencies: DatabaseDependencies,
   invoiceId: string,
 ): Promise<void> {
-  const invoice = await getInvoiceForUpdate(transaction, invoiceId);
-  const payment = await findAcceptedProviderPayment(transaction, invoiceId);
-  if (payment === undefined || (await hasPayout(transaction, payment.id))) {
-    return;
-  }
-  const amountOre = payment.amountOre - invoice.refundedOre;
-  if (amountOre > 0) {
-    await requestTransfer(transaction, dependencies, payment, { kind: 'payout', amountOre });
+  await getInvoiceForUpdate(transaction, invoiceId);
+  for (const payment of await listAcceptedProviderPayments(transaction, invoiceId)) {
+    const amountOre = await getRefundableOre(transaction, payment);
+    if (amountOre > 0 && (await findPayout(transaction, payment.id)) === undefined) {
+      await requestTransfer(transaction, dependencies, payment, { kind: 'payout', amountOre });
+    }
   }
 }

@@ -23,11 +23,22 @@ export function findPendingPayment(
     .executeTakeFirst();
 }
 
-/** A provider payment covers the whole remainder, so an invoice accepts at most one. */
-export function findAcceptedProviderPayment(
+export function findProviderPayment(
+  database: Database,
+  providerReference: string,
+): Promise<PaymentRow | undefined> {
+  return database
+    .selectFrom('payments')
+    .selectAll()
+    .where('providerReference', '=', providerReference)
+    .executeTakeFirst();
+}
+
+/** A provider payment covers the whole remainder, so an invoice has several only after a chargeback. */
+export function listAcceptedProviderPayments(
   database: Database,
   invoiceId: string,
-): Promise<PaymentRow | undefined> {
+): Promise<PaymentRow[]> {
   return database
     .selectFrom('payments')
     .selectAll()
@@ -35,7 +46,8 @@ export function findAcceptedProviderPayment(
     .where('method', '=', 'provider')
     .where('status', '=', 'succeeded')
     .where('isSurplus', '=', false)
-    .executeTakeFirst();
+    .orderBy('createdAt')
+    .execute();
 }
 
 /** A payment stays pending until the provider confirms the cancellation. */
@@ -66,7 +78,7 @@ export async function updatePaidAmounts(
       status = case when totals.paid_ore = amount_ore then 'paid' else status end,
       paid_on = case when totals.paid_ore = amount_ore then totals.paid_on end
     from (
-      select invoice_id, sum(amount_ore) as paid_ore, max(paid_on) as paid_on
+      select invoice_id, sum(amount_ore - reopened_ore) as paid_ore, max(paid_on) as paid_on
       from payments
       where invoice_id = any(${invoiceIds}) and status = 'succeeded' and not is_surplus
       group by invoice_id

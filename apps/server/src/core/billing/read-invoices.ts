@@ -96,8 +96,14 @@ export function selectInvoices(
       jsonArrayFrom(
         payments
           .innerJoin('transfers', 'transfers.paymentId', 'payments.id')
-          .select(['transfers.id', 'transfers.status', 'transfers.amountOre'])
+          .select([
+            'transfers.id',
+            'transfers.status',
+            'transfers.amountOre',
+            'transfers.isChargeback',
+          ])
           .where('transfers.kind', '=', 'refund')
+          .where('transfers.returnedAt', 'is', null)
           .orderBy('transfers.createdAt'),
       ).as('refunds'),
     ];

@@ -8,6 +8,7 @@ const en = {
   gymMembership: 'Gym membership',
   issuedTitle: 'You have a new invoice',
   overdueTitle: 'A reminder about an invoice',
+  reopenedTitle: 'Your bank reversed a payment, so an invoice is unpaid',
   formatAmountDue: (title: string, amount: string, dueDate: string): string =>
     `${title}: ${amount}, due ${dueDate}.`,
   transferFailed: {
@@ -17,6 +18,17 @@ const en = {
   surplusTitle: 'Your payment is being refunded',
   formatSurplus: (title: string, amount: string): string =>
     `${title} was already paid or no longer available. ${amount} is on its way back to you.`,
+  externalRefund: {
+    refundTitle: 'The operator refunded a payment',
+    chargebackTitle: 'A card payment was charged back',
+    formatInvoiceBody: (amount: string, invoiceNumber: number): string =>
+      `Invoice ${invoiceNumber}: ${amount} has gone back to the payer.`,
+    formatPurchaseBody: (amount: string): string =>
+      `A resident’s purchase: ${amount} has gone back to the payer. The association’s accounts are not affected.`,
+    sellerTitle: 'A buyer has got money back',
+    formatSellerBody: (title: string, amount: string): string =>
+      `${title}: ${amount} has gone back to the buyer, and is taken from your payout.`,
+  },
   pdf: {
     headings: { open: 'Invoice', paid: 'Receipt', refunded: 'Receipt', void: 'Cancelled invoice' },
     methods: { provider: 'Paid in the app', bank: 'Paid through the bank', manual: 'Paid' },
@@ -28,6 +40,7 @@ const en = {
     total: 'Total',
     refunded: 'Refunded',
     refundPending: 'Refund in progress',
+    chargedBack: 'Charged back',
     amountDue: 'To pay',
     bankgiro: 'Bankgiro',
     ocr: 'OCR reference',
@@ -44,6 +57,7 @@ const sv: typeof en = {
   gymMembership: 'Gymkort',
   issuedTitle: 'Du har en ny faktura',
   overdueTitle: 'Påminnelse om en faktura',
+  reopenedTitle: 'Din bank har återfört en betalning, så en faktura är obetald',
   formatAmountDue: (title, amount, dueDate) => `${title}: ${amount}, förfallodag ${dueDate}.`,
   transferFailed: {
     title: 'En återbetalning eller utbetalning misslyckades',
@@ -52,6 +66,17 @@ const sv: typeof en = {
   surplusTitle: 'Din betalning återbetalas',
   formatSurplus: (title, amount) =>
     `Fakturan för ${title} var redan betald eller gällde inte längre. ${amount} är på väg tillbaka till dig.`,
+  externalRefund: {
+    refundTitle: 'Driftansvarig har gjort en återbetalning',
+    chargebackTitle: 'En betalning har återförts efter en kortreklamation',
+    formatInvoiceBody: (amount, invoiceNumber) =>
+      `Faktura ${invoiceNumber}: ${amount} har gått tillbaka till betalaren.`,
+    formatPurchaseBody: (amount) =>
+      `En boendes köp: ${amount} har gått tillbaka till betalaren. Föreningens bokföring påverkas inte.`,
+    sellerTitle: 'En köpare har fått pengar tillbaka',
+    formatSellerBody: (title, amount) =>
+      `${title}: ${amount} har gått tillbaka till köparen och dras från din utbetalning.`,
+  },
   pdf: {
     headings: { open: 'Faktura', paid: 'Kvitto', refunded: 'Kvitto', void: 'Makulerad faktura' },
     methods: { provider: 'Betalt i appen', bank: 'Betalt via banken', manual: 'Betalt' },
@@ -63,6 +88,7 @@ const sv: typeof en = {
     total: 'Totalt',
     refunded: 'Återbetalt',
     refundPending: 'Återbetalning pågår',
+    chargedBack: 'Återfört efter kortreklamation',
     amountDue: 'Att betala',
     bankgiro: 'Bankgiro',
     ocr: 'OCR-nummer',

@@ -4,6 +4,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { TEST_CARDS } from '../../../dev/fakes/fake-payment-provider-cards.ts';
 import { FakePaymentProvider } from '../../../dev/fakes/fake-payment-provider.ts';
 import { startStripeServer, STRIPE_FEE_ORE } from '../../../test/stripe-server.ts';
+import { systemClock } from '../../infrastructure/clock.ts';
 import { createStripePaymentProvider } from './stripe-payment-provider.ts';
 
 const RETURN_URL = 'https://brf.example.com/return-to-app';
@@ -12,7 +13,7 @@ const WEBHOOK_SECRET = 'whsec_test';
 const stripeServer = await startStripeServer();
 afterAll(stripeServer.stopServer);
 
-const fakeProvider = new FakePaymentProvider('https://brf.example.com');
+const fakeProvider = new FakePaymentProvider('https://brf.example.com', systemClock);
 const fake = {
   name: 'the fake',
   provider: fakeProvider,
@@ -133,6 +134,33 @@ describe.each([fake, stripe])('$name', (subject) => {
     ]);
   });
 
+  test('a payout that is repeated with a lower amount returns the amount that was sent', async () => {
+    const payout = await createChargedPayment(subject);
+    await provider.createPayout(payout, 'account');
+
+    expect(await provider.createPayout({ ...payout, amountOre: 0 }, 'account')).toBe(10_000);
+  });
+
+  test('a charge lists the server’s refund with its reference and transfer id', async () => {
+    const { transferId, paymentReference } = await createChargedPayment(subject);
+
+    const reference = await provider.refundPayment({
+      transferId,
+      paymentReference,
+      amountOre: 4000,
+    });
+
+    expect(await provider.findCharge(paymentReference)).toEqual({
+      paymentReference,
+      refunds: [{ reference, transferId, status: 'succeeded', amountOre: 4000 }],
+      chargedBackOre: 0,
+    });
+  });
+
+  test('a charge that belongs to no payment is null', async () => {
+    expect(await provider.findCharge('unknown')).toBeNull();
+  });
+
   test('a repeated payout reversal happens once', async () => {
     const payout = await createChargedPayment(subject);
     await provider.createPayout(payout, 'account');
@@ -161,7 +189,10 @@ describe.each([fake, stripe])('$name', (subject) => {
   test('a signed webhook names its payment', () => {
     const { payload, headers } = subject.createWebhook('reference-1');
 
-    expect(provider.verifyWebhook(Buffer.from(payload), headers)).toBe('reference-1');
+    expect(provider.verifyWebhook(Buffer.from(payload), headers)).toEqual({
+      subject: 'payment',
+      reference: 'reference-1',
+    });
   });
 
   test('an altered webhook is refused', () => {

@@ -5,8 +5,10 @@ import {
   type NewPayeeAccount,
   type NewProviderPayment,
   type PaymentProvider,
+  type ProviderEvent,
   type ProviderPayment,
 } from './payment-provider.ts';
+import { findCharge, findChargeReference, listChangedCharges } from './stripe-charges.ts';
 import { createPayout, refundPayment, reversePayout } from './stripe-transfers.ts';
 
 interface StripeOptions {
@@ -99,6 +101,15 @@ async function createPayeeAccount(
   return account.id;
 }
 
+function convertEvent(event: Stripe.Event): ProviderEvent | null {
+  const { object } = event.data;
+  if (object.object === 'checkout.session') {
+    return { subject: 'payment', reference: object.id };
+  }
+  const reference = findChargeReference(event);
+  return reference === null ? null : { subject: 'charge', reference };
+}
+
 /** Takes payments with Checkout, and pays payees with Connect's separate charges and transfers. */
 export function createStripePaymentProvider({
   secretKey,
@@ -115,6 +126,8 @@ export function createStripePaymentProvider({
     createPayment: (payment) => createPayment(stripe, payment),
     getPayment: (reference) => getPayment(stripe, reference),
     cancelPayment: (reference) => cancelPayment(stripe, reference),
+    findCharge: (chargeReference) => findCharge(stripe, chargeReference),
+    listChangedCharges: (startTime) => listChangedCharges(stripe, startTime),
     refundPayment: (refund) => refundPayment(stripe, refund),
     createPayout: (payout, accountId) => createPayout(stripe, payout, accountId),
     reversePayout: (reversal) => reversePayout(stripe, reversal),
@@ -134,8 +147,7 @@ export function createStripePaymentProvider({
     },
     verifyWebhook(rawBody, headers) {
       const signature = headers['stripe-signature'] ?? '';
-      const { object } = stripe.webhooks.constructEvent(rawBody, signature, webhookSecret).data;
-      return object.object === 'checkout.session' ? object.id : null;
+      return convertEvent(stripe.webhooks.constructEvent(rawBody, signature, webhookSecret));
     },
   };
 }

@@ -4,7 +4,7 @@ import type { ProviderTransfer } from './payment-provider.ts';
 // Stripe keeps an idempotency key for only 24 hours, so each function first looks for the
 // result of an earlier attempt.
 
-const MAX_PAGE_SIZE = 100;
+export const MAX_PAGE_SIZE = 100;
 
 async function getCharge(stripe: Stripe, paymentReference: string): Promise<Stripe.Charge> {
   const { payment_intent: intent } = await stripe.checkout.sessions.retrieve(paymentReference, {
@@ -32,7 +32,7 @@ async function findPayout(
 export async function refundPayment(
   stripe: Stripe,
   { transferId, paymentReference, amountOre }: ProviderTransfer,
-): Promise<void> {
+): Promise<string> {
   const charge = await getCharge(stripe, paymentReference);
   const refunds = await stripe.refunds.list({ charge: charge.id, limit: MAX_PAGE_SIZE });
   const attempts = refunds.data.filter(({ metadata }) => metadata?.transferId === transferId);
@@ -40,36 +40,42 @@ export async function refundPayment(
     attempts.find(({ status }) => status !== 'failed' && status !== 'canceled') ??
     (await stripe.refunds.create(
       { charge: charge.id, amount: amountOre, metadata: { transferId } },
-      { idempotencyKey: `${transferId}-${attempts.length}` },
+      // Stripe refuses a key that was used with another amount, and an unsent refund can be reduced.
+      { idempotencyKey: `${transferId}-${attempts.length}-${amountOre}` },
     ));
   if (refund.status !== 'succeeded') {
     throw new Error(`Refund ${refund.id} has status ${refund.status}`);
   }
+  return refund.id;
 }
 
 export async function createPayout(
   stripe: Stripe,
   { transferId, paymentReference, amountOre }: ProviderTransfer,
   accountId: string,
-): Promise<void> {
+): Promise<number> {
   const charge = await getCharge(stripe, paymentReference);
   if (typeof charge.balance_transaction !== 'object' || charge.balance_transaction === null) {
     throw new Error(`Charge ${charge.id} has no balance_transaction yet`);
   }
-  const netAmountOre = amountOre - charge.balance_transaction.fee;
-  if (netAmountOre <= 0 || (await findPayout(stripe, charge)) !== undefined) {
-    return;
+  const feeOre = charge.balance_transaction.fee;
+  const earlierPayout = await findPayout(stripe, charge);
+  if (earlierPayout !== undefined) {
+    return earlierPayout.amount + feeOre;
   }
-  await stripe.transfers.create(
-    {
-      amount: netAmountOre,
-      currency: 'sek',
-      destination: accountId,
-      source_transaction: charge.id,
-      metadata: { transferId },
-    },
-    { idempotencyKey: transferId },
-  );
+  if (amountOre > feeOre) {
+    await stripe.transfers.create(
+      {
+        amount: amountOre - feeOre,
+        currency: 'sek',
+        destination: accountId,
+        source_transaction: charge.id,
+        metadata: { transferId },
+      },
+      { idempotencyKey: transferId },
+    );
+  }
+  return amountOre;
 }
 
 export async function reversePayout(

@@ -13,9 +13,15 @@ import { runJobs, setServerTime } from '../../../test/control-client.ts';
 import {
   listTestReviewItems,
   recordTestPayment,
+  retryTestTransfers,
   voidTestInvoice,
 } from '../../../test/factories/accounting.ts';
-import { getTestInvoice, payTestInvoice } from '../../../test/factories/billing.ts';
+import {
+  completeTestPayment,
+  getTestInvoice,
+  payTestInvoice,
+  sendTestChargeEvent,
+} from '../../../test/factories/billing.ts';
 import { createTestFeeInvoice, createTestFeePayer } from '../../../test/factories/fees.ts';
 import { createTestGymResident, startTestGymSubscription } from '../../../test/factories/gym.ts';
 import { createTestReservation } from '../../../test/factories/marketplace.ts';
@@ -166,6 +172,35 @@ test('the export has invoices, payments and refunds in the format of Swedish Exc
     '2027-02-01;Invoice;1;Fee;Apt 0901;;Månadsavgift mars 2027;2027-02-28;4200,00',
     '2027-02-01;Payment in the app;1;Fee;Apt 0901;;Månadsavgift mars 2027;2027-02-28;4200,00',
     '2027-02-01;Refund;1;Fee;Apt 0901;;Månadsavgift mars 2027;2027-02-28;-200,50',
+  ]);
+});
+
+test('the export has a chargeback as a negative row', async () => {
+  const { resident, admin, invoiceId } = await createTestFeeInvoice();
+  const url = await completeTestPayment(resident, invoiceId);
+  await setServerTime('2027-02-10T08:00:00Z');
+
+  await sendTestChargeEvent(url, 'disputeLost');
+
+  expect((await exportLines(admin, '2027-02-02')).slice(1)).toEqual([
+    expect.stringMatching(/^2027-02-10;Chargeback;.*;-4200,00$/),
+  ]);
+});
+
+test('the export keeps a refund that fails later, and adds its return and its retry', async () => {
+  const { resident, admin, invoiceId } = await createTestFeeInvoice();
+  const url = await completeTestPayment(resident, invoiceId);
+  await sendTestChargeEvent(url, 'refund');
+  await setServerTime('2027-02-10T08:00:00Z');
+
+  await sendTestChargeEvent(url, 'refundFailed');
+  await setServerTime('2027-02-11T08:00:00Z');
+  await retryTestTransfers(admin);
+
+  expect((await exportLines(admin)).slice(3)).toEqual([
+    expect.stringMatching(/^2027-02-01;Refund;.*;-4200,00$/),
+    expect.stringMatching(/^2027-02-10;Returned refund;.*;4200,00$/),
+    expect.stringMatching(/^2027-02-11;Refund;.*;-4200,00$/),
   ]);
 });
 

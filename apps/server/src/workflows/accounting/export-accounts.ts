@@ -53,10 +53,16 @@ async function* readEventBatches(
       select association_id, id, 2, 'void', (voided_at at time zone ${timeZone})::date, -amount_ore
       from invoices
       union all
-      select transfers.association_id, invoice_id, 3, 'refund',
+      select transfers.association_id, invoice_id, 3,
+        case when is_chargeback then 'chargeback' else 'refund' end,
         (completed_at at time zone ${timeZone})::date, -transfers.amount_ore
       from transfers join payments on payments.id = transfers.payment_id
       where kind = 'refund' and transfers.status = 'succeeded'
+      union all
+      select transfers.association_id, invoice_id, 4, 'returnedRefund',
+        (returned_at at time zone ${timeZone})::date, transfers.amount_ore
+      from transfers join payments on payments.id = transfers.payment_id
+      where returned_at is not null
     )
     select type, date, events.amount_ore, invoice_number, kind, description, due_date,
       ${selectApartmentColumn('apartmentNumber')} as apartment_number,

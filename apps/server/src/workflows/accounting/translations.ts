@@ -19,6 +19,8 @@ const en = {
     bank: 'Bank payment',
     manual: 'Manual payment',
     refund: 'Refund',
+    chargeback: 'Chargeback',
+    returnedRefund: 'Returned refund',
   },
   kinds: { fee: 'Fee', gym: 'Gym', booking: 'Booking' },
   /** The prefix keeps Excel from reading `0901` as a number and `1-2` as a date. */
@@ -46,6 +48,8 @@ const sv: typeof en = {
     bank: 'Bankbetalning',
     manual: 'Manuell betalning',
     refund: 'Återbetalning',
+    chargeback: 'Kortreklamation',
+    returnedRefund: 'Återbetalning i retur',
   },
   kinds: { fee: 'Avgift', gym: 'Gym', booking: 'Bokning' },
   formatApartment: (apartmentNumber) => `Lgh ${apartmentNumber}`,

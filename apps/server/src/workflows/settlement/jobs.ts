@@ -1,9 +1,12 @@
 import { cancelPaymentJob } from '../../core/billing/payments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
+import { reconcileCharges } from './reconcile-charges.ts';
 import { cancelPayment, reconcilePayments } from './reconcile-payments.ts';
+import { settleCharge, settleChargeJob } from './settle-charge.ts';
 
 export const reconcilePaymentsJob = defineScheduledJob('reconcile-payments', '*/2 * * * *');
+export const reconcileChargesJob = defineScheduledJob('reconcile-charges', '*/10 * * * *');
 
 export async function registerSettlementJobs(dependencies: Dependencies): Promise<void> {
   await dependencies.jobQueue.registerJob(cancelPaymentJob, ({ paymentId }) =>
@@ -11,5 +14,11 @@ export async function registerSettlementJobs(dependencies: Dependencies): Promis
   );
   await dependencies.jobQueue.registerScheduledJob(reconcilePaymentsJob, () =>
     reconcilePayments(dependencies),
+  );
+  await dependencies.jobQueue.registerJob(settleChargeJob, ({ chargeReference }) =>
+    settleCharge(dependencies, chargeReference),
+  );
+  await dependencies.jobQueue.registerScheduledJob(reconcileChargesJob, () =>
+    reconcileCharges(dependencies),
   );
 }

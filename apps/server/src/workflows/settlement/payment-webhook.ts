@@ -5,13 +5,15 @@ import type { Dependencies } from '../../dependencies.ts';
 import {
   PAYMENT_WEBHOOK_PATH,
   type PaymentProvider,
+  type ProviderEvent,
 } from '../../integrations/payment-provider/payment-provider.ts';
+import { settleChargeJob } from './settle-charge.ts';
 import { settlePayment } from './settle-payment.ts';
 
-function readPaymentReference(
+function readEvent(
   provider: PaymentProvider,
   { body, headers }: FastifyRequest<{ Body: Buffer }>,
-): string | null {
+): ProviderEvent | null {
   try {
     return provider.verifyWebhook(body, headers);
   } catch (cause) {
@@ -19,7 +21,7 @@ function readPaymentReference(
   }
 }
 
-/** A webhook only names a payment. Its status and amount are then read from the provider. */
+/** A webhook only names a payment or a charge. Its status and amounts are then read from the provider. */
 export function registerPaymentWebhook(app: FastifyInstance, dependencies: Dependencies): void {
   app.register(async (scope) => {
     // The signature covers the exact bytes of the body.
@@ -28,9 +30,13 @@ export function registerPaymentWebhook(app: FastifyInstance, dependencies: Depen
       done(null, body),
     );
     scope.post<{ Body: Buffer }>(PAYMENT_WEBHOOK_PATH, async (request, reply) => {
-      const reference = readPaymentReference(getPaymentProvider(dependencies), request);
-      if (reference !== null) {
-        await settlePayment(dependencies, reference);
+      const event = readEvent(getPaymentProvider(dependencies), request);
+      if (event?.subject === 'payment') {
+        await settlePayment(dependencies, event.reference);
+      } else if (event?.subject === 'charge') {
+        await dependencies.jobQueue.enqueueJob(dependencies.database, settleChargeJob, {
+          chargeReference: event.reference,
+        });
       }
       return reply.code(204).send();
     });

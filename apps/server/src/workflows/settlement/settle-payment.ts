@@ -8,6 +8,7 @@ import { getInvoiceForUpdate, requestPayout, voidInvoice } from '../../core/bill
 import { callProvider } from '../../core/billing/payees.ts';
 import {
   cancelPendingPayments,
+  findProviderPayment,
   updatePaidAmounts,
   type PaymentRow,
 } from '../../core/billing/payments.ts';
@@ -103,11 +104,7 @@ export async function settlePayment(
   dependencies: Dependencies,
   providerReference: string,
 ): Promise<ProviderPayment['status'] | null> {
-  const payment = await dependencies.database
-    .selectFrom('payments')
-    .selectAll()
-    .where('providerReference', '=', providerReference)
-    .executeTakeFirst();
+  const payment = await findProviderPayment(dependencies.database, providerReference);
   if (payment === undefined) {
     return null;
   }

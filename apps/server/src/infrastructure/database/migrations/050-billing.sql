@@ -80,6 +80,8 @@ create table payments (
   amount_ore integer not null check (amount_ore > 0),
   -- The invoice could not accept the payment, so it is refunded and is no part of paid_ore.
   is_surplus boolean not null default false,
+  -- The part that was charged back and is owed again. It is no part of paid_ore.
+  reopened_ore integer not null default 0 check (reopened_ore between 0 and amount_ore),
   provider_reference text unique,
   authorisation_url text,
   paid_on date check ((paid_on is not null) = (status = 'succeeded')),
@@ -91,18 +93,31 @@ create index on payments (invoice_id);
 create index on payments (association_id, paid_on);
 create unique index payments_one_pending on payments (invoice_id) where status = 'pending';
 
--- What a job asks the provider to do with the money of a payment.
+-- A movement of a payment's money, which a job sends to the provider or the provider reports.
 create table transfers (
   id uuid primary key default gen_random_uuid(),
   association_id uuid not null,
   payment_id uuid not null,
   kind transfer_kind not null,
   status payment_status not null default 'pending',
-  amount_ore integer not null check (amount_ore > 0),
+  -- Refunds can reduce an unsent payout to zero.
+  amount_ore integer not null check (amount_ore > 0 or (amount_ore = 0 and kind = 'payout')),
+  -- A refund that the payer's bank enforced in a dispute.
+  is_chargeback boolean not null default false,
+  -- The provider's id of a succeeded refund.
+  provider_reference text,
   created_at timestamptz not null,
   completed_at timestamptz,
+  -- The refund failed after it had succeeded. The row stays for the accounts, and a failed one replaces it.
+  returned_at timestamptz,
   foreign key (association_id, payment_id) references payments (association_id, id)
 );
 create index on transfers (payment_id);
 create index on transfers (association_id, status, created_at, id);
 create unique index transfers_one_payout on transfers (payment_id) where kind = 'payout';
+
+-- At most one row: the time up to which the provider's refund and dispute events have been read.
+create table charge_event_cursor (
+  is_singleton boolean primary key default true check (is_singleton),
+  read_until timestamptz not null
+);

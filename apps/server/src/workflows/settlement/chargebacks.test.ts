@@ -1,0 +1,146 @@
+import { downloadInvoiceEndpoint } from '@brf/contract/billing';
+import { pino } from 'pino';
+import { expect, test, vi } from 'vitest';
+import { getProviderReference } from '../../../dev/fakes/fake-payment-provider-cards.ts';
+import { callBilling } from '../../../test/billing-operations.ts';
+import { runJobs } from '../../../test/control-client.ts';
+import { importTestBankPayments, voidTestInvoice } from '../../../test/factories/accounting.ts';
+import {
+  completeTestPayment,
+  listTestLedgerEntries,
+  sendTestChargeEvent,
+} from '../../../test/factories/billing.ts';
+import { listTestNotifications } from '../../../test/factories/notifications.ts';
+import { createTestPaidFee } from '../../../test/factories/settlement.ts';
+import { readPdfPages } from '../../../test/read-pdf.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { voidOrRefundInvoice } from '../../core/billing/invoices.ts';
+
+const errorLogLines: string[] = [];
+const server = await setUpTestServer({
+  logger: pino({ level: 'error' }, { write: (line) => errorLogLines.push(line) }),
+});
+
+async function createChargedBackFee(amountOre = 420_000) {
+  const fee = await createTestPaidFee();
+  await sendTestChargeEvent(fee.url, 'disputeLost', { amountOre });
+  return fee;
+}
+
+test('a won dispute changes nothing', async () => {
+  const { url, getInvoice, listLedgerAmounts } = await createTestPaidFee();
+  const invoice = await getInvoice();
+
+  await sendTestChargeEvent(url, 'disputeOpened');
+  await sendTestChargeEvent(url, 'disputeWon');
+
+  expect(await getInvoice()).toEqual(invoice);
+  expect(await listLedgerAmounts('payoutReversal')).toEqual([]);
+});
+
+test.each([420_000, 20_000])('a chargeback of %i öre is owed again on a fee', async (amountOre) => {
+  const { getInvoice } = await createChargedBackFee(amountOre);
+
+  expect(await getInvoice()).toMatchObject({
+    status: 'open',
+    paidOre: 420_000 - amountOre,
+    refundedOre: 0,
+    paidOn: null,
+    refunds: [{ isChargeback: true, amountOre }],
+  });
+});
+
+test('a chargeback reverses the payout once, however often it is reported', async () => {
+  const { url, listLedgerAmounts } = await createChargedBackFee(20_000);
+
+  await server.fakes.paymentProvider.sendWebhook({
+    subject: 'charge',
+    reference: getProviderReference(url),
+  });
+  await runJobs();
+
+  expect(await listLedgerAmounts('payoutReversal')).toEqual([20_000]);
+});
+
+test('a chargeback notifies the admins and the payer', async () => {
+  const { admin, resident } = await createChargedBackFee();
+
+  expect(await listTestNotifications(admin)).toMatchObject([
+    { title: 'A card payment was charged back' },
+  ]);
+  expect(await listTestNotifications(resident)).toContainEqual(
+    expect.objectContaining({ title: 'Your bank reversed a payment, so an invoice is unpaid' }),
+  );
+});
+
+test('the PDF shows the chargeback', async () => {
+  const { resident, invoiceId } = await createChargedBackFee();
+
+  const { content } = await resident.apiClient.downloadFile(downloadInvoiceEndpoint, { invoiceId });
+
+  expect(await readPdfPages(content)).toEqual([expect.stringContaining('Charged back')]);
+});
+
+test('a reopened fee can be paid in the app, and is paid out again', async () => {
+  const { resident, invoiceId, getInvoice } = await createChargedBackFee(20_000);
+
+  const url = await completeTestPayment(resident, invoiceId);
+
+  expect(await getInvoice()).toMatchObject({ status: 'paid', paidOre: 420_000 });
+  expect(await listTestLedgerEntries(url)).toContainEqual({ type: 'payout', amountOre: 20_000 });
+});
+
+test('a reopened fee can be paid through the bank with the same OCR reference', async () => {
+  const { admin, ocr, getInvoice } = await createChargedBackFee();
+
+  await importTestBankPayments(admin, [{ amountOre: 420_000, references: ocr }]);
+
+  expect(await getInvoice()).toMatchObject({ status: 'paid', paidOre: 420_000 });
+});
+
+test('a second chargeback leaves a voided invoice void', async () => {
+  const { admin, invoiceId, url, getInvoice } = await createChargedBackFee(20_000);
+  await voidTestInvoice(admin, invoiceId);
+
+  await sendTestChargeEvent(url, 'disputeLost');
+
+  expect(await getInvoice()).toMatchObject({ status: 'void', paidOre: 0 });
+});
+
+test('the refunded part of a charged-back payment is not owed again', async () => {
+  const { url, getInvoice } = await createTestPaidFee();
+  await sendTestChargeEvent(url, 'refund', { amountOre: 20_000 });
+
+  await sendTestChargeEvent(url, 'disputeLost', { amountOre: 420_000 });
+
+  expect(await getInvoice()).toMatchObject({
+    paidOre: 20_000,
+    refunds: [{ amountOre: 20_000 }, { amountOre: 400_000 }],
+  });
+});
+
+test('a chargeback replaces the refund that the dispute has blocked', async () => {
+  const { invoiceId, url, getInvoice } = await createTestPaidFee();
+  await sendTestChargeEvent(url, 'disputeOpened');
+  await callBilling(server, voidOrRefundInvoice, invoiceId);
+
+  await sendTestChargeEvent(url, 'disputeLost');
+
+  expect(await getInvoice()).toMatchObject({
+    status: 'refunded',
+    refunds: [{ isChargeback: true }],
+  });
+});
+
+test('a chargeback that the provider reverses is logged as an error', async () => {
+  const { url } = await createChargedBackFee();
+  vi.spyOn(server.fakes.paymentProvider, 'findCharge').mockResolvedValueOnce({
+    paymentReference: getProviderReference(url),
+    refunds: [],
+    chargedBackOre: 0,
+  });
+
+  await sendTestChargeEvent(url, 'disputeWon');
+
+  expect(errorLogLines).toEqual([expect.stringContaining('reversed a recorded chargeback')]);
+});

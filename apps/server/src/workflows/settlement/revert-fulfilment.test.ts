@@ -1,0 +1,84 @@
+import { confirmSaleDeliveryEndpoint } from '@brf/contract/marketplace-sales';
+import { expect, test } from 'vitest';
+import { runJobs } from '../../../test/control-client.ts';
+import {
+  completeTestPayment,
+  getTestInvoice,
+  listTestInvoices,
+  listTestLedgerEntries,
+  sendTestChargeEvent,
+} from '../../../test/factories/billing.ts';
+import { createTestPaidSale, getTestSale } from '../../../test/factories/marketplace.ts';
+import { listTestNotifications } from '../../../test/factories/notifications.ts';
+import {
+  createServiceCustomer,
+  createTestServiceOrder,
+  getTestServiceOrder,
+} from '../../../test/factories/service-orders.ts';
+import { submitOrderPage } from '../../../test/factories/suppliers.ts';
+import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+
+await setUpTestServer();
+
+test('a charged-back purchase counts as refunded', async () => {
+  const { neighbour, invoiceId, paymentUrl } = await createTestPaidSale();
+
+  await sendTestChargeEvent(paymentUrl, 'disputeLost');
+
+  expect(await getTestInvoice(neighbour, invoiceId)).toMatchObject({ status: 'refunded' });
+});
+
+test('the admins are not told what was bought', async () => {
+  const { admin, paymentUrl } = await createTestPaidSale();
+
+  await sendTestChargeEvent(paymentUrl, 'disputeLost');
+
+  expect(await listTestNotifications(admin)).toMatchObject([
+    { body: expect.stringMatching(/^A resident’s purchase: 500,00/), path: 'admin/accounting' },
+  ]);
+});
+
+test('a full external refund cancels an uncompleted sale', async () => {
+  const { owner, saleId, paymentUrl } = await createTestPaidSale();
+
+  await sendTestChargeEvent(paymentUrl, 'refund');
+
+  expect(await getTestSale(owner, saleId)).toMatchObject({ status: 'refunded' });
+});
+
+test('a partial external refund reduces the seller’s later payout', async () => {
+  const { neighbour, saleId, paymentUrl } = await createTestPaidSale();
+  await sendTestChargeEvent(paymentUrl, 'refund', { amountOre: 10_000 });
+
+  await neighbour.apiClient.callEndpoint(confirmSaleDeliveryEndpoint, { saleId });
+  await runJobs();
+
+  expect(await listTestLedgerEntries(paymentUrl)).toContainEqual({
+    type: 'payout',
+    amountOre: 40_000,
+  });
+});
+
+test('the seller is told of a chargeback after the sale is completed', async () => {
+  const { owner, neighbour, saleId, paymentUrl } = await createTestPaidSale();
+  await neighbour.apiClient.callEndpoint(confirmSaleDeliveryEndpoint, { saleId });
+
+  await sendTestChargeEvent(paymentUrl, 'disputeLost');
+
+  expect(await listTestNotifications(owner)).toContainEqual(
+    expect.objectContaining({ title: 'A buyer has got money back' }),
+  );
+});
+
+test('a charged-back service order is unpaid again', async () => {
+  const customer = await createServiceCustomer();
+  const order = await createTestServiceOrder(customer);
+  await submitOrderPage(customer.supplier, order.id, { status: 'done' });
+  const [invoice] = await listTestInvoices(customer.resident);
+  const url = await completeTestPayment(customer.resident, invoice.id);
+
+  await sendTestChargeEvent(url, 'disputeLost');
+
+  expect(await getTestServiceOrder(customer.resident, order.id)).toMatchObject({ status: 'done' });
+  expect(await listTestInvoices(customer.resident)).toMatchObject([{ id: invoice.id }]);
+});
