@@ -14,6 +14,7 @@ function openHistory(page: Page, t: TFunction) {
 captureScreen('billing-home', { email });
 captureScreen('billing-open', { email, path: 'payments' });
 captureScreen('billing-overdue', { email: 'nils@example.com', path: 'payments' });
+captureScreen('billing-charged-back', { email: 'lukasz@example.com', path: 'payments' });
 captureScreen('billing-invoice', {
   email,
   path: 'payments',

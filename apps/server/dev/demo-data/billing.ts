@@ -4,7 +4,9 @@ import {
   startPayeeOnboarding,
 } from '../../src/core/billing/payees.ts';
 import { updateBankgiro } from '../../src/core/billing/payment-settings.ts';
+import { listAcceptedProviderPayments } from '../../src/core/billing/payments.ts';
 import type { MemberActor } from '../../src/infrastructure/http/actor.ts';
+import { settleCharge } from '../../src/workflows/settlement/settle-charge.ts';
 import { confirmPayment, startPayment } from '../../src/workflows/settlement/start-payment.ts';
 import { getProviderReference, TEST_CARDS } from '../fakes/fake-payment-provider-cards.ts';
 import type { DemoContext } from './demo-context.ts';
@@ -29,6 +31,22 @@ export async function payDemoInvoice(
     const reference = getProviderReference(authorisationUrl);
     await fakes.paymentProvider.submitCard(reference, TEST_CARDS.losesWebhook);
     await confirmPayment(dependencies, actor, invoiceId);
+  }
+}
+
+export async function chargeBackDemoInvoice(
+  { dependencies, fakes }: DemoContext,
+  invoiceId: string,
+): Promise<void> {
+  for (const payment of await listAcceptedProviderPayments(dependencies.database, invoiceId)) {
+    const reference = String(payment.providerReference);
+    await fakes.paymentProvider.applyChargeEvent({
+      reference,
+      type: 'disputeLost',
+      amountOre: payment.amountOre,
+      webhook: 'lost',
+    });
+    await settleCharge(dependencies, reference);
   }
 }
 
