@@ -87,6 +87,15 @@ describe('a refund that the operator makes at the provider', () => {
     expect(await getTestInvoice(resident, invoiceId)).toMatchObject({ status: 'refunded' });
   });
 
+  test('is not recorded if it has failed before the server reads it', async () => {
+    const { url, getInvoice } = await createTestPaidFee();
+    await sendTestChargeEvent(url, 'refund', { webhook: 'lost' });
+
+    await sendTestChargeEvent(url, 'refundFailed');
+
+    expect(await getInvoice()).toMatchObject({ status: 'paid', refunds: [] });
+  });
+
   test('leaves only the rest for a later refund by the server', async () => {
     const { invoiceId, url, listLedgerAmounts } = await createTestPaidFee();
     await sendTestChargeEvent(url, 'refund', { amountOre: 400_000 });
@@ -137,6 +146,22 @@ test('the server’s refund counts once if its event is handled during the provi
     refundedOre: 20_000,
     refunds: [{ status: 'succeeded' }],
   });
+});
+
+test('a refund that was reduced during its provider call counts with the amount that was sent', async () => {
+  const { invoiceId, url, getInvoice, listLedgerAmounts } = await createTestPaidFee();
+  const paymentReference = getProviderReference(url);
+  await sendTestChargeEvent(url, 'refund', { amountOre: 200_000, webhook: 'lost' });
+  await callBilling(server, refundInvoice, invoiceId, 200_000);
+  await callBilling(server, refundInvoice, invoiceId, 200_000);
+  const [{ id: transferId, amountOre }] = (await getInvoice()).refunds;
+  await settleCharge(server.dependencies, paymentReference);
+
+  await provider.refundPayment({ transferId, paymentReference, amountOre });
+  await settleCharge(server.dependencies, paymentReference);
+  await runJobs();
+
+  expect(await listLedgerAmounts('refund')).toEqual([200_000, 200_000, 20_000]);
 });
 
 test('a refund that is listed as failed is completed when the provider reports its success', async () => {
