@@ -34,7 +34,10 @@ function observeNetwork(page: Page) {
 /** The browser reports a new size in the next frame, and React renders after that. */
 function waitForRendering(page: Page) {
   return page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 2000 })),
+      ),
   );
 }
 
