@@ -5,12 +5,9 @@ import {
   type NotificationCategory,
   type NotificationPreference,
 } from '@brf/contract/notifications';
+import { sql, type RawBuilder } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
-import type { Transaction } from '../../infrastructure/database/database.ts';
-import {
-  precompileQuery,
-  type GetParameter,
-} from '../../infrastructure/database/precompile-query.ts';
+import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 
@@ -23,23 +20,12 @@ export function isCategoryEnabled(
   return preference?.isEnabled ?? category !== 'posts';
 }
 
-const postSubscribersQuery = precompileQuery(
-  (database, getParameter: GetParameter<{ associationId: string }>) =>
-    database
-      .selectFrom('notificationPreferences')
-      .select('membershipId')
-      .where('associationId', '=', getParameter('associationId'))
-      .where('category', '=', 'posts')
-      .where('isEnabled', '=', true),
-);
-
-/** Returns the ids of the memberships that have asked to be notified of every forum post. */
-export async function listPostSubscriberIds(
-  transaction: Transaction,
-  associationId: string,
-): Promise<string[]> {
-  const preferences = await postSubscribersQuery.execute(transaction, { associationId });
-  return preferences.map(({ membershipId }) => membershipId);
+/** The ids of the memberships that have asked to be notified of every forum post. */
+export function selectPostSubscriberIds(associationId: QueryValue<string>): RawBuilder<string[]> {
+  return sql`array(
+    select membership_id from notification_preferences
+    where association_id = ${associationId} and category = 'posts' and is_enabled
+  )`;
 }
 
 export async function listPreferences(

@@ -3,6 +3,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { createPostEndpoint, updatePostEndpoint } from '@brf/contract/forum';
 import { assertPostingAllowed } from '../../core/accounts/posting-suspension.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
+import { selectPostSubscriberIds } from '../../core/notifications/preferences.ts';
 import { selectBlockerMembershipIds } from '../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
@@ -73,6 +74,7 @@ const insertPostQuery = precompileQuery(
       .onConflict((conflict) => conflict.doNothing())
       .returning([
         selectPostingUsage('posts').as('usage'),
+        selectPostSubscriberIds(getParameter('associationId')).as('subscriberIds'),
         selectBlockerMembershipIds(getParameter('userId')).as('blockerIds'),
       ]),
 );
@@ -97,7 +99,7 @@ export async function createPost(
 
     await addPostFiles(transaction, actor, fields.id, { photoIds });
     const post = await getOwnPost(transaction, actor, fields.id);
-    await notifyOfPost(transaction, dependencies, actor, post, insertedPost.blockerIds);
+    await notifyOfPost(transaction, dependencies, actor, post, insertedPost);
     await publishChange(transaction, { associationId: actor.associationId, topic: 'posts' });
     return post;
   });
