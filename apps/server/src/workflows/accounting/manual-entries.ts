@@ -84,9 +84,7 @@ export async function voidInvoiceManually(
     assertOpen(invoice);
 
     await voidInvoice(transaction, dependencies, invoiceId, reason);
-    if (invoice.paidOre > invoice.refundedOre) {
-      await addInvoiceToReview(transaction, invoice, 'invoice_void', actor.today);
-    }
+    await addInvoiceToReview(transaction, invoice, 'invoice_void', actor.today);
     const subject = `${invoice.invoiceNumber}, ${reason}`;
     await recordAuditEvent(transaction, dependencies.clock, actor, 'invoice_voided', subject);
   });

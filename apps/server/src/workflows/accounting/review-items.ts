@@ -28,18 +28,22 @@ export async function addReviewItems(
   await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'accounting' });
 }
 
-/** Asks the treasurer to deal with what was paid on an invoice that is no longer owed. */
+/** Asks the treasurer to deal with whatever was paid, and not refunded, on an invoice that is no longer owed. */
 export async function addInvoiceToReview(
   transaction: Transaction,
   invoice: InvoiceRow,
   reason: 'invoice_void' | 'household_moved',
   today: string,
 ): Promise<void> {
+  const amountOre = invoice.paidOre - invoice.refundedOre;
+  if (amountOre === 0) {
+    return;
+  }
   await addReviewItems(transaction, invoice.associationId, [
     {
       reason,
       invoiceId: invoice.id,
-      amountOre: invoice.paidOre - invoice.refundedOre,
+      amountOre,
       bookedOn: invoice.paidOn ?? today,
       reference: invoice.ocr ?? '',
       payerName: '',

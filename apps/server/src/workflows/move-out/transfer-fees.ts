@@ -43,9 +43,7 @@ export async function transferFees(
     .forNoKeyUpdate()
     .execute();
   for (const invoice of invoices) {
-    if (invoice.paidOre > 0) {
-      await addInvoiceToReview(transaction, invoice, 'household_moved', today);
-    }
+    await addInvoiceToReview(transaction, invoice, 'household_moved', today);
     if (invoice.status === 'open') {
       await voidInvoice(transaction, dependencies, invoice.id);
       const drafts = await listFeeDrafts(transaction, associationId, invoice.month);

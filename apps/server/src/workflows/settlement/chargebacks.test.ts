@@ -1,3 +1,4 @@
+import { listReviewItemsEndpoint } from '@brf/contract/accounting';
 import { downloadInvoiceEndpoint } from '@brf/contract/billing';
 import { pino } from 'pino';
 import { expect, test, vi } from 'vitest';
@@ -105,6 +106,16 @@ test('a second chargeback leaves a voided invoice void', async () => {
   await sendTestChargeEvent(url, 'disputeLost');
 
   expect(await getInvoice()).toMatchObject({ status: 'void', paidOre: 0 });
+});
+
+test('a voided invoice with no money left needs no review', async () => {
+  const { admin, invoiceId, url } = await createTestPaidFee();
+  await sendTestChargeEvent(url, 'refund', { amountOre: 20_000 });
+  await sendTestChargeEvent(url, 'disputeLost', { amountOre: 400_000 });
+
+  await voidTestInvoice(admin, invoiceId);
+
+  expect((await admin.apiClient.callEndpoint(listReviewItemsEndpoint, {})).items).toEqual([]);
 });
 
 test('the refunded part of a charged-back payment is not owed again', async () => {

@@ -20,9 +20,8 @@ export async function reconcileCharges(dependencies: Dependencies): Promise<void
     provider.listChangedCharges(startTime),
   );
   await database.transaction().execute(async (transaction) => {
-    for (const chargeReference of chargeReferences) {
-      await jobQueue.enqueueJob(transaction, settleChargeJob, { chargeReference });
-    }
+    const payloads = chargeReferences.map((chargeReference) => ({ chargeReference }));
+    await jobQueue.enqueueJobs(transaction, settleChargeJob, payloads);
     await transaction
       .insertInto('chargeEventCursor')
       .values({ readUntil })
