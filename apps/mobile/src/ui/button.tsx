@@ -26,6 +26,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Disables the button while offline, and says why. */
   requiresConnection?: boolean;
+  /** In a `Row`, takes a share of the free width. */
+  canGrow?: boolean;
 }
 
 export function Button({
@@ -35,6 +37,7 @@ export function Button({
   icon,
   isDisabled = false,
   requiresConnection = false,
+  canGrow = false,
 }: ButtonProps): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
@@ -52,7 +55,7 @@ export function Button({
   }
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={canGrow && { flexGrow: 1 }}>
       <ErrorText message={errorMessage} />
       <Touchable
         aria-label={label}

@@ -5,6 +5,7 @@ import {
 } from '@brf/contract/accounting';
 import { formatAmount } from '@brf/contract/money';
 import { useNavigation } from '@react-navigation/native';
+import Landmark from 'lucide-react-native/icons/landmark';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,7 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { Card, Row } from '../../ui/layout.tsx';
+import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TextButton } from '../../ui/text-button.tsx';
@@ -60,7 +62,9 @@ function ReviewCard({
       <Button
         variant="secondary"
         label={t('accounting.review.resolve')}
-        onPress={() => navigation.navigate('ResolveReviewItem', { reviewItemId: id })}
+        onPress={() =>
+          navigation.navigate('ResolveReviewItem', { reviewItemId: id, amountOre, payerName })
+        }
       />
     </Card>
   );
@@ -87,7 +91,7 @@ export function ReviewItemsScreen(): ReactNode {
 
 export function ResolveReviewItemScreen(): ReactNode {
   const { t } = useTranslation();
-  const { reviewItemId } = useRouteParams<'ResolveReviewItem'>();
+  const { reviewItemId, amountOre, payerName } = useRouteParams<'ResolveReviewItem'>();
   const closeAfterSave = useCloseAfterSave();
   const resolveItem = useEndpointMutation(resolveReviewItemEndpoint);
   const form = useZodForm(resolveReviewItemEndpoint.input, { reviewItemId, note: '' });
@@ -97,6 +101,9 @@ export function ResolveReviewItemScreen(): ReactNode {
       submitLabel={t('common.save')}
       onSubmit={(values) => closeAfterSave(resolveItem(values))}
     >
+      <ListGroup>
+        <ListRow icon={Landmark} title={formatAmount(amountOre)} subtitle={payerName} />
+      </ListGroup>
       <TextField
         control={form.control}
         name="note"

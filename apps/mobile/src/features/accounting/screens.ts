@@ -19,7 +19,7 @@ export type AccountingParamList = {
   VoidInvoice: { invoiceId: string };
   ImportBankFile: undefined;
   ReviewItems: undefined;
-  ResolveReviewItem: { reviewItemId: string };
+  ResolveReviewItem: { reviewItemId: string; amountOre: number; payerName: string };
   FailedTransfers: undefined;
   ExportAccounts: undefined;
 };

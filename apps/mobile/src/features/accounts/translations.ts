@@ -3,7 +3,7 @@ const en = {
   tagline: 'Your neighbours, bookings and payments in one place.',
   signIn: 'Sign in',
   emailTitle: 'What is your e-mail address?',
-  emailMessage: 'We will send you a code. You need no password.',
+  emailMessage: 'We will send you a code. No password is needed.',
   email: 'E-mail address',
   emailInvalid: 'Check the e-mail address',
   sendCode: 'Send code',

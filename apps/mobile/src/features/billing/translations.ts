@@ -66,7 +66,7 @@ const en = {
         'The server has no payment service, so fees are paid through the bank. Ask the operator to connect one.',
       notStarted: 'Give the payment service the association’s details and bank account.',
       started: 'The payment service needs more details, or is still checking them.',
-      completed: 'The association is paid out after each payment, less the service’s charge.',
+      completed: 'The association gets a payout after each payment, less the service’s charge.',
     },
     activate: 'Activate payments',
     byBank: 'Payments through the bank',

@@ -58,12 +58,14 @@ export function DocumentFileField<Input extends FieldValues, Output>({
         )}
         <Row canWrap gap="sm">
           <Button
+            canGrow
             variant="secondary"
             icon={Paperclip}
             label={t('documents.chooseFile')}
             onPress={chooseFile}
           />
           <Button
+            canGrow
             variant="secondary"
             icon={Images}
             label={t('documents.choosePhoto')}

@@ -77,12 +77,14 @@ export function PhotosField<Input extends FieldValues, Output>({
         {photos.length < MAX_PHOTO_COUNT && (
           <Row canWrap gap="sm">
             <Button
+              canGrow
               variant="secondary"
               icon={Images}
               label={t('files.choosePhotos')}
               onPress={() => addPhotos('library')}
             />
             <Button
+              canGrow
               variant="secondary"
               icon={Camera}
               label={t('files.takePhoto')}

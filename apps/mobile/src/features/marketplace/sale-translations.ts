@@ -21,7 +21,7 @@ const en = {
       reserved: 'Reserved until {{time}}, while the buyer pays.',
       expired: 'The time to pay ran out. A late payment is refunded automatically.',
       cancelled: 'The reservation was cancelled. A late payment is refunded automatically.',
-      paid: 'Agree on the handover. The seller is paid out when the buyer confirms delivery, or automatically on {{date}} unless a problem is reported.',
+      paid: 'Agree on the handover. The seller gets the money when the buyer confirms delivery, or automatically on {{date}} unless a problem is reported.',
       disputed:
         'The payout is paused until the seller refunds, the buyer confirms delivery or the board decides.',
       completed:
@@ -32,7 +32,7 @@ const en = {
     cancelReservationQuestion: 'Cancel the reservation?',
     confirmDelivery: 'Confirm delivery',
     confirmDeliveryQuestion:
-      'Have you received the item? The seller is paid out, and it cannot be undone.',
+      'Have you received the item? The seller gets the money, and it cannot be undone.',
     refund: 'Cancel and refund',
     refundQuestion: 'Refund {{price}} to {{name}}? It cannot be undone.',
     reportProblem: 'Report a problem',
@@ -48,7 +48,7 @@ const en = {
   disputes: {
     title: 'Reported purchases',
     refund: 'Refund the buyer',
-    payout: 'Pay out the seller',
+    payout: 'Pay the seller',
     payoutQuestion: 'Release {{price}} to {{name}}? It cannot be undone.',
     empty: 'Nothing to decide',
     emptyHint: 'You are notified when a buyer reports a problem.',

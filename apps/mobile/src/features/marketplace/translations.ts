@@ -54,7 +54,7 @@ const en = {
     title: 'Title',
     description: 'Description',
     price: 'Price',
-    priceHint: 'You are paid out on delivery, less the payment service’s charge.',
+    priceHint: 'You get the money on delivery, less the payment service’s charge.',
     lendUntil: 'Can be borrowed until',
     publish: 'Publish',
     published: 'Your listing is published',
@@ -120,7 +120,7 @@ const en = {
     listing_removed: 'Removed a listing',
     listing_message_removed: 'Removed a private message',
     sale_dispute_refunded: 'Refunded the buyer after a reported problem',
-    sale_dispute_paid_out: 'Paid out the seller after a reported problem',
+    sale_dispute_paid_out: 'Paid the seller after a reported problem',
   },
   errors: {
     SELLER_NOT_ONBOARDED: 'Activate payouts before you sell.',
