@@ -15,4 +15,4 @@ ENV HOST=0.0.0.0 FILE_DIRECTORY=/data/files
 VOLUME /data/files
 EXPOSE 3000
 # What `npm start` runs. Without npm in between, the server receives SIGTERM.
-CMD ["node", "apps/server/src/main.ts"]
+CMD ["node", "--max-semi-space-size=16", "--heap-growing-percent=50", "apps/server/src/main.ts"]
