@@ -5,8 +5,9 @@ import {
   updateBankgiroEndpoint,
 } from '@brf/contract/billing';
 import { getHomeEndpoint } from '@brf/contract/home';
+import { deleteAccountEndpoint } from '@brf/contract/personal-data';
 import { expect, test } from 'vitest';
-import { createPurchaseInvoice } from '../../../test/billing-operations.ts';
+import { callBilling, createPurchaseInvoice } from '../../../test/billing-operations.ts';
 import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
 import {
   completeTestOnboarding,
@@ -27,6 +28,8 @@ import {
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { readPdfPages } from '../../../test/read-pdf.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { BATCH_SIZE } from '../../infrastructure/database/batches.ts';
+import { issueAssociationInvoices } from './issue-invoices.ts';
 import { refreshOnboardingsJob, sendOverdueRemindersJob } from './jobs.ts';
 import { createOcr } from './ocr.ts';
 
@@ -120,6 +123,32 @@ test.each([
   expect(notifications.filter(({ title }) => title.includes('reminder'))).toHaveLength(
     expectedCount,
   );
+});
+
+test('one reminder run covers more than one batch', async () => {
+  const resident = await createTestFeePayer();
+  const draft = {
+    kind: 'fee',
+    householdId: resident.householdId,
+    buyerMembershipId: null,
+    description: 'Extra key',
+    lines: [{ description: 'Extra key', amountOre: 25_000 }],
+    dueDate: '2027-01-15',
+  };
+  const drafts = Array.from({ length: BATCH_SIZE + 1 }, () => draft);
+  await callBilling(server, issueAssociationInvoices, resident.association.id, drafts);
+  // Without a recipient, the run queues no e-mail.
+  await resident.apiClient.callEndpoint(deleteAccountEndpoint, {});
+
+  await runScheduledJob(sendOverdueRemindersJob);
+
+  const remindedInvoices = await server.dependencies.database
+    .selectFrom('invoices')
+    .select('id')
+    .where('associationId', '=', resident.association.id)
+    .where('remindedAt', 'is not', null)
+    .execute();
+  expect(remindedInvoices).toHaveLength(drafts.length);
 });
 
 test('opening the onboarding page does not complete the onboarding', async () => {

@@ -1,14 +1,15 @@
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { getLocalDate } from '../../infrastructure/calendar.ts';
+import { BATCH_SIZE } from '../../infrastructure/database/batches.ts';
 import { sendNotifications } from '../notifications/send-notifications.ts';
 import { createAmountDueNotification } from './invoice-events.ts';
 import { matchOverdueInvoices } from './read-invoices.ts';
 
-/** Notifies the payer of each overdue invoice once. */
-export async function sendOverdueReminders(dependencies: Dependencies): Promise<void> {
+/** Returns the number of invoices in the batch. */
+async function sendReminderBatch(dependencies: Dependencies): Promise<number> {
   const now = dependencies.clock.now();
-  await dependencies.database.transaction().execute(async (transaction) => {
+  return dependencies.database.transaction().execute(async (transaction) => {
     const overdueInvoiceIds = transaction
       .selectFrom('invoices')
       .innerJoin('associations', 'associations.id', 'invoices.associationId')
@@ -17,6 +18,7 @@ export async function sendOverdueReminders(dependencies: Dependencies): Promise<
       // This bound holds in every time zone, and lets PostgreSQL use the index on due_date.
       .where('dueDate', '<=', getLocalDate(now, 'UTC'))
       .where(matchOverdueInvoices(sql`(${now}::timestamptz at time zone time_zone)::date`))
+      .limit(BATCH_SIZE)
       // A locked invoice is probably being paid, and waiting for it can deadlock with a bank import.
       .forNoKeyUpdate('invoices')
       .skipLocked();
@@ -35,5 +37,14 @@ export async function sendOverdueReminders(dependencies: Dependencies): Promise<
         sendsMail: true,
       })),
     );
+    return invoices.length;
   });
+}
+
+/** Notifies the payer of each overdue invoice once. */
+export async function sendOverdueReminders(dependencies: Dependencies): Promise<void> {
+  let invoiceCount = BATCH_SIZE;
+  while (invoiceCount === BATCH_SIZE) {
+    invoiceCount = await sendReminderBatch(dependencies);
+  }
 }

@@ -1,4 +1,4 @@
-const BATCH_SIZE = 1000;
+export const BATCH_SIZE = 1000;
 
 /** Splits rows for bulk statements, which PostgreSQL limits to 65,535 parameters. */
 export function splitIntoBatches<Row>(rows: readonly Row[]): Row[][] {
