@@ -8,6 +8,9 @@ import {
 } from '../dev/create-development-server.ts';
 import { createTemporaryDatabase } from '../dev/databases.ts';
 import { createAssociation } from '../src/core/associations/create-association.ts';
+import { sendNotificationMailJob } from '../src/core/notifications/send-mail.ts';
+import { deliverNotificationsJob } from '../src/core/notifications/send-notifications.ts';
+import { sendPushesJob } from '../src/core/notifications/send-pushes.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { defineScheduledJob } from '../src/infrastructure/jobs/job-queue.ts';
 import { findFreePort } from './find-free-port.ts';
@@ -62,6 +65,10 @@ export async function startTestServer({
         defineScheduledJob(body.name, ''),
         {},
       );
+    }
+    // A drain of all queues polls each of them after every job, so the busiest ones go first.
+    for (const job of [deliverNotificationsJob, sendPushesJob, sendNotificationMailJob]) {
+      await dependencies.jobQueue.drainJobs(job);
     }
     await dependencies.jobQueue.drainJobs();
   });

@@ -158,8 +158,8 @@ export class JobQueue {
     await this.#boss.retry(name, id);
   }
 
-  /** Resolves when no job is due. */
-  async drainJobs(): Promise<void> {
-    await this.#boss.drain();
+  /** Resolves when no job is due, in the queue of `job` or else in any queue. */
+  async drainJobs(job?: Job<object>): Promise<void> {
+    await (job === undefined ? this.#boss.drain() : this.#boss.drain(job.name));
   }
 }
