@@ -21,8 +21,17 @@ export async function listMembers(
   const query = database
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .leftJoin('households', 'households.id', 'memberships.householdId')
-    .leftJoin('apartments', 'apartments.id', 'households.apartmentId')
+    // With the association's id, PostgreSQL reads each table once instead of once per member.
+    .leftJoin('households', (join) =>
+      join
+        .onRef('households.id', '=', 'memberships.householdId')
+        .on('households.associationId', '=', actor.associationId),
+    )
+    .leftJoin('apartments', (join) =>
+      join
+        .onRef('apartments.id', '=', 'households.apartmentId')
+        .on('apartments.associationId', '=', actor.associationId),
+    )
     .select(['memberships.id', 'memberships.role', 'users.name', 'apartments.apartmentNumber'])
     .where('memberships.associationId', '=', actor.associationId)
     .where('memberships.role', '<>', 'caretaker')

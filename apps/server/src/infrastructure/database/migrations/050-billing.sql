@@ -57,6 +57,7 @@ create table invoices (
 create index on invoices (household_id, status);
 create index on invoices (buyer_membership_id, status) where buyer_membership_id is not null;
 create index on invoices (payee_id, month, invoice_number);
+create index on invoices (payee_id, invoice_number) where status = 'open';
 create index on invoices (due_date) where status = 'open' and reminded_at is null;
 -- Otherwise PostgreSQL expects one row to match both columns, and sorts them all for each page.
 create statistics invoices_payee_association (dependencies) on payee_id, association_id from invoices;
