@@ -9,7 +9,7 @@ import {
   createTestFaultMessage,
   setTestFaultStatus,
 } from '../../../test/factories/faults.ts';
-import { createTestResident, type TestUser } from '../../../test/factories/members.ts';
+import { addTestHome, createTestResident, type TestUser } from '../../../test/factories/members.ts';
 import {
   deliverTestPushes,
   listTestNotifications,
@@ -73,6 +73,23 @@ test('a follower is notified of a status change but not of a message', async () 
 
   expect(await listTestNotifications(follower)).toMatchObject([
     { title: 'The fault has been fixed', body: 'Water and drains · Attic' },
+  ]);
+});
+
+test('a reporter who follows the fault from a second home gets one push', async () => {
+  const resident = await createTestResident();
+  const fault = await createTestFault(resident, { location: 'common', locationDetail: 'Attic' });
+  await addTestHome(resident);
+  await resident.apiClient.callEndpoint(setFaultFollowedEndpoint, {
+    faultId: fault.id,
+    isFollowed: true,
+  });
+  const pushToken = await registerTestPushToken(resident);
+
+  await setTestFaultStatus(resident.association, fault, 'resolved');
+
+  expect(await deliverTestPushes(pushToken)).toMatchObject([
+    { target: { path: `faults/${fault.id}` } },
   ]);
 });
 

@@ -73,11 +73,16 @@ export async function notifyOfStatus(
   actor: MemberActor,
   fault: FaultRow,
 ): Promise<void> {
+  const reporterUserId = transaction
+    .selectFrom('memberships')
+    .select('userId')
+    .where('id', '=', fault.reporterMembershipId);
   const followers = await transaction
     .selectFrom('faultFollowers')
+    .innerJoin('memberships', 'memberships.id', 'faultFollowers.membershipId')
     .select('membershipId')
     .where('faultId', '=', fault.id)
-    .where('membershipId', '<>', fault.reporterMembershipId)
+    .where('userId', '<>', reporterUserId)
     .execute();
   const notification = createNotification(actor, fault, getReporters(fault), fault.status);
   await sendNotifications(transaction, dependencies, [
