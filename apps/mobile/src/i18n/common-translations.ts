@@ -28,7 +28,7 @@ const en = {
     send: 'Send',
     share: 'Share',
     showMore: 'Show more',
-    free: 'Free',
+    free: 'No charge',
     increase: 'Increase: {{label}}',
     decrease: 'Decrease: {{label}}',
     showEarlier: 'Show earlier',

@@ -53,7 +53,7 @@ const en = {
       'This moves no money. Record the payment on an invoice, or pay it back through the bank.',
   },
   transfers: {
-    title: 'Failed refunds and payouts',
+    title: 'Failed transfers',
     empty: 'Nothing has failed',
     emptyHint: 'You are notified if a refund or payout fails.',
     hint: 'If it fails again, ask the operator to check the payment service.',

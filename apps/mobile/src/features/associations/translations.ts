@@ -26,7 +26,7 @@ const en = {
     faults: 'Fault reports',
     bookings: 'Bookings',
     fees: 'Monthly fees',
-    gym: 'Gym card',
+    gym: 'Gym membership',
     marketplace: 'Marketplace',
     'service-orders': 'Services',
     groceries: 'Groceries',

@@ -53,14 +53,14 @@ const en = {
       'Residents see only whole months after their move-in date, so months will be hidden for: {{list}}. If a date is wrong, change it under Apartments.',
   },
   listWithOthers: '{{list}} and {{otherCount}} more',
-  tariffs: 'Water and electricity prices',
+  tariffs: 'Utility prices',
   tariffsHint:
     'With a price, residents see an estimated cost for each month. Nothing is charged. Leave a field empty to show no cost.',
   unitPrices: { water: 'Water, kr per m³', electricity: 'Electricity, kr per kWh' },
   unitPriceInvalid: 'Enter a price from 0,01 to 1 000 kr, with at most two decimals.',
   auditActions: {
     meter_readings_imported: 'Imported meter readings',
-    tariffs_updated: 'Changed the water and electricity prices',
+    tariffs_updated: 'Changed the utility prices',
   },
   errors: {
     CELL_READING_NEGATIVE: 'Row {{rowNumber}}: the value “{{value}}” is negative.',

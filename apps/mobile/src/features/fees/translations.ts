@@ -12,8 +12,8 @@ const en = {
   issued: 'The invoices are issued',
   import: 'Import fees',
   importHint:
-    'The file needs the columns Lägenhetsnummer and Månadsavgift. Without a Startmånad column, the fees apply from the first month that is not invoiced.',
-  adjust: 'Change all by a percentage',
+    'The file needs the columns Apartment number and Monthly fee. Without a Start month column, the fees apply from the first month that is not invoiced.',
+  adjust: 'Adjust all fees',
   percent: 'Percent',
   percentHint: 'Each fee is rounded to whole kronor. Extras do not change.',
   direction: 'Change',

@@ -18,7 +18,7 @@ const en = {
   inviteHint: 'The code works once and is shown only now.',
   inviteMessage:
     'Join {{associationName}} in the app Min BRF. Invite code: {{code}}. Apartment number: {{apartmentNumber}}.\n{{url}}',
-  householdInvitesItself: 'The household invites further members itself.',
+  householdInvitesItself: 'New members are invited by the household.',
   revoke: 'Revoke',
   revokeQuestion: 'Revoke the invite?',
   apartments: 'Apartments',
@@ -29,7 +29,7 @@ const en = {
   noApartmentsHint: 'Import your apartment register, or add the apartments one by one.',
   importApartments: 'Import apartments',
   importHint:
-    'Use the columns Lägenhetsnummer, Adress, Lantmäterinummer and Inflyttningsdatum. Only the first is required.',
+    'Use the columns Apartment number, Street address, National number and Move-in date. Only the first is required.',
   inviteLetters: 'Invite letters',
   inviteLettersHint: 'A PDF for the apartments that have not joined',
   ownNumberHint: 'The number in the association’s own register.',

@@ -10,7 +10,7 @@ const en = {
   openFeeCount: 'Unpaid fees moved to the buyer',
   paidFeeCount: 'Paid fees for the treasurer to review',
   privacyNote:
-    'Door access, gym cards and recurring cleaning end. The next household sees nothing of the current one’s, except documents that stay with the apartment.',
+    'Door access, gym memberships and recurring cleaning end. The next household sees nothing of the current one’s, except documents that stay with the apartment.',
   immediateWarning: 'This takes effect at once and cannot be undone.',
   confirm: 'Register',
   buyerInvite: 'Invite code for the buyer',

@@ -37,7 +37,7 @@ const en = {
     },
     ended: {
       title: 'This ends',
-      text: 'Your access to the app and its door control, and your guest codes, listings, gym card and service orders.',
+      text: 'Your access to the app and its door control, and your guest codes, listings, gym membership and service orders.',
     },
     retained: {
       title: 'This remains',

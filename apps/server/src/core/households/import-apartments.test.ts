@@ -7,6 +7,7 @@ import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 await setUpTestServer();
 
 const HEADER = 'Lägenhetsnummer;Adress;Lantmäterinummer;Inflyttningsdatum';
+const ENGLISH_HEADER = 'Apartment number;Street address;National number;Move-in date';
 
 function importRows({ admin }: TestAssociation, rows: string[], mode: ImportMode = 'save') {
   return admin.apiClient.uploadFile(
@@ -20,10 +21,11 @@ async function listApartments({ admin }: TestAssociation) {
   return (await admin.apiClient.callEndpoint(listApartmentsEndpoint, {})).items;
 }
 
-test('stores each column, with leading zeros', async () => {
+test.each([HEADER, ENGLISH_HEADER])('stores each column of %s', async (header) => {
   const association = await createTestAssociation();
+  const content = `${header}\n0901;Lindvägen 2;0902;2019-03-01`;
 
-  await importRows(association, ['0901;Lindvägen 2;0902;2019-03-01']);
+  await association.admin.apiClient.uploadFile(importApartmentsEndpoint, { mode: 'save' }, content);
 
   expect(await listApartments(association)).toMatchObject([
     {

@@ -41,7 +41,7 @@ export async function readApartmentFile(content: Buffer): Promise<ApartmentFileR
     { name: 'streetAddress', aliases: ['Adress', 'Gatuadress', 'Address'], isRequired: false },
     {
       name: 'nationalApartmentNumber',
-      aliases: ['Lantmäterinummer', 'Lantmäterinr'],
+      aliases: ['Lantmäterinummer', 'Lantmäterinr', 'National number'],
       isRequired: false,
     },
     {

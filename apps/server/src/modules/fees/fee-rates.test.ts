@@ -82,6 +82,16 @@ test.each([
   expect(await listRates(resident)).toEqual([expectedRate]);
 });
 
+test('imports a file with English headers', async () => {
+  const resident = await createTestFeePayer({ apartmentNumber: '0901' });
+  const { apiClient } = resident.association.admin;
+  const content = 'Apartment number;Monthly fee;Start month\n0901;4200;2027-05';
+
+  await apiClient.uploadFile(importFeesEndpoint, { mode: 'save' }, content);
+
+  expect(await listRates(resident)).toEqual([{ amountOre: 420_000, startMonth: '2027-05' }]);
+});
+
 test('an import preview saves nothing', async () => {
   const resident = await createTestFeePayer({ apartmentNumber: '0901' });
 
