@@ -20,6 +20,8 @@ export function ScrollScreen({ children, footer, onRefresh }: ScrollScreenProps)
   const colours = useColours();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const refresh = useAction(() => onRefresh?.());
   return (
     <Screen avoidsKeyboard={false}>
@@ -31,6 +33,8 @@ export function ScrollScreen({ children, footer, onRefresh }: ScrollScreenProps)
             <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.runAction} />
           )
         }
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         style={{ flex: 1 }}
         contentContainerStyle={{ padding: spacing.lg, gap: spacing.lg }}
       >
@@ -45,6 +49,8 @@ export function ScrollScreen({ children, footer, onRefresh }: ScrollScreenProps)
               padding: spacing.lg,
               paddingTop: spacing.sm,
               backgroundColor: colours.background,
+              borderTopWidth: 1,
+              borderTopColor: contentHeight > viewportHeight ? colours.border : colours.background,
             }}
           >
             {footer}

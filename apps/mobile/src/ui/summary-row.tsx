@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { IconTile, type IconSource } from './icon.tsx';
 import { Column, Divider, Row } from './layout.tsx';
 import { Caption, Text } from './text.tsx';
-import { spacing, type Tone } from './theme.ts';
+import { spacing } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 import type { Action } from './use-action.ts';
 
 interface SummaryRowProps {
-  icon: IconSource;
-  tone: Tone;
+  /** An icon tile or an avatar. */
+  leading: ReactNode;
   title: string;
   body: string;
   maxLineCount?: number;
@@ -20,8 +19,7 @@ interface SummaryRowProps {
 
 /** A `ListRow` for running text. Its badge is below the text, which keeps the full width. */
 export function SummaryRow({
-  icon,
-  tone,
+  leading,
   title,
   body,
   maxLineCount,
@@ -40,7 +38,7 @@ export function SummaryRow({
           paddingVertical: spacing.md,
         }}
       >
-        <IconTile icon={icon} tone={tone} />
+        {leading}
         <Column isFlexible gap="xs">
           <Text variant="label">{title}</Text>
           <Caption colour="text" numberOfLines={maxLineCount}>

@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Badge } from '../../ui/badge.tsx';
-import type { IconSource } from '../../ui/icon.tsx';
+import { IconTile, type IconSource } from '../../ui/icon.tsx';
 import { SummaryRow } from '../../ui/summary-row.tsx';
 import type { Tone } from '../../ui/theme.ts';
 
@@ -54,8 +54,12 @@ export function FaultRow({ fault }: { fault: Fault }): ReactNode {
   const { formatAge } = useFormatters();
   return (
     <SummaryRow
-      icon={categoryIcons[fault.category]}
-      tone={fault.isUrgent ? 'danger' : 'primary'}
+      leading={
+        <IconTile
+          icon={categoryIcons[fault.category]}
+          tone={fault.isUrgent ? 'danger' : 'primary'}
+        />
+      }
       title={joinDetails(
         fault.isUrgent && t('faults.urgent'),
         t(`faults.categories.${fault.category}`),

@@ -27,6 +27,7 @@ import { ListGroup, ListRow } from '../../ui/list-row.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ScreenLoader } from '../../ui/scroll-screen.tsx';
+import { SummaryRow } from '../../ui/summary-row.tsx';
 import { Caption, Text } from '../../ui/text.tsx';
 import { spacing, useColours } from '../../ui/theme.ts';
 import { ThreadScreen } from '../../ui/thread-screen.tsx';
@@ -44,16 +45,16 @@ export function ListingThreadsScreen(): ReactNode {
         query={query}
         layout="rows"
         renderItem={(thread) => (
-          <ListRow
+          <SummaryRow
             leading={<Avatar name={thread.counterpartName} />}
-            title={joinDetails(thread.counterpartName, thread.listingTitle)}
-            subtitle={joinDetails(
+            title={thread.counterpartName}
+            body={thread.lastMessageExcerpt ?? ''}
+            maxLineCount={2}
+            details={joinDetails(
+              thread.listingTitle,
               thread.lastMessageAt && formatAge(thread.lastMessageAt),
-              thread.lastMessageExcerpt,
             )}
-            trailing={
-              thread.isUnread ? <Badge label={t('marketplace.threads.unread')} /> : undefined
-            }
+            badge={thread.isUnread && <Badge label={t('marketplace.threads.unread')} />}
             onPress={() => navigation.navigate('ListingThread', { threadId: thread.id })}
           />
         )}

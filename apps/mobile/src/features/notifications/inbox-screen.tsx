@@ -16,6 +16,7 @@ import { PathGuardContext } from '../../navigation/path-guard.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { Badge } from '../../ui/badge.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
+import { IconTile } from '../../ui/icon.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SummaryRow } from '../../ui/summary-row.tsx';
@@ -43,8 +44,9 @@ function NotificationRow({ notification }: { notification: InboxNotification }):
 
   return (
     <SummaryRow
-      icon={categoryDefinitions[category].icon}
-      tone={isRead ? 'neutral' : 'primary'}
+      leading={
+        <IconTile icon={categoryDefinitions[category].icon} tone={isRead ? 'neutral' : 'primary'} />
+      }
       title={title}
       body={body.replaceAll('\n\n', '\n')}
       details={formatAge(createdAt)}
