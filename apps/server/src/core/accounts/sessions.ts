@@ -55,6 +55,16 @@ export async function createSession(
   return { token, membershipId };
 }
 
+/** Call it before inserting a row that references the session, which a concurrent sign-out can delete. */
+export async function lockSession(transaction: Transaction, sessionId: string): Promise<void> {
+  await transaction
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new ApiError('UNAUTHENTICATED'));
+}
+
 async function listUserMemberships(
   { database, clock }: Dependencies,
   actor: Actor,

@@ -5,6 +5,7 @@ import {
   markNotificationReadEndpoint,
 } from '@brf/contract/notifications';
 import { expect, test } from 'vitest';
+import { callDuringSignOut } from '../../../test/call-during-sign-out.ts';
 import {
   listMails,
   runJobs,
@@ -190,6 +191,16 @@ test("a phone does not receive its previous account's pushes", async () => {
   await notifyHousehold(previousUser);
 
   expect(await deliverTestPushes(pushToken)).toEqual([]);
+});
+
+test('registering a push token during a sign-out gives UNAUTHENTICATED', async () => {
+  const resident = await createTestResident();
+
+  const response = callDuringSignOut(dependencies.database, resident, () =>
+    registerTestPushToken(resident),
+  );
+
+  await expect(response).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
 });
 
 test('a sign-out stops a push that awaits a retry', async () => {

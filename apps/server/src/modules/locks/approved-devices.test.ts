@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as locks from '@brf/contract/locks';
 import { expect, test } from 'vitest';
+import { callDuringSignOut } from '../../../test/call-during-sign-out.ts';
 import { listMails } from '../../../test/control-client.ts';
 import {
   approveTestDevice,
@@ -19,7 +20,7 @@ import { importTestLocks } from '../../../test/import-test-locks.ts';
 import { countResults } from '../../../test/results.ts';
 import { setUpTestServer } from '../../../test/set-up-test-server.ts';
 
-await setUpTestServer();
+const { dependencies } = await setUpTestServer();
 
 /** Signs in to the resident's account a second time, as anyone with access to the mailbox can. */
 async function signInAgain(door: TestDoor): Promise<TestDoor> {
@@ -93,6 +94,17 @@ test("refuses another household's code", async () => {
   await expect(approveTestDevice(resident, activationCode)).rejects.toMatchObject({
     code: 'ACTIVATION_CODE_INVALID',
   });
+});
+
+test('an approval during a sign-out gives UNAUTHENTICATED', async () => {
+  const { resident, activationCode } = await createTestDoor(importTestLocks);
+  const member = await createTestHouseholdMember(resident);
+
+  const response = callDuringSignOut(dependencies.database, member, () =>
+    approveTestDevice(member, activationCode),
+  );
+
+  await expect(response).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
 });
 
 test('allows 10 wrong codes an hour', async () => {

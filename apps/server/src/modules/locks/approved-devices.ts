@@ -1,6 +1,7 @@
 import type { EndpointResult } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
 import type { listApprovedDevicesEndpoint } from '@brf/contract/locks';
+import { lockSession } from '../../core/accounts/sessions.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { limitFailures } from '../../infrastructure/attempt-limits.ts';
@@ -80,6 +81,7 @@ export async function approveDevice(
         .forShare()
         .executeTakeFirstOrThrow(() => new ApiError('ACTIVATION_CODE_INVALID'));
 
+      await lockSession(transaction, sessionId);
       const insertedDevice = await transaction
         .insertInto('approvedDevices')
         .values({ associationId, householdId, membershipId, sessionId, approvedAt: clock.now() })
