@@ -13,7 +13,11 @@ export const chargeEventSchema = z.object({
 });
 export type ChargeEvent = z.infer<typeof chargeEventSchema>;
 
-type MovementListener = (type: 'refund' | 'refundReturn' | 'chargeback', amountOre: number) => void;
+type MovementListener = (
+  type: 'refund' | 'refundReturn' | 'chargeback',
+  amountOre: number,
+  transferId?: string | null,
+) => void;
 
 /** The refunds and the dispute of one succeeded payment. */
 export class FakeCharge {
@@ -44,7 +48,7 @@ export class FakeCharge {
     }
     const reference = `refund-${randomUUID()}`;
     this.refunds.push({ reference, transferId, amountOre, status: 'succeeded' });
-    this.#recordMovement('refund', amountOre);
+    this.#recordMovement('refund', amountOre, transferId);
     return reference;
   }
 

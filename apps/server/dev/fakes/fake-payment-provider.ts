@@ -224,8 +224,13 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
       this.#charges.get(paymentReference) ??
       new FakeCharge(
         this.payments.get(paymentReference)?.amountOre ?? Infinity,
-        (type, amountOre) =>
-          this.#addLedgerEntry({ id: randomUUID(), type, paymentReference, amountOre }),
+        (type, amountOre, transferId) =>
+          this.#addLedgerEntry({
+            id: transferId ?? randomUUID(),
+            type,
+            paymentReference,
+            amountOre,
+          }),
       );
     this.#charges.set(paymentReference, charge);
     return charge;

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { deserialize, serialize } from 'node:v8';
 import type { DevelopmentServer } from '../../dev/create-development-server.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 
@@ -8,14 +9,16 @@ const RESPONSE_DELAY_MS = 100;
 interface ServiceCall {
   service: 'paymentProvider' | 'mailer';
   method: string;
-  callArguments: unknown[];
+  /** In V8's serialisation format, which keeps dates, as Base64. */
+  serialisedArguments: string;
 }
 
 /** Lets other processes call this server's fakes. */
 export async function addRemoteServiceRoute({ controlApp, fakes }: DevelopmentServer) {
   controlApp.post<{ Body: ServiceCall }>('/service-calls', async ({ body }) => {
     const fake = fakes[body.service];
-    const result = await Reflect.get(fake, body.method).apply(fake, body.callArguments);
+    const callArguments = deserialize(Buffer.from(body.serialisedArguments, 'base64'));
+    const result = await Reflect.get(fake, body.method).apply(fake, callArguments);
     await sleep(RESPONSE_DELAY_MS);
     return { result };
   });
@@ -26,10 +29,11 @@ export function createRemoteServices(
 ): Pick<Dependencies, ServiceCall['service']> {
   function createMethod(service: ServiceCall['service'], method: string) {
     return async (...callArguments: unknown[]) => {
+      const serialisedArguments = serialize(callArguments).toString('base64');
       const response = await fetch(`${controlUrl}/service-calls`, {
         method: 'POST',
         headers: { 'content-type': 'application/json' },
-        body: JSON.stringify({ service, method, callArguments }),
+        body: JSON.stringify({ service, method, serialisedArguments }),
       });
       if (!response.ok) {
         throw new Error(`${service}.${method} returned status ${response.status}`);
@@ -45,6 +49,8 @@ export function createRemoteServices(
       createPayment: createMethod('paymentProvider', 'createPayment'),
       getPayment: createMethod('paymentProvider', 'getPayment'),
       cancelPayment: createMethod('paymentProvider', 'cancelPayment'),
+      findCharge: createMethod('paymentProvider', 'findCharge'),
+      listChangedCharges: createMethod('paymentProvider', 'listChangedCharges'),
       refundPayment: createMethod('paymentProvider', 'refundPayment'),
       createPayout: createMethod('paymentProvider', 'createPayout'),
       reversePayout: createMethod('paymentProvider', 'reversePayout'),
@@ -52,7 +58,7 @@ export function createRemoteServices(
       createOnboardingUrl: createMethod('paymentProvider', 'createOnboardingUrl'),
       isPayeeOnboarded: createMethod('paymentProvider', 'isPayeeOnboarded'),
       // The body of the test's webhook is the payment reference.
-      verifyWebhook: (rawBody) => rawBody.toString(),
+      verifyWebhook: (rawBody) => ({ subject: 'payment', reference: rawBody.toString() }),
     },
   };
 }

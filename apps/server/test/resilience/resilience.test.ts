@@ -154,6 +154,8 @@ test.each([
     .selectFrom('transfers')
     .select(['id', 'amountOre', 'status'])
     .where('kind', '=', kind)
+    // A refund can reduce an unsent payout to 0, which moves no money.
+    .where('amountOre', '>', 0)
     .orderBy('id')
     .execute();
 
