@@ -8,11 +8,30 @@ import type { LinkQueue } from '../../navigation/link-queue.ts';
 import { Button } from '../../ui/button.tsx';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ScrollScreen } from '../../ui/scroll-screen.tsx';
+import { Section } from '../../ui/section.tsx';
 import { TextButton } from '../../ui/text-button.tsx';
+import { Text } from '../../ui/text.tsx';
 import { MembershipList } from '../accounts/membership-list.tsx';
 import { StepHeading } from '../accounts/step-heading.tsx';
 import { PrivacyButton } from '../personal-data/privacy-button.tsx';
 import { InviteFields } from './invite-fields.tsx';
+
+function JoinedHomes(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <StepHeading
+        icon={KeyRound}
+        title={t('households.joinedTitle')}
+        message={t('households.joinedMessage')}
+      />
+      <MembershipList />
+      <Section title={t('households.joinAnother')}>
+        <Text colour="textMuted">{t('households.joinMessage')}</Text>
+      </Section>
+    </>
+  );
+}
 
 /** Shown while the session has no active membership. An invite link fills in the code. */
 export function FirstJoinScreen({ linkQueue }: { linkQueue: LinkQueue }): ReactNode {
@@ -46,15 +65,18 @@ export function FirstJoinScreen({ linkQueue }: { linkQueue: LinkQueue }): ReactN
         />
       }
     >
-      <StepHeading
-        icon={KeyRound}
-        title={t('households.joinTitle')}
-        message={t('households.joinMessage')}
-      />
-      {memberships.length > 0 && <MembershipList />}
+      {memberships.length === 0 ? (
+        <StepHeading
+          icon={KeyRound}
+          title={t('households.joinTitle')}
+          message={t('households.joinMessage')}
+        />
+      ) : (
+        <JoinedHomes />
+      )}
       <InviteFields control={control} />
-      <TextButton label={t('accounts.signOut')} onPress={signOut} />
       <PrivacyButton />
+      <TextButton label={t('accounts.signOut')} onPress={signOut} />
     </ScrollScreen>
   );
 }

@@ -2,6 +2,9 @@ const en = {
   joinTitle: 'Join your association',
   joinMessage:
     'You get the invite code from the board or from someone in your household. By joining, you accept the terms of use.',
+  joinedTitle: 'You have joined',
+  joinedMessage: 'A new home opens here on its move-in day.',
+  joinAnother: 'Add another home',
   enterInvite: 'Enter an invite code',
   inviteCode: 'Invite code',
   apartmentNumber: 'Apartment number',
@@ -69,6 +72,9 @@ const sv: typeof en = {
   joinTitle: 'Gå med i din förening',
   joinMessage:
     'Inbjudningskoden får du av styrelsen eller av någon i ditt hushåll. När du går med godkänner du användarvillkoren.',
+  joinedTitle: 'Du har gått med',
+  joinedMessage: 'En ny bostad öppnas här på tillträdesdagen.',
+  joinAnother: 'Lägg till en annan bostad',
   enterInvite: 'Ange inbjudningskod',
   inviteCode: 'Inbjudningskod',
   apartmentNumber: 'Lägenhetsnummer',
@@ -85,7 +91,7 @@ const sv: typeof en = {
   inviteHint: 'Koden kan användas en gång och visas bara nu.',
   inviteMessage:
     'Gå med i {{associationName}} i appen Min BRF. Inbjudningskod: {{code}}. Lägenhetsnummer: {{apartmentNumber}}.\n{{url}}',
-  householdInvitesItself: 'Hushållet bjuder själv in fler medlemmar.',
+  householdInvitesItself: 'Nya medlemmar bjuds in av hushållet.',
   revoke: 'Återkalla',
   revokeQuestion: 'Vill du återkalla inbjudan?',
   apartments: 'Lägenheter',

@@ -1,7 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestNews } from '../../../../server/test/factories/forum.ts';
 import { createTestResident } from '../../../../server/test/factories/members.ts';
-import { scheduleTestMoveOut } from '../../../../server/test/factories/move-out.ts';
+import {
+  scheduleTestMoveOut,
+  sellTestApartment,
+} from '../../../../server/test/factories/move-out.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, waitUntilStored } from '../../../test/test-phone.tsx';
 import { pressButton } from '../../../test/user-actions.ts';
@@ -32,6 +35,15 @@ test('a person who has left keeps only Me and Payments', async () => {
   await screen.findByText(/You no longer live in/);
   expect(screen.getByRole('button', { name: 'Payments' })).toBeOnTheScreen();
   expect(screen.queryByText(/^(Home|Forum|Bookings)$/)).not.toBeOnTheScreen();
+});
+
+test('a buyer who joins early is told when the home opens', async () => {
+  const buyer = await sellTestApartment(await createTestResident(), '2099-03-01');
+
+  await renderApp(buyer);
+
+  expect(await screen.findByText('You have joined')).toBeOnTheScreen();
+  expect(screen.getByText(/Opens on 1\sMar\s2099/)).toBeOnTheScreen();
 });
 
 test('an admin undoes a scheduled move-out', async () => {
