@@ -5,6 +5,9 @@ import { spacing } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 import type { Action } from './use-action.ts';
 
+/** A badge that leaves the details less room moves below them. */
+const MIN_DETAILS_WIDTH = '60%';
+
 interface SummaryRowProps {
   /** An icon tile or an avatar. */
   leading: ReactNode;
@@ -44,8 +47,10 @@ export function SummaryRow({
           <Caption colour="text" numberOfLines={maxLineCount}>
             {body}
           </Caption>
-          <Row canWrap gap="xs" style={{ justifyContent: 'space-between' }}>
-            <Caption>{details}</Caption>
+          <Row canWrap gap="xs">
+            <Column isFlexible style={{ minWidth: MIN_DETAILS_WIDTH }}>
+              <Caption>{details}</Caption>
+            </Column>
             {badge}
           </Row>
         </Column>

@@ -121,7 +121,7 @@ const sv: typeof en = {
     contacts: 'Styrelse, fastighetsskötare och grannar',
     faults: 'De boende anmäler fel och följer ärendet',
     bookings: 'Tvättstuga, bastu och gästlägenhet',
-    fees: 'Låt vara av om en förvaltare skickar avierna',
+    fees: 'Behövs inte om en förvaltare skickar avierna',
     gym: 'Ett abonnemang som faktureras varje månad',
     marketplace: 'Sälj, låna ut och skänk',
     'service-orders': 'Hantverkare och städning med ROT och RUT',

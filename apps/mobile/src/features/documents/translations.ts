@@ -69,7 +69,7 @@ const sv: typeof en = {
   folder: 'Mapp',
   folderHint: 'Valfritt. Ett nytt namn skapar en mapp.',
   staysWithApartment: 'Följer med lägenheten',
-  staysWithApartmentHint: 'Nästa hushåll får det också. Passar en planritning eller manual.',
+  staysWithApartmentHint: 'Nästa hushåll får det också. Bra för planritningar och manualer.',
   options: 'Hantera {{title}}',
   edit: 'Byt namn eller flytta',
   deleteQuestion: 'Vill du radera {{title}}? Det går inte att ångra.',

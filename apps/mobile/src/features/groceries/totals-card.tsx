@@ -32,7 +32,7 @@ export function TotalsCard({
       {refundedOre > 0 && (
         <DetailRow
           label={t('groceries.refunded')}
-          value={formatAmount(refundedOre)}
+          value={formatAmount(-refundedOre)}
           valueColour="primary"
         />
       )}

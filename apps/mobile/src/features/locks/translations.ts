@@ -127,7 +127,7 @@ const sv: typeof en = {
     unavailable: 'Låset går inte att nå',
   },
   failureHints: {
-    no_response: 'Dörren kan fortfarande låsas eller låsas upp. Känn på den för att vara säker.',
+    no_response: 'Låset kan ändå reagera. Känn på dörren för att vara säker.',
     jammed: 'Dörren kan vara olåst. Kontrollera att den är helt stängd och försök igen.',
     unavailable: 'Dörren kan vara olåst. Använd nyckeln och kontrollera låsets batteri.',
   },
