@@ -20,7 +20,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/{src,test}/**/*.test.ts'],
-          exclude: ['apps/server/test/{production,resilience}/**', ...isolatedFiles],
+          exclude: ['apps/server/test/{development,production,resilience}/**', ...isolatedFiles],
           isolate: false,
           globalSetup: 'apps/server/test/global-setup.ts',
           ...serverTimeouts,
@@ -31,6 +31,13 @@ export default defineConfig({
           name: 'server-isolated',
           include: isolatedFiles,
           globalSetup: 'apps/server/test/global-setup.ts',
+          ...serverTimeouts,
+        },
+      },
+      {
+        test: {
+          name: 'development',
+          include: ['apps/server/test/development/*.test.ts'],
           ...serverTimeouts,
         },
       },

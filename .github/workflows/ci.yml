@@ -35,6 +35,7 @@ jobs:
       - run: npm run typecheck
       - run: npm run generate:database-types -- --verify
       - run: npm test
+      - run: npm run test:development
       - run: npm run test:production
       - run: npm run test:resilience
       - run: npm run test:bundles

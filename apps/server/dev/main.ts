@@ -1,5 +1,6 @@
 import path from 'node:path';
 import closeWithGrace from 'close-with-grace';
+import { loadEnvironment } from '../src/configuration.ts';
 import { exitWithError } from '../src/infrastructure/exit-with-error.ts';
 import { CONTROL_PORT, LAN_ADDRESS, METRO_PORT, PREVIEW_PORT, SERVER_PORT } from './addresses.ts';
 import { createDevelopmentServer } from './create-development-server.ts';
@@ -7,12 +8,14 @@ import { getDevelopmentDatabaseUrl } from './databases.ts';
 import { describeDemoAccess, seedDemoDataIfEmpty } from './demo-data/seed-demo-data.ts';
 import { reconnectDemoSuppliers } from './demo-data/suppliers.ts';
 
+const DEFAULT_FILE_DIRECTORY = path.join(import.meta.dirname, '../../../.data/files');
+
 async function main(): Promise<void> {
   const publicUrl = `http://${LAN_ADDRESS}:${SERVER_PORT}`;
   const { app, controlApp, dependencies, fakes } = await createDevelopmentServer({
     databaseUrl: getDevelopmentDatabaseUrl(),
     publicUrl,
-    fileDirectory: path.join(import.meta.dirname, '../../../.data/files'),
+    fileDirectory: loadEnvironment().FILE_DIRECTORY || DEFAULT_FILE_DIRECTORY,
   });
   closeWithGrace({ delay: 2000 }, () => app.close());
   await app.listen({ host: '0.0.0.0', port: SERVER_PORT });

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { MessageChannel, Worker } from 'node:worker_threads';
 import { ApiError } from '@brf/contract/errors';
 import { dateSchema } from '@brf/contract/fields';
 import { z } from 'zod';
@@ -81,6 +81,18 @@ const fileSchema = z.object({
   ]),
 });
 
+async function parseXmlInWorker(text: string): Promise<unknown> {
+  // The result has its own channel, because `node --watch` also posts messages on the worker's.
+  const { port1, port2 } = new MessageChannel();
+  const worker = new Worker(new URL('camt-parser-worker.ts', import.meta.url), {
+    workerData: { text, resultPort: port2 },
+    transferList: [port2],
+  });
+  // Waiting for the exit rejects with the worker's error.
+  const [[document]] = await Promise.all([once(port1, 'message'), once(worker, 'exit')]);
+  return document;
+}
+
 async function parseEntryElements(content: Buffer): Promise<unknown[]> {
   try {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(content);
@@ -88,10 +100,7 @@ async function parseEntryElements(content: Buffer): Promise<unknown[]> {
     if (/<!DOCTYPE/i.test(text)) {
       throw new Error('The document has a DTD');
     }
-    const worker = new Worker(new URL('camt-parser-worker.ts', import.meta.url), {
-      workerData: text.trim(),
-    });
-    const [document] = await once(worker, 'message');
+    const document = await parseXmlInWorker(text.trim());
     return fileSchema.parse(document).Document.flatMap(({ Ntry }) => Ntry);
   } catch (cause) {
     throw new ApiError('BANK_FILE_UNREADABLE', {}, { cause });

@@ -1,5 +1,5 @@
-// Parses the XML in `workerData`. On the main thread, a large file would stall every request.
-import { parentPort, workerData } from 'node:worker_threads';
+// Parses the XML in `workerData.text`. On the main thread, a large file would stall every request.
+import { workerData } from 'node:worker_threads';
 import { XMLParser } from 'fast-xml-parser';
 
 const REPEATED_ELEMENTS = [
@@ -20,4 +20,4 @@ const parser = new XMLParser({
   htmlEntities: true,
   isArray: (name) => REPEATED_ELEMENTS.includes(name),
 });
-parentPort?.postMessage(parser.parse(workerData, true));
+workerData.resultPort.postMessage(parser.parse(workerData.text, true));
