@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import path from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 const serverTimeouts = {
@@ -9,6 +10,9 @@ const serverTimeouts = {
 
 /** These change a module or its environment before import, so they need a module cache of their own. */
 const isolatedFiles = ['apps/server/src/**/{expo-push-sender,upload-limits}.test.ts'];
+
+// The CLI processes and the XML parser's threads then skip type stripping.
+process.env.NODE_COMPILE_CACHE = path.resolve('node_modules/.cache/node');
 
 export default defineConfig({
   test: {

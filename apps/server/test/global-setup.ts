@@ -1,5 +1,5 @@
 import type { TestProject } from 'vitest/node';
-import { createTemporaryDatabase } from '../dev/databases.ts';
+import { createTemplateDatabase } from './template-database.ts';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -7,8 +7,6 @@ declare module 'vitest' {
   }
 }
 
-export default async function createTemplateDatabase(project: TestProject) {
-  const template = await createTemporaryDatabase();
-  project.provide('templateDatabaseName', template.name);
-  return template.dropDatabase;
+export default async function provideTemplateDatabase(project: TestProject) {
+  project.provide('templateDatabaseName', await createTemplateDatabase());
 }

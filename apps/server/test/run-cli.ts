@@ -12,7 +12,11 @@ export async function runCli(cliArguments: string[], environment: Record<string,
     process.execPath,
     [getProjectPath('apps/server/src/cli.ts'), ...cliArguments, '--json'],
     {
-      env: { DATABASE_URL: testServerUrls.databaseUrl, ...environment },
+      env: {
+        NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE,
+        DATABASE_URL: testServerUrls.databaseUrl,
+        ...environment,
+      },
     },
   );
   return JSON.parse(stdout);
