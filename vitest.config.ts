@@ -26,7 +26,7 @@ export default defineConfig({
           include: ['apps/server/{src,test}/**/*.test.ts'],
           exclude: ['apps/server/test/{development,production,resilience}/**', ...isolatedFiles],
           isolate: false,
-          globalSetup: 'apps/server/test/global-setup.ts',
+          globalSetup: 'apps/server/test/server/global-setup.ts',
           ...serverTimeouts,
         },
       },
@@ -34,7 +34,7 @@ export default defineConfig({
         test: {
           name: 'server-isolated',
           include: isolatedFiles,
-          globalSetup: 'apps/server/test/global-setup.ts',
+          globalSetup: 'apps/server/test/server/global-setup.ts',
           ...serverTimeouts,
         },
       },

@@ -8,8 +8,8 @@ for (const platform of ['ios', 'android']) {
   }
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(mapPath, 'utf8'));
   const projectSources = sources.filter((source) => !source.includes('node_modules/'));
-  if (!projectSources.some((source) => source.endsWith('src/app.tsx'))) {
-    throw new Error(`${mapPath} does not list src/app.tsx`);
+  if (!projectSources.some((source) => source.endsWith('src/shell/app.tsx'))) {
+    throw new Error(`${mapPath} does not list src/shell/app.tsx`);
   }
   const forbiddenSources = projectSources.filter((source) =>
     /(^|\/)(dev|test)\/|\.test\./.test(source),

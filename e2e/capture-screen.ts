@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { createI18n, selectLanguage } from '../apps/mobile/src/i18n/create-i18n.ts';
+import { createI18n, selectLanguage } from '../apps/mobile/src/shell/create-i18n.ts';
 import { expectAccessible, openPreview } from './preview.ts';
 
 interface ScreenCapture {

@@ -4,7 +4,7 @@ import { seedDemoDataIfEmpty } from '../apps/server/dev/demo-data/seed-demo-data
 import { createSession } from '../apps/server/src/core/accounts/sessions.ts';
 import { findOrCreateUser } from '../apps/server/src/core/accounts/users.ts';
 import { getProjectPath } from '../apps/server/test/project-path.ts';
-import { startTestServer } from '../apps/server/test/start-test-server.ts';
+import { startTestServer } from '../apps/server/test/server/start-test-server.ts';
 
 /** Builds the browser preview and serves it from a test server with demo data. */
 export default async function startPreviewServer() {

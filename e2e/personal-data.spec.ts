@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { testServerUrls } from '../apps/server/test/control-client.ts';
+import { testServerUrls } from '../apps/server/test/clients/control-client.ts';
 import { getSignInCode } from '../apps/server/test/factories/members.ts';
 import { createAuthorAndReader } from '../apps/server/test/factories/moderation.ts';
 import { expectAccessible, fillField, openPreview, pressButton } from './preview.ts';

@@ -4,7 +4,7 @@ import {
   callControlRoute,
   setTestServerUrls,
   testServerUrls,
-} from '../apps/server/test/control-client.ts';
+} from '../apps/server/test/clients/control-client.ts';
 
 setTestServerUrls(JSON.parse(process.env.TEST_SERVER_URLS ?? '{}'));
 

@@ -1,5 +1,5 @@
-import { addDays } from '@brf/contract/dates';
-import { createSupplierEndpoint } from '@brf/contract/suppliers';
+import { createSupplierEndpoint } from '@brf/contract/core/suppliers';
+import { addDays } from '@brf/contract/values/dates';
 import { expect, test } from '@playwright/test';
 import {
   createGroceryCustomer,

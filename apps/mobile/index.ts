@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { App } from './src/app.tsx';
 import { ExpoDateTimePicker } from './src/device/date-time-picker.tsx';
 import { expoDeviceAuthentication } from './src/device/device-authentication.ts';
 import type { DeviceServices } from './src/device/device-services.ts';
@@ -14,6 +13,7 @@ import { expoRelease } from './src/device/release.ts';
 import { expoKeyValueStorage, expoSecureStorage } from './src/device/storage.ts';
 import { expoSystem } from './src/device/system.ts';
 import { parseServerUrl } from './src/server-url.ts';
+import { App } from './src/shell/app.tsx';
 
 const monitoring = startSentryMonitoring(process.env.EXPO_PUBLIC_SENTRY_DSN);
 const serverUrl = parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL, { isRelease: !__DEV__ });

@@ -1,4 +1,4 @@
-import { addMonths } from '@brf/contract/dates';
+import { addMonths } from '@brf/contract/values/dates';
 import {
   DEMO_ADMIN_EMAIL,
   DEMO_RESIDENT_EMAIL as email,

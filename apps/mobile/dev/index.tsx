@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { App } from '../src/app.tsx';
+import { App } from '../src/shell/app.tsx';
 import { browserDeviceServices } from './browser-device-services.tsx';
 
 // The browser tests serve the preview from the server's own origin.

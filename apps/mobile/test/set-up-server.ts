@@ -1,6 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { resetServer, setTestServerUrls } from '../../server/test/control-client.ts';
+import { resetServer, setTestServerUrls } from '../../server/test/clients/control-client.ts';
 import { getProjectPath } from '../../server/test/project-path.ts';
 
 /** Runs one server process, with a database of its own, for the test file. */
@@ -9,7 +9,7 @@ export function setUpServer() {
   let exitEvent: ReturnType<typeof once>;
 
   beforeAll(async () => {
-    serverProcess = fork(getProjectPath('apps/server/test/server-process.ts'), {
+    serverProcess = fork(getProjectPath('apps/server/test/server/server-process.ts'), {
       env: { ...process.env, NODE_COMPILE_CACHE: getProjectPath('node_modules/.cache/node') },
     });
     exitEvent = once(serverProcess, 'exit');

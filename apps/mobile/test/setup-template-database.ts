@@ -1,4 +1,4 @@
-import { createTemplateDatabase } from '../../server/test/template-database.ts';
+import { createTemplateDatabase } from '../../server/test/databases/template-database.ts';
 
 export default async function provideTemplateDatabase() {
   process.env.TEST_TEMPLATE_DATABASE_NAME = await createTemplateDatabase();

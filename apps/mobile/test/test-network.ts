@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
-import { testServerUrls } from '../../server/test/control-client.ts';
+import { testServerUrls } from '../../server/test/clients/control-client.ts';
 
 /** A TCP proxy on loopback between one phone and the test server. Going offline cuts HTTP and the socket. */
 export async function createTestNetwork() {

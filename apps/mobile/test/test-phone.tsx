@@ -1,9 +1,9 @@
-import { APP_URL_PREFIX } from '@brf/contract/links';
+import { APP_URL_PREFIX } from '@brf/contract/protocol/links';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { TextInput, View } from 'react-native';
 import type { TestUser } from '../../server/test/factories/members.ts';
-import { App } from '../src/app.tsx';
 import type { DeviceServices } from '../src/device/device-services.ts';
+import { App } from '../src/shell/app.tsx';
 import { FakeDeviceAuthentication } from './device/device-authentication.ts';
 import { FakeFiles, FakePickers } from './device/files.ts';
 import { FakeMonitoring } from './device/monitoring.ts';

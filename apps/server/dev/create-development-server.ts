@@ -1,4 +1,4 @@
-import { DEFAULT_TAX_DEDUCTION_PERIODS } from '@brf/contract/tax-deduction';
+import { DEFAULT_TAX_DEDUCTION_PERIODS } from '@brf/contract/values/tax-deduction';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import type { ConstructorOptions } from 'pg-boss';

@@ -13,8 +13,8 @@ try {
     dateParser: 'string',
     typeMapping: { int8: 'number' },
     customImports: {
-      ModuleName: '@brf/contract/modules',
-      Schedule: '@brf/contract/booking-schedules',
+      ModuleName: '@brf/contract/protocol/module-names',
+      Schedule: '@brf/contract/modules/bookings/schedules',
     },
     overrides: {
       columns: {

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { appVersionSchema } from '@brf/contract/app-version';
+import { appVersionSchema } from '@brf/contract/protocol/app-version';
 import {
   DEFAULT_TAX_DEDUCTION_PERIODS,
   taxDeductionPeriodsSchema,
-} from '@brf/contract/tax-deduction';
+} from '@brf/contract/values/tax-deduction';
 import { z } from 'zod';
 
 const ENVIRONMENT_FILE_PATH = path.join(import.meta.dirname, '../../../.env');

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { setUpTestServer } from '../test/set-up-test-server.ts';
+import { setUpTestServer } from '../test/server/set-up-test-server.ts';
 import { hashToken } from './infrastructure/secrets.ts';
 
 const { database, publicUrl } = (await setUpTestServer({ trustedProxies: ['127.0.0.1'] }))

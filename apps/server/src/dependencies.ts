@@ -1,4 +1,4 @@
-import type { TaxDeductionPeriods } from '@brf/contract/tax-deduction';
+import type { TaxDeductionPeriods } from '@brf/contract/values/tax-deduction';
 import type { Logger } from 'pino';
 import type { Clock } from './infrastructure/clock.ts';
 import type { Database } from './infrastructure/database/database.ts';

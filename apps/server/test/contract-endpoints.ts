@@ -1,5 +1,5 @@
 import { globSync } from 'node:fs';
-import type { Endpoint } from '@brf/contract/endpoint';
+import type { Endpoint } from '@brf/contract/protocol/endpoint';
 import { getProjectPath } from './project-path.ts';
 
 const modulePaths = globSync(getProjectPath('packages/contract/src/**/*.ts')).filter(

@@ -1,26 +1,26 @@
 import { z } from 'zod';
-import { accountingAuditActions } from './accounting.ts';
-import { associationsAuditActions } from './associations.ts';
-import { billingAuditActions } from './billing.ts';
-import { bookingsAuditActions } from './bookings.ts';
-import { consumptionAuditActions } from './consumption.ts';
-import { contactsAuditActions } from './contacts.ts';
-import { documentsAuditActions } from './documents.ts';
-import { defineEndpoint } from './endpoint.ts';
-import { faultsAuditActions } from './faults.ts';
-import { feesAuditActions } from './fees.ts';
-import { idSchema, timestampSchema } from './fields.ts';
-import { forumAuditActions } from './forum.ts';
-import { groceriesAuditActions } from './groceries.ts';
-import { gymAuditActions } from './gym.ts';
-import { householdsAuditActions } from './households.ts';
-import { locksAuditActions } from './locks.ts';
-import { marketplaceAuditActions } from './marketplace.ts';
-import { moderationAuditActions } from './moderation.ts';
-import { moveOutAuditActions } from './move-out.ts';
-import { createPageSchema, cursorSchema } from './pagination.ts';
-import { serviceOrdersAuditActions } from './service-orders.ts';
-import { suppliersAuditActions } from './suppliers.ts';
+import { associationsAuditActions } from './core/associations.ts';
+import { billingAuditActions } from './core/billing.ts';
+import { householdsAuditActions } from './core/households.ts';
+import { suppliersAuditActions } from './core/suppliers.ts';
+import { bookingsAuditActions } from './modules/bookings.ts';
+import { consumptionAuditActions } from './modules/consumption.ts';
+import { contactsAuditActions } from './modules/contacts.ts';
+import { documentsAuditActions } from './modules/documents.ts';
+import { faultsAuditActions } from './modules/faults.ts';
+import { feesAuditActions } from './modules/fees.ts';
+import { forumAuditActions } from './modules/forum.ts';
+import { groceriesAuditActions } from './modules/groceries.ts';
+import { gymAuditActions } from './modules/gym.ts';
+import { locksAuditActions } from './modules/locks.ts';
+import { marketplaceAuditActions } from './modules/marketplace.ts';
+import { serviceOrdersAuditActions } from './modules/service-orders.ts';
+import { defineEndpoint } from './protocol/endpoint.ts';
+import { createPageSchema, cursorSchema } from './protocol/pagination.ts';
+import { idSchema, timestampSchema } from './values/fields.ts';
+import { accountingAuditActions } from './workflows/accounting.ts';
+import { moderationAuditActions } from './workflows/moderation.ts';
+import { moveOutAuditActions } from './workflows/move-out.ts';
 
 export const auditActionSchema = z.enum([
   ...associationsAuditActions,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { EndpointOutput, JsonEndpoint } from './endpoint.ts';
 import { ApiError, errorResponseSchema } from './errors.ts';
+import type { EndpointOutput, JsonEndpoint } from './protocol/endpoint.ts';
 
 export interface TextResponse {
   status: number;

@@ -1,4 +1,5 @@
-import { APP_VERSION_HEADER } from '@brf/contract/app-version';
+import { ApiError } from '@brf/contract/errors';
+import { APP_VERSION_HEADER } from '@brf/contract/protocol/app-version';
 import {
   encodeRequest,
   type BaseEndpoint,
@@ -7,8 +8,7 @@ import {
   type EndpointOutput,
   type JsonEndpoint,
   type UploadEndpoint,
-} from '@brf/contract/endpoint';
-import { ApiError } from '@brf/contract/errors';
+} from '@brf/contract/protocol/endpoint';
 import { decodeError, decodeResponse, type TextResponse } from '@brf/contract/response';
 import { assertFileSize, UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
 import ky from 'ky';

@@ -1,4 +1,4 @@
-import type { ServerEvents } from '@brf/contract/changes';
+import type { ServerEvents } from '@brf/contract/protocol/changes';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { io, type Socket } from 'socket.io-client';
 import { useDeviceServices } from '../device/device-services.ts';

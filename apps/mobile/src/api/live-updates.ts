@@ -1,5 +1,5 @@
-import { getSessionEndpoint } from '@brf/contract/accounts';
-import type { Change } from '@brf/contract/changes';
+import { getSessionEndpoint } from '@brf/contract/core/accounts';
+import type { Change } from '@brf/contract/protocol/changes';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';

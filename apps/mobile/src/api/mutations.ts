@@ -5,7 +5,7 @@ import type {
   EndpointOutput,
   JsonEndpoint,
   UploadEndpoint,
-} from '@brf/contract/endpoint';
+} from '@brf/contract/protocol/endpoint';
 import { useQueryClient } from '@tanstack/react-query';
 import type { LocalFile } from '../device/files.ts';
 import { useApiClient } from './api-context.tsx';

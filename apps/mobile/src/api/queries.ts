@@ -1,11 +1,11 @@
-import type { Change, Topic } from '@brf/contract/changes';
+import type { Change, Topic } from '@brf/contract/protocol/changes';
 import type {
   BaseEndpoint,
   EndpointInput,
   EndpointOutput,
   JsonEndpoint,
-} from '@brf/contract/endpoint';
-import type { Page } from '@brf/contract/pagination';
+} from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import {
   useInfiniteQuery,
   useQuery,

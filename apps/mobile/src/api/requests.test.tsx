@@ -1,25 +1,29 @@
-import { getSessionEndpoint } from '@brf/contract/accounts';
+import { getSessionEndpoint } from '@brf/contract/core/accounts';
 import {
   getConsumptionEndpoint,
   getLeaderboardEndpoint,
   getLeaderboardNameEndpoint,
-} from '@brf/contract/consumption';
-import type { BaseEndpoint } from '@brf/contract/endpoint';
-import { getPostEndpoint, listCommentsEndpoint, setHeartEndpoint } from '@brf/contract/forum';
-import { getGroceryOrderEndpoint } from '@brf/contract/groceries';
+} from '@brf/contract/modules/consumption';
+import {
+  getPostEndpoint,
+  listCommentsEndpoint,
+  setHeartEndpoint,
+} from '@brf/contract/modules/forum';
+import { getGroceryOrderEndpoint } from '@brf/contract/modules/groceries';
 import {
   getStoreEndpoint,
   getStoreSupplierEndpoint,
   listGroceryWindowsEndpoint,
   listProductsEndpoint,
-} from '@brf/contract/groceries-store';
-import { getHomeEndpoint } from '@brf/contract/home';
+} from '@brf/contract/modules/groceries/store';
 import {
   getDoorEndpoint,
   listGuestAccessesEndpoint,
   listLockEventsEndpoint,
-} from '@brf/contract/locks';
-import { moduleNameSchema } from '@brf/contract/modules';
+} from '@brf/contract/modules/locks';
+import type { BaseEndpoint } from '@brf/contract/protocol/endpoint';
+import { moduleNameSchema } from '@brf/contract/protocol/module-names';
+import { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -35,7 +39,7 @@ import {
 import { setUpServer } from '../../test/set-up-server.ts';
 import { renderApp, restartApp, waitUntilStored } from '../../test/test-phone.tsx';
 import { pressButton } from '../../test/user-actions.ts';
-import * as forumQueries from '../features/forum/queries.ts';
+import * as forumQueries from '../modules/forum/queries.ts';
 import { ApiClient } from './api-client.ts';
 import { serialiseCache } from './serialise-cache.ts';
 

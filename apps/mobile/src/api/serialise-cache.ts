@@ -1,5 +1,5 @@
-import { getSessionEndpoint } from '@brf/contract/accounts';
-import { getHomeEndpoint } from '@brf/contract/home';
+import { getSessionEndpoint } from '@brf/contract/core/accounts';
+import { getHomeEndpoint } from '@brf/contract/workflows/home';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
 

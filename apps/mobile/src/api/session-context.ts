@@ -1,5 +1,5 @@
-import type { ActiveMembership, Session } from '@brf/contract/accounts';
-import type { ModuleName } from '@brf/contract/modules';
+import type { ActiveMembership, Session } from '@brf/contract/core/accounts';
+import type { ModuleName } from '@brf/contract/protocol/module-names';
 import { createContext } from 'react';
 import { useRequiredContext } from '../use-required-context.ts';
 

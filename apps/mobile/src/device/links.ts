@@ -1,4 +1,4 @@
-import { APP_URL_PREFIX } from '@brf/contract/links';
+import { APP_URL_PREFIX } from '@brf/contract/protocol/links';
 import { File } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';

@@ -1,4 +1,4 @@
-import { redactErrorReport } from '@brf/contract/redaction';
+import { redactErrorReport } from '@brf/contract/values/redaction';
 import * as Sentry from '@sentry/react-native';
 
 export interface Monitoring {

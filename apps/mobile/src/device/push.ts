@@ -1,4 +1,4 @@
-import { pushTargetSchema, type PushTarget } from '@brf/contract/notifications';
+import { pushTargetSchema, type PushTarget } from '@brf/contract/core/notifications';
 import * as Notifications from 'expo-notifications';
 
 export interface Push {

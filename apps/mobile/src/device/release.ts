@@ -1,4 +1,4 @@
-import { appVersionSchema } from '@brf/contract/app-version';
+import { appVersionSchema } from '@brf/contract/protocol/app-version';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 

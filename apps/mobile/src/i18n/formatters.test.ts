@@ -1,4 +1,4 @@
-import { createI18n } from './create-i18n.ts';
+import { createI18n } from '../shell/create-i18n.ts';
 import { createFormatters } from './formatters.ts';
 
 const formatters = createFormatters(createI18n('sv').t, 'sv', 'Europe/Stockholm');

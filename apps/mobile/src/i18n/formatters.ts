@@ -1,4 +1,4 @@
-import { addDays } from '@brf/contract/dates';
+import { addDays } from '@brf/contract/values/dates';
 import type { TFunction } from 'i18next';
 
 const MINUTE_MS = 60_000;

@@ -1,9 +1,9 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IconSource } from '../ui/icon.tsx';
-import { ListGroup, ListRow } from '../ui/list-row.tsx';
-import { Section } from '../ui/section.tsx';
+import type { IconSource } from '../ui/content/icon.tsx';
+import { Section } from '../ui/content/section.tsx';
+import { ListGroup, ListRow } from '../ui/lists/list-row.tsx';
 import type { MenuItem } from './screen-definition.ts';
 
 export const AvailableScreensContext = createContext<string[]>([]);

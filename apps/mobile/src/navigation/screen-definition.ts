@@ -1,9 +1,9 @@
-import { hasAccess, type Access } from '@brf/contract/access';
-import type { ActiveMembership } from '@brf/contract/accounts';
-import type { ModuleName } from '@brf/contract/modules';
+import type { ActiveMembership } from '@brf/contract/core/accounts';
+import { hasAccess, type Access } from '@brf/contract/protocol/access';
+import type { ModuleName } from '@brf/contract/protocol/module-names';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
-import type { IconSource } from '../ui/icon.tsx';
+import type { IconSource } from '../ui/content/icon.tsx';
 
 export interface ScreenDefinition {
   component: ComponentType;

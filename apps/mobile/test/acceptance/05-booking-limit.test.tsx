@@ -1,4 +1,4 @@
-import { addDays } from '@brf/contract/dates';
+import { addDays } from '@brf/contract/values/dates';
 import { screen } from '@testing-library/react-native';
 import {
   createResidentAndResource,

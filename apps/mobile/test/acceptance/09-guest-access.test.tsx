@@ -1,4 +1,4 @@
-import { setServerTime } from '../../../server/test/control-client.ts';
+import { setServerTime } from '../../../server/test/clients/control-client.ts';
 import {
   createTestDoor,
   listGatewayCommands,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { setFakeBehaviour } from '../../../server/test/control-client.ts';
+import { setFakeBehaviour } from '../../../server/test/clients/control-client.ts';
 import {
   createTestDoor,
   listGatewayCommands,

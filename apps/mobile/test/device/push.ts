@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { PushTarget } from '@brf/contract/notifications';
+import type { PushTarget } from '@brf/contract/core/notifications';
 import type { Push } from '../../src/device/push.ts';
 
 export class FakePush implements Push {

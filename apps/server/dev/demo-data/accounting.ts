@@ -1,4 +1,4 @@
-import { addDays } from '@brf/contract/dates';
+import { addDays } from '@brf/contract/values/dates';
 import { importBankFile } from '../../src/workflows/accounting/import-bank-file.ts';
 import { createBankFile } from '../fakes/bank-file.ts';
 import type { DemoContext } from './demo-context.ts';

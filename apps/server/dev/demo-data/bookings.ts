@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { RESOURCE_PRESETS } from '@brf/contract/booking-presets';
-import type { Resource, ResourceKind } from '@brf/contract/bookings';
-import { addDays } from '@brf/contract/dates';
+import type { Resource, ResourceKind } from '@brf/contract/modules/bookings';
+import { RESOURCE_PRESETS } from '@brf/contract/modules/bookings/presets';
+import { addDays } from '@brf/contract/values/dates';
 import { createBooking } from '../../src/modules/bookings/create-booking.ts';
 import { createResource } from '../../src/modules/bookings/resources.ts';
 import { computeSlots } from '../../src/modules/bookings/schedule.ts';

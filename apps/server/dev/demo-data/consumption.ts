@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { addMonths } from '@brf/contract/dates';
+import { addMonths } from '@brf/contract/values/dates';
 import { selectApartments } from '../../src/core/households/apartments.ts';
 import { importMeterReadings } from '../../src/modules/consumption/import-meter-readings.ts';
 import { setLeaderboardName } from '../../src/modules/consumption/leaderboard.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ContactFields } from '@brf/contract/contacts';
+import type { ContactFields } from '@brf/contract/modules/contacts';
 import { updateUser } from '../../src/core/accounts/users.ts';
 import { createContact } from '../../src/modules/contacts/contacts.ts';
 import { setVisibility } from '../../src/modules/contacts/visibility.ts';

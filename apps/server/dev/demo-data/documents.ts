@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { NewDocument } from '@brf/contract/documents';
+import type { NewDocument } from '@brf/contract/modules/documents';
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { MemberActor } from '../../src/infrastructure/http/actor.ts';
 import {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addMonths } from '@brf/contract/dates';
+import { addMonths } from '@brf/contract/values/dates';
 import { selectApartments } from '../../src/core/households/apartments.ts';
 import { createFeeExtra } from '../../src/modules/fees/fee-extras.ts';
 import { executeFeeRun } from '../../src/modules/fees/fee-run.ts';

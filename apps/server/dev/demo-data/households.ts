@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Access } from '@brf/contract/access';
-import { moduleNameSchema } from '@brf/contract/modules';
+import type { Access } from '@brf/contract/protocol/access';
+import { moduleNameSchema } from '@brf/contract/protocol/module-names';
 import { findActor } from '../../src/core/accounts/find-actor.ts';
 import { createSession } from '../../src/core/accounts/sessions.ts';
 import { findOrCreateUser, updateName } from '../../src/core/accounts/users.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from '@brf/contract/dates';
+import { addDays } from '@brf/contract/values/dates';
 import { getOperatorActor } from '../../src/core/associations/operator.ts';
 import { selectApartments } from '../../src/core/households/apartments.ts';
 import type { Dependencies } from '../../src/dependencies.ts';

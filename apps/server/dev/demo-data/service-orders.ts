@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from '@brf/contract/dates';
-import type { ParsedInput } from '@brf/contract/endpoint';
-import type { createServiceOrderEndpoint } from '@brf/contract/service-orders';
+import type { createServiceOrderEndpoint } from '@brf/contract/modules/service-orders';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { addDays } from '@brf/contract/values/dates';
 import { applyServiceOrderUpdate } from '../../src/modules/service-orders/apply-supplier-update.ts';
 import { createServiceOrder } from '../../src/modules/service-orders/create-order.ts';
 import { getServiceOrder } from '../../src/modules/service-orders/read-orders.ts';

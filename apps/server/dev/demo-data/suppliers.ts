@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Service, SupplierFields } from '@brf/contract/suppliers';
+import type { Service, SupplierFields } from '@brf/contract/core/suppliers';
 import { saveService } from '../../src/core/suppliers/price-list.ts';
 import { createSupplier } from '../../src/core/suppliers/suppliers.ts';
 import { findSupplierWebhook, setSupplierWebhook } from '../../src/core/suppliers/webhooks.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { sumAmounts } from '../../src/core/billing/issue-invoices.ts';
+import { sumAmounts } from '../../src/core/billing/invoices/issue-invoices.ts';
 import type { ProviderRefund } from '../../src/integrations/payment-provider/payment-provider.ts';
 
 /** What the operator or the payer's bank can do to a charge without the server. */

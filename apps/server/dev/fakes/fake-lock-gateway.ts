@@ -1,4 +1,4 @@
-import { getTargetState, lockActionSchema } from '@brf/contract/locks';
+import { getTargetState, lockActionSchema } from '@brf/contract/modules/locks';
 import Fastify from 'fastify';
 import { z } from 'zod';
 import { generateToken } from '../../src/infrastructure/secrets.ts';

@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { formatAmount } from '@brf/contract/money';
+import { formatAmount } from '@brf/contract/values/money';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { loadTemplate, sendPage } from '../../src/infrastructure/http/pages.ts';

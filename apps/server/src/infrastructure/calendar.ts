@@ -1,4 +1,4 @@
-import type { Language } from '@brf/contract/fields';
+import type { Language } from '@brf/contract/values/fields';
 import { Temporal } from 'temporal-polyfill';
 import { LruMap } from 'toad-cache';
 

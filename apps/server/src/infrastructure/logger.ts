@@ -1,4 +1,4 @@
-import { redactSecrets } from '@brf/contract/redaction';
+import { redactSecrets } from '@brf/contract/values/redaction';
 import { levels, pino, type DestinationStream, type Level, type Logger } from 'pino';
 import type { Monitoring } from '../integrations/monitoring/monitoring.ts';
 

@@ -1,6 +1,6 @@
-import type { Access } from '@brf/contract/access';
-import type { Endpoint, EndpointInput } from '@brf/contract/endpoint';
-import type { ModuleName } from '@brf/contract/modules';
+import type { Access } from '@brf/contract/protocol/access';
+import type { Endpoint, EndpointInput } from '@brf/contract/protocol/endpoint';
+import type { ModuleName } from '@brf/contract/protocol/module-names';
 import type { TestResident } from '../factories/members.ts';
 
 interface Expectation<E extends Endpoint> {

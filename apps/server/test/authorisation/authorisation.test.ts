@@ -1,9 +1,9 @@
-import type { Access } from '@brf/contract/access';
-import type { Endpoint } from '@brf/contract/endpoint';
-import { moduleNameSchema } from '@brf/contract/modules';
-import { leaveHouseholdEndpoint } from '@brf/contract/move-out';
+import type { Access } from '@brf/contract/protocol/access';
+import type { Endpoint } from '@brf/contract/protocol/endpoint';
+import { moduleNameSchema } from '@brf/contract/protocol/module-names';
+import { leaveHouseholdEndpoint } from '@brf/contract/workflows/move-out';
 import { describe, expect, test } from 'vitest';
-import { createTestApiClient } from '../api-client.ts';
+import { createTestApiClient } from '../clients/api-client.ts';
 import { contractEndpoints } from '../contract-endpoints.ts';
 import {
   createTestAssociation,
@@ -13,7 +13,7 @@ import {
   setTestModuleEnabled,
   type TestUser,
 } from '../factories/members.ts';
-import { setUpTestServer } from '../set-up-test-server.ts';
+import { setUpTestServer } from '../server/set-up-test-server.ts';
 import type { AuthorisationCase } from './authorisation-case.ts';
 
 const server = await setUpTestServer();

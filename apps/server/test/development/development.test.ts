@@ -3,12 +3,12 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { requestSignInCodeEndpoint } from '@brf/contract/accounts';
+import { requestSignInCodeEndpoint } from '@brf/contract/core/accounts';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { DEMO_RESIDENT_EMAIL } from '../../dev/demo-data/accounts.ts';
-import { createTestApiClient } from '../api-client.ts';
-import { createEmptyDatabase } from '../empty-database.ts';
-import { findFreePort } from '../find-free-port.ts';
+import { createTestApiClient } from '../clients/api-client.ts';
+import { createEmptyDatabase } from '../databases/empty-database.ts';
+import { findFreePort } from '../server/find-free-port.ts';
 
 const START_TIMEOUT_MS = 50_000;
 

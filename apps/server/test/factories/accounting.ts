@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '@brf/contract/values/dates';
 import {
   importBankFileEndpoint,
   listFailedTransfersEndpoint,
@@ -6,10 +7,9 @@ import {
   recordPaymentEndpoint,
   retryTransferEndpoint,
   voidInvoiceEndpoint,
-} from '@brf/contract/accounting';
-import { addDays } from '@brf/contract/dates';
+} from '@brf/contract/workflows/accounting';
 import { createBankFile, type BankFileTransaction } from '../../dev/fakes/bank-file.ts';
-import { runJobs, setFakeBehaviour, setServerTime } from '../control-client.ts';
+import { runJobs, setFakeBehaviour, setServerTime } from '../clients/control-client.ts';
 import type { TestUser } from './members.ts';
 
 const JOB_ATTEMPT_COUNT = 13;

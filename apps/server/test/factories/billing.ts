@@ -5,14 +5,14 @@ import {
   listInvoicesEndpoint,
   startAssociationOnboardingEndpoint,
   startPaymentEndpoint,
-} from '@brf/contract/billing';
+} from '@brf/contract/core/billing';
 import type { ChargeEvent } from '../../dev/fakes/fake-charge.ts';
 import {
   getProviderReference,
   TEST_CARDS,
   type TestCard,
 } from '../../dev/fakes/fake-payment-provider-cards.ts';
-import { callControlRoute, listFakeRequests, runJobs } from '../control-client.ts';
+import { callControlRoute, listFakeRequests, runJobs } from '../clients/control-client.ts';
 import type { TestAssociation, TestUser } from './members.ts';
 
 type Payer = Pick<TestUser, 'apiClient'>;

@@ -3,9 +3,9 @@ import {
   createBookingEndpoint,
   listSlotsEndpoint,
   type ResourceFields,
-} from '@brf/contract/bookings';
-import { createBlockEndpoint, createResourceEndpoint } from '@brf/contract/bookings-admin';
-import { WEEKDAYS } from '@brf/contract/dates';
+} from '@brf/contract/modules/bookings';
+import { createBlockEndpoint, createResourceEndpoint } from '@brf/contract/modules/bookings/admin';
+import { WEEKDAYS } from '@brf/contract/values/dates';
 import { createTestResident, type TestAssociation, type TestUser } from './members.ts';
 
 export const NIGHTS_SCHEDULE = {

@@ -1,6 +1,6 @@
-import { importMeterReadingsEndpoint } from '@brf/contract/consumption';
-import { addMonths } from '@brf/contract/dates';
-import type { ImportMode } from '@brf/contract/spreadsheets';
+import type { ImportMode } from '@brf/contract/core/spreadsheets';
+import { importMeterReadingsEndpoint } from '@brf/contract/modules/consumption';
+import { addMonths } from '@brf/contract/values/dates';
 import {
   createTestApartment,
   createTestAssociation,

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { updateProfileEndpoint } from '@brf/contract/accounts';
+import { updateProfileEndpoint } from '@brf/contract/core/accounts';
 import {
   createContactEndpoint,
   setVisibilityEndpoint,
   type ContactFields,
   type Visibility,
-} from '@brf/contract/contacts';
+} from '@brf/contract/modules/contacts';
 import type { TestAssociation, TestUser } from './members.ts';
 
 export async function createTestContact(

@@ -4,7 +4,7 @@ import {
   createAssociationDocumentEndpoint,
   createHouseholdDocumentEndpoint,
   type NewDocument,
-} from '@brf/contract/documents';
+} from '@brf/contract/modules/documents';
 import { uploadTestDocument } from './files.ts';
 import type { TestAssociation, TestResident, TestUser } from './members.ts';
 

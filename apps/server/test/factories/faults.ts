@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { inviteCaretakerEndpoint } from '@brf/contract/caretakers';
-import type { EndpointInput } from '@brf/contract/endpoint';
 import {
   assignFaultEndpoint,
   createFaultEndpoint,
   createFaultMessageEndpoint,
   setFaultStatusEndpoint,
   type FaultStatus,
-} from '@brf/contract/faults';
+} from '@brf/contract/modules/faults';
+import { inviteCaretakerEndpoint } from '@brf/contract/modules/faults/caretakers';
+import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import { createTestEmail, createTestUser, type TestAssociation, type TestUser } from './members.ts';
 
 export function createTestFault(

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { addMonths } from '@brf/contract/dates';
 import {
   createChargeEndpoint,
   createFeeExtraEndpoint,
   getFeeScheduleEndpoint,
   issueFeeInvoicesEndpoint,
   setApartmentFeeEndpoint,
-} from '@brf/contract/fees';
+} from '@brf/contract/modules/fees';
+import { addMonths } from '@brf/contract/values/dates';
 import { getTestInvoice, listTestInvoices, onboardTestAssociation } from './billing.ts';
 import { createTestAssociation, createTestResident, type TestResident } from './members.ts';
 

@@ -1,4 +1,4 @@
-import { uploadDocumentFileEndpoint, uploadPhotoEndpoint } from '@brf/contract/files';
+import { uploadDocumentFileEndpoint, uploadPhotoEndpoint } from '@brf/contract/core/files';
 import type { TestUser } from './members.ts';
 
 /** A PNG image of 4 by 3 pixels. */

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { EndpointInput } from '@brf/contract/endpoint';
-import { createCommentEndpoint, createNewsEndpoint, createPostEndpoint } from '@brf/contract/forum';
+import {
+  createCommentEndpoint,
+  createNewsEndpoint,
+  createPostEndpoint,
+} from '@brf/contract/modules/forum';
+import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import type { TestAssociation, TestUser } from './members.ts';
 
 export function createTestPost(

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { EndpointInput } from '@brf/contract/endpoint';
-import { createGroceryOrderEndpoint, getGroceryOrderEndpoint } from '@brf/contract/groceries';
+import {
+  createGroceryOrderEndpoint,
+  getGroceryOrderEndpoint,
+} from '@brf/contract/modules/groceries';
 import {
   groceryModeSchema,
   importCatalogueEndpoint,
   listGroceryWindowsEndpoint,
   updateStoreSettingsEndpoint,
-} from '@brf/contract/groceries-store';
+} from '@brf/contract/modules/groceries/store';
+import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import { startTestPayment, submitTestCard } from './billing.ts';
 import {
   createTestAssociation,

@@ -1,4 +1,4 @@
-import { setGymPriceEndpoint, startGymSubscriptionEndpoint } from '@brf/contract/gym';
+import { setGymPriceEndpoint, startGymSubscriptionEndpoint } from '@brf/contract/modules/gym';
 import { createTestAssociation, createTestResident, type TestResident } from './members.ts';
 
 const priceOre = 15_000;

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { EndpointInput } from '@brf/contract/endpoint';
 import {
   approveDeviceEndpoint,
   createGuestAccessEndpoint,
   getDoorEndpoint,
   sendLockCommandEndpoint,
   type LockAction,
-} from '@brf/contract/locks';
+} from '@brf/contract/modules/locks';
+import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import type { ReceivedCommand } from '../../dev/fakes/fake-lock-gateway.ts';
-import { listFakeRequests, testServerUrls } from '../control-client.ts';
-import { runCli, writeTemporaryFile } from '../run-cli.ts';
+import { listFakeRequests, testServerUrls } from '../clients/control-client.ts';
+import { runCli, writeTemporaryFile } from '../clients/run-cli.ts';
 import {
   createTestAssociation,
   createTestResident,

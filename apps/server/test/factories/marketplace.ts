@@ -4,24 +4,24 @@ import {
   getListingEndpoint,
   updateListingEndpoint,
   type ListingFields,
-} from '@brf/contract/marketplace';
+} from '@brf/contract/modules/marketplace';
 import {
   approveListingRequestEndpoint,
   createListingRequestEndpoint,
   type LoanPeriod,
-} from '@brf/contract/marketplace-requests';
+} from '@brf/contract/modules/marketplace/requests';
 import {
   getSaleEndpoint,
   getSellerOnboardingEndpoint,
   reportSaleProblemEndpoint,
   reserveListingEndpoint,
   startSellerOnboardingEndpoint,
-} from '@brf/contract/marketplace-sales';
+} from '@brf/contract/modules/marketplace/sales';
 import {
   createListingMessageEndpoint,
   openListingThreadEndpoint,
-} from '@brf/contract/marketplace-threads';
-import { runJobs } from '../control-client.ts';
+} from '@brf/contract/modules/marketplace/threads';
+import { runJobs } from '../clients/control-client.ts';
 import {
   completeTestOnboarding,
   listTestLedgerEntries,

@@ -3,18 +3,18 @@ import {
   requestSignInCodeEndpoint,
   signInEndpoint,
   updateNameEndpoint,
-} from '@brf/contract/accounts';
-import { changeRoleEndpoint, setModuleEnabledEndpoint } from '@brf/contract/associations';
+} from '@brf/contract/core/accounts';
+import { changeRoleEndpoint, setModuleEnabledEndpoint } from '@brf/contract/core/associations';
 import {
   createApartmentEndpoint,
   createApartmentInviteEndpoint,
   createHouseholdInviteEndpoint,
   redeemInviteEndpoint,
   type ApartmentFields,
-} from '@brf/contract/households';
-import type { ModuleName } from '@brf/contract/modules';
-import { createTestApiClient } from '../api-client.ts';
-import { callControlRoute, listMails } from '../control-client.ts';
+} from '@brf/contract/core/households';
+import type { ModuleName } from '@brf/contract/protocol/module-names';
+import { createTestApiClient } from '../clients/api-client.ts';
+import { callControlRoute, listMails } from '../clients/control-client.ts';
 
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
 export type TestAssociation = Awaited<ReturnType<typeof createTestAssociation>>;

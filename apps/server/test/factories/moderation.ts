@@ -1,12 +1,12 @@
 import { listAuditEventsEndpoint } from '@brf/contract/audit-log';
+import { blockUserEndpoint } from '@brf/contract/core/user-blocks';
 import {
   listContentReportsEndpoint,
   reportContentEndpoint,
   resolveContentReportEndpoint,
   setPostingSuspendedEndpoint,
   type ContentReference,
-} from '@brf/contract/moderation';
-import { blockUserEndpoint } from '@brf/contract/user-blocks';
+} from '@brf/contract/workflows/moderation';
 import { createTestPost } from './forum.ts';
 import { createTestTraders } from './marketplace.ts';
 import type { TestResident, TestUser } from './members.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { redeemInviteEndpoint } from '@brf/contract/households';
-import { scheduleMoveOutEndpoint } from '@brf/contract/move-out';
+import { redeemInviteEndpoint } from '@brf/contract/core/households';
+import { scheduleMoveOutEndpoint } from '@brf/contract/workflows/move-out';
 import { createTestUser, type TestResident } from './members.ts';
 
 /** The default date is the day on which server tests start, so it takes effect at once. */

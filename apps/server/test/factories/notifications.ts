@@ -4,9 +4,9 @@ import {
   registerPushTokenEndpoint,
   setNotificationPreferenceEndpoint,
   type NotificationCategory,
-} from '@brf/contract/notifications';
+} from '@brf/contract/core/notifications';
 import type { Push } from '../../src/integrations/push/push-sender.ts';
-import { listFakeRequests, runJobs } from '../control-client.ts';
+import { listFakeRequests, runJobs } from '../clients/control-client.ts';
 import type { TestUser } from './members.ts';
 
 /** Returns the first page of the inbox, newest first. */

@@ -1,4 +1,7 @@
-import { deleteAccountEndpoint, exportPersonalDataEndpoint } from '@brf/contract/personal-data';
+import {
+  deleteAccountEndpoint,
+  exportPersonalDataEndpoint,
+} from '@brf/contract/workflows/personal-data';
 import { strFromU8, unzipSync } from 'fflate';
 import type { TestUser } from './members.ts';
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { updateAssociationEndpoint } from '@brf/contract/associations';
-import type { EndpointInput } from '@brf/contract/endpoint';
+import { updateAssociationEndpoint } from '@brf/contract/core/associations';
+import type { Service } from '@brf/contract/core/suppliers';
 import {
   createServiceOrderEndpoint,
   getServiceOrderEndpoint,
   listServiceOrdersEndpoint,
-} from '@brf/contract/service-orders';
-import type { Service } from '@brf/contract/suppliers';
+} from '@brf/contract/modules/service-orders';
+import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import { createTestAssociation, createTestResident, type TestResident } from './members.ts';
 import { createTestService, createTestSupplier } from './suppliers.ts';
 

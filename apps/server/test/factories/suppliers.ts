@@ -5,8 +5,8 @@ import {
   saveServiceEndpoint,
   type Service,
   type SupplierFields,
-} from '@brf/contract/suppliers';
-import { listMails, runJobs } from '../control-client.ts';
+} from '@brf/contract/core/suppliers';
+import { listMails, runJobs } from '../clients/control-client.ts';
 import { completeTestOnboarding } from './billing.ts';
 import { createTestEmail, type TestAssociation } from './members.ts';
 

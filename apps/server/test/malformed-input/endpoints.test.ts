@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { encodeRequest, hasJsonBody, isPathParameter, type Endpoint } from '@brf/contract/endpoint';
 import { errorResponseSchema } from '@brf/contract/errors';
+import {
+  encodeRequest,
+  hasJsonBody,
+  isPathParameter,
+  type Endpoint,
+} from '@brf/contract/protocol/endpoint';
 import { UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
 import * as fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import type { AuthorisationCase } from '../authorisation/authorisation-case.ts';
 import { TEST_PDF } from '../factories/files.ts';
 import { createTestAssociation, createTestResidentAdmin } from '../factories/members.ts';
-import { setUpTestServer } from '../set-up-test-server.ts';
+import { setUpTestServer } from '../server/set-up-test-server.ts';
 import {
   MALFORMED_BODIES,
   UNSTORABLE_JSON_TEXTS,

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { supplierLinkPaths } from '../../src/core/suppliers/links.ts';
 import { SUPPLIER_UPDATES_PATH } from '../../src/core/suppliers/webhooks.ts';
 import { PAYMENT_WEBHOOK_PATH } from '../../src/integrations/payment-provider/payment-provider.ts';
-import { setUpTestServer } from '../set-up-test-server.ts';
+import { setUpTestServer } from '../server/set-up-test-server.ts';
 import { MALFORMED_BODIES, UNSTORABLE_URL_TEXTS } from './malformed-values.ts';
 
 const MALFORMED_FORMS = ['code=a%00b', 'code=a&code=b', 'code=%'].map((body) => ({

@@ -1,4 +1,4 @@
-import { moduleNameSchema } from '@brf/contract/modules';
+import { moduleNameSchema } from '@brf/contract/protocol/module-names';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
@@ -7,7 +7,7 @@ import { contractEndpoints } from '../contract-endpoints.ts';
 import { TEST_IMAGE, TEST_PDF } from '../factories/files.ts';
 import { createTestStore, TEST_CATALOGUE } from '../factories/groceries.ts';
 import { createTestApartment, createTestAssociation } from '../factories/members.ts';
-import { setUpTestServer } from '../set-up-test-server.ts';
+import { setUpTestServer } from '../server/set-up-test-server.ts';
 
 const MALFORMED_TEXTS = [
   '',

@@ -5,8 +5,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
-import { findFreePort } from '../find-free-port.ts';
 import { getProjectPath } from '../project-path.ts';
+import { findFreePort } from '../server/find-free-port.ts';
 
 const runProgram = promisify(execFile);
 

@@ -8,11 +8,11 @@ import {
   getSessionEndpoint,
   requestSignInCodeEndpoint,
   signInEndpoint,
-} from '@brf/contract/accounts';
+} from '@brf/contract/core/accounts';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { createTestApiClient } from '../api-client.ts';
-import { createUnprivilegedDatabase } from '../empty-database.ts';
-import { startSmtpServer } from '../smtp-server.ts';
+import { createTestApiClient } from '../clients/api-client.ts';
+import { createUnprivilegedDatabase } from '../databases/empty-database.ts';
+import { startSmtpServer } from '../external-services/smtp-server.ts';
 import {
   installProductionServer,
   runNpmScript,

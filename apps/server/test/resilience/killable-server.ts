@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { findFreePort } from '../find-free-port.ts';
-import type { TestServer } from '../start-test-server.ts';
+import { findFreePort } from '../server/find-free-port.ts';
+import type { TestServer } from '../server/start-test-server.ts';
 
 export type KillableServer = Awaited<ReturnType<typeof startKillableServer>>;
 

@@ -1,13 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { confirmPaymentEndpoint } from '@brf/contract/billing';
-import { cancelBookingEndpoint, type Booking } from '@brf/contract/bookings';
+import { confirmPaymentEndpoint } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
+import { cancelBookingEndpoint, type Booking } from '@brf/contract/modules/bookings';
 import { getProviderReference, TEST_CARDS } from '../../dev/fakes/fake-payment-provider-cards.ts';
 import type { FakePaymentProvider } from '../../dev/fakes/fake-payment-provider.ts';
 import { DAY_MS, HOUR_MS } from '../../src/infrastructure/clock.ts';
 import { PAYMENT_WEBHOOK_PATH } from '../../src/integrations/payment-provider/payment-provider.ts';
-import { createTestApiClient } from '../api-client.ts';
+import { createTestApiClient } from '../clients/api-client.ts';
 import { startTestPayment } from '../factories/billing.ts';
 import { createTestBooking } from '../factories/bookings.ts';
 import { createTestPost } from '../factories/forum.ts';

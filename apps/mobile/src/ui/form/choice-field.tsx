@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Chips, type Option } from '../chips.tsx';
+import { Chips, type Option } from '../inputs/chips.tsx';
 import { FieldFrame, type FieldProps } from './field.tsx';
 
 type ChoiceValue = string | number | boolean | null | undefined;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
-import { ErrorText } from '../error-text.tsx';
+import { Caption, Text } from '../content/text.tsx';
+import { ErrorText } from '../feedback/error-text.tsx';
 import { Column } from '../layout.tsx';
-import { Caption, Text } from '../text.tsx';
 
 /** The props of a form field whose value has the type `Value`. */
 export interface FieldProps<Input extends FieldValues, Output, Value> {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { QueryState } from '../query-view.tsx';
-import { ScreenLoader } from '../scroll-screen.tsx';
+import type { QueryState } from '../feedback/query-view.tsx';
+import { ScreenLoader } from '../screens/scroll-screen.tsx';
 
 interface FormLoaderProps<Data> {
   query: QueryState<Data> & { isFetchedAfterMount: boolean };

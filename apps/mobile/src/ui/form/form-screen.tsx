@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../button.tsx';
-import { ErrorText } from '../error-text.tsx';
-import { ProgressBar } from '../progress-bar.tsx';
-import { ScrollScreen } from '../scroll-screen.tsx';
+import { Button } from '../buttons/button.tsx';
+import { ErrorText } from '../feedback/error-text.tsx';
+import { ProgressBar } from '../feedback/progress-bar.tsx';
+import { ScrollScreen } from '../screens/scroll-screen.tsx';
 import { useDiscardGuard } from './use-discard-guard.ts';
 
 interface FormScreenProps<Input extends FieldValues, Output> {

@@ -1,4 +1,4 @@
-import { parseAmount } from '@brf/contract/money';
+import { parseAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { Icon, type IconSource } from '../icon.tsx';
+import { Touchable } from '../buttons/touchable.tsx';
+import { Icon, type IconSource } from '../content/icon.tsx';
+import { Text } from '../content/text.tsx';
+import { useInputStyle } from '../inputs/text-input.tsx';
 import { Row } from '../layout.tsx';
-import { useInputStyle } from '../text-input.tsx';
-import { Text } from '../text.tsx';
-import { Touchable } from '../touchable.tsx';
 
 interface PickerButtonProps {
   icon: IconSource;

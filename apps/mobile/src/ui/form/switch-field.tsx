@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { ListGroup } from '../list-row.tsx';
-import { SwitchRow } from '../switch-row.tsx';
+import { SwitchRow } from '../inputs/switch-row.tsx';
+import { ListGroup } from '../lists/list-row.tsx';
 import type { FieldProps } from './field.tsx';
 
 export function SwitchField<Input extends FieldValues, Output>({

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { TextInput, type TextInputProps } from '../text-input.tsx';
+import { TextInput, type TextInputProps } from '../inputs/text-input.tsx';
 import { FieldFrame, type FieldProps } from './field.tsx';
 
 type TextFieldProps<Input extends FieldValues, Output> = FieldProps<

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../use-feedback.ts';
+import { useFeedback } from '../feedback/use-feedback.ts';
 
 /** Returns a function that awaits a form's request, then confirms it and closes the screen. */
 export function useCloseAfterSave(

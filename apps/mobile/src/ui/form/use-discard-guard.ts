@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../use-feedback.ts';
+import { useFeedback } from '../feedback/use-feedback.ts';
 
 /** Asks before the user leaves the screen while `hasUnsavedInput` is true. */
 export function useDiscardGuard(hasUnsavedInput: boolean): void {

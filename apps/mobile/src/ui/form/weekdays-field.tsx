@@ -1,14 +1,14 @@
-import { WEEKDAYS } from '@brf/contract/dates';
+import { WEEKDAYS } from '@brf/contract/values/dates';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { Icon } from '../icon.tsx';
+import { Touchable } from '../buttons/touchable.tsx';
+import { Icon } from '../content/icon.tsx';
+import { Text } from '../content/text.tsx';
 import { Row } from '../layout.tsx';
-import { Text } from '../text.tsx';
 import { radii, spacing, useColours } from '../theme.ts';
-import { Touchable } from '../touchable.tsx';
 import { FieldFrame, type FieldProps } from './field.tsx';
 
 interface WeekdayCheckboxProps {

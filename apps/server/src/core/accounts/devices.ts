@@ -1,6 +1,6 @@
-import type { listDevicesEndpoint } from '@brf/contract/accounts';
-import type { EndpointResult } from '@brf/contract/endpoint';
+import type { listDevicesEndpoint } from '@brf/contract/core/accounts';
 import { ApiError } from '@brf/contract/errors';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds } from '../../infrastructure/clock.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';

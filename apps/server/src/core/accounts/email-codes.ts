@@ -1,7 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
-import { SIGN_IN_CODE_LENGTH } from '@brf/contract/accounts';
+import { SIGN_IN_CODE_LENGTH } from '@brf/contract/core/accounts';
 import { ApiError } from '@brf/contract/errors';
-import type { Language } from '@brf/contract/fields';
+import type { Language } from '@brf/contract/values/fields';
 import type { Dependencies } from '../../dependencies.ts';
 import { limitFailures, recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import { addMilliseconds, MINUTE_MS } from '../../infrastructure/clock.ts';

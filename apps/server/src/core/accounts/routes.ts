@@ -10,7 +10,7 @@ import {
   switchMembershipEndpoint,
   updateNameEndpoint,
   updateProfileEndpoint,
-} from '@brf/contract/accounts';
+} from '@brf/contract/core/accounts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { listDevices, signOutDevice } from './devices.ts';

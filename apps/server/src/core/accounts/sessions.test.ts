@@ -2,10 +2,10 @@ import {
   getSessionEndpoint,
   signOutEndpoint,
   switchMembershipEndpoint,
-} from '@brf/contract/accounts';
-import { redeemInviteEndpoint } from '@brf/contract/households';
+} from '@brf/contract/core/accounts';
+import { redeemInviteEndpoint } from '@brf/contract/core/households';
 import { expect, test } from 'vitest';
-import { setServerTime } from '../../../test/control-client.ts';
+import { setServerTime } from '../../../test/clients/control-client.ts';
 import {
   createTestAssociation,
   createTestInvite,
@@ -13,7 +13,7 @@ import {
   createTestUser,
   type TestUser,
 } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,4 +1,4 @@
-import type { Session } from '@brf/contract/accounts';
+import type { Session } from '@brf/contract/core/accounts';
 import { ApiError } from '@brf/contract/errors';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS, type Clock } from '../../infrastructure/clock.ts';

@@ -4,11 +4,11 @@ import {
   listDevicesEndpoint,
   reportDeviceLanguageEndpoint,
   signOutDeviceEndpoint,
-} from '@brf/contract/accounts';
+} from '@brf/contract/core/accounts';
 import { expect, test } from 'vitest';
 import { setTestPhone } from '../../../test/factories/contacts.ts';
 import { createTestUser, type TestUser } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,10 +1,14 @@
-import { requestSignInCodeEndpoint, signInEndpoint } from '@brf/contract/accounts';
+import { requestSignInCodeEndpoint, signInEndpoint } from '@brf/contract/core/accounts';
 import { expect, test } from 'vitest';
-import { createTestApiClient } from '../../../test/api-client.ts';
-import { listMails, setFakeBehaviour, setServerTime } from '../../../test/control-client.ts';
+import { createTestApiClient } from '../../../test/clients/api-client.ts';
+import {
+  listMails,
+  setFakeBehaviour,
+  setServerTime,
+} from '../../../test/clients/control-client.ts';
 import { createTestEmail, createTestUser, getSignInCode } from '../../../test/factories/members.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 const apiClient = createTestApiClient();

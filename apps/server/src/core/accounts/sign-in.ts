@@ -1,5 +1,5 @@
-import type { requestSignInCodeEndpoint, signInEndpoint } from '@brf/contract/accounts';
-import type { ParsedInput } from '@brf/contract/endpoint';
+import type { requestSignInCodeEndpoint, signInEndpoint } from '@brf/contract/core/accounts';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Dependencies } from '../../dependencies.ts';
 import { redeemEmailCode, sendEmailCode } from './email-codes.ts';
 import { applyDeviceLanguage } from './language.ts';

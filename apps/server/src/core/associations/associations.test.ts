@@ -1,9 +1,9 @@
-import { getSessionEndpoint } from '@brf/contract/accounts';
+import { getSessionEndpoint } from '@brf/contract/core/accounts';
 import {
   changeRoleEndpoint,
   listMembersEndpoint,
   updateAssociationEndpoint,
-} from '@brf/contract/associations';
+} from '@brf/contract/core/associations';
 import { expect, test } from 'vitest';
 import {
   createTestAssociation,
@@ -12,7 +12,7 @@ import {
   type TestUser,
 } from '../../../test/factories/members.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

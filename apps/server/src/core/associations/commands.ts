@@ -1,5 +1,5 @@
-import { associationNameSchema } from '@brf/contract/associations';
-import { emailSchema } from '@brf/contract/fields';
+import { associationNameSchema } from '@brf/contract/core/associations';
+import { emailSchema } from '@brf/contract/values/fields';
 import type { Command } from 'commander';
 import {
   createAssociationOption,

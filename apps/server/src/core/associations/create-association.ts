@@ -1,4 +1,4 @@
-import type { ModuleName } from '@brf/contract/modules';
+import type { ModuleName } from '@brf/contract/protocol/module-names';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { findOrCreateUser } from '../accounts/users.ts';

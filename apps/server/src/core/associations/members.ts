@@ -1,7 +1,11 @@
-import type { changeRoleEndpoint, listMembersEndpoint, Member } from '@brf/contract/associations';
-import type { ParsedInput } from '@brf/contract/endpoint';
+import type {
+  changeRoleEndpoint,
+  listMembersEndpoint,
+  Member,
+} from '@brf/contract/core/associations';
 import { ApiError } from '@brf/contract/errors';
-import type { Page } from '@brf/contract/pagination';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import type { Dependencies } from '../../dependencies.ts';
 import {
   acquireTransactionLock,

@@ -2,7 +2,7 @@ import {
   changeRoleEndpoint,
   listMembersEndpoint,
   updateAssociationEndpoint,
-} from '@brf/contract/associations';
+} from '@brf/contract/core/associations';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { changeRole, listMembers } from './members.ts';

@@ -1,6 +1,6 @@
-import type { updateAssociationEndpoint } from '@brf/contract/associations';
-import type { ParsedInput } from '@brf/contract/endpoint';
+import type { updateAssociationEndpoint } from '@brf/contract/core/associations';
 import { ApiError } from '@brf/contract/errors';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

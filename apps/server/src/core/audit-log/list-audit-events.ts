@@ -1,5 +1,5 @@
 import type { AuditAction, listAuditEventsEndpoint } from '@brf/contract/audit-log';
-import type { EndpointResult } from '@brf/contract/endpoint';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import type { Dependencies } from '../../dependencies.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

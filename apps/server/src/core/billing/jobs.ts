@@ -1,9 +1,9 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
-import { executeTransfer } from './execute-transfer.ts';
+import { sendOverdueReminders } from './invoices/send-reminders.ts';
 import { refreshRecentOnboardings } from './payees.ts';
-import { sendOverdueReminders } from './send-reminders.ts';
-import { executeTransferJob } from './transfers.ts';
+import { executeTransfer } from './transfers/execute-transfer.ts';
+import { executeTransferJob } from './transfers/transfers.ts';
 
 export const sendOverdueRemindersJob = defineScheduledJob('send-overdue-reminders', '0 9 * * *');
 export const refreshOnboardingsJob = defineScheduledJob('refresh-onboardings', '20 * * * *');

@@ -1,4 +1,4 @@
-import type { OnboardingStatus } from '@brf/contract/billing';
+import type { OnboardingStatus } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import type { Selectable } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';

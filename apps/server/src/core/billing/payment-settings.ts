@@ -1,5 +1,5 @@
-import type { getPaymentSettingsEndpoint } from '@brf/contract/billing';
-import type { EndpointResult } from '@brf/contract/endpoint';
+import type { getPaymentSettingsEndpoint } from '@brf/contract/core/billing';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';

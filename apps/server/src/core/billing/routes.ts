@@ -5,16 +5,16 @@ import {
   listInvoicesEndpoint,
   startAssociationOnboardingEndpoint,
   updateBankgiroEndpoint,
-} from '@brf/contract/billing';
+} from '@brf/contract/core/billing';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { downloadInvoice } from './invoice-pdf.ts';
+import { downloadInvoice } from './invoices/invoice-pdf.ts';
+import { getInvoice, listInvoices } from './invoices/read-invoices.ts';
 import {
   getPaymentSettings,
   startAssociationOnboarding,
   updateBankgiro,
 } from './payment-settings.ts';
-import { getInvoice, listInvoices } from './read-invoices.ts';
 import { registerReturnPage } from './return-page.ts';
 
 export function registerBillingRoutes(router: Router, dependencies: Dependencies): void {

@@ -1,10 +1,10 @@
-import { getPaymentSettingsEndpoint } from '@brf/contract/billing';
+import { getPaymentSettingsEndpoint } from '@brf/contract/core/billing';
 import { expect, test } from 'vitest';
 import { importTestBankPayments } from '../../../test/factories/accounting.ts';
 import { getTestInvoice, startTestPayment } from '../../../test/factories/billing.ts';
 import { createTestFeeInvoice, createTestFeePayer } from '../../../test/factories/fees.ts';
 import { createTestAssociation } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer({ paymentProvider: null });
 

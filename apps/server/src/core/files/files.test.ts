@@ -1,13 +1,13 @@
 import { readdir } from 'node:fs/promises';
-import type { FileVariant } from '@brf/contract/files';
-import { deletePostEndpoint, downloadPostFileEndpoint } from '@brf/contract/forum';
+import type { FileVariant } from '@brf/contract/core/files';
+import { deletePostEndpoint, downloadPostFileEndpoint } from '@brf/contract/modules/forum';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
 import { TEST_IMAGE, uploadTestDocument, uploadTestPhoto } from '../../../test/factories/files.ts';
 import { createTestPost } from '../../../test/factories/forum.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { deleteUnusedFilesJob } from './jobs.ts';
 
 const server = await setUpTestServer();

@@ -1,5 +1,5 @@
+import type { FileVariant } from '@brf/contract/core/files';
 import { ApiError } from '@brf/contract/errors';
-import type { FileVariant } from '@brf/contract/files';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';

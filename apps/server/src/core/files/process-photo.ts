@@ -1,5 +1,5 @@
+import { IMAGE_CONTENT_TYPES } from '@brf/contract/core/files';
 import { ApiError } from '@brf/contract/errors';
-import { IMAGE_CONTENT_TYPES } from '@brf/contract/files';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
 

@@ -1,4 +1,4 @@
-import { uploadDocumentFileEndpoint, uploadPhotoEndpoint } from '@brf/contract/files';
+import { uploadDocumentFileEndpoint, uploadPhotoEndpoint } from '@brf/contract/core/files';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { uploadDocumentFile, uploadPhoto } from './upload-files.ts';

@@ -1,5 +1,5 @@
+import { uploadDocumentFileEndpoint } from '@brf/contract/core/files';
 import { ApiError } from '@brf/contract/errors';
-import { uploadDocumentFileEndpoint } from '@brf/contract/files';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 

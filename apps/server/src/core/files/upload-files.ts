@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
+import { DOCUMENT_CONTENT_TYPES, type DocumentFile, type Photo } from '@brf/contract/core/files';
 import { ApiError } from '@brf/contract/errors';
-import { DOCUMENT_CONTENT_TYPES, type DocumentFile, type Photo } from '@brf/contract/files';
 import { fileTypeStream } from 'file-type';
 import type { Dependencies } from '../../dependencies.ts';
 import { recordAttempt } from '../../infrastructure/attempt-limits.ts';

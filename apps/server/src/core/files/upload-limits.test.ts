@@ -5,7 +5,7 @@ import { uploadTestDocument, uploadTestPhoto } from '../../../test/factories/fil
 import { createTestPost } from '../../../test/factories/forum.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 vi.mock('node:fs/promises', { spy: true });
 

@@ -3,7 +3,7 @@ import {
   getApartmentEndpoint,
   listApartmentsEndpoint,
   updateApartmentEndpoint,
-} from '@brf/contract/households';
+} from '@brf/contract/core/households';
 import { expect, test } from 'vitest';
 import {
   createTestApartment,
@@ -11,7 +11,7 @@ import {
   createTestResident,
 } from '../../../test/factories/members.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

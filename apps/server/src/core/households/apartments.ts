@@ -1,13 +1,13 @@
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
-import { ApiError } from '@brf/contract/errors';
 import type {
   ApartmentFields,
   createApartmentEndpoint,
   getApartmentEndpoint,
   listApartmentsEndpoint,
   updateApartmentEndpoint,
-} from '@brf/contract/households';
-import type { Page } from '@brf/contract/pagination';
+} from '@brf/contract/core/households';
+import { ApiError } from '@brf/contract/errors';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

@@ -1,5 +1,5 @@
-import { importApartmentsEndpoint } from '@brf/contract/households';
-import { MAX_SPREADSHEET_BYTES } from '@brf/contract/spreadsheets';
+import { importApartmentsEndpoint } from '@brf/contract/core/households';
+import { MAX_SPREADSHEET_BYTES } from '@brf/contract/core/spreadsheets';
 import type { Command } from 'commander';
 import { createAssociationOption, readInputFile } from '../../infrastructure/cli/arguments.ts';
 import { runCommand } from '../../infrastructure/cli/run-command.ts';

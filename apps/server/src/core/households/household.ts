@@ -1,5 +1,5 @@
-import type { EndpointResult } from '@brf/contract/endpoint';
-import type { getHouseholdEndpoint } from '@brf/contract/households';
+import type { getHouseholdEndpoint } from '@brf/contract/core/households';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import {
   expressionBuilder,
   type ExpressionWrapper,

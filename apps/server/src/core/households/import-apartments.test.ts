@@ -1,8 +1,8 @@
-import { importApartmentsEndpoint, listApartmentsEndpoint } from '@brf/contract/households';
-import type { ImportMode } from '@brf/contract/spreadsheets';
+import { importApartmentsEndpoint, listApartmentsEndpoint } from '@brf/contract/core/households';
+import type { ImportMode } from '@brf/contract/core/spreadsheets';
 import { expect, test } from 'vitest';
 import { createTestAssociation, type TestAssociation } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { ApiError } from '@brf/contract/errors';
 import {
   MAX_PREVIEW_CHANGE_COUNT,
   type ApartmentFields,
   type ApartmentImport,
-} from '@brf/contract/households';
-import type { ImportMode } from '@brf/contract/spreadsheets';
+} from '@brf/contract/core/households';
+import type { ImportMode } from '@brf/contract/core/spreadsheets';
+import { ApiError } from '@brf/contract/errors';
 import { sql } from 'kysely';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';

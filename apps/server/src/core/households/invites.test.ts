@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { getSessionEndpoint } from '@brf/contract/accounts';
+import { getSessionEndpoint } from '@brf/contract/core/accounts';
 import {
   createApartmentInviteEndpoint,
   createInviteLettersEndpoint,
   getHouseholdEndpoint,
   redeemInviteEndpoint,
   revokeInviteEndpoint,
-} from '@brf/contract/households';
+} from '@brf/contract/core/households';
 import { expect, test } from 'vitest';
-import { listMails, runJobs, setServerTime } from '../../../test/control-client.ts';
+import { listMails, runJobs, setServerTime } from '../../../test/clients/control-client.ts';
 import {
   createTestApartment,
   createTestAssociation,
@@ -21,7 +21,7 @@ import {
 } from '../../../test/factories/members.ts';
 import { readPdfPages } from '../../../test/read-pdf.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

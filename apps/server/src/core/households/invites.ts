@@ -1,6 +1,6 @@
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
+import type { createApartmentInviteEndpoint } from '@brf/contract/core/households';
 import { ApiError } from '@brf/contract/errors';
-import type { createApartmentInviteEndpoint } from '@brf/contract/households';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';

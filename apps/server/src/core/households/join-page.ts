@@ -1,4 +1,4 @@
-import { APP_URL_PREFIX } from '@brf/contract/links';
+import { APP_URL_PREFIX } from '@brf/contract/protocol/links';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { getPageLanguage, loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';

@@ -1,4 +1,4 @@
-import { apartmentFieldsSchema } from '@brf/contract/households';
+import { apartmentFieldsSchema } from '@brf/contract/core/households';
 import { parseCell, type Cell } from '../../infrastructure/spreadsheets/cells.ts';
 import { parseDateCell } from '../../infrastructure/spreadsheets/date-cells.ts';
 import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';

@@ -1,6 +1,6 @@
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
+import type { redeemInviteEndpoint } from '@brf/contract/core/households';
 import { ApiError } from '@brf/contract/errors';
-import type { redeemInviteEndpoint } from '@brf/contract/households';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { limitFailures } from '../../infrastructure/attempt-limits.ts';

@@ -11,7 +11,7 @@ import {
   redeemInviteEndpoint,
   revokeInviteEndpoint,
   updateApartmentEndpoint,
-} from '@brf/contract/households';
+} from '@brf/contract/core/households';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { createApartment, getApartment, listApartments, updateApartment } from './apartments.ts';

@@ -1,5 +1,5 @@
+import type { ApartmentFields } from '@brf/contract/core/households';
 import { ApiError } from '@brf/contract/errors';
-import type { ApartmentFields } from '@brf/contract/households';
 import type { Insertable } from 'kysely';
 import { isConstraintViolation } from '../../infrastructure/database/constraints.ts';
 import {

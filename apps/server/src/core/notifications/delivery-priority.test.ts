@@ -1,14 +1,14 @@
-import { requestSignInCodeEndpoint } from '@brf/contract/accounts';
-import type { NotificationCategory } from '@brf/contract/notifications';
+import { requestSignInCodeEndpoint } from '@brf/contract/core/accounts';
+import type { NotificationCategory } from '@brf/contract/core/notifications';
 import { expect, test } from 'vitest';
-import { listMails, runJobs } from '../../../test/control-client.ts';
+import { listMails, runJobs } from '../../../test/clients/control-client.ts';
 import { createTestResident, type TestResident } from '../../../test/factories/members.ts';
 import {
   deliverTestPushes,
   listTestNotifications,
   registerTestPushToken,
 } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { deliverNotifications } from './deliver-notifications.ts';
 import { sendNotifications } from './send-notifications.ts';
 

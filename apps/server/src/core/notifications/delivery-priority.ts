@@ -1,4 +1,4 @@
-import type { NotificationCategory } from '@brf/contract/notifications';
+import type { NotificationCategory } from '@brf/contract/core/notifications';
 
 /** Someone is waiting for it, or must act soon. */
 const URGENT = 2;

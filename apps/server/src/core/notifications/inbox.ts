@@ -1,6 +1,6 @@
-import type { EndpointResult } from '@brf/contract/endpoint';
+import type { listNotificationsEndpoint } from '@brf/contract/core/notifications';
 import { ApiError } from '@brf/contract/errors';
-import type { listNotificationsEndpoint } from '@brf/contract/notifications';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';

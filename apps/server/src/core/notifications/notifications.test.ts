@@ -1,18 +1,18 @@
-import { signOutEndpoint } from '@brf/contract/accounts';
-import { getHomeEndpoint } from '@brf/contract/home';
+import { signOutEndpoint } from '@brf/contract/core/accounts';
 import {
   markAllNotificationsReadEndpoint,
   markNotificationReadEndpoint,
-} from '@brf/contract/notifications';
+} from '@brf/contract/core/notifications';
+import { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { expect, test } from 'vitest';
-import { callDuringSignOut } from '../../../test/call-during-sign-out.ts';
 import {
   listMails,
   runJobs,
   runScheduledJob,
   setFakeBehaviour,
   setServerTime,
-} from '../../../test/control-client.ts';
+} from '../../../test/clients/control-client.ts';
+import { connectTestSocket } from '../../../test/clients/socket-client.ts';
 import {
   createTestHouseholdMember,
   createTestResident,
@@ -25,8 +25,8 @@ import {
   registerTestPushToken,
   setTestPreference,
 } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { connectTestSocket } from '../../../test/socket-client.ts';
+import { callDuringSignOut } from '../../../test/scenarios/call-during-sign-out.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { deliverNotifications } from './deliver-notifications.ts';
 import { deleteOldNotificationsJob } from './jobs.ts';
 import { sendNotifications, type NewNotification } from './send-notifications.ts';

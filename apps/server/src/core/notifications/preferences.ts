@@ -1,10 +1,10 @@
-import { ApiError } from '@brf/contract/errors';
 import {
   isSecurityCategory,
   notificationCategorySchema,
   type NotificationCategory,
   type NotificationPreference,
-} from '@brf/contract/notifications';
+} from '@brf/contract/core/notifications';
+import { ApiError } from '@brf/contract/errors';
 import { sql, type RawBuilder } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';

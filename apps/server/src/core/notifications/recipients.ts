@@ -1,6 +1,6 @@
-import type { Role } from '@brf/contract/access';
-import type { Language } from '@brf/contract/fields';
-import type { NotificationPreference } from '@brf/contract/notifications';
+import type { NotificationPreference } from '@brf/contract/core/notifications';
+import type { Role } from '@brf/contract/protocol/access';
+import type { Language } from '@brf/contract/values/fields';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Transaction } from '../../infrastructure/database/database.ts';

@@ -5,7 +5,7 @@ import {
   markNotificationReadEndpoint,
   registerPushTokenEndpoint,
   setNotificationPreferenceEndpoint,
-} from '@brf/contract/notifications';
+} from '@brf/contract/core/notifications';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { listNotifications, markAllNotificationsRead, markNotificationRead } from './inbox.ts';

@@ -1,4 +1,4 @@
-import { idSchema } from '@brf/contract/fields';
+import { idSchema } from '@brf/contract/values/fields';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';

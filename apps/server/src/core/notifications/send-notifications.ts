@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { idSchema, type Language } from '@brf/contract/fields';
-import type { NotificationCategory } from '@brf/contract/notifications';
+import type { NotificationCategory } from '@brf/contract/core/notifications';
+import { idSchema, type Language } from '@brf/contract/values/fields';
 import type { Insertable } from 'kysely';
 import { z } from 'zod';
 import type { DatabaseDependencies } from '../../dependencies.ts';

@@ -1,5 +1,5 @@
-import { idSchema } from '@brf/contract/fields';
-import { notificationCategorySchema } from '@brf/contract/notifications';
+import { notificationCategorySchema } from '@brf/contract/core/notifications';
+import { idSchema } from '@brf/contract/values/fields';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, MINUTE_MS } from '../../infrastructure/clock.ts';

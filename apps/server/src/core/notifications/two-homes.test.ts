@@ -1,6 +1,6 @@
-import { switchMembershipEndpoint } from '@brf/contract/accounts';
+import { switchMembershipEndpoint } from '@brf/contract/core/accounts';
 import { expect, test } from 'vitest';
-import { listMails, runJobs } from '../../../test/control-client.ts';
+import { listMails, runJobs } from '../../../test/clients/control-client.ts';
 import { createTestNews, createTestPost } from '../../../test/factories/forum.ts';
 import {
   addTestHome,
@@ -13,7 +13,7 @@ import {
   registerTestPushToken,
   setTestPreference,
 } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

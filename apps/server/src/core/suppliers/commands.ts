@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { idSchema } from '@brf/contract/fields';
-import { serviceSchema, supplierFieldsSchema } from '@brf/contract/suppliers';
+import { serviceSchema, supplierFieldsSchema } from '@brf/contract/core/suppliers';
+import { idSchema } from '@brf/contract/values/fields';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { loadEnvironment, parseEnvironment, serverEnvironmentSchema } from '../../configuration.ts';

@@ -1,5 +1,5 @@
-import type { Language } from '@brf/contract/fields';
-import { formatPhone } from '@brf/contract/phone';
+import type { Language } from '@brf/contract/values/fields';
+import { formatPhone } from '@brf/contract/values/phone';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { OrderFact } from './send-order.ts';
 import { suppliersTranslations } from './translations.ts';

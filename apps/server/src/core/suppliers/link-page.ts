@@ -1,5 +1,5 @@
 import { hasErrorCode } from '@brf/contract/errors';
-import type { Language } from '@brf/contract/fields';
+import type { Language } from '@brf/contract/values/fields';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Dependencies } from '../../dependencies.ts';
 import type { SupplierLinkKind } from '../../infrastructure/database/schema.generated.ts';

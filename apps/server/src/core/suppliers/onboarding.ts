@@ -1,4 +1,4 @@
-import { idSchema } from '@brf/contract/fields';
+import { idSchema } from '@brf/contract/values/fields';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,5 +1,5 @@
+import { MAX_SERVICE_COUNT, type Service } from '@brf/contract/core/suppliers';
 import { ApiError } from '@brf/contract/errors';
-import { MAX_SERVICE_COUNT, type Service } from '@brf/contract/suppliers';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { editSupplier, type SupplierEditor } from './edit-supplier.ts';
 

@@ -1,6 +1,6 @@
+import type { ServiceCategory, Supplier } from '@brf/contract/core/suppliers';
 import { ApiError } from '@brf/contract/errors';
-import type { Page } from '@brf/contract/pagination';
-import type { ServiceCategory, Supplier } from '@brf/contract/suppliers';
+import type { Page } from '@brf/contract/protocol/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/database.ts';

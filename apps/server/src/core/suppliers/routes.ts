@@ -7,7 +7,7 @@ import {
   saveServiceEndpoint,
   sendSupplierOnboardingEndpoint,
   updateSupplierEndpoint,
-} from '@brf/contract/suppliers';
+} from '@brf/contract/core/suppliers';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import {

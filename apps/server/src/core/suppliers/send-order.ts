@@ -1,4 +1,4 @@
-import type { Language } from '@brf/contract/fields';
+import type { Language } from '@brf/contract/values/fields';
 import type { Dependencies } from '../../dependencies.ts';
 import { createSupplierLink } from './links.ts';
 import { getSupplier } from './read-suppliers.ts';

@@ -1,13 +1,14 @@
-import { listContactsEndpoint } from '@brf/contract/contacts';
-import { listServiceSuppliersEndpoint } from '@brf/contract/service-orders';
 import {
   createSupplierEndpoint,
   listSuppliersEndpoint,
   removeSupplierEndpoint,
   updateSupplierEndpoint,
-} from '@brf/contract/suppliers';
+} from '@brf/contract/core/suppliers';
+import { listContactsEndpoint } from '@brf/contract/modules/contacts';
+import { listServiceSuppliersEndpoint } from '@brf/contract/modules/service-orders';
 import { expect, test } from 'vitest';
-import { listMails, runJobs } from '../../../test/control-client.ts';
+import { listMails, runJobs } from '../../../test/clients/control-client.ts';
+import { runCli, writeTemporaryFile } from '../../../test/clients/run-cli.ts';
 import { createTestStore } from '../../../test/factories/groceries.ts';
 import {
   createTestAssociation,
@@ -24,8 +25,7 @@ import {
   getSupplierPageUrl,
   requestSupplierPage,
 } from '../../../test/factories/suppliers.ts';
-import { runCli, writeTemporaryFile } from '../../../test/run-cli.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { getOperatorActor } from '../associations/operator.ts';
 import { shareSupplier } from './suppliers.ts';
 import { webhookUrlSchema } from './webhooks.ts';

@@ -1,5 +1,5 @@
+import type { SupplierFields } from '@brf/contract/core/suppliers';
 import { ApiError } from '@brf/contract/errors';
-import type { SupplierFields } from '@brf/contract/suppliers';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
 import { isConstraintViolation } from '../../infrastructure/database/constraints.ts';

@@ -1,4 +1,4 @@
-import type { Language } from '@brf/contract/fields';
+import type { Language } from '@brf/contract/values/fields';
 
 /** A supplier has no language setting. Its pages follow the browser. */
 export const SUPPLIER_MAIL_LANGUAGE: Language = 'sv';

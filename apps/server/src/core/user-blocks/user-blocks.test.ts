@@ -1,11 +1,15 @@
-import { getPostEndpoint, listCommentsEndpoint, listPostsEndpoint } from '@brf/contract/forum';
-import { listListingsEndpoint } from '@brf/contract/marketplace';
-import { withdrawListingRequestEndpoint } from '@brf/contract/marketplace-requests';
+import { listUserBlocksEndpoint, unblockUserEndpoint } from '@brf/contract/core/user-blocks';
+import {
+  getPostEndpoint,
+  listCommentsEndpoint,
+  listPostsEndpoint,
+} from '@brf/contract/modules/forum';
+import { listListingsEndpoint } from '@brf/contract/modules/marketplace';
+import { withdrawListingRequestEndpoint } from '@brf/contract/modules/marketplace/requests';
 import {
   listListingMessagesEndpoint,
   listListingThreadsEndpoint,
-} from '@brf/contract/marketplace-threads';
-import { listUserBlocksEndpoint, unblockUserEndpoint } from '@brf/contract/user-blocks';
+} from '@brf/contract/modules/marketplace/threads';
 import { describe, expect, test } from 'vitest';
 import {
   createTestComment,
@@ -23,7 +27,7 @@ import {
 import { addTestHome, createTestResident } from '../../../test/factories/members.ts';
 import { blockTestUser, createAuthorAndReader } from '../../../test/factories/moderation.ts';
 import { listTestNotifications, setTestPreference } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

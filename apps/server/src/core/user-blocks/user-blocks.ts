@@ -1,6 +1,6 @@
+import { USER_BLOCK_TOPICS, type UserBlock } from '@brf/contract/core/user-blocks';
 import { ApiError } from '@brf/contract/errors';
-import type { Page } from '@brf/contract/pagination';
-import { USER_BLOCK_TOPICS, type UserBlock } from '@brf/contract/user-blocks';
+import type { Page } from '@brf/contract/protocol/pagination';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { idSchema } from '@brf/contract/fields';
 import { assertFileSize } from '@brf/contract/uploads';
+import { idSchema } from '@brf/contract/values/fields';
 import { InvalidArgumentError, Option } from 'commander';
 import type { z } from 'zod';
 

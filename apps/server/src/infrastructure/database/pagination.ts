@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import type { Page } from '@brf/contract/pagination';
+import type { Page } from '@brf/contract/protocol/pagination';
 import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { DatabaseError } from 'pg';
 import { z } from 'zod';

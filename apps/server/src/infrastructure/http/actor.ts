@@ -1,7 +1,7 @@
-import { hasAccess, type Access, type Role } from '@brf/contract/access';
 import { ApiError } from '@brf/contract/errors';
-import type { Language } from '@brf/contract/fields';
-import type { ModuleName } from '@brf/contract/modules';
+import { hasAccess, type Access, type Role } from '@brf/contract/protocol/access';
+import type { ModuleName } from '@brf/contract/protocol/module-names';
+import type { Language } from '@brf/contract/values/fields';
 
 export interface UserActor {
   sessionId: string;

@@ -1,4 +1,4 @@
-import { APP_VERSION_HEADER } from '@brf/contract/app-version';
+import { APP_VERSION_HEADER } from '@brf/contract/protocol/app-version';
 import { expect, test } from 'vitest';
 import { createLogger } from '../logger.ts';
 import { createApp } from './create-app.ts';

@@ -1,5 +1,5 @@
-import { hasJsonBody, isPathParameter, type Endpoint } from '@brf/contract/endpoint';
 import { errorResponseSchema } from '@brf/contract/errors';
+import { hasJsonBody, isPathParameter, type Endpoint } from '@brf/contract/protocol/endpoint';
 import { UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
 import { z } from 'zod';
 

@@ -1,5 +1,5 @@
-import { APP_VERSION_HEADER } from '@brf/contract/app-version';
 import { ApiError } from '@brf/contract/errors';
+import { APP_VERSION_HEADER } from '@brf/contract/protocol/app-version';
 import type { FastifyInstance } from 'fastify';
 
 const versionCollator = new Intl.Collator('en', { numeric: true });

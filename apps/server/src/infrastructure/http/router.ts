@@ -8,7 +8,7 @@ import {
   type JsonEndpoint,
   type ParsedInput,
   type UploadEndpoint,
-} from '@brf/contract/endpoint';
+} from '@brf/contract/protocol/endpoint';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';

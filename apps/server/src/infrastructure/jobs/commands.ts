@@ -1,4 +1,4 @@
-import { idSchema } from '@brf/contract/fields';
+import { idSchema } from '@brf/contract/values/fields';
 import type { Command } from 'commander';
 import { createRequiredOption } from '../cli/arguments.ts';
 import { runCommand } from '../cli/run-command.ts';

@@ -1,4 +1,4 @@
-import { redactSecrets } from '@brf/contract/redaction';
+import { redactSecrets } from '@brf/contract/values/redaction';
 import { fromKysely, PgBoss, type ConstructorOptions, type JobWithMetadata } from 'pg-boss';
 import type { Logger } from 'pino';
 import { z } from 'zod';

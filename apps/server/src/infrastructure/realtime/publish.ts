@@ -1,4 +1,4 @@
-import type { Change } from '@brf/contract/changes';
+import type { Change } from '@brf/contract/protocol/changes';
 import { sql } from 'kysely';
 import type { Transaction } from '../database/database.ts';
 import { precompileQuery, type GetParameter } from '../database/precompile-query.ts';

@@ -1,10 +1,10 @@
-import { signOutEndpoint } from '@brf/contract/accounts';
+import { signOutEndpoint } from '@brf/contract/core/accounts';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { connectTestSocket } from '../../../test/clients/socket-client.ts';
 import { createTestNews, createTestPost } from '../../../test/factories/forum.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { connectTestSocket } from '../../../test/socket-client.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 const server = await setUpTestServer();
 

@@ -1,5 +1,5 @@
-import { hasAccess } from '@brf/contract/access';
-import type { ServerEvents } from '@brf/contract/changes';
+import { hasAccess } from '@brf/contract/protocol/access';
+import type { ServerEvents } from '@brf/contract/protocol/changes';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { Server, type Socket } from 'socket.io';

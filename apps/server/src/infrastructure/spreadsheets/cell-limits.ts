@@ -1,5 +1,5 @@
+import { MAX_SPREADSHEET_ROW_COUNT } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
-import { MAX_SPREADSHEET_ROW_COUNT } from '@brf/contract/spreadsheets';
 
 const MAX_CELL_COUNT = 2_000_000;
 const MAX_CSV_LINE_COUNT = 4 * MAX_SPREADSHEET_ROW_COUNT;

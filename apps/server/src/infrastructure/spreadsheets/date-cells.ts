@@ -1,4 +1,4 @@
-import { dateSchema, monthSchema } from '@brf/contract/fields';
+import { dateSchema, monthSchema } from '@brf/contract/values/fields';
 import { createCellError, type Cell } from './cells.ts';
 
 const MONTH_NAMES = [

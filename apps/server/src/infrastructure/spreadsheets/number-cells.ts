@@ -1,4 +1,4 @@
-import { priceOreSchema } from '@brf/contract/money';
+import { priceOreSchema } from '@brf/contract/values/money';
 import { createCellError, type Cell } from './cells.ts';
 
 /** The ways to write a number, each with its thousands separator. A lone comma is a decimal comma. */

@@ -1,5 +1,5 @@
+import { MAX_SPREADSHEET_ROW_COUNT } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
-import { MAX_SPREADSHEET_ROW_COUNT } from '@brf/contract/spreadsheets';
 import type { Cell } from './cells.ts';
 import { readTables, type Table } from './read-tables.ts';
 

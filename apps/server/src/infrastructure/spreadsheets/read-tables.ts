@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { MAX_SPREADSHEET_BYTES } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
-import { MAX_SPREADSHEET_BYTES } from '@brf/contract/spreadsheets';
 import { assertFileSize } from '@brf/contract/uploads';
 import { unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';

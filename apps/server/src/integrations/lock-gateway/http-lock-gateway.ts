@@ -1,4 +1,4 @@
-import { LOCK_COMMAND_TIMEOUT_MS } from '@brf/contract/locks';
+import { LOCK_COMMAND_TIMEOUT_MS } from '@brf/contract/modules/locks';
 import { z } from 'zod';
 import type { LockGateway, ReportedState } from './lock-gateway.ts';
 

@@ -1,4 +1,4 @@
-import type { LockAction } from '@brf/contract/locks';
+import type { LockAction } from '@brf/contract/modules/locks';
 
 export interface GatewayCommand {
   /** The gateway's own id of the lock. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { startSmtpServer } from '../../../test/smtp-server.ts';
+import { startSmtpServer } from '../../../test/external-services/smtp-server.ts';
 import { createSmtpMailer } from './smtp-mailer.ts';
 
 const fromAddress = 'app@example.com';

@@ -1,4 +1,4 @@
-import { redactErrorReport } from '@brf/contract/redaction';
+import { redactErrorReport } from '@brf/contract/values/redaction';
 import {
   defaultStackParser,
   linkedErrorsIntegration,

@@ -3,7 +3,10 @@ import { Stripe } from 'stripe';
 import { afterAll, describe, expect, test } from 'vitest';
 import { TEST_CARDS } from '../../../dev/fakes/fake-payment-provider-cards.ts';
 import { FakePaymentProvider } from '../../../dev/fakes/fake-payment-provider.ts';
-import { startStripeServer, STRIPE_FEE_ORE } from '../../../test/stripe-server.ts';
+import {
+  startStripeServer,
+  STRIPE_FEE_ORE,
+} from '../../../test/external-services/stripe-server.ts';
 import { systemClock } from '../../infrastructure/clock.ts';
 import { createStripePaymentProvider } from './stripe-payment-provider.ts';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Stripe } from 'stripe';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { startStripeServer } from '../../../test/stripe-server.ts';
+import { startStripeServer } from '../../../test/external-services/stripe-server.ts';
 import { createStripePaymentProvider } from './stripe-payment-provider.ts';
 
 const WEBHOOK_SECRET = 'whsec_test';

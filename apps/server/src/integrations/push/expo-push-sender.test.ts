@@ -1,9 +1,9 @@
 import { afterAll, expect, test, vi } from 'vitest';
-import { runJobs, setServerTime } from '../../../test/control-client.ts';
-import { startExpoPushServer } from '../../../test/expo-push-server.ts';
+import { runJobs, setServerTime } from '../../../test/clients/control-client.ts';
+import { startExpoPushServer } from '../../../test/external-services/expo-push-server.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
 import { registerTestPushToken } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import {
   sendNotifications,
   type NewNotification,

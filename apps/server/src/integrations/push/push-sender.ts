@@ -1,4 +1,4 @@
-import type { PushTarget } from '@brf/contract/notifications';
+import type { PushTarget } from '@brf/contract/core/notifications';
 
 export const MAX_PUSH_BATCH_SIZE = 100;
 

@@ -1,4 +1,4 @@
-import { getBookingEndpoint } from '@brf/contract/bookings';
+import { getBookingEndpoint } from '@brf/contract/modules/bookings';
 import {
   cancelBookingAsAdminEndpoint,
   createApartmentBookingEndpoint,
@@ -6,7 +6,7 @@ import {
   listResourceBookingsEndpoint,
   previewBlockEndpoint,
   updateResourceEndpoint,
-} from '@brf/contract/bookings-admin';
+} from '@brf/contract/modules/bookings/admin';
 import { expect, test } from 'vitest';
 import { onboardTestAssociation } from '../../../test/factories/billing.ts';
 import {
@@ -20,7 +20,7 @@ import {
 } from '../../../test/factories/bookings.ts';
 import { createTestApartment } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,10 +1,10 @@
+import { ApiError } from '@brf/contract/errors';
 import type {
   createApartmentBookingEndpoint,
   listResourceBookingsEndpoint,
-} from '@brf/contract/bookings-admin';
-import type { ParsedInput } from '@brf/contract/endpoint';
-import { ApiError } from '@brf/contract/errors';
-import type { Page } from '@brf/contract/pagination';
+} from '@brf/contract/modules/bookings/admin';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { isOccupyingOn } from '../../core/households/occupancy.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';

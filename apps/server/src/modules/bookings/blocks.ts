@@ -1,10 +1,10 @@
+import { ApiError } from '@brf/contract/errors';
 import type {
   BlockPeriod,
   createBlockEndpoint,
   listBlocksEndpoint,
-} from '@brf/contract/bookings-admin';
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
-import { ApiError } from '@brf/contract/errors';
+} from '@brf/contract/modules/bookings/admin';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getInstant } from '../../infrastructure/calendar.ts';

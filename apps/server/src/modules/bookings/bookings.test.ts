@@ -3,10 +3,10 @@ import {
   downloadCalendarEventEndpoint,
   getBookingOverviewEndpoint,
   setWaitlistEntryEndpoint,
-} from '@brf/contract/bookings';
-import { getHomeEndpoint } from '@brf/contract/home';
+} from '@brf/contract/modules/bookings';
+import { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { expect, test } from 'vitest';
-import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
 import {
   createResidentAndResource,
   createSlotInput,
@@ -16,7 +16,7 @@ import {
 } from '../../../test/factories/bookings.ts';
 import { createTestHouseholdMember, createTestResident } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { sendBookingRemindersJob } from './jobs.ts';
 
 await setUpTestServer();

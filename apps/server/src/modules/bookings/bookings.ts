@@ -1,5 +1,5 @@
-import type { Booking } from '@brf/contract/bookings';
 import { ApiError } from '@brf/contract/errors';
+import type { Booking } from '@brf/contract/modules/bookings';
 import {
   expressionBuilder,
   type ExpressionWrapper,

@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { getInvoiceForUpdate, voidOrRefundInvoice } from '../../core/billing/invoices.ts';
+import { getInvoiceForUpdate, voidOrRefundInvoice } from '../../core/billing/invoices/invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { HouseholdActor } from '../../infrastructure/http/actor.ts';

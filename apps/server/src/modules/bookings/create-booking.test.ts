@@ -1,6 +1,6 @@
-import { cancelBookingEndpoint, createBookingEndpoint } from '@brf/contract/bookings';
+import { cancelBookingEndpoint, createBookingEndpoint } from '@brf/contract/modules/bookings';
 import { expect, test } from 'vitest';
-import { setServerTime } from '../../../test/control-client.ts';
+import { setServerTime } from '../../../test/clients/control-client.ts';
 import {
   createResidentAndResource,
   createSlotInput,
@@ -9,7 +9,7 @@ import {
 } from '../../../test/factories/bookings.ts';
 import { createTestHouseholdMember, createTestResident } from '../../../test/factories/members.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

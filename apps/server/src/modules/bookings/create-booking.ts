@@ -1,8 +1,8 @@
-import { getCancelDeadline } from '@brf/contract/booking-schedules';
-import type { createBookingEndpoint, Resource } from '@brf/contract/bookings';
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import { createInvoice } from '../../core/billing/invoices.ts';
+import type { createBookingEndpoint, Resource } from '@brf/contract/modules/bookings';
+import { getCancelDeadline } from '@brf/contract/modules/bookings/schedules';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { createInvoice } from '../../core/billing/invoices/invoices.ts';
 import { assertPayeeCanBePaid, getAssociationPayeeId } from '../../core/billing/payees.ts';
 import { selectHouseholdForUpdate } from '../../core/households/household.ts';
 import type { Dependencies } from '../../dependencies.ts';

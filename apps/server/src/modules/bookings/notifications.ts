@@ -1,4 +1,4 @@
-import type { Language } from '@brf/contract/fields';
+import type { Language } from '@brf/contract/values/fields';
 import type { NewNotification } from '../../core/notifications/send-notifications.ts';
 import type { BookingRow } from './bookings.ts';
 import { bookingsTranslations, describeSlot } from './translations.ts';

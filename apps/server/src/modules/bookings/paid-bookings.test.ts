@@ -1,12 +1,12 @@
-import { getInvoiceEndpoint } from '@brf/contract/billing';
+import { getInvoiceEndpoint } from '@brf/contract/core/billing';
 import {
   cancelBookingEndpoint,
   createBookingEndpoint,
   getBookingEndpoint,
   type ResourceFields,
-} from '@brf/contract/bookings';
+} from '@brf/contract/modules/bookings';
 import { expect, test } from 'vitest';
-import { runJobs, runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { runJobs, runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
 import {
   onboardTestAssociation,
   payTestInvoice,
@@ -24,7 +24,7 @@ import {
 import { createTestResident } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { releaseExpiredHoldsJob } from './jobs.ts';
 
 await setUpTestServer();

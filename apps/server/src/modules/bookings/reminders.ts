@@ -1,4 +1,4 @@
-import type { Resource } from '@brf/contract/bookings';
+import type { Resource } from '@brf/contract/modules/bookings';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../infrastructure/clock.ts';

@@ -1,8 +1,8 @@
-import type { Resource, ResourceFields } from '@brf/contract/bookings';
-import type { updateResourceEndpoint } from '@brf/contract/bookings-admin';
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { Page } from '@brf/contract/pagination';
+import type { Resource, ResourceFields } from '@brf/contract/modules/bookings';
+import type { updateResourceEndpoint } from '@brf/contract/modules/bookings/admin';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import type { SelectQueryBuilder } from 'kysely';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { assertPayeeCanBePaid, getAssociationPayeeId } from '../../core/billing/payees.ts';

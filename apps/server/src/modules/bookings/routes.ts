@@ -7,7 +7,7 @@ import {
   getResourceEndpoint,
   listSlotsEndpoint,
   setWaitlistEntryEndpoint,
-} from '@brf/contract/bookings';
+} from '@brf/contract/modules/bookings';
 import {
   cancelBookingAsAdminEndpoint,
   createApartmentBookingEndpoint,
@@ -19,7 +19,7 @@ import {
   listResourcesEndpoint,
   previewBlockEndpoint,
   updateResourceEndpoint,
-} from '@brf/contract/bookings-admin';
+} from '@brf/contract/modules/bookings/admin';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import {

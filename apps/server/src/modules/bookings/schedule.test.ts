@@ -1,5 +1,5 @@
-import { scheduleSchema, type Schedule } from '@brf/contract/booking-schedules';
-import { addDays, WEEKDAYS } from '@brf/contract/dates';
+import { scheduleSchema, type Schedule } from '@brf/contract/modules/bookings/schedules';
+import { addDays, WEEKDAYS } from '@brf/contract/values/dates';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { computeSlots } from './schedule.ts';

@@ -1,7 +1,11 @@
-import { getMinuteRange, MINUTES_PER_DAY, type Schedule } from '@brf/contract/booking-schedules';
-import type { Resource } from '@brf/contract/bookings';
-import { addDays, getWeekday } from '@brf/contract/dates';
 import { ApiError } from '@brf/contract/errors';
+import type { Resource } from '@brf/contract/modules/bookings';
+import {
+  getMinuteRange,
+  MINUTES_PER_DAY,
+  type Schedule,
+} from '@brf/contract/modules/bookings/schedules';
+import { addDays, getWeekday } from '@brf/contract/values/dates';
 import { getInstant, getLocalDate } from '../../infrastructure/calendar.ts';
 
 export interface Interval {

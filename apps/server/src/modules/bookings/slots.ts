@@ -1,11 +1,11 @@
+import { ApiError } from '@brf/contract/errors';
 import type {
   getBookingOverviewEndpoint,
   listSlotsEndpoint,
   Resource,
-} from '@brf/contract/bookings';
-import { addDays, listMonthDates } from '@brf/contract/dates';
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
-import { ApiError } from '@brf/contract/errors';
+} from '@brf/contract/modules/bookings';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import { addDays, listMonthDates } from '@brf/contract/values/dates';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Dependencies } from '../../dependencies.ts';

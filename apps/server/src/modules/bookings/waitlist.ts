@@ -1,5 +1,5 @@
-import type { setWaitlistEntryEndpoint } from '@brf/contract/bookings';
-import type { ParsedInput } from '@brf/contract/endpoint';
+import type { setWaitlistEntryEndpoint } from '@brf/contract/modules/bookings';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { sql } from 'kysely';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';

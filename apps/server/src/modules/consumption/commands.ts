@@ -1,5 +1,5 @@
+import { MAX_SPREADSHEET_BYTES } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
-import { MAX_SPREADSHEET_BYTES } from '@brf/contract/spreadsheets';
 import type { Command } from 'commander';
 import { getOperatorActor } from '../../core/associations/operator.ts';
 import { deliverNotificationsJob } from '../../core/notifications/send-notifications.ts';

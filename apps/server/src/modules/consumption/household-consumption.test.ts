@@ -2,7 +2,7 @@ import {
   getConsumptionEndpoint,
   listPointsEntriesEndpoint,
   updateTariffsEndpoint,
-} from '@brf/contract/consumption';
+} from '@brf/contract/modules/consumption';
 import { expect, test } from 'vitest';
 import {
   createHistoryRows,
@@ -11,7 +11,7 @@ import {
   importTestReadings,
 } from '../../../test/factories/consumption.ts';
 import type { TestResident } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -6,8 +6,8 @@ import {
   type ConsumptionMonth,
   type MeterKind,
   type PointsEntry,
-} from '@brf/contract/consumption';
-import { addMonths } from '@brf/contract/dates';
+} from '@brf/contract/modules/consumption';
+import { addMonths } from '@brf/contract/values/dates';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { HouseholdActor } from '../../infrastructure/http/actor.ts';

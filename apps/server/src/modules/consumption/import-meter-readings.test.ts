@@ -1,13 +1,13 @@
-import { getConsumptionEndpoint, getLeaderboardEndpoint } from '@brf/contract/consumption';
+import { getConsumptionEndpoint, getLeaderboardEndpoint } from '@brf/contract/modules/consumption';
 import { expect, test } from 'vitest';
+import { runCli, writeTemporaryFile } from '../../../test/clients/run-cli.ts';
 import {
   createMonthRows,
   createTestMeteredResident,
   importTestReadings,
 } from '../../../test/factories/consumption.ts';
 import { createTestResident, type TestResident } from '../../../test/factories/members.ts';
-import { runCli, writeTemporaryFile } from '../../../test/run-cli.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,5 +1,9 @@
-import { meterKindSchema, type MeterImport, type MeterKind } from '@brf/contract/consumption';
-import type { ImportMode } from '@brf/contract/spreadsheets';
+import type { ImportMode } from '@brf/contract/core/spreadsheets';
+import {
+  meterKindSchema,
+  type MeterImport,
+  type MeterKind,
+} from '@brf/contract/modules/consumption';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import {

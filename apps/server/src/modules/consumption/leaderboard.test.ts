@@ -1,5 +1,8 @@
-import { getLeaderboardEndpoint, setLeaderboardNameEndpoint } from '@brf/contract/consumption';
-import { importApartmentsEndpoint } from '@brf/contract/households';
+import { importApartmentsEndpoint } from '@brf/contract/core/households';
+import {
+  getLeaderboardEndpoint,
+  setLeaderboardNameEndpoint,
+} from '@brf/contract/modules/consumption';
 import { expect, test } from 'vitest';
 import {
   createMonthRows,
@@ -11,7 +14,7 @@ import {
   createTestResident,
   type TestResident,
 } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

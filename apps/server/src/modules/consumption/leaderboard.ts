@@ -2,7 +2,7 @@ import {
   POINTS_BELOW_MEDIAN,
   type Leaderboard,
   type LeaderboardRow,
-} from '@brf/contract/consumption';
+} from '@brf/contract/modules/consumption';
 import { sql } from 'kysely';
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,4 +1,4 @@
-import { addMonths } from '@brf/contract/dates';
+import { addMonths } from '@brf/contract/values/dates';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';

@@ -1,6 +1,6 @@
-import { METER_UNITS, type MeterKind } from '@brf/contract/consumption';
-import { addMonths } from '@brf/contract/dates';
-import { createTextSchema } from '@brf/contract/fields';
+import { METER_UNITS, type MeterKind } from '@brf/contract/modules/consumption';
+import { addMonths } from '@brf/contract/values/dates';
+import { createTextSchema } from '@brf/contract/values/fields';
 import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
 import { APARTMENT_NUMBER_COLUMN } from '../../core/households/read-apartment-file.ts';
 import { iterateWithoutBlocking } from '../../infrastructure/iterate-without-blocking.ts';

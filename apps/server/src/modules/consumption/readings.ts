@@ -1,4 +1,4 @@
-import type { MeterKind } from '@brf/contract/consumption';
+import type { MeterKind } from '@brf/contract/modules/consumption';
 import { sql, type RawBuilder } from 'kysely';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';

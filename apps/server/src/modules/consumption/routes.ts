@@ -8,7 +8,7 @@ import {
   listPointsEntriesEndpoint,
   setLeaderboardNameEndpoint,
   updateTariffsEndpoint,
-} from '@brf/contract/consumption';
+} from '@brf/contract/modules/consumption';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { getConsumption, listPointsEntries } from './household-consumption.ts';

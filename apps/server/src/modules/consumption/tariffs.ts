@@ -1,5 +1,5 @@
-import { METER_UNITS, meterKindSchema, type Tariffs } from '@brf/contract/consumption';
-import { formatAmount } from '@brf/contract/money';
+import { METER_UNITS, meterKindSchema, type Tariffs } from '@brf/contract/modules/consumption';
+import { formatAmount } from '@brf/contract/values/money';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

@@ -4,7 +4,7 @@ import {
   listContactsEndpoint,
   listEmergencyContactsEndpoint,
   updateContactEndpoint,
-} from '@brf/contract/contacts';
+} from '@brf/contract/modules/contacts';
 import { expect, test } from 'vitest';
 import {
   createTestContact,
@@ -18,7 +18,7 @@ import {
   type TestUser,
 } from '../../../test/factories/members.ts';
 import { createTestSupplier } from '../../../test/factories/suppliers.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,11 +1,11 @@
+import { ApiError } from '@brf/contract/errors';
 import {
   hasRequiredPhone,
   type ContactFields,
   type createContactEndpoint,
   type updateContactEndpoint,
-} from '@brf/contract/contacts';
-import type { ParsedInput } from '@brf/contract/endpoint';
-import { ApiError } from '@brf/contract/errors';
+} from '@brf/contract/modules/contacts';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

@@ -1,11 +1,11 @@
-import { hasAccess } from '@brf/contract/access';
 import type {
   Contact,
   listContactsEndpoint,
   listEmergencyContactsEndpoint,
-} from '@brf/contract/contacts';
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
-import type { Page } from '@brf/contract/pagination';
+} from '@brf/contract/modules/contacts';
+import { hasAccess } from '@brf/contract/protocol/access';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import { sql, type Expression } from 'kysely';
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
 import type { Dependencies } from '../../dependencies.ts';

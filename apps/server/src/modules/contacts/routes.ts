@@ -7,7 +7,7 @@ import {
   listEmergencyContactsEndpoint,
   setVisibilityEndpoint,
   updateContactEndpoint,
-} from '@brf/contract/contacts';
+} from '@brf/contract/modules/contacts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { createContact, deleteContact, getContact, updateContact } from './contacts.ts';

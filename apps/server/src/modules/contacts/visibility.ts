@@ -1,5 +1,5 @@
-import type { setVisibilityEndpoint, Visibility } from '@brf/contract/contacts';
-import type { ParsedInput } from '@brf/contract/endpoint';
+import type { setVisibilityEndpoint, Visibility } from '@brf/contract/modules/contacts';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';

@@ -3,15 +3,15 @@ import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { downloadDocumentEndpoint } from '@brf/contract/documents';
-import { uploadDocumentFileEndpoint } from '@brf/contract/files';
+import { uploadDocumentFileEndpoint } from '@brf/contract/core/files';
+import { downloadDocumentEndpoint } from '@brf/contract/modules/documents';
 import { UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
 import { parse as parseContentDisposition } from 'content-disposition';
 import { expect, test } from 'vitest';
 import { createTestAssociationDocument } from '../../../test/factories/documents.ts';
 import { TEST_PDF, uploadTestDocument } from '../../../test/factories/files.ts';
 import { createTestAssociation } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 const server = await setUpTestServer();
 const association = await createTestAssociation();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createApartmentInviteEndpoint, redeemInviteEndpoint } from '@brf/contract/core/households';
 import {
   deleteDocumentEndpoint,
   downloadDocumentEndpoint,
@@ -7,9 +8,8 @@ import {
   updateDocumentEndpoint,
   type BinderDocument,
   type DocumentFields,
-} from '@brf/contract/documents';
-import type { EndpointInput } from '@brf/contract/endpoint';
-import { createApartmentInviteEndpoint, redeemInviteEndpoint } from '@brf/contract/households';
+} from '@brf/contract/modules/documents';
+import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import { expect, test } from 'vitest';
 import {
   createDocumentInput,
@@ -25,7 +25,7 @@ import {
   type TestResident,
   type TestUser,
 } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 const { dependencies } = await setUpTestServer();
 

@@ -1,11 +1,11 @@
 import type { AuditAction } from '@brf/contract/audit-log';
+import { ApiError } from '@brf/contract/errors';
 import type {
   createApartmentDocumentEndpoint,
   NewDocument,
   updateDocumentEndpoint,
-} from '@brf/contract/documents';
-import type { ParsedInput } from '@brf/contract/endpoint';
-import { ApiError } from '@brf/contract/errors';
+} from '@brf/contract/modules/documents';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { attachFiles, detachFiles } from '../../core/files/files.ts';
 import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';

@@ -1,12 +1,12 @@
-import { hasAccess } from '@brf/contract/access';
+import { ApiError } from '@brf/contract/errors';
 import type {
   createAssociationDocumentEndpoint,
   DocumentScope,
   listDocumentsEndpoint,
-} from '@brf/contract/documents';
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
-import { ApiError } from '@brf/contract/errors';
-import type { Page } from '@brf/contract/pagination';
+} from '@brf/contract/modules/documents';
+import { hasAccess } from '@brf/contract/protocol/access';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { openFile } from '../../core/files/files.ts';

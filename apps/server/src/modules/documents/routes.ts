@@ -7,7 +7,7 @@ import {
   listDocumentFoldersEndpoint,
   listDocumentsEndpoint,
   updateDocumentEndpoint,
-} from '@brf/contract/documents';
+} from '@brf/contract/modules/documents';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import {

@@ -1,9 +1,12 @@
-import { hasAccess } from '@brf/contract/access';
-import { listCaretakersEndpoint, removeCaretakerEndpoint } from '@brf/contract/caretakers';
-import { getFaultEndpoint, listFaultQueueEndpoint } from '@brf/contract/faults';
+import { getFaultEndpoint, listFaultQueueEndpoint } from '@brf/contract/modules/faults';
+import {
+  listCaretakersEndpoint,
+  removeCaretakerEndpoint,
+} from '@brf/contract/modules/faults/caretakers';
+import { hasAccess } from '@brf/contract/protocol/access';
 import { expect, test } from 'vitest';
+import { listMails, runJobs } from '../../../test/clients/control-client.ts';
 import { contractEndpoints } from '../../../test/contract-endpoints.ts';
-import { listMails, runJobs } from '../../../test/control-client.ts';
 import {
   assignTestFault,
   createTestCaretaker,
@@ -11,7 +14,7 @@ import {
   inviteTestCaretaker,
 } from '../../../test/factories/faults.ts';
 import { createTestAssociation, createTestUser } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

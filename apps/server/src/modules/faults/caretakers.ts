@@ -1,7 +1,7 @@
-import type { Caretaker, inviteCaretakerEndpoint } from '@brf/contract/caretakers';
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { Page } from '@brf/contract/pagination';
+import type { Caretaker, inviteCaretakerEndpoint } from '@brf/contract/modules/faults/caretakers';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import type { SelectQueryBuilder } from 'kysely';
 import { findOrCreateUser } from '../../core/accounts/users.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';

@@ -1,11 +1,11 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
 import type {
   CommonFault,
   listCommonFaultsEndpoint,
   setFaultFollowedEndpoint,
-} from '@brf/contract/faults';
-import type { Page } from '@brf/contract/pagination';
+} from '@brf/contract/modules/faults';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

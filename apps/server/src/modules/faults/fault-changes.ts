@@ -1,4 +1,4 @@
-import type { FaultStatus } from '@brf/contract/faults';
+import type { FaultStatus } from '@brf/contract/modules/faults';
 import type { Updateable } from 'kysely';
 import type { Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';

@@ -1,6 +1,9 @@
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { createFaultMessageEndpoint, listFaultEventsEndpoint } from '@brf/contract/faults';
+import type {
+  createFaultMessageEndpoint,
+  listFaultEventsEndpoint,
+} from '@brf/contract/modules/faults';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { EndpointInput } from '@brf/contract/endpoint';
 import {
   getFaultEndpoint,
   listCommonFaultsEndpoint,
@@ -8,8 +7,9 @@ import {
   listOwnFaultsEndpoint,
   setFaultFollowedEndpoint,
   setServiceKeyPermissionEndpoint,
-} from '@brf/contract/faults';
-import { getHomeEndpoint } from '@brf/contract/home';
+} from '@brf/contract/modules/faults';
+import type { EndpointInput } from '@brf/contract/protocol/endpoint';
+import { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { expect, test } from 'vitest';
 import {
   assignTestFault,
@@ -27,7 +27,7 @@ import {
   setTestModuleEnabled,
   type TestAssociation,
 } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,6 +1,6 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { assignFaultEndpoint, setFaultStatusEndpoint } from '@brf/contract/faults';
+import type { assignFaultEndpoint, setFaultStatusEndpoint } from '@brf/contract/modules/faults';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

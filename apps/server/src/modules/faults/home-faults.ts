@@ -1,5 +1,5 @@
-import { hasAccess } from '@brf/contract/access';
-import type { homeFaultsSchema } from '@brf/contract/faults';
+import type { homeFaultsSchema } from '@brf/contract/modules/faults';
+import { hasAccess } from '@brf/contract/protocol/access';
 import type { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

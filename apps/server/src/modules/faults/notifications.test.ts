@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { setFaultFollowedEndpoint } from '@brf/contract/faults';
+import { setFaultFollowedEndpoint } from '@brf/contract/modules/faults';
 import { expect, test } from 'vitest';
-import { listMails, runJobs } from '../../../test/control-client.ts';
+import { listMails, runJobs } from '../../../test/clients/control-client.ts';
 import {
   assignTestFault,
   createTestCaretaker,
@@ -15,7 +15,7 @@ import {
   listTestNotifications,
   registerTestPushToken,
 } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

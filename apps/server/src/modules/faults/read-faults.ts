@@ -1,13 +1,13 @@
-import { hasAccess } from '@brf/contract/access';
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
 import type {
   downloadFaultPhotoEndpoint,
   FaultStatus,
   getFaultEndpoint,
   listFaultQueueEndpoint,
-} from '@brf/contract/faults';
-import type { Page } from '@brf/contract/pagination';
+} from '@brf/contract/modules/faults';
+import { hasAccess } from '@brf/contract/protocol/access';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import { expressionBuilder, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { selectMemberName } from '../../core/accounts/member-name.ts';

@@ -1,6 +1,9 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { createFaultEndpoint, setServiceKeyPermissionEndpoint } from '@brf/contract/faults';
+import type {
+  createFaultEndpoint,
+  setServiceKeyPermissionEndpoint,
+} from '@brf/contract/modules/faults';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { attachFiles } from '../../core/files/files.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';

@@ -1,9 +1,4 @@
 import {
-  inviteCaretakerEndpoint,
-  listCaretakersEndpoint,
-  removeCaretakerEndpoint,
-} from '@brf/contract/caretakers';
-import {
   assignFaultEndpoint,
   createFaultEndpoint,
   createFaultMessageEndpoint,
@@ -17,7 +12,12 @@ import {
   setFaultFollowedEndpoint,
   setFaultStatusEndpoint,
   setServiceKeyPermissionEndpoint,
-} from '@brf/contract/faults';
+} from '@brf/contract/modules/faults';
+import {
+  inviteCaretakerEndpoint,
+  listCaretakersEndpoint,
+  removeCaretakerEndpoint,
+} from '@brf/contract/modules/faults/caretakers';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { listAssignees } from './assignees.ts';

@@ -1,9 +1,9 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { createChargeEndpoint } from '@brf/contract/fees';
-import { formatAmount } from '@brf/contract/money';
+import type { createChargeEndpoint } from '@brf/contract/modules/fees';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { formatAmount } from '@brf/contract/values/money';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { issueAssociationInvoices } from '../../core/billing/issue-invoices.ts';
+import { issueAssociationInvoices } from '../../core/billing/invoices/issue-invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { lockFeeSchedule } from './fee-schedule.ts';

@@ -1,10 +1,10 @@
-import { addDays } from '@brf/contract/dates';
-import type { EndpointResult } from '@brf/contract/endpoint';
-import type { getFeeScheduleEndpoint } from '@brf/contract/fees';
+import type { getFeeScheduleEndpoint } from '@brf/contract/modules/fees';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
+import { addDays } from '@brf/contract/values/dates';
 import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { formatRecurringTitle } from '../../core/billing/invoice-title.ts';
-import type { InvoiceDraft } from '../../core/billing/issue-invoices.ts';
+import { formatRecurringTitle } from '../../core/billing/invoices/invoice-title.ts';
+import type { InvoiceDraft } from '../../core/billing/invoices/issue-invoices.ts';
 import { isOccupyingOn } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

@@ -1,7 +1,7 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { createFeeExtraEndpoint } from '@brf/contract/fees';
-import { formatAmount } from '@brf/contract/money';
+import type { createFeeExtraEndpoint } from '@brf/contract/modules/fees';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { formatAmount } from '@brf/contract/values/money';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

@@ -1,9 +1,9 @@
+import type { ImportMode } from '@brf/contract/core/spreadsheets';
 import {
   adjustFeesEndpoint,
   getApartmentFeesEndpoint,
   importFeesEndpoint,
-} from '@brf/contract/fees';
-import type { ImportMode } from '@brf/contract/spreadsheets';
+} from '@brf/contract/modules/fees';
 import { expect, test } from 'vitest';
 import {
   createTestFeeInvoice,
@@ -12,7 +12,7 @@ import {
 } from '../../../test/factories/fees.ts';
 import type { TestResident } from '../../../test/factories/members.ts';
 import { listTestAuditEvents } from '../../../test/factories/moderation.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

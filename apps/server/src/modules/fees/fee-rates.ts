@@ -1,8 +1,12 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
+import type { ImportMode } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
-import type { adjustFeesEndpoint, FeeChanges, setApartmentFeeEndpoint } from '@brf/contract/fees';
-import { formatAmount, priceOreSchema } from '@brf/contract/money';
-import type { ImportMode } from '@brf/contract/spreadsheets';
+import type {
+  adjustFeesEndpoint,
+  FeeChanges,
+  setApartmentFeeEndpoint,
+} from '@brf/contract/modules/fees';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { formatAmount, priceOreSchema } from '@brf/contract/values/money';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatMonth } from '../../infrastructure/calendar.ts';

@@ -1,9 +1,8 @@
-import { listAssociationInvoicesEndpoint } from '@brf/contract/accounting';
-import { createChargeEndpoint, deleteFeeExtraEndpoint } from '@brf/contract/fees';
+import { createChargeEndpoint, deleteFeeExtraEndpoint } from '@brf/contract/modules/fees';
+import { listAssociationInvoicesEndpoint } from '@brf/contract/workflows/accounting';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
-import { exhaustInvoiceNumbers } from '../../../test/exhaust-invoice-numbers.ts';
+import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
 import { voidTestInvoice } from '../../../test/factories/accounting.ts';
 import { listTestInvoices } from '../../../test/factories/billing.ts';
 import {
@@ -22,7 +21,8 @@ import {
   type TestResident,
 } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { exhaustInvoiceNumbers } from '../../../test/scenarios/exhaust-invoice-numbers.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { executeFeeRun, executeFeeRunJob } from './fee-run.ts';
 import { issueFeeInvoicesJob } from './jobs.ts';
 

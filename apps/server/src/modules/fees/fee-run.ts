@@ -1,10 +1,13 @@
-import { addMonths } from '@brf/contract/dates';
-import { idSchema } from '@brf/contract/fields';
+import { addMonths } from '@brf/contract/values/dates';
+import { idSchema } from '@brf/contract/values/fields';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { selectLocalDate } from '../../core/accounts/active-memberships.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { issueAssociationInvoices, type InvoiceDraft } from '../../core/billing/issue-invoices.ts';
+import {
+  issueAssociationInvoices,
+  type InvoiceDraft,
+} from '../../core/billing/invoices/issue-invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getLocalDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';

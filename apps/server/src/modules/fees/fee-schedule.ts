@@ -1,4 +1,4 @@
-import { addMonths } from '@brf/contract/dates';
+import { addMonths } from '@brf/contract/values/dates';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 

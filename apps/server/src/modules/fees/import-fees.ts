@@ -1,7 +1,7 @@
+import { apartmentFieldsSchema } from '@brf/contract/core/households';
+import type { ImportMode } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
-import type { FeeChanges } from '@brf/contract/fees';
-import { apartmentFieldsSchema } from '@brf/contract/households';
-import type { ImportMode } from '@brf/contract/spreadsheets';
+import type { FeeChanges } from '@brf/contract/modules/fees';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
 import { APARTMENT_NUMBER_COLUMN } from '../../core/households/read-apartment-file.ts';

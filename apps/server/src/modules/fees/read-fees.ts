@@ -1,6 +1,9 @@
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { getApartmentFeesEndpoint, listApartmentFeesEndpoint } from '@brf/contract/fees';
+import type {
+  getApartmentFeesEndpoint,
+  listApartmentFeesEndpoint,
+} from '@brf/contract/modules/fees';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';

@@ -10,7 +10,7 @@ import {
   issueFeeInvoicesEndpoint,
   listApartmentFeesEndpoint,
   setApartmentFeeEndpoint,
-} from '@brf/contract/fees';
+} from '@brf/contract/modules/fees';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { createCharge } from './create-charge.ts';

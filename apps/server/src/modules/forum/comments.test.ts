@@ -5,11 +5,11 @@ import {
   listCommentsEndpoint,
   removeCommentEndpoint,
   updateCommentEndpoint,
-} from '@brf/contract/forum';
+} from '@brf/contract/modules/forum';
 import { expect, test } from 'vitest';
 import { createTestComment, createTestPost } from '../../../test/factories/forum.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,11 +1,11 @@
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
 import type {
   createCommentEndpoint,
   listCommentsEndpoint,
   updateCommentEndpoint,
-} from '@brf/contract/forum';
-import type { Page } from '@brf/contract/pagination';
+} from '@brf/contract/modules/forum';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import type { SelectQueryBuilder } from 'kysely';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { assertPostingAllowed } from '../../core/accounts/posting-suspension.ts';

@@ -5,7 +5,7 @@ import {
   listNewsEndpoint,
   listPostsEndpoint,
   updateNewsEndpoint,
-} from '@brf/contract/forum';
+} from '@brf/contract/modules/forum';
 import { expect, test } from 'vitest';
 import { TEST_PDF, uploadTestDocument } from '../../../test/factories/files.ts';
 import { createTestNews, createTestPost } from '../../../test/factories/forum.ts';
@@ -15,7 +15,7 @@ import {
   createTestResidentAdmin,
   setTestModuleEnabled,
 } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

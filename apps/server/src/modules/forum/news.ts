@@ -1,7 +1,7 @@
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { createNewsEndpoint, updateNewsEndpoint } from '@brf/contract/forum';
-import type { getHomeEndpoint } from '@brf/contract/home';
+import type { createNewsEndpoint, updateNewsEndpoint } from '@brf/contract/modules/forum';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { sql } from 'kysely';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { Dependencies } from '../../dependencies.ts';

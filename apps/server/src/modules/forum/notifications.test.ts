@@ -1,6 +1,6 @@
-import { downloadPaperCopiesEndpoint, updateNewsEndpoint } from '@brf/contract/forum';
+import { downloadPaperCopiesEndpoint, updateNewsEndpoint } from '@brf/contract/modules/forum';
 import { expect, test } from 'vitest';
-import { listMails, runJobs } from '../../../test/control-client.ts';
+import { listMails, runJobs } from '../../../test/clients/control-client.ts';
 import {
   createTestComment,
   createTestNews,
@@ -18,7 +18,7 @@ import {
   setTestPreference,
 } from '../../../test/factories/notifications.ts';
 import { readPdfPages } from '../../../test/read-pdf.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

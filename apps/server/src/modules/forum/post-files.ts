@@ -1,4 +1,4 @@
-import type { DocumentFile, Photo } from '@brf/contract/files';
+import type { DocumentFile, Photo } from '@brf/contract/core/files';
 import { expressionBuilder, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { detachFiles, replaceAttachedFiles, type AttachedFileIds } from '../../core/files/files.ts';

@@ -8,12 +8,12 @@ import {
   setBookmarkEndpoint,
   setHeartEndpoint,
   updatePostEndpoint,
-} from '@brf/contract/forum';
+} from '@brf/contract/modules/forum';
 import { expect, test } from 'vitest';
 import { uploadTestPhoto } from '../../../test/factories/files.ts';
 import { createTestNews, createTestPost } from '../../../test/factories/forum.ts';
 import { createTestResident, type TestUser } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

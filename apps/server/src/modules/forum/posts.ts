@@ -1,6 +1,6 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { createPostEndpoint, updatePostEndpoint } from '@brf/contract/forum';
+import type { createPostEndpoint, updatePostEndpoint } from '@brf/contract/modules/forum';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { assertPostingAllowed } from '../../core/accounts/posting-suspension.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { selectPostSubscriberIds } from '../../core/notifications/preferences.ts';

@@ -1,5 +1,5 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
-import type { setBookmarkEndpoint, setHeartEndpoint } from '@brf/contract/forum';
+import type { setBookmarkEndpoint, setHeartEndpoint } from '@brf/contract/modules/forum';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

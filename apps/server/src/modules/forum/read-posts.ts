@@ -1,12 +1,12 @@
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
 import type {
   downloadPostFileEndpoint,
   getPostEndpoint,
   listPostsEndpoint,
   PostFilter,
-} from '@brf/contract/forum';
-import type { Page } from '@brf/contract/pagination';
+} from '@brf/contract/modules/forum';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { selectMemberName } from '../../core/accounts/member-name.ts';

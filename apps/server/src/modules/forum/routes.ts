@@ -18,7 +18,7 @@ import {
   updateCommentEndpoint,
   updateNewsEndpoint,
   updatePostEndpoint,
-} from '@brf/contract/forum';
+} from '@brf/contract/modules/forum';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import {

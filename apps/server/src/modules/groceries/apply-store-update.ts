@@ -1,7 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
-import type { GroceryOrderStatus } from '@brf/contract/groceries';
-import type { GroceryOrderUpdate } from '@brf/contract/supplier-updates';
-import { refundInvoice, requestPayout } from '../../core/billing/invoices.ts';
+import type { GroceryOrderStatus } from '@brf/contract/modules/groceries';
+import type { GroceryOrderUpdate } from '@brf/contract/workflows/supplier-updates';
+import { refundInvoice, requestPayout } from '../../core/billing/invoices/invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { cancelLockedOrder } from './cancel-order.ts';

@@ -1,6 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
-import { isBeforePacking } from '@brf/contract/groceries';
-import { voidOrRefundInvoice } from '../../core/billing/invoices.ts';
+import { isBeforePacking } from '@brf/contract/modules/groceries';
+import { voidOrRefundInvoice } from '../../core/billing/invoices/invoices.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { GroceryCancelReason } from '../../infrastructure/database/schema.generated.ts';

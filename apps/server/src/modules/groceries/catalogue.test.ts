@@ -2,15 +2,15 @@ import {
   getStoreEndpoint,
   importCatalogueEndpoint,
   listProductsEndpoint,
-} from '@brf/contract/groceries-store';
+} from '@brf/contract/modules/groceries/store';
 import { expect, test } from 'vitest';
+import { attachTestWebhook } from '../../../test/external-services/supplier-webhooks.ts';
 import {
   createGroceryCustomer,
   importTestCatalogue,
   TEST_CATALOGUE,
 } from '../../../test/factories/groceries.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { attachTestWebhook } from '../../../test/supplier-webhooks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { readCatalogueFile } from './read-catalogue-file.ts';
 
 const server = await setUpTestServer();

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { CatalogueChanges, ProductFields } from '@brf/contract/groceries-store';
-import type { ImportMode } from '@brf/contract/spreadsheets';
+import type { ImportMode } from '@brf/contract/core/spreadsheets';
+import type { CatalogueChanges, ProductFields } from '@brf/contract/modules/groceries/store';
 import {
   editSupplier,
   getEditableSupplier,

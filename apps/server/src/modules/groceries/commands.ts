@@ -1,5 +1,5 @@
-import { storeSettingsSchema } from '@brf/contract/groceries-store';
-import { MAX_SPREADSHEET_BYTES } from '@brf/contract/spreadsheets';
+import { MAX_SPREADSHEET_BYTES } from '@brf/contract/core/spreadsheets';
+import { storeSettingsSchema } from '@brf/contract/modules/groceries/store';
 import type { Command } from 'commander';
 import {
   addSupplierCommand,

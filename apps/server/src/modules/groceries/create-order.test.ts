@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { runJobs, runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { runJobs, runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
+import { attachTestWebhook } from '../../../test/external-services/supplier-webhooks.ts';
 import {
   getTestInvoice,
   listTestInvoices,
@@ -14,8 +15,7 @@ import {
   getTestGroceryOrder,
 } from '../../../test/factories/groceries.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { attachTestWebhook } from '../../../test/supplier-webhooks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { cancelOverdueOrdersJob } from './jobs.ts';
 
 const server = await setUpTestServer();

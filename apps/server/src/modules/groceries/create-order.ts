@@ -1,8 +1,8 @@
-import type { InvoiceLine } from '@brf/contract/billing';
-import type { ParsedInput } from '@brf/contract/endpoint';
+import type { InvoiceLine } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
-import type { createGroceryOrderEndpoint } from '@brf/contract/groceries';
-import { createInvoice } from '../../core/billing/invoices.ts';
+import type { createGroceryOrderEndpoint } from '@brf/contract/modules/groceries';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { createInvoice } from '../../core/billing/invoices/invoices.ts';
 import { assertPayeeCanBePaid } from '../../core/billing/payees.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, MINUTE_MS } from '../../infrastructure/clock.ts';

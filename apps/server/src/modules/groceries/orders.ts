@@ -1,9 +1,9 @@
 import { ApiError } from '@brf/contract/errors';
-import type { GroceryOrder } from '@brf/contract/groceries';
-import type { Page } from '@brf/contract/pagination';
+import type { GroceryOrder } from '@brf/contract/modules/groceries';
+import type { Page } from '@brf/contract/protocol/pagination';
 import type { Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { getInvoiceForUpdate } from '../../core/billing/invoices.ts';
+import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';

@@ -1,6 +1,6 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
-import type { listProductsEndpoint, ProductFields } from '@brf/contract/groceries-store';
-import type { Page } from '@brf/contract/pagination';
+import type { listProductsEndpoint, ProductFields } from '@brf/contract/modules/groceries/store';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';

@@ -1,4 +1,4 @@
-import { productFieldsSchema, type ProductFields } from '@brf/contract/groceries-store';
+import { productFieldsSchema, type ProductFields } from '@brf/contract/modules/groceries/store';
 import { z } from 'zod';
 import { iterateWithoutBlocking } from '../../infrastructure/iterate-without-blocking.ts';
 import { createCellError, parseCell, type Cell } from '../../infrastructure/spreadsheets/cells.ts';

@@ -1,14 +1,14 @@
-import { cancelGroceryOrderEndpoint } from '@brf/contract/groceries';
+import { cancelGroceryOrderEndpoint } from '@brf/contract/modules/groceries';
 import { expect, test } from 'vitest';
-import { runJobs, runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { runJobs, runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
+import { attachTestWebhook } from '../../../test/external-services/supplier-webhooks.ts';
 import { listTestLedgerEntries } from '../../../test/factories/billing.ts';
 import {
   createGroceryCustomer,
   createPaidGroceryOrder,
 } from '../../../test/factories/groceries.ts';
 import { setTestModuleEnabled } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { attachTestWebhook } from '../../../test/supplier-webhooks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { cancelOverdueOrdersJob } from './jobs.ts';
 
 const server = await setUpTestServer();

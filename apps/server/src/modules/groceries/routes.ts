@@ -4,7 +4,7 @@ import {
   createGroceryOrderEndpoint,
   getGroceryOrderEndpoint,
   listGroceryOrdersEndpoint,
-} from '@brf/contract/groceries';
+} from '@brf/contract/modules/groceries';
 import {
   getStoreEndpoint,
   getStoreSupplierEndpoint,
@@ -13,7 +13,7 @@ import {
   listGroceryWindowsEndpoint,
   listProductsEndpoint,
   updateStoreSettingsEndpoint,
-} from '@brf/contract/groceries-store';
+} from '@brf/contract/modules/groceries/store';
 import { refreshSupplierOnboarding } from '../../core/suppliers/onboarding.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';

@@ -1,5 +1,5 @@
-import { idSchema, type Language } from '@brf/contract/fields';
-import { formatAmount } from '@brf/contract/money';
+import { idSchema, type Language } from '@brf/contract/values/fields';
+import { formatAmount } from '@brf/contract/values/money';
 import { z } from 'zod';
 import { getCustomer, listCustomerFacts, type Customer } from '../../core/suppliers/customer.ts';
 import {

@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import type { Store, StoreSettings } from '@brf/contract/groceries-store';
+import type { Store, StoreSettings } from '@brf/contract/modules/groceries/store';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { editSupplier, type SupplierEditor } from '../../core/suppliers/edit-supplier.ts';
 import {

@@ -1,5 +1,5 @@
-import { addDays, getWeekday } from '@brf/contract/dates';
-import type { GroceryMode, WindowRule } from '@brf/contract/groceries-store';
+import type { GroceryMode, WindowRule } from '@brf/contract/modules/groceries/store';
+import { addDays, getWeekday } from '@brf/contract/values/dates';
 import { getInstant } from '../../infrastructure/calendar.ts';
 import { addMilliseconds, HOUR_MS } from '../../infrastructure/clock.ts';
 import {

@@ -1,10 +1,13 @@
-import { addDays } from '@brf/contract/dates';
-import { idSchema } from '@brf/contract/fields';
+import { addDays } from '@brf/contract/values/dates';
+import { idSchema } from '@brf/contract/values/fields';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
-import { formatRecurringTitle } from '../../core/billing/invoice-title.ts';
-import { issueAssociationInvoices, type InvoiceDraft } from '../../core/billing/issue-invoices.ts';
+import { formatRecurringTitle } from '../../core/billing/invoices/invoice-title.ts';
+import {
+  issueAssociationInvoices,
+  type InvoiceDraft,
+} from '../../core/billing/invoices/issue-invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';

@@ -4,15 +4,15 @@ import {
   listGymSubscribersEndpoint,
   setGymPriceEndpoint,
   startGymSubscriptionEndpoint,
-} from '@brf/contract/gym';
+} from '@brf/contract/modules/gym';
 import { expect, test } from 'vitest';
-import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
-import { exhaustInvoiceNumbers } from '../../../test/exhaust-invoice-numbers.ts';
+import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
 import { listTestInvoices } from '../../../test/factories/billing.ts';
 import { createTestGymResident, startTestGymSubscription } from '../../../test/factories/gym.ts';
 import { setTestModuleEnabled } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { exhaustInvoiceNumbers } from '../../../test/scenarios/exhaust-invoice-numbers.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { executeGymRun } from './gym-invoices.ts';
 import { issueGymInvoicesJob } from './jobs.ts';
 

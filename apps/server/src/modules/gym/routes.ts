@@ -4,7 +4,7 @@ import {
   listGymSubscribersEndpoint,
   setGymPriceEndpoint,
   startGymSubscriptionEndpoint,
-} from '@brf/contract/gym';
+} from '@brf/contract/modules/gym';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { setGymPrice } from './set-gym-price.ts';

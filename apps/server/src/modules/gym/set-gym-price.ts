@@ -1,4 +1,4 @@
-import { formatAmount } from '@brf/contract/money';
+import { formatAmount } from '@brf/contract/values/money';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,7 +1,7 @@
-import { addDays, addMonths } from '@brf/contract/dates';
-import type { EndpointResult } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { Gym, GymSubscription, listGymSubscribersEndpoint } from '@brf/contract/gym';
+import type { Gym, GymSubscription, listGymSubscribersEndpoint } from '@brf/contract/modules/gym';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
+import { addDays, addMonths } from '@brf/contract/values/dates';
 import type { SelectQueryBuilder } from 'kysely';
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
 import type { Dependencies } from '../../dependencies.ts';

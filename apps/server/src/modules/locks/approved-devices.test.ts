@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import * as locks from '@brf/contract/locks';
+import * as locks from '@brf/contract/modules/locks';
 import { expect, test } from 'vitest';
-import { callDuringSignOut } from '../../../test/call-during-sign-out.ts';
-import { listMails } from '../../../test/control-client.ts';
+import { listMails } from '../../../test/clients/control-client.ts';
 import {
   approveTestDevice,
   createTestDoor,
@@ -16,9 +15,10 @@ import {
   createTestUser,
 } from '../../../test/factories/members.ts';
 import { deliverTestPushes, registerTestPushToken } from '../../../test/factories/notifications.ts';
-import { importTestLocks } from '../../../test/import-test-locks.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { callDuringSignOut } from '../../../test/scenarios/call-during-sign-out.ts';
+import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 const { dependencies } = await setUpTestServer();
 

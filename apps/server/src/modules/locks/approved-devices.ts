@@ -1,6 +1,6 @@
-import type { EndpointResult } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { listApprovedDevicesEndpoint } from '@brf/contract/locks';
+import type { listApprovedDevicesEndpoint } from '@brf/contract/modules/locks';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { lockSession } from '../../core/accounts/sessions.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';

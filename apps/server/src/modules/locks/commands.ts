@@ -1,6 +1,6 @@
-import { dateSchema } from '@brf/contract/fields';
-import { apartmentNumberSchema } from '@brf/contract/households';
-import { MAX_SPREADSHEET_BYTES } from '@brf/contract/spreadsheets';
+import { apartmentNumberSchema } from '@brf/contract/core/households';
+import { MAX_SPREADSHEET_BYTES } from '@brf/contract/core/spreadsheets';
+import { dateSchema } from '@brf/contract/values/fields';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { loadEnvironment, parseEnvironment, serverEnvironmentSchema } from '../../configuration.ts';

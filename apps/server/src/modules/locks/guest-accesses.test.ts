@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { listLockEventsEndpoint, revokeGuestAccessEndpoint } from '@brf/contract/locks';
+import { listLockEventsEndpoint, revokeGuestAccessEndpoint } from '@brf/contract/modules/locks';
 import { expect, test } from 'vitest';
-import { setServerTime } from '../../../test/control-client.ts';
+import { setServerTime } from '../../../test/clients/control-client.ts';
 import {
   createTestDoor,
   createTestGuestAccess,
@@ -10,9 +10,9 @@ import {
 } from '../../../test/factories/locks.ts';
 import { setTestModuleEnabled } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
-import { importTestLocks } from '../../../test/import-test-locks.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 const { database } = (await setUpTestServer()).dependencies;
 

@@ -1,7 +1,7 @@
-import { addDays } from '@brf/contract/dates';
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import { MAX_GUEST_DAYS_AHEAD, type createGuestAccessEndpoint } from '@brf/contract/locks';
+import { MAX_GUEST_DAYS_AHEAD, type createGuestAccessEndpoint } from '@brf/contract/modules/locks';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import { addDays } from '@brf/contract/values/dates';
 import { lockHousehold } from '../../core/households/household.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getInstant } from '../../infrastructure/calendar.ts';

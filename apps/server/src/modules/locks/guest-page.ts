@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, hasErrorCode } from '@brf/contract/errors';
-import { idSchema } from '@brf/contract/fields';
-import { getTargetState, lockActionSchema, type LockAction } from '@brf/contract/locks';
+import { getTargetState, lockActionSchema, type LockAction } from '@brf/contract/modules/locks';
+import { idSchema } from '@brf/contract/values/fields';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { redeemInviteEndpoint } from '@brf/contract/households';
-import { getDoorEndpoint } from '@brf/contract/locks';
+import { redeemInviteEndpoint } from '@brf/contract/core/households';
+import { getDoorEndpoint } from '@brf/contract/modules/locks';
 import { expect, test } from 'vitest';
+import { runCli } from '../../../test/clients/run-cli.ts';
 import {
   approveTestDevice,
   createLockFile,
@@ -12,9 +13,8 @@ import {
   type TestDoor,
 } from '../../../test/factories/locks.ts';
 import { createTestAssociation, createTestInvite } from '../../../test/factories/members.ts';
-import { importTestLocks } from '../../../test/import-test-locks.ts';
-import { runCli } from '../../../test/run-cli.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,7 +1,7 @@
+import { apartmentNumberSchema } from '@brf/contract/core/households';
+import type { ImportMode } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
-import { createTextSchema } from '@brf/contract/fields';
-import { apartmentNumberSchema } from '@brf/contract/households';
-import type { ImportMode } from '@brf/contract/spreadsheets';
+import { createTextSchema } from '@brf/contract/values/fields';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
 import { APARTMENT_NUMBER_COLUMN } from '../../core/households/read-apartment-file.ts';

@@ -1,5 +1,5 @@
-import type { EndpointResult } from '@brf/contract/endpoint';
-import type { CommandResult, listLockEventsEndpoint } from '@brf/contract/locks';
+import type { CommandResult, listLockEventsEndpoint } from '@brf/contract/modules/locks';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { sql, type RawBuilder } from 'kysely';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,6 +1,6 @@
-import type { EndpointResult } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import { getTargetState, type getDoorEndpoint } from '@brf/contract/locks';
+import { getTargetState, type getDoorEndpoint } from '@brf/contract/modules/locks';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { DatabaseDependencies, Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

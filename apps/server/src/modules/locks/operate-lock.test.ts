@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { listLockEventsEndpoint } from '@brf/contract/locks';
+import { listLockEventsEndpoint } from '@brf/contract/modules/locks';
 import { expect, test } from 'vitest';
-import { runScheduledJob, setFakeBehaviour, setServerTime } from '../../../test/control-client.ts';
+import {
+  runScheduledJob,
+  setFakeBehaviour,
+  setServerTime,
+} from '../../../test/clients/control-client.ts';
 import {
   createTestDoor,
   getTestLock,
@@ -9,9 +13,9 @@ import {
   sendTestCommand,
   type TestDoor,
 } from '../../../test/factories/locks.ts';
-import { importTestLocks } from '../../../test/import-test-locks.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import type { LockGateway } from '../../integrations/lock-gateway/lock-gateway.ts';
 import { deleteOldLockDataJob } from './jobs.ts';
 import { operateLock } from './operate-lock.ts';

@@ -1,4 +1,3 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
 import {
   getTargetState,
@@ -6,7 +5,8 @@ import {
   type CommandResult,
   type LockAction,
   type sendLockCommandEndpoint,
-} from '@brf/contract/locks';
+} from '@brf/contract/modules/locks';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds } from '../../infrastructure/clock.ts';

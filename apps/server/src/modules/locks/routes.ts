@@ -9,7 +9,7 @@ import {
   replaceActivationCodeEndpoint,
   revokeGuestAccessEndpoint,
   sendLockCommandEndpoint,
-} from '@brf/contract/locks';
+} from '@brf/contract/modules/locks';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { replaceActivationCode } from './activation-codes.ts';

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { declinePendingRequests, publishRequestChange } from './request-status.ts';
+import { declinePendingRequests, publishRequestChange } from './requests/request-status.ts';
 
 const OPEN_STATUSES = ['active', 'reserved', 'lent'] as const;
 

@@ -1,8 +1,8 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
-import { sendLoanReminders } from './loan-reminders.ts';
-import { payOutDueSales } from './paid-sales.ts';
-import { releaseExpiredReservations } from './reservations.ts';
+import { sendLoanReminders } from './requests/loan-reminders.ts';
+import { payOutDueSales } from './sales/paid-sales.ts';
+import { releaseExpiredReservations } from './sales/reservations.ts';
 
 export const releaseExpiredReservationsJob = defineScheduledJob(
   'release-expired-reservations',

@@ -1,4 +1,4 @@
-import { LISTING_THREAD_PATH_PREFIX } from '@brf/contract/marketplace-threads';
+import { LISTING_THREAD_PATH_PREFIX } from '@brf/contract/modules/marketplace/threads';
 import type { NewNotification } from '../../core/notifications/send-notifications.ts';
 import { marketplaceTranslations, type MarketplaceEvent } from './translations.ts';
 

@@ -7,7 +7,7 @@ import {
   removeListingEndpoint,
   setListingClosedEndpoint,
   updateListingEndpoint,
-} from '@brf/contract/marketplace';
+} from '@brf/contract/modules/marketplace';
 import {
   approveListingRequestEndpoint,
   createListingRequestEndpoint,
@@ -15,7 +15,7 @@ import {
   listListingRequestsEndpoint,
   markLoanReturnedEndpoint,
   withdrawListingRequestEndpoint,
-} from '@brf/contract/marketplace-requests';
+} from '@brf/contract/modules/marketplace/requests';
 import {
   cancelReservationEndpoint,
   confirmSaleDeliveryEndpoint,
@@ -29,44 +29,49 @@ import {
   reportSaleProblemEndpoint,
   reserveListingEndpoint,
   startSellerOnboardingEndpoint,
-} from '@brf/contract/marketplace-sales';
+} from '@brf/contract/modules/marketplace/sales';
 import {
   createListingMessageEndpoint,
   getListingThreadEndpoint,
   listListingMessagesEndpoint,
   listListingThreadsEndpoint,
   openListingThreadEndpoint,
-} from '@brf/contract/marketplace-threads';
+} from '@brf/contract/modules/marketplace/threads';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { createListingRequest } from './create-request.ts';
 import {
-  decideSaleDispute,
-  getSaleDispute,
-  listSaleDisputes,
-  reportSaleProblem,
-} from './disputes.ts';
-import {
-  approveListingRequest,
-  declineListingRequest,
-  markLoanReturned,
-  withdrawListingRequest,
-} from './handle-requests.ts';
-import { createListing, removeListing, setListingClosed, updateListing } from './listings.ts';
-import { createListingMessage, listListingMessages } from './messages.ts';
-import { confirmSaleDelivery, refundSale } from './paid-sales.ts';
+  createListing,
+  removeListing,
+  setListingClosed,
+  updateListing,
+} from './listings/listings.ts';
 import {
   downloadListingPhoto,
   getListing,
   listListings,
   listOwnListings,
-} from './read-listings.ts';
-import { listListingRequests } from './read-requests.ts';
-import { getOwnSale, listSales } from './read-sales.ts';
-import { cancelReservation } from './reservations.ts';
-import { reserveListing } from './reserve-listing.ts';
-import { getSellerOnboarding, startSellerOnboarding } from './sellers.ts';
-import { getListingThread, listListingThreads, openListingThread } from './threads.ts';
+} from './listings/read-listings.ts';
+import { createListingRequest } from './requests/create-request.ts';
+import {
+  approveListingRequest,
+  declineListingRequest,
+  markLoanReturned,
+  withdrawListingRequest,
+} from './requests/handle-requests.ts';
+import { listListingRequests } from './requests/read-requests.ts';
+import {
+  decideSaleDispute,
+  getSaleDispute,
+  listSaleDisputes,
+  reportSaleProblem,
+} from './sales/disputes.ts';
+import { confirmSaleDelivery, refundSale } from './sales/paid-sales.ts';
+import { getOwnSale, listSales } from './sales/read-sales.ts';
+import { cancelReservation } from './sales/reservations.ts';
+import { reserveListing } from './sales/reserve-listing.ts';
+import { getSellerOnboarding, startSellerOnboarding } from './sales/sellers.ts';
+import { createListingMessage, listListingMessages } from './threads/messages.ts';
+import { getListingThread, listListingThreads, openListingThread } from './threads/threads.ts';
 
 function registerListingRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(listListingsEndpoint, ({ actor, input }) =>

@@ -1,9 +1,9 @@
-import { addDays } from '@brf/contract/dates';
 import { ApiError } from '@brf/contract/errors';
-import type { ServiceOrderStatus } from '@brf/contract/service-orders';
-import type { ServiceOrderUpdate } from '@brf/contract/supplier-updates';
-import { computeLabourOre, getDeductionDate } from '@brf/contract/tax-deduction';
-import { createInvoice } from '../../core/billing/invoices.ts';
+import type { ServiceOrderStatus } from '@brf/contract/modules/service-orders';
+import { addDays } from '@brf/contract/values/dates';
+import { computeLabourOre, getDeductionDate } from '@brf/contract/values/tax-deduction';
+import type { ServiceOrderUpdate } from '@brf/contract/workflows/supplier-updates';
+import { createInvoice } from '../../core/billing/invoices/invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatDate, getLocalDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { updateAssociationEndpoint } from '@brf/contract/associations';
+import { updateAssociationEndpoint } from '@brf/contract/core/associations';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { expect, test } from 'vitest';
-import { runJobs, setFakeBehaviour, setServerTime } from '../../../test/control-client.ts';
+import { runJobs, setFakeBehaviour, setServerTime } from '../../../test/clients/control-client.ts';
+import { attachTestWebhook } from '../../../test/external-services/supplier-webhooks.ts';
 import {
   createServiceCustomer,
   createTestServiceOrder,
@@ -12,8 +13,7 @@ import {
 } from '../../../test/factories/service-orders.ts';
 import { listSupplierMails } from '../../../test/factories/suppliers.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { attachTestWebhook } from '../../../test/supplier-webhooks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 const logLines: string[] = [];
 const server = await setUpTestServer({

@@ -1,9 +1,12 @@
-import { addDays } from '@brf/contract/dates';
-import type { ParsedInput } from '@brf/contract/endpoint';
+import type { Service } from '@brf/contract/core/suppliers';
 import { ApiError } from '@brf/contract/errors';
-import { MAX_ORDER_LEAD_DAYS, type createServiceOrderEndpoint } from '@brf/contract/service-orders';
-import type { Service } from '@brf/contract/suppliers';
-import { computeLabourOre } from '@brf/contract/tax-deduction';
+import {
+  MAX_ORDER_LEAD_DAYS,
+  type createServiceOrderEndpoint,
+} from '@brf/contract/modules/service-orders';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { addDays } from '@brf/contract/values/dates';
+import { computeLabourOre } from '@brf/contract/values/tax-deduction';
 import { assertPayeeCanBePaid } from '../../core/billing/payees.ts';
 import { getCustomer } from '../../core/suppliers/customer.ts';
 import type { Dependencies } from '../../dependencies.ts';

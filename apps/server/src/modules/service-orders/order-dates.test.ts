@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listMails, setServerTime } from '../../../test/control-client.ts';
+import { listMails, setServerTime } from '../../../test/clients/control-client.ts';
 import { listTestInvoices } from '../../../test/factories/billing.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import {
@@ -7,7 +7,7 @@ import {
   createTestServiceOrder,
 } from '../../../test/factories/service-orders.ts';
 import { submitOrderPage } from '../../../test/factories/suppliers.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

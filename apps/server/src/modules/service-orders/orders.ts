@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { OPEN_SERVICE_STATUSES } from '@brf/contract/service-orders';
+import { OPEN_SERVICE_STATUSES } from '@brf/contract/modules/service-orders';
 import type { Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import {
   acquireTransactionLock,

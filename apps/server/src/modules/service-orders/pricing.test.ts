@@ -1,4 +1,7 @@
-import { acceptQuoteEndpoint, cancelServiceOrderEndpoint } from '@brf/contract/service-orders';
+import {
+  acceptQuoteEndpoint,
+  cancelServiceOrderEndpoint,
+} from '@brf/contract/modules/service-orders';
 import { expect, test } from 'vitest';
 import { listTestInvoices, payTestInvoice } from '../../../test/factories/billing.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
@@ -9,7 +12,7 @@ import {
 } from '../../../test/factories/service-orders.ts';
 import { createTestService, submitOrderPage } from '../../../test/factories/suppliers.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

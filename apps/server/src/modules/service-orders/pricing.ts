@@ -2,7 +2,7 @@ import {
   computeServicePrice,
   type PricedWork,
   type ServicePrice,
-} from '@brf/contract/tax-deduction';
+} from '@brf/contract/values/tax-deduction';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

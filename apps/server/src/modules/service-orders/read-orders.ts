@@ -1,9 +1,9 @@
-import type { EndpointResult } from '@brf/contract/endpoint';
+import type { Service } from '@brf/contract/core/suppliers';
 import { ApiError } from '@brf/contract/errors';
-import type { Page } from '@brf/contract/pagination';
-import type { getServiceOrderEndpoint } from '@brf/contract/service-orders';
-import type { Service } from '@brf/contract/suppliers';
-import { getDeductionDate } from '@brf/contract/tax-deduction';
+import type { getServiceOrderEndpoint } from '@brf/contract/modules/service-orders';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
+import { getDeductionDate } from '@brf/contract/values/tax-deduction';
 import { getAssociationSupplier, type SupplierRow } from '../../core/suppliers/read-suppliers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { getDeductionDate } from '@brf/contract/tax-deduction';
+import { getDeductionDate } from '@brf/contract/values/tax-deduction';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { canResidentCancel, lockServiceOrder, updateServiceOrder } from './orders.ts';

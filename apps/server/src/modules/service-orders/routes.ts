@@ -7,7 +7,7 @@ import {
   getServiceOrderEndpoint,
   listServiceOrdersEndpoint,
   listServiceSuppliersEndpoint,
-} from '@brf/contract/service-orders';
+} from '@brf/contract/modules/service-orders';
 import { listServiceSuppliers } from '../../core/suppliers/read-suppliers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';

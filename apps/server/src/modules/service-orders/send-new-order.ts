@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { idSchema } from '@brf/contract/fields';
+import { idSchema } from '@brf/contract/values/fields';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, MINUTE_MS } from '../../infrastructure/clock.ts';

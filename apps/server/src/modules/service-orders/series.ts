@@ -1,4 +1,4 @@
-import { OPEN_SERVICE_STATUSES } from '@brf/contract/service-orders';
+import { OPEN_SERVICE_STATUSES } from '@brf/contract/modules/service-orders';
 import type { Selectable } from 'kysely';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { getLocalDate } from '../../infrastructure/calendar.ts';

@@ -1,6 +1,6 @@
-import { idSchema, type Language } from '@brf/contract/fields';
-import { formatAmount } from '@brf/contract/money';
-import type { ServiceOrderStatus } from '@brf/contract/service-orders';
+import type { ServiceOrderStatus } from '@brf/contract/modules/service-orders';
+import { idSchema, type Language } from '@brf/contract/values/fields';
+import { formatAmount } from '@brf/contract/values/money';
 import { z } from 'zod';
 import { getCustomer, listCustomerFacts, type Customer } from '../../core/suppliers/customer.ts';
 import {

@@ -1,7 +1,11 @@
-import { cancelServiceOrderEndpoint, endServiceSeriesEndpoint } from '@brf/contract/service-orders';
-import { removeSupplierEndpoint } from '@brf/contract/suppliers';
+import { removeSupplierEndpoint } from '@brf/contract/core/suppliers';
+import {
+  cancelServiceOrderEndpoint,
+  endServiceSeriesEndpoint,
+} from '@brf/contract/modules/service-orders';
 import { expect, test } from 'vitest';
-import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
+import { attachTestWebhook } from '../../../test/external-services/supplier-webhooks.ts';
 import { listTestInvoices } from '../../../test/factories/billing.ts';
 import type { TestResident } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
@@ -11,8 +15,7 @@ import {
   listTestServiceOrders,
 } from '../../../test/factories/service-orders.ts';
 import { submitOrderPage } from '../../../test/factories/suppliers.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { attachTestWebhook } from '../../../test/supplier-webhooks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { orderDueVisitsJob } from './jobs.ts';
 
 const server = await setUpTestServer();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from '@brf/contract/dates';
+import { addDays } from '@brf/contract/values/dates';
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getInstant, getLocalDate } from '../../infrastructure/calendar.ts';

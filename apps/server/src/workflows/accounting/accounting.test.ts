@@ -1,3 +1,4 @@
+import { updateBankgiroEndpoint } from '@brf/contract/core/billing';
 import {
   downloadNoticesEndpoint,
   exportAccountsEndpoint,
@@ -5,11 +6,9 @@ import {
   getMonthOverviewEndpoint,
   listAssociationInvoicesEndpoint,
   recordPaymentEndpoint,
-} from '@brf/contract/accounting';
-import { updateBankgiroEndpoint } from '@brf/contract/billing';
+} from '@brf/contract/workflows/accounting';
 import { expect, test } from 'vitest';
-import { callBilling } from '../../../test/billing-operations.ts';
-import { runJobs, setServerTime } from '../../../test/control-client.ts';
+import { runJobs, setServerTime } from '../../../test/clients/control-client.ts';
 import {
   listTestReviewItems,
   recordTestPayment,
@@ -27,8 +26,9 @@ import { createTestGymResident, startTestGymSubscription } from '../../../test/f
 import { createTestReservation } from '../../../test/factories/marketplace.ts';
 import { createTestResident, type TestUser } from '../../../test/factories/members.ts';
 import { readPdfPages } from '../../../test/read-pdf.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { refundInvoice } from '../../core/billing/invoices.ts';
+import { callBilling } from '../../../test/scenarios/billing-operations.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+import { refundInvoice } from '../../core/billing/invoices/invoices.ts';
 
 const server = await setUpTestServer();
 

@@ -1,14 +1,17 @@
-import type { listAssociationInvoicesEndpoint, MonthOverview } from '@brf/contract/accounting';
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import type {
+  listAssociationInvoicesEndpoint,
+  MonthOverview,
+} from '@brf/contract/workflows/accounting';
 import { sql, type RawBuilder } from 'kysely';
-import { drawInvoice } from '../../core/billing/invoice-pdf.ts';
+import { drawInvoice } from '../../core/billing/invoices/invoice-pdf.ts';
 import {
   matchOverdueInvoices,
   selectInvoices,
   selectInvoiceSummaries,
   type InvoiceResult,
-} from '../../core/billing/read-invoices.ts';
+} from '../../core/billing/invoices/read-invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import { matchSearch } from '../../infrastructure/database/search.ts';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { MessageChannel, Worker } from 'node:worker_threads';
 import { ApiError } from '@brf/contract/errors';
-import { dateSchema } from '@brf/contract/fields';
+import { dateSchema } from '@brf/contract/values/fields';
 import { z } from 'zod';
 
 const MAX_TEXT_LENGTH = 140;

@@ -1,4 +1,4 @@
-import { importBankFileEndpoint } from '@brf/contract/accounting';
+import { importBankFileEndpoint } from '@brf/contract/workflows/accounting';
 import type { Command } from 'commander';
 import { getOperatorActor } from '../../core/associations/operator.ts';
 import { cancelPaymentJob } from '../../core/billing/payments.ts';

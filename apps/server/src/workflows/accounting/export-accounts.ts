@@ -1,12 +1,12 @@
-import type { exportAccountsEndpoint } from '@brf/contract/accounting';
-import { addDays } from '@brf/contract/dates';
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import { formatPlainAmount } from '@brf/contract/money';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { addDays } from '@brf/contract/values/dates';
+import { formatPlainAmount } from '@brf/contract/values/money';
+import type { exportAccountsEndpoint } from '@brf/contract/workflows/accounting';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
-import { selectApartmentColumn } from '../../core/billing/read-invoices.ts';
+import { selectApartmentColumn } from '../../core/billing/invoices/read-invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

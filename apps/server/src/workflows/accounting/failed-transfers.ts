@@ -1,9 +1,9 @@
-import type { listFailedTransfersEndpoint } from '@brf/contract/accounting';
-import type { EndpointResult } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import { formatAmount } from '@brf/contract/money';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
+import { formatAmount } from '@brf/contract/values/money';
+import type { listFailedTransfersEndpoint } from '@brf/contract/workflows/accounting';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { executeTransferJob } from '../../core/billing/transfers.ts';
+import { executeTransferJob } from '../../core/billing/transfers/transfers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

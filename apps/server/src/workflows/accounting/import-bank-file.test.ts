@@ -1,7 +1,8 @@
-import { importBankFileEndpoint } from '@brf/contract/accounting';
+import { importBankFileEndpoint } from '@brf/contract/workflows/accounting';
 import { expect, test } from 'vitest';
 import { createBankFile } from '../../../dev/fakes/bank-file.ts';
-import { runJobs } from '../../../test/control-client.ts';
+import { runJobs } from '../../../test/clients/control-client.ts';
+import { runCli, writeTemporaryFile } from '../../../test/clients/run-cli.ts';
 import {
   importTestBankFile,
   importTestBankPayments,
@@ -16,8 +17,7 @@ import {
   submitTestCard,
 } from '../../../test/factories/billing.ts';
 import { createTestCharge, createTestFeeInvoice } from '../../../test/factories/fees.ts';
-import { runCli, writeTemporaryFile } from '../../../test/run-cli.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,12 +1,13 @@
-import type { BankImport } from '@brf/contract/accounting';
-import { getRemainingOre } from '@brf/contract/billing';
-import { formatAmount } from '@brf/contract/money';
-import type { ImportMode } from '@brf/contract/spreadsheets';
+import { getRemainingOre } from '@brf/contract/core/billing';
+import type { ImportMode } from '@brf/contract/core/spreadsheets';
+import { formatAmount } from '@brf/contract/values/money';
+import type { BankImport } from '@brf/contract/workflows/accounting';
 import { sql } from 'kysely';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { publishBulkInvoiceChange } from '../../core/billing/invoice-events.ts';
-import { sumAmounts } from '../../core/billing/issue-invoices.ts';
+import { publishBulkInvoiceChange } from '../../core/billing/invoices/invoice-events.ts';
+import { sumAmounts } from '../../core/billing/invoices/issue-invoices.ts';
 import { recordReceivedPayments } from '../../core/billing/payments.ts';
+import { addReviewItems } from '../../core/billing/review-items.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import {
@@ -21,7 +22,6 @@ import {
   type InvoiceBalance,
 } from './match-bank-payment.ts';
 import { readBankFile, type BankPayment } from './read-bank-file.ts';
-import { addReviewItems } from './review-items.ts';
 
 async function removeImportedPayments(
   transaction: Transaction,

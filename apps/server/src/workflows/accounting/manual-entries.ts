@@ -1,16 +1,22 @@
-import type { recordPaymentEndpoint, voidInvoiceEndpoint } from '@brf/contract/accounting';
-import { getRemainingOre, isPayableByBank } from '@brf/contract/billing';
-import type { ParsedInput } from '@brf/contract/endpoint';
+import { getRemainingOre, isPayableByBank } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
-import { formatAmount } from '@brf/contract/money';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { formatAmount } from '@brf/contract/values/money';
+import type {
+  recordPaymentEndpoint,
+  voidInvoiceEndpoint,
+} from '@brf/contract/workflows/accounting';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { publishInvoiceChange, type InvoiceRow } from '../../core/billing/invoice-events.ts';
-import { getInvoiceForUpdate, voidInvoice } from '../../core/billing/invoices.ts';
+import {
+  publishInvoiceChange,
+  type InvoiceRow,
+} from '../../core/billing/invoices/invoice-events.ts';
+import { getInvoiceForUpdate, voidInvoice } from '../../core/billing/invoices/invoices.ts';
 import { recordReceivedPayments } from '../../core/billing/payments.ts';
+import { addInvoiceToReview } from '../../core/billing/review-items.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { addInvoiceToReview } from './review-items.ts';
 
 async function getBankInvoiceForUpdate(
   transaction: Transaction,

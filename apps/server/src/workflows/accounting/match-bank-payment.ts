@@ -1,8 +1,8 @@
-import type { ReviewItem } from '@brf/contract/accounting';
-import { sumAmounts } from '../../core/billing/issue-invoices.ts';
+import type { ReviewItem } from '@brf/contract/workflows/accounting';
+import { sumAmounts } from '../../core/billing/invoices/issue-invoices.ts';
 import type { ReceivedPayment } from '../../core/billing/payments.ts';
+import type { NewReviewItem } from '../../core/billing/review-items.ts';
 import type { BankPayment, PaymentShare } from './read-bank-file.ts';
-import type { NewReviewItem } from './review-items.ts';
 
 const MAX_REFERENCE_LENGTH = 500;
 

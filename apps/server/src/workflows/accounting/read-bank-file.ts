@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { ApiError } from '@brf/contract/errors';
-import { sumAmounts } from '../../core/billing/issue-invoices.ts';
+import { sumAmounts } from '../../core/billing/invoices/issue-invoices.ts';
 import { parseCamtEntries, type CamtEntry, type CamtTransaction } from './camt-document.ts';
 
 export interface PaymentShare {

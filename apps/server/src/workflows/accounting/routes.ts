@@ -12,7 +12,8 @@ import {
   resolveReviewItemEndpoint,
   retryTransferEndpoint,
   voidInvoiceEndpoint,
-} from '@brf/contract/accounting';
+} from '@brf/contract/workflows/accounting';
+import { listReviewItems, resolveReviewItem } from '../../core/billing/review-items.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import {
@@ -25,7 +26,6 @@ import { exportAccounts } from './export-accounts.ts';
 import { listFailedTransfers, retryTransfer } from './failed-transfers.ts';
 import { importBankFile } from './import-bank-file.ts';
 import { recordManualPayment, voidInvoiceManually } from './manual-entries.ts';
-import { listReviewItems, resolveReviewItem } from './review-items.ts';
 
 export function registerAccountingRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(getMonthOverviewEndpoint, ({ actor, input }) =>

@@ -1,7 +1,7 @@
-import { hasAccess } from '@brf/contract/access';
-import type { EndpointResult } from '@brf/contract/endpoint';
-import type { getHomeEndpoint } from '@brf/contract/home';
-import { getHomeInvoices } from '../../core/billing/home-invoices.ts';
+import { hasAccess } from '@brf/contract/protocol/access';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
+import type { getHomeEndpoint } from '@brf/contract/workflows/home';
+import { getHomeInvoices } from '../../core/billing/invoices/home-invoices.ts';
 import { countUnreadNotifications } from '../../core/notifications/inbox.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

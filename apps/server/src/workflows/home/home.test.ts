@@ -1,4 +1,4 @@
-import { getHomeEndpoint } from '@brf/contract/home';
+import { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { expect, test } from 'vitest';
 import { createTestNews } from '../../../test/factories/forum.ts';
 import {
@@ -6,7 +6,7 @@ import {
   createTestAssociation,
   createTestResident,
 } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

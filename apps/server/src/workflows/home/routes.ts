@@ -1,4 +1,4 @@
-import { getHomeEndpoint } from '@brf/contract/home';
+import { getHomeEndpoint } from '@brf/contract/workflows/home';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { getHome } from './get-home.ts';

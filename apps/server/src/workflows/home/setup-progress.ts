@@ -1,4 +1,4 @@
-import type { SetupProgress } from '@brf/contract/home';
+import type { SetupProgress } from '@brf/contract/workflows/home';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

@@ -1,5 +1,5 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
-import type { reportContentEndpoint } from '@brf/contract/moderation';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { reportContentEndpoint } from '@brf/contract/workflows/moderation';
 import { getOtherMember } from '../../core/accounts/other-member.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,7 +1,10 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { ContentReport, resolveContentReportEndpoint } from '@brf/contract/moderation';
-import type { Page } from '@brf/contract/pagination';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
+import type {
+  ContentReport,
+  resolveContentReportEndpoint,
+} from '@brf/contract/workflows/moderation';
 import type { SelectQueryBuilder } from 'kysely';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';

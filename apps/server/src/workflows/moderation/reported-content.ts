@@ -1,14 +1,17 @@
 import { ApiError, hasErrorCode } from '@brf/contract/errors';
-import type { ContentReference } from '@brf/contract/moderation';
+import type { ContentReference } from '@brf/contract/workflows/moderation';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { assertModuleEnabled, type MemberActor } from '../../infrastructure/http/actor.ts';
 import { getComment, removeComment } from '../../modules/forum/comments.ts';
 import { assertPublished, removePost } from '../../modules/forum/posts.ts';
 import { getPost } from '../../modules/forum/read-posts.ts';
-import { removeListing } from '../../modules/marketplace/listings.ts';
-import { getListingMessage, removeListingMessage } from '../../modules/marketplace/messages.ts';
-import { getListing } from '../../modules/marketplace/read-listings.ts';
+import { removeListing } from '../../modules/marketplace/listings/listings.ts';
+import { getListing } from '../../modules/marketplace/listings/read-listings.ts';
+import {
+  getListingMessage,
+  removeListingMessage,
+} from '../../modules/marketplace/threads/messages.ts';
 
 interface Content {
   authorMembershipId: string;

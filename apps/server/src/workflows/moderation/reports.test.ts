@@ -3,9 +3,9 @@ import {
   getPostEndpoint,
   listCommentsEndpoint,
   updatePostEndpoint,
-} from '@brf/contract/forum';
-import { listListingMessagesEndpoint } from '@brf/contract/marketplace-threads';
-import { resolveContentReportEndpoint } from '@brf/contract/moderation';
+} from '@brf/contract/modules/forum';
+import { listListingMessagesEndpoint } from '@brf/contract/modules/marketplace/threads';
+import { resolveContentReportEndpoint } from '@brf/contract/workflows/moderation';
 import { describe, expect, test } from 'vitest';
 import { createTestComment, createTestPost } from '../../../test/factories/forum.ts';
 import {
@@ -23,7 +23,7 @@ import {
   resolveOldestTestReport,
 } from '../../../test/factories/moderation.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,16 +1,16 @@
 import { listAuditEventsEndpoint } from '@brf/contract/audit-log';
 import {
+  blockUserEndpoint,
+  listUserBlocksEndpoint,
+  unblockUserEndpoint,
+} from '@brf/contract/core/user-blocks';
+import {
   listContentReportsEndpoint,
   listPostingStatusesEndpoint,
   reportContentEndpoint,
   resolveContentReportEndpoint,
   setPostingSuspendedEndpoint,
-} from '@brf/contract/moderation';
-import {
-  blockUserEndpoint,
-  listUserBlocksEndpoint,
-  unblockUserEndpoint,
-} from '@brf/contract/user-blocks';
+} from '@brf/contract/workflows/moderation';
 import { listAuditEvents } from '../../core/audit-log/list-audit-events.ts';
 import { blockUser, listUserBlocks, unblockUser } from '../../core/user-blocks/user-blocks.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,7 +1,10 @@
-import { updateCommentEndpoint, updatePostEndpoint } from '@brf/contract/forum';
-import { setListingClosedEndpoint, updateListingEndpoint } from '@brf/contract/marketplace';
-import { listPostingStatusesEndpoint, setPostingSuspendedEndpoint } from '@brf/contract/moderation';
-import { leaveHouseholdEndpoint } from '@brf/contract/move-out';
+import { updateCommentEndpoint, updatePostEndpoint } from '@brf/contract/modules/forum';
+import { setListingClosedEndpoint, updateListingEndpoint } from '@brf/contract/modules/marketplace';
+import {
+  listPostingStatusesEndpoint,
+  setPostingSuspendedEndpoint,
+} from '@brf/contract/workflows/moderation';
+import { leaveHouseholdEndpoint } from '@brf/contract/workflows/move-out';
 import { expect, test } from 'vitest';
 import { createTestFault } from '../../../test/factories/faults.ts';
 import { createTestComment, createTestPost } from '../../../test/factories/forum.ts';
@@ -19,7 +22,7 @@ import {
 } from '../../../test/factories/members.ts';
 import { listTestAuditEvents, setTestSuspended } from '../../../test/factories/moderation.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,10 +1,10 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
 import type {
   listPostingStatusesEndpoint,
   PostingStatus,
   setPostingSuspendedEndpoint,
-} from '@brf/contract/moderation';
-import type { Page } from '@brf/contract/pagination';
+} from '@brf/contract/workflows/moderation';
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
 import { getOtherMember } from '../../core/accounts/other-member.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';

@@ -1,4 +1,4 @@
-import { setModuleEnabledEndpoint } from '@brf/contract/associations';
+import { setModuleEnabledEndpoint } from '@brf/contract/core/associations';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { setModuleEnabled } from './set-module-enabled.ts';

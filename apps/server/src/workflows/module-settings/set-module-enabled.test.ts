@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createTestAssociation, setTestModuleEnabled } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer({ lockGateway: null });
 

@@ -1,7 +1,7 @@
-import type { setModuleEnabledEndpoint } from '@brf/contract/associations';
-import type { ParsedInput } from '@brf/contract/endpoint';
+import type { setModuleEnabledEndpoint } from '@brf/contract/core/associations';
 import { ApiError } from '@brf/contract/errors';
-import type { ModuleName } from '@brf/contract/modules';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { ModuleName } from '@brf/contract/protocol/module-names';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { listReviewItemsEndpoint } from '@brf/contract/accounting';
-import { getConsumptionEndpoint, getLeaderboardEndpoint } from '@brf/contract/consumption';
-import { listDocumentsEndpoint } from '@brf/contract/documents';
-import { listOwnFaultsEndpoint } from '@brf/contract/faults';
-import { createHouseholdInviteEndpoint, redeemInviteEndpoint } from '@brf/contract/households';
-import { listLockEventsEndpoint } from '@brf/contract/locks';
-import { listPayoutsEndpoint } from '@brf/contract/move-out';
+import { createHouseholdInviteEndpoint, redeemInviteEndpoint } from '@brf/contract/core/households';
+import { getConsumptionEndpoint, getLeaderboardEndpoint } from '@brf/contract/modules/consumption';
+import { listDocumentsEndpoint } from '@brf/contract/modules/documents';
+import { listOwnFaultsEndpoint } from '@brf/contract/modules/faults';
+import { listLockEventsEndpoint } from '@brf/contract/modules/locks';
+import { listReviewItemsEndpoint } from '@brf/contract/workflows/accounting';
+import { listPayoutsEndpoint } from '@brf/contract/workflows/move-out';
 import { expect, test } from 'vitest';
-import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
 import {
   getTestInvoice,
   listTestInvoices,
@@ -43,8 +43,8 @@ import {
   createServiceCustomer,
   createTestServiceOrder,
 } from '../../../test/factories/service-orders.ts';
-import { importTestLocks } from '../../../test/import-test-locks.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { issueGymInvoicesJob } from '../../modules/gym/jobs.ts';
 import { payOutDueSalesJob } from '../../modules/marketplace/jobs.ts';
 

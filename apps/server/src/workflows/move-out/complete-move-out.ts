@@ -6,9 +6,9 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { publishChange, publishDisconnect } from '../../infrastructure/realtime/publish.ts';
 import { cancelHouseholdBookings } from '../../modules/bookings/cancel-booking.ts';
+import { transferFees } from '../../modules/fees/end-household.ts';
 import { revokeActivationCode } from '../../modules/locks/revoke-door-access.ts';
-import { endMemberships } from './end-memberships.ts';
-import { transferFees } from './transfer-fees.ts';
+import { endMemberships } from '../memberships/end-membership.ts';
 
 /** Ends the household's memberships, and revokes its invites and its door activation code. */
 export async function closeHousehold(

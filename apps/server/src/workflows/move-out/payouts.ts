@@ -1,9 +1,9 @@
-import type { EndpointResult } from '@brf/contract/endpoint';
-import type { listPayoutsEndpoint } from '@brf/contract/move-out';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
+import type { listPayoutsEndpoint } from '@brf/contract/workflows/move-out';
 import type { Dependencies } from '../../dependencies.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { selectOwnSales } from '../../modules/marketplace/read-sales.ts';
+import { selectOwnSales } from '../../modules/marketplace/sales/read-sales.ts';
 
 export async function listPayouts(
   { database }: Dependencies,

@@ -6,11 +6,11 @@ import {
   removeMemberEndpoint,
   scheduleMoveOutEndpoint,
   undoMoveOutEndpoint,
-} from '@brf/contract/move-out';
+} from '@brf/contract/workflows/move-out';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
+import { leaveHousehold, removeMember } from '../memberships/remove-member.ts';
 import { listPayouts } from './payouts.ts';
-import { leaveHousehold, removeMember } from './remove-member.ts';
 import { getMoveOut, previewMoveOut, scheduleMoveOut, undoMoveOut } from './schedule-move-out.ts';
 
 export function registerMoveOutRoutes(router: Router, dependencies: Dependencies): void {

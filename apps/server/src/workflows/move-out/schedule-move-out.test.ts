@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { getSessionEndpoint } from '@brf/contract/accounts';
-import { issueFeeInvoicesEndpoint } from '@brf/contract/fees';
-import { getApartmentEndpoint, redeemInviteEndpoint } from '@brf/contract/households';
-import { previewMoveOutEndpoint, undoMoveOutEndpoint } from '@brf/contract/move-out';
+import { getSessionEndpoint } from '@brf/contract/core/accounts';
+import { getApartmentEndpoint, redeemInviteEndpoint } from '@brf/contract/core/households';
+import { issueFeeInvoicesEndpoint } from '@brf/contract/modules/fees';
+import { previewMoveOutEndpoint, undoMoveOutEndpoint } from '@brf/contract/workflows/move-out';
 import { expect, test } from 'vitest';
 import {
   listMails,
   runJobs,
   runScheduledJob,
   setServerTime,
-} from '../../../test/control-client.ts';
+} from '../../../test/clients/control-client.ts';
+import { connectTestSocket } from '../../../test/clients/socket-client.ts';
 import { listTestInvoices } from '../../../test/factories/billing.ts';
 import { createTestBooking, createTestResource } from '../../../test/factories/bookings.ts';
 import {
@@ -27,8 +28,7 @@ import {
   type TestUser,
 } from '../../../test/factories/members.ts';
 import { scheduleTestMoveOut, sellTestApartment } from '../../../test/factories/move-out.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { connectTestSocket } from '../../../test/socket-client.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { completeMoveOutsJob } from './jobs.ts';
 
 await setUpTestServer();

@@ -1,11 +1,15 @@
-import type { EndpointResult, ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import type { previewMoveOutEndpoint, scheduleMoveOutEndpoint } from '@brf/contract/move-out';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import type {
+  previewMoveOutEndpoint,
+  scheduleMoveOutEndpoint,
+} from '@brf/contract/workflows/move-out';
 import type { NotNull } from 'kysely';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { getApartmentRow, type ApartmentRow } from '../../core/households/apartments.ts';
 import { getHousehold } from '../../core/households/household.ts';
 import { issueInvite } from '../../core/households/invites.ts';
+import { notifyHousehold } from '../../core/households/notify-household.ts';
 import { lockApartments } from '../../core/households/save-apartments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatDate, getInstant } from '../../infrastructure/calendar.ts';
@@ -13,10 +17,9 @@ import type { Database, Transaction } from '../../infrastructure/database/databa
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { selectHouseholdBookings } from '../../modules/bookings/bookings.ts';
+import { selectLaterFees, transferFees } from '../../modules/fees/end-household.ts';
 import { countOpenListings } from '../../modules/marketplace/end-membership.ts';
 import { closeHousehold, completeMoveOut } from './complete-move-out.ts';
-import { notifyHousehold } from './notify-household.ts';
-import { selectLaterFees, transferFees } from './transfer-fees.ts';
 import { moveOutTranslations } from './translations.ts';
 
 /** A household that never moves in can already have invoices, so it is kept with a period that contains no day. */

@@ -1,14 +1,17 @@
-import { getSessionEndpoint, signInEndpoint } from '@brf/contract/accounts';
-import { changeEmailEndpoint, requestEmailChangeEndpoint } from '@brf/contract/personal-data';
+import { getSessionEndpoint, signInEndpoint } from '@brf/contract/core/accounts';
+import {
+  changeEmailEndpoint,
+  requestEmailChangeEndpoint,
+} from '@brf/contract/workflows/personal-data';
 import { expect, test } from 'vitest';
-import { listMails, runJobs, setServerTime } from '../../../test/control-client.ts';
+import { listMails, runJobs, setServerTime } from '../../../test/clients/control-client.ts';
 import {
   createTestEmail,
   createTestResident,
   createTestUser,
   getSignInCode,
 } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,7 +1,7 @@
-import type { ParsedInput } from '@brf/contract/endpoint';
 import { ApiError } from '@brf/contract/errors';
-import { languageSchema } from '@brf/contract/fields';
-import type { changeEmailEndpoint } from '@brf/contract/personal-data';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { languageSchema } from '@brf/contract/values/fields';
+import type { changeEmailEndpoint } from '@brf/contract/workflows/personal-data';
 import { z } from 'zod';
 import { redeemEmailCode, sendEmailCode } from '../../core/accounts/email-codes.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,9 +1,14 @@
 import { readdir } from 'node:fs/promises';
-import { getSessionEndpoint, updateProfileEndpoint } from '@brf/contract/accounts';
-import { getPostEndpoint, listCommentsEndpoint, setHeartEndpoint } from '@brf/contract/forum';
-import { leaveHouseholdEndpoint } from '@brf/contract/move-out';
+import { getSessionEndpoint, updateProfileEndpoint } from '@brf/contract/core/accounts';
+import {
+  getPostEndpoint,
+  listCommentsEndpoint,
+  setHeartEndpoint,
+} from '@brf/contract/modules/forum';
+import { leaveHouseholdEndpoint } from '@brf/contract/workflows/move-out';
 import { expect, test } from 'vitest';
-import { listMails, runJobs, runScheduledJob } from '../../../test/control-client.ts';
+import { listMails, runJobs, runScheduledJob } from '../../../test/clients/control-client.ts';
+import { listMatchingTables } from '../../../test/databases/list-matching-tables.ts';
 import { getTestInvoice, payTestInvoice } from '../../../test/factories/billing.ts';
 import { createTestHouseholdDocument } from '../../../test/factories/documents.ts';
 import { createTestFault, createTestFaultMessage } from '../../../test/factories/faults.ts';
@@ -38,9 +43,8 @@ import {
   createServiceCustomer,
   createTestServiceOrder,
 } from '../../../test/factories/service-orders.ts';
-import { importTestLocks } from '../../../test/import-test-locks.ts';
-import { listMatchingTables } from '../../../test/list-matching-tables.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { deleteUnusedFilesJob } from '../../core/files/jobs.ts';
 
 const server = await setUpTestServer();

@@ -1,6 +1,6 @@
-import type { Topic } from '@brf/contract/changes';
 import { ApiError } from '@brf/contract/errors';
-import { OPEN_SERVICE_STATUSES } from '@brf/contract/service-orders';
+import { OPEN_SERVICE_STATUSES } from '@brf/contract/modules/service-orders';
+import type { Topic } from '@brf/contract/protocol/changes';
 import { sql } from 'kysely';
 import { detachFiles } from '../../core/files/files.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -13,7 +13,7 @@ import {
   updateServiceOrder,
 } from '../../modules/service-orders/orders.ts';
 import { enqueueSupplierMessage } from '../../modules/service-orders/supplier-messages.ts';
-import { endMemberships } from '../move-out/end-memberships.ts';
+import { endMemberships } from '../memberships/end-membership.ts';
 import { listDeletionBlockers } from './deletion-blockers.ts';
 import type { TableRule } from './tables/table-rule.ts';
 import { tableRules } from './tables/table-rules.ts';

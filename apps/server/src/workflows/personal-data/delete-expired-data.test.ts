@@ -1,14 +1,14 @@
-import { requestSignInCodeEndpoint } from '@brf/contract/accounts';
-import { setWaitlistEntryEndpoint } from '@brf/contract/bookings';
+import { requestSignInCodeEndpoint } from '@brf/contract/core/accounts';
+import { setWaitlistEntryEndpoint } from '@brf/contract/modules/bookings';
 import { expect, test } from 'vitest';
-import { runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
 import {
   createSlotInput,
   createTestBooking,
   createTestResource,
 } from '../../../test/factories/bookings.ts';
 import { createAuthorAndReader, reportTestContent } from '../../../test/factories/moderation.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { deleteExpiredDataJob } from './jobs.ts';
 
 const { database } = (await setUpTestServer()).dependencies;

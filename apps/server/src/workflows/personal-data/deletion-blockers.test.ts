@@ -1,8 +1,14 @@
-import { getSessionEndpoint } from '@brf/contract/accounts';
-import { confirmSaleDeliveryEndpoint, refundSaleEndpoint } from '@brf/contract/marketplace-sales';
-import { listDeletionBlockersEndpoint, type DeletionBlocker } from '@brf/contract/personal-data';
+import { getSessionEndpoint } from '@brf/contract/core/accounts';
+import {
+  confirmSaleDeliveryEndpoint,
+  refundSaleEndpoint,
+} from '@brf/contract/modules/marketplace/sales';
+import {
+  listDeletionBlockersEndpoint,
+  type DeletionBlocker,
+} from '@brf/contract/workflows/personal-data';
 import { expect, test } from 'vitest';
-import { runJobs } from '../../../test/control-client.ts';
+import { runJobs } from '../../../test/clients/control-client.ts';
 import { startTestPayment } from '../../../test/factories/billing.ts';
 import { createTestFeeInvoice } from '../../../test/factories/fees.ts';
 import {
@@ -14,7 +20,7 @@ import { createTestPaidSale, createTestReservation } from '../../../test/factori
 import { createTestAssociation, createTestResidentAdmin } from '../../../test/factories/members.ts';
 import { deleteTestAccount } from '../../../test/factories/personal-data.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

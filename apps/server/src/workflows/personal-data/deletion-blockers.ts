@@ -1,4 +1,4 @@
-import { deletionBlockerSchema, type DeletionBlocker } from '@brf/contract/personal-data';
+import { deletionBlockerSchema, type DeletionBlocker } from '@brf/contract/workflows/personal-data';
 import { sql } from 'kysely';
 import { selectLocalDate } from '../../core/accounts/active-memberships.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

@@ -1,4 +1,4 @@
-import { getSessionEndpoint, requestSignInCodeEndpoint } from '@brf/contract/accounts';
+import { getSessionEndpoint, requestSignInCodeEndpoint } from '@brf/contract/core/accounts';
 import { expect, test } from 'vitest';
 import {
   createTestAssociation,
@@ -6,7 +6,7 @@ import {
   createTestUser,
   getSignInCode,
 } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 const server = await setUpTestServer();
 

@@ -1,6 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
-import { emailSchema } from '@brf/contract/fields';
-import { deletionBlockerSchema } from '@brf/contract/personal-data';
+import { emailSchema } from '@brf/contract/values/fields';
+import { deletionBlockerSchema } from '@brf/contract/workflows/personal-data';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { redeemEmailCode, sendEmailCode } from '../../core/accounts/email-codes.ts';

@@ -1,4 +1,4 @@
-import { leaveHouseholdEndpoint } from '@brf/contract/move-out';
+import { leaveHouseholdEndpoint } from '@brf/contract/workflows/move-out';
 import { describe, expect, test } from 'vitest';
 import {
   createTestMeteredResident,
@@ -25,7 +25,7 @@ import {
 } from '../../../test/factories/moderation.ts';
 import { exportTestData } from '../../../test/factories/personal-data.ts';
 import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

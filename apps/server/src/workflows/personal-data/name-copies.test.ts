@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { updateNameEndpoint } from '@brf/contract/accounts';
-import { changeRoleEndpoint } from '@brf/contract/associations';
-import { removeCaretakerEndpoint } from '@brf/contract/caretakers';
-import { leaveHouseholdEndpoint, removeMemberEndpoint } from '@brf/contract/move-out';
+import { updateNameEndpoint } from '@brf/contract/core/accounts';
+import { changeRoleEndpoint } from '@brf/contract/core/associations';
+import { removeCaretakerEndpoint } from '@brf/contract/modules/faults/caretakers';
+import { leaveHouseholdEndpoint, removeMemberEndpoint } from '@brf/contract/workflows/move-out';
 import { expect, test } from 'vitest';
+import { listMatchingTables } from '../../../test/databases/list-matching-tables.ts';
 import { createTestCaretaker } from '../../../test/factories/faults.ts';
 import { createTestComment, createTestPost } from '../../../test/factories/forum.ts';
 import { addTestDoor } from '../../../test/factories/locks.ts';
@@ -25,9 +26,8 @@ import {
 } from '../../../test/factories/moderation.ts';
 import { setTestPreference } from '../../../test/factories/notifications.ts';
 import { deleteTestAccount } from '../../../test/factories/personal-data.ts';
-import { importTestLocks } from '../../../test/import-test-locks.ts';
-import { listMatchingTables } from '../../../test/list-matching-tables.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { grantAdminRole } from '../../core/associations/grant-admin-role.ts';
 
 const { dependencies } = await setUpTestServer();

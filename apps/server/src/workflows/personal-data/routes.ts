@@ -4,7 +4,7 @@ import {
   exportPersonalDataEndpoint,
   listDeletionBlockersEndpoint,
   requestEmailChangeEndpoint,
-} from '@brf/contract/personal-data';
+} from '@brf/contract/workflows/personal-data';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { changeEmail, requestEmailChange } from './change-email.ts';

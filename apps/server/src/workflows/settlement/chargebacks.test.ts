@@ -1,10 +1,9 @@
-import { listReviewItemsEndpoint } from '@brf/contract/accounting';
-import { downloadInvoiceEndpoint } from '@brf/contract/billing';
+import { downloadInvoiceEndpoint } from '@brf/contract/core/billing';
+import { listReviewItemsEndpoint } from '@brf/contract/workflows/accounting';
 import { pino } from 'pino';
 import { expect, test, vi } from 'vitest';
 import { getProviderReference } from '../../../dev/fakes/fake-payment-provider-cards.ts';
-import { callBilling } from '../../../test/billing-operations.ts';
-import { runJobs } from '../../../test/control-client.ts';
+import { runJobs } from '../../../test/clients/control-client.ts';
 import { importTestBankPayments, voidTestInvoice } from '../../../test/factories/accounting.ts';
 import {
   completeTestPayment,
@@ -14,8 +13,9 @@ import {
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { createTestPaidFee } from '../../../test/factories/settlement.ts';
 import { readPdfPages } from '../../../test/read-pdf.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { voidOrRefundInvoice } from '../../core/billing/invoices.ts';
+import { callBilling } from '../../../test/scenarios/billing-operations.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+import { voidOrRefundInvoice } from '../../core/billing/invoices/invoices.ts';
 
 const errorLogLines: string[] = [];
 const server = await setUpTestServer({

@@ -1,9 +1,9 @@
-import type { InvoiceRow } from '../../core/billing/invoice-events.ts';
+import type { InvoiceRow } from '../../core/billing/invoices/invoice-events.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { confirmPaidBooking } from '../../modules/bookings/holds.ts';
 import { fulfilGroceryOrder } from '../../modules/groceries/fulfil-grocery-order.ts';
-import { fulfilSale } from '../../modules/marketplace/fulfil-sale.ts';
+import { fulfilSale } from '../../modules/marketplace/sales/fulfil-sale.ts';
 import { fulfilServiceOrder } from '../../modules/service-orders/fulfil-service-order.ts';
 
 /**

@@ -1,6 +1,6 @@
-import { confirmSaleDeliveryEndpoint } from '@brf/contract/marketplace-sales';
+import { confirmSaleDeliveryEndpoint } from '@brf/contract/modules/marketplace/sales';
 import { expect, test } from 'vitest';
-import { runJobs } from '../../../test/control-client.ts';
+import { runJobs } from '../../../test/clients/control-client.ts';
 import {
   completeTestPayment,
   getTestInvoice,
@@ -16,7 +16,7 @@ import {
   getTestServiceOrder,
 } from '../../../test/factories/service-orders.ts';
 import { submitOrderPage } from '../../../test/factories/suppliers.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

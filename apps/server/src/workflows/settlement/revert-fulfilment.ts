@@ -1,11 +1,11 @@
-import { formatAmount } from '@brf/contract/money';
-import type { InvoiceRow } from '../../core/billing/invoice-events.ts';
-import { getInvoiceForUpdate } from '../../core/billing/invoices.ts';
+import { formatAmount } from '@brf/contract/values/money';
+import type { InvoiceRow } from '../../core/billing/invoices/invoice-events.ts';
+import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
 import { billingTranslations } from '../../core/billing/translations.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
-import { getSaleForUpdate, refundBuyer } from '../../modules/marketplace/sale-status.ts';
+import { getSaleForUpdate, refundBuyer } from '../../modules/marketplace/sales/sale-status.ts';
 import { publishServiceOrderChange } from '../../modules/service-orders/orders.ts';
 
 /** Cancels an uncompleted sale that has no money left. Otherwise tells the seller of the deduction. */

@@ -1,4 +1,4 @@
-import { confirmPaymentEndpoint, startPaymentEndpoint } from '@brf/contract/billing';
+import { confirmPaymentEndpoint, startPaymentEndpoint } from '@brf/contract/core/billing';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { registerPaymentWebhook } from './payment-webhook.ts';

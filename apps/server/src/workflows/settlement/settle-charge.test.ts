@@ -1,8 +1,7 @@
 import { pino } from 'pino';
 import { describe, expect, test, vi } from 'vitest';
 import { getProviderReference } from '../../../dev/fakes/fake-payment-provider-cards.ts';
-import { callBilling } from '../../../test/billing-operations.ts';
-import { runJobs, runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { runJobs, runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
 import {
   failTestTransfers,
   listTestFailedTransfers,
@@ -17,8 +16,9 @@ import {
 import { createTestFeeInvoice } from '../../../test/factories/fees.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { createTestPaidFee } from '../../../test/factories/settlement.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { refundInvoice } from '../../core/billing/invoices.ts';
+import { callBilling } from '../../../test/scenarios/billing-operations.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+import { refundInvoice } from '../../core/billing/invoices/invoices.ts';
 import { reconcileChargesJob } from './jobs.ts';
 import { settleCharge } from './settle-charge.ts';
 

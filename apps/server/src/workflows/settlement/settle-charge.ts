@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { recordExternalRefund } from '../../core/billing/external-refunds.ts';
-import { publishInvoiceChange } from '../../core/billing/invoice-events.ts';
-import { getInvoiceForUpdate } from '../../core/billing/invoices.ts';
-import { sumAmounts } from '../../core/billing/issue-invoices.ts';
+import { publishInvoiceChange } from '../../core/billing/invoices/invoice-events.ts';
+import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
+import { sumAmounts } from '../../core/billing/invoices/issue-invoices.ts';
 import { callProvider } from '../../core/billing/payees.ts';
 import { findProviderPayment, type PaymentRow } from '../../core/billing/payments.ts';
-import { saveRefundResults } from '../../core/billing/refund-results.ts';
-import { listRefunds } from '../../core/billing/transfers.ts';
+import { recordExternalRefund } from '../../core/billing/transfers/external-refunds.ts';
+import { saveRefundResults } from '../../core/billing/transfers/refund-results.ts';
+import { listRefunds } from '../../core/billing/transfers/transfers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';

@@ -1,9 +1,9 @@
-import { downloadInvoiceEndpoint } from '@brf/contract/billing';
+import { downloadInvoiceEndpoint } from '@brf/contract/core/billing';
 import { pino } from 'pino';
 import { expect, test } from 'vitest';
 import { getProviderReference } from '../../../dev/fakes/fake-payment-provider-cards.ts';
-import { callBilling } from '../../../test/billing-operations.ts';
-import { runJobs, runScheduledJob, setServerTime } from '../../../test/control-client.ts';
+import { runJobs, runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
+import { connectTestSocket } from '../../../test/clients/socket-client.ts';
 import { recordTestPayment, voidTestInvoice } from '../../../test/factories/accounting.ts';
 import {
   getTestInvoice,
@@ -16,9 +16,9 @@ import { createTestFeeInvoice } from '../../../test/factories/fees.ts';
 import { setTestModuleEnabled, type TestUser } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { readPdfPages } from '../../../test/read-pdf.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { connectTestSocket } from '../../../test/socket-client.ts';
-import { refundInvoice } from '../../core/billing/invoices.ts';
+import { callBilling } from '../../../test/scenarios/billing-operations.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+import { refundInvoice } from '../../core/billing/invoices/invoices.ts';
 import { reconcilePaymentsJob } from './jobs.ts';
 
 const server = await setUpTestServer({ logger: pino({ level: 'silent' }) });

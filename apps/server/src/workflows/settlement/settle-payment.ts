@@ -1,10 +1,14 @@
-import { getRemainingOre, type InvoiceKind } from '@brf/contract/billing';
+import { getRemainingOre, type InvoiceKind } from '@brf/contract/core/billing';
 import {
   createSurplusNotification,
   publishInvoiceChange,
   type InvoiceRow,
-} from '../../core/billing/invoice-events.ts';
-import { getInvoiceForUpdate, requestPayout, voidInvoice } from '../../core/billing/invoices.ts';
+} from '../../core/billing/invoices/invoice-events.ts';
+import {
+  getInvoiceForUpdate,
+  requestPayout,
+  voidInvoice,
+} from '../../core/billing/invoices/invoices.ts';
 import { callProvider } from '../../core/billing/payees.ts';
 import {
   cancelPendingPayments,
@@ -12,7 +16,7 @@ import {
   updatePaidAmounts,
   type PaymentRow,
 } from '../../core/billing/payments.ts';
-import { requestTransfer } from '../../core/billing/transfers.ts';
+import { requestTransfer } from '../../core/billing/transfers/transfers.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getLocalDate } from '../../infrastructure/calendar.ts';

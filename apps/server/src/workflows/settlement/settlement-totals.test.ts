@@ -1,4 +1,4 @@
-import { confirmPaymentEndpoint, startPaymentEndpoint } from '@brf/contract/billing';
+import { confirmPaymentEndpoint, startPaymentEndpoint } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import * as fc from 'fast-check';
 import { pino } from 'pino';
@@ -8,13 +8,12 @@ import {
   getProviderReference,
   type TestCard,
 } from '../../../dev/fakes/fake-payment-provider-cards.ts';
-import { callBilling } from '../../../test/billing-operations.ts';
 import {
   resetServer,
   runJobs,
   runScheduledJob,
   setFakeBehaviour,
-} from '../../../test/control-client.ts';
+} from '../../../test/clients/control-client.ts';
 import { recordTestPayment, retryTestTransfers } from '../../../test/factories/accounting.ts';
 import {
   getTestInvoice,
@@ -23,9 +22,10 @@ import {
   submitTestCard,
 } from '../../../test/factories/billing.ts';
 import { createTestCharge, createTestFeeInvoice } from '../../../test/factories/fees.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { refundInvoice, voidOrRefundInvoice } from '../../core/billing/invoices.ts';
-import { sumAmounts } from '../../core/billing/issue-invoices.ts';
+import { callBilling } from '../../../test/scenarios/billing-operations.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+import { refundInvoice, voidOrRefundInvoice } from '../../core/billing/invoices/invoices.ts';
+import { sumAmounts } from '../../core/billing/invoices/issue-invoices.ts';
 import { reconcileChargesJob, reconcilePaymentsJob } from './jobs.ts';
 
 const server = await setUpTestServer({ logger: pino({ level: 'error' }) });

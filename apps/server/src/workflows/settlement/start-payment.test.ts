@@ -1,8 +1,7 @@
-import { startPaymentEndpoint } from '@brf/contract/billing';
+import { startPaymentEndpoint } from '@brf/contract/core/billing';
 import { pino } from 'pino';
 import { expect, test } from 'vitest';
-import { createPurchaseInvoice } from '../../../test/billing-operations.ts';
-import { runJobs, setFakeBehaviour, setServerTime } from '../../../test/control-client.ts';
+import { runJobs, setFakeBehaviour, setServerTime } from '../../../test/clients/control-client.ts';
 import { recordTestPayment, voidTestInvoice } from '../../../test/factories/accounting.ts';
 import {
   getTestInvoice,
@@ -13,7 +12,8 @@ import {
 } from '../../../test/factories/billing.ts';
 import { createTestFeeInvoice, createTestFeePayer } from '../../../test/factories/fees.ts';
 import { createTestHouseholdMember, createTestResident } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
+import { createPurchaseInvoice } from '../../../test/scenarios/billing-operations.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 const server = await setUpTestServer({ logger: pino({ level: 'error' }) });
 

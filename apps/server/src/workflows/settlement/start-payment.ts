@@ -1,11 +1,11 @@
-import { getRemainingOre } from '@brf/contract/billing';
+import { getRemainingOre } from '@brf/contract/core/billing';
 import { ApiError, hasErrorCode } from '@brf/contract/errors';
-import { MIN_PRICE_ORE } from '@brf/contract/money';
-import type { InvoiceRow } from '../../core/billing/invoice-events.ts';
-import { getInvoiceForUpdate } from '../../core/billing/invoices.ts';
+import { MIN_PRICE_ORE } from '@brf/contract/values/money';
+import type { InvoiceRow } from '../../core/billing/invoices/invoice-events.ts';
+import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
+import { getInvoice, type InvoiceResult } from '../../core/billing/invoices/read-invoices.ts';
 import { assertPayeeCanBePaid, callProvider } from '../../core/billing/payees.ts';
 import { findPendingPayment, type PaymentRow } from '../../core/billing/payments.ts';
-import { getInvoice, type InvoiceResult } from '../../core/billing/read-invoices.ts';
 import { getReturnUrl } from '../../core/billing/return-page.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

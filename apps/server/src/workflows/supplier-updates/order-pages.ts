@@ -1,11 +1,11 @@
 import { hasErrorCode } from '@brf/contract/errors';
-import { parseAmount } from '@brf/contract/money';
+import { parseAmount } from '@brf/contract/values/money';
 import {
   groceryOrderUpdateSchema,
   serviceOrderUpdateSchema,
   type GroceryOrderUpdate,
   type ServiceOrderUpdate,
-} from '@brf/contract/supplier-updates';
+} from '@brf/contract/workflows/supplier-updates';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { getCustomer } from '../../core/suppliers/customer.ts';

@@ -1,6 +1,7 @@
-import { acceptQuoteEndpoint } from '@brf/contract/service-orders';
+import { acceptQuoteEndpoint } from '@brf/contract/modules/service-orders';
 import { describe, expect, test } from 'vitest';
-import { setServerTime } from '../../../test/control-client.ts';
+import { setServerTime } from '../../../test/clients/control-client.ts';
+import { attachTestWebhook } from '../../../test/external-services/supplier-webhooks.ts';
 import { listTestInvoices, payTestInvoice } from '../../../test/factories/billing.ts';
 import {
   createGroceryCustomer,
@@ -19,8 +20,7 @@ import {
   getOrderPageUrl,
   requestSupplierPage,
 } from '../../../test/factories/suppliers.ts';
-import { setUpTestServer } from '../../../test/set-up-test-server.ts';
-import { attachTestWebhook } from '../../../test/supplier-webhooks.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { generateWebhookSecret } from '../../core/suppliers/webhooks.ts';
 
 const server = await setUpTestServer();

@@ -1,7 +1,7 @@
+import { MAX_SPREADSHEET_BYTES } from '@brf/contract/core/spreadsheets';
+import { supplierIdInputSchema } from '@brf/contract/core/suppliers';
 import { ApiError } from '@brf/contract/errors';
-import { MAX_SPREADSHEET_BYTES } from '@brf/contract/spreadsheets';
-import { supplierUpdateSchema } from '@brf/contract/supplier-updates';
-import { supplierIdInputSchema } from '@brf/contract/suppliers';
+import { supplierUpdateSchema } from '@brf/contract/workflows/supplier-updates';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';

@@ -1,4 +1,4 @@
-import * as accounting from '@brf/contract/accounting';
+import * as accounting from '@brf/contract/workflows/accounting';
 import {
   failTestTransfers,
   importTestBankPayments,

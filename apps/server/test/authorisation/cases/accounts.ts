@@ -1,4 +1,4 @@
-import * as accounts from '@brf/contract/accounts';
+import * as accounts from '@brf/contract/core/accounts';
 import { defineCase } from '../authorisation-case.ts';
 
 export const cases = [

@@ -1,5 +1,5 @@
-import * as associations from '@brf/contract/associations';
-import { getHomeEndpoint } from '@brf/contract/home';
+import * as associations from '@brf/contract/core/associations';
+import { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { defineCase } from '../authorisation-case.ts';
 
 export const cases = [

@@ -1,4 +1,4 @@
-import * as billing from '@brf/contract/billing';
+import * as billing from '@brf/contract/core/billing';
 import { createTestFeeInvoice } from '../../factories/fees.ts';
 import { setTestModuleEnabled, type TestResident } from '../../factories/members.ts';
 import { defineCase } from '../authorisation-case.ts';

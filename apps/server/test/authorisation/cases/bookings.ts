@@ -1,5 +1,5 @@
-import * as bookings from '@brf/contract/bookings';
-import * as bookingsAdmin from '@brf/contract/bookings-admin';
+import * as bookings from '@brf/contract/modules/bookings';
+import * as bookingsAdmin from '@brf/contract/modules/bookings/admin';
 import {
   createBlockInput,
   createSlotInput,

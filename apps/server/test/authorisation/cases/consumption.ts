@@ -1,4 +1,4 @@
-import * as consumption from '@brf/contract/consumption';
+import * as consumption from '@brf/contract/modules/consumption';
 import { defineCase } from '../authorisation-case.ts';
 
 const household = { access: 'household', module: 'consumption' } as const;

@@ -1,4 +1,4 @@
-import * as contacts from '@brf/contract/contacts';
+import * as contacts from '@brf/contract/modules/contacts';
 import { createTestContact } from '../../factories/contacts.ts';
 import type { TestResident } from '../../factories/members.ts';
 import { defineCase } from '../authorisation-case.ts';

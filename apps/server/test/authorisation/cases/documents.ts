@@ -1,4 +1,4 @@
-import * as documents from '@brf/contract/documents';
+import * as documents from '@brf/contract/modules/documents';
 import { createDocumentInput, createTestHouseholdDocument } from '../../factories/documents.ts';
 import type { TestResident } from '../../factories/members.ts';
 import { defineCase } from '../authorisation-case.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import * as caretakers from '@brf/contract/caretakers';
-import * as faults from '@brf/contract/faults';
+import * as faults from '@brf/contract/modules/faults';
+import * as caretakers from '@brf/contract/modules/faults/caretakers';
 import { createTestFault, inviteTestCaretaker } from '../../factories/faults.ts';
 import { uploadTestPhoto } from '../../factories/files.ts';
 import type { TestResident } from '../../factories/members.ts';

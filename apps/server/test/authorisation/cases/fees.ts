@@ -1,4 +1,4 @@
-import * as fees from '@brf/contract/fees';
+import * as fees from '@brf/contract/modules/fees';
 import { createTestCharge, createTestFeeExtra } from '../../factories/fees.ts';
 import { defineCase } from '../authorisation-case.ts';
 

@@ -1,4 +1,4 @@
-import * as files from '@brf/contract/files';
+import * as files from '@brf/contract/core/files';
 import { defineCase } from '../authorisation-case.ts';
 
 export const cases = [

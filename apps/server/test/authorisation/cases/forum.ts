@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import * as forum from '@brf/contract/forum';
+import * as forum from '@brf/contract/modules/forum';
 import { uploadTestPhoto } from '../../factories/files.ts';
 import { createTestComment, createTestNews, createTestPost } from '../../factories/forum.ts';
 import { createTestApartment, type TestResident } from '../../factories/members.ts';

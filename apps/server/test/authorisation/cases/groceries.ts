@@ -1,5 +1,5 @@
-import * as groceries from '@brf/contract/groceries';
-import * as stores from '@brf/contract/groceries-store';
+import * as groceries from '@brf/contract/modules/groceries';
+import * as stores from '@brf/contract/modules/groceries/store';
 import { createGroceryOrderInput, createTestStore } from '../../factories/groceries.ts';
 import type { TestResident } from '../../factories/members.ts';
 import { defineCase } from '../authorisation-case.ts';

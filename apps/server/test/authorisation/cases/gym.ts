@@ -1,4 +1,4 @@
-import * as gym from '@brf/contract/gym';
+import * as gym from '@brf/contract/modules/gym';
 import { defineCase } from '../authorisation-case.ts';
 
 export const cases = [

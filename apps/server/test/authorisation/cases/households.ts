@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import * as households from '@brf/contract/households';
+import * as households from '@brf/contract/core/households';
 import { createTestApartment, type TestResident } from '../../factories/members.ts';
 import { defineCase } from '../authorisation-case.ts';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import * as locks from '@brf/contract/locks';
+import * as locks from '@brf/contract/modules/locks';
 import { addTestDoor, createTestGuestAccess } from '../../factories/locks.ts';
 import type { TestResident } from '../../factories/members.ts';
-import { importTestLocks } from '../../import-test-locks.ts';
+import { importTestLocks } from '../../scenarios/import-test-locks.ts';
 import { defineCase } from '../authorisation-case.ts';
 
 function addDoor(resident: TestResident) {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import * as listings from '@brf/contract/marketplace';
-import * as requests from '@brf/contract/marketplace-requests';
-import * as sales from '@brf/contract/marketplace-sales';
-import * as threads from '@brf/contract/marketplace-threads';
+import * as listings from '@brf/contract/modules/marketplace';
+import * as requests from '@brf/contract/modules/marketplace/requests';
+import * as sales from '@brf/contract/modules/marketplace/sales';
+import * as threads from '@brf/contract/modules/marketplace/threads';
 import { uploadTestPhoto } from '../../factories/files.ts';
 import {
   createTestDispute,

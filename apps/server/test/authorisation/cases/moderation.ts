@@ -1,6 +1,6 @@
 import { listAuditEventsEndpoint } from '@brf/contract/audit-log';
-import * as moderation from '@brf/contract/moderation';
-import * as userBlocks from '@brf/contract/user-blocks';
+import * as userBlocks from '@brf/contract/core/user-blocks';
+import * as moderation from '@brf/contract/workflows/moderation';
 import { createTestPost } from '../../factories/forum.ts';
 import { blockTestUser, listTestReports, reportTestContent } from '../../factories/moderation.ts';
 import { defineCase } from '../authorisation-case.ts';

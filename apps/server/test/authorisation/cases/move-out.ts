@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import * as moveOut from '@brf/contract/move-out';
+import * as moveOut from '@brf/contract/workflows/move-out';
 import { createTestHouseholdMember, type TestResident } from '../../factories/members.ts';
 import { scheduleTestMoveOut } from '../../factories/move-out.ts';
 import { defineCase } from '../authorisation-case.ts';

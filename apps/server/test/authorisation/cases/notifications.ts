@@ -1,4 +1,4 @@
-import * as notifications from '@brf/contract/notifications';
+import * as notifications from '@brf/contract/core/notifications';
 import { createTestNews } from '../../factories/forum.ts';
 import { listTestNotifications } from '../../factories/notifications.ts';
 import { defineCase } from '../authorisation-case.ts';

@@ -1,4 +1,4 @@
-import * as personalData from '@brf/contract/personal-data';
+import * as personalData from '@brf/contract/workflows/personal-data';
 import { defineCase } from '../authorisation-case.ts';
 
 export const cases = [

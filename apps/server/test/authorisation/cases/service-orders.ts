@@ -1,4 +1,4 @@
-import * as orders from '@brf/contract/service-orders';
+import * as orders from '@brf/contract/modules/service-orders';
 import type { TestResident } from '../../factories/members.ts';
 import { createServiceOrderInput } from '../../factories/service-orders.ts';
 import { createTestService, createTestSupplier } from '../../factories/suppliers.ts';

@@ -1,4 +1,4 @@
-import * as suppliers from '@brf/contract/suppliers';
+import * as suppliers from '@brf/contract/core/suppliers';
 import type { TestResident } from '../../factories/members.ts';
 import { createSupplierInput, createTestService } from '../../factories/suppliers.ts';
 import { defineCase } from '../authorisation-case.ts';

@@ -1,0 +1,22 @@
+import { SIGN_IN_CODE_LENGTH } from '@brf/contract/core/accounts';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { FieldProps } from '../../ui/form/field.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+
+export function CodeField<Input extends FieldValues, Output>(
+  props: Pick<FieldProps<Input, Output, string | undefined>, 'control' | 'name'>,
+): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      {...props}
+      label={t('accounts.code')}
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      maxLength={SIGN_IN_CODE_LENGTH}
+      autoFocus
+    />
+  );
+}

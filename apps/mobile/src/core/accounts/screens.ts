@@ -1,0 +1,49 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ScreenDefinitions, TabDefinition } from '../../navigation/screen-definition.ts';
+import { MeScreen } from '../../workflows/me/me-screen.tsx';
+import { DevicesScreen } from './devices-screen.tsx';
+import { LanguageScreen } from './language-screen.tsx';
+import { MembershipsScreen } from './memberships-screen.tsx';
+import { ProfileScreen } from './profile-screen.tsx';
+
+export type AccountsParamList = {
+  Memberships: undefined;
+  Profile: undefined;
+  Language: undefined;
+  Devices: undefined;
+};
+
+export const meTab: TabDefinition = {
+  component: MeScreen,
+  titleKey: 'accounts.me',
+  icon: UserRound,
+  path: 'me',
+  access: 'user',
+};
+
+export const accountsScreens: ScreenDefinitions<AccountsParamList> = {
+  Memberships: {
+    component: MembershipsScreen,
+    titleKey: 'accounts.memberships',
+    path: 'memberships',
+    access: 'user',
+  },
+  Profile: {
+    component: ProfileScreen,
+    titleKey: 'accounts.profile',
+    path: 'me/profile',
+    access: 'user',
+  },
+  Language: {
+    component: LanguageScreen,
+    titleKey: 'accounts.language',
+    path: 'me/language',
+    access: 'user',
+  },
+  Devices: {
+    component: DevicesScreen,
+    titleKey: 'accounts.devices',
+    path: 'me/devices',
+    access: 'user',
+  },
+};

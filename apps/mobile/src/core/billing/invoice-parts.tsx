@@ -1,0 +1,109 @@
+import { getRemainingOre, type Invoice, type InvoiceSummary } from '@brf/contract/core/billing';
+import { formatAmount } from '@brf/contract/values/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Badge } from '../../ui/content/badge.tsx';
+import { Text } from '../../ui/content/text.tsx';
+import { Card, Divider, Row } from '../../ui/layout.tsx';
+import { DetailRow } from '../../ui/lists/detail-row.tsx';
+import { useInvoiceTexts } from './use-invoice-texts.ts';
+
+const statusTones = {
+  open: 'warning',
+  overdue: 'danger',
+  paid: 'primary',
+  void: 'neutral',
+  refunded: 'neutral',
+} as const;
+
+export function InvoiceBadge({ invoice }: { invoice: InvoiceSummary }): ReactNode {
+  const { t } = useTranslation();
+  const status = invoice.isOverdue ? 'overdue' : invoice.status;
+  return <Badge label={t(`billing.statuses.${status}`)} tone={statusTones[status]} />;
+}
+
+function InvoicePayments({ invoice }: { invoice: Invoice }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <>
+      {invoice.payments.map(({ id, method, paidOn, amountOre }) => (
+        <DetailRow
+          key={id}
+          label={`${t(`billing.methods.${method}`)} ${formatDate(paidOn)}`}
+          value={formatAmount(amountOre)}
+        />
+      ))}
+      {invoice.refunds.map(({ id, status, isChargeback, amountOre }) => (
+        <DetailRow
+          key={id}
+          label={t(isChargeback ? 'billing.chargedBack' : `billing.refundStatuses.${status}`)}
+          value={formatAmount(-amountOre)}
+          valueColour={isChargeback ? 'danger' : 'primary'}
+        />
+      ))}
+      {invoice.status === 'open' && invoice.payments.length > 0 && (
+        <DetailRow
+          isTotal
+          label={t('billing.remaining')}
+          value={formatAmount(getRemainingOre(invoice))}
+        />
+      )}
+    </>
+  );
+}
+
+/** The title, status, lines and payments of an invoice, followed by `children`. */
+export function InvoiceCard({
+  invoice,
+  children,
+}: {
+  invoice: Invoice;
+  children?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const title = useInvoiceTexts().formatTitle(invoice);
+  const hasOwnLines = invoice.lines.some(({ description }) => description !== invoice.description);
+  return (
+    <Card>
+      <Row canWrap gap="sm" style={{ justifyContent: 'space-between' }}>
+        <Text variant="heading">{title}</Text>
+        <InvoiceBadge invoice={invoice} />
+      </Row>
+      {hasOwnLines &&
+        invoice.lines.map(({ description, amountOre }, index) => (
+          <DetailRow
+            key={index}
+            label={description === invoice.description ? title : description}
+            value={formatAmount(amountOre)}
+          />
+        ))}
+      <Divider />
+      <DetailRow isTotal label={t('billing.total')} value={formatAmount(invoice.amountOre)} />
+      <InvoicePayments invoice={invoice} />
+      {children}
+    </Card>
+  );
+}
+
+export function InvoiceFacts({
+  invoice,
+  children,
+}: {
+  invoice: Invoice;
+  children?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <Card>
+      {children}
+      <DetailRow label={t('billing.dueDate')} value={formatDate(invoice.dueDate)} />
+      <DetailRow label={t('billing.invoiceNumber')} value={String(invoice.invoiceNumber)} />
+      {invoice.voidReason !== null && (
+        <DetailRow label={t('billing.voidReason')} value={invoice.voidReason} />
+      )}
+    </Card>
+  );
+}

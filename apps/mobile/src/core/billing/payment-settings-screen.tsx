@@ -1,0 +1,95 @@
+import {
+  getPaymentSettingsEndpoint,
+  startAssociationOnboardingEndpoint,
+  updateBankgiroEndpoint,
+  type OnboardingStatus,
+} from '@brf/contract/core/billing';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { Section } from '../../ui/content/section.tsx';
+import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import { OnboardingButton } from './onboarding-button.tsx';
+
+interface OnboardingSectionProps {
+  status: OnboardingStatus;
+  refetchStatus: () => Promise<unknown>;
+}
+
+function OnboardingSection({ status, refetchStatus }: OnboardingSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const startOnboarding = useEndpointMutation(startAssociationOnboardingEndpoint);
+
+  return (
+    <Section title={t('billing.settings.inApp')}>
+      <ListGroup>
+        <ListRow
+          icon={status === 'completed' ? CircleCheck : CreditCard}
+          tone={status === 'completed' ? 'primary' : 'warning'}
+          title={t(`billing.settings.statuses.${status}`)}
+          subtitle={t(`billing.settings.hints.${status}`)}
+        />
+      </ListGroup>
+      {(status === 'notStarted' || status === 'started') && (
+        <OnboardingButton
+          label={t('billing.settings.activate')}
+          startOnboarding={() => startOnboarding({})}
+          refetchStatus={refetchStatus}
+        />
+      )}
+    </Section>
+  );
+}
+
+function BankgiroForm({
+  bankgiro,
+  children,
+}: {
+  bankgiro: string;
+  children: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const closeAfterSave = useCloseAfterSave();
+  const updateBankgiro = useEndpointMutation(updateBankgiroEndpoint);
+  const form = useZodForm(updateBankgiroEndpoint.input, { bankgiro });
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(values) => closeAfterSave(updateBankgiro(values))}
+    >
+      {children}
+      <Section title={t('billing.settings.byBank')}>
+        <TextField
+          control={form.control}
+          name="bankgiro"
+          label={t('billing.bankgiro')}
+          hint={t('billing.settings.bankgiroHint')}
+          invalidMessage={t('billing.settings.bankgiroInvalid')}
+          inputMode="numeric"
+        />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function PaymentSettingsScreen(): ReactNode {
+  const query = useEndpointQuery(getPaymentSettingsEndpoint, {});
+  return (
+    <FormLoader query={query}>
+      {({ bankgiro, onboardingStatus }) => (
+        <BankgiroForm bankgiro={bankgiro}>
+          <OnboardingSection status={onboardingStatus} refetchStatus={query.refetch} />
+        </BankgiroForm>
+      )}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,110 @@
+import { MAX_PHOTO_COUNT } from '@brf/contract/core/files';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDeviceServices } from '../../device/device-services.ts';
+import type { PhotoSource } from '../../device/pickers.ts';
+import { Button } from '../../ui/buttons/button.tsx';
+import { Touchable } from '../../ui/buttons/touchable.tsx';
+import { Icon } from '../../ui/content/icon.tsx';
+import { FieldFrame, type FieldProps } from '../../ui/form/field.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { radii, spacing, useColours } from '../../ui/theme.ts';
+import { AuthorisedImage } from './authorised-image.tsx';
+import { PhotoPermissionNotice } from './photo-permission-notice.tsx';
+import type { DraftFile } from './use-file-uploader.ts';
+
+function RemovablePhoto({
+  uri,
+  label,
+  onRemove,
+}: {
+  uri: string;
+  label: string;
+  onRemove: () => void;
+}): ReactNode {
+  const colours = useColours();
+  return (
+    <Touchable aria-label={label} onPress={onRemove}>
+      <AuthorisedImage
+        uri={uri}
+        style={[styles.thumbnail, { backgroundColor: colours.surfaceMuted }]}
+      />
+      <View style={[styles.removeIcon, { backgroundColor: colours.surface }]}>
+        <Icon icon={X} colour="text" size={16} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function PhotosField<Input extends FieldValues, Output>({
+  control,
+  name,
+}: Pick<FieldProps<Input, Output, DraftFile[]>, 'control' | 'name'>): ReactNode {
+  const { t } = useTranslation();
+  const { pickers } = useDeviceServices();
+  const { field } = useController({ control, name });
+  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  const photos: DraftFile[] = field.value;
+
+  async function addPhotos(source: PhotoSource): Promise<void> {
+    const result = await pickers.pickPhotos(source, MAX_PHOTO_COUNT - photos.length);
+    setIsPermissionDenied(result === 'permission-denied');
+    if (result !== 'permission-denied') {
+      field.onChange([...photos, ...result]);
+    }
+  }
+
+  return (
+    <FieldFrame label={t('files.photos')}>
+      <Column gap="sm">
+        {photos.length > 0 && (
+          <Row canWrap gap="sm">
+            {photos.map((photo, index) => (
+              <RemovablePhoto
+                key={photo.uri}
+                uri={photo.uri}
+                label={t('files.removePhoto', { number: index + 1 })}
+                onRemove={() => field.onChange(photos.filter(({ uri }) => uri !== photo.uri))}
+              />
+            ))}
+          </Row>
+        )}
+        {photos.length < MAX_PHOTO_COUNT && (
+          <Row canWrap gap="sm">
+            <Button
+              canGrow
+              variant="secondary"
+              icon={Images}
+              label={t('files.choosePhotos')}
+              onPress={() => addPhotos('library')}
+            />
+            <Button
+              canGrow
+              variant="secondary"
+              icon={Camera}
+              label={t('files.takePhoto')}
+              onPress={() => addPhotos('camera')}
+            />
+          </Row>
+        )}
+        {isPermissionDenied && <PhotoPermissionNotice />}
+      </Column>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 80, height: 80, borderRadius: radii.control },
+  removeIcon: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+  },
+});

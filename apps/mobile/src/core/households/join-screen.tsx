@@ -1,0 +1,35 @@
+import { redeemInviteEndpoint } from '@brf/contract/core/households';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useMembership } from '../../api/session-context.ts';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { Text } from '../../ui/content/text.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { InviteFields, type InviteValues } from './invite-fields.tsx';
+
+export function JoinScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const code = useRouteParams<'Join'>()?.code ?? '';
+  const redeemInvite = useEndpointMutation(redeemInviteEndpoint);
+  const form = useZodForm(redeemInviteEndpoint.input, { code, apartmentNumber: '' });
+
+  async function joinHousehold(values: InviteValues): Promise<void> {
+    const { membershipId } = await redeemInvite(values);
+    // A new membership restarts navigation at Home by itself.
+    if (membershipId === membership.id) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormScreen form={form} submitLabel={t('households.join')} onSubmit={joinHousehold}>
+      <Text colour="textMuted">{t('households.joinMessage')}</Text>
+      <InviteFields control={form.control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ActiveMembership } from '@brf/contract/core/accounts';
+import type { NotificationCategory } from '@brf/contract/core/notifications';
+import type { ModuleName } from '@brf/contract/protocol/module-names';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Package from 'lucide-react-native/icons/package';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Tag from 'lucide-react-native/icons/tag';
+import Wallet from 'lucide-react-native/icons/wallet';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { IconSource } from '../../ui/content/icon.tsx';
+
+interface CategoryDefinition {
+  icon: IconSource;
+  /** The modules that send the category. Without this list, it is always in use. */
+  modules?: ModuleName[];
+}
+
+export const categoryDefinitions: Record<NotificationCategory, CategoryDefinition> = {
+  news: { icon: Megaphone },
+  replies: { icon: MessageCircle, modules: ['forum'] },
+  posts: { icon: MessagesSquare, modules: ['forum'] },
+  faults: { icon: Wrench, modules: ['faults'] },
+  payments: { icon: Wallet },
+  bookings: { icon: CalendarDays, modules: ['bookings'] },
+  locks: { icon: KeyRound, modules: ['locks'] },
+  consumption: { icon: Leaf, modules: ['consumption'] },
+  marketplace: { icon: Tag, modules: ['marketplace'] },
+  orders: { icon: Package, modules: ['service-orders', 'groceries'] },
+  account: { icon: ShieldCheck },
+};
+
+export function isCategoryInUse(
+  category: NotificationCategory,
+  { role, association }: ActiveMembership,
+): boolean {
+  if (role === 'caretaker' && category !== 'faults' && category !== 'account') {
+    return false;
+  }
+  const { modules } = categoryDefinitions[category];
+  return modules?.some((module) => association.enabledModules.includes(module)) ?? true;
+}

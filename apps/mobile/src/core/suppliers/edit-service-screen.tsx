@@ -1,0 +1,139 @@
+import {
+  deleteServiceEndpoint,
+  getSupplierEndpoint,
+  saveServiceEndpoint,
+  serviceSchema,
+  type Service,
+  type Supplier,
+} from '@brf/contract/core/suppliers';
+import { formatPlainAmount } from '@brf/contract/values/money';
+import { deductionTypeSchema, grossOreSchema } from '@brf/contract/values/tax-deduction';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useRecordId } from '../../api/use-record-id.ts';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
+import { ChoiceField } from '../../ui/form/choice-field.tsx';
+import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import {
+  AmountField,
+  createAmountFieldSchema,
+  createIntegerFieldSchema,
+  IntegerField,
+} from '../../ui/form/number-fields.tsx';
+import { SwitchField } from '../../ui/form/switch-field.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+
+const formSchema = serviceSchema.extend({
+  priceOre: z.union([z.literal('').transform(() => null), createAmountFieldSchema(grossOreSchema)]),
+  labourPercent: createIntegerFieldSchema(serviceSchema.shape.labourPercent),
+});
+
+function createEmptyService(id: string, category: Supplier['category']): Service {
+  return {
+    id,
+    name: '',
+    priceOre: null,
+    labourPercent: 100,
+    deductionType: category === 'cleaning' ? 'rut' : 'none',
+    allowsRecurrence: false,
+  };
+}
+
+function DeleteServiceButton(input: { supplierId: string; id: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deleteService = useEndpointMutation(deleteServiceEndpoint);
+
+  async function deleteAndLeave(): Promise<void> {
+    await deleteService(input);
+    navigation.goBack();
+  }
+
+  return (
+    <ConfirmationButton
+      variant="danger"
+      label={t('suppliers.deleteService')}
+      question={t('suppliers.deleteServiceQuestion')}
+      onConfirm={deleteAndLeave}
+    />
+  );
+}
+
+function ServiceForm({ service }: { service: Service }): ReactNode {
+  const { t } = useTranslation();
+  const { supplierId, serviceId } = useRouteParams<'EditService'>();
+  const closeAfterSave = useCloseAfterSave();
+  const saveService = useEndpointMutation(saveServiceEndpoint);
+  const form = useZodForm(formSchema, {
+    ...service,
+    priceOre: service.priceOre === null ? '' : formatPlainAmount(service.priceOre),
+    labourPercent: String(service.labourPercent),
+  });
+  const { control } = form;
+  const hasFixedPrice = useWatch({ control, name: 'priceOre' }) !== '';
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(fields) => closeAfterSave(saveService({ supplierId, ...fields }))}
+    >
+      <TextField control={control} name="name" label={t('suppliers.service')} />
+      <AmountField
+        control={control}
+        name="priceOre"
+        label={t('suppliers.fixedPrice')}
+        hint={t('suppliers.priceHint')}
+        invalidMessage={t('suppliers.priceInvalid')}
+      />
+      <ChoiceField
+        control={control}
+        name="deductionType"
+        label={t('suppliers.deductionType')}
+        options={deductionTypeSchema.options.map((value) => ({
+          value,
+          label: t(`suppliers.deductionTypes.${value}`),
+        }))}
+      />
+      <IntegerField
+        control={control}
+        name="labourPercent"
+        label={t('suppliers.labourPercent')}
+        hint={t('suppliers.labourHint')}
+      />
+      {hasFixedPrice && (
+        <SwitchField
+          control={control}
+          name="allowsRecurrence"
+          label={t('suppliers.allowsRecurrence')}
+        />
+      )}
+      {serviceId !== undefined && <DeleteServiceButton supplierId={supplierId} id={serviceId} />}
+    </FormScreen>
+  );
+}
+
+export function EditServiceScreen(): ReactNode {
+  const [newId] = useRecordId();
+  const { supplierId, serviceId = newId } = useRouteParams<'EditService'>();
+  const query = useEndpointQuery(getSupplierEndpoint, { supplierId });
+  return (
+    <FormLoader query={query}>
+      {({ services, category }) => (
+        <ServiceForm
+          service={
+            services.find(({ id }) => id === serviceId) ?? createEmptyService(serviceId, category)
+          }
+        />
+      )}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,111 @@
+import { getResourceEndpoint, type ResourceFields } from '@brf/contract/modules/bookings';
+import {
+  createResourceEndpoint,
+  updateResourceEndpoint,
+} from '@brf/contract/modules/bookings/admin';
+import { RESOURCE_PRESETS } from '@brf/contract/modules/bookings/presets';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../../api/mutations.ts';
+import { useEndpointQuery } from '../../../api/queries.ts';
+import { useRecordId } from '../../../api/use-record-id.ts';
+import { useRouteParams } from '../../../navigation/use-route-params.ts';
+import { Notice } from '../../../ui/feedback/notice.tsx';
+import { FormLoader } from '../../../ui/form/form-loader.tsx';
+import { FormScreen } from '../../../ui/form/form-screen.tsx';
+import { AmountField, IntegerField } from '../../../ui/form/number-fields.tsx';
+import { SwitchField } from '../../../ui/form/switch-field.tsx';
+import { TextField } from '../../../ui/form/text-field.tsx';
+import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
+import { useZodForm } from '../../../ui/form/use-zod-form.ts';
+import { convertToFormValues, resourceFormSchema } from './resource-form-schema.ts';
+import { ScheduleFields } from './schedule-fields.tsx';
+
+interface ResourceFormProps {
+  resource: ResourceFields;
+  isExisting?: boolean;
+  onSave: (fields: ResourceFields) => Promise<unknown>;
+}
+
+function ResourceForm({ resource, isExisting = false, onSave }: ResourceFormProps): ReactNode {
+  const { t } = useTranslation();
+  const closeAfterSave = useCloseAfterSave();
+  const form = useZodForm(resourceFormSchema, convertToFormValues(resource));
+  const { control } = form;
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(fields) => closeAfterSave(onSave(fields))}
+    >
+      {isExisting && <Notice message={t('bookings.admin.editHint')} />}
+      <TextField control={control} name="name" label={t('bookings.admin.name')} />
+      <ScheduleFields control={control} />
+      <AmountField
+        control={control}
+        name="priceOre"
+        label={t('bookings.price')}
+        hint={t('bookings.admin.priceHint')}
+      />
+      <IntegerField
+        control={control}
+        name="maxActivePerHousehold"
+        label={t('bookings.admin.maxActive')}
+      />
+      <IntegerField
+        control={control}
+        name="maxAdvanceDays"
+        label={t('bookings.admin.maxAdvanceDays')}
+      />
+      <IntegerField control={control} name="cancelHours" label={t('bookings.admin.cancelHours')} />
+      <TextField control={control} name="houseRules" label={t('bookings.houseRules')} multiline />
+      {isExisting && (
+        <SwitchField
+          control={control}
+          name="isArchived"
+          label={t('bookings.admin.archived')}
+          hint={t('bookings.admin.archivedHint')}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function NewResourceScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { kind } = useRouteParams<'NewResource'>();
+  const [id] = useRecordId();
+  const createResource = useEndpointMutation(createResourceEndpoint);
+  const name = kind === 'other' ? '' : t(`bookings.admin.kinds.${kind}`);
+  return (
+    <ResourceForm
+      resource={{
+        ...RESOURCE_PRESETS[kind],
+        kind,
+        name,
+        priceOre: 0,
+        houseRules: '',
+        isArchived: false,
+      }}
+      onSave={(fields) => createResource({ id, ...fields })}
+    />
+  );
+}
+
+export function EditResourceScreen(): ReactNode {
+  const { resourceId } = useRouteParams<'EditResource'>();
+  const query = useEndpointQuery(getResourceEndpoint, { resourceId });
+  const updateResource = useEndpointMutation(updateResourceEndpoint);
+  return (
+    <FormLoader query={query}>
+      {(resource) => (
+        <ResourceForm
+          resource={resource}
+          isExisting
+          onSave={(fields) => updateResource({ resourceId, ...fields })}
+        />
+      )}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,114 @@
+import { addDays } from '@brf/contract/values/dates';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createResidentAndResource,
+  createTestBooking,
+} from '../../../../server/test/factories/bookings.ts';
+import { createTestResident } from '../../../../server/test/factories/members.ts';
+import { setUpServer } from '../../../test/set-up-server.ts';
+import { renderApp, restartApp, waitUntilStored } from '../../../test/test-phone.tsx';
+import { fillField, openTab, pressButton } from '../../../test/user-actions.ts';
+
+setUpServer();
+
+const date = addDays(new Date().toISOString().slice(0, 10), 3);
+const startsAt = `${date}T12:00:00Z`;
+
+test('booking takes three taps from Home', async () => {
+  const { resident } = await createResidentAndResource();
+  await renderApp(resident);
+
+  await openTab('Bookings');
+  await pressButton(/Next free/);
+  await pressButton('Book');
+
+  expect(await screen.findByText('Your bookings')).toBeOnTheScreen();
+});
+
+test("a neighbour's booking appears in the grid at once", async () => {
+  const { resident, resource } = await createResidentAndResource();
+  await renderApp(resident, `resources/${resource.id}?date=${date}`);
+  await screen.findAllByText('Free');
+
+  await createTestBooking(await createTestResident(resident.association), resource, startsAt);
+
+  expect(await screen.findByText('Taken')).toBeOnTheScreen();
+});
+
+test('tapping an own slot offers cancellation', async () => {
+  const { resident, resource } = await createResidentAndResource();
+  await createTestBooking(resident, resource, startsAt);
+  await renderApp(resident, `resources/${resource.id}?date=${date}`);
+
+  await pressButton(/Mine/);
+  await pressButton('Cancel booking');
+
+  expect(await screen.findByText('You have 0 of 2 bookings')).toBeOnTheScreen();
+});
+
+test('tapping a taken slot offers the waitlist', async () => {
+  const { resident, resource } = await createResidentAndResource();
+  await createTestBooking(await createTestResident(resident.association), resource, startsAt);
+  await renderApp(resident, `resources/${resource.id}?date=${date}`);
+
+  await pressButton(/Taken/);
+  await pressButton('Notify me');
+
+  expect(await screen.findByText('On waitlist')).toBeOnTheScreen();
+});
+
+test('"Add to calendar" opens an .ics file', async () => {
+  const { resident, resource } = await createResidentAndResource();
+  const booking = await createTestBooking(resident, resource, startsAt);
+  const phone = await renderApp(resident, `bookings/${booking.id}`);
+
+  await pressButton('Add to calendar');
+
+  await waitFor(() =>
+    expect(phone.links.openedFiles).toMatchObject([
+      { name: 'Sauna.ics', contentType: 'text/calendar' },
+    ]),
+  );
+});
+
+test('offline, cached bookings show and booking is disabled', async () => {
+  const { resident, resource } = await createResidentAndResource();
+  await createTestBooking(resident, resource, startsAt);
+  const phone = await renderApp(resident, 'bookings');
+  await waitUntilStored(phone, 'nextFreeSlot');
+  phone.network.goOffline();
+
+  await restartApp(phone, 'bookings');
+  await screen.findByText('Your bookings');
+  await pressButton(/Next free/);
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled());
+});
+
+test('blocking a period lists the affected booking first', async () => {
+  const { resident, resource } = await createResidentAndResource();
+  await createTestBooking(resident, resource, startsAt);
+  await renderApp(resident.association.admin, `admin/resources/${resource.id}`);
+
+  await pressButton('Block a period');
+  await fillField('Reason', 'Heater repair');
+  await pressButton(/Last day/);
+  await fillField('Last day', date);
+  await pressButton('Continue');
+  await screen.findByText(`Apt ${resident.apartment.apartmentNumber}`);
+  await pressButton('Block');
+
+  expect(await screen.findByText('No upcoming bookings')).toBeOnTheScreen();
+});
+
+test('an admin books for an apartment', async () => {
+  const { resident, resource } = await createResidentAndResource();
+  await renderApp(resident.association.admin, `admin/resources/${resource.id}`);
+
+  await pressButton('Book for an apartment');
+  await pressButton(`Apt ${resident.apartment.apartmentNumber}`);
+  await pressButton(/^23:00/);
+  await pressButton('Book');
+
+  expect(await screen.findByText('Taken')).toBeOnTheScreen();
+});

@@ -1,0 +1,40 @@
+import type { Resource, TimeRange } from '@brf/contract/modules/bookings';
+import { formatAmount } from '@brf/contract/values/money';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+
+interface BookingFormatters {
+  /** `17:00–22:00` */
+  formatHours: (range: TimeRange) => string;
+  /** `Today 17:00–22:00`, or both days for a stay. */
+  formatRange: (range: TimeRange) => string;
+  formatResourcePrice: (resource: Resource) => string;
+}
+
+export function useBookingFormatters(): BookingFormatters {
+  const { t } = useTranslation();
+  const { formatDay, formatDayAndTime, getLocalDate, formatTimeRange } = useFormatters();
+
+  function formatHours({ startsAt, endsAt }: TimeRange): string {
+    return formatTimeRange(startsAt, endsAt);
+  }
+
+  return {
+    formatHours,
+    formatRange(range) {
+      const date = getLocalDate(range.startsAt);
+      // A slot that ends at midnight belongs to one day.
+      const lastDate = getLocalDate(new Date(Date.parse(range.endsAt) - 1).toISOString());
+      return date === lastDate
+        ? `${formatDay(date)} ${formatHours(range)}`
+        : `${formatDayAndTime(range.startsAt)} – ${formatDayAndTime(range.endsAt)}`;
+    },
+    formatResourcePrice({ priceOre, schedule }) {
+      if (priceOre === 0) {
+        return t('common.free');
+      }
+      const price = formatAmount(priceOre);
+      return schedule.type === 'nights' ? t('bookings.perNight', { price }) : price;
+    },
+  };
+}

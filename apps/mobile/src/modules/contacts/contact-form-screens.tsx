@@ -1,0 +1,92 @@
+import {
+  contactFieldsSchema,
+  createContactEndpoint,
+  editableContactKindSchema,
+  getContactEndpoint,
+  hasRequiredPhone,
+  updateContactEndpoint,
+  type ContactFields,
+} from '@brf/contract/modules/contacts';
+import { formatPhone } from '@brf/contract/values/phone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useRecordId } from '../../api/use-record-id.ts';
+import { EmailField } from '../../core/accounts/email-field.tsx';
+import { PhoneField } from '../../core/accounts/phone-field.tsx';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { ChoiceField } from '../../ui/form/choice-field.tsx';
+import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+
+const formSchema = contactFieldsSchema.refine(hasRequiredPhone, { path: ['phone'] });
+
+interface ContactFormProps {
+  defaultValues: ContactFields;
+  onSave: (fields: ContactFields) => Promise<unknown>;
+}
+
+function ContactForm({ defaultValues, onSave }: ContactFormProps): ReactNode {
+  const { t } = useTranslation();
+  const closeAfterSave = useCloseAfterSave();
+  const form = useZodForm(formSchema, defaultValues);
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(fields) => closeAfterSave(onSave(fields))}
+    >
+      <ChoiceField
+        control={form.control}
+        name="kind"
+        label={t('contacts.kind')}
+        hint={t('contacts.kindHint')}
+        options={editableContactKindSchema.options.map((value) => ({
+          value,
+          label: t(`contacts.kinds.${value}`),
+        }))}
+      />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('accounts.name')}
+        autoCapitalize="words"
+      />
+      <TextField control={form.control} name="description" label={t('contacts.description')} />
+      <PhoneField control={form.control} name="phone" />
+      <EmailField control={form.control} name="email" />
+    </FormScreen>
+  );
+}
+
+export function NewContactScreen(): ReactNode {
+  const [id] = useRecordId();
+  const createContact = useEndpointMutation(createContactEndpoint);
+  return (
+    <ContactForm
+      defaultValues={{ kind: 'board', name: '', description: '', phone: '', email: '' }}
+      onSave={(fields) => createContact({ id, ...fields })}
+    />
+  );
+}
+
+export function EditContactScreen(): ReactNode {
+  const { contactId } = useRouteParams<'EditContact'>();
+  const query = useEndpointQuery(getContactEndpoint, { contactId });
+  const updateContact = useEndpointMutation(updateContactEndpoint);
+  return (
+    <FormLoader query={query}>
+      {(contact) => (
+        <ContactForm
+          defaultValues={{ ...contact, phone: formatPhone(contact.phone) }}
+          onSave={(fields) => updateContact({ contactId, ...fields })}
+        />
+      )}
+    </FormLoader>
+  );
+}

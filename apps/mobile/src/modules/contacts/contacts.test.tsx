@@ -1,0 +1,65 @@
+import { deleteContactEndpoint } from '@brf/contract/modules/contacts';
+import { screen } from '@testing-library/react-native';
+import { createTestContact } from '../../../../server/test/factories/contacts.ts';
+import {
+  createTestAssociation,
+  createTestResident,
+} from '../../../../server/test/factories/members.ts';
+import { setUpServer } from '../../../test/set-up-server.ts';
+import { renderApp } from '../../../test/test-phone.tsx';
+import { chooseOption, fillField, pressButton } from '../../../test/user-actions.ts';
+
+setUpServer();
+
+test.each([
+  ['Call 08-465 004 00', 'tel:+46846500400'],
+  ['E-mail eva@example.com', 'mailto:eva@example.com'],
+])('"%s" opens %s', async (buttonName, url) => {
+  const resident = await createTestResident();
+  await createTestContact(resident.association);
+  const phone = await renderApp(resident, 'contacts');
+
+  await pressButton(buttonName);
+
+  expect(phone.links.openedUrls).toEqual([url]);
+});
+
+test('an admin adds an emergency contact', async () => {
+  await renderApp((await createTestAssociation()).admin, 'contacts');
+  await pressButton('Add');
+  await chooseOption('Emergency');
+  await fillField('Name', 'SOS Alarm');
+  await fillField('Phone number', '112');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Call 112' })).toBeOnTheScreen();
+});
+
+test('an admin edits a contact', async () => {
+  const association = await createTestAssociation();
+  await createTestContact(association);
+  await renderApp(association.admin, 'contacts');
+  await pressButton('Options for Eva Holm');
+  await pressButton('Edit');
+
+  await fillField('Role or opening hours', 'Chair');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Chair')).toBeOnTheScreen();
+});
+
+test("a deleted contact's open menu does not pass to the next contact", async () => {
+  const association = await createTestAssociation();
+  const { id: contactId } = await createTestContact(association);
+  const phone = await renderApp(association.admin, 'contacts');
+  await pressButton('Options for Eva Holm');
+
+  phone.network.goOffline();
+  await association.admin.apiClient.callEndpoint(deleteContactEndpoint, { contactId });
+  await createTestContact(association, { name: 'Nils Berg' });
+  phone.network.goOnline();
+  await screen.findByText('Nils Berg');
+
+  expect(screen.queryByText('Delete')).not.toBeOnTheScreen();
+});

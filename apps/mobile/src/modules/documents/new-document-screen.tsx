@@ -1,0 +1,81 @@
+import {
+  createApartmentDocumentEndpoint,
+  createAssociationDocumentEndpoint,
+  createHouseholdDocumentEndpoint,
+  documentFieldsSchema,
+  MAX_DOCUMENT_TITLE_LENGTH,
+} from '@brf/contract/modules/documents';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useRecordId } from '../../api/use-record-id.ts';
+import { draftFilesSchema, useFileUploader } from '../../core/files/use-file-uploader.ts';
+import { apartmentChoiceSchema, ApartmentField } from '../../core/households/apartment-field.tsx';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { Notice } from '../../ui/feedback/notice.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { DocumentFields } from './document-fields.tsx';
+import { DocumentFileField } from './document-file-field.tsx';
+
+const formSchema = documentFieldsSchema.extend({
+  file: draftFilesSchema.element,
+  apartment: apartmentChoiceSchema.optional(),
+});
+const managedFormSchema = formSchema.required({ apartment: true });
+type FormValues = z.infer<typeof formSchema>;
+
+export function NewDocumentScreen(): ReactNode {
+  const { t } = useTranslation();
+  const closeAfterSave = useCloseAfterSave();
+  const { scope } = useRouteParams<'NewDocument'>();
+  const [id] = useRecordId();
+  const createAssociationDocument = useEndpointMutation(createAssociationDocumentEndpoint);
+  const createApartmentDocument = useEndpointMutation(createApartmentDocumentEndpoint);
+  const createHouseholdDocument = useEndpointMutation(createHouseholdDocumentEndpoint);
+  const { uploadDocuments, uploadProgress } = useFileUploader();
+  const form = useZodForm<FormValues, FormValues>(
+    scope === 'managed' ? managedFormSchema : formSchema,
+    { title: '', folder: '', staysWithApartment: false },
+  );
+
+  function suggestTitle(fileName: string): void {
+    if (form.getValues('title') === '') {
+      const title = fileName.replace(/\.\w+$/, '').slice(0, MAX_DOCUMENT_TITLE_LENGTH);
+      form.setValue('title', title, { shouldValidate: true });
+    }
+  }
+
+  async function saveDocument({ file, apartment, ...fields }: FormValues): Promise<void> {
+    const [fileId = ''] = await uploadDocuments([file]);
+    const document = { id, fileId, ...fields };
+    if (apartment !== undefined) {
+      await createApartmentDocument({ ...document, apartmentId: apartment.id });
+    } else if (scope === 'association') {
+      await createAssociationDocument(document);
+    } else {
+      await createHouseholdDocument(document);
+    }
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={(values) => closeAfterSave(saveDocument(values))}
+      uploadProgress={uploadProgress}
+    >
+      <Notice message={t(`documents.accessHints.${scope}`)} />
+      {scope === 'managed' && (
+        <ApartmentField control={form.control} name="apartment" label={t('households.apartment')} />
+      )}
+      <DocumentFileField control={form.control} name="file" onFileName={suggestTitle} />
+      <FormProvider {...form}>
+        <DocumentFields scope={scope} />
+      </FormProvider>
+    </FormScreen>
+  );
+}

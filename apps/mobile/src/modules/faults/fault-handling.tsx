@@ -1,0 +1,87 @@
+import {
+  assignFaultEndpoint,
+  faultStatusSchema,
+  listFaultAssigneesEndpoint,
+  setFaultStatusEndpoint,
+  type Fault,
+} from '@brf/contract/modules/faults';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { QueryView } from '../../ui/feedback/query-view.tsx';
+import { RadioList } from '../../ui/inputs/radio-list.tsx';
+import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import { Sheet } from '../../ui/screens/sheet.tsx';
+
+interface FaultSheetProps {
+  fault: Fault;
+  onClose: () => void;
+}
+
+function StatusSheet({ fault, onClose }: FaultSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const setStatus = useEndpointMutation(setFaultStatusEndpoint);
+  return (
+    <Sheet title={t('faults.changeStatus')} onClose={onClose}>
+      <RadioList
+        options={faultStatusSchema.options.map((value) => ({
+          value,
+          label: t(`faults.statuses.${value}`),
+        }))}
+        value={fault.status}
+        onChange={(status) => setStatus({ faultId: fault.id, status }).then(onClose)}
+      />
+    </Sheet>
+  );
+}
+
+function AssigneeSheet({ fault, onClose }: FaultSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const query = useEndpointQuery(listFaultAssigneesEndpoint, {});
+  const assignFault = useEndpointMutation(assignFaultEndpoint);
+  return (
+    <Sheet title={t('faults.assignee')} onClose={onClose}>
+      <QueryView query={query}>
+        {(assignees) => (
+          <RadioList
+            options={[
+              { value: null, label: t('faults.noAssignee') },
+              ...assignees.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={fault.assigneeMembershipId}
+            onChange={(assigneeMembershipId) =>
+              assignFault({ faultId: fault.id, assigneeMembershipId }).then(onClose)
+            }
+          />
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}
+
+/** The controls with which an admin or a caretaker handles a report. */
+export function FaultHandling({ fault }: { fault: Fault }): ReactNode {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'status' | 'assignee' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <ListGroup>
+      <ListRow
+        icon={ListChecks}
+        title={t('faults.changeStatus')}
+        onPress={() => setOpenSheet('status')}
+      />
+      <ListRow
+        icon={UserRound}
+        title={t('faults.assignee')}
+        subtitle={fault.assigneeName ?? t('faults.noAssignee')}
+        onPress={() => setOpenSheet('assignee')}
+      />
+      {openSheet === 'status' && <StatusSheet fault={fault} onClose={closeSheet} />}
+      {openSheet === 'assignee' && <AssigneeSheet fault={fault} onClose={closeSheet} />}
+    </ListGroup>
+  );
+}

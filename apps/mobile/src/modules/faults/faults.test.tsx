@@ -1,0 +1,106 @@
+import { getFaultEndpoint } from '@brf/contract/modules/faults';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createTestContact } from '../../../../server/test/factories/contacts.ts';
+import {
+  createTestCaretaker,
+  createTestFault,
+  inviteTestCaretaker,
+} from '../../../../server/test/factories/faults.ts';
+import {
+  createTestAssociation,
+  createTestEmail,
+  createTestResident,
+} from '../../../../server/test/factories/members.ts';
+import { setUpServer } from '../../../test/set-up-server.ts';
+import { renderApp } from '../../../test/test-phone.tsx';
+import {
+  chooseOption,
+  fillField,
+  pressButton,
+  setSwitch,
+  signIn,
+} from '../../../test/user-actions.ts';
+
+setUpServer();
+
+test('the form offers a call to the emergency number', async () => {
+  const resident = await createTestResident();
+  await createTestContact(resident.association, { kind: 'emergency' });
+  const phone = await renderApp(resident, 'faults/new');
+
+  await pressButton(/08-465 004 00/);
+
+  expect(phone.links.openedUrls).toEqual(['tel:+46846500400']);
+});
+
+test('a report can be sent after the camera permission is denied', async () => {
+  const phone = await renderApp(await createTestResident(), 'faults/new');
+  phone.pickers.photos = 'permission-denied';
+  await chooseOption('Heating');
+  await fillField('Description', 'The radiator is cold');
+  await pressButton('Take a photo');
+  await screen.findByText('Open settings');
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Report received')).toBeOnTheScreen();
+});
+
+test('the form lets a resident follow a fault that is already reported', async () => {
+  const resident = await createTestResident();
+  await createTestFault(resident.association.admin, { location: 'common', category: 'lift' });
+  await renderApp(resident, 'faults/new');
+  await chooseOption('Common area');
+  await chooseOption('Lift');
+
+  await pressButton('Follow');
+
+  expect(await screen.findByText('Stop following')).toBeOnTheScreen();
+});
+
+test('a household withdraws its permission to use the service key', async () => {
+  const resident = await createTestResident();
+  const { id: faultId } = await createTestFault(resident, { allowsServiceKey: true });
+  await renderApp(resident, `faults/${faultId}`);
+
+  await setSwitch('The service key may be used', false);
+
+  await waitFor(async () =>
+    expect(await resident.apiClient.callEndpoint(getFaultEndpoint, { faultId })).toMatchObject({
+      allowsServiceKey: false,
+    }),
+  );
+});
+
+test("a caretaker's Home offers only faults and contacts", async () => {
+  const resident = await createTestResident();
+  await createTestFault(resident);
+
+  await renderApp(await createTestCaretaker(resident.association));
+
+  expect(await screen.findByText('1 new fault report')).toBeOnTheScreen();
+  expect(screen.getByText('Contacts')).toBeOnTheScreen();
+  expect(screen.queryByText(/^(Forum|Binder|News)$/)).not.toBeOnTheScreen();
+});
+
+test('an admin invites a caretaker', async () => {
+  const { admin } = await createTestAssociation();
+  const email = createTestEmail();
+  await renderApp(admin, 'admin/caretakers');
+  await pressButton('Invite');
+  await fillField('Name', 'Jonas Falk');
+  await fillField('E-mail address', email);
+
+  await pressButton('Send invite');
+
+  expect(await screen.findByText(email)).toBeOnTheScreen();
+});
+
+test("a caretaker's first sign-in suggests the name in the invite", async () => {
+  const { email } = await inviteTestCaretaker(await createTestAssociation());
+  await renderApp();
+
+  await signIn(email);
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Jonas Falk');
+});

@@ -1,0 +1,134 @@
+import {
+  createFaultEndpoint,
+  faultCategorySchema,
+  faultLocationSchema,
+  listCommonFaultsEndpoint,
+  type FaultCategory,
+} from '@brf/contract/modules/faults';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { usePagedQuery } from '../../api/queries.ts';
+import { useMembership } from '../../api/session-context.ts';
+import { useRecordId } from '../../api/use-record-id.ts';
+import { PhotosField } from '../../core/files/photos-field.tsx';
+import { draftFilesSchema, useFileUploader } from '../../core/files/use-file-uploader.ts';
+import { Notice } from '../../ui/feedback/notice.tsx';
+import { useFeedback } from '../../ui/feedback/use-feedback.ts';
+import { ChoiceField } from '../../ui/form/choice-field.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { SwitchField } from '../../ui/form/switch-field.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { Column } from '../../ui/layout.tsx';
+import { CommonFaultCard } from './common-fault-card.tsx';
+import { EmergencyNotice } from './emergency-notice.tsx';
+
+const formSchema = createFaultEndpoint.input
+  .omit({ id: true, photoIds: true })
+  .extend({ photos: draftFilesSchema });
+
+function SimilarFaults({ category }: { category: FaultCategory }): ReactNode {
+  const { t } = useTranslation();
+  const { data: faults = [] } = usePagedQuery(listCommonFaultsEndpoint, { category });
+  if (faults.length === 0) {
+    return null;
+  }
+  return (
+    <Column gap="sm">
+      <Notice message={t('faults.alreadyReported')} />
+      {faults.map((fault) => (
+        <CommonFaultCard key={fault.id} fault={fault} />
+      ))}
+    </Column>
+  );
+}
+
+export function NewFaultScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const hasHousehold = useMembership().householdId !== null;
+  const [id] = useRecordId();
+  const createFault = useEndpointMutation(createFaultEndpoint);
+  const { uploadPhotos, uploadProgress } = useFileUploader();
+  const form = useZodForm(formSchema, {
+    location: hasHousehold ? 'apartment' : 'common',
+    locationDetail: '',
+    description: '',
+    isUrgent: false,
+    allowsServiceKey: false,
+    photos: [],
+  });
+  const { control } = form;
+  const [location, category] = useWatch({ control, name: ['location', 'category'] });
+
+  async function sendReport({ photos, ...fields }: z.infer<typeof formSchema>): Promise<void> {
+    await createFault({ id, ...fields, photoIds: await uploadPhotos(photos) });
+    showSuccess(t('faults.sent'));
+    navigation.dispatch(StackActions.replace('Fault', { faultId: id }));
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={t('faults.send')}
+      onSubmit={sendReport}
+      uploadProgress={uploadProgress}
+    >
+      <EmergencyNotice />
+      {hasHousehold && (
+        <ChoiceField
+          control={control}
+          name="location"
+          label={t('faults.location')}
+          options={faultLocationSchema.options.map((value) => ({
+            value,
+            label: t(`faults.locations.${value}`),
+          }))}
+        />
+      )}
+      <ChoiceField
+        control={control}
+        name="category"
+        label={t('faults.category')}
+        options={faultCategorySchema.options.map((value) => ({
+          value,
+          label: t(`faults.categories.${value}`),
+        }))}
+      />
+      {location === 'common' && category !== undefined && <SimilarFaults category={category} />}
+      <TextField
+        control={control}
+        name="locationDetail"
+        label={t('faults.locationDetail')}
+        hint={t(`faults.locationDetailHints.${location}`)}
+      />
+      <TextField
+        control={control}
+        name="description"
+        label={t('faults.description')}
+        hint={t('faults.descriptionHint')}
+        multiline
+      />
+      <PhotosField control={control} name="photos" />
+      <SwitchField
+        control={control}
+        name="isUrgent"
+        label={t('faults.urgent')}
+        hint={t('faults.urgentHint')}
+      />
+      {location === 'apartment' && (
+        <SwitchField
+          control={control}
+          name="allowsServiceKey"
+          label={t('faults.allowServiceKey')}
+          hint={t('faults.allowServiceKeyHint')}
+        />
+      )}
+    </FormScreen>
+  );
+}

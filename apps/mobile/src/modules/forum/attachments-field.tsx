@@ -1,0 +1,60 @@
+import { MAX_ATTACHMENT_COUNT } from '@brf/contract/modules/forum';
+import FileText from 'lucide-react-native/icons/file-text';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { DraftFile } from '../../core/files/use-file-uploader.ts';
+import { useDeviceServices } from '../../device/device-services.ts';
+import { Button } from '../../ui/buttons/button.tsx';
+import { IconButton } from '../../ui/buttons/icon-button.tsx';
+import { FieldFrame, type FieldProps } from '../../ui/form/field.tsx';
+import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+
+export function AttachmentsField<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: FieldProps<Input, Output, DraftFile[]>): ReactNode {
+  const { t } = useTranslation();
+  const { pickers } = useDeviceServices();
+  const { field } = useController({ control, name });
+  const files: DraftFile[] = field.value;
+
+  async function addFile(): Promise<void> {
+    const file = await pickers.pickFile(['application/pdf']);
+    if (file !== null) {
+      field.onChange([...files, file]);
+    }
+  }
+
+  return (
+    <FieldFrame label={label}>
+      <ListGroup>
+        {files.map((file) => (
+          <ListRow
+            key={file.uri}
+            icon={FileText}
+            title={file.name}
+            trailing={
+              <IconButton
+                icon={X}
+                label={t('forum.removeAttachment', { name: file.name })}
+                onPress={() => field.onChange(files.filter(({ uri }) => uri !== file.uri))}
+              />
+            }
+          />
+        ))}
+      </ListGroup>
+      {files.length < MAX_ATTACHMENT_COUNT && (
+        <Button
+          variant="secondary"
+          icon={Paperclip}
+          label={t('forum.attachPdf')}
+          onPress={addFile}
+        />
+      )}
+    </FieldFrame>
+  );
+}

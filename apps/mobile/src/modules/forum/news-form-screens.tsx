@@ -1,0 +1,129 @@
+import {
+  createNewsEndpoint,
+  getPostEndpoint,
+  newsFieldsSchema,
+  updateNewsEndpoint,
+} from '@brf/contract/modules/forum';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useRecordId } from '../../api/use-record-id.ts';
+import { PhotosField } from '../../core/files/photos-field.tsx';
+import { draftFilesSchema, useFileUploader } from '../../core/files/use-file-uploader.ts';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { useFeedback } from '../../ui/feedback/use-feedback.ts';
+import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { SwitchField } from '../../ui/form/switch-field.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { AttachmentsField } from './attachments-field.tsx';
+import { usePostDraftFiles } from './use-post-draft-files.ts';
+
+const formSchema = newsFieldsSchema
+  .omit({ photoIds: true, attachmentIds: true })
+  .extend({ photos: draftFilesSchema, attachments: draftFilesSchema });
+type FormValues = z.infer<typeof formSchema>;
+
+interface NewsFormProps {
+  defaultValues: FormValues;
+  submitLabel: string;
+  onSave: (fields: z.infer<typeof newsFieldsSchema>) => Promise<{ id: string }>;
+}
+
+function NewsForm({ defaultValues, submitLabel, onSave }: NewsFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const { uploadPhotos, uploadDocuments, uploadProgress } = useFileUploader();
+  const form = useZodForm(formSchema, defaultValues);
+
+  async function saveNews({ photos, attachments, ...fields }: FormValues): Promise<void> {
+    const news = await onSave({
+      ...fields,
+      photoIds: await uploadPhotos(photos),
+      attachmentIds: await uploadDocuments(attachments),
+    });
+    if (fields.isImportant && !defaultValues.isImportant) {
+      showSuccess(t('forum.importantNewsSent'));
+      navigation.dispatch(StackActions.replace('PaperCopies', { postId: news.id }));
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={submitLabel}
+      onSubmit={saveNews}
+      uploadProgress={uploadProgress}
+    >
+      <TextField control={form.control} name="title" label={t('forum.newsTitle')} />
+      <TextField control={form.control} name="body" label={t('forum.body')} multiline />
+      <PhotosField control={form.control} name="photos" />
+      <AttachmentsField control={form.control} name="attachments" label={t('forum.attachments')} />
+      <SwitchField
+        control={form.control}
+        name="isImportant"
+        label={t('forum.markImportant')}
+        hint={t('forum.markImportantHint')}
+      />
+      <SwitchField
+        control={form.control}
+        name="isPinned"
+        label={t('forum.pin')}
+        hint={t('forum.pinHint')}
+      />
+    </FormScreen>
+  );
+}
+
+export function NewNewsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [id] = useRecordId();
+  const createNews = useEndpointMutation(createNewsEndpoint);
+  return (
+    <NewsForm
+      defaultValues={{
+        title: '',
+        body: '',
+        isPinned: false,
+        isImportant: false,
+        photos: [],
+        attachments: [],
+      }}
+      submitLabel={t('forum.publish')}
+      onSave={(fields) => createNews({ id, ...fields })}
+    />
+  );
+}
+
+export function EditNewsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { postId } = useRouteParams<'EditNews'>();
+  const query = useEndpointQuery(getPostEndpoint, { postId });
+  const updateNews = useEndpointMutation(updateNewsEndpoint);
+  const getDraftFiles = usePostDraftFiles(postId);
+  return (
+    <FormLoader query={query}>
+      {({ title, body, isPinned, isImportant, photos, attachments }) => (
+        <NewsForm
+          defaultValues={{
+            title: title ?? '',
+            body,
+            isPinned,
+            isImportant,
+            photos: getDraftFiles(photos),
+            attachments: getDraftFiles(attachments),
+          }}
+          submitLabel={t('common.save')}
+          onSave={(fields) => updateNews({ postId, ...fields })}
+        />
+      )}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,111 @@
+import {
+  createCommentEndpoint,
+  downloadPostFileEndpoint,
+  getPostEndpoint,
+  listCommentsEndpoint,
+  MAX_COMMENT_LENGTH,
+  type Post,
+} from '@brf/contract/modules/forum';
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import Printer from 'lucide-react-native/icons/printer';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
+import { useIsAdmin, useIsModuleEnabled } from '../../api/session-context.ts';
+import { useOpenFile } from '../../core/files/use-open-file.ts';
+import { ScreenHeader } from '../../navigation/screen-header.tsx';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { Text } from '../../ui/content/text.tsx';
+import { Card } from '../../ui/layout.tsx';
+import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import { QueryScreen, ScreenLoader } from '../../ui/screens/scroll-screen.tsx';
+import { ThreadScreen } from '../../ui/screens/thread-screen.tsx';
+import { CommentCard } from './comment-card.tsx';
+import { PostMenu } from './post-menu.tsx';
+import { PostByline, PostPhotos, PostReactionBar, PostText } from './post-parts.tsx';
+
+function PostDetail({ post }: { post: Post }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
+  const openFile = useOpenFile(downloadPostFileEndpoint);
+  return (
+    <>
+      <ScreenHeader
+        title={t(post.category === 'news' ? 'forum.categories.news' : 'forum.post')}
+        action={<PostMenu post={post} />}
+      />
+      <Card>
+        <PostByline post={post} />
+        <PostText post={post} />
+        <PostPhotos post={post} />
+        <PostReactionBar post={post} />
+      </Card>
+      {post.attachments.length > 0 && (
+        <ListGroup>
+          {post.attachments.map(({ id, name }) => (
+            <ListRow
+              key={id}
+              icon={FileText}
+              title={name}
+              onPress={() => openFile({ postId: post.id, fileId: id, variant: 'full' }, name)}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {isAdmin && post.isImportant && (
+        <ListGroup>
+          <ListRow
+            icon={Printer}
+            title={t('forum.paperCopies')}
+            subtitle={t('forum.paperCopiesHint')}
+            onPress={() => navigation.navigate('PaperCopies', { postId: post.id })}
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+export function PostScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { postId } = useRouteParams<'Post'>();
+  const isForumEnabled = useIsModuleEnabled('forum');
+  const postQuery = useEndpointQuery(getPostEndpoint, { postId });
+  const commentsQuery = usePagedQuery(
+    listCommentsEndpoint,
+    { postId },
+    { enabled: isForumEnabled },
+  );
+  const createComment = useEndpointMutation(createCommentEndpoint);
+  const composer = {
+    label: t('forum.writeComment'),
+    maxLength: MAX_COMMENT_LENGTH,
+    onSend: (message: { id: string; body: string }) => createComment({ postId, ...message }),
+  };
+
+  if (!isForumEnabled) {
+    return <QueryScreen query={postQuery}>{(post) => <PostDetail post={post} />}</QueryScreen>;
+  }
+  return (
+    <ScreenLoader query={postQuery}>
+      {(post) => (
+        <ThreadScreen
+          key={postId}
+          query={commentsQuery}
+          header={
+            <>
+              <PostDetail post={post} />
+              <Text variant="heading">{t('forum.comments')}</Text>
+            </>
+          }
+          renderItem={(comment) => <CommentCard comment={comment} />}
+          emptyMessage={t('forum.noComments')}
+          composer={post.status === 'published' ? composer : undefined}
+        />
+      )}
+    </ScreenLoader>
+  );
+}

@@ -1,0 +1,84 @@
+import { revokeGuestAccessEndpoint, type GuestAccess } from '@brf/contract/modules/locks';
+import { useNavigation } from '@react-navigation/native';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Button } from '../../ui/buttons/button.tsx';
+import { Badge } from '../../ui/content/badge.tsx';
+import { Section } from '../../ui/content/section.tsx';
+import { Caption } from '../../ui/content/text.tsx';
+import { QueryView, type QueryState } from '../../ui/feedback/query-view.tsx';
+import { useFeedback } from '../../ui/feedback/use-feedback.ts';
+import { DetailRow } from '../../ui/lists/detail-row.tsx';
+import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import { Sheet } from '../../ui/screens/sheet.tsx';
+
+function GuestRow({ access }: { access: GuestAccess }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayAndTime, formatTime, getLocalDate } = useFormatters();
+  const { showSuccess } = useFeedback();
+  const revokeGuestAccess = useEndpointMutation(revokeGuestAccessEndpoint);
+  const [isOpen, setIsOpen] = useState(false);
+  const { guestName, validFrom, validTo } = access;
+  const formatEnd =
+    getLocalDate(validFrom) === getLocalDate(validTo) ? formatTime : formatDayAndTime;
+
+  async function revokeAccess(): Promise<void> {
+    await revokeGuestAccess({ guestAccessId: access.id });
+    showSuccess(t('locks.revoked'));
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={UserRound}
+        title={guestName}
+        subtitle={`${formatDayAndTime(validFrom)}–${formatEnd(validTo)}`}
+        trailing={<Badge label={t(access.isActive ? 'locks.active' : 'locks.upcoming')} />}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={guestName} onClose={() => setIsOpen(false)}>
+          <DetailRow label={t('locks.title')} value={access.lockName} />
+          <DetailRow label={t('locks.starts')} value={formatDayAndTime(validFrom)} />
+          <DetailRow label={t('locks.ends')} value={formatDayAndTime(validTo)} />
+          <Caption>{t('locks.revokeHint')}</Caption>
+          <Button
+            variant="danger"
+            label={t('locks.revoke')}
+            onPress={revokeAccess}
+            requiresConnection
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function GuestsSection({ query }: { query: QueryState<GuestAccess[]> }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Section
+      title={t('locks.guests')}
+      action={{ label: t('locks.newGuest'), onPress: () => navigation.navigate('NewGuest') }}
+    >
+      <QueryView query={query}>
+        {(accesses) =>
+          accesses.length === 0 ? (
+            <Caption>{t('locks.noGuests')}</Caption>
+          ) : (
+            <ListGroup>
+              {accesses.map((access) => (
+                <GuestRow key={access.id} access={access} />
+              ))}
+            </ListGroup>
+          )
+        }
+      </QueryView>
+    </Section>
+  );
+}

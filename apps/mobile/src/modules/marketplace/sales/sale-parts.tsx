@@ -1,0 +1,79 @@
+import type { Sale } from '@brf/contract/modules/marketplace/sales';
+import { formatAmount } from '@brf/contract/values/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../i18n/join-details.ts';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { Badge } from '../../../ui/content/badge.tsx';
+import { Text } from '../../../ui/content/text.tsx';
+import { Notice } from '../../../ui/feedback/notice.tsx';
+import { Card, Divider, Row } from '../../../ui/layout.tsx';
+import { DetailRow } from '../../../ui/lists/detail-row.tsx';
+import { ListRow } from '../../../ui/lists/list-row.tsx';
+import type { Tone } from '../../../ui/theme.ts';
+
+const statusTones: Record<Sale['status'], Tone> = {
+  reserved: 'warning',
+  expired: 'neutral',
+  cancelled: 'neutral',
+  paid: 'warning',
+  disputed: 'danger',
+  completed: 'primary',
+  refunded: 'neutral',
+};
+
+function SaleBadge({ status }: Pick<Sale, 'status'>): ReactNode {
+  const { t } = useTranslation();
+  return <Badge tone={statusTones[status]} label={t(`marketplace.sales.statuses.${status}`)} />;
+}
+
+interface SaleRowProps {
+  sale: Sale;
+  partyName: string;
+  onPress: () => void;
+}
+
+export function SaleRow({ sale, partyName, onPress }: SaleRowProps): ReactNode {
+  return (
+    <ListRow
+      title={sale.title}
+      subtitle={joinDetails(formatAmount(sale.priceOre), partyName)}
+      trailing={<SaleBadge status={sale.status} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function SaleSummary({ sale }: { sale: Sale }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime, formatLocalDate } = useFormatters();
+  const hint = t(`marketplace.sales.hints.${sale.status}`, {
+    time: formatTime(sale.reservedUntil),
+    date: sale.payoutDueAt && formatLocalDate(sale.payoutDueAt),
+  });
+  return (
+    <>
+      <Card>
+        <Row gap="md" style={{ justifyContent: 'space-between' }}>
+          <Text variant="heading">{sale.title}</Text>
+          <SaleBadge status={sale.status} />
+        </Row>
+        <DetailRow label={t('marketplace.sales.seller')} value={sale.sellerName} />
+        <DetailRow label={t('marketplace.sales.buyer')} value={sale.buyerName} />
+        <Divider />
+        <DetailRow
+          isTotal
+          label={t('marketplace.form.price')}
+          value={formatAmount(sale.priceOre)}
+        />
+      </Card>
+      <Notice message={hint} />
+      {sale.problemDescription !== null && (
+        <Card gap="xs">
+          <Text variant="label">{t('marketplace.sales.problem')}</Text>
+          <Text selectable>{sale.problemDescription}</Text>
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import {
+  createServiceOrderEndpoint,
+  getServiceOfferEndpoint,
+  type ServiceOffer,
+} from '@brf/contract/modules/service-orders';
+import { addDays } from '@brf/contract/values/dates';
+import { formatAmount } from '@brf/contract/values/money';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useRecordId } from '../../api/use-record-id.ts';
+import { categoryIcons } from '../../core/suppliers/category-icons.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { Caption } from '../../ui/content/text.tsx';
+import { Notice } from '../../ui/feedback/notice.tsx';
+import { useFeedback } from '../../ui/feedback/use-feedback.ts';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import { ScreenLoader } from '../../ui/screens/scroll-screen.tsx';
+import { OrderFields, orderFormSchema, type FormValues } from './order-fields.tsx';
+import { PriceCard } from './price-card.tsx';
+import { useOrderPrice } from './use-order-price.ts';
+
+function OrderForm({ offer }: { offer: ServiceOffer }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getToday } = useFormatters();
+  const { showSuccess } = useFeedback();
+  const [id] = useRecordId();
+  const createOrder = useEndpointMutation(createServiceOrderEndpoint);
+  const { supplier, service } = offer;
+  const form = useZodForm(orderFormSchema, {
+    preferredDate: addDays(getToday(), 7),
+    intervalWeeks: null,
+    description: '',
+    personalIdNumber: service.deductionType === 'none' ? undefined : '',
+  });
+  const { control } = form;
+  const { errors } = useFormState({ control });
+  const preferredDate = useWatch({ control, name: 'preferredDate' });
+  const { price, isCorrected, correctPrice } = useOrderPrice(offer, preferredDate);
+
+  async function sendOrder(values: FormValues): Promise<void> {
+    const ids = { id, supplierId: supplier.id, serviceId: service.id };
+    try {
+      await createOrder({ ...ids, ...values, expectedPayOre: price?.payOre ?? null });
+    } catch (error) {
+      correctPrice(error);
+      throw error;
+    }
+    showSuccess(t('serviceOrders.sent'));
+    navigation.dispatch(StackActions.replace('ServiceOrder', { orderId: id }));
+  }
+
+  function getSubmitLabel(): string {
+    if (price === null) {
+      return t('serviceOrders.requestQuote');
+    }
+    return isCorrected
+      ? t('serviceOrders.accept', { amount: formatAmount(price.payOre) })
+      : t('serviceOrders.send');
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={getSubmitLabel()}
+      onSubmit={sendOrder}
+      isSubmitDisabled={Object.keys(errors).length > 0}
+      footerNote={
+        isCorrected && <Notice tone="warning" message={t('serviceOrders.priceChangedHint')} />
+      }
+    >
+      <ListGroup>
+        <ListRow
+          icon={categoryIcons[supplier.category]}
+          title={service.name}
+          subtitle={supplier.name}
+        />
+      </ListGroup>
+      <PriceCard price={price} deductionType={service.deductionType} />
+      <OrderFields form={form} service={service} />
+      <Caption>{t('serviceOrders.termsHint')}</Caption>
+    </FormScreen>
+  );
+}
+
+export function NewServiceOrderScreen(): ReactNode {
+  const { supplierId, serviceId } = useRouteParams<'NewServiceOrder'>();
+  const query = useEndpointQuery(getServiceOfferEndpoint, { supplierId, serviceId });
+  return <ScreenLoader query={query}>{(offer) => <OrderForm offer={offer} />}</ScreenLoader>;
+}

@@ -1,0 +1,44 @@
+import { ApiError } from '@brf/contract/errors';
+import type { ServiceOffer } from '@brf/contract/modules/service-orders';
+import {
+  computeLabourOre,
+  computeServicePrice,
+  servicePriceSchema,
+  type ServicePrice,
+} from '@brf/contract/values/tax-deduction';
+import { useState } from 'react';
+
+interface OrderPrice {
+  /** Null if the supplier quotes the work. */
+  price: ServicePrice | null;
+  isCorrected: boolean;
+  /** Adopts the price in a SERVICE_PRICE_CHANGED error, and ignores any other error. */
+  correctPrice: (error: unknown) => void;
+}
+
+/** Assumes an unused yearly limit, which only the server can check, until the server corrects it. */
+export function useOrderPrice(
+  { service, taxDeductionPeriods }: ServiceOffer,
+  date: string,
+): OrderPrice {
+  const [correctedPrice, setCorrectedPrice] = useState<ServicePrice>();
+  const { priceOre: grossOre, labourPercent, deductionType } = service;
+
+  function correctPrice(error: unknown): void {
+    if (error instanceof ApiError && error.code === 'SERVICE_PRICE_CHANGED') {
+      setCorrectedPrice(servicePriceSchema.safeParse(error.details).data);
+    }
+  }
+
+  if (grossOre === null) {
+    return { price: null, isCorrected: false, correctPrice };
+  }
+  const labourOre = computeLabourOre(grossOre, labourPercent);
+  return {
+    price:
+      correctedPrice ??
+      computeServicePrice(taxDeductionPeriods, { deductionType, grossOre, labourOre, date }),
+    isCorrected: correctedPrice !== undefined,
+    correctPrice,
+  };
+}

@@ -1,0 +1,88 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMembership } from '../api/session-context.ts';
+import type { LinkQueue } from '../navigation/link-queue.ts';
+import { AvailableScreensContext } from '../navigation/menu.tsx';
+import { useHeaderOptions, useNavigationTheme } from '../navigation/navigation-theme.ts';
+import { PathGuardContext } from '../navigation/path-guard.ts';
+import { isScreenAvailable } from '../navigation/screen-definition.ts';
+import { Icon } from '../ui/content/icon.tsx';
+import { useColours } from '../ui/theme.ts';
+import { createLinkingOptions, usePathGuard } from './linking.ts';
+import { stackScreens, tabs } from './screens.ts';
+
+const TAB_BAR_HEIGHT = 58;
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const insets = useSafeAreaInsets();
+  const membership = useMembership();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colours.textMuted,
+        // The bar has a fixed height. Its icons identify the tabs at any text size.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {Object.entries(tabs)
+        .filter(([, tab]) => isScreenAvailable(tab, membership))
+        .map(([name, { component, titleKey, icon }]) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              title: t(titleKey),
+              tabBarAccessibilityLabel: t(titleKey),
+              tabBarIcon: ({ focused }) => (
+                <Icon icon={icon} colour={focused ? 'primary' : 'textMuted'} size={24} />
+              ),
+            }}
+          />
+        ))}
+    </Tab.Navigator>
+  );
+}
+
+/** Registers only the screens that the membership's role and the enabled modules allow. */
+export function Navigator({ linkQueue }: { linkQueue: LinkQueue }): ReactNode {
+  const { t } = useTranslation();
+  const theme = useNavigationTheme();
+  const headerOptions = useHeaderOptions();
+  const membership = useMembership();
+  const guardPath = usePathGuard();
+  const screens = Object.entries(stackScreens).filter(([, screen]) =>
+    isScreenAvailable(screen, membership),
+  );
+  return (
+    <AvailableScreensContext value={screens.map(([name]) => name)}>
+      <PathGuardContext value={guardPath}>
+        <NavigationContainer theme={theme} linking={createLinkingOptions(linkQueue, guardPath)}>
+          <Stack.Navigator screenOptions={headerOptions}>
+            <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+            {screens.map(([name, { component, titleKey }]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                options={{ title: t(titleKey) }}
+              />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </PathGuardContext>
+    </AvailableScreensContext>
+  );
+}

@@ -1,0 +1,99 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { accountsScreens, meTab, type AccountsParamList } from '../core/accounts/screens.ts';
+import { associationsScreens, type AssociationsParamList } from '../core/associations/screens.ts';
+import { billingScreens, type BillingParamList } from '../core/billing/screens.ts';
+import { filesScreens, type FilesParamList } from '../core/files/screens.ts';
+import { householdsScreens, type HouseholdsParamList } from '../core/households/screens.ts';
+import {
+  notificationsScreens,
+  type NotificationsParamList,
+} from '../core/notifications/screens.ts';
+import { suppliersScreens, type SuppliersParamList } from '../core/suppliers/screens.ts';
+import {
+  bookingsScreens,
+  bookingsTab,
+  type BookingsParamList,
+} from '../modules/bookings/screens.ts';
+import { consumptionScreens, type ConsumptionParamList } from '../modules/consumption/screens.ts';
+import { contactsScreens, type ContactsParamList } from '../modules/contacts/screens.ts';
+import { documentsScreens, type DocumentsParamList } from '../modules/documents/screens.ts';
+import { faultsScreens, type FaultsParamList } from '../modules/faults/screens.ts';
+import { feesScreens, type FeesParamList } from '../modules/fees/screens.ts';
+import { forumScreens, forumTab, type ForumParamList } from '../modules/forum/screens.ts';
+import { groceriesScreens, type GroceriesParamList } from '../modules/groceries/screens.ts';
+import { gymScreens, type GymParamList } from '../modules/gym/screens.ts';
+import { locksScreens, type LocksParamList } from '../modules/locks/screens.ts';
+import { marketplaceScreens, type MarketplaceParamList } from '../modules/marketplace/screens.ts';
+import {
+  serviceOrdersScreens,
+  type ServiceOrdersParamList,
+} from '../modules/service-orders/screens.ts';
+import type { ScreenDefinitions } from '../navigation/screen-definition.ts';
+import { accountingScreens, type AccountingParamList } from '../workflows/accounting/screens.ts';
+import { homeTab } from '../workflows/home/screens.ts';
+import { moderationScreens, type ModerationParamList } from '../workflows/moderation/screens.ts';
+import { moveOutScreens, type MoveOutParamList } from '../workflows/move-out/screens.ts';
+import {
+  personalDataScreens,
+  type PersonalDataParamList,
+} from '../workflows/personal-data/screens.ts';
+
+export const tabs = { Home: homeTab, Forum: forumTab, Bookings: bookingsTab, Me: meTab };
+
+type StackParamList = AccountsParamList &
+  AssociationsParamList &
+  FilesParamList &
+  HouseholdsParamList &
+  ForumParamList &
+  NotificationsParamList &
+  LocksParamList &
+  BillingParamList &
+  FaultsParamList &
+  DocumentsParamList &
+  ConsumptionParamList &
+  ContactsParamList &
+  FeesParamList &
+  GymParamList &
+  AccountingParamList &
+  BookingsParamList &
+  MarketplaceParamList &
+  SuppliersParamList &
+  ServiceOrdersParamList &
+  GroceriesParamList &
+  MoveOutParamList &
+  PersonalDataParamList &
+  ModerationParamList;
+
+export const stackScreens: ScreenDefinitions<StackParamList> = {
+  ...accountsScreens,
+  ...associationsScreens,
+  ...filesScreens,
+  ...householdsScreens,
+  ...forumScreens,
+  ...notificationsScreens,
+  ...locksScreens,
+  ...billingScreens,
+  ...faultsScreens,
+  ...documentsScreens,
+  ...consumptionScreens,
+  ...contactsScreens,
+  ...feesScreens,
+  ...gymScreens,
+  ...accountingScreens,
+  ...bookingsScreens,
+  ...marketplaceScreens,
+  ...suppliersScreens,
+  ...serviceOrdersScreens,
+  ...groceriesScreens,
+  ...moveOutScreens,
+  ...personalDataScreens,
+  ...moderationScreens,
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {
+      Tabs: NavigatorScreenParams<Record<keyof typeof tabs, undefined>>;
+    }
+  }
+}

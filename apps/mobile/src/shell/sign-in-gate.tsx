@@ -1,0 +1,58 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { ApiProvider } from '../api/api-context.tsx';
+import { QueryCacheProvider } from '../api/query-cache.tsx';
+import { useCredentials } from '../api/use-credentials.ts';
+import { useSessionRevocation } from '../core/accounts/session-revocation.ts';
+import { SignInScreen } from '../core/accounts/sign-in-screen.tsx';
+import { useTappedPush } from '../core/notifications/tapped-push.ts';
+import { useDeviceServices } from '../device/device-services.ts';
+import { LinkQueue } from '../navigation/link-queue.ts';
+import { SessionGate } from './session-gate.tsx';
+
+/** Shows Sign-in without credentials. Other credentials get a new connection and a new query cache. */
+export function SignInGate({ serverUrl }: { serverUrl: string }): ReactNode {
+  const { links, push } = useDeviceServices();
+  const { credentials, saveCredentials, eraseCredentials } = useCredentials();
+  const [linkQueue] = useState(() => new LinkQueue());
+  useEffect(() => links.subscribeToUrls((url) => linkQueue.pushUrl(url)), [links, linkQueue]);
+  const tappedPush = useTappedPush();
+  const queueRevocation = useSessionRevocation(serverUrl);
+
+  async function signOut(token: string): Promise<void> {
+    await queueRevocation(token);
+    // On Android this needs a connection. The queued revocation covers a failure.
+    void Promise.allSettled([push.stopPushes()]);
+    await eraseCredentials();
+  }
+
+  if (credentials === undefined) {
+    return null;
+  }
+  return (
+    <ApiProvider
+      key={`${credentials?.token}:${credentials?.membershipId}`}
+      serverUrl={serverUrl}
+      token={credentials?.token ?? null}
+      onUnauthenticated={() => void eraseCredentials()}
+    >
+      {credentials === null ? (
+        <SignInScreen onSignedIn={saveCredentials} />
+      ) : (
+        <QueryCacheProvider membershipId={credentials.membershipId}>
+          <SessionGate
+            membershipId={credentials.membershipId}
+            linkQueue={linkQueue}
+            tappedPush={tappedPush}
+            onMembershipChange={(membershipId, hasLostAccess) =>
+              void saveCredentials(
+                { ...credentials, membershipId },
+                { erasesStoredData: hasLostAccess },
+              )
+            }
+            onSignOut={() => signOut(credentials.token)}
+          />
+        </QueryCacheProvider>
+      )}
+    </ApiProvider>
+  );
+}

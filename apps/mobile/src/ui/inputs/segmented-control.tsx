@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { Touchable } from '../buttons/touchable.tsx';
+import { Text } from '../content/text.tsx';
+import { Row } from '../layout.tsx';
+import { radii, spacing, useColours } from '../theme.ts';
+import type { ChoiceProps } from './chips.tsx';
+
+const INSET = 2;
+
+/** Switches between two or three views of one screen. */
+export function SegmentedControl<Value>({
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  const colours = useColours();
+  return (
+    <Row
+      role="radiogroup"
+      style={{
+        alignItems: 'stretch',
+        padding: INSET,
+        borderRadius: radii.control,
+        backgroundColor: colours.surfaceMuted,
+      }}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[
+              { flex: 1, paddingHorizontal: spacing.xs, borderRadius: radii.control - INSET },
+              isSelected && { backgroundColor: colours.selectedSegment },
+            ]}
+          >
+            <Text
+              variant={isSelected ? 'label' : 'body'}
+              colour={isSelected ? 'primary' : 'text'}
+              align="center"
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}

@@ -1,0 +1,82 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getVisibleData } from '../../api/visible-data.ts';
+import { TextButton } from '../buttons/text-button.tsx';
+import { useAction } from '../buttons/use-action.ts';
+import { Text } from '../content/text.tsx';
+import { QueryView } from '../feedback/query-view.tsx';
+import { MessageComposer, type MessageComposerProps } from '../inputs/message-composer.tsx';
+import { Column } from '../layout.tsx';
+import type { PagedQueryState } from '../lists/paged-list.tsx';
+import { spacing } from '../theme.ts';
+import { Screen } from './screen.tsx';
+
+interface ThreadScreenProps<Item> {
+  /** Lists the newest item first. The screen shows it last. */
+  query: PagedQueryState<Item>;
+  header: ReactNode;
+  renderItem: (item: Item) => ReactElement;
+  emptyMessage: string;
+  /** Undefined if the thread is closed. */
+  composer: MessageComposerProps | undefined;
+}
+
+/** A subject, its messages in chronological order, and an input for the next one. */
+export function ThreadScreen<Item extends { id: string }>({
+  query,
+  header,
+  renderItem,
+  emptyMessage,
+  composer,
+}: ThreadScreenProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const refresh = useAction(query.refetch);
+  const items = [...(getVisibleData(query) ?? [])];
+  items.reverse();
+
+  async function sendMessage(message: { id: string; body: string }): Promise<void> {
+    await composer?.onSend(message);
+    requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: true }));
+  }
+
+  return (
+    <Screen>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => (
+          // The key keeps a recycled cell from passing an open menu on to another item.
+          <View key={item.id} style={{ paddingBottom: spacing.sm }}>
+            {renderItem(item)}
+          </View>
+        )}
+        ListHeaderComponent={
+          <Column gap="lg" style={{ paddingBottom: spacing.sm }}>
+            {header}
+            {query.hasNextPage && (
+              <TextButton
+                label={t('common.showEarlier')}
+                onPress={() => query.fetchNextPage({ cancelRefetch: false })}
+              />
+            )}
+          </Column>
+        }
+        ListEmptyComponent={
+          <QueryView query={query}>
+            {() => <Text colour="textMuted">{emptyMessage}</Text>}
+          </QueryView>
+        }
+        refreshing={refresh.isPending}
+        onRefresh={refresh.runAction}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ padding: spacing.lg }}
+      />
+      {composer && <MessageComposer {...composer} onSend={sendMessage} />}
+    </Screen>
+  );
+}

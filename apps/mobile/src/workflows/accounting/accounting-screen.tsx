@@ -1,0 +1,131 @@
+import { addMonths } from '@brf/contract/values/dates';
+import { formatAmount } from '@brf/contract/values/money';
+import {
+  downloadNoticesEndpoint,
+  getMonthOverviewEndpoint,
+  type MonthOverview,
+} from '@brf/contract/workflows/accounting';
+import { useNavigation } from '@react-navigation/native';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Landmark from 'lucide-react-native/icons/landmark';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Printer from 'lucide-react-native/icons/printer';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useIsModuleEnabled } from '../../api/session-context.ts';
+import { useOpenFile } from '../../core/files/use-open-file.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Button } from '../../ui/buttons/button.tsx';
+import { Badge } from '../../ui/content/badge.tsx';
+import { ProgressBar } from '../../ui/feedback/progress-bar.tsx';
+import { QueryView } from '../../ui/feedback/query-view.tsx';
+import { MonthStepper } from '../../ui/inputs/month-stepper.tsx';
+import { Card } from '../../ui/layout.tsx';
+import { DetailRow } from '../../ui/lists/detail-row.tsx';
+import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import { ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
+
+interface OverviewProps {
+  month: string;
+  overview: MonthOverview;
+}
+
+function MonthTotals({ month, overview }: OverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { invoicedOre, paidOre, overdueOre, paidCount, invoiceCount } = overview;
+  return (
+    <Card>
+      <DetailRow isTotal label={t('accounting.invoiced')} value={formatAmount(invoicedOre)} />
+      <DetailRow label={t('accounting.paid')} value={formatAmount(paidOre)} valueColour="primary" />
+      <DetailRow
+        label={t('accounting.overdue')}
+        value={formatAmount(overdueOre)}
+        valueColour={overdueOre > 0 ? 'danger' : 'text'}
+      />
+      {invoiceCount > 0 && (
+        <ProgressBar
+          label={t('accounting.paidProgress', { paidCount, invoiceCount })}
+          fraction={paidCount / invoiceCount}
+        />
+      )}
+      <Button
+        label={t('accounting.showInvoices')}
+        onPress={() => navigation.navigate('AssociationInvoices', { month, filter: 'all' })}
+      />
+    </Card>
+  );
+}
+
+function TreasurerMenu({ month, overview }: OverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openNotices = useOpenFile(downloadNoticesEndpoint);
+  const { failedTransferCount, reviewItemCount } = overview;
+  return (
+    <ListGroup>
+      {failedTransferCount > 0 && (
+        <ListRow
+          icon={TriangleAlert}
+          tone="danger"
+          title={t('accounting.transfers.title')}
+          trailing={<Badge tone="danger" label={String(failedTransferCount)} />}
+          onPress={() => navigation.navigate('FailedTransfers')}
+        />
+      )}
+      <ListRow
+        icon={Landmark}
+        title={t('accounting.bankImport.title')}
+        onPress={() => navigation.navigate('ImportBankFile')}
+      />
+      <ListRow
+        icon={ListChecks}
+        title={t('accounting.review.title')}
+        trailing={
+          reviewItemCount > 0 ? <Badge tone="warning" label={String(reviewItemCount)} /> : undefined
+        }
+        onPress={() => navigation.navigate('ReviewItems')}
+      />
+      <ListRow
+        icon={ClockAlert}
+        title={t('accounting.allOverdue')}
+        onPress={() => navigation.navigate('AssociationInvoices', { filter: 'overdue' })}
+      />
+      <ListRow
+        icon={Printer}
+        title={t('accounting.notices')}
+        subtitle={t('accounting.noticesHint')}
+        onPress={() => openNotices({ month }, `${t('accounting.notices')} ${month}.pdf`)}
+      />
+      <ListRow
+        icon={FileSpreadsheet}
+        title={t('accounting.export.title')}
+        onPress={() => navigation.navigate('ExportAccounts')}
+      />
+    </ListGroup>
+  );
+}
+
+export function AccountingScreen(): ReactNode {
+  const { getToday } = useFormatters();
+  // Fees are paid in advance, so the invoices being collected are next month's.
+  const monthOffset = useIsModuleEnabled('fees') ? 1 : 0;
+  const [month, setMonth] = useState(() => addMonths(getToday().slice(0, 7), monthOffset));
+  const query = useEndpointQuery(getMonthOverviewEndpoint, { month });
+  return (
+    <ScrollScreen onRefresh={query.refetch}>
+      <MonthStepper month={month} onChange={setMonth} />
+      <QueryView query={query}>
+        {(overview) => (
+          <>
+            <MonthTotals month={month} overview={overview} />
+            <TreasurerMenu month={month} overview={overview} />
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { createHouseholdInviteEndpoint, getHouseholdEndpoint } from '@brf/contract/core/households';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { HouseholdSections } from '../../core/households/household-sections.tsx';
+import { InviteButton } from '../../core/households/invite-button.tsx';
+import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
+import { LeaveHouseholdButton } from './leave-household-button.tsx';
+
+export function HouseholdScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useEndpointQuery(getHouseholdEndpoint, {});
+  const createInvite = useEndpointMutation(createHouseholdInviteEndpoint);
+  return (
+    <QueryScreen
+      query={query}
+      renderFooter={() => (
+        <InviteButton
+          label={t('households.inviteMember')}
+          createInvite={(id) => createInvite({ id })}
+        />
+      )}
+    >
+      {(household) => (
+        <>
+          <HouseholdSections household={household} />
+          <LeaveHouseholdButton />
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../api/session-context.ts';
+import { billingHomeTiles } from '../../core/billing/menu-items.ts';
+import { Menu } from '../../navigation/menu.tsx';
+import type { MenuItem } from '../../navigation/screen-definition.ts';
+import { Notice } from '../../ui/feedback/notice.tsx';
+
+const menuItems: MenuItem[] = [
+  ...billingHomeTiles,
+  { screen: 'Payouts', titleKey: 'moveOut.payouts', icon: HandCoins },
+];
+
+/** A former resident has no Home, and reaches Payments from Me. */
+export function FormerResidentSection(): ReactNode {
+  const { t } = useTranslation();
+  const { role, association } = useMembership();
+  if (role !== 'former_resident') {
+    return null;
+  }
+  return (
+    <>
+      <Notice message={t('moveOut.formerNotice', { associationName: association.name })} />
+      <Menu items={menuItems} />
+    </>
+  );
+}

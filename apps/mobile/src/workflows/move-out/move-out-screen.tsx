@@ -1,0 +1,100 @@
+import type { IssuedInvite } from '@brf/contract/core/households';
+import { addDays } from '@brf/contract/values/dates';
+import { previewMoveOutEndpoint, scheduleMoveOutEndpoint } from '@brf/contract/workflows/move-out';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
+import { useRecordId } from '../../api/use-record-id.ts';
+import { InviteSheet } from '../../core/households/invite-button.tsx';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { Section } from '../../ui/content/section.tsx';
+import { Caption } from '../../ui/content/text.tsx';
+import { Notice } from '../../ui/feedback/notice.tsx';
+import { QueryView } from '../../ui/feedback/query-view.tsx';
+import { useFeedback } from '../../ui/feedback/use-feedback.ts';
+import { DateTimeField } from '../../ui/form/date-time-field.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { Card } from '../../ui/layout.tsx';
+import { DetailRow } from '../../ui/lists/detail-row.tsx';
+
+const COUNT_NAMES = ['bookingCount', 'listingCount', 'openFeeCount', 'paidFeeCount'] as const;
+
+function MoveOutPreview(input: { apartmentId: string; moveOutDate: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useEndpointQuery(previewMoveOutEndpoint, input);
+  return (
+    <Section title={t('moveOut.consequences')}>
+      <QueryView query={query}>
+        {(preview) => (
+          <Card>
+            <DetailRow label={t('moveOut.members')} value={preview.memberNames.join(', ') || '–'} />
+            {COUNT_NAMES.map((name) => (
+              <DetailRow key={name} label={t(`moveOut.${name}`)} value={String(preview[name])} />
+            ))}
+            <Caption>{t('moveOut.privacyNote')}</Caption>
+          </Card>
+        )}
+      </QueryView>
+    </Section>
+  );
+}
+
+export function MoveOutScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirmAction } = useFeedback();
+  const today = useFormatters().getToday();
+  const { apartmentId } = useRouteParams<'MoveOut'>();
+  const [id] = useRecordId();
+  const scheduleMoveOut = useEndpointMutation(scheduleMoveOutEndpoint);
+  const [invite, setInvite] = useState<IssuedInvite | null>(null);
+  // Tomorrow is the earliest date that can be undone.
+  const form = useZodForm(previewMoveOutEndpoint.input, {
+    apartmentId,
+    moveOutDate: addDays(today, 1),
+  });
+  const moveOutDate = useWatch({ control: form.control, name: 'moveOutDate' });
+
+  async function confirmMoveOut(): Promise<void> {
+    if (
+      await confirmAction({
+        title: t('moveOut.confirmQuestion'),
+        confirmLabel: t('moveOut.confirm'),
+      })
+    ) {
+      setInvite(await scheduleMoveOut({ id, apartmentId, moveOutDate }));
+    }
+  }
+
+  function closeInvite(): void {
+    setInvite(null);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={t('moveOut.confirm')}
+      onSubmit={confirmMoveOut}
+      canLeave={invite !== null}
+    >
+      <DateTimeField
+        control={form.control}
+        name="moveOutDate"
+        mode="date"
+        label={t('moveOut.date')}
+        hint={t('moveOut.dateHint')}
+      />
+      {moveOutDate <= today && <Notice tone="danger" message={t('moveOut.immediateWarning')} />}
+      <MoveOutPreview apartmentId={apartmentId} moveOutDate={moveOutDate} />
+      {invite && (
+        <InviteSheet title={t('moveOut.buyerInvite')} invite={invite} onClose={closeInvite} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { exportPersonalDataEndpoint } from '@brf/contract/workflows/personal-data';
+import Download from 'lucide-react-native/icons/download';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointDownload } from '../../api/mutations.ts';
+import { useDeviceServices } from '../../device/device-services.ts';
+import { Button } from '../../ui/buttons/button.tsx';
+import { TextSection } from '../../ui/content/text-section.tsx';
+import { Text } from '../../ui/content/text.tsx';
+import { Card } from '../../ui/layout.tsx';
+
+const SECTIONS = ['controller', 'data', 'recipients', 'retention', 'rights'] as const;
+
+export function PrivacyOverview({ onDeleteAccount }: { onDeleteAccount: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { files } = useDeviceServices();
+  const downloadExport = useEndpointDownload(exportPersonalDataEndpoint);
+
+  async function shareExport(): Promise<void> {
+    await files.shareFile(await downloadExport({}, t('personalData.export.fileName')));
+  }
+
+  return (
+    <>
+      <Card>
+        <Text colour="textMuted">{t('personalData.export.hint')}</Text>
+        <Button
+          variant="secondary"
+          icon={Download}
+          label={t('personalData.export.title')}
+          onPress={shareExport}
+          requiresConnection
+        />
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('personalData.deletion.title')}
+          onPress={onDeleteAccount}
+        />
+      </Card>
+      <Card gap="lg">
+        {SECTIONS.map((section) => (
+          <TextSection
+            key={section}
+            title={t(`personalData.privacy.${section}.title`)}
+            text={t(`personalData.privacy.${section}.text`)}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}

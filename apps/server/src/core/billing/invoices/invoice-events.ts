@@ -1,0 +1,98 @@
+import { getRemainingOre } from '@brf/contract/core/billing';
+import { formatAmount } from '@brf/contract/values/money';
+import type { Selectable } from 'kysely';
+import { formatDate } from '../../../infrastructure/calendar.ts';
+import type { Transaction } from '../../../infrastructure/database/database.ts';
+import type { DB } from '../../../infrastructure/database/schema.generated.ts';
+import { publishChange } from '../../../infrastructure/realtime/publish.ts';
+import type { NewNotification } from '../../notifications/send-notifications.ts';
+import { billingTranslations } from '../translations.ts';
+import { formatInvoiceTitle } from './invoice-title.ts';
+
+export type InvoiceRow = Selectable<DB['invoices']>;
+
+export async function publishInvoiceChange(
+  transaction: Transaction,
+  { associationId, payeeId, householdId, buyerMembershipId }: InvoiceRow,
+): Promise<void> {
+  if (buyerMembershipId !== null) {
+    await publishChange(transaction, { membershipId: buyerMembershipId, topic: 'billing' });
+  } else if (householdId !== null) {
+    await publishChange(transaction, { householdId, topic: 'billing' });
+  }
+  if (payeeId === associationId) {
+    await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'accounting' });
+  }
+}
+
+/** Replaces a live update per invoice after bulk work. */
+export async function publishBulkInvoiceChange(
+  transaction: Transaction,
+  associationId: string,
+): Promise<void> {
+  await publishChange(transaction, { associationId, topic: 'billing' });
+  await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'accounting' });
+}
+
+function createPayerNotification(
+  { id, associationId, householdId, buyerMembershipId }: InvoiceRow,
+  getText: NewNotification['getText'],
+): NewNotification {
+  const membershipIds = buyerMembershipId === null ? [] : [buyerMembershipId];
+  return {
+    associationId,
+    recipients:
+      buyerMembershipId === null && householdId !== null ? { householdId } : { membershipIds },
+    category: 'payments',
+    path: `payments/${id}`,
+    getText,
+  };
+}
+
+export function createAmountDueNotification(
+  invoice: InvoiceRow,
+  titleKey: 'issuedTitle' | 'overdueTitle' | 'reopenedTitle',
+): NewNotification {
+  return createPayerNotification(invoice, (language) => ({
+    title: billingTranslations[language][titleKey],
+    body: billingTranslations[language].formatAmountDue(
+      formatInvoiceTitle(invoice, language),
+      formatAmount(getRemainingOre(invoice)),
+      formatDate(invoice.dueDate, language),
+    ),
+  }));
+}
+
+export function createSurplusNotification(invoice: InvoiceRow, amountOre: number): NewNotification {
+  return createPayerNotification(invoice, (language) => ({
+    title: billingTranslations[language].surplusTitle,
+    body: billingTranslations[language].formatSurplus(
+      formatInvoiceTitle(invoice, language),
+      formatAmount(amountOre),
+    ),
+  }));
+}
+
+/** For admins, who must not learn what a resident has bought. */
+export function createExternalRefundNotification(
+  { id, associationId, payeeId, invoiceNumber }: InvoiceRow,
+  { amountOre, isChargeback }: { amountOre: number; isChargeback: boolean },
+): NewNotification {
+  const isAssociationInvoice = payeeId === associationId;
+  return {
+    associationId,
+    recipients: { roles: ['admin'] },
+    category: 'payments',
+    path: isAssociationInvoice ? `admin/invoices/${id}` : 'admin/accounting',
+    getText(language) {
+      const texts = billingTranslations[language].externalRefund;
+      const amount = formatAmount(amountOre);
+      return {
+        title: isChargeback ? texts.chargebackTitle : texts.refundTitle,
+        body: isAssociationInvoice
+          ? texts.formatInvoiceBody(amount, invoiceNumber)
+          : texts.formatPurchaseBody(amount),
+      };
+    },
+  };
+}

@@ -1,0 +1,141 @@
+import type { Invoice, InvoiceSummary, listInvoicesEndpoint } from '@brf/contract/core/billing';
+import { ApiError } from '@brf/contract/errors';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Page } from '@brf/contract/protocol/pagination';
+import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Dependencies } from '../../../dependencies.ts';
+import type { Database } from '../../../infrastructure/database/database.ts';
+import { fetchPage } from '../../../infrastructure/database/pagination.ts';
+import type { DB } from '../../../infrastructure/database/schema.generated.ts';
+import type { MemberActor } from '../../../infrastructure/http/actor.ts';
+import type { InvoiceRow } from './invoice-events.ts';
+
+export type InvoiceResult = InvoiceRow &
+  Omit<Invoice, 'expiresAt'> & { organisationNumber: string | null; streetAddress: string | null };
+
+/** A member who has left a household sees only the invoices that it had by then. */
+export function matchVisibleInvoices({
+  membershipId,
+  householdId,
+  formerHousehold,
+}: MemberActor): RawBuilder<boolean> {
+  return sql`(invoices.buyer_membership_id = ${membershipId} or (
+    invoices.buyer_membership_id is null
+    and invoices.household_id = ${formerHousehold?.id ?? householdId}
+    and invoices.created_at < ${formerHousehold?.leftAt ?? 'infinity'}
+  ))`;
+}
+
+/** An invoice that expires is voided instead of becoming overdue. */
+export function matchOverdueInvoices(today: string | RawBuilder<string>): RawBuilder<boolean> {
+  return sql`(invoices.status = 'open' and invoices.expires_at is null and invoices.due_date < ${today})`;
+}
+
+export function selectApartmentColumn(
+  column: 'apartmentNumber' | 'streetAddress',
+): RawBuilder<string | null> {
+  return sql`(
+    select ${sql.ref(column)} from households
+    join apartments on apartments.id = households.apartment_id
+    where households.id = invoices.household_id
+  )`;
+}
+
+export function selectInvoiceSummaries(
+  database: Database,
+  actor: MemberActor,
+): SelectQueryBuilder<DB, 'invoices', InvoiceRow & InvoiceSummary> {
+  return database
+    .selectFrom('invoices')
+    .selectAll('invoices')
+    .select(matchOverdueInvoices(actor.today).as('isOverdue'))
+    .where('invoices.associationId', '=', actor.associationId);
+}
+
+/** Selects from all invoices of the actor's association. The caller adds the access filter. */
+export function selectInvoices(
+  { database, paymentProvider }: Dependencies,
+  actor: MemberActor,
+): SelectQueryBuilder<DB, 'invoices', InvoiceResult> {
+  return selectInvoiceSummaries(database, actor).select((builder) => {
+    const payee = builder.selectFrom('payees').whereRef('payees.id', '=', 'invoices.payeeId');
+    const payeeAssociation = builder
+      .selectFrom('associations')
+      .whereRef('associations.id', '=', 'invoices.payeeId');
+    const payments = builder
+      .selectFrom('payments')
+      .whereRef('payments.invoiceId', '=', 'invoices.id');
+    const pendingPayment = payments.select('payments.id').where('payments.status', '=', 'pending');
+    return [
+      sql<string>`coalesce(${payeeAssociation.select('name')}, ${payee.select('name')})`.as(
+        'payeeName',
+      ),
+      payeeAssociation.select('organisationNumber').as('organisationNumber'),
+      payee.select('bankgiro').$asScalar().$notNull().as('bankgiro'),
+      sql<boolean>`${paymentProvider !== null} and ${payee.select('isOnboarded')}`.as(
+        'isPayableInApp',
+      ),
+      sql<boolean>`${pendingPayment} is not null`.as('hasPendingPayment'),
+      selectApartmentColumn('apartmentNumber').as('apartmentNumber'),
+      selectApartmentColumn('streetAddress').as('streetAddress'),
+      jsonArrayFrom(
+        builder
+          .selectFrom('invoiceLines')
+          .select(['invoiceLines.description', 'invoiceLines.amountOre'])
+          .whereRef('invoiceLines.invoiceId', '=', 'invoices.id')
+          .orderBy('lineIndex'),
+      ).as('lines'),
+      jsonArrayFrom(
+        payments
+          .select(['payments.id', 'payments.method', 'payments.amountOre', 'payments.paidOn'])
+          .where('payments.status', '=', 'succeeded')
+          .orderBy('payments.createdAt')
+          .$narrowType<{ paidOn: NotNull }>(),
+      ).as('payments'),
+      jsonArrayFrom(
+        payments
+          .innerJoin('transfers', 'transfers.paymentId', 'payments.id')
+          .select([
+            'transfers.id',
+            'transfers.status',
+            'transfers.amountOre',
+            'transfers.isChargeback',
+          ])
+          .where('transfers.kind', '=', 'refund')
+          .where('transfers.returnedAt', 'is', null)
+          .orderBy('transfers.createdAt'),
+      ).as('refunds'),
+    ];
+  });
+}
+
+export async function listInvoices(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  { filter, cursor }: ParsedInput<typeof listInvoicesEndpoint>,
+): Promise<Page<InvoiceResult>> {
+  const query = selectInvoices(dependencies, actor).where(matchVisibleInvoices(actor));
+  return filter === 'open'
+    ? fetchPage(query.where('status', '=', 'open'), {
+        orderBy: ['dueDate', 'id'],
+        direction: 'asc',
+        cursor,
+      })
+    : fetchPage(query.where('status', '<>', 'open'), {
+        orderBy: ['createdAt', 'id'],
+        direction: 'desc',
+        cursor,
+      });
+}
+
+export async function getInvoice(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  invoiceId: string,
+): Promise<InvoiceResult> {
+  return selectInvoices(dependencies, actor)
+    .where(matchVisibleInvoices(actor))
+    .where('id', '=', invoiceId)
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { invoiceId }));
+}

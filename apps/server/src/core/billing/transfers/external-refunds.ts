@@ -1,0 +1,121 @@
+import type { InvoiceKind } from '@brf/contract/core/billing';
+import { sql } from 'kysely';
+import type { DatabaseDependencies } from '../../../dependencies.ts';
+import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { sendNotifications } from '../../notifications/send-notifications.ts';
+import {
+  createAmountDueNotification,
+  createExternalRefundNotification,
+} from '../invoices/invoice-events.ts';
+import { creditInvoice, getInvoiceForUpdate } from '../invoices/invoices.ts';
+import type { PaymentRow } from '../payments.ts';
+import { getRefundableOre, listRefunds, reducePayout } from './transfers.ts';
+
+/** The other kinds are paid in advance, so a chargeback counts as a refund of them. */
+const KINDS_OWED_AFTER_CHARGEBACK: InvoiceKind[] = ['fee', 'gym', 'service'];
+
+export interface ExternalRefund {
+  amountOre: number;
+  isChargeback: boolean;
+  providerReference: string | null;
+}
+
+/** Reduces the payment's refunds that have `status` by up to `maxAmountOre`. Returns the reduction. */
+async function reduceUnsentRefunds(
+  transaction: Transaction,
+  paymentId: string,
+  status: 'failed' | 'pending',
+  maxAmountOre: number,
+): Promise<number> {
+  const refunds = await listRefunds(transaction, paymentId);
+  let remainingOre = maxAmountOre;
+  for (const { id, amountOre } of refunds.filter((refund) => refund.status === status)) {
+    if (remainingOre < amountOre) {
+      await transaction
+        .updateTable('transfers')
+        .set({ amountOre: amountOre - remainingOre })
+        .where('id', '=', id)
+        .execute();
+      return maxAmountOre;
+    }
+    await transaction.deleteFrom('transfers').where('id', '=', id).execute();
+    remainingOre -= amountOre;
+  }
+  return maxAmountOre - remainingOre;
+}
+
+/** Makes `amountOre` of `payment` owed again, and takes it from the payee. A void invoice stays void. */
+async function reopenInvoice(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  payment: PaymentRow,
+  amountOre: number,
+): Promise<void> {
+  await transaction
+    .updateTable('payments')
+    .set({ reopenedOre: sql`reopened_ore + ${amountOre}` })
+    .where('id', '=', payment.id)
+    .execute();
+  const invoice = await transaction
+    .updateTable('invoices')
+    .set({
+      paidOre: sql`paid_ore - ${amountOre}`,
+      status: sql`case when status = 'paid' then 'open' else status end`,
+      paidOn: null,
+    })
+    .where('id', '=', payment.invoiceId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await reducePayout(transaction, dependencies, payment, amountOre);
+  if (invoice.status === 'open') {
+    await sendNotifications(transaction, dependencies, [
+      { ...createAmountDueNotification(invoice, 'reopenedTitle'), sendsMail: true },
+    ]);
+  }
+}
+
+/**
+ * Records a refund or chargeback that this server did not request. So that the payer is not paid
+ * twice, it replaces failed refunds, and pending ones that the payment no longer covers.
+ * Returns the rest, which is taken from the invoice and the payee.
+ */
+export async function recordExternalRefund(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  payment: PaymentRow,
+  refund: ExternalRefund,
+): Promise<number> {
+  const { id: paymentId, associationId } = payment;
+  const invoice = await getInvoiceForUpdate(transaction, payment.invoiceId);
+  const refundableOre = await getRefundableOre(transaction, payment);
+  const replacedOre = await reduceUnsentRefunds(transaction, paymentId, 'failed', refund.amountOre);
+  const deductedOre = Math.min(refund.amountOre - replacedOre, refundableOre);
+  const excessOre = refund.amountOre - replacedOre - deductedOre;
+  await reduceUnsentRefunds(transaction, paymentId, 'pending', excessOre);
+
+  const now = dependencies.clock.now();
+  await transaction
+    .insertInto('transfers')
+    .values({
+      ...refund,
+      associationId,
+      paymentId,
+      kind: 'refund',
+      status: 'succeeded',
+      createdAt: now,
+      completedAt: now,
+    })
+    .execute();
+  await sendNotifications(transaction, dependencies, [
+    createExternalRefundNotification(invoice, refund),
+  ]);
+  if (deductedOre === 0) {
+    return 0;
+  }
+  if (refund.isChargeback && KINDS_OWED_AFTER_CHARGEBACK.includes(invoice.kind)) {
+    await reopenInvoice(transaction, dependencies, payment, deductedOre);
+  } else {
+    await creditInvoice(transaction, dependencies, payment, deductedOre);
+  }
+  return deductedOre;
+}

@@ -1,0 +1,105 @@
+import type { Selectable } from 'kysely';
+import { z } from 'zod';
+import type { DatabaseDependencies } from '../../../dependencies.ts';
+import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
+import type { DB, TransferKind } from '../../../infrastructure/database/schema.generated.ts';
+import { defineJob } from '../../../infrastructure/jobs/job-queue.ts';
+import { publishChange } from '../../../infrastructure/realtime/publish.ts';
+import { sendNotifications } from '../../notifications/send-notifications.ts';
+import { sumAmounts } from '../invoices/issue-invoices.ts';
+import type { PaymentRow } from '../payments.ts';
+import { billingTranslations } from '../translations.ts';
+
+export type TransferRow = Selectable<DB['transfers']>;
+
+export const executeTransferJob = defineJob('execute-transfer', z.object({ transferId: z.uuid() }));
+
+/** Stores a refund, payout or payout reversal, and enqueues the job that sends it to the provider. */
+export async function requestTransfer(
+  transaction: Transaction,
+  { clock, jobQueue }: DatabaseDependencies,
+  { id: paymentId, associationId }: Pick<PaymentRow, 'id' | 'associationId'>,
+  fields: { kind: TransferKind; amountOre: number },
+): Promise<void> {
+  const transfer = await transaction
+    .insertInto('transfers')
+    .values({ ...fields, associationId, paymentId, createdAt: clock.now() })
+    .returning('id as transferId')
+    .executeTakeFirstOrThrow();
+  await jobQueue.enqueueJob(transaction, executeTransferJob, transfer);
+}
+
+/** Returns what the payer has got back or is owed, chargebacks included. */
+export function listRefunds(database: Database, paymentId: string): Promise<TransferRow[]> {
+  return database
+    .selectFrom('transfers')
+    .selectAll()
+    .where('paymentId', '=', paymentId)
+    .where('kind', '=', 'refund')
+    .where('returnedAt', 'is', null)
+    .orderBy('createdAt')
+    .execute();
+}
+
+export async function getRefundableOre(database: Database, payment: PaymentRow): Promise<number> {
+  return Math.max(0, payment.amountOre - sumAmounts(await listRefunds(database, payment.id)));
+}
+
+export function findPayout(
+  database: Database,
+  paymentId: string,
+): Promise<TransferRow | undefined> {
+  return database
+    .selectFrom('transfers')
+    .selectAll()
+    .where('paymentId', '=', paymentId)
+    .where('kind', '=', 'payout')
+    .executeTakeFirst();
+}
+
+/** Reverses `amountOre` of a succeeded payout, or deducts it from an unsent one. The invoice must be locked. */
+export async function reducePayout(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  payment: PaymentRow,
+  amountOre: number,
+): Promise<void> {
+  const payout = await findPayout(transaction, payment.id);
+  if (payout === undefined) {
+    return;
+  }
+  if (payout.status === 'succeeded') {
+    return requestTransfer(transaction, dependencies, payment, {
+      kind: 'payout_reversal',
+      amountOre,
+    });
+  }
+  await transaction
+    .updateTable('transfers')
+    .set({ amountOre: payout.amountOre - amountOre, status: 'pending', completedAt: null })
+    .where('id', '=', payout.id)
+    .execute();
+  // A payout that failed by timing out may have been sent. Its job finds out, and reverses the excess.
+  if (payout.status === 'failed') {
+    await dependencies.jobQueue.enqueueJob(transaction, executeTransferJob, {
+      transferId: payout.id,
+    });
+  }
+}
+
+export async function reportFailedTransfer(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  associationId: string,
+): Promise<void> {
+  await sendNotifications(transaction, dependencies, [
+    {
+      associationId,
+      recipients: { roles: ['admin'] },
+      category: 'payments',
+      path: 'admin/failed-transfers',
+      getText: (language) => billingTranslations[language].transferFailed,
+    },
+  ]);
+  await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'accounting' });
+}

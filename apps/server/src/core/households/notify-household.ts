@@ -1,0 +1,22 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
+import { sendNotifications, type NewNotification } from '../notifications/send-notifications.ts';
+
+/** Sends a push and an e-mail. It reaches only members who still have access, so call it before access ends. */
+export async function notifyHousehold(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  { associationId, householdId }: { associationId: string; householdId: string },
+  content: Pick<NewNotification, 'getText' | 'subjectMembershipId'>,
+): Promise<void> {
+  await sendNotifications(transaction, dependencies, [
+    {
+      associationId,
+      recipients: { householdId },
+      category: 'account',
+      path: 'household',
+      sendsMail: true,
+      ...content,
+    },
+  ]);
+}

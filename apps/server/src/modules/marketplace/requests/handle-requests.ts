@@ -1,0 +1,119 @@
+import { ApiError } from '@brf/contract/errors';
+import { isRequestWithdrawable } from '@brf/contract/modules/marketplace/requests';
+import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
+import { hasBlockBetween } from '../../../core/user-blocks/block-conditions.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import type { MemberActor } from '../../../infrastructure/http/actor.ts';
+import { changeListingStatus } from '../listings/listing-status.ts';
+import { createListingNotification } from '../notifications.ts';
+import { getLoanReminderTime } from './loan-reminders.ts';
+import {
+  createRequestConflictError,
+  declinePendingRequests,
+  getRequestForUpdate,
+  updateRequest,
+} from './request-status.ts';
+
+/** The other requests for a loan stay pending, so that the owner can approve one after the return. */
+export async function approveListingRequest(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  requestId: string,
+): Promise<void> {
+  const { database, clock } = dependencies;
+  await database.transaction().execute(async (transaction) => {
+    const { request, listing } = await getRequestForUpdate(transaction, actor, requestId, 'owner');
+    const { status, endsOn } = request;
+    if (status === 'approved') {
+      return;
+    }
+    const isLoan = endsOn !== null;
+    if (isLoan && endsOn < actor.today) {
+      throw new ApiError('LOAN_DATES_INVALID', { endsOn, lendUntil: listing.lendUntil });
+    }
+
+    const remindAt = isLoan ? getLoanReminderTime(endsOn, actor.timeZone, clock.now()) : null;
+    await updateRequest(transaction, request, { status: 'approved', remindAt });
+    await changeListingStatus(transaction, listing.id, {
+      from: 'active',
+      to: isLoan ? 'lent' : 'given',
+    });
+    if (!isLoan) {
+      await declinePendingRequests(transaction, dependencies, listing, 'givenToAnother');
+    }
+    await sendNotifications(transaction, dependencies, [
+      createListingNotification(listing, 'requestApproved', [request.requesterMembershipId]),
+    ]);
+  });
+}
+
+export async function declineListingRequest(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  requestId: string,
+): Promise<void> {
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const { request, listing } = await getRequestForUpdate(transaction, actor, requestId, 'owner');
+    if (request.status === 'declined') {
+      return;
+    }
+
+    await updateRequest(transaction, request, { status: 'declined' });
+    await sendNotifications(transaction, dependencies, [
+      createListingNotification(listing, 'requestDeclined', [request.requesterMembershipId]),
+    ]);
+  });
+}
+
+export async function withdrawListingRequest(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  requestId: string,
+): Promise<void> {
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const { request, listing } = await getRequestForUpdate(
+      transaction,
+      actor,
+      requestId,
+      'requester',
+    );
+    if (request.status === 'withdrawn') {
+      return;
+    }
+    if (!isRequestWithdrawable(request, actor.today)) {
+      throw createRequestConflictError(request);
+    }
+
+    await updateRequest(transaction, request, { status: 'withdrawn' });
+    if (request.status === 'approved') {
+      await changeListingStatus(transaction, listing.id, { from: 'lent', to: 'active' });
+    }
+    if (!(await hasBlockBetween(transaction, actor.userId, request.ownerMembershipId))) {
+      await sendNotifications(transaction, dependencies, [
+        createListingNotification(listing, 'requestWithdrawn', [request.ownerMembershipId]),
+      ]);
+    }
+  });
+}
+
+export async function markLoanReturned(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  requestId: string,
+): Promise<void> {
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const { request, listing } = await getRequestForUpdate(transaction, actor, requestId, 'owner');
+    if (request.status === 'returned') {
+      return;
+    }
+    if (listing.type !== 'lend') {
+      throw createRequestConflictError(request);
+    }
+
+    await updateRequest(transaction, request, { status: 'returned' });
+    await changeListingStatus(transaction, listing.id, { from: 'lent', to: 'active' });
+    await sendNotifications(transaction, dependencies, [
+      createListingNotification(listing, 'loanReturned', [request.requesterMembershipId]),
+    ]);
+  });
+}

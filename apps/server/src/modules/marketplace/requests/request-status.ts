@@ -1,0 +1,107 @@
+import { ApiError } from '@brf/contract/errors';
+import type { Selectable } from 'kysely';
+import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import { isConstraintViolation } from '../../../infrastructure/database/constraints.ts';
+import type { Transaction } from '../../../infrastructure/database/database.ts';
+import type {
+  DB,
+  ListingRequestStatus,
+} from '../../../infrastructure/database/schema.generated.ts';
+import type { MemberActor } from '../../../infrastructure/http/actor.ts';
+import { publishChange } from '../../../infrastructure/realtime/publish.ts';
+import type { ListingRow } from '../listings/read-listings.ts';
+import { createListingNotification } from '../notifications.ts';
+
+type RequestRow = Selectable<DB['listingRequests']>;
+
+const NEXT_STATUSES: Record<ListingRequestStatus, ListingRequestStatus[]> = {
+  pending: ['approved', 'declined', 'withdrawn'],
+  approved: ['withdrawn', 'returned'],
+  declined: [],
+  withdrawn: [],
+  returned: [],
+};
+
+/** Every change to a request first locks its listing, which serialises the changes. */
+export async function getRequestForUpdate(
+  transaction: Transaction,
+  actor: MemberActor,
+  requestId: string,
+  role: 'owner' | 'requester',
+): Promise<{ request: RequestRow; listing: Selectable<DB['listings']> }> {
+  const requestQuery = transaction
+    .selectFrom('listingRequests')
+    .selectAll()
+    .where('id', '=', requestId)
+    .where(`${role}MembershipId`, '=', actor.membershipId);
+  const { listingId } = await requestQuery.executeTakeFirstOrThrow(
+    () => new ApiError('NOT_FOUND', { requestId }),
+  );
+  const listing = await transaction
+    .selectFrom('listings')
+    .selectAll()
+    .where('id', '=', listingId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  return { request: await requestQuery.executeTakeFirstOrThrow(), listing };
+}
+
+export async function publishRequestChange(
+  transaction: Transaction,
+  membershipIds: string[],
+): Promise<void> {
+  await publishChange(
+    transaction,
+    ...membershipIds.map((membershipId) => ({ membershipId, topic: 'listingRequests' as const })),
+  );
+}
+
+export function createRequestConflictError({ id, status }: RequestRow): ApiError {
+  return new ApiError('LISTING_REQUEST_STATUS_CONFLICT', { requestId: id, status });
+}
+
+export async function updateRequest(
+  transaction: Transaction,
+  request: RequestRow,
+  changes: { status: ListingRequestStatus; remindAt?: Date | null },
+): Promise<void> {
+  if (!NEXT_STATUSES[request.status].includes(changes.status)) {
+    throw createRequestConflictError(request);
+  }
+  await transaction
+    .updateTable('listingRequests')
+    .set(changes)
+    .where('id', '=', request.id)
+    .execute()
+    .catch((cause: unknown) => {
+      throw isConstraintViolation(cause, 'listing_requests_one_approved')
+        ? new ApiError('LOAN_ALREADY_APPROVED', { listingId: request.listingId }, { cause })
+        : cause;
+    });
+  await publishRequestChange(transaction, [
+    request.ownerMembershipId,
+    request.requesterMembershipId,
+  ]);
+}
+
+/** Declines the pending requests of a locked listing, and notifies their senders of `event`. */
+export async function declinePendingRequests(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  listing: Pick<ListingRow, 'id' | 'associationId' | 'ownerMembershipId' | 'title'>,
+  event: 'requestDeclined' | 'givenToAnother',
+): Promise<void> {
+  const requests = await transaction
+    .updateTable('listingRequests')
+    .set({ status: 'declined' })
+    .where('listingId', '=', listing.id)
+    .where('status', '=', 'pending')
+    .returning('requesterMembershipId')
+    .execute();
+  const requesterIds = requests.map(({ requesterMembershipId }) => requesterMembershipId);
+  await sendNotifications(transaction, dependencies, [
+    createListingNotification(listing, event, requesterIds),
+  ]);
+  await publishRequestChange(transaction, [listing.ownerMembershipId, ...requesterIds]);
+}

@@ -1,0 +1,44 @@
+import type { Dependencies } from '../../../dependencies.ts';
+import type { MemberActor } from '../../../infrastructure/http/actor.ts';
+import { getOwnSale } from './read-sales.ts';
+import { getSaleForUpdate, payOutSeller, refundBuyer } from './sale-status.ts';
+
+export async function confirmSaleDelivery(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  saleId: string,
+): Promise<void> {
+  const { invoiceId } = await getOwnSale(dependencies.database, actor, saleId, ['buyer']);
+  await dependencies.database.transaction().execute(async (transaction) => {
+    await payOutSeller(transaction, dependencies, await getSaleForUpdate(transaction, invoiceId));
+  });
+}
+
+export async function refundSale(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  saleId: string,
+): Promise<void> {
+  const { invoiceId } = await getOwnSale(dependencies.database, actor, saleId, ['seller']);
+  await dependencies.database.transaction().execute(async (transaction) => {
+    await refundBuyer(transaction, dependencies, await getSaleForUpdate(transaction, invoiceId));
+  });
+}
+
+export async function payOutDueSales(dependencies: Dependencies): Promise<void> {
+  const { database, clock } = dependencies;
+  const dueSales = await database
+    .selectFrom('sales')
+    .select('invoiceId')
+    .where('status', '=', 'paid')
+    .where('payoutDueAt', '<=', clock.now())
+    .execute();
+  for (const { invoiceId } of dueSales) {
+    await database.transaction().execute(async (transaction) => {
+      const sale = await getSaleForUpdate(transaction, invoiceId);
+      if (sale.status === 'paid') {
+        await payOutSeller(transaction, dependencies, sale);
+      }
+    });
+  }
+}

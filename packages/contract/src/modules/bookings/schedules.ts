@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { timeSchema } from '../../values/fields.ts';
+
+export const MINUTES_PER_DAY = 24 * 60;
+export const MAX_PERIOD_COUNT = 50;
+
+function parseMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** Returns minutes since midnight. An `openTo` of `00:00` is the end of the day. */
+export function getMinuteRange(period: { openFrom: string; openTo: string }): {
+  startMinute: number;
+  endMinute: number;
+} {
+  return {
+    startMinute: parseMinuteOfDay(period.openFrom),
+    endMinute: parseMinuteOfDay(period.openTo) || MINUTES_PER_DAY,
+  };
+}
+
+const periodSchema = z
+  .object({
+    weekdays: z.array(z.int().min(1).max(7)).min(1).max(7),
+    openFrom: timeSchema,
+    openTo: timeSchema,
+  })
+  .refine((period) => getMinuteRange(period).startMinute < getMinuteRange(period).endMinute, {
+    path: ['openTo'],
+  });
+export type Period = z.infer<typeof periodSchema>;
+
+function arePeriodsOverlapping(first: Period, second: Period): boolean {
+  return (
+    first.weekdays.some((weekday) => second.weekdays.includes(weekday)) &&
+    getMinuteRange(first).startMinute < getMinuteRange(second).endMinute &&
+    getMinuteRange(second).startMinute < getMinuteRange(first).endMinute
+  );
+}
+
+const periodsSchema = z
+  .array(periodSchema)
+  .min(1)
+  .max(MAX_PERIOD_COUNT, { abort: true })
+  .refine((periods) =>
+    periods.every(
+      (period, index) =>
+        !periods.slice(0, index).some((other) => arePeriodsOverlapping(period, other)),
+    ),
+  );
+
+/** Each period is divided into slots of `slotMinutes`. */
+export const equalSlotsScheduleSchema = z.object({
+  type: z.literal('equalSlots'),
+  periods: periodsSchema,
+  slotMinutes: z.int().min(15).max(MINUTES_PER_DAY),
+});
+
+/** Each period is one slot. */
+export const fixedPeriodsScheduleSchema = z.object({
+  type: z.literal('fixedPeriods'),
+  periods: periodsSchema,
+});
+
+export const nightsScheduleSchema = z.object({
+  type: z.literal('nights'),
+  checkIn: timeSchema,
+  checkOut: timeSchema,
+  maxNightCount: z.int().min(1).max(28),
+});
+
+export const scheduleSchema = z.discriminatedUnion('type', [
+  equalSlotsScheduleSchema.refine(
+    ({ periods, slotMinutes }) =>
+      periods
+        .map(getMinuteRange)
+        .every(({ startMinute, endMinute }) => endMinute - startMinute >= slotMinutes),
+    { path: ['slotMinutes'] },
+  ),
+  fixedPeriodsScheduleSchema,
+  nightsScheduleSchema.refine(({ checkIn, checkOut }) => checkOut <= checkIn, {
+    path: ['checkOut'],
+  }),
+]);
+export type Schedule = z.infer<typeof scheduleSchema>;
+
+/** Counts elapsed hours, also across a daylight saving change. */
+export function getCancelDeadline(startsAt: Date, cancelHours: number): Date {
+  return new Date(startsAt.getTime() - cancelHours * 3_600_000);
+}

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../../protocol/endpoint.ts';
+import { createPageSchema, cursorSchema } from '../../protocol/pagination.ts';
+import { dateSchema, idSchema } from '../../values/fields.ts';
+
+/** A request to borrow an item, or, without dates, to be given it. */
+export const listingRequestSchema = z.object({
+  id: idSchema,
+  listingId: idSchema,
+  listingTitle: z.string(),
+  status: z.enum(['pending', 'approved', 'declined', 'withdrawn', 'returned']),
+  ownerName: z.string(),
+  requesterMembershipId: idSchema,
+  requesterName: z.string(),
+  startsOn: dateSchema.nullable(),
+  endsOn: dateSchema.nullable(),
+});
+export type ListingRequest = z.infer<typeof listingRequestSchema>;
+
+/** A loan that has started ends only when the owner marks the item returned. */
+export function isRequestWithdrawable(
+  { status, startsOn }: Pick<ListingRequest, 'status' | 'startsOn'>,
+  today: string,
+): boolean {
+  return status === 'pending' || (status === 'approved' && startsOn !== null && today < startsOn);
+}
+
+/** Both dates are inclusive. */
+export const loanPeriodSchema = z
+  .object({ startsOn: dateSchema, endsOn: dateSchema })
+  .refine(({ startsOn, endsOn }) => startsOn <= endsOn, { path: ['endsOn'] });
+export type LoanPeriod = z.infer<typeof loanPeriodSchema>;
+
+/** The requests that the caller has sent or received, newest first. */
+export const listListingRequestsEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/listing-requests',
+  access: 'resident',
+  module: 'marketplace',
+  topics: ['listingRequests'],
+  input: z.object({ cursor: cursorSchema }),
+  output: createPageSchema(listingRequestSchema),
+});
+
+export const createListingRequestEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/v1/listings/:listingId/requests',
+  access: 'resident',
+  module: 'marketplace',
+  topics: ['listingRequests'],
+  input: z.object({
+    id: idSchema,
+    listingId: idSchema,
+    /** Null for a listing of the type `give`. */
+    loanPeriod: loanPeriodSchema.nullable(),
+  }),
+  output: listingRequestSchema,
+});
+
+const requestAction = {
+  method: 'POST',
+  access: 'resident',
+  module: 'marketplace',
+  topics: ['listingRequests', 'listings'],
+  input: z.object({ requestId: idSchema }),
+  output: z.void(),
+} as const;
+
+/** Approving a request for a gift declines the others. */
+export const approveListingRequestEndpoint = defineEndpoint({
+  ...requestAction,
+  path: '/v1/listing-requests/:requestId/approve',
+});
+
+export const declineListingRequestEndpoint = defineEndpoint({
+  ...requestAction,
+  path: '/v1/listing-requests/:requestId/decline',
+});
+
+export const withdrawListingRequestEndpoint = defineEndpoint({
+  ...requestAction,
+  path: '/v1/listing-requests/:requestId/withdraw',
+});
+
+export const markLoanReturnedEndpoint = defineEndpoint({
+  ...requestAction,
+  path: '/v1/listing-requests/:requestId/return',
+});
