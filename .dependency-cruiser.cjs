@@ -1,5 +1,14 @@
-const server = '^apps/server/src';
+const source = '^apps/[^/]+/src';
 const tests = String.raw`\.test\.tsx?$`;
+
+/** The directories of the server and the app, from the top layer down. */
+const layers = [
+  'shell',
+  'workflows',
+  'modules',
+  'core',
+  'infrastructure|integrations|api|device|i18n|navigation|ui',
+];
 
 function forbidImports(name, fromPath, to) {
   return { name, severity: 'error', from: { path: fromPath, pathNot: tests }, to };
@@ -7,30 +16,27 @@ function forbidImports(name, fromPath, to) {
 
 module.exports = {
   forbidden: [
-    forbidImports('no-cycles', '^(apps|packages)/', { circular: true }),
+    forbidImports('no-cycles', '.', { circular: true }),
     forbidImports('no-fakes-in-production', String.raw`/src/|^apps/mobile/index\.ts`, {
       path: '^apps/[^/]+/(dev|test)/',
     }),
-    forbidImports('modules-are-independent', `${server}/modules/([^/]+)/`, {
-      path: `${server}/(modules|workflows)/`,
-      pathNot: `${server}/modules/$1/`,
-    }),
-    forbidImports('core-is-below-modules', `${server}/core/`, {
-      path: `${server}/(modules|workflows)/`,
-    }),
-    forbidImports('infrastructure-is-lowest', `${server}/(infrastructure|integrations)/`, {
-      path: `${server}/(core|modules|workflows)/`,
+    ...layers.slice(1).map((layer) =>
+      forbidImports('imports-point-down', `${source}/(${layer})/`, {
+        path: `${source}/(${layers.slice(0, layers.indexOf(layer)).join('|')})/`,
+      }),
+    ),
+    forbidImports('modules-are-independent', `${source}/modules/([^/]+)/`, {
+      path: `${source}/modules/`,
+      pathNot: `${source}/modules/$1/`,
     }),
     forbidImports('apps-share-only-the-contract', '^apps/([^/]+)/src/', {
       path: '^apps/',
       pathNot: '^apps/$1/',
     }),
     forbidImports('contract-is-independent', '^packages/', { path: '^apps/' }),
-    forbidImports('shared-app-code-is-below-features', '^apps/mobile/src/(api|device|ui)/', {
-      path: '^apps/mobile/src/features/',
-    }),
   ],
   options: {
+    tsPreCompilationDeps: true,
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '^apps/.*/(dist|android|ios)/' },
     enhancedResolveOptions: {

@@ -1,10 +1,10 @@
 import { expect, test, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { createI18n, selectLanguage } from '../apps/mobile/src/shell/create-i18n.ts';
+import { createI18n } from '../apps/mobile/src/shell/create-i18n.ts';
 import { expectAccessible, openPreview } from './preview.ts';
 
 interface ScreenCapture {
-  /** The account to sign in as. */
+  /** The e-mail address of the account to sign in as. */
   email?: string;
   path?: string;
   /** Navigates from `path` to the state to capture. It must not change the demo data. */

@@ -48,7 +48,9 @@ test('a neighbour borrows a tool and returns it', async ({ context }) => {
   await expect(neighbourPage.getByRole('button', { name: 'Request to borrow' })).toBeVisible();
 });
 
-test('a neighbour is given an item and told when to pick it up', async ({ context }) => {
+test("a neighbour's request for a gift is approved with a message about the pickup", async ({
+  context,
+}) => {
   const { ownerPage, neighbourPage } = await openMarketplacePages(context);
   await pressButton(ownerPage, 'New listing');
   await pressButton(ownerPage, /Blank/);

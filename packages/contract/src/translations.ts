@@ -10,6 +10,14 @@ const en = {
     pests: 'Pests',
     other: 'Other',
   },
+  invoiceKinds: {
+    fee: 'Monthly fee',
+    gym: 'Gym membership',
+    booking: 'Booking',
+    market: 'Purchase',
+    service: 'Service',
+    grocery: 'Groceries',
+  },
   groceryModes: { delivery: 'Delivery', pickup: 'Pickup' },
   groceryStatuses: {
     unpaid: 'Unpaid',
@@ -44,6 +52,14 @@ const sv: typeof en = {
     lift: 'Hiss',
     pests: 'Skadedjur',
     other: 'Övrigt',
+  },
+  invoiceKinds: {
+    fee: 'Månadsavgift',
+    gym: 'Gymkort',
+    booking: 'Bokning',
+    market: 'Köp',
+    service: 'Tjänst',
+    grocery: 'Matvaror',
   },
   groceryModes: { delivery: 'Hemleverans', pickup: 'Upphämtning' },
   groceryStatuses: {

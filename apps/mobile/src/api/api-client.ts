@@ -14,7 +14,7 @@ import { assertFileSize, UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
 import ky from 'ky';
 import type { Files, LocalFile } from '../device/files.ts';
 
-// Longer than the server's own timeouts for external services, so that its answer arrives first.
+// Longer than the server's own timeouts for external services, so that its response arrives first.
 const REQUEST_TIMEOUT_MS = 30_000;
 
 interface ApiClientOptions {
@@ -107,7 +107,7 @@ export class ApiClient {
     });
   }
 
-  /** Reports what the outcome of a request says about the connection and the session. */
+  /** Reports reachability, an invalid session and a refused app version from the outcome of `request`. */
   async #observeResponse<Result extends { status: number }>(
     request: Promise<Result>,
   ): Promise<Result> {

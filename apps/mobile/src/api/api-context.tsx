@@ -63,7 +63,7 @@ export function useSocket(): Socket<ServerEvents> {
   return useRequiredContext(ConnectionContext, 'ConnectionContext').socket;
 }
 
-/** Offline means that the latest request got no response from the server. */
+/** True if the latest request received no response. */
 export function useIsOffline(): boolean {
   return use(IsOfflineContext);
 }

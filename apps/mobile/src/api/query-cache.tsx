@@ -13,7 +13,7 @@ function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         gcTime: Infinity,
-        // A failed request is how the app learns that it is offline, so requests are never paused.
+        // The app detects that it is offline from a failed request, so requests are never paused.
         networkMode: 'always',
         retry: (failureCount, error) =>
           failureCount < 1 && error instanceof ApiError && error.status >= 500,

@@ -50,7 +50,7 @@ function isScreenRequest({ method, path }: BaseEndpoint) {
   return method === 'GET' && path !== getSessionEndpoint.path;
 }
 
-/** From now on, no screen gets a response. Returns the paths that the screens request. */
+/** Leaves every later request pending. Returns the requested paths. */
 function withholdResponses() {
   const requestedPaths = new Set<string>();
   const callEndpoint = Reflect.get(ApiClient.prototype, 'callEndpoint');

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 const MAX_QUERY_COUNT = 100;
 const MAX_CHARACTER_COUNT = 1_000_000;
-/** The app starts from these, however old they are. */
+/** The first screen needs these queries, so they are stored regardless of age. */
 const START_PATHS: unknown[] = [getSessionEndpoint.path, getHomeEndpoint.path];
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];

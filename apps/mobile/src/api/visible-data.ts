@@ -1,6 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 
-/** Cached data outlives a network or server failure, but not a refusal such as NOT_FOUND. */
+/** Returns cached data after a network or server failure, but not after a 4xx error such as NOT_FOUND. */
 export function getVisibleData<Data>({
   data,
   error,

@@ -3,11 +3,14 @@ import * as Notifications from 'expo-notifications';
 
 export interface Push {
   hasPermission: () => Promise<boolean>;
-  /** Shows the system's prompt, unless the system has a final answer. Android shows `channelName` in its settings. */
+  /**
+   * Shows the system's prompt, unless the permission is granted or permanently denied. Android
+   * shows `channelName` in its settings.
+   */
   requestPermission: (channelName: string) => Promise<boolean>;
   /** Requires a network connection. */
   getPushToken: () => Promise<string>;
-  /** Removes the pushes on screen and tells the operating system to accept no more. */
+  /** Dismisses the displayed pushes and unregisters the device from the push service. */
   stopPushes: () => Promise<void>;
   /** Calls `onTap` for the push that started the app, if any, and for each later tap. Returns a function that unsubscribes. */
   subscribeToTaps: (onTap: (target: PushTarget) => void) => () => void;

@@ -1,5 +1,8 @@
 const en = {
   common: {
+    optionsFor: 'Options for {{name}}',
+    sendEmail: 'E-mail {{email}}',
+    call: 'Call {{phone}}',
     add: 'Add',
     all: 'All',
     back: 'Back',
@@ -76,6 +79,9 @@ const en = {
 
 const sv: typeof en = {
   common: {
+    optionsFor: 'Hantera {{name}}',
+    sendEmail: 'Mejla {{email}}',
+    call: 'Ring {{phone}}',
     add: 'Lägg till',
     all: 'Alla',
     back: 'Tillbaka',

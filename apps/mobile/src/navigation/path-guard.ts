@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-/** Returns false, and tells the user why, if `path` leads to a screen that is unavailable. */
+/** Returns false, and shows the reason in a toast, if the screen at `path` is unavailable. */
 export type PathGuard = (path: string) => boolean;
 
 export const PathGuardContext = createContext<PathGuard | null>(null);

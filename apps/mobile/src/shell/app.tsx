@@ -6,9 +6,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { DeviceServicesContext, type DeviceServices } from '../device/device-services.ts';
+import { selectLanguage } from '../i18n/select-language.ts';
 import { ErrorBoundary } from '../ui/screens/error-boundary.tsx';
 import { useColours } from '../ui/theme.ts';
-import { createI18n, selectLanguage } from './create-i18n.ts';
+import { createI18n } from './create-i18n.ts';
 import { SignInGate } from './sign-in-gate.tsx';
 import { UpdateGate } from './update-gate.tsx';
 

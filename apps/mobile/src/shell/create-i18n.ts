@@ -1,4 +1,4 @@
-import { languageSchema, type Language } from '@brf/contract/values/fields';
+import { type Language } from '@brf/contract/values/fields';
 import { createInstance, type i18n } from 'i18next';
 import { getTranslations } from './translations.ts';
 
@@ -6,11 +6,6 @@ declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: ReturnType<typeof getTranslations> };
   }
-}
-
-/** Returns the first supported language in the phone's order of preference, or English. */
-export function selectLanguage(languageCodes: string[]): Language {
-  return languageCodes.flatMap((code) => languageSchema.safeParse(code).data ?? [])[0] ?? 'en';
 }
 
 export function createI18n(language: Language): i18n {

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import { accountsScreens, meTab, type AccountsParamList } from '../core/accounts/screens.ts';
+import { accountsScreens, type AccountsParamList } from '../core/accounts/screens.ts';
 import { associationsScreens, type AssociationsParamList } from '../core/associations/screens.ts';
+import { auditLogScreens, type AuditLogParamList } from '../core/audit-log/screens.ts';
 import { billingScreens, type BillingParamList } from '../core/billing/screens.ts';
 import { filesScreens, type FilesParamList } from '../core/files/screens.ts';
 import { householdsScreens, type HouseholdsParamList } from '../core/households/screens.ts';
@@ -9,6 +10,8 @@ import {
   type NotificationsParamList,
 } from '../core/notifications/screens.ts';
 import { suppliersScreens, type SuppliersParamList } from '../core/suppliers/screens.ts';
+import { termsOfUseScreens, type TermsOfUseParamList } from '../core/terms-of-use/screens.ts';
+import { userBlocksScreens, type UserBlocksParamList } from '../core/user-blocks/screens.ts';
 import {
   bookingsScreens,
   bookingsTab,
@@ -30,8 +33,15 @@ import {
 } from '../modules/service-orders/screens.ts';
 import type { ScreenDefinitions } from '../navigation/screen-definition.ts';
 import { accountingScreens, type AccountingParamList } from '../workflows/accounting/screens.ts';
+import { adminScreens, type AdminParamList } from '../workflows/admin/screens.ts';
 import { homeTab } from '../workflows/home/screens.ts';
+import { meTab } from '../workflows/me/screens.ts';
+import { membershipsScreens, type MembershipsParamList } from '../workflows/memberships/screens.ts';
 import { moderationScreens, type ModerationParamList } from '../workflows/moderation/screens.ts';
+import {
+  moduleSettingsScreens,
+  type ModuleSettingsParamList,
+} from '../workflows/module-settings/screens.ts';
 import { moveOutScreens, type MoveOutParamList } from '../workflows/move-out/screens.ts';
 import {
   personalDataScreens,
@@ -62,6 +72,12 @@ type StackParamList = AccountsParamList &
   GroceriesParamList &
   MoveOutParamList &
   PersonalDataParamList &
+  MembershipsParamList &
+  ModuleSettingsParamList &
+  AdminParamList &
+  AuditLogParamList &
+  UserBlocksParamList &
+  TermsOfUseParamList &
   ModerationParamList;
 
 export const stackScreens: ScreenDefinitions<StackParamList> = {
@@ -87,6 +103,12 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...groceriesScreens,
   ...moveOutScreens,
   ...personalDataScreens,
+  ...membershipsScreens,
+  ...moduleSettingsScreens,
+  ...adminScreens,
+  ...auditLogScreens,
+  ...userBlocksScreens,
+  ...termsOfUseScreens,
   ...moderationScreens,
 };
 

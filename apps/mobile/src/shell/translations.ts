@@ -1,12 +1,15 @@
 import type { Language } from '@brf/contract/values/fields';
 import { accountsTranslations } from '../core/accounts/translations.ts';
 import { associationsTranslations } from '../core/associations/translations.ts';
+import { auditLogTranslations } from '../core/audit-log/translations.ts';
 import { billingTranslations } from '../core/billing/translations.ts';
 import { filesTranslations } from '../core/files/translations.ts';
 import { householdsTranslations } from '../core/households/translations.ts';
 import { notificationsTranslations } from '../core/notifications/translations.ts';
 import { spreadsheetsTranslations } from '../core/spreadsheets/translations.ts';
 import { suppliersTranslations } from '../core/suppliers/translations.ts';
+import { termsOfUseTranslations } from '../core/terms-of-use/translations.ts';
+import { userBlocksTranslations } from '../core/user-blocks/translations.ts';
 import { commonTranslations } from '../i18n/common-translations.ts';
 import { bookingsTranslations } from '../modules/bookings/translations.ts';
 import { consumptionTranslations } from '../modules/consumption/translations.ts';
@@ -21,67 +24,72 @@ import { locksTranslations } from '../modules/locks/translations.ts';
 import { marketplaceTranslations } from '../modules/marketplace/translations.ts';
 import { serviceOrdersTranslations } from '../modules/service-orders/translations.ts';
 import { accountingTranslations } from '../workflows/accounting/translations.ts';
+import { adminTranslations } from '../workflows/admin/translations.ts';
 import { homeTranslations } from '../workflows/home/translations.ts';
+import { membershipsTranslations } from '../workflows/memberships/translations.ts';
 import { moderationTranslations } from '../workflows/moderation/translations.ts';
+import { moduleSettingsTranslations } from '../workflows/module-settings/translations.ts';
 import { moveOutTranslations } from '../workflows/move-out/translations.ts';
 import { personalDataTranslations } from '../workflows/personal-data/translations.ts';
 
-/** Each feature's texts are under its name. Its `errors` are also merged into one table by error code. */
-// oxlint-disable-next-line typescript/explicit-function-return-type -- The inferred type defines the valid keys.
-export function getTranslations(language: Language) {
+// oxlint-disable typescript/explicit-function-return-type -- The inferred types define the valid keys.
+
+function getFeatureTexts(language: Language) {
   return {
-    ...commonTranslations[language],
+    accounting: accountingTranslations[language],
     accounts: accountsTranslations[language],
+    admin: adminTranslations[language],
     associations: associationsTranslations[language],
-    files: filesTranslations[language],
-    home: homeTranslations[language],
-    households: householdsTranslations[language],
-    spreadsheets: spreadsheetsTranslations[language],
-    forum: forumTranslations[language],
-    notifications: notificationsTranslations[language],
-    locks: locksTranslations[language],
+    auditLog: auditLogTranslations[language],
     billing: billingTranslations[language],
-    faults: faultsTranslations[language],
-    documents: documentsTranslations[language],
+    bookings: bookingsTranslations[language],
     consumption: consumptionTranslations[language],
     contacts: contactsTranslations[language],
+    documents: documentsTranslations[language],
+    faults: faultsTranslations[language],
     fees: feesTranslations[language],
-    gym: gymTranslations[language],
-    accounting: accountingTranslations[language],
-    bookings: bookingsTranslations[language],
-    marketplace: marketplaceTranslations[language],
-    suppliers: suppliersTranslations[language],
-    serviceOrders: serviceOrdersTranslations[language],
+    files: filesTranslations[language],
+    forum: forumTranslations[language],
     groceries: groceriesTranslations[language],
-    moveOut: moveOutTranslations[language],
-    personalData: personalDataTranslations[language],
+    gym: gymTranslations[language],
+    home: homeTranslations[language],
+    households: householdsTranslations[language],
+    locks: locksTranslations[language],
+    marketplace: marketplaceTranslations[language],
+    memberships: membershipsTranslations[language],
     moderation: moderationTranslations[language],
-    errors: {
-      ...commonTranslations[language].errors,
-      ...accountsTranslations[language].errors,
-      ...associationsTranslations[language].errors,
-      ...filesTranslations[language].errors,
-      ...householdsTranslations[language].errors,
-      ...spreadsheetsTranslations[language].errors,
-      ...forumTranslations[language].errors,
-      ...notificationsTranslations[language].errors,
-      ...locksTranslations[language].errors,
-      ...billingTranslations[language].errors,
-      ...faultsTranslations[language].errors,
-      ...documentsTranslations[language].errors,
-      ...consumptionTranslations[language].errors,
-      ...contactsTranslations[language].errors,
-      ...feesTranslations[language].errors,
-      ...gymTranslations[language].errors,
-      ...accountingTranslations[language].errors,
-      ...bookingsTranslations[language].errors,
-      ...marketplaceTranslations[language].errors,
-      ...suppliersTranslations[language].errors,
-      ...serviceOrdersTranslations[language].errors,
-      ...groceriesTranslations[language].errors,
-      ...moveOutTranslations[language].errors,
-      ...personalDataTranslations[language].errors,
-      ...moderationTranslations[language].errors,
-    },
+    moduleSettings: moduleSettingsTranslations[language],
+    moveOut: moveOutTranslations[language],
+    notifications: notificationsTranslations[language],
+    personalData: personalDataTranslations[language],
+    serviceOrders: serviceOrdersTranslations[language],
+    spreadsheets: spreadsheetsTranslations[language],
+    suppliers: suppliersTranslations[language],
+    termsOfUse: termsOfUseTranslations[language],
+    userBlocks: userBlocksTranslations[language],
+  };
+}
+
+/** The keys that any member of the union `Texts` has in its table named `Name`. */
+type TableKey<Texts, Name extends string> =
+  Texts extends Record<Name, infer Table> ? keyof Table : never;
+
+function mergeTables<Texts extends Record<string, unknown>, Name extends string>(
+  sources: Texts[],
+  name: Name,
+): Record<TableKey<Texts, Name>, string> {
+  return Object.assign({}, ...sources.map((texts) => texts[name]));
+}
+
+/** Each feature's texts are under its name. Its `errors` and `auditActions` are also merged by code. */
+export function getTranslations(language: Language) {
+  const commonTexts = commonTranslations[language];
+  const featureTexts = getFeatureTexts(language);
+  const sources = [commonTexts, ...Object.values(featureTexts)];
+  return {
+    ...commonTexts,
+    ...featureTexts,
+    errors: mergeTables(sources, 'errors'),
+    auditActions: mergeTables(sources, 'auditActions'),
   };
 }

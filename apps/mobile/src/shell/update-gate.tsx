@@ -23,7 +23,7 @@ function UpdateScreen(): ReactNode {
   );
 }
 
-/** Asks for an update once the server has refused the app's version. The session is kept. */
+/** Shows the update screen once the server has refused the app's version. The session is kept. */
 export function UpdateGate({ children }: { children: ReactNode }): ReactNode {
   const [isUpdateRequired, setIsUpdateRequired] = useState(false);
   return isUpdateRequired ? (

@@ -4,7 +4,7 @@ import { radii, spacing, useColours } from './theme.ts';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof spacing;
-  /** Takes the free space of the parent row or column. */
+  /** Fills the free space of the parent row or column. */
   isFlexible?: boolean;
 }
 

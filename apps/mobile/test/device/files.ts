@@ -42,7 +42,7 @@ export class FakeFiles implements Files {
   };
 }
 
-/** A test sets what the user will pick. */
+/** The files that the next picker call returns. */
 export class FakePickers implements Pickers {
   photos: LocalFile[] | 'permission-denied' = [];
   file: LocalFile | null = null;

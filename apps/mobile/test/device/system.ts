@@ -37,7 +37,7 @@ export class FakeLinks implements Links {
     return () => {};
   };
   openUrl = async (url: string) => this.openedUrls.push(url);
-  /** A test replaces this with what the user does on the page. */
+  /** A test replaces this to simulate the user's actions on the page. */
   openBrowser: Links['openBrowser'] = this.openUrl;
   openFile = async (file: LocalFile) => this.openedFiles.push(file);
   openDeviceSettings = async () => {

@@ -3,7 +3,7 @@ import { importBankFile } from '../../src/workflows/accounting/import-bank-file.
 import { createBankFile } from '../fakes/bank-file.ts';
 import type { DemoContext } from './demo-context.ts';
 
-/** Pays the fees that are due, except one neighbour's. He pays once without an OCR reference. */
+/** Pays the due fees, except for one neighbour, whose only payment has no OCR reference. */
 export async function seedAccounting({
   dependencies,
   admin,

@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { sumAmounts } from '../../src/core/billing/invoices/issue-invoices.ts';
 import type { ProviderRefund } from '../../src/integrations/payment-provider/payment-provider.ts';
 
-/** What the operator or the payer's bank can do to a charge without the server. */
+/** A change that the operator or the payer's bank makes to a charge outside the server. */
 export const chargeEventSchema = z.object({
   reference: z.string(),
   type: z.enum(['refund', 'refundFailed', 'disputeOpened', 'disputeWon', 'disputeLost']),
-  /** Of a refund or a lost dispute. 0 stands for all that remains of the charge. */
+  /** The amount of a refund or a lost dispute. 0 means the charge's remaining amount. */
   amountOre: z.coerce.number().int().min(0).default(0),
   webhook: z.enum(['sent', 'lost']).default('sent'),
 });

@@ -44,7 +44,7 @@ function listUpdates({ orderId, status, mode, firstOrderId }: ReceivedOrder): ob
 
 /** An HTTP server on loopback that verifies signed orders and answers with signed updates. */
 export class FakeSupplier extends FakeService<ReceivedOrder> {
-  /** The pause before each update. */
+  /** The delay before each update. */
   stepDelayMs = 10_000;
   readonly #app = Fastify({ forceCloseConnections: true });
   readonly #shutdown = new AbortController();

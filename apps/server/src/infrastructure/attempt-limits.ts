@@ -61,3 +61,7 @@ export async function limitFailures<Result>(
   await dependencies.database.deleteFrom('attempts').where('id', '=', attemptId).execute();
   return result;
 }
+
+export async function deleteExpiredAttempts(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom('attempts').where('expiresAt', '<=', now).execute();
+}

@@ -42,7 +42,10 @@ export async function listTestFailedTransfers(admin: TestUser) {
   return items;
 }
 
-/** Fails every attempt of the queued refunds and payouts, which takes the time to 2027-02-14. Returns the admin's list. */
+/**
+ * Fails every attempt of the queued refunds and payouts, which advances the clock to 2027-02-14.
+ * Returns the admin's list.
+ */
 export async function failTestTransfers(admin: TestUser) {
   await setFakeBehaviour('paymentProvider', { isFailing: true });
   for (let attempt = 1; attempt <= JOB_ATTEMPT_COUNT; attempt += 1) {

@@ -29,7 +29,7 @@ async function submitProviderForm(url: string, fields: Record<string, string>) {
   }
 }
 
-/** The server learns of it when it next refreshes the payee's onboarding status. */
+/** The server detects it when it next refreshes the payee's onboarding status. */
 export async function completeTestOnboarding(onboardingUrl: string) {
   await submitProviderForm(onboardingUrl, {});
 }
@@ -93,7 +93,7 @@ export async function listTestInvoices(member: Payer) {
   return items;
 }
 
-/** Returns the money that the fake provider has moved for one payment, in order. */
+/** Returns the fake provider's ledger entries for one payment, in order. */
 export async function listTestLedgerEntries(authorisationUrl: string) {
   const entries = await listFakeRequests<{
     type: string;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
-  createChargeEndpoint,
   createFeeExtraEndpoint,
+  createOneOffInvoiceEndpoint,
   getFeeScheduleEndpoint,
   issueFeeInvoicesEndpoint,
   setApartmentFeeEndpoint,
@@ -59,7 +59,7 @@ export async function createTestFeeInvoice(
   return { resident, admin, invoiceId: invoice.id, ocr: String(invoice.ocr) };
 }
 
-export async function createTestCharge(
+export async function createTestOneOffInvoice(
   resident: TestResident,
   { description = 'Extra key', amountOre = 25_000 } = {},
 ) {
@@ -72,7 +72,7 @@ export async function createTestCharge(
     amountOre,
     dueDate: `${addMonths(nextMonth, 1)}-15`,
   };
-  await apiClient.callEndpoint(createChargeEndpoint, charge);
+  await apiClient.callEndpoint(createOneOffInvoiceEndpoint, charge);
   const { ocr } = await getTestInvoice(resident, charge.id);
   return { ...charge, ocr: String(ocr) };
 }

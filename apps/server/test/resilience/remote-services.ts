@@ -3,7 +3,7 @@ import { deserialize, serialize } from 'node:v8';
 import type { DevelopmentServer } from '../../dev/create-development-server.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 
-/** A process that is killed during this delay has caused an effect without learning of it. */
+/** A process that is killed during this delay has caused an effect without receiving the response. */
 const RESPONSE_DELAY_MS = 100;
 
 interface ServiceCall {

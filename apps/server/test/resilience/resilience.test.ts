@@ -29,7 +29,7 @@ const setupServer = await startTestServer({
 });
 afterAll(() => setupServer.stopServer());
 setTestServerUrls(setupServer.urls);
-// Its job clock stands still, so it must be ahead for the jobs of the set-up to be due.
+// Its job clock is frozen, so it must be ahead for the jobs of the set-up to be due.
 await setServerTime(new Date(Date.now() + MINUTE_MS).toISOString());
 const { database } = setupServer.dependencies;
 const { paymentProvider: provider, mailer } = setupServer.fakes;

@@ -59,7 +59,7 @@ export class Workload {
     return this.#options.serverUrls[randomInt(this.#options.serverUrls.length)];
   }
 
-  /** Repeats a request that got no response or a 5xx, as a resident does who taps again. */
+  /** Retries a request after no response or a 5xx status. */
   createRetryingClient(
     { token, apiClient }: TestResident,
     serverUrl?: string,

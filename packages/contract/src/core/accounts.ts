@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { roleSchema } from '../protocol/access.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import {
   createTextSchema,
@@ -12,6 +13,8 @@ import {
 } from '../values/fields.ts';
 import { phoneSchema } from '../values/phone.ts';
 import { associationSchema } from './associations.ts';
+
+export const meLink = defineLink('me');
 
 export const accountsErrors = {
   SIGN_IN_CODE_INVALID: [400, 'The sign-in code is incorrect, expired or used'],

@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { dateSchema, idSchema, monthSchema, timestampSchema } from '../values/fields.ts';
 import { hasValidLuhnDigit } from '../values/luhn.ts';
 import { amountOreSchema, MIN_PRICE_ORE } from '../values/money.ts';
 
-export type BillingTopic = 'billing' | 'payees';
+export const invoiceLink = defineLink('payments/:invoiceId');
+export const associationInvoiceLink = defineLink('admin/invoices/:invoiceId');
+export const accountingLink = defineLink('admin/accounting');
+export const failedTransfersLink = defineLink('admin/failed-transfers');
 
 export const billingErrors = {
   PAYEE_NOT_ONBOARDED: [409, 'The payee has not completed the payment provider’s onboarding'],
@@ -20,15 +24,28 @@ export const billingErrors = {
 export const billingAuditActions = ['bankgiro_updated', 'payee_onboarding_started'] as const;
 
 /** An amount that can be invoiced. */
-export const chargeOreSchema = amountOreSchema.min(MIN_PRICE_ORE);
+export const invoiceAmountOreSchema = amountOreSchema.min(MIN_PRICE_ORE);
 
 const invoiceKindSchema = z.enum(['fee', 'gym', 'booking', 'market', 'service', 'grocery']);
 export type InvoiceKind = z.infer<typeof invoiceKindSchema>;
 
-/** Only these invoices have an OCR reference. */
-export function isPayableByBank(kind: InvoiceKind): boolean {
-  return kind === 'fee' || kind === 'gym';
+interface InvoiceKindRules {
+  /** The invoice has an OCR reference, and the treasurer can void it or record a payment. */
+  isPayableByBank: boolean;
+  /** If false, a chargeback counts as a refund, because the payment was made in advance. */
+  reopensOnChargeback: boolean;
+  /** On `delivery`, the owning module requests the payout. */
+  payoutOn: 'payment' | 'delivery';
 }
+
+export const invoiceKindRules: Record<InvoiceKind, InvoiceKindRules> = {
+  fee: { isPayableByBank: true, reopensOnChargeback: true, payoutOn: 'payment' },
+  gym: { isPayableByBank: true, reopensOnChargeback: true, payoutOn: 'payment' },
+  booking: { isPayableByBank: false, reopensOnChargeback: false, payoutOn: 'payment' },
+  market: { isPayableByBank: false, reopensOnChargeback: false, payoutOn: 'delivery' },
+  service: { isPayableByBank: false, reopensOnChargeback: true, payoutOn: 'payment' },
+  grocery: { isPayableByBank: false, reopensOnChargeback: false, payoutOn: 'delivery' },
+};
 
 export function getRemainingOre(invoice: { amountOre: number; paidOre: number }): number {
   return invoice.amountOre - invoice.paidOre;
@@ -79,7 +96,7 @@ export const invoiceSchema = invoiceSummarySchema.extend({
     z.object({
       id: idSchema,
       status: z.enum(['pending', 'succeeded', 'failed']),
-      /** The payer's bank took the money back in a dispute. */
+      /** The payer's bank enforced the refund in a dispute. */
       isChargeback: z.boolean(),
       amountOre: z.int(),
     }),

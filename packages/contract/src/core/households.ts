@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { roleSchema } from '../protocol/access.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import {
   createOptionalTextSchema,
@@ -11,6 +12,9 @@ import {
   timestampSchema,
 } from '../values/fields.ts';
 import { importModeSchema, MAX_SPREADSHEET_BYTES } from './spreadsheets.ts';
+
+export const householdLink = defineLink('household');
+export const joinLink = defineLink('join', ['code']);
 
 export const householdsErrors = {
   APARTMENT_NUMBER_TAKEN: [409, 'Another apartment has this number'],

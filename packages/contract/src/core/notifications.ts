@@ -3,8 +3,6 @@ import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { createTextSchema, idSchema, timestampSchema } from '../values/fields.ts';
 
-export type NotificationsTopic = 'notifications' | 'notificationPreferences';
-
 export const notificationsErrors = {
   NOTIFICATION_CATEGORY_REQUIRED: [409, 'Security notifications cannot be disabled'],
 } as const;
@@ -28,7 +26,7 @@ export function isSecurityCategory(category: NotificationCategory): boolean {
   return category === 'locks' || category === 'account';
 }
 
-/** The data of a push, which tells the app what to open. */
+/** The data of a push, which identifies the screen to open. */
 export const pushTargetSchema = z.object({
   notificationId: idSchema,
   membershipId: idSchema,

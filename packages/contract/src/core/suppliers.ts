@@ -10,8 +10,6 @@ import {
 import { phoneSchema } from '../values/phone.ts';
 import { deductionTypeSchema, grossOreSchema } from '../values/tax-deduction.ts';
 
-export type SuppliersTopic = 'suppliers';
-
 export const MAX_SERVICE_COUNT = 50;
 
 export const suppliersErrors = {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -11,7 +12,8 @@ import {
 import { priceOreSchema } from '../values/money.ts';
 import { scheduleSchema } from './bookings/schedules.ts';
 
-export type BookingsTopic = 'bookings' | 'resources' | 'slots';
+export const resourceLink = defineLink('resources/:resourceId', ['date']);
+export const bookingLink = defineLink('bookings/:bookingId');
 
 export const bookingsErrors = {
   SLOT_TAKEN: [409, 'Another booking or a block overlaps the slot'],

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { importModeSchema, MAX_SPREADSHEET_BYTES } from '../core/spreadsheets.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { monthSchema } from '../values/fields.ts';
 
-export type ConsumptionTopic = 'consumption' | 'leaderboard' | 'tariffs';
+export const consumptionLink = defineLink('consumption');
 
 export const consumptionErrors = {
   CELL_READING_NEGATIVE: [400, 'A reading must not be negative'],

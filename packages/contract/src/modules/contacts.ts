@@ -10,8 +10,6 @@ import {
 } from '../values/fields.ts';
 import { servicePhoneSchema } from '../values/phone.ts';
 
-export type ContactsTopic = 'contacts';
-
 export const contactsErrors = {
   EMERGENCY_PHONE_MISSING: [400, 'An emergency contact requires a phone number'],
 } as const;

@@ -10,8 +10,6 @@ import {
   timestampSchema,
 } from '../values/fields.ts';
 
-export type DocumentsTopic = 'documents';
-
 export const documentsErrors = {} as const;
 
 export const documentsAuditActions = [

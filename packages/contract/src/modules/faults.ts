@@ -6,6 +6,7 @@ import {
   photoSchema,
 } from '../core/files.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import {
   createOptionalTextSchema,
@@ -15,7 +16,9 @@ import {
   timestampSchema,
 } from '../values/fields.ts';
 
-export type FaultsTopic = 'faults';
+export const faultsLink = defineLink('faults', ['view']);
+export const faultLink = defineLink('faults/:faultId');
+export const faultQueueLink = defineLink('admin/faults');
 
 export const faultsErrors = {
   FAULT_CLOSED: [409, 'The fault report is closed'],

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { chargeOreSchema } from '../core/billing.ts';
+import { invoiceAmountOreSchema } from '../core/billing.ts';
 import { importModeSchema, MAX_SPREADSHEET_BYTES } from '../core/spreadsheets.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
@@ -11,8 +11,6 @@ import {
   searchSchema,
 } from '../values/fields.ts';
 import { priceOreSchema } from '../values/money.ts';
-
-export type FeesTopic = 'fees';
 
 export const MAX_FEE_CHANGE_PERCENT = 100;
 
@@ -66,7 +64,7 @@ export const listApartmentFeesEndpoint = defineEndpoint({
 const feeExtraSchema = z.object({
   id: idSchema,
   description: descriptionSchema,
-  amountOre: chargeOreSchema,
+  amountOre: invoiceAmountOreSchema,
   startMonth: monthSchema,
 });
 export type FeeExtra = z.infer<typeof feeExtraSchema>;
@@ -148,7 +146,7 @@ export const deleteFeeExtraEndpoint = defineEndpoint({
 });
 
 /** Issues a one-off fee invoice, whose id is `id`. */
-export const createChargeEndpoint = defineEndpoint({
+export const createOneOffInvoiceEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/fees/apartments/:apartmentId/charges',
   ...feesAdminAccess,
@@ -157,13 +155,13 @@ export const createChargeEndpoint = defineEndpoint({
     id: idSchema,
     apartmentId: idSchema,
     description: descriptionSchema,
-    amountOre: chargeOreSchema,
+    amountOre: invoiceAmountOreSchema,
     dueDate: dateSchema,
   }),
   output: z.void(),
 });
 
-/** Does now what the daily job does next. */
+/** Runs the daily job for the association immediately. */
 export const issueFeeInvoicesEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/fees/invoices',

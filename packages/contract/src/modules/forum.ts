@@ -7,8 +7,11 @@ import {
   photoSchema,
 } from '../core/files.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { createTextSchema, idSchema, searchSchema, timestampSchema } from '../values/fields.ts';
+
+export const postLink = defineLink('posts/:postId');
 
 export const forumErrors = {
   TOO_MANY_POSTS: [409, 'The member has the maximum number of stored posts or comments'],
@@ -66,7 +69,7 @@ export const newsFieldsSchema = z.object({
   title: createTextSchema(120),
   body: createTextSchema(MAX_NEWS_LENGTH),
   isPinned: z.boolean(),
-  /** Important news also goes by e-mail. */
+  /** Important news is also sent by e-mail. */
   isImportant: z.boolean().default(false),
   photoIds: createFileIdsSchema(MAX_PHOTO_COUNT),
   attachmentIds: createFileIdsSchema(MAX_ATTACHMENT_COUNT),

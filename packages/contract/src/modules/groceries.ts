@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import {
   createOptionalTextSchema,
@@ -10,7 +11,7 @@ import {
 import { amountOreSchema } from '../values/money.ts';
 import { groceryModeSchema, skuSchema } from './groceries/store.ts';
 
-export type GroceriesTopic = 'grocery-orders' | 'grocery-windows';
+export const groceryOrderLink = defineLink('grocery-orders/:orderId');
 
 export const MAX_CART_ITEM_COUNT = 100;
 export const MAX_ITEM_QUANTITY = 99;
@@ -43,7 +44,7 @@ export function isBeforePacking(status: GroceryOrderStatus): boolean {
 export const cartItemSchema = z.object({
   sku: skuSchema,
   quantity: z.int().min(1).max(MAX_ITEM_QUANTITY),
-  /** The price of one, as the resident saw it. */
+  /** The unit price that the app displayed. */
   priceOre: amountOreSchema,
 });
 
@@ -91,7 +92,7 @@ export const createGroceryOrderEndpoint = defineEndpoint({
     items: z.array(cartItemSchema).min(1).max(MAX_CART_ITEM_COUNT).refine(hasDistinctSkus),
     mode: groceryModeSchema,
     windowStart: timestampInputSchema,
-    /** As the resident saw it. It is 0 for pickup. */
+    /** The fee that the app displayed. It is 0 for pickup. */
     deliveryFeeOre: amountOreSchema,
     note: createOptionalTextSchema(300),
   }),

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { dateSchema, idSchema } from '../values/fields.ts';
 import { priceOreSchema } from '../values/money.ts';
 
-export type GymTopic = 'gym';
+export const gymLink = defineLink('gym');
 
 export const gymErrors = {
   GYM_PRICE_CHANGED: [409, 'priceOre differs from the current gym price'],

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import {
   createTextSchema,
@@ -9,7 +10,7 @@ import {
   timestampSchema,
 } from '../values/fields.ts';
 
-export type LocksTopic = 'locks' | 'guest-accesses' | 'approved-devices';
+export const doorLink = defineLink('door');
 
 export const locksErrors = {
   DEVICE_NOT_APPROVED: [403, "The session has not entered the household's door activation code"],

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { chargeOreSchema } from '../core/billing.ts';
+import { invoiceAmountOreSchema } from '../core/billing.ts';
 import {
   createFileIdsSchema,
   fileVariantSchema,
@@ -7,6 +7,7 @@ import {
   photoSchema,
 } from '../core/files.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import {
   createOptionalTextSchema,
@@ -18,7 +19,7 @@ import {
 } from '../values/fields.ts';
 import { listingRequestSchema } from './marketplace/requests.ts';
 
-export type MarketplaceTopic = 'listings' | 'sales' | 'listingRequests' | 'listingThreads';
+export const listingLink = defineLink('listings/:listingId');
 
 export const marketplaceErrors = {
   SELLER_NOT_ONBOARDED: [409, 'The seller has not completed the payment provider’s onboarding'],
@@ -75,7 +76,10 @@ export function isListingEditable({ status }: Pick<Listing, 'status'>): boolean 
   return status === 'active' || status === 'lent' || status === 'closed';
 }
 
-export const sellTermsSchema = z.object({ type: z.literal('sell'), priceOre: chargeOreSchema });
+export const sellTermsSchema = z.object({
+  type: z.literal('sell'),
+  priceOre: invoiceAmountOreSchema,
+});
 
 export const unpricedTermsSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('lend'), lendUntil: dateSchema }),

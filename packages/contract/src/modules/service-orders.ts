@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { serviceCategorySchema, serviceSchema, supplierSchema } from '../core/suppliers.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { createOptionalTextSchema, dateSchema, idSchema } from '../values/fields.ts';
 import { amountOreSchema } from '../values/money.ts';
@@ -11,7 +12,7 @@ import {
   taxDeductionPeriodsSchema,
 } from '../values/tax-deduction.ts';
 
-export type ServiceOrdersTopic = 'service-orders';
+export const serviceOrderLink = defineLink('service-orders/:orderId');
 
 export const MAX_ORDER_LEAD_DAYS = 365;
 

@@ -1,45 +1,41 @@
-import type { BillingTopic } from '../core/billing.ts';
-import type { NotificationsTopic } from '../core/notifications.ts';
-import type { SuppliersTopic } from '../core/suppliers.ts';
-import type { BookingsTopic } from '../modules/bookings.ts';
-import type { ConsumptionTopic } from '../modules/consumption.ts';
-import type { ContactsTopic } from '../modules/contacts.ts';
-import type { DocumentsTopic } from '../modules/documents.ts';
-import type { FaultsTopic } from '../modules/faults.ts';
-import type { FeesTopic } from '../modules/fees.ts';
-import type { GroceriesTopic } from '../modules/groceries.ts';
-import type { GymTopic } from '../modules/gym.ts';
-import type { LocksTopic } from '../modules/locks.ts';
-import type { MarketplaceTopic } from '../modules/marketplace.ts';
-import type { ServiceOrdersTopic } from '../modules/service-orders.ts';
-import type { AccountingTopic } from '../workflows/accounting.ts';
-import type { ModerationTopic } from '../workflows/moderation.ts';
-
 export type Topic =
-  | 'session'
+  | 'accounting'
   | 'apartments'
-  | 'members'
-  | 'invites'
-  | 'news'
-  | 'posts'
-  | 'post'
+  | 'approved-devices'
+  | 'billing'
+  | 'bookings'
   | 'comments'
-  | NotificationsTopic
-  | FaultsTopic
-  | DocumentsTopic
-  | ContactsTopic
-  | BillingTopic
-  | FeesTopic
-  | GymTopic
-  | AccountingTopic
-  | BookingsTopic
-  | LocksTopic
-  | ConsumptionTopic
-  | MarketplaceTopic
-  | SuppliersTopic
-  | ServiceOrdersTopic
-  | GroceriesTopic
-  | ModerationTopic;
+  | 'consumption'
+  | 'contacts'
+  | 'contentReports'
+  | 'documents'
+  | 'faults'
+  | 'fees'
+  | 'grocery-orders'
+  | 'grocery-windows'
+  | 'guest-accesses'
+  | 'gym'
+  | 'invites'
+  | 'leaderboard'
+  | 'listingRequests'
+  | 'listingThreads'
+  | 'listings'
+  | 'locks'
+  | 'members'
+  | 'news'
+  | 'notificationPreferences'
+  | 'notifications'
+  | 'payees'
+  | 'post'
+  | 'posts'
+  | 'resources'
+  | 'sales'
+  | 'service-orders'
+  | 'session'
+  | 'slots'
+  | 'suppliers'
+  | 'tariffs'
+  | 'userBlocks';
 
 /**
  * A live update. It carries no content: the app refetches the endpoints that list `topic`.

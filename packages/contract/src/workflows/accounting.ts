@@ -13,14 +13,15 @@ import {
 } from '../values/fields.ts';
 import { amountOreSchema } from '../values/money.ts';
 
-export type AccountingTopic = 'accounting';
-
 export const accountingErrors = {
   BANK_FILE_UNREADABLE: [400, 'The file is not a camt.054 or camt.053 document in UTF-8'],
   BANK_FILE_INVALID: [400, 'An element of the bank file is missing or invalid'],
-  INVOICE_NOT_PAYABLE_BY_BANK: [409, 'Only a fee or gym invoice can be voided or paid manually'],
+  INVOICE_NOT_PAYABLE_BY_BANK: [
+    409,
+    'Only an invoice with an OCR reference can be voided or paid manually',
+  ],
   PAYMENT_EXCEEDS_REMAINDER: [409, 'amountOre exceeds what remains to be paid'],
-  NO_UNPAID_INVOICES: [409, 'The month has no unpaid fee or gym invoice'],
+  NO_UNPAID_INVOICES: [409, 'The month has no unpaid invoice with an OCR reference'],
   EXPORT_PERIOD_INVALID: [400, 'endDate must be from 0 to 731 days after startDate'],
 } as const;
 

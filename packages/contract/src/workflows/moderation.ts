@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import {
   createOptionalTextSchema,
@@ -8,7 +9,7 @@ import {
   timestampSchema,
 } from '../values/fields.ts';
 
-export type ModerationTopic = 'contentReports' | 'userBlocks';
+export const contentReportsLink = defineLink('admin/reports');
 
 export const moderationErrors = {
   POSTING_SUSPENDED: [403, 'An admin has suspended the member’s posting'],

@@ -80,7 +80,7 @@ export const removeMemberEndpoint = defineEndpoint({
   output: z.void(),
 });
 
-/** Lets a seller who has moved out follow the money from paid sales. */
+/** Lists the payout status of the caller's paid sales, also after a move-out. */
 export const listPayoutsEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/payouts',

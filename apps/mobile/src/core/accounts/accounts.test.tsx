@@ -115,7 +115,7 @@ test('"Same as the phone" ends the override', async () => {
   expect(await screen.findByText('Same as the phone')).toBeOnTheScreen();
 });
 
-test("the server learns of a change of the phone's language", async () => {
+test('sends a changed device language to the server', async () => {
   const resident = await createTestResident();
   const phone = await createTestPhone(resident);
   phone.system.languageCodes = ['sv'];

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../api/api-context.tsx';
 import type { Credentials } from '../../api/use-credentials.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
-import { selectLanguage } from '../../shell/create-i18n.ts';
+import { selectLanguage } from '../../i18n/select-language.ts';
 
 interface SignInRequests {
   requestCode: (email: string) => Promise<void>;

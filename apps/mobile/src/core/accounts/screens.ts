@@ -1,6 +1,4 @@
-import UserRound from 'lucide-react-native/icons/user-round';
-import type { ScreenDefinitions, TabDefinition } from '../../navigation/screen-definition.ts';
-import { MeScreen } from '../../workflows/me/me-screen.tsx';
+import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { DevicesScreen } from './devices-screen.tsx';
 import { LanguageScreen } from './language-screen.tsx';
 import { MembershipsScreen } from './memberships-screen.tsx';
@@ -11,14 +9,6 @@ export type AccountsParamList = {
   Profile: undefined;
   Language: undefined;
   Devices: undefined;
-};
-
-export const meTab: TabDefinition = {
-  component: MeScreen,
-  titleKey: 'accounts.me',
-  icon: UserRound,
-  path: 'me',
-  access: 'user',
 };
 
 export const accountsScreens: ScreenDefinitions<AccountsParamList> = {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useSession } from '../../api/session-context.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
-import { selectLanguage } from '../../shell/create-i18n.ts';
+import { selectLanguage } from '../../i18n/select-language.ts';
 
-/** Applies the user's chosen language. Without a choice, the server is told the phone's language. */
+/** Applies the user's chosen language. Without a choice, it sends the device language to the server. */
 export function useAccountLanguage(): void {
   const { i18n } = useTranslation();
   const { system } = useDeviceServices();

@@ -1,11 +1,4 @@
 const en = {
-  admin: 'Admin',
-  sections: {
-    daily: 'Day to day',
-    moderation: 'Moderation',
-    finance: 'Finance',
-    association: 'The association',
-  },
   settings: 'Association details',
   name: 'Name',
   organisationNumber: 'Organisation number',
@@ -16,9 +9,6 @@ const en = {
     'Europe/Helsinki': 'Helsinki',
     'Europe/London': 'London',
   },
-  modules: 'Features',
-  disableLocksQuestion: 'Turning Door off ends all guest access for good. Continue?',
-  modulesHint: 'Residents see only the features that are on. Turning one off deletes nothing.',
   moduleNames: {
     forum: 'Forum',
     documents: 'Binder',
@@ -33,36 +23,12 @@ const en = {
     locks: 'Door',
     consumption: 'Consumption',
   },
-  moduleDescriptions: {
-    forum: 'Posts between neighbours. News is always on.',
-    documents: 'Documents for the association and each apartment',
-    contacts: 'The board, the caretaker and neighbours',
-    faults: 'Residents report faults and follow them',
-    bookings: 'Laundry room, sauna and guest apartment',
-    fees: 'Leave off if a property manager sends the invoices',
-    gym: 'A subscription that is invoiced monthly',
-    marketplace: 'Sell, lend and give away',
-    'service-orders': 'Tradespeople and cleaning with ROT and RUT',
-    groceries: 'Delivery or pickup from a store',
-    locks: 'Remote unlocking and guest access',
-    consumption: 'Water, electricity and the green contest',
-  },
-  members: 'Members and roles',
-  noMembers: 'No members yet',
-  noMembersHint: 'Invite the households under Apartments.',
   roles: {
     resident: 'Resident',
     admin: 'Admin',
     caretaker: 'Caretaker',
     former_resident: 'Moved out',
   },
-  memberOptions: 'Manage {{name}}',
-  grantAdmin: 'Make admin',
-  grantAdminQuestion: 'Give {{name}} access to the whole admin area?',
-  revokeAdmin: 'Remove admin role',
-  revokeAdminQuestion: 'Remove the admin role from {{name}}?',
-  revokeExternalAdminQuestion:
-    '{{name}} has no apartment and will leave the association. Continue?',
   errors: {
     PAYMENT_PROVIDER_MISSING:
       'This needs payment in the app, which the operator of the service has not set up.',
@@ -80,13 +46,6 @@ const en = {
 };
 
 const sv: typeof en = {
-  admin: 'Styrelse',
-  sections: {
-    daily: 'Löpande',
-    moderation: 'Granskning',
-    finance: 'Ekonomi',
-    association: 'Föreningen',
-  },
   settings: 'Föreningens uppgifter',
   name: 'Namn',
   organisationNumber: 'Organisationsnummer',
@@ -97,10 +56,6 @@ const sv: typeof en = {
     'Europe/Helsinki': 'Helsingfors',
     'Europe/London': 'London',
   },
-  modules: 'Funktioner',
-  disableLocksQuestion: 'Om du stänger av Dörr slutar alla gästkoder att gälla. Vill du fortsätta?',
-  modulesHint:
-    'De boende ser bara påslagna funktioner. Inget raderas när du stänger av en funktion.',
   moduleNames: {
     forum: 'Forum',
     documents: 'Pärm',
@@ -115,36 +70,12 @@ const sv: typeof en = {
     locks: 'Dörr',
     consumption: 'Förbrukning',
   },
-  moduleDescriptions: {
-    forum: 'Inlägg mellan grannar. Nyheter är alltid på.',
-    documents: 'Dokument för föreningen och varje lägenhet',
-    contacts: 'Styrelse, fastighetsskötare och grannar',
-    faults: 'De boende anmäler fel och följer ärendet',
-    bookings: 'Tvättstuga, bastu och gästlägenhet',
-    fees: 'Behövs inte om en förvaltare skickar avierna',
-    gym: 'Ett abonnemang som faktureras varje månad',
-    marketplace: 'Sälj, låna ut och skänk',
-    'service-orders': 'Hantverkare och städning med ROT och RUT',
-    groceries: 'Hemleverans eller upphämtning i butik',
-    locks: 'Lås upp på distans och släpp in gäster',
-    consumption: 'Vatten, el och miljötävlingen',
-  },
-  members: 'Medlemmar och roller',
-  noMembers: 'Inga medlemmar än',
-  noMembersHint: 'Bjud in hushållen under Lägenheter.',
   roles: {
     resident: 'Boende',
     admin: 'Administratör',
     caretaker: 'Fastighetsskötare',
     former_resident: 'Utflyttad',
   },
-  memberOptions: 'Hantera {{name}}',
-  grantAdmin: 'Gör till administratör',
-  grantAdminQuestion: 'Ska {{name}} få tillgång till alla styrelsens verktyg?',
-  revokeAdmin: 'Ta bort administratörsrollen',
-  revokeAdminQuestion: 'Ska {{name}} sluta vara administratör?',
-  revokeExternalAdminQuestion:
-    '{{name}} har ingen lägenhet och lämnar då föreningen. Vill du fortsätta?',
   errors: {
     PAYMENT_PROVIDER_MISSING:
       'Det här kräver betalning i appen, som tjänstens driftansvariga inte har aktiverat.',

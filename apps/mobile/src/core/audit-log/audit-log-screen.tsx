@@ -6,17 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { selectLanguage } from '../../shell/create-i18n.ts';
 import { ListRow } from '../../ui/lists/list-row.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
 import { Screen } from '../../ui/screens/screen.tsx';
-import { getAuditActionLabels } from '../../workflows/moderation/audit-action-labels.ts';
 
 export function AuditLogScreen(): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const query = usePagedQuery(listAuditEventsEndpoint, {});
-  const actionLabels = getAuditActionLabels(selectLanguage([i18n.language]));
 
   function translateSubject(action: AuditAction, subject: string): string {
     const module = moduleNameSchema.safeParse(subject).data;
@@ -32,20 +29,20 @@ export function AuditLogScreen(): ReactNode {
         layout="rows"
         renderItem={({ action, subject, actorName, createdAt }) => {
           const byline = joinDetails(
-            actorName ?? t('moderation.auditLog.operator'),
+            actorName ?? t('auditLog.operator'),
             formatDayAndTime(createdAt),
           );
           return (
             <ListRow
-              title={actionLabels.get(action) ?? action}
+              title={t(`auditActions.${action}`)}
               subtitle={`${translateSubject(action, subject)}\n${byline}`.trim()}
             />
           );
         }}
         empty={{
           icon: ScrollText,
-          title: t('moderation.auditLog.empty'),
-          message: t('moderation.auditLog.emptyHint'),
+          title: t('auditLog.empty'),
+          message: t('auditLog.emptyHint'),
         }}
       />
     </Screen>

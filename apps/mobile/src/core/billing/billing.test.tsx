@@ -42,7 +42,7 @@ test('an unreachable provider shows "Payment not completed"', async () => {
   expect(await screen.findByText('Payment not completed')).toBeOnTheScreen();
 });
 
-test('a delayed payment turns the invoice paid without a tap', async () => {
+test('a delayed payment shows the invoice as paid without user input', async () => {
   const { resident, invoiceId, phone } = await openFeeInvoice();
   const url = await startTestPayment(resident, invoiceId);
   phone.links.openBrowser = () => submitTestCard(url, 'delayed');

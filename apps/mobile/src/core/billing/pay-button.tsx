@@ -29,7 +29,7 @@ export function PayButton({ invoice }: { invoice: Invoice }): ReactNode {
     if (authorisationUrl !== null) {
       await links.openBrowser(authorisationUrl);
     }
-    // The way the page closed proves nothing, so the server asks the provider.
+    // The browser's result does not indicate the payment status, so the server fetches it from the provider.
     const { status } = await confirmPayment({ invoiceId: invoice.id });
     if (status === 'paid') {
       showSuccess(t('billing.paid'));

@@ -1,3 +1,4 @@
+import { invoiceLink } from '@brf/contract/core/billing';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { PaymentScreen } from './payment-screen.tsx';
 import { PaymentSettingsScreen } from './payment-settings-screen.tsx';
@@ -19,7 +20,7 @@ export const billingScreens: ScreenDefinitions<BillingParamList> = {
   Payment: {
     component: PaymentScreen,
     titleKey: 'billing.invoice',
-    path: 'payments/:invoiceId',
+    path: invoiceLink.pattern,
     access: 'payer',
   },
   PaymentSettings: {

@@ -1,4 +1,7 @@
+import { sharedTranslations } from '@brf/contract/translations';
+
 const en = {
+  kinds: sharedTranslations.en.invoiceKinds,
   title: 'Payments',
   invoice: 'Invoice',
   receipt: 'Receipt',
@@ -10,8 +13,6 @@ const en = {
       message: 'Each invoice that you pay gets a receipt here.',
     },
   },
-  monthlyFee: 'Monthly fee {{month}}',
-  gymMembership: 'Gym membership {{month}}',
   statuses: {
     open: 'Unpaid',
     overdue: 'Overdue',
@@ -70,7 +71,7 @@ const en = {
     },
     activate: 'Activate payments',
     byBank: 'Payments through the bank',
-    bankgiroHint: 'Shown with the OCR reference on fee and gym invoices.',
+    bankgiroHint: 'Shown with the OCR reference on invoices that can be paid by bank.',
     bankgiroInvalid: 'Check the bankgiro number',
   },
   auditActions: {
@@ -89,6 +90,8 @@ const en = {
 };
 
 const sv: typeof en = {
+  // The shorter word keeps a title on one line.
+  kinds: { ...sharedTranslations.sv.invoiceKinds, fee: 'Avgift' },
   title: 'Betalningar',
   invoice: 'Faktura',
   receipt: 'Kvitto',
@@ -103,8 +106,6 @@ const sv: typeof en = {
       message: 'Här hamnar kvittot för varje faktura du betalar.',
     },
   },
-  monthlyFee: 'Avgift {{month}}',
-  gymMembership: 'Gymkort {{month}}',
   statuses: {
     open: 'Obetald',
     overdue: 'Förfallen',
@@ -163,7 +164,7 @@ const sv: typeof en = {
     },
     activate: 'Aktivera betalningar',
     byBank: 'Betalningar via banken',
-    bankgiroHint: 'Visas med OCR-numret på fakturor för avgift och gym.',
+    bankgiroHint: 'Visas med OCR-numret på fakturor som kan betalas via banken.',
     bankgiroInvalid: 'Kontrollera bankgironumret',
   },
   auditActions: {

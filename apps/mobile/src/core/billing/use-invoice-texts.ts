@@ -23,8 +23,7 @@ export function useInvoiceTexts(): InvoiceTexts {
   }
 
   function formatTitle({ kind, month, isRecurring, description }: InvoiceSummary): string {
-    const key = kind === 'gym' ? 'billing.gymMembership' : 'billing.monthlyFee';
-    return isRecurring ? t(key, { month: formatMonth(month) }) : description;
+    return isRecurring ? `${t(`billing.kinds.${kind}`)} ${formatMonth(month)}` : description;
   }
 
   function formatDue({ isOverdue, dueDate }: InvoiceSummary): string {

@@ -20,7 +20,7 @@ export function JoinScreen(): ReactNode {
 
   async function joinHousehold(values: InviteValues): Promise<void> {
     const { membershipId } = await redeemInvite(values);
-    // A new membership restarts navigation at Home by itself.
+    // A new membership resets navigation to Home.
     if (membershipId === membership.id) {
       navigation.goBack();
     }

@@ -93,7 +93,7 @@ test('a push for another membership switches to it and opens its screen', async 
   expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
 });
 
-test('a sign-out while offline tells the phone to accept no more pushes', async () => {
+test('an offline sign-out unregisters the device from pushes', async () => {
   const phone = await signOutOffline(await createTestResident());
 
   expect(phone.push.isStopped).toBe(true);
@@ -146,7 +146,7 @@ test('a denied push permission is not requested again', async () => {
   expect(phone.push.permissionRequestCount).toBe(1);
 });
 
-test('a push permission granted in the device settings is noticed on return', async () => {
+test('detects on resume a push permission that was granted in the device settings', async () => {
   const phone = await createTestPhone(await createTestResident());
   phone.push.isPermitted = false;
   await startApp(phone, 'me/notifications');
@@ -158,7 +158,7 @@ test('a push permission granted in the device settings is noticed on return', as
   await waitUntilHidden('Turn on notifications');
 });
 
-test('a notification from a disabled module says why it does not open', async () => {
+test('a notification from a disabled module shows the MODULE_DISABLED message', async () => {
   const resident = await createTestResident();
   const { admin } = resident.association;
   await createTestFault(resident);
@@ -170,7 +170,7 @@ test('a notification from a disabled module says why it does not open', async ()
   expect(await screen.findByText(/does not use this feature/)).toBeOnTheScreen();
 });
 
-test('a push from a disabled module says why it does not open', async () => {
+test('a push from a disabled module shows the MODULE_DISABLED message', async () => {
   const resident = await createTestResident();
   const { admin } = resident.association;
   const pushToken = await registerTestPushToken(admin);

@@ -29,7 +29,7 @@ function useForegroundTask(task: () => Promise<void>, isEnabled = true): void {
   }, [isEnabled]);
 }
 
-/** Asks the user once, then follows changes in the device settings. Undefined until there is an answer. */
+/** Requests the permission once, then reads it again on every resume. Undefined until the request resolves. */
 export function useIsPushPermitted(): boolean | undefined {
   const { t } = useTranslation();
   const { push } = useDeviceServices();
@@ -49,7 +49,7 @@ export function useIsPushPermitted(): boolean | undefined {
   return isPermitted;
 }
 
-/** Gives the phone's push token to the current session. */
+/** Registers the device's push token with the current session. */
 export function usePushRegistration(): void {
   const { push } = useDeviceServices();
   const isPermitted = useIsPushPermitted();

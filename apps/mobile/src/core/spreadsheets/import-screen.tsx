@@ -30,7 +30,7 @@ export function ImportScreen<Result>({
   const [preview, setPreview] = useState<{ file: LocalFile; result: Result } | null>(null);
 
   async function chooseFile(): Promise<void> {
-    // Phones report many different content types for CSV, so the server decides.
+    // Devices report many different content types for CSV, so the server detects the type.
     const file = await pickers.pickFile(['*/*']);
     if (file !== null) {
       setPreview(null);

@@ -15,8 +15,8 @@ function TermsOfUse(): ReactNode {
       {SECTIONS.map((section) => (
         <TextSection
           key={section}
-          title={t(`moderation.terms.${section}.title`)}
-          text={t(`moderation.terms.${section}.text`)}
+          title={t(`termsOfUse.${section}.title`)}
+          text={t(`termsOfUse.${section}.text`)}
         />
       ))}
     </Column>
@@ -39,9 +39,9 @@ export function TermsOfUseButton(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <TextButton label={t('moderation.terms.title')} onPress={() => setIsOpen(true)} />
+      <TextButton label={t('termsOfUse.title')} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title={t('moderation.terms.title')} onClose={() => setIsOpen(false)}>
+        <Sheet title={t('termsOfUse.title')} onClose={() => setIsOpen(false)}>
           <TermsOfUse />
         </Sheet>
       )}

@@ -27,7 +27,7 @@ export function useModerationActions(
 
   async function blockAuthor(): Promise<void> {
     await blockUser({ membershipId: authorMembershipId });
-    showSuccess(t('moderation.blocks.blocked', { name }));
+    showSuccess(t('userBlocks.blocked', { name }));
     // Any other content is the subject of the current screen, which the block hides.
     if (content.contentType !== 'comment') {
       navigation.goBack();
@@ -39,14 +39,14 @@ export function useModerationActions(
   }
   return [
     {
-      label: t('moderation.report.title'),
+      label: t('userBlocks.report'),
       icon: Flag,
       onPress: () => navigation.navigate('ReportContent', content),
     },
     {
-      label: t('moderation.blocks.block', { name }),
+      label: t('userBlocks.block', { name }),
       icon: Ban,
-      confirmation: t('moderation.blocks.question', { name }),
+      confirmation: t('userBlocks.question', { name }),
       onPress: blockAuthor,
     },
   ];

@@ -20,14 +20,14 @@ export function UserBlocksScreen(): ReactNode {
       <PagedList
         query={query}
         layout="rows"
-        header={<Text colour="textMuted">{t('moderation.blocks.hint')}</Text>}
+        header={<Text colour="textMuted">{t('userBlocks.hint')}</Text>}
         renderItem={({ id, name }) => (
           <ListRow
             leading={<Avatar name={name} />}
             title={name}
             trailing={
               <TextButton
-                label={t('moderation.blocks.unblock')}
+                label={t('userBlocks.unblock')}
                 onPress={() => unblockUser({ blockId: id })}
               />
             }
@@ -35,8 +35,8 @@ export function UserBlocksScreen(): ReactNode {
         )}
         empty={{
           icon: Ban,
-          title: t('moderation.blocks.empty'),
-          message: t('moderation.blocks.emptyHint'),
+          title: t('userBlocks.empty'),
+          message: t('userBlocks.emptyHint'),
         }}
       />
     </Screen>

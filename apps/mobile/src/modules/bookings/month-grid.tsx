@@ -13,7 +13,7 @@ import { MIN_TARGET_SIZE, radii, spacing, useColours } from '../../ui/theme.ts';
 import type { DateSelectorProps, SlotGridProps } from './day-grid.tsx';
 import { getSlotState, slotAppearances } from './slot-appearance.ts';
 
-// Seven columns leave no room for larger text.
+// Seven columns are too narrow for a larger font scale.
 const MAX_FONT_SCALE = 1.3;
 
 export function MonthSelector({ date, maxAdvanceDays, onChange }: DateSelectorProps): ReactNode {

@@ -20,7 +20,7 @@ export interface ChartData {
   selectedMonth: string;
 }
 
-/** A month without a median breaks the line. One without neighbours spans its own column. */
+/** A month without a median splits the line. An isolated median spans its own column. */
 function createMedianPath(
   months: ConsumptionMonth[],
   columnWidth: number,

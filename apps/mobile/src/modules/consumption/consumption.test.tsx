@@ -90,7 +90,7 @@ test.each([
   expect(getAxisMaximum(values)).toBe(expectedMaximum);
 });
 
-test('a missing month says "No data"', async () => {
+test('a missing month shows "No data"', async () => {
   await openConsumption(createMonthRows(month, [1]));
 
   await pressButton('Previous month');
@@ -98,7 +98,7 @@ test('a missing month says "No data"', async () => {
   expect(await screen.findByRole('heading', { name: 'No data' })).toBeOnTheScreen();
 });
 
-test('the screen says why the median is left out', async () => {
+test('shows the reason for an omitted median', async () => {
   await openConsumption(createMonthRows(month, [1, 2]));
 
   expect(await screen.findByText(/fewer than 5 apartments reported/)).toBeOnTheScreen();

@@ -36,7 +36,7 @@ function ContactMenu({ contact: { id: contactId, name } }: { contact: Contact })
       onPress: () => deleteContact({ contactId }),
     },
   ];
-  return <ActionMenu title={t('contacts.options', { name })} actions={actions} />;
+  return <ActionMenu title={t('common.optionsFor', { name })} actions={actions} />;
 }
 
 export function ContactCard({ contact }: { contact: Contact }): ReactNode {

@@ -49,7 +49,7 @@ test('an admin edits a contact', async () => {
   expect(await screen.findByText('Chair')).toBeOnTheScreen();
 });
 
-test("a deleted contact's open menu does not pass to the next contact", async () => {
+test("a deleted contact's open menu is not reused for the next contact", async () => {
   const association = await createTestAssociation();
   const { id: contactId } = await createTestContact(association);
   const phone = await renderApp(association.admin, 'contacts');

@@ -30,7 +30,7 @@ export function DocumentList({
   const [search, setSearch] = useState('');
   const [selectedFolder, setSelectedFolder] = useState<string>();
   const { data: folders = [] } = useEndpointQuery(listDocumentFoldersEndpoint, { scope });
-  // A folder ceases to exist with its last document.
+  // A folder exists only while it has a document.
   const folder = folders.find((name) => name === selectedFolder);
   const query = usePagedQuery(listDocumentsEndpoint, { scope, folder, search });
   const uploadAction = {

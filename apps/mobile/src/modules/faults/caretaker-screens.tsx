@@ -38,7 +38,7 @@ function CaretakerRow({ caretaker: { id, name, email } }: { caretaker: Caretaker
       leading={<Avatar name={name} />}
       title={name}
       subtitle={email}
-      trailing={<ActionMenu title={t('contacts.options', { name })} actions={[removeAction]} />}
+      trailing={<ActionMenu title={t('common.optionsFor', { name })} actions={[removeAction]} />}
     />
   );
 }

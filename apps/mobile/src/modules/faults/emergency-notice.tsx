@@ -17,7 +17,7 @@ export function EmergencyNotice(): ReactNode {
   }
   return (
     <Card gap="sm" style={{ backgroundColor: colours.warningMuted }}>
-      <Caption colour="warning">{t('contacts.emergencyHint')}</Caption>
+      <Caption colour="warning">{t('faults.emergencyHint')}</Caption>
       {contacts.map(({ id, name, phone }) => (
         <PhoneLink key={id} name={name} phone={phone} />
       ))}

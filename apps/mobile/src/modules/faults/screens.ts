@@ -1,3 +1,4 @@
+import { faultLink, faultQueueLink, faultsLink } from '@brf/contract/modules/faults';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { CaretakersScreen, InviteCaretakerScreen } from './caretaker-screens.tsx';
 import { FaultQueueScreen } from './fault-queue-screen.tsx';
@@ -18,7 +19,7 @@ export const faultsScreens: ScreenDefinitions<FaultsParamList> = {
   Faults: {
     component: FaultsScreen,
     titleKey: 'faults.title',
-    path: 'faults',
+    path: faultsLink.pattern,
     access: 'resident',
     module: 'faults',
   },
@@ -32,14 +33,14 @@ export const faultsScreens: ScreenDefinitions<FaultsParamList> = {
   Fault: {
     component: FaultScreen,
     titleKey: 'faults.fault',
-    path: 'faults/:faultId',
+    path: faultLink.pattern,
     access: 'member',
     module: 'faults',
   },
   FaultQueue: {
     component: FaultQueueScreen,
     titleKey: 'faults.queue',
-    path: 'admin/faults',
+    path: faultQueueLink.pattern,
     access: 'staff',
     module: 'faults',
   },

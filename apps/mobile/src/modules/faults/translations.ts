@@ -2,6 +2,7 @@ import { sharedTranslations } from '@brf/contract/translations';
 
 const en = {
   title: 'Fault reports',
+  emergencyHint: 'A water leak or another emergency? Call at once.',
   fault: 'Fault report',
   views: { own: 'Mine', common: 'Common areas' },
   statuses: { new: 'New', in_progress: 'In progress', resolved: 'Resolved', closed: 'Closed' },
@@ -81,6 +82,7 @@ const en = {
 
 const sv: typeof en = {
   title: 'Felanmälan',
+  emergencyHint: 'Vattenläcka eller något annat akut? Ring direkt.',
   fault: 'Felanmälan',
   views: { own: 'Mina', common: 'Gemensamma' },
   statuses: { new: 'Ny', in_progress: 'Pågår', resolved: 'Åtgärdad', closed: 'Avslutad' },

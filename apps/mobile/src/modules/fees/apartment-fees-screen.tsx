@@ -88,7 +88,9 @@ export function ApartmentFeesScreen(): ReactNode {
           <Button
             variant="secondary"
             label={t('fees.charge')}
-            onPress={() => navigation.navigate('NewCharge', { apartmentId, apartmentNumber })}
+            onPress={() =>
+              navigation.navigate('NewOneOffInvoice', { apartmentId, apartmentNumber })
+            }
           />
         </>
       )}

@@ -88,7 +88,7 @@ function AdjustFeesForm({ minMonth }: { minMonth: string }): ReactNode {
   const closeAfterSave = useCloseAfterSave();
   const adjustFees = useEndpointMutation(adjustFeesEndpoint);
   const form = useZodForm(adjustmentSchema, { sign: 1, percent: '', startMonth: minMonth });
-  // A preview holds only for the values that it was made with.
+  // A preview is valid only for the input that produced it.
   const valuesKey = JSON.stringify(useWatch({ control: form.control }));
   const [preview, setPreview] = useState<{ valuesKey: string; result: FeeChanges }>();
   const isPreviewed = preview?.valuesKey === valuesKey;

@@ -1,7 +1,7 @@
-import { chargeOreSchema } from '@brf/contract/core/billing';
+import { invoiceAmountOreSchema } from '@brf/contract/core/billing';
 import {
-  createChargeEndpoint,
   createFeeExtraEndpoint,
+  createOneOffInvoiceEndpoint,
   setApartmentFeeEndpoint,
 } from '@brf/contract/modules/fees';
 import { addDays } from '@brf/contract/values/dates';
@@ -27,9 +27,9 @@ const DEFAULT_PAYMENT_TERM_DAYS = 30;
 const feeFormSchema = setApartmentFeeEndpoint.input.extend({
   amountOre: createAmountFieldSchema(priceOreSchema),
 });
-const chargeAmountShape = { amountOre: createAmountFieldSchema(chargeOreSchema) };
+const chargeAmountShape = { amountOre: createAmountFieldSchema(invoiceAmountOreSchema) };
 const extraFormSchema = createFeeExtraEndpoint.input.extend(chargeAmountShape);
-const chargeFormSchema = createChargeEndpoint.input.extend(chargeAmountShape);
+const chargeFormSchema = createOneOffInvoiceEndpoint.input.extend(chargeAmountShape);
 
 function ApartmentSummary({ apartmentNumber }: { apartmentNumber: string }): ReactNode {
   const { t } = useTranslation();
@@ -86,13 +86,13 @@ export function NewFeeExtraScreen(): ReactNode {
   );
 }
 
-export function NewChargeScreen(): ReactNode {
+export function NewOneOffInvoiceScreen(): ReactNode {
   const { t } = useTranslation();
-  const { apartmentId, apartmentNumber } = useRouteParams<'NewCharge'>();
+  const { apartmentId, apartmentNumber } = useRouteParams<'NewOneOffInvoice'>();
   const today = useFormatters().getToday();
   const [id] = useRecordId();
   const closeAfterSave = useCloseAfterSave();
-  const createCharge = useEndpointMutation(createChargeEndpoint);
+  const createOneOffInvoice = useEndpointMutation(createOneOffInvoiceEndpoint);
   const form = useZodForm(chargeFormSchema, {
     id,
     apartmentId,
@@ -104,7 +104,7 @@ export function NewChargeScreen(): ReactNode {
     <FormScreen
       form={form}
       submitLabel={t('fees.sendInvoice')}
-      onSubmit={(values) => closeAfterSave(createCharge(values))}
+      onSubmit={(values) => closeAfterSave(createOneOffInvoice(values))}
     >
       <ApartmentSummary apartmentNumber={apartmentNumber} />
       <TextField control={form.control} name="description" label={t('fees.description')} />

@@ -1,7 +1,7 @@
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { ApartmentFeesScreen } from './apartment-fees-screen.tsx';
 import { AdjustFeesScreen, ImportFeesScreen } from './bulk-fee-screens.tsx';
-import { NewChargeScreen, NewFeeExtraScreen, SetFeeScreen } from './fee-form-screens.tsx';
+import { NewFeeExtraScreen, NewOneOffInvoiceScreen, SetFeeScreen } from './fee-form-screens.tsx';
 import { FeesScreen } from './fees-screen.tsx';
 
 type ApartmentParams = { apartmentId: string; apartmentNumber: string };
@@ -13,7 +13,7 @@ export type FeesParamList = {
   ApartmentFees: { apartmentId: string };
   SetFee: ApartmentParams & { minMonth: string };
   NewFeeExtra: ApartmentParams & { minMonth: string };
-  NewCharge: ApartmentParams;
+  NewOneOffInvoice: ApartmentParams;
 };
 
 const adminAccess = { access: 'admin', module: 'fees' } as const;
@@ -40,5 +40,5 @@ export const feesScreens: ScreenDefinitions<FeesParamList> = {
   },
   SetFee: { component: SetFeeScreen, titleKey: 'fees.setFee', ...adminAccess },
   NewFeeExtra: { component: NewFeeExtraScreen, titleKey: 'fees.newExtra', ...adminAccess },
-  NewCharge: { component: NewChargeScreen, titleKey: 'fees.charge', ...adminAccess },
+  NewOneOffInvoice: { component: NewOneOffInvoiceScreen, titleKey: 'fees.charge', ...adminAccess },
 };

@@ -1,3 +1,4 @@
+import { postLink } from '@brf/contract/modules/forum';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ScreenDefinitions, TabDefinition } from '../../navigation/screen-definition.ts';
 import { EditCommentScreen } from './edit-comment-screen.tsx';
@@ -32,7 +33,7 @@ export const forumScreens: ScreenDefinitions<ForumParamList> = {
   Post: {
     component: PostScreen,
     titleKey: 'forum.post',
-    path: 'posts/:postId',
+    path: postLink.pattern,
     access: 'resident',
   },
   NewPost: {

@@ -64,7 +64,7 @@ function Checkout({ store, products, mode, onModeChange, windowsQuery }: Checkou
   async function submitOrder({ windowStart }: GroceryWindow, note: string): Promise<void> {
     const order = { id, supplierId, items, mode, windowStart, deliveryFeeOre, note };
     const { invoiceId } = await createOrder(order).catch(async (error: unknown) => {
-      // A refusal means that a price, the fee or a window on screen is outdated.
+      // A 4xx error means that a displayed price, fee or window is outdated.
       await refetchChanges(queryClient, [{ topic: 'suppliers' }]);
       throw error;
     });

@@ -59,7 +59,7 @@ test('ordering again shows a changed price and an unavailable product before pay
   expect(screen.getByText('99,00 kr')).toBeOnTheScreen();
 });
 
-test('an admin is told when two times start together', async () => {
+test('shows an error when two windows have the same start time', async () => {
   const { association } = await createGroceryCustomer();
   await renderApp(association.admin, 'admin/grocery-store/settings');
   await pressButton('Add a time');

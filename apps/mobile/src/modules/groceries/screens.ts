@@ -1,3 +1,4 @@
+import { groceryOrderLink } from '@brf/contract/modules/groceries';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { CartScreen } from './cart-screen.tsx';
 import { GroceriesScreen } from './groceries-screen.tsx';
@@ -42,7 +43,7 @@ export const groceriesScreens: ScreenDefinitions<GroceriesParamList> = {
     ...householdAccess,
     component: GroceryOrderScreen,
     titleKey: 'groceries.order',
-    path: 'grocery-orders/:orderId',
+    path: groceryOrderLink.pattern,
   },
   GroceryStore: {
     ...adminAccess,

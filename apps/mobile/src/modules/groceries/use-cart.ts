@@ -6,7 +6,7 @@ import { useStoredValue } from '../../api/use-stored-value.ts';
 
 const cartSchema = z.array(cartItemSchema.extend({ name: z.string() }));
 
-/** `priceOre` is the price when the resident added the product, which reveals a later change. */
+/** `priceOre` is the price when the resident added the product, and is used to detect a later change. */
 export type CartItem = z.infer<typeof cartSchema>[number];
 
 interface Cart {

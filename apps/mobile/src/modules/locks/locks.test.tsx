@@ -27,7 +27,7 @@ test('unlocking takes two taps from Home and device authentication', async () =>
   expect(phone.deviceAuthentication.reasons).toEqual(['Unlock Front door']);
 });
 
-test('a phone without a screen lock is told to set one and sends nothing', async () => {
+test('a phone without a screen lock shows a prompt to set one and sends no command', async () => {
   const door = await createTestDoor();
   const phone = await renderApp(door.resident, 'door');
   phone.deviceAuthentication.result = 'no-screen-lock';
@@ -58,7 +58,7 @@ test('an unlock that loses the connection is not sent after reconnecting', async
   const door = await createTestDoor();
   await sendTestCommand(door, 'lock');
   const phone = await renderApp(door.resident, 'door');
-  // The connection is lost after the tap, because the button is disabled once the app knows of it.
+  // The connection is closed after the tap, because the button is disabled once the app is offline.
   phone.deviceAuthentication.authenticateUser = async () => {
     phone.network.goOffline();
     return 'authenticated';

@@ -18,7 +18,7 @@ export function ShareGuestScreen({ access }: { access: IssuedGuestAccess }): Rea
   const { system } = useDeviceServices();
   const { formatTime, formatLocalDate } = useFormatters();
 
-  // The guest may read the message on another day, so it cannot say "today".
+  // The guest may read the message on another day, so it has an absolute date.
   function formatDateAndTime(timestamp: string): string {
     return `${formatLocalDate(timestamp)} ${formatTime(timestamp)}`;
   }

@@ -19,7 +19,7 @@ import { useDeviceAuthentication } from './use-device-authentication.ts';
 /** Slightly longer than the server's timeout, so that the server's result normally arrives first. */
 const RESULT_TIMEOUT_MS = LOCK_COMMAND_TIMEOUT_MS + 1000;
 
-/** A request that times out, or fails without a refusal, may still have reached the door. */
+/** A request that times out, or fails without a 4xx error, may still have reached the lock. */
 async function waitForResult(request: Promise<{ result: CommandResult }>): Promise<CommandResult> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<CommandResult>((resolve) => {

@@ -86,7 +86,7 @@ test('two residents complete a loan, from request to return', async () => {
   expect(await screen.findByText('Returned')).toBeOnTheScreen();
 });
 
-test('a price that changes while the listing is open is pointed out', async () => {
+test('shows an error if the price changes while the listing is open', async () => {
   const { owner, neighbour, listingId } = await createTradersAndListing('sell');
   await renderApp(neighbour, `listings/${listingId}`);
   await screen.findByText('Buy');
@@ -96,7 +96,7 @@ test('a price that changes while the listing is open is pointed out', async () =
   expect(await screen.findByText(/changed from 500,00\skr to 600,00\skr/)).toBeOnTheScreen();
 });
 
-test('a second buyer is told that a neighbour is paying', async () => {
+test('shows a second buyer that the listing is reserved', async () => {
   const { owner, listingId } = await createTestReservation();
 
   await renderApp(await createTestResident(owner.association), `listings/${listingId}`);
@@ -164,7 +164,7 @@ test('an admin decides a dispute from its notification while the module is disab
   expect(await screen.findByText('Refunded')).toBeOnTheScreen();
 });
 
-test('a later first day of a loan moves the return date with it', async () => {
+test('a later start date of a loan shifts the return date', async () => {
   const { neighbour, listingId } = await createTradersAndListing('lend');
   await renderApp(neighbour, `listings/${listingId}`);
   await pressButton('Request to borrow');

@@ -2,6 +2,7 @@ import { saleTranslations } from './sales/sale-translations.ts';
 
 const en = {
   title: 'Marketplace',
+  messageOptions: 'Message options',
   listing: 'Listing',
   newListing: 'New listing',
   editListing: 'Edit listing',
@@ -144,6 +145,7 @@ const en = {
 
 const sv: typeof en = {
   title: 'Köp & låna',
+  messageOptions: 'Alternativ för meddelandet',
   listing: 'Annons',
   newListing: 'Ny annons',
   editListing: 'Ändra annons',

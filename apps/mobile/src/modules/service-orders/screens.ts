@@ -1,3 +1,4 @@
+import { serviceOrderLink } from '@brf/contract/modules/service-orders';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { NewServiceOrderScreen } from './new-service-order-screen.tsx';
 import { ServiceOrderScreen } from './service-order-screen.tsx';
@@ -36,6 +37,6 @@ export const serviceOrdersScreens: ScreenDefinitions<ServiceOrdersParamList> = {
     ...householdAccess,
     component: ServiceOrderScreen,
     titleKey: 'serviceOrders.order',
-    path: 'service-orders/:orderId',
+    path: serviceOrderLink.pattern,
   },
 };

@@ -44,7 +44,7 @@ function SupplierCard({ supplier }: { supplier: Supplier }): ReactNode {
   );
 }
 
-/** Omits the categories that are known to have no supplier. */
+/** Omits the categories for which the response has no supplier. */
 function useOfferedCategories(): ServiceCategory[] {
   const { data: suppliers = [], hasNextPage } = usePagedQuery(listServiceSuppliersEndpoint, {});
   return serviceCategorySchema.options.filter(

@@ -9,7 +9,7 @@ import type { LabelledAction } from './text-button.tsx';
 
 export interface MenuAction extends LabelledAction {
   icon: IconSource;
-  /** Marks the action as destructive. The question is asked before it runs. */
+  /** Marks the action as destructive. This confirmation is shown before it runs. */
   confirmation?: string;
 }
 

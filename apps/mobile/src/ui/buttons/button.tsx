@@ -24,7 +24,7 @@ interface ButtonProps {
   variant?: keyof typeof variants;
   icon?: IconSource;
   isDisabled?: boolean;
-  /** Disables the button while offline, and says why. */
+  /** Disables the button while offline, and shows the reason. */
   requiresConnection?: boolean;
   /** In a `Row`, takes a share of the free width. */
   canGrow?: boolean;

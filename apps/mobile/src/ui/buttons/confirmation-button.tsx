@@ -11,7 +11,7 @@ interface ConfirmationButtonProps {
   onConfirm: () => Promise<unknown>;
 }
 
-/** Asks `question` before it sends a request that cannot be undone. */
+/** Requires confirmation of `question` before it sends an irreversible request. */
 export function ConfirmationButton({
   label,
   question,

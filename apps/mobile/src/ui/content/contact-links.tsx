@@ -38,7 +38,7 @@ export function PhoneLink({ phone, name }: { phone: string; name?: string }): Re
     <ContactLink
       icon={Phone}
       text={text}
-      label={t('contacts.call', { phone: text })}
+      label={t('common.call', { phone: text })}
       url={`tel:${phone.replaceAll(' ', '')}`}
     />
   );
@@ -50,7 +50,7 @@ export function EmailLink({ email }: { email: string }): ReactNode {
     <ContactLink
       icon={Mail}
       text={email}
-      label={t('contacts.sendEmail', { email })}
+      label={t('common.sendEmail', { email })}
       url={`mailto:${email}`}
     />
   );

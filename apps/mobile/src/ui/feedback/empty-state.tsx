@@ -9,7 +9,7 @@ import { spacing, type Tone } from '../theme.ts';
 export interface EmptyStateProps {
   icon: IconSource;
   title: string;
-  /** Says what to do next. */
+  /** Describes the user's next step. */
   message: string;
   tone?: Tone;
   action?: LabelledAction;

@@ -7,7 +7,7 @@ import { translateError } from '../../i18n/translate-error.ts';
 interface Feedback {
   showSuccess: (message: string) => void;
   showError: (error: unknown) => void;
-  /** Asks before a destructive action. */
+  /** Shows a confirmation dialog for a destructive action. */
   confirmAction: (confirmation: Omit<Confirmation, 'cancelLabel'>) => Promise<boolean>;
 }
 

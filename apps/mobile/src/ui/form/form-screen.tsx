@@ -15,8 +15,8 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   /** From `useFileUploader`. */
   uploadProgress?: number | null;
   /**
-   * Whether an edited form closes without a question. By default it does after a successful submit,
-   * so a form whose `onSubmit` can return without saving must set this.
+   * Whether an edited form closes without confirmation. By default it does after a successful
+   * submit, so a form whose `onSubmit` can return without saving must set this.
    */
   canLeave?: boolean;
   isSubmitDisabled?: boolean;

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../feedback/use-feedback.ts';
 
-/** Asks before the user leaves the screen while `hasUnsavedInput` is true. */
+/** Requires confirmation to leave the screen while `hasUnsavedInput` is true. */
 export function useDiscardGuard(hasUnsavedInput: boolean): void {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import { Text } from '../content/text.tsx';
 import { Row } from '../layout.tsx';
 import { spacing, type ColourName } from '../theme.ts';
 
-/** At normal text size. A value that leaves a long label less room moves below it. */
+/** At font scale 1. The value wraps to the next line if a long label would be narrower than this. */
 const MIN_LABEL_WIDTH = 104;
 const CHARACTER_WIDTH = 11;
 

@@ -8,7 +8,7 @@ import { Caption, Text } from '../content/text.tsx';
 import { Column } from '../layout.tsx';
 import { radii, spacing, useColours, type Tone } from '../theme.ts';
 
-/** At normal text size. A trailing element that leaves the title less room moves below it. */
+/** At font scale 1. The trailing element wraps to the next line if the title would be narrower than this. */
 const MIN_TITLE_WIDTH = 72;
 const MAX_TITLE_WIDTH_SCALE = 2;
 

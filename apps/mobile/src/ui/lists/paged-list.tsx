@@ -29,11 +29,11 @@ interface PagedListProps<Item> {
   /** `rows` joins `ListRow` items into one card. `grid` has two columns. */
   layout: 'rows' | 'cards' | 'grid';
   empty: EmptyStateProps;
-  /** With a search or filter in effect, an empty list says that nothing matches. */
+  /** With a search or filter in effect, an empty list shows the no-matches state. */
   isFiltered?: boolean;
   /**
-   * Lets an item reuse the components of another, which makes scrolling faster. An item with
-   * state, such as an open menu or an error message, would pass that state on.
+   * Recycles item components, which makes scrolling faster. A recycled component keeps its state,
+   * such as an open menu or an error message.
    */
   hasStatelessItems?: boolean;
   /** Scrolls with the list. */

@@ -5,7 +5,7 @@ import { Caption, Text } from '../content/text.tsx';
 import { Column, Divider, Row } from '../layout.tsx';
 import { spacing } from '../theme.ts';
 
-/** A badge that leaves the details less room moves below them. */
+/** The badge wraps to the next line if the details would be narrower than this. */
 const MIN_DETAILS_WIDTH = '60%';
 
 interface SummaryRowProps {

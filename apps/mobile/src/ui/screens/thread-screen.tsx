@@ -49,7 +49,7 @@ export function ThreadScreen<Item extends { id: string }>({
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
-          // The key keeps a recycled cell from passing an open menu on to another item.
+          // The key resets the state of a recycled cell, such as an open menu.
           <View key={item.id} style={{ paddingBottom: spacing.sm }}>
             {renderItem(item)}
           </View>

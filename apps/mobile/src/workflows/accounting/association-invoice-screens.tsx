@@ -1,4 +1,4 @@
-import { getRemainingOre, isPayableByBank, type Invoice } from '@brf/contract/core/billing';
+import { getRemainingOre, invoiceKindRules, type Invoice } from '@brf/contract/core/billing';
 import {
   getAssociationInvoiceEndpoint,
   invoiceFilterSchema,
@@ -97,7 +97,7 @@ export function AssociationInvoiceScreen(): ReactNode {
       query={query}
       renderFooter={(invoice) =>
         invoice.status === 'open' &&
-        isPayableByBank(invoice.kind) && <InvoiceActions invoice={invoice} />
+        invoiceKindRules[invoice.kind].isPayableByBank && <InvoiceActions invoice={invoice} />
       }
     >
       {(invoice) => (

@@ -59,7 +59,7 @@ test('an imported bank file shows in the month’s overview', async () => {
   expect(await screen.findByText('1 of 1 invoices paid')).toBeOnTheScreen();
 });
 
-test('a partial manual payment shows what is left to pay', async () => {
+test('a partial manual payment shows the remaining amount', async () => {
   const { admin, invoiceId } = await createTestFeeInvoice();
   await renderApp(admin, `admin/invoices/${invoiceId}`);
 
@@ -70,7 +70,7 @@ test('a partial manual payment shows what is left to pay', async () => {
   expect(await screen.findByText(/^200,00\skr$/)).toBeOnTheScreen();
 });
 
-test('a handled payment leaves the review list', async () => {
+test('a resolved review item is removed from the list', async () => {
   const { admin } = await createTestFeeInvoice();
   await importTestBankPayments(admin, [{ amountOre: 10_000, message: 'Rent' }]);
   await renderApp(admin, 'admin/accounting/review');
@@ -82,7 +82,7 @@ test('a handled payment leaves the review list', async () => {
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
 });
 
-test('leaving a previewed adjustment asks before discarding it', async () => {
+test('leaving a previewed adjustment requires confirmation', async () => {
   const { admin } = await createTestFeeInvoice();
   const phone = await renderApp(admin, 'admin/fees/adjust');
   await fillField('Percent', '2,5');

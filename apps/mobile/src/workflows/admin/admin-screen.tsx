@@ -41,8 +41,8 @@ const moderationItems: MenuItem[] = [...marketplaceAdminItems, ...moderationAdmi
 
 const associationItems: MenuItem[] = [
   { screen: 'Apartments', titleKey: 'households.apartments', icon: DoorClosed },
-  { screen: 'Members', titleKey: 'associations.members', icon: UsersRound },
-  { screen: 'Modules', titleKey: 'associations.modules', icon: ToggleRight },
+  { screen: 'Members', titleKey: 'memberships.members', icon: UsersRound },
+  { screen: 'Modules', titleKey: 'moduleSettings.modules', icon: ToggleRight },
   { screen: 'AssociationSettings', titleKey: 'associations.settings', icon: Building },
   ...contactsAdminItems,
   ...suppliersAdminItems,
@@ -53,10 +53,10 @@ export function AdminScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollScreen>
-      <Menu title={t('associations.sections.daily')} items={dailyItems} />
-      <Menu title={t('associations.sections.finance')} items={financeItems} />
-      <Menu title={t('associations.sections.moderation')} items={moderationItems} />
-      <Menu title={t('associations.sections.association')} items={associationItems} />
+      <Menu title={t('admin.sections.daily')} items={dailyItems} />
+      <Menu title={t('admin.sections.finance')} items={financeItems} />
+      <Menu title={t('admin.sections.moderation')} items={moderationItems} />
+      <Menu title={t('admin.sections.association')} items={associationItems} />
     </ScrollScreen>
   );
 }

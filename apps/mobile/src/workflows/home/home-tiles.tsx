@@ -34,7 +34,7 @@ const tiles: MenuItem[] = [
   ...serviceOrdersHomeTiles,
   ...groceriesHomeTiles,
   { screen: 'News', titleKey: 'forum.news', icon: Megaphone },
-  { screen: 'Admin', titleKey: 'associations.admin', icon: ShieldCheck },
+  { screen: 'Admin', titleKey: 'admin.title', icon: ShieldCheck },
 ];
 
 export function HomeTiles(): ReactNode {

@@ -25,7 +25,7 @@ import { personalDataSettingsItems } from '../personal-data/menu-items.ts';
 const menuItems: MenuItem[] = [
   { screen: 'Household', titleKey: 'households.household', icon: UsersRound },
   { screen: 'Memberships', titleKey: 'accounts.memberships', icon: Building },
-  { screen: 'Admin', titleKey: 'associations.admin', icon: ShieldCheck },
+  { screen: 'Admin', titleKey: 'admin.title', icon: ShieldCheck },
 ];
 
 const settingsItems: MenuItem[] = [

@@ -11,9 +11,9 @@ export function LeaveHouseholdButton(): ReactNode {
   return (
     <ConfirmationButton
       variant="danger"
-      label={t('moveOut.leave')}
-      question={t('moveOut.leaveQuestion')}
-      message={t('moveOut.leaveMessage')}
+      label={t('memberships.leave')}
+      question={t('memberships.leaveQuestion')}
+      message={t('memberships.leaveMessage')}
       onConfirm={() => leaveHousehold({})}
     />
   );

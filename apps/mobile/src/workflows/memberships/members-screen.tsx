@@ -26,18 +26,18 @@ function MemberRow({ member }: { member: Member }): ReactNode {
   const removeMember = useEndpointMutation(removeMemberEndpoint);
   const { id: membershipId, name, role, apartmentNumber } = member;
   const grantAction: MenuAction = {
-    label: t('associations.grantAdmin'),
+    label: t('memberships.grantAdmin'),
     icon: ShieldCheck,
-    confirmation: t('associations.grantAdminQuestion', { name }),
+    confirmation: t('memberships.grantAdminQuestion', { name }),
     onPress: () => changeRole({ membershipId, role: 'admin' }),
   };
   const revokeAction: MenuAction = {
-    label: t('associations.revokeAdmin'),
+    label: t('memberships.revokeAdmin'),
     icon: ShieldOff,
     confirmation: t(
       apartmentNumber === null
-        ? 'associations.revokeExternalAdminQuestion'
-        : 'associations.revokeAdminQuestion',
+        ? 'memberships.revokeExternalAdminQuestion'
+        : 'memberships.revokeAdminQuestion',
       { name },
     ),
     onPress: () => changeRole({ membershipId, role: 'resident' }),
@@ -45,9 +45,9 @@ function MemberRow({ member }: { member: Member }): ReactNode {
   const actions = [role === 'admin' ? revokeAction : grantAction];
   if (apartmentNumber !== null) {
     actions.push({
-      label: t('moveOut.removeMember'),
+      label: t('memberships.removeMember'),
       icon: UserMinus,
-      confirmation: t('moveOut.removeMemberQuestion', { name }),
+      confirmation: t('memberships.removeMemberQuestion', { name }),
       onPress: () => removeMember({ membershipId }),
     });
   }
@@ -59,7 +59,7 @@ function MemberRow({ member }: { member: Member }): ReactNode {
         t(`associations.roles.${role}`),
         apartmentNumber && t('common.apartment', { apartmentNumber }),
       )}
-      trailing={<ActionMenu title={t('associations.memberOptions', { name })} actions={actions} />}
+      trailing={<ActionMenu title={t('memberships.memberOptions', { name })} actions={actions} />}
     />
   );
 }
@@ -78,8 +78,8 @@ export function MembersScreen(): ReactNode {
         isFiltered={search !== ''}
         empty={{
           icon: UsersRound,
-          title: t('associations.noMembers'),
-          message: t('associations.noMembersHint'),
+          title: t('memberships.noMembers'),
+          message: t('memberships.noMembersHint'),
         }}
       />
     </Screen>

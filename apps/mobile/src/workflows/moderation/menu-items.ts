@@ -8,10 +8,10 @@ import type { MenuItem } from '../../navigation/screen-definition.ts';
 export const moderationAdminItems: MenuItem[] = [
   { screen: 'ContentReports', titleKey: 'moderation.queue.title', icon: Flag },
   { screen: 'Suspensions', titleKey: 'moderation.suspensions.title', icon: MessageSquareOff },
-  { screen: 'AuditLog', titleKey: 'moderation.auditLog.title', icon: ScrollText },
+  { screen: 'AuditLog', titleKey: 'auditLog.title', icon: ScrollText },
 ];
 
 export const moderationSettingsItems: MenuItem[] = [
-  { screen: 'UserBlocks', titleKey: 'moderation.blocks.title', icon: Ban },
-  { screen: 'TermsOfUse', titleKey: 'moderation.terms.title', icon: Handshake },
+  { screen: 'UserBlocks', titleKey: 'userBlocks.title', icon: Ban },
+  { screen: 'TermsOfUse', titleKey: 'termsOfUse.title', icon: Handshake },
 ];

@@ -21,7 +21,7 @@ import {
   pressButton,
   waitUntilHidden,
 } from '../../../test/user-actions.ts';
-import { getAuditActionLabels } from './audit-action-labels.ts';
+import { getTranslations } from '../../shell/translations.ts';
 
 setUpServer();
 
@@ -128,7 +128,7 @@ test('an admin lifts a suspension', async () => {
   expect(await screen.findByText('Nobody is suspended')).toBeOnTheScreen();
 });
 
-test('a suspended member is told why a comment fails, and keeps the text', async () => {
+test("a suspended member's comment shows POSTING_SUSPENDED and keeps the text", async () => {
   const { author, post } = await createAuthorAndReader();
   await setTestSuspended(author);
   await renderApp(author, `posts/${post.id}`);
@@ -141,7 +141,7 @@ test('a suspended member is told why a comment fails, and keeps the text', async
 });
 
 test('every audit action has a label', () => {
-  const labels = getAuditActionLabels('en');
+  const labels = getTranslations('en').auditActions;
 
-  expect(auditActionSchema.options.filter((action) => !labels.has(action))).toEqual([]);
+  expect(auditActionSchema.options.filter((action) => !(action in labels))).toEqual([]);
 });

@@ -12,48 +12,13 @@ const en = {
     privacy: 'Private details',
     other: 'Something else',
   },
-  messageOptions: 'Message options',
-  terms: {
-    title: 'Terms of use',
-    account: {
-      title: 'Your account',
-      text: 'The app is for those who live in the association or work for it. Use your real name, and keep your sign-in codes to yourself. Your access ends when you move out or your work ends.',
-    },
-    content: {
-      title: 'What you post',
-      text: 'You are responsible for your text and photos. Threats, harassment, hate, sexual content, spam and anything illegal are never tolerated. Ask before you share a photo of someone or details about them.',
-    },
-    enforcement: {
-      title: 'If someone breaks the rules',
-      text: 'Report the content, or block its author, from its menu. The board reviews each report. It can remove content and suspend a member’s posting.',
-    },
-    trade: {
-      title: 'Buying, selling and ordering',
-      text: 'Your agreement is with the neighbour or the supplier. Describe what you offer honestly, and offer only what you have the right to sell or lend.',
-    },
-    door: {
-      title: 'Your door',
-      text: 'You are responsible for the guests that you let in. Always keep another way to open the door, since the app needs a charged phone and a connection.',
-    },
-  },
   report: {
-    title: 'Report to the board',
     reason: 'What is wrong?',
     note: 'Tell the board more (optional)',
     hint: 'The board sees the text and your name. The author is not told who reported it.',
     messageHint: 'The board sees this message and your name, but not the rest of the conversation.',
     send: 'Send report',
     sent: 'The board has your report',
-  },
-  blocks: {
-    title: 'Blocked neighbours',
-    hint: 'You do not see what a blocked neighbour writes, and you cannot message each other. News from the board is always shown.',
-    block: 'Block {{name}}',
-    question: 'Hide what {{name}} writes and stop their messages? You can undo this under Me.',
-    blocked: '{{name}} is blocked',
-    unblock: 'Unblock',
-    empty: 'You have not blocked anyone',
-    emptyHint: 'To block a neighbour, open the menu on something that they have written.',
   },
   queue: {
     title: 'Reported content',
@@ -79,12 +44,6 @@ const en = {
     restoreQuestion: 'Let {{name}} post again?',
     empty: 'Nobody is suspended',
     emptyHint: 'Every member can write in the forum and the marketplace.',
-  },
-  auditLog: {
-    title: 'Audit log',
-    operator: 'The operator',
-    empty: 'Nothing has been logged',
-    emptyHint: 'What the board changes in the app is listed here.',
   },
   auditActions: {
     report_upheld: 'Upheld a report about a member',
@@ -114,32 +73,7 @@ const sv: typeof en = {
     privacy: 'Privata uppgifter',
     other: 'Något annat',
   },
-  messageOptions: 'Alternativ för meddelandet',
-  terms: {
-    title: 'Användarvillkor',
-    account: {
-      title: 'Ditt konto',
-      text: 'Appen är till för dig som bor i föreningen eller arbetar åt den. Använd ditt riktiga namn och håll dina inloggningskoder för dig själv. Din tillgång upphör när du flyttar eller uppdraget tar slut.',
-    },
-    content: {
-      title: 'Det du publicerar',
-      text: 'Du ansvarar för dina texter och foton. Hot, trakasserier, hat, sexuellt innehåll, spam och olagligheter accepteras aldrig. Fråga innan du delar ett foto av någon eller uppgifter om någon.',
-    },
-    enforcement: {
-      title: 'Om någon bryter mot reglerna',
-      text: 'Anmäl innehållet eller blockera avsändaren i menyn bredvid. Styrelsen granskar varje anmälan och kan ta bort innehåll och stänga av en medlem från att skriva.',
-    },
-    trade: {
-      title: 'Köpa, sälja och beställa',
-      text: 'Ditt avtal är med grannen eller leverantören. Beskriv det du erbjuder ärligt, och erbjud bara sådant som du har rätt att sälja eller låna ut.',
-    },
-    door: {
-      title: 'Din dörr',
-      text: 'Du ansvarar för de gäster du släpper in. Ha alltid ett annat sätt att öppna dörren, eftersom appen behöver en laddad telefon och uppkoppling.',
-    },
-  },
   report: {
-    title: 'Anmäl till styrelsen',
     reason: 'Vad är fel?',
     note: 'Berätta mer för styrelsen (valfritt)',
     hint: 'Styrelsen ser texten och ditt namn. Den som har skrivit får inte veta vem som anmälde.',
@@ -147,17 +81,6 @@ const sv: typeof en = {
       'Styrelsen ser det här meddelandet och ditt namn, men inte resten av konversationen.',
     send: 'Skicka anmälan',
     sent: 'Styrelsen har fått din anmälan',
-  },
-  blocks: {
-    title: 'Blockerade grannar',
-    hint: 'Du ser inte vad en blockerad granne skriver, och ni kan inte skicka meddelanden till varandra. Styrelsens nyheter visas alltid.',
-    block: 'Blockera {{name}}',
-    question:
-      'Vill du dölja det {{name}} skriver och stoppa meddelanden? Du kan ångra dig under Jag.',
-    blocked: '{{name}} är blockerad',
-    unblock: 'Avblockera',
-    empty: 'Du har inte blockerat någon',
-    emptyHint: 'Du blockerar en granne i menyn vid något som grannen har skrivit.',
   },
   queue: {
     title: 'Anmält innehåll',
@@ -183,12 +106,6 @@ const sv: typeof en = {
     restoreQuestion: 'Vill du låta {{name}} skriva igen?',
     empty: 'Ingen är avstängd',
     emptyHint: 'Alla medlemmar kan skriva i forumet och i Köp & låna.',
-  },
-  auditLog: {
-    title: 'Händelselogg',
-    operator: 'Driftansvarig',
-    empty: 'Inget har loggats',
-    emptyHint: 'Här visas det som styrelsen ändrar i appen.',
   },
   auditActions: {
     report_upheld: 'Godtog en anmälan mot en medlem',

@@ -19,7 +19,7 @@ export function ModulesScreen(): ReactNode {
   async function changeModule(module: ModuleName, isEnabled: boolean): Promise<void> {
     const revokesGuestAccess = module === 'locks' && !isEnabled;
     const confirmation = {
-      title: t('associations.disableLocksQuestion'),
+      title: t('moduleSettings.disableLocksQuestion'),
       confirmLabel: t('common.continue'),
     };
     if (!revokesGuestAccess || (await confirmAction(confirmation))) {
@@ -29,13 +29,13 @@ export function ModulesScreen(): ReactNode {
 
   return (
     <ScrollScreen>
-      <Text colour="textMuted">{t('associations.modulesHint')}</Text>
+      <Text colour="textMuted">{t('moduleSettings.modulesHint')}</Text>
       <ListGroup>
         {moduleNameSchema.options.map((module) => (
           <SwitchRow
             key={module}
             title={t(`associations.moduleNames.${module}`)}
-            subtitle={t(`associations.moduleDescriptions.${module}`)}
+            subtitle={t(`moduleSettings.moduleDescriptions.${module}`)}
             value={association.enabledModules.includes(module)}
             onChange={(isEnabled) => changeModule(module, isEnabled)}
           />

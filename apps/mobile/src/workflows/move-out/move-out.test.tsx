@@ -37,7 +37,7 @@ test('a person who has left keeps only Me and Payments', async () => {
   expect(screen.queryByText(/^(Home|Forum|Bookings)$/)).not.toBeOnTheScreen();
 });
 
-test('a buyer who joins early is told when the home opens', async () => {
+test('shows the move-in date to a buyer who joins before it', async () => {
   const buyer = await sellTestApartment(await createTestResident(), '2099-03-01');
 
   await renderApp(buyer);

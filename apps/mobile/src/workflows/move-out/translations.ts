@@ -10,7 +10,7 @@ const en = {
   openFeeCount: 'Unpaid fees moved to the buyer',
   paidFeeCount: 'Paid fees for the treasurer to review',
   privacyNote:
-    'Door access, gym memberships and recurring cleaning end. The next household sees nothing of the current one’s, except documents that stay with the apartment.',
+    'Door access, subscriptions and recurring cleaning end. The next household sees nothing of the current one’s, except documents that stay with the apartment.',
   immediateWarning: 'This takes effect at once and cannot be undone.',
   confirm: 'Register',
   buyerInvite: 'Invite code for the buyer',
@@ -18,12 +18,6 @@ const en = {
   scheduled: 'The current household moves out on {{date}}. The details below are for the next one.',
   undo: 'Undo the move-out',
   undoQuestion: 'Undo the move-out? The next household’s invite stops working.',
-  leave: 'Leave the household',
-  leaveQuestion: 'Leave the household?',
-  leaveMessage:
-    'You keep only your invoices and receipts. Your listings and your guests’ access end.',
-  removeMember: 'Remove from the household',
-  removeMemberQuestion: 'Remove {{name}} from the household? The household is told.',
   formerNotice:
     'You no longer live in {{associationName}}. Your invoices, receipts and payouts remain here.',
   payouts: 'Payouts',
@@ -58,7 +52,7 @@ const sv: typeof en = {
   openFeeCount: 'Avgifter som flyttas till köparen',
   paidFeeCount: 'Betalda avgifter att granska',
   privacyNote:
-    'Dörråtkomst, gymkort och återkommande städning upphör. Nästa hushåll ser inget av det nuvarande, utom dokument som följer med lägenheten.',
+    'Dörråtkomst, abonnemang och återkommande städning upphör. Nästa hushåll ser inget av det nuvarande, utom dokument som följer med lägenheten.',
   immediateWarning: 'Det här gäller direkt och går inte att ångra.',
   confirm: 'Registrera',
   buyerInvite: 'Inbjudningskod till köparen',
@@ -66,11 +60,6 @@ const sv: typeof en = {
   scheduled: 'Det nuvarande hushållet flyttar ut den {{date}} och uppgifterna nedan gäller nästa.',
   undo: 'Ångra utflytten',
   undoQuestion: 'Vill du ångra utflytten? Nästa hushålls inbjudan slutar gälla.',
-  leave: 'Lämna hushållet',
-  leaveQuestion: 'Vill du lämna hushållet?',
-  leaveMessage: 'Du behåller bara fakturor och kvitton. Dina annonser och gästnycklar upphör.',
-  removeMember: 'Ta bort från hushållet',
-  removeMemberQuestion: 'Vill du ta bort {{name}} från hushållet? Hushållet får besked.',
   formerNotice:
     'Du bor inte längre i {{associationName}}. Dina fakturor, kvitton och utbetalningar finns kvar här.',
   payouts: 'Utbetalningar',

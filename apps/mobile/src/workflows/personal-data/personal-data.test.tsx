@@ -63,7 +63,7 @@ test('a former resident deletes their account', async () => {
   expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
 });
 
-test('the last admin is told why the account cannot be deleted', async () => {
+test('shows the last admin the deletion blocker', async () => {
   await renderApp((await createTestAssociation()).admin, 'me/delete-account');
 
   expect(await screen.findByText(/Make another member an admin first/)).toBeOnTheScreen();

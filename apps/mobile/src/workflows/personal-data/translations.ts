@@ -37,7 +37,7 @@ const en = {
     },
     ended: {
       title: 'This ends',
-      text: 'Your access to the app and its door control, and your guest codes, listings, gym membership and service orders.',
+      text: 'Your access to the app and its door control, and your guest codes, listings, subscriptions and service orders.',
     },
     retained: {
       title: 'This remains',
@@ -100,7 +100,7 @@ const sv: typeof en = {
     },
     ended: {
       title: 'Det här avslutas',
-      text: 'Din tillgång till appen och dess dörrstyrning, samt dina gästkoder, annonser, gymkort och beställda tjänster.',
+      text: 'Din tillgång till appen och dess dörrstyrning, samt dina gästkoder, annonser, abonnemang och beställda tjänster.',
     },
     retained: {
       title: 'Det här finns kvar',

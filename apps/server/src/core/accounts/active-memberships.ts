@@ -1,15 +1,12 @@
-import { sql, type AliasedExpression, type RawBuilder } from 'kysely';
+import { sql, type AliasedExpression } from 'kysely';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { isOccupyingOn } from '../households/occupancy.ts';
+import { selectLocalDate } from '../associations/local-date.ts';
+import { hasMovedOut, isOccupyingOn } from '../households/occupancy.ts';
+import { selectRemainingAdmins } from './remaining-admins.ts';
 
 type ActiveMembershipRow = Omit<MemberActor, 'sessionId' | 'language' | 'formerHousehold'>;
-
-/** The date at `now` in the time zone of the enclosing query's `associations` row. */
-export function selectLocalDate(now: QueryValue<Date>): RawBuilder<string> {
-  return sql`(${now}::timestamptz at time zone associations.time_zone)::date`;
-}
 
 /**
  * The memberships that give access at `now`, as a subquery named `activeMemberships`.
@@ -21,14 +18,7 @@ export function selectActiveMemberships(
   now: QueryValue<Date>,
 ): AliasedExpression<ActiveMembershipRow, 'activeMemberships'> {
   const today = selectLocalDate(now);
-  const isPastMoveOut = sql`(select ends_on from households where id = household_id) <= ${today}`;
-  const hasRemainingAdmin = sql`0 < (
-    select count(*) from memberships other
-    where other.association_id = associations.id and other.role = 'admin' and other.ended_at is null
-      and (${isPastMoveOut}) is not true
-  )`;
-  const hasStaffAccess = sql<boolean>`memberships.role <> 'resident'
-    and ((${isPastMoveOut}) is not true or not ${hasRemainingAdmin})`;
+
   return database
     .selectFrom('memberships')
     .innerJoin('associations', 'associations.id', 'memberships.associationId')
@@ -45,7 +35,19 @@ export function selectActiveMemberships(
       (join) => join.onTrue(),
     )
     .where('memberships.endedAt', 'is', null)
-    .where((builder) => builder('households.id', 'is not', null).or(hasStaffAccess))
+    .where((builder) => {
+      const isOccupant = builder('households.id', 'is not', null);
+      const isStaff = builder('memberships.role', '<>', sql.lit('resident'));
+      const hasNotMovedOut = builder.not(
+        hasMovedOut(builder.ref('memberships.householdId'), today),
+      );
+      const remainingAdminCount = builder
+        .selectFrom(selectRemainingAdmins(database, now))
+        .select(builder.fn.countAll().as('count'))
+        .whereRef('remainingAdmins.associationId', '=', 'associations.id');
+      const isLastAdmin = builder(remainingAdminCount, '=', sql.lit(0));
+      return isOccupant.or(isStaff.and(hasNotMovedOut.or(isLastAdmin)));
+    })
     .select([
       'memberships.id as membershipId',
       'memberships.userId',

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor, UserActor } from '../../infrastructure/http/actor.ts';
-import { selectActiveMemberships, selectLocalDate } from './active-memberships.ts';
+import { selectLocalDate } from '../associations/local-date.ts';
+import { selectActiveMemberships } from './active-memberships.ts';
 
 type FormerMembership = Omit<MemberActor, keyof UserActor>;
 

@@ -158,3 +158,16 @@ export async function switchMembership(
     await setSessionMembership(transaction, actor, membershipId);
   });
 }
+
+export async function moveSessions(
+  transaction: Transaction,
+  source: { id: string; userId: string },
+  targetMembershipId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('sessions')
+    .set({ membershipId: targetMembershipId })
+    .where('userId', '=', source.userId)
+    .where('membershipId', '=', source.id)
+    .execute();
+}

@@ -1,6 +1,8 @@
+import { ApiError } from '@brf/contract/errors';
 import type { Updateable } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
+import { isConstraintViolation } from '../../infrastructure/database/constraints.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { Actor } from '../../infrastructure/http/actor.ts';
@@ -40,4 +42,19 @@ export async function updateName(
   name: string,
 ): Promise<void> {
   await updateUser(dependencies, actor, { name, suggestedName: '' });
+}
+
+export async function saveEmail(
+  transaction: Transaction,
+  userId: string,
+  email: string,
+): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set({ email })
+    .where('id', '=', userId)
+    .execute()
+    .catch((cause: unknown) => {
+      throw isConstraintViolation(cause, 'users_email_key') ? new ApiError('EMAIL_TAKEN') : cause;
+    });
 }

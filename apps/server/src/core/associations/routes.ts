@@ -1,11 +1,7 @@
-import {
-  changeRoleEndpoint,
-  listMembersEndpoint,
-  updateAssociationEndpoint,
-} from '@brf/contract/core/associations';
+import { listMembersEndpoint, updateAssociationEndpoint } from '@brf/contract/core/associations';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { changeRole, listMembers } from './members.ts';
+import { listMembers } from './members.ts';
 import { updateAssociation } from './settings.ts';
 
 export function registerAssociationsRoutes(router: Router, dependencies: Dependencies): void {
@@ -14,8 +10,5 @@ export function registerAssociationsRoutes(router: Router, dependencies: Depende
   );
   router.registerRoute(listMembersEndpoint, ({ actor, input }) =>
     listMembers(dependencies, actor, input),
-  );
-  router.registerRoute(changeRoleEndpoint, ({ actor, input }) =>
-    changeRole(dependencies, actor, input),
   );
 }

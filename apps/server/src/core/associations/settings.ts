@@ -1,9 +1,10 @@
 import type { updateAssociationEndpoint } from '@brf/contract/core/associations';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { ModuleName } from '@brf/contract/protocol/module-names';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
-import type { Database } from '../../infrastructure/database/database.ts';
+import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
@@ -33,4 +34,27 @@ export async function updateAssociation(
     await recordAuditEvent(transaction, clock, actor, 'association_updated', input.name);
     await publishChange(transaction, { associationId: actor.associationId, topic: 'session' });
   });
+}
+
+export async function saveModuleEnabled(
+  transaction: Transaction,
+  associationId: string,
+  module: ModuleName,
+  isEnabled: boolean,
+): Promise<void> {
+  const { enabledModules } = await transaction
+    .selectFrom('associations')
+    .select('enabledModules')
+    .where('id', '=', associationId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  const otherModules = enabledModules.filter((name) => name !== module);
+  await transaction
+    .updateTable('associations')
+    .set({
+      enabledModules: isEnabled ? [...otherModules, module] : otherModules,
+      hasChosenModules: true,
+    })
+    .where('id', '=', associationId)
+    .execute();
 }

@@ -4,8 +4,8 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
 
 /**
- * Records an admin's action. `subject` is what the board reads: a title, a number or a reason.
- * A member's name comes with its `membershipId`, so that an account deletion can erase it.
+ * Records an admin's action. `subject` is display text: a title, a number or a reason. A member's
+ * name requires its `membershipId`, so that an account deletion can erase it.
  */
 export async function recordAuditEvent(
   transaction: Transaction,

@@ -3,7 +3,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { Selectable } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
-import type { Database } from '../../infrastructure/database/database.ts';
+import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { PaymentProvider } from '../../integrations/payment-provider/payment-provider.ts';
 import { getReturnUrl } from './return-page.ts';
@@ -36,6 +36,14 @@ export async function createPayee(
   payee: { kind: 'seller' | 'supplier'; name: string },
 ): Promise<{ id: string }> {
   return transaction.insertInto('payees').values(payee).returning('id').executeTakeFirstOrThrow();
+}
+
+export async function renamePayee(
+  transaction: Transaction,
+  payeeId: string,
+  name: string,
+): Promise<void> {
+  await transaction.updateTable('payees').set({ name }).where('id', '=', payeeId).execute();
 }
 
 /** Creates the association's payee on first use. */
@@ -126,8 +134,8 @@ export async function startPayeeOnboarding(
 }
 
 /**
- * Asks the provider whether a started onboarding is complete, and returns the stored status if it
- * does not answer. Call it outside a transaction.
+ * Fetches the status of a started onboarding from the provider, and returns the stored status if
+ * that fails. Call it outside a transaction.
  */
 export async function refreshOnboardingStatus(
   dependencies: Dependencies,

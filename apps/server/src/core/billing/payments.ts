@@ -8,7 +8,7 @@ import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 
 export type PaymentRow = Selectable<DB['payments']>;
 
-/** The settlement workflow handles it, because the payment may turn out to have succeeded. */
+/** The settlement workflow handles it, because the provider can report the payment as succeeded. */
 export const cancelPaymentJob = defineJob('cancel-payment', z.object({ paymentId: z.uuid() }));
 
 export function findPendingPayment(

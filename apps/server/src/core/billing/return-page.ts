@@ -11,7 +11,7 @@ export function getReturnUrl({ publicUrl }: Dependencies): string {
   return `${publicUrl}${RETURN_PATH}`;
 }
 
-/** Where the provider's pages end. Reaching it proves nothing, so it states no result. */
+/** The return URL of the provider's pages. A request to it does not indicate the payment status, so it shows none. */
 export function registerReturnPage(app: FastifyInstance): void {
   app.get(RETURN_PATH, (request, reply) => {
     const language = getPageLanguage(request);

@@ -28,7 +28,7 @@ export async function addReviewItems(
   await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'accounting' });
 }
 
-/** Asks the treasurer to deal with whatever was paid, and not refunded, on an invoice that is no longer owed. */
+/** Creates a review item for the amount that was paid, and not refunded, on an invoice that is no longer owed. */
 export async function addInvoiceToReview(
   transaction: Transaction,
   invoice: InvoiceRow,

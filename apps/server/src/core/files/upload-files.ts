@@ -20,7 +20,7 @@ interface FileMetadata {
   height?: number;
 }
 
-/** The row is inserted before any byte is written, so the cleanup job finds what a crash leaves behind. */
+/** The row is inserted before any byte is written, so the cleanup job finds a partial file after a crash. */
 async function storeFile(
   dependencies: Dependencies,
   actor: MemberActor,

@@ -41,6 +41,7 @@ function listStoredApartments(
       builder
         .selectFrom('households as previous')
         .select((previous) => previous.fn.max('previous.endsOn').as('endsOn'))
+        .where('previous.isCancelled', '=', false)
         .whereRef('previous.apartmentId', '=', 'apartments.id')
         .as('previousMoveOutDate'),
     )

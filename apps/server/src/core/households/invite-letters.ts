@@ -26,7 +26,7 @@ function drawSteps(document: PdfDocument, steps: string[]): void {
   }
 }
 
-/** The recipient has no account and so no known language. The letter is Swedish with an English summary. */
+/** The recipient has no account and so no language setting. The letter is Swedish with an English summary. */
 function drawLetter(
   document: PdfDocument,
   { associationName, apartment, invite, expiryDate }: Letter,

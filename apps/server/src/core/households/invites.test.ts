@@ -168,7 +168,7 @@ test('a resident invites another member of the household', async () => {
   expect(members.map(({ id }) => id)).toEqual([resident.membershipId, partner.membershipId]);
 });
 
-test('the household is told of a new member by e-mail', async () => {
+test('the household is notified of a new member by e-mail', async () => {
   const resident = await createTestResident();
 
   const partner = await createTestHouseholdMember(resident);

@@ -1,3 +1,4 @@
+import { householdLink } from '@brf/contract/core/households';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { sendNotifications, type NewNotification } from '../notifications/send-notifications.ts';
@@ -14,7 +15,7 @@ export async function notifyHousehold(
       associationId,
       recipients: { householdId },
       category: 'account',
-      path: 'household',
+      path: householdLink.buildPath({}),
       sendsMail: true,
       ...content,
     },

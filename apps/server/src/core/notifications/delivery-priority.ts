@@ -1,8 +1,8 @@
 import type { NotificationCategory } from '@brf/contract/core/notifications';
 
-/** Someone is waiting for it, or must act soon. */
+/** The recipient is waiting for it, or has a deadline. */
 const URGENT = 2;
-/** It goes to a whole association. */
+/** Its recipients are a whole association. */
 const BROADCAST = 1;
 /** The fee run and the reminders send it in every association at the same time. */
 const BULK = 0;

@@ -20,7 +20,7 @@ export function isCategoryEnabled(
   return preference?.isEnabled ?? category !== 'posts';
 }
 
-/** The ids of the memberships that have asked to be notified of every forum post. */
+/** The ids of the memberships that have enabled the `posts` category. */
 export function selectPostSubscriberIds(associationId: QueryValue<string>): RawBuilder<string[]> {
   return sql`array(
     select membership_id from notification_preferences

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { NotificationCategory } from '@brf/contract/core/notifications';
+import type { LinkPath } from '@brf/contract/protocol/links';
 import { idSchema, type Language } from '@brf/contract/values/fields';
 import type { Insertable } from 'kysely';
 import { z } from 'zod';
@@ -28,7 +29,7 @@ export interface NewNotification extends RecipientFilter {
   /** A member who has disabled it gets no push. The inbox and e-mail are not affected. */
   category: NotificationCategory;
   /** The deep link path of the screen to open, without a leading slash. */
-  path: string;
+  path: LinkPath;
   /** A push shows only `title`, so it must hold no private detail. The inbox and e-mail add `body`. */
   getText: (language: Language) => { title: string; body: string };
   /** The member whose name is in the text. Deleting that account deletes the notification. */

@@ -4,7 +4,7 @@ import type { Database } from '../../infrastructure/database/database.ts';
 import type { OrderFact } from './send-order.ts';
 import { suppliersTranslations } from './translations.ts';
 
-/** What a supplier learns about the resident who orders. */
+/** The customer details that a supplier receives with an order. */
 export interface Customer {
   contact: { name: string; email: string; phone: string };
   address: {

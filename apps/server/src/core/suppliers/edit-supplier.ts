@@ -18,7 +18,7 @@ export async function lockSupplier(transaction: Transaction, supplierId: string)
   await acquireTransactionLock(transaction, `supplier:${supplierId}`);
 }
 
-/** Reaches every association that uses the supplier. */
+/** Publishes to every association that uses the supplier. */
 export async function publishSupplierChange(
   transaction: Transaction,
   supplierId: string,

@@ -64,7 +64,7 @@ export async function requestOnboardingMail(
   await jobQueue.enqueueJob(database, sendOnboardingMailJob, { supplierId });
 }
 
-/** Asks the provider about an incomplete onboarding. Call it outside a transaction. */
+/** Fetches the status of an incomplete onboarding from the provider. Call it outside a transaction. */
 export async function refreshSupplierOnboarding(
   dependencies: Dependencies,
   supplier: SupplierRow,

@@ -8,7 +8,7 @@ import { findSupplierWebhook } from './webhooks.ts';
 /** A fact with an empty value is not shown. */
 export type OrderFact = [label: string, value: string];
 
-/** An order as a person at the supplier reads it, in an e-mail or on the order's page. */
+/** An order formatted for an e-mail or for the order page. */
 export interface OrderDescription {
   title: string;
   facts: OrderFact[];
@@ -25,7 +25,7 @@ interface OrderMessage {
   describeOrder: (language: Language) => OrderDescription;
 }
 
-/** Continuation lines are indented, so that a resident's text cannot pose as another fact. */
+/** Continuation lines are indented, so that a resident's text cannot spoof another fact. */
 function formatFacts(facts: OrderFact[]): string {
   return facts
     .filter(([, value]) => value !== '')

@@ -61,7 +61,7 @@ test('residents see only the suppliers that have completed onboarding', async ()
   expect(items).toMatchObject([{ id: supplier.id, services: [{ priceOre: 100_000 }] }]);
 });
 
-test('a category filter leaves out the other suppliers', async () => {
+test('a category filter excludes the other suppliers', async () => {
   const { resident } = await createServiceCustomer();
 
   const page = await resident.apiClient.callEndpoint(listServiceSuppliersEndpoint, {

@@ -6,7 +6,7 @@ import { isConstraintViolation } from '../../infrastructure/database/constraints
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
-import { createPayee } from '../billing/payees.ts';
+import { createPayee, renamePayee } from '../billing/payees.ts';
 import {
   editSupplier,
   lockSupplier,
@@ -76,13 +76,9 @@ export async function updateSupplier(
       throw new ApiError('SUPPLIER_CATEGORY_FIXED', { category: fields.category });
     }
     await transaction.updateTable('suppliers').set(fields).where('id', '=', supplierId).execute();
-    await transaction
-      .updateTable('payees')
-      .set({ name: fields.name })
-      .where('id', '=', supplier.payeeId)
-      .execute();
+    await renamePayee(transaction, supplier.payeeId, fields.name);
     if (fields.email !== supplier.email) {
-      // Whoever has the old address must not be able to register a bank account.
+      // A link that was sent to the previous address must not be able to register a bank account.
       await deleteOnboardingLinks(transaction, supplierId);
       await dependencies.jobQueue.enqueueJob(transaction, sendOnboardingMailJob, { supplierId });
     }

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 
 const versionCollator = new Intl.Collator('en', { numeric: true });
 
-/** Refuses apps older than `minAppVersion`. Browsers and webhooks send no version, and pass. */
+/** Refuses apps older than `minAppVersion`. Browsers and webhooks send no version, and are accepted. */
 export function requireAppVersion(app: FastifyInstance, minAppVersion: string): void {
   app.addHook('onRequest', (request, _reply, done) => {
     const appVersion = request.headers[APP_VERSION_HEADER];

@@ -21,7 +21,7 @@ export function parseNumberCell(cell: Cell): number {
 /** Reads a price in kronor and returns öre. */
 export function parsePriceCell(cell: Cell): number {
   const value = cell.value.replace(/^(kr|sek) ?| ?(kr|sek|:-)$/i, '');
-  // Kronor have at most two decimals, so 4.200 may well mean 4 200.
+  // Kronor have at most two decimals, so the point in 4.200 can be a thousands separator.
   if (/^\d{1,3}[.,]\d{3}$/.test(value)) {
     throw createCellError('CELL_NUMBER_AMBIGUOUS', cell);
   }

@@ -65,7 +65,7 @@ test.each([
   await expect(readValues(content)).rejects.toMatchObject({ code });
 });
 
-test('any cell text survives any delimiter', async () => {
+test('any cell text round-trips with any delimiter', async () => {
   const textArbitrary = fc.stringMatching(/^[0-9a-zåäö;,"]{1,8}$/);
   const rowsArbitrary = fc.array(fc.tuple(textArbitrary, textArbitrary), { minLength: 1 });
 

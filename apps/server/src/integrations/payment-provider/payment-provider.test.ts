@@ -73,7 +73,7 @@ function createPaymentInput() {
 }
 
 /** Returns a transfer of the whole amount of a new, charged payment. */
-async function createChargedPayment(subject: typeof fake | typeof stripe) {
+async function createOneOffInvoicedPayment(subject: typeof fake | typeof stripe) {
   const { reference } = await subject.provider.createPayment(createPaymentInput());
   await subject.submitPayment(reference, 'succeeded');
   return { transferId: randomUUID(), paymentReference: reference, amountOre: 10_000 };
@@ -116,7 +116,7 @@ describe.each([fake, stripe])('$name', (subject) => {
   );
 
   test('a refund that is repeated after the idempotency keys expire happens once', async () => {
-    const refund = { ...(await createChargedPayment(subject)), amountOre: 4000 };
+    const refund = { ...(await createOneOffInvoicedPayment(subject)), amountOre: 4000 };
 
     await provider.refundPayment(refund);
     stripeServer.expireIdempotencyKeys();
@@ -126,7 +126,7 @@ describe.each([fake, stripe])('$name', (subject) => {
   });
 
   test('a repeated payout happens once, less the fee', async () => {
-    const payout = await createChargedPayment(subject);
+    const payout = await createOneOffInvoicedPayment(subject);
 
     await provider.createPayout(payout, 'account');
     stripeServer.expireIdempotencyKeys();
@@ -138,14 +138,14 @@ describe.each([fake, stripe])('$name', (subject) => {
   });
 
   test('a payout that is repeated with a lower amount returns the amount that was sent', async () => {
-    const payout = await createChargedPayment(subject);
+    const payout = await createOneOffInvoicedPayment(subject);
     await provider.createPayout(payout, 'account');
 
     expect(await provider.createPayout({ ...payout, amountOre: 0 }, 'account')).toBe(10_000);
   });
 
   test('a charge lists the server’s refund with its reference and transfer id', async () => {
-    const { transferId, paymentReference } = await createChargedPayment(subject);
+    const { transferId, paymentReference } = await createOneOffInvoicedPayment(subject);
 
     const reference = await provider.refundPayment({
       transferId,
@@ -165,7 +165,7 @@ describe.each([fake, stripe])('$name', (subject) => {
   });
 
   test('a repeated payout reversal happens once', async () => {
-    const payout = await createChargedPayment(subject);
+    const payout = await createOneOffInvoicedPayment(subject);
     await provider.createPayout(payout, 'account');
     const reversal = { ...payout, transferId: randomUUID(), amountOre: 4000 };
 
@@ -218,7 +218,7 @@ test('the Stripe adapter reports a delayed payment method that the bank refuses 
 });
 
 test('the Stripe adapter reverses no more than was paid out', async () => {
-  const payout = await createChargedPayment(stripe);
+  const payout = await createOneOffInvoicedPayment(stripe);
   await stripe.provider.createPayout(payout, 'account');
 
   await stripe.provider.reversePayout({ ...payout, transferId: randomUUID() });

@@ -16,7 +16,7 @@ const provider = createStripePaymentProvider({
 beforeEach(() => void events.splice(0));
 afterAll(stopServer);
 
-async function createCharge() {
+async function createOneOffInvoice() {
   const { reference } = await provider.createPayment({
     paymentId: randomUUID(),
     amountOre: 10_000,
@@ -58,7 +58,7 @@ test.each([
 ])(
   'a dashboard refund with status %s is %s, without a transfer id',
   async (status, expectedStatus) => {
-    const { id, refunds } = await createCharge();
+    const { id, refunds } = await createOneOffInvoice();
     refunds.push({ id: 're_1', amount: 4000, status, metadata: {} });
 
     const charge = await provider.findCharge(id);
@@ -79,7 +79,7 @@ test.each([
 ])(
   'a $status dispute with balance transactions $amounts charges back $chargedBackOre öre',
   async ({ status, amounts, chargedBackOre }) => {
-    const { id, disputes } = await createCharge();
+    const { id, disputes } = await createOneOffInvoice();
     disputes.push({ status, balance_transactions: amounts.map((amount) => ({ amount })) });
 
     expect(await provider.findCharge(id)).toMatchObject({ chargedBackOre });
@@ -87,7 +87,7 @@ test.each([
 );
 
 test('a refund is sent again after it has failed', async () => {
-  const { id, refunds } = await createCharge();
+  const { id, refunds } = await createOneOffInvoice();
   const transferId = randomUUID();
   refunds.push({ id: 're_1', amount: 4000, status: 'failed', metadata: { transferId } });
 

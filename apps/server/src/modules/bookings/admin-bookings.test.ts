@@ -39,7 +39,7 @@ test('a block preview lists only the affected bookings', async () => {
   ]);
 });
 
-test('a block does not cancel a booking that the admin has not seen', async () => {
+test('a block does not cancel a booking that its preview did not list', async () => {
   const { resident, resource } = await createResidentAndResource();
   await createTestBooking(resident, resource);
 
@@ -48,7 +48,7 @@ test('a block does not cancel a booking that the admin has not seen', async () =
   });
 });
 
-test('a block cancels the booking and tells the household why', async () => {
+test('a block cancels the booking and notifies the household of the reason', async () => {
   const { resident, resource } = await createResidentAndResource();
   const booking = await createTestBooking(resident, resource);
 

@@ -93,7 +93,7 @@ export async function createApartmentBooking(
   });
 }
 
-/** Cancels and refunds a booking on the board's behalf, and tells the household. */
+/** Cancels and refunds a booking on the board's behalf, and notifies the household. */
 export async function revokeBooking(
   transaction: Transaction,
   dependencies: Dependencies,

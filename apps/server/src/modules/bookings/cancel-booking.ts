@@ -1,5 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import { getInvoiceForUpdate, voidOrRefundInvoice } from '../../core/billing/invoices/invoices.ts';
+import type { EndedHousehold } from '../../core/households/household-succession.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { HouseholdActor } from '../../infrastructure/http/actor.ts';
@@ -26,7 +27,7 @@ export async function lockBooking(
     .executeTakeFirstOrThrow();
 }
 
-/** Cancels a locked booking, voids or refunds its invoice, and tells the waitlist. */
+/** Cancels a locked booking, voids or refunds its invoice, and notifies the waitlist. */
 export async function releaseBooking(
   transaction: Transaction,
   dependencies: Dependencies,
@@ -71,7 +72,7 @@ export async function cancelBooking(
 export async function cancelHouseholdBookings(
   transaction: Transaction,
   dependencies: Dependencies,
-  householdId: string,
+  { id: householdId }: EndedHousehold,
 ): Promise<void> {
   const now = dependencies.clock.now();
   for (const booking of await selectHouseholdBookings(transaction, now, householdId)

@@ -28,7 +28,7 @@ test('100 concurrent requests for one slot give one booking', async () => {
   expect(results).toEqual({ OK: 1, SLOT_TAKEN: 99 });
 });
 
-test('two household members racing for the last allowed booking get one', async () => {
+test("concurrent requests for a household's last allowed booking create one", async () => {
   const { resident, resource } = await createResidentAndResource();
   const partner = await createTestHouseholdMember(resident);
   await createTestBooking(resident, resource);

@@ -49,6 +49,7 @@ export async function releaseAllExpiredHolds(dependencies: Dependencies): Promis
 /** Called by settlement, which has locked the invoice. Returns false if the hold has been released. */
 export async function confirmPaidBooking(
   transaction: Transaction,
+  _dependencies: Dependencies,
   invoiceId: string,
 ): Promise<boolean> {
   const booking = await selectBookings(transaction)

@@ -1,3 +1,4 @@
+import { bookingLink } from '@brf/contract/modules/bookings';
 import type { Language } from '@brf/contract/values/fields';
 import type { NewNotification } from '../../core/notifications/send-notifications.ts';
 import type { BookingRow } from './bookings.ts';
@@ -13,7 +14,7 @@ export function createBookingNotification(
     associationId: booking.associationId,
     recipients: { householdId: booking.householdId },
     category: 'bookings',
-    path: `bookings/${booking.id}`,
+    path: bookingLink.buildPath({ bookingId: booking.id }),
     getText: (language) => ({
       title: bookingsTranslations[language][titleKey],
       body: [describeSlot(booking, language), ...getNotes(language)].join('\n'),

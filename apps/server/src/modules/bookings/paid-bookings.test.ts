@@ -105,7 +105,7 @@ test('the job voids the invoice of an expired hold', async () => {
   expect(await getInvoice()).toMatchObject({ status: 'void' });
 });
 
-test('a payment that succeeds after the hold was released is refunded, and the resident is told', async () => {
+test('a payment that succeeds after the hold was released is refunded, and the resident is notified', async () => {
   const { resident, resource, invoiceId, getInvoice } = await createHold();
   const payment = await startTestPayment(resident, invoiceId);
   await setServerTime(AFTER_HOLD_TIME);

@@ -31,7 +31,7 @@ export async function sendBookingReminders(dependencies: Dependencies): Promise<
           bookings.map(({ id }) => id),
         )
         .execute();
-      // After downtime, a booking can be over before its reminder is due to be sent.
+      // After downtime, a booking can have ended before its reminder is sent.
       const reminders = bookings
         .filter(({ endsAt }) => endsAt > now)
         .map((booking) => createBookingNotification(booking, 'reminderTitle'));

@@ -1,4 +1,4 @@
-import type { setWaitlistEntryEndpoint } from '@brf/contract/modules/bookings';
+import { resourceLink, type setWaitlistEntryEndpoint } from '@brf/contract/modules/bookings';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { sql } from 'kysely';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
@@ -40,7 +40,7 @@ export async function setWaitlistEntry(
   }
 }
 
-/** Notifies everyone whose slot has become free, once. The first to book gets it. */
+/** Notifies each member whose slot has become free, once. It reserves nothing. */
 export async function notifyWaitlist(
   transaction: Transaction,
   dependencies: Dependencies,
@@ -75,7 +75,10 @@ export async function notifyWaitlist(
       associationId: entry.associationId,
       recipients: { membershipIds: [entry.membershipId] },
       category: 'bookings',
-      path: `resources/${resourceId}?date=${getLocalDate(entry.startsAt, entry.timeZone)}`,
+      path: resourceLink.buildPath({
+        resourceId,
+        date: getLocalDate(entry.startsAt, entry.timeZone),
+      }),
       getText: (language) => ({
         title: bookingsTranslations[language].slotFreeTitle,
         body: describeSlot(entry, language),

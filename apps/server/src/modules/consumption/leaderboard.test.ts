@@ -34,7 +34,7 @@ function setNameShown({ apiClient }: TestResident, isShown: boolean) {
   return apiClient.callEndpoint(setLeaderboardNameEndpoint, { isShown });
 }
 
-test('points add up per kind, and ties share a rank', async () => {
+test('points are summed per kind, and ties share a rank', async () => {
   const resident = await createTestMeteredResident();
 
   await importTestReadings(resident, [

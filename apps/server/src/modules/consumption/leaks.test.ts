@@ -46,7 +46,7 @@ test('a corrected reading does not alert again', async () => {
   expect(await listAlerts(resident)).toHaveLength(1);
 });
 
-test('a leak in old history sends no alert', async () => {
+test('a leak in a month past the age limit sends no alert', async () => {
   const resident = await createTestMeteredResident();
 
   await importTestReadings(resident, createHistoryRows('2026-11', valuesWithLeak));
@@ -54,7 +54,7 @@ test('a leak in old history sends no alert', async () => {
   expect(await listAlerts(resident)).toEqual([]);
 });
 
-test('adding history before a stored month sends no alert', async () => {
+test('importing months before a stored one sends no alert', async () => {
   const resident = await createTestMeteredResident();
   await importTestReadings(resident, createHistoryRows('2027-01', [20]));
 

@@ -1,3 +1,4 @@
+import { consumptionLink } from '@brf/contract/modules/consumption';
 import { addMonths } from '@brf/contract/values/dates';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
@@ -11,7 +12,7 @@ import { consumptionTranslations } from './translations.ts';
 const BASELINE_MONTH_COUNT = 6;
 const MIN_BASELINE_READING_COUNT = 3;
 const MIN_EXCESS_LITRES = 3000;
-/** Files arrive weeks after their month has ended. Older months are history. */
+/** Files arrive weeks after their month has ended. A month older than this creates no alert. */
 const MAX_AGE_MONTHS = 2;
 
 interface WaterReading {
@@ -98,7 +99,7 @@ export async function sendLeakAlerts(
         associationId,
         recipients: { householdId },
         category: 'consumption',
-        path: 'consumption',
+        path: consumptionLink.buildPath({}),
         getText: (language) => ({
           title: consumptionTranslations[language].possibleLeak,
           body: consumptionTranslations[language].possibleLeakBody,

@@ -54,7 +54,7 @@ test.each([
   });
 });
 
-test('another value settles whether 1,234 kWh has a decimal comma', async () => {
+test('another value determines whether 1,234 kWh has a decimal comma', async () => {
   const { readings } = await readFile('901;el;2026-11;1,234\n901;el;2026-12;210,5');
 
   expect(readings[0]).toMatchObject({ valueThousandths: 1234 });

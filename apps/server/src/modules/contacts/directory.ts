@@ -16,7 +16,7 @@ import type { MemberActor } from '../../infrastructure/http/actor.ts';
 
 const MAX_LISTED_EMERGENCY_CONTACT_COUNT = 5;
 
-/** A hidden value never leaves this subquery, so neither a response nor a search can reveal it. */
+/** This subquery does not select hidden values, so neither a response nor a search can reveal them. */
 function selectListedNeighbours(
   { database, clock }: Dependencies,
   associationId: string,

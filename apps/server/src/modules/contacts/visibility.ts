@@ -1,5 +1,6 @@
 import type { setVisibilityEndpoint, Visibility } from '@brf/contract/modules/contacts';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { updateMembership } from '../../core/accounts/memberships.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
@@ -21,11 +22,7 @@ export async function setVisibility(
   { setting, isEnabled }: ParsedInput<typeof setVisibilityEndpoint>,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
-    await transaction
-      .updateTable('memberships')
-      .set(setting, isEnabled)
-      .where('id', '=', membershipId)
-      .execute();
+    await updateMembership(transaction, membershipId, { [setting]: isEnabled });
     await publishChange(transaction, { associationId, topic: 'contacts' });
   });
 }

@@ -44,7 +44,7 @@ function startChunkedUpload(content: Buffer) {
   return upload;
 }
 
-test('a file of exactly 20 MB comes back byte for byte', async () => {
+test('a file of exactly 20 MB downloads unchanged', async () => {
   const pdf = createPdf(LIMIT_BYTES);
 
   const { content } = await uploadAndDownload('Large.pdf', pdf);

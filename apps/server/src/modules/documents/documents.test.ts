@@ -201,7 +201,7 @@ test('a buyer gets only the documents that stay with the apartment', async () =>
   await expect(downloadContent(buyer, mortgage)).rejects.toMatchObject(NOT_FOUND);
 });
 
-test("an admin cannot pass the seller's private document on to the buyer", async () => {
+test("an admin cannot make the seller's private document visible to the buyer", async () => {
   const seller = await createTestResident();
   const document = await createTestApartmentDocument(seller);
   await createBuyer(seller);

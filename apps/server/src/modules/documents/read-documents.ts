@@ -10,6 +10,7 @@ import type { Page } from '@brf/contract/protocol/pagination';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { openFile } from '../../core/files/files.ts';
+import { hasMovedOut } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
@@ -38,11 +39,11 @@ function isReadable(actor: MemberActor): RawBuilder<boolean> {
   return sql`(documents.apartment_id is null or ${isInOwnApartment(actor)})`;
 }
 
-/** Excludes the documents of a household that has moved out, so that no admin can pass them on to the buyer. */
+/** Excludes the documents of a household that has moved out, so that no admin can make them visible to the buyer. */
 function isManagedByBoard({ today }: MemberActor): RawBuilder<boolean> {
   return sql`(
     documents.is_from_board
-    and (select true from households where id = documents.household_id and ends_on <= ${today}) is null
+    and not ${hasMovedOut(sql.ref('documents.householdId'), today)}
   )`;
 }
 

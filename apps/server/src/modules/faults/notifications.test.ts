@@ -37,7 +37,7 @@ test("the board's push for a new report has no details", async () => {
   ]);
 });
 
-test('an urgent report also goes by e-mail', async () => {
+test('an urgent report is also sent by e-mail', async () => {
   const resident = await createTestResident();
 
   await createTestFault(resident, { isUrgent: true });

@@ -1,3 +1,4 @@
+import { faultLink, faultsLink } from '@brf/contract/modules/faults';
 import type { Language } from '@brf/contract/values/fields';
 import {
   sendNotifications,
@@ -35,7 +36,7 @@ function createNotification(
     recipients,
     excludedUserId: actor.userId,
     category: 'faults',
-    path: `faults/${fault.id}`,
+    path: faultLink.buildPath({ faultId: fault.id }),
     getText: (language) => ({
       title: faultsTranslations[language].titles[titleKey],
       body: describeFault(fault, language),
@@ -54,7 +55,7 @@ async function getHandlers(transaction: Transaction, fault: FaultRow): Promise<R
   return assignee === undefined ? STAFF : { membershipIds: [assignee.id] };
 }
 
-/** An urgent report also goes by e-mail. */
+/** An urgent report is also sent by e-mail. */
 export async function notifyOfReport(
   transaction: Transaction,
   dependencies: Dependencies,
@@ -91,7 +92,7 @@ export async function notifyOfStatus(
       ...notification,
       recipients: { membershipIds: followers.map(({ membershipId }) => membershipId) },
       // A follower cannot open the report.
-      path: 'faults?view=common',
+      path: faultsLink.buildPath({ view: 'common' }),
     },
   ]);
 }

@@ -16,12 +16,11 @@ import {
 import {
   inviteCaretakerEndpoint,
   listCaretakersEndpoint,
-  removeCaretakerEndpoint,
 } from '@brf/contract/modules/faults/caretakers';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { listAssignees } from './assignees.ts';
-import { inviteCaretaker, listCaretakers, removeCaretaker } from './caretakers.ts';
+import { inviteCaretaker, listCaretakers } from './caretakers.ts';
 import { listCommonFaults, setFaultFollowed } from './common-faults.ts';
 import { createFaultMessage, listFaultEvents } from './fault-events.ts';
 import { assignFault, setFaultStatus } from './handle-faults.ts';
@@ -75,8 +74,5 @@ export function registerFaultsRoutes(router: Router, dependencies: Dependencies)
   );
   router.registerRoute(inviteCaretakerEndpoint, ({ actor, input }) =>
     inviteCaretaker(dependencies, actor, input),
-  );
-  router.registerRoute(removeCaretakerEndpoint, ({ actor, input }) =>
-    removeCaretaker(dependencies, actor, input.membershipId),
   );
 }

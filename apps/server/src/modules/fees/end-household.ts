@@ -2,17 +2,12 @@ import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { voidInvoice } from '../../core/billing/invoices/invoices.ts';
 import { issueAssociationInvoices } from '../../core/billing/invoices/issue-invoices.ts';
 import { addInvoiceToReview } from '../../core/billing/review-items.ts';
+import type { EndedHousehold } from '../../core/households/household-succession.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { listFeeDrafts } from './fee-drafts.ts';
-import { lockFeeSchedule, type FeeContext } from './fee-schedule.ts';
-
-interface FeeTransfer extends FeeContext {
-  fromHouseholdId: string;
-  toHouseholdId: string;
-  firstDate: string;
-}
+import { lockFeeSchedule } from './fee-schedule.ts';
 
 /** The household's monthly fees for months that start on or after `firstDate`. */
 export function selectLaterFees(
@@ -30,15 +25,15 @@ export function selectLaterFees(
     .where(sql`(month || '-01')::date`, '>=', firstDate);
 }
 
-/** Voids and reissues the open fees. What has been paid goes to the treasurer's review list. */
-export async function transferFees(
+/** Voids the open fees and issues them to the successor. Each paid amount gets a review item. */
+export async function reissueLaterFees(
   transaction: Transaction,
   dependencies: Dependencies,
-  transfer: FeeTransfer,
+  household: EndedHousehold,
 ): Promise<void> {
-  const { associationId, today, fromHouseholdId, toHouseholdId, firstDate } = transfer;
-  await lockFeeSchedule(transaction, transfer);
-  const invoices = await selectLaterFees(transaction, fromHouseholdId, firstDate)
+  const { id, associationId, successorId, endsOn, today } = household;
+  await lockFeeSchedule(transaction, household);
+  const invoices = await selectLaterFees(transaction, id, endsOn)
     .orderBy('month')
     .forNoKeyUpdate()
     .execute();
@@ -51,7 +46,7 @@ export async function transferFees(
         transaction,
         dependencies,
         associationId,
-        drafts.filter(({ householdId }) => householdId === toHouseholdId),
+        drafts.filter(({ householdId }) => householdId === successorId),
       );
     }
   }

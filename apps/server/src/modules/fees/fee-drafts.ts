@@ -29,20 +29,21 @@ export function isAwaitingFeeInvoice(
   associationId: QueryValue<string>,
   month: QueryValue<string>,
 ): RawBuilder<boolean> {
-  const isOwing = isOccupyingOn(sql`(${month} || '-01')`);
+  const firstDay = sql<string>`(${month} || '-01')::date`;
   // A void invoice counts only for its own household, so that the next household is invoiced after a move.
   const invoicedApartmentIds = sql`(
-    select households.apartment_id from invoices
-    join households on households.id = invoices.household_id
-    where payee_id = ${associationId} and month = ${month} and kind = 'fee' and is_recurring
-      and (status <> 'void' or ${isOwing})
+    select invoiced.apartment_id from invoices
+    join households invoiced on invoiced.id = invoices.household_id
+    where invoices.payee_id = ${associationId} and invoices.month = ${month}
+      and invoices.kind = 'fee' and invoices.is_recurring
+      and (invoices.status <> 'void' or daterange(invoiced.starts_on, invoiced.ends_on) @> ${firstDay})
   )`;
   const extraCount = sql`(
     select count(*) from fee_extras where household_id = households.id and start_month <= ${month}
   )`;
   return sql`apartments.association_id = ${associationId}
     and apartments.id not in ${invoicedApartmentIds}
-    and ${isOwing}
+    and ${isOccupyingOn(firstDay)}
     and (${selectFeeOre(month)} > 0 or ${extraCount} > 0)`;
 }
 

@@ -1,4 +1,4 @@
-import { createChargeEndpoint, deleteFeeExtraEndpoint } from '@brf/contract/modules/fees';
+import { createOneOffInvoiceEndpoint, deleteFeeExtraEndpoint } from '@brf/contract/modules/fees';
 import { listAssociationInvoicesEndpoint } from '@brf/contract/workflows/accounting';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -6,10 +6,10 @@ import { runScheduledJob, setServerTime } from '../../../test/clients/control-cl
 import { voidTestInvoice } from '../../../test/factories/accounting.ts';
 import { listTestInvoices } from '../../../test/factories/billing.ts';
 import {
-  createTestCharge,
   createTestFeeExtra,
   createTestFeeInvoice,
   createTestFeePayer,
+  createTestOneOffInvoice,
   setTestFee,
 } from '../../../test/factories/fees.ts';
 import {
@@ -124,7 +124,7 @@ test('an association with nothing left to invoice gets no second job', async () 
   expect(await listFeeRunJobs(association)).toHaveLength(1);
 });
 
-test('a later run invoices an apartment that has got only an extra', async () => {
+test('a later run invoices an apartment that has only an extra', async () => {
   const { resident } = await createTestFeeInvoice();
   const neighbour = await createTestResident(resident.association);
   await createTestFeeExtra(neighbour);
@@ -218,11 +218,11 @@ test('an ended extra is not invoiced', async () => {
   expect(await listTestInvoices(resident)).toMatchObject([{ amountOre: 420_000 }]);
 });
 
-test('a repeated one-off charge issues one invoice', async () => {
+test('a repeated request issues one one-off invoice', async () => {
   const resident = await createTestFeePayer();
-  const charge = await createTestCharge(resident);
+  const charge = await createTestOneOffInvoice(resident);
 
-  await resident.association.admin.apiClient.callEndpoint(createChargeEndpoint, charge);
+  await resident.association.admin.apiClient.callEndpoint(createOneOffInvoiceEndpoint, charge);
 
   expect(await listTestInvoices(resident)).toMatchObject([
     { description: 'Extra key', amountOre: 25_000 },

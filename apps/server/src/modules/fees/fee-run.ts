@@ -2,7 +2,7 @@ import { addMonths } from '@brf/contract/values/dates';
 import { idSchema } from '@brf/contract/values/fields';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { selectLocalDate } from '../../core/accounts/active-memberships.ts';
+import { selectLocalDate } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import {
   issueAssociationInvoices,

@@ -2,7 +2,7 @@ import { addMonths } from '@brf/contract/values/dates';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 
-/** An association and its local date. An actor is one. */
+/** An association and its local date. `MemberActor` satisfies it. */
 export interface FeeContext {
   associationId: string;
   today: string;

@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import {
   adjustFeesEndpoint,
-  createChargeEndpoint,
   createFeeExtraEndpoint,
+  createOneOffInvoiceEndpoint,
   deleteFeeExtraEndpoint,
   getApartmentFeesEndpoint,
   getFeeScheduleEndpoint,
@@ -13,7 +13,7 @@ import {
 } from '@brf/contract/modules/fees';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { createCharge } from './create-charge.ts';
+import { createOneOffInvoice } from './create-one-off-invoice.ts';
 import { getFeeSchedule } from './fee-drafts.ts';
 import { createFeeExtra, deleteFeeExtra } from './fee-extras.ts';
 import { adjustFees, setApartmentFee } from './fee-rates.ts';
@@ -46,8 +46,8 @@ export function registerFeesRoutes(router: Router, dependencies: Dependencies): 
     deleteFeeExtra(dependencies, actor, input.extraId),
   );
 
-  router.registerRoute(createChargeEndpoint, ({ actor, input }) =>
-    createCharge(dependencies, actor, input),
+  router.registerRoute(createOneOffInvoiceEndpoint, ({ actor, input }) =>
+    createOneOffInvoice(dependencies, actor, input),
   );
   router.registerRoute(issueFeeInvoicesEndpoint, ({ actor }) =>
     issueFeeInvoices(dependencies, actor),

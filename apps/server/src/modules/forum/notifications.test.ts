@@ -108,7 +108,7 @@ test('a paper copy omits emoji', async () => {
   expect(page).toContain('At 9, door 2.');
 });
 
-test('a new post notifies only the members who have asked for it', async () => {
+test('a new post notifies only the members who have enabled the posts category', async () => {
   const subscriber = await createTestResident();
   const neighbour = await createTestResident(subscriber.association);
   await setTestPreference(subscriber, 'posts', true);

@@ -1,10 +1,11 @@
+import { postLink } from '@brf/contract/modules/forum';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { forumTranslations } from './translations.ts';
 
-/** Important news carries its full text, because it also goes by e-mail. */
+/** The notification of important news has the full text, because it is also sent by e-mail. */
 export async function notifyOfNews(
   transaction: Transaction,
   dependencies: Dependencies,
@@ -17,7 +18,7 @@ export async function notifyOfNews(
       recipients: { roles: ['resident', 'admin'] },
       excludedUserId: actor.userId,
       category: 'news',
-      path: `posts/${news.id}`,
+      path: postLink.buildPath({ postId: news.id }),
       sendsMail: news.isImportant,
       getText: (language) =>
         news.isImportant
@@ -44,7 +45,7 @@ export async function notifyOfPost(
       recipients: { membershipIds: subscriberIds.filter((id) => !blockerIds.includes(id)) },
       excludedUserId: actor.userId,
       category: 'posts',
-      path: `posts/${post.id}`,
+      path: postLink.buildPath({ postId: post.id }),
       subjectMembershipId: actor.membershipId,
       getText: (language) => ({
         title: forumTranslations[language].postTitle,
@@ -77,7 +78,7 @@ export async function notifyOfReply(
       recipients: { membershipIds: participantIds.filter((id) => !blockerIds.includes(id)) },
       excludedUserId: actor.userId,
       category: 'replies',
-      path: `posts/${postId}`,
+      path: postLink.buildPath({ postId }),
       subjectMembershipId: actor.membershipId,
       getText: (language) => ({
         title: forumTranslations[language].replyTitle,

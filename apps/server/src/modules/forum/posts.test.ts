@@ -134,7 +134,7 @@ test('a member can create 120 posts per hour', async () => {
   await expect(createTestPost(resident)).rejects.toMatchObject({ code: 'TOO_MANY_ATTEMPTS' });
 });
 
-test('a deleted post leaves the feed', async () => {
+test('the feed omits a deleted post', async () => {
   const resident = await createTestResident();
   const post = await createTestPost(resident);
 

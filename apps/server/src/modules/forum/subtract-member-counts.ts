@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
+import type { DataSubject } from '../../core/features/personal-data-rules.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 
 /** Subtracts the members' hearts and comments from the posts' counts. The caller then erases those rows. */
 export async function subtractMemberCounts(
   transaction: Transaction,
-  membershipIds: string[],
+  { membershipIds }: DataSubject,
 ): Promise<void> {
   await sql`
     update posts
@@ -14,10 +15,10 @@ export async function subtractMemberCounts(
       select post_id, sum(heart_count) as heart_count, sum(comment_count) as comment_count
       from (
         select post_id, 1 as heart_count, 0 as comment_count from hearts
-        where membership_id = any(${membershipIds})
+        where membership_id in ${membershipIds}
         union all
         select post_id, 0, 1 from comments
-        where author_membership_id = any(${membershipIds}) and status = 'published'
+        where author_membership_id in ${membershipIds} and status = 'published'
       ) contributions
       group by post_id
     ) own

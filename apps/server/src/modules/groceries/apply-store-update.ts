@@ -33,7 +33,7 @@ export function listStoreTransitions(order: GroceryOrderRow): StoreStatus[] {
   return transitions[order.status];
 }
 
-/** A repetition can arrive after the order has moved on. */
+/** A repeated update can arrive after a later status change. */
 function hasReachedStatus(order: GroceryOrderRow, status: StoreStatus): boolean {
   const steps: GroceryOrderStatus[] = [
     'acknowledged',

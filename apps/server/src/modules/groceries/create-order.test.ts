@@ -52,7 +52,7 @@ test('refuses a window after its order deadline', async () => {
   });
 });
 
-test("of concurrent orders, one gets a window's last capacity", async () => {
+test("of concurrent orders for a window's last capacity, one succeeds", async () => {
   const customer = await createGroceryCustomer(1);
 
   const results = await countResults(
@@ -108,7 +108,7 @@ test('a payment that succeeds after the hold is refunded', async () => {
   });
 });
 
-test('an unpaid order does not exist for the store', async () => {
+test('the store cannot access an unpaid order', async () => {
   const customer = await createGroceryCustomer();
   const webhook = await attachTestWebhook(server, customer.store.id);
 

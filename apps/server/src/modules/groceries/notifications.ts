@@ -1,3 +1,4 @@
+import { groceryOrderLink } from '@brf/contract/modules/groceries';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { formatLocalTime } from '../../infrastructure/calendar.ts';
@@ -16,7 +17,7 @@ export async function notifyResident(
       associationId: order.associationId,
       recipients: { membershipIds: [order.membershipId] },
       category: 'orders',
-      path: `grocery-orders/${order.id}`,
+      path: groceryOrderLink.buildPath({ orderId: order.id }),
       getText: (language) => ({
         title: groceriesTranslations[language].notifications[titleKey],
         body: `${order.storeName} · ${formatLocalTime(order.windowStart, order.timeZone, language)}`,

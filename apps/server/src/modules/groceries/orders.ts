@@ -20,7 +20,7 @@ export interface GroceryOrderRow extends OrderSummaryRow {
   items: GroceryOrder['items'];
 }
 
-/** A resident reaches only the membership's orders, and a store only its own paid ones. */
+/** A resident can access only the membership's orders, and a store only its own paid ones. */
 type OrderParty = { membershipId: string } | { supplierId: string };
 
 function selectOrders(

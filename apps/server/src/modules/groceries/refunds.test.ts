@@ -31,7 +31,7 @@ async function createPlacedOrder() {
     cancelOrder: () =>
       customer.resident.apiClient.callEndpoint(cancelGroceryOrderEndpoint, { orderId }),
     listMessages: () => webhook.listMessages(orderId),
-    /** Returns the money that has moved since the charge. */
+    /** Returns the provider's ledger entries after the charge. */
     listTransfers: async () => {
       await runJobs();
       return (await listTestLedgerEntries(paymentUrl)).slice(1);
@@ -96,7 +96,7 @@ test('a rejected order is refunded in full, even while the module is disabled', 
   expect(await listTransfers()).toEqual([FULL_REFUND]);
 });
 
-test('an order cancelled before packing is refunded in full, and the store is told', async () => {
+test('an order cancelled before packing is refunded in full, and the store is notified', async () => {
   const { postStatus, cancelOrder, listTransfers, listMessages } = await createPlacedOrder();
   await runJobs();
   await postStatus('acknowledged');

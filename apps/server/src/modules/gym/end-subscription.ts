@@ -1,8 +1,11 @@
+import type { MembershipRow } from '../../core/accounts/memberships.ts';
+import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 
 export async function endGymSubscription(
   transaction: Transaction,
-  membershipId: string,
+  _dependencies: Dependencies,
+  { id: membershipId }: MembershipRow,
 ): Promise<void> {
   await transaction
     .deleteFrom('gymSubscriptions')

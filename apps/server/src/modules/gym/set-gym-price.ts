@@ -1,3 +1,4 @@
+import { gymLink } from '@brf/contract/modules/gym';
 import { formatAmount } from '@brf/contract/values/money';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
@@ -35,7 +36,7 @@ export async function setGymPrice(
         associationId,
         recipients: { membershipIds: subscriptions.map(({ membershipId }) => membershipId) },
         category: 'payments',
-        path: 'gym',
+        path: gymLink.buildPath({}),
         getText: (language) => ({
           title: gymTranslations[language].priceChangedTitle,
           body: gymTranslations[language].formatNewPrice(price),

@@ -77,7 +77,7 @@ test("an unapproved session does not see the lock's state", async () => {
   });
 });
 
-test('an approval does not follow the session into another household', async () => {
+test('an approval does not apply after the session switches household', async () => {
   const { resident } = await createTestDoor(importTestLocks);
 
   await addTestHome(resident);

@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import type { listApprovedDevicesEndpoint } from '@brf/contract/modules/locks';
+import { doorLink, type listApprovedDevicesEndpoint } from '@brf/contract/modules/locks';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { lockSession } from '../../core/accounts/sessions.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
@@ -52,7 +52,7 @@ async function notifyHouseholdOfApproval(
       associationId,
       recipients: { householdId },
       category: 'locks',
-      path: 'door',
+      path: doorLink.buildPath({}),
       subjectMembershipId: membershipId,
       getText: (language) => ({
         title: locksTranslations[language].deviceApproved,

@@ -27,7 +27,7 @@ test('the code has 12 characters from an alphabet without ambiguous ones', async
   expect(access.code.replaceAll('-', '')).toMatch(/^[2-9A-HJKMNP-TV-Z]{12}$/);
 });
 
-test('letter case and separators in a code make no difference', async () => {
+test('a code ignores letter case and separators', async () => {
   const { access } = await createGuest();
 
   const { html } = await unlockWithGuestCode(access.code.toLowerCase().replaceAll('-', ' '));

@@ -125,6 +125,7 @@ export async function revokeGuestAccess(
 
 export async function revokeAllGuestAccesses(
   transaction: Transaction,
+  _dependencies: Dependencies,
   associationId: string,
 ): Promise<void> {
   await transaction

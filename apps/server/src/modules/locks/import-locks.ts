@@ -62,7 +62,7 @@ async function readLockFile(content: Buffer): Promise<LockFileRow[]> {
   return removeDuplicateRows(locks, (lock) => lock.gatewayLockId);
 }
 
-/** Excel drops leading zeros. Taking the result for a new lock would reset the household's access. */
+/** Excel drops leading zeros. Importing the result as a new lock would reset the household's access. */
 function getUnpaddedLockKey(lock: Omit<LockChange, 'name'>): string {
   return `${lock.apartmentId}:${lock.gatewayLockId.replace(/^0+/, '')}`;
 }

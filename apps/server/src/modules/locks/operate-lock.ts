@@ -1,5 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import {
+  doorLink,
   getTargetState,
   LOCK_COMMAND_TIMEOUT_MS,
   type CommandResult,
@@ -84,7 +85,7 @@ async function recordCommand(
           associationId,
           recipients: { householdId },
           category: 'locks',
-          path: 'door',
+          path: doorLink.buildPath({}),
           getText: (language) => ({
             title: locksTranslations[language].guestUnlocks,
             body: locksTranslations[language].formatGuestUnlock(requester.guestName, lock.name),

@@ -1,32 +1,22 @@
+import type { MembershipRow } from '../../core/accounts/memberships.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { declinePendingRequests, publishRequestChange } from './requests/request-status.ts';
 
-const OPEN_STATUSES = ['active', 'reserved', 'lent'] as const;
-
-export async function countOpenListings(database: Database, householdId: string): Promise<number> {
-  const listings = await database
-    .selectFrom('listings')
-    .innerJoin('memberships', 'memberships.id', 'listings.ownerMembershipId')
-    .select('listings.id')
-    .where('householdId', '=', householdId)
-    .where('status', 'in', OPEN_STATUSES)
-    .execute();
-  return listings.length;
-}
+export const OPEN_LISTING_STATUSES = ['active', 'reserved', 'lent'] as const;
 
 /** Closes the member's listings and withdraws their requests. A paid sale continues, and a payment for a closed listing is refunded. */
 export async function closeMemberListings(
   transaction: Transaction,
   dependencies: Dependencies,
-  membershipId: string,
+  { id: membershipId }: MembershipRow,
 ): Promise<void> {
   const listings = await transaction
     .updateTable('listings')
     .set({ status: 'closed' })
     .where('ownerMembershipId', '=', membershipId)
-    .where('status', 'in', OPEN_STATUSES)
+    .where('status', 'in', OPEN_LISTING_STATUSES)
     .returning(['id', 'associationId', 'ownerMembershipId', 'title'])
     .execute();
   for (const listing of listings) {

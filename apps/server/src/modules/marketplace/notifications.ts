@@ -1,4 +1,7 @@
-import { LISTING_THREAD_PATH_PREFIX } from '@brf/contract/modules/marketplace/threads';
+import { listingLink } from '@brf/contract/modules/marketplace';
+import { saleDisputeLink, saleLink } from '@brf/contract/modules/marketplace/sales';
+import { listingThreadLink } from '@brf/contract/modules/marketplace/threads';
+import type { LinkPath } from '@brf/contract/protocol/links';
 import type { NewNotification } from '../../core/notifications/send-notifications.ts';
 import { marketplaceTranslations, type MarketplaceEvent } from './translations.ts';
 
@@ -12,7 +15,7 @@ function createNotification(
   { associationId, title }: Subject,
   event: MarketplaceEvent,
   recipients: NewNotification['recipients'],
-  path: string,
+  path: LinkPath,
 ): NewNotification {
   return {
     associationId,
@@ -31,7 +34,12 @@ export function createListingNotification(
   event: MarketplaceEvent,
   membershipIds: string[],
 ): NewNotification {
-  return createNotification(listing, event, { membershipIds }, `listings/${listing.id}`);
+  return createNotification(
+    listing,
+    event,
+    { membershipIds },
+    listingLink.buildPath({ listingId: listing.id }),
+  );
 }
 
 export function createSaleNotification(
@@ -39,15 +47,20 @@ export function createSaleNotification(
   event: MarketplaceEvent,
   membershipIds: string[],
 ): NewNotification {
-  return createNotification(sale, event, { membershipIds }, `sales/${sale.id}`);
+  return createNotification(
+    sale,
+    event,
+    { membershipIds },
+    saleLink.buildPath({ saleId: sale.id }),
+  );
 }
 
 export function createDisputeNotification(sale: Subject): NewNotification {
-  const path = `admin/sale-disputes/${sale.id}`;
+  const path = saleDisputeLink.buildPath({ saleId: sale.id });
   return createNotification(sale, 'problemReported', { roles: ['admin'] }, path);
 }
 
 export function createMessageNotification(thread: Subject, membershipId: string): NewNotification {
-  const path = LISTING_THREAD_PATH_PREFIX + thread.id;
+  const path = listingThreadLink.buildPath({ threadId: thread.id });
   return createNotification(thread, 'messageReceived', { membershipIds: [membershipId] }, path);
 }

@@ -31,7 +31,7 @@ function getQuotedLabourOre(order: ServiceOrderRow, quote: Quote): number {
   return quote.labourOre ?? computeLabourOre(quote.grossOre, order.labourPercent);
 }
 
-/** A repetition can arrive after the order has moved on. */
+/** A repeated update can arrive after a later status change. */
 function isRepeatedUpdate(order: ServiceOrderRow, update: ServiceOrderUpdate): boolean {
   switch (update.status) {
     case 'quoted':

@@ -1,3 +1,4 @@
+import type { MembershipRow } from '../../core/accounts/memberships.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { selectServiceOrders } from './orders.ts';
@@ -6,7 +7,7 @@ import { cancelSeries } from './series.ts';
 export async function cancelMemberSeries(
   transaction: Transaction,
   dependencies: Dependencies,
-  membershipId: string,
+  { id: membershipId }: MembershipRow,
 ): Promise<void> {
   const firstVisits = await selectServiceOrders(transaction)
     .where('serviceOrders.membershipId', '=', membershipId)

@@ -1,3 +1,5 @@
+import { invoiceLink } from '@brf/contract/core/billing';
+import { serviceOrderLink } from '@brf/contract/modules/service-orders';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { formatDate } from '../../infrastructure/calendar.ts';
@@ -17,7 +19,10 @@ export async function notifyResident(
       recipients: { membershipIds: [order.membershipId] },
       category: 'orders',
       // The invoice stays reachable while the module is disabled.
-      path: order.invoiceId === null ? `service-orders/${order.id}` : `payments/${order.invoiceId}`,
+      path:
+        order.invoiceId === null
+          ? serviceOrderLink.buildPath({ orderId: order.id })
+          : invoiceLink.buildPath({ invoiceId: order.invoiceId }),
       getText: (language) => ({
         title: serviceOrdersTranslations[language].notifications[titleKey],
         body: `${order.serviceName} · ${order.supplierName} · ${formatDate(order.preferredDate, language)}`,

@@ -17,7 +17,7 @@ export interface ServiceOrderRow extends Selectable<DB['serviceOrders']> {
   payeeId: string;
 }
 
-/** A resident reaches only the membership's orders, and a supplier only its own. */
+/** A resident can access only the membership's orders, and a supplier only its own. */
 export type OrderParty = { membershipId: string } | { supplierId: string };
 
 type JoinedTable = 'serviceOrders' | 'memberships' | 'associations' | 'suppliers';

@@ -117,7 +117,7 @@ test.each([
   expect(order.price?.deductionOre).toBe(300_000);
 });
 
-test('a neighbour who enters the same ID number learns nothing of its use', async () => {
+test('the same ID number has a separate limit for another user', async () => {
   const { association, service } = await createCustomerNearLimit();
   const resident = await createTestResident(association);
 

@@ -25,7 +25,7 @@ export async function scheduleUnsentOrderCheck(
   await jobQueue.enqueueJob(transaction, withdrawUnsentOrderJob, { orderId }, { startAfter });
 }
 
-/** After a timeout or a crash the supplier may have an order that the resident believes has failed. */
+/** After a timeout or a crash, the supplier may have received an order whose request failed. */
 export async function withdrawUnsentOrder(
   dependencies: Dependencies,
   orderId: string,

@@ -115,7 +115,7 @@ test('rejects voiding a paid invoice', async () => {
   });
 });
 
-test('voiding a partly paid invoice puts the paid part on the review list', async () => {
+test('voiding a partly paid invoice creates a review item for the paid amount', async () => {
   const { admin, invoiceId } = await createTestFeeInvoice();
   await recordTestPayment(admin, invoiceId, 20_000);
 
@@ -126,7 +126,7 @@ test('voiding a partly paid invoice puts the paid part on the review list', asyn
   ]);
 });
 
-test('a manual payment and a void go to the audit log', async () => {
+test('a manual payment and a void are recorded in the audit log', async () => {
   const { admin, invoiceId } = await createTestFeeInvoice();
 
   await recordTestPayment(admin, invoiceId, 20_000);

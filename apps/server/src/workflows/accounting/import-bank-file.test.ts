@@ -16,7 +16,7 @@ import {
   startTestPayment,
   submitTestCard,
 } from '../../../test/factories/billing.ts';
-import { createTestCharge, createTestFeeInvoice } from '../../../test/factories/fees.ts';
+import { createTestFeeInvoice, createTestOneOffInvoice } from '../../../test/factories/fees.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
@@ -55,7 +55,7 @@ test('a partial payment leaves the remainder open', async () => {
 
 test('one payment can pay several invoices', async () => {
   const { resident, admin, ocr } = await createTestFeeInvoice();
-  const charge = await createTestCharge(resident);
+  const charge = await createTestOneOffInvoice(resident);
 
   const result = await importTestBankPayments(admin, [
     { amountOre: 445_000, references: { [ocr]: 420_000, [charge.ocr]: 25_000 } },
@@ -65,7 +65,7 @@ test('one payment can pay several invoices', async () => {
   expect(await listTestInvoices(resident)).toEqual([]);
 });
 
-test('a split that does not add up goes to review', async () => {
+test('a split whose sum differs from the payment creates a review item', async () => {
   const { admin, ocr } = await createTestFeeInvoice();
 
   await importTestBankPayments(admin, [
@@ -77,7 +77,7 @@ test('a split that does not add up goes to review', async () => {
   ]);
 });
 
-test('an overpayment pays the invoice and its excess goes to review', async () => {
+test('an overpayment pays the invoice and creates a review item for the excess', async () => {
   const { resident, admin, invoiceId, ocr } = await createTestFeeInvoice();
 
   await importTestBankPayments(admin, [{ amountOre: 430_000, references: ocr }]);
@@ -88,7 +88,7 @@ test('an overpayment pays the invoice and its excess goes to review', async () =
   ]);
 });
 
-test('the second of two equal payments goes to review', async () => {
+test('the second of two equal payments creates a review item', async () => {
   const { admin, ocr } = await createTestFeeInvoice();
   const payment = { amountOre: 420_000, references: ocr };
 
@@ -99,7 +99,7 @@ test('the second of two equal payments goes to review', async () => {
   ]);
 });
 
-test('a payment for a void invoice goes to review', async () => {
+test('a payment for a void invoice creates a review item', async () => {
   const { admin, invoiceId, ocr } = await createTestFeeInvoice();
   await voidTestInvoice(admin, invoiceId);
 
@@ -119,7 +119,7 @@ test('another association’s OCR reference is unknown', async () => {
   ]);
 });
 
-test('a reversal goes to review and is no payment', async () => {
+test('records a reversal as a review item and not as a payment', async () => {
   const { admin, invoiceId, ocr } = await createTestFeeInvoice();
   const transactions = [{ amountOre: 420_000, references: ocr }];
 

@@ -1,4 +1,4 @@
-import { getRemainingOre, isPayableByBank } from '@brf/contract/core/billing';
+import { getRemainingOre, invoiceKindRules } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { formatAmount } from '@brf/contract/values/money';
@@ -27,7 +27,7 @@ async function getBankInvoiceForUpdate(
   if (invoice.payeeId !== actor.associationId) {
     throw new ApiError('NOT_FOUND', { invoiceId });
   }
-  if (!isPayableByBank(invoice.kind)) {
+  if (!invoiceKindRules[invoice.kind].isPayableByBank) {
     throw new ApiError('INVOICE_NOT_PAYABLE_BY_BANK', { invoiceId, kind: invoice.kind });
   }
   return invoice;

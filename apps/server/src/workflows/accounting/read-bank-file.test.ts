@@ -58,7 +58,7 @@ test.each<Partial<BankFileEntry>>([{ direction: 'DBIT' }, { status: 'PDNG' }, { 
   },
 );
 
-test('an entry whose details do not add up is one payment of the booked amount', async () => {
+test('an entry whose details have another sum is one payment of the booked amount', async () => {
   const text = createBankFile([{ transactions: [{ amountOre: 100 }, { amountOre: 200 }] }]);
 
   const { payments } = await readText(text.replace('3.00', '5.00'));

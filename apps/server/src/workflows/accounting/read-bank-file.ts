@@ -15,7 +15,7 @@ export interface BankPayment {
   bookedOn: string;
   payerName: string;
   isReversal: boolean;
-  /** As the file states them. They may not add up to `amountOre`. */
+  /** The shares in the file. Their sum can differ from `amountOre`. */
   shares: PaymentShare[];
 }
 
@@ -90,7 +90,7 @@ function readPayments(entry: CamtEntry, entryNumber: number): ReportedPayment[] 
   ];
 }
 
-/** Equal payments without a bank reference of their own are told apart by their order in the file. */
+/** The occurrence index distinguishes equal payments that have no bank reference of their own. */
 function addFingerprints(payments: ReportedPayment[]): BankPayment[] {
   const occurrenceCounts = new Map<string, number>();
   return payments.map(({ transactionReference, entryReference, ...payment }) => {

@@ -14,6 +14,7 @@ import {
   voidInvoiceEndpoint,
 } from '@brf/contract/workflows/accounting';
 import { listReviewItems, resolveReviewItem } from '../../core/billing/review-items.ts';
+import { retryTransfer } from '../../core/billing/transfers/retry-transfer.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import {
@@ -23,7 +24,7 @@ import {
   listAssociationInvoices,
 } from './association-invoices.ts';
 import { exportAccounts } from './export-accounts.ts';
-import { listFailedTransfers, retryTransfer } from './failed-transfers.ts';
+import { listFailedTransfers } from './failed-transfers.ts';
 import { importBankFile } from './import-bank-file.ts';
 import { recordManualPayment, voidInvoiceManually } from './manual-entries.ts';
 

@@ -2,7 +2,7 @@ import { getHouseholdEndpoint } from '@brf/contract/core/households';
 import { leaveHouseholdEndpoint, removeMemberEndpoint } from '@brf/contract/workflows/move-out';
 import { expect, test } from 'vitest';
 import { listTestInvoices } from '../../../test/factories/billing.ts';
-import { createTestCharge, createTestFeePayer } from '../../../test/factories/fees.ts';
+import { createTestFeePayer, createTestOneOffInvoice } from '../../../test/factories/fees.ts';
 import {
   createTestDoor,
   createTestGuestAccess,
@@ -36,10 +36,10 @@ test('the household stays when one person leaves', async () => {
 test("a person who has left does not see the household's later invoices", async () => {
   const resident = await createTestFeePayer();
   const partner = await createTestHouseholdMember(resident);
-  const earlierCharge = await createTestCharge(resident);
+  const earlierCharge = await createTestOneOffInvoice(resident);
   await partner.apiClient.callEndpoint(leaveHouseholdEndpoint, {});
 
-  await createTestCharge(resident);
+  await createTestOneOffInvoice(resident);
 
   expect(await listTestInvoices(partner)).toMatchObject([{ id: earlierCharge.id }]);
 });

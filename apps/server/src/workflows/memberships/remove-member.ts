@@ -8,7 +8,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { HouseholdActor, MemberActor } from '../../infrastructure/http/actor.ts';
 import { moveOutTranslations } from '../move-out/translations.ts';
-import { endMemberships } from './end-membership.ts';
+import { endMembership } from './end-membership.ts';
 
 interface HouseholdMember {
   id: string;
@@ -42,7 +42,7 @@ async function removeFromHousehold(
     getText: (language) => moveOutTranslations[language].formatMemberLeft(member.name),
     subjectMembershipId: member.id,
   });
-  await endMemberships(transaction, dependencies, [member.id]);
+  await endMembership(transaction, dependencies, member.id);
 }
 
 export async function leaveHousehold(
@@ -68,7 +68,7 @@ export async function removeMember(
     const member = await getHouseholdMember(transaction, actor, membershipId);
     await lockHousehold(transaction, member.householdId);
     const { members } = await getHousehold(transaction, clock.now(), member.householdId);
-    // An admin's invite opens a household without members, and with it the private documents.
+    // An admin can invite anyone to a household without members, which gives access to its private documents.
     if (members.length === 1) {
       throw new ApiError('LAST_HOUSEHOLD_MEMBER', { membershipId });
     }

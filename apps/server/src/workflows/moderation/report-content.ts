@@ -1,5 +1,5 @@
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
-import type { reportContentEndpoint } from '@brf/contract/workflows/moderation';
+import { contentReportsLink, type reportContentEndpoint } from '@brf/contract/workflows/moderation';
 import { getOtherMember } from '../../core/accounts/other-member.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -45,7 +45,7 @@ export async function reportContent(
         recipients: { roles: ['admin'] },
         excludedUserId: author.userId,
         category: 'account',
-        path: 'admin/reports',
+        path: contentReportsLink.buildPath({}),
         getText: (language) => moderationTranslations[language].contentReported,
       },
     ]);

@@ -18,7 +18,7 @@ import { removeContent } from './reported-content.ts';
 
 type ReportRow = Omit<ContentReport, 'createdAt'> & { createdAt: Date };
 
-/** Excludes reports about the actor, who must neither learn who reported them nor decide the case. */
+/** Excludes reports about the actor, who must neither see the reporter nor resolve the report. */
 function selectReports(
   database: Database,
   actor: MemberActor,

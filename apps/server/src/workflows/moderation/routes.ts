@@ -1,9 +1,3 @@
-import { listAuditEventsEndpoint } from '@brf/contract/audit-log';
-import {
-  blockUserEndpoint,
-  listUserBlocksEndpoint,
-  unblockUserEndpoint,
-} from '@brf/contract/core/user-blocks';
 import {
   listContentReportsEndpoint,
   listPostingStatusesEndpoint,
@@ -11,8 +5,6 @@ import {
   resolveContentReportEndpoint,
   setPostingSuspendedEndpoint,
 } from '@brf/contract/workflows/moderation';
-import { listAuditEvents } from '../../core/audit-log/list-audit-events.ts';
-import { blockUser, listUserBlocks, unblockUser } from '../../core/user-blocks/user-blocks.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { reportContent } from './report-content.ts';
@@ -34,18 +26,5 @@ export function registerModerationRoutes(router: Router, dependencies: Dependenc
   );
   router.registerRoute(setPostingSuspendedEndpoint, ({ actor, input }) =>
     setPostingSuspended(dependencies, actor, input),
-  );
-  router.registerRoute(listAuditEventsEndpoint, ({ actor, input }) =>
-    listAuditEvents(dependencies, actor, input.cursor),
-  );
-
-  router.registerRoute(listUserBlocksEndpoint, ({ actor, input }) =>
-    listUserBlocks(dependencies, actor, input.cursor),
-  );
-  router.registerRoute(blockUserEndpoint, ({ actor, input }) =>
-    blockUser(dependencies, actor, input.membershipId),
-  );
-  router.registerRoute(unblockUserEndpoint, ({ actor, input }) =>
-    unblockUser(dependencies, actor, input.blockId),
   );
 }

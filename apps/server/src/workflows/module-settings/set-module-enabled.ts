@@ -1,24 +1,18 @@
 import type { setModuleEnabledEndpoint } from '@brf/contract/core/associations';
-import { ApiError } from '@brf/contract/errors';
+import { ApiError, type ErrorCode } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
-import type { ModuleName } from '@brf/contract/protocol/module-names';
+import { saveModuleEnabled } from '../../core/associations/settings.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
+import type { OptionalService } from '../../core/features/feature-definition.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { revokeAllGuestAccesses } from '../../modules/locks/guest-accesses.ts';
+import { modules } from '../features.ts';
 
-function assertModuleSupported(
-  { paymentProvider, lockGateway }: Dependencies,
-  module: ModuleName,
-): void {
-  if (module === 'locks' && lockGateway === null) {
-    throw new ApiError('LOCK_GATEWAY_MISSING', { module });
-  }
-  if ((module === 'service-orders' || module === 'groceries') && paymentProvider === null) {
-    throw new ApiError('PAYMENT_PROVIDER_MISSING', { module });
-  }
-}
+const MISSING_SERVICE_ERRORS: Record<OptionalService, ErrorCode> = {
+  lockGateway: 'LOCK_GATEWAY_MISSING',
+  paymentProvider: 'PAYMENT_PROVIDER_MISSING',
+};
 
 export async function setModuleEnabled(
   dependencies: Dependencies,
@@ -26,27 +20,14 @@ export async function setModuleEnabled(
   { module, isEnabled }: ParsedInput<typeof setModuleEnabledEndpoint>,
 ): Promise<void> {
   const { database, clock } = dependencies;
-  if (isEnabled) {
-    assertModuleSupported(dependencies, module);
+  const { requiredService, disableModule } = modules[module];
+  if (isEnabled && requiredService !== null && dependencies[requiredService] === null) {
+    throw new ApiError(MISSING_SERVICE_ERRORS[requiredService], { module });
   }
   await database.transaction().execute(async (transaction) => {
-    const { enabledModules } = await transaction
-      .selectFrom('associations')
-      .select('enabledModules')
-      .where('id', '=', actor.associationId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
-    const otherModules = enabledModules.filter((name) => name !== module);
-    await transaction
-      .updateTable('associations')
-      .set({
-        enabledModules: isEnabled ? [...otherModules, module] : otherModules,
-        hasChosenModules: true,
-      })
-      .where('id', '=', actor.associationId)
-      .execute();
-    if (module === 'locks' && !isEnabled) {
-      await revokeAllGuestAccesses(transaction, actor.associationId);
+    await saveModuleEnabled(transaction, actor.associationId, module, isEnabled);
+    if (!isEnabled) {
+      await disableModule?.(transaction, dependencies, actor.associationId);
     }
     await recordAuditEvent(
       transaction,

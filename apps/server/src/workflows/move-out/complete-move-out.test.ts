@@ -107,7 +107,7 @@ test('an open fee for a later month is voided and reissued to the buyer', async 
   expect(await listTestInvoices(buyer)).toMatchObject([{ month: '2027-03', amountOre: 420_000 }]);
 });
 
-test('a paid fee for a later month goes to the review list', async () => {
+test('a paid fee for a later month gets a review item', async () => {
   const { resident: seller, admin, invoiceId } = await createTestFeeInvoice();
   await payTestInvoice(seller, invoiceId);
 

@@ -1,35 +1,30 @@
-import type { NotNull } from 'kysely';
-import { selectLocalDate } from '../../core/accounts/active-memberships.ts';
+import { selectLocalDate } from '../../core/associations/local-date.ts';
+import {
+  markMoveOutCompleted,
+  type EndedHousehold,
+} from '../../core/households/household-succession.ts';
 import { getHousehold } from '../../core/households/household.ts';
 import { lockApartments } from '../../core/households/save-apartments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { publishChange, publishDisconnect } from '../../infrastructure/realtime/publish.ts';
-import { cancelHouseholdBookings } from '../../modules/bookings/cancel-booking.ts';
-import { transferFees } from '../../modules/fees/end-household.ts';
-import { revokeActivationCode } from '../../modules/locks/revoke-door-access.ts';
-import { endMemberships } from '../memberships/end-membership.ts';
+import { features } from '../features.ts';
+import { endMembership } from '../memberships/end-membership.ts';
 
-/** Ends the household's memberships, and revokes its invites and its door activation code. */
-export async function closeHousehold(
+/** Ends everything that depends on the household, including its memberships. */
+export async function endHousehold(
   transaction: Transaction,
   dependencies: Dependencies,
-  householdId: string,
+  household: EndedHousehold,
 ): Promise<void> {
-  const now = dependencies.clock.now();
-  await transaction
-    .updateTable('invites')
-    .set({ revokedAt: now })
-    .where('householdId', '=', householdId)
-    .where('usedAt', 'is', null)
-    .execute();
-  const { members } = await getHousehold(transaction, now, householdId);
-  await endMemberships(
-    transaction,
-    dependencies,
-    members.map(({ id }) => id),
-  );
-  await revokeActivationCode(transaction, householdId);
+  for (const feature of features) {
+    await feature.endHousehold?.(transaction, dependencies, household);
+  }
+  const { members } = await getHousehold(transaction, dependencies.clock.now(), household.id);
+  // If the household has all the admins, the first one to end keeps the role: the newest member.
+  for (const member of members.toReversed()) {
+    await endMembership(transaction, dependencies, member.id);
+  }
 }
 
 /** Does nothing unless the household's move-out is due and pending. The caller has locked the apartments. */
@@ -39,40 +34,17 @@ export async function completeMoveOut(
   householdId: string,
   today: string,
 ): Promise<void> {
-  const household = await transaction
-    .updateTable('households')
-    .set({ isMoveOutPending: false })
-    .where('id', '=', householdId)
-    .where('isMoveOutPending', '=', true)
-    .where('endsOn', '<=', today)
-    .returning(['associationId', 'apartmentId', 'endsOn'])
-    .$narrowType<{ endsOn: NotNull }>()
-    .executeTakeFirst();
+  const household = await markMoveOutCompleted(transaction, householdId, today);
   if (household === undefined) {
     return;
   }
-  const { associationId, apartmentId, endsOn } = household;
-  const nextHousehold = await transaction
-    .selectFrom('households')
-    .select('id')
-    .where('apartmentId', '=', apartmentId)
-    .where('endsOn', 'is', null)
-    .executeTakeFirstOrThrow();
-
-  await transferFees(transaction, dependencies, {
-    associationId,
-    today,
-    fromHouseholdId: householdId,
-    toHouseholdId: nextHousehold.id,
-    firstDate: endsOn,
-  });
-  await cancelHouseholdBookings(transaction, dependencies, householdId);
-  await closeHousehold(transaction, dependencies, householdId);
+  const { associationId, successorId } = household;
+  await endHousehold(transaction, dependencies, household);
 
   const buyers = await transaction
     .selectFrom('memberships')
     .select('userId')
-    .where('householdId', '=', nextHousehold.id)
+    .where('householdId', '=', successorId)
     .execute();
   for (const buyer of buyers) {
     await publishDisconnect(transaction, buyer);
@@ -80,7 +52,7 @@ export async function completeMoveOut(
   await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'apartments' });
 }
 
-/** Access ends by date, without this job. The job does the rest. */
+/** Runs `completeMoveOut` for every due household. Access ends by date, also without this job. */
 export async function completeDueMoveOuts(dependencies: Dependencies): Promise<void> {
   const { database, clock, logger } = dependencies;
   const localDate = selectLocalDate(clock.now());
@@ -98,7 +70,7 @@ export async function completeDueMoveOuts(dependencies: Dependencies): Promise<v
         await completeMoveOut(transaction, dependencies, id, today);
       });
     } catch (error) {
-      // One failure must not block the other households. The next run tries again.
+      // One failure must not block the other households. The next run retries it.
       logger.error({ err: error, householdId: id }, 'Move-out failed');
     }
   }

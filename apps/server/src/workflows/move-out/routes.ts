@@ -1,15 +1,12 @@
 import {
   getMoveOutEndpoint,
-  leaveHouseholdEndpoint,
   listPayoutsEndpoint,
   previewMoveOutEndpoint,
-  removeMemberEndpoint,
   scheduleMoveOutEndpoint,
   undoMoveOutEndpoint,
 } from '@brf/contract/workflows/move-out';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { leaveHousehold, removeMember } from '../memberships/remove-member.ts';
 import { listPayouts } from './payouts.ts';
 import { getMoveOut, previewMoveOut, scheduleMoveOut, undoMoveOut } from './schedule-move-out.ts';
 
@@ -26,10 +23,7 @@ export function registerMoveOutRoutes(router: Router, dependencies: Dependencies
   router.registerRoute(undoMoveOutEndpoint, ({ actor, input }) =>
     undoMoveOut(dependencies, actor, input.apartmentId),
   );
-  router.registerRoute(leaveHouseholdEndpoint, ({ actor }) => leaveHousehold(dependencies, actor));
-  router.registerRoute(removeMemberEndpoint, ({ actor, input }) =>
-    removeMember(dependencies, actor, input.membershipId),
-  );
+
   router.registerRoute(listPayoutsEndpoint, ({ actor, input }) =>
     listPayouts(dependencies, actor, input.cursor),
   );

@@ -46,7 +46,7 @@ function undoMoveOut({ association, apartment }: TestResident) {
   });
 }
 
-test('the preview counts what comes after the date', async () => {
+test('the preview counts the records after the move-out date', async () => {
   const { resident, admin } = await createTestFeeInvoice();
   const resource = await createTestResource(resident.association);
   await createTestBooking(resident, resource, '2027-02-14T10:00:00Z');
@@ -70,7 +70,7 @@ test.each([
   { date: MOVE_OUT_DATE, expectedText: '15 February 2027' },
   { date: '2027-01-20', expectedText: '20 January 2027' },
 ])(
-  'the household is told at once by e-mail of a move-out on $date',
+  'the household is notified immediately by e-mail of a move-out on $date',
   async ({ date, expectedText }) => {
     const seller = await createTestResident();
 

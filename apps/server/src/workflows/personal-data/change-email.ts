@@ -4,9 +4,9 @@ import { languageSchema } from '@brf/contract/values/fields';
 import type { changeEmailEndpoint } from '@brf/contract/workflows/personal-data';
 import { z } from 'zod';
 import { redeemEmailCode, sendEmailCode } from '../../core/accounts/email-codes.ts';
+import { saveEmail } from '../../core/accounts/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
-import { isConstraintViolation } from '../../infrastructure/database/constraints.ts';
 import type { Actor } from '../../infrastructure/http/actor.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
@@ -58,14 +58,7 @@ export async function changeEmail(
       .forUpdate()
       .executeTakeFirstOrThrow();
 
-    await transaction
-      .updateTable('users')
-      .set({ email })
-      .where('id', '=', userId)
-      .execute()
-      .catch((cause: unknown) => {
-        throw isConstraintViolation(cause, 'users_email_key') ? new ApiError('EMAIL_TAKEN') : cause;
-      });
+    await saveEmail(transaction, userId, email);
     await dependencies.jobQueue.enqueueJob(transaction, announceEmailChangeJob, {
       previousEmail,
       newEmail: email,

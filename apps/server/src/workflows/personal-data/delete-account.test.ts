@@ -100,7 +100,7 @@ test('deletes photos and private documents from storage', async () => {
   expect([...photos, document].filter(({ id }) => storedPaths.includes(id))).toEqual([]);
 });
 
-test("turns posts and comments into placeholders and keeps a neighbour's reply", async () => {
+test("replaces posts and comments with placeholders and keeps a neighbour's reply", async () => {
   const { author, reader, post } = await createAuthorAndReader();
   await createTestComment(author, post);
   await createTestComment(reader, post, 'A reply');
@@ -165,7 +165,7 @@ test('keeps an invoice and its payment', async () => {
   });
 });
 
-test('cancels an open service order, erases its details and tells the supplier', async () => {
+test('cancels an open service order, erases its details and notifies the supplier', async () => {
   const customer = await createServiceCustomer();
   const { id } = await createTestServiceOrder(customer);
 
@@ -182,7 +182,7 @@ test('cancels an open service order, erases its details and tells the supplier',
   expect(mails.at(-1)?.subject).toMatch(/avbok|avbeställ/i);
 });
 
-test('accepted work whose date has come blocks the deletion', async () => {
+test('accepted work blocks the deletion from its date', async () => {
   const customer = await createServiceCustomer();
   await createTestServiceOrder(customer, { preferredDate: '2027-02-01' });
 

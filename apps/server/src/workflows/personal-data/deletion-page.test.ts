@@ -61,7 +61,7 @@ test('does not reveal before the code whether an address has an account', async 
   expect(html.replaceAll(unknownEmail, email)).toBe(await submitForm({ email }));
 });
 
-test('tells the owner of an address that it has no account', async () => {
+test('reports after the code that the address has no account', async () => {
   const email = createTestEmail();
 
   const html = await submitForm({ email, code: await requestCode(email) });
@@ -69,7 +69,7 @@ test('tells the owner of an address that it has no account', async () => {
   expect(html).toContain('This address has no account');
 });
 
-test('explains what blocks the deletion', async () => {
+test('lists the deletion blockers', async () => {
   const { email } = (await createTestAssociation()).admin;
 
   const html = await submitForm({ email, code: await requestCode(email) });

@@ -5,7 +5,7 @@ import {
   importTestReadings,
 } from '../../../test/factories/consumption.ts';
 import { createTestApartmentDocument } from '../../../test/factories/documents.ts';
-import { createTestCharge, createTestFeePayer } from '../../../test/factories/fees.ts';
+import { createTestFeePayer, createTestOneOffInvoice } from '../../../test/factories/fees.ts';
 import { TEST_PDF, uploadTestDocument, uploadTestPhoto } from '../../../test/factories/files.ts';
 import { createTestPost } from '../../../test/factories/forum.ts';
 import {
@@ -99,9 +99,9 @@ describe('the export contains', () => {
   test('only the household invoices from before the member left', async () => {
     const resident = await createTestFeePayer();
     const formerMember = await createTestHouseholdMember(resident);
-    await createTestCharge(resident, { description: 'Before' });
+    await createTestOneOffInvoice(resident, { description: 'Before' });
     await formerMember.apiClient.callEndpoint(leaveHouseholdEndpoint, {});
-    await createTestCharge(resident, { description: 'After' });
+    await createTestOneOffInvoice(resident, { description: 'After' });
 
     const { tables } = await exportTestData(formerMember);
 

@@ -1,31 +1,32 @@
 import { Readable } from 'node:stream';
 import { sql } from 'kysely';
+import { z } from 'zod';
+import { createDataSubject } from '../../core/features/personal-data-rules.ts';
 import { getStorageKey } from '../../core/files/files.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { Actor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
-import { ownFiles } from './tables/file-tables.ts';
-import { tableRules } from './tables/table-rules.ts';
+import { personalDataRules } from './personal-data-rules.ts';
 import { personalDataTranslations } from './translations.ts';
 import { generateZipArchive, type ArchiveEntry } from './zip-archive.ts';
 
 const EXPORTS_PER_USER = { name: 'personal-data-exports', maxCountPerHour: 5 };
 const MAX_FILE_NAME_LENGTH = 60;
 
+const exportedFilesSchema = z.array(z.object({ id: z.string(), name: z.string() }));
+
 async function readTables(database: Database, userId: string): Promise<Record<string, unknown[]>> {
+  const user = createDataSubject(database, userId);
   const rowsByTable: Record<string, unknown[]> = {};
-  const exportedRules = tableRules.filter(({ isExported }) => isExported !== false);
-  for (const { table, rows, omittedColumns = [] } of exportedRules) {
-    const result = await sql<{ fields: unknown }>`
-      select to_jsonb(${sql.table(table)}) - ${omittedColumns}::text[] as fields
-      from ${sql.table(table)} where ${rows(userId)}
-    `.execute(database);
-    rowsByTable[table] = [
-      ...(rowsByTable[table] ?? []),
-      ...result.rows.map(({ fields }) => fields),
-    ];
+  for (const rules of personalDataRules) {
+    for (const [table, query] of Object.entries(rules.selectExportedRows(database, user))) {
+      const { rows } = await sql<{ fields: unknown }>`
+        select to_jsonb(exported) as fields from ${query} as exported
+      `.execute(database);
+      rowsByTable[table] = [...(rowsByTable[table] ?? []), ...rows.map(({ fields }) => fields)];
+    }
   }
   return rowsByTable;
 }
@@ -47,11 +48,7 @@ export async function exportPersonalData(
   const { database, fileStorage } = dependencies;
   await recordAttempt(dependencies, EXPORTS_PER_USER, userId);
   const rowsByTable = await readTables(database, userId);
-  const files = await database
-    .selectFrom('files')
-    .select(['id', 'name'])
-    .where(ownFiles(userId))
-    .execute();
+  const files = exportedFilesSchema.parse(rowsByTable.files);
 
   const entries = [
     createTextEntry('README.txt', personalDataTranslations[language].exportReadme),

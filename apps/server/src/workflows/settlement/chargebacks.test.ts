@@ -22,7 +22,7 @@ const server = await setUpTestServer({
   logger: pino({ level: 'error' }, { write: (line) => errorLogLines.push(line) }),
 });
 
-async function createChargedBackFee(amountOre = 420_000) {
+async function createOneOffInvoicedBackFee(amountOre = 420_000) {
   const fee = await createTestPaidFee();
   await sendTestChargeEvent(fee.url, 'disputeLost', { amountOre });
   return fee;
@@ -40,7 +40,7 @@ test('a won dispute changes nothing', async () => {
 });
 
 test.each([420_000, 20_000])('a chargeback of %i öre is owed again on a fee', async (amountOre) => {
-  const { getInvoice } = await createChargedBackFee(amountOre);
+  const { getInvoice } = await createOneOffInvoicedBackFee(amountOre);
 
   expect(await getInvoice()).toMatchObject({
     status: 'open',
@@ -52,7 +52,7 @@ test.each([420_000, 20_000])('a chargeback of %i öre is owed again on a fee', a
 });
 
 test('a chargeback reverses the payout once, however often it is reported', async () => {
-  const { url, listLedgerAmounts } = await createChargedBackFee(20_000);
+  const { url, listLedgerAmounts } = await createOneOffInvoicedBackFee(20_000);
 
   await server.fakes.paymentProvider.sendWebhook({
     subject: 'charge',
@@ -64,7 +64,7 @@ test('a chargeback reverses the payout once, however often it is reported', asyn
 });
 
 test('a chargeback notifies the admins and the payer', async () => {
-  const { admin, resident } = await createChargedBackFee();
+  const { admin, resident } = await createOneOffInvoicedBackFee();
 
   expect(await listTestNotifications(admin)).toMatchObject([
     { title: 'A card payment was charged back' },
@@ -75,7 +75,7 @@ test('a chargeback notifies the admins and the payer', async () => {
 });
 
 test('the PDF shows the chargeback', async () => {
-  const { resident, invoiceId } = await createChargedBackFee();
+  const { resident, invoiceId } = await createOneOffInvoicedBackFee();
 
   const { content } = await resident.apiClient.downloadFile(downloadInvoiceEndpoint, { invoiceId });
 
@@ -83,7 +83,7 @@ test('the PDF shows the chargeback', async () => {
 });
 
 test('a reopened fee can be paid in the app, and is paid out again', async () => {
-  const { resident, invoiceId, getInvoice } = await createChargedBackFee(20_000);
+  const { resident, invoiceId, getInvoice } = await createOneOffInvoicedBackFee(20_000);
 
   const url = await completeTestPayment(resident, invoiceId);
 
@@ -92,7 +92,7 @@ test('a reopened fee can be paid in the app, and is paid out again', async () =>
 });
 
 test('a reopened fee can be paid through the bank with the same OCR reference', async () => {
-  const { admin, ocr, getInvoice } = await createChargedBackFee();
+  const { admin, ocr, getInvoice } = await createOneOffInvoicedBackFee();
 
   await importTestBankPayments(admin, [{ amountOre: 420_000, references: ocr }]);
 
@@ -100,7 +100,7 @@ test('a reopened fee can be paid through the bank with the same OCR reference', 
 });
 
 test('a second chargeback leaves a voided invoice void', async () => {
-  const { admin, invoiceId, url, getInvoice } = await createChargedBackFee(20_000);
+  const { admin, invoiceId, url, getInvoice } = await createOneOffInvoicedBackFee(20_000);
   await voidTestInvoice(admin, invoiceId);
 
   await sendTestChargeEvent(url, 'disputeLost');
@@ -108,7 +108,7 @@ test('a second chargeback leaves a voided invoice void', async () => {
   expect(await getInvoice()).toMatchObject({ status: 'void', paidOre: 0 });
 });
 
-test('a voided invoice with no money left needs no review', async () => {
+test('a voided invoice with a net paid amount of 0 gets no review item', async () => {
   const { admin, invoiceId, url } = await createTestPaidFee();
   await sendTestChargeEvent(url, 'refund', { amountOre: 20_000 });
   await sendTestChargeEvent(url, 'disputeLost', { amountOre: 400_000 });
@@ -144,7 +144,7 @@ test('a chargeback replaces the refund that the dispute has blocked', async () =
 });
 
 test('a chargeback that the provider reverses is logged as an error', async () => {
-  const { url } = await createChargedBackFee();
+  const { url } = await createOneOffInvoicedBackFee();
   vi.spyOn(server.fakes.paymentProvider, 'findCharge').mockResolvedValueOnce({
     paymentReference: getProviderReference(url),
     refunds: [],

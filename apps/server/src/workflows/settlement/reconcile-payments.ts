@@ -1,12 +1,13 @@
 import { callProvider } from '../../core/billing/payees.ts';
+import { recordFailure } from '../../core/billing/provider-payments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../infrastructure/clock.ts';
-import { recordFailure, settlePayment } from './settle-payment.ts';
+import { settlePayment } from './settle-payment.ts';
 
 const RECONCILIATION_DELAY_MS = MINUTE_MS;
 const PAYMENT_LIFETIME_MS = 2 * HOUR_MS;
 
-/** If it is too late to cancel the payment, it is settled as usual. */
+/** If the provider can no longer cancel the payment, it is settled. */
 export async function cancelPayment(dependencies: Dependencies, paymentId: string): Promise<void> {
   const payment = await dependencies.database
     .selectFrom('payments')
@@ -39,7 +40,7 @@ export async function reconcilePayments(dependencies: Dependencies): Promise<voi
         await settlePayment(dependencies, providerReference);
       }
     } catch (error) {
-      // One failure must not block the other payments. The next run tries again.
+      // One failure must not block the other payments. The next run retries it.
       logger.error({ err: error, paymentId: id }, 'Payment reconciliation failed');
     }
   }

@@ -28,7 +28,7 @@ test('a charged-back purchase counts as refunded', async () => {
   expect(await getTestInvoice(neighbour, invoiceId)).toMatchObject({ status: 'refunded' });
 });
 
-test('the admins are not told what was bought', async () => {
+test("the admins' notification omits the purchase's description", async () => {
   const { admin, paymentUrl } = await createTestPaidSale();
 
   await sendTestChargeEvent(paymentUrl, 'disputeLost');
@@ -59,7 +59,7 @@ test('a partial external refund reduces the seller’s later payout', async () =
   });
 });
 
-test('the seller is told of a chargeback after the sale is completed', async () => {
+test('the seller is notified of a chargeback after the sale is completed', async () => {
   const { owner, neighbour, saleId, paymentUrl } = await createTestPaidSale();
   await neighbour.apiClient.callEndpoint(confirmSaleDeliveryEndpoint, { saleId });
 

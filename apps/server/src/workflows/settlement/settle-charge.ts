@@ -12,7 +12,7 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import type { ProviderCharge } from '../../integrations/payment-provider/payment-provider.ts';
-import { revertFulfilment } from './revert-fulfilment.ts';
+import { fulfilments } from './fulfilments.ts';
 import { settlePayment } from './settle-payment.ts';
 
 export const settleChargeJob = defineJob(
@@ -100,7 +100,9 @@ export async function settleCharge(
       (await recordMissingRefunds(transaction, dependencies, payment, charge)) +
       (await recordMissingChargeback(transaction, dependencies, payment, charge));
     if (deductedOre > 0) {
-      await revertFulfilment(transaction, dependencies, invoice.id, deductedOre);
+      const { revertFulfilment } = fulfilments[invoice.kind];
+      const updatedInvoice = await getInvoiceForUpdate(transaction, invoice.id);
+      await revertFulfilment?.(transaction, dependencies, updatedInvoice, deductedOre);
     }
     await publishInvoiceChange(transaction, invoice);
     // Admins see the failed transfers of every payee.

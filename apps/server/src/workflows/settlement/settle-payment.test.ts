@@ -90,7 +90,7 @@ test('an unsigned webhook is refused', async () => {
   expect(await getInvoice()).toMatchObject({ status: 'open' });
 });
 
-test('a webhook that claims a success which the provider lacks changes nothing', async () => {
+test('a success webhook changes nothing unless the provider confirms it', async () => {
   const { reference, getInvoice } = await startFeePayment();
 
   await provider.sendWebhook({ reference, status: 'succeeded', amountOre: 420_000 });

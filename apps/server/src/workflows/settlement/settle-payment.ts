@@ -1,6 +1,5 @@
-import { getRemainingOre, type InvoiceKind } from '@brf/contract/core/billing';
+import { getRemainingOre, invoiceKindRules } from '@brf/contract/core/billing';
 import {
-  createSurplusNotification,
   publishInvoiceChange,
   type InvoiceRow,
 } from '../../core/billing/invoices/invoice-events.ts';
@@ -16,30 +15,16 @@ import {
   updatePaidAmounts,
   type PaymentRow,
 } from '../../core/billing/payments.ts';
-import { requestTransfer } from '../../core/billing/transfers/transfers.ts';
-import { sendNotifications } from '../../core/notifications/send-notifications.ts';
+import {
+  markPaymentSucceeded,
+  recordFailure,
+  refundSurplusPayment,
+} from '../../core/billing/provider-payments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getLocalDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { ProviderPayment } from '../../integrations/payment-provider/payment-provider.ts';
-import { fulfilInvoice } from './fulfil-invoice.ts';
-
-/** The marketplace and groceries request their payouts on delivery. */
-const KINDS_PAID_OUT_ON_PAYMENT: InvoiceKind[] = ['fee', 'gym', 'booking', 'service'];
-
-async function refundSurplusPayment(
-  transaction: Transaction,
-  dependencies: Dependencies,
-  invoice: InvoiceRow,
-  payment: PaymentRow,
-): Promise<void> {
-  const { id, amountOre } = payment;
-  await transaction.updateTable('payments').set({ isSurplus: true }).where('id', '=', id).execute();
-  await requestTransfer(transaction, dependencies, payment, { kind: 'refund', amountOre });
-  await sendNotifications(transaction, dependencies, [
-    createSurplusNotification(invoice, amountOre),
-  ]);
-}
+import { fulfilments } from './fulfilments.ts';
 
 async function applyPayment(
   transaction: Transaction,
@@ -50,13 +35,14 @@ async function applyPayment(
   if (invoice.status !== 'open' || payment.amountOre !== getRemainingOre(invoice)) {
     return refundSurplusPayment(transaction, dependencies, invoice, payment);
   }
-  if (!(await fulfilInvoice(transaction, dependencies, invoice))) {
+  const { fulfilInvoice } = fulfilments[invoice.kind];
+  if (fulfilInvoice !== null && !(await fulfilInvoice(transaction, dependencies, invoice.id))) {
     await voidInvoice(transaction, dependencies, invoice.id);
     return refundSurplusPayment(transaction, dependencies, invoice, payment);
   }
   await updatePaidAmounts(transaction, [invoice.id]);
   await cancelPendingPayments(transaction, dependencies, [invoice.id]);
-  if (KINDS_PAID_OUT_ON_PAYMENT.includes(invoice.kind)) {
+  if (invoiceKindRules[invoice.kind].payoutOn === 'payment') {
     await requestPayout(transaction, dependencies, invoice.id);
   }
 }
@@ -69,34 +55,11 @@ async function recordSuccess(dependencies: Dependencies, payment: PaymentRow): P
       .select('timeZone')
       .where('id', '=', invoice.associationId)
       .executeTakeFirstOrThrow();
-    const { numUpdatedRows } = await transaction
-      .updateTable('payments')
-      .set({ status: 'succeeded', paidOn: getLocalDate(dependencies.clock.now(), timeZone) })
-      .where('id', '=', payment.id)
-      .where('status', '<>', 'succeeded')
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows > 0) {
+    const paidOn = getLocalDate(dependencies.clock.now(), timeZone);
+    if (await markPaymentSucceeded(transaction, payment.id, paidOn)) {
       await applyPayment(transaction, dependencies, invoice, payment);
       await publishInvoiceChange(transaction, invoice);
     }
-  });
-}
-
-/** Marks `payment` failed, unless it has been settled or has got a provider reference since it was read. */
-export async function recordFailure(
-  { database }: Dependencies,
-  payment: PaymentRow,
-): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const invoice = await getInvoiceForUpdate(transaction, payment.invoiceId);
-    await transaction
-      .updateTable('payments')
-      .set({ status: 'failed' })
-      .where('id', '=', payment.id)
-      .where('status', '=', 'pending')
-      .where('providerReference', 'is not distinct from', payment.providerReference)
-      .execute();
-    await publishInvoiceChange(transaction, invoice);
   });
 }
 

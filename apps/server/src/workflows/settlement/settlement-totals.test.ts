@@ -21,7 +21,7 @@ import {
   sendTestChargeEvent,
   submitTestCard,
 } from '../../../test/factories/billing.ts';
-import { createTestCharge, createTestFeeInvoice } from '../../../test/factories/fees.ts';
+import { createTestFeeInvoice, createTestOneOffInvoice } from '../../../test/factories/fees.ts';
 import { callBilling } from '../../../test/scenarios/billing-operations.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { refundInvoice, voidOrRefundInvoice } from '../../core/billing/invoices/invoices.ts';
@@ -114,7 +114,10 @@ async function runScenario(steps: Action[][]) {
   // Each scenario rewinds the clock, so it needs an empty ledger and a rewound event cursor.
   server.fakes.paymentProvider.requests.splice(0);
   await runScheduledJob(reconcileChargesJob);
-  const scenario = { invoiceId: (await createTestCharge(resident)).id, urls: new Set<string>() };
+  const scenario = {
+    invoiceId: (await createTestOneOffInvoice(resident)).id,
+    urls: new Set<string>(),
+  };
   await startPayment(scenario);
   for (const step of steps) {
     await Promise.all(step.map((runAction) => runAction(scenario).catch(ignoreRefusal)));
@@ -128,7 +131,7 @@ async function runScenario(steps: Action[][]) {
   return scenario;
 }
 
-/** Returns what the provider has taken from the payer and sent to the payee, net. */
+/** Returns the net amounts that the provider has charged and paid out. */
 async function sumLedger({ urls }: Scenario) {
   const ledger = (await Promise.all([...urls].map(listTestLedgerEntries))).flat();
   const sumEntries = (...types: string[]) =>

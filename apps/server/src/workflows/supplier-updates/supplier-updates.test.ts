@@ -64,7 +64,7 @@ describe('the webhook', () => {
     ]);
   });
 
-  test('the supplier learns that its quote is accepted', async () => {
+  test('the supplier is notified when its quote is accepted', async () => {
     const { webhook, orderId } = await createAcceptedOrder();
 
     expect(await webhook.listMessages(orderId)).toMatchObject([
@@ -113,7 +113,7 @@ describe('the webhook', () => {
     });
   });
 
-  test("a supplier cannot reach another supplier's order", async () => {
+  test("a supplier cannot access another supplier's order", async () => {
     const { association, quote } = await createRequestedOrder();
     const otherSupplier = await createTestSupplier(association);
     const webhook = await attachTestWebhook(server, otherSupplier.id);
@@ -187,7 +187,7 @@ describe('the order page', () => {
 });
 
 describe('the development supplier', () => {
-  test('quotes a request by itself', async () => {
+  test('quotes a request automatically', async () => {
     const customer = await createServiceCustomer({ priceOre: null });
     await attachTestWebhook(server, customer.supplier.id, 'automatic');
 
@@ -198,7 +198,7 @@ describe('the development supplier', () => {
       .toMatchObject({ status: 'quoted' });
   });
 
-  test('completes a grocery order by itself', async () => {
+  test('completes a grocery order automatically', async () => {
     const customer = await createGroceryCustomer();
     const webhook = await attachTestWebhook(server, customer.store.id, 'automatic');
     const { orderId } = await createPaidGroceryOrder(customer);

@@ -1,5 +1,5 @@
 import * as fees from '@brf/contract/modules/fees';
-import { createTestCharge, createTestFeeExtra } from '../../factories/fees.ts';
+import { createTestFeeExtra, createTestOneOffInvoice } from '../../factories/fees.ts';
 import { defineCase } from '../authorisation-case.ts';
 
 const feesAdmin = { access: 'admin', module: 'fees' } as const;
@@ -27,5 +27,8 @@ export const cases = [
     ...feesAdmin,
     createInput: async (owner) => ({ extraId: (await createTestFeeExtra(owner)).id }),
   }),
-  defineCase(fees.createChargeEndpoint, { ...feesAdmin, createInput: createTestCharge }),
+  defineCase(fees.createOneOffInvoiceEndpoint, {
+    ...feesAdmin,
+    createInput: createTestOneOffInvoice,
+  }),
 ];

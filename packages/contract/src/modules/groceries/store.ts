@@ -105,7 +105,7 @@ export const getStoreEndpoint = defineEndpoint({
   output: z.object({ store: storeSchema.nullable() }),
 });
 
-/** Like `getSupplierEndpoint`, for a caller that does not know the store's id. */
+/** Like `getSupplierEndpoint`, without the store's id as input. */
 export const getStoreSupplierEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/grocery-store/supplier',

@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { onboardingStatusSchema } from '../../core/billing.ts';
 import { defineEndpoint } from '../../protocol/endpoint.ts';
+import { defineLink } from '../../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../../protocol/pagination.ts';
 import { createTextSchema, idSchema, timestampSchema } from '../../values/fields.ts';
 import { amountOreSchema } from '../../values/money.ts';
+
+export const saleLink = defineLink('sales/:saleId');
+export const saleDisputeLink = defineLink('admin/sale-disputes/:saleId');
 
 const saleSchema = z.object({
   id: idSchema,

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../../protocol/endpoint.ts';
+import { defineLink } from '../../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../../protocol/pagination.ts';
 import { createTextSchema, idSchema, timestampSchema } from '../../values/fields.ts';
 
-export const MAX_LISTING_MESSAGE_LENGTH = 1000;
+export const listingThreadLink = defineLink('marketplace/messages/:threadId');
 
-/** Followed by a thread's id, the path of the notifications about its messages. */
-export const LISTING_THREAD_PATH_PREFIX = 'marketplace/messages/';
+export const MAX_LISTING_MESSAGE_LENGTH = 1000;
 
 const listingThreadSchema = z.object({
   id: idSchema,

@@ -1,7 +1,7 @@
 import {
   createListingMessageEndpoint,
   getListingThreadEndpoint,
-  LISTING_THREAD_PATH_PREFIX,
+  listingThreadLink,
   listListingMessagesEndpoint,
   listListingThreadsEndpoint,
   MAX_LISTING_MESSAGE_LENGTH,
@@ -97,7 +97,7 @@ function MessageBubble({ message, counterpartName }: MessageBubbleProps): ReactN
         <Text selectable>{message.body}</Text>
         <Caption>{joinDetails(authorName, formatDayAndTime(message.createdAt))}</Caption>
       </Card>
-      <ActionMenu title={t('moderation.messageOptions')} actions={moderationActions} />
+      <ActionMenu title={t('marketplace.messageOptions')} actions={moderationActions} />
     </Row>
   );
 }
@@ -109,7 +109,7 @@ export function ListingThreadScreen(): ReactNode {
   const threadQuery = useEndpointQuery(getListingThreadEndpoint, { threadId });
   const messagesQuery = usePagedQuery(listListingMessagesEndpoint, { threadId });
   const createMessage = useEndpointMutation(createListingMessageEndpoint);
-  useMarkRead(LISTING_THREAD_PATH_PREFIX + threadId, messagesQuery.data?.[0]?.id);
+  useMarkRead(listingThreadLink.buildPath({ threadId }), messagesQuery.data?.[0]?.id);
   return (
     <ScreenLoader query={threadQuery}>
       {({ listingId, listingTitle, counterpartName }) => (

@@ -1,4 +1,9 @@
-import { getRemainingOre } from '@brf/contract/core/billing';
+import {
+  accountingLink,
+  associationInvoiceLink,
+  getRemainingOre,
+  invoiceLink,
+} from '@brf/contract/core/billing';
 import { formatAmount } from '@brf/contract/values/money';
 import type { Selectable } from 'kysely';
 import { formatDate } from '../../../infrastructure/calendar.ts';
@@ -44,7 +49,7 @@ function createPayerNotification(
     recipients:
       buyerMembershipId === null && householdId !== null ? { householdId } : { membershipIds },
     category: 'payments',
-    path: `payments/${id}`,
+    path: invoiceLink.buildPath({ invoiceId: id }),
     getText,
   };
 }
@@ -73,7 +78,7 @@ export function createSurplusNotification(invoice: InvoiceRow, amountOre: number
   }));
 }
 
-/** For admins, who must not learn what a resident has bought. */
+/** The recipients are admins, so the text omits the description of a resident's purchase. */
 export function createExternalRefundNotification(
   { id, associationId, payeeId, invoiceNumber }: InvoiceRow,
   { amountOre, isChargeback }: { amountOre: number; isChargeback: boolean },
@@ -83,7 +88,9 @@ export function createExternalRefundNotification(
     associationId,
     recipients: { roles: ['admin'] },
     category: 'payments',
-    path: isAssociationInvoice ? `admin/invoices/${id}` : 'admin/accounting',
+    path: isAssociationInvoice
+      ? associationInvoiceLink.buildPath({ invoiceId: id })
+      : accountingLink.buildPath({}),
     getText(language) {
       const texts = billingTranslations[language].externalRefund;
       const amount = formatAmount(amountOre);

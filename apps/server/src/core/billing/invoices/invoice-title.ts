@@ -1,12 +1,11 @@
 import type { InvoiceKind, InvoiceSummary } from '@brf/contract/core/billing';
+import { sharedTranslations } from '@brf/contract/translations';
 import type { Language } from '@brf/contract/values/fields';
 import { formatMonth } from '../../../infrastructure/calendar.ts';
-import { billingTranslations } from '../translations.ts';
 
 /** Returns text such as `Monthly fee March 2027`. An invoice stores it in Swedish, the language of the accounts. */
 export function formatRecurringTitle(kind: InvoiceKind, month: string, language: Language): string {
-  const texts = billingTranslations[language];
-  return `${kind === 'gym' ? texts.gymMembership : texts.monthlyFee} ${formatMonth(month, language)}`;
+  return `${sharedTranslations[language].invoiceKinds[kind]} ${formatMonth(month, language)}`;
 }
 
 export function formatInvoiceTitle(

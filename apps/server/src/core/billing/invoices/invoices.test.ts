@@ -15,9 +15,9 @@ import {
   payTestInvoice,
 } from '../../../../test/factories/billing.ts';
 import {
-  createTestCharge,
   createTestFeeInvoice,
   createTestFeePayer,
+  createTestOneOffInvoice,
 } from '../../../../test/factories/fees.ts';
 import {
   createTestAssociation,
@@ -55,7 +55,7 @@ test('a fee is visible to the whole household and a purchase only to its buyer',
 test('concurrent invoices of one payee are numbered without gaps', async () => {
   const resident = await createTestFeePayer();
 
-  await Promise.all(Array.from({ length: 5 }, () => createTestCharge(resident)));
+  await Promise.all(Array.from({ length: 5 }, () => createTestOneOffInvoice(resident)));
 
   const invoices = await listTestInvoices(resident);
   expect(new Set(invoices.map(({ invoiceNumber }) => invoiceNumber))).toEqual(
@@ -85,7 +85,7 @@ test('rejects an invoice under 3 kr', async () => {
 
 test('Home lists only open invoices', async () => {
   const { resident, invoiceId } = await createTestFeeInvoice();
-  await payTestInvoice(resident, (await createTestCharge(resident)).id);
+  await payTestInvoice(resident, (await createTestOneOffInvoice(resident)).id);
 
   const home = await resident.apiClient.callEndpoint(getHomeEndpoint, {});
 
@@ -163,7 +163,7 @@ test('opening the onboarding page does not complete the onboarding', async () =>
   expect(settings.onboardingStatus).toBe('started');
 });
 
-test('a job notices an onboarding that the provider approves later', async () => {
+test('a job detects an onboarding that the provider approves later', async () => {
   const resident = await createTestFeePayer();
   const { admin, invoiceId } = await createTestFeeInvoice(resident, { isOnboarded: false });
   const onboarding = await admin.apiClient.callEndpoint(startAssociationOnboardingEndpoint, {});

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { chargeOreSchema } from '@brf/contract/core/billing';
+import { invoiceAmountOreSchema } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import { sql } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
@@ -29,7 +29,7 @@ export async function createInvoice(
   draft: InvoiceIssuer & InvoiceDraft,
 ): Promise<{ id: string }> {
   const amountOre = sumAmounts(draft.lines);
-  if (!chargeOreSchema.safeParse(amountOre).success) {
+  if (!invoiceAmountOreSchema.safeParse(amountOre).success) {
     throw new ApiError('INVOICE_AMOUNT_INVALID', { amountOre });
   }
   const id = randomUUID();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isPayableByBank, type InvoiceKind, type InvoiceLine } from '@brf/contract/core/billing';
+import { invoiceKindRules, type InvoiceKind, type InvoiceLine } from '@brf/contract/core/billing';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Clock } from '../../../infrastructure/clock.ts';
 import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
@@ -32,7 +32,7 @@ export interface InvoiceDraft {
   dueDate: string;
   /** No payment can start after this time. The owning module voids the invoice. */
   expiresAt?: Date;
-  /** The month that a monthly fee or gym invoice covers. */
+  /** The month that a recurring invoice covers. */
   recurringMonth?: string;
 }
 
@@ -62,7 +62,9 @@ export async function insertInvoices(
       associationId,
       payeeId,
       invoiceNumber,
-      ocr: isPayableByBank(fields.kind) ? createOcr(`${payeeNumber}${paddedNumber}`) : null,
+      ocr: invoiceKindRules[fields.kind].isPayableByBank
+        ? createOcr(`${payeeNumber}${paddedNumber}`)
+        : null,
       month: recurringMonth ?? fields.dueDate.slice(0, 7),
       isRecurring: recurringMonth !== undefined,
       amountOre: sumAmounts(lines),

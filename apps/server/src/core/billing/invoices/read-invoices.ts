@@ -14,7 +14,7 @@ import type { InvoiceRow } from './invoice-events.ts';
 export type InvoiceResult = InvoiceRow &
   Omit<Invoice, 'expiresAt'> & { organisationNumber: string | null; streetAddress: string | null };
 
-/** A member who has left a household sees only the invoices that it had by then. */
+/** A member who has left a household sees only the invoices created before `leftAt`. */
 export function matchVisibleInvoices({
   membershipId,
   householdId,

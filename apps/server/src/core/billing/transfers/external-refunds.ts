@@ -1,4 +1,4 @@
-import type { InvoiceKind } from '@brf/contract/core/billing';
+import { invoiceKindRules } from '@brf/contract/core/billing';
 import { sql } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
@@ -10,9 +10,6 @@ import {
 import { creditInvoice, getInvoiceForUpdate } from '../invoices/invoices.ts';
 import type { PaymentRow } from '../payments.ts';
 import { getRefundableOre, listRefunds, reducePayout } from './transfers.ts';
-
-/** The other kinds are paid in advance, so a chargeback counts as a refund of them. */
-const KINDS_OWED_AFTER_CHARGEBACK: InvoiceKind[] = ['fee', 'gym', 'service'];
 
 export interface ExternalRefund {
   amountOre: number;
@@ -112,7 +109,7 @@ export async function recordExternalRefund(
   if (deductedOre === 0) {
     return 0;
   }
-  if (refund.isChargeback && KINDS_OWED_AFTER_CHARGEBACK.includes(invoice.kind)) {
+  if (refund.isChargeback && invoiceKindRules[invoice.kind].reopensOnChargeback) {
     await reopenInvoice(transaction, dependencies, payment, deductedOre);
   } else {
     await creditInvoice(transaction, dependencies, payment, deductedOre);

@@ -3,7 +3,7 @@ import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { ProviderRefund } from '../../../integrations/payment-provider/payment-provider.ts';
 import { listRefunds, reportFailedTransfer, type TransferRow } from './transfers.ts';
 
-/** The payer is still owed the refund, so the invoice and the payout stay as they are. */
+/** The payer is still owed the refund, so the invoice and the payout are unchanged. */
 async function recordReturnedRefund(
   transaction: Transaction,
   dependencies: DatabaseDependencies,
@@ -31,8 +31,8 @@ async function recordReturnedRefund(
 }
 
 /**
- * Applies the provider's results to the recorded refunds of a payment whose invoice is locked.
- * A refund only moves on to succeeded and then to returned, so outdated results change nothing.
+ * Applies the provider's results to the recorded refunds of a payment whose invoice is locked. The
+ * only transitions are to succeeded and then to returned, so outdated results change nothing.
  */
 export async function saveRefundResults(
   transaction: Transaction,

@@ -96,7 +96,7 @@ test('a refund during the payout’s provider call reverses that part of it', as
   expect(transfers).toContainEqual({ type: 'payoutReversal', amountOre: 10_000 });
 });
 
-test('a full refund leaves nothing of a failed payout to retry', async () => {
+test('a full refund reduces a failed payout to 0', async () => {
   const { admin, invoiceId, url } = await createPaidPurchase();
   await callBilling(server, requestPayout, invoiceId);
   await failTestTransfers(admin);

@@ -1,3 +1,4 @@
+import { failedTransfersLink } from '@brf/contract/core/billing';
 import type { Selectable } from 'kysely';
 import { z } from 'zod';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
@@ -29,7 +30,7 @@ export async function requestTransfer(
   await jobQueue.enqueueJob(transaction, executeTransferJob, transfer);
 }
 
-/** Returns what the payer has got back or is owed, chargebacks included. */
+/** Returns the payment's refunds and chargebacks in every status, except returned ones. */
 export function listRefunds(database: Database, paymentId: string): Promise<TransferRow[]> {
   return database
     .selectFrom('transfers')
@@ -79,7 +80,8 @@ export async function reducePayout(
     .set({ amountOre: payout.amountOre - amountOre, status: 'pending', completedAt: null })
     .where('id', '=', payout.id)
     .execute();
-  // A payout that failed by timing out may have been sent. Its job finds out, and reverses the excess.
+  // A payout that timed out may have been sent. `executeTransfer` detects the changed `amountOre`, and reverses
+  // the excess.
   if (payout.status === 'failed') {
     await dependencies.jobQueue.enqueueJob(transaction, executeTransferJob, {
       transferId: payout.id,
@@ -97,7 +99,7 @@ export async function reportFailedTransfer(
       associationId,
       recipients: { roles: ['admin'] },
       category: 'payments',
-      path: 'admin/failed-transfers',
+      path: failedTransfersLink.buildPath({}),
       getText: (language) => billingTranslations[language].transferFailed,
     },
   ]);

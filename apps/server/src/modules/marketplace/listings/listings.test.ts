@@ -101,7 +101,7 @@ test('a closed listing is listed only among the own listings of its owner', asyn
   });
 });
 
-test('a listing leaves the grid when its lending period ends', async () => {
+test('the list omits a listing whose lending period has ended', async () => {
   const { owner } = await createTestTraders();
   await createTestListing(owner, 'lend', { terms: { type: 'lend', lendUntil: '2027-02-01' } });
 

@@ -162,7 +162,7 @@ test('a returned loan gives no reminder', async () => {
   expect(await listReminders(neighbour)).toEqual([]);
 });
 
-test('the other neighbours are told when the owner picks who gets a gift', async () => {
+test('approving a request for a gift notifies the other requesters', async () => {
   const { owner, secondNeighbour, listingId, firstId } = await createCompetingRequests(
     'give',
     null,

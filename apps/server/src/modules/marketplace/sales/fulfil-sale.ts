@@ -1,10 +1,14 @@
+import { saleLink } from '@brf/contract/modules/marketplace/sales';
+import { formatAmount } from '@brf/contract/values/money';
+import type { InvoiceRow } from '../../../core/billing/invoices/invoice-events.ts';
+import { billingTranslations } from '../../../core/billing/translations.ts';
 import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../../infrastructure/clock.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import { changeListingStatus } from '../listings/listing-status.ts';
 import { createSaleNotification } from '../notifications.ts';
-import { getSaleForUpdate, updateSale } from './sale-status.ts';
+import { getSaleForUpdate, refundBuyer, updateSale } from './sale-status.ts';
 
 const AUTOMATIC_PAYOUT_DELAY_MS = 14 * DAY_MS;
 
@@ -34,4 +38,30 @@ export async function fulfilSale(
     createSaleNotification(sale, 'itemBought', [sale.buyerMembershipId]),
   ]);
   return true;
+}
+
+/** Cancels an uncompleted sale whose invoice is fully refunded. Otherwise notifies the seller of the deduction. */
+export async function revertSale(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  invoice: InvoiceRow,
+  deductedOre: number,
+): Promise<void> {
+  const sale = await getSaleForUpdate(transaction, invoice.id);
+  if (invoice.status === 'refunded' && sale.status !== 'completed') {
+    return refundBuyer(transaction, dependencies, sale);
+  }
+  await sendNotifications(transaction, dependencies, [
+    {
+      associationId: sale.associationId,
+      recipients: { membershipIds: [sale.sellerMembershipId] },
+      category: 'payments',
+      path: saleLink.buildPath({ saleId: sale.id }),
+      getText(language) {
+        const texts = billingTranslations[language].externalRefund;
+        const body = texts.formatSellerBody(sale.title, formatAmount(deductedOre));
+        return { title: texts.sellerTitle, body };
+      },
+    },
+  ]);
 }

@@ -33,7 +33,7 @@ await setUpTestServer();
 
 const AFTER_EXPIRY_TIME = '2027-02-01T08:10:01Z';
 
-test('of two concurrent buyers, one gets the reservation and the other is told why not', async () => {
+test('of two concurrent buyers, one gets the reservation and the other LISTING_RESERVED', async () => {
   const { neighbour, listingId } = await createTradersAndListing('sell');
   const buyers = [neighbour, await createTestResident(neighbour.association)];
 

@@ -30,7 +30,7 @@ async function publishThreadChange(
   );
 }
 
-/** Returns a message from a thread in which the actor takes part. */
+/** Returns a message from a thread in which the actor is a participant. */
 export function getListingMessage(
   database: Database,
   { membershipId }: MemberActor,

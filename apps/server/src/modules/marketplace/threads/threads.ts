@@ -1,6 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  LISTING_THREAD_PATH_PREFIX,
+  listingThreadLink,
   type openListingThreadEndpoint,
 } from '@brf/contract/modules/marketplace/threads';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
@@ -24,7 +24,7 @@ type ThreadRow = Selectable<DB['listingThreads']> & {
   isUnread: boolean;
 };
 
-/** Selects the threads in which the actor takes part. The admin role gives no further access. */
+/** Selects the threads in which the actor is a participant. The admin role gives no further access. */
 function selectThreads(
   database: Database,
   { membershipId, userId }: MemberActor,
@@ -48,7 +48,7 @@ function selectThreads(
       )`.as('lastMessageExcerpt'),
       hasUnreadNotification(
         membershipId,
-        sql`${LISTING_THREAD_PATH_PREFIX} || listing_threads.id`,
+        sql`replace(${listingThreadLink.pattern}, ':threadId', listing_threads.id::text)`,
       ).as('isUnread'),
     ])
     .where((builder) =>

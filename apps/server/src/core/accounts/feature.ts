@@ -1,0 +1,13 @@
+import type { FeatureDefinition } from '../features/feature-definition.ts';
+import { listPendingAccountsRecords } from './pending-records.ts';
+import { accountsPersonalDataRules } from './personal-data.ts';
+import { registerAccountsRoutes } from './routes.ts';
+
+export const accountsFeature: FeatureDefinition = {
+  registerRoutes: registerAccountsRoutes,
+  registerJobs: null,
+  listPendingRecords: listPendingAccountsRecords,
+  endHousehold: null,
+  endMembership: null,
+  personalDataRules: accountsPersonalDataRules,
+};

@@ -1,0 +1,14 @@
+import type { FeatureDefinition } from '../features/feature-definition.ts';
+import { registerBillingJobs } from './jobs.ts';
+import { listPendingBillingRecords } from './pending-records.ts';
+import { billingPersonalDataRules } from './personal-data.ts';
+import { registerBillingRoutes } from './routes.ts';
+
+export const billingFeature: FeatureDefinition = {
+  registerRoutes: registerBillingRoutes,
+  registerJobs: registerBillingJobs,
+  listPendingRecords: listPendingBillingRecords,
+  endHousehold: null,
+  endMembership: null,
+  personalDataRules: billingPersonalDataRules,
+};

@@ -1,0 +1,13 @@
+import type { FeatureDefinition } from '../features/feature-definition.ts';
+import { registerNotificationsJobs } from './jobs.ts';
+import { notificationsPersonalDataRules } from './personal-data.ts';
+import { registerNotificationsRoutes } from './routes.ts';
+
+export const notificationsFeature: FeatureDefinition = {
+  registerRoutes: registerNotificationsRoutes,
+  registerJobs: registerNotificationsJobs,
+  listPendingRecords: null,
+  endHousehold: null,
+  endMembership: null,
+  personalDataRules: notificationsPersonalDataRules,
+};

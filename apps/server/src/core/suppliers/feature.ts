@@ -1,0 +1,12 @@
+import type { FeatureDefinition } from '../features/feature-definition.ts';
+import { registerSuppliersJobs } from './jobs.ts';
+import { registerSuppliersRoutes } from './routes.ts';
+
+export const suppliersFeature: FeatureDefinition = {
+  registerRoutes: registerSuppliersRoutes,
+  registerJobs: registerSuppliersJobs,
+  listPendingRecords: null,
+  endHousehold: null,
+  endMembership: null,
+  personalDataRules: null,
+};

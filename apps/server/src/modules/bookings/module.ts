@@ -1,0 +1,17 @@
+import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { cancelHouseholdBookings } from './cancel-booking.ts';
+import { registerBookingsJobs } from './jobs.ts';
+import { listPendingBookingsRecords } from './pending-records.ts';
+import { bookingsPersonalDataRules } from './personal-data.ts';
+import { registerBookingsRoutes } from './routes.ts';
+
+export const bookingsModule: ModuleDefinition = {
+  requiredService: null,
+  registerRoutes: registerBookingsRoutes,
+  registerJobs: registerBookingsJobs,
+  listPendingRecords: listPendingBookingsRecords,
+  endHousehold: cancelHouseholdBookings,
+  endMembership: null,
+  disableModule: null,
+  personalDataRules: bookingsPersonalDataRules,
+};

@@ -1,0 +1,13 @@
+import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { registerContactsRoutes } from './routes.ts';
+
+export const contactsModule: ModuleDefinition = {
+  requiredService: null,
+  registerRoutes: registerContactsRoutes,
+  registerJobs: null,
+  listPendingRecords: null,
+  endHousehold: null,
+  endMembership: null,
+  disableModule: null,
+  personalDataRules: null,
+};

@@ -1,0 +1,15 @@
+import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { unassignOpenFaults } from './end-membership.ts';
+import { faultsPersonalDataRules } from './personal-data.ts';
+import { registerFaultsRoutes } from './routes.ts';
+
+export const faultsModule: ModuleDefinition = {
+  requiredService: null,
+  registerRoutes: registerFaultsRoutes,
+  registerJobs: null,
+  listPendingRecords: null,
+  endHousehold: null,
+  endMembership: unassignOpenFaults,
+  disableModule: null,
+  personalDataRules: faultsPersonalDataRules,
+};

@@ -1,0 +1,16 @@
+import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { reissueLaterFees } from './end-household.ts';
+import { registerFeesJobs } from './jobs.ts';
+import { listPendingFeesRecords } from './pending-records.ts';
+import { registerFeesRoutes } from './routes.ts';
+
+export const feesModule: ModuleDefinition = {
+  requiredService: null,
+  registerRoutes: registerFeesRoutes,
+  registerJobs: registerFeesJobs,
+  listPendingRecords: listPendingFeesRecords,
+  endHousehold: reissueLaterFees,
+  endMembership: null,
+  disableModule: null,
+  personalDataRules: null,
+};

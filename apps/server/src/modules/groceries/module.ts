@@ -1,0 +1,16 @@
+import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { registerGroceriesJobs } from './jobs.ts';
+import { listPendingGroceriesRecords } from './pending-records.ts';
+import { groceriesPersonalDataRules } from './personal-data.ts';
+import { registerGroceriesRoutes } from './routes.ts';
+
+export const groceriesModule: ModuleDefinition = {
+  requiredService: 'paymentProvider',
+  registerRoutes: registerGroceriesRoutes,
+  registerJobs: registerGroceriesJobs,
+  listPendingRecords: listPendingGroceriesRecords,
+  endHousehold: null,
+  endMembership: null,
+  disableModule: null,
+  personalDataRules: groceriesPersonalDataRules,
+};

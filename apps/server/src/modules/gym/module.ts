@@ -1,0 +1,16 @@
+import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { endGymSubscription } from './end-subscription.ts';
+import { registerGymJobs } from './jobs.ts';
+import { gymPersonalDataRules } from './personal-data.ts';
+import { registerGymRoutes } from './routes.ts';
+
+export const gymModule: ModuleDefinition = {
+  requiredService: null,
+  registerRoutes: registerGymRoutes,
+  registerJobs: registerGymJobs,
+  listPendingRecords: null,
+  endHousehold: null,
+  endMembership: endGymSubscription,
+  disableModule: null,
+  personalDataRules: gymPersonalDataRules,
+};

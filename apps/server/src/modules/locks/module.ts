@@ -1,0 +1,17 @@
+import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { revokeAllGuestAccesses } from './guest-accesses.ts';
+import { registerLocksJobs } from './jobs.ts';
+import { locksPersonalDataRules } from './personal-data.ts';
+import { revokeActivationCode, revokeMemberDoorAccess } from './revoke-door-access.ts';
+import { registerLocksRoutes } from './routes.ts';
+
+export const locksModule: ModuleDefinition = {
+  requiredService: 'lockGateway',
+  registerRoutes: registerLocksRoutes,
+  registerJobs: registerLocksJobs,
+  listPendingRecords: null,
+  endHousehold: revokeActivationCode,
+  endMembership: revokeMemberDoorAccess,
+  disableModule: revokeAllGuestAccesses,
+  personalDataRules: locksPersonalDataRules,
+};

@@ -1,0 +1,38 @@
+import type { PendingRecords, PendingScope } from '../../core/features/pending-records.ts';
+import type { Database } from '../../infrastructure/database/database.ts';
+import { OPEN_LISTING_STATUSES } from './end-membership.ts';
+import { selectOwnPayouts } from './personal-data.ts';
+
+export function listPendingMarketplaceRecords(
+  database: Database,
+  scope: PendingScope,
+): PendingRecords[] {
+  if (scope.subject === 'household') {
+    const query = database
+      .selectFrom('listings')
+      .innerJoin('memberships', 'memberships.id', 'listings.ownerMembershipId')
+      .select('listings.id')
+      .where('householdId', '=', scope.householdId)
+      .where('status', 'in', OPEN_LISTING_STATUSES);
+    return [{ kind: 'listing', query }];
+  }
+
+  const { user } = scope;
+  const purchases = database
+    .selectFrom('sales')
+    .select('id')
+    .where('buyerMembershipId', 'in', user.membershipIds)
+    .where('status', 'in', ['paid', 'disputed']);
+  const sales = database
+    .selectFrom('sales')
+    .select('id')
+    .where('sellerMembershipId', 'in', user.membershipIds)
+    .where('status', 'in', ['reserved', 'paid', 'disputed']);
+  // A failed payout is still owed, and an admin retries it.
+  const owedPayouts = selectOwnPayouts(database, user).where('transfers.status', '<>', 'succeeded');
+  return [
+    { kind: 'open_trade', query: purchases },
+    { kind: 'open_trade', query: sales },
+    { kind: 'pending_payout', query: owedPayouts },
+  ];
+}

@@ -1,0 +1,17 @@
+import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { cancelMemberSeries } from './end-membership.ts';
+import { registerServiceOrdersJobs } from './jobs.ts';
+import { listPendingServiceOrdersRecords } from './pending-records.ts';
+import { serviceOrdersPersonalDataRules } from './personal-data.ts';
+import { registerServiceOrdersRoutes } from './routes.ts';
+
+export const serviceOrdersModule: ModuleDefinition = {
+  requiredService: 'paymentProvider',
+  registerRoutes: registerServiceOrdersRoutes,
+  registerJobs: registerServiceOrdersJobs,
+  listPendingRecords: listPendingServiceOrdersRecords,
+  endHousehold: null,
+  endMembership: cancelMemberSeries,
+  disableModule: null,
+  personalDataRules: serviceOrdersPersonalDataRules,
+};

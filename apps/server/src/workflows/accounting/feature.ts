@@ -1,0 +1,11 @@
+import type { FeatureDefinition } from '../../core/features/feature-definition.ts';
+import { registerAccountingRoutes } from './routes.ts';
+
+export const accountingFeature: FeatureDefinition = {
+  registerRoutes: registerAccountingRoutes,
+  registerJobs: null,
+  listPendingRecords: null,
+  endHousehold: null,
+  endMembership: null,
+  personalDataRules: null,
+};

@@ -1,0 +1,60 @@
+import type { ModuleName } from '@brf/contract/protocol/module-names';
+import { accountsFeature } from '../core/accounts/feature.ts';
+import { associationsFeature } from '../core/associations/feature.ts';
+import { auditLogFeature } from '../core/audit-log/feature.ts';
+import { billingFeature } from '../core/billing/feature.ts';
+import type { FeatureDefinition, ModuleDefinition } from '../core/features/feature-definition.ts';
+import { filesFeature } from '../core/files/feature.ts';
+import { householdsFeature } from '../core/households/feature.ts';
+import { notificationsFeature } from '../core/notifications/feature.ts';
+import { suppliersFeature } from '../core/suppliers/feature.ts';
+import { userBlocksFeature } from '../core/user-blocks/feature.ts';
+import { bookingsModule } from '../modules/bookings/module.ts';
+import { consumptionModule } from '../modules/consumption/module.ts';
+import { contactsModule } from '../modules/contacts/module.ts';
+import { documentsModule } from '../modules/documents/module.ts';
+import { faultsModule } from '../modules/faults/module.ts';
+import { feesModule } from '../modules/fees/module.ts';
+import { forumModule } from '../modules/forum/module.ts';
+import { groceriesModule } from '../modules/groceries/module.ts';
+import { gymModule } from '../modules/gym/module.ts';
+import { locksModule } from '../modules/locks/module.ts';
+import { marketplaceModule } from '../modules/marketplace/module.ts';
+import { serviceOrdersModule } from '../modules/service-orders/module.ts';
+import { accountingFeature } from './accounting/feature.ts';
+import { moderationFeature } from './moderation/feature.ts';
+import { settlementFeature } from './settlement/feature.ts';
+import { supplierUpdatesFeature } from './supplier-updates/feature.ts';
+
+export const modules: Record<ModuleName, ModuleDefinition> = {
+  forum: forumModule,
+  documents: documentsModule,
+  contacts: contactsModule,
+  faults: faultsModule,
+  bookings: bookingsModule,
+  fees: feesModule,
+  gym: gymModule,
+  marketplace: marketplaceModule,
+  'service-orders': serviceOrdersModule,
+  groceries: groceriesModule,
+  locks: locksModule,
+  consumption: consumptionModule,
+};
+
+/** Every feature except the workflows that read this list. A feature follows those that it depends on. */
+export const features: FeatureDefinition[] = [
+  accountsFeature,
+  associationsFeature,
+  householdsFeature,
+  filesFeature,
+  notificationsFeature,
+  billingFeature,
+  suppliersFeature,
+  auditLogFeature,
+  userBlocksFeature,
+  ...Object.values(modules),
+  settlementFeature,
+  accountingFeature,
+  moderationFeature,
+  supplierUpdatesFeature,
+];

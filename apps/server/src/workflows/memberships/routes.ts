@@ -1,0 +1,21 @@
+import { changeRoleEndpoint } from '@brf/contract/core/associations';
+import { removeCaretakerEndpoint } from '@brf/contract/modules/faults/caretakers';
+import { leaveHouseholdEndpoint, removeMemberEndpoint } from '@brf/contract/workflows/move-out';
+import type { Dependencies } from '../../dependencies.ts';
+import { Router } from '../../infrastructure/http/router.ts';
+import { changeRole } from './change-role.ts';
+import { removeCaretaker } from './remove-caretaker.ts';
+import { leaveHousehold, removeMember } from './remove-member.ts';
+
+export function registerMembershipsRoutes(router: Router, dependencies: Dependencies): void {
+  router.registerRoute(changeRoleEndpoint, ({ actor, input }) =>
+    changeRole(dependencies, actor, input),
+  );
+  router.registerRoute(leaveHouseholdEndpoint, ({ actor }) => leaveHousehold(dependencies, actor));
+  router.registerRoute(removeMemberEndpoint, ({ actor, input }) =>
+    removeMember(dependencies, actor, input.membershipId),
+  );
+  router.registerRoute(removeCaretakerEndpoint, ({ actor, input }) =>
+    removeCaretaker(dependencies, actor, input.membershipId),
+  );
+}

@@ -1,0 +1,12 @@
+import type { FeatureDefinition } from '../../core/features/feature-definition.ts';
+import { moderationPersonalDataRules } from './personal-data.ts';
+import { registerModerationRoutes } from './routes.ts';
+
+export const moderationFeature: FeatureDefinition = {
+  registerRoutes: registerModerationRoutes,
+  registerJobs: null,
+  listPendingRecords: null,
+  endHousehold: null,
+  endMembership: null,
+  personalDataRules: moderationPersonalDataRules,
+};

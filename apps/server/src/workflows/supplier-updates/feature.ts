@@ -1,0 +1,11 @@
+import type { FeatureDefinition } from '../../core/features/feature-definition.ts';
+import { registerSupplierUpdatesRoutes } from './routes.ts';
+
+export const supplierUpdatesFeature: FeatureDefinition = {
+  registerRoutes: registerSupplierUpdatesRoutes,
+  registerJobs: null,
+  listPendingRecords: null,
+  endHousehold: null,
+  endMembership: null,
+  personalDataRules: null,
+};
