@@ -1,8 +1,6 @@
 import { execSync } from 'node:child_process';
 import fastifyStatic from '@fastify/static';
 import { seedDemoDataIfEmpty } from '../apps/server/dev/demo-data/seed-demo-data.ts';
-import { createSession } from '../apps/server/src/core/accounts/sessions.ts';
-import { findOrCreateUser } from '../apps/server/src/core/accounts/users.ts';
 import { getProjectPath } from '../apps/server/test/project-path.ts';
 import { startTestServer } from '../apps/server/test/server/start-test-server.ts';
 
@@ -17,20 +15,13 @@ export default async function startPreviewServer() {
 
   const server = await startTestServer({
     timeMode: 'real',
-    async addRoutes({ app, controlApp, dependencies: { database, clock } }) {
+    async addRoutes({ app }) {
       await app.register(fastifyStatic, { root: previewDirectory, wildcard: false, index: false });
       app.get('/*', (_request, reply) => {
         // The server's policy is for its own pages, and blocks the preview's blob URLs.
         reply.raw.removeHeader('content-security-policy');
         return reply.sendFile('index.html');
       });
-      // The demo accounts sign in more often than the e-mail limit allows.
-      controlApp.post<{ Body: { email: string } }>('/sessions', ({ body }) =>
-        database.transaction().execute(async (transaction) => {
-          const userId = await findOrCreateUser(transaction, clock, body.email);
-          return createSession(transaction, clock, { userId, deviceName: 'Browser preview' });
-        }),
-      );
     },
   });
   await seedDemoDataIfEmpty(server.dependencies, server.fakes);

@@ -1,4 +1,5 @@
 import { APP_URL_PREFIX } from '@brf/contract/protocol/links';
+import { NavigationIndependentTree } from '@react-navigation/native';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { TextInput, View } from 'react-native';
 import type { TestUser } from '../../server/test/factories/members.ts';
@@ -40,7 +41,12 @@ export async function createTestPhone(user?: TestUser) {
 }
 
 export function TestApp({ phone }: { phone: TestPhone }) {
-  return <App serverUrl={phone.network.serverUrl} deviceServices={phone} />;
+  // A test can render two phones in one process, each with links of its own.
+  return (
+    <NavigationIndependentTree>
+      <App serverUrl={phone.network.serverUrl} deviceServices={phone} />
+    </NavigationIndependentTree>
+  );
 }
 
 /** Starts the whole app, from a link to `path` if one is given. */

@@ -45,12 +45,10 @@ export function listFakeRequests<Request>(fakeName: string): Promise<Request[]> 
   return callControlRoute(`/fakes/${fakeName}`);
 }
 
-export async function listMails(email: string) {
-  const mails = await listFakeRequests<{ to: string; subject: string; text: string }>('mailer');
-  return mails.filter((mail) => mail.to === email);
+export function listMails(email: string): Promise<{ to: string; subject: string; text: string }[]> {
+  return callControlRoute('/mails', { email });
 }
 
 export async function resetServer(time: string) {
-  await callControlRoute('/reset-fakes', {});
-  await setServerTime(time);
+  await callControlRoute('/reset', { time });
 }

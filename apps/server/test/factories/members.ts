@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  requestSignInCodeEndpoint,
-  signInEndpoint,
-  updateNameEndpoint,
-} from '@brf/contract/core/accounts';
+import { requestSignInCodeEndpoint, signInEndpoint } from '@brf/contract/core/accounts';
 import { changeRoleEndpoint, setModuleEnabledEndpoint } from '@brf/contract/core/associations';
 import {
   createApartmentEndpoint,
@@ -13,6 +9,7 @@ import {
   type ApartmentFields,
 } from '@brf/contract/core/households';
 import type { ModuleName } from '@brf/contract/protocol/module-names';
+import type { NewSession } from '../../src/core/accounts/sessions.ts';
 import { createTestApiClient } from '../clients/api-client.ts';
 import { callControlRoute, listMails } from '../clients/control-client.ts';
 
@@ -31,20 +28,23 @@ export async function getSignInCode(email: string) {
   return mails.flatMap(({ subject }) => subject.match(/^\d{6}/) ?? []).at(-1) ?? '';
 }
 
-/** Signs in, as a new user unless `email` has an account. */
-export async function createTestUser({ email = createTestEmail(), name = 'Test User' } = {}) {
+/** Signs in with an e-mail code, on a phone whose language is English. */
+export async function signInWithCode(email: string) {
   const publicClient = createTestApiClient();
   await publicClient.callEndpoint(requestSignInCodeEndpoint, { email, language: 'en' });
-  const code = await getSignInCode(email);
-  const { token, membershipId } = await publicClient.callEndpoint(signInEndpoint, {
+  const session = await publicClient.callEndpoint(signInEndpoint, {
     email,
-    code,
+    code: await getSignInCode(email),
     language: 'en',
     deviceName: 'Test phone',
   });
-  const apiClient = createTestApiClient(token);
-  await apiClient.callEndpoint(updateNameEndpoint, { name });
-  return { email, name, token, membershipId, apiClient };
+  return { ...session, apiClient: createTestApiClient(session.token) };
+}
+
+/** Creates a session, for a new user unless `email` has an account. */
+export async function createTestUser({ email = createTestEmail(), name = 'Test User' } = {}) {
+  const { token, membershipId }: NewSession = await callControlRoute('/sessions', { email, name });
+  return { email, name, token, membershipId, apiClient: createTestApiClient(token) };
 }
 
 export async function setTestModuleEnabled(

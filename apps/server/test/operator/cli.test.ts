@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getSessionEndpoint } from '@brf/contract/core/accounts';
 import { expect, test } from 'vitest';
 import { runCli, writeTemporaryFile } from '../clients/run-cli.ts';
-import { createTestAssociation, createTestUser } from '../factories/members.ts';
+import { createTestAssociation, signInWithCode } from '../factories/members.ts';
 import { findFreePort } from '../server/find-free-port.ts';
 import { setUpTestServer } from '../server/set-up-test-server.ts';
 
@@ -21,7 +21,7 @@ test('create-association lets the first admin sign in', async () => {
     'Chair@Example.com',
   ]);
 
-  const admin = await createTestUser({ email: 'chair@example.com' });
+  const admin = await signInWithCode('chair@example.com');
   const { membership } = await admin.apiClient.callEndpoint(getSessionEndpoint, {});
   expect(membership).toMatchObject({
     role: 'admin',

@@ -34,6 +34,7 @@ beforeEach(() => void Object.assign(sentryServer.state, { envelopes: [], isRespo
 async function sendFailingOrder() {
   const { association, resident, service } = await createServiceCustomer();
   const invite = await createTestInvite(association);
+  await signInWithCode(resident.email);
   const secrets = [
     resident.token,
     resident.email,

@@ -11,7 +11,7 @@ import {
   createTestAssociation,
   createTestEmail,
   createTestResident,
-  createTestUser,
+  signInWithCode,
 } from '../factories/members.ts';
 import { setUpTestServer } from '../server/set-up-test-server.ts';
 
@@ -85,7 +85,7 @@ test('grant-admin lets a person without an account sign in as admin', async () =
 
   await runCli(['grant-admin', '--association', id, '--email', email]);
 
-  const { apiClient } = await createTestUser({ email });
+  const { apiClient } = await signInWithCode(email);
   const { membership } = await apiClient.callEndpoint(getSessionEndpoint, {});
   expect(membership).toMatchObject({ role: 'admin', association: { id } });
 });

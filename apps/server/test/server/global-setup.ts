@@ -1,5 +1,5 @@
 import type { TestProject } from 'vitest/node';
-import { createTemplateDatabase } from '../databases/template-database.ts';
+import { createTemplateDatabase } from './test-processes.ts';
 
 declare module 'vitest' {
   interface ProvidedContext {

@@ -15,7 +15,10 @@ export async function setUpTestServer(overrides?: Partial<Dependencies>) {
   });
   setTestServerUrls(server.urls);
   await resetServer(TEST_START_TIME);
-  beforeEach(() => resetServer(TEST_START_TIME));
+  beforeEach(async ({ onTestFailed }) => {
+    onTestFailed(() => console.error(server.logLines.join('')));
+    await resetServer(TEST_START_TIME);
+  });
   afterAll(() => server.stopServer());
   return server;
 }

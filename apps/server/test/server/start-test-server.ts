@@ -1,17 +1,20 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { sql } from 'kysely';
 import { TestClock } from 'pg-boss';
+import { pino } from 'pino';
 import {
   createDevelopmentServer,
   type DevelopmentServer,
 } from '../../dev/create-development-server.ts';
 import { createTemporaryDatabase } from '../../dev/databases.ts';
+import { applyDeviceLanguage } from '../../src/core/accounts/language.ts';
+import { createSession } from '../../src/core/accounts/sessions.ts';
+import { findOrCreateUser } from '../../src/core/accounts/users.ts';
 import { createAssociation } from '../../src/core/associations/create-association.ts';
-import { sendNotificationMailJob } from '../../src/core/notifications/send-mail.ts';
-import { deliverNotificationsJob } from '../../src/core/notifications/send-notifications.ts';
-import { sendPushesJob } from '../../src/core/notifications/send-pushes.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
+import type { Database } from '../../src/infrastructure/database/database.ts';
 import { defineScheduledJob } from '../../src/infrastructure/jobs/job-queue.ts';
 import { findFreePort } from './find-free-port.ts';
 
@@ -21,6 +24,41 @@ interface TestServerOptions {
   timeMode: 'manual' | 'real';
   overrides?: Partial<Dependencies>;
   addRoutes?: (server: DevelopmentServer) => Promise<void>;
+}
+
+/** Drains only the queues that have a due job, because a drain of all queues polls each after every job. */
+async function runDueJobs({ database, jobQueue }: Dependencies, jobClock: { now: () => number }) {
+  let jobCount;
+  do {
+    const { rows } = await sql<{ name: string; state: string }>`
+      select distinct name, state from pgboss.job
+      where state < 'completed' and start_after <= ${new Date(jobClock.now())}
+    `.execute(database);
+    // A running job can enqueue another and complete before its queue is drained.
+    jobCount = rows.filter(({ state }) => state === 'active').length;
+    for (const { name } of rows) {
+      jobCount += await jobQueue.drainJobs(defineScheduledJob(name, ''));
+    }
+  } while (jobCount > 0);
+}
+
+/** Has the effect of a sign-in, without the e-mail code and its attempt limits. */
+async function createTestSession(
+  { database, clock }: Dependencies,
+  { email, name }: { email: string; name?: string },
+) {
+  return database.transaction().execute(async (transaction) => {
+    const userId = await findOrCreateUser(transaction, clock, email);
+    if (name !== undefined) {
+      await applyDeviceLanguage(transaction, userId, 'en');
+      await transaction
+        .updateTable('users')
+        .set({ name, suggestedName: '' })
+        .where('id', '=', userId)
+        .execute();
+    }
+    return createSession(transaction, clock, { userId, deviceName: 'Test phone' });
+  });
 }
 
 /** Starts the server with its fakes, on loopback, with a database and a file directory of its own. */
@@ -42,22 +80,27 @@ export async function startTestServer({
   const readElapsedMs = () => (timeMode === 'manual' ? readCount++ : Date.now());
   const clock = { now: () => new Date(readElapsedMs() + offsetMs) };
 
+  async function setTime(time: string) {
+    offsetMs = Date.parse(time) - readElapsedMs();
+    await jobClock?.setTime(time);
+  }
+
+  const logLines: string[] = [];
+  const logger = pino({ level: 'warn' }, { write: (line) => logLines.push(line) });
+
   const { app, controlApp, dependencies, fakes } = await createDevelopmentServer({
     databaseUrl: database.url,
     publicUrl: serverUrl,
     fileDirectory,
     jobQueueOptions: { clock: jobClock, useListenNotify: timeMode === 'real', schedule: false },
-    overrides: { clock, ...overrides },
+    overrides: { clock, logger, ...overrides },
   });
 
   // The client side of these routes is control-client.ts.
   controlApp.post<{ Body: { name: string; adminEmail: string } }>('/associations', ({ body }) =>
     createAssociation(dependencies, body),
   );
-  controlApp.post<{ Body: { time: string } }>('/time', async ({ body }) => {
-    offsetMs = Date.parse(body.time) - readElapsedMs();
-    await jobClock?.setTime(body.time);
-  });
+  controlApp.post<{ Body: { time: string } }>('/time', ({ body }) => setTime(body.time));
   controlApp.post<{ Body: { name?: string } }>('/jobs', async ({ body }) => {
     if (body.name !== undefined) {
       await dependencies.jobQueue.enqueueJob(
@@ -66,15 +109,20 @@ export async function startTestServer({
         {},
       );
     }
-    // A drain of all queues polls each of them after every job, so the busiest ones go first.
-    for (const job of [deliverNotificationsJob, sendPushesJob, sendNotificationMailJob]) {
-      await dependencies.jobQueue.drainJobs(job);
-    }
-    await dependencies.jobQueue.drainJobs();
+    await runDueJobs(dependencies, jobClock ?? Date);
   });
-  controlApp.post('/reset-fakes', async () =>
-    Object.values(fakes).forEach((fake) => fake.resetBehaviour()),
+  controlApp.post<{ Body: { email: string; name?: string } }>('/sessions', ({ body }) =>
+    createTestSession(dependencies, body),
   );
+  controlApp.post<{ Body: { email: string } }>('/mails', ({ body }) =>
+    fakes.mailer.requests.filter(({ to }) => to === body.email),
+  );
+
+  controlApp.post<{ Body: { time: string } }>('/reset', async ({ body }) => {
+    Object.values(fakes).forEach((fake) => fake.resetBehaviour());
+    logLines.length = 0;
+    await setTime(body.time);
+  });
 
   await addRoutes?.({ app, controlApp, dependencies, fakes });
   await app.listen({ host: '127.0.0.1', port });
@@ -85,6 +133,8 @@ export async function startTestServer({
     dependencies,
     fakes,
     fileDirectory,
+    /** The warnings and errors since the last reset. */
+    logLines,
     async stopServer() {
       await app.close();
       await database.dropDatabase();

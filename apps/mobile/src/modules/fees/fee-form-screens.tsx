@@ -27,9 +27,9 @@ const DEFAULT_PAYMENT_TERM_DAYS = 30;
 const feeFormSchema = setApartmentFeeEndpoint.input.extend({
   amountOre: createAmountFieldSchema(priceOreSchema),
 });
-const chargeAmountShape = { amountOre: createAmountFieldSchema(invoiceAmountOreSchema) };
-const extraFormSchema = createFeeExtraEndpoint.input.extend(chargeAmountShape);
-const chargeFormSchema = createOneOffInvoiceEndpoint.input.extend(chargeAmountShape);
+const amountShape = { amountOre: createAmountFieldSchema(invoiceAmountOreSchema) };
+const extraFormSchema = createFeeExtraEndpoint.input.extend(amountShape);
+const oneOffInvoiceFormSchema = createOneOffInvoiceEndpoint.input.extend(amountShape);
 
 function ApartmentSummary({ apartmentNumber }: { apartmentNumber: string }): ReactNode {
   const { t } = useTranslation();
@@ -93,7 +93,7 @@ export function NewOneOffInvoiceScreen(): ReactNode {
   const [id] = useRecordId();
   const closeAfterSave = useCloseAfterSave();
   const createOneOffInvoice = useEndpointMutation(createOneOffInvoiceEndpoint);
-  const form = useZodForm(chargeFormSchema, {
+  const form = useZodForm(oneOffInvoiceFormSchema, {
     id,
     apartmentId,
     description: '',

@@ -7,7 +7,7 @@ import {
 } from '@brf/contract/core/accounts';
 import { expect, test } from 'vitest';
 import { setTestPhone } from '../../../test/factories/contacts.ts';
-import { createTestUser, type TestUser } from '../../../test/factories/members.ts';
+import { createTestUser, signInWithCode, type TestUser } from '../../../test/factories/members.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
@@ -29,7 +29,7 @@ test('a chosen language survives a sign-in on a phone with another language', as
   const user = await createTestUser();
   await user.apiClient.callEndpoint(chooseLanguageEndpoint, { language: 'sv' });
 
-  await createTestUser({ email: user.email });
+  await signInWithCode(user.email);
 
   expect(await getProfile(user)).toMatchObject({ language: 'sv', hasChosenLanguage: true });
 });

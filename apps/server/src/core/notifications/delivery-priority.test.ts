@@ -40,10 +40,9 @@ async function enqueueDeliveries(resident: TestResident) {
   }
 }
 
-/** Omits the code of the resident's first sign-in. */
 async function listMailSubjects({ email }: TestResident) {
   const mails = await listMails(email);
-  return mails.slice(1).map(({ subject }) => subject);
+  return mails.map(({ subject }) => subject);
 }
 
 test.each(['locks', 'consumption', 'faults', 'bookings', 'marketplace'] as const)(

@@ -158,8 +158,9 @@ export class JobQueue {
     await this.#boss.retry(name, id);
   }
 
-  /** Resolves when no job is due, in the queue of `job` or else in any queue. */
-  async drainJobs(job?: Job<object>): Promise<void> {
-    await (job === undefined ? this.#boss.drain() : this.#boss.drain(job.name));
+  /** Runs the due jobs in the queue of `job`, and returns their count. */
+  async drainJobs(job: Job<object>): Promise<number> {
+    const { processed, failed } = await this.#boss.drain(job.name);
+    return processed + failed;
   }
 }

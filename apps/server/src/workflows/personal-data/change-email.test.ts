@@ -10,6 +10,7 @@ import {
   createTestResident,
   createTestUser,
   getSignInCode,
+  signInWithCode,
 } from '../../../test/factories/members.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
@@ -34,8 +35,8 @@ test('moves the account from the old address to the new one', async () => {
 
   await resident.apiClient.callEndpoint(changeEmailEndpoint, { email, code });
 
-  expect(await createTestUser({ email })).toMatchObject({ membershipId: resident.membershipId });
-  expect(await createTestUser({ email: resident.email })).toMatchObject({ membershipId: null });
+  expect(await signInWithCode(email)).toMatchObject({ membershipId: resident.membershipId });
+  expect(await signInWithCode(resident.email)).toMatchObject({ membershipId: null });
 });
 
 test('announces the change to the old address', async () => {

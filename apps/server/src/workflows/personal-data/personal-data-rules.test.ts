@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PostgresQueryCompiler, sql } from 'kysely';
-import { expect } from 'vitest';
+import { expect, expect, test } from 'vitest';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { createDataSubject } from '../../core/features/personal-data-rules.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

@@ -1,0 +1,50 @@
+import { getSessionEndpoint } from '@brf/contract/core/accounts';
+import { downloadDocumentEndpoint, listDocumentsEndpoint } from '@brf/contract/modules/documents';
+import { expect, expect, test } from 'vitest';
+import { setUpUpgradedServer } from './set-up-upgraded-server.ts';
+
+const { server, getUser, readFixtureFile } = await setUpUpgradedServer('format-1');
+const releasedReads = (await readFixtureFile('reads.jsonl'))
+  .trim()
+  .split('\n')
+  .map((line) => JSON.parse(line));
+
+test.each(releasedReads)(
+  '$user reads the same response from $path',
+  async ({ user, path, body }) => {
+    const response = await fetch(server.urls.serverUrl + path, {
+      headers: { authorization: `Bearer ${getUser(user).token}` },
+    });
+
+    expect(await response.json()).toMatchObject(body);
+  },
+);
+
+test("a deleted account's session stays invalid", async () => {
+  await expect(
+    getUser('deletedUser').apiClient.callEndpoint(getSessionEndpoint, {}),
+  ).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+});
+
+test('a stored document downloads with its recorded size', async () => {
+  const { apiClient } = getUser('demoResident');
+  const { items } = await apiClient.callEndpoint(listDocumentsEndpoint, { scope: 'association' });
+
+  const { content } = await apiClient.downloadFile(downloadDocumentEndpoint, {
+    documentId: items[0].id,
+  });
+
+  expect(content).toHaveLength(items[0].file.sizeBytes);
+});
+
+test('the household of an undone move-out is marked as cancelled', async () => {
+  const households = await server.dependencies.database
+    .selectFrom('households')
+    .select(['startsOn', 'endsOn'])
+    .where('isCancelled', '=', true)
+    .execute();
+
+  expect(households).toEqual([
+    { startsOn: expect.not.stringMatching(/^1900/), endsOn: households[0].startsOn },
+  ]);
+});
