@@ -1,3 +1,8 @@
+import {
+  createTemplateDatabase,
+  forkTestProcess,
+} from '../../server/test/server/test-processes.ts';
+
 /** Starts one server process, with a database of its own, per Jest worker. They stop when Jest exits. */
 export default async function startWorkerServers({ maxWorkers }: { maxWorkers: number }) {
   const templateDatabaseName = await createTemplateDatabase();

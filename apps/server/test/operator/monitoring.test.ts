@@ -4,7 +4,7 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createLogger } from '../../src/infrastructure/logger.ts';
 import { createSentryMonitoring } from '../../src/integrations/monitoring/sentry-monitoring.ts';
 import { startSentryServer } from '../external-services/sentry-server.ts';
-import { createTestInvite, getSignInCode } from '../factories/members.ts';
+import { createTestInvite, getSignInCode, signInWithCode } from '../factories/members.ts';
 import {
   createServiceCustomer,
   createServiceOrderInput,

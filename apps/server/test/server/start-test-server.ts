@@ -14,7 +14,6 @@ import { createSession } from '../../src/core/accounts/sessions.ts';
 import { findOrCreateUser } from '../../src/core/accounts/users.ts';
 import { createAssociation } from '../../src/core/associations/create-association.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
-import type { Database } from '../../src/infrastructure/database/database.ts';
 import { defineScheduledJob } from '../../src/infrastructure/jobs/job-queue.ts';
 import { findFreePort } from './find-free-port.ts';
 

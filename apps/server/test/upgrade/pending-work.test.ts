@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { expect, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { getReturnUrl } from '../../src/core/billing/return-page.ts';
 import { completeMoveOutsJob } from '../../src/workflows/move-out/jobs.ts';
 import { runJobs, runScheduledJob, setServerTime } from '../clients/control-client.ts';
 import { importTestBankFile } from '../factories/accounting.ts';
@@ -13,8 +14,11 @@ import { deliverTestPushes } from '../factories/notifications.ts';
 import { setUpUpgradedServer } from './set-up-upgraded-server.ts';
 
 const { server, state, getUser, readFixtureFile } = await setUpUpgradedServer('format-1');
-for (const [reference, payment] of Object.entries(state.providerPayments)) {
-  server.fakes.paymentProvider.payments.set(reference, payment);
+for (const [reference, payment] of Object.entries<object>(state.providerPayments)) {
+  server.fakes.paymentProvider.payments.set(reference, {
+    ...payment,
+    returnUrl: getReturnUrl(server.dependencies),
+  });
 }
 
 function getAuthorisationUrl({ reference }: { reference: string }) {

@@ -1,5 +1,5 @@
 import { cp, readFile } from 'node:fs/promises';
-import { afterAll, afterAll, beforeEach } from 'vitest';
+import { afterAll, beforeEach } from 'vitest';
 import { connectClient } from '../../src/infrastructure/database/connect-client.ts';
 import { createTestApiClient } from '../clients/api-client.ts';
 import { resetServer, setTestServerUrls } from '../clients/control-client.ts';

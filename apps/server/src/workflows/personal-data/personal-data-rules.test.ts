@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PostgresQueryCompiler, sql } from 'kysely';
-import { expect, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { createDataSubject } from '../../core/features/personal-data-rules.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
@@ -43,13 +43,14 @@ async function listReferringColumns(connection: Database, tableNames: string[]) 
   return rows;
 }
 
+const ruleStatements = await listRuleStatements();
+
 /** Lists the foreign key columns to a user or a membership that no statement filters by. */
 async function listUncoveredColumns(connection: Database) {
-  const statements = await listRuleStatements();
   const columns = await listReferringColumns(connection, ['users', 'memberships']);
   return columns.filter(({ tableName, columnName }) => {
     const pattern = new RegExp(`(from|update) "${tableName}" [^(]*where "${columnName}" (=|in)`);
-    return !statements.some((statement) => pattern.test(statement));
+    return !ruleStatements.some((statement) => pattern.test(statement));
   });
 }
 
