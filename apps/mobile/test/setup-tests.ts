@@ -1,5 +1,6 @@
 import { act, configure } from '@testing-library/react-native';
 import { toast } from 'sonner-native';
+import { abortOpenRequests } from './setup-network.js';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -8,3 +9,5 @@ afterEach(() => act(() => void toast.dismiss()));
 
 // Responses and live updates from the real server arrive outside act(), as they do on a phone.
 beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
+afterAll(abortOpenRequests);

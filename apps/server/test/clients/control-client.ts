@@ -16,7 +16,8 @@ export async function callControlRoute(path: string, body?: object) {
   );
   const text = await response.text();
   if (!response.ok) {
-    throw new Error(`Control route ${path} returned status ${response.status}: ${text}`);
+    const { message, code, details } = JSON.parse(text);
+    throw Object.assign(new Error(`Control route ${path} failed: ${message}`), { code, details });
   }
   return text === '' ? undefined : JSON.parse(text);
 }

@@ -8,8 +8,7 @@ import {
 } from '@brf/contract/modules/locks';
 import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import type { ReceivedCommand } from '../../dev/fakes/fake-lock-gateway.ts';
-import { listFakeRequests, testServerUrls } from '../clients/control-client.ts';
-import { runCli, writeTemporaryFile } from '../clients/run-cli.ts';
+import { callControlRoute, listFakeRequests, testServerUrls } from '../clients/control-client.ts';
 import {
   createTestAssociation,
   createTestResident,
@@ -19,19 +18,13 @@ import {
 
 export type TestDoor = Awaited<ReturnType<typeof addTestDoor>>;
 
-type LockImporter = (
-  associationId: string,
-  content: string,
-) => Promise<{ activationCodes: { code: string }[] }>;
-
 /** The CLI hashes codes with the test server's key. */
 export const LOCK_CLI_ENVIRONMENT = { SECRET_KEY: 'development-only-secret-key-0123456789' };
 
-const importLocksWithCli: LockImporter = (associationId, content) =>
-  runCli(
-    ['import-locks', '--association', associationId, writeTemporaryFile('locks.csv', content)],
-    LOCK_CLI_ENVIRONMENT,
-  );
+/** Calls the use case of `import-locks`, without the start-up time of a CLI process. */
+export function importTestLocks(associationId: string, content: string) {
+  return callControlRoute('/locks', { associationId, content });
+}
 
 export function createLockFile(...rows: string[]) {
   return ['apartmentNumber;lockId;name', ...rows].join('\n');
@@ -47,9 +40,9 @@ export async function getTestLock({ apiClient }: TestUser) {
 }
 
 /** Gives the resident's apartment a lock and approves the resident's session. */
-export async function addTestDoor(resident: TestResident, importLocks: LockImporter) {
+export async function addTestDoor(resident: TestResident) {
   const gatewayLockId = randomUUID();
-  const { activationCodes } = await importLocks(
+  const { activationCodes } = await importTestLocks(
     resident.association.id,
     createLockFile(`${resident.apartment.apartmentNumber};${gatewayLockId};Front door`),
   );
@@ -60,9 +53,9 @@ export async function addTestDoor(resident: TestResident, importLocks: LockImpor
 }
 
 /** Creates a resident with a lock and an approved session, in a new association. */
-export async function createTestDoor(importLocks = importLocksWithCli) {
+export async function createTestDoor() {
   const association = await createTestAssociation({ modules: ['locks'] });
-  return addTestDoor(await createTestResident(association), importLocks);
+  return addTestDoor(await createTestResident(association));
 }
 
 export function sendTestCommand(

@@ -17,7 +17,6 @@ import {
 import { deliverTestPushes, registerTestPushToken } from '../../../test/factories/notifications.ts';
 import { countResults } from '../../../test/results.ts';
 import { callDuringSignOut } from '../../../test/scenarios/call-during-sign-out.ts';
-import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 const { dependencies } = await setUpTestServer();
@@ -62,13 +61,13 @@ test.each<[string, (door: TestDoor) => Promise<unknown>]>([
     ({ resident }) => resident.apiClient.callEndpoint(locks.replaceActivationCodeEndpoint, {}),
   ],
 ])('a new session of an approved resident cannot %s', async (_operation, sendRequest) => {
-  const door = await signInAgain(await createTestDoor(importTestLocks));
+  const door = await signInAgain(await createTestDoor());
 
   await expect(sendRequest(door)).rejects.toMatchObject({ code: 'DEVICE_NOT_APPROVED' });
 });
 
 test("an unapproved session does not see the lock's state", async () => {
-  const { resident } = await signInAgain(await createTestDoor(importTestLocks));
+  const { resident } = await signInAgain(await createTestDoor());
 
   expect(await resident.apiClient.callEndpoint(locks.getDoorEndpoint, {})).toEqual({
     hasLocks: true,
@@ -78,7 +77,7 @@ test("an unapproved session does not see the lock's state", async () => {
 });
 
 test('an approval does not apply after the session switches household', async () => {
-  const { resident } = await createTestDoor(importTestLocks);
+  const { resident } = await createTestDoor();
 
   await addTestHome(resident);
 
@@ -88,8 +87,8 @@ test('an approval does not apply after the session switches household', async ()
 });
 
 test("refuses another household's code", async () => {
-  const { activationCode } = await createTestDoor(importTestLocks);
-  const { resident } = await signInAgain(await createTestDoor(importTestLocks));
+  const { activationCode } = await createTestDoor();
+  const { resident } = await signInAgain(await createTestDoor());
 
   await expect(approveTestDevice(resident, activationCode)).rejects.toMatchObject({
     code: 'ACTIVATION_CODE_INVALID',
@@ -97,7 +96,7 @@ test("refuses another household's code", async () => {
 });
 
 test('an approval during a sign-out gives UNAUTHENTICATED', async () => {
-  const { resident, activationCode } = await createTestDoor(importTestLocks);
+  const { resident, activationCode } = await createTestDoor();
   const member = await createTestHouseholdMember(resident);
 
   const response = callDuringSignOut(dependencies.database, member, () =>
@@ -108,7 +107,7 @@ test('an approval during a sign-out gives UNAUTHENTICATED', async () => {
 });
 
 test('allows 10 wrong codes an hour', async () => {
-  const { resident } = await signInAgain(await createTestDoor(importTestLocks));
+  const { resident } = await signInAgain(await createTestDoor());
 
   const results = await countResults(
     Array.from({ length: 12 }, () => approveTestDevice(resident, 'AAAA-AAAA-AAAA')),
@@ -118,7 +117,7 @@ test('allows 10 wrong codes an hour', async () => {
 });
 
 test('the household is told of an approval by push and e-mail', async () => {
-  const { resident, activationCode } = await createTestDoor(importTestLocks);
+  const { resident, activationCode } = await createTestDoor();
   const member = await createTestHouseholdMember(resident);
   const pushToken = await registerTestPushToken(member);
 
@@ -131,7 +130,7 @@ test('the household is told of an approval by push and e-mail', async () => {
 });
 
 test('a new code replaces the old one', async () => {
-  const { resident, activationCode } = await createTestDoor(importTestLocks);
+  const { resident, activationCode } = await createTestDoor();
   const member = await createTestHouseholdMember(resident);
 
   const { code } = await resident.apiClient.callEndpoint(locks.replaceActivationCodeEndpoint, {});
@@ -143,7 +142,7 @@ test('a new code replaces the old one', async () => {
 });
 
 test('a removed device cannot unlock', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   const member = await createTestHouseholdMember(door.resident);
   await approveTestDevice(member, door.activationCode);
   const devices = await member.apiClient.callEndpoint(locks.listApprovedDevicesEndpoint, {});

@@ -11,13 +11,12 @@ import {
 import { setTestModuleEnabled } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { countResults } from '../../../test/results.ts';
-import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 const { database } = (await setUpTestServer()).dependencies;
 
 async function createGuest(fields?: Parameters<typeof createTestGuestAccess>[1]) {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   return { door, resident: door.resident, access: await createTestGuestAccess(door, fields) };
 }
 
@@ -60,7 +59,7 @@ test.each([
 });
 
 test('a household has at most 20 open accesses', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
 
   const results = await countResults(Array.from({ length: 21 }, () => createTestGuestAccess(door)));
 

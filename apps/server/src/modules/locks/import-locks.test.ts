@@ -8,12 +8,12 @@ import {
   createLockFile,
   createTestDoor,
   getTestLock,
+  importTestLocks,
   LOCK_CLI_ENVIRONMENT,
   sendTestCommand,
   type TestDoor,
 } from '../../../test/factories/locks.ts';
 import { createTestAssociation, createTestInvite } from '../../../test/factories/members.ts';
-import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
@@ -42,7 +42,7 @@ test('an admin who joins a household with an own invite cannot open its door', a
 });
 
 test('importing the same file again issues no codes', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
 
   expect(await importApartmentLocks(door, `${door.gatewayLockId};Front door`)).toEqual({
     createdCount: 0,
@@ -53,7 +53,7 @@ test('importing the same file again issues no codes', async () => {
 });
 
 test('refuses a known lock id that has lost its leading zeros', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   await importApartmentLocks(door, '00417;Storage');
 
   await expect(importApartmentLocks(door, '417;Storage')).rejects.toMatchObject({
@@ -62,7 +62,7 @@ test('refuses a known lock id that has lost its leading zeros', async () => {
 });
 
 test('renaming a lock keeps the approvals', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
 
   await importApartmentLocks(door, `${door.gatewayLockId};Hall`);
 
@@ -70,7 +70,7 @@ test('renaming a lock keeps the approvals', async () => {
 });
 
 test('an earlier approval does not extend to a new lock', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
 
   await importApartmentLocks(door, `${randomUUID()};Patio`);
 
@@ -80,8 +80,8 @@ test('an earlier approval does not extend to a new lock', async () => {
 });
 
 test("a lock id of another association's apartment is refused and nothing is saved", async () => {
-  const { gatewayLockId } = await createTestDoor(importTestLocks);
-  const door = await createTestDoor(importTestLocks);
+  const { gatewayLockId } = await createTestDoor();
+  const door = await createTestDoor();
 
   const result = importApartmentLocks(door, `${door.gatewayLockId};Hall`, `${gatewayLockId};Patio`);
 
@@ -102,7 +102,7 @@ test.each([
 });
 
 test('issue-door-code prints a valid code and removes the approvals', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   const { association, apartment } = door.resident;
 
   const { activationCodes } = await runCli(
@@ -117,7 +117,7 @@ test('issue-door-code prints a valid code and removes the approvals', async () =
 });
 
 test('remove-lock deletes a lock that has events', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   await sendTestCommand(door, 'lock');
 
   await runCli(['remove-lock', '--association', door.resident.association.id, door.gatewayLockId]);

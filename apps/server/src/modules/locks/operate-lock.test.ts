@@ -14,7 +14,6 @@ import {
   type TestDoor,
 } from '../../../test/factories/locks.ts';
 import { countResults } from '../../../test/results.ts';
-import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import type { LockGateway } from '../../integrations/lock-gateway/lock-gateway.ts';
 import { deleteOldLockDataJob } from './jobs.ts';
@@ -49,7 +48,7 @@ function startUnfinishedCommand(door: TestDoor) {
 }
 
 test('a new lock has an unknown state', async () => {
-  const { resident } = await createTestDoor(importTestLocks);
+  const { resident } = await createTestDoor();
 
   expect(await getTestLock(resident)).toMatchObject({ state: 'unknown', confirmedAt: null });
 });
@@ -58,7 +57,7 @@ test.each([
   ['lock', 'locked'],
   ['unlock', 'unlocked'],
 ] as const)('a confirmed %s gives the state %s', async (action, state) => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
 
   await sendTestCommand(door, action);
 
@@ -69,7 +68,7 @@ test.each([
 });
 
 test('the log names who, what, when and the result', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
 
   await sendTestCommand(door, 'unlock');
 
@@ -84,7 +83,7 @@ test('the log names who, what, when and the result', async () => {
 });
 
 test('the event is committed before the command is sent', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
 
   await startUnfinishedCommand(door);
 
@@ -92,7 +91,7 @@ test('the event is committed before the command is sent', async () => {
 });
 
 test('a crash mid-command leaves the state unknown and keeps the time of the last confirmation', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   await sendTestCommand(door, 'lock');
   await setServerTime('2027-02-01T09:00:00Z');
   await startUnfinishedCommand(door);
@@ -107,7 +106,7 @@ test('a crash mid-command leaves the state unknown and keeps the time of the las
 });
 
 test('the lock accepts commands again after a crash', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   await startUnfinishedCommand(door);
   await setServerTime('2027-02-01T08:00:13Z');
 
@@ -115,7 +114,7 @@ test('the lock accepts commands again after a crash', async () => {
 });
 
 test('one command per lock runs at a time', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   await setFakeBehaviour('lockGateway', { delayMs: 1500 });
 
   const results = await countResults([1, 2, 3].map(() => sendTestCommand(door, 'unlock')));
@@ -125,7 +124,7 @@ test('one command per lock runs at a time', async () => {
 });
 
 test('a repeated request is not sent again', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   const commandId = randomUUID();
   await sendTestCommand(door, 'unlock', commandId);
 
@@ -134,7 +133,7 @@ test('a repeated request is not sent again', async () => {
 });
 
 test('a jammed lock is not shown as locked', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   await sendTestCommand(door, 'lock');
   await setFakeBehaviour('lockGateway', { isFailing: true });
 
@@ -151,7 +150,7 @@ test.each<[string, LockGateway | null, string]>([
   ['a lock that does not move', { sendCommand: async () => 'locked' }, 'jammed'],
   ['a server without a gateway', null, 'unavailable'],
 ])('%s gives an unknown state', async (_cause, gateway, latestResult) => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   await sendTestCommand(door, 'lock');
 
   await unlockThroughGateway(door, gateway);
@@ -160,7 +159,7 @@ test.each<[string, LockGateway | null, string]>([
 });
 
 test('events are deleted after 30 days', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   await sendTestCommand(door, 'unlock');
   await setServerTime('2027-02-01T10:00:00Z');
   await sendTestCommand(door, 'lock');

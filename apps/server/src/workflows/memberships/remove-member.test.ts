@@ -13,7 +13,6 @@ import {
   createTestResident,
   type TestResident,
 } from '../../../test/factories/members.ts';
-import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
@@ -45,7 +44,7 @@ test("a person who has left does not see the household's later invoices", async 
 });
 
 test('removing a person revokes the guest access that they created', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   const { code } = await createTestGuestAccess(door);
   await createTestHouseholdMember(door.resident);
 

@@ -43,7 +43,6 @@ import {
   createServiceCustomer,
   createTestServiceOrder,
 } from '../../../test/factories/service-orders.ts';
-import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { issueGymInvoicesJob } from '../../modules/gym/jobs.ts';
 import { payOutDueSalesJob } from '../../modules/marketplace/jobs.ts';
@@ -156,7 +155,7 @@ test("the seller's unused invite stops working without the job", async () => {
 });
 
 test("the seller's guest code stops working without the job", async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   const { code } = await createTestGuestAccess(door, { durationHours: 72 });
   await scheduleTestMoveOut(door.resident, '2027-02-02');
   await setServerTime('2027-02-02T09:00:00Z');
@@ -165,7 +164,7 @@ test("the seller's guest code stops working without the job", async () => {
 });
 
 test("the seller's door activation code approves no device", async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
 
   const buyer = await sellTestApartment(door.resident);
 
@@ -175,13 +174,10 @@ test("the seller's door activation code approves no device", async () => {
 });
 
 test('the buyer sees none of the door log', async () => {
-  const door = await createTestDoor(importTestLocks);
+  const door = await createTestDoor();
   await sendTestCommand(door, 'unlock');
 
-  const { resident: buyer } = await addTestDoor(
-    await sellTestApartment(door.resident),
-    importTestLocks,
-  );
+  const { resident: buyer } = await addTestDoor(await sellTestApartment(door.resident));
 
   expect(await buyer.apiClient.callEndpoint(listLockEventsEndpoint, {})).toMatchObject({
     items: [],

@@ -43,7 +43,6 @@ import {
   createServiceCustomer,
   createTestServiceOrder,
 } from '../../../test/factories/service-orders.ts';
-import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { deleteUnusedFilesJob } from '../../core/files/jobs.ts';
 
@@ -66,7 +65,7 @@ async function createActiveResident() {
   const { threadId } = await createTestThread({ owner, neighbour: resident });
   await createTestListingMessage(resident, threadId, 'A message from Zorn');
   await createTestHouseholdDocument(resident, { title: 'Zorn’s loan' });
-  await createTestGuestAccess(await addTestDoor(resident, importTestLocks), {
+  await createTestGuestAccess(await addTestDoor(resident), {
     guestName: 'Mrs Zorn',
   });
   await reportTestContent(owner, 'post', post.id);

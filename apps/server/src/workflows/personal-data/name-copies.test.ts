@@ -26,7 +26,6 @@ import {
 } from '../../../test/factories/moderation.ts';
 import { setTestPreference } from '../../../test/factories/notifications.ts';
 import { deleteTestAccount } from '../../../test/factories/personal-data.ts';
-import { importTestLocks } from '../../../test/scenarios/import-test-locks.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { grantAdminRole } from '../../core/associations/grant-admin-role.ts';
 
@@ -47,7 +46,7 @@ const events: Record<string, CopyName> = {
   },
   'a reply': async ({ member, partner }) =>
     createTestComment(member, await createTestPost(partner)),
-  'a device approval': ({ member }) => addTestDoor(member, importTestLocks),
+  'a device approval': ({ member }) => addTestDoor(member),
   'a departure': ({ member }) => member.apiClient.callEndpoint(leaveHouseholdEndpoint, {}),
   'a removal': ({ member: { membershipId }, admin }) =>
     admin.apiClient.callEndpoint(removeMemberEndpoint, { membershipId }),

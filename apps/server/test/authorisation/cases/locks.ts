@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 import * as locks from '@brf/contract/modules/locks';
 import { addTestDoor, createTestGuestAccess } from '../../factories/locks.ts';
 import type { TestResident } from '../../factories/members.ts';
-import { importTestLocks } from '../../scenarios/import-test-locks.ts';
 import { defineCase } from '../authorisation-case.ts';
 
 function addDoor(resident: TestResident) {
-  return addTestDoor(resident, importTestLocks);
+  return addTestDoor(resident);
 }
 
 const household = { access: 'household', module: 'locks' } as const;

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createServiceCustomer } from '../../../server/test/factories/service-orders.ts';
-import { setUpServer } from '../set-up-server.ts';
 import { renderApp } from '../test-phone.tsx';
 import { fillField, pressButton } from '../user-actions.ts';
-
-setUpServer();
 
 test('an ID number that fails the Luhn check shows an inline error and disables submission', async () => {
   const { resident } = await createServiceCustomer();

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createServiceCustomer } from '../../../server/test/factories/service-orders.ts';
-import { setUpServer } from '../set-up-server.ts';
 import { renderApp } from '../test-phone.tsx';
 import { pressButton } from '../user-actions.ts';
-
-setUpServer();
 
 test('cleaning for 1,000 kr that is all labour has a 500 kr deduction and costs 500 kr', async () => {
   const { resident } = await createServiceCustomer({

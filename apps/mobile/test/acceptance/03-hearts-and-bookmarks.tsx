@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createTestPost } from '../../../server/test/factories/forum.ts';
 import { createTestResident } from '../../../server/test/factories/members.ts';
-import { setUpServer } from '../set-up-server.ts';
 import { renderApp } from '../test-phone.tsx';
 import { chooseOption, openTab, pressButton } from '../user-actions.ts';
-
-setUpServer();
 
 test('a hearted and bookmarked post appears under Bookmarked with one heart', async () => {
   const resident = await createTestResident();

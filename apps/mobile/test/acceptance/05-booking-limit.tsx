@@ -4,11 +4,8 @@ import {
   createResidentAndResource,
   createTestBooking,
 } from '../../../server/test/factories/bookings.ts';
-import { setUpServer } from '../set-up-server.ts';
 import { renderApp } from '../test-phone.tsx';
 import { pressButton } from '../user-actions.ts';
-
-setUpServer();
 
 test('a third booking is blocked with a message that names the limit of 2', async () => {
   const { resident, resource } = await createResidentAndResource({ maxActivePerHousehold: 2 });

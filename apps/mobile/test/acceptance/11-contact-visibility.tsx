@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { enableTestVisibility, setTestPhone } from '../../../server/test/factories/contacts.ts';
 import { createTestResident } from '../../../server/test/factories/members.ts';
-import { setUpServer } from '../set-up-server.ts';
 import { renderApp } from '../test-phone.tsx';
-
-setUpServer();
 
 async function openContactsAsNeighbour() {
   const resident = await createTestResident(undefined, { name: 'Nils Berg' });

@@ -2,10 +2,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { View } from 'react-native';
 import { createResidentAndResource } from '../../../server/test/factories/bookings.ts';
 import { createTestResident } from '../../../server/test/factories/members.ts';
-import { setUpServer } from '../set-up-server.ts';
 import { createTestPhone, TestApp } from '../test-phone.tsx';
-
-setUpServer();
 
 async function pressOnBothPhones(name: string | RegExp) {
   await waitFor(() => expect(screen.getAllByRole('button', { name }).length).toBe(2));

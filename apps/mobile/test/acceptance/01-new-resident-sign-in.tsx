@@ -5,11 +5,8 @@ import {
   createTestInvite,
   setTestModuleEnabled,
 } from '../../../server/test/factories/members.ts';
-import { setUpServer } from '../set-up-server.ts';
 import { renderApp } from '../test-phone.tsx';
 import { fillField, pressButton, signIn } from '../user-actions.ts';
-
-setUpServer();
 
 test('a new resident with an invite reaches Home, which shows only the enabled modules', async () => {
   const association = await createTestAssociation({ name: 'Brf Linden' });

@@ -2,11 +2,8 @@ import { fireEvent, render, screen, waitFor, within } from '@testing-library/rea
 import { View } from 'react-native';
 import { createTestResident } from '../../../server/test/factories/members.ts';
 import { deliverTestPushes } from '../../../server/test/factories/notifications.ts';
-import { setUpServer } from '../set-up-server.ts';
 import { createTestPhone, TestApp } from '../test-phone.tsx';
 import { chooseOption, fillField, pressButton } from '../user-actions.ts';
-
-setUpServer();
 
 test('the resident sees the status that an admin sets, and gets a notification', async () => {
   const resident = await createTestResident();

@@ -5,11 +5,8 @@ import {
   listGatewayCommands,
   sendTestCommand,
 } from '../../../server/test/factories/locks.ts';
-import { setUpServer } from '../set-up-server.ts';
 import { renderApp } from '../test-phone.tsx';
 import { pressButton } from '../user-actions.ts';
-
-setUpServer();
 
 test('a gateway that takes 15 seconds gives "Door did not respond" after 10 and an unknown state', async () => {
   const door = await createTestDoor();

@@ -4,11 +4,8 @@ import {
   listGatewayCommands,
   unlockWithGuestCode,
 } from '../../../server/test/factories/locks.ts';
-import { setUpServer } from '../set-up-server.ts';
 import { renderApp } from '../test-phone.tsx';
 import { chooseOption, fillField, pressButton } from '../user-actions.ts';
-
-setUpServer();
 
 async function unlockAfterMinutes(code: string, minuteCount: number) {
   await setServerTime(new Date(Date.now() + minuteCount * 60_000).toISOString());

@@ -2,11 +2,8 @@ import { render, screen, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { TEST_IMAGE } from '../../../server/test/factories/files.ts';
 import { createTestResident } from '../../../server/test/factories/members.ts';
-import { setUpServer } from '../set-up-server.ts';
 import { createTestPhone, TestApp } from '../test-phone.tsx';
 import { fillField, pressButton } from '../user-actions.ts';
-
-setUpServer();
 
 test('a post with two images reaches a second device within 3 seconds', async () => {
   const author = await createTestResident();

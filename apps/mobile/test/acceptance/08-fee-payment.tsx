@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { submitTestCard } from '../../../server/test/factories/billing.ts';
 import { createTestFeeInvoice } from '../../../server/test/factories/fees.ts';
-import { setUpServer } from '../set-up-server.ts';
 import { renderApp, restartApp } from '../test-phone.tsx';
 import { chooseOption, pressButton } from '../user-actions.ts';
-
-setUpServer();
 
 test('a 4,200 kr fee that is paid with the test card becomes paid and has a receipt', async () => {
   const { resident } = await createTestFeeInvoice();

@@ -1,0 +1,96 @@
+// The client side of these routes is control-client.ts.
+import { ApiError } from '@brf/contract/errors';
+import { sql } from 'kysely';
+import type { DevelopmentServer } from '../../dev/create-development-server.ts';
+import { applyDeviceLanguage } from '../../src/core/accounts/language.ts';
+import { createSession } from '../../src/core/accounts/sessions.ts';
+import { findOrCreateUser } from '../../src/core/accounts/users.ts';
+import { createAssociation } from '../../src/core/associations/create-association.ts';
+import { getOperatorActor } from '../../src/core/associations/operator.ts';
+import type { Dependencies } from '../../src/dependencies.ts';
+import { defineScheduledJob } from '../../src/infrastructure/jobs/job-queue.ts';
+import { importLocks } from '../../src/modules/locks/import-locks.ts';
+
+interface TestControls {
+  setTime: (time: string) => Promise<void>;
+  jobClock: { now: () => number };
+  logLines: string[];
+}
+
+/** Drains only the queues that have a due job, because a drain of all queues polls each after every job. */
+async function runDueJobs({ database, jobQueue }: Dependencies, jobClock: { now: () => number }) {
+  let jobCount;
+  do {
+    const { rows } = await sql<{ name: string; state: string }>`
+      select distinct name, state from pgboss.job
+      where state < 'completed' and start_after <= ${new Date(jobClock.now())}
+    `.execute(database);
+    // A running job can enqueue another and complete before its queue is drained.
+    jobCount = rows.filter(({ state }) => state === 'active').length;
+    for (const { name } of rows) {
+      jobCount += await jobQueue.drainJobs(defineScheduledJob(name, ''));
+    }
+  } while (jobCount > 0);
+}
+
+/** Has the effect of a sign-in, without the e-mail code and its attempt limits. */
+async function createTestSession(
+  { database, clock }: Dependencies,
+  { email, name }: { email: string; name?: string },
+) {
+  return database.transaction().execute(async (transaction) => {
+    const userId = await findOrCreateUser(transaction, clock, email);
+    if (name !== undefined) {
+      await applyDeviceLanguage(transaction, userId, 'en');
+      await transaction
+        .updateTable('users')
+        .set({ name, suggestedName: '' })
+        .where('id', '=', userId)
+        .execute();
+    }
+    return createSession(transaction, clock, { userId, deviceName: 'Test phone' });
+  });
+}
+
+export function registerControlRoutes(
+  { controlApp, dependencies, fakes }: DevelopmentServer,
+  { setTime, jobClock, logLines }: TestControls,
+) {
+  controlApp.setErrorHandler(({ message, code, details }: ApiError, _request, reply) =>
+    reply.code(500).send({ message, code, details }),
+  );
+  controlApp.post<{ Body: { name: string; adminEmail: string } }>('/associations', ({ body }) =>
+    createAssociation(dependencies, body),
+  );
+  controlApp.post<{ Body: { time: string } }>('/time', ({ body }) => setTime(body.time));
+  controlApp.post<{ Body: { name?: string } }>('/jobs', async ({ body }) => {
+    if (body.name !== undefined) {
+      await dependencies.jobQueue.enqueueJob(
+        dependencies.database,
+        defineScheduledJob(body.name, ''),
+        {},
+      );
+    }
+    await runDueJobs(dependencies, jobClock);
+  });
+  controlApp.post<{ Body: { email: string; name?: string } }>('/sessions', ({ body }) =>
+    createTestSession(dependencies, body),
+  );
+  controlApp.post<{ Body: { email: string } }>('/mails', ({ body }) =>
+    fakes.mailer.requests.filter(({ to }) => to === body.email),
+  );
+
+  controlApp.post<{ Body: { time: string } }>('/reset', async ({ body }) => {
+    Object.values(fakes).forEach((fake) => fake.resetBehaviour());
+    logLines.length = 0;
+    await setTime(body.time);
+  });
+
+  controlApp.post<{ Body: { associationId: string; content: string } }>(
+    '/locks',
+    async ({ body }) => {
+      const operator = await getOperatorActor(dependencies, body.associationId);
+      return importLocks(dependencies, operator, Buffer.from(body.content), 'save');
+    },
+  );
+}
