@@ -23,7 +23,7 @@ import { FakePushSender } from './fakes/fake-push-sender.ts';
 import { FakeSupplier } from './fakes/fake-supplier.ts';
 
 /** `SECRET_KEY` takes precedence, so that codes created with the CLI are valid on this server. */
-export const DEVELOPMENT_SECRET_KEY =
+const DEVELOPMENT_SECRET_KEY =
   loadEnvironment().SECRET_KEY || 'development-only-secret-key-0123456789';
 const MIN_APP_VERSION = '1.0.0';
 

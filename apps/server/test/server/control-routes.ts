@@ -1,5 +1,5 @@
 // The client side of these routes is control-client.ts.
-import { ApiError } from '@brf/contract/errors';
+import type { ApiError } from '@brf/contract/errors';
 import { sql } from 'kysely';
 import type { DevelopmentServer } from '../../dev/create-development-server.ts';
 import { applyDeviceLanguage } from '../../src/core/accounts/language.ts';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ComponentProps, ComponentType, ReactNode } from 'react';
-import { EmptyState } from '../../ui/feedback/empty-state.tsx';
+import type { EmptyState } from '../../ui/feedback/empty-state.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
 import { Screen } from '../../ui/screens/screen.tsx';
 

@@ -1,6 +1,6 @@
 import { listAuditEventsEndpoint } from '@brf/contract/audit-log';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { listAuditEvents } from './list-audit-events.ts';
 
 export function registerAuditLogRoutes(router: Router, dependencies: Dependencies): void {

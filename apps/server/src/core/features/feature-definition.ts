@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import type { MembershipRow } from '../accounts/memberships.ts';
 import type { EndedHousehold } from '../households/household-succession.ts';
 import type { PendingRecords, PendingScope } from './pending-records.ts';

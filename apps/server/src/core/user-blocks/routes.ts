@@ -4,7 +4,7 @@ import {
   unblockUserEndpoint,
 } from '@brf/contract/core/user-blocks';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { blockUser, listUserBlocks, unblockUser } from './user-blocks.ts';
 
 export function registerUserBlocksRoutes(router: Router, dependencies: Dependencies): void {

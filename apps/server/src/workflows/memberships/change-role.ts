@@ -1,4 +1,4 @@
-import { changeRoleEndpoint } from '@brf/contract/core/associations';
+import type { changeRoleEndpoint } from '@brf/contract/core/associations';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { updateMembership } from '../../core/accounts/memberships.ts';

@@ -2,7 +2,7 @@ import { changeRoleEndpoint } from '@brf/contract/core/associations';
 import { removeCaretakerEndpoint } from '@brf/contract/modules/faults/caretakers';
 import { leaveHouseholdEndpoint, removeMemberEndpoint } from '@brf/contract/workflows/move-out';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { changeRole } from './change-role.ts';
 import { removeCaretaker } from './remove-caretaker.ts';
 import { leaveHousehold, removeMember } from './remove-member.ts';
