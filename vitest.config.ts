@@ -18,7 +18,7 @@ export default defineConfig({
   test: {
     // Each worker has a server, and PostgreSQL allows 100 connections by default.
     maxWorkers: Math.min(availableParallelism(), 4),
-    reporters: 'dot',
+    reporters: 'minimal',
     projects: [
       { test: { name: 'contract', include: ['packages/contract/src/**/*.test.ts'] } },
       {
