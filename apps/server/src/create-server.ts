@@ -8,6 +8,7 @@ import { Router } from './infrastructure/http/router.ts';
 import { attachSocketServer } from './infrastructure/realtime/socket-server.ts';
 import { features } from './workflows/features.ts';
 import { registerHomeRoutes } from './workflows/home/routes.ts';
+import { registerMembershipsJobs } from './workflows/memberships/jobs.ts';
 import { registerMembershipsRoutes } from './workflows/memberships/routes.ts';
 import { registerModuleSettingsRoutes } from './workflows/module-settings/routes.ts';
 import { registerMoveOutJobs } from './workflows/move-out/jobs.ts';
@@ -31,6 +32,7 @@ async function registerJobs(dependencies: Dependencies): Promise<void> {
   for (const feature of features) {
     await feature.registerJobs?.(dependencies);
   }
+  await registerMembershipsJobs(dependencies);
   await registerMoveOutJobs(dependencies);
   await registerPersonalDataJobs(dependencies);
 }

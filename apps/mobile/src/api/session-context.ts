@@ -1,4 +1,5 @@
 import type { ActiveMembership, Session } from '@brf/contract/core/accounts';
+import { hasAccess, type Access } from '@brf/contract/protocol/access';
 import type { ModuleName } from '@brf/contract/protocol/module-names';
 import { createContext } from 'react';
 import { useRequiredContext } from '../use-required-context.ts';
@@ -23,8 +24,8 @@ export function useMembership(): ActiveMembership {
   return membership;
 }
 
-export function useIsAdmin(): boolean {
-  return useMembership().role === 'admin';
+export function useHasAccess(access: Access): boolean {
+  return hasAccess(access, useMembership());
 }
 
 export function useIsModuleEnabled(module: ModuleName): boolean {

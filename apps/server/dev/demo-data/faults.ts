@@ -17,7 +17,7 @@ async function seedCaretaker({ dependencies, admin }: DemoContext): Promise<Memb
     name,
     email: DEMO_CARETAKER_EMAIL,
   });
-  const caretaker = await signInDemoUser(dependencies, DEMO_CARETAKER_EMAIL, 'staff');
+  const caretaker = await signInDemoUser(dependencies, DEMO_CARETAKER_EMAIL, 'handle_faults');
   await updateName(dependencies, caretaker, name);
   return caretaker;
 }

@@ -17,8 +17,9 @@ import {
   type HouseholdActor,
   type MemberActor,
 } from '../../src/infrastructure/http/actor.ts';
+import { appointOfficer } from '../../src/workflows/memberships/offices.ts';
 import { setModuleEnabled } from '../../src/workflows/module-settings/set-module-enabled.ts';
-import { DEMO_ADMIN_EMAIL, DEMO_RESIDENT_EMAIL } from './accounts.ts';
+import { DEMO_ADMIN_EMAIL, DEMO_AUDITOR_EMAIL, DEMO_RESIDENT_EMAIL } from './accounts.ts';
 import type { DemoMembers } from './demo-context.ts';
 
 export async function signInDemoUser<A extends Access>(
@@ -79,7 +80,7 @@ async function addMember(
 export async function seedHouseholds(dependencies: Dependencies): Promise<DemoMembers> {
   const name = 'Brf Linden';
   await createAssociation(dependencies, { name, adminEmail: DEMO_ADMIN_EMAIL });
-  const admin = await signInDemoUser(dependencies, DEMO_ADMIN_EMAIL, 'admin');
+  const admin = await signInDemoUser(dependencies, DEMO_ADMIN_EMAIL, 'manage_roles');
   await updateAssociation(dependencies, admin, {
     name,
     organisationNumber: '769999-0003',
@@ -89,6 +90,17 @@ export async function seedHouseholds(dependencies: Dependencies): Promise<DemoMe
     await setModuleEnabled(dependencies, admin, { module, isEnabled: true });
   }
   await importApartments(dependencies, admin, createApartmentFile(), 'save');
+
+  await appointOfficer(dependencies, admin, {
+    email: DEMO_AUDITOR_EMAIL,
+    role: 'auditor',
+    endsOn: null,
+  });
+  await updateName(
+    dependencies,
+    await signInDemoUser(dependencies, DEMO_AUDITOR_EMAIL, 'user'),
+    'Eva Nord',
+  );
 
   return {
     admin: await addMember(dependencies, admin, 'Karin Lindqvist', DEMO_ADMIN_EMAIL, '1301'),

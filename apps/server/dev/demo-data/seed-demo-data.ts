@@ -4,7 +4,12 @@ import { generateInvite } from '../../src/core/households/invites.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { Fakes } from '../create-development-server.ts';
 import { seedAccounting } from './accounting.ts';
-import { DEMO_ADMIN_EMAIL, DEMO_CARETAKER_EMAIL, DEMO_RESIDENT_EMAIL } from './accounts.ts';
+import {
+  DEMO_ADMIN_EMAIL,
+  DEMO_AUDITOR_EMAIL,
+  DEMO_CARETAKER_EMAIL,
+  DEMO_RESIDENT_EMAIL,
+} from './accounts.ts';
 import { seedBilling } from './billing.ts';
 import { seedBookings } from './bookings.ts';
 import { seedConsumption } from './consumption.ts';
@@ -53,7 +58,7 @@ export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fak
 
 /** Only hashes of codes are stored, so each start issues another invite. */
 async function issueDemoInvite(dependencies: Dependencies): Promise<string> {
-  const admin = await signInDemoUser(dependencies, DEMO_ADMIN_EMAIL, 'admin');
+  const admin = await signInDemoUser(dependencies, DEMO_ADMIN_EMAIL, 'manage_roles');
   const apartments = await listApartments(dependencies, admin, { filter: 'notJoined' });
   const [apartment] = apartments.items;
   if (apartment === undefined) {
@@ -73,12 +78,12 @@ export async function describeDemoAccess(
   dependencies: Dependencies,
 ): Promise<Record<string, string>> {
   const demoAdmin = await dependencies.database
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
+    .selectFrom('roleAssignments')
+    .innerJoin('users', 'users.id', 'roleAssignments.userId')
     .select('associationId')
     .where('email', '=', DEMO_ADMIN_EMAIL)
     .where('role', '=', 'admin')
-    .where('endedAt', 'is', null)
+
     .executeTakeFirst();
   if (demoAdmin === undefined) {
     return {};
@@ -88,6 +93,7 @@ export async function describeDemoAccess(
     'Demo resident': DEMO_RESIDENT_EMAIL,
     'Demo door code': await issueDemoDoorCode(dependencies),
     'Demo admin': DEMO_ADMIN_EMAIL,
+    'Demo auditor': DEMO_AUDITOR_EMAIL,
     'Demo caretaker': DEMO_CARETAKER_EMAIL,
     'Unused invite': await issueDemoInvite(dependencies),
   };

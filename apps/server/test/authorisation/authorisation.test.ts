@@ -1,14 +1,18 @@
-import type { Access } from '@brf/contract/protocol/access';
+import { getSessionEndpoint } from '@brf/contract/core/accounts';
+import { hasAccess, type Access } from '@brf/contract/protocol/access';
 import type { Endpoint } from '@brf/contract/protocol/endpoint';
 import { moduleNameSchema } from '@brf/contract/protocol/module-names';
 import { leaveHouseholdEndpoint } from '@brf/contract/workflows/move-out';
 import { describe, expect, test } from 'vitest';
 import { createTestApiClient } from '../clients/api-client.ts';
 import { contractEndpoints } from '../contract-endpoints.ts';
+import { createTestCaretaker } from '../factories/faults.ts';
 import {
   createTestAssociation,
+  createTestOfficer,
   createTestResident,
   createTestResidentAdmin,
+  createTestResidentOfficer,
   createTestUser,
   setTestModuleEnabled,
   type TestUser,
@@ -16,7 +20,7 @@ import {
 import { setUpTestServer } from '../server/set-up-test-server.ts';
 import type { AuthorisationCase } from './authorisation-case.ts';
 
-const server = await setUpTestServer();
+await setUpTestServer();
 
 const cases = Object.values<AuthorisationCase[]>(
   import.meta.glob('./cases/*.ts', { eager: true, import: 'cases' }),
@@ -35,27 +39,44 @@ await Promise.all(
 
 const callers = {
   'user without membership': await createTestUser(),
-  resident: await createTestResident(association),
-  caretaker: await createTestResident(association),
-  'admin without household': association.admin,
   'former resident': await createTestResident(association),
+  resident: await createTestResident(association),
+  caretaker: await createTestCaretaker(association),
+  'external auditor': await createTestOfficer(association, 'auditor'),
+  'resident auditor': await createTestResidentOfficer(association, 'auditor'),
+  'external board member': await createTestOfficer(association, 'board_member'),
+  'external treasurer': await createTestOfficer(association, 'treasurer'),
+  'external admin': association.admin,
 };
 await callers['former resident'].apiClient.callEndpoint(leaveHouseholdEndpoint, {});
-await server.dependencies.database
-  .updateTable('memberships')
-  .set({ role: 'caretaker', householdId: null })
-  .where('id', '=', callers.caretaker.membershipId)
-  .execute();
 
-const forbiddenCallers: Record<Access, (keyof typeof callers)[]> = {
-  public: [],
-  user: [],
-  payer: ['user without membership', 'caretaker'],
-  member: ['user without membership', 'former resident'],
-  resident: ['user without membership', 'former resident', 'caretaker'],
-  household: ['user without membership', 'former resident', 'caretaker', 'admin without household'],
-  staff: ['user without membership', 'former resident', 'resident'],
-  admin: ['user without membership', 'former resident', 'resident', 'caretaker'],
+type CallerName = keyof typeof callers;
+const callerNames = Object.keys(callers) as CallerName[];
+const households: CallerName[] = ['resident', 'resident auditor'];
+const auditors: CallerName[] = ['external auditor', 'resident auditor'];
+const treasurers: CallerName[] = ['external treasurer', 'external admin'];
+const board: CallerName[] = ['external board member', ...treasurers];
+
+const allowedCallers: Record<Access, CallerName[]> = {
+  public: callerNames,
+  user: callerNames,
+  payer: [...households, ...board, 'former resident'],
+  member: [...households, ...board, ...auditors, 'caretaker'],
+  resident: [...households, ...board],
+  household: households,
+  handle_faults: [...board, 'caretaker'],
+  open_board_area: [...board, ...auditors],
+  read_registers: [...board, ...auditors],
+  read_board_documents: [...board, ...auditors],
+  read_audit_log: [...board, ...auditors],
+  read_finance: [...treasurers, ...auditors],
+  manage_content: board,
+  manage_facilities: board,
+  manage_registers: board,
+  moderate_content: board,
+  manage_finance: treasurers,
+  manage_roles: ['external admin'],
+  manage_modules: ['external admin'],
 };
 
 async function getResultCode(
@@ -101,13 +122,33 @@ describe('refuses a missing session', () => {
 });
 
 describe('refuses a wrong role', () => {
-  const roleCases = cases.flatMap((testCase) =>
-    forbiddenCallers[testCase.access].map((callerName) => ({ ...testCase, callerName })),
-  );
+  test.each(cases.filter(({ access }) => allowedCallers[access] !== callerNames))(
+    '$title',
+    async ({ endpoint, access }) => {
+      const names = callerNames.filter((name) => !allowedCallers[access].includes(name));
 
-  test.each(roleCases)('$title as $callerName', async ({ endpoint, callerName }) => {
-    expect(await getResultCode(callers[callerName], endpoint)).toBe('FORBIDDEN');
-  });
+      const results = await Promise.all(
+        names.map(async (name) => [name, await getResultCode(callers[name], endpoint)]),
+      );
+
+      expect(results).toEqual(names.map((name) => [name, 'FORBIDDEN']));
+    },
+  );
+});
+
+test.each(callerNames)('the %s has exactly the expected access', async (name) => {
+  const { membership } = await callers[name].apiClient.callEndpoint(getSessionEndpoint, {});
+  const accessLevels = Object.keys(allowedCallers) as Access[];
+
+  expect(accessLevels.filter((access) => hasAccess(access, membership))).toEqual(
+    accessLevels.filter((access) => allowedCallers[access].includes(name)),
+  );
+});
+
+test('every endpoint requires the expected access', () => {
+  const mismatches = cases.filter(({ endpoint, access }) => endpoint.access !== access);
+
+  expect(mismatches.map(({ title }) => title)).toEqual([]);
 });
 
 describe('refuses a disabled module', () => {

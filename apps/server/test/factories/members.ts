@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { requestSignInCodeEndpoint, signInEndpoint } from '@brf/contract/core/accounts';
-import { changeRoleEndpoint, setModuleEnabledEndpoint } from '@brf/contract/core/associations';
+import {
+  appointOfficerEndpoint,
+  changeRoleEndpoint,
+  setModuleEnabledEndpoint,
+} from '@brf/contract/core/associations';
 import {
   createApartmentEndpoint,
   createApartmentInviteEndpoint,
@@ -8,6 +12,7 @@ import {
   redeemInviteEndpoint,
   type ApartmentFields,
 } from '@brf/contract/core/households';
+import type { Office } from '@brf/contract/protocol/access';
 import type { ModuleName } from '@brf/contract/protocol/module-names';
 import type { NewSession } from '../../src/core/accounts/sessions.ts';
 import { createTestApiClient } from '../clients/api-client.ts';
@@ -127,14 +132,28 @@ export async function createTestHouseholdMember(
   };
 }
 
-/** Creates an admin who has a household. */
-export async function createTestResidentAdmin(association: TestAssociation) {
+export async function createTestResidentOfficer(association: TestAssociation, role: Office) {
   const resident = await createTestResident(association, { name: 'Bo Ek' });
   await association.admin.apiClient.callEndpoint(changeRoleEndpoint, {
     membershipId: resident.membershipId,
-    role: 'admin',
+    role,
   });
   return resident;
+}
+
+export function createTestResidentAdmin(association: TestAssociation) {
+  return createTestResidentOfficer(association, 'admin');
+}
+
+/** Appoints an officer who has no household, and signs them in. */
+export async function createTestOfficer(
+  association: TestAssociation,
+  role: Office,
+  endsOn?: string,
+) {
+  const email = createTestEmail();
+  await association.admin.apiClient.callEndpoint(appointOfficerEndpoint, { email, role, endsOn });
+  return createTestUser({ email, name: 'Eva Nord' });
 }
 
 /** Adds another home in the same association. The resident's session switches to it. */

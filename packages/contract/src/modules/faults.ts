@@ -148,7 +148,7 @@ export const setFaultFollowedEndpoint = defineEndpoint({
 export const listFaultQueueEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/fault-queue',
-  access: 'staff',
+  access: 'handle_faults',
   module: 'faults',
   topics: ['faults'],
   input: z.object({
@@ -212,7 +212,7 @@ export const setServiceKeyPermissionEndpoint = defineEndpoint({
 export const setFaultStatusEndpoint = defineEndpoint({
   method: 'PUT',
   path: '/v1/faults/:faultId/status',
-  access: 'staff',
+  access: 'handle_faults',
   module: 'faults',
   topics: ['faults'],
   input: faultIdInputSchema.extend({ status: faultStatusSchema }),
@@ -223,7 +223,7 @@ export const setFaultStatusEndpoint = defineEndpoint({
 export const listFaultAssigneesEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/fault-assignees',
-  access: 'staff',
+  access: 'handle_faults',
   module: 'faults',
   topics: ['members'],
   input: z.object({}),
@@ -233,7 +233,7 @@ export const listFaultAssigneesEndpoint = defineEndpoint({
 export const assignFaultEndpoint = defineEndpoint({
   method: 'PUT',
   path: '/v1/faults/:faultId/assignee',
-  access: 'staff',
+  access: 'handle_faults',
   module: 'faults',
   topics: ['faults'],
   input: faultIdInputSchema.extend({ assigneeMembershipId: idSchema.nullable() }),

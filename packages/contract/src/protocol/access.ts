@@ -1,12 +1,64 @@
 import { z } from 'zod';
 
-/** `former_resident` is not stored. It follows from the end of a membership or of its household. */
-export const roleSchema = z.enum(['resident', 'admin', 'caretaker', 'former_resident']);
+/** The offices of the board and the auditor. A user has at most one in an association. */
+export const officeSchema = z.enum(['admin', 'treasurer', 'board_member', 'auditor']);
+export type Office = z.infer<typeof officeSchema>;
+
+/** Offices and `caretaker` are assigned. The others follow from the membership's household. */
+export const roleSchema = z.enum([
+  ...officeSchema.options,
+  'caretaker',
+  'resident',
+  'former_resident',
+]);
 export type Role = z.infer<typeof roleSchema>;
 
-/** Who may call an endpoint or open a screen. Every level except `public` requires a session. */
-export type Access =
-  'public' | 'user' | 'payer' | 'member' | 'resident' | 'household' | 'staff' | 'admin';
+export type Permission =
+  | 'handle_faults'
+  | 'open_board_area'
+  | 'read_registers'
+  | 'read_board_documents'
+  | 'read_audit_log'
+  | 'read_finance'
+  // News, the binder and contacts.
+  | 'manage_content'
+  // Bookable resources, suppliers and meter readings.
+  | 'manage_facilities'
+  // Apartments, persons, invites, moves and the association's details.
+  | 'manage_registers'
+  | 'moderate_content'
+  | 'manage_finance'
+  | 'manage_roles'
+  | 'manage_modules';
+
+const readerPermissions: Permission[] = [
+  'open_board_area',
+  'read_registers',
+  'read_board_documents',
+  'read_audit_log',
+];
+const boardPermissions: Permission[] = [
+  ...readerPermissions,
+  'handle_faults',
+  'manage_content',
+  'manage_facilities',
+  'manage_registers',
+  'moderate_content',
+];
+const treasurerPermissions: Permission[] = [...boardPermissions, 'read_finance', 'manage_finance'];
+
+const permissionsByRole: Record<Role, Permission[]> = {
+  admin: [...treasurerPermissions, 'manage_roles', 'manage_modules'],
+  treasurer: treasurerPermissions,
+  board_member: boardPermissions,
+  auditor: [...readerPermissions, 'read_finance'],
+  caretaker: ['handle_faults'],
+  resident: [],
+  former_resident: [],
+};
+
+/** Who may call an endpoint, open a screen or receive a notification. Only `public` needs no session. */
+export type Access = 'public' | 'user' | 'payer' | 'member' | 'resident' | 'household' | Permission;
 
 interface AccessSubject {
   role: Role;
@@ -15,21 +67,22 @@ interface AccessSubject {
 
 /** `membership` is the session's active membership, or null if it has none. */
 export function hasAccess(access: Access, membership: AccessSubject | null): boolean {
-  switch (access) {
-    case 'public':
-    case 'user':
-      return true;
-    case 'payer':
-      return membership !== null && membership.role !== 'caretaker';
-    case 'member':
-      return membership !== null && membership.role !== 'former_resident';
-    case 'resident':
-      return membership?.role === 'resident' || membership?.role === 'admin';
-    case 'household':
-      return membership !== null && membership.householdId !== null;
-    case 'staff':
-      return membership?.role === 'caretaker' || membership?.role === 'admin';
-    case 'admin':
-      return membership?.role === 'admin';
+  if (access === 'public' || access === 'user') {
+    return true;
   }
+  if (membership === null) {
+    return false;
+  }
+
+  const { role, householdId } = membership;
+  const permissions = permissionsByRole[role];
+  // A board member who lives elsewhere uses the residents' screens too.
+  const isResident = householdId !== null || permissions.includes('manage_content');
+  const levels: Partial<Record<Access, boolean>> = {
+    member: role !== 'former_resident',
+    payer: isResident || role === 'former_resident',
+    resident: isResident,
+    household: householdId !== null,
+  };
+  return levels[access] ?? permissions.some((permission) => permission === access);
 }

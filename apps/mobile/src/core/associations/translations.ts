@@ -26,6 +26,9 @@ const en = {
   roles: {
     resident: 'Resident',
     admin: 'Admin',
+    treasurer: 'Treasurer',
+    board_member: 'Board member',
+    auditor: 'Auditor',
     caretaker: 'Caretaker',
     former_resident: 'Moved out',
   },
@@ -34,7 +37,9 @@ const en = {
       'This needs payment in the app, which the operator of the service has not set up.',
     LOCK_GATEWAY_MISSING:
       'This needs a connection to your locks, which the operator of the service has not set up.',
-    LAST_ADMIN: 'The association needs an admin. Make someone else admin first.',
+    OFFICE_END_INVALID: 'Choose an end date after today.',
+    LAST_ADMIN:
+      'The association needs an admin without an end date. Make someone else admin first.',
   },
   auditActions: {
     association_updated: 'Changed the association’s details',
@@ -42,6 +47,10 @@ const en = {
     module_disabled: 'Turned off a feature',
     admin_role_granted: 'Made a member admin',
     admin_role_revoked: 'Removed an admin role',
+    treasurer_role_granted: 'Appointed a treasurer',
+    board_member_role_granted: 'Appointed a board member',
+    auditor_role_granted: 'Appointed an auditor',
+    role_revoked: 'Removed a role',
   },
 };
 
@@ -73,6 +82,9 @@ const sv: typeof en = {
   roles: {
     resident: 'Boende',
     admin: 'Administratör',
+    treasurer: 'Kassör',
+    board_member: 'Ledamot',
+    auditor: 'Revisor',
     caretaker: 'Fastighetsskötare',
     former_resident: 'Utflyttad',
   },
@@ -81,7 +93,8 @@ const sv: typeof en = {
       'Det här kräver betalning i appen, som tjänstens driftansvariga inte har aktiverat.',
     LOCK_GATEWAY_MISSING:
       'Det här kräver en koppling till era lås, som tjänstens driftansvariga inte har aktiverat.',
-    LAST_ADMIN: 'Föreningen måste ha en administratör. Utse någon annan först.',
+    OFFICE_END_INVALID: 'Välj ett slutdatum efter i dag.',
+    LAST_ADMIN: 'Föreningen måste ha en administratör utan slutdatum. Utse någon annan först.',
   },
   auditActions: {
     association_updated: 'Ändrade föreningens uppgifter',
@@ -89,6 +102,10 @@ const sv: typeof en = {
     module_disabled: 'Stängde av en funktion',
     admin_role_granted: 'Utsåg en administratör',
     admin_role_revoked: 'Tog bort en administratörsroll',
+    treasurer_role_granted: 'Utsåg en kassör',
+    board_member_role_granted: 'Utsåg en ledamot',
+    auditor_role_granted: 'Utsåg en revisor',
+    role_revoked: 'Tog bort en roll',
   },
 };
 

@@ -7,6 +7,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
+import { RequiresAccess } from '../../api/requires-access.tsx';
+import { useHasAccess } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { Badge } from '../../ui/content/badge.tsx';
 import { FilterChips } from '../../ui/inputs/chips.tsx';
@@ -20,27 +22,36 @@ const filters = ['all', 'joined', 'notJoined'] as const;
 
 export function ApartmentsScreen(): ReactNode {
   const { t } = useTranslation();
+  const canManage = useHasAccess('manage_registers');
   const navigation = useNavigation();
   const [filter, setFilter] = useState<(typeof filters)[number]>('all');
   const [search, setSearch] = useState('');
   const query = usePagedQuery(listApartmentsEndpoint, { filter, search });
   const openLetters = useOpenFile(createInviteLettersEndpoint);
 
+  const addAction = {
+    label: t('common.add'),
+    icon: Plus,
+    onPress: () => navigation.navigate('NewApartment'),
+  };
+
   const header = (
     <>
-      <ListGroup>
-        <ListRow
-          icon={FileSpreadsheet}
-          title={t('households.importApartments')}
-          onPress={() => navigation.navigate('ImportApartments')}
-        />
-        <ListRow
-          icon={Mails}
-          title={t('households.inviteLetters')}
-          subtitle={t('households.inviteLettersHint')}
-          onPress={() => openLetters({}, `${t('households.inviteLetters')}.pdf`)}
-        />
-      </ListGroup>
+      <RequiresAccess access="manage_registers">
+        <ListGroup>
+          <ListRow
+            icon={FileSpreadsheet}
+            title={t('households.importApartments')}
+            onPress={() => navigation.navigate('ImportApartments')}
+          />
+          <ListRow
+            icon={Mails}
+            title={t('households.inviteLetters')}
+            subtitle={t('households.inviteLettersHint')}
+            onPress={() => openLetters({}, `${t('households.inviteLetters')}.pdf`)}
+          />
+        </ListGroup>
+      </RequiresAccess>
       <SearchInput onSearch={setSearch} />
       <FilterChips
         options={filters.map((value) => ({ value, label: t(`households.filters.${value}`) }))}
@@ -82,11 +93,7 @@ export function ApartmentsScreen(): ReactNode {
           title: t('households.noApartments'),
           message: t('households.noApartmentsHint'),
         }}
-        floatingAction={{
-          label: t('common.add'),
-          icon: Plus,
-          onPress: () => navigation.navigate('NewApartment'),
-        }}
+        floatingAction={canManage ? addAction : undefined}
       />
     </Screen>
   );

@@ -10,7 +10,13 @@ import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 
-export function HouseholdSections({ household }: { household: Household }): ReactNode {
+export function HouseholdSections({
+  household,
+  canRevokeInvites,
+}: {
+  household: Household;
+  canRevokeInvites: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatLocalDate } = useFormatters();
   const { confirmAction } = useFeedback();
@@ -56,7 +62,9 @@ export function HouseholdSections({ household }: { household: Household }): Reac
                   date: formatLocalDate(expiresAt),
                 })}
                 trailing={
-                  <TextButton label={t('households.revoke')} onPress={() => confirmRevoke(id)} />
+                  canRevokeInvites && (
+                    <TextButton label={t('households.revoke')} onPress={() => confirmRevoke(id)} />
+                  )
                 }
               />
             ))}

@@ -14,7 +14,7 @@ export type SuppliersParamList = {
   EditService: { supplierId: string; serviceId?: string };
 };
 
-const adminAccess = { access: 'admin', module: 'service-orders' } as const;
+const adminAccess = { access: 'manage_facilities', module: 'service-orders' } as const;
 
 export const suppliersScreens: ScreenDefinitions<SuppliersParamList> = {
   Suppliers: {
@@ -30,6 +30,14 @@ export const suppliersScreens: ScreenDefinitions<SuppliersParamList> = {
     path: 'admin/suppliers/:supplierId',
   },
   EditService: { ...adminAccess, component: EditServiceScreen, titleKey: 'suppliers.priceList' },
-  NewSupplier: { access: 'admin', component: NewSupplierScreen, titleKey: 'suppliers.add' },
-  EditSupplier: { access: 'admin', component: EditSupplierScreen, titleKey: 'suppliers.edit' },
+  NewSupplier: {
+    access: 'manage_facilities',
+    component: NewSupplierScreen,
+    titleKey: 'suppliers.add',
+  },
+  EditSupplier: {
+    access: 'manage_facilities',
+    component: EditSupplierScreen,
+    titleKey: 'suppliers.edit',
+  },
 };

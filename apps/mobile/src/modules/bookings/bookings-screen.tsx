@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useChangeListener } from '../../api/live-updates.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useIsAdmin } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Button } from '../../ui/buttons/button.tsx';
@@ -72,7 +72,7 @@ function ResourceCard({
 function NoResources(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
+  const canManage = useHasAccess('manage_facilities');
   const addAction = {
     label: t('bookings.addResource'),
     onPress: () => navigation.navigate('ResourcePresets'),
@@ -81,8 +81,8 @@ function NoResources(): ReactNode {
     <EmptyState
       icon={CalendarDays}
       title={t('bookings.noResources')}
-      message={t(isAdmin ? 'bookings.noResourcesAdminHint' : 'bookings.noResourcesHint')}
-      action={isAdmin ? addAction : undefined}
+      message={t(canManage ? 'bookings.noResourcesAdminHint' : 'bookings.noResourcesHint')}
+      action={canManage ? addAction : undefined}
     />
   );
 }

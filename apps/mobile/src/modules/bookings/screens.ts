@@ -21,7 +21,7 @@ export type BookingsParamList = {
   NewBlock: { resourceId: string };
 };
 
-const adminAccess = { access: 'admin', module: 'bookings' } as const;
+const adminAccess = { access: 'manage_facilities', module: 'bookings' } as const;
 
 export const bookingsTab: TabDefinition = {
   component: BookingsScreen,

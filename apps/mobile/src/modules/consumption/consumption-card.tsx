@@ -11,7 +11,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsAdmin } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { Badge } from '../../ui/content/badge.tsx';
 import { Caption, Text } from '../../ui/content/text.tsx';
@@ -79,7 +79,7 @@ function MonthDetails({ kind, entry }: { kind: MeterKind; entry: ConsumptionMont
 function NoReadings(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
+  const canManage = useHasAccess('manage_facilities');
   const importAction = {
     label: t('consumption.importReadings'),
     onPress: () => navigation.navigate('ImportMeterReadings'),
@@ -89,7 +89,7 @@ function NoReadings(): ReactNode {
       icon={Gauge}
       title={t('consumption.noReadings')}
       message={t('consumption.noReadingsHint')}
-      action={isAdmin ? importAction : undefined}
+      action={canManage ? importAction : undefined}
     />
   );
 }

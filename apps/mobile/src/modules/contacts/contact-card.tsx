@@ -10,7 +10,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useIsAdmin } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { ActionMenu, type MenuAction } from '../../ui/buttons/action-menu.tsx';
 import { Avatar } from '../../ui/content/avatar.tsx';
 import { EmailLink, PhoneLink } from '../../ui/content/contact-links.tsx';
@@ -42,7 +42,8 @@ function ContactMenu({ contact: { id: contactId, name } }: { contact: Contact })
 export function ContactCard({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
   const { kind, name, description, apartmentNumber, phone, email } = contact;
-  const isEditable = useIsAdmin() && editableContactKindSchema.safeParse(kind).success;
+  const isEditable =
+    useHasAccess('manage_content') && editableContactKindSchema.safeParse(kind).success;
   return (
     <ListGroup>
       <ListRow

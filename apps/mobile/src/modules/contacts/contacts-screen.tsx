@@ -5,7 +5,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
-import { useIsAdmin } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { Menu } from '../../navigation/menu.tsx';
 import { Section } from '../../ui/content/section.tsx';
 import { SearchInput } from '../../ui/inputs/search-input.tsx';
@@ -17,7 +17,7 @@ import { contactsSettingsItems } from './menu-items.ts';
 export function ContactsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
+  const canManage = useHasAccess('manage_content');
   const [search, setSearch] = useState('');
   const query = usePagedQuery(listContactsEndpoint, { search });
   const addAction = {
@@ -52,9 +52,9 @@ export function ContactsScreen(): ReactNode {
         empty={{
           icon: UsersRound,
           title: t('contacts.noContacts'),
-          message: t(isAdmin ? 'contacts.noContactsAdminHint' : 'contacts.noContactsHint'),
+          message: t(canManage ? 'contacts.noContactsAdminHint' : 'contacts.noContactsHint'),
         }}
-        floatingAction={isAdmin ? addAction : undefined}
+        floatingAction={canManage ? addAction : undefined}
       />
     </Screen>
   );

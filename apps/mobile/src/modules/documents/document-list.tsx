@@ -9,7 +9,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
-import { useIsAdmin } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { FilterChips } from '../../ui/inputs/chips.tsx';
 import { SearchInput } from '../../ui/inputs/search-input.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
@@ -25,7 +25,7 @@ export function DocumentList({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canUpload = useIsAdmin() || scope === 'apartment';
+  const canUpload = useHasAccess('manage_content') || scope === 'apartment';
   const downloads = useDownloads();
   const [search, setSearch] = useState('');
   const [selectedFolder, setSelectedFolder] = useState<string>();

@@ -15,7 +15,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useIsAdmin } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ActionMenu, type MenuAction } from '../../ui/buttons/action-menu.tsx';
@@ -40,7 +40,7 @@ function DocumentMenu(props: DocumentRowProps): ReactNode {
   const { document, downloads, scope } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canEdit = useIsAdmin() || !document.isFromBoard;
+  const canEdit = useHasAccess('manage_content') || !document.isFromBoard;
   const deleteDocument = useEndpointMutation(deleteDocumentEndpoint);
   const download = useAction(() => downloads.addDownload(document));
   const { title } = document;

@@ -50,7 +50,7 @@ function ServiceKeyPermission({ fault }: { fault: Fault }): ReactNode {
 
 export function FaultDetails({ fault }: { fault: Fault }): ReactNode {
   const { t } = useTranslation();
-  const isStaff = hasAccess('staff', useMembership());
+  const isStaff = hasAccess('handle_faults', useMembership());
   const getPhotoUrl = useFileUrl(downloadFaultPhotoEndpoint);
   return (
     <>

@@ -10,6 +10,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { RequiresAccess } from '../../api/requires-access.tsx';
+import { useHasAccess } from '../../api/session-context.ts';
 import { useInvoiceTexts } from '../../core/billing/use-invoice-texts.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
@@ -34,13 +36,18 @@ function ExtraRow({ id, description, amountOre, startMonth }: FeeExtra): ReactNo
     <ListRow
       title={description}
       subtitle={`${formatAmount(amountOre)} ${t('fees.from', { month: formatMonth(startMonth) })}`}
-      trailing={<ActionMenu title={description} actions={[endAction]} />}
+      trailing={
+        <RequiresAccess access="manage_finance">
+          <ActionMenu title={description} actions={[endAction]} />
+        </RequiresAccess>
+      }
     />
   );
 }
 
 export function ApartmentFeesScreen(): ReactNode {
   const { t } = useTranslation();
+  const canManage = useHasAccess('manage_finance');
   const navigation = useNavigation();
   const { formatMonth } = useInvoiceTexts();
   const { apartmentId } = useRouteParams<'ApartmentFees'>();
@@ -48,12 +55,16 @@ export function ApartmentFeesScreen(): ReactNode {
   return (
     <QueryScreen
       query={query}
-      renderFooter={({ apartmentNumber, firstUninvoicedMonth: minMonth }) => (
-        <Button
-          label={t('fees.setFee')}
-          onPress={() => navigation.navigate('SetFee', { apartmentId, apartmentNumber, minMonth })}
-        />
-      )}
+      renderFooter={({ apartmentNumber, firstUninvoicedMonth: minMonth }) =>
+        canManage && (
+          <Button
+            label={t('fees.setFee')}
+            onPress={() =>
+              navigation.navigate('SetFee', { apartmentId, apartmentNumber, minMonth })
+            }
+          />
+        )
+      }
     >
       {({ apartmentNumber, rates, extras, firstUninvoicedMonth: minMonth }) => (
         <>
@@ -72,11 +83,19 @@ export function ApartmentFeesScreen(): ReactNode {
           </Section>
           <Section
             title={t('fees.extras')}
-            action={{
-              label: t('common.add'),
-              onPress: () =>
-                navigation.navigate('NewFeeExtra', { apartmentId, apartmentNumber, minMonth }),
-            }}
+            action={
+              canManage
+                ? {
+                    label: t('common.add'),
+                    onPress: () =>
+                      navigation.navigate('NewFeeExtra', {
+                        apartmentId,
+                        apartmentNumber,
+                        minMonth,
+                      }),
+                  }
+                : undefined
+            }
           >
             <ListGroup>
               {extras.map((extra) => (
@@ -85,13 +104,15 @@ export function ApartmentFeesScreen(): ReactNode {
             </ListGroup>
             <Caption>{t('fees.extrasHint')}</Caption>
           </Section>
-          <Button
-            variant="secondary"
-            label={t('fees.charge')}
-            onPress={() =>
-              navigation.navigate('NewOneOffInvoice', { apartmentId, apartmentNumber })
-            }
-          />
+          <RequiresAccess access="manage_finance">
+            <Button
+              variant="secondary"
+              label={t('fees.charge')}
+              onPress={() =>
+                navigation.navigate('NewOneOffInvoice', { apartmentId, apartmentNumber })
+              }
+            />
+          </RequiresAccess>
         </>
       )}
     </QueryScreen>

@@ -12,6 +12,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
+import { RequiresAccess } from '../../api/requires-access.tsx';
 import { useInvoiceTexts } from '../../core/billing/use-invoice-texts.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
@@ -61,19 +62,23 @@ export function FeesScreen(): ReactNode {
 
   const header = (
     <>
-      <PendingInvoicesNotice />
-      <ListGroup>
-        <ListRow
-          icon={FileSpreadsheet}
-          title={t('fees.import')}
-          onPress={() => navigation.navigate('ImportFees')}
-        />
-        <ListRow
-          icon={Percent}
-          title={t('fees.adjust')}
-          onPress={() => navigation.navigate('AdjustFees')}
-        />
-      </ListGroup>
+      <RequiresAccess access="manage_finance">
+        <PendingInvoicesNotice />
+      </RequiresAccess>
+      <RequiresAccess access="manage_finance">
+        <ListGroup>
+          <ListRow
+            icon={FileSpreadsheet}
+            title={t('fees.import')}
+            onPress={() => navigation.navigate('ImportFees')}
+          />
+          <ListRow
+            icon={Percent}
+            title={t('fees.adjust')}
+            onPress={() => navigation.navigate('AdjustFees')}
+          />
+        </ListGroup>
+      </RequiresAccess>
       <SearchInput onSearch={setSearch} />
     </>
   );

@@ -16,29 +16,51 @@ export type FeesParamList = {
   NewOneOffInvoice: ApartmentParams;
 };
 
-const adminAccess = { access: 'admin', module: 'fees' } as const;
-
 export const feesScreens: ScreenDefinitions<FeesParamList> = {
-  Fees: { component: FeesScreen, titleKey: 'fees.title', path: 'admin/fees', ...adminAccess },
+  Fees: {
+    component: FeesScreen,
+    titleKey: 'fees.title',
+    path: 'admin/fees',
+    access: 'read_finance',
+    module: 'fees',
+  },
   ImportFees: {
     component: ImportFeesScreen,
     titleKey: 'fees.import',
     path: 'admin/fees/import',
-    ...adminAccess,
+    access: 'manage_finance',
+    module: 'fees',
   },
   AdjustFees: {
     component: AdjustFeesScreen,
     titleKey: 'fees.adjust',
     path: 'admin/fees/adjust',
-    ...adminAccess,
+    access: 'manage_finance',
+    module: 'fees',
   },
   ApartmentFees: {
     component: ApartmentFeesScreen,
     titleKey: 'fees.monthlyFee',
     path: 'admin/fees/apartments/:apartmentId',
-    ...adminAccess,
+    access: 'read_finance',
+    module: 'fees',
   },
-  SetFee: { component: SetFeeScreen, titleKey: 'fees.setFee', ...adminAccess },
-  NewFeeExtra: { component: NewFeeExtraScreen, titleKey: 'fees.newExtra', ...adminAccess },
-  NewOneOffInvoice: { component: NewOneOffInvoiceScreen, titleKey: 'fees.charge', ...adminAccess },
+  SetFee: {
+    component: SetFeeScreen,
+    titleKey: 'fees.setFee',
+    access: 'manage_finance',
+    module: 'fees',
+  },
+  NewFeeExtra: {
+    component: NewFeeExtraScreen,
+    titleKey: 'fees.newExtra',
+    access: 'manage_finance',
+    module: 'fees',
+  },
+  NewOneOffInvoice: {
+    component: NewOneOffInvoiceScreen,
+    titleKey: 'fees.charge',
+    access: 'manage_finance',
+    module: 'fees',
+  },
 };

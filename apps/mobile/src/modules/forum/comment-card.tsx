@@ -3,6 +3,7 @@ import {
   removeCommentEndpoint,
   type Comment,
 } from '@brf/contract/modules/forum';
+import { hasAccess } from '@brf/contract/protocol/access';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldX from 'lucide-react-native/icons/shield-x';
@@ -46,7 +47,7 @@ function CommentMenu({ comment }: { comment: Comment }): ReactNode {
         onPress: () => deleteComment({ commentId }),
       },
     );
-  } else if (membership.role === 'admin') {
+  } else if (hasAccess('moderate_content', membership)) {
     actions.push({
       label: t('forum.remove'),
       icon: ShieldX,

@@ -5,7 +5,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
-import { useIsAdmin } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
 import { Screen } from '../../ui/screens/screen.tsx';
 import { PostCard } from './post-card.tsx';
@@ -13,7 +13,7 @@ import { PostCard } from './post-card.tsx';
 export function NewsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
+  const canManage = useHasAccess('manage_content');
   const query = usePagedQuery(listNewsEndpoint, {});
   const writeAction = {
     label: t('forum.writeNews'),
@@ -28,7 +28,7 @@ export function NewsScreen(): ReactNode {
         hasStatelessItems
         renderItem={(post) => <PostCard post={post} />}
         empty={{ icon: Megaphone, title: t('forum.noNews'), message: t('forum.noNewsHint') }}
-        floatingAction={isAdmin ? writeAction : undefined}
+        floatingAction={canManage ? writeAction : undefined}
       />
     </Screen>
   );

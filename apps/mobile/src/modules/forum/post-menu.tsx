@@ -4,6 +4,7 @@ import {
   removePostEndpoint,
   type Post,
 } from '@brf/contract/modules/forum';
+import { hasAccess } from '@brf/contract/protocol/access';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldX from 'lucide-react-native/icons/shield-x';
@@ -11,7 +12,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useIsAdmin, useMembership } from '../../api/session-context.ts';
+import { useHasAccess, useMembership } from '../../api/session-context.ts';
 import { useModerationActions } from '../../core/user-blocks/use-moderation-actions.ts';
 import { ActionMenu, type MenuAction } from '../../ui/buttons/action-menu.tsx';
 
@@ -19,12 +20,12 @@ export function PostMenu({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const membership = useMembership();
-  const isAdmin = useIsAdmin();
+  const canManage = useHasAccess('manage_content');
   const isNews = post.category === 'news';
   const deletePost = useEndpointMutation(isNews ? deleteNewsEndpoint : deletePostEndpoint);
   const removePost = useEndpointMutation(removePostEndpoint);
   const postId = post.id;
-  const isOwner = isNews ? isAdmin : post.authorMembershipId === membership.id;
+  const isOwner = isNews ? canManage : post.authorMembershipId === membership.id;
   const isPublished = post.status === 'published';
   const moderationActions = useModerationActions({ contentType: 'post', contentId: postId }, post);
 
@@ -52,7 +53,7 @@ export function PostMenu({ post }: { post: Post }): ReactNode {
   if (!isNews && isPublished) {
     actions.push(...moderationActions);
   }
-  if (isAdmin && !isOwner && isPublished) {
+  if (hasAccess('moderate_content', membership) && !isOwner && isPublished) {
     actions.push({
       label: t('forum.remove'),
       icon: ShieldX,

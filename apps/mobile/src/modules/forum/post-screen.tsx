@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
-import { useIsAdmin, useIsModuleEnabled } from '../../api/session-context.ts';
+import { useHasAccess, useIsModuleEnabled } from '../../api/session-context.ts';
 import { useOpenFile } from '../../core/files/use-open-file.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
@@ -29,7 +29,7 @@ import { PostByline, PostPhotos, PostReactionBar, PostText } from './post-parts.
 function PostDetail({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
+  const canManage = useHasAccess('manage_content');
   const openFile = useOpenFile(downloadPostFileEndpoint);
   return (
     <>
@@ -55,7 +55,7 @@ function PostDetail({ post }: { post: Post }): ReactNode {
           ))}
         </ListGroup>
       )}
-      {isAdmin && post.isImportant && (
+      {canManage && post.isImportant && (
         <ListGroup>
           <ListRow
             icon={Printer}

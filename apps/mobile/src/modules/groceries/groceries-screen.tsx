@@ -11,7 +11,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
-import { useIsAdmin } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { Menu } from '../../navigation/menu.tsx';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
@@ -66,7 +66,7 @@ interface CatalogueProps {
 function Catalogue({ store, query, filter, onFilterChange }: CatalogueProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
+  const canManage = useHasAccess('manage_facilities');
   const { supplierId } = store;
   const { items } = useCart(supplierId);
   const categoryOptions = store.categories.map((value) => ({ value, label: value }));
@@ -108,7 +108,7 @@ function Catalogue({ store, query, filter, onFilterChange }: CatalogueProps): Re
           icon: ShoppingBasket,
           title: t('groceries.noProducts'),
           message: t('groceries.noProductsHint'),
-          action: isAdmin ? setUpAction : undefined,
+          action: canManage ? setUpAction : undefined,
         }}
         floatingAction={items.length > 0 ? cartAction : undefined}
       />

@@ -18,7 +18,7 @@ export type GroceriesParamList = {
 };
 
 const householdAccess = { access: 'household', module: 'groceries' } as const;
-const adminAccess = { access: 'admin', module: 'groceries' } as const;
+const adminAccess = { access: 'manage_facilities', module: 'groceries' } as const;
 
 export const groceriesScreens: ScreenDefinitions<GroceriesParamList> = {
   Groceries: {

@@ -4,7 +4,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useIsAdmin } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { EmptyState } from '../../ui/feedback/empty-state.tsx';
 import { ScreenLoader, ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
 
@@ -21,7 +21,7 @@ function NoStoreScreen(): ReactNode {
         icon={ShoppingBasket}
         title={t('groceries.noStore')}
         message={t('groceries.noStoreHint')}
-        action={useIsAdmin() ? linkAction : undefined}
+        action={useHasAccess('manage_facilities') ? linkAction : undefined}
       />
     </ScrollScreen>
   );

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Avatar } from '../../ui/content/avatar.tsx';
@@ -29,6 +30,7 @@ const priceFormSchema = z.object({ priceOre: createAmountFieldSchema(priceOreSch
 
 export function GymAdminScreen(): ReactNode {
   const { t } = useTranslation();
+  const canManage = useHasAccess('manage_finance');
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { data: gym } = useEndpointQuery(getGymEndpoint, {});
@@ -41,7 +43,7 @@ export function GymAdminScreen(): ReactNode {
           icon={Tag}
           title={t('gym.pricePerMonth')}
           subtitle={gym && (gym.priceOre === null ? t('gym.noPrice') : formatAmount(gym.priceOre))}
-          onPress={() => navigation.navigate('GymPrice')}
+          onPress={canManage ? () => navigation.navigate('GymPrice') : undefined}
         />
       </ListGroup>
       <Section title={t('gym.members')} />

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useIsAdmin } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
@@ -62,7 +62,7 @@ function GymDetails({ priceOre, subscription }: Gym): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const isAdmin = useIsAdmin();
+  const canManage = useHasAccess('manage_finance');
   if (priceOre === null) {
     const action = { label: t('gym.setPrice'), onPress: () => navigation.navigate('GymPrice') };
     return (
@@ -70,7 +70,7 @@ function GymDetails({ priceOre, subscription }: Gym): ReactNode {
         icon={Dumbbell}
         title={t('gym.notOpen')}
         message={t('gym.notOpenHint')}
-        action={isAdmin ? action : undefined}
+        action={canManage ? action : undefined}
       />
     );
   }

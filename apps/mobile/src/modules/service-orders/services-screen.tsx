@@ -10,7 +10,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
-import { useIsAdmin } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { categoryIcons } from '../../core/suppliers/category-icons.ts';
 import { ServiceRow } from '../../core/suppliers/service-row.tsx';
 import { joinDetails } from '../../i18n/join-details.ts';
@@ -55,7 +55,7 @@ function useOfferedCategories(): ServiceCategory[] {
 export function ServicesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
+  const canManage = useHasAccess('manage_facilities');
   const [category, setCategory] = useState<ServiceCategory>();
   const query = usePagedQuery(listServiceSuppliersEndpoint, { category });
   const categoryOptions = useOfferedCategories().map((value) => ({
@@ -95,7 +95,7 @@ export function ServicesScreen(): ReactNode {
           icon: Sparkles,
           title: t('suppliers.noSuppliers'),
           message: t('serviceOrders.noSuppliersHint'),
-          action: isAdmin ? addAction : undefined,
+          action: canManage ? addAction : undefined,
         }}
       />
     </Screen>

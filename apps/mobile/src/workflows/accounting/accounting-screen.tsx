@@ -15,6 +15,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { RequiresAccess } from '../../api/requires-access.tsx';
 import { useIsModuleEnabled } from '../../api/session-context.ts';
 import { useOpenFile } from '../../core/files/use-open-file.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
@@ -68,19 +69,23 @@ function TreasurerMenu({ month, overview }: OverviewProps): ReactNode {
   return (
     <ListGroup>
       {failedTransferCount > 0 && (
-        <ListRow
-          icon={TriangleAlert}
-          tone="danger"
-          title={t('accounting.transfers.title')}
-          trailing={<Badge tone="danger" label={String(failedTransferCount)} />}
-          onPress={() => navigation.navigate('FailedTransfers')}
-        />
+        <RequiresAccess access="manage_finance">
+          <ListRow
+            icon={TriangleAlert}
+            tone="danger"
+            title={t('accounting.transfers.title')}
+            trailing={<Badge tone="danger" label={String(failedTransferCount)} />}
+            onPress={() => navigation.navigate('FailedTransfers')}
+          />
+        </RequiresAccess>
       )}
-      <ListRow
-        icon={Landmark}
-        title={t('accounting.bankImport.title')}
-        onPress={() => navigation.navigate('ImportBankFile')}
-      />
+      <RequiresAccess access="manage_finance">
+        <ListRow
+          icon={Landmark}
+          title={t('accounting.bankImport.title')}
+          onPress={() => navigation.navigate('ImportBankFile')}
+        />
+      </RequiresAccess>
       <ListRow
         icon={ListChecks}
         title={t('accounting.review.title')}

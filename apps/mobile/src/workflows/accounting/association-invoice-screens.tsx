@@ -9,6 +9,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { InvoiceCard, InvoiceFacts } from '../../core/billing/invoice-parts.tsx';
 import { useInvoiceTexts } from '../../core/billing/use-invoice-texts.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
@@ -90,12 +91,14 @@ function InvoiceActions({ invoice }: { invoice: Invoice }): ReactNode {
 
 export function AssociationInvoiceScreen(): ReactNode {
   const { t } = useTranslation();
+  const canManage = useHasAccess('manage_finance');
   const { invoiceId } = useRouteParams<'AssociationInvoice'>();
   const query = useEndpointQuery(getAssociationInvoiceEndpoint, { invoiceId });
   return (
     <QueryScreen
       query={query}
       renderFooter={(invoice) =>
+        canManage &&
         invoice.status === 'open' &&
         invoiceKindRules[invoice.kind].isPayableByBank && <InvoiceActions invoice={invoice} />
       }

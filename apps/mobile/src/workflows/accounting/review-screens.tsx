@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';
+import { RequiresAccess } from '../../api/requires-access.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
@@ -59,13 +60,15 @@ function ReviewCard({
           onPress={() => navigation.navigate('AssociationInvoice', { invoiceId })}
         />
       )}
-      <Button
-        variant="secondary"
-        label={t('accounting.review.resolve')}
-        onPress={() =>
-          navigation.navigate('ResolveReviewItem', { reviewItemId: id, amountOre, payerName })
-        }
-      />
+      <RequiresAccess access="manage_finance">
+        <Button
+          variant="secondary"
+          label={t('accounting.review.resolve')}
+          onPress={() =>
+            navigation.navigate('ResolveReviewItem', { reviewItemId: id, amountOre, payerName })
+          }
+        />
+      </RequiresAccess>
     </Card>
   );
 }

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { RequiresAccess } from '../../api/requires-access.tsx';
+import { useHasAccess } from '../../api/session-context.ts';
 import { HouseholdSections } from '../../core/households/household-sections.tsx';
 import { InviteButton } from '../../core/households/invite-button.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
@@ -18,6 +20,7 @@ import { ScheduledMoveOutNotice } from '../move-out/scheduled-move-out-notice.ts
 
 export function ApartmentScreen(): ReactNode {
   const { t } = useTranslation();
+  const canManage = useHasAccess('manage_registers');
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { apartmentId } = useRouteParams<'Apartment'>();
@@ -28,6 +31,7 @@ export function ApartmentScreen(): ReactNode {
     <QueryScreen
       query={query}
       renderFooter={({ memberCount }) =>
+        canManage &&
         memberCount === 0 && (
           <InviteButton
             label={t('households.inviteHousehold')}
@@ -53,20 +57,24 @@ export function ApartmentScreen(): ReactNode {
               label={t('households.moveInDate')}
               value={formatDate(apartment.moveInDate)}
             />
-            <Button
-              variant="secondary"
-              label={t('common.edit')}
-              onPress={() => navigation.navigate('EditApartment', { apartmentId })}
-            />
+            <RequiresAccess access="manage_registers">
+              <Button
+                variant="secondary"
+                label={t('common.edit')}
+                onPress={() => navigation.navigate('EditApartment', { apartmentId })}
+              />
+            </RequiresAccess>
           </Card>
-          <HouseholdSections household={apartment.household} />
+          <HouseholdSections household={apartment.household} canRevokeInvites={canManage} />
           {apartment.memberCount > 0 && <Notice message={t('households.householdInvitesItself')} />}
           {moveOutDate === null && (
-            <Button
-              variant="danger"
-              label={t('moveOut.register')}
-              onPress={() => navigation.navigate('MoveOut', { apartmentId })}
-            />
+            <RequiresAccess access="manage_registers">
+              <Button
+                variant="danger"
+                label={t('moveOut.register')}
+                onPress={() => navigation.navigate('MoveOut', { apartmentId })}
+              />
+            </RequiresAccess>
           )}
         </>
       )}

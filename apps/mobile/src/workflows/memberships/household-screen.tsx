@@ -24,7 +24,7 @@ export function HouseholdScreen(): ReactNode {
     >
       {(household) => (
         <>
-          <HouseholdSections household={household} />
+          <HouseholdSections household={household} canRevokeInvites />
           <LeaveHouseholdButton />
         </>
       )}

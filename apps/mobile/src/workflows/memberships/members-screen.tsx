@@ -1,18 +1,18 @@
-import {
-  changeRoleEndpoint,
-  listMembersEndpoint,
-  type Member,
-} from '@brf/contract/core/associations';
+import { listMembersEndpoint, type Member } from '@brf/contract/core/associations';
+import { hasAccess } from '@brf/contract/protocol/access';
 import { removeMemberEndpoint } from '@brf/contract/workflows/move-out';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';
+import { useHasAccess, useMembership } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ActionMenu, type MenuAction } from '../../ui/buttons/action-menu.tsx';
 import { Avatar } from '../../ui/content/avatar.tsx';
 import { SearchInput } from '../../ui/inputs/search-input.tsx';
@@ -22,28 +22,21 @@ import { Screen } from '../../ui/screens/screen.tsx';
 
 function MemberRow({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
-  const changeRole = useEndpointMutation(changeRoleEndpoint);
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const membership = useMembership();
   const removeMember = useEndpointMutation(removeMemberEndpoint);
-  const { id: membershipId, name, role, apartmentNumber } = member;
-  const grantAction: MenuAction = {
-    label: t('memberships.grantAdmin'),
-    icon: ShieldCheck,
-    confirmation: t('memberships.grantAdminQuestion', { name }),
-    onPress: () => changeRole({ membershipId, role: 'admin' }),
-  };
-  const revokeAction: MenuAction = {
-    label: t('memberships.revokeAdmin'),
-    icon: ShieldOff,
-    confirmation: t(
-      apartmentNumber === null
-        ? 'memberships.revokeExternalAdminQuestion'
-        : 'memberships.revokeAdminQuestion',
-      { name },
-    ),
-    onPress: () => changeRole({ membershipId, role: 'resident' }),
-  };
-  const actions = [role === 'admin' ? revokeAction : grantAction];
-  if (apartmentNumber !== null) {
+  const { id: membershipId, role, roleEndsOn, apartmentNumber } = member;
+  const name = member.email ?? member.name;
+  const actions: MenuAction[] = [];
+  if (hasAccess('manage_roles', membership)) {
+    actions.push({
+      label: t('memberships.changeRole'),
+      icon: ShieldCheck,
+      onPress: () => navigation.navigate('ChangeRole', member),
+    });
+  }
+  if (hasAccess('manage_registers', membership) && apartmentNumber !== null) {
     actions.push({
       label: t('memberships.removeMember'),
       icon: UserMinus,
@@ -57,7 +50,9 @@ function MemberRow({ member }: { member: Member }): ReactNode {
       title={name}
       subtitle={joinDetails(
         t(`associations.roles.${role}`),
+        roleEndsOn && t('memberships.roleEnds', { date: formatDate(roleEndsOn) }),
         apartmentNumber && t('common.apartment', { apartmentNumber }),
+        member.email && t('memberships.notSignedIn'),
       )}
       trailing={<ActionMenu title={t('memberships.memberOptions', { name })} actions={actions} />}
     />
@@ -66,6 +61,13 @@ function MemberRow({ member }: { member: Member }): ReactNode {
 
 export function MembersScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canAppoint = useHasAccess('manage_roles');
+  const appointAction = {
+    label: t('memberships.appoint'),
+    icon: Plus,
+    onPress: () => navigation.navigate('AppointOfficer'),
+  };
   const [search, setSearch] = useState('');
   const query = usePagedQuery(listMembersEndpoint, { search });
   return (
@@ -75,6 +77,7 @@ export function MembersScreen(): ReactNode {
         layout="rows"
         header={<SearchInput onSearch={setSearch} />}
         renderItem={(member) => <MemberRow member={member} />}
+        floatingAction={canAppoint ? appointAction : undefined}
         isFiltered={search !== ''}
         empty={{
           icon: UsersRound,

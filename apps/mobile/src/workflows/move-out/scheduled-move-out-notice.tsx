@@ -2,6 +2,7 @@ import { undoMoveOutEndpoint } from '@brf/contract/workflows/move-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
@@ -16,6 +17,7 @@ export function ScheduledMoveOutNotice({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { confirmAction } = useFeedback();
+  const canUndo = useHasAccess('manage_registers');
   const undoMoveOut = useEndpointMutation(undoMoveOutEndpoint);
 
   async function confirmUndo(): Promise<void> {
@@ -30,7 +32,7 @@ export function ScheduledMoveOutNotice({
     <Notice
       tone="warning"
       message={t('moveOut.scheduled', { date: formatDate(date) })}
-      action={{ label: t('moveOut.undo'), onPress: confirmUndo }}
+      action={canUndo ? { label: t('moveOut.undo'), onPress: confirmUndo } : undefined}
     />
   );
 }

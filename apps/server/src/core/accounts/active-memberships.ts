@@ -4,7 +4,7 @@ import type { QueryValue } from '../../infrastructure/database/precompile-query.
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { selectLocalDate } from '../associations/local-date.ts';
 import { hasMovedOut, isOccupyingOn } from '../households/occupancy.ts';
-import { selectRemainingAdmins } from './remaining-admins.ts';
+import { selectAssignedRole, selectRemainingAdmins, selectRole } from './roles/read-roles.ts';
 
 type ActiveMembershipRow = Omit<MemberActor, 'sessionId' | 'language' | 'formerHousehold'>;
 
@@ -18,6 +18,7 @@ export function selectActiveMemberships(
   now: QueryValue<Date>,
 ): AliasedExpression<ActiveMembershipRow, 'activeMemberships'> {
   const today = selectLocalDate(now);
+  const assignedRole = selectAssignedRole(today);
 
   return database
     .selectFrom('memberships')
@@ -37,7 +38,7 @@ export function selectActiveMemberships(
     .where('memberships.endedAt', 'is', null)
     .where((builder) => {
       const isOccupant = builder('households.id', 'is not', null);
-      const isStaff = builder('memberships.role', '<>', sql.lit('resident'));
+      const isStaff = builder(assignedRole, 'is not', null);
       const hasNotMovedOut = builder.not(
         hasMovedOut(builder.ref('memberships.householdId'), today),
       );
@@ -45,14 +46,18 @@ export function selectActiveMemberships(
         .selectFrom(selectRemainingAdmins(database, now))
         .select(builder.fn.countAll().as('count'))
         .whereRef('remainingAdmins.associationId', '=', 'associations.id');
-      const isLastAdmin = builder(remainingAdminCount, '=', sql.lit(0));
+      const isLastAdmin = builder(assignedRole, '=', sql.lit('admin')).and(
+        remainingAdminCount,
+        '=',
+        sql.lit(0),
+      );
       return isOccupant.or(isStaff.and(hasNotMovedOut.or(isLastAdmin)));
     })
     .select([
       'memberships.id as membershipId',
       'memberships.userId',
       'memberships.associationId',
-      'memberships.role',
+      selectRole(today).as('role'),
       'memberships.isPostingSuspended',
       'associations.enabledModules',
       'associations.timeZone',

@@ -1,6 +1,6 @@
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { PendingRecords, PendingScope } from '../features/pending-records.ts';
-import { selectRemainingAdmins } from './remaining-admins.ts';
+import { selectRemainingAdmins } from './roles/read-roles.ts';
 
 export function listPendingAccountsRecords(
   database: Database,
@@ -11,18 +11,18 @@ export function listPendingAccountsRecords(
   }
   const { now, user } = scope;
   const query = database
-    .selectFrom('memberships')
-    .select('id')
+    .selectFrom('roleAssignments')
+    .select('associationId')
     .where('userId', '=', user.userId)
     .where('role', '=', 'admin')
-    .where('endedAt', 'is', null)
+
     .where((builder) =>
       builder.not(
         builder.exists(
           builder
             .selectFrom(selectRemainingAdmins(database, now))
-            .select('membershipId')
-            .whereRef('remainingAdmins.associationId', '=', 'memberships.associationId')
+            .select('remainingAdmins.userId')
+            .whereRef('remainingAdmins.associationId', '=', 'roleAssignments.associationId')
             .where('remainingAdmins.userId', '<>', user.userId),
         ),
       ),

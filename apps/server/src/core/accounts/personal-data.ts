@@ -6,6 +6,10 @@ export const accountsPersonalDataRules: PersonalDataRules = {
     return {
       users: account.selectAll(),
       memberships: database.selectFrom('memberships').selectAll().where('userId', '=', user.userId),
+      roleAssignments: database
+        .selectFrom('roleAssignments')
+        .selectAll()
+        .where('userId', '=', user.userId),
       sessions: database
         .selectFrom('sessions')
         .select(['id', 'userId', 'membershipId', 'deviceName', 'createdAt', 'expiresAt'])

@@ -6,8 +6,11 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import { isMemberActor, type Actor } from '../../infrastructure/http/actor.ts';
 import { publishDisconnect } from '../../infrastructure/realtime/publish.ts';
 import { generateToken, hashToken } from '../../infrastructure/secrets.ts';
+import { selectLocalDate } from '../associations/local-date.ts';
 import { selectActiveMemberships } from './active-memberships.ts';
 import { listFormerMemberships } from './former-memberships.ts';
+import type { MembershipRow } from './memberships.ts';
+import { selectRole } from './roles/read-roles.ts';
 
 /** Counted from the session's last use. */
 export const SESSION_LIFETIME_MS = 180 * DAY_MS;
@@ -17,20 +20,42 @@ export interface NewSession {
   membershipId: string | null;
 }
 
-/** Lists the user's homes first, then other active memberships, then former ones. */
-async function listSelectableMembershipIds(
+/** Lists the user's homes first. */
+async function listActiveMembershipIds(
   transaction: Transaction,
   now: Date,
   userId: string,
 ): Promise<string[]> {
-  const activeMemberships = await transaction
+  const memberships = await transaction
     .selectFrom(selectActiveMemberships(transaction, now))
     .select('membershipId')
     .where('userId', '=', userId)
     .orderBy('householdId', (order) => order.asc().nullsLast())
     .execute();
+  return memberships.map(({ membershipId }) => membershipId);
+}
+
+/** Lists the active memberships, then the former ones. */
+async function listSelectableMembershipIds(
+  transaction: Transaction,
+  now: Date,
+  userId: string,
+): Promise<string[]> {
+  const activeIds = await listActiveMembershipIds(transaction, now, userId);
   const formerMemberships = await listFormerMemberships(transaction, now, userId);
-  return [...activeMemberships, ...formerMemberships].map(({ membershipId }) => membershipId);
+  return [...activeIds, ...formerMemberships.map(({ membershipId }) => membershipId)];
+}
+
+async function markMembershipOpened(
+  transaction: Transaction,
+  membershipId: string | null,
+): Promise<void> {
+  await transaction
+    .updateTable('memberships')
+    .set({ isPending: false })
+    .where('id', '=', membershipId)
+    .where('isPending', '=', true)
+    .execute();
 }
 
 export async function createSession(
@@ -52,6 +77,7 @@ export async function createSession(
       expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
     })
     .execute();
+  await markMembershipOpened(transaction, membershipId);
   return { token, membershipId };
 }
 
@@ -81,7 +107,7 @@ async function listUserMemberships(
     )
     .select((builder) => [
       'memberships.id',
-      'memberships.role',
+      selectRole(selectLocalDate(clock.now())).as('role'),
       'memberships.endedAt',
       'associations.name as associationName',
       'apartments.apartmentNumber',
@@ -142,6 +168,7 @@ export async function setSessionMembership(
     .set({ membershipId })
     .where('id', '=', actor.sessionId)
     .execute();
+  await markMembershipOpened(transaction, membershipId);
   await publishDisconnect(transaction, { userId: actor.userId });
 }
 
@@ -159,15 +186,19 @@ export async function switchMembership(
   });
 }
 
-export async function moveSessions(
+/** Switches the sessions of an ended membership to another active one of the user, if there is one. */
+export async function openRemainingMembership(
   transaction: Transaction,
-  source: { id: string; userId: string },
-  targetMembershipId: string,
+  now: Date,
+  { id, userId }: MembershipRow,
 ): Promise<void> {
-  await transaction
-    .updateTable('sessions')
-    .set({ membershipId: targetMembershipId })
-    .where('userId', '=', source.userId)
-    .where('membershipId', '=', source.id)
-    .execute();
+  const [membershipId] = await listActiveMembershipIds(transaction, now, userId);
+  if (membershipId !== undefined) {
+    await transaction
+      .updateTable('sessions')
+      .set({ membershipId })
+      .where('userId', '=', userId)
+      .where('membershipId', '=', id)
+      .execute();
+  }
 }

@@ -9,6 +9,8 @@ import {
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import { selectRole } from '../accounts/roles/read-roles.ts';
+import { selectLocalDate } from '../associations/local-date.ts';
 
 /** The number of members of the enclosing query's `households` row. */
 export function selectMemberCount(): ExpressionWrapper<DB, 'households', number> {
@@ -57,7 +59,8 @@ export async function getHousehold(
   const members = await database
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['memberships.id', 'memberships.role', 'users.name'])
+    .innerJoin('associations', 'associations.id', 'memberships.associationId')
+    .select(['memberships.id', selectRole(selectLocalDate(now)).as('role'), 'users.name'])
     .where('memberships.householdId', '=', householdId)
     .where('memberships.endedAt', 'is', null)
     .orderBy('memberships.createdAt')

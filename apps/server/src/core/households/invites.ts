@@ -1,5 +1,6 @@
 import type { createApartmentInviteEndpoint } from '@brf/contract/core/households';
 import { ApiError } from '@brf/contract/errors';
+import { hasAccess } from '@brf/contract/protocol/access';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
@@ -160,7 +161,7 @@ export async function revokeInvite(
       .select(['invites.householdId', 'apartments.apartmentNumber'])
       .where('invites.id', '=', inviteId)
       .where('invites.associationId', '=', actor.associationId)
-      .$if(actor.role !== 'admin', (query) =>
+      .$if(!hasAccess('manage_registers', actor), (query) =>
         query.where('invites.householdId', '=', actor.householdId),
       )
       .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { inviteId }));

@@ -87,7 +87,7 @@ test('a member of another association is never a recipient', async () => {
 test('a resident who has not moved in is not a recipient', async () => {
   const resident = await createTestResident(undefined, { moveInDate: '2027-03-01' });
 
-  await notifyHousehold(resident, { recipients: { roles: ['resident'] } });
+  await notifyHousehold(resident, { recipients: { access: 'household' } });
 
   await setServerTime('2027-03-01T08:00:00Z');
   expect(await listTestNotifications(resident)).toEqual([]);

@@ -1,5 +1,5 @@
 import type { NotificationPreference } from '@brf/contract/core/notifications';
-import type { Role } from '@brf/contract/protocol/access';
+import { hasAccess, type Access, type Role } from '@brf/contract/protocol/access';
 import type { Language } from '@brf/contract/values/fields';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
@@ -8,7 +8,7 @@ import { selectActiveMemberships } from '../accounts/active-memberships.ts';
 
 export interface RecipientFilter {
   associationId: string;
-  recipients: { householdId: string } | { membershipIds: string[] } | { roles: Role[] };
+  recipients: { householdId: string } | { membershipIds: string[] } | { access: Access };
   /** Usually the user who caused the notification. */
   excludedUserId?: string;
 }
@@ -28,7 +28,7 @@ export interface Recipient {
 interface RecipientIndex {
   byMembershipId: Map<string, Recipient[]>;
   byHouseholdId: Map<string | null, Recipient[]>;
-  byRole: Map<Role, Recipient[]>;
+  byAssociationId: Map<string, Recipient[]>;
 }
 
 async function listActiveRecipients(
@@ -43,7 +43,7 @@ async function listActiveRecipients(
     'householdId' in recipients ? [recipients.householdId] : [],
   );
   const associationIds = filters.flatMap(({ recipients, associationId }) =>
-    'roles' in recipients ? [associationId] : [],
+    'access' in recipients ? [associationId] : [],
   );
   if (membershipIds.length + householdIds.length + associationIds.length === 0) {
     return [];
@@ -87,18 +87,22 @@ export async function loadRecipientIndex(
   return {
     byMembershipId: Map.groupBy(recipients, ({ membershipId }) => membershipId),
     byHouseholdId: Map.groupBy(recipients, ({ householdId }) => householdId),
-    byRole: Map.groupBy(recipients, ({ role }) => role),
+    byAssociationId: Map.groupBy(recipients, ({ associationId }) => associationId),
   };
 }
 
-function listCandidates(index: RecipientIndex, { recipients }: RecipientFilter): Recipient[] {
+function listCandidates(
+  index: RecipientIndex,
+  { associationId, recipients }: RecipientFilter,
+): Recipient[] {
   if ('householdId' in recipients) {
     return index.byHouseholdId.get(recipients.householdId) ?? [];
   }
   if ('membershipIds' in recipients) {
     return recipients.membershipIds.flatMap((id) => index.byMembershipId.get(id) ?? []);
   }
-  return recipients.roles.flatMap((role) => index.byRole.get(role) ?? []);
+  const members = index.byAssociationId.get(associationId) ?? [];
+  return members.filter((member) => hasAccess(recipients.access, member));
 }
 
 export function findRecipients(index: RecipientIndex, filter: RecipientFilter): Recipient[] {

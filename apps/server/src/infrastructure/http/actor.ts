@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { hasAccess, type Access, type Role } from '@brf/contract/protocol/access';
+import { hasAccess, type Access, type Permission, type Role } from '@brf/contract/protocol/access';
 import type { ModuleName } from '@brf/contract/protocol/module-names';
 import type { Language } from '@brf/contract/values/fields';
 
@@ -40,15 +40,13 @@ export interface AdminOrOperator {
   today: string;
 }
 
-export interface ActorByAccess {
+export interface ActorByAccess extends Record<Permission, MemberActor> {
   public: Actor | null;
   user: Actor;
   payer: MemberActor;
   member: MemberActor;
   resident: MemberActor;
   household: HouseholdActor;
-  staff: MemberActor;
-  admin: MemberActor;
 }
 
 /** Returns null unless `token` belongs to a valid session. */

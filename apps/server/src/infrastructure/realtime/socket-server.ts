@@ -20,7 +20,7 @@ function listAudiences(actor: Actor): Audience[] {
     if (actor.householdId !== null) {
       audiences.push({ householdId: actor.householdId });
     }
-    if (hasAccess('staff', actor)) {
+    if (hasAccess('open_board_area', actor) || hasAccess('handle_faults', actor)) {
       audiences.push({ staffOfAssociationId: actor.associationId });
     }
   }

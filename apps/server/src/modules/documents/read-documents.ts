@@ -77,7 +77,7 @@ function selectScope(database: Database, actor: MemberActor, scope: DocumentScop
     case 'apartment':
       return query.where(isInOwnApartment(actor));
     case 'managed':
-      assertAccess(actor, 'admin');
+      assertAccess(actor, 'manage_content');
       return query.where('apartmentId', 'is not', null).where(isManagedByBoard(actor));
   }
 }
@@ -89,7 +89,7 @@ export async function getDocumentForUpdate(
   documentId: string,
 ): Promise<DocumentRow> {
   const isManagedByHousehold = sql<boolean>`(not documents.is_from_board and ${isInOwnApartment(actor)})`;
-  const conditions = hasAccess('admin', actor)
+  const conditions = hasAccess('manage_content', actor)
     ? [isManagedByHousehold, isManagedByBoard(actor)]
     : [isManagedByHousehold];
   return selectDocuments(transaction, actor)

@@ -4,7 +4,7 @@ import type { Caretaker, inviteCaretakerEndpoint } from '@brf/contract/modules/f
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { SelectQueryBuilder } from 'kysely';
-import { createCaretakerMembership } from '../../core/accounts/memberships.ts';
+import { createCaretakerMembership } from '../../core/accounts/roles/assign-roles.ts';
 import { findOrCreateUser } from '../../core/accounts/users.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import {
@@ -32,7 +32,15 @@ function selectCaretakers(
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select(['memberships.id', 'caretakers.name', 'users.email'])
     .where('caretakers.associationId', '=', associationId)
-    .where('memberships.role', '=', 'caretaker')
+    .where(
+      'memberships.userId',
+      'in',
+      database
+        .selectFrom('roleAssignments')
+        .select('userId')
+        .where('associationId', '=', associationId)
+        .where('role', '=', 'caretaker'),
+    )
     .where('memberships.endedAt', 'is', null);
 }
 

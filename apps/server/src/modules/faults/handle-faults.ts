@@ -41,7 +41,7 @@ export async function assignFault(
     if (fault.assigneeMembershipId === assigneeMembershipId) {
       return;
     }
-    const assignees = await listAssignees(transaction, actor.associationId);
+    const assignees = await listAssignees(transaction, actor);
     if (assigneeMembershipId !== null && !assignees.some(({ id }) => id === assigneeMembershipId)) {
       throw new ApiError('NOT_FOUND', { assigneeMembershipId });
     }

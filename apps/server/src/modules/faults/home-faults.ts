@@ -33,7 +33,7 @@ export async function getHomeFaults(
     .orderBy('updatedAt', 'desc')
     .limit(HOME_FAULT_COUNT)
     .execute();
-  const newFaultCount = hasAccess('staff', actor)
+  const newFaultCount = hasAccess('handle_faults', actor)
     ? await countNewFaults(database, actor.associationId)
     : 0;
   return { openFaults, newFaultCount };

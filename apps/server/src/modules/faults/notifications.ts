@@ -14,7 +14,7 @@ import { faultsTranslations } from './translations.ts';
 type Recipients = NewNotification['recipients'];
 type TitleKey = keyof typeof faultsTranslations.en.titles;
 
-const STAFF: Recipients = { roles: ['admin', 'caretaker'] };
+const STAFF: Recipients = { access: 'handle_faults' };
 
 /** Returns text such as `Lift · Entrance 4`. It holds nothing that a follower may not see. */
 export function describeFault(fault: FaultRow, language: Language): string {
@@ -49,8 +49,12 @@ function getReporters({ householdId, reporterMembershipId }: FaultRow): Recipien
 }
 
 /** Returns the assignee, or all staff if there is none or the assignee has left the staff. */
-async function getHandlers(transaction: Transaction, fault: FaultRow): Promise<Recipients> {
-  const assignees = await listAssignees(transaction, fault.associationId);
+async function getHandlers(
+  transaction: Transaction,
+  actor: MemberActor,
+  fault: FaultRow,
+): Promise<Recipients> {
+  const assignees = await listAssignees(transaction, actor);
   const assignee = assignees.find(({ id }) => id === fault.assigneeMembershipId);
   return assignee === undefined ? STAFF : { membershipIds: [assignee.id] };
 }
@@ -104,7 +108,7 @@ export async function notifyOfAssignment(
   fault: FaultRow,
 ): Promise<void> {
   await sendNotifications(transaction, dependencies, [
-    createNotification(actor, fault, await getHandlers(transaction, fault), 'assignment'),
+    createNotification(actor, fault, await getHandlers(transaction, actor, fault), 'assignment'),
   ]);
 }
 
@@ -118,7 +122,9 @@ export async function notifyOfMessage(
     fault.householdId === null
       ? fault.reporterMembershipId === actor.membershipId
       : fault.householdId === actor.householdId;
-  const recipients = isFromReporter ? await getHandlers(transaction, fault) : getReporters(fault);
+  const recipients = isFromReporter
+    ? await getHandlers(transaction, actor, fault)
+    : getReporters(fault);
   await sendNotifications(transaction, dependencies, [
     createNotification(actor, fault, recipients, 'message'),
   ]);

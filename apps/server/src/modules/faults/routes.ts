@@ -63,7 +63,7 @@ export function registerFaultsRoutes(router: Router, dependencies: Dependencies)
     setFaultStatus(dependencies, actor, input),
   );
   router.registerRoute(listFaultAssigneesEndpoint, ({ actor }) =>
-    listAssignees(dependencies.database, actor.associationId),
+    listAssignees(dependencies.database, actor),
   );
   router.registerRoute(assignFaultEndpoint, ({ actor, input }) =>
     assignFault(dependencies, actor, input),

@@ -5,6 +5,7 @@ import type {
   listPostsEndpoint,
   PostFilter,
 } from '@brf/contract/modules/forum';
+import { hasAccess } from '@brf/contract/protocol/access';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
@@ -119,11 +120,14 @@ const loadFeed = createBatchQuery(
 
 // An admin can open a blocked neighbour's post, to review a report about it.
 const postQuery = precompileQuery(
-  (database, getParameter: GetParameter<MemberActor & { postId: string }>) => {
+  (
+    database,
+    getParameter: GetParameter<MemberActor & { postId: string; canModerate: boolean }>,
+  ) => {
     const reader = getReaderParameters(getParameter);
     return selectPosts(database, reader)
       .where('id', '=', getParameter('postId'))
-      .where(sql<boolean>`(${getParameter('role')} = 'admin' or ${isVisibleTo(reader)})`);
+      .where(sql<boolean>`(${getParameter('canModerate')} or ${isVisibleTo(reader)})`);
   },
 );
 
@@ -149,7 +153,7 @@ export async function getPost(
 ): Promise<PostResult> {
   const post = await postQuery.executeTakeFirstOrThrow(
     database,
-    { ...actor, postId },
+    { ...actor, postId, canModerate: hasAccess('moderate_content', actor) },
     () => new ApiError('NOT_FOUND', { postId }),
   );
   if (post.category !== 'news') {

@@ -57,7 +57,7 @@ export function createSaleNotification(
 
 export function createDisputeNotification(sale: Subject): NewNotification {
   const path = saleDisputeLink.buildPath({ saleId: sale.id });
-  return createNotification(sale, 'problemReported', { roles: ['admin'] }, path);
+  return createNotification(sale, 'problemReported', { access: 'moderate_content' }, path);
 }
 
 export function createMessageNotification(thread: Subject, membershipId: string): NewNotification {

@@ -17,7 +17,7 @@ export async function getHome(
   const [news, setupProgress, faults, invoices, bookings, unreadNotificationCount] =
     await Promise.all([
       hasAccess('resident', actor) ? listHomeNews(dependencies, actor) : [],
-      hasAccess('admin', actor) ? getSetupProgress(dependencies, actor) : null,
+      hasAccess('manage_modules', actor) ? getSetupProgress(dependencies, actor) : null,
       getHomeFaults(dependencies, actor),
       getHomeInvoices(dependencies, actor),
       getHomeBookings(dependencies, actor),

@@ -1,15 +1,40 @@
-import { appointExternalAdmin, markMembershipEnded } from '../../core/accounts/memberships.ts';
-import { hasOtherAdmin } from '../../core/accounts/remaining-admins.ts';
-import { moveSessions } from '../../core/accounts/sessions.ts';
+import { markMembershipEnded, type MembershipRow } from '../../core/accounts/memberships.ts';
+import {
+  assignOffice,
+  deleteCaretakerRole,
+  deleteOffice,
+  findOfficeMembershipId,
+  hasRemainingAdmin,
+  lockOffices,
+} from '../../core/accounts/roles/assign-roles.ts';
+import { openRemainingMembership } from '../../core/accounts/sessions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { publishChange, publishDisconnect } from '../../infrastructure/realtime/publish.ts';
 import { features } from '../features.ts';
 
-/**
- * Ends the membership and everything that depends on it. Invoices and paid orders remain.
- * The last admin keeps the role, in a membership without a household. It is idempotent.
- */
+/** An office ends with its holder's last membership. The last admin gets one without a household instead. */
+async function endRoles(
+  transaction: Transaction,
+  now: Date,
+  membership: MembershipRow,
+): Promise<void> {
+  const { associationId, householdId } = membership;
+  await lockOffices(transaction, associationId);
+  if (householdId === null) {
+    await deleteCaretakerRole(transaction, membership);
+  }
+  if ((await findOfficeMembershipId(transaction, now, membership)) !== undefined) {
+    return;
+  }
+
+  const office = await deleteOffice(transaction, membership);
+  if (office === 'admin' && !(await hasRemainingAdmin(transaction, now, associationId))) {
+    await assignOffice(transaction, now, membership, { role: 'admin', endsOn: null });
+  }
+}
+
+/** Ends the membership and everything that depends on it. Invoices and paid orders remain. It is idempotent. */
 export async function endMembership(
   transaction: Transaction,
   dependencies: Dependencies,
@@ -21,11 +46,9 @@ export async function endMembership(
     return;
   }
 
-  const { associationId, householdId, userId, role } = membership;
-  if (role === 'admin' && !(await hasOtherAdmin(transaction, now, associationId, membershipId))) {
-    const adminMembershipId = await appointExternalAdmin(transaction, now, membership);
-    await moveSessions(transaction, membership, adminMembershipId);
-  }
+  const { associationId, householdId, userId } = membership;
+  await endRoles(transaction, now, membership);
+  await openRemainingMembership(transaction, now, membership);
   for (const feature of features) {
     await feature.endMembership?.(transaction, dependencies, membership);
   }

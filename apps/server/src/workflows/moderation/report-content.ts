@@ -42,7 +42,7 @@ export async function reportContent(
     await sendNotifications(transaction, dependencies, [
       {
         associationId,
-        recipients: { roles: ['admin'] },
+        recipients: { access: 'moderate_content' },
         excludedUserId: author.userId,
         category: 'account',
         path: contentReportsLink.buildPath({}),

@@ -25,19 +25,29 @@ export function listPostingStatuses(
 ): Promise<Page<PostingStatus>> {
   const query = database
     .selectFrom(selectActiveMemberships(database, clock.now()))
+    .innerJoin('memberships', 'memberships.id', 'activeMemberships.membershipId')
     .innerJoin('users', 'users.id', 'activeMemberships.userId')
     .leftJoin('apartments', 'apartments.id', 'activeMemberships.apartmentId')
-    .select(['membershipId as id', 'name', 'apartmentNumber', 'isPostingSuspended as isSuspended'])
+    .select([
+      'membershipId as id',
+      'name',
+      'apartmentNumber',
+      'memberships.isPostingSuspended as isSuspended',
+    ])
     .where('activeMemberships.associationId', '=', actor.associationId)
     .where('role', '<>', 'caretaker')
-    .where('userId', '<>', actor.userId)
+    .where('isPending', '=', false)
+    .where('users.id', '<>', actor.userId)
     .where((builder) => matchSearch(builder, ['name', 'apartmentNumber'], search));
-  return fetchPage(filter === 'all' ? query : query.where('isPostingSuspended', '=', true), {
-    orderBy: ['name', 'membershipId'],
-    direction: 'asc',
-    cursor,
-    pageSize: 50,
-  });
+  return fetchPage(
+    filter === 'all' ? query : query.where('memberships.isPostingSuspended', '=', true),
+    {
+      orderBy: ['name', 'membershipId'],
+      direction: 'asc',
+      cursor,
+      pageSize: 50,
+    },
+  );
 }
 
 export async function setPostingSuspended(

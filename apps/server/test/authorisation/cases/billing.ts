@@ -21,7 +21,7 @@ export const cases = [
   defineCase(billing.downloadInvoiceEndpoint, ownInvoice),
   defineCase(billing.startPaymentEndpoint, ownInvoice),
   defineCase(billing.confirmPaymentEndpoint, ownInvoice),
-  defineCase(billing.getPaymentSettingsEndpoint, { access: 'admin' }),
-  defineCase(billing.updateBankgiroEndpoint, { access: 'admin' }),
-  defineCase(billing.startAssociationOnboardingEndpoint, { access: 'admin' }),
+  defineCase(billing.getPaymentSettingsEndpoint, { access: 'manage_finance' }),
+  defineCase(billing.updateBankgiroEndpoint, { access: 'manage_finance' }),
+  defineCase(billing.startAssociationOnboardingEndpoint, { access: 'manage_finance' }),
 ];

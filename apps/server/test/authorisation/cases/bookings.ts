@@ -29,7 +29,7 @@ async function createBookingInput(owner: TestResident) {
 
 const resident = { access: 'resident', module: 'bookings' } as const;
 const household = { access: 'household', module: 'bookings' } as const;
-const admin = { access: 'admin', module: 'bookings' } as const;
+const admin = { module: 'bookings' } as const;
 const ownBooking = { ...household, isPrivate: true, createInput: createBookingInput };
 const adminResource = { ...admin, createInput: createResourceInput };
 
@@ -42,20 +42,34 @@ export const cases = [
   defineCase(bookings.getBookingEndpoint, ownBooking),
   defineCase(bookings.cancelBookingEndpoint, ownBooking),
   defineCase(bookings.downloadCalendarEventEndpoint, ownBooking),
-  defineCase(bookingsAdmin.listResourcesEndpoint, admin),
-  defineCase(bookingsAdmin.createResourceEndpoint, adminResource),
-  defineCase(bookingsAdmin.updateResourceEndpoint, adminResource),
-  defineCase(bookingsAdmin.listResourceBookingsEndpoint, adminResource),
-  defineCase(bookingsAdmin.createApartmentBookingEndpoint, adminResource),
-  defineCase(bookingsAdmin.previewBlockEndpoint, adminResource),
-  defineCase(bookingsAdmin.createBlockEndpoint, adminResource),
-  defineCase(bookingsAdmin.listBlocksEndpoint, adminResource),
+  defineCase(bookingsAdmin.listResourcesEndpoint, { ...admin, access: 'manage_facilities' }),
+  defineCase(bookingsAdmin.createResourceEndpoint, {
+    ...adminResource,
+    access: 'manage_facilities',
+  }),
+  defineCase(bookingsAdmin.updateResourceEndpoint, {
+    ...adminResource,
+    access: 'manage_facilities',
+  }),
+  defineCase(bookingsAdmin.listResourceBookingsEndpoint, {
+    ...adminResource,
+    access: 'manage_facilities',
+  }),
+  defineCase(bookingsAdmin.createApartmentBookingEndpoint, {
+    ...adminResource,
+    access: 'manage_facilities',
+  }),
+  defineCase(bookingsAdmin.previewBlockEndpoint, { ...adminResource, access: 'manage_facilities' }),
+  defineCase(bookingsAdmin.createBlockEndpoint, { ...adminResource, access: 'manage_facilities' }),
+  defineCase(bookingsAdmin.listBlocksEndpoint, { ...adminResource, access: 'manage_facilities' }),
   defineCase(bookingsAdmin.cancelBookingAsAdminEndpoint, {
     ...admin,
+    access: 'manage_facilities',
     createInput: createBookingInput,
   }),
   defineCase(bookingsAdmin.deleteBlockEndpoint, {
     ...admin,
+    access: 'manage_facilities',
     createInput: async ({ association }) => ({
       blockId: (await createTestBlock(association, await createTestResource(association))).id,
     }),

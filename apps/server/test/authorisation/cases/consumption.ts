@@ -2,7 +2,7 @@ import * as consumption from '@brf/contract/modules/consumption';
 import { defineCase } from '../authorisation-case.ts';
 
 const household = { access: 'household', module: 'consumption' } as const;
-const admin = { access: 'admin', module: 'consumption' } as const;
+const admin = { module: 'consumption' } as const;
 
 export const cases = [
   defineCase(consumption.getConsumptionEndpoint, household),
@@ -10,7 +10,7 @@ export const cases = [
   defineCase(consumption.getLeaderboardEndpoint, household),
   defineCase(consumption.getLeaderboardNameEndpoint, household),
   defineCase(consumption.setLeaderboardNameEndpoint, household),
-  defineCase(consumption.getTariffsEndpoint, admin),
-  defineCase(consumption.updateTariffsEndpoint, admin),
-  defineCase(consumption.importMeterReadingsEndpoint, admin),
+  defineCase(consumption.getTariffsEndpoint, { ...admin, access: 'manage_finance' }),
+  defineCase(consumption.updateTariffsEndpoint, { ...admin, access: 'manage_finance' }),
+  defineCase(consumption.importMeterReadingsEndpoint, { ...admin, access: 'manage_facilities' }),
 ];

@@ -9,7 +9,7 @@ async function createInput(owner: TestResident) {
 }
 
 const resident = { access: 'resident', module: 'documents' } as const;
-const admin = { access: 'admin', module: 'documents' } as const;
+const admin = { module: 'documents' } as const;
 const privateDocument = { ...resident, isPrivate: true, createInput };
 
 export const cases = [
@@ -20,10 +20,12 @@ export const cases = [
   defineCase(documents.deleteDocumentEndpoint, privateDocument),
   defineCase(documents.createAssociationDocumentEndpoint, {
     ...admin,
+    access: 'manage_content',
     createInput: createDocumentInput,
   }),
   defineCase(documents.createApartmentDocumentEndpoint, {
     ...admin,
+    access: 'manage_content',
     createInput: async (owner) => ({
       ...(await createDocumentInput(owner)),
       apartmentId: owner.apartment.id,

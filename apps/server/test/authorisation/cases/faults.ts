@@ -22,8 +22,8 @@ async function createInput(owner: TestResident) {
 }
 
 const member = { access: 'member', module: 'faults' } as const;
-const staff = { access: 'staff', module: 'faults' } as const;
-const admin = { access: 'admin', module: 'faults' } as const;
+const staff = { module: 'faults' } as const;
+const admin = { module: 'faults' } as const;
 const privateFault = { ...member, isPrivate: true, createInput };
 
 export const cases = [
@@ -49,14 +49,15 @@ export const cases = [
       isFollowed: true,
     }),
   }),
-  defineCase(faults.listFaultQueueEndpoint, staff),
-  defineCase(faults.listFaultAssigneesEndpoint, staff),
-  defineCase(faults.setFaultStatusEndpoint, { ...staff, createInput }),
-  defineCase(faults.assignFaultEndpoint, { ...staff, createInput }),
-  defineCase(caretakers.listCaretakersEndpoint, admin),
-  defineCase(caretakers.inviteCaretakerEndpoint, admin),
+  defineCase(faults.listFaultQueueEndpoint, { ...staff, access: 'handle_faults' }),
+  defineCase(faults.listFaultAssigneesEndpoint, { ...staff, access: 'handle_faults' }),
+  defineCase(faults.setFaultStatusEndpoint, { ...staff, access: 'handle_faults', createInput }),
+  defineCase(faults.assignFaultEndpoint, { ...staff, access: 'handle_faults', createInput }),
+  defineCase(caretakers.listCaretakersEndpoint, { ...admin, access: 'manage_roles' }),
+  defineCase(caretakers.inviteCaretakerEndpoint, { ...admin, access: 'manage_roles' }),
   defineCase(caretakers.removeCaretakerEndpoint, {
     ...admin,
+    access: 'manage_roles',
     createInput: async ({ association }) => ({
       membershipId: (await inviteTestCaretaker(association)).id,
     }),

@@ -33,12 +33,12 @@ const orderCase = {
 
 export const cases = [
   defineCase(stores.getStoreEndpoint, { access: 'resident', module }),
-  defineCase(stores.getStoreSupplierEndpoint, { access: 'admin', module }),
+  defineCase(stores.getStoreSupplierEndpoint, { access: 'manage_facilities', module }),
   defineCase(stores.listProductsEndpoint, { access: 'resident', module }),
   defineCase(stores.listCartProductsEndpoint, storeCase),
   defineCase(stores.listGroceryWindowsEndpoint, storeCase),
-  defineCase(stores.updateStoreSettingsEndpoint, { ...storeCase, access: 'admin' }),
-  defineCase(stores.importCatalogueEndpoint, { access: 'admin', module }),
+  defineCase(stores.updateStoreSettingsEndpoint, { ...storeCase, access: 'manage_facilities' }),
+  defineCase(stores.importCatalogueEndpoint, { access: 'manage_facilities', module }),
   defineCase(groceries.listGroceryOrdersEndpoint, { access: 'household', module }),
   defineCase(groceries.createGroceryOrderEndpoint, orderCase),
   defineCase(groceries.getGroceryOrderEndpoint, orderCase),

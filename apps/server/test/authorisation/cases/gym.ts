@@ -5,6 +5,6 @@ export const cases = [
   defineCase(gym.getGymEndpoint, { access: 'resident', module: 'gym' }),
   defineCase(gym.startGymSubscriptionEndpoint, { access: 'household', module: 'gym' }),
   defineCase(gym.cancelGymSubscriptionEndpoint, { access: 'household', module: 'gym' }),
-  defineCase(gym.setGymPriceEndpoint, { access: 'admin', module: 'gym' }),
-  defineCase(gym.listGymSubscribersEndpoint, { access: 'admin', module: 'gym' }),
+  defineCase(gym.setGymPriceEndpoint, { access: 'manage_finance', module: 'gym' }),
+  defineCase(gym.listGymSubscribersEndpoint, { access: 'read_finance', module: 'gym' }),
 ];

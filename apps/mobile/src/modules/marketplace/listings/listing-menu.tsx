@@ -12,14 +12,14 @@ import ShieldX from 'lucide-react-native/icons/shield-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../../api/mutations.ts';
-import { useIsAdmin, useMembership } from '../../../api/session-context.ts';
+import { useHasAccess, useMembership } from '../../../api/session-context.ts';
 import { useModerationActions } from '../../../core/user-blocks/use-moderation-actions.ts';
 import { ActionMenu, type MenuAction } from '../../../ui/buttons/action-menu.tsx';
 
 export function ListingMenu({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
+  const canModerate = useHasAccess('moderate_content');
   const isOwner = useMembership().id === listing.ownerMembershipId;
   const setClosed = useEndpointMutation(setListingClosedEndpoint);
   const removeListing = useEndpointMutation(removeListingEndpoint);
@@ -57,7 +57,7 @@ export function ListingMenu({ listing }: { listing: Listing }): ReactNode {
       onPress: () => setClosed({ listingId, isClosed: false }),
     });
   }
-  if (isAdmin && !isOwner) {
+  if (canModerate && !isOwner) {
     actions.push({
       label: t('marketplace.remove'),
       icon: ShieldX,

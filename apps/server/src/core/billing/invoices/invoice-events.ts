@@ -86,7 +86,7 @@ export function createExternalRefundNotification(
   const isAssociationInvoice = payeeId === associationId;
   return {
     associationId,
-    recipients: { roles: ['admin'] },
+    recipients: { access: 'manage_finance' },
     category: 'payments',
     path: isAssociationInvoice
       ? associationInvoiceLink.buildPath({ invoiceId: id })

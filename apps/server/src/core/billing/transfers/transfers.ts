@@ -97,7 +97,7 @@ export async function reportFailedTransfer(
   await sendNotifications(transaction, dependencies, [
     {
       associationId,
-      recipients: { roles: ['admin'] },
+      recipients: { access: 'manage_finance' },
       category: 'payments',
       path: failedTransfersLink.buildPath({}),
       getText: (language) => billingTranslations[language].transferFailed,
