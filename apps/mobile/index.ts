@@ -10,7 +10,12 @@ import { NativePdfViewer } from './src/device/pdf-viewer.tsx';
 import { expoPickers } from './src/device/pickers.ts';
 import { expoPush } from './src/device/push.ts';
 import { expoRelease } from './src/device/release.ts';
-import { expoKeyValueStorage, expoSecureStorage } from './src/device/storage.ts';
+import {
+  deleteBackedUpCopies,
+  expoCacheStorage,
+  expoKeyValueStorage,
+  expoSecureStorage,
+} from './src/device/storage.ts';
 import { expoSystem } from './src/device/system.ts';
 import { parseServerUrl } from './src/server-url.ts';
 import { App } from './src/shell/app.tsx';
@@ -21,6 +26,7 @@ const serverUrl = parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL, { isRelease
 const deviceServices: DeviceServices = {
   secureStorage: expoSecureStorage,
   keyValueStorage: expoKeyValueStorage,
+  cacheStorage: expoCacheStorage,
   files: expoFiles,
   pickers: expoPickers,
   links: expoLinks,
@@ -33,4 +39,5 @@ const deviceServices: DeviceServices = {
   PdfViewer: NativePdfViewer,
 };
 
+deleteBackedUpCopies().catch(monitoring.reportError);
 registerRootComponent(() => createElement(App, { serverUrl, deviceServices }));

@@ -22,6 +22,7 @@ async function openWindowUntilClosed(url: string): Promise<void> {
 export const browserDeviceServices: DeviceServices = {
   secureStorage: browserStorage,
   keyValueStorage: browserStorage,
+  cacheStorage: browserStorage,
   files: browserFiles,
   pickers: browserPickers,
   push: browserPush,
@@ -35,6 +36,7 @@ export const browserDeviceServices: DeviceServices = {
     openFile: browserFiles.shareFile,
     openBrowser: openWindowUntilClosed,
     openDeviceSettings: async () => alert('A phone opens its settings here.'),
+    openScreenLockSettings: null,
   },
   system: {
     deviceName: 'Browser preview',
@@ -42,6 +44,7 @@ export const browserDeviceServices: DeviceServices = {
     createUuid: () => crypto.randomUUID(),
     playHaptic() {},
     showConfirmation: async ({ title, message = '' }) => confirm(`${title}\n${message}`),
+    showAlert: (title, message) => alert(`${title}\n${message}`),
     copyText: (text) => navigator.clipboard.writeText(text),
     shareText: async (message) => alert(message),
   },

@@ -20,6 +20,7 @@ export async function createTestPhone(user?: TestUser) {
   const deviceServices = {
     secureStorage: new FakeStorage(),
     keyValueStorage: new FakeStorage(),
+    cacheStorage: new FakeStorage(),
     files: new FakeFiles(),
     pickers: new FakePickers(),
     links: new FakeLinks(),
@@ -37,7 +38,12 @@ export async function createTestPhone(user?: TestUser) {
     await deviceServices.secureStorage.setItem('session-token', user.token);
     await deviceServices.keyValueStorage.setItem('membership-id', user.membershipId ?? '');
   }
-  return { ...deviceServices, network: await createTestNetwork() };
+  return {
+    ...deviceServices,
+    network: await createTestNetwork(),
+    getStoredText: () =>
+      deviceServices.keyValueStorage.getStoredText() + deviceServices.cacheStorage.getStoredText(),
+  };
 }
 
 export function TestApp({ phone }: { phone: TestPhone }) {
@@ -69,5 +75,5 @@ export async function restartApp(phone: TestPhone, path?: string) {
 
 /** The query cache is written with a delay. */
 export async function waitUntilStored(phone: TestPhone, text: string) {
-  await waitFor(() => expect(phone.keyValueStorage.getStoredText()).toContain(text));
+  await waitFor(() => expect(phone.getStoredText()).toContain(text));
 }

@@ -1,25 +1,25 @@
 import { useMemo } from 'react';
 import { useDeviceServices } from '../device/device-services.ts';
-import type { SecureStorage } from '../device/storage.ts';
+import type { KeyValueStorage, SecureStorage } from '../device/storage.ts';
 
 /** Present in key-value storage exactly while a user is signed in. Empty if there is no membership. */
 export const MEMBERSHIP_ID_KEY = 'membership-id';
 
-/** Key-value storage that ignores writes after sign-out, so a delayed write cannot restore erased data. */
-export function useAccountStorage(): SecureStorage {
+/** Wraps `storage` to ignore writes after sign-out, so a delayed write cannot restore erased data. */
+export function useAccountStorage(storage: KeyValueStorage): SecureStorage {
   const { keyValueStorage } = useDeviceServices();
   return useMemo(
     () => ({
-      getItem: (key) => keyValueStorage.getItem(key),
-      removeItem: (key) => keyValueStorage.removeItem(key),
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
       async setItem(key, value) {
-        await keyValueStorage.setItem(key, value);
+        await storage.setItem(key, value);
         // Checked after the write, because sign-out can happen between a check and a write.
         if ((await keyValueStorage.getItem(MEMBERSHIP_ID_KEY)) === null) {
-          await keyValueStorage.removeItem(key);
+          await storage.removeItem(key);
         }
       },
     }),
-    [keyValueStorage],
+    [keyValueStorage, storage],
   );
 }

@@ -3,7 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState, type ReactNode } from 'react';
-import { version as appVersion } from '../../package.json';
+import { useDeviceServices } from '../device/device-services.ts';
 import { useAccountStorage } from './account-storage.ts';
 import { serialiseCache } from './serialise-cache.ts';
 import { getVisibleData } from './visible-data.ts';
@@ -29,7 +29,8 @@ interface QueryCacheProviderProps {
 
 /** Holds one membership's server state. A cache stored for another membership or app version is discarded. */
 export function QueryCacheProvider({ membershipId, children }: QueryCacheProviderProps): ReactNode {
-  const storage = useAccountStorage();
+  const { cacheStorage, release } = useDeviceServices();
+  const storage = useAccountStorage(cacheStorage);
   const [queryClient] = useState(createQueryClient);
   const [persister] = useState(() =>
     createAsyncStoragePersister({ storage, key: 'query-cache', serialize: serialiseCache }),
@@ -39,7 +40,7 @@ export function QueryCacheProvider({ membershipId, children }: QueryCacheProvide
       client={queryClient}
       persistOptions={{
         persister,
-        buster: `${appVersion}:${membershipId}`,
+        buster: `${release.appVersion}:${membershipId}`,
         maxAge: Infinity,
         // The default drops a query whose refetch failed, which would empty the cache while offline.
         dehydrateOptions: {

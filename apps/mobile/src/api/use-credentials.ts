@@ -34,7 +34,7 @@ async function loadCredentials({
 
 export function useCredentials(): CredentialsState {
   const deviceServices = useDeviceServices();
-  const { secureStorage, keyValueStorage, files } = deviceServices;
+  const { secureStorage, keyValueStorage, cacheStorage, files } = deviceServices;
   const [credentials, setCredentials] = useState<Credentials | null>();
   useEffect(() => {
     loadCredentials(deviceServices).then(setCredentials, () => setCredentials(null));
@@ -43,6 +43,7 @@ export function useCredentials(): CredentialsState {
   async function eraseStoredData(): Promise<void> {
     await files.eraseFiles();
     await keyValueStorage.clear();
+    await cacheStorage.clear();
   }
 
   return {

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { z } from 'zod';
+import { useDeviceServices } from '../device/device-services.ts';
 import { useAccountStorage } from './account-storage.ts';
 import { useMembership } from './session-context.ts';
 
@@ -12,7 +13,7 @@ interface StoredValue<Value> {
 
 /** A value on the phone, such as a draft. It belongs to the membership and survives a restart. */
 export function useStoredValue<Value>(name: string, schema: z.ZodType<Value>): StoredValue<Value> {
-  const storage = useAccountStorage();
+  const storage = useAccountStorage(useDeviceServices().keyValueStorage);
   const queryClient = useQueryClient();
   const key = `${name}:${useMembership().id}`;
   const { data } = useQuery({

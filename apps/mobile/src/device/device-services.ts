@@ -16,6 +16,8 @@ import type { System } from './system.ts';
 export interface DeviceServices {
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
+  /** Excluded from backups. The operating system can clear it when storage is low. */
+  cacheStorage: KeyValueStorage;
   files: Files;
   pickers: Pickers;
   links: Links;

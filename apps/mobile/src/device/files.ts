@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
+import { getDiskName } from './disk-name.ts';
 
 export interface LocalFile {
   uri: string;
@@ -26,7 +27,7 @@ export interface Files {
   shareFile: (file: LocalFile) => Promise<void>;
   /** The operating system can delete a temporary file while the app is not running. */
   hasFile: (uri: string) => boolean;
-  /** Moves a temporary file to storage that the operating system does not clear. */
+  /** Stores a temporary file under `key`. The operating system can delete it when storage is low. */
   persistFile: (key: string, file: LocalFile) => Promise<void>;
   findPersistedFileUri: (key: string) => string | null;
   deletePersistedFile: (key: string) => void;
@@ -35,9 +36,10 @@ export interface Files {
 }
 
 const temporaryDirectory = new Directory(Paths.cache, 'temporary-files');
-const persistedDirectory = new Directory(Paths.document, 'persisted-files');
+// iCloud backs up the document directory, but not the cache directory.
+const persistedDirectory = new Directory(Paths.cache, 'persisted-files');
 
-function deleteDirectory(directory: Directory): void {
+export function deleteDirectory(directory: Directory): void {
   if (directory.exists) {
     directory.delete();
   }
@@ -47,7 +49,7 @@ function deleteDirectory(directory: Directory): void {
 function createTemporaryFile(name: string): File {
   const directory = new Directory(temporaryDirectory, randomUUID());
   directory.create({ intermediates: true });
-  return new File(directory, name.replace(/[/\\]|^\.+/g, '_'));
+  return new File(directory, getDiskName(name));
 }
 
 /** Moves a picker's output to the directory that `eraseFiles` deletes. */

@@ -2,6 +2,7 @@ import { APP_URL_PREFIX } from '@brf/contract/protocol/links';
 import { File } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 import type { LocalFile } from './files.ts';
 
 export interface Links {
@@ -13,7 +14,10 @@ export interface Links {
   openBrowser: (url: string) => Promise<unknown>;
   /** Opens a file in the app that the system has for its type, such as the calendar. */
   openFile: (file: LocalFile) => Promise<unknown>;
+  /** Opens the app's own page, with its permissions. */
   openDeviceSettings: () => Promise<void>;
+  /** Null on iOS, which has no public URL for these settings. */
+  openScreenLockSettings: (() => Promise<void>) | null;
 }
 
 export const expoLinks: Links = {
@@ -34,4 +38,8 @@ export const expoLinks: Links = {
   openBrowser: (url) => openAuthSessionAsync(url, APP_URL_PREFIX, { preferEphemeralSession: true }),
   openFile: (file) => new File(file.uri).preview({ mimeType: file.contentType }),
   openDeviceSettings: Linking.openSettings,
+  openScreenLockSettings:
+    Platform.OS === 'android'
+      ? () => Linking.sendIntent('android.settings.SECURITY_SETTINGS')
+      : null,
 };

@@ -1,5 +1,7 @@
+import { Directory, File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { AsyncStorage } from 'expo-sqlite/kv-store';
+import { deleteDirectory } from './files.ts';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -7,7 +9,7 @@ export interface SecureStorage {
   removeItem: (key: string) => Promise<void>;
 }
 
-/** Holds the query cache, drafts and other account data. Sign-out clears it. */
+/** Holds account data. Sign-out clears it. */
 export interface KeyValueStorage extends SecureStorage {
   clear: () => Promise<void>;
 }
@@ -22,3 +24,29 @@ export const expoSecureStorage: SecureStorage = {
 };
 
 export const expoKeyValueStorage: KeyValueStorage = AsyncStorage;
+
+const cacheDirectory = new Directory(Paths.cache, 'cache-storage');
+
+export const expoCacheStorage: KeyValueStorage = {
+  async getItem(key) {
+    const file = new File(cacheDirectory, key);
+    return file.exists ? file.text() : null;
+  },
+  async setItem(key, value) {
+    cacheDirectory.create({ idempotent: true });
+    await new File(cacheDirectory, key).write(value);
+  },
+  async removeItem(key) {
+    const file = new File(cacheDirectory, key);
+    if (file.exists) {
+      file.delete();
+    }
+  },
+  clear: async () => deleteDirectory(cacheDirectory),
+};
+
+/** App version 1 stores the query cache and the downloads in directories that iCloud backs up. */
+export async function deleteBackedUpCopies(): Promise<void> {
+  deleteDirectory(new Directory(Paths.document, 'persisted-files'));
+  await AsyncStorage.removeItem('query-cache');
+}

@@ -19,6 +19,7 @@ export interface System {
   createUuid: () => string;
   playHaptic: (result: 'success' | 'error') => void;
   showConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+  showAlert: (title: string, message: string) => void;
   copyText: (text: string) => Promise<unknown>;
   shareText: (message: string) => Promise<void>;
 }
@@ -44,6 +45,7 @@ export const expoSystem: System = {
         { cancelable: true, onDismiss: () => resolve(false) },
       );
     }),
+  showAlert: (title, message) => Alert.alert(title, message),
   copyText: (text) => setStringAsync(text),
   async shareText(message) {
     await Share.share({ message });

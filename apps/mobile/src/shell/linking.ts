@@ -1,7 +1,13 @@
 import { ApiError } from '@brf/contract/errors';
 import { hasAccess } from '@brf/contract/protocol/access';
 import { APP_URL_PREFIX } from '@brf/contract/protocol/links';
-import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getStateFromPath,
+  StackActions,
+  type LinkingOptions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
 import { useMembership } from '../api/session-context.ts';
 import type { LinkQueue } from '../navigation/link-queue.ts';
 import type { PathGuard } from '../navigation/path-guard.ts';
@@ -25,17 +31,17 @@ const config: LinkingOptions<ReactNavigation.RootParamList>['config'] = {
 
 const screensByName: Record<string, ScreenDefinition> = { ...tabs, ...stackScreens };
 
-function findScreen(path: string): ScreenDefinition | undefined {
+function findRoute(path: string): { name: string; params?: object } | undefined {
   const state = getStateFromPath(path, config);
-  const route = state && findFocusedRoute(state);
-  return route && screensByName[route.name];
+  return state && findFocusedRoute(state);
 }
 
 export function usePathGuard(): PathGuard {
   const membership = useMembership();
   const { showError } = useFeedback();
   return (path) => {
-    const screen = findScreen(path);
+    const route = findRoute(path);
+    const screen = route && screensByName[route.name];
     if (screen === undefined || isScreenAvailable(screen, membership)) {
       return true;
     }
@@ -44,10 +50,32 @@ export function usePathGuard(): PathGuard {
   };
 }
 
+function getRecordIds({ params = {} }: { params?: object }): string {
+  return JSON.stringify(Object.entries(params).filter(([name]) => name.endsWith('Id')));
+}
+
 export function createLinkingOptions(
   linkQueue: LinkQueue,
   guardPath: PathGuard,
+  navigationRef: NavigationContainerRef<ReactNavigation.RootParamList>,
 ): LinkingOptions<ReactNavigation.RootParamList> {
+  // The default navigation replaces the parameters of an open screen, which discards its input.
+  // `getId` prevents that too, but it reorders the routes of the native stack.
+  function openPath(path: string, navigateByDefault: () => void): void {
+    const route = findRoute(path);
+    const openRoute = navigationRef.isReady() && navigationRef.getCurrentRoute();
+    if (
+      route &&
+      openRoute &&
+      route.name === openRoute.name &&
+      getRecordIds(route) !== getRecordIds(openRoute)
+    ) {
+      navigationRef.dispatch(StackActions.push(route.name, route.params));
+    } else {
+      navigateByDefault();
+    }
+  }
+
   return {
     prefixes: [APP_URL_PREFIX],
     config,
@@ -57,7 +85,7 @@ export function createLinkingOptions(
         const path = url.slice(APP_URL_PREFIX.length);
         // A payment page returns with the empty path. Android delivers that as a link, which would open Home.
         if (path !== '' && guardPath(path)) {
-          onUrl(url);
+          openPath(path, () => onUrl(url));
         }
       }),
   };

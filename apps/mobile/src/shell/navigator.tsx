@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,13 +63,18 @@ export function Navigator({ linkQueue }: { linkQueue: LinkQueue }): ReactNode {
   const headerOptions = useHeaderOptions();
   const membership = useMembership();
   const guardPath = usePathGuard();
+  const navigationRef = useNavigationContainerRef();
   const screens = Object.entries(stackScreens).filter(([, screen]) =>
     isScreenAvailable(screen, membership),
   );
   return (
     <AvailableScreensContext value={screens.map(([name]) => name)}>
       <PathGuardContext value={guardPath}>
-        <NavigationContainer theme={theme} linking={createLinkingOptions(linkQueue, guardPath)}>
+        <NavigationContainer
+          ref={navigationRef}
+          theme={theme}
+          linking={createLinkingOptions(linkQueue, guardPath, navigationRef)}
+        >
           <Stack.Navigator screenOptions={headerOptions}>
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
             {screens.map(([name, { component, titleKey }]) => (

@@ -6,6 +6,7 @@ import type { Confirmation, System } from '../../src/device/system.ts';
 export class FakeSystem implements System {
   readonly deviceName = 'Test phone';
   readonly confirmations: Confirmation[] = [];
+  readonly alertTitles: string[] = [];
   readonly sharedTexts: string[] = [];
   readonly copiedTexts: string[] = [];
   languageCodes = ['en'];
@@ -14,6 +15,7 @@ export class FakeSystem implements System {
   getLanguageCodes = () => this.languageCodes;
   createUuid = () => randomUUID();
   playHaptic = () => {};
+  showAlert = (title: string) => void this.alertTitles.push(title);
   copyText = async (text: string) => this.copiedTexts.push(text);
   shareText = async (message: string) => void this.sharedTexts.push(message);
   showConfirmation = async (confirmation: Confirmation) => {
@@ -25,6 +27,7 @@ export class FakeSystem implements System {
 export class FakeLinks implements Links {
   initialUrl: string | null = null;
   hasOpenedSettings = false;
+  hasOpenedScreenLockSettings = false;
   readonly openedFiles: LocalFile[] = [];
   readonly openedUrls: string[] = [];
   onUrl?: (url: string) => void;
@@ -42,5 +45,8 @@ export class FakeLinks implements Links {
   openFile = async (file: LocalFile) => this.openedFiles.push(file);
   openDeviceSettings = async () => {
     this.hasOpenedSettings = true;
+  };
+  openScreenLockSettings: Links['openScreenLockSettings'] = async () => {
+    this.hasOpenedScreenLockSettings = true;
   };
 }

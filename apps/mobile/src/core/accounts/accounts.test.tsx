@@ -69,7 +69,7 @@ test('sign-out erases everything stored on the phone', async () => {
   await openTab('Me');
   await pressButton('Sign out');
 
-  await waitFor(() => expect(phone.keyValueStorage.getStoredText()).toBe(''));
+  await waitFor(() => expect(phone.getStoredText()).toBe(''));
   await waitFor(() => expect(phone.secureStorage.getStoredText()).toBe(''));
 });
 

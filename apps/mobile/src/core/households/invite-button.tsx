@@ -6,6 +6,7 @@ import { useMembership } from '../../api/session-context.ts';
 import { useRecordId } from '../../api/use-record-id.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { Button } from '../../ui/buttons/button.tsx';
+import { useAction } from '../../ui/buttons/use-action.ts';
 import { Text } from '../../ui/content/text.tsx';
 import { Sheet } from '../../ui/screens/sheet.tsx';
 
@@ -22,15 +23,20 @@ export function InviteSheet({
   const { system } = useDeviceServices();
   const { association } = useMembership();
   const message = t('households.inviteMessage', { ...invite, associationName: association.name });
+  const share = useAction(() => system.shareText(message));
   return (
-    <Sheet title={title ?? t('households.inviteCode')} onClose={onClose}>
+    <Sheet
+      title={title ?? t('households.inviteCode')}
+      onClose={onClose}
+      isSharing={share.isPending}
+    >
       <Text variant="code" align="center" selectable>
         {invite.code}
       </Text>
       <Text colour="textMuted" align="center">
         {t('households.inviteHint')}
       </Text>
-      <Button label={t('common.share')} icon={Share} onPress={() => system.shareText(message)} />
+      <Button label={t('common.share')} icon={Share} onPress={share.runAction} />
     </Sheet>
   );
 }

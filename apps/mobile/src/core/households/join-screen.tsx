@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useMembership } from '../../api/session-context.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { Text } from '../../ui/content/text.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
@@ -13,6 +14,7 @@ import { InviteFields, type InviteValues } from './invite-fields.tsx';
 export function JoinScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const membership = useMembership();
   const code = useRouteParams<'Join'>()?.code ?? '';
   const redeemInvite = useEndpointMutation(redeemInviteEndpoint);
@@ -22,7 +24,7 @@ export function JoinScreen(): ReactNode {
     const { membershipId } = await redeemInvite(values);
     // A new membership resets navigation to Home.
     if (membershipId === membership.id) {
-      navigation.goBack();
+      closeScreen();
     }
   }
 

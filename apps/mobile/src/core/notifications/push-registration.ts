@@ -32,8 +32,8 @@ function useForegroundTask(task: () => Promise<void>, isEnabled = true): void {
 /** Requests the permission once, then reads it again on every resume. Undefined until the request resolves. */
 export function useIsPushPermitted(): boolean | undefined {
   const { t } = useTranslation();
-  const { push } = useDeviceServices();
-  const storage = useAccountStorage();
+  const { push, keyValueStorage } = useDeviceServices();
+  const storage = useAccountStorage(keyValueStorage);
   const [isPermitted, setIsPermitted] = useState<boolean>();
 
   // Android 13 reports the permission as denied before the first request, so the app records the request.

@@ -8,7 +8,6 @@ import {
 } from '@brf/contract/core/suppliers';
 import { formatPlainAmount } from '@brf/contract/values/money';
 import { deductionTypeSchema, grossOreSchema } from '@brf/contract/values/tax-deduction';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useRecordId } from '../../api/use-record-id.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
@@ -50,12 +50,12 @@ function createEmptyService(id: string, category: Supplier['category']): Service
 
 function DeleteServiceButton(input: { supplierId: string; id: string }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const deleteService = useEndpointMutation(deleteServiceEndpoint);
 
   async function deleteAndLeave(): Promise<void> {
     await deleteService(input);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -7,13 +7,13 @@ import {
   type SupplierFields,
 } from '@brf/contract/core/suppliers';
 import { formatPhone } from '@brf/contract/values/phone';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useRecordId } from '../../api/use-record-id.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { Caption } from '../../ui/content/text.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
@@ -56,7 +56,7 @@ function SupplierForm({ defaultValues, onSubmit }: SupplierFormProps): ReactNode
 }
 
 export function NewSupplierScreen(): ReactNode {
-  const navigation = useNavigation();
+  const { closeScreen, replaceScreen } = useScreenExit();
   const { category } = useRouteParams<'NewSupplier'>();
   const [id] = useRecordId();
   const createSupplier = useEndpointMutation(createSupplierEndpoint);
@@ -64,9 +64,9 @@ export function NewSupplierScreen(): ReactNode {
   async function saveSupplier(fields: SupplierFields): Promise<void> {
     await createSupplier({ id, ...fields });
     if (category === 'groceries') {
-      navigation.goBack();
+      closeScreen();
     } else {
-      navigation.dispatch(StackActions.replace('Supplier', { supplierId: id }));
+      replaceScreen('Supplier', { supplierId: id });
     }
   }
 

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { Section } from '../../ui/content/section.tsx';
 import { Caption } from '../../ui/content/text.tsx';
@@ -31,6 +32,7 @@ interface SupplierOverviewProps {
 export function SupplierOverview({ query, children }: SupplierOverviewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { showSuccess } = useFeedback();
   const sendOnboarding = useEndpointMutation(sendSupplierOnboardingEndpoint);
   const removeSupplier = useEndpointMutation(removeSupplierEndpoint);
@@ -42,7 +44,7 @@ export function SupplierOverview({ query, children }: SupplierOverviewProps): Re
 
   async function removeAndLeave(supplierId: string): Promise<void> {
     await removeSupplier({ supplierId });
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -6,6 +6,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useMembership } from '../../api/session-context.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import type { MenuAction } from '../../ui/buttons/action-menu.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 
@@ -21,6 +22,7 @@ export function useModerationActions(
 ): MenuAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const membership = useMembership();
   const { showSuccess } = useFeedback();
   const blockUser = useEndpointMutation(blockUserEndpoint);
@@ -30,7 +32,7 @@ export function useModerationActions(
     showSuccess(t('userBlocks.blocked', { name }));
     // Any other content is the subject of the current screen, which the block hides.
     if (content.contentType !== 'comment') {
-      navigation.goBack();
+      closeScreen();
     }
   }
 

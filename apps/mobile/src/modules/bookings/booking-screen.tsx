@@ -13,6 +13,7 @@ import { useEndpointQuery } from '../../api/queries.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { Badge } from '../../ui/content/badge.tsx';
@@ -31,6 +32,7 @@ const statusTones = { held: 'warning', confirmed: 'primary', cancelled: 'neutral
 function BookingActions({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { links } = useDeviceServices();
   const { showSuccess } = useFeedback();
   const cancelBooking = useEndpointMutation(cancelBookingEndpoint);
@@ -40,7 +42,7 @@ function BookingActions({ booking }: { booking: Booking }): ReactNode {
   async function cancelAndLeave(): Promise<void> {
     await cancelBooking({ bookingId });
     showSuccess(t('bookings.statuses.cancelled'));
-    navigation.goBack();
+    closeScreen();
   }
 
   async function addToCalendar(): Promise<void> {

@@ -92,6 +92,15 @@ test('a download opens offline after a restart', async () => {
   expect(phone.files.contentsByUri.get(viewer.props.testID)).toEqual(TEST_PDF);
 });
 
+test('a download that the operating system has deleted is not listed', async () => {
+  const phone = await downloadStatutes();
+
+  phone.files.persistedUrisByKey.clear();
+  await restartApp(phone, 'documents/downloads');
+
+  expect(await screen.findByText('No downloads yet')).toBeOnTheScreen();
+});
+
 test('sign-out erases the downloads', async () => {
   const phone = await downloadStatutes();
   await restartApp(phone, 'me');
@@ -99,5 +108,5 @@ test('sign-out erases the downloads', async () => {
   await pressButton('Sign out');
 
   await waitFor(() => expect(phone.files.persistedUrisByKey.size).toBe(0));
-  expect(phone.keyValueStorage.getStoredText()).toBe('');
+  expect(phone.getStoredText()).toBe('');
 });

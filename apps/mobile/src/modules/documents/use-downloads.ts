@@ -53,7 +53,10 @@ export function useDownloads(): Downloads {
   }
 
   return {
-    documents: value === null ? [] : value,
+    documents:
+      value === null
+        ? []
+        : value?.filter((document) => files.findPersistedFileUri(getFileKey(document)) !== null),
     async openDocument(document) {
       const uri = files.findPersistedFileUri(getFileKey(document));
       const file =

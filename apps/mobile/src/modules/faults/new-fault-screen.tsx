@@ -5,7 +5,6 @@ import {
   listCommonFaultsEndpoint,
   type FaultCategory,
 } from '@brf/contract/modules/faults';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import { useMembership } from '../../api/session-context.ts';
 import { useRecordId } from '../../api/use-record-id.ts';
 import { PhotosField } from '../../core/files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../../core/files/use-file-uploader.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
@@ -49,7 +49,7 @@ function SimilarFaults({ category }: { category: FaultCategory }): ReactNode {
 
 export function NewFaultScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { replaceScreen } = useScreenExit();
   const { showSuccess } = useFeedback();
   const hasHousehold = useMembership().householdId !== null;
   const [id] = useRecordId();
@@ -69,7 +69,7 @@ export function NewFaultScreen(): ReactNode {
   async function sendReport({ photos, ...fields }: z.infer<typeof formSchema>): Promise<void> {
     await createFault({ id, ...fields, photoIds: await uploadPhotos(photos) });
     showSuccess(t('faults.sent'));
-    navigation.dispatch(StackActions.replace('Fault', { faultId: id }));
+    replaceScreen('Fault', { faultId: id });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { TEST_IMAGE } from '../../../../server/test/factories/files.ts';
 import {
   createTestComment,
@@ -14,6 +14,7 @@ import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, restartApp, waitUntilStored } from '../../../test/test-phone.tsx';
 import {
   fillField,
+  pressBackButton,
   pressButton,
   setSwitch,
   suspendAndResumeApp,
@@ -208,4 +209,42 @@ test("a post's age is current after the app returns from the background", async 
   await suspendAndResumeApp();
 
   expect(screen.getByText('2 h')).toBeOnTheScreen();
+});
+
+test('a link to another post keeps the comment that is being typed', async () => {
+  const resident = await createTestResident();
+  const firstPost = await createTestPost(resident);
+  const secondPost = await createTestPost(resident, { body: 'Second post' });
+  const phone = await renderApp(resident, `posts/${firstPost.id}`);
+  await fillField('Write a comment', 'Unsent comment');
+
+  await act(() => phone.links.onUrl?.(`minbrf://posts/${secondPost.id}`));
+  await screen.findByText('Second post');
+  await pressBackButton();
+
+  expect(await screen.findByDisplayValue('Unsent comment')).toBeOnTheScreen();
+});
+
+test('an updated app discards the cache of the previous version', async () => {
+  const resident = await createTestResident();
+  await createTestPost(resident, { body: 'Cached post' });
+  const phone = await renderApp(resident, 'forum');
+  await waitUntilStored(phone, 'Cached post');
+  phone.network.goOffline();
+
+  phone.release.appVersion = '9.0.0';
+  await restartApp(phone, 'forum');
+
+  await screen.findByText(/No connection/);
+  expect(phone.getStoredText()).not.toContain('Cached post');
+});
+
+test('the query cache is stored outside the storage that is backed up', async () => {
+  const resident = await createTestResident();
+  await createTestPost(resident, { body: 'Cached post' });
+
+  const phone = await renderApp(resident, 'forum');
+  await waitUntilStored(phone, 'Cached post');
+
+  expect(phone.keyValueStorage.getStoredText()).not.toContain('Cached post');
 });

@@ -4,7 +4,6 @@ import {
   newsFieldsSchema,
   updateNewsEndpoint,
 } from '@brf/contract/modules/forum';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -14,6 +13,7 @@ import { useRecordId } from '../../api/use-record-id.ts';
 import { PhotosField } from '../../core/files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../../core/files/use-file-uploader.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
@@ -36,7 +36,7 @@ interface NewsFormProps {
 
 function NewsForm({ defaultValues, submitLabel, onSave }: NewsFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen, replaceScreen } = useScreenExit();
   const { showSuccess } = useFeedback();
   const { uploadPhotos, uploadDocuments, uploadProgress } = useFileUploader();
   const form = useZodForm(formSchema, defaultValues);
@@ -49,9 +49,9 @@ function NewsForm({ defaultValues, submitLabel, onSave }: NewsFormProps): ReactN
     });
     if (fields.isImportant && !defaultValues.isImportant) {
       showSuccess(t('forum.importantNewsSent'));
-      navigation.dispatch(StackActions.replace('PaperCopies', { postId: news.id }));
+      replaceScreen('PaperCopies', { postId: news.id });
     } else {
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -5,7 +5,6 @@ import {
   postFieldsSchema,
   updatePostEndpoint,
 } from '@brf/contract/modules/forum';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import { PhotosField } from '../../core/files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../../core/files/use-file-uploader.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
@@ -38,7 +38,7 @@ interface PostFormProps {
 
 function PostForm({ defaultValues, submitLabel, onSave, storeDraft }: PostFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { uploadPhotos, uploadProgress } = useFileUploader();
   const form = useZodForm(formSchema, defaultValues);
   const [category, body, photos] = useWatch({
@@ -57,7 +57,7 @@ function PostForm({ defaultValues, submitLabel, onSave, storeDraft }: PostFormPr
       photoIds: await uploadPhotos(values.photos),
     });
     await storeDraft?.(null);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

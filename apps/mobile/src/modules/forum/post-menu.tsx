@@ -14,11 +14,13 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useHasAccess, useMembership } from '../../api/session-context.ts';
 import { useModerationActions } from '../../core/user-blocks/use-moderation-actions.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { ActionMenu, type MenuAction } from '../../ui/buttons/action-menu.tsx';
 
 export function PostMenu({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const membership = useMembership();
   const canManage = useHasAccess('manage_content');
   const isNews = post.category === 'news';
@@ -31,7 +33,7 @@ export function PostMenu({ post }: { post: Post }): ReactNode {
 
   async function deleteAndLeave(): Promise<void> {
     await deletePost({ postId });
-    navigation.goBack();
+    closeScreen();
   }
 
   const actions: MenuAction[] = [];

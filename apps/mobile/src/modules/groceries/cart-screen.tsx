@@ -8,7 +8,7 @@ import {
   type ProductFields,
   type Store,
 } from '@brf/contract/modules/groceries/store';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useState, type ReactNode } from 'react';
@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { refetchChanges, useEndpointQuery } from '../../api/queries.ts';
 import { useRecordId } from '../../api/use-record-id.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { Caption } from '../../ui/content/text.tsx';
 import { EmptyState } from '../../ui/feedback/empty-state.tsx';
 import { QueryView, type QueryState } from '../../ui/feedback/query-view.tsx';
@@ -43,6 +44,7 @@ interface CheckoutProps {
 function Checkout({ store, products, mode, onModeChange, windowsQuery }: CheckoutProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { replaceScreen } = useScreenExit();
   const queryClient = useQueryClient();
   const { supplierId } = store;
   const cart = useCart(supplierId);
@@ -68,7 +70,7 @@ function Checkout({ store, products, mode, onModeChange, windowsQuery }: Checkou
       await refetchChanges(queryClient, [{ topic: 'suppliers' }]);
       throw error;
     });
-    navigation.dispatch(StackActions.replace('GroceryOrder', { orderId: id }));
+    replaceScreen('GroceryOrder', { orderId: id });
     navigation.navigate('Payment', { invoiceId });
     await cart.clearCart();
   }

@@ -33,7 +33,7 @@ test('a phone without a screen lock shows a prompt to set one and sends no comma
   phone.deviceAuthentication.result = 'no-screen-lock';
 
   await pressButton('Lock');
-  await waitFor(() => expect(phone.links.hasOpenedSettings).toBe(true));
+  await waitFor(() => expect(phone.links.hasOpenedScreenLockSettings).toBe(true));
   await screen.findByRole('button', { name: 'Lock', busy: false });
 
   expect(phone.system.confirmations).toMatchObject([{ title: 'Set a screen lock first' }]);
@@ -135,4 +135,16 @@ test('a resident revokes a guest', async () => {
   await waitUntilHidden('Plumber');
 
   expect(await unlockWithGuestCode(code)).toMatchObject({ status: 403 });
+});
+
+test('a phone that cannot open its screen lock settings shows instructions without a button', async () => {
+  const door = await createTestDoor();
+  const phone = await renderApp(door.resident, 'door');
+  phone.deviceAuthentication.result = 'no-screen-lock';
+  phone.links.openScreenLockSettings = null;
+
+  await pressButton('Lock');
+
+  await waitFor(() => expect(phone.system.alertTitles).toEqual(['Set a screen lock first']));
+  expect(phone.system.confirmations).toEqual([]);
 });

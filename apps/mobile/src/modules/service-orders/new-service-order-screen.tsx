@@ -5,7 +5,6 @@ import {
 } from '@brf/contract/modules/service-orders';
 import { addDays } from '@brf/contract/values/dates';
 import { formatAmount } from '@brf/contract/values/money';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { useRecordId } from '../../api/use-record-id.ts';
 import { categoryIcons } from '../../core/suppliers/category-icons.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { Caption } from '../../ui/content/text.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
@@ -28,7 +28,7 @@ import { useOrderPrice } from './use-order-price.ts';
 
 function OrderForm({ offer }: { offer: ServiceOffer }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { replaceScreen } = useScreenExit();
   const { getToday } = useFormatters();
   const { showSuccess } = useFeedback();
   const [id] = useRecordId();
@@ -54,7 +54,7 @@ function OrderForm({ offer }: { offer: ServiceOffer }): ReactNode {
       throw error;
     }
     showSuccess(t('serviceOrders.sent'));
-    navigation.dispatch(StackActions.replace('ServiceOrder', { orderId: id }));
+    replaceScreen('ServiceOrder', { orderId: id });
   }
 
   function getSubmitLabel(): string {

@@ -37,9 +37,7 @@ test('the phone stores the order but not the ID number', async () => {
   await pressButton('Send order');
 
   await waitUntilStored(phone, 'We have a cat');
-  expect(phone.keyValueStorage.getStoredText() + phone.secureStorage.getStoredText()).not.toMatch(
-    /850101\W?2382/,
-  );
+  expect(phone.getStoredText() + phone.secureStorage.getStoredText()).not.toMatch(/850101\W?2382/);
 });
 
 test('correcting the ID number enables submission again', async () => {

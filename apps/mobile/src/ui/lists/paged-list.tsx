@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { QueryView, type QueryState } from '../feedback/query-view.tsx';
 import { Column } from '../layout.tsx';
 import { spacing } from '../theme.ts';
 import { ListGroup } from './list-row.tsx';
+import { VirtualList } from './virtual-list.tsx';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
 const CELL_PADDING = spacing.md / 2;
@@ -87,7 +87,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <Column isFlexible>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={renderCell}

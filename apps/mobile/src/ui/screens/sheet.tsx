@@ -13,6 +13,8 @@ import { spacing, useColours } from '../theme.ts';
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Set while a system share sheet is open. Hiding the modal on iOS would then dismiss only the share sheet. */
+  isSharing?: boolean;
   children: ReactNode;
 }
 
@@ -26,7 +28,7 @@ function useIsScreenFocused(): boolean {
 }
 
 /** A modal bottom sheet. It is open while it is rendered, except while a push or a link covers its screen. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, isSharing = false, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
   const insets = useSafeAreaInsets();
@@ -34,7 +36,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   return (
     <Modal
       aria-label={title}
-      visible={isScreenFocused}
+      visible={isScreenFocused || isSharing}
+      supportedOrientations={['portrait', 'landscape']}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -50,7 +53,15 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           style={{ flexGrow: 1, minHeight: insets.top + spacing.xl }}
         />
         <View
-          style={[styles.sheet, { backgroundColor: colours.surface, paddingBottom: insets.bottom }]}
+          style={[
+            styles.sheet,
+            {
+              backgroundColor: colours.surface,
+              paddingBottom: insets.bottom,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            },
+          ]}
         >
           <Row style={styles.header}>
             <Text variant="heading">{title}</Text>

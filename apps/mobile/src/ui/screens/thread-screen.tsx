@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +10,7 @@ import { QueryView } from '../feedback/query-view.tsx';
 import { MessageComposer, type MessageComposerProps } from '../inputs/message-composer.tsx';
 import { Column } from '../layout.tsx';
 import type { PagedQueryState } from '../lists/paged-list.tsx';
+import { VirtualList } from '../lists/virtual-list.tsx';
 import { spacing } from '../theme.ts';
 import { Screen } from './screen.tsx';
 
@@ -44,7 +45,7 @@ export function ThreadScreen<Item extends { id: string }>({
 
   return (
     <Screen>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.id}

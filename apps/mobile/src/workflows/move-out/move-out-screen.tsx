@@ -1,7 +1,6 @@
 import type { IssuedInvite } from '@brf/contract/core/households';
 import { addDays } from '@brf/contract/values/dates';
 import { previewMoveOutEndpoint, scheduleMoveOutEndpoint } from '@brf/contract/workflows/move-out';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { useRecordId } from '../../api/use-record-id.ts';
 import { InviteSheet } from '../../core/households/invite-button.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { Section } from '../../ui/content/section.tsx';
 import { Caption } from '../../ui/content/text.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
@@ -46,7 +46,7 @@ function MoveOutPreview(input: { apartmentId: string; moveOutDate: string }): Re
 
 export function MoveOutScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { confirmAction } = useFeedback();
   const today = useFormatters().getToday();
   const { apartmentId } = useRouteParams<'MoveOut'>();
@@ -73,7 +73,7 @@ export function MoveOutScreen(): ReactNode {
 
   function closeInvite(): void {
     setInvite(null);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -22,9 +22,7 @@ test('a move-out erases the cached data and files', async () => {
 
   await screen.findByText(/You no longer live in/);
   expect(phone.files.contentsByUri.size).toBe(0);
-  await waitFor(() =>
-    expect(phone.keyValueStorage.getStoredText()).not.toContain('Cached headline'),
-  );
+  await waitFor(() => expect(phone.getStoredText()).not.toContain('Cached headline'));
 });
 
 test('a person who has left keeps only Me and Payments', async () => {

@@ -42,7 +42,7 @@ test('deleting the account also erases it from the phone', async () => {
 
   await deleteAccount();
 
-  await waitFor(() => expect(phone.keyValueStorage.getStoredText()).not.toContain(resident.email));
+  await waitFor(() => expect(phone.getStoredText()).not.toContain(resident.email));
 });
 
 test('a user without a membership deletes their account', async () => {

@@ -4,7 +4,6 @@ import {
   previewBlockEndpoint,
   type AdminBooking,
 } from '@brf/contract/modules/bookings/admin';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -12,6 +11,7 @@ import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useRecordId } from '../../../api/use-record-id.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
+import { useScreenExit } from '../../../navigation/use-screen-exit.ts';
 import { Button } from '../../../ui/buttons/button.tsx';
 import { Text } from '../../../ui/content/text.tsx';
 import { DateTimeField } from '../../../ui/form/date-time-field.tsx';
@@ -33,7 +33,7 @@ function BlockPreviewSheet({
   onClose,
 }: BlockPreview & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { formatRange } = useBookingFormatters();
   const [id] = useRecordId();
   const createBlock = useEndpointMutation(createBlockEndpoint);
@@ -45,7 +45,7 @@ function BlockPreviewSheet({
       confirmedBookingIds: bookings.map((booking) => booking.id),
     });
     onClose();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

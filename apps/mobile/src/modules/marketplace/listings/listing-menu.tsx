@@ -14,12 +14,14 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useHasAccess, useMembership } from '../../../api/session-context.ts';
 import { useModerationActions } from '../../../core/user-blocks/use-moderation-actions.ts';
+import { useScreenExit } from '../../../navigation/use-screen-exit.ts';
 import { ActionMenu, type MenuAction } from '../../../ui/buttons/action-menu.tsx';
 
 export function ListingMenu({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canModerate = useHasAccess('moderate_content');
+  const { closeScreen } = useScreenExit();
   const isOwner = useMembership().id === listing.ownerMembershipId;
   const setClosed = useEndpointMutation(setListingClosedEndpoint);
   const removeListing = useEndpointMutation(removeListingEndpoint);
@@ -31,7 +33,7 @@ export function ListingMenu({ listing }: { listing: Listing }): ReactNode {
 
   async function removeAndLeave(): Promise<void> {
     await removeListing({ listingId });
-    navigation.goBack();
+    closeScreen();
   }
 
   const actions: MenuAction[] = [...moderationActions];
