@@ -11,7 +11,7 @@ const serverTimeouts = {
 /** These change a module or its environment before import, so they need a module cache of their own. */
 const isolatedFiles = ['apps/server/src/**/{expo-push-sender,upload-limits}.test.ts'];
 
-// The CLI processes and the XML parser's threads then skip type stripping.
+// The CLI processes and the worker threads then skip type stripping.
 process.env.NODE_COMPILE_CACHE = path.resolve('node_modules/.cache/node');
 
 export default defineConfig({

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { uploadDocumentFile, uploadPhoto } from '../../src/core/files/upload-files.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { MemberActor } from '../../src/infrastructure/http/actor.ts';
-import { renderPdf } from '../../src/infrastructure/pdf/pdf-document.ts';
+import { renderPdf } from '../../src/infrastructure/pdf/render-pdf.ts';
 
 /** Uploads `images/<imageName>.svg` as a photo and returns the file id. */
 export async function uploadDemoPhoto(
@@ -24,16 +24,19 @@ export async function uploadDemoPdf(
   title: string,
   text: string,
 ): Promise<string> {
-  const { name, content } = await renderPdf(title, [text], (document) => {
-    document
-      .font('bold')
-      .fontSize(22)
-      .text(title)
-      .moveDown()
-      .font('regular')
-      .fontSize(12)
-      .text(text);
-  });
+  const association = await dependencies.database
+    .selectFrom('associations')
+    .select('name')
+    .where('id', '=', actor.associationId)
+    .executeTakeFirstOrThrow();
+  const { name, content } = await renderPdf(title, [
+    {
+      language: 'sv',
+      sender: { name: association.name, lines: [] },
+      heading: title,
+      blocks: [{ type: 'paragraph', text }],
+    },
+  ]);
   const file = await uploadDocumentFile(dependencies, actor, name, Readable.from(content));
   return file.id;
 }

@@ -1,10 +1,16 @@
 import { readdir } from 'node:fs/promises';
 import type { FileVariant } from '@brf/contract/core/files';
 import { deletePostEndpoint, downloadPostFileEndpoint } from '@brf/contract/modules/forum';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
-import { TEST_IMAGE, uploadTestDocument, uploadTestPhoto } from '../../../test/factories/files.ts';
+import {
+  TEST_IMAGE,
+  TEST_PDF,
+  uploadTestDocument,
+  uploadTestPhoto,
+} from '../../../test/factories/files.ts';
 import { createTestPost } from '../../../test/factories/forum.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
@@ -17,6 +23,13 @@ const HTML = '<!doctype html><p>Text</p>';
 
 function createImage(width: number, height: number) {
   return sharp({ create: { width, height, channels: 3, background: 'red' } });
+}
+
+async function createEncryptedPdf(passwords: { userPassword?: string; ownerPassword: string }) {
+  const pdf = await PDFDocument.create();
+  pdf.addPage();
+  pdf.encrypt(passwords);
+  return pdf.save();
 }
 
 async function getStoredMetadata(image: Buffer, variant: FileVariant) {
@@ -84,6 +97,59 @@ test('refuses a photo over 50 megapixels', async () => {
   await expect(uploadTestPhoto(await createTestResident(), image)).rejects.toMatchObject({
     code: 'PHOTO_TOO_MANY_PIXELS',
   });
+});
+
+test('refuses a 16-bit photo over 25 megapixels', async () => {
+  const image = await createImage(5100, 5000)
+    .toColourspace('grey16')
+    .png({ compressionLevel: 1 })
+    .toBuffer();
+
+  await expect(uploadTestPhoto(await createTestResident(), image)).rejects.toMatchObject({
+    code: 'PHOTO_TOO_MANY_PIXELS',
+    details: { maxMegapixels: 25 },
+  });
+});
+
+test('accepts a JPEG that causes only a decoder warning', async () => {
+  const image = await createImage(40, 20).jpeg().toBuffer();
+  // A sequential scan must end at coefficient 63, but some cameras write 0.
+  const spectralEndIndex = image.indexOf(Buffer.from([0xff, 0xda])) + 12;
+  image[spectralEndIndex] = 0;
+
+  expect(await getStoredMetadata(image, 'full')).toMatchObject({ width: 40, height: 20 });
+});
+
+test('refuses a truncated JPEG', async () => {
+  const image = await createImage(800, 600).jpeg().toBuffer();
+
+  await expect(
+    uploadTestPhoto(await createTestResident(), image.subarray(0, image.length / 2)),
+  ).rejects.toMatchObject({ code: 'PHOTO_INVALID' });
+});
+
+test('accepts a PDF with bytes before its header', async () => {
+  const content = Buffer.concat([Buffer.from('\r\n'), TEST_PDF]);
+
+  const file = await uploadTestDocument(await createTestResident(), 'file.pdf', content);
+
+  expect(file.contentType).toBe('application/pdf');
+});
+
+test('refuses a PDF that needs a password', async () => {
+  const content = await createEncryptedPdf({ userPassword: 'user', ownerPassword: 'owner' });
+
+  await expect(
+    uploadTestDocument(await createTestResident(), 'file.pdf', content),
+  ).rejects.toMatchObject({ code: 'PDF_PASSWORD_REQUIRED' });
+});
+
+test('accepts a PDF that has only usage restrictions', async () => {
+  const content = await createEncryptedPdf({ ownerPassword: 'owner' });
+
+  const file = await uploadTestDocument(await createTestResident(), 'file.pdf', content);
+
+  expect(file.contentType).toBe('application/pdf');
 });
 
 test("a member cannot attach a neighbour's upload", async () => {

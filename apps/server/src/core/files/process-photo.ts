@@ -2,10 +2,15 @@ import { IMAGE_CONTENT_TYPES } from '@brf/contract/core/files';
 import { ApiError } from '@brf/contract/errors';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
+import { createBoundedQueue } from '../../infrastructure/workers/bounded-queue.ts';
 
 const MAX_MEGAPIXELS = 50;
 const FULL_EDGE_PIXELS = 2048;
 const THUMBNAIL_EDGE_PIXELS = 720;
+
+// An interlaced image is decoded whole, which takes up to 200 MB. sharp would also cache the result.
+const runQueued = createBoundedQueue({ concurrency: 1, maxWaitingCount: 16 });
+sharp.cache(false);
 
 interface ProcessedPhoto {
   full: Buffer;
@@ -16,11 +21,32 @@ interface ProcessedPhoto {
 
 /** sharp writes no metadata by default, which removes the GPS position. */
 function resizeToJpeg(content: Buffer, edgePixels: number): Sharp {
-  return sharp(content)
+  // By default sharp also fails on decoder warnings, which some cameras' valid JPEGs cause.
+  return sharp(content, { failOn: 'error' })
     .autoOrient()
     .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 80 });
+}
+
+async function assertPixelLimit(content: Buffer): Promise<void> {
+  const { width, height, depth } = await sharp(content, {
+    failOn: 'error',
+    limitInputPixels: false,
+  }).metadata();
+  // A pixel with 16 bits per channel takes twice the memory.
+  const maxMegapixels = depth === 'ushort' ? MAX_MEGAPIXELS / 2 : MAX_MEGAPIXELS;
+  if (width * height > maxMegapixels * 1_000_000) {
+    throw new ApiError('PHOTO_TOO_MANY_PIXELS', { width, height, maxMegapixels });
+  }
+}
+
+async function resizePhoto(content: Buffer): Promise<ProcessedPhoto> {
+  const { data: full, info } = await resizeToJpeg(content, FULL_EDGE_PIXELS).toBuffer({
+    resolveWithObject: true,
+  });
+  const thumbnail = await resizeToJpeg(full, THUMBNAIL_EDGE_PIXELS).toBuffer();
+  return { full, thumbnail, width: info.width, height: info.height };
 }
 
 export async function processPhoto(content: Buffer): Promise<ProcessedPhoto> {
@@ -30,15 +56,8 @@ export async function processPhoto(content: Buffer): Promise<ProcessedPhoto> {
     throw new ApiError('PHOTO_INVALID', { contentType: fileType?.mime ?? 'unknown' });
   }
   try {
-    const { width, height } = await sharp(content, { limitInputPixels: false }).metadata();
-    if (width * height > MAX_MEGAPIXELS * 1_000_000) {
-      throw new ApiError('PHOTO_TOO_MANY_PIXELS', { width, height, maxMegapixels: MAX_MEGAPIXELS });
-    }
-    const { data: full, info } = await resizeToJpeg(content, FULL_EDGE_PIXELS).toBuffer({
-      resolveWithObject: true,
-    });
-    const thumbnail = await resizeToJpeg(full, THUMBNAIL_EDGE_PIXELS).toBuffer();
-    return { full, thumbnail, width: info.width, height: info.height };
+    await assertPixelLimit(content);
+    return await runQueued(() => resizePhoto(content));
   } catch (cause) {
     throw cause instanceof ApiError
       ? cause

@@ -1,13 +1,12 @@
 import { buffer } from 'node:stream/consumers';
-import { DOCUMENT_CONTENT_TYPES, type DocumentFile, type Photo } from '@brf/contract/core/files';
-import { ApiError } from '@brf/contract/errors';
-import { fileTypeStream } from 'file-type';
+import { type DocumentFile, type Photo } from '@brf/contract/core/files';
 import type { Dependencies } from '../../dependencies.ts';
 import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import type { FileKind } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { UploadStream } from '../../infrastructure/http/upload.ts';
 import { deleteFile, getStorageKey } from './files.ts';
+import { inspectDocument } from './inspect-document.ts';
 import { processPhoto } from './process-photo.ts';
 import { assertStorageLimit } from './storage-limit.ts';
 
@@ -75,15 +74,11 @@ export async function uploadDocumentFile(
   upload: UploadStream,
 ): Promise<DocumentFile> {
   return storeFile(dependencies, actor, { kind: 'document', name }, async (fileId) => {
-    const content = await fileTypeStream(ReadableStream.from(upload));
-    const contentType = content.fileType?.mime ?? 'unknown';
-    if (!DOCUMENT_CONTENT_TYPES.includes(contentType)) {
-      await content.cancel();
-      throw new ApiError('DOCUMENT_TYPE_UNSUPPORTED', { contentType });
-    }
-    const { sizeBytes } = await dependencies.fileStorage.writeFile(
-      getStorageKey(fileId, 'full'),
-      content,
+    const { fileStorage } = dependencies;
+    const storageKey = getStorageKey(fileId, 'full');
+    const { sizeBytes } = await fileStorage.writeFile(storageKey, upload);
+    const { contentType } = await inspectDocument(
+      await buffer(await fileStorage.openFile(storageKey)),
     );
     return { contentType, sizeBytes };
   });

@@ -8,6 +8,9 @@ const en = {
     'Sign in with your e-mail address.',
     'Enter the invite code and your apartment number.',
   ],
+  formatJoinBy: (date: string): string => `Join by ${date}`,
+  formatBoardContact: (associationName: string): string =>
+    `Questions? Contact the board of ${associationName}.`,
   codeLabel: 'Invite code',
   scanHint: 'Or scan the QR code with your phone’s camera.',
   formatValidity: (date: string): string =>
@@ -29,6 +32,9 @@ const sv: typeof en = {
     'Logga in med din e-postadress.',
     'Ange inbjudningskoden och ditt lägenhetsnummer.',
   ],
+  formatJoinBy: (date) => `Gå med senast ${date}`,
+  formatBoardContact: (associationName) =>
+    `Har du frågor? Kontakta styrelsen i ${associationName}.`,
   codeLabel: 'Inbjudningskod',
   scanHint: 'Eller skanna QR-koden med telefonens kamera.',
   formatValidity: (date) =>

@@ -4,7 +4,6 @@ const en = {
   postTitle: 'New post in the forum',
   replyTitle: 'New reply in the forum',
   paperCopies: 'Paper copies',
-  formatApartment: (apartmentNumber: string): string => `Apartment ${apartmentNumber}`,
   formatPostBody: (authorName: string): string => `${authorName} wrote a post.`,
   formatReplyBody: (authorName: string): string =>
     `${authorName} replied in a thread that you have written in.`,
@@ -16,7 +15,6 @@ const sv: typeof en = {
   postTitle: 'Nytt inlägg i forumet',
   replyTitle: 'Nytt svar i forumet',
   paperCopies: 'Papperskopior',
-  formatApartment: (apartmentNumber) => `Lägenhet ${apartmentNumber}`,
   formatPostBody: (authorName) => `${authorName} har skrivit ett inlägg.`,
   formatReplyBody: (authorName) => `${authorName} har svarat i en tråd där du har skrivit.`,
 };

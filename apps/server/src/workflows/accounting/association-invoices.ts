@@ -5,7 +5,7 @@ import type {
   MonthOverview,
 } from '@brf/contract/workflows/accounting';
 import { sql, type RawBuilder } from 'kysely';
-import { drawInvoice } from '../../core/billing/invoices/invoice-pdf.ts';
+import { createInvoiceLetter } from '../../core/billing/invoices/invoice-pdf.ts';
 import {
   matchOverdueInvoices,
   selectInvoices,
@@ -17,7 +17,7 @@ import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import { matchSearch } from '../../infrastructure/database/search.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
-import { renderPdf } from '../../infrastructure/pdf/pdf-document.ts';
+import { renderPdf } from '../../infrastructure/pdf/render-pdf.ts';
 import { accountingTranslations } from './translations.ts';
 
 /** Admins see only invoices whose payee is the association. That payee has the association's id. */
@@ -126,7 +126,10 @@ export async function downloadNotices(
     throw new ApiError('NO_UNPAID_INVOICES', { month });
   }
   const title = `${accountingTranslations[actor.language].notices} ${month}`;
-  return renderPdf(title, invoices, (document, invoice) =>
-    drawInvoice(document, invoice, { language: 'sv', timeZone: actor.timeZone }),
+  return renderPdf(
+    title,
+    invoices.map((invoice) =>
+      createInvoiceLetter(invoice, { language: 'sv', timeZone: actor.timeZone }),
+    ),
   );
 }

@@ -1,10 +1,19 @@
-import { once } from 'node:events';
-import { MessageChannel, Worker } from 'node:worker_threads';
 import { ApiError } from '@brf/contract/errors';
 import { dateSchema } from '@brf/contract/values/fields';
 import { z } from 'zod';
+import { parseXml } from '../../infrastructure/xml/parse-xml.ts';
 
 const MAX_TEXT_LENGTH = 140;
+const REPEATED_ELEMENTS = [
+  'Ntfctn',
+  'Stmt',
+  'Ntry',
+  'NtryDtls',
+  'TxDtls',
+  'Strd',
+  'Ustrd',
+  'RfrdDocInf',
+];
 
 /** The parser returns an empty element as an empty string. */
 function createElementSchema<Shape extends z.ZodRawShape>(
@@ -17,10 +26,10 @@ const textSchema = z
   .string()
   .transform((text) => text.replace(/\p{Cc}/gu, ' ').slice(0, MAX_TEXT_LENGTH));
 const amountSchema = z
-  .object({ '#text': z.string().regex(/^(?=\.?\d)\d{0,10}(\.\d{0,2}0*)?$/), '@_Ccy': z.string() })
+  .object({ '#text': z.string().regex(/^(?=\.?\d)\d{0,10}(\.\d{0,2}0*)?$/), '@Ccy': z.string() })
   .transform((amount) => ({
     ore: Math.round(Number(amount['#text']) * 100),
-    currency: amount['@_Ccy'],
+    currency: amount['@Ccy'],
   }));
 const bookingDateSchema = z
   .object({ Dt: z.string().optional(), DtTm: z.string().optional() })
@@ -81,26 +90,9 @@ const fileSchema = z.object({
   ]),
 });
 
-async function parseXmlInWorker(text: string): Promise<unknown> {
-  // The result has its own channel, because `node --watch` also posts messages on the worker's.
-  const { port1, port2 } = new MessageChannel();
-  const worker = new Worker(new URL('camt-parser-worker.ts', import.meta.url), {
-    workerData: { text, resultPort: port2 },
-    transferList: [port2],
-  });
-  // Waiting for the exit rejects with the worker's error.
-  const [[document]] = await Promise.all([once(port1, 'message'), once(worker, 'exit')]);
-  return document;
-}
-
-async function parseEntryElements(content: Buffer): Promise<unknown[]> {
+function parseEntryElements(content: Uint8Array): unknown[] {
   try {
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(content);
-    // camt has no DTD, and a DTD is the only way to declare entities that expand.
-    if (/<!DOCTYPE/i.test(text)) {
-      throw new Error('The document has a DTD');
-    }
-    const document = await parseXmlInWorker(text.trim());
+    const document = parseXml(content, REPEATED_ELEMENTS);
     return fileSchema.parse(document).Document.flatMap(({ Ntry }) => Ntry);
   } catch (cause) {
     throw new ApiError('BANK_FILE_UNREADABLE', {}, { cause });
@@ -108,8 +100,8 @@ async function parseEntryElements(content: Buffer): Promise<unknown[]> {
 }
 
 /** Returns the entries of every notification in a camt.054 file, or of every statement in a camt.053 file. */
-export async function parseCamtEntries(content: Buffer): Promise<CamtEntry[]> {
-  const elements = await parseEntryElements(content);
+export function parseCamtEntries(content: Uint8Array): CamtEntry[] {
+  const elements = parseEntryElements(content);
   return elements.map((element, index) => {
     const result = entrySchema.safeParse(element);
     if (!result.success) {

@@ -15,13 +15,19 @@ import {
   type Transaction,
 } from '../../infrastructure/database/database.ts';
 import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
+import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
 import {
   extractOcr,
   matchBankPayment,
   mergeMatches,
   type InvoiceBalance,
 } from './match-bank-payment.ts';
-import { readBankFile, type BankPayment } from './read-bank-file.ts';
+import type { BankPayment, readBankFile } from './read-bank-file.ts';
+
+const readBankFileInWorker = defineWorkerTask<typeof readBankFile>(
+  new URL('read-bank-file.ts', import.meta.url),
+  'readBankFile',
+);
 
 async function removeImportedPayments(
   transaction: Transaction,
@@ -93,7 +99,7 @@ export async function importBankFile(
   mode: ImportMode,
 ): Promise<BankImport> {
   const { associationId } = actor;
-  const { payments, ignoredCount } = await readBankFile(content);
+  const { payments, ignoredCount } = await readBankFileInWorker(content);
   const credits = payments.filter(isCredit);
   return dependencies.database.transaction().execute(async (transaction) => {
     await acquireTransactionLock(transaction, `bank-import:${associationId}`);

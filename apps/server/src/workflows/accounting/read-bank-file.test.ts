@@ -7,7 +7,7 @@ const transactions = [
 ];
 const file = createBankFile([{ transactions }]);
 
-function readText(text: string) {
+async function readText(text: string) {
   return readBankFile(Buffer.from(text));
 }
 
@@ -34,6 +34,7 @@ test.each([
     variant: 'a document number',
     text: file.replaceAll('CdtrRefInf', 'RfrdDocInf').replaceAll(/\bRef>/g, 'Nb>'),
   },
+  { variant: 'an empty first line', text: `\n${file}` },
   { variant: 'three decimals', text: file.replaceAll('4200.50', '4200.500') },
 ])('reads $variant', async ({ text }) => {
   const { payments } = await readText(text);
@@ -88,3 +89,18 @@ test('an invalid amount is reported with its entry and element', async () => {
     details: { entryNumber: 1, element: 'Amt' },
   });
 });
+
+test.each([
+  { declaredEncoding: 'ISO-8859-1', encoding: 'latin1', prefix: '' },
+  { declaredEncoding: 'windows-1252', encoding: 'latin1', prefix: '' },
+  { declaredEncoding: 'UTF-16', encoding: 'utf16le', prefix: '\uFEFF' },
+] as const)(
+  'reads a file that declares $declaredEncoding',
+  ({ declaredEncoding, encoding, prefix }) => {
+    const text = file.replace('UTF-8', declaredEncoding).replace('&#246;', 'ö');
+
+    const { payments } = readBankFile(Buffer.from(prefix + text, encoding));
+
+    expect(payments).toMatchObject([{ payerName: 'Sjöberg & Co' }]);
+  },
+);

@@ -107,9 +107,9 @@ function addFingerprints(payments: ReportedPayment[]): BankPayment[] {
   });
 }
 
-/** Reads the booked SEK credits and reversals, and counts the other entries. */
-export async function readBankFile(content: Buffer): Promise<BankFile> {
-  const entries = await parseCamtEntries(content);
+/** A worker task. Reads the booked SEK credits and reversals, and counts the other entries. */
+export function readBankFile(content: Uint8Array): BankFile {
+  const entries = parseCamtEntries(content);
   const acceptedEntries = [...entries.entries()].filter(
     ([, { Sts, Amt, CdtDbtInd, RvslInd }]) =>
       Sts === 'BOOK' && Amt.currency === 'SEK' && (CdtDbtInd === 'CRDT' || RvslInd),
