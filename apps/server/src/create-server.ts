@@ -15,6 +15,7 @@ import { registerMoveOutJobs } from './workflows/move-out/jobs.ts';
 import { registerMoveOutRoutes } from './workflows/move-out/routes.ts';
 import { registerPersonalDataJobs } from './workflows/personal-data/jobs.ts';
 import { registerPersonalDataRoutes } from './workflows/personal-data/routes.ts';
+import { registerSubletsRoutes } from './workflows/sublets/routes.ts';
 
 function registerRoutes(router: Router, dependencies: Dependencies): void {
   for (const feature of features) {
@@ -26,6 +27,7 @@ function registerRoutes(router: Router, dependencies: Dependencies): void {
   registerModuleSettingsRoutes(router, dependencies);
   registerMoveOutRoutes(router, dependencies);
   registerPersonalDataRoutes(router, dependencies);
+  registerSubletsRoutes(router, dependencies);
 }
 
 async function registerJobs(dependencies: Dependencies): Promise<void> {

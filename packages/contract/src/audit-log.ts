@@ -21,6 +21,7 @@ import { idSchema, timestampSchema } from './values/fields.ts';
 import { accountingAuditActions } from './workflows/accounting.ts';
 import { moderationAuditActions } from './workflows/moderation.ts';
 import { moveOutAuditActions } from './workflows/move-out.ts';
+import { subletsAuditActions } from './workflows/sublets.ts';
 
 export const auditActionSchema = z.enum([
   ...associationsAuditActions,
@@ -41,6 +42,7 @@ export const auditActionSchema = z.enum([
   ...serviceOrdersAuditActions,
   ...groceriesAuditActions,
   ...moveOutAuditActions,
+  ...subletsAuditActions,
   ...moderationAuditActions,
 ]);
 export type AuditAction = z.infer<typeof auditActionSchema>;

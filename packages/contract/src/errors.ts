@@ -23,6 +23,7 @@ import { accountingErrors } from './workflows/accounting.ts';
 import { moderationErrors } from './workflows/moderation.ts';
 import { moveOutErrors } from './workflows/move-out.ts';
 import { personalDataErrors } from './workflows/personal-data.ts';
+import { subletsErrors } from './workflows/sublets.ts';
 
 /** The HTTP status and technical message of each error code. */
 const errorDefinitions = {
@@ -62,6 +63,7 @@ const errorDefinitions = {
   ...serviceOrdersErrors,
   ...groceriesErrors,
   ...moveOutErrors,
+  ...subletsErrors,
   ...personalDataErrors,
   ...moderationErrors,
 } as const satisfies Record<string, readonly [status: number, message: string]>;

@@ -47,6 +47,7 @@ import {
   personalDataScreens,
   type PersonalDataParamList,
 } from '../workflows/personal-data/screens.ts';
+import { subletsScreens, type SubletsParamList } from '../workflows/sublets/screens.ts';
 
 export const tabs = { Home: homeTab, Forum: forumTab, Bookings: bookingsTab, Me: meTab };
 
@@ -72,6 +73,7 @@ type StackParamList = AccountsParamList &
   GroceriesParamList &
   MoveOutParamList &
   PersonalDataParamList &
+  SubletsParamList &
   MembershipsParamList &
   ModuleSettingsParamList &
   AdminParamList &
@@ -103,6 +105,7 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...groceriesScreens,
   ...moveOutScreens,
   ...personalDataScreens,
+  ...subletsScreens,
   ...membershipsScreens,
   ...moduleSettingsScreens,
   ...adminScreens,

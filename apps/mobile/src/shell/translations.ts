@@ -31,6 +31,7 @@ import { moderationTranslations } from '../workflows/moderation/translations.ts'
 import { moduleSettingsTranslations } from '../workflows/module-settings/translations.ts';
 import { moveOutTranslations } from '../workflows/move-out/translations.ts';
 import { personalDataTranslations } from '../workflows/personal-data/translations.ts';
+import { subletsTranslations } from '../workflows/sublets/translations.ts';
 
 // oxlint-disable typescript/explicit-function-return-type -- The inferred types define the valid keys.
 
@@ -64,6 +65,7 @@ function getFeatureTexts(language: Language) {
     personalData: personalDataTranslations[language],
     serviceOrders: serviceOrdersTranslations[language],
     spreadsheets: spreadsheetsTranslations[language],
+    sublets: subletsTranslations[language],
     suppliers: suppliersTranslations[language],
     termsOfUse: termsOfUseTranslations[language],
     userBlocks: userBlocksTranslations[language],

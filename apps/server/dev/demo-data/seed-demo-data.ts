@@ -26,6 +26,7 @@ import { issueDemoDoorCode, seedLocks } from './locks.ts';
 import { seedMarketplace } from './marketplace.ts';
 import { seedModeration } from './moderation.ts';
 import { seedServiceOrders } from './service-orders.ts';
+import { seedSublets } from './sublets.ts';
 import { seedSuppliers } from './suppliers.ts';
 
 export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fakes): Promise<void> {
@@ -54,6 +55,7 @@ export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fak
   await seedServiceOrders(context);
   await seedGroceries(context);
   await seedModeration(context);
+  await seedSublets(context);
 }
 
 /** Only hashes of codes are stored, so each start issues another invite. */

@@ -17,6 +17,7 @@ import {
   setTestModuleEnabled,
   type TestUser,
 } from '../factories/members.ts';
+import { createTestSubtenant } from '../factories/sublets.ts';
 import { setUpTestServer } from '../server/set-up-test-server.ts';
 import type { AuthorisationCase } from './authorisation-case.ts';
 
@@ -41,6 +42,7 @@ const callers = {
   'user without membership': await createTestUser(),
   'former resident': await createTestResident(association),
   resident: await createTestResident(association),
+  subtenant: await createTestSubtenant(await createTestResident(association)),
   caretaker: await createTestCaretaker(association),
   'external auditor': await createTestOfficer(association, 'auditor'),
   'resident auditor': await createTestResidentOfficer(association, 'auditor'),
@@ -52,7 +54,8 @@ await callers['former resident'].apiClient.callEndpoint(leaveHouseholdEndpoint, 
 
 type CallerName = keyof typeof callers;
 const callerNames = Object.keys(callers) as CallerName[];
-const households: CallerName[] = ['resident', 'resident auditor'];
+const owners: CallerName[] = ['resident', 'resident auditor'];
+const households: CallerName[] = [...owners, 'subtenant'];
 const auditors: CallerName[] = ['external auditor', 'resident auditor'];
 const treasurers: CallerName[] = ['external treasurer', 'external admin'];
 const board: CallerName[] = ['external board member', ...treasurers];
@@ -64,6 +67,7 @@ const allowedCallers: Record<Access, CallerName[]> = {
   member: [...households, ...board, ...auditors, 'caretaker'],
   resident: [...households, ...board],
   household: households,
+  owner_household: owners,
   handle_faults: [...board, 'caretaker'],
   open_board_area: [...board, ...auditors],
   read_registers: [...board, ...auditors],

@@ -9,6 +9,7 @@ export const roleSchema = z.enum([
   ...officeSchema.options,
   'caretaker',
   'resident',
+  'subtenant',
   'former_resident',
 ]);
 export type Role = z.infer<typeof roleSchema>;
@@ -54,11 +55,20 @@ const permissionsByRole: Record<Role, Permission[]> = {
   auditor: [...readerPermissions, 'read_finance'],
   caretaker: ['handle_faults'],
   resident: [],
+  subtenant: [],
   former_resident: [],
 };
 
 /** Who may call an endpoint, open a screen or receive a notification. Only `public` needs no session. */
-export type Access = 'public' | 'user' | 'payer' | 'member' | 'resident' | 'household' | Permission;
+export type Access =
+  | 'public'
+  | 'user'
+  | 'payer'
+  | 'member'
+  | 'resident'
+  | 'household'
+  | 'owner_household'
+  | Permission;
 
 interface AccessSubject {
   role: Role;
@@ -83,6 +93,7 @@ export function hasAccess(access: Access, membership: AccessSubject | null): boo
     payer: isResident || role === 'former_resident',
     resident: isResident,
     household: householdId !== null,
+    owner_household: householdId !== null && role !== 'subtenant',
   };
   return levels[access] ?? permissions.some((permission) => permission === access);
 }

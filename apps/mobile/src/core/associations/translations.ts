@@ -25,6 +25,7 @@ const en = {
   },
   roles: {
     resident: 'Resident',
+    subtenant: 'Subtenant',
     admin: 'Admin',
     treasurer: 'Treasurer',
     board_member: 'Board member',
@@ -81,6 +82,7 @@ const sv: typeof en = {
   },
   roles: {
     resident: 'Boende',
+    subtenant: 'Andrahandshyresgäst',
     admin: 'Administratör',
     treasurer: 'Kassör',
     board_member: 'Ledamot',

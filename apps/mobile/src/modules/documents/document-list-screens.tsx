@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/api-context.tsx';
-import { useMembership } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { Button } from '../../ui/buttons/button.tsx';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
@@ -24,7 +24,7 @@ export function BinderScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const hasHousehold = useMembership().householdId !== null;
+  const hasApartmentBinder = useHasAccess('owner_household');
   const [scope, setScope] = useState<(typeof scopes)[number]>('association');
   const downloadsAction = {
     icon: Download,
@@ -36,7 +36,7 @@ export function BinderScreen(): ReactNode {
       {isOffline && (
         <Button variant="secondary" {...downloadsAction} label={t('documents.showDownloads')} />
       )}
-      {hasHousehold && (
+      {hasApartmentBinder && (
         <SegmentedControl
           options={scopes.map((value) => ({ value, label: t(`documents.scopes.${value}`) }))}
           value={scope}

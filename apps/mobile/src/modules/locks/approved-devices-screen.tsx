@@ -5,67 +5,25 @@ import {
 } from '@brf/contract/modules/locks';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { Button } from '../../ui/buttons/button.tsx';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { Text } from '../../ui/content/text.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
-import { Sheet } from '../../ui/screens/sheet.tsx';
-import { useDeviceAuthentication } from './use-device-authentication.ts';
-
-function ReplaceCodeButton(): ReactNode {
-  const { t } = useTranslation();
-  const { confirmAction } = useFeedback();
-  const replaceActivationCode = useEndpointMutation(replaceActivationCodeEndpoint);
-  const authenticateUser = useDeviceAuthentication();
-  const [code, setCode] = useState<string | null>(null);
-
-  async function confirmReplace(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('locks.replaceCodeQuestion'),
-      message: t('locks.replaceCodeHint'),
-      confirmLabel: t('locks.replaceCode'),
-    });
-    // The new code approves any phone, so it needs the same protection as unlocking.
-    if (isConfirmed && (await authenticateUser(t('locks.replaceCode')))) {
-      setCode((await replaceActivationCode({})).code);
-    }
-  }
-
-  return (
-    <>
-      <Button
-        variant="secondary"
-        label={t('locks.replaceCode')}
-        onPress={confirmReplace}
-        requiresConnection
-      />
-      {code !== null && (
-        <Sheet title={t('locks.activationCode')} onClose={() => setCode(null)}>
-          <Text variant="code" align="center" selectable>
-            {code}
-          </Text>
-          <Text colour="textMuted" align="center">
-            {t('locks.newCodeHint')}
-          </Text>
-        </Sheet>
-      )}
-    </>
-  );
-}
+import { ActivationCodeButton } from './activation-code-button.tsx';
 
 export function ApprovedDevicesScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const { confirmAction } = useFeedback();
   const query = useEndpointQuery(listApprovedDevicesEndpoint, {});
+  const replaceActivationCode = useEndpointMutation(replaceActivationCodeEndpoint);
   const removeDevice = useEndpointMutation(removeApprovedDeviceEndpoint);
 
   async function confirmRemove(deviceId: string, name: string): Promise<void> {
@@ -80,7 +38,16 @@ export function ApprovedDevicesScreen(): ReactNode {
   }
 
   return (
-    <QueryScreen query={query} renderFooter={() => <ReplaceCodeButton />}>
+    <QueryScreen
+      query={query}
+      renderFooter={() => (
+        <ActivationCodeButton
+          label={t('locks.replaceCode')}
+          hint={t('locks.newCodeHint')}
+          issueCode={() => replaceActivationCode({})}
+        />
+      )}
+    >
       {(devices) => (
         <>
           <Text colour="textMuted">{t('locks.approvedDevicesHint')}</Text>

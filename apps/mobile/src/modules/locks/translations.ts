@@ -91,7 +91,10 @@ const en = {
     lock_removed: 'Removed a lock',
     door_code_issued: 'Issued a door activation code',
   },
+  subletCode: 'Activation code for {{name}}',
+  subletCodeHint: 'Give it to your subtenant. It works only during the sublet.',
   errors: {
+    DOOR_SUBLET: 'You cannot operate the door while the whole apartment is sublet.',
     DEVICE_NOT_APPROVED: 'Approve this phone under Door first.',
     ACTIVATION_CODE_INVALID: 'That is not your activation code. Check it and try again.',
     LOCK_BUSY: 'The door is busy. Try again in a few seconds.',
@@ -191,7 +194,10 @@ const sv: typeof en = {
     lock_removed: 'Tog bort ett lås',
     door_code_issued: 'Utfärdade en aktiveringskod för dörren',
   },
+  subletCode: 'Aktiveringskod till {{name}}',
+  subletCodeHint: 'Ge den till din hyresgäst. Den gäller bara under uthyrningen.',
   errors: {
+    DOOR_SUBLET: 'Du kan inte styra dörren medan hela lägenheten är uthyrd i andra hand.',
     DEVICE_NOT_APPROVED: 'Godkänn först den här telefonen under Dörr.',
     ACTIVATION_CODE_INVALID: 'Aktiveringskoden stämmer inte. Kontrollera den och försök igen.',
     LOCK_BUSY: 'Dörren är upptagen. Försök igen om några sekunder.',

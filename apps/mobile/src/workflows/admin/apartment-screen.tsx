@@ -17,6 +17,7 @@ import { Card } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
 import { ScheduledMoveOutNotice } from '../move-out/scheduled-move-out-notice.tsx';
+import { ApartmentSubletsSection } from '../sublets/sublet-sections.tsx';
 
 export function ApartmentScreen(): ReactNode {
   const { t } = useTranslation();
@@ -67,6 +68,10 @@ export function ApartmentScreen(): ReactNode {
           </Card>
           <HouseholdSections household={apartment.household} canRevokeInvites={canManage} />
           {apartment.memberCount > 0 && <Notice message={t('households.householdInvitesItself')} />}
+          <ApartmentSubletsSection
+            apartmentId={apartmentId}
+            hasOwnerJoined={apartment.memberCount > 0}
+          />
           {moveOutDate === null && (
             <RequiresAccess access="manage_registers">
               <Button

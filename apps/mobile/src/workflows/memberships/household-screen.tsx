@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { RequiresAccess } from '../../api/requires-access.tsx';
 import { HouseholdSections } from '../../core/households/household-sections.tsx';
 import { InviteButton } from '../../core/households/invite-button.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
+import { OwnSubletsSection } from '../sublets/sublet-sections.tsx';
 import { LeaveHouseholdButton } from './leave-household-button.tsx';
 
 export function HouseholdScreen(): ReactNode {
@@ -25,6 +27,9 @@ export function HouseholdScreen(): ReactNode {
       {(household) => (
         <>
           <HouseholdSections household={household} canRevokeInvites />
+          <RequiresAccess access="owner_household">
+            <OwnSubletsSection />
+          </RequiresAccess>
           <LeaveHouseholdButton />
         </>
       )}

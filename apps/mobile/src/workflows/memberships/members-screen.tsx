@@ -29,7 +29,7 @@ function MemberRow({ member }: { member: Member }): ReactNode {
   const { id: membershipId, role, roleEndsOn, apartmentNumber } = member;
   const name = member.email ?? member.name;
   const actions: MenuAction[] = [];
-  if (hasAccess('manage_roles', membership)) {
+  if (hasAccess('manage_roles', membership) && role !== 'subtenant') {
     actions.push({
       label: t('memberships.changeRole'),
       icon: ShieldCheck,

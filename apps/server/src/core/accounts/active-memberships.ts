@@ -3,7 +3,7 @@ import type { Database } from '../../infrastructure/database/database.ts';
 import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { selectLocalDate } from '../associations/local-date.ts';
-import { hasMovedOut, isOccupyingOn } from '../households/occupancy.ts';
+import { hasAccessOn, hasMovedOut } from '../households/occupancy.ts';
 import { selectAssignedRole, selectRemainingAdmins, selectRole } from './roles/read-roles.ts';
 
 type ActiveMembershipRow = Omit<MemberActor, 'sessionId' | 'language' | 'formerHousehold'>;
@@ -29,7 +29,7 @@ export function selectActiveMemberships(
           .selectFrom('households')
           .select(['households.id', 'households.apartmentId'])
           .whereRef('households.id', '=', 'memberships.householdId')
-          .where(isOccupyingOn(today))
+          .where(hasAccessOn(today))
           // The limit forces a lookup by id. Without it, PostgreSQL hashes every household.
           .limit(sql.lit(1))
           .as('households'),

@@ -8,6 +8,7 @@ const GIGABYTE = 1024 ** 3;
 const MAX_GIGABYTES_BY_ROLE: Record<Role, number> = {
   former_resident: 0,
   resident: 2,
+  subtenant: 2,
   auditor: 2,
   board_member: 20,
   treasurer: 20,

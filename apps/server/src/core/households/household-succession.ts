@@ -64,7 +64,7 @@ export async function markMoveOutCompleted(
     .where('id', '=', householdId)
     .where('isMoveOutPending', '=', true)
     .where('endsOn', '<=', today)
-    .returning(['associationId', 'apartmentId', 'endsOn'])
+    .returning(['associationId', 'apartmentId', 'sublessorId', 'endsOn'])
     .$narrowType<{ endsOn: NotNull }>()
     .executeTakeFirst();
   if (household === undefined) {
@@ -78,5 +78,11 @@ export async function markMoveOutCompleted(
     .where('apartmentId', '=', apartmentId)
     .where('endsOn', 'is', null)
     .executeTakeFirstOrThrow();
-  return { id: householdId, associationId, successorId: successor.id, endsOn, today };
+  return {
+    id: householdId,
+    associationId,
+    successorId: household.sublessorId ?? successor.id,
+    endsOn,
+    today,
+  };
 }

@@ -42,6 +42,7 @@ function listStoredApartments(
         .selectFrom('households as previous')
         .select((previous) => previous.fn.max('previous.endsOn').as('endsOn'))
         .where('previous.isCancelled', '=', false)
+        .where('previous.sublessorId', 'is', null)
         .whereRef('previous.apartmentId', '=', 'apartments.id')
         .as('previousMoveOutDate'),
     )

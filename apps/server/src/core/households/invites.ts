@@ -15,6 +15,7 @@ import { getHousehold, lockHousehold } from './household.ts';
 
 const INVITE_LIFETIME_MS: Record<InviteIssuer, number> = {
   admin: 90 * DAY_MS,
+  sublessor: 90 * DAY_MS,
   household: 7 * DAY_MS,
 };
 const MAX_OPEN_INVITE_COUNT = 20;
@@ -84,7 +85,7 @@ export async function issueInvite(
     dependencies.clock.now(),
     householdId,
   );
-  if (issuer === 'admin' && members.length > 0) {
+  if (issuer !== 'household' && members.length > 0) {
     throw new ApiError('HOUSEHOLD_HAS_MEMBERS');
   }
   if (invites.filter((invite) => invite.id !== id).length >= MAX_OPEN_INVITE_COUNT) {

@@ -14,7 +14,7 @@ import { selectLocalDate } from '../associations/local-date.ts';
 import { sendNotifications } from '../notifications/send-notifications.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
 import { isInviteOpen, lockHousehold } from './household.ts';
-import { hasNotMovedOutBy } from './occupancy.ts';
+import { hasMovedOut } from './occupancy.ts';
 import { householdsTranslations } from './translations.ts';
 
 const FAILURES_PER_USER = { name: 'invite-failures-per-user', maxCountPerHour: 10 };
@@ -28,6 +28,7 @@ interface OpenInvite {
   id: string;
   associationId: string;
   householdId: string;
+  sublessorId: string | null;
   issuer: InviteIssuer;
 }
 
@@ -47,12 +48,15 @@ async function getOpenInviteForUpdate(
       'invites.associationId',
       'invites.householdId',
       'invites.issuer',
+      'households.sublessorId',
       'apartments.apartmentNumber',
       'apartments.nationalApartmentNumber',
     ])
     .where('invites.codeHash', '=', codeHash)
     .where(isInviteOpen(now))
-    .where(hasNotMovedOutBy(selectLocalDate(now)))
+    .where((builder) =>
+      builder.not(hasMovedOut(builder.ref('invites.householdId'), selectLocalDate(now))),
+    )
     .forUpdate('invites')
     .executeTakeFirstOrThrow(() => new ApiError('INVITE_INVALID'));
   const acceptedNumbers = [invite.apartmentNumber, invite.nationalApartmentNumber].map(
@@ -72,14 +76,18 @@ async function assertCanJoin(
   await lockHousehold(transaction, invite.householdId);
   const members = await transaction
     .selectFrom('memberships')
-    .select('userId')
-    .where('householdId', '=', invite.householdId)
+    .select(['userId', 'householdId'])
+    .where('householdId', 'in', [invite.householdId, invite.sublessorId])
     .where('endedAt', 'is', null)
     .execute();
   if (members.some(({ userId }) => userId === actor.userId)) {
     throw new ApiError('ALREADY_HOUSEHOLD_MEMBER');
   }
-  if (invite.issuer === 'admin' && members.length > 0) {
+  // The board's invite to a sublet also ends once the owner's household has a member.
+  const hasMembers = members.some(
+    ({ householdId }) => invite.issuer === 'admin' || householdId === invite.householdId,
+  );
+  if (invite.issuer !== 'household' && hasMembers) {
     throw new ApiError('HOUSEHOLD_HAS_MEMBERS');
   }
 }

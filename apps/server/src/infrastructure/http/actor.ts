@@ -47,6 +47,7 @@ export interface ActorByAccess extends Record<Permission, MemberActor> {
   member: MemberActor;
   resident: MemberActor;
   household: HouseholdActor;
+  owner_household: HouseholdActor;
 }
 
 /** Returns null unless `token` belongs to a valid session. */

@@ -24,6 +24,7 @@ export function selectHouseholdPeriods(
       sql<string>`to_char(starts_on - 1 + interval '1 month', 'YYYY-MM')`.as('firstMonth'),
       sql<string>`coalesce(to_char(ends_on, 'YYYY-MM'), '9999-12')`.as('endMonth'),
     ])
+    .where('sublessorId', 'is', null)
     .where('associationId', '=', associationId);
 }
 

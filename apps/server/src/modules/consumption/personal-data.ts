@@ -13,6 +13,7 @@ function selectOwnMeterReadings(database: Database, user: DataSubject): Expressi
     .selectAll('meterReadings')
     .distinct()
     .where('memberships.userId', '=', user.userId)
+    .where('households.sublessorId', 'is', null)
     .where('month', '>=', firstMonth)
     .where((builder) =>
       builder(endDate, 'is', null).or('month', '<', sql<string>`to_char(${endDate}, 'YYYY-MM')`),

@@ -28,7 +28,11 @@ export type DocumentRow = EndpointResult<typeof createAssociationDocumentEndpoin
 };
 type DocumentsQuery = SelectQueryBuilder<DB, 'documents', DocumentRow>;
 
-function isInOwnApartment({ apartmentId, householdId }: MemberActor): RawBuilder<boolean> {
+function isInOwnApartment(actor: MemberActor): RawBuilder<boolean> {
+  if (!hasAccess('owner_household', actor)) {
+    return sql`false`;
+  }
+  const { apartmentId, householdId } = actor;
   return sql`(
     documents.apartment_id = ${apartmentId}
     and (documents.household_id is null or documents.household_id = ${householdId})

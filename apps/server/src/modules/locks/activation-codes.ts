@@ -81,7 +81,16 @@ export async function resetDoorAccess(
 ): Promise<IssuedActivationCode[]> {
   const codes = households.map((household) => ({ ...household, code: generateCode() }));
   for (const batch of splitIntoBatches(codes)) {
-    const ids = batch.map(({ householdId }) => householdId);
+    const ownerIds = batch.map(({ householdId }) => householdId);
+    const subletIds = transaction
+      .selectFrom('households')
+      .select('id')
+      .where('sublessorId', 'in', ownerIds);
+    const ids = [...ownerIds, ...(await subletIds.execute()).map(({ id }) => id)];
+    await transaction
+      .deleteFrom('doorActivationCodes')
+      .where('householdId', 'in', subletIds)
+      .execute();
     await saveActivationCodes(transaction, secretKey, batch);
     await transaction.deleteFrom('approvedDevices').where('householdId', 'in', ids).execute();
     await transaction.deleteFrom('guestAccesses').where('householdId', 'in', ids).execute();

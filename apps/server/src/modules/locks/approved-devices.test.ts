@@ -72,6 +72,7 @@ test("an unapproved session does not see the lock's state", async () => {
   expect(await resident.apiClient.callEndpoint(locks.getDoorEndpoint, {})).toEqual({
     hasLocks: true,
     isDeviceApproved: false,
+    isSublet: false,
     locks: [],
   });
 });

@@ -37,6 +37,7 @@ test('an admin who joins a household with an own invite cannot open its door', a
   expect(await association.admin.apiClient.callEndpoint(getDoorEndpoint, {})).toEqual({
     hasLocks: true,
     isDeviceApproved: false,
+    isSublet: false,
     locks: [],
   });
 });

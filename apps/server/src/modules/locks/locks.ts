@@ -8,6 +8,7 @@ import type { AdminOrOperator, HouseholdActor } from '../../infrastructure/http/
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { assertDeviceApproved, isDeviceApproved } from './approved-devices.ts';
 import { selectCommandResult } from './lock-events.ts';
+import { isDoorSublet } from './sublet-access.ts';
 
 type DoorResult = EndpointResult<typeof getDoorEndpoint>;
 
@@ -23,6 +24,9 @@ export async function assertCanOperateLock(
     .where('apartmentId', '=', actor.apartmentId)
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { lockId }));
   await assertDeviceApproved(database, actor);
+  if (await isDoorSublet(database, actor)) {
+    throw new ApiError('DOOR_SUBLET', { lockId });
+  }
 }
 
 async function listLocks(
@@ -67,10 +71,12 @@ export async function getDoor(
 ): Promise<DoorResult> {
   const locks = await listLocks(dependencies, actor);
   const isApproved = await isDeviceApproved(dependencies.database, actor);
+  const isSublet = await isDoorSublet(dependencies.database, actor);
   return {
+    isSublet,
     hasLocks: locks.length > 0,
     isDeviceApproved: isApproved,
-    locks: isApproved ? locks : [],
+    locks: isApproved && !isSublet ? locks : [],
   };
 }
 

@@ -1,4 +1,5 @@
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
+import { hasSubletWholeApartment } from '../../core/households/sublets.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 
 export interface OpenGuestAccess {
@@ -17,7 +18,7 @@ export interface OpenGuestAccess {
 
 /**
  * Returns the accesses where `column` equals `value`. An access is open until its window ends,
- * and only while its creator is a member of the household and the household occupies the apartment.
+ * and only while its creator is a member of a household that occupies the apartment and has not sublet it.
  */
 export function findOpenGuestAccesses(
   database: Database,
@@ -47,6 +48,14 @@ export function findOpenGuestAccesses(
     ])
     .where(`guestAccesses.${column}`, '=', value)
     .where('validTo', '>', now)
+    .where((builder) =>
+      builder.not(
+        hasSubletWholeApartment(
+          builder.ref('guestAccesses.householdId'),
+          builder.ref('activeMemberships.today'),
+        ),
+      ),
+    )
     .orderBy('validFrom')
     .execute();
 }

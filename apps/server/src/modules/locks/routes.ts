@@ -2,6 +2,7 @@ import {
   approveDeviceEndpoint,
   createGuestAccessEndpoint,
   getDoorEndpoint,
+  issueSubletActivationCodeEndpoint,
   listApprovedDevicesEndpoint,
   listGuestAccessesEndpoint,
   listLockEventsEndpoint,
@@ -19,6 +20,7 @@ import { registerGuestPage } from './guest-page.ts';
 import { listLockEvents } from './lock-events.ts';
 import { getDoor } from './locks.ts';
 import { sendLockCommand } from './operate-lock.ts';
+import { issueSubletActivationCode } from './sublet-access.ts';
 
 export function registerLocksRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(getDoorEndpoint, ({ actor }) => getDoor(dependencies, actor));
@@ -42,6 +44,9 @@ export function registerLocksRoutes(router: Router, dependencies: Dependencies):
     replaceActivationCode(dependencies, actor),
   );
 
+  router.registerRoute(issueSubletActivationCodeEndpoint, ({ actor, input }) =>
+    issueSubletActivationCode(dependencies, actor, input.subletId),
+  );
   router.registerRoute(listGuestAccessesEndpoint, ({ actor }) =>
     listGuestAccesses(dependencies, actor),
   );

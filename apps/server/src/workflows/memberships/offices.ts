@@ -88,7 +88,7 @@ export async function changeRole(
       .select(['associationId', 'userId', 'isPending', 'name', 'email'])
       .where('memberships.id', '=', membershipId)
       .where('associationId', '=', associationId)
-      .where(selectRole(sql.val(today)), '<>', 'caretaker')
+      .where(selectRole(sql.val(today)), 'not in', ['caretaker', 'subtenant'])
       .where('endedAt', 'is', null)
       .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { membershipId }));
 

@@ -5,18 +5,29 @@ import {
 } from '../../core/households/household-succession.ts';
 import { getHousehold } from '../../core/households/household.ts';
 import { lockApartments } from '../../core/households/save-apartments.ts';
+import { markSubletEnded, selectOpenSublets } from '../../core/households/sublets.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { publishChange, publishDisconnect } from '../../infrastructure/realtime/publish.ts';
 import { features } from '../features.ts';
 import { endMembership } from '../memberships/end-membership.ts';
 
-/** Ends everything that depends on the household, including its memberships. */
+/** Ends everything that depends on the household, including its sublets and memberships. */
 export async function endHousehold(
   transaction: Transaction,
   dependencies: Dependencies,
   household: EndedHousehold,
 ): Promise<void> {
+  const sublets = await selectOpenSublets(transaction, household.associationId)
+    .where('sublessorId', '=', household.id)
+    .execute();
+  for (const sublet of sublets) {
+    await endHousehold(
+      transaction,
+      dependencies,
+      await markSubletEnded(transaction, sublet, household.today),
+    );
+  }
   for (const feature of features) {
     await feature.endHousehold?.(transaction, dependencies, household);
   }

@@ -31,6 +31,7 @@ function findLeavingHousehold(
     .selectFrom('households')
     .select(['id', 'endsOn'])
     .where('apartmentId', '=', apartmentId)
+    .where('sublessorId', 'is', null)
     .where('isMoveOutPending', '=', true)
     .$narrowType<{ endsOn: NotNull }>()
     .executeTakeFirst();

@@ -1,7 +1,7 @@
 import * as consumption from '@brf/contract/modules/consumption';
 import { defineCase } from '../authorisation-case.ts';
 
-const household = { access: 'household', module: 'consumption' } as const;
+const household = { access: 'owner_household', module: 'consumption' } as const;
 const admin = { module: 'consumption' } as const;
 
 export const cases = [

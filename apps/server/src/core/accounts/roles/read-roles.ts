@@ -4,11 +4,12 @@ import type { Database } from '../../../infrastructure/database/database.ts';
 import type { QueryValue } from '../../../infrastructure/database/precompile-query.ts';
 import type { AssignedRole } from '../../../infrastructure/database/schema.generated.ts';
 import { selectLocalDate } from '../../associations/local-date.ts';
-import { hasMovedOut } from '../../households/occupancy.ts';
+import { hasMovedOut, isSublet } from '../../households/occupancy.ts';
 
 /**
  * The role that is assigned to the enclosing query's `memberships` row on `date`, or null.
- * A caretaker has that role in the membership without a household. An office applies in all others.
+ * A caretaker has that role in the membership without a household. An office applies in all
+ * others except a sublet's.
  */
 export function selectAssignedRole(date: Expression<string>): RawBuilder<AssignedRole | null> {
   return sql`(
@@ -17,6 +18,7 @@ export function selectAssignedRole(date: Expression<string>): RawBuilder<Assigne
       and assignment.association_id = memberships.association_id
       and (assignment.ends_on is null or assignment.ends_on > ${date})
       and (assignment.role <> 'caretaker' or memberships.household_id is null)
+      and not ${isSublet(sql.ref('memberships.householdId'))}
     order by assignment.role = 'caretaker' desc
     limit 1
   )`;
@@ -24,7 +26,10 @@ export function selectAssignedRole(date: Expression<string>): RawBuilder<Assigne
 
 /** The role of the enclosing query's `memberships` row on `date`, if the membership gives access. */
 export function selectRole(date: Expression<string>): RawBuilder<Role> {
-  return sql`coalesce(${selectAssignedRole(date)}::text, 'resident')`;
+  return sql`coalesce(
+    ${selectAssignedRole(date)}::text,
+    case when ${isSublet(sql.ref('memberships.householdId'))} then 'subtenant' else 'resident' end
+  )`;
 }
 
 /**
