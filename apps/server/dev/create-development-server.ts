@@ -1,9 +1,8 @@
 import { DEFAULT_TAX_DEDUCTION_PERIODS } from '@brf/contract/values/tax-deduction';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
-import type { ConstructorOptions } from 'pg-boss';
 import { pino } from 'pino';
-import { loadEnvironment } from '../src/configuration.ts';
+import { DEFAULT_MAX_REQUESTS_PER_MINUTE, loadEnvironment } from '../src/configuration.ts';
 import { createServer } from '../src/create-server.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { systemClock } from '../src/infrastructure/clock.ts';
@@ -11,7 +10,7 @@ import { connectDatabase } from '../src/infrastructure/database/database.ts';
 import { migrateDatabase } from '../src/infrastructure/database/migrate.ts';
 import { registerHealthRoutes } from '../src/infrastructure/http/health-routes.ts';
 import { requireAppVersion } from '../src/infrastructure/http/require-app-version.ts';
-import { JobQueue } from '../src/infrastructure/jobs/job-queue.ts';
+import { JobQueue, type JobQueueOptions } from '../src/infrastructure/jobs/job-queue.ts';
 import { createDiskFileStorage } from '../src/integrations/file-storage/disk-file-storage.ts';
 import { createHttpLockGateway } from '../src/integrations/lock-gateway/http-lock-gateway.ts';
 import { createHttpSupplierWebhook } from '../src/integrations/supplier-webhook/http-supplier-webhook.ts';
@@ -39,7 +38,7 @@ interface DevelopmentServerOptions {
   databaseUrl: string;
   publicUrl: string;
   fileDirectory: string;
-  jobQueueOptions?: ConstructorOptions;
+  jobQueueOptions?: JobQueueOptions;
   overrides?: Partial<Dependencies>;
 }
 
@@ -55,7 +54,7 @@ export async function createDevelopmentServer({
   databaseUrl,
   publicUrl,
   fileDirectory,
-  jobQueueOptions,
+  jobQueueOptions = {},
   overrides,
 }: DevelopmentServerOptions): Promise<DevelopmentServer> {
   const logger = overrides?.logger ?? pino({ level: 'warn' });
@@ -86,6 +85,7 @@ export async function createDevelopmentServer({
     publicUrl,
     secretKey: DEVELOPMENT_SECRET_KEY,
     trustedProxies: [],
+    maxRequestsPerMinute: DEFAULT_MAX_REQUESTS_PER_MINUTE,
     ...overrides,
   };
   await fakes.supplier.startServer();

@@ -9,6 +9,9 @@ import { z } from 'zod';
 
 const ENVIRONMENT_FILE_PATH = path.join(import.meta.dirname, '../../../.env');
 
+/** A phone that scrolls through photos without a pause sends a few hundred. */
+export const DEFAULT_MAX_REQUESTS_PER_MINUTE = 1200;
+
 /** Returns the process environment, with unset variables taken from the project's `.env`. */
 export function loadEnvironment(): NodeJS.ProcessEnv {
   if (existsSync(ENVIRONMENT_FILE_PATH)) {
@@ -83,6 +86,11 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema
       .optional(),
     MIN_APP_VERSION: appVersionSchema.optional(),
     TRUSTED_PROXIES: proxyListSchema.default([]),
+    MAX_REQUESTS_PER_MINUTE: z.coerce
+      .number()
+      .int()
+      .min(1)
+      .default(DEFAULT_MAX_REQUESTS_PER_MINUTE),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),

@@ -45,7 +45,7 @@ export async function createServer(dependencies: Dependencies): Promise<FastifyI
   const findActorByToken: FindActor = (token) => findActor(dependencies, token);
 
   const app = await createApp(logger, dependencies.trustedProxies);
-  const router = new Router(app, findActorByToken);
+  const router = new Router(app, findActorByToken, dependencies.maxRequestsPerMinute);
   registerRoutes(router, dependencies);
   let openApiDocument: object | undefined;
   app.get('/v1/openapi.json', () => (openApiDocument ??= createOpenApiDocument(router.endpoints)));

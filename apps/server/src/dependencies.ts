@@ -32,6 +32,8 @@ export interface Dependencies {
   secretKey: string;
   /** The addresses and CIDR ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
+  /** Per account or, without a session, per client address and route. Each process counts separately. */
+  maxRequestsPerMinute: number;
 }
 
 /** The subset that the CLI can create from `DATABASE_URL` alone. */

@@ -7,7 +7,9 @@ import { migrateDatabase } from './infrastructure/database/migrate.ts';
 import { exitWithError } from './infrastructure/exit-with-error.ts';
 import { registerHealthRoutes } from './infrastructure/http/health-routes.ts';
 import { requireAppVersion } from './infrastructure/http/require-app-version.ts';
+import { assertClocksAgree } from './infrastructure/jobs/assert-clocks-agree.ts';
 import { JobQueue } from './infrastructure/jobs/job-queue.ts';
+import { startSchedulerMonitor } from './infrastructure/jobs/scheduler-monitor.ts';
 import { createLogger } from './infrastructure/logger.ts';
 import {
   createDiskFileStorage,
@@ -38,11 +40,14 @@ async function main(): Promise<void> {
   const database = await connectDatabase(environment.DATABASE_URL, logger);
   await migrateDatabase(database);
 
+  const assertCanRunJobs = (): Promise<void> => assertClocksAgree(database, systemClock);
+  const jobQueue = new JobQueue(environment.DATABASE_URL, logger, { assertCanRunJobs });
+
   const { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: webhookSecret } = environment;
   const { LOCK_GATEWAY_URL: url, LOCK_GATEWAY_TOKEN: token } = environment;
   const server = await createServer({
     database,
-    jobQueue: new JobQueue(environment.DATABASE_URL, logger),
+    jobQueue,
     clock: systemClock,
     logger,
     mailer: createSmtpMailer({
@@ -61,16 +66,24 @@ async function main(): Promise<void> {
     publicUrl: environment.PUBLIC_URL,
     secretKey: environment.SECRET_KEY,
     trustedProxies: environment.TRUSTED_PROXIES,
+    maxRequestsPerMinute: environment.MAX_REQUESTS_PER_MINUTE,
   });
   registerHealthRoutes(server, database);
   if (environment.MIN_APP_VERSION !== undefined) {
     requireAppVersion(server, environment.MIN_APP_VERSION);
   }
 
+  const stopSchedulerMonitor = startSchedulerMonitor({
+    logger,
+    assertCanRunJobs,
+    listLatestScheduledJobIds: () => jobQueue.listLatestScheduledJobIds(),
+  });
+
   closeWithGrace({ logger, delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
     if (err !== undefined) {
       logger.error({ err }, 'Uncaught error');
     }
+    stopSchedulerMonitor();
     // A keep-alive connection whose request ends during the shutdown would otherwise stay open.
     setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     await server.close();

@@ -37,6 +37,8 @@ const errorDefinitions = {
   STORAGE_LIMIT_REACHED: [413, 'The files of the account exceed its storage limit'],
   APP_UPDATE_REQUIRED: [426, 'The app version is older than the minimum version'],
   TOO_MANY_ATTEMPTS: [429, 'The attempt limit is reached'],
+  TOO_MANY_REQUESTS: [429, 'The request rate exceeds the limit'],
+  SERVER_BUSY: [429, 'Too many heavy requests are running'],
   INTERNAL_ERROR: [500, 'The server failed to handle the request'],
   INVALID_RESPONSE: [502, 'The response does not match the output schema'],
   SERVER_UNREACHABLE: [503, 'The client received no response'],

@@ -71,6 +71,8 @@ const en = {
     STORAGE_FULL: 'Files cannot be saved right now. Continue without the file or try again later.',
     APP_UPDATE_REQUIRED: 'This version of the app is too old. Update it to continue.',
     TOO_MANY_ATTEMPTS: 'Too many attempts. Try again in an hour.',
+    TOO_MANY_REQUESTS: 'Too many requests in a short time. Try again in a minute.',
+    SERVER_BUSY: 'The server is busy with other files and searches. Try again in a moment.',
     INTERNAL_ERROR: 'Something went wrong. Try again in a moment.',
     INVALID_RESPONSE: 'The service is not responding properly. Try again in a moment.',
     SERVER_UNREACHABLE: 'No connection. Check your network and try again.',
@@ -151,6 +153,8 @@ const sv: typeof en = {
     APP_UPDATE_REQUIRED:
       'Den här versionen av appen är för gammal. Uppdatera den för att fortsätta.',
     TOO_MANY_ATTEMPTS: 'För många försök. Försök igen om en timme.',
+    TOO_MANY_REQUESTS: 'För många förfrågningar på kort tid. Försök igen om en minut.',
+    SERVER_BUSY: 'Servern är upptagen med andra filer och sökningar. Försök igen om en stund.',
     INTERNAL_ERROR: 'Något gick fel. Försök igen om en stund.',
     INVALID_RESPONSE: 'Tjänsten svarar inte som den ska. Försök igen om en stund.',
     SERVER_UNREACHABLE: 'Ingen uppkoppling. Kontrollera nätverket och försök igen.',

@@ -17,6 +17,8 @@ export async function startExpoPushServer() {
     requests: [] as { authorization?: string; messages: ExpoMessage[] }[],
     /** The HTTP statuses with which the next send requests fail. */
     failureStatuses: [] as number[],
+    /** A request with one of these push tokens gets no response. */
+    hangingTokens: new Set<string>(),
     ticketErrorsByToken: new Map<string, string>(),
     receiptErrorsByToken: new Map<string, string>(),
   };
@@ -36,6 +38,9 @@ export async function startExpoPushServer() {
       return reply.code(failureStatus).send({ errors: [{ code: 'FAILED', message: 'Failed' }] });
     }
     state.requests.push({ authorization: headers.authorization, messages: body });
+    if (body.some(({ to }) => state.hangingTokens.has(to))) {
+      return reply;
+    }
     return { data: body.map(({ to }) => createResult(state.ticketErrorsByToken.get(to), to)) };
   });
   app.post<{ Body: { ids: string[] } }>('/--/api/v2/push/getReceipts', ({ body }) => ({

@@ -3,7 +3,7 @@ import { SMTPServer } from 'smtp-server';
 import { findFreePort } from '../server/find-free-port.ts';
 
 /** Starts an SMTP server on loopback that requires the password `secret`. */
-export async function startSmtpServer() {
+export async function startSmtpServer(responseDelayMs = 0) {
   const mails: ParsedMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -16,7 +16,7 @@ export async function startSmtpServer() {
     onData(stream, _session, callback) {
       simpleParser(stream, (error: Error | null, mail: ParsedMail) => {
         mails.push(mail);
-        callback(error);
+        setTimeout(callback, responseDelayMs, error);
       });
     },
   });

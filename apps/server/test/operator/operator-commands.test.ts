@@ -26,7 +26,10 @@ async function runNextAttempt() {
 /** Runs a job until it has exhausted its retries. A further attempt succeeds. */
 async function createFailedJob() {
   const { jobQueue, database } = dependencies;
-  const job = { ...defineJob(`job-${randomUUID()}`, z.object({})), attemptCount: 0 };
+  const job = {
+    ...defineJob(`job-${randomUUID()}`, z.object({}), { getGroupId: () => null }),
+    attemptCount: 0,
+  };
   // The CLI reads the system clock.
   await setServerTime(new Date().toISOString());
   await jobQueue.registerJob(job, async () => {

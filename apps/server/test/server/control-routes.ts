@@ -28,7 +28,7 @@ async function runDueJobs({ database, jobQueue }: Dependencies, jobClock: { now:
     // A running job can enqueue another and complete before its queue is drained.
     jobCount = rows.filter(({ state }) => state === 'active').length;
     for (const { name } of rows) {
-      jobCount += await jobQueue.drainJobs(defineScheduledJob(name, ''));
+      jobCount += await jobQueue.drainJobs({ name });
     }
   } while (jobCount > 0);
 }

@@ -51,8 +51,15 @@ export async function startTestServer({
     databaseUrl: database.url,
     publicUrl: serverUrl,
     fileDirectory,
-    jobQueueOptions: { clock: jobClock, useListenNotify: timeMode === 'real', schedule: false },
-    overrides: { clock, logger, ...overrides },
+    jobQueueOptions: {
+      clock: jobClock,
+      useListenNotify: timeMode === 'real',
+      schedule: false,
+      // With one connection, idle workers claim jobs in priority order instead of racing.
+      max: 1,
+    },
+    // Table tests send thousands of requests as one account.
+    overrides: { clock, logger, maxRequestsPerMinute: 1_000_000, ...overrides },
   });
 
   registerControlRoutes(

@@ -17,6 +17,8 @@ export interface BaseEndpoint {
 
 export interface JsonEndpoint extends BaseEndpoint {
   output: z.ZodType;
+  /** Marks bulk work, of which the server runs little at a time. Searches and files need no mark. */
+  isHeavy?: true;
 }
 
 /** The request body is the bytes of one file. */

@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import { processConcurrently } from '../../infrastructure/jobs/process-concurrently.ts';
 import type { PaymentProvider } from '../../integrations/payment-provider/payment-provider.ts';
 import { getReturnUrl } from './return-page.ts';
 
@@ -167,7 +168,5 @@ export async function refreshRecentOnboardings(dependencies: Dependencies): Prom
     .where('isOnboarded', '=', false)
     .where('onboardingOpenedAt', '>', addMilliseconds(clock.now(), -ONBOARDING_REVIEW_PERIOD_MS))
     .execute();
-  for (const { id } of payees) {
-    await refreshOnboardingStatus(dependencies, id);
-  }
+  await processConcurrently(payees, ({ id }) => refreshOnboardingStatus(dependencies, id));
 }

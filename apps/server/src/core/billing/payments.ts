@@ -4,12 +4,16 @@ import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+import { defineJob, groupIdSchema } from '../../infrastructure/jobs/job-queue.ts';
 
 export type PaymentRow = Selectable<DB['payments']>;
 
 /** The settlement workflow handles it, because the provider can report the payment as succeeded. */
-export const cancelPaymentJob = defineJob('cancel-payment', z.object({ paymentId: z.uuid() }));
+export const cancelPaymentJob = defineJob(
+  'cancel-payment',
+  z.object({ paymentId: z.uuid(), associationId: groupIdSchema }),
+  { getGroupId: ({ associationId }) => associationId },
+);
 
 export function findPendingPayment(
   database: Database,
@@ -58,7 +62,7 @@ export async function cancelPendingPayments(
 ): Promise<void> {
   const payments = await transaction
     .selectFrom('payments')
-    .select('id as paymentId')
+    .select(['id as paymentId', 'associationId'])
     .where('invoiceId', '=', sql<string>`any(${invoiceIds})`)
     .where('status', '=', 'pending')
     .execute();

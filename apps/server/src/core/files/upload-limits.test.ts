@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
-import { readdir, writeFile } from 'node:fs/promises';
+import { readdir, writeFile, type FileHandle } from 'node:fs/promises';
+import PQueue from 'p-queue';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { uploadTestDocument, uploadTestPhoto } from '../../../test/factories/files.ts';
 import { createTestPost } from '../../../test/factories/forum.ts';
@@ -12,12 +13,18 @@ vi.mock('node:fs/promises', { spy: true });
 const MEGABYTE = 1024 ** 2;
 const { dependencies, fileDirectory } = await setUpTestServer();
 
-/** Until the test ends, each write stores a few bytes and then fails with ENOSPC. */
+const DISK_FULL_ERROR = Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
+
+/** The next upload is received. Its write to the storage stores a few bytes and then fails with ENOSPC. */
 function simulateFullDisk() {
-  vi.mocked(writeFile).mockImplementation(async (filePath) => {
-    writeFileSync(filePath as string, 'partial');
-    throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
-  });
+  vi.mocked(writeFile)
+    .mockImplementationOnce((spoolFile, content) =>
+      (spoolFile as FileHandle).writeFile(content as Buffer),
+    )
+    .mockImplementationOnce(async (filePath) => {
+      writeFileSync(filePath as string, 'partial');
+      throw DISK_FULL_ERROR;
+    });
   onTestFinished(() => void vi.mocked(writeFile).mockReset());
 }
 
@@ -49,6 +56,13 @@ test.each([
   expect(await countStoredFiles()).toBe(fileCount);
 });
 
+test('a full temporary directory fails an upload with STORAGE_FULL', async () => {
+  const resident = await createTestResident();
+  vi.mocked(writeFile).mockRejectedValueOnce(DISK_FULL_ERROR);
+
+  await expect(uploadTestPhoto(resident)).rejects.toMatchObject({ code: 'STORAGE_FULL' });
+});
+
 test('an earlier photo can be posted while the disk is full', async () => {
   const resident = await createTestResident();
   const photo = await uploadTestPhoto(resident);
@@ -63,8 +77,12 @@ test('an earlier photo can be posted while the disk is full', async () => {
 test('an account can upload 300 files in an hour', async () => {
   const resident = await createTestResident();
 
+  const queue = new PQueue({ concurrency: 10 });
+
   const results = await countResults(
-    Array.from({ length: 301 }, () => uploadTestDocument(resident.association.admin)),
+    Array.from({ length: 301 }, () =>
+      queue.add(() => uploadTestDocument(resident.association.admin)),
+    ),
   );
 
   expect(results).toEqual({ OK: 300, TOO_MANY_ATTEMPTS: 1 });

@@ -16,7 +16,12 @@ async function enqueuePushes(
     .innerJoin('memberships', 'memberships.id', 'notifications.membershipId')
     .innerJoin('sessions', 'sessions.userId', 'memberships.userId')
     .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
-    .select(['notifications.id as notificationId', 'pushTokens.sessionId', 'category'])
+    .select([
+      'notifications.id as notificationId',
+      'notifications.associationId',
+      'pushTokens.sessionId',
+      'category',
+    ])
     .where('notifications.id', 'in', notificationIds)
     .where('notifications.sendsPush', '=', true)
     .where('sessions.expiresAt', '>', clock.now())
@@ -43,7 +48,7 @@ export async function deliverNotifications(
       .set({ isDispatched: true })
       .where('id', 'in', notificationIds)
       .where('isDispatched', '=', false)
-      .returning(['id', 'category', 'sendsMail'])
+      .returning(['id', 'associationId', 'category', 'sendsMail'])
       .execute();
     if (notifications.length === 0) {
       return;
@@ -58,7 +63,7 @@ export async function deliverNotifications(
     await dependencies.jobQueue.enqueueJobs(
       transaction,
       sendNotificationMailJob,
-      mails.map(({ id }) => ({ notificationId: id })),
+      mails.map(({ id, associationId }) => ({ notificationId: id, associationId })),
       { priority: getDeliveryPriority(mails) },
     );
   });

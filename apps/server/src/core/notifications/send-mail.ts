@@ -1,12 +1,13 @@
 import { idSchema } from '@brf/contract/values/fields';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
-import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+import { defineJob, groupIdSchema } from '../../infrastructure/jobs/job-queue.ts';
 import { notificationsTranslations } from './translations.ts';
 
 export const sendNotificationMailJob = defineJob(
   'send-notification-mail',
-  z.object({ notificationId: idSchema }),
+  z.object({ notificationId: idSchema, associationId: groupIdSchema }),
+  { getGroupId: ({ associationId }) => associationId },
 );
 
 export async function sendNotificationMail(

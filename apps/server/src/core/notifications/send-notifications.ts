@@ -8,7 +8,7 @@ import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+import { defineJob, groupIdSchema } from '../../infrastructure/jobs/job-queue.ts';
 import { publishChangeToAudiences } from '../../infrastructure/realtime/publish.ts';
 import { getDeliveryPriority } from './delivery-priority.ts';
 import { isCategoryEnabled } from './preferences.ts';
@@ -22,7 +22,8 @@ import {
 
 export const deliverNotificationsJob = defineJob(
   'deliver-notifications',
-  z.object({ notificationIds: z.array(idSchema) }),
+  z.object({ notificationIds: z.array(idSchema), associationId: groupIdSchema }),
+  { getGroupId: ({ associationId }) => associationId, workerCount: 2 },
 );
 
 export interface NewNotification extends RecipientFilter {
@@ -83,7 +84,11 @@ export async function sendNotifications(
     await jobQueue.enqueueJob(
       transaction,
       deliverNotificationsJob,
-      { notificationIds: batch.map(({ id }) => id) },
+      // A batch of reminders can span associations. It counts for the first.
+      {
+        notificationIds: batch.map(({ id }) => id),
+        associationId: batch[0]?.associationId ?? null,
+      },
       { priority: getDeliveryPriority(batch) },
     );
     await publishChangeToAudiences(

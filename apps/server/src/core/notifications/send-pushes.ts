@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, MINUTE_MS } from '../../infrastructure/clock.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
-import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+import { defineJob, groupIdSchema } from '../../infrastructure/jobs/job-queue.ts';
 import type { Push, PushFailure } from '../../integrations/push/push-sender.ts';
 import { getDeliveryPriority } from './delivery-priority.ts';
 
@@ -15,6 +15,7 @@ const MAX_RESEND_COUNT = 5;
 // The token is read when the push is sent, so a sign-out also stops the queued pushes.
 const deliverySchema = z.object({
   notificationId: idSchema,
+  associationId: groupIdSchema,
   sessionId: idSchema,
   category: notificationCategorySchema,
 });
@@ -28,8 +29,12 @@ const receiptBatchSchema = z.object({
 });
 type ReceiptBatch = z.infer<typeof receiptBatchSchema>;
 
-export const sendPushesJob = defineJob('send-pushes', pushBatchSchema);
-export const checkPushReceiptsJob = defineJob('check-push-receipts', receiptBatchSchema);
+export const sendPushesJob = defineJob('send-pushes', pushBatchSchema, {
+  getGroupId: ({ deliveries }) => deliveries[0]?.associationId ?? null,
+});
+export const checkPushReceiptsJob = defineJob('check-push-receipts', receiptBatchSchema, {
+  getGroupId: ({ tickets }) => tickets[0]?.delivery.associationId ?? null,
+});
 
 async function loadPushes(
   database: Database,

@@ -6,6 +6,7 @@ import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+import { processConcurrently } from '../../infrastructure/jobs/process-concurrently.ts';
 import { refreshOnboardingStatus, startPayeeOnboarding } from '../billing/payees.ts';
 import { publishSupplierChange } from './edit-supplier.ts';
 import { registerLinkPage } from './link-page.ts';
@@ -20,6 +21,7 @@ const renderOnboardingPage = loadTemplate(new URL('onboarding-page.eta', import.
 export const sendOnboardingMailJob = defineJob(
   'send-supplier-onboarding-mail',
   z.object({ supplierId: idSchema }),
+  { getGroupId: ({ supplierId }) => supplierId },
 );
 
 /** The provider's own link lasts only minutes, so the mail links to a page that requests one. */
@@ -93,9 +95,9 @@ export async function refreshStartedOnboardings(dependencies: Dependencies): Pro
     .where('providerAccountId', 'is not', null)
     .where('isOnboarded', '=', false)
     .execute();
-  for (const { supplierId } of links) {
-    await refreshSupplierOnboarding(dependencies, await getSupplier(database, supplierId));
-  }
+  await processConcurrently(links, async ({ supplierId }) =>
+    refreshSupplierOnboarding(dependencies, await getSupplier(database, supplierId)),
+  );
 }
 
 export function registerOnboardingPage(app: FastifyInstance, dependencies: Dependencies): void {

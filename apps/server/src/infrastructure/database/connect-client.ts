@@ -1,4 +1,4 @@
-import { Client } from 'pg';
+import { Client, type ClientConfig } from 'pg';
 
 function describeCause(error: unknown): string {
   // Node reports one error per address when a host name resolves to several.
@@ -7,13 +7,17 @@ function describeCause(error: unknown): string {
 }
 
 /** Opens one connection. A failure has a one-line message that names `DATABASE_URL` and the cause. */
-export async function connectClient(databaseUrl: string): Promise<Client> {
+export async function connectClient(
+  databaseUrl: string,
+  options: ClientConfig = {},
+): Promise<Client> {
   try {
     const client = new Client({
       connectionString: databaseUrl,
       connectionTimeoutMillis: 5000,
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
+      ...options,
     });
     await client.connect();
     return client;

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import type { Database } from './database.ts';
+import { runAsWorkload } from './driver/connection-pools.ts';
 
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
 
@@ -58,12 +59,10 @@ export async function migrateDatabase(database: Database): Promise<string[]> {
   const files = await Promise.all((await readdir(MIGRATION_DIRECTORY)).map(readMigrationFile));
   const filesByName = Object.fromEntries(files.map((file) => [file.name, file]));
 
-  return database.connection().execute(async (connection) => {
-    // A migration, or the wait for another process's migration, can exceed the statement timeout.
-    await sql`set statement_timeout = 0`.execute(connection);
-    await assertMigrationsUnchanged(connection, files);
+  return runAsWorkload('migration', async () => {
+    await assertMigrationsUnchanged(database, files);
     const migrator = new Migrator({
-      db: connection,
+      db: database,
       provider: { getMigrations: async () => filesByName },
     });
     const { error, results = [] } = await migrator.migrateToLatest();
@@ -71,14 +70,14 @@ export async function migrateDatabase(database: Database): Promise<string[]> {
       throw error;
     }
 
-    await connection
+    await database
       .insertInto('migrationChecksums')
       .values(files.map(({ name, checksum }) => ({ name, checksum })))
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     // A new or format 1 database had no checksums at the first check.
-    await assertMigrationsUnchanged(connection, files);
-    await sql`reset statement_timeout`.execute(connection);
+    await assertMigrationsUnchanged(database, files);
+
     return results.map((result) => result.migrationName);
   });
 }

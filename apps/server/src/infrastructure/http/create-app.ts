@@ -44,6 +44,9 @@ function sendError(
   if (status >= 500) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   }
+  if (typeof details.retryAfterSeconds === 'number') {
+    reply.header('retry-after', details.retryAfterSeconds);
+  }
   reply
     .code(status)
     .header('x-request-id', request.id)

@@ -12,9 +12,25 @@ import {
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { assertAccess, assertModuleEnabled, type ActorByAccess, type FindActor } from './actor.ts';
+import {
+  assertAccess,
+  assertModuleEnabled,
+  isMemberActor,
+  type Actor,
+  type ActorByAccess,
+  type FindActor,
+} from './actor.ts';
+import { HeavyRequestLimiter } from './heavy-request-limiter.ts';
 import { parseInput } from './parse-input.ts';
-import { readUpload, type UploadStream } from './upload.ts';
+import { createRateLimiter, type CountRequest } from './rate-limiter.ts';
+import { spoolToFile } from './spool-to-file.ts';
+import { UploadReceiver, type UploadStream } from './upload.ts';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    skipsAddressRateLimit?: boolean;
+  }
+}
 
 interface RouteContext<E extends BaseEndpoint> {
   actor: ActorByAccess[E['access']];
@@ -34,16 +50,40 @@ function sendOutput(reply: FastifyReply, outputSchema: z.ZodType, result: unknow
   return reply.code(output === undefined ? 204 : 200).send(output);
 }
 
-/** Registers contract endpoints. Session, role, module and input are checked before a handler runs. */
+function isHeavyRequest(endpoint: JsonEndpoint, input: Record<string, unknown>): boolean {
+  return endpoint.isHeavy === true || Boolean(input.search);
+}
+
+/** The route is part of the key, so that a flood of one page does not block the others behind one NAT. */
+function getAnonymousKey(request: FastifyRequest): string {
+  return `${request.ip} ${request.routeOptions.url}`;
+}
+
+/**
+ * Registers contract endpoints. Session, rate limit, role, module and input are checked before a
+ * handler runs, and a heavy request then waits for a slot of its association.
+ */
 export class Router {
   readonly endpoints: Endpoint[] = [];
   /** For routes outside the contract: server-rendered pages and webhooks. */
   readonly app: FastifyInstance;
+  readonly heavyRequestLimiter = new HeavyRequestLimiter();
+  readonly #uploadReceiver = new UploadReceiver();
   readonly #findActor: FindActor;
+  readonly #countRequest: CountRequest;
 
-  constructor(app: FastifyInstance, findActor: FindActor) {
+  constructor(app: FastifyInstance, findActor: FindActor, maxRequestsPerMinute: number) {
     this.app = app;
     this.#findActor = findActor;
+    this.#countRequest = createRateLimiter(maxRequestsPerMinute);
+    app.addHook('onRoute', (route) => {
+      if (route.config?.skipsAddressRateLimit !== true) {
+        route.onRequest = [
+          (request) => this.#countRequest(getAnonymousKey(request)),
+          ...[route.onRequest ?? []].flat(),
+        ];
+      }
+    });
   }
 
   registerRoute<E extends JsonEndpoint>(
@@ -51,11 +91,15 @@ export class Router {
     handleRequest: (context: RouteContext<E>) => Promise<EndpointResult<E>>,
   ): void {
     const outputSchema = z.compile(endpoint.output);
-    this.#addRoute(endpoint, async (context, reply) =>
-      sendOutput(reply, outputSchema, await handleRequest(context)),
-    );
+    this.#addRoute(endpoint, async (context, reply) => {
+      const result = isHeavyRequest(endpoint, context.input)
+        ? await this.#runHeavyRequest(context, () => handleRequest(context))
+        : await handleRequest(context);
+      return sendOutput(reply, outputSchema, result);
+    });
   }
 
+  /** The file is received before the request takes a slot, so a slow client holds none. */
   registerUploadRoute<E extends UploadEndpoint>(
     endpoint: E,
     handleRequest: (
@@ -63,12 +107,33 @@ export class Router {
     ) => Promise<EndpointResult<E>>,
   ): void {
     this.#addRoute(endpoint, async (context, reply) => {
-      const upload = readUpload(reply.request, endpoint.maxUploadBytes);
-      return sendOutput(reply, endpoint.output, await handleRequest({ ...context, upload }));
+      const result = await this.#uploadReceiver.receiveUpload(
+        reply.request,
+        {
+          accountKey: context.actor?.userId ?? context.ipAddress,
+          maxBytes: endpoint.maxUploadBytes,
+        },
+        (upload) => this.#runHeavyRequest(context, () => handleRequest({ ...context, upload })),
+      );
+      return sendOutput(reply, endpoint.output, result);
     });
   }
 
+  /** For a generated file. The slot is released before the file is sent, so a slow client holds none. */
   registerDownloadRoute<E extends DownloadEndpoint>(
+    endpoint: E,
+    handleRequest: (context: RouteContext<E>) => Promise<FileResponse>,
+  ): void {
+    this.registerStoredFileRoute(endpoint, (context) =>
+      this.#runHeavyRequest(context, async () => {
+        const file = await handleRequest(context);
+        return { ...file, content: await spoolToFile(file.content) };
+      }),
+    );
+  }
+
+  /** For a file that is only read from the storage, which is not heavy. */
+  registerStoredFileRoute<E extends DownloadEndpoint>(
     endpoint: E,
     handleRequest: (context: RouteContext<E>) => Promise<FileResponse>,
   ): void {
@@ -81,6 +146,14 @@ export class Router {
     });
   }
 
+  #runHeavyRequest<Result>(
+    { actor, ipAddress }: { actor: Actor | null; ipAddress: string },
+    handleRequest: () => Promise<Result>,
+  ): Promise<Result> {
+    const groupId = isMemberActor(actor) ? actor.associationId : (actor?.userId ?? ipAddress);
+    return this.heavyRequestLimiter.runRequest(groupId, handleRequest);
+  }
+
   #addRoute<E extends Endpoint>(
     endpoint: E,
     sendResponse: (context: RouteContext<E>, reply: FastifyReply) => Promise<unknown>,
@@ -89,6 +162,8 @@ export class Router {
     this.app.route({
       method: endpoint.method,
       url: endpoint.path,
+      // `#createContext` counts the request, once the account is known.
+      config: { skipsAddressRateLimit: true },
       handler: async (request, reply) =>
         sendResponse(await this.#createContext(endpoint, request), reply),
     });
@@ -100,6 +175,7 @@ export class Router {
   ): Promise<RouteContext<E>> {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const actor = token === undefined ? null : await this.#findActor(token);
+    await this.#countRequest(actor?.userId ?? getAnonymousKey(request));
     assertAccess<E['access']>(actor, endpoint.access);
     if (endpoint.module !== undefined) {
       assertModuleEnabled(actor, endpoint.module);

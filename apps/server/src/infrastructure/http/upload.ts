@@ -2,6 +2,10 @@ import type { IncomingMessage } from 'node:http';
 import { ApiError } from '@brf/contract/errors';
 import { assertFileSize, UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
 import type { FastifyRequest } from 'fastify';
+import { spoolToFile } from './spool-to-file.ts';
+
+/** Bounds the temporary files of one account. */
+const MAX_OPEN_UPLOAD_COUNT = 30;
 
 export type UploadStream = AsyncIterable<Buffer>;
 
@@ -25,10 +29,35 @@ async function* readChunks(message: IncomingMessage, maxBytes: number): UploadSt
 }
 
 /** Returns the request body as a stream that fails once it exceeds `maxBytes`. */
-export function readUpload(request: FastifyRequest, maxBytes: number): UploadStream {
+function readUpload(request: FastifyRequest, maxBytes: number): UploadStream {
   if (request.headers['content-type'] !== UPLOAD_CONTENT_TYPE) {
     throw new ApiError('INVALID_INPUT', { expectedContentType: UPLOAD_CONTENT_TYPE });
   }
   assertFileSize(Number(request.headers['content-length'] ?? 0), maxBytes);
   return readChunks(request.raw, maxBytes);
+}
+
+export class UploadReceiver {
+  readonly #openUploads = new Set<{ accountKey: string }>();
+
+  /** Receives the whole body into a temporary file, which exists until `handleUpload` ends. */
+  async receiveUpload<Result>(
+    request: FastifyRequest,
+    { accountKey, maxBytes }: { accountKey: string; maxBytes: number },
+    handleUpload: (upload: UploadStream) => Promise<Result>,
+  ): Promise<Result> {
+    const ownUploads = [...this.#openUploads].filter((upload) => upload.accountKey === accountKey);
+    if (ownUploads.length >= MAX_OPEN_UPLOAD_COUNT) {
+      throw new ApiError('TOO_MANY_REQUESTS', { retryAfterSeconds: 60 });
+    }
+
+    const openUpload = { accountKey };
+    this.#openUploads.add(openUpload);
+    try {
+      await using upload = await spoolToFile(readUpload(request, maxBytes));
+      return await handleUpload(upload);
+    } finally {
+      this.#openUploads.delete(openUpload);
+    }
+  }
 }

@@ -1,8 +1,10 @@
 import { redactSecrets } from '@brf/contract/values/redaction';
+import type { PoolConfig } from 'pg';
 import { fromKysely, PgBoss, type ConstructorOptions, type JobWithMetadata } from 'pg-boss';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import type { Database } from '../database/database.ts';
+import { runAsWorkload } from '../database/driver/connection-pools.ts';
 
 /** A failed job is retried 12 times. The delay doubles from about 10 seconds up to one hour. */
 const QUEUE_OPTIONS = {
@@ -17,6 +19,15 @@ const QUEUE_OPTIONS = {
   notify: true,
 };
 
+// pg-boss passes its options to its pool.
+const POOL_OPTIONS = { max: 3, query_timeout: 10_000 } satisfies PoolConfig;
+
+/** This many groups can wait for an external service before another group is delayed. */
+const DEFAULT_WORKER_COUNT = 8;
+
+/** For the payload field that names a job's group. It is null in a job that was stored without it. */
+export const groupIdSchema = z.uuid().nullable().default(null);
+
 const jobErrorSchema = z.object({ message: z.string() }).catch({ message: 'Interrupted' });
 
 interface FailedJob {
@@ -26,8 +37,18 @@ interface FailedJob {
   error: string;
 }
 
+interface JobConcurrency<Payload> {
+  /**
+   * Returns the association, supplier or other party that the job is for. A process runs one job
+   * per queue and group at a time, so a slow group cannot occupy the other workers.
+   */
+  getGroupId: (payload: Payload) => string | null;
+  /** Per process. Lower it for a job that holds a database connection for most of its duration. */
+  workerCount?: number;
+}
+
 /** The payload is stored in PostgreSQL, so it must hold no secret. */
-export interface Job<Payload extends object> {
+export interface Job<Payload extends object> extends JobConcurrency<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
 }
@@ -40,12 +61,29 @@ export interface ScheduledJob extends Job<object> {
 export function defineJob<Payload extends object>(
   name: string,
   payloadSchema: z.ZodType<Payload>,
+  concurrency: JobConcurrency<Payload>,
 ): Job<Payload> {
-  return { name, payloadSchema };
+  return { name, payloadSchema, ...concurrency };
 }
 
 export function defineScheduledJob(name: string, cron: string): ScheduledJob {
-  return { ...defineJob(name, z.object({})), cron };
+  return {
+    ...defineJob<object>(name, z.object({}), { getGroupId: () => null, workerCount: 1 }),
+    cron,
+  };
+}
+
+function getGroup<Payload extends object>(
+  job: Job<Payload>,
+  payload: Payload,
+): { id: string } | undefined {
+  const id = job.getGroupId(payload);
+  return id === null ? undefined : { id };
+}
+
+export interface JobQueueOptions extends ConstructorOptions {
+  /** Runs before every job. If it throws, the attempt fails and is retried. */
+  assertCanRunJobs?: () => Promise<void>;
 }
 
 interface EnqueueOptions {
@@ -60,13 +98,19 @@ type JobHandler<Payload> = (payload: Payload, attempt: { isLastAttempt: boolean 
 export class JobQueue {
   readonly #boss: PgBoss;
   readonly #logger: Logger;
+  readonly #assertCanRunJobs: JobQueueOptions['assertCanRunJobs'];
 
-  constructor(databaseUrl: string, logger: Logger, options: ConstructorOptions = {}) {
+  constructor(
+    databaseUrl: string,
+    logger: Logger,
+    { assertCanRunJobs, ...options }: JobQueueOptions,
+  ) {
+    this.#assertCanRunJobs = assertCanRunJobs;
     this.#logger = logger;
     this.#boss = new PgBoss({
       connectionString: databaseUrl,
-      max: 3,
       useListenNotify: true,
+      ...POOL_OPTIONS,
       ...options,
     });
     this.#boss.on('error', (error) => logger.warn(`Job queue error: ${error.message}`));
@@ -87,7 +131,11 @@ export class JobQueue {
     payload: Payload,
     options: EnqueueOptions = {},
   ): Promise<void> {
-    await this.#boss.send(job.name, payload, { ...options, db: fromKysely(transaction) });
+    await this.#boss.send(job.name, payload, {
+      ...options,
+      group: getGroup(job, payload),
+      db: fromKysely(transaction),
+    });
   }
 
   /** Like `enqueueJob`, with one statement for any number of payloads. */
@@ -98,13 +146,13 @@ export class JobQueue {
     options: EnqueueOptions = {},
   ): Promise<void> {
     if (payloads.length > 0) {
-      const jobs = payloads.map((data) => ({ ...options, data }));
+      const jobs = payloads.map((data) => ({ ...options, group: getGroup(job, data), data }));
       await this.#boss.insert(job.name, jobs, { db: fromKysely(transaction) });
     }
   }
 
   /** A process that enqueues `job` without registering its handler calls this first. */
-  async createQueue(job: Job<object>): Promise<void> {
+  async createQueue(job: { name: string }): Promise<void> {
     await this.#boss.createQueue(job.name, QUEUE_OPTIONS);
   }
 
@@ -115,12 +163,20 @@ export class JobQueue {
     await this.createQueue(job);
     await this.#boss.work(
       job.name,
-      { includeMetadata: true, burstWhenBatchFull: true },
+      {
+        includeMetadata: true,
+        burstWhenBatchFull: true,
+        localConcurrency: job.workerCount ?? DEFAULT_WORKER_COUNT,
+        localGroupConcurrency: 1,
+      },
       async (attempts: JobWithMetadata<unknown>[]) => {
         for (const { id, data, retryCount, retryLimit } of attempts) {
           const isLastAttempt = retryCount >= retryLimit;
           try {
-            await handleJob(job.payloadSchema.parse(data), { isLastAttempt });
+            await runAsWorkload('background', async () => {
+              await this.#assertCanRunJobs?.();
+              await handleJob(job.payloadSchema.parse(data), { isLastAttempt });
+            });
           } catch (error) {
             this.#logger[isLastAttempt ? 'error' : 'warn'](
               { err: error, jobName: job.name, jobId: id, retryCount },
@@ -136,6 +192,12 @@ export class JobQueue {
   async registerScheduledJob(job: ScheduledJob, handleJob: () => Promise<void>): Promise<void> {
     await this.registerJob(job, handleJob);
     await this.#boss.schedule(job.name, job.cron, {});
+  }
+
+  /** Returns the id of the newest job of each schedule, whichever process created it. */
+  async listLatestScheduledJobIds(): Promise<string[]> {
+    const schedules = await this.#boss.getSchedules();
+    return schedules.flatMap(({ lastJobId }) => lastJobId ?? []);
   }
 
   /** Returns up to 1,000 jobs per queue that have exhausted their retries, or only the one with `jobId`. */
@@ -159,7 +221,7 @@ export class JobQueue {
   }
 
   /** Runs the due jobs in the queue of `job`, and returns their count. */
-  async drainJobs(job: Job<object>): Promise<number> {
+  async drainJobs(job: { name: string }): Promise<number> {
     const { processed, failed } = await this.#boss.drain(job.name);
     return processed + failed;
   }

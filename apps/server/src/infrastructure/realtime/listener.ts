@@ -2,9 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Client } from 'pg';
 import type { Logger } from 'pino';
 import { connectClient } from '../database/connect-client.ts';
-import { REALTIME_CHANNEL, type RealtimeMessage } from './publish.ts';
+import { NOTIFY_CHANNEL } from '../database/driver/connection.ts';
+import type { RealtimeMessage } from './publish.ts';
 
 const RECONNECT_DELAY_MS = 250;
+const HEARTBEAT_INTERVAL_MS = 5000;
+const QUERY_TIMEOUT_MS = 5000;
 
 interface ListenerOptions {
   databaseUrl: string;
@@ -26,11 +29,18 @@ export async function startListener({
   let client = await openConnection();
 
   async function openConnection(): Promise<Client> {
-    const newClient = await connectClient(databaseUrl);
+    const newClient = await connectClient(databaseUrl, { query_timeout: QUERY_TIMEOUT_MS });
     newClient.on('error', (error) => logger.warn(`LISTEN connection lost: ${error.message}`));
     newClient.on('notification', ({ payload = '' }) => onMessage(JSON.parse(payload)));
-    await newClient.query(`listen ${REALTIME_CHANNEL}`);
+    const sendListen = (): Promise<unknown> => newClient.query(`listen ${NOTIFY_CHANNEL}`);
+    await sendListen();
+    // A connection that only receives would never detect an unreachable server. LISTEN is idempotent.
+    const heartbeat = setInterval(
+      () => void sendListen().catch(() => newClient.end()),
+      HEARTBEAT_INTERVAL_MS,
+    );
     newClient.once('end', () => {
+      clearInterval(heartbeat);
       reconnection = restoreConnection();
     });
     return newClient;

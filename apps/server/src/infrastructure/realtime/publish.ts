@@ -1,9 +1,5 @@
 import type { Change } from '@brf/contract/protocol/changes';
-import { sql } from 'kysely';
-import type { Transaction } from '../database/database.ts';
-import { precompileQuery, type GetParameter } from '../database/precompile-query.ts';
-
-export const REALTIME_CHANNEL = 'realtime';
+import { notifyAfterCommit, notifyAtCommit, type Transaction } from '../database/database.ts';
 
 /** `staffOfAssociationId` selects the association's admins and caretakers. */
 export type Audience =
@@ -32,33 +28,22 @@ export function getRoomName(audience: Audience): string {
   return `association:${audience.associationId}`;
 }
 
-const notifyQuery = precompileQuery(
-  (database, getParameter: GetParameter<{ payloads: string[] }>) =>
-    database.selectNoFrom(
-      sql`pg_notify(${REALTIME_CHANNEL}, unnest(${getParameter('payloads')}::text[]))`.as('result'),
-    ),
-);
-
-async function publishMessages(
-  transaction: Transaction,
-  messages: RealtimeMessage[],
-): Promise<void> {
-  const payloads = messages.map((message) => JSON.stringify(message));
-  await notifyQuery.execute(transaction, { payloads });
+function encodeMessage(message: RealtimeMessage): string {
+  return JSON.stringify(message);
 }
 
-/** Sends live updates to their audiences' sockets on every process when `transaction` commits. */
+function encodeChange(audience: Audience, { topic, id }: Change): string {
+  return encodeMessage({ room: getRoomName(audience), type: 'change', change: { topic, id } });
+}
+
+/** Sends live updates to their audiences' sockets on every process after `transaction` commits. */
 export async function publishChange(
   transaction: Transaction,
   ...changes: (Audience & Change)[]
 ): Promise<void> {
-  await publishMessages(
+  await notifyAfterCommit(
     transaction,
-    changes.map((change) => ({
-      room: getRoomName(change),
-      type: 'change',
-      change: { topic: change.topic, id: change.id },
-    })),
+    changes.map((change) => encodeChange(change, change)),
   );
 }
 
@@ -68,9 +53,9 @@ export async function publishChangeToAudiences(
   audiences: Audience[],
   change: Change,
 ): Promise<void> {
-  await publishMessages(
+  await notifyAfterCommit(
     transaction,
-    audiences.map((audience) => ({ room: getRoomName(audience), type: 'change', change })),
+    audiences.map((audience) => encodeChange(audience, change)),
   );
 }
 
@@ -79,5 +64,8 @@ export async function publishDisconnect(
   transaction: Transaction,
   audience: Audience,
 ): Promise<void> {
-  await publishMessages(transaction, [{ room: getRoomName(audience), type: 'disconnect' }]);
+  // A crash after the commit must not leave the sockets open.
+  await notifyAtCommit(transaction, [
+    encodeMessage({ room: getRoomName(audience), type: 'disconnect' }),
+  ]);
 }

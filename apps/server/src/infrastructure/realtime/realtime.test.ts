@@ -6,7 +6,12 @@ import { createTestNews, createTestPost } from '../../../test/factories/forum.ts
 import { createTestResident } from '../../../test/factories/members.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
-const server = await setUpTestServer();
+const { database } = (await setUpTestServer()).dependencies;
+
+async function terminateListenConnection() {
+  await sql`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and query = 'listen realtime'`.execute(database);
+}
 
 test("a socket receives only its own association's changes", async () => {
   const resident = await createTestResident();
@@ -38,13 +43,20 @@ test('changes arrive again after the LISTEN connection was terminated', async ()
   const resyncEvent = new Promise((resolve) => {
     socket.once('resync', resolve);
   });
-  await sql`select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and query = 'listen realtime'`.execute(
-    server.dependencies.database,
-  );
+  await terminateListenConnection();
   await resyncEvent;
 
   await createTestPost(resident);
 
   await expect.poll(() => changes).toContainEqual({ topic: 'posts' });
+});
+
+test('closes a socket whose session ended while the LISTEN connection was down', async () => {
+  const resident = await createTestResident();
+  const { socket } = await connectTestSocket(resident);
+  await database.deleteFrom('sessions').where('membershipId', '=', resident.membershipId).execute();
+
+  await terminateListenConnection();
+
+  await expect.poll(() => socket.connected).toBe(false);
 });

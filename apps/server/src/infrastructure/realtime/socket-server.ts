@@ -60,6 +60,17 @@ export async function attachSocketServer(
   }
   io.use((socket, next) => void authenticateSocket(socket, next));
 
+  /** Replaces the disconnect messages that were published while the LISTEN connection was down. */
+  async function disconnectOutdatedSockets(): Promise<void> {
+    for (const socket of io.sockets.sockets.values()) {
+      const actor = await findActor(String(socket.handshake.auth.token)).catch(() => null);
+      const rooms = actor === null ? [] : listAudiences(actor).map(getRoomName);
+      if (socket.rooms.symmetricDifference(new Set([socket.id, ...rooms])).size > 0) {
+        socket.disconnect(true);
+      }
+    }
+  }
+
   const stopListener = await startListener({
     databaseUrl,
     logger,
@@ -70,7 +81,10 @@ export async function attachSocketServer(
         io.in(message.room).disconnectSockets(true);
       }
     },
-    onReconnect: () => io.emit('resync'),
+    onReconnect() {
+      io.emit('resync');
+      void disconnectOutdatedSockets();
+    },
   });
   app.addHook('preClose', async () => {
     await stopListener();

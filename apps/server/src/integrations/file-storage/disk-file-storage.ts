@@ -1,15 +1,7 @@
 import { access, constants, mkdir, open, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { ApiError } from '@brf/contract/errors';
+import { convertDiskError } from '../../infrastructure/convert-disk-error.ts';
 import type { FileStorage } from './file-storage.ts';
-
-function isDiskFullError(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    'code' in error &&
-    (error.code === 'ENOSPC' || error.code === 'EDQUOT')
-  );
-}
 
 /** Creates the directory if it is missing, and throws unless it is writable. */
 export async function prepareFileDirectory(rootDirectory: string): Promise<void> {
@@ -34,7 +26,7 @@ export function createDiskFileStorage(rootDirectory: string): FileStorage {
         await mkdir(path.dirname(filePath), { recursive: true });
         await writeFile(filePath, content, { mode: 0o600, flush: true });
       } catch (cause) {
-        throw isDiskFullError(cause) ? new ApiError('STORAGE_FULL', {}, { cause }) : cause;
+        throw convertDiskError(cause);
       }
       const { size } = await stat(filePath);
       return { sizeBytes: size };

@@ -120,3 +120,15 @@ test.each([
     expect(listRequests(recipient)).toHaveLength(requestCount);
   },
 );
+
+test('a request without a response fails at the timeout', async () => {
+  const pushToken = 'ExponentPushToken[hanging]';
+  expoServer.hangingTokens.add(pushToken);
+  const pushSender = createExpoPushSender({ accessToken: undefined, timeoutMs: 100 });
+
+  const result = pushSender.sendPushes([
+    { pushToken, title: 'Title', target: { notificationId: '', membershipId: '', path: 'news' } },
+  ]);
+
+  await expect(result).rejects.toMatchObject({ cause: { code: 'UND_ERR_HEADERS_TIMEOUT' } });
+});

@@ -1,5 +1,8 @@
 import { Expo, type ExpoPushErrorReceipt } from 'expo-server-sdk';
+import { Agent } from 'undici';
 import type { PushFailure, PushSender } from './push-sender.ts';
+
+const TIMEOUT_MS = 10_000;
 
 // Expo's `message` contains the push token, so only the code is kept.
 function convertToFailure({ details }: ExpoPushErrorReceipt): PushFailure {
@@ -12,10 +15,18 @@ function convertToFailure({ details }: ExpoPushErrorReceipt): PushFailure {
 
 export function createExpoPushSender({
   accessToken,
+  timeoutMs = TIMEOUT_MS,
 }: {
   accessToken: string | undefined;
+  timeoutMs?: number;
 }): PushSender {
-  const expo = new Expo({ accessToken });
+  // The SDK has no timeout option, and the default of `fetch` is 5 minutes.
+  const httpAgent = new Agent({
+    connectTimeout: timeoutMs,
+    headersTimeout: timeoutMs,
+    bodyTimeout: timeoutMs,
+  });
+  const expo = new Expo({ accessToken, httpAgent });
   return {
     async sendPushes(pushes) {
       const tickets = await expo.sendPushNotificationsAsync(

@@ -26,7 +26,7 @@ export function registerDocumentsRoutes(router: Router, dependencies: Dependenci
   router.registerRoute(listDocumentFoldersEndpoint, ({ actor, input }) =>
     listDocumentFolders(dependencies, actor, input.scope),
   );
-  router.registerDownloadRoute(downloadDocumentEndpoint, ({ actor, input }) =>
+  router.registerStoredFileRoute(downloadDocumentEndpoint, ({ actor, input }) =>
     downloadDocument(dependencies, actor, input.documentId),
   );
   router.registerRoute(createAssociationDocumentEndpoint, ({ actor, input }) =>

@@ -34,7 +34,7 @@ export function registerFaultsRoutes(router: Router, dependencies: Dependencies)
   router.registerRoute(getFaultEndpoint, ({ actor, input }) =>
     getFault(dependencies.database, actor, input.faultId),
   );
-  router.registerDownloadRoute(downloadFaultPhotoEndpoint, ({ actor, input }) =>
+  router.registerStoredFileRoute(downloadFaultPhotoEndpoint, ({ actor, input }) =>
     downloadFaultPhoto(dependencies, actor, input),
   );
   router.registerRoute(createFaultEndpoint, ({ actor, input }) =>

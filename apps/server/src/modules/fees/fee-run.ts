@@ -17,7 +17,11 @@ import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { isAwaitingFeeInvoice, listFeeDrafts } from './fee-drafts.ts';
 import { getNextMonth, lockFeeSchedule, type FeeContext } from './fee-schedule.ts';
 
-export const executeFeeRunJob = defineJob('execute-fee-run', z.object({ associationId: idSchema }));
+export const executeFeeRunJob = defineJob(
+  'execute-fee-run',
+  z.object({ associationId: idSchema }),
+  { getGroupId: ({ associationId }) => associationId, workerCount: 2 },
+);
 
 async function advanceFeeSchedule(
   transaction: Transaction,

@@ -41,7 +41,7 @@ export function registerForumRoutes(router: Router, dependencies: Dependencies):
   router.registerRoute(getPostEndpoint, ({ actor, input }) =>
     getPost(dependencies.database, actor, input.postId),
   );
-  router.registerDownloadRoute(downloadPostFileEndpoint, ({ actor, input }) =>
+  router.registerStoredFileRoute(downloadPostFileEndpoint, ({ actor, input }) =>
     downloadPostFile(dependencies, actor, input),
   );
   router.registerRoute(createPostEndpoint, ({ actor, input }) =>

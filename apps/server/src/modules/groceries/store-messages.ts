@@ -21,7 +21,9 @@ const storeMessageSchema = z.object({
 });
 type StoreMessage = z.infer<typeof storeMessageSchema>;
 
-export const sendGroceryOrderJob = defineJob('send-grocery-order', storeMessageSchema);
+export const sendGroceryOrderJob = defineJob('send-grocery-order', storeMessageSchema, {
+  getGroupId: ({ supplierId }) => supplierId,
+});
 
 export async function enqueueStoreMessage(
   transaction: Transaction,

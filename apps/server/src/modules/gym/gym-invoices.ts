@@ -15,7 +15,11 @@ import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 
 const PAYMENT_TERM_DAYS = 20;
 
-export const executeGymRunJob = defineJob('execute-gym-run', z.object({ associationId: idSchema }));
+export const executeGymRunJob = defineJob(
+  'execute-gym-run',
+  z.object({ associationId: idSchema }),
+  { getGroupId: ({ associationId }) => associationId, workerCount: 2 },
+);
 
 interface UninvoicedSubscription {
   associationId: string;

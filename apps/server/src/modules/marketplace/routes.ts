@@ -83,7 +83,7 @@ function registerListingRoutes(router: Router, dependencies: Dependencies): void
   router.registerRoute(getListingEndpoint, ({ actor, input }) =>
     getListing(dependencies.database, actor, input.listingId),
   );
-  router.registerDownloadRoute(downloadListingPhotoEndpoint, ({ actor, input }) =>
+  router.registerStoredFileRoute(downloadListingPhotoEndpoint, ({ actor, input }) =>
     downloadListingPhoto(dependencies, actor, input),
   );
   router.registerRoute(createListingEndpoint, ({ actor, input }) =>

@@ -14,6 +14,7 @@ const UNSENT_ORDER_TIMEOUT_MS = 5 * MINUTE_MS;
 export const withdrawUnsentOrderJob = defineJob(
   'withdraw-unsent-service-order',
   z.object({ orderId: idSchema }),
+  { getGroupId: ({ orderId }) => orderId, workerCount: 2 },
 );
 
 export async function scheduleUnsentOrderCheck(

@@ -11,14 +11,15 @@ import {
 import type { DatabaseDependencies, Dependencies } from '../../dependencies.ts';
 import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
-import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+import { defineJob, groupIdSchema } from '../../infrastructure/jobs/job-queue.ts';
 import { selectServiceOrders, type ServiceOrderRow } from './orders.ts';
 import { getStoredPrice } from './pricing.ts';
 import { serviceOrdersTranslations } from './translations.ts';
 
 export const sendServiceOrderJob = defineJob(
   'send-service-order',
-  z.object({ orderId: idSchema, status: z.string() }),
+  z.object({ orderId: idSchema, supplierId: groupIdSchema, status: z.string() }),
+  { getGroupId: ({ supplierId }) => supplierId },
 );
 
 function listPriceFacts(order: ServiceOrderRow, language: Language): OrderFact[] {
@@ -98,7 +99,12 @@ export async function enqueueSupplierMessage(
   orderId: string,
   status: ServiceOrderStatus,
 ): Promise<void> {
-  await jobQueue.enqueueJob(transaction, sendServiceOrderJob, { orderId, status });
+  const { supplierId } = await transaction
+    .selectFrom('serviceOrders')
+    .select('supplierId')
+    .where('id', '=', orderId)
+    .executeTakeFirstOrThrow();
+  await jobQueue.enqueueJob(transaction, sendServiceOrderJob, { orderId, supplierId, status });
 }
 
 /** Sends nothing if the order has left `status`, so a late retry cannot undo a newer message. */

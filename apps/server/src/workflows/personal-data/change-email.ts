@@ -20,7 +20,10 @@ const emailChangeSchema = z.object({
   language: languageSchema,
 });
 
-export const announceEmailChangeJob = defineJob('announce-email-change', emailChangeSchema);
+export const announceEmailChangeJob = defineJob('announce-email-change', emailChangeSchema, {
+  // `REQUESTS_PER_USER` limits these jobs.
+  getGroupId: () => null,
+});
 
 export async function requestEmailChange(
   dependencies: Dependencies,

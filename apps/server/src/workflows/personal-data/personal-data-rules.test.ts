@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { PostgresQueryCompiler, sql } from 'kysely';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { createDataSubject } from '../../core/features/personal-data-rules.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
+import { SnakeCaseQueryCompiler } from '../../infrastructure/database/driver/name-mapping.ts';
 import { personalDataRules } from './personal-data-rules.ts';
 
 const { dependencies } = await setUpTestServer();
@@ -18,7 +19,7 @@ async function listRuleStatements() {
   const statements = exportQueries.map(([, query]) => sql`${query}`.compile(database).sql);
   const recordingDatabase = database.withPlugin({
     transformQuery({ node, queryId }) {
-      statements.push(new PostgresQueryCompiler().compileQuery(node, queryId).sql);
+      statements.push(new SnakeCaseQueryCompiler().compileQuery(node, queryId).sql);
       return node;
     },
     transformResult: async ({ result }) => result,

@@ -2,6 +2,7 @@ import { callProvider } from '../../core/billing/payees.ts';
 import { recordFailure } from '../../core/billing/provider-payments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../infrastructure/clock.ts';
+import { processConcurrently } from '../../infrastructure/jobs/process-concurrently.ts';
 import { settlePayment } from './settle-payment.ts';
 
 const RECONCILIATION_DELAY_MS = MINUTE_MS;
@@ -32,7 +33,7 @@ export async function reconcilePayments(dependencies: Dependencies): Promise<voi
     .where('status', '=', 'pending')
     .where('createdAt', '<', addMilliseconds(now, -RECONCILIATION_DELAY_MS))
     .execute();
-  for (const { id, providerReference, createdAt } of payments) {
+  await processConcurrently(payments, async ({ id, providerReference, createdAt }) => {
     try {
       if (providerReference === null || addMilliseconds(createdAt, PAYMENT_LIFETIME_MS) < now) {
         await cancelPayment(dependencies, id);
@@ -43,5 +44,5 @@ export async function reconcilePayments(dependencies: Dependencies): Promise<voi
       // One failure must not block the other payments. The next run retries it.
       logger.error({ err: error, paymentId: id }, 'Payment reconciliation failed');
     }
-  }
+  });
 }

@@ -18,6 +18,8 @@ import { settlePayment } from './settle-payment.ts';
 export const settleChargeJob = defineJob(
   'settle-charge',
   z.object({ chargeReference: z.string() }),
+  // The association is unknown until the charge has been fetched.
+  { getGroupId: ({ chargeReference }) => chargeReference },
 );
 
 /** Records the succeeded refunds that have no row. Returns the amount taken from the invoice. */

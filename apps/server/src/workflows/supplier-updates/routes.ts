@@ -5,6 +5,6 @@ import { registerSupplierWebhook } from './supplier-webhook.ts';
 
 /** Neither route checks the module, so existing orders continue after it is disabled. */
 export function registerSupplierUpdatesRoutes(router: Router, dependencies: Dependencies): void {
-  registerSupplierWebhook(router.app, dependencies);
+  registerSupplierWebhook(router, dependencies);
   registerOrderPages(router.app, dependencies);
 }

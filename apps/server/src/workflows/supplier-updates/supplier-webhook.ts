@@ -2,12 +2,14 @@ import { MAX_SPREADSHEET_BYTES } from '@brf/contract/core/spreadsheets';
 import { supplierIdInputSchema } from '@brf/contract/core/suppliers';
 import { ApiError } from '@brf/contract/errors';
 import { supplierUpdateSchema } from '@brf/contract/workflows/supplier-updates';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 import { findSupplierWebhook, SUPPLIER_UPDATES_PATH } from '../../core/suppliers/webhooks.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { HeavyRequestLimiter } from '../../infrastructure/http/heavy-request-limiter.ts';
 import { parseInput } from '../../infrastructure/http/parse-input.ts';
+import { Router } from '../../infrastructure/http/router.ts';
 import { applyGroceryOrderUpdate } from '../../modules/groceries/apply-store-update.ts';
 import { applyCatalogueUpdate } from '../../modules/groceries/catalogue.ts';
 import { applyServiceOrderUpdate } from '../../modules/service-orders/apply-supplier-update.ts';
@@ -32,6 +34,7 @@ function readSignedJson(secret: string, { body, headers }: WebhookRequest): unkn
 
 async function applySignedUpdate(
   dependencies: Dependencies,
+  heavyRequestLimiter: HeavyRequestLimiter,
   request: WebhookRequest,
 ): Promise<void> {
   const { supplierId } = parseInput(supplierIdInputSchema, request.params);
@@ -46,11 +49,16 @@ async function applySignedUpdate(
     case 'grocery_order':
       return applyGroceryOrderUpdate(dependencies, supplierId, update);
     case 'catalogue':
-      return applyCatalogueUpdate(dependencies, supplierId, update.products);
+      return heavyRequestLimiter.runRequest(supplierId, () =>
+        applyCatalogueUpdate(dependencies, supplierId, update.products),
+      );
   }
 }
 
-export function registerSupplierWebhook(app: FastifyInstance, dependencies: Dependencies): void {
+export function registerSupplierWebhook(
+  { app, heavyRequestLimiter }: Router,
+  dependencies: Dependencies,
+): void {
   app.register(async (scope) => {
     // The signature covers the exact bytes of the body.
     scope.removeAllContentTypeParsers();
@@ -61,7 +69,7 @@ export function registerSupplierWebhook(app: FastifyInstance, dependencies: Depe
       `${SUPPLIER_UPDATES_PATH}/:supplierId`,
       { bodyLimit: MAX_SPREADSHEET_BYTES },
       async (request, reply) => {
-        await applySignedUpdate(dependencies, request);
+        await applySignedUpdate(dependencies, heavyRequestLimiter, request);
         return reply.code(204).send();
       },
     );

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
 import type { DB, TransferKind } from '../../../infrastructure/database/schema.generated.ts';
-import { defineJob } from '../../../infrastructure/jobs/job-queue.ts';
+import { defineJob, groupIdSchema } from '../../../infrastructure/jobs/job-queue.ts';
 import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import { sendNotifications } from '../../notifications/send-notifications.ts';
 import { sumAmounts } from '../invoices/issue-invoices.ts';
@@ -13,7 +13,11 @@ import { billingTranslations } from '../translations.ts';
 
 export type TransferRow = Selectable<DB['transfers']>;
 
-export const executeTransferJob = defineJob('execute-transfer', z.object({ transferId: z.uuid() }));
+export const executeTransferJob = defineJob(
+  'execute-transfer',
+  z.object({ transferId: z.uuid(), associationId: groupIdSchema }),
+  { getGroupId: ({ associationId }) => associationId },
+);
 
 /** Stores a refund, payout or payout reversal, and enqueues the job that sends it to the provider. */
 export async function requestTransfer(
@@ -25,7 +29,7 @@ export async function requestTransfer(
   const transfer = await transaction
     .insertInto('transfers')
     .values({ ...fields, associationId, paymentId, createdAt: clock.now() })
-    .returning('id as transferId')
+    .returning(['id as transferId', 'associationId'])
     .executeTakeFirstOrThrow();
   await jobQueue.enqueueJob(transaction, executeTransferJob, transfer);
 }
@@ -85,6 +89,7 @@ export async function reducePayout(
   if (payout.status === 'failed') {
     await dependencies.jobQueue.enqueueJob(transaction, executeTransferJob, {
       transferId: payout.id,
+      associationId: payment.associationId,
     });
   }
 }

@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { createTestPost } from '../../../test/factories/forum.ts';
+import { createTestResident } from '../../../test/factories/members.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+import { matchSearch } from './search.ts';
+
+const { database } = (await setUpTestServer()).dependencies;
+
+test.each([
+  { body: 'ÅTERVINNINGSKÄRL', search: 'återvinningskärl' },
+  { body: 'övernattningslägenhet', search: 'ÖVERNATTNINGSLÄGEN' },
+])('the trigram index finds $body by $search', async ({ body, search }) => {
+  const { id } = await createTestPost(await createTestResident(), { body });
+
+  await database.transaction().execute(async (transaction) => {
+    await sql`set local enable_seqscan = off`.execute(transaction);
+    const query = transaction
+      .selectFrom('posts')
+      .select('id')
+      .where((builder) => matchSearch(builder, ['title', 'body'], search));
+
+    expect(JSON.stringify(await query.explain())).toContain('posts_search_index');
+    expect(await query.execute()).toEqual([{ id }]);
+  });
+});
