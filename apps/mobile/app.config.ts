@@ -25,7 +25,7 @@ if (process.env.EAS_BUILD === 'true' && process.env.EAS_BUILD_PROFILE !== 'devel
 const config: ExpoConfig = {
   name: 'Min BRF',
   slug: 'min-brf',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: 'minbrf',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',

@@ -28,7 +28,7 @@ export const browserDeviceServices: DeviceServices = {
   push: browserPush,
   deviceAuthentication: browserDeviceAuthentication,
   monitoring: { reportError: console.error },
-  release: { appVersion: '1.0.0' },
+  release: { appVersion: '2.0.0' },
   links: {
     // React Navigation reads the browser's address bar by itself.
     subscribeToUrls: () => () => {},

@@ -32,6 +32,7 @@ function openFileDialog(contentTypes: string[], maxCount: number): Promise<Local
 
 export const browserPickers: Pickers = {
   pickPhotos: (_source, maxCount) => openFileDialog(['image/*'], maxCount),
+  takePendingPhotos: async () => [],
   pickFile: async (contentTypes) => (await openFileDialog(contentTypes, 1))[0] ?? null,
 };
 

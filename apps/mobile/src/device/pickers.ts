@@ -10,6 +10,8 @@ export type PhotoSource = 'camera' | 'library';
 export interface Pickers {
   /** Returns resized JPEG files, and none if the user cancels. */
   pickPhotos: (source: PhotoSource, maxCount: number) => Promise<LocalFile[] | 'permission-denied'>;
+  /** Returns, once, the result of a picker during which Android destroyed the activity. */
+  takePendingPhotos: (maxCount: number) => Promise<LocalFile[]>;
   /** Returns null if the user cancels. */
   pickFile: (contentTypes: string[]) => Promise<LocalFile | null>;
 }
@@ -33,6 +35,18 @@ async function resizePhoto({
   return adoptFile(result.uri, 'photo.jpg', 'image/jpeg');
 }
 
+async function resizePhotos(
+  assets: ImagePicker.ImagePickerAsset[] | null,
+  maxCount: number,
+): Promise<LocalFile[]> {
+  const photos: LocalFile[] = [];
+  // One at a time, because a decoded 50-megapixel photo takes 200 MB.
+  for (const asset of (assets ?? []).slice(0, maxCount)) {
+    photos.push(await resizePhoto(asset));
+  }
+  return photos;
+}
+
 export const expoPickers: Pickers = {
   async pickPhotos(source, maxCount) {
     // The system photo picker needs no permission.
@@ -46,12 +60,12 @@ export const expoPickers: Pickers = {
             allowsMultipleSelection: maxCount > 1,
             selectionLimit: maxCount,
           });
-    const photos: LocalFile[] = [];
-    // One at a time, because a decoded 50-megapixel photo takes 200 MB.
-    for (const asset of (assets ?? []).slice(0, maxCount)) {
-      photos.push(await resizePhoto(asset));
-    }
-    return photos;
+    return resizePhotos(assets, maxCount);
+  },
+
+  async takePendingPhotos(maxCount) {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result !== null && 'assets' in result ? resizePhotos(result.assets, maxCount) : [];
   },
 
   async pickFile(contentTypes) {

@@ -48,6 +48,18 @@ const en = {
     tomorrow: 'Tomorrow',
     yesterday: 'Yesterday',
   },
+  firstAttempt: {
+    stored: 'Already saved: {{description}}',
+    edit: 'Save my changes to it',
+    replace: 'Replace it with this',
+    keep: 'Keep it and add another',
+  },
+  editConflict: {
+    changedTo: 'Someone else changed this to: {{value}}',
+    changed: 'Someone else changed this',
+    on: 'On',
+    off: 'Off',
+  },
   validation: {
     required: 'Fill in this field',
     invalid: 'Check this value',
@@ -65,6 +77,10 @@ const en = {
     MODULE_DISABLED: 'Your association does not use this feature.',
     NOT_FOUND: 'This is no longer available.',
     ROUTE_NOT_FOUND: 'Update the app to do this.',
+    ALREADY_CREATED: 'Your first attempt went through. What you changed after it is not saved.',
+    NO_LONGER_ACTIVE: 'Your first attempt has expired or been cancelled. Try again to start over.',
+    EDIT_CONFLICT:
+      'Someone else saved this while you were editing. Check their changes and save again.',
     REQUEST_TOO_LARGE: 'That is too much to send at once.',
     STORAGE_LIMIT_REACHED:
       'You have no room for more files. Delete some photos or documents first.',
@@ -129,6 +145,18 @@ const sv: typeof en = {
     tomorrow: 'I\u00a0morgon',
     yesterday: 'I\u00a0går',
   },
+  firstAttempt: {
+    stored: 'Redan sparat: {{description}}',
+    edit: 'Spara mina ändringar',
+    replace: 'Ersätt med det här',
+    keep: 'Behåll och lägg till en ny',
+  },
+  editConflict: {
+    changedTo: 'Någon annan har ändrat till: {{value}}',
+    changed: 'Någon annan har ändrat det här',
+    on: 'På',
+    off: 'Av',
+  },
   validation: {
     required: 'Fyll i fältet',
     invalid: 'Kontrollera värdet',
@@ -146,6 +174,11 @@ const sv: typeof en = {
     MODULE_DISABLED: 'Din förening använder inte den här funktionen.',
     NOT_FOUND: 'Det här finns inte längre.',
     ROUTE_NOT_FOUND: 'Uppdatera appen för att göra det här.',
+    ALREADY_CREATED: 'Ditt första försök gick igenom. Det du ändrade efteråt är inte sparat.',
+    NO_LONGER_ACTIVE:
+      'Ditt första försök har gått ut eller avbrutits. Försök igen för att börja om.',
+    EDIT_CONFLICT:
+      'Någon annan sparade medan du redigerade. Kontrollera ändringarna och spara igen.',
     REQUEST_TOO_LARGE: 'Det är för mycket att skicka på en gång.',
     STORAGE_LIMIT_REACHED:
       'Du har inte plats för fler filer. Ta först bort några bilder eller dokument.',

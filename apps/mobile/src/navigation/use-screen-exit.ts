@@ -24,7 +24,10 @@ export function useScreenExit(): ScreenExit {
   const { key } = useRoute();
 
   function dispatchToOwnRoute(action: NavigationAction): void {
-    navigation.dispatch((state) => ({ ...action, source: key, target: state.key }));
+    const state = navigation.getState();
+    if (state?.routes.some((route) => route.key === key)) {
+      navigation.dispatch({ ...action, source: key, target: state.key });
+    }
   }
 
   return {

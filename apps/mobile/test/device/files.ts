@@ -45,8 +45,10 @@ export class FakeFiles implements Files {
 /** The files that the next picker call returns. */
 export class FakePickers implements Pickers {
   photos: LocalFile[] | 'permission-denied' = [];
+  pendingPhotos: LocalFile[] = [];
   file: LocalFile | null = null;
 
+  takePendingPhotos = async () => this.pendingPhotos.splice(0);
   pickPhotos = async () => this.photos;
   pickFile = async () => this.file;
 }

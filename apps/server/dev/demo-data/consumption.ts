@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
 import { addMonths } from '@brf/contract/values/dates';
 import { selectApartments } from '../../src/core/households/apartments.ts';
 import { importMeterReadings } from '../../src/modules/consumption/import-meter-readings.ts';
@@ -52,7 +53,11 @@ export async function seedConsumption({
   });
 
   await importMeterReadings(dependencies, admin, Buffer.from(rows.join('\n')), 'save');
-  await updateTariffs(dependencies, admin, { waterPriceOre: 4850, electricityPriceOre: 215 });
+  await updateTariffs(dependencies, admin, {
+    version: UNSAVED_VERSION,
+    waterPriceOre: 4850,
+    electricityPriceOre: 215,
+  });
   await setLeaderboardName(dependencies, neighbours.samira, true);
   await setLeaderboardName(dependencies, neighbours.nils, true);
 }

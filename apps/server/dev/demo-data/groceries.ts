@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
 import { applyGroceryOrderUpdate } from '../../src/modules/groceries/apply-store-update.ts';
 import { importCatalogue } from '../../src/modules/groceries/catalogue.ts';
 import { createGroceryOrder } from '../../src/modules/groceries/create-order.ts';
@@ -58,6 +59,7 @@ export async function seedGroceries(context: DemoContext): Promise<void> {
   await importCatalogue(dependencies, admin, { supplierId, mode: 'save' }, catalogue);
   await updateStoreSettings(dependencies, admin, {
     supplierId,
+    version: UNSAVED_VERSION,
     deliveryFeeOre: DELIVERY_FEE_ORE,
     windowRules: [
       { ...EVERY_DAY, mode: 'delivery', startTime: '10:00', endTime: '12:00' },

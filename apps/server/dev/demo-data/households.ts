@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Access } from '@brf/contract/protocol/access';
 import { moduleNameSchema } from '@brf/contract/protocol/module-names';
+import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import { findActor } from '../../src/core/accounts/find-actor.ts';
 import { createSession } from '../../src/core/accounts/sessions.ts';
 import { findOrCreateUser, updateName } from '../../src/core/accounts/users.ts';
@@ -83,6 +84,7 @@ export async function seedHouseholds(dependencies: Dependencies): Promise<DemoMe
   const admin = await signInDemoUser(dependencies, DEMO_ADMIN_EMAIL, 'manage_roles');
   await updateAssociation(dependencies, admin, {
     name,
+    version: FIRST_VERSION,
     organisationNumber: '769999-0003',
     timeZone: 'Europe/Stockholm',
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Service, SupplierFields } from '@brf/contract/core/suppliers';
+import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
 import { saveService } from '../../src/core/suppliers/price-list.ts';
 import { createSupplier } from '../../src/core/suppliers/suppliers.ts';
 import { findSupplierWebhook, setSupplierWebhook } from '../../src/core/suppliers/webhooks.ts';
@@ -11,7 +12,7 @@ import type { DemoContext } from './demo-context.ts';
 interface DemoSupplier extends SupplierFields {
   /** With a webhook, the fake supplier advances the orders. Without one, they arrive as mail. */
   hasWebhook: boolean;
-  services: Omit<Service, 'id'>[];
+  services: Omit<Service, 'id' | 'version'>[];
 }
 
 const RUT = { deductionType: 'rut', labourPercent: 100, allowsRecurrence: false } as const;
@@ -66,7 +67,12 @@ export async function createDemoSupplier(
   const { payeeId } = await createSupplier(dependencies, admin, { id: supplierId, ...fields });
   await onboardDemoPayee(context, payeeId);
   for (const service of services) {
-    await saveService(dependencies, admin, { supplierId, id: randomUUID(), ...service });
+    await saveService(dependencies, admin, {
+      supplierId,
+      id: randomUUID(),
+      version: UNSAVED_VERSION,
+      ...service,
+    });
   }
   if (hasWebhook) {
     const target = fakes.supplier.getWebhookTarget(supplierId, 'automatic');

@@ -3,6 +3,8 @@ import {
   createCommentEndpoint,
   createNewsEndpoint,
   createPostEndpoint,
+  updateNewsEndpoint,
+  type Post,
 } from '@brf/contract/modules/forum';
 import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import type { TestAssociation, TestUser } from './members.ts';
@@ -40,5 +42,20 @@ export function createTestComment(author: TestUser, post: { id: string }, body =
     id: randomUUID(),
     postId: post.id,
     body,
+  });
+}
+
+export function updateTestNews(
+  { admin }: TestAssociation,
+  news: Post,
+  fields: Partial<EndpointInput<typeof updateNewsEndpoint>>,
+) {
+  return admin.apiClient.callEndpoint(updateNewsEndpoint, {
+    ...news,
+    postId: news.id,
+    title: news.title ?? '',
+    photoIds: [],
+    attachmentIds: [],
+    ...fields,
   });
 }

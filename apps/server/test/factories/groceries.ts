@@ -45,6 +45,7 @@ export async function createTestStore(association: TestAssociation, capacity = 5
   });
   await importTestCatalogue(association, TEST_CATALOGUE);
   await association.admin.apiClient.callEndpoint(updateStoreSettingsEndpoint, {
+    version: 0,
     supplierId: store.id,
     deliveryFeeOre: 4900,
     windowRules: groceryModeSchema.options.map((mode) => ({

@@ -24,6 +24,7 @@ interface OrderParties {
 export async function createServiceCustomer(fields: Partial<Service> = {}) {
   const association = await createTestAssociation({ modules: ['service-orders'] });
   await association.admin.apiClient.callEndpoint(updateAssociationEndpoint, {
+    version: 1,
     name: association.name,
     organisationNumber: '769600-0004',
     timeZone: 'Europe/Stockholm',

@@ -99,8 +99,9 @@ export async function createTestService(
     labourPercent: 100,
     deductionType: 'rut',
     allowsRecurrence: true,
+    version: 0,
     ...fields,
   };
   await admin.apiClient.callEndpoint(saveServiceEndpoint, { supplierId, ...service });
-  return { ...service, supplierId };
+  return { ...service, supplierId, version: service.version + 1 };
 }

@@ -3,6 +3,7 @@ import { officeSchema, roleSchema } from '../protocol/access.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { moduleNameSchema } from '../protocol/module-names.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { versionSchema } from '../protocol/record-version.ts';
 import {
   createTextSchema,
   dateSchema,
@@ -47,6 +48,7 @@ export const associationSchema = z.object({
   organisationNumber: z.string(),
   timeZone: z.string(),
   enabledModules: z.array(moduleNameSchema),
+  version: versionSchema,
 });
 
 export const associationNameSchema = createTextSchema(100);
@@ -60,6 +62,7 @@ export const updateAssociationEndpoint = defineEndpoint({
     name: associationNameSchema,
     organisationNumber: organisationNumberSchema,
     timeZone: createTextSchema(64),
+    version: versionSchema,
   }),
   output: z.void(),
 });

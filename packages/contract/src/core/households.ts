@@ -3,6 +3,7 @@ import { roleSchema } from '../protocol/access.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { versionSchema } from '../protocol/record-version.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -60,7 +61,11 @@ export const apartmentFieldsSchema = z.object({
 });
 export type ApartmentFields = z.infer<typeof apartmentFieldsSchema>;
 
-const apartmentSchema = apartmentFieldsSchema.extend({ id: idSchema, memberCount: z.int() });
+const apartmentSchema = apartmentFieldsSchema.extend({
+  id: idSchema,
+  memberCount: z.int(),
+  version: versionSchema,
+});
 
 const householdSchema = z.object({
   members: z.array(z.object({ id: idSchema, name: z.string(), role: roleSchema })),
@@ -116,7 +121,7 @@ export const updateApartmentEndpoint = defineEndpoint({
   path: '/v1/apartments/:apartmentId',
   access: 'manage_registers',
   topics: ['apartments'],
-  input: apartmentFieldsSchema.extend({ apartmentId: idSchema }),
+  input: apartmentFieldsSchema.extend({ apartmentId: idSchema, version: versionSchema }),
   output: apartmentSchema,
 });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { versionSchema } from '../protocol/record-version.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -47,7 +48,7 @@ export const supplierFieldsSchema = z.object({
 });
 export type SupplierFields = z.infer<typeof supplierFieldsSchema>;
 
-export const serviceSchema = z.object({
+export const serviceFieldsSchema = z.object({
   id: idSchema,
   name: createTextSchema(100),
   /** The gross price. Null if the supplier quotes each order. */
@@ -58,6 +59,8 @@ export const serviceSchema = z.object({
   /** Has an effect only with a fixed price. */
   allowsRecurrence: z.boolean(),
 });
+
+export const serviceSchema = serviceFieldsSchema.extend({ version: versionSchema });
 export type Service = z.infer<typeof serviceSchema>;
 
 export const supplierSchema = supplierFieldsSchema.extend({
@@ -68,6 +71,7 @@ export const supplierSchema = supplierFieldsSchema.extend({
   /** Residents can order only from a supplier that can be paid. */
   isOnboarded: z.boolean(),
   services: z.array(serviceSchema),
+  version: versionSchema,
 });
 export type Supplier = z.infer<typeof supplierSchema>;
 
@@ -105,7 +109,7 @@ export const updateSupplierEndpoint = defineEndpoint({
   path: '/v1/suppliers/:supplierId',
   access: 'manage_facilities',
   topics: ['suppliers', 'contacts'],
-  input: supplierFieldsSchema.extend({ supplierId: idSchema }),
+  input: supplierFieldsSchema.extend({ supplierId: idSchema, version: versionSchema }),
   output: z.void(),
 });
 
@@ -127,14 +131,14 @@ export const sendSupplierOnboardingEndpoint = defineEndpoint({
   output: z.void(),
 });
 
-/** Creates or replaces one row of the price list. */
+/** Replaces one row of the price list, or creates it if `version` is `UNSAVED_VERSION`. */
 export const saveServiceEndpoint = defineEndpoint({
   method: 'PUT',
   path: '/v1/suppliers/:supplierId/services/:id',
   access: 'manage_facilities',
   module: 'service-orders',
   topics: ['suppliers'],
-  input: serviceSchema.extend({ supplierId: idSchema }),
+  input: serviceFieldsSchema.extend({ supplierId: idSchema, version: versionSchema }),
   output: z.void(),
 });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
+import { versionSchema } from '../protocol/record-version.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -57,7 +58,7 @@ export const resourceFieldsSchema = z.object({
 });
 export type ResourceFields = z.infer<typeof resourceFieldsSchema>;
 
-export const resourceSchema = resourceFieldsSchema.extend({ id: idSchema });
+export const resourceSchema = resourceFieldsSchema.extend({ id: idSchema, version: versionSchema });
 export type Resource = z.infer<typeof resourceSchema>;
 
 export const timeRangeSchema = z.object({ startsAt: timestampSchema, endsAt: timestampSchema });

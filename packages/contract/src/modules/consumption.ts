@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { importModeSchema, MAX_SPREADSHEET_BYTES } from '../core/spreadsheets.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
+import { versionSchema } from '../protocol/record-version.ts';
 import { monthSchema } from '../values/fields.ts';
 
 export const consumptionLink = defineLink('consumption');
@@ -29,6 +30,7 @@ export const unitPriceOreSchema = z.int().min(1).max(100_000);
 const tariffsSchema = z.object({
   waterPriceOre: unitPriceOreSchema.nullable(),
   electricityPriceOre: unitPriceOreSchema.nullable(),
+  version: versionSchema,
 });
 export type Tariffs = z.infer<typeof tariffsSchema>;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { versionSchema } from '../protocol/record-version.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -79,7 +80,7 @@ export const getContactEndpoint = defineEndpoint({
   access: 'manage_content',
   module: 'contacts',
   input: contactIdInputSchema,
-  output: contactFieldsSchema,
+  output: contactFieldsSchema.extend({ version: versionSchema }),
 });
 
 export const createContactEndpoint = defineEndpoint({
@@ -98,7 +99,7 @@ export const updateContactEndpoint = defineEndpoint({
   access: 'manage_content',
   module: 'contacts',
   topics: ['contacts'],
-  input: contactFieldsSchema.extend({ contactId: idSchema }),
+  input: contactFieldsSchema.extend({ contactId: idSchema, version: versionSchema }),
   output: z.void(),
 });
 

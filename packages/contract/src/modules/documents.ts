@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { documentFileSchema } from '../core/files.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { versionSchema } from '../protocol/record-version.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -47,6 +48,7 @@ export const documentSchema = z.object({
   /** Null if the member can manage the document but not open it. */
   file: documentFileSchema.omit({ id: true }).nullable(),
   createdAt: timestampSchema,
+  version: versionSchema,
 });
 export type BinderDocument = z.infer<typeof documentSchema>;
 
@@ -78,6 +80,16 @@ export const listDocumentFoldersEndpoint = defineEndpoint({
   topics: ['documents'],
   input: z.object({ scope: documentScopeSchema }),
   output: z.array(z.string()),
+});
+
+/** Returns a document that the caller may update. */
+export const getEditableDocumentEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/documents/:documentId',
+  access: 'resident',
+  module: 'documents',
+  input: documentIdInputSchema,
+  output: documentSchema,
 });
 
 export const downloadDocumentEndpoint = defineEndpoint({
@@ -128,7 +140,7 @@ export const updateDocumentEndpoint = defineEndpoint({
   access: 'resident',
   module: 'documents',
   topics: ['documents'],
-  input: documentFieldsSchema.extend({ documentId: idSchema }),
+  input: documentFieldsSchema.extend({ documentId: idSchema, version: versionSchema }),
   output: z.void(),
 });
 

@@ -199,6 +199,17 @@ export const createFaultEndpoint = defineEndpoint({
   output: faultSchema,
 });
 
+/** Closes a report that the caller made. */
+export const withdrawFaultEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/v1/faults/:faultId/withdraw',
+  access: 'member',
+  module: 'faults',
+  topics: ['faults'],
+  input: faultIdInputSchema,
+  output: z.void(),
+});
+
 export const setServiceKeyPermissionEndpoint = defineEndpoint({
   method: 'PUT',
   path: '/v1/faults/:faultId/service-key',

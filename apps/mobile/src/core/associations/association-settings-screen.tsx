@@ -1,9 +1,11 @@
+import { getSessionEndpoint, type ActiveMembership } from '@brf/contract/core/accounts';
 import { updateAssociationEndpoint } from '@brf/contract/core/associations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useMembership } from '../../api/session-context.ts';
+import { useEndpointQuery } from '../../api/queries.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
+import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
@@ -11,10 +13,10 @@ import { useZodForm } from '../../ui/form/use-zod-form.ts';
 
 const SUGGESTED_TIME_ZONES = ['Europe/Stockholm', 'Europe/Helsinki', 'Europe/London'];
 
-export function AssociationSettingsScreen(): ReactNode {
+function AssociationForm({ association }: Pick<ActiveMembership, 'association'>): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave();
-  const { association } = useMembership();
+
   const updateAssociation = useEndpointMutation(updateAssociationEndpoint);
   const form = useZodForm(updateAssociationEndpoint.input, association);
   const timeZones = [...new Set([...SUGGESTED_TIME_ZONES, association.timeZone])];
@@ -48,5 +50,14 @@ export function AssociationSettingsScreen(): ReactNode {
         }))}
       />
     </FormScreen>
+  );
+}
+
+export function AssociationSettingsScreen(): ReactNode {
+  const query = useEndpointQuery(getSessionEndpoint, {});
+  return (
+    <VersionedFormLoader query={query}>
+      {({ membership }) => membership && <AssociationForm association={membership.association} />}
+    </VersionedFormLoader>
   );
 }

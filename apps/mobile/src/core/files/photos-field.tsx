@@ -2,12 +2,10 @@ import { MAX_PHOTO_COUNT } from '@brf/contract/core/files';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDeviceServices } from '../../device/device-services.ts';
-import type { PhotoSource } from '../../device/pickers.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { Touchable } from '../../ui/buttons/touchable.tsx';
 import { Icon } from '../../ui/content/icon.tsx';
@@ -17,6 +15,7 @@ import { radii, spacing, useColours } from '../../ui/theme.ts';
 import { AuthorisedImage } from './authorised-image.tsx';
 import { PhotoPermissionNotice } from './photo-permission-notice.tsx';
 import type { DraftFile } from './use-file-uploader.ts';
+import { usePhotoPicker } from './use-photo-picker.ts';
 
 function RemovablePhoto({
   uri,
@@ -46,21 +45,18 @@ export function PhotosField<Input extends FieldValues, Output>({
   name,
 }: Pick<FieldProps<Input, Output, DraftFile[]>, 'control' | 'name'>): ReactNode {
   const { t } = useTranslation();
-  const { pickers } = useDeviceServices();
+
   const { field } = useController({ control, name });
-  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+
   const photos: DraftFile[] = field.value;
 
-  async function addPhotos(source: PhotoSource): Promise<void> {
-    const result = await pickers.pickPhotos(source, MAX_PHOTO_COUNT - photos.length);
-    setIsPermissionDenied(result === 'permission-denied');
-    if (result !== 'permission-denied') {
-      field.onChange([...photos, ...result]);
-    }
-  }
+  const { pickPhotos, isPermissionDenied } = usePhotoPicker(
+    MAX_PHOTO_COUNT - photos.length,
+    (newPhotos) => field.onChange([...photos, ...newPhotos]),
+  );
 
   return (
-    <FieldFrame label={t('files.photos')}>
+    <FieldFrame name={name} label={t('files.photos')}>
       <Column gap="sm">
         {photos.length > 0 && (
           <Row canWrap gap="sm">
@@ -81,14 +77,14 @@ export function PhotosField<Input extends FieldValues, Output>({
               variant="secondary"
               icon={Images}
               label={t('files.choosePhotos')}
-              onPress={() => addPhotos('library')}
+              onPress={() => pickPhotos('library')}
             />
             <Button
               canGrow
               variant="secondary"
               icon={Camera}
               label={t('files.takePhoto')}
-              onPress={() => addPhotos('camera')}
+              onPress={() => pickPhotos('camera')}
             />
           </Row>
         )}

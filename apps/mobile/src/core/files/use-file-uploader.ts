@@ -20,21 +20,22 @@ type UploadFile = (
 
 interface FileUploader {
   /** Uploads the new files and returns every file's id, in order. */
-  uploadPhotos: (files: DraftFile[]) => Promise<string[]>;
-  uploadDocuments: (files: DraftFile[]) => Promise<string[]>;
+  uploadPhotos: (files: DraftFile[], recordId: string) => Promise<string[]>;
+  uploadDocuments: (files: DraftFile[], recordId: string) => Promise<string[]>;
   /** Between 0 and 1 during an upload, and otherwise null. */
   uploadProgress: number | null;
 }
 
-/** A retry uploads only the files that have not succeeded yet. */
+/** A retry uploads only the files that have not succeeded yet. An upload belongs to one `recordId`. */
 export function useFileUploader(): FileUploader {
   const uploadPhoto = useEndpointUpload(uploadPhotoEndpoint);
   const uploadDocument = useEndpointUpload(uploadDocumentFileEndpoint);
-  const fileIdsByUri = useRef(new Map<string, string>());
+  const fileIdsByKey = useRef(new Map<string, string>());
   const [uploadProgress, setUploadProgress] = useState<number | null>(null);
 
   async function getFileId(
     file: DraftFile,
+    recordId: string,
     uploadFile: UploadFile,
     onProgress: (fraction: number) => void,
   ): Promise<string> {
@@ -42,17 +43,22 @@ export function useFileUploader(): FileUploader {
       return file.id;
     }
     onProgress(0);
-    const fileId = fileIdsByUri.current.get(file.uri) ?? (await uploadFile(file, onProgress)).id;
-    fileIdsByUri.current.set(file.uri, fileId);
+    const key = `${recordId}:${file.uri}`;
+    const fileId = fileIdsByKey.current.get(key) ?? (await uploadFile(file, onProgress)).id;
+    fileIdsByKey.current.set(key, fileId);
     return fileId;
   }
 
-  async function uploadFiles(files: DraftFile[], uploadFile: UploadFile): Promise<string[]> {
+  async function uploadFiles(
+    files: DraftFile[],
+    recordId: string,
+    uploadFile: UploadFile,
+  ): Promise<string[]> {
     const fileIds: string[] = [];
     try {
       for (const [index, file] of files.entries()) {
         fileIds.push(
-          await getFileId(file, uploadFile, (fraction) =>
+          await getFileId(file, recordId, uploadFile, (fraction) =>
             setUploadProgress((index + fraction) / files.length),
           ),
         );
@@ -64,10 +70,10 @@ export function useFileUploader(): FileUploader {
   }
 
   return {
-    uploadPhotos: (files) =>
-      uploadFiles(files, (file, onProgress) => uploadPhoto({}, file, onProgress)),
-    uploadDocuments: (files) =>
-      uploadFiles(files, (file, onProgress) =>
+    uploadPhotos: (files, recordId) =>
+      uploadFiles(files, recordId, (file, onProgress) => uploadPhoto({}, file, onProgress)),
+    uploadDocuments: (files, recordId) =>
+      uploadFiles(files, recordId, (file, onProgress) =>
         uploadDocument({ name: file.name }, file, onProgress),
       ),
     uploadProgress,

@@ -5,26 +5,28 @@ import {
   updateApartmentEndpoint,
   type ApartmentFields,
 } from '@brf/contract/core/households';
+import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { DateTimeField } from '../../ui/form/date-time-field.tsx';
-import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useNewRecord, type FirstAttempt } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 
 interface ApartmentFormProps {
+  firstAttempt?: FirstAttempt;
   defaultValues: ApartmentFields;
   onSave: (values: ApartmentFields) => Promise<unknown>;
 }
 
-function ApartmentForm({ defaultValues, onSave }: ApartmentFormProps): ReactNode {
+function ApartmentForm({ defaultValues, onSave, firstAttempt }: ApartmentFormProps): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave();
   const form = useZodForm(apartmentFieldsSchema, defaultValues);
@@ -32,6 +34,7 @@ function ApartmentForm({ defaultValues, onSave }: ApartmentFormProps): ReactNode
   return (
     <FormScreen
       form={form}
+      firstAttempt={firstAttempt}
       submitLabel={t('common.save')}
       onSubmit={(values) => closeAfterSave(onSave(values))}
     >
@@ -68,8 +71,16 @@ function ApartmentForm({ defaultValues, onSave }: ApartmentFormProps): ReactNode
 
 export function NewApartmentScreen(): ReactNode {
   const { getToday } = useFormatters();
-  const [id] = useRecordId();
+
   const createApartment = useEndpointMutation(createApartmentEndpoint);
+  const updateApartment = useEndpointMutation(updateApartmentEndpoint);
+  const { submitRecord, firstAttempt } = useNewRecord<ApartmentFields>({
+    createRecord: (fields, id) => createApartment({ ...fields, id }),
+    editRecord: (fields, apartmentId) =>
+      updateApartment({ ...fields, apartmentId, version: FIRST_VERSION }),
+    describeRecord: (storedFields) => apartmentFieldsSchema.parse(storedFields).apartmentNumber,
+  });
+
   return (
     <ApartmentForm
       defaultValues={{
@@ -78,7 +89,8 @@ export function NewApartmentScreen(): ReactNode {
         nationalApartmentNumber: '',
         moveInDate: getToday(),
       }}
-      onSave={(values) => createApartment({ id, ...values })}
+      onSave={submitRecord}
+      firstAttempt={firstAttempt}
     />
   );
 }
@@ -88,13 +100,15 @@ export function EditApartmentScreen(): ReactNode {
   const query = useEndpointQuery(getApartmentEndpoint, { apartmentId });
   const updateApartment = useEndpointMutation(updateApartmentEndpoint);
   return (
-    <FormLoader query={query}>
+    <VersionedFormLoader query={query}>
       {(apartment) => (
         <ApartmentForm
           defaultValues={apartment}
-          onSave={(values) => updateApartment({ apartmentId, ...values })}
+          onSave={(values) =>
+            updateApartment({ ...values, apartmentId, version: apartment.version })
+          }
         />
       )}
-    </FormLoader>
+    </VersionedFormLoader>
   );
 }

@@ -3,11 +3,11 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../api/session-context.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { useAction } from '../../ui/buttons/use-action.ts';
 import { Text } from '../../ui/content/text.tsx';
+import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { Sheet } from '../../ui/screens/sheet.tsx';
 
 export function InviteSheet({
@@ -48,17 +48,15 @@ interface InviteButtonProps {
 
 /** Creates an invite and shows its code. */
 export function InviteButton({ label, createInvite }: InviteButtonProps): ReactNode {
-  const [id, renewId] = useRecordId();
   const [invite, setInvite] = useState<IssuedInvite | null>(null);
 
-  async function showNewInvite(): Promise<void> {
-    setInvite(await createInvite(id));
-    renewId();
-  }
+  const { submitRecord } = useNewRecord({
+    createRecord: async (_values, id) => setInvite(await createInvite(id)),
+  });
 
   return (
     <>
-      <Button label={label} onPress={showNewInvite} requiresConnection />
+      <Button label={label} onPress={submitRecord} requiresConnection />
       {invite && <InviteSheet invite={invite} onClose={() => setInvite(null)} />}
     </>
   );

@@ -6,20 +6,21 @@ import {
   type Service,
   type Supplier,
 } from '@brf/contract/core/suppliers';
+import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
 import { formatPlainAmount } from '@brf/contract/values/money';
 import { deductionTypeSchema, grossOreSchema } from '@brf/contract/values/tax-deduction';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
+import { useDeviceServices } from '../../device/device-services.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
-import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import {
   AmountField,
@@ -45,6 +46,7 @@ function createEmptyService(id: string, category: Supplier['category']): Service
     labourPercent: 100,
     deductionType: category === 'cleaning' ? 'rut' : 'none',
     allowsRecurrence: false,
+    version: UNSAVED_VERSION,
   };
 }
 
@@ -122,11 +124,11 @@ function ServiceForm({ service }: { service: Service }): ReactNode {
 }
 
 export function EditServiceScreen(): ReactNode {
-  const [newId] = useRecordId();
+  const [newId] = useState(useDeviceServices().system.createUuid);
   const { supplierId, serviceId = newId } = useRouteParams<'EditService'>();
   const query = useEndpointQuery(getSupplierEndpoint, { supplierId });
   return (
-    <FormLoader query={query}>
+    <VersionedFormLoader query={query}>
       {({ services, category }) => (
         <ServiceForm
           service={
@@ -134,6 +136,6 @@ export function EditServiceScreen(): ReactNode {
           }
         />
       )}
-    </FormLoader>
+    </VersionedFormLoader>
   );
 }

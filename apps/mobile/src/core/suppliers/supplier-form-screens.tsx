@@ -6,35 +6,43 @@ import {
   updateSupplierEndpoint,
   type SupplierFields,
 } from '@brf/contract/core/suppliers';
+import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import { formatPhone } from '@brf/contract/values/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { Caption } from '../../ui/content/text.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
-import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useNewRecord, type FirstAttempt } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { EmailField } from '../accounts/email-field.tsx';
 import { PhoneField } from '../accounts/phone-field.tsx';
 
 interface SupplierFormProps {
+  firstAttempt?: FirstAttempt;
   defaultValues: SupplierFields;
   onSubmit: (fields: SupplierFields) => Promise<void>;
 }
 
-function SupplierForm({ defaultValues, onSubmit }: SupplierFormProps): ReactNode {
+function SupplierForm({ defaultValues, onSubmit, firstAttempt }: SupplierFormProps): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(supplierFieldsSchema, defaultValues);
   const { control } = form;
   return (
-    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={onSubmit}>
+    <FormScreen
+      form={form}
+      firstAttempt={firstAttempt}
+      submitLabel={t('common.save')}
+      onSubmit={onSubmit}
+    >
       <TextField control={control} name="name" label={t('suppliers.name')} autoCapitalize="words" />
       {defaultValues.category !== 'groceries' && (
         <ChoiceField
@@ -58,11 +66,22 @@ function SupplierForm({ defaultValues, onSubmit }: SupplierFormProps): ReactNode
 export function NewSupplierScreen(): ReactNode {
   const { closeScreen, replaceScreen } = useScreenExit();
   const { category } = useRouteParams<'NewSupplier'>();
-  const [id] = useRecordId();
+
   const createSupplier = useEndpointMutation(createSupplierEndpoint);
 
-  async function saveSupplier(fields: SupplierFields): Promise<void> {
-    await createSupplier({ id, ...fields });
+  const updateSupplier = useEndpointMutation(updateSupplierEndpoint);
+  const { submitRecord, firstAttempt } = useNewRecord<SupplierFields>({
+    createRecord: (fields, id) => leaveAfterSave(createSupplier({ ...fields, id }), id),
+    editRecord: (fields, id) =>
+      leaveAfterSave(updateSupplier({ ...fields, supplierId: id, version: FIRST_VERSION }), id),
+    describeRecord(storedFields) {
+      const { name, email } = supplierFieldsSchema.parse(storedFields);
+      return joinDetails(name, email);
+    },
+  });
+
+  async function leaveAfterSave(request: Promise<unknown>, id: string): Promise<void> {
+    await request;
     if (category === 'groceries') {
       closeScreen();
     } else {
@@ -73,7 +92,8 @@ export function NewSupplierScreen(): ReactNode {
   return (
     <SupplierForm
       defaultValues={{ name: '', category, description: '', email: '', phone: '' }}
-      onSubmit={saveSupplier}
+      onSubmit={submitRecord}
+      firstAttempt={firstAttempt}
     />
   );
 }
@@ -84,13 +104,15 @@ export function EditSupplierScreen(): ReactNode {
   const query = useEndpointQuery(getSupplierEndpoint, { supplierId });
   const updateSupplier = useEndpointMutation(updateSupplierEndpoint);
   return (
-    <FormLoader query={query}>
+    <VersionedFormLoader query={query}>
       {(supplier) => (
         <SupplierForm
           defaultValues={{ ...supplier, phone: formatPhone(supplier.phone) }}
-          onSubmit={(fields) => closeAfterSave(updateSupplier({ supplierId, ...fields }))}
+          onSubmit={(fields) =>
+            closeAfterSave(updateSupplier({ ...fields, supplierId, version: supplier.version }))
+          }
         />
       )}
-    </FormLoader>
+    </VersionedFormLoader>
   );
 }

@@ -1,24 +1,31 @@
 import {
+  cancelBookingEndpoint,
   createBookingEndpoint,
+  timeRangeSchema,
   type Resource,
   type TimeRange,
 } from '@brf/contract/modules/bookings';
-import { createApartmentBookingEndpoint } from '@brf/contract/modules/bookings/admin';
+import {
+  cancelBookingAsAdminEndpoint,
+  createApartmentBookingEndpoint,
+} from '@brf/contract/modules/bookings/admin';
 import { getCancelDeadline } from '@brf/contract/modules/bookings/schedules';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useMembership } from '../../api/session-context.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { Text } from '../../ui/content/text.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
+import { FirstAttemptNotice } from '../../ui/form/first-attempt-notice.tsx';
+import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { Stepper } from '../../ui/inputs/stepper.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Sheet } from '../../ui/screens/sheet.tsx';
 import { BookingDetails } from './booking-details.tsx';
+import { useBookingFormatters } from './use-booking-formatters.ts';
 import { useFollowingNights } from './use-following-nights.ts';
 
 interface BookingSheetProps {
@@ -39,7 +46,10 @@ export function BookingSheet({
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const { householdId } = useMembership();
-  const [id] = useRecordId();
+  const { formatRange } = useBookingFormatters();
+  const cancelBooking = useEndpointMutation(
+    apartmentId === undefined ? cancelBookingEndpoint : cancelBookingAsAdminEndpoint,
+  );
   const createBooking = useEndpointMutation(createBookingEndpoint);
   const createApartmentBooking = useEndpointMutation(createApartmentBookingEndpoint);
   const followingNights = useFollowingNights(resource, slot);
@@ -47,7 +57,6 @@ export function BookingSheet({
 
   const slotCount = extraNights.length + 1;
   const input = {
-    id,
     resourceId: resource.id,
     startsAt: slot.startsAt,
     endsAt: (extraNights.at(-1) ?? slot).endsAt,
@@ -59,10 +68,10 @@ export function BookingSheet({
   ).toISOString();
   const isOwnBooking = apartmentId === undefined;
 
-  async function bookSlot(): Promise<void> {
+  async function bookSlot(id: string): Promise<void> {
     const { status, invoiceId } = isOwnBooking
-      ? await createBooking(input)
-      : await createApartmentBooking({ ...input, apartmentId });
+      ? await createBooking({ ...input, id })
+      : await createApartmentBooking({ ...input, id, apartmentId });
     onClose();
     if (status === 'held' && invoiceId !== null) {
       navigation.navigate('Payment', { invoiceId });
@@ -70,6 +79,13 @@ export function BookingSheet({
       showSuccess(t('bookings.booked'));
     }
   }
+
+  const { submitRecord, firstAttempt } = useNewRecord({
+    createRecord: (_values, id) => bookSlot(id),
+    cancelRecord: (bookingId) => cancelBooking({ bookingId }),
+    describeRecord: (storedFields) => formatRange(timeRangeSchema.parse(storedFields)),
+  });
+  const bookKey = isOwnBooking && priceOre > 0 ? 'bookings.bookAndPay' : 'bookings.book';
 
   return (
     <Sheet title={t('bookings.bookTitle', { name: resource.name })} onClose={onClose}>
@@ -89,12 +105,13 @@ export function BookingSheet({
       {!isOwnBooking && priceOre > 0 && (
         <Notice tone="warning" message={t('bookings.admin.noInvoiceHint')} />
       )}
+      {firstAttempt && <FirstAttemptNotice {...firstAttempt} />}
       {isOwnBooking && householdId === null ? (
         <Notice message={t('bookings.needsApartment')} />
       ) : (
         <Button
-          label={t(isOwnBooking && priceOre > 0 ? 'bookings.bookAndPay' : 'bookings.book')}
-          onPress={bookSlot}
+          label={t(firstAttempt ? 'firstAttempt.replace' : bookKey)}
+          onPress={submitRecord}
           requiresConnection
         />
       )}

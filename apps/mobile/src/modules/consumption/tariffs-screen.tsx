@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { Text } from '../../ui/content/text.tsx';
-import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
@@ -45,7 +45,7 @@ function TariffsForm({ tariffs }: { tariffs: Tariffs }): ReactNode {
     <FormScreen
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={(values) => closeAfterSave(updateTariffs(values))}
+      onSubmit={(values) => closeAfterSave(updateTariffs({ ...values, version: tariffs.version }))}
     >
       <Text colour="textMuted">{t('consumption.tariffsHint')}</Text>
       {meterKindSchema.options.map((kind) => (
@@ -63,5 +63,9 @@ function TariffsForm({ tariffs }: { tariffs: Tariffs }): ReactNode {
 
 export function TariffsScreen(): ReactNode {
   const query = useEndpointQuery(getTariffsEndpoint, {});
-  return <FormLoader query={query}>{(tariffs) => <TariffsForm tariffs={tariffs} />}</FormLoader>;
+  return (
+    <VersionedFormLoader query={query}>
+      {(tariffs) => <TariffsForm tariffs={tariffs} />}
+    </VersionedFormLoader>
+  );
 }

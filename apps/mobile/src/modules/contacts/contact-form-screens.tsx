@@ -7,30 +7,33 @@ import {
   updateContactEndpoint,
   type ContactFields,
 } from '@brf/contract/modules/contacts';
+import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import { formatPhone } from '@brf/contract/values/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
 import { EmailField } from '../../core/accounts/email-field.tsx';
 import { PhoneField } from '../../core/accounts/phone-field.tsx';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
-import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useNewRecord, type FirstAttempt } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 
 const formSchema = contactFieldsSchema.refine(hasRequiredPhone, { path: ['phone'] });
 
 interface ContactFormProps {
+  firstAttempt?: FirstAttempt;
   defaultValues: ContactFields;
   onSave: (fields: ContactFields) => Promise<unknown>;
 }
 
-function ContactForm({ defaultValues, onSave }: ContactFormProps): ReactNode {
+function ContactForm({ defaultValues, onSave, firstAttempt }: ContactFormProps): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave();
   const form = useZodForm(formSchema, defaultValues);
@@ -38,6 +41,7 @@ function ContactForm({ defaultValues, onSave }: ContactFormProps): ReactNode {
   return (
     <FormScreen
       form={form}
+      firstAttempt={firstAttempt}
       submitLabel={t('common.save')}
       onSubmit={(fields) => closeAfterSave(onSave(fields))}
     >
@@ -65,12 +69,23 @@ function ContactForm({ defaultValues, onSave }: ContactFormProps): ReactNode {
 }
 
 export function NewContactScreen(): ReactNode {
-  const [id] = useRecordId();
   const createContact = useEndpointMutation(createContactEndpoint);
+  const updateContact = useEndpointMutation(updateContactEndpoint);
+  const { submitRecord, firstAttempt } = useNewRecord<ContactFields>({
+    createRecord: (fields, id) => createContact({ ...fields, id }),
+    editRecord: (fields, contactId) =>
+      updateContact({ ...fields, contactId, version: FIRST_VERSION }),
+    describeRecord(storedFields) {
+      const { name, phone, email } = contactFieldsSchema.parse(storedFields);
+      return joinDetails(name, formatPhone(phone), email);
+    },
+  });
+
   return (
     <ContactForm
       defaultValues={{ kind: 'board', name: '', description: '', phone: '', email: '' }}
-      onSave={(fields) => createContact({ id, ...fields })}
+      onSave={submitRecord}
+      firstAttempt={firstAttempt}
     />
   );
 }
@@ -80,13 +95,13 @@ export function EditContactScreen(): ReactNode {
   const query = useEndpointQuery(getContactEndpoint, { contactId });
   const updateContact = useEndpointMutation(updateContactEndpoint);
   return (
-    <FormLoader query={query}>
+    <VersionedFormLoader query={query}>
       {(contact) => (
         <ContactForm
           defaultValues={{ ...contact, phone: formatPhone(contact.phone) }}
-          onSave={(fields) => updateContact({ contactId, ...fields })}
+          onSave={(fields) => updateContact({ ...fields, contactId, version: contact.version })}
         />
       )}
-    </FormLoader>
+    </VersionedFormLoader>
   );
 }

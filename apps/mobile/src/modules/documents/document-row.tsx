@@ -65,7 +65,7 @@ function DocumentMenu(props: DocumentRowProps): ReactNode {
       {
         label: t('documents.edit'),
         icon: Pencil,
-        onPress: () => navigation.navigate('EditDocument', { document, scope }),
+        onPress: () => navigation.navigate('EditDocument', { documentId: document.id, scope }),
       },
       {
         label: t('common.delete'),

@@ -2,7 +2,9 @@ import {
   createApartmentDocumentEndpoint,
   createAssociationDocumentEndpoint,
   createHouseholdDocumentEndpoint,
+  deleteDocumentEndpoint,
   documentFieldsSchema,
+  documentSchema,
   MAX_DOCUMENT_TITLE_LENGTH,
 } from '@brf/contract/modules/documents';
 import type { ReactNode } from 'react';
@@ -10,13 +12,14 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
 import { draftFilesSchema, useFileUploader } from '../../core/files/use-file-uploader.ts';
 import { apartmentChoiceSchema, ApartmentField } from '../../core/households/apartment-field.tsx';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { DocumentFields } from './document-fields.tsx';
 import { DocumentFileField } from './document-file-field.tsx';
@@ -26,13 +29,14 @@ const formSchema = documentFieldsSchema.extend({
   apartment: apartmentChoiceSchema.optional(),
 });
 const managedFormSchema = formSchema.required({ apartment: true });
+const storedDocumentSchema = documentSchema.pick({ title: true, apartmentNumber: true });
 type FormValues = z.infer<typeof formSchema>;
 
 export function NewDocumentScreen(): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave();
   const { scope } = useRouteParams<'NewDocument'>();
-  const [id] = useRecordId();
+  const deleteDocument = useEndpointMutation(deleteDocumentEndpoint);
   const createAssociationDocument = useEndpointMutation(createAssociationDocumentEndpoint);
   const createApartmentDocument = useEndpointMutation(createApartmentDocumentEndpoint);
   const createHouseholdDocument = useEndpointMutation(createHouseholdDocumentEndpoint);
@@ -49,8 +53,11 @@ export function NewDocumentScreen(): ReactNode {
     }
   }
 
-  async function saveDocument({ file, apartment, ...fields }: FormValues): Promise<void> {
-    const [fileId = ''] = await uploadDocuments([file]);
+  async function saveDocument(
+    { file, apartment, ...fields }: FormValues,
+    id: string,
+  ): Promise<void> {
+    const [fileId = ''] = await uploadDocuments([file], id);
     const document = { id, fileId, ...fields };
     if (apartment !== undefined) {
       await createApartmentDocument({ ...document, apartmentId: apartment.id });
@@ -61,11 +68,21 @@ export function NewDocumentScreen(): ReactNode {
     }
   }
 
+  const { submitRecord, firstAttempt } = useNewRecord<FormValues>({
+    createRecord: (values, id) => closeAfterSave(saveDocument(values, id)),
+    cancelRecord: (documentId) => deleteDocument({ documentId }),
+    describeRecord(storedFields) {
+      const { title, apartmentNumber } = storedDocumentSchema.parse(storedFields);
+      return joinDetails(title, apartmentNumber && t('common.apartment', { apartmentNumber }));
+    },
+  });
+
   return (
     <FormScreen
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={(values) => closeAfterSave(saveDocument(values))}
+      onSubmit={submitRecord}
+      firstAttempt={firstAttempt}
       uploadProgress={uploadProgress}
     >
       <Notice message={t(`documents.accessHints.${scope}`)} />

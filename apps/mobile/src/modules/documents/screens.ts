@@ -1,4 +1,4 @@
-import type { BinderDocument, DocumentScope } from '@brf/contract/modules/documents';
+import type { DocumentScope } from '@brf/contract/modules/documents';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import {
   ApartmentDocumentsScreen,
@@ -13,7 +13,7 @@ export type DocumentsParamList = {
   Downloads: undefined;
   ApartmentDocuments: undefined;
   NewDocument: { scope: DocumentScope };
-  EditDocument: { document: BinderDocument; scope: DocumentScope };
+  EditDocument: { documentId: string; scope: DocumentScope };
 };
 
 export const documentsScreens: ScreenDefinitions<DocumentsParamList> = {

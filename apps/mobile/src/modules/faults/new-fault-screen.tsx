@@ -3,18 +3,20 @@ import {
   faultCategorySchema,
   faultLocationSchema,
   listCommonFaultsEndpoint,
+  withdrawFaultEndpoint,
   type FaultCategory,
 } from '@brf/contract/modules/faults';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useMembership } from '../../api/session-context.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
+import { DraftLoader, useDraftAutosave, type Draft } from '../../core/files/form-draft.tsx';
 import { PhotosField } from '../../core/files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../../core/files/use-file-uploader.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
@@ -22,6 +24,7 @@ import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { Column } from '../../ui/layout.tsx';
 import { CommonFaultCard } from './common-fault-card.tsx';
@@ -30,6 +33,12 @@ import { EmergencyNotice } from './emergency-notice.tsx';
 const formSchema = createFaultEndpoint.input
   .omit({ id: true, photoIds: true })
   .extend({ photos: draftFilesSchema });
+
+const draftSchema = formSchema.extend({
+  category: faultCategorySchema.optional(),
+  locationDetail: z.string(),
+  description: z.string(),
+});
 
 function SimilarFaults({ category }: { category: FaultCategory }): ReactNode {
   const { t } = useTranslation();
@@ -47,12 +56,12 @@ function SimilarFaults({ category }: { category: FaultCategory }): ReactNode {
   );
 }
 
-export function NewFaultScreen(): ReactNode {
+function FaultForm({ draft }: { draft: Draft<z.infer<typeof draftSchema>> }): ReactNode {
   const { t } = useTranslation();
   const { replaceScreen } = useScreenExit();
   const { showSuccess } = useFeedback();
   const hasHousehold = useMembership().householdId !== null;
-  const [id] = useRecordId();
+  const withdrawFault = useEndpointMutation(withdrawFaultEndpoint);
   const createFault = useEndpointMutation(createFaultEndpoint);
   const { uploadPhotos, uploadProgress } = useFileUploader();
   const form = useZodForm(formSchema, {
@@ -62,21 +71,43 @@ export function NewFaultScreen(): ReactNode {
     isUrgent: false,
     allowsServiceKey: false,
     photos: [],
+    ...draft.restored?.values,
   });
   const { control } = form;
   const [location, category] = useWatch({ control, name: ['location', 'category'] });
 
-  async function sendReport({ photos, ...fields }: z.infer<typeof formSchema>): Promise<void> {
-    await createFault({ id, ...fields, photoIds: await uploadPhotos(photos) });
+  async function sendReport(
+    { photos, ...fields }: z.infer<typeof formSchema>,
+    id: string,
+  ): Promise<void> {
+    await createFault({ id, ...fields, photoIds: await uploadPhotos(photos, id) });
+    await draft.closeDraft();
     showSuccess(t('faults.sent'));
     replaceScreen('Fault', { faultId: id });
   }
+
+  const newFault = useNewRecord({
+    initialId: draft.restored?.id,
+    createRecord: sendReport,
+    cancelRecord: (faultId) => withdrawFault({ faultId }),
+    describeRecord(storedFields) {
+      const fault = createFaultEndpoint.input.parse(storedFields);
+      return joinDetails(
+        t(`faults.categories.${fault.category}`),
+        fault.isUrgent && t('faults.urgent'),
+        fault.description,
+      );
+    },
+  });
+  useDraftAutosave(form, newFault.id, draft);
 
   return (
     <FormScreen
       form={form}
       submitLabel={t('faults.send')}
-      onSubmit={sendReport}
+      onSubmit={newFault.submitRecord}
+      firstAttempt={newFault.firstAttempt}
+      onDiscard={draft.closeDraft}
       uploadProgress={uploadProgress}
     >
       <EmergencyNotice />
@@ -130,5 +161,13 @@ export function NewFaultScreen(): ReactNode {
         />
       )}
     </FormScreen>
+  );
+}
+
+export function NewFaultScreen(): ReactNode {
+  return (
+    <DraftLoader name="fault-draft" schema={draftSchema}>
+      {(draft) => <FaultForm draft={draft} />}
+    </DraftLoader>
   );
 }

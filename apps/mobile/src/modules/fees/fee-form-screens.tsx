@@ -2,15 +2,18 @@ import { invoiceAmountOreSchema } from '@brf/contract/core/billing';
 import {
   createFeeExtraEndpoint,
   createOneOffInvoiceEndpoint,
+  deleteFeeExtraEndpoint,
   setApartmentFeeEndpoint,
 } from '@brf/contract/modules/fees';
 import { addDays } from '@brf/contract/values/dates';
-import { priceOreSchema } from '@brf/contract/values/money';
+import { formatAmount, priceOreSchema } from '@brf/contract/values/money';
+import { voidInvoiceEndpoint } from '@brf/contract/workflows/accounting';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { DateTimeField } from '../../ui/form/date-time-field.tsx';
@@ -18,6 +21,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { StartMonthField } from './start-month-field.tsx';
@@ -28,8 +32,17 @@ const feeFormSchema = setApartmentFeeEndpoint.input.extend({
   amountOre: createAmountFieldSchema(priceOreSchema),
 });
 const amountShape = { amountOre: createAmountFieldSchema(invoiceAmountOreSchema) };
-const extraFormSchema = createFeeExtraEndpoint.input.extend(amountShape);
-const oneOffInvoiceFormSchema = createOneOffInvoiceEndpoint.input.extend(amountShape);
+const extraFormSchema = createFeeExtraEndpoint.input.omit({ id: true }).extend(amountShape);
+const oneOffInvoiceFormSchema = createOneOffInvoiceEndpoint.input
+  .omit({ id: true })
+  .extend(amountShape);
+
+const storedLineSchema = createFeeExtraEndpoint.input.pick({ description: true, amountOre: true });
+
+function describeStoredLine(storedFields: unknown): string {
+  const { description, amountOre } = storedLineSchema.parse(storedFields);
+  return joinDetails(formatAmount(amountOre), description);
+}
 
 function ApartmentSummary({ apartmentNumber }: { apartmentNumber: string }): ReactNode {
   const { t } = useTranslation();
@@ -62,11 +75,17 @@ export function SetFeeScreen(): ReactNode {
 export function NewFeeExtraScreen(): ReactNode {
   const { t } = useTranslation();
   const { apartmentId, apartmentNumber, minMonth } = useRouteParams<'NewFeeExtra'>();
-  const [id] = useRecordId();
+
   const closeAfterSave = useCloseAfterSave();
   const createExtra = useEndpointMutation(createFeeExtraEndpoint);
+  const deleteExtra = useEndpointMutation(deleteFeeExtraEndpoint);
+  const { submitRecord, firstAttempt } = useNewRecord<z.output<typeof extraFormSchema>>({
+    createRecord: (values, id) => closeAfterSave(createExtra({ ...values, id })),
+    cancelRecord: (extraId) => deleteExtra({ extraId }),
+    describeRecord: describeStoredLine,
+  });
+
   const form = useZodForm(extraFormSchema, {
-    id,
     apartmentId,
     description: '',
     amountOre: '',
@@ -76,7 +95,8 @@ export function NewFeeExtraScreen(): ReactNode {
     <FormScreen
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={(values) => closeAfterSave(createExtra(values))}
+      onSubmit={submitRecord}
+      firstAttempt={firstAttempt}
     >
       <ApartmentSummary apartmentNumber={apartmentNumber} />
       <TextField control={form.control} name="description" label={t('fees.description')} />
@@ -90,11 +110,17 @@ export function NewOneOffInvoiceScreen(): ReactNode {
   const { t } = useTranslation();
   const { apartmentId, apartmentNumber } = useRouteParams<'NewOneOffInvoice'>();
   const today = useFormatters().getToday();
-  const [id] = useRecordId();
+
   const closeAfterSave = useCloseAfterSave();
   const createOneOffInvoice = useEndpointMutation(createOneOffInvoiceEndpoint);
+  const voidInvoice = useEndpointMutation(voidInvoiceEndpoint);
+  const { submitRecord, firstAttempt } = useNewRecord<z.output<typeof oneOffInvoiceFormSchema>>({
+    createRecord: (values, id) => closeAfterSave(createOneOffInvoice({ ...values, id })),
+    cancelRecord: (invoiceId) => voidInvoice({ invoiceId, reason: t('fees.replacedReason') }),
+    describeRecord: describeStoredLine,
+  });
+
   const form = useZodForm(oneOffInvoiceFormSchema, {
-    id,
     apartmentId,
     description: '',
     amountOre: '',
@@ -104,7 +130,8 @@ export function NewOneOffInvoiceScreen(): ReactNode {
     <FormScreen
       form={form}
       submitLabel={t('fees.sendInvoice')}
-      onSubmit={(values) => closeAfterSave(createOneOffInvoice(values))}
+      onSubmit={submitRecord}
+      firstAttempt={firstAttempt}
     >
       <ApartmentSummary apartmentNumber={apartmentNumber} />
       <TextField control={form.control} name="description" label={t('fees.description')} />

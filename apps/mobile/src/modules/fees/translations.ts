@@ -33,6 +33,7 @@ const en = {
   description: 'Description',
   amountPerMonth: 'Amount per month',
   charge: 'One-off charge',
+  replacedReason: 'Replaced by a corrected invoice',
   sendInvoice: 'Send invoice',
   auditActions: {
     fee_updated: 'Set a monthly fee',
@@ -88,6 +89,7 @@ const sv: typeof en = {
   description: 'Beskrivning',
   amountPerMonth: 'Belopp per månad',
   charge: 'Engångsdebitering',
+  replacedReason: 'Ersatt av en rättad faktura',
   sendInvoice: 'Skicka faktura',
   auditActions: {
     fee_updated: 'Angav en månadsavgift',

@@ -30,7 +30,7 @@ export function AttachmentsField<Input extends FieldValues, Output>({
   }
 
   return (
-    <FieldFrame label={label}>
+    <FieldFrame name={name} label={label}>
       <ListGroup>
         {files.map((file) => (
           <ListRow

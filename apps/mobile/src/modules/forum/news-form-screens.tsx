@@ -4,21 +4,23 @@ import {
   newsFieldsSchema,
   updateNewsEndpoint,
 } from '@brf/contract/modules/forum';
+import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
 import { PhotosField } from '../../core/files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../../core/files/use-file-uploader.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
-import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useNewRecord, type FirstAttempt } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { AttachmentsField } from './attachments-field.tsx';
 import { usePostDraftFiles } from './use-post-draft-files.ts';
@@ -29,12 +31,20 @@ const formSchema = newsFieldsSchema
 type FormValues = z.infer<typeof formSchema>;
 
 interface NewsFormProps {
+  postId: string;
+  firstAttempt?: FirstAttempt;
   defaultValues: FormValues;
   submitLabel: string;
-  onSave: (fields: z.infer<typeof newsFieldsSchema>) => Promise<{ id: string }>;
+  onSave: (fields: z.infer<typeof newsFieldsSchema>) => Promise<unknown>;
 }
 
-function NewsForm({ defaultValues, submitLabel, onSave }: NewsFormProps): ReactNode {
+function NewsForm({
+  postId,
+  defaultValues,
+  submitLabel,
+  onSave,
+  firstAttempt,
+}: NewsFormProps): ReactNode {
   const { t } = useTranslation();
   const { closeScreen, replaceScreen } = useScreenExit();
   const { showSuccess } = useFeedback();
@@ -42,14 +52,14 @@ function NewsForm({ defaultValues, submitLabel, onSave }: NewsFormProps): ReactN
   const form = useZodForm(formSchema, defaultValues);
 
   async function saveNews({ photos, attachments, ...fields }: FormValues): Promise<void> {
-    const news = await onSave({
+    await onSave({
       ...fields,
-      photoIds: await uploadPhotos(photos),
-      attachmentIds: await uploadDocuments(attachments),
+      photoIds: await uploadPhotos(photos, postId),
+      attachmentIds: await uploadDocuments(attachments, postId),
     });
     if (fields.isImportant && !defaultValues.isImportant) {
       showSuccess(t('forum.importantNewsSent'));
-      replaceScreen('PaperCopies', { postId: news.id });
+      replaceScreen('PaperCopies', { postId });
     } else {
       closeScreen();
     }
@@ -58,6 +68,7 @@ function NewsForm({ defaultValues, submitLabel, onSave }: NewsFormProps): ReactN
   return (
     <FormScreen
       form={form}
+      firstAttempt={firstAttempt}
       submitLabel={submitLabel}
       onSubmit={saveNews}
       uploadProgress={uploadProgress}
@@ -84,8 +95,18 @@ function NewsForm({ defaultValues, submitLabel, onSave }: NewsFormProps): ReactN
 
 export function NewNewsScreen(): ReactNode {
   const { t } = useTranslation();
-  const [id] = useRecordId();
+
   const createNews = useEndpointMutation(createNewsEndpoint);
+  const updateNews = useEndpointMutation(updateNewsEndpoint);
+  const { id, submitRecord, firstAttempt } = useNewRecord<z.infer<typeof newsFieldsSchema>>({
+    createRecord: (fields, postId) => createNews({ ...fields, id: postId }),
+    editRecord: (fields, postId) => updateNews({ ...fields, postId, version: FIRST_VERSION }),
+    describeRecord(storedFields) {
+      const { title, body } = newsFieldsSchema.parse(storedFields);
+      return joinDetails(title, body);
+    },
+  });
+
   return (
     <NewsForm
       defaultValues={{
@@ -97,7 +118,9 @@ export function NewNewsScreen(): ReactNode {
         attachments: [],
       }}
       submitLabel={t('forum.publish')}
-      onSave={(fields) => createNews({ id, ...fields })}
+      postId={id}
+      onSave={submitRecord}
+      firstAttempt={firstAttempt}
     />
   );
 }
@@ -109,8 +132,8 @@ export function EditNewsScreen(): ReactNode {
   const updateNews = useEndpointMutation(updateNewsEndpoint);
   const getDraftFiles = usePostDraftFiles(postId);
   return (
-    <FormLoader query={query}>
-      {({ title, body, isPinned, isImportant, photos, attachments }) => (
+    <VersionedFormLoader query={query}>
+      {({ title, body, isPinned, isImportant, photos, attachments, version }) => (
         <NewsForm
           defaultValues={{
             title: title ?? '',
@@ -121,9 +144,10 @@ export function EditNewsScreen(): ReactNode {
             attachments: getDraftFiles(attachments),
           }}
           submitLabel={t('common.save')}
-          onSave={(fields) => updateNews({ postId, ...fields })}
+          postId={postId}
+          onSave={(fields) => updateNews({ ...fields, postId, version })}
         />
       )}
-    </FormLoader>
+    </VersionedFormLoader>
   );
 }

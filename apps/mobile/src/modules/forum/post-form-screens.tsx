@@ -5,23 +5,22 @@ import {
   postFieldsSchema,
   updatePostEndpoint,
 } from '@brf/contract/modules/forum';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
-import { useStoredValue } from '../../api/use-stored-value.ts';
+import { DraftLoader, useDraftAutosave, type Draft } from '../../core/files/form-draft.tsx';
 import { PhotosField } from '../../core/files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../../core/files/use-file-uploader.ts';
-import { useDeviceServices } from '../../device/device-services.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useNewRecord, type FirstAttempt } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { usePostDraftFiles } from './use-post-draft-files.ts';
 
@@ -30,43 +29,47 @@ const draftSchema = formSchema.extend({ body: z.string() });
 type FormValues = z.infer<typeof formSchema>;
 
 interface PostFormProps {
+  postId: string;
+  firstAttempt?: FirstAttempt;
   defaultValues: FormValues;
   submitLabel: string;
   onSave: (fields: z.infer<typeof postFieldsSchema>) => Promise<unknown>;
-  storeDraft?: (values: FormValues | null) => Promise<void>;
+  draft?: Draft<FormValues>;
 }
 
-function PostForm({ defaultValues, submitLabel, onSave, storeDraft }: PostFormProps): ReactNode {
+function PostForm({
+  postId,
+  defaultValues,
+  submitLabel,
+  onSave,
+  draft,
+  firstAttempt,
+}: PostFormProps): ReactNode {
   const { t } = useTranslation();
   const { closeScreen } = useScreenExit();
   const { uploadPhotos, uploadProgress } = useFileUploader();
   const form = useZodForm(formSchema, defaultValues);
-  const [category, body, photos] = useWatch({
-    control: form.control,
-    name: ['category', 'body', 'photos'],
-  });
-  useEffect(
-    () => void storeDraft?.({ category, body, photos }),
-    [storeDraft, category, body, photos],
-  );
+  const body = useWatch({ control: form.control, name: 'body' });
+  useDraftAutosave(form, postId, draft);
 
   async function savePost(values: FormValues): Promise<void> {
     await onSave({
       category: values.category,
       body: values.body,
-      photoIds: await uploadPhotos(values.photos),
+      photoIds: await uploadPhotos(values.photos, postId),
     });
-    await storeDraft?.(null);
+
     closeScreen();
   }
 
   return (
     <FormScreen
       form={form}
+      firstAttempt={firstAttempt}
       submitLabel={submitLabel}
       onSubmit={savePost}
       uploadProgress={uploadProgress}
-      canLeave={storeDraft !== undefined}
+      canLeave={draft !== undefined}
     >
       <ChoiceField
         control={form.control}
@@ -90,23 +93,33 @@ function PostForm({ defaultValues, submitLabel, onSave, storeDraft }: PostFormPr
   );
 }
 
-export function NewPostScreen(): ReactNode {
+function NewPostForm({ draft }: { draft: Draft<FormValues> }): ReactNode {
   const { t } = useTranslation();
-  const { files } = useDeviceServices();
-  const [id] = useRecordId();
-  const draft = useStoredValue('post-draft', draftSchema);
   const createPost = useEndpointMutation(createPostEndpoint);
-  if (draft.value === undefined) {
-    return null;
-  }
-  const { category, body, photos } = draft.value ?? { category: 'general', body: '', photos: [] };
+  const updatePost = useEndpointMutation(updatePostEndpoint);
+  const { id, submitRecord, firstAttempt } = useNewRecord<z.infer<typeof postFieldsSchema>>({
+    initialId: draft.restored?.id,
+    createRecord: (fields, postId) => createPost({ ...fields, id: postId }).then(draft.closeDraft),
+    editRecord: (fields, postId) => updatePost({ ...fields, postId }).then(draft.closeDraft),
+    describeRecord: (storedFields) => postFieldsSchema.parse(storedFields).body,
+  });
   return (
     <PostForm
-      defaultValues={{ category, body, photos: photos.filter(({ uri }) => files.hasFile(uri)) }}
+      postId={id}
+      defaultValues={draft.restored?.values ?? { category: 'general', body: '', photos: [] }}
       submitLabel={t('forum.publish')}
-      onSave={(fields) => createPost({ id, ...fields })}
-      storeDraft={draft.storeValue}
+      onSave={submitRecord}
+      draft={draft}
+      firstAttempt={firstAttempt}
     />
+  );
+}
+
+export function NewPostScreen(): ReactNode {
+  return (
+    <DraftLoader name="post-draft" schema={draftSchema}>
+      {(draft) => <NewPostForm draft={draft} />}
+    </DraftLoader>
   );
 }
 
@@ -121,6 +134,7 @@ export function EditPostScreen(): ReactNode {
       {({ category, body, photos }) =>
         category !== 'news' && (
           <PostForm
+            postId={postId}
             defaultValues={{ category, body, photos: getDraftFiles(photos) }}
             submitLabel={t('common.save')}
             onSave={(fields) => updatePost({ postId, ...fields })}

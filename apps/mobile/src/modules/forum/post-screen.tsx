@@ -4,6 +4,7 @@ import {
   getPostEndpoint,
   listCommentsEndpoint,
   MAX_COMMENT_LENGTH,
+  updateCommentEndpoint,
   type Post,
 } from '@brf/contract/modules/forum';
 import { useNavigation } from '@react-navigation/native';
@@ -18,6 +19,7 @@ import { useOpenFile } from '../../core/files/use-open-file.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Text } from '../../ui/content/text.tsx';
+import type { MessageComposerProps } from '../../ui/inputs/message-composer.tsx';
 import { Card } from '../../ui/layout.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { QueryScreen, ScreenLoader } from '../../ui/screens/scroll-screen.tsx';
@@ -80,10 +82,12 @@ export function PostScreen(): ReactNode {
     { enabled: isForumEnabled },
   );
   const createComment = useEndpointMutation(createCommentEndpoint);
-  const composer = {
+  const updateComment = useEndpointMutation(updateCommentEndpoint);
+  const composer: MessageComposerProps = {
     label: t('forum.writeComment'),
     maxLength: MAX_COMMENT_LENGTH,
-    onSend: (message: { id: string; body: string }) => createComment({ postId, ...message }),
+    onSend: (message) => createComment({ postId, ...message }),
+    onEdit: ({ id, body }) => updateComment({ commentId: id, body }),
   };
 
   if (!isForumEnabled) {

@@ -1,4 +1,8 @@
-import { createGroceryOrderEndpoint, sumItemPrices } from '@brf/contract/modules/groceries';
+import {
+  cancelGroceryOrderEndpoint,
+  createGroceryOrderEndpoint,
+  sumItemPrices,
+} from '@brf/contract/modules/groceries';
 import {
   groceryModeSchema,
   listCartProductsEndpoint,
@@ -8,6 +12,7 @@ import {
   type ProductFields,
   type Store,
 } from '@brf/contract/modules/groceries/store';
+import { formatAmount } from '@brf/contract/values/money';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
@@ -15,13 +20,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { refetchChanges, useEndpointQuery } from '../../api/queries.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { Caption } from '../../ui/content/text.tsx';
 import { EmptyState } from '../../ui/feedback/empty-state.tsx';
 import { QueryView, type QueryState } from '../../ui/feedback/query-view.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { ScreenLoader, ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
@@ -48,7 +54,7 @@ function Checkout({ store, products, mode, onModeChange, windowsQuery }: Checkou
   const queryClient = useQueryClient();
   const { supplierId } = store;
   const cart = useCart(supplierId);
-  const [id] = useRecordId();
+  const cancelOrder = useEndpointMutation(cancelGroceryOrderEndpoint);
   const [selectedStart, setSelectedStart] = useState<string>();
   const createOrder = useEndpointMutation(createGroceryOrderEndpoint);
   const form = useZodForm(formSchema, { note: '' });
@@ -63,7 +69,10 @@ function Checkout({ store, products, mode, onModeChange, windowsQuery }: Checkou
   const deliveryFeeOre = mode === 'delivery' ? store.deliveryFeeOre : 0;
   const window = windowsQuery.data?.find(({ windowStart }) => windowStart === selectedStart);
 
-  async function submitOrder({ windowStart }: GroceryWindow, note: string): Promise<void> {
+  async function submitOrder(
+    { windowStart, note }: { windowStart: string; note: string },
+    id: string,
+  ): Promise<void> {
     const order = { id, supplierId, items, mode, windowStart, deliveryFeeOre, note };
     const { invoiceId } = await createOrder(order).catch(async (error: unknown) => {
       // A 4xx error means that a displayed price, fee or window is outdated.
@@ -75,11 +84,27 @@ function Checkout({ store, products, mode, onModeChange, windowsQuery }: Checkou
     await cart.clearCart();
   }
 
+  const { submitRecord, firstAttempt } = useNewRecord({
+    createRecord: submitOrder,
+    cancelRecord: (orderId) => cancelOrder({ orderId }),
+    describeRecord(storedFields) {
+      const order = createGroceryOrderEndpoint.input.parse(storedFields);
+      return joinDetails(
+        t(`groceries.modes.${order.mode}`),
+        formatAmount(sumItemPrices(order.items) + order.deliveryFeeOre),
+        order.note,
+      );
+    },
+  });
+
   return (
     <FormScreen
       form={form}
       submitLabel={t('groceries.pay')}
-      onSubmit={async ({ note }) => window && submitOrder(window, note)}
+      onSubmit={async ({ note }) =>
+        window && submitRecord({ windowStart: window.windowStart, note })
+      }
+      firstAttempt={firstAttempt}
       isSubmitDisabled={window === undefined || items.length === 0}
       footerNote={
         window === undefined && <Caption align="center">{t('groceries.chooseWindow')}</Caption>

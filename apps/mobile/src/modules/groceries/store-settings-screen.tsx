@@ -20,7 +20,7 @@ import { Section } from '../../ui/content/section.tsx';
 import { ErrorText } from '../../ui/feedback/error-text.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { DateTimeField } from '../../ui/form/date-time-field.tsx';
-import { FormLoader } from '../../ui/form/form-loader.tsx';
+import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import {
   AmountField,
@@ -97,7 +97,7 @@ function RuleFields({ control, index }: RuleFieldsProps): ReactNode {
   );
 }
 
-function StoreSettingsForm({ supplierId, deliveryFeeOre, windowRules }: Store): ReactNode {
+function StoreSettingsForm({ supplierId, deliveryFeeOre, windowRules, version }: Store): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave();
   const updateSettings = useEndpointMutation(updateStoreSettingsEndpoint);
@@ -116,7 +116,7 @@ function StoreSettingsForm({ supplierId, deliveryFeeOre, windowRules }: Store): 
     <FormScreen
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={(settings) => closeAfterSave(updateSettings({ supplierId, ...settings }))}
+      onSubmit={(settings) => closeAfterSave(updateSettings({ ...settings, supplierId, version }))}
     >
       <AmountField
         control={control}
@@ -150,8 +150,8 @@ function StoreSettingsForm({ supplierId, deliveryFeeOre, windowRules }: Store): 
 export function StoreSettingsScreen(): ReactNode {
   const query = useEndpointQuery(getStoreEndpoint, {});
   return (
-    <FormLoader query={query}>
+    <VersionedFormLoader query={query}>
       {({ store }) => store && <StoreSettingsForm {...store} />}
-    </FormLoader>
+    </VersionedFormLoader>
   );
 }

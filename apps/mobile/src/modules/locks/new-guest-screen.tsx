@@ -13,12 +13,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { DateTimeField } from '../../ui/form/date-time-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { DoorScreen } from './door-screen.tsx';
 import { ShareGuestScreen } from './share-guest-screen.tsx';
@@ -39,7 +39,7 @@ interface GuestFormProps {
 function GuestForm({ locks, onCreated }: GuestFormProps): ReactNode {
   const { t } = useTranslation();
   const { getToday, getCurrentTime } = useFormatters();
-  const [id] = useRecordId();
+
   const authenticateUser = useDeviceAuthentication();
   const createGuestAccess = useEndpointMutation(createGuestAccessEndpoint);
   const today = getToday();
@@ -54,23 +54,26 @@ function GuestForm({ locks, onCreated }: GuestFormProps): ReactNode {
   const { control } = form;
   const hasStartFields = !useWatch({ control, name: 'startsNow' });
 
-  async function createAccess({
-    startsNow,
-    date,
-    time,
-    ...fields
-  }: z.output<typeof formSchema>): Promise<void> {
+  async function createAccess(
+    { startsNow, date, time, ...fields }: z.output<typeof formSchema>,
+    id: string,
+  ): Promise<void> {
+    onCreated(await createGuestAccess({ ...fields, id, start: startsNow ? null : { date, time } }));
+  }
+
+  // The server replaces an access whose id is repeated, so there is no first attempt to show.
+  const { submitRecord } = useNewRecord({ createRecord: createAccess });
+
+  async function authenticateAndSubmit(values: z.output<typeof formSchema>): Promise<void> {
     if (
-      await authenticateUser(t('locks.authenticationReasons.guest', { name: fields.guestName }))
+      await authenticateUser(t('locks.authenticationReasons.guest', { name: values.guestName }))
     ) {
-      onCreated(
-        await createGuestAccess({ ...fields, id, start: startsNow ? null : { date, time } }),
-      );
+      await submitRecord(values);
     }
   }
 
   return (
-    <FormScreen form={form} submitLabel={t('locks.createAccess')} onSubmit={createAccess}>
+    <FormScreen form={form} submitLabel={t('locks.createAccess')} onSubmit={authenticateAndSubmit}>
       <TextField
         control={control}
         name="guestName"

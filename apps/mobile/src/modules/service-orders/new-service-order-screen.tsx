@@ -1,5 +1,7 @@
 import {
+  cancelServiceOrderEndpoint,
   createServiceOrderEndpoint,
+  endServiceSeriesEndpoint,
   getServiceOfferEndpoint,
   type ServiceOffer,
 } from '@brf/contract/modules/service-orders';
@@ -10,8 +12,8 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
 import { categoryIcons } from '../../core/suppliers/category-icons.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { useScreenExit } from '../../navigation/use-screen-exit.ts';
@@ -19,6 +21,7 @@ import { Caption } from '../../ui/content/text.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { ScreenLoader } from '../../ui/screens/scroll-screen.tsx';
@@ -26,12 +29,18 @@ import { OrderFields, orderFormSchema, type FormValues } from './order-fields.ts
 import { PriceCard } from './price-card.tsx';
 import { useOrderPrice } from './use-order-price.ts';
 
+const storedOrderSchema = createServiceOrderEndpoint.input.pick({
+  preferredDate: true,
+  description: true,
+});
+
 function OrderForm({ offer }: { offer: ServiceOffer }): ReactNode {
   const { t } = useTranslation();
   const { replaceScreen } = useScreenExit();
-  const { getToday } = useFormatters();
+  const { getToday, formatDate } = useFormatters();
   const { showSuccess } = useFeedback();
-  const [id] = useRecordId();
+  const cancelOrder = useEndpointMutation(cancelServiceOrderEndpoint);
+  const endSeries = useEndpointMutation(endServiceSeriesEndpoint);
   const createOrder = useEndpointMutation(createServiceOrderEndpoint);
   const { supplier, service } = offer;
   const form = useZodForm(orderFormSchema, {
@@ -45,7 +54,7 @@ function OrderForm({ offer }: { offer: ServiceOffer }): ReactNode {
   const preferredDate = useWatch({ control, name: 'preferredDate' });
   const { price, isCorrected, correctPrice } = useOrderPrice(offer, preferredDate);
 
-  async function sendOrder(values: FormValues): Promise<void> {
+  async function sendOrder(values: FormValues, id: string): Promise<void> {
     const ids = { id, supplierId: supplier.id, serviceId: service.id };
     try {
       await createOrder({ ...ids, ...values, expectedPayOre: price?.payOre ?? null });
@@ -56,6 +65,18 @@ function OrderForm({ offer }: { offer: ServiceOffer }): ReactNode {
     showSuccess(t('serviceOrders.sent'));
     replaceScreen('ServiceOrder', { orderId: id });
   }
+
+  const { submitRecord, firstAttempt } = useNewRecord({
+    createRecord: sendOrder,
+    async cancelRecord(orderId) {
+      await endSeries({ orderId });
+      await cancelOrder({ orderId });
+    },
+    describeRecord(storedFields) {
+      const order = storedOrderSchema.parse(storedFields);
+      return joinDetails(formatDate(order.preferredDate), order.description);
+    },
+  });
 
   function getSubmitLabel(): string {
     if (price === null) {
@@ -70,7 +91,8 @@ function OrderForm({ offer }: { offer: ServiceOffer }): ReactNode {
     <FormScreen
       form={form}
       submitLabel={getSubmitLabel()}
-      onSubmit={sendOrder}
+      onSubmit={submitRecord}
+      firstAttempt={firstAttempt}
       isSubmitDisabled={Object.keys(errors).length > 0}
       footerNote={
         isCorrected && <Notice tone="warning" message={t('serviceOrders.priceChangedHint')} />

@@ -14,7 +14,13 @@ export function ChoiceField<Input extends FieldValues, Output>({
 }: FieldProps<Input, Output, ChoiceValue> & { options: Option<ChoiceValue>[] }): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      name={name}
+      formatValue={(value) => options.find((option) => option.value === value)?.label}
+      label={label}
+      hint={hint}
+      errorMessage={fieldState.error?.message}
+    >
       <Chips options={options} value={field.value} onChange={field.onChange} />
     </FieldFrame>
   );

@@ -26,7 +26,13 @@ export function DateTimeField<Input extends FieldValues, Output>({
   const isDate = pickerProps.mode === 'date';
   const valueText: string = isDate ? formatDate(field.value) : field.value;
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      name={name}
+      formatValue={(value) => (isDate ? formatDate(String(value)) : undefined)}
+      label={label}
+      hint={hint}
+      errorMessage={fieldState.error?.message}
+    >
       <PickerButton
         icon={isDate ? Calendar : Clock}
         label={label}

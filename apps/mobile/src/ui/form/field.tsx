@@ -3,6 +3,7 @@ import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { Caption, Text } from '../content/text.tsx';
 import { ErrorText } from '../feedback/error-text.tsx';
 import { Column } from '../layout.tsx';
+import { ConcurrentEditNotice, type ConcurrentEditNoticeProps } from './concurrent-edit-notice.tsx';
 
 /** The props of a form field whose value has the type `Value`. */
 export interface FieldProps<Input extends FieldValues, Output, Value> {
@@ -12,18 +13,26 @@ export interface FieldProps<Input extends FieldValues, Output, Value> {
   hint?: string;
 }
 
-interface FieldFrameProps {
+interface FieldFrameProps extends Partial<ConcurrentEditNoticeProps> {
   label: string;
   hint?: string;
   errorMessage?: string;
   children: ReactNode;
 }
 
-export function FieldFrame({ label, hint, errorMessage, children }: FieldFrameProps): ReactNode {
+export function FieldFrame({
+  label,
+  hint,
+  errorMessage,
+  name,
+  formatValue,
+  children,
+}: FieldFrameProps): ReactNode {
   return (
     <Column gap="xs">
       <Text variant="label">{label}</Text>
       {children}
+      {name !== undefined && <ConcurrentEditNotice name={name} formatValue={formatValue} />}
       <ErrorText message={errorMessage} />
       {hint !== undefined && <Caption>{hint}</Caption>}
     </Column>

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../inputs/switch-row.tsx';
+import { Column } from '../layout.tsx';
 import { ListGroup } from '../lists/list-row.tsx';
+import { ConcurrentEditNotice } from './concurrent-edit-notice.tsx';
 import type { FieldProps } from './field.tsx';
 
 export function SwitchField<Input extends FieldValues, Output>({
@@ -10,10 +13,17 @@ export function SwitchField<Input extends FieldValues, Output>({
   label,
   hint,
 }: FieldProps<Input, Output, boolean | undefined>): ReactNode {
+  const { t } = useTranslation();
   const { field } = useController({ control, name });
   return (
-    <ListGroup>
-      <SwitchRow title={label} subtitle={hint} value={field.value} onChange={field.onChange} />
-    </ListGroup>
+    <Column gap="xs">
+      <ListGroup>
+        <SwitchRow title={label} subtitle={hint} value={field.value} onChange={field.onChange} />
+      </ListGroup>
+      <ConcurrentEditNotice
+        name={name}
+        formatValue={(value) => t(value ? 'editConflict.on' : 'editConflict.off')}
+      />
+    </Column>
   );
 }

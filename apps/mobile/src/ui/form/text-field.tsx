@@ -27,7 +27,7 @@ export function TextField<Input extends FieldValues, Output>({
   } = useController({ control, name });
   const errorMessage = error && value !== '' ? (invalidMessage ?? error.message) : error?.message;
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
+    <FieldFrame name={name} label={label} hint={hint} errorMessage={errorMessage}>
       <TextInput
         ref={ref}
         label={label}

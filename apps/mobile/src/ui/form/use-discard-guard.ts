@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../feedback/use-feedback.ts';
 
 /** Requires confirmation to leave the screen while `hasUnsavedInput` is true. */
-export function useDiscardGuard(hasUnsavedInput: boolean): void {
+export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => unknown): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmAction } = useFeedback();
@@ -12,6 +12,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean): void {
     if (
       await confirmAction({ title: t('common.discardQuestion'), confirmLabel: t('common.discard') })
     ) {
+      onDiscard?.();
       leaveScreen();
     }
   }

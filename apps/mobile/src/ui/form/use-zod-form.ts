@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { useConflictMerge } from './edit-conflict.ts';
 
 function translateIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
   if (issue.input === '' || issue.input === undefined || issue.input === null) {
@@ -27,8 +28,10 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
   const { t } = useTranslation();
-  return useForm({
+  const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, { error: (issue) => translateIssue(t, issue) }),
     defaultValues,
   });
+  useConflictMerge(form, defaultValues);
+  return form;
 }

@@ -54,7 +54,7 @@ export function WeekdaysField<Input extends FieldValues, Output>({
   }
 
   return (
-    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+    <FieldFrame name={name} label={label} errorMessage={fieldState.error?.message}>
       <Row canWrap gap="xs">
         {WEEKDAYS.map((weekday) => (
           <WeekdayCheckbox

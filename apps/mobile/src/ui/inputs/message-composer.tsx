@@ -1,63 +1,93 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useIsOffline } from '../../api/api-context.tsx';
-import { useRecordId } from '../../api/use-record-id.ts';
+import { Button } from '../buttons/button.tsx';
 import { IconButton } from '../buttons/icon-button.tsx';
+import { FirstAttemptNotice } from '../form/first-attempt-notice.tsx';
 import { useDiscardGuard } from '../form/use-discard-guard.ts';
-import { Row } from '../layout.tsx';
+import { useNewRecord } from '../form/use-new-record.ts';
+import { Column, Row } from '../layout.tsx';
 import { spacing, useColours } from '../theme.ts';
 import { TextInput } from './text-input.tsx';
+
+const storedMessageSchema = z.object({ body: z.string() });
 
 export interface MessageComposerProps {
   label: string;
   maxLength: number;
   onSend: (message: { id: string; body: string }) => Promise<unknown>;
+  /** Replaces the text of a message whose first attempt went through. */
+  onEdit?: (message: { id: string; body: string }) => Promise<unknown>;
 }
 
 /** The input at the bottom of a thread. It keeps the text if sending fails. */
-export function MessageComposer({ label, maxLength, onSend }: MessageComposerProps): ReactNode {
+export function MessageComposer({
+  label,
+  maxLength,
+  onSend,
+  onEdit,
+}: MessageComposerProps): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
-  const [id, renewId] = useRecordId();
+  const { submitRecord, firstAttempt } = useNewRecord<string>({
+    createRecord: (text, id) => onSend({ id, body: text }),
+    editRecord: onEdit && ((text, id) => onEdit({ id, body: text })),
+    describeRecord: (storedFields) => storedMessageSchema.parse(storedFields).body,
+  });
   const [body, setBody] = useState('');
   const hasText = body.trim() !== '';
-  const canSend = !useIsOffline() && hasText;
+  const canSend = !useIsOffline() && hasText && firstAttempt === undefined;
   useDiscardGuard(hasText);
 
   async function sendMessage(): Promise<void> {
-    await onSend({ id, body });
+    await submitRecord(body);
     // Keeps what was typed while the request was pending.
     setBody((currentBody) => currentBody.replace(body, ''));
-    renewId();
   }
 
   return (
-    <Row
-      gap="xs"
-      style={{
-        padding: spacing.sm,
-        paddingLeft: spacing.lg,
-        borderTopWidth: 1,
-        borderTopColor: colours.border,
-      }}
-    >
-      <TextInput
-        label={label}
-        placeholder={label}
-        value={body}
-        onChangeText={setBody}
-        maxLength={maxLength}
-        multiline
-        style={{ flex: 1, maxHeight: 140 }}
-      />
-      <IconButton
-        icon={SendHorizontal}
-        label={t('common.send')}
-        colour={canSend ? 'primary' : 'textMuted'}
-        isDisabled={!canSend}
-        onPress={sendMessage}
-      />
-    </Row>
+    <>
+      {firstAttempt && (
+        <Column gap="sm" style={{ padding: spacing.md }}>
+          <FirstAttemptNotice {...firstAttempt} />
+          {onEdit && (
+            <Button
+              label={t('firstAttempt.edit')}
+              isDisabled={!hasText}
+              onPress={sendMessage}
+              requiresConnection
+            />
+          )}
+        </Column>
+      )}
+      <Row
+        gap="xs"
+        style={{
+          padding: spacing.sm,
+          paddingLeft: spacing.lg,
+          borderTopWidth: 1,
+          borderTopColor: colours.border,
+        }}
+      >
+        <TextInput
+          label={label}
+          placeholder={label}
+          value={body}
+          onChangeText={setBody}
+          maxLength={maxLength}
+          multiline
+          style={{ flex: 1, maxHeight: 140 }}
+        />
+        <IconButton
+          icon={SendHorizontal}
+          label={t('common.send')}
+          colour={canSend ? 'primary' : 'textMuted'}
+          isDisabled={!canSend}
+          onPress={sendMessage}
+        />
+      </Row>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { formatPlainAmount } from '@brf/contract/values/money';
+import { formatAmount, formatPlainAmount } from '@brf/contract/values/money';
 import {
   getAssociationInvoiceEndpoint,
   recordPaymentEndpoint,
@@ -6,9 +6,10 @@ import {
 } from '@brf/contract/workflows/accounting';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { QueryView } from '../../ui/feedback/query-view.tsx';
@@ -17,11 +18,12 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup } from '../../ui/lists/list-row.tsx';
 import { AssociationInvoiceRow } from './association-invoice-row.tsx';
 
-const paymentFormSchema = recordPaymentEndpoint.input.extend({
+const paymentFormSchema = recordPaymentEndpoint.input.omit({ id: true }).extend({
   amountOre: createAmountFieldSchema(recordPaymentEndpoint.input.shape.amountOre),
 });
 
@@ -41,12 +43,20 @@ function InvoiceSummary({ invoiceId }: { invoiceId: string }): ReactNode {
 export function RecordPaymentScreen(): ReactNode {
   const { t } = useTranslation();
   const { invoiceId, remainingOre } = useRouteParams<'RecordPayment'>();
-  const today = useFormatters().getToday();
-  const [id] = useRecordId();
+  const { getToday, formatDate } = useFormatters();
+  const today = getToday();
+
   const closeAfterSave = useCloseAfterSave();
   const recordPayment = useEndpointMutation(recordPaymentEndpoint);
+  const { submitRecord, firstAttempt } = useNewRecord<z.output<typeof paymentFormSchema>>({
+    createRecord: (values, id) => closeAfterSave(recordPayment({ ...values, id })),
+    describeRecord(storedFields) {
+      const { amountOre, paidOn } = recordPaymentEndpoint.input.parse(storedFields);
+      return joinDetails(formatAmount(amountOre), formatDate(paidOn));
+    },
+  });
+
   const form = useZodForm(paymentFormSchema, {
-    id,
     invoiceId,
     amountOre: formatPlainAmount(remainingOre),
     paidOn: today,
@@ -55,7 +65,8 @@ export function RecordPaymentScreen(): ReactNode {
     <FormScreen
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={(values) => closeAfterSave(recordPayment(values))}
+      onSubmit={submitRecord}
+      firstAttempt={firstAttempt}
     >
       <InvoiceSummary invoiceId={invoiceId} />
       <AmountField

@@ -1,12 +1,15 @@
 import type { IssuedInvite } from '@brf/contract/core/households';
 import { addDays } from '@brf/contract/values/dates';
-import { previewMoveOutEndpoint, scheduleMoveOutEndpoint } from '@brf/contract/workflows/move-out';
+import {
+  previewMoveOutEndpoint,
+  scheduleMoveOutEndpoint,
+  undoMoveOutEndpoint,
+} from '@brf/contract/workflows/move-out';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
 import { InviteSheet } from '../../core/households/invite-button.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
@@ -18,6 +21,7 @@ import { QueryView } from '../../ui/feedback/query-view.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { DateTimeField } from '../../ui/form/date-time-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { Card } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
@@ -48,9 +52,10 @@ export function MoveOutScreen(): ReactNode {
   const { t } = useTranslation();
   const { closeScreen } = useScreenExit();
   const { confirmAction } = useFeedback();
-  const today = useFormatters().getToday();
+  const { getToday, formatDate } = useFormatters();
+  const today = getToday();
   const { apartmentId } = useRouteParams<'MoveOut'>();
-  const [id] = useRecordId();
+  const undoMoveOut = useEndpointMutation(undoMoveOutEndpoint);
   const scheduleMoveOut = useEndpointMutation(scheduleMoveOutEndpoint);
   const [invite, setInvite] = useState<IssuedInvite | null>(null);
   // Tomorrow is the earliest date that can be undone.
@@ -60,6 +65,14 @@ export function MoveOutScreen(): ReactNode {
   });
   const moveOutDate = useWatch({ control: form.control, name: 'moveOutDate' });
 
+  const { submitRecord, firstAttempt } = useNewRecord({
+    createRecord: async (_values, id) =>
+      setInvite(await scheduleMoveOut({ id, apartmentId, moveOutDate })),
+    cancelRecord: () => undoMoveOut({ apartmentId }),
+    describeRecord: (storedFields) =>
+      formatDate(previewMoveOutEndpoint.input.parse(storedFields).moveOutDate),
+  });
+
   async function confirmMoveOut(): Promise<void> {
     if (
       await confirmAction({
@@ -67,7 +80,7 @@ export function MoveOutScreen(): ReactNode {
         confirmLabel: t('moveOut.confirm'),
       })
     ) {
-      setInvite(await scheduleMoveOut({ id, apartmentId, moveOutDate }));
+      await submitRecord();
     }
   }
 
@@ -81,6 +94,7 @@ export function MoveOutScreen(): ReactNode {
       form={form}
       submitLabel={t('moveOut.confirm')}
       onSubmit={confirmMoveOut}
+      firstAttempt={firstAttempt}
       canLeave={invite !== null}
     >
       <DateTimeField

@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useRecordId } from '../../api/use-record-id.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
@@ -16,6 +16,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 
 const endFormSchema = z.object({ lastDay: dateSchema });
@@ -25,11 +26,25 @@ const subletFormSchema = createSubletEndpoint.input
 
 export function NewSubletScreen(): ReactNode {
   const { t } = useTranslation();
-  const today = useFormatters().getToday();
+  const { getToday, formatDate } = useFormatters();
+  const today = getToday();
   const { apartmentId } = useRouteParams<'NewSublet'>();
-  const [id] = useRecordId();
+
   const closeAfterSave = useCloseAfterSave();
   const createSublet = useEndpointMutation(createSubletEndpoint);
+  const setSubletEnd = useEndpointMutation(setSubletEndEndpoint);
+  const { submitRecord, firstAttempt } = useNewRecord<z.output<typeof subletFormSchema>>({
+    createRecord: ({ lastDay, ...fields }, id) =>
+      closeAfterSave(createSublet({ ...fields, id, apartmentId, endsOn: addDays(lastDay, 1) })),
+    cancelRecord: (subletId) => setSubletEnd({ subletId, endsOn: today }),
+    describeRecord(storedFields) {
+      const { subtenantName, startsOn, endsOn } = createSubletEndpoint.input.parse(storedFields);
+      return joinDetails(
+        subtenantName,
+        `${formatDate(startsOn)} – ${formatDate(addDays(endsOn, -1))}`,
+      );
+    },
+  });
   const form = useZodForm(subletFormSchema, {
     subtenantName: '',
     startsOn: today,
@@ -41,9 +56,8 @@ export function NewSubletScreen(): ReactNode {
     <FormScreen
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={({ lastDay, ...fields }) =>
-        closeAfterSave(createSublet({ ...fields, id, apartmentId, endsOn: addDays(lastDay, 1) }))
-      }
+      onSubmit={submitRecord}
+      firstAttempt={firstAttempt}
     >
       <Notice message={t('sublets.boardHint')} />
       <TextField

@@ -140,7 +140,7 @@ export async function getSession(dependencies: Dependencies, actor: Actor): Prom
 
   const association = await database
     .selectFrom('associations')
-    .select(['id', 'name', 'organisationNumber', 'timeZone', 'enabledModules'])
+    .select(['id', 'name', 'organisationNumber', 'timeZone', 'enabledModules', 'version'])
     .where('id', '=', actor.associationId)
     .executeTakeFirstOrThrow();
   const apartmentNumber =

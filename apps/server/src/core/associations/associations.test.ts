@@ -17,6 +17,7 @@ import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 await setUpTestServer();
 
 const settings = {
+  version: 1,
   name: 'Brf Eken',
   organisationNumber: '7699990003',
   timeZone: 'Europe/Helsinki',
@@ -32,7 +33,11 @@ test('saves the settings with a normalised organisation number', async () => {
   await admin.apiClient.callEndpoint(updateAssociationEndpoint, settings);
 
   const { membership } = await admin.apiClient.callEndpoint(getSessionEndpoint, {});
-  expect(membership?.association).toMatchObject({ ...settings, organisationNumber: '769999-0003' });
+  expect(membership?.association).toMatchObject({
+    ...settings,
+    version: 2,
+    organisationNumber: '769999-0003',
+  });
 });
 
 test.each([

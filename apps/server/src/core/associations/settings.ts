@@ -7,6 +7,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { assertVersion } from '../../infrastructure/write-conflicts.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 
 /** Node and PostgreSQL both compute local dates, and each has its own time zone database. */
@@ -26,9 +27,16 @@ export async function updateAssociation(
     throw new ApiError('INVALID_INPUT', { timeZone: input.timeZone });
   }
   await database.transaction().execute(async (transaction) => {
+    const association = await transaction
+      .selectFrom('associations')
+      .selectAll()
+      .where('id', '=', actor.associationId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    assertVersion(association, input);
     await transaction
       .updateTable('associations')
-      .set(input)
+      .set({ ...input, version: association.version + 1 })
       .where('id', '=', actor.associationId)
       .execute();
     await recordAuditEvent(transaction, clock, actor, 'association_updated', input.name);

@@ -15,6 +15,7 @@ import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { matchSearch } from '../../infrastructure/database/search.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { assertSameContent, assertVersion } from '../../infrastructure/write-conflicts.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 import { getHousehold, selectMemberCount } from './household.ts';
 import { insertApartments, lockApartments, updateApartments } from './save-apartments.ts';
@@ -23,6 +24,7 @@ export interface ApartmentRow extends ApartmentFields {
   id: string;
   householdId: string;
   memberCount: number;
+  version: number;
 }
 
 /** Each apartment with its latest household, which can have a future move-in date. */
@@ -38,6 +40,7 @@ export function selectApartments(
       'apartments.apartmentNumber',
       'apartments.streetAddress',
       'apartments.nationalApartmentNumber',
+      'apartments.version',
       'households.id as householdId',
       'households.startsOn as moveInDate',
       selectMemberCount().as('memberCount'),
@@ -118,7 +121,9 @@ export async function createApartment(
       await insertApartments(transaction, actor.associationId, [input]);
       await recordAuditEvent(transaction, clock, actor, 'apartment_created', input.apartmentNumber);
     }
-    return getApartmentRow(transaction, actor, input.id);
+    const apartment = await getApartmentRow(transaction, actor, input.id);
+    assertSameContent(apartment, input);
+    return apartment;
   });
 }
 
@@ -129,15 +134,10 @@ export async function updateApartment(
 ): Promise<ApartmentRow> {
   return database.transaction().execute(async (transaction) => {
     await lockApartments(transaction, actor.associationId);
-    const apartment = { ...(await getApartmentRow(transaction, actor, apartmentId)), ...fields };
-    await updateApartments(transaction, actor.associationId, [apartment]);
-    await recordAuditEvent(
-      transaction,
-      clock,
-      actor,
-      'apartment_updated',
-      apartment.apartmentNumber,
-    );
-    return apartment;
+    const apartment = await getApartmentRow(transaction, actor, apartmentId);
+    assertVersion(apartment, fields);
+    await updateApartments(transaction, actor.associationId, [{ ...apartment, ...fields }]);
+    await recordAuditEvent(transaction, clock, actor, 'apartment_updated', fields.apartmentNumber);
+    return getApartmentRow(transaction, actor, apartmentId);
   });
 }

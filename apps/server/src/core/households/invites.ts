@@ -9,6 +9,7 @@ import type { InviteIssuer } from '../../infrastructure/database/schema.generate
 import type { HouseholdActor, MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { generateCode, hashCode } from '../../infrastructure/secrets.ts';
+import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 import { getApartmentRow } from './apartments.ts';
 import { getHousehold, lockHousehold } from './household.ts';
@@ -85,6 +86,18 @@ export async function issueInvite(
     dependencies.clock.now(),
     householdId,
   );
+  const storedInvite = await transaction
+    .selectFrom('invites')
+    .select('householdId')
+    .where('id', '=', id)
+    .where('creatorMembershipId', '=', actor.membershipId)
+    .executeTakeFirst();
+  if (storedInvite !== undefined) {
+    assertSameContent(storedInvite, { householdId });
+    if (!invites.some((invite) => invite.id === id)) {
+      throw new ApiError('NO_LONGER_ACTIVE', { id });
+    }
+  }
   if (issuer !== 'household' && members.length > 0) {
     throw new ApiError('HOUSEHOLD_HAS_MEMBERS');
   }

@@ -88,6 +88,7 @@ export async function updateApartments(
         normalisedNumber: builder.ref('excluded.normalisedNumber'),
         streetAddress: builder.ref('excluded.streetAddress'),
         nationalApartmentNumber: builder.ref('excluded.nationalApartmentNumber'),
+        version: builder('apartments.version', '+', 1),
       })),
     )
     .execute()

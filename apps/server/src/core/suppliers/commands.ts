@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { serviceSchema, supplierFieldsSchema } from '@brf/contract/core/suppliers';
+import { serviceFieldsSchema, supplierFieldsSchema } from '@brf/contract/core/suppliers';
+import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
 import { idSchema } from '@brf/contract/values/fields';
 import type { Command } from 'commander';
 import { z } from 'zod';
@@ -88,7 +89,8 @@ function registerEditCommands(program: Command): void {
       runCommand(program, async (dependencies) => {
         const fields = await readJsonFile(filePath, supplierFieldsSchema);
         await dependencies.jobQueue.createQueue(sendOnboardingMailJob);
-        await updateSupplier(dependencies, 'operator', { supplierId, ...fields });
+        const { version } = await getSupplier(dependencies.database, supplierId);
+        await updateSupplier(dependencies, 'operator', { supplierId, version, ...fields });
         return getSupplier(dependencies.database, supplierId);
       }),
     );
@@ -101,9 +103,11 @@ function registerEditCommands(program: Command): void {
     .argument('<file>', 'JSON file')
     .action((filePath: string, { supplier: supplierId }: SupplierOptions) =>
       runCommand(program, async (dependencies) => {
-        const schema = serviceSchema.extend({ id: idSchema.default(randomUUID) });
+        const schema = serviceFieldsSchema.extend({ id: idSchema.default(randomUUID) });
         const service = await readJsonFile(filePath, schema);
-        await saveService(dependencies, 'operator', { supplierId, ...service });
+        const { services } = await getSupplier(dependencies.database, supplierId);
+        const version = services.find(({ id }) => id === service.id)?.version ?? UNSAVED_VERSION;
+        await saveService(dependencies, 'operator', { supplierId, version, ...service });
         return service;
       }),
     );

@@ -1,12 +1,15 @@
-import { MAX_SERVICE_COUNT, type Service } from '@brf/contract/core/suppliers';
+import { MAX_SERVICE_COUNT, saveServiceEndpoint } from '@brf/contract/core/suppliers';
 import { ApiError } from '@brf/contract/errors';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
 import type { DatabaseDependencies } from '../../dependencies.ts';
+import { assertVersion } from '../../infrastructure/write-conflicts.ts';
 import { editSupplier, type SupplierEditor } from './edit-supplier.ts';
 
 export async function saveService(
   dependencies: DatabaseDependencies,
   editor: SupplierEditor,
-  service: Service & { supplierId: string },
+  service: ParsedInput<typeof saveServiceEndpoint>,
 ): Promise<void> {
   const edit = { supplierId: service.supplierId, action: 'supplier_updated' } as const;
   await editSupplier(dependencies, editor, edit, async (transaction, { category, services }) => {
@@ -16,10 +19,17 @@ export async function saveService(
     if (services.filter(({ id }) => id !== service.id).length >= MAX_SERVICE_COUNT) {
       throw new ApiError('PRICE_LIST_FULL', { limit: MAX_SERVICE_COUNT });
     }
+    const storedService = services.find(({ id }) => id === service.id);
+    if (storedService !== undefined) {
+      assertVersion({ ...storedService, supplierId: service.supplierId }, service);
+    } else if (service.version !== UNSAVED_VERSION) {
+      throw new ApiError('NOT_FOUND', { serviceId: service.id });
+    }
+    const values = { ...service, version: (storedService?.version ?? UNSAVED_VERSION) + 1 };
     await transaction
       .insertInto('supplierServices')
-      .values(service)
-      .onConflict((conflict) => conflict.columns(['supplierId', 'id']).doUpdateSet(service))
+      .values(values)
+      .onConflict((conflict) => conflict.columns(['supplierId', 'id']).doUpdateSet(values))
       .execute();
   });
 }

@@ -19,6 +19,7 @@ function selectSuppliers(database: Database): SupplierQuery {
     .innerJoin('payees', 'payees.id', 'suppliers.payeeId')
     .select(['suppliers.id', 'suppliers.name', 'category', 'description', 'email', 'phone'])
     .select((builder) => [
+      'suppliers.version',
       'payeeId',
       'isShared',
       'isOnboarded',
@@ -27,7 +28,7 @@ function selectSuppliers(database: Database): SupplierQuery {
         builder
           .selectFrom('supplierServices as services')
           .select(['services.id', 'services.name', 'priceOre', 'labourPercent'])
-          .select(['deductionType', 'allowsRecurrence'])
+          .select(['deductionType', 'allowsRecurrence', 'services.version'])
           .whereRef('services.supplierId', '=', 'suppliers.id')
           .orderBy('services.name'),
       ).as('services'),

@@ -1,10 +1,12 @@
-import type { SupplierFields } from '@brf/contract/core/suppliers';
+import { updateSupplierEndpoint, type SupplierFields } from '@brf/contract/core/suppliers';
 import { ApiError } from '@brf/contract/errors';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
 import { isConstraintViolation } from '../../infrastructure/database/constraints.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
+import { assertSameContent, assertVersion } from '../../infrastructure/write-conflicts.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 import { createPayee, renamePayee } from '../billing/payees.ts';
 import {
@@ -61,21 +63,28 @@ export async function createSupplier(
       await addToAssociation(transaction, clock, actor, input);
       await jobQueue.enqueueJob(transaction, sendOnboardingMailJob, { supplierId: input.id });
     }
-    return getAssociationSupplier(transaction, actor, input.id);
+    const supplier = await getAssociationSupplier(transaction, actor, input.id);
+    assertSameContent(supplier, input);
+    return supplier;
   });
 }
 
 export async function updateSupplier(
   dependencies: DatabaseDependencies,
   editor: SupplierEditor,
-  { supplierId, ...fields }: SupplierFields & { supplierId: string },
+  { supplierId, ...fields }: ParsedInput<typeof updateSupplierEndpoint>,
 ): Promise<void> {
   const edit = { supplierId, action: 'supplier_updated' } as const;
   await editSupplier(dependencies, editor, edit, async (transaction, supplier) => {
+    assertVersion(supplier, fields);
     if ((fields.category === 'groceries') !== (supplier.category === 'groceries')) {
       throw new ApiError('SUPPLIER_CATEGORY_FIXED', { category: fields.category });
     }
-    await transaction.updateTable('suppliers').set(fields).where('id', '=', supplierId).execute();
+    await transaction
+      .updateTable('suppliers')
+      .set({ ...fields, version: supplier.version + 1 })
+      .where('id', '=', supplierId)
+      .execute();
     await renamePayee(transaction, supplier.payeeId, fields.name);
     if (fields.email !== supplier.email) {
       // A link that was sent to the previous address must not be able to register a bank account.

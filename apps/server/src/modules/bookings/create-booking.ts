@@ -13,12 +13,14 @@ import {
   type GetParameter,
 } from '../../infrastructure/database/precompile-query.ts';
 import type { HouseholdActor, MemberActor } from '../../infrastructure/http/actor.ts';
+import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
 import { publishBookingChange, selectBookings, type BookingRow } from './bookings.ts';
 import { releaseExpiredHolds } from './holds.ts';
 import { insertBooking, type NewBooking } from './insert-booking.ts';
 import { getReminderTime } from './reminders.ts';
 import { selectResources } from './resources.ts';
 import { getOfferedInterval } from './schedule.ts';
+import { getSlotState } from './slot-state.ts';
 import { describeSlot } from './translations.ts';
 
 const HOLD_DURATION_MS = 10 * MINUTE_MS;
@@ -68,6 +70,29 @@ function buildBooking(
   };
 }
 
+async function getRepeatedBooking(
+  transaction: Transaction,
+  now: Date,
+  actor: MemberActor,
+  { id, householdId, resourceId, startsAt, endsAt }: BookingRequest,
+): Promise<BookingRow> {
+  const booking = await selectBookings(transaction)
+    .where('bookings.id', '=', id)
+    .where('creatorMembershipId', '=', actor.membershipId)
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { bookingId: id }));
+  const hasExpired = booking.holdExpiresAt !== null && booking.holdExpiresAt <= now;
+  if (booking.status === 'cancelled' || hasExpired) {
+    throw new ApiError('NO_LONGER_ACTIVE', { id, status: booking.status });
+  }
+  assertSameContent(booking, {
+    householdId,
+    resourceId,
+    startsAt: new Date(startsAt),
+    endsAt: new Date(endsAt),
+  });
+  return booking;
+}
+
 /** Books a slot for a household. `isNew` is false if the request repeats an earlier one. */
 export async function reserveSlot(
   transaction: Transaction,
@@ -80,29 +105,25 @@ export async function reserveSlot(
     { ...request, associationId: actor.associationId },
     () => new ApiError('NOT_FOUND', { resourceId: request.resourceId }),
   );
-  const newBooking = buildBooking(actor, resource, request, dependencies.clock.now());
-  let result = await insertBooking(transaction, newBooking);
-  if (result === undefined || result.hasExpiredHolds) {
-    await releaseExpiredHolds(transaction, dependencies, resource.id);
-    result ??= await insertBooking(transaction, newBooking);
+  const now = dependencies.clock.now();
+  const slotState = await getSlotState(transaction, now, request);
+  if (slotState.isRepeat) {
+    return { booking: await getRepeatedBooking(transaction, now, actor, request), isNew: false };
   }
-
-  if (result === undefined) {
-    const booking = await selectBookings(transaction)
-      .where('bookings.id', '=', request.id)
-      .executeTakeFirstOrThrow(() => new ApiError('SLOT_TAKEN', { startsAt: request.startsAt }));
-    if (booking.householdId !== request.householdId) {
-      throw new ApiError('NOT_FOUND', { bookingId: request.id });
-    }
-    return { booking, isNew: false };
-  }
-  if (result.isBlocked) {
+  const newBooking = buildBooking(actor, resource, request, now);
+  if (slotState.isBlocked) {
     throw new ApiError('SLOT_TAKEN', { startsAt: request.startsAt });
   }
-  if (result.activeBookingCount >= resource.maxActivePerHousehold) {
+  if (slotState.activeBookingCount >= resource.maxActivePerHousehold) {
     throw new ApiError('BOOKING_LIMIT_REACHED', { limit: resource.maxActivePerHousehold });
   }
 
+  if (slotState.hasExpiredHolds) {
+    await releaseExpiredHolds(transaction, dependencies, resource.id);
+  }
+  if (!(await insertBooking(transaction, newBooking))) {
+    throw new ApiError('SLOT_TAKEN', { startsAt: request.startsAt });
+  }
   const booking = {
     ...newBooking,
     invoiceId: null,

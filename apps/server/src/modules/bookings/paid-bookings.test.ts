@@ -63,6 +63,18 @@ test('payment confirms a held booking', async () => {
   });
 });
 
+test('refuses a repeated request after its hold has expired', async () => {
+  const { resident, resource } = await createPaidResource();
+  const input = createSlotInput(resource);
+  await resident.apiClient.callEndpoint(createBookingEndpoint, input);
+
+  await setServerTime(AFTER_HOLD_TIME);
+
+  await expect(resident.apiClient.callEndpoint(createBookingEndpoint, input)).rejects.toMatchObject(
+    { code: 'NO_LONGER_ACTIVE' },
+  );
+});
+
 test('a stay is priced per night', async () => {
   const { resident, resource } = await createPaidResource({ schedule: NIGHTS_SCHEDULE });
 

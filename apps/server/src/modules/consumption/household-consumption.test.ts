@@ -69,6 +69,7 @@ test('a tariff gives an estimated cost', async () => {
   await importTestReadings(resident, createMonthRows('2027-01', [5.8]));
 
   await resident.association.admin.apiClient.callEndpoint(updateTariffsEndpoint, {
+    version: 0,
     waterPriceOre: 4850,
     electricityPriceOre: null,
   });

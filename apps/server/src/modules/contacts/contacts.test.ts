@@ -120,6 +120,7 @@ test('an edited phone number is stored as E.164', async () => {
 
   await association.admin.apiClient.callEndpoint(updateContactEndpoint, {
     ...contact,
+    version: 1,
     contactId: contact.id,
     phone: '070-123 45 67',
   });

@@ -87,18 +87,31 @@ function selectScope(database: Database, actor: MemberActor, scope: DocumentScop
 }
 
 /** Admins change the board's documents, and a household changes those that residents have added. */
-export async function getDocumentForUpdate(
-  transaction: Transaction,
-  actor: MemberActor,
-  documentId: string,
-): Promise<DocumentRow> {
+function selectEditableDocuments(database: Database, actor: MemberActor): DocumentsQuery {
   const isManagedByHousehold = sql<boolean>`(not documents.is_from_board and ${isInOwnApartment(actor)})`;
   const conditions = hasAccess('manage_content', actor)
     ? [isManagedByHousehold, isManagedByBoard(actor)]
     : [isManagedByHousehold];
-  return selectDocuments(transaction, actor)
+  return selectDocuments(database, actor).where((builder) => builder.or(conditions));
+}
+
+export function getEditableDocument(
+  database: Database,
+  actor: MemberActor,
+  documentId: string,
+): Promise<DocumentRow> {
+  return selectEditableDocuments(database, actor)
     .where('id', '=', documentId)
-    .where((builder) => builder.or(conditions))
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { documentId }));
+}
+
+export function getDocumentForUpdate(
+  transaction: Transaction,
+  actor: MemberActor,
+  documentId: string,
+): Promise<DocumentRow> {
+  return selectEditableDocuments(transaction, actor)
+    .where('id', '=', documentId)
     .forUpdate()
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { documentId }));
 }

@@ -4,6 +4,7 @@ import {
   createHouseholdDocumentEndpoint,
   deleteDocumentEndpoint,
   downloadDocumentEndpoint,
+  getEditableDocumentEndpoint,
   listDocumentFoldersEndpoint,
   listDocumentsEndpoint,
   updateDocumentEndpoint,
@@ -17,7 +18,12 @@ import {
   deleteDocument,
   updateDocument,
 } from './documents.ts';
-import { downloadDocument, listDocumentFolders, listDocuments } from './read-documents.ts';
+import {
+  downloadDocument,
+  getEditableDocument,
+  listDocumentFolders,
+  listDocuments,
+} from './read-documents.ts';
 
 export function registerDocumentsRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(listDocumentsEndpoint, ({ actor, input }) =>
@@ -37,6 +43,9 @@ export function registerDocumentsRoutes(router: Router, dependencies: Dependenci
   );
   router.registerRoute(createHouseholdDocumentEndpoint, ({ actor, input }) =>
     createHouseholdDocument(dependencies, actor, input),
+  );
+  router.registerRoute(getEditableDocumentEndpoint, ({ actor, input }) =>
+    getEditableDocument(dependencies.database, actor, input.documentId),
   );
   router.registerRoute(updateDocumentEndpoint, ({ actor, input }) =>
     updateDocument(dependencies, actor, input),

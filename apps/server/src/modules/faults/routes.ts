@@ -12,6 +12,7 @@ import {
   setFaultFollowedEndpoint,
   setFaultStatusEndpoint,
   setServiceKeyPermissionEndpoint,
+  withdrawFaultEndpoint,
 } from '@brf/contract/modules/faults';
 import {
   inviteCaretakerEndpoint,
@@ -25,7 +26,7 @@ import { listCommonFaults, setFaultFollowed } from './common-faults.ts';
 import { createFaultMessage, listFaultEvents } from './fault-events.ts';
 import { assignFault, setFaultStatus } from './handle-faults.ts';
 import { downloadFaultPhoto, getFault, listFaultQueue, listOwnFaults } from './read-faults.ts';
-import { createFault, setServiceKeyPermission } from './report-faults.ts';
+import { createFault, setServiceKeyPermission, withdrawFault } from './report-faults.ts';
 
 export function registerFaultsRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(listOwnFaultsEndpoint, ({ actor, input }) =>
@@ -42,6 +43,9 @@ export function registerFaultsRoutes(router: Router, dependencies: Dependencies)
   );
   router.registerRoute(setServiceKeyPermissionEndpoint, ({ actor, input }) =>
     setServiceKeyPermission(dependencies, actor, input),
+  );
+  router.registerRoute(withdrawFaultEndpoint, ({ actor, input }) =>
+    withdrawFault(dependencies, actor, input.faultId),
   );
   router.registerRoute(listFaultEventsEndpoint, ({ actor, input }) =>
     listFaultEvents(dependencies, actor, input),

@@ -6,6 +6,7 @@ import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { issueAssociationInvoices } from '../../core/billing/invoices/issue-invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
 import { lockFeeSchedule } from './fee-schedule.ts';
 import { getFeeApartment, selectHouseholdsFrom } from './read-fees.ts';
 
@@ -20,9 +21,6 @@ export async function createOneOffInvoice(
     dueDate,
   }: ParsedInput<typeof createOneOffInvoiceEndpoint>,
 ): Promise<void> {
-  if (dueDate < actor.today) {
-    throw new ApiError('INVALID_INPUT', { dueDate, minDate: actor.today });
-  }
   await dependencies.database.transaction().execute(async (transaction) => {
     await lockFeeSchedule(transaction, actor);
     const { apartmentNumber } = await getFeeApartment(transaction, actor, apartmentId);
@@ -31,16 +29,21 @@ export async function createOneOffInvoice(
       apartmentId,
       actor.today,
     ).executeTakeFirstOrThrow();
-    const existingInvoice = await transaction
+    const storedInvoice = await transaction
       .selectFrom('invoices')
-      .select('householdId')
-      .where('id', '=', id)
+      .leftJoin('households', 'households.id', 'invoices.householdId')
+      .select(['payeeId', 'households.apartmentId', 'description', 'amountOre', 'dueDate'])
+      .where('invoices.id', '=', id)
       .executeTakeFirst();
-    if (existingInvoice?.householdId === householdId) {
+    if (storedInvoice?.payeeId === actor.associationId) {
+      assertSameContent(storedInvoice, { apartmentId, description, amountOre, dueDate });
       return;
     }
-    if (existingInvoice !== undefined) {
+    if (storedInvoice !== undefined) {
       throw new ApiError('NOT_FOUND', { id });
+    }
+    if (dueDate < actor.today) {
+      throw new ApiError('INVALID_INPUT', { dueDate, minDate: actor.today });
     }
 
     const lines = [{ description, amountOre }];

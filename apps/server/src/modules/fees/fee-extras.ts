@@ -6,6 +6,7 @@ import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
 import { assertMonthNotInvoiced } from './fee-rates.ts';
 import { lockFeeSchedule } from './fee-schedule.ts';
 import { getFeeApartment, selectHouseholdsFrom } from './read-fees.ts';
@@ -20,6 +21,18 @@ export async function createFeeExtra(
   await database.transaction().execute(async (transaction) => {
     await lockFeeSchedule(transaction, actor);
     const apartment = await getFeeApartment(transaction, actor, apartmentId);
+    const storedExtra = await transaction
+      .selectFrom('feeExtras')
+      .innerJoin('households', 'households.id', 'feeExtras.householdId')
+      .selectAll('feeExtras')
+      .select('households.apartmentId')
+      .where('feeExtras.id', '=', fields.id)
+      .where('feeExtras.associationId', '=', actor.associationId)
+      .executeTakeFirst();
+    if (storedExtra !== undefined) {
+      assertSameContent(storedExtra, { ...fields, apartmentId });
+      return;
+    }
     const { id: householdId } = await selectHouseholdsFrom(
       transaction,
       apartmentId,
@@ -30,9 +43,7 @@ export async function createFeeExtra(
       .select('id')
       .where('householdId', '=', householdId)
       .execute();
-    if (extras.some(({ id }) => id === fields.id)) {
-      return;
-    }
+
     if (extras.length >= MAX_EXTRA_COUNT) {
       throw new ApiError('TOO_MANY_FEE_EXTRAS', { maxCount: MAX_EXTRA_COUNT });
     }

@@ -69,3 +69,13 @@ export async function replacePostFiles(
 export async function deletePostFiles(transaction: Transaction, postId: string): Promise<void> {
   await detachFiles(transaction, await deleteFileReferences(transaction, postId));
 }
+
+export function getPostFileIds(post: {
+  photos: Photo[];
+  attachments: DocumentFile[];
+}): Required<AttachedFileIds> {
+  return {
+    photoIds: post.photos.map(({ id }) => id),
+    attachmentIds: post.attachments.map(({ id }) => id),
+  };
+}

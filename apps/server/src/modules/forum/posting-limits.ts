@@ -1,26 +1,46 @@
 import { ApiError } from '@brf/contract/errors';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import { selectPostSubscriberIds } from '../../core/notifications/preferences.ts';
+import { selectBlockerMembershipIds } from '../../core/user-blocks/block-conditions.ts';
+import { addMilliseconds, HOUR_MS } from '../../infrastructure/clock.ts';
+import type { Database } from '../../infrastructure/database/database.ts';
+import type { MemberActor } from '../../infrastructure/http/actor.ts';
 
 const MAX_COUNT_PER_HOUR = 120;
 const MAX_STORED_COUNT = 20_000;
 
-interface PostingUsage {
+interface PostingContext {
   lastHourCount: number;
   storedCount: number;
+  /** The memberships that are notified of every new post. */
+  subscriberIds: string[];
+  /** The memberships that have blocked the author. */
+  blockerIds: string[];
 }
 
-/** For the RETURNING clause of an insert: counts the author's earlier rows without another round trip. */
-export function selectPostingUsage(table: 'posts' | 'comments'): RawBuilder<PostingUsage> {
-  const inserted = sql.table(table);
-  return sql`(
-    select json_build_object(
-      'last_hour_count', count(*) filter (where earlier.created_at > ${inserted}.created_at - interval '1 hour'),
-      'stored_count', count(*))
-    from ${inserted} earlier where earlier.author_membership_id = ${inserted}.author_membership_id
-  )`;
+/** Counts the author's rows except `id`, so that a repeated request does not count itself. */
+export async function getPostingContext(
+  database: Database,
+  { associationId, membershipId, userId }: MemberActor,
+  table: 'posts' | 'comments',
+  { id, createdAt }: { id: string; createdAt: Date },
+): Promise<PostingContext> {
+  return database
+    .selectFrom(table)
+    .select([
+      sql<number>`count(*)`.as('storedCount'),
+      sql<number>`count(*) filter (where created_at > ${addMilliseconds(createdAt, -HOUR_MS)})`.as(
+        'lastHourCount',
+      ),
+      selectPostSubscriberIds(associationId).as('subscriberIds'),
+      selectBlockerMembershipIds(userId).as('blockerIds'),
+    ])
+    .where('authorMembershipId', '=', membershipId)
+    .where('id', '<>', id)
+    .executeTakeFirstOrThrow();
 }
 
-export function assertWithinPostingLimits({ lastHourCount, storedCount }: PostingUsage): void {
+export function assertWithinPostingLimits({ lastHourCount, storedCount }: PostingContext): void {
   if (lastHourCount >= MAX_COUNT_PER_HOUR) {
     throw new ApiError('TOO_MANY_ATTEMPTS', { maxCountPerHour: MAX_COUNT_PER_HOUR });
   }

@@ -1,10 +1,12 @@
 import { ApiError } from '@brf/contract/errors';
-import type { createPostEndpoint, updatePostEndpoint } from '@brf/contract/modules/forum';
+import {
+  createNewsEndpoint,
+  type createPostEndpoint,
+  type updatePostEndpoint,
+} from '@brf/contract/modules/forum';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { assertPostingAllowed } from '../../core/accounts/posting-suspension.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { selectPostSubscriberIds } from '../../core/notifications/preferences.ts';
-import { selectBlockerMembershipIds } from '../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import {
@@ -14,9 +16,10 @@ import {
 import type { ContentStatus } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
 import { notifyOfPost } from './notifications.ts';
-import { addPostFiles, deletePostFiles, replacePostFiles } from './post-files.ts';
-import { assertWithinPostingLimits, selectPostingUsage } from './posting-limits.ts';
+import { addPostFiles, deletePostFiles, getPostFileIds, replacePostFiles } from './post-files.ts';
+import { assertWithinPostingLimits, getPostingContext } from './posting-limits.ts';
 import { getOwnPost, type PostResult } from './read-posts.ts';
 
 export type LockedPost = Pick<
@@ -57,6 +60,20 @@ export function assertPublished({ id, status }: { id: string; status: ContentSta
   }
 }
 
+/** Returns the post or news item that an earlier request with the same input created. */
+export async function getRepeatedPost(
+  transaction: Transaction,
+  actor: MemberActor,
+  input: ParsedInput<typeof createPostEndpoint | typeof createNewsEndpoint>,
+): Promise<PostResult> {
+  const post = await getOwnPost(transaction, actor, input.id);
+  if (post.status !== 'published') {
+    throw new ApiError('NO_LONGER_ACTIVE', { id: post.id, status: post.status });
+  }
+  assertSameContent({ ...post, ...getPostFileIds(post) }, input);
+  return post;
+}
+
 type NewPost = Pick<PostResult, 'id' | 'category' | 'body'> & { createdAt: Date };
 
 const insertPostQuery = precompileQuery(
@@ -72,11 +89,7 @@ const insertPostQuery = precompileQuery(
         createdAt: getParameter('createdAt'),
       })
       .onConflict((conflict) => conflict.doNothing())
-      .returning([
-        selectPostingUsage('posts').as('usage'),
-        selectPostSubscriberIds(getParameter('associationId')).as('subscriberIds'),
-        selectBlockerMembershipIds(getParameter('userId')).as('blockerIds'),
-      ]),
+      .returning('id'),
 );
 
 export async function createPost(
@@ -87,19 +100,17 @@ export async function createPost(
   const { database, clock } = dependencies;
   assertPostingAllowed(actor);
   return database.transaction().execute(async (transaction) => {
-    const [insertedPost] = await insertPostQuery.execute(transaction, {
-      ...actor,
-      ...fields,
-      createdAt: clock.now(),
-    });
+    const newPost = { ...fields, createdAt: clock.now() };
+    const postingContext = await getPostingContext(transaction, actor, 'posts', newPost);
+    assertWithinPostingLimits(postingContext);
+    const [insertedPost] = await insertPostQuery.execute(transaction, { ...actor, ...newPost });
     if (insertedPost === undefined) {
-      return getOwnPost(transaction, actor, fields.id);
+      return getRepeatedPost(transaction, actor, { ...fields, photoIds });
     }
-    assertWithinPostingLimits(insertedPost.usage);
 
     await addPostFiles(transaction, actor, fields.id, { photoIds });
     const post = await getOwnPost(transaction, actor, fields.id);
-    await notifyOfPost(transaction, dependencies, actor, post, insertedPost);
+    await notifyOfPost(transaction, dependencies, actor, post, postingContext);
     await publishChange(transaction, { associationId: actor.associationId, topic: 'posts' });
     return post;
   });

@@ -64,6 +64,7 @@ function selectPosts(database: Database, actor: Reader): PostsQuery {
       'isImportant',
       'createdAt',
       'editedAt',
+      'version',
       selectMemberName('posts.authorMembershipId').as('authorName'),
       selectPostPhotos().as('photos'),
       selectPostAttachments().as('attachments'),

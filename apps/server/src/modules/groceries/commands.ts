@@ -9,7 +9,7 @@ import {
 import { readInputFile } from '../../infrastructure/cli/arguments.ts';
 import { runCommand } from '../../infrastructure/cli/run-command.ts';
 import { importCatalogue } from './catalogue.ts';
-import { updateStoreSettings } from './store.ts';
+import { getStoreSettings, updateStoreSettings } from './store.ts';
 
 export function registerGroceriesCommands(program: Command): void {
   addSupplierCommand(program, 'import-catalogue', "replace a store's products")
@@ -31,7 +31,12 @@ export function registerGroceriesCommands(program: Command): void {
     .action((filePath: string, { supplier }: SupplierOptions) =>
       runCommand(program, async (dependencies) => {
         const settings = await readJsonFile(filePath, storeSettingsSchema);
-        await updateStoreSettings(dependencies, 'operator', { supplierId: supplier, ...settings });
+        const { version } = await getStoreSettings(dependencies.database, supplier);
+        await updateStoreSettings(dependencies, 'operator', {
+          supplierId: supplier,
+          version,
+          ...settings,
+        });
         return settings;
       }),
     );

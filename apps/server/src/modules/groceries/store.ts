@@ -1,5 +1,11 @@
 import { ApiError } from '@brf/contract/errors';
-import type { Store, StoreSettings } from '@brf/contract/modules/groceries/store';
+import {
+  updateStoreSettingsEndpoint,
+  type Store,
+  type StoreSettings,
+} from '@brf/contract/modules/groceries/store';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { editSupplier, type SupplierEditor } from '../../core/suppliers/edit-supplier.ts';
 import {
@@ -10,6 +16,7 @@ import {
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { assertVersion } from '../../infrastructure/write-conflicts.ts';
 
 export function assertIsStore({ id, category }: SupplierRow): void {
   if (category !== 'groceries') {
@@ -37,7 +44,7 @@ export async function getStoreId(database: Database, actor: MemberActor): Promis
 export async function getStoreSettings(
   database: Database,
   supplierId: string,
-): Promise<StoreSettings> {
+): Promise<StoreSettings & { version: number }> {
   const windowRules = database
     .selectFrom('groceryWindowRules')
     .select(['mode', 'weekdays', 'startTime', 'endTime', 'capacity', 'deadlineHours'])
@@ -45,10 +52,10 @@ export async function getStoreSettings(
     .orderBy('ruleIndex');
   const settings = await database
     .selectFrom('groceryStores')
-    .select(['deliveryFeeOre', jsonArrayFrom(windowRules).as('windowRules')])
+    .select(['deliveryFeeOre', 'version', jsonArrayFrom(windowRules).as('windowRules')])
     .where('supplierId', '=', supplierId)
     .executeTakeFirst();
-  return settings ?? { deliveryFeeOre: 0, windowRules: [] };
+  return settings ?? { deliveryFeeOre: 0, windowRules: [], version: UNSAVED_VERSION };
 }
 
 export async function findStore(database: Database, actor: MemberActor): Promise<Store | null> {
@@ -78,15 +85,19 @@ export async function findStore(database: Database, actor: MemberActor): Promise
 export async function updateStoreSettings(
   dependencies: DatabaseDependencies,
   editor: SupplierEditor,
-  { supplierId, deliveryFeeOre, windowRules }: StoreSettings & { supplierId: string },
+  { supplierId, ...fields }: ParsedInput<typeof updateStoreSettingsEndpoint>,
 ): Promise<void> {
+  const { deliveryFeeOre, windowRules } = fields;
   const edit = { supplierId, action: 'store_settings_updated' } as const;
   await editSupplier(dependencies, editor, edit, async (transaction, supplier) => {
     assertIsStore(supplier);
+    const settings = await getStoreSettings(transaction, supplierId);
+    assertVersion(settings, fields);
+    const values = { deliveryFeeOre, version: settings.version + 1 };
     await transaction
       .insertInto('groceryStores')
-      .values({ supplierId, deliveryFeeOre })
-      .onConflict((conflict) => conflict.column('supplierId').doUpdateSet({ deliveryFeeOre }))
+      .values({ ...values, supplierId })
+      .onConflict((conflict) => conflict.column('supplierId').doUpdateSet(values))
       .execute();
     await transaction
       .deleteFrom('groceryWindowRules')

@@ -15,6 +15,7 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { LockResult } from '../../infrastructure/database/schema.generated.ts';
 import type { HouseholdActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
 import type { GatewayCommand } from '../../integrations/lock-gateway/lock-gateway.ts';
 import { selectCommandResult } from './lock-events.ts';
 import { assertCanOperateLock } from './locks.ts';
@@ -129,11 +130,13 @@ export async function operateLock(
   const { id, householdId, lockId, action } = command;
   const gatewayCommand = await recordCommand(dependencies, command);
   if (gatewayCommand === null) {
-    return database
+    const event = await database
       .selectFrom('lockEvents')
-      .select(selectCommandResult(clock.now()).as('result'))
-      .where((builder) => builder.and({ id, householdId, lockId, action }))
+      .select(['lockId', 'action', selectCommandResult(clock.now()).as('result')])
+      .where((builder) => builder.and({ id, householdId }))
       .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { commandId: id }));
+    assertSameContent(event, { lockId, action });
+    return event;
   }
 
   const result = await sendToGateway(dependencies, gatewayCommand);

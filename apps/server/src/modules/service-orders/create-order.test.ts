@@ -148,6 +148,7 @@ test.each([
 test('a ROT order requires the organisation number', async () => {
   const customer = await createServiceCustomer({ deductionType: 'rot', priceOre: null });
   await customer.association.admin.apiClient.callEndpoint(updateAssociationEndpoint, {
+    version: 2,
     name: 'Brf Test',
     organisationNumber: '',
     timeZone: 'Europe/Stockholm',

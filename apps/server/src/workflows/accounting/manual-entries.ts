@@ -17,6 +17,7 @@ import { addInvoiceToReview } from '../../core/billing/review-items.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
 
 async function getBankInvoiceForUpdate(
   transaction: Transaction,
@@ -50,15 +51,16 @@ export async function recordManualPayment(
   }
   await dependencies.database.transaction().execute(async (transaction) => {
     const invoice = await getBankInvoiceForUpdate(transaction, actor, invoiceId);
-    const existingPayment = await transaction
+    const storedPayment = await transaction
       .selectFrom('payments')
-      .select('invoiceId')
+      .selectAll()
       .where('id', '=', id)
       .executeTakeFirst();
-    if (existingPayment?.invoiceId === invoiceId) {
+    if (storedPayment?.associationId === actor.associationId && storedPayment.method === 'manual') {
+      assertSameContent(storedPayment, payment);
       return;
     }
-    if (existingPayment !== undefined) {
+    if (storedPayment !== undefined) {
       throw new ApiError('NOT_FOUND', { id });
     }
     assertOpen(invoice);

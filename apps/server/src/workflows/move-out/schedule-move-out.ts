@@ -17,6 +17,7 @@ import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
 import { countPendingRecords } from '../count-pending-records.ts';
 import { completeMoveOut, endHousehold } from './complete-move-out.ts';
 import { moveOutTranslations } from './translations.ts';
@@ -124,6 +125,29 @@ async function replaceHousehold(
   await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'apartments' });
 }
 
+async function isRepeatedMoveOut(
+  database: Database,
+  actor: MemberActor,
+  { id, apartmentId, moveOutDate }: MoveOutInput,
+): Promise<boolean> {
+  const household = await database
+    .selectFrom('households')
+    .select(['associationId', 'apartmentId', 'startsOn as moveOutDate', 'isCancelled'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (household === undefined) {
+    return false;
+  }
+  if (household.associationId !== actor.associationId) {
+    throw new ApiError('NOT_FOUND', { id });
+  }
+  if (household.isCancelled) {
+    throw new ApiError('NO_LONGER_ACTIVE', { id });
+  }
+  assertSameContent(household, { apartmentId, moveOutDate });
+  return true;
+}
+
 /** `input.id` identifies both the next household and its invite, so a repeated request moves nobody else out. */
 export async function scheduleMoveOut(
   dependencies: Dependencies,
@@ -133,7 +157,7 @@ export async function scheduleMoveOut(
   return dependencies.database.transaction().execute(async (transaction) => {
     await lockApartments(transaction, actor.associationId);
     const apartment = await getApartmentRow(transaction, actor, input.apartmentId);
-    if (apartment.householdId !== input.id) {
+    if (!(await isRepeatedMoveOut(transaction, actor, input))) {
       await replaceHousehold(transaction, dependencies, actor, apartment, input);
     }
     const invite = await issueInvite(transaction, dependencies, actor, {

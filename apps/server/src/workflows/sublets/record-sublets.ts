@@ -19,6 +19,7 @@ import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
 import { endHousehold } from '../move-out/complete-move-out.ts';
 import { subletsTranslations } from './translations.ts';
 
@@ -76,6 +77,7 @@ export async function createSublet(
       .where('households.id', '=', id)
       .executeTakeFirst();
     if (storedSublet !== undefined) {
+      assertSameContent(storedSublet, input);
       return;
     }
     if (endsOn <= startsOn || endsOn <= today) {

@@ -5,7 +5,7 @@ import { defineCase } from '../authorisation-case.ts';
 
 async function createInput({ association }: TestResident) {
   const contact = await createTestContact(association);
-  return { ...contact, contactId: contact.id };
+  return { ...contact, contactId: contact.id, version: 1 };
 }
 
 const resident = { access: 'resident', module: 'contacts' } as const;

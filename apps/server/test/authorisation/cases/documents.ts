@@ -16,6 +16,7 @@ export const cases = [
   defineCase(documents.listDocumentsEndpoint, resident),
   defineCase(documents.listDocumentFoldersEndpoint, resident),
   defineCase(documents.downloadDocumentEndpoint, privateDocument),
+  defineCase(documents.getEditableDocumentEndpoint, privateDocument),
   defineCase(documents.updateDocumentEndpoint, privateDocument),
   defineCase(documents.deleteDocumentEndpoint, privateDocument),
   defineCase(documents.createAssociationDocumentEndpoint, {

@@ -31,6 +31,7 @@ export const cases = [
   defineCase(faults.getFaultEndpoint, privateFault),
   defineCase(faults.downloadFaultPhotoEndpoint, privateFault),
   defineCase(faults.listFaultEventsEndpoint, privateFault),
+  defineCase(faults.withdrawFaultEndpoint, privateFault),
   defineCase(faults.createFaultMessageEndpoint, privateFault),
   defineCase(faults.setServiceKeyPermissionEndpoint, { ...privateFault, access: 'household' }),
   defineCase(faults.createFaultEndpoint, {

@@ -7,7 +7,7 @@ import { defineCase } from '../authorisation-case.ts';
 
 async function createPostInput(owner: TestResident) {
   const photo = await uploadTestPhoto(owner);
-  const { id } = await createTestPost(owner, { photoIds: [photo.id] });
+  const { id } = await createTestPost(owner, { body: 'Text', photoIds: [photo.id] });
   return {
     id,
     postId: id,
@@ -15,7 +15,7 @@ async function createPostInput(owner: TestResident) {
     variant: 'full',
     category: 'general',
     body: 'Text',
-    photoIds: [],
+    photoIds: [photo.id],
     isHearted: true,
     isBookmarked: true,
   };

@@ -12,6 +12,7 @@ async function createStoreInput({ association }: TestResident) {
     mode: 'pickup' as const,
     deliveryFeeOre: 0,
     windowRules: [],
+    version: 1,
   };
 }
 

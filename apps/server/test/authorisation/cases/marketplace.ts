@@ -40,6 +40,7 @@ async function createListingInput(caller: TestResident) {
   const id = await createTestListing(caller, 'give', { photoIds: [fileId] });
   return {
     ...LISTING_FIELDS.give,
+    photoIds: [fileId],
     id,
     listingId: id,
     fileId,

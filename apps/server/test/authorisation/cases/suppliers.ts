@@ -6,7 +6,7 @@ import { defineCase } from '../authorisation-case.ts';
 async function createInput(owner: TestResident) {
   const input = createSupplierInput();
   await owner.apiClient.callEndpoint(suppliers.createSupplierEndpoint, input);
-  return { ...input, supplierId: input.id };
+  return { ...input, supplierId: input.id, version: 1 };
 }
 
 const supplierCase = { createInput } as const;

@@ -3,6 +3,7 @@ import { importModeSchema, MAX_SPREADSHEET_BYTES } from '../../core/spreadsheets
 import { getSupplierEndpoint, supplierIdInputSchema } from '../../core/suppliers.ts';
 import { defineEndpoint } from '../../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../../protocol/pagination.ts';
+import { versionSchema } from '../../protocol/record-version.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -77,6 +78,7 @@ const storeSchema = storeSettingsSchema.extend({
   isOnboarded: z.boolean(),
   categories: z.array(z.string()),
   productCount: z.int(),
+  version: versionSchema,
 });
 export type Store = z.infer<typeof storeSchema>;
 
@@ -161,7 +163,7 @@ export const updateStoreSettingsEndpoint = defineEndpoint({
   access: 'manage_facilities',
   module: 'groceries',
   topics: ['suppliers'],
-  input: storeSettingsSchema.extend({ supplierId: idSchema }),
+  input: storeSettingsSchema.extend({ supplierId: idSchema, version: versionSchema }),
   output: z.void(),
 });
 

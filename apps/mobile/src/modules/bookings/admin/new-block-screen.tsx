@@ -1,6 +1,8 @@
+import { timeRangeSchema } from '@brf/contract/modules/bookings';
 import {
   blockFieldsSchema,
   createBlockEndpoint,
+  deleteBlockEndpoint,
   previewBlockEndpoint,
   type AdminBooking,
 } from '@brf/contract/modules/bookings/admin';
@@ -8,15 +10,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useEndpointMutation } from '../../../api/mutations.ts';
-import { useRecordId } from '../../../api/use-record-id.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { useScreenExit } from '../../../navigation/use-screen-exit.ts';
 import { Button } from '../../../ui/buttons/button.tsx';
 import { Text } from '../../../ui/content/text.tsx';
 import { DateTimeField } from '../../../ui/form/date-time-field.tsx';
+import { FirstAttemptNotice } from '../../../ui/form/first-attempt-notice.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
+import { useNewRecord, type NewRecord } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
 import { DetailRow } from '../../../ui/lists/detail-row.tsx';
 import { Sheet } from '../../../ui/screens/sheet.tsx';
@@ -27,27 +30,20 @@ interface BlockPreview {
   bookings: AdminBooking[];
 }
 
+interface BlockPreviewSheetProps {
+  preview: BlockPreview;
+  newBlock: NewRecord<BlockPreview>;
+  onClose: () => void;
+}
+
 function BlockPreviewSheet({
-  fields,
-  bookings,
+  preview,
+  newBlock: { submitRecord, firstAttempt },
   onClose,
-}: BlockPreview & { onClose: () => void }): ReactNode {
+}: BlockPreviewSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { closeScreen } = useScreenExit();
   const { formatRange } = useBookingFormatters();
-  const [id] = useRecordId();
-  const createBlock = useEndpointMutation(createBlockEndpoint);
-
-  async function saveBlock(): Promise<void> {
-    await createBlock({
-      id,
-      ...fields,
-      confirmedBookingIds: bookings.map((booking) => booking.id),
-    });
-    onClose();
-    closeScreen();
-  }
-
+  const { bookings } = preview;
   return (
     <Sheet title={t('bookings.admin.block')} onClose={onClose}>
       <Text>{t('bookings.admin.affected', { count: bookings.length })}</Text>
@@ -58,10 +54,11 @@ function BlockPreviewSheet({
           value={formatRange(booking)}
         />
       ))}
+      {firstAttempt && <FirstAttemptNotice {...firstAttempt} />}
       <Button
         variant={bookings.length > 0 ? 'danger' : 'primary'}
-        label={t('bookings.admin.confirmBlock')}
-        onPress={saveBlock}
+        label={t(firstAttempt ? 'firstAttempt.replace' : 'bookings.admin.confirmBlock')}
+        onPress={() => submitRecord(preview)}
         requiresConnection
       />
     </Sheet>
@@ -74,6 +71,23 @@ export function NewBlockScreen(): ReactNode {
   const { resourceId } = useRouteParams<'NewBlock'>();
   const previewBlock = useEndpointMutation(previewBlockEndpoint);
   const [preview, setPreview] = useState<BlockPreview | null>(null);
+  const { closeScreen } = useScreenExit();
+  const { formatRange } = useBookingFormatters();
+  const createBlock = useEndpointMutation(createBlockEndpoint);
+  const deleteBlock = useEndpointMutation(deleteBlockEndpoint);
+  const newBlock = useNewRecord<BlockPreview>({
+    async createRecord({ fields, bookings }, id) {
+      await createBlock({
+        ...fields,
+        id,
+        confirmedBookingIds: bookings.map((booking) => booking.id),
+      });
+      setPreview(null);
+      closeScreen();
+    },
+    cancelRecord: (blockId) => deleteBlock({ blockId }),
+    describeRecord: (storedFields) => formatRange(timeRangeSchema.parse(storedFields)),
+  });
   const form = useZodForm(blockFieldsSchema, {
     resourceId,
     reason: '',
@@ -121,7 +135,9 @@ export function NewBlockScreen(): ReactNode {
         mode="time"
         label={t('bookings.admin.to')}
       />
-      {preview && <BlockPreviewSheet {...preview} onClose={() => setPreview(null)} />}
+      {preview && (
+        <BlockPreviewSheet preview={preview} newBlock={newBlock} onClose={() => setPreview(null)} />
+      )}
     </FormScreen>
   );
 }

@@ -1,33 +1,44 @@
-import { getResourceEndpoint, type ResourceFields } from '@brf/contract/modules/bookings';
+import {
+  getResourceEndpoint,
+  resourceFieldsSchema,
+  type ResourceFields,
+} from '@brf/contract/modules/bookings';
 import {
   createResourceEndpoint,
   updateResourceEndpoint,
 } from '@brf/contract/modules/bookings/admin';
 import { RESOURCE_PRESETS } from '@brf/contract/modules/bookings/presets';
+import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery } from '../../../api/queries.ts';
-import { useRecordId } from '../../../api/use-record-id.ts';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { Notice } from '../../../ui/feedback/notice.tsx';
-import { FormLoader } from '../../../ui/form/form-loader.tsx';
+import { VersionedFormLoader } from '../../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
 import { AmountField, IntegerField } from '../../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../../ui/form/switch-field.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
+import { useNewRecord, type FirstAttempt } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
 import { convertToFormValues, resourceFormSchema } from './resource-form-schema.ts';
 import { ScheduleFields } from './schedule-fields.tsx';
 
 interface ResourceFormProps {
+  firstAttempt?: FirstAttempt;
   resource: ResourceFields;
   isExisting?: boolean;
   onSave: (fields: ResourceFields) => Promise<unknown>;
 }
 
-function ResourceForm({ resource, isExisting = false, onSave }: ResourceFormProps): ReactNode {
+function ResourceForm({
+  resource,
+  isExisting = false,
+  onSave,
+  firstAttempt,
+}: ResourceFormProps): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave();
   const form = useZodForm(resourceFormSchema, convertToFormValues(resource));
@@ -36,6 +47,7 @@ function ResourceForm({ resource, isExisting = false, onSave }: ResourceFormProp
   return (
     <FormScreen
       form={form}
+      firstAttempt={firstAttempt}
       submitLabel={t('common.save')}
       onSubmit={(fields) => closeAfterSave(onSave(fields))}
     >
@@ -75,8 +87,16 @@ function ResourceForm({ resource, isExisting = false, onSave }: ResourceFormProp
 export function NewResourceScreen(): ReactNode {
   const { t } = useTranslation();
   const { kind } = useRouteParams<'NewResource'>();
-  const [id] = useRecordId();
+
   const createResource = useEndpointMutation(createResourceEndpoint);
+  const updateResource = useEndpointMutation(updateResourceEndpoint);
+  const { submitRecord, firstAttempt } = useNewRecord<ResourceFields>({
+    createRecord: (fields, id) => createResource({ ...fields, id }),
+    editRecord: (fields, resourceId) =>
+      updateResource({ ...fields, resourceId, version: FIRST_VERSION }),
+    describeRecord: (storedFields) => resourceFieldsSchema.parse(storedFields).name,
+  });
+
   const name = kind === 'other' ? '' : t(`bookings.admin.kinds.${kind}`);
   return (
     <ResourceForm
@@ -88,7 +108,8 @@ export function NewResourceScreen(): ReactNode {
         houseRules: '',
         isArchived: false,
       }}
-      onSave={(fields) => createResource({ id, ...fields })}
+      onSave={submitRecord}
+      firstAttempt={firstAttempt}
     />
   );
 }
@@ -98,14 +119,14 @@ export function EditResourceScreen(): ReactNode {
   const query = useEndpointQuery(getResourceEndpoint, { resourceId });
   const updateResource = useEndpointMutation(updateResourceEndpoint);
   return (
-    <FormLoader query={query}>
+    <VersionedFormLoader query={query}>
       {(resource) => (
         <ResourceForm
           resource={resource}
           isExisting
-          onSave={(fields) => updateResource({ resourceId, ...fields })}
+          onSave={(fields) => updateResource({ ...fields, resourceId, version: resource.version })}
         />
       )}
-    </FormLoader>
+    </VersionedFormLoader>
   );
 }

@@ -8,11 +8,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useMembership } from '../../../api/session-context.ts';
-import { useRecordId } from '../../../api/use-record-id.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { Button } from '../../../ui/buttons/button.tsx';
 import { Notice } from '../../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../../ui/feedback/use-feedback.ts';
+import { useNewRecord } from '../../../ui/form/use-new-record.ts';
 
 interface ListingProps {
   listing: Listing;
@@ -25,18 +25,20 @@ interface ListingActionProps extends ListingProps {
 function BuyButton({ listing, refetchListing }: ListingActionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [id, renewId] = useRecordId();
+
   const [initialPriceOre] = useState(listing.priceOre);
   const reserveListing = useEndpointMutation(reserveListingEndpoint);
 
-  async function buyItem(): Promise<void> {
+  const { submitRecord } = useNewRecord({ createRecord: (_values, id) => buyItem(id) });
+
+  async function buyItem(id: string): Promise<void> {
     try {
       const { invoiceId } = await reserveListing({
         id,
         listingId: listing.id,
         expectedPriceOre: listing.priceOre,
       });
-      renewId();
+
       navigation.navigate('Payment', { invoiceId });
     } catch (error) {
       // The live update was missed, so the screen still shows the previous price.
@@ -58,7 +60,7 @@ function BuyButton({ listing, refetchListing }: ListingActionProps): ReactNode {
           })}
         />
       )}
-      <Button label={t('marketplace.sales.buy')} onPress={buyItem} requiresConnection />
+      <Button label={t('marketplace.sales.buy')} onPress={submitRecord} requiresConnection />
     </>
   );
 }
@@ -85,16 +87,22 @@ function BorrowButton({ listing }: ListingProps): ReactNode {
 function GiftRequestButton({ listing }: ListingProps): ReactNode {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
-  const [id] = useRecordId();
+
   const createRequest = useEndpointMutation(createListingRequestEndpoint);
 
-  async function sendRequest(): Promise<void> {
+  const { submitRecord } = useNewRecord({ createRecord: (_values, id) => sendRequest(id) });
+
+  async function sendRequest(id: string): Promise<void> {
     await createRequest({ id, listingId: listing.id, loanPeriod: null });
     showSuccess(t('marketplace.requests.sent'));
   }
 
   return (
-    <Button label={t('marketplace.requests.askForGift')} onPress={sendRequest} requiresConnection />
+    <Button
+      label={t('marketplace.requests.askForGift')}
+      onPress={submitRecord}
+      requiresConnection
+    />
   );
 }
 

@@ -12,17 +12,18 @@ import {
 } from '@brf/contract/modules/marketplace';
 import { getSellerOnboardingEndpoint } from '@brf/contract/modules/marketplace/sales';
 import { addDays } from '@brf/contract/values/dates';
-import { formatPlainAmount } from '@brf/contract/values/money';
+import { formatAmount, formatPlainAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery } from '../../../api/queries.ts';
-import { useRecordId } from '../../../api/use-record-id.ts';
+import { DraftLoader, useDraftAutosave, type Draft } from '../../../core/files/form-draft.tsx';
 import { PhotosField } from '../../../core/files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../../../core/files/use-file-uploader.ts';
 import { useFileUrl } from '../../../core/files/use-file-url.ts';
+import { joinDetails } from '../../../i18n/join-details.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { ChoiceField } from '../../../ui/form/choice-field.tsx';
@@ -32,6 +33,7 @@ import { FormScreen } from '../../../ui/form/form-screen.tsx';
 import { AmountField, createAmountFieldSchema } from '../../../ui/form/number-fields.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
+import { useNewRecord, type FirstAttempt } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
 import {
   SellerOnboardingNotice,
@@ -49,8 +51,20 @@ const formSchema = listingFieldsSchema.omit({ photoIds: true }).extend({
   ]),
 });
 
+type FormValues = z.input<typeof formSchema>;
+
+const draftSchema = z.object({
+  title: z.string(),
+  description: z.string(),
+  photos: draftFilesSchema,
+  terms: z.object({ type: listingTypeSchema, priceOre: z.string(), lendUntil: z.string() }),
+});
+
 interface ListingFormProps {
-  defaultValues: z.input<typeof formSchema>;
+  firstAttempt?: FirstAttempt;
+  listingId: string;
+  draft?: Draft<FormValues>;
+  defaultValues: FormValues;
   canChooseType?: boolean;
   onboardingQuery: SellerOnboardingQuery;
   submitLabel: string;
@@ -58,26 +72,32 @@ interface ListingFormProps {
 }
 
 function ListingForm({
+  listingId,
+  draft,
   defaultValues,
   canChooseType = false,
   onboardingQuery,
   submitLabel,
   onSave,
+  firstAttempt,
 }: ListingFormProps): ReactNode {
   const { t } = useTranslation();
   const { getToday } = useFormatters();
   const { uploadPhotos, uploadProgress } = useFileUploader();
   const form = useZodForm(formSchema, defaultValues);
+  useDraftAutosave(form, listingId, draft);
   const { control } = form;
   const listingType = useWatch({ control, name: 'terms.type' });
   return (
     <FormScreen
       form={form}
+      firstAttempt={firstAttempt}
       submitLabel={submitLabel}
       onSubmit={async ({ photos, ...fields }) =>
-        onSave({ ...fields, photoIds: await uploadPhotos(photos) })
+        onSave({ ...fields, photoIds: await uploadPhotos(photos, listingId) })
       }
       uploadProgress={uploadProgress}
+      onDiscard={draft?.closeDraft}
     >
       {canChooseType && (
         <ChoiceField
@@ -120,12 +140,12 @@ function ListingForm({
   );
 }
 
-export function NewListingScreen(): ReactNode {
+function NewListingForm({ draft }: { draft: Draft<FormValues> }): ReactNode {
   const { t } = useTranslation();
   const { getToday } = useFormatters();
   const closeAfterSave = useCloseAfterSave(t('marketplace.form.published'));
   const { template } = useRouteParams<'NewListing'>();
-  const [id] = useRecordId();
+  const updateListing = useEndpointMutation(updateListingEndpoint);
   const onboardingQuery = useEndpointQuery(getSellerOnboardingEndpoint, {});
   const createListing = useEndpointMutation(createListingEndpoint);
   const isBlank = template === 'blank';
@@ -136,22 +156,48 @@ export function NewListingScreen(): ReactNode {
     lendUntil: addDays(getToday(), DEFAULT_LENDING_DAY_COUNT),
   };
 
+  const { id, submitRecord, firstAttempt } = useNewRecord<ListingFields>({
+    initialId: draft.restored?.id,
+    createRecord: (fields, newId) => createListing({ ...fields, id: newId }).then(draft.closeDraft),
+    editRecord: (fields, listingId) =>
+      updateListing({ ...fields, listingId }).then(draft.closeDraft),
+    describeRecord(storedFields) {
+      const listing = listingFieldsSchema.parse(storedFields);
+      return joinDetails(
+        listing.title,
+        listing.terms.type === 'sell' && formatAmount(listing.terms.priceOre),
+        listing.description,
+      );
+    },
+  });
+
   return (
     <ListingForm
-      defaultValues={{ title: '', description, terms, photos: [] }}
+      listingId={id}
+      draft={draft}
+      firstAttempt={firstAttempt}
+      defaultValues={draft.restored?.values ?? { title: '', description, terms, photos: [] }}
       canChooseType={isBlank}
       onboardingQuery={onboardingQuery}
       submitLabel={t('marketplace.form.publish')}
       onSave={(fields) =>
         closeAfterSave(
-          createListing({
-            id,
+          submitRecord({
             ...fields,
             description: removeEmptyPrompts(fields.description, description),
           }),
         )
       }
     />
+  );
+}
+
+export function NewListingScreen(): ReactNode {
+  const { template } = useRouteParams<'NewListing'>();
+  return (
+    <DraftLoader<FormValues> name={`listing-draft-${template}`} schema={draftSchema}>
+      {(draft) => <NewListingForm draft={draft} />}
+    </DraftLoader>
   );
 }
 
@@ -164,7 +210,7 @@ export function EditListingScreen(): ReactNode {
   const closeAfterSave = useCloseAfterSave();
   const getFileUrl = useFileUrl(downloadListingPhotoEndpoint);
 
-  function getFormValues(listing: Listing): z.input<typeof formSchema> {
+  function getFormValues(listing: Listing): FormValues {
     const terms = {
       type: listing.type,
       priceOre: formatPlainAmount(listing.priceOre),
@@ -182,6 +228,7 @@ export function EditListingScreen(): ReactNode {
     <FormLoader query={query}>
       {(listing) => (
         <ListingForm
+          listingId={listingId}
           defaultValues={getFormValues(listing)}
           onboardingQuery={onboardingQuery}
           submitLabel={t('common.save')}

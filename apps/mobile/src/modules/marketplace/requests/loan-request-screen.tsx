@@ -2,18 +2,20 @@ import { getListingEndpoint, type Listing } from '@brf/contract/modules/marketpl
 import {
   createListingRequestEndpoint,
   loanPeriodSchema,
+  withdrawListingRequestEndpoint,
+  type LoanPeriod,
 } from '@brf/contract/modules/marketplace/requests';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery } from '../../../api/queries.ts';
-import { useRecordId } from '../../../api/use-record-id.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { DateTimeField } from '../../../ui/form/date-time-field.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
 import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
+import { useNewRecord } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../../ui/lists/list-row.tsx';
 import { ScreenLoader } from '../../../ui/screens/scroll-screen.tsx';
@@ -23,10 +25,22 @@ import { useListingTerms } from '../listings/use-listing-terms.ts';
 function LoanRequestForm({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave(t('marketplace.requests.sent'));
-  const today = useFormatters().getToday();
+  const { getToday, formatDate } = useFormatters();
+  const today = getToday();
   const terms = useListingTerms(listing);
-  const [id] = useRecordId();
+
   const createRequest = useEndpointMutation(createListingRequestEndpoint);
+  const withdrawRequest = useEndpointMutation(withdrawListingRequestEndpoint);
+  const { submitRecord, firstAttempt } = useNewRecord<LoanPeriod>({
+    createRecord: (loanPeriod, id) =>
+      closeAfterSave(createRequest({ id, listingId: listing.id, loanPeriod })),
+    cancelRecord: (requestId) => withdrawRequest({ requestId }),
+    describeRecord(storedFields) {
+      const { startsOn, endsOn } = loanPeriodSchema.parse(storedFields);
+      return `${formatDate(startsOn)} – ${formatDate(endsOn)}`;
+    },
+  });
+
   const form = useZodForm(loanPeriodSchema, { startsOn: today, endsOn: today });
   const startsOn = useWatch({ control: form.control, name: 'startsOn' });
   const maxDate = listing.lendUntil ?? undefined;
@@ -40,9 +54,8 @@ function LoanRequestForm({ listing }: { listing: Listing }): ReactNode {
     <FormScreen
       form={form}
       submitLabel={t('marketplace.requests.send')}
-      onSubmit={(loanPeriod) =>
-        closeAfterSave(createRequest({ id, listingId: listing.id, loanPeriod }))
-      }
+      onSubmit={submitRecord}
+      firstAttempt={firstAttempt}
     >
       <ListGroup>
         <ListRow icon={listingTypeIcons.lend} title={listing.title} subtitle={terms} />

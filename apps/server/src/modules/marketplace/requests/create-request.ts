@@ -8,6 +8,7 @@ import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
+import { assertSameContent } from '../../../infrastructure/write-conflicts.ts';
 import { assertOnOffer, getListingForUpdate } from '../listings/listing-status.ts';
 import type { ListingRow } from '../listings/read-listings.ts';
 import { createListingNotification } from '../notifications.ts';
@@ -39,6 +40,16 @@ export async function createListingRequest(
       .where('requesterMembershipId', '=', actor.membershipId);
     const existingRequest = await requestQuery.executeTakeFirst();
     if (existingRequest !== undefined) {
+      const { status } = existingRequest;
+      if (status !== 'pending' && status !== 'approved') {
+        throw new ApiError('NO_LONGER_ACTIVE', { id, status });
+      }
+      assertSameContent(existingRequest, {
+        listingId,
+        startsOn: null,
+        endsOn: null,
+        ...loanPeriod,
+      });
       return existingRequest;
     }
     await assertOnOffer(transaction, clock.now(), actor, listing, isLoan ? 'lend' : 'give');

@@ -8,6 +8,7 @@ import { addMilliseconds, MINUTE_MS } from '../../../infrastructure/clock.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { publishChange } from '../../../infrastructure/realtime/publish.ts';
+import { assertSameContent } from '../../../infrastructure/write-conflicts.ts';
 import {
   assertOnOffer,
   changeListingStatus,
@@ -76,12 +77,21 @@ export async function reserveListing(
 
   return database.transaction().execute(async (transaction) => {
     const listing = await getListingForUpdate(transaction, actor, listingId);
-    const existingSale = await selectOwnSales(transaction, actor, ['buyer'])
+    const ownSales = selectOwnSales(transaction, actor, ['buyer']);
+    const storedSale = await ownSales.where('id', '=', id).executeTakeFirst();
+    if (storedSale !== undefined) {
+      if (['expired', 'cancelled', 'refunded'].includes(storedSale.status)) {
+        throw new ApiError('NO_LONGER_ACTIVE', { id, status: storedSale.status });
+      }
+      assertSameContent(storedSale, { listingId, priceOre: expectedPriceOre });
+      return storedSale;
+    }
+    const ownReservation = await ownSales
       .where('listingId', '=', listingId)
-      .where((builder) => builder.or({ id, status: 'reserved' }))
+      .where('status', '=', 'reserved')
       .executeTakeFirst();
-    if (existingSale !== undefined) {
-      return existingSale;
+    if (ownReservation !== undefined) {
+      return ownReservation;
     }
     await assertOnOffer(transaction, clock.now(), actor, listing, 'sell');
     if (listing.status === 'reserved') {

@@ -14,6 +14,7 @@ import type { Database, Transaction } from '../../../infrastructure/database/dat
 import { fetchPage } from '../../../infrastructure/database/pagination.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { publishChange } from '../../../infrastructure/realtime/publish.ts';
+import { assertSameContent } from '../../../infrastructure/write-conflicts.ts';
 import { createMessageNotification } from '../notifications.ts';
 import { getListingThread } from './threads.ts';
 
@@ -90,12 +91,14 @@ export async function createListingMessage(
       .returningAll()
       .executeTakeFirst();
     if (insertedMessage === undefined) {
-      return transaction
+      const storedMessage = await transaction
         .selectFrom('listingMessages')
         .selectAll()
         .where('id', '=', input.id)
         .where('authorMembershipId', '=', membershipId)
         .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { messageId: input.id }));
+      assertSameContent(storedMessage, input);
+      return storedMessage;
     }
 
     await transaction

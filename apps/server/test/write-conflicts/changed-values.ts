@@ -1,0 +1,98 @@
+import { getDoorEndpoint } from '@brf/contract/modules/locks';
+import { z } from 'zod';
+import type { AuthorisationCase } from '../authorisation/authorisation-case.ts';
+import { NIGHTS_SCHEDULE } from '../factories/bookings.ts';
+import { createTestOneOffInvoice } from '../factories/fees.ts';
+import { uploadTestDocument, uploadTestPhoto } from '../factories/files.ts';
+import {
+  createTestApartment,
+  createTestAssociation,
+  createTestResidentAdmin,
+} from '../factories/members.ts';
+import { createTestSublet } from '../factories/sublets.ts';
+import { createTestService } from '../factories/suppliers.ts';
+import { createSampleValue } from '../malformed-input/sample-input.ts';
+
+/** Creates a caller, and input that the endpoint accepts from that caller. */
+export async function createFixture(testCase: AuthorisationCase, fields: object = {}) {
+  const { endpoint, module, prepareCaller, createInput } = testCase;
+  const caller = await createTestResidentAdmin(
+    await createTestAssociation({ modules: module ? [module] : [] }),
+  );
+  await prepareCaller?.(caller);
+  const input = endpoint.input.parse(
+    Object.assign({}, createSampleValue(endpoint.input), await createInput?.(caller), fields),
+  );
+
+  async function getResultCode(changes: object = {}) {
+    const response = await caller.apiClient.sendRequest(endpoint, { ...input, ...changes });
+    const body = await response.text();
+    return response.ok ? 'OK' : JSON.parse(body).code;
+  }
+
+  return { ...testCase, caller, input, getResultCode };
+}
+
+export type Fixture = Awaited<ReturnType<typeof createFixture>>;
+
+const valueFactories: Record<string, (fixture: Fixture) => unknown> = {
+  apartmentId: async ({ caller }) => (await createTestApartment(caller.association)).id,
+  attachmentIds: async ({ caller }) => [(await uploadTestDocument(caller)).id],
+  photoIds: async ({ caller }) => [(await uploadTestPhoto(caller)).id],
+  serviceId: async ({ caller, input }) =>
+    (await createTestService(caller.association, String(input.supplierId), { name: 'Windows' })).id,
+  invoiceId: async ({ caller }) => (await createTestOneOffInvoice(caller)).id,
+  async lockId({ caller, input }) {
+    const { locks } = await caller.apiClient.callEndpoint(getDoorEndpoint, {});
+    return locks.find(({ id }) => id !== input.lockId)?.id;
+  },
+  async subletId({ caller: { association, apartment: ownApartment }, access }) {
+    const apartment =
+      access === 'owner_household' ? ownApartment : await createTestApartment(association);
+    const period = { startsOn: '2027-09-01', endsOn: '2027-10-01' };
+    return (await createTestSublet({ association, apartment }, period)).id;
+  },
+  items: () => [{ sku: 'other', quantity: 1, priceOre: 1000 }],
+  loanPeriod: () => ({ startsOn: '2027-02-20', endsOn: '2027-02-21' }),
+  organisationNumber: () => '769999-0003',
+  personalIdNumber: () => '198001019879',
+  schedule: () => NIGHTS_SCHEDULE,
+  terms: () => ({ type: 'purchase_request' }),
+  timeZone: () => 'Europe/Helsinki',
+  windowRules: () => [
+    {
+      mode: 'pickup',
+      weekdays: [1],
+      startTime: '08:00',
+      endTime: '09:00',
+      capacity: 1,
+      deadlineHours: 1,
+    },
+  ],
+};
+
+const CANDIDATE_VALUES = [
+  ['Other text', '2027-01-15', '2027-02-02', '2027-06', '13:30', '2027-02-02T10:00:00Z'],
+  ['+46709876543', 'other@example.com', '1999', 77_700, 7, 4, true, false],
+].flat();
+
+/** Returns a valid value for the field `name` that differs from the fixture's. */
+export async function createChangedValue(fixture: Fixture, name: string) {
+  const { endpoint, input, caller, createInput } = fixture;
+  if (name in valueFactories) {
+    return valueFactories[name](fixture);
+  }
+  const schema = endpoint.input.shape[name];
+  const candidates = name.endsWith('Id')
+    ? [(await createInput?.(caller))?.[name]]
+    : [...(schema instanceof z.ZodEnum ? schema.options : []), ...CANDIDATE_VALUES];
+  const value = candidates.find(
+    (candidate) =>
+      candidate !== input[name] &&
+      endpoint.input.safeParse({ ...input, [name]: candidate }).success,
+  );
+  if (value === undefined) {
+    throw new Error(`No other valid value for ${name}. Add one to valueFactories`);
+  }
+  return value;
+}

@@ -1,0 +1,91 @@
+import { isPathParameter } from '@brf/contract/protocol/endpoint';
+import { beforeAll, describe, expect, test } from 'vitest';
+import type { AuthorisationCase } from '../authorisation/authorisation-case.ts';
+import { setUpTestServer } from '../server/set-up-test-server.ts';
+import { createChangedValue, createFixture, type Fixture } from './changed-values.ts';
+
+await setUpTestServer();
+
+// The authorisation test fails if an endpoint has no case.
+const cases = Object.values<AuthorisationCase[]>(
+  import.meta.glob('../authorisation/cases/*.ts', { eager: true, import: 'cases' }),
+).flat();
+
+/** The PUT endpoints that need no `version`, by reason. */
+const UNVERSIONED_PATHS = {
+  singleOwner: [
+    '/v1/common-faults/:faultId/follow',
+    '/v1/gym/subscription',
+    '/v1/session/membership',
+    '/v1/session/push-token',
+    '/v1/me/name',
+    '/v1/me/profile',
+    '/v1/me/email',
+    '/v1/me/language',
+    '/v1/me/device-language',
+    '/v1/me/visibility/:setting',
+    '/v1/notification-preferences/:category',
+    '/v1/posts/:postId',
+    '/v1/posts/:postId/heart',
+    '/v1/posts/:postId/bookmark',
+    '/v1/comments/:commentId',
+    '/v1/listings/:listingId',
+    '/v1/listings/:listingId/closed',
+  ],
+  /** The request sets one value that the user chose, so it reverts no other field. */
+  singleValue: [
+    '/v1/faults/:faultId/assignee',
+    '/v1/faults/:faultId/service-key',
+    '/v1/faults/:faultId/status',
+    '/v1/fees/apartments/:apartmentId/rates/:startMonth',
+    '/v1/gym/price',
+    '/v1/sublets/:subletId/end',
+    '/v1/members/:membershipId/role',
+    '/v1/association/modules/:module',
+    '/v1/payment-settings/bankgiro',
+    '/v1/resources/:resourceId/waitlist-entry',
+    '/v1/consumption/leaderboard-name',
+    '/v1/posting-statuses/:membershipId',
+  ],
+};
+
+/** For the endpoints whose authorisation case has no input. */
+const INPUT_FIELDS: Record<string, object> = {
+  'PUT /v1/association': { timeZone: 'Europe/Stockholm', version: 1 },
+  'PUT /v1/consumption/tariffs': { version: 0 },
+};
+
+const updateCases = cases.filter(({ endpoint }) => endpoint.method === 'PUT');
+
+test('every PUT endpoint has a version or a reason for having none', () => {
+  const paths = updateCases
+    .filter(({ endpoint }) => !('version' in endpoint.input.shape))
+    .map(({ endpoint }) => endpoint.path);
+
+  expect(paths.toSorted()).toEqual(Object.values(UNVERSIONED_PATHS).flat().toSorted());
+});
+
+describe.each(updateCases.filter(({ endpoint }) => 'version' in endpoint.input.shape))(
+  '$title',
+  (testCase) => {
+    const { endpoint, title } = testCase;
+    const fieldNames = Object.keys(endpoint.input.shape).filter(
+      (name) => name !== 'version' && !isPathParameter(endpoint, name),
+    );
+    let fixture: Fixture;
+    beforeAll(async () => {
+      fixture = await createFixture(testCase, INPUT_FIELDS[title]);
+      await fixture.getResultCode();
+    });
+
+    test.each(fieldNames)('refuses an outdated version with another %s', async (name) => {
+      const value = await createChangedValue(fixture, name);
+
+      expect(await fixture.getResultCode({ [name]: value })).toBe('EDIT_CONFLICT');
+    });
+
+    test('accepts a repeat of the update that took effect', async () => {
+      expect(await fixture.getResultCode()).toBe('OK');
+    });
+  },
+);

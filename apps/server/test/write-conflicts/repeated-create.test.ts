@@ -1,0 +1,51 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+import type { AuthorisationCase } from '../authorisation/authorisation-case.ts';
+import { setUpTestServer } from '../server/set-up-test-server.ts';
+import { createChangedValue, createFixture, type Fixture } from './changed-values.ts';
+
+await setUpTestServer();
+
+// The authorisation test fails if an endpoint has no case.
+const cases = Object.values<AuthorisationCase[]>(
+  import.meta.glob('../authorisation/cases/*.ts', { eager: true, import: 'cases' }),
+).flat();
+
+/** A repeat replaces the guest access, whose first code nobody has seen. */
+const REPLACING_TITLES = ['POST /v1/guest-accesses'];
+
+/** The input fields that are not part of a record's content. */
+const UNCOMPARED_FIELDS: Record<string, string[]> = {
+  'POST /v1/resources/:resourceId/blocks': ['confirmedBookingIds'],
+  // `serviceId` determines the supplier and the price.
+  'POST /v1/service-orders': ['supplierId', 'expectedPayOre'],
+  // It has no effect on an association document.
+  'POST /v1/association/documents': ['staysWithApartment'],
+  // An association has one store.
+  'POST /v1/grocery-orders': ['supplierId'],
+};
+
+const createCases = cases.filter(
+  ({ endpoint, title }) =>
+    endpoint.method === 'POST' && 'id' in endpoint.input.shape && !REPLACING_TITLES.includes(title),
+);
+
+describe.each(createCases)('$title', (testCase) => {
+  const fieldNames = Object.keys(testCase.endpoint.input.shape).filter(
+    (name) => name !== 'id' && !UNCOMPARED_FIELDS[testCase.title]?.includes(name),
+  );
+  let fixture: Fixture;
+  beforeAll(async () => {
+    fixture = await createFixture(testCase);
+    await fixture.getResultCode();
+  });
+
+  test.each(fieldNames)('refuses the same id with another %s', async (name) => {
+    const value = await createChangedValue(fixture, name);
+
+    expect(await fixture.getResultCode({ [name]: value })).toBe('ALREADY_CREATED');
+  });
+
+  test('accepts the same id with the same content', async () => {
+    expect(await fixture.getResultCode()).toBe('OK');
+  });
+});
