@@ -50,7 +50,10 @@ export const browserFiles: Files = {
     Object.assign(document.createElement('a'), { href: file.uri, download: file.name }).click();
   },
   hasFile: (uri) => objectUrls.has(uri),
-  persistFile: async (key, file) => void persistedUrisByKey.set(key, file.uri),
+  async persistFile(key, file) {
+    persistedUrisByKey.set(key, file.uri);
+    return file.uri;
+  },
   findPersistedFileUri: (key) => persistedUrisByKey.get(key) ?? null,
   deletePersistedFile: (key) => void persistedUrisByKey.delete(key),
   eraseFiles: async () => persistedUrisByKey.clear(),

@@ -19,7 +19,7 @@ import { registerSubletsRoutes } from './workflows/sublets/routes.ts';
 
 function registerRoutes(router: Router, dependencies: Dependencies): void {
   for (const feature of features) {
-    feature.registerRoutes(router, dependencies);
+    feature.registerRoutes?.(router, dependencies);
   }
   // These workflows combine the features, and own no table.
   registerHomeRoutes(router, dependencies);

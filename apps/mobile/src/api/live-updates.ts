@@ -3,8 +3,9 @@ import type { Change } from '@brf/contract/protocol/changes';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { useSocket } from './api-context.tsx';
+import { useApiClient, useSocket } from './api-context.tsx';
 import { getQueryKey, refetchChanges, refetchQueries } from './queries.ts';
+import { replaceRecordCopies, subscribeToResponses } from './record-copies.ts';
 
 const RECONNECT_DELAY_MS = 1000;
 
@@ -22,7 +23,14 @@ export function useChangeListener(onChange: (change: Change) => void): void {
 export function useLiveUpdates(): void {
   const socket = useSocket();
   const queryClient = useQueryClient();
-  useChangeListener((change) => void refetchChanges(queryClient, [change]));
+  const apiClient = useApiClient();
+  useChangeListener(
+    ({ recordId, ...change }) =>
+      void (recordId === undefined
+        ? refetchChanges(queryClient, [change])
+        : replaceRecordCopies(queryClient, apiClient, { ...change, recordId })),
+  );
+  useEffect(() => subscribeToResponses(queryClient.getQueryCache()), [queryClient]);
 
   useEffect(() => {
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;

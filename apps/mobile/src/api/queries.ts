@@ -9,6 +9,7 @@ import type { Page } from '@brf/contract/protocol/pagination';
 import {
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type Query,
   type QueryClient,
@@ -17,7 +18,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { z } from 'zod';
+import { ApiClient } from './api-client.ts';
 import { useApiClient } from './api-context.tsx';
+import { findCachedRecord } from './cached-records.ts';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -30,7 +33,7 @@ interface QueryOptions {
   refetchInterval?: number | false;
 }
 
-type PagedEndpoint<Item> = JsonEndpoint & { output: z.ZodType<Page<Item>> };
+export type PagedEndpoint<Item> = JsonEndpoint & { output: z.ZodType<Page<Item>> };
 
 /** With partial `input`, the key matches every query of the endpoint that has those values. */
 export function getQueryKey<E extends BaseEndpoint>(
@@ -49,7 +52,7 @@ export async function refetchQueries(
   filters: QueryFilters,
 ): Promise<void> {
   // A request in flight may have been answered before the change.
-  await queryClient.cancelQueries(filters);
+  await queryClient.cancelQueries({ ...filters, type: 'active' });
   await queryClient.invalidateQueries(filters);
 }
 
@@ -64,6 +67,41 @@ export function refetchChanges(queryClient: QueryClient, changes: Change[]): Pro
   });
 }
 
+export function getQueryOptions<E extends JsonEndpoint>(
+  apiClient: ApiClient,
+  endpoint: E,
+  input: EndpointInput<E>,
+): { queryKey: unknown[]; queryFn: () => Promise<EndpointOutput<E>>; meta: Query['meta'] } {
+  return {
+    queryKey: getQueryKey(endpoint, input),
+    queryFn: () => apiClient.callEndpoint(endpoint, input),
+    meta: getQueryMeta(endpoint, input),
+  };
+}
+
+interface PagedQueryOptions<Item> {
+  queryKey: unknown[];
+  queryFn: (context: { pageParam: string }) => Promise<Page<Item>>;
+  initialPageParam: string;
+  getNextPageParam: (page: Page<Item>) => string | null;
+  meta: Query['meta'];
+}
+
+export function getPagedQueryOptions<Item>(
+  apiClient: ApiClient,
+  endpoint: PagedEndpoint<Item>,
+  input: EndpointInput<BaseEndpoint>,
+): PagedQueryOptions<Item> {
+  return {
+    queryKey: getQueryKey(endpoint, input),
+    queryFn: ({ pageParam }) =>
+      apiClient.callEndpoint(endpoint, { ...input, cursor: pageParam || undefined }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    meta: getQueryMeta(endpoint, input),
+  };
+}
+
 /** Reads a GET endpoint. The result is cached on the phone and refetched when one of its topics changes. */
 export function useEndpointQuery<E extends JsonEndpoint & { method: 'GET' }>(
   endpoint: E,
@@ -71,11 +109,19 @@ export function useEndpointQuery<E extends JsonEndpoint & { method: 'GET' }>(
   options: QueryOptions = {},
 ): UseQueryResult<EndpointOutput<E>> {
   const apiClient = useApiClient();
+  return useQuery({ ...getQueryOptions(apiClient, endpoint, input), ...options });
+}
+
+/** Like `useEndpointQuery`, but starts from the record's copy in a cached list or on Home, so it opens offline. */
+export function useRecordQuery<E extends JsonEndpoint & { method: 'GET' }>(
+  endpoint: E & { output: z.ZodType<EndpointOutput<E>> },
+  input: EndpointInput<E>,
+  recordId: string,
+): UseQueryResult<EndpointOutput<E>> {
+  const queryClient = useQueryClient();
   return useQuery({
-    queryKey: getQueryKey(endpoint, input),
-    queryFn: () => apiClient.callEndpoint(endpoint, input),
-    meta: getQueryMeta(endpoint, input),
-    ...options,
+    ...getQueryOptions<E>(useApiClient(), endpoint, input),
+    initialData: () => findCachedRecord<EndpointOutput<E>>(queryClient, endpoint.output, recordId),
   });
 }
 
@@ -91,16 +137,8 @@ export function usePagedQuery<E extends JsonEndpoint & { method: 'GET' }, Item>(
 ): UseInfiniteQueryResult<Item[]> {
   const apiClient = useApiClient();
   return useInfiniteQuery({
-    queryKey: getQueryKey<E>(endpoint, input),
-    queryFn: ({ pageParam }) =>
-      apiClient.callEndpoint<PagedEndpoint<Item>>(endpoint, {
-        ...input,
-        cursor: pageParam || undefined,
-      }),
-    initialPageParam: '',
-    getNextPageParam: (page: Page<Item>) => page.nextCursor,
+    ...getPagedQueryOptions<Item>(apiClient, endpoint, input),
     select: flattenPages<Item>,
-    meta: getQueryMeta(endpoint, input),
     ...options,
   });
 }

@@ -27,8 +27,8 @@ export interface Files {
   shareFile: (file: LocalFile) => Promise<void>;
   /** The operating system can delete a temporary file while the app is not running. */
   hasFile: (uri: string) => boolean;
-  /** Stores a temporary file under `key`. The operating system can delete it when storage is low. */
-  persistFile: (key: string, file: LocalFile) => Promise<void>;
+  /** Stores a temporary file under `key` and returns its new URI. The operating system can delete it when storage is low. */
+  persistFile: (key: string, file: LocalFile) => Promise<string>;
   findPersistedFileUri: (key: string) => string | null;
   deletePersistedFile: (key: string) => void;
   /** Deletes every persisted, downloaded, picked and cached file. */
@@ -98,7 +98,9 @@ export const expoFiles: Files = {
     const directory = new Directory(persistedDirectory, key);
     deleteDirectory(directory);
     directory.create({ intermediates: true });
-    await new File(file.uri).move(directory);
+    const persistedFile = new File(directory, getDiskName(file.name));
+    await new File(file.uri).move(persistedFile);
+    return persistedFile.uri;
   },
 
   // The URI is never stored, because an iOS update of the app changes its directory.

@@ -32,8 +32,10 @@ export class FakeFiles implements Files {
   shareFile = async (file: LocalFile) => void this.sharedFiles.push(file);
   hasFile = (uri: string) => this.contentsByUri.has(uri);
 
-  persistFile = async (key: string, file: LocalFile) =>
-    void this.persistedUrisByKey.set(key, file.uri);
+  persistFile = async (key: string, file: LocalFile) => {
+    this.persistedUrisByKey.set(key, file.uri);
+    return file.uri;
+  };
   findPersistedFileUri = (key: string) => this.persistedUrisByKey.get(key) ?? null;
   deletePersistedFile = (key: string) => void this.persistedUrisByKey.delete(key);
   eraseFiles = async () => {

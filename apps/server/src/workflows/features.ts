@@ -3,6 +3,7 @@ import { accountsFeature } from '../core/accounts/feature.ts';
 import { associationsFeature } from '../core/associations/feature.ts';
 import { auditLogFeature } from '../core/audit-log/feature.ts';
 import { billingFeature } from '../core/billing/feature.ts';
+import { contentReportsFeature } from '../core/content-reports/feature.ts';
 import type { FeatureDefinition, ModuleDefinition } from '../core/features/feature-definition.ts';
 import { filesFeature } from '../core/files/feature.ts';
 import { householdsFeature } from '../core/households/feature.ts';
@@ -52,6 +53,7 @@ export const features: FeatureDefinition[] = [
   suppliersFeature,
   auditLogFeature,
   userBlocksFeature,
+  contentReportsFeature,
   ...Object.values(modules),
   settlementFeature,
   accountingFeature,

@@ -39,7 +39,7 @@ const contentStatusSchema = z.enum(['published', 'removed', 'erased']);
 export const postFilterSchema = z.enum(['all', 'news', 'question', 'market', 'bookmarked', 'own']);
 export type PostFilter = z.infer<typeof postFilterSchema>;
 
-const postSchema = z.object({
+export const postSchema = z.object({
   id: idSchema,
   category: z.enum(['general', 'question', 'news', 'market']),
   status: contentStatusSchema,

@@ -44,6 +44,8 @@ export type Topic =
 export interface Change {
   topic: Topic;
   id?: string;
+  /** A record whose content was corrected or removed. The app replaces or drops every cached copy of it. */
+  recordId?: string;
 }
 
 export interface ServerEvents {

@@ -2,15 +2,11 @@ import { z } from 'zod';
 import { homeInvoicesSchema } from '../core/billing.ts';
 import { homeBookingsSchema } from '../modules/bookings.ts';
 import { homeFaultsSchema } from '../modules/faults.ts';
+import { postSchema } from '../modules/forum.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
-import { idSchema, timestampSchema } from '../values/fields.ts';
 
-const newsSummarySchema = z.object({
-  id: idSchema,
-  title: z.string().nullable(),
-  excerpt: z.string(),
-  createdAt: timestampSchema,
-});
+/** Includes the whole item, so that it opens offline. */
+const newsSummarySchema = postSchema.extend({ excerpt: z.string() });
 export type NewsSummary = z.infer<typeof newsSummarySchema>;
 
 const setupProgressSchema = z.object({

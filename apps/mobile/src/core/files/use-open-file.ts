@@ -1,6 +1,8 @@
+import type { DocumentFile } from '@brf/contract/core/files';
 import type { DownloadEndpoint, EndpointInput } from '@brf/contract/protocol/endpoint';
 import { useNavigation } from '@react-navigation/native';
 import { useEndpointDownload } from '../../api/mutations.ts';
+import { useDeviceServices } from '../../device/device-services.ts';
 
 /** Returns a function that downloads a PDF or an image and opens it in the viewer, from where it can be shared. */
 export function useOpenFile<E extends DownloadEndpoint>(
@@ -10,4 +12,21 @@ export function useOpenFile<E extends DownloadEndpoint>(
   const downloadFile = useEndpointDownload(endpoint);
   return async (input, fileName) =>
     navigation.navigate('FileViewer', { file: await downloadFile(input, fileName) });
+}
+
+/** Like `useOpenFile`, but keeps the file, so that it opens offline. The content of a `fileId` never changes. */
+export function useOpenAttachment<E extends DownloadEndpoint>(
+  endpoint: E,
+): (input: EndpointInput<E>, attachment: DocumentFile) => Promise<void> {
+  const navigation = useNavigation();
+  const { files } = useDeviceServices();
+  const downloadFile = useEndpointDownload(endpoint);
+
+  return async (input, { id, ...attachment }) => {
+    const key = `attachment-${id}`;
+    const uri =
+      files.findPersistedFileUri(key) ??
+      (await files.persistFile(key, await downloadFile(input, attachment.name)));
+    navigation.navigate('FileViewer', { file: { ...attachment, uri } });
+  };
 }

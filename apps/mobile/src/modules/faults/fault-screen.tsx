@@ -9,7 +9,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
+import { usePagedQuery, useRecordQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
@@ -47,7 +47,7 @@ function TimelineEntry({ event }: { event: FaultEvent }): ReactNode {
 export function FaultScreen(): ReactNode {
   const { t } = useTranslation();
   const { faultId } = useRouteParams<'Fault'>();
-  const faultQuery = useEndpointQuery(getFaultEndpoint, { faultId });
+  const faultQuery = useRecordQuery(getFaultEndpoint, { faultId }, faultId);
   const eventsQuery = usePagedQuery(listFaultEventsEndpoint, { faultId });
   const createMessage = useEndpointMutation(createFaultMessageEndpoint);
   const composer = {

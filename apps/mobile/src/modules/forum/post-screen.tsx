@@ -13,9 +13,9 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
+import { usePagedQuery, useRecordQuery } from '../../api/queries.ts';
 import { useHasAccess, useIsModuleEnabled } from '../../api/session-context.ts';
-import { useOpenFile } from '../../core/files/use-open-file.ts';
+import { useOpenAttachment } from '../../core/files/use-open-file.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Text } from '../../ui/content/text.tsx';
@@ -32,7 +32,7 @@ function PostDetail({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canManage = useHasAccess('manage_content');
-  const openFile = useOpenFile(downloadPostFileEndpoint);
+  const openFile = useOpenAttachment(downloadPostFileEndpoint);
   return (
     <>
       <ScreenHeader
@@ -47,12 +47,14 @@ function PostDetail({ post }: { post: Post }): ReactNode {
       </Card>
       {post.attachments.length > 0 && (
         <ListGroup>
-          {post.attachments.map(({ id, name }) => (
+          {post.attachments.map((attachment) => (
             <ListRow
-              key={id}
+              key={attachment.id}
               icon={FileText}
-              title={name}
-              onPress={() => openFile({ postId: post.id, fileId: id, variant: 'full' }, name)}
+              title={attachment.name}
+              onPress={() =>
+                openFile({ postId: post.id, fileId: attachment.id, variant: 'full' }, attachment)
+              }
             />
           ))}
         </ListGroup>
@@ -75,7 +77,7 @@ export function PostScreen(): ReactNode {
   const { t } = useTranslation();
   const { postId } = useRouteParams<'Post'>();
   const isForumEnabled = useIsModuleEnabled('forum');
-  const postQuery = useEndpointQuery(getPostEndpoint, { postId });
+  const postQuery = useRecordQuery(getPostEndpoint, { postId }, postId);
   const commentsQuery = usePagedQuery(
     listCommentsEndpoint,
     { postId },

@@ -15,7 +15,7 @@ type EndStep<Subject> = (
 
 /** What the server and the workflows need from a feature. Every field is required: null means none. */
 export interface FeatureDefinition {
-  registerRoutes: (router: Router, dependencies: Dependencies) => void;
+  registerRoutes: ((router: Router, dependencies: Dependencies) => void) | null;
   registerJobs: ((dependencies: Dependencies) => Promise<void>) | null;
   /** Returns the queries for what is unfinished in `scope`, without executing them. */
   listPendingRecords: ((database: Database, scope: PendingScope) => PendingRecords[]) | null;

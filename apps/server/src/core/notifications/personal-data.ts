@@ -10,6 +10,7 @@ export const notificationsPersonalDataRules: PersonalDataRules = {
         'membershipId',
         'category',
         'path',
+        'sourceId',
         'title',
         'body',
         'sendsPush',

@@ -35,6 +35,8 @@ export interface NewNotification extends RecipientFilter {
   getText: (language: Language) => { title: string; body: string };
   /** The member whose name is in the text. Deleting that account deletes the notification. */
   subjectMembershipId?: string;
+  /** The record that the text is about, for `reviseNotifications` and `deleteNotifications`. */
+  sourceId?: string;
   sendsMail?: boolean;
 }
 
@@ -44,7 +46,7 @@ function createRows(
   recipients: Recipient[],
   createdAt: Date,
 ): Insertable<DB['notifications']>[] {
-  const { associationId, category, path, subjectMembershipId } = notification;
+  const { associationId, category, path, subjectMembershipId, sourceId } = notification;
   const pushRecipients = pickOneRecipientPerUser(
     recipients.filter(({ preferences }) => isCategoryEnabled(preferences, category)),
   );
@@ -60,6 +62,7 @@ function createRows(
       title,
       body,
       subjectMembershipId,
+      sourceId,
       sendsPush: pushRecipients.has(recipient),
       sendsMail: mailRecipients.has(recipient),
       createdAt,

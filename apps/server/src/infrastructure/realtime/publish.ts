@@ -32,8 +32,12 @@ function encodeMessage(message: RealtimeMessage): string {
   return JSON.stringify(message);
 }
 
-function encodeChange(audience: Audience, { topic, id }: Change): string {
-  return encodeMessage({ room: getRoomName(audience), type: 'change', change: { topic, id } });
+function encodeChange(audience: Audience, { topic, id, recordId }: Change): string {
+  return encodeMessage({
+    room: getRoomName(audience),
+    type: 'change',
+    change: { topic, id, recordId },
+  });
 }
 
 /** Sends live updates to their audiences' sockets on every process after `transaction` commits. */

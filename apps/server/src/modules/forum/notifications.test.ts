@@ -1,10 +1,15 @@
-import { downloadPaperCopiesEndpoint, updateNewsEndpoint } from '@brf/contract/modules/forum';
+import {
+  deleteNewsEndpoint,
+  downloadPaperCopiesEndpoint,
+  updateNewsEndpoint,
+} from '@brf/contract/modules/forum';
 import { expect, test } from 'vitest';
 import { listMails, runJobs } from '../../../test/clients/control-client.ts';
 import {
   createTestComment,
   createTestNews,
   createTestPost,
+  updateTestNews,
 } from '../../../test/factories/forum.ts';
 import {
   createTestApartment,
@@ -130,4 +135,23 @@ test("a reply notifies the thread's other participants", async () => {
   expect(await listTestNotifications(author)).toHaveLength(2);
   expect(await listTestNotifications(commenter)).toMatchObject([{ category: 'replies' }]);
   expect(await listTestNotifications(author.association.admin)).toEqual([]);
+});
+
+test('correcting news corrects the inbox', async () => {
+  const resident = await createTestResident();
+  const news = await createTestNews(resident.association, { title: 'Water off on Tuesday' });
+
+  await updateTestNews(resident.association, news, { title: 'Water off on Wednesday' });
+
+  expect(await listTestNotifications(resident)).toMatchObject([{ body: 'Water off on Wednesday' }]);
+});
+
+test('deleting news deletes its notification and its unsent e-mail', async () => {
+  const resident = await createTestResident();
+  const { id: postId } = await createTestNews(resident.association, { isImportant: true });
+
+  await resident.association.admin.apiClient.callEndpoint(deleteNewsEndpoint, { postId });
+
+  expect(await listTestNotifications(resident)).toEqual([]);
+  expect(await deliverNewsMails(resident)).toEqual([]);
 });

@@ -1,16 +1,42 @@
 import { postLink } from '@brf/contract/modules/forum';
+import type { Language } from '@brf/contract/values/fields';
+import { reviseNotifications } from '../../core/notifications/notification-sources.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { forumTranslations } from './translations.ts';
 
+interface NewsContent {
+  id: string;
+  title: string;
+  body: string;
+  isImportant: boolean;
+}
+
 /** The notification of important news has the full text, because it is also sent by e-mail. */
+function getNewsText(news: NewsContent, language: Language): { title: string; body: string } {
+  const { importantNewsTitle, newsTitle } = forumTranslations[language];
+  return news.isImportant
+    ? { title: importantNewsTitle, body: `${news.title}\n\n${news.body}` }
+    : { title: newsTitle, body: news.title };
+}
+
+export async function reviseNewsNotifications(
+  transaction: Transaction,
+  news: NewsContent,
+): Promise<void> {
+  await reviseNotifications(transaction, news.id, {
+    category: 'news',
+    getText: (language) => getNewsText(news, language),
+  });
+}
+
 export async function notifyOfNews(
   transaction: Transaction,
   dependencies: Dependencies,
   actor: MemberActor,
-  news: { id: string; title: string; body: string; isImportant: boolean },
+  news: NewsContent,
 ): Promise<void> {
   await sendNotifications(transaction, dependencies, [
     {
@@ -20,13 +46,8 @@ export async function notifyOfNews(
       category: 'news',
       path: postLink.buildPath({ postId: news.id }),
       sendsMail: news.isImportant,
-      getText: (language) =>
-        news.isImportant
-          ? {
-              title: forumTranslations[language].importantNewsTitle,
-              body: `${news.title}\n\n${news.body}`,
-            }
-          : { title: forumTranslations[language].newsTitle, body: news.title },
+      sourceId: news.id,
+      getText: (language) => getNewsText(news, language),
     },
   ]);
 }
@@ -46,6 +67,7 @@ export async function notifyOfPost(
       excludedUserId: actor.userId,
       category: 'posts',
       path: postLink.buildPath({ postId: post.id }),
+      sourceId: post.id,
       subjectMembershipId: actor.membershipId,
       getText: (language) => ({
         title: forumTranslations[language].postTitle,
@@ -79,6 +101,7 @@ export async function notifyOfReply(
       excludedUserId: actor.userId,
       category: 'replies',
       path: postLink.buildPath({ postId }),
+      sourceId: postId,
       subjectMembershipId: actor.membershipId,
       getText: (language) => ({
         title: forumTranslations[language].replyTitle,

@@ -48,7 +48,7 @@ function selectHasReaction(table: 'hearts' | 'bookmarks', actor: Reader): RawBui
   return sql`(select true from ${sql.table(table)} where membership_id = ${actor.membershipId} and post_id = posts.id) is not null`;
 }
 
-function selectPosts(database: Database, actor: Reader): PostsQuery {
+export function selectPosts(database: Database, actor: Reader): PostsQuery {
   return database
     .selectFrom('posts')
     .select([

@@ -1,5 +1,4 @@
 import type { FeatureDefinition } from '../../core/features/feature-definition.ts';
-import { moderationPersonalDataRules } from './personal-data.ts';
 import { registerModerationRoutes } from './routes.ts';
 
 export const moderationFeature: FeatureDefinition = {
@@ -8,5 +7,5 @@ export const moderationFeature: FeatureDefinition = {
   listPendingRecords: null,
   endHousehold: null,
   endMembership: null,
-  personalDataRules: moderationPersonalDataRules,
+  personalDataRules: null,
 };

@@ -2,8 +2,11 @@ import {
   deletePostEndpoint,
   getPostEndpoint,
   listCommentsEndpoint,
+  removeCommentEndpoint,
+  removePostEndpoint,
   updatePostEndpoint,
 } from '@brf/contract/modules/forum';
+import { removeListingEndpoint } from '@brf/contract/modules/marketplace';
 import { listListingMessagesEndpoint } from '@brf/contract/modules/marketplace/threads';
 import { resolveContentReportEndpoint } from '@brf/contract/workflows/moderation';
 import { describe, expect, test } from 'vitest';
@@ -201,4 +204,44 @@ test("the queue and the audit log omit another association's entries", async () 
   expect(await listTestAuditEvents(association.admin)).not.toContainEqual(
     expect.objectContaining({ action: 'module_enabled' }),
   );
+});
+
+describe('a removal outside the queue', () => {
+  test('closes the reports about a post', async () => {
+    const { admin, postId } = await createReportedPost();
+
+    await admin.apiClient.callEndpoint(removePostEndpoint, { postId });
+
+    expect(await listTestReports(admin)).toEqual([]);
+  });
+
+  test('closes the reports about a comment', async () => {
+    const { admin, author, reader, post } = await createAuthorAndReader();
+    const { id: commentId } = await createTestComment(author, post);
+    await reportTestContent(reader, 'comment', commentId);
+
+    await admin.apiClient.callEndpoint(removeCommentEndpoint, { commentId });
+
+    expect(await listTestReports(admin)).toEqual([]);
+  });
+
+  test('closes the reports about a listing', async () => {
+    const { admin, neighbour, listingId } = await createTradersAndListing('give');
+    await reportTestContent(neighbour, 'listing', listingId);
+
+    await admin.apiClient.callEndpoint(removeListingEndpoint, { listingId });
+
+    expect(await listTestReports(admin)).toEqual([]);
+  });
+
+  test("keeps a report about the admin's own post", async () => {
+    const reporter = await createTestResident();
+    const author = await createTestResidentAdmin(reporter.association);
+    const { id: postId } = await createTestPost(author);
+    await reportTestContent(reporter, 'post', postId);
+
+    await author.apiClient.callEndpoint(removePostEndpoint, { postId });
+
+    expect(await listTestReports(reporter.association.admin)).toHaveLength(1);
+  });
 });

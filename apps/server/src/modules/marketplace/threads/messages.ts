@@ -7,6 +7,7 @@ import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoin
 import type { Page } from '@brf/contract/protocol/pagination';
 import { assertPostingAllowed } from '../../../core/accounts/posting-suspension.ts';
 import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
+import { closeContentReports } from '../../../core/content-reports/content-reports.ts';
 import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
 import { hasBlockBetween, isNotBlockedBy } from '../../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../../dependencies.ts';
@@ -23,11 +24,12 @@ type MessageResult = EndpointResult<typeof createListingMessageEndpoint>;
 async function publishThreadChange(
   transaction: Transaction,
   thread: { ownerMembershipId: string; neighbourMembershipId: string },
+  recordId?: string,
 ): Promise<void> {
   await publishChange(
     transaction,
-    { membershipId: thread.ownerMembershipId, topic: 'listingThreads' },
-    { membershipId: thread.neighbourMembershipId, topic: 'listingThreads' },
+    { membershipId: thread.ownerMembershipId, topic: 'listingThreads', recordId },
+    { membershipId: thread.neighbourMembershipId, topic: 'listingThreads', recordId },
   );
 }
 
@@ -127,9 +129,15 @@ export async function removeListingMessage(
       .whereRef('listingThreads.id', '=', 'listingMessages.threadId')
       .where('listingMessages.id', '=', messageId)
       .where('listingMessages.associationId', '=', actor.associationId)
-      .returning(['ownerMembershipId', 'neighbourMembershipId'])
+      .returning(['threadId', 'ownerMembershipId', 'neighbourMembershipId'])
       .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { messageId }));
     await recordAuditEvent(transaction, clock, actor, 'listing_message_removed', '');
-    await publishThreadChange(transaction, thread);
+    await closeContentReports(transaction, clock, actor, {
+      contentType: 'message',
+      contentId: messageId,
+    });
+    await publishThreadChange(transaction, thread, messageId);
+    // The thread has an excerpt of its last message.
+    await publishThreadChange(transaction, thread, thread.threadId);
   });
 }

@@ -1,9 +1,9 @@
-import type { PersonalDataRules } from '../../core/features/personal-data-rules.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
+import type { PersonalDataRules } from '../features/personal-data-rules.ts';
 
 const UNRESOLVED_REPORT_RETENTION_MS = 365 * DAY_MS;
 
-export const moderationPersonalDataRules: PersonalDataRules = {
+export const contentReportsPersonalDataRules: PersonalDataRules = {
   selectExportedRows: (database, user) => ({
     contentReports: database
       .selectFrom('contentReports')

@@ -1,0 +1,11 @@
+import type { FeatureDefinition } from '../features/feature-definition.ts';
+import { contentReportsPersonalDataRules } from './personal-data.ts';
+
+export const contentReportsFeature: FeatureDefinition = {
+  registerRoutes: null,
+  registerJobs: null,
+  listPendingRecords: null,
+  endHousehold: null,
+  endMembership: null,
+  personalDataRules: contentReportsPersonalDataRules,
+};
