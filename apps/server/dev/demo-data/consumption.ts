@@ -52,7 +52,7 @@ export async function seedConsumption({
       .flatMap((month) => createRows(apartmentNumber, month, factor));
   });
 
-  await importMeterReadings(dependencies, admin, Buffer.from(rows.join('\n')), 'save');
+  await importMeterReadings(dependencies, admin, { content: Buffer.from(rows.join('\n')), mode: 'save' });
   await updateTariffs(dependencies, admin, {
     version: UNSAVED_VERSION,
     waterPriceOre: 4850,

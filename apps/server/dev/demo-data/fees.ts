@@ -18,7 +18,7 @@ export async function seedFees({ dependencies, admin, resident }: DemoContext): 
     ({ apartmentNumber }) => `${apartmentNumber};${FEES_BY_DOOR[apartmentNumber.slice(-1)]}`,
   );
   const content = Buffer.from(['Lägenhetsnummer;Månadsavgift', ...lines].join('\n'));
-  await importFees(dependencies, pastAdmin, content, 'save');
+  await importFees(dependencies, pastAdmin, { content, mode: 'save' });
   await createFeeExtra(dependencies, pastAdmin, {
     id: randomUUID(),
     apartmentId: resident.apartmentId,

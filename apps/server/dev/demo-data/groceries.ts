@@ -56,7 +56,7 @@ export async function seedGroceries(context: DemoContext): Promise<void> {
     services: [],
   });
   const catalogue = await readFile(new URL('groceries.csv', import.meta.url));
-  await importCatalogue(dependencies, admin, { supplierId, mode: 'save' }, catalogue);
+  await importCatalogue(dependencies, admin, supplierId, { content: catalogue, mode: 'save' });
   await updateStoreSettings(dependencies, admin, {
     supplierId,
     version: UNSAVED_VERSION,

@@ -91,7 +91,7 @@ export async function seedHouseholds(dependencies: Dependencies): Promise<DemoMe
   for (const module of moduleNameSchema.options) {
     await setModuleEnabled(dependencies, admin, { module, isEnabled: true });
   }
-  await importApartments(dependencies, admin, createApartmentFile(), 'save');
+  await importApartments(dependencies, admin, { content: createApartmentFile(), mode: 'save' });
 
   await appointOfficer(dependencies, admin, {
     email: DEMO_AUDITOR_EMAIL,

@@ -24,8 +24,9 @@ function createWorkbook(rowsXml: string, doctype = '') {
   );
 }
 
-function readRows(content: Buffer) {
-  return readSpreadsheet(content, [{ name: 'number', aliases: [], isRequired: true }]);
+async function readRows(content: Buffer) {
+const { rows } = await readSpreadsheet({ content }, [{ name: 'number', aliases: [], isRequired: true }]);
+return rows;
 }
 
 /** Measures CPU time in all threads, which other processes on the machine do not affect. */
@@ -57,18 +58,11 @@ test.each([
     code: 'SPREADSHEET_CONTENT_TOO_LARGE',
   },
   {
-    problem: 'an .xlsx with the row number 1e9',
-    content: createWorkbook(`${HEADER_ROW}<row r="1e9"/>`),
-    code: 'SPREADSHEET_UNREADABLE',
+    problem: 'an .xlsx with only a header and an empty row 1e9',
+content: createWorkbook(`${HEADER_ROW}<row r="1e9"/>`),
+code: 'SPREADSHEET_EMPTY',
   },
-  {
-    problem: 'an .xlsx with expanding entities',
-    content: createWorkbook(
-      `${HEADER_ROW}<row r="2"><c r="A2"><v>&e9;</v></c></row>`,
-      EXPANDING_DOCTYPE,
-    ),
-    code: 'SPREADSHEET_UNREADABLE',
-  },
+  
   {
     problem: 'a truncated .xlsx',
     content: createWorkbook(HEADER_ROW + DATA_ROW).subarray(0, 500),
@@ -89,6 +83,14 @@ test.each([
 
   expect(refusal.code).toBe(code);
   expect(refusal.cpuTimeMs).toBeLessThan(MAX_CPU_TIME_MS);
+});
+
+test('does not expand entities in an .xlsx', async () => {
+const entityRow = '<row r="2"><c r="A2"><v>&e9;</v></c></row>';
+
+const [row] = await readRows(createWorkbook(HEADER_ROW + entityRow, EXPANDING_DOCTYPE));
+
+expect(row.getCell('number').value).toBe('&e9;');
 });
 
 test('reads an .xlsx whose last cell and last row are formatted but empty', async () => {

@@ -90,7 +90,10 @@ export function registerControlRoutes(
     '/locks',
     async ({ body }) => {
       const operator = await getOperatorActor(dependencies, body.associationId);
-      return importLocks(dependencies, operator, Buffer.from(body.content), 'save');
+      return importLocks(dependencies, operator, {
+        content: Buffer.from(body.content),
+        mode: 'save',
+      });
     },
   );
 }

@@ -12,7 +12,11 @@ import {
   searchSchema,
   timestampSchema,
 } from '../values/fields.ts';
-import { importModeSchema, MAX_SPREADSHEET_BYTES } from './spreadsheets.ts';
+import {
+  importResultSchema,
+  MAX_SPREADSHEET_BYTES,
+  spreadsheetImportInputSchema,
+} from './spreadsheets.ts';
 
 export const householdLink = defineLink('household');
 export const joinLink = defineLink('join', ['code']);
@@ -127,7 +131,7 @@ export const updateApartmentEndpoint = defineEndpoint({
 
 export const MAX_PREVIEW_CHANGE_COUNT = 50;
 
-const apartmentImportSchema = z.object({
+const apartmentImportSchema = importResultSchema.extend({
   createdCount: z.int(),
   updatedCount: z.int(),
   unchangedCount: z.int(),
@@ -142,7 +146,7 @@ export const importApartmentsEndpoint = defineEndpoint({
   access: 'manage_registers',
   topics: ['apartments'],
   maxUploadBytes: MAX_SPREADSHEET_BYTES,
-  input: z.object({ mode: importModeSchema }),
+  input: spreadsheetImportInputSchema,
   output: apartmentImportSchema,
 });
 

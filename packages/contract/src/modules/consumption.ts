@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { importModeSchema, MAX_SPREADSHEET_BYTES } from '../core/spreadsheets.ts';
+import {
+  importResultSchema,
+  MAX_SPREADSHEET_BYTES,
+  spreadsheetImportInputSchema,
+} from '../core/spreadsheets.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { versionSchema } from '../protocol/record-version.ts';
@@ -84,7 +88,7 @@ const leaderboardSchema = z.object({
 });
 export type Leaderboard = z.infer<typeof leaderboardSchema>;
 
-const meterImportSchema = z.object({
+const meterImportSchema = importResultSchema.extend({
   createdCount: z.int(),
   replacedCount: z.int(),
   /** Stored readings for which the file has an empty value. */
@@ -184,6 +188,6 @@ export const importMeterReadingsEndpoint = defineEndpoint({
   module: 'consumption',
   topics: ['consumption'],
   maxUploadBytes: MAX_SPREADSHEET_BYTES,
-  input: z.object({ mode: importModeSchema }),
+  input: spreadsheetImportInputSchema,
   output: meterImportSchema,
 });

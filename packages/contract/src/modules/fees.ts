@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { invoiceAmountOreSchema } from '../core/billing.ts';
-import { importModeSchema, MAX_SPREADSHEET_BYTES } from '../core/spreadsheets.ts';
+import {
+  importModeSchema,
+  importResultSchema,
+  MAX_SPREADSHEET_BYTES,
+  spreadsheetImportInputSchema,
+} from '../core/spreadsheets.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import {
@@ -113,8 +118,8 @@ export const importFeesEndpoint = defineEndpoint({
   module: 'fees',
   topics: ['fees'],
   maxUploadBytes: MAX_SPREADSHEET_BYTES,
-  input: z.object({ mode: importModeSchema }),
-  output: feeChangesSchema,
+  input: spreadsheetImportInputSchema,
+  output: importResultSchema.extend(feeChangesSchema.shape),
 });
 
 /** The percentage applies to the fees of the month before `startMonth`, so a repeated request changes nothing. */

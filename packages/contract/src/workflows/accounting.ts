@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { invoiceSchema, invoiceSummarySchema } from '../core/billing.ts';
-import { importModeSchema } from '../core/spreadsheets.ts';
+import { importModeSchema, importResultSchema } from '../core/spreadsheets.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import {
@@ -112,7 +112,7 @@ export const voidInvoiceEndpoint = defineEndpoint({
   output: z.void(),
 });
 
-const bankImportSchema = z.object({
+const bankImportSchema = importResultSchema.extend({
   /** The booked SEK credits. Each is matched, unmatched or a duplicate. */
   paymentCount: z.int(),
   totalOre: z.int(),
@@ -122,7 +122,7 @@ const bankImportSchema = z.object({
   duplicateCount: z.int(),
   /** Reversals that are added to the review list. */
   reversalCount: z.int(),
-  /** Entries that are debits, not booked or not in SEK. */
+  /** Entries that are debits, not booked or not in SEK. They are the `ignoredRows`. */
   ignoredCount: z.int(),
 });
 export type BankImport = z.infer<typeof bankImportSchema>;

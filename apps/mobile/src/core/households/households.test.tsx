@@ -6,7 +6,7 @@ import {
 } from '../../../../server/test/factories/members.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp } from '../../../test/test-phone.tsx';
-import { fillField, pressButton } from '../../../test/user-actions.ts';
+import { chooseOption, fillField, pressButton } from '../../../test/user-actions.ts';
 
 setUpServer();
 
@@ -32,6 +32,45 @@ test('an admin previews and imports a file', async () => {
   await pressButton('Import');
 
   expect(await screen.findByRole('button', { name: /Apt 2/ })).toBeOnTheScreen();
+});
+
+test('an admin assigns a required column by hand', async () => {
+  const { admin } = await createTestAssociation();
+  const phone = await renderApp(admin, 'admin/apartments');
+  phone.pickers.file = phone.files.createFile('register.csv', 'Objekt;Yta\n7;54');
+  await pressButton('Import apartments');
+  await pressButton('Choose file');
+
+  await pressButton(/Objekt/);
+  await chooseOption('Apartment number');
+  await pressButton('Import');
+
+  expect(await screen.findByRole('button', { name: /Apt 7/ })).toBeOnTheScreen();
+});
+
+test('the preview names ignored columns and rows', async () => {
+  const { admin } = await createTestAssociation();
+  const phone = await renderApp(admin, 'admin/apartments/import');
+  phone.pickers.file = phone.files.createFile('register.csv', 'Lgh;Balkong\n1;ja\nAntal: 1');
+
+  await pressButton('Choose file');
+
+  expect(await screen.findByText('Balkong')).toBeOnTheScreen();
+  expect(screen.getByText('Row 3: Antal: 1')).toBeOnTheScreen();
+});
+
+test('an import that saves nothing does not report success', async () => {
+  const association = await createTestAssociation();
+  const phone = await renderApp(association.admin, 'admin/apartments/import');
+  phone.pickers.file = phone.files.createFile('register.csv', 'Lgh\n1');
+  await pressButton('Choose file');
+  await screen.findByText('Apt 1');
+  await createTestApartment(association, { apartmentNumber: '1' });
+
+  await pressButton('Import');
+
+  expect(await screen.findByText('register.csv has nothing new to save.')).toBeOnTheScreen();
+  expect(screen.queryByText('The file has been imported')).toBeNull();
 });
 
 test('a bad row is shown with its number and cause', async () => {

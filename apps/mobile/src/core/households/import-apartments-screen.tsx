@@ -62,7 +62,7 @@ export function ImportApartmentsScreen(): ReactNode {
     <ImportScreen
       title={t('spreadsheets.chooseSpreadsheet')}
       instructions={t('households.importHint')}
-      importFile={(file, mode) => importApartments({ mode }, file)}
+      importFile={importApartments}
       renderPreview={(preview) => <ImportPreview preview={preview} />}
     />
   );

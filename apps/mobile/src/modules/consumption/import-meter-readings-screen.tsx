@@ -67,7 +67,7 @@ export function ImportMeterReadingsScreen(): ReactNode {
     <ImportScreen
       title={t('consumption.chooseMeterFile')}
       instructions={t('consumption.importHint')}
-      importFile={(file, mode) => importReadings({ mode }, file)}
+      importFile={importReadings}
       renderPreview={(preview) => <ImportPreview preview={preview} />}
     />
   );

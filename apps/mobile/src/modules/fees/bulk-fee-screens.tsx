@@ -77,7 +77,7 @@ export function ImportFeesScreen(): ReactNode {
     <ImportScreen
       title={t('spreadsheets.chooseSpreadsheet')}
       instructions={t('fees.importHint')}
-      importFile={(file, mode) => importFees({ mode }, file)}
+      importFile={importFees}
       renderPreview={(preview) => <FeeChangesPreview {...preview} />}
     />
   );

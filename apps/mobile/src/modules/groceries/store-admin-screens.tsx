@@ -60,7 +60,7 @@ export function ImportCatalogueScreen(): ReactNode {
     <ImportScreen
       title={t('spreadsheets.chooseSpreadsheet')}
       instructions={t('groceries.admin.importHint')}
-      importFile={(file, mode) => importCatalogue({ mode }, file)}
+      importFile={importCatalogue}
       renderPreview={(changes) => (
         <Card>
           {COUNT_NAMES.map((name) => (

@@ -23,7 +23,7 @@ export function ImportBankFileScreen(): ReactNode {
     <ImportScreen
       title={t('accounting.bankImport.choose')}
       instructions={t('accounting.bankImport.hint')}
-      importFile={(file, mode) => importBankFile({ mode }, file)}
+      importFile={importBankFile}
       renderPreview={(preview) => (
         <Card>
           {COUNT_NAMES.map((name) => (

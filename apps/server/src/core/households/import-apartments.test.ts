@@ -1,5 +1,6 @@
 import { importApartmentsEndpoint, listApartmentsEndpoint } from '@brf/contract/core/households';
 import type { ImportMode } from '@brf/contract/core/spreadsheets';
+import { runCli, writeTemporaryFile } from '../../../test/clients/run-cli.ts';
 import { expect, test } from 'vitest';
 import { createTestAssociation, type TestAssociation } from '../../../test/factories/members.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
@@ -83,7 +84,8 @@ test('an import can swap two national numbers', async () => {
 
 test.each([
   { row: ';Lindvägen 4', code: 'CELL_REQUIRED' },
-  { row: '2;;11A', code: 'CELL_INVALID' },
+  { row: '2;;11A', code: 'CELL_NOT_ACCEPTED' },
+{ row: '2'.repeat(21), code: 'CELL_TOO_LONG' },
   { row: '#REF!', code: 'CELL_INVALID' },
   { row: '2;;;2019-02-30', code: 'CELL_DATE_INVALID' },
   { row: '2;;;01/02/2019', code: 'CELL_DATE_AMBIGUOUS' },
@@ -105,4 +107,20 @@ test('refuses a file over 5 MB', async () => {
     code: 'FILE_TOO_LARGE',
     details: { maxMegabytes: 5 },
   });
+});
+
+test('a repeated row is reported as ignored', async () => {
+const result = await importRows(await createTestAssociation(), ['1', '1']);
+
+expect(result).toMatchObject({ changeCount: 1, ignoredRows: [{ rowNumber: 3, text: '1' }] });
+});
+
+test('the CLI takes a column assignment and prints what it ignored', async () => {
+const { id } = await createTestAssociation();
+const filePath = writeTemporaryFile('register.csv', 'Objekt;Tillträde;Yta\n7;2020-05-01;54\nAntal: 1');
+
+const result = await runCli(['import-apartments', `--association=${id}`, '--column=apartmentNumber=Objekt', '--dry-run', filePath]);
+
+expect(result).toMatchObject({
+changes: [{ apartmentNumber: '7', moveInDate: '2020-05-01' }], ignoredColumns: ['Yta'], ignoredRows: [{ rowNumber: 3, text: 'Antal: 1' }] });
 });

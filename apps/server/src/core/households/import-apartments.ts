@@ -5,23 +5,29 @@ import {
   type ApartmentFields,
   type ApartmentImport,
 } from '@brf/contract/core/households';
-import type { ImportMode } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
 import { sql } from 'kysely';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
+import type { SpreadsheetImport } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
+import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
 import { selectApartments, type ApartmentRow } from './apartments.ts';
-import { readApartmentFile, type ApartmentFileRow } from './read-apartment-file.ts';
+import type { ApartmentFileRow, readApartmentFile } from './read-apartment-file.ts';
 import {
   insertApartments,
   lockApartments,
   updateApartments,
   type NewApartment,
 } from './save-apartments.ts';
+
+const readApartmentFileInWorker = defineWorkerTask<typeof readApartmentFile>(
+  new URL('read-apartment-file.ts', import.meta.url),
+  'readApartmentFile',
+);
 
 interface StoredApartment extends ApartmentRow {
   previousMoveOutDate: string | null;
@@ -145,10 +151,9 @@ async function savePlan(
 export async function importApartments(
   { database, clock }: DatabaseDependencies,
   actor: AdminOrOperator,
-  content: Buffer,
-  mode: ImportMode,
+  { mode, ...file }: SpreadsheetImport,
 ): Promise<ApartmentImport> {
-  const rows = await readApartmentFile(content);
+  const { rows, report } = await readApartmentFileInWorker(file);
   return database.transaction().execute(async (transaction) => {
     await lockApartments(transaction, actor.associationId);
     const storedApartments = await listStoredApartments(transaction, actor.associationId);
@@ -173,6 +178,8 @@ export async function importApartments(
       createdCount: plan.created.length,
       updatedCount: plan.updated.length,
       unchangedCount: rows.length - changes.length,
+      changeCount: changes.length,
+      ...report,
       changes: changes.slice(0, MAX_PREVIEW_CHANGE_COUNT),
     };
   });

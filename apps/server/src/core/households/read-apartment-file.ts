@@ -2,9 +2,11 @@ import { apartmentFieldsSchema } from '@brf/contract/core/households';
 import { parseCell, type Cell } from '../../infrastructure/spreadsheets/cells.ts';
 import { parseDateCell } from '../../infrastructure/spreadsheets/date-cells.ts';
 import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';
+import type { Column } from '../../infrastructure/spreadsheets/find-header.ts';
 import {
   readSpreadsheet,
-  type Column,
+  type SpreadsheetFile,
+  type SpreadsheetReport,
 } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
 
@@ -32,21 +34,31 @@ function parseOptionalCell(cell: Cell, parseValue: (cell: Cell) => string): stri
 function parseNationalNumberCell(cell: Cell): string {
   // A national number has four digits, so three digits mean that a spreadsheet dropped the zero.
   const value = cell.value.replaceAll(' ', '').replace(/^\d{3}$/, '0$&');
-  return parseCell({ ...cell, value }, fieldSchemas.nationalApartmentNumber);
+  return parseCell({ ...cell, value }, fieldSchemas.nationalApartmentNumber, '0000–9999');
 }
 
-export async function readApartmentFile(content: Buffer): Promise<ApartmentFileRow[]> {
-  const rows = await readSpreadsheet(content, [
+/** A worker task. */
+export async function readApartmentFile(
+  file: SpreadsheetFile,
+): Promise<{ rows: ApartmentFileRow[]; report: SpreadsheetReport }> {
+  const { rows, createReport } = await readSpreadsheet(file, [
     APARTMENT_NUMBER_COLUMN,
     { name: 'streetAddress', aliases: ['Adress', 'Gatuadress', 'Address'], isRequired: false },
     {
       name: 'nationalApartmentNumber',
       aliases: ['Lantmäterinummer', 'Lantmäterinr', 'National number'],
+      fallbackAliases: [
+        'Lantmäteriets nr',
+        'Lantmäteriets nummer',
+        'Lantmäteriets lägenhetsnummer',
+        'LM-nr',
+      ],
       isRequired: false,
     },
     {
       name: 'moveInDate',
       aliases: ['Inflyttningsdatum', 'Inflyttning', 'Tillträdesdatum'],
+      fallbackAliases: ['Tillträde', 'Tillträdesdag', 'Inflyttningsdag', 'Inflyttad'],
       isRequired: false,
     },
   ]);
@@ -62,5 +74,8 @@ export async function readApartmentFile(content: Buffer): Promise<ApartmentFileR
     ),
     moveInDate: parseOptionalCell(getCell('moveInDate'), parseDateCell),
   }));
-  return removeDuplicateRows(apartments, (row) => normaliseApartmentNumber(row.apartmentNumber));
+  const uniqueRows = removeDuplicateRows(apartments, (row) =>
+    normaliseApartmentNumber(row.apartmentNumber),
+  );
+  return { rows: uniqueRows, report: createReport(uniqueRows) };
 }

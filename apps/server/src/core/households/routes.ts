@@ -36,7 +36,7 @@ export function registerHouseholdsRoutes(router: Router, dependencies: Dependenc
     updateApartment(dependencies, actor, input),
   );
   router.registerUploadRoute(importApartmentsEndpoint, async ({ actor, input, upload }) =>
-    importApartments(dependencies, actor, await buffer(upload), input.mode),
+    importApartments(dependencies, actor, { ...input, content: await buffer(upload) }),
   );
 
   router.registerRoute(getHouseholdEndpoint, ({ actor }) =>

@@ -51,8 +51,10 @@ export async function runCommand(
     if (program.opts<{ json?: boolean }>().json === true) {
       console.log(JSON.stringify(result));
     } else {
-      printResult(result);
-    }
+      printResult(result); }
+if ('changeCount' in result && result.changeCount === 0) {
+console.error('Nothing was saved: the file has no new or changed records');
+}
   } finally {
     await jobQueue.stop();
     await database.destroy();

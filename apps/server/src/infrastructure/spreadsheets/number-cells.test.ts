@@ -16,7 +16,7 @@ test.each([
   ['4.200', 'CELL_NUMBER_AMBIGUOUS'],
   ['2', 'CELL_PRICE_INVALID'],
   ['−5', 'CELL_PRICE_INVALID'],
-  ['free', 'CELL_INVALID'],
+  ['free', 'CELL_NOT_ACCEPTED'],
 ])('refuses the price %s with %s', (value, code) => {
   expect(() => parsePrice(value)).toThrow(expect.objectContaining({ code }));
 });

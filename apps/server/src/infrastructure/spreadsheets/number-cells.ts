@@ -1,5 +1,5 @@
 import { priceOreSchema } from '@brf/contract/values/money';
-import { createCellError, type Cell } from './cells.ts';
+import { createCellError, createValueError, type Cell } from './cells.ts';
 
 /** The ways to write a number, each with its thousands separator. A lone comma is a decimal comma. */
 const NUMBER_FORMATS = [
@@ -13,7 +13,7 @@ export function parseNumberCell(cell: Cell): number {
   const text = cell.value.replace(/^\p{Dash}/u, '-');
   const format = NUMBER_FORMATS.find(({ pattern }) => pattern.test(text));
   if (format === undefined) {
-    throw createCellError(text === '' ? 'CELL_REQUIRED' : 'CELL_INVALID', cell);
+    throw createValueError(cell, '1234 / 1 234,50 / 1234.50');
   }
   return Number(text.replaceAll(format.thousandsSeparator, '').replace(',', '.'));
 }

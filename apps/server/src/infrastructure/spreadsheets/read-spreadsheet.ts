@@ -1,22 +1,25 @@
-import { MAX_SPREADSHEET_ROW_COUNT } from '@brf/contract/core/spreadsheets';
+import {
+  MAX_LISTED_ROW_COUNT,
+  MAX_SPREADSHEET_ROW_COUNT,
+  type ColumnAssignments,
+  type ColumnName,
+  type ImportMode,
+  type ImportResult,
+} from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
-import type { Cell } from './cells.ts';
-import { readTables, type Table } from './read-tables.ts';
+import { createCellError, MAX_CELL_LENGTH, truncateText, type Cell } from './cells.ts';
+import { listDataRows, type TableRow } from './data-rows.ts';
+import { findHeader, type Column, type Header, type HeaderlessLayout } from './find-header.ts';
+import { matchColumns } from './match-columns.ts';
+import { readTables } from './read-tables.ts';
 
-const MAX_HEADER_ROW_NUMBER = 30;
-
-export interface Column<Name extends string> {
-  name: Name;
-  /** Other accepted headers. Letter case, spaces and punctuation are ignored. */
-  aliases: string[];
-  isRequired: boolean;
+export interface SpreadsheetFile {
+  content: Uint8Array;
+  columnAssignments?: ColumnAssignments;
 }
 
-/** A column order that a file can have without a header. */
-export interface HeaderlessLayout<Name extends string> {
-  namesByIndex: Record<number, Name>;
-  /** Recognises a data row of this layout. */
-  matchesRow: (cells: string[]) => boolean;
+export interface SpreadsheetImport extends SpreadsheetFile {
+  mode: ImportMode;
 }
 
 export interface SpreadsheetRow<Name extends string> {
@@ -25,101 +28,22 @@ export interface SpreadsheetRow<Name extends string> {
   getCell: (name: Name) => Cell;
 }
 
-interface Header<Name extends string> {
-  table: Table;
-  rowIndex: number;
-  cells: string[];
-  /** The column name at each cell index, or undefined for an unknown column. */
-  names: (Name | undefined)[];
-  matchCount: number;
-}
+/** What an import did not read. */
+export type SpreadsheetReport<Name extends string = ColumnName> = Pick<
+  ImportResult,
+  'ignoredColumns' | 'ignoredRows' | 'ignoredRowCount'
+> & { missingColumns: Name[] };
 
-function normaliseHeader(text: string): string {
-  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
-}
-
-/** Returns a header for each table that has one of `layouts`, positioned above its first data row. */
-function inferHeaders<Name extends string>(
-  tables: Table[],
-  layouts: HeaderlessLayout<Name>[],
-): Header<Name>[] {
-  return tables.flatMap((table) =>
-    layouts.flatMap(({ namesByIndex, matchesRow }) => {
-      const names = table.rows.find(matchesRow)?.map((_text, index) => namesByIndex[index]);
-      if (names === undefined) {
-        return [];
-      }
-      // Only single-cell rows count as titles, so an invalid first row is reported and not skipped.
-      const firstRowIndex = table.rows.findIndex((cells) => cells.filter(Boolean).length > 1);
-      const cells = names.map((name) => name ?? '');
-      return { table, rowIndex: firstRowIndex - 1, cells, names, matchCount: 0 };
-    }),
-  );
-}
-
-/** Returns the top rows of every table, with the one that names the most columns first. */
-function listHeaderCandidates<Name extends string>(
-  tables: Table[],
-  columns: Column<Name>[],
-): Header<Name>[] {
-  const namesByHeader = new Map(
-    columns.flatMap(({ name, aliases }) =>
-      [name, ...aliases].map((text) => [normaliseHeader(text), name] as const),
-    ),
-  );
-  return tables
-    .flatMap((table) =>
-      table.rows.slice(0, MAX_HEADER_ROW_NUMBER).map((cells, rowIndex) => {
-        const names = cells.map((text) => namesByHeader.get(normaliseHeader(text)));
-        return {
-          table,
-          rowIndex,
-          cells,
-          names,
-          matchCount: names.filter((name) => name !== undefined).length,
-        };
-      }),
-    )
-    .toSorted(
-      (first, second) =>
-        second.matchCount - first.matchCount || second.cells.length - first.cells.length,
-    );
-}
-
-function findHeader<Name extends string>(
-  tables: Table[],
-  columns: Column<Name>[],
-  layouts: HeaderlessLayout<Name>[],
-): Header<Name> {
-  const headerRows = listHeaderCandidates(tables, columns);
-  const inferredHeaders = headerRows[0]?.matchCount === 0 ? inferHeaders(tables, layouts) : [];
-  const candidates = inferredHeaders.length > 0 ? inferredHeaders : headerRows;
-  const [header] = candidates;
-  if (header === undefined) {
-    throw new ApiError('SPREADSHEET_EMPTY');
-  }
-  for (const { name, aliases, isRequired } of columns) {
-    const column = [name, ...aliases.slice(0, 1)].join(' / ');
-    if (isRequired && !header.names.includes(name)) {
-      throw new ApiError('COLUMN_MISSING', { column });
-    }
-    if (header.names.indexOf(name) !== header.names.lastIndexOf(name)) {
-      throw new ApiError('COLUMN_DUPLICATED', { rowNumber: header.rowIndex + 1, column });
-    }
-  }
-  const hasEqualTable = candidates.some(
-    ({ table, matchCount }) => table !== header.table && matchCount === header.matchCount,
-  );
-  if (header.table.format === 'xlsx' && hasEqualTable) {
-    throw new ApiError('SPREADSHEET_SHEET_AMBIGUOUS');
-  }
-  return header;
+interface Spreadsheet<Name extends string> {
+  rows: SpreadsheetRow<Name>[];
+  /** Reports every row with content as ignored, except the header and `importedRows`. */
+  createReport: (importedRows: { rowNumber: number }[]) => SpreadsheetReport<Name>;
 }
 
 function createRow<Name extends string>(
   header: Header<Name>,
-  cells: string[],
-  rowNumber: number,
+  indexesByName: Map<Name, number>,
+  { rowNumber, cells }: TableRow,
 ): SpreadsheetRow<Name> {
   // In CSV, an extra cell means that an unquoted delimiter has shifted the values.
   if (
@@ -131,36 +55,66 @@ function createRow<Name extends string>(
   return {
     rowNumber,
     getCell(name) {
-      const index = header.names.indexOf(name);
-      return { rowNumber, column: header.cells[index] ?? name, value: cells[index] ?? '' };
+      const index = indexesByName.get(name);
+      if (index === undefined) {
+        return { rowNumber, column: name, value: '' };
+      }
+      const cell = {
+        rowNumber,
+        column: truncateText(header.cells[index] || name),
+        value: cells[index] ?? '',
+      };
+      if (cell.value.length > MAX_CELL_LENGTH) {
+        throw createCellError('CELL_TOO_LONG', cell, { maxLength: MAX_CELL_LENGTH });
+      }
+      return cell;
     },
   };
 }
 
-/** Reads the data rows of a CSV or .xlsx file. Titles, totals, empty rows and repeated headers are skipped. */
+function reportIgnoredRows(
+  rows: TableRow[],
+  importedRows: { rowNumber: number }[],
+): Pick<ImportResult, 'ignoredRows' | 'ignoredRowCount'> {
+  const importedRowNumbers = new Set(importedRows.map(({ rowNumber }) => rowNumber));
+  const ignoredRows = rows.filter(
+    ({ rowNumber, cells }) => !importedRowNumbers.has(rowNumber) && cells.some(Boolean),
+  );
+  return {
+    ignoredRows: ignoredRows.slice(0, MAX_LISTED_ROW_COUNT).map(({ rowNumber, cells }) => ({
+      rowNumber,
+      text: truncateText(cells.filter(Boolean).map(truncateText).join('; ')),
+    })),
+    ignoredRowCount: ignoredRows.length,
+  };
+}
+
+/** Reads the data rows of a CSV file or a workbook. Call it from a worker task. */
 export async function readSpreadsheet<Name extends string>(
-  content: Buffer,
+  { content, columnAssignments = {} }: SpreadsheetFile,
   columns: Column<Name>[],
   headerlessLayouts: HeaderlessLayout<Name>[] = [],
-): Promise<SpreadsheetRow<Name>[]> {
+): Promise<Spreadsheet<Name>> {
   const header = findHeader(await readTables(content), columns, headerlessLayouts);
+  const { indexesByName, ...unmatchedColumns } = matchColumns(header, columns, columnAssignments);
   if (header.table.malformedRowNumber !== undefined) {
     throw new ApiError('ROW_QUOTES_INVALID', { rowNumber: header.table.malformedRowNumber });
   }
 
-  const rows: SpreadsheetRow<Name>[] = [];
-  for (const [rowIndex, cells] of header.table.rows.entries()) {
-    const hasData = cells.some((text, index) => text !== '' && text !== header.cells[index]);
-    const isTotal = /^(summa|totalt?):?$/i.test(cells.find((text) => text !== '') ?? '');
-    if (rowIndex > header.rowIndex && hasData && !isTotal) {
-      rows.push(createRow(header, cells, rowIndex + 1));
-    }
-    if (rows.length > MAX_SPREADSHEET_ROW_COUNT) {
-      throw new ApiError('SPREADSHEET_TOO_MANY_ROWS', { maxRowCount: MAX_SPREADSHEET_ROW_COUNT });
-    }
+  const tableRows = header.table.rows.map((cells, index) => ({ rowNumber: index + 1, cells }));
+  const dataRows = listDataRows(tableRows, header);
+  if (dataRows.length > MAX_SPREADSHEET_ROW_COUNT) {
+    throw new ApiError('SPREADSHEET_TOO_MANY_ROWS', { maxRowCount: MAX_SPREADSHEET_ROW_COUNT });
   }
-  if (rows.length === 0) {
+  if (dataRows.length === 0) {
     throw new ApiError('SPREADSHEET_EMPTY');
   }
-  return rows;
+  const rowsWithoutHeader = tableRows.filter(({ cells }) => cells !== header.cells);
+  return {
+    rows: dataRows.map((row) => createRow(header, indexesByName, row)),
+    createReport: (importedRows) => ({
+      ...unmatchedColumns,
+      ...reportIgnoredRows(rowsWithoutHeader, importedRows),
+    }),
+  };
 }

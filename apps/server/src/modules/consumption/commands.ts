@@ -1,9 +1,13 @@
-import { MAX_SPREADSHEET_BYTES } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
 import type { Command } from 'commander';
 import { getOperatorActor } from '../../core/associations/operator.ts';
 import { deliverNotificationsJob } from '../../core/notifications/send-notifications.ts';
-import { createAssociationOption, readInputFile } from '../../infrastructure/cli/arguments.ts';
+import {
+  createAssociationOption,
+  createColumnOption,
+  readSpreadsheetArguments,
+  type SpreadsheetOptions,
+} from '../../infrastructure/cli/arguments.ts';
 import { runCommand } from '../../infrastructure/cli/run-command.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { importMeterReadings } from './import-meter-readings.ts';
@@ -26,22 +30,18 @@ export function registerConsumptionCommands(program: Command): void {
     .description('import monthly water and electricity readings')
     .addOption(createAssociationOption())
     .option('--dry-run', 'print the readings and save nothing', false)
-    .argument('<file>', 'CSV, .xlsx or Infometric billing file')
-    .action((filePath: string, options: { association: string; dryRun: boolean }) =>
+    .addOption(createColumnOption())
+    .argument('<file>', 'CSV, .xlsx, .xls, .ods or Infometric billing file')
+    .action((filePath: string, options: SpreadsheetOptions & { association: string }) =>
       runCommand(program, async (dependencies) => {
         const actor = await getOperatorActor(dependencies, options.association);
-        const content = await readInputFile(filePath, MAX_SPREADSHEET_BYTES);
+        const file = await readSpreadsheetArguments(filePath, options);
         if (options.dryRun) {
-          return importMeterReadings(dependencies, actor, content, 'preview');
+          return importMeterReadings(dependencies, actor, file);
         }
         await assertConsumptionEnabled(dependencies.database, actor.associationId);
         await dependencies.jobQueue.createQueue(deliverNotificationsJob);
-        const { readings, ...summary } = await importMeterReadings(
-          dependencies,
-          actor,
-          content,
-          'save',
-        );
+        const { readings, ...summary } = await importMeterReadings(dependencies, actor, file);
         return { readingCount: readings.length, ...summary };
       }),
     );

@@ -42,10 +42,20 @@ test('a preview lists the apartments whose move-in date hides a month', async ()
   });
 });
 
-test('a file with only unknown apartments lists them', async () => {
+test('saving a file with only unknown apartments is refused', async () => {
   const resident = await createTestMeteredResident();
 
-  expect(await importTestReadings(resident, ['Tvättstuga;water;2027-01;40'])).toMatchObject({
+  await expect(importTestReadings(resident, ['Tvättstuga;water;2027-01;40'])).rejects.toMatchObject(
+    { code: 'SPREADSHEET_APARTMENTS_UNKNOWN' },
+  );
+});
+
+test('the preview of a file with only unknown apartments lists them', async () => {
+  const resident = await createTestMeteredResident();
+
+  expect(
+    await importTestReadings(resident, ['Tvättstuga;water;2027-01;40'], 'preview'),
+  ).toMatchObject({
     createdCount: 0,
     skippedApartments: ['Tvättstuga'],
   });

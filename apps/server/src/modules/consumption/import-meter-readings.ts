@@ -1,4 +1,4 @@
-import type { ImportMode } from '@brf/contract/core/spreadsheets';
+import { ApiError } from '@brf/contract/errors';
 import {
   meterKindSchema,
   type MeterImport,
@@ -13,10 +13,17 @@ import {
 import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
 import { iterateWithoutBlocking } from '../../infrastructure/iterate-without-blocking.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import type { SpreadsheetImport } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
+import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
 import { includesMonth, listCurrentPeriods, type HouseholdPeriod } from './household-periods.ts';
 import { sendLeakAlerts } from './leaks.ts';
-import { readMeterFile, type FileReading } from './read-meter-file.ts';
+import type { FileReading, readMeterFile } from './read-meter-file.ts';
 import { saveReadings, THOUSANDTHS_PER_UNIT, type Reading } from './readings.ts';
+
+const readMeterFileInWorker = defineWorkerTask<typeof readMeterFile>(
+  new URL('read-meter-file.ts', import.meta.url),
+  'readMeterFile',
+);
 
 interface ImportedReading {
   apartmentNumber: string;
@@ -102,8 +109,7 @@ function listImportedReadings(readings: FileReading[]): ImportedReading[] {
 export async function importMeterReadings(
   dependencies: DatabaseDependencies,
   actor: AdminOrOperator,
-  content: Buffer,
-  mode: ImportMode,
+  { mode, ...spreadsheetFile }: SpreadsheetImport,
 ): Promise<MeterImport & { readings: ImportedReading[] }> {
   const { database, clock } = dependencies;
   const { associationId, today } = actor;
@@ -113,7 +119,12 @@ export async function importMeterReadings(
     .where('associationId', '=', associationId)
     .execute();
   const periods = await listCurrentPeriods(database, associationId, today);
-  const file = await readMeterFile(content, apartments, today);
+  const file = await readMeterFileInWorker(spreadsheetFile, apartments, today);
+  if (mode === 'save' && file.readings.length === 0) {
+    throw new ApiError('SPREADSHEET_APARTMENTS_UNKNOWN', {
+      apartmentNumber: file.skippedApartments[0],
+    });
+  }
 
   const { created, replaced, removed, unchanged } = await database
     .transaction()
@@ -142,6 +153,8 @@ export async function importMeterReadings(
     replacedCount: replaced.length,
     removedCount: removed.length,
     unchangedCount: unchanged.length,
+    changeCount: created.length + replaced.length + removed.length,
+    ...file.report,
     totals: getTotals(readings),
     skippedApartments: file.skippedApartments,
     apartmentsWithHiddenMonths: listApartmentsWithHiddenMonths(file.readings, periods),

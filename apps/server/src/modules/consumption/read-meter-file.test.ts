@@ -11,7 +11,7 @@ const expectedReading = {
 };
 
 function readFile(content: string | Buffer) {
-  return readMeterFile(Buffer.from(content), apartments, '2027-02-01');
+  return readMeterFile({ content: Buffer.from(content) }, apartments, '2027-02-01');
 }
 
 test.each([
@@ -73,8 +73,8 @@ test.each([
   ['901;el;2027-03;1', 'CELL_MONTH_IN_FUTURE'],
   ['901;el;01/02/2026;1', 'CELL_DATE_AMBIGUOUS'],
   ['901;el;2026-11;1,234', 'CELL_NUMBER_AMBIGUOUS'],
-  ['901;el;2026-11;9999999999', 'CELL_INVALID'],
-  ['901;gas;2026-11;1', 'CELL_INVALID'],
+  ['901;el;2026-11;9999999999', 'CELL_NOT_ACCEPTED'],
+  ['901;gas;2026-11;1', 'CELL_NOT_ACCEPTED'],
   ['901;el;2026-11;1;5', 'ROW_TOO_LONG'],
 ])('the first row %s gives %s', async (row, code) => {
   await expect(readFile(`${row}\n901;el;2026-12;5`)).rejects.toMatchObject({
@@ -96,7 +96,7 @@ test.each([
     '901;2026-10-01;2026-12-31;EL;0;900;900;900,00;;1,00;kWh;;;1;',
     'CELL_PERIOD_INVALID',
   ],
-  ['another unit', '901;2026-12-01;2026-12-31;EL;0;1;1;900,00;;900,00;MWh;;;1;', 'CELL_INVALID'],
+  ['another unit', '901;2026-12-01;2026-12-31;EL;0;1;1;900,00;;900,00;MWh;;;1;', 'CELL_NOT_ACCEPTED'],
 ])('refuses an Infometric row for %s', async (_variant, row, code) => {
   await expect(readFile(row)).rejects.toMatchObject({ code });
 });
@@ -105,4 +105,8 @@ test('an incomplete header is not read by position', async () => {
   await expect(
     readFile('Lägenhet;Typ;Månad;Mätarställning\n901;el;2026-12;50927'),
   ).rejects.toMatchObject({ code: 'COLUMN_MISSING' });
+});
+
+test('an unknown kind is refused with the accepted kinds', async () => {
+await expect(readFile('Lgh;Typ;Månad;Värde\n901;gas;2026-11;1')).rejects.toMatchObject({ details: { value: 'gas', acceptedValues: 'water, vatten, electricity, el' } });
 });

@@ -3,15 +3,20 @@ import { addMonths } from '@brf/contract/values/dates';
 import { createTextSchema } from '@brf/contract/values/fields';
 import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
 import { APARTMENT_NUMBER_COLUMN } from '../../core/households/read-apartment-file.ts';
-import { iterateWithoutBlocking } from '../../infrastructure/iterate-without-blocking.ts';
-import { createCellError, parseCell, type Cell } from '../../infrastructure/spreadsheets/cells.ts';
+import {
+  createCellError,
+  createValueError,
+  parseCell,
+  type Cell,
+} from '../../infrastructure/spreadsheets/cells.ts';
 import { parseDateCell, parseMonthCell } from '../../infrastructure/spreadsheets/date-cells.ts';
 import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';
+import type { Column, HeaderlessLayout } from '../../infrastructure/spreadsheets/find-header.ts';
 import { parseNumberCell } from '../../infrastructure/spreadsheets/number-cells.ts';
 import {
   readSpreadsheet,
-  type Column,
-  type HeaderlessLayout,
+  type SpreadsheetFile,
+  type SpreadsheetReport,
   type SpreadsheetRow,
 } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
 import { THOUSANDTHS_PER_UNIT, type Reading } from './readings.ts';
@@ -74,11 +79,11 @@ function parseKind({ getCell }: Row): MeterKind {
   const kindCell = getCell('kind');
   const kind = findKind(kindCell.value);
   if (kind === undefined) {
-    throw createCellError(kindCell.value === '' ? 'CELL_REQUIRED' : 'CELL_INVALID', kindCell);
+    throw createValueError(kindCell, [...kindsByName.keys()].join(', '));
   }
   const unitCell = getCell('unit');
   if (unitCell.value !== '' && !isUnitOf(kind, unitCell.value)) {
-    throw createCellError('CELL_INVALID', unitCell);
+    throw createValueError(unitCell, METER_UNITS[kind]);
   }
   return kind;
 }
@@ -103,8 +108,11 @@ function parseValueThousandths(cell: Cell): number | null {
     return null;
   }
   const value = parseNumberCell(cell);
-  if (value < 0 || value > MAX_VALUE) {
-    throw createCellError(value < 0 ? 'CELL_READING_NEGATIVE' : 'CELL_INVALID', cell);
+  if (value < 0) {
+    throw createCellError('CELL_READING_NEGATIVE', cell);
+  }
+  if (value > MAX_VALUE) {
+    throw createValueError(cell, `0–${MAX_VALUE}`);
   }
   return Math.round(value * THOUSANDTHS_PER_UNIT);
 }
@@ -128,20 +136,23 @@ function assertUnambiguousElectricity(rows: Row[]): void {
   }
 }
 
-/** Rows for other meters than those of `apartments` are skipped without validation. */
+/** A worker task. Rows for other meters than those of `apartments` are skipped without validation. */
 export async function readMeterFile(
-  content: Buffer,
+  file: SpreadsheetFile,
   apartments: { id: string; apartmentNumber: string; normalisedNumber: string }[],
   today: string,
-): Promise<{ readings: FileReading[]; skippedApartments: string[] }> {
-  const rows = await readSpreadsheet(content, COLUMNS, [FOUR_COLUMN_LAYOUT, INFOMETRIC_LAYOUT]);
+): Promise<{ readings: FileReading[]; skippedApartments: string[]; report: SpreadsheetReport }> {
+  const { rows, createReport } = await readSpreadsheet(file, COLUMNS, [
+    FOUR_COLUMN_LAYOUT,
+    INFOMETRIC_LAYOUT,
+  ]);
   const apartmentsByNumber = new Map(
     apartments.map((apartment) => [apartment.normalisedNumber, apartment]),
   );
   const apartmentRows: Row[] = [];
   const readings: FileReading[] = [];
   const skippedApartments = new Set<string>();
-  for await (const row of iterateWithoutBlocking(rows)) {
+  for (const row of rows) {
     const meterName = parseCell(row.getCell('apartmentNumber'), meterNameSchema);
     const apartment = apartmentsByNumber.get(normaliseApartmentNumber(meterName));
     if (apartment === undefined) {
@@ -159,11 +170,13 @@ export async function readMeterFile(
     });
   }
   assertUnambiguousElectricity(apartmentRows);
+  const uniqueReadings = removeDuplicateRows(
+    readings,
+    ({ apartmentNumber, kind, month }) => `${apartmentNumber}, ${month} (${METER_UNITS[kind]})`,
+  );
   return {
-    readings: removeDuplicateRows(
-      readings,
-      ({ apartmentNumber, kind, month }) => `${apartmentNumber}, ${month} (${METER_UNITS[kind]})`,
-    ),
+    readings: uniqueReadings,
     skippedApartments: [...skippedApartments],
+    report: createReport(uniqueReadings),
   };
 }

@@ -36,6 +36,6 @@ export function registerConsumptionRoutes(router: Router, dependencies: Dependen
     updateTariffs(dependencies, actor, input),
   );
   router.registerUploadRoute(importMeterReadingsEndpoint, async ({ actor, input, upload }) =>
-    importMeterReadings(dependencies, actor, await buffer(upload), input.mode),
+    importMeterReadings(dependencies, actor, { ...input, content: await buffer(upload) }),
   );
 }

@@ -1,62 +1,21 @@
-import { apartmentFieldsSchema } from '@brf/contract/core/households';
-import type { ImportMode } from '@brf/contract/core/spreadsheets';
+import type { ImportResult } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
 import type { FeeChanges } from '@brf/contract/modules/fees';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
-import { APARTMENT_NUMBER_COLUMN } from '../../core/households/read-apartment-file.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { parseCell } from '../../infrastructure/spreadsheets/cells.ts';
-import { parseMonthCell } from '../../infrastructure/spreadsheets/date-cells.ts';
-import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';
-import { parsePriceCell } from '../../infrastructure/spreadsheets/number-cells.ts';
-import { readSpreadsheet } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
+import type { SpreadsheetImport } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
+import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
 import { applyFeeRates, type NewFeeRate } from './fee-rates.ts';
 import { getFirstUninvoicedMonth, lockFeeSchedule } from './fee-schedule.ts';
+import type { FeeFileRow, readFeeFile } from './read-fee-file.ts';
 import { selectFeeApartments, type FeeApartment } from './read-fees.ts';
 
-interface FeeFileRow {
-  rowNumber: number;
-  apartmentNumber: string;
-  amountOre: number;
-  startMonth: string | undefined;
-}
-
-async function readFeeFile(content: Buffer): Promise<FeeFileRow[]> {
-  const rows = await readSpreadsheet(content, [
-    APARTMENT_NUMBER_COLUMN,
-    {
-      name: 'monthlyFee',
-      aliases: [
-        'Månadsavgift',
-        'Månadsavgift (kr)',
-        'Avgift',
-        'Avgift (kr)',
-        'Belopp',
-        'Fee',
-        'Amount',
-      ],
-      isRequired: true,
-    },
-    {
-      name: 'startMonth',
-      aliases: ['Startmånad', 'Från månad', 'Gäller från', 'Från', 'Fr.o.m.', 'Månad', 'Month'],
-      isRequired: false,
-    },
-  ]);
-  const fees = rows.map(({ rowNumber, getCell }) => ({
-    rowNumber,
-    apartmentNumber: parseCell(
-      getCell('apartmentNumber'),
-      apartmentFieldsSchema.shape.apartmentNumber,
-    ),
-    amountOre: parsePriceCell(getCell('monthlyFee')),
-    startMonth:
-      getCell('startMonth').value === '' ? undefined : parseMonthCell(getCell('startMonth')),
-  }));
-  return removeDuplicateRows(fees, (row) => normaliseApartmentNumber(row.apartmentNumber));
-}
+const readFeeFileInWorker = defineWorkerTask<typeof readFeeFile>(
+  new URL('read-fee-file.ts', import.meta.url),
+  'readFeeFile',
+);
 
 function matchApartments(
   rows: FeeFileRow[],
@@ -78,10 +37,9 @@ function matchApartments(
 export async function importFees(
   { database, clock }: Dependencies,
   actor: MemberActor,
-  content: Buffer,
-  mode: ImportMode,
-): Promise<FeeChanges> {
-  const rows = await readFeeFile(content);
+  { mode, ...file }: SpreadsheetImport,
+): Promise<FeeChanges & ImportResult> {
+  const { rows, report } = await readFeeFileInWorker(file);
   return database.transaction().execute(async (transaction) => {
     await lockFeeSchedule(transaction, actor);
     const apartments = await selectFeeApartments(transaction, actor.associationId).execute();
@@ -100,6 +58,6 @@ export async function importFees(
         String(result.changedCount),
       );
     }
-    return result;
+    return { ...result, ...report, changeCount: result.changedCount };
   });
 }

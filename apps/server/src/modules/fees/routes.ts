@@ -34,7 +34,7 @@ export function registerFeesRoutes(router: Router, dependencies: Dependencies): 
     setApartmentFee(dependencies, actor, input),
   );
   router.registerUploadRoute(importFeesEndpoint, async ({ actor, input, upload }) =>
-    importFees(dependencies, actor, await buffer(upload), input.mode),
+    importFees(dependencies, actor, { ...input, content: await buffer(upload) }),
   );
   router.registerRoute(adjustFeesEndpoint, ({ actor, input }) =>
     adjustFees(dependencies, actor, input),

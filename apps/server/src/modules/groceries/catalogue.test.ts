@@ -42,7 +42,17 @@ test('an import replaces the catalogue', async () => {
     `${HEADER}\nmilk;Mjölk;Mejeri;22\nyeast;Jäst;Mejeri;2,50 kr`,
   );
 
-  expect(counts).toEqual({ createdCount: 1, updatedCount: 1, unchangedCount: 0, removedCount: 2 });
+  expect(counts).toEqual({
+    createdCount: 1,
+    updatedCount: 1,
+    unchangedCount: 0,
+    removedCount: 2,
+    changeCount: 4,
+    ignoredColumns: [],
+    missingColumns: ['unitPrice', 'unit', 'available'],
+    ignoredRows: [],
+    ignoredRowCount: 0,
+  });
   expect(await listProductNames(customer)).toEqual(['Jäst', 'Mjölk']);
 });
 
@@ -67,15 +77,15 @@ test('a preview saves nothing', async () => {
 });
 
 test.each([
-  ['2;Kaffe;Dryck;gratis', 'CELL_INVALID'],
-  ['2;Kaffe;Dryck;0', 'CELL_INVALID'],
+  ['2;Kaffe;Dryck;gratis', 'CELL_NOT_ACCEPTED'],
+  ['2;Kaffe;Dryck;0', 'CELL_NOT_ACCEPTED'],
   ['2;Kaffe;Dryck;1.200', 'CELL_NUMBER_AMBIGUOUS'],
   ['2;;Dryck;60', 'CELL_REQUIRED'],
   ['1;Te;Dryck;31', 'ROW_CONFLICT'],
 ])('the row "%s" is refused with its number', async (row, code) => {
   const content = Buffer.from(`${HEADER}\n1;Te;Dryck;30\n${row}`);
 
-  await expect(readCatalogueFile(content)).rejects.toMatchObject({
+  await expect(readCatalogueFile({ content })).rejects.toMatchObject({
     code,
     details: { rowNumber: 3 },
   });

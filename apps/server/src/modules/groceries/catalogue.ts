@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ImportMode } from '@brf/contract/core/spreadsheets';
+import type { ImportResult } from '@brf/contract/core/spreadsheets';
 import type { CatalogueChanges, ProductFields } from '@brf/contract/modules/groceries/store';
 import {
   editSupplier,
@@ -12,9 +12,16 @@ import { getSupplier, type SupplierRow } from '../../core/suppliers/read-supplie
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import type { SpreadsheetImport } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
+import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
 import { selectProducts } from './products.ts';
-import { readCatalogueFile } from './read-catalogue-file.ts';
+import type { readCatalogueFile } from './read-catalogue-file.ts';
 import { assertIsStore } from './store.ts';
+
+const readCatalogueFileInWorker = defineWorkerTask<typeof readCatalogueFile>(
+  new URL('read-catalogue-file.ts', import.meta.url),
+  'readCatalogueFile',
+);
 
 interface CatalogueDiff {
   changedProducts: ProductFields[];
@@ -77,22 +84,26 @@ async function replaceCatalogue(
   return diff.counts;
 }
 
+function countChanges({ createdCount, updatedCount, removedCount }: CatalogueChanges): number {
+  return createdCount + updatedCount + removedCount;
+}
+
 export async function importCatalogue(
   dependencies: DatabaseDependencies,
   editor: SupplierEditor,
-  { supplierId, mode }: { supplierId: string; mode: ImportMode },
-  content: Buffer,
-): Promise<CatalogueChanges> {
+  supplierId: string,
+  { mode, ...file }: SpreadsheetImport,
+): Promise<CatalogueChanges & ImportResult> {
   const store = await getEditableSupplier(dependencies.database, editor, supplierId);
-  const products = await readCatalogueFile(content);
-  if (mode === 'preview') {
-    const { counts } = await compareCatalogue(dependencies.database, store, products);
-    return counts;
+  const { products, report } = await readCatalogueFileInWorker(file);
+  let { counts } = await compareCatalogue(dependencies.database, store, products);
+  if (mode === 'save' && countChanges(counts) > 0) {
+    const edit = { supplierId, action: 'catalogue_imported' } as const;
+    counts = await editSupplier(dependencies, editor, edit, (transaction) =>
+      replaceCatalogue(transaction, store, products),
+    );
   }
-  const edit = { supplierId, action: 'catalogue_imported' } as const;
-  return editSupplier(dependencies, editor, edit, (transaction) =>
-    replaceCatalogue(transaction, store, products),
-  );
+  return { ...counts, changeCount: countChanges(counts), ...report };
 }
 
 /** Replaces the catalogue with the one that the store has posted. */

@@ -1,4 +1,3 @@
-import { MAX_SPREADSHEET_BYTES } from '@brf/contract/core/spreadsheets';
 import { storeSettingsSchema } from '@brf/contract/modules/groceries/store';
 import type { Command } from 'commander';
 import {
@@ -6,7 +5,11 @@ import {
   readJsonFile,
   type SupplierOptions,
 } from '../../core/suppliers/commands.ts';
-import { readInputFile } from '../../infrastructure/cli/arguments.ts';
+import {
+  createColumnOption,
+  readSpreadsheetArguments,
+  type SpreadsheetOptions,
+} from '../../infrastructure/cli/arguments.ts';
 import { runCommand } from '../../infrastructure/cli/run-command.ts';
 import { importCatalogue } from './catalogue.ts';
 import { getStoreSettings, updateStoreSettings } from './store.ts';
@@ -14,14 +17,15 @@ import { getStoreSettings, updateStoreSettings } from './store.ts';
 export function registerGroceriesCommands(program: Command): void {
   addSupplierCommand(program, 'import-catalogue', "replace a store's products")
     .option('--dry-run', 'print the counts and save nothing', false)
-    .argument('<file>', 'CSV or .xlsx file')
-    .action((filePath: string, { supplier, dryRun }: SupplierOptions & { dryRun: boolean }) =>
+    .addOption(createColumnOption())
+    .argument('<file>', 'CSV, .xlsx, .xls or .ods file')
+    .action((filePath: string, options: SupplierOptions & SpreadsheetOptions) =>
       runCommand(program, async (dependencies) =>
         importCatalogue(
           dependencies,
           'operator',
-          { supplierId: supplier, mode: dryRun ? 'preview' : 'save' },
-          await readInputFile(filePath, MAX_SPREADSHEET_BYTES),
+          options.supplier,
+          await readSpreadsheetArguments(filePath, options),
         ),
       ),
     );

@@ -1,10 +1,19 @@
 import { productFieldsSchema, type ProductFields } from '@brf/contract/modules/groceries/store';
+import { formatAmount, MAX_AMOUNT_ORE } from '@brf/contract/values/money';
 import { z } from 'zod';
-import { iterateWithoutBlocking } from '../../infrastructure/iterate-without-blocking.ts';
-import { createCellError, parseCell, type Cell } from '../../infrastructure/spreadsheets/cells.ts';
+import {
+  createCellError,
+  createValueError,
+  parseCell,
+  type Cell,
+} from '../../infrastructure/spreadsheets/cells.ts';
 import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';
 import { parseNumberCell } from '../../infrastructure/spreadsheets/number-cells.ts';
-import { readSpreadsheet } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
+import {
+  readSpreadsheet,
+  type SpreadsheetFile,
+  type SpreadsheetReport,
+} from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
 
 const { shape } = productFieldsSchema;
 
@@ -21,13 +30,16 @@ function parseProductPriceCell(cell: Cell): number {
   }
   const priceOre = Math.round(parseNumberCell({ ...cell, value }) * 100);
   if (!shape.priceOre.safeParse(priceOre).success) {
-    throw createCellError('CELL_INVALID', cell);
+    throw createValueError(cell, `${formatAmount(1)} – ${formatAmount(MAX_AMOUNT_ORE)}`);
   }
   return priceOre;
 }
 
-export async function readCatalogueFile(content: Buffer): Promise<ProductFields[]> {
-  const rows = await readSpreadsheet(content, [
+/** A worker task. */
+export async function readCatalogueFile(
+  file: SpreadsheetFile,
+): Promise<{ products: ProductFields[]; report: SpreadsheetReport }> {
+  const { rows, createReport } = await readSpreadsheet(file, [
     { name: 'sku', aliases: ['Artikelnummer', 'Artikelnr', 'Art.nr'], isRequired: true },
     { name: 'name', aliases: ['Namn', 'Benämning', 'Produkt', 'Product'], isRequired: true },
     { name: 'category', aliases: ['Kategori', 'Varugrupp'], isRequired: true },
@@ -36,23 +48,19 @@ export async function readCatalogueFile(content: Buffer): Promise<ProductFields[
     { name: 'unit', aliases: ['Enhet', 'Jämförenhet'], isRequired: false },
     { name: 'available', aliases: ['I lager', 'Tillgänglig', 'In stock'], isRequired: false },
   ]);
-  const productRows = await Array.fromAsync(
-    iterateWithoutBlocking(rows),
-    ({ rowNumber, getCell }) => ({
-      rowNumber,
-      product: {
-        sku: parseCell(getCell('sku'), shape.sku),
-        name: parseCell(getCell('name'), shape.name),
-        category: parseCell(getCell('category'), shape.category),
-        priceOre: parseProductPriceCell(getCell('price')),
-        unitPriceOre:
-          getCell('unitPrice').value === '' ? null : parseProductPriceCell(getCell('unitPrice')),
-        unit: parseCell(getCell('unit'), shape.unit),
-        isAvailable: parseCell(getCell('available'), availabilitySchema),
-      },
-    }),
-  );
-  return removeDuplicateRows(productRows, ({ product }) => product.sku).map(
-    ({ product }) => product,
-  );
+  const productRows = rows.map(({ rowNumber, getCell }) => ({
+    rowNumber,
+    product: {
+      sku: parseCell(getCell('sku'), shape.sku, 'A–Z a–z 0–9 _ . -'),
+      name: parseCell(getCell('name'), shape.name),
+      category: parseCell(getCell('category'), shape.category),
+      priceOre: parseProductPriceCell(getCell('price')),
+      unitPriceOre:
+        getCell('unitPrice').value === '' ? null : parseProductPriceCell(getCell('unitPrice')),
+      unit: parseCell(getCell('unit'), shape.unit),
+      isAvailable: parseCell(getCell('available'), availabilitySchema, 'ja, nej, yes, no, 1, 0'),
+    },
+  }));
+  const uniqueRows = removeDuplicateRows(productRows, ({ product }) => product.sku);
+  return { products: uniqueRows.map(({ product }) => product), report: createReport(uniqueRows) };
 }

@@ -1,5 +1,4 @@
 import { apartmentNumberSchema } from '@brf/contract/core/households';
-import { MAX_SPREADSHEET_BYTES } from '@brf/contract/core/spreadsheets';
 import { dateSchema } from '@brf/contract/values/fields';
 import type { Command } from 'commander';
 import { z } from 'zod';
@@ -8,8 +7,10 @@ import { getOperatorActor } from '../../core/associations/operator.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import {
   createAssociationOption,
+  createColumnOption,
   createRequiredOption,
-  readInputFile,
+  readSpreadsheetArguments,
+  type SpreadsheetOptions,
 } from '../../infrastructure/cli/arguments.ts';
 import { runCommand } from '../../infrastructure/cli/run-command.ts';
 import { issueActivationCode, type CodeDependencies } from './activation-codes.ts';
@@ -29,14 +30,14 @@ export function registerLocksCommands(program: Command): void {
     .description('assign locks to apartments and print their activation codes; needs SECRET_KEY')
     .addOption(createAssociationOption())
     .option('--dry-run', 'print the counts and save nothing', false)
-    .argument('<file>', 'CSV or .xlsx file')
-    .action((filePath: string, options: { association: string; dryRun: boolean }) =>
+    .addOption(createColumnOption())
+    .argument('<file>', 'CSV, .xlsx, .xls or .ods file')
+    .action((filePath: string, options: SpreadsheetOptions & { association: string }) =>
       runCommand(program, async (dependencies) =>
         importLocks(
           addSecretKey(dependencies),
           await getOperatorActor(dependencies, options.association),
-          await readInputFile(filePath, MAX_SPREADSHEET_BYTES),
-          options.dryRun ? 'preview' : 'save',
+          await readSpreadsheetArguments(filePath, options),
         ),
       ),
     );

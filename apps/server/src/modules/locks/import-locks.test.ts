@@ -49,6 +49,11 @@ test('importing the same file again issues no codes', async () => {
     createdCount: 0,
     renamedCount: 0,
     unchangedCount: 1,
+    changeCount: 0,
+    ignoredColumns: [],
+    missingColumns: [],
+    ignoredRows: [],
+    ignoredRowCount: 0,
     activationCodes: [],
   });
 });

@@ -1,10 +1,5 @@
-import { apartmentNumberSchema } from '@brf/contract/core/households';
-import type { ImportMode } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
-import { createTextSchema } from '@brf/contract/values/fields';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
-import { APARTMENT_NUMBER_COLUMN } from '../../core/households/read-apartment-file.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import {
   acquireTransactionLock,
@@ -12,25 +7,23 @@ import {
 } from '../../infrastructure/database/database.ts';
 import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { parseCell } from '../../infrastructure/spreadsheets/cells.ts';
-import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';
-import { readSpreadsheet } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
+import type {
+  SpreadsheetImport,
+  SpreadsheetReport,
+} from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
+import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
 import {
   resetDoorAccess,
   selectHouseholdsWithLocks,
   type CodeDependencies,
   type IssuedActivationCode,
 } from './activation-codes.ts';
+import type { LockFileRow, readLockFile } from './read-lock-file.ts';
 
-const lockIdSchema = createTextSchema(100);
-const lockNameSchema = createTextSchema(60);
-
-interface LockFileRow {
-  rowNumber: number;
-  normalisedNumber: string;
-  gatewayLockId: string;
-  name: string;
-}
+const readLockFileInWorker = defineWorkerTask<typeof readLockFile>(
+  new URL('read-lock-file.ts', import.meta.url),
+  'readLockFile',
+);
 
 interface LockChange {
   apartmentId: string;
@@ -38,28 +31,12 @@ interface LockChange {
   name: string;
 }
 
-interface LockImport {
+interface LockImport extends SpreadsheetReport<string> {
+  changeCount: number;
   createdCount: number;
   renamedCount: number;
   unchangedCount: number;
   activationCodes: IssuedActivationCode[];
-}
-
-async function readLockFile(content: Buffer): Promise<LockFileRow[]> {
-  const rows = await readSpreadsheet(content, [
-    APARTMENT_NUMBER_COLUMN,
-    { name: 'lockId', aliases: ['Lås-id'], isRequired: true },
-    { name: 'name', aliases: ['Namn'], isRequired: true },
-  ]);
-  const locks = rows.map(({ rowNumber, getCell }) => ({
-    rowNumber,
-    normalisedNumber: normaliseApartmentNumber(
-      parseCell(getCell('apartmentNumber'), apartmentNumberSchema),
-    ),
-    gatewayLockId: parseCell(getCell('lockId'), lockIdSchema),
-    name: parseCell(getCell('name'), lockNameSchema),
-  }));
-  return removeDuplicateRows(locks, (lock) => lock.gatewayLockId);
 }
 
 /** Excel drops leading zeros. Importing the result as a new lock would reset the household's access. */
@@ -133,23 +110,24 @@ async function saveLocks(
 export async function importLocks(
   { database, clock, secretKey }: CodeDependencies,
   operator: AdminOrOperator,
-  content: Buffer,
-  mode: ImportMode,
+  { mode, ...file }: SpreadsheetImport,
 ): Promise<LockImport> {
   const { associationId, today } = operator;
-  const rows = await readLockFile(content);
+  const { rows, report } = await readLockFileInWorker(file);
   return database.transaction().execute(async (transaction) => {
     // Gateway lock ids are unique across associations, so all imports share one key.
     await acquireTransactionLock(transaction, 'import-locks');
     const { created, renamed } = await planImport(transaction, associationId, rows);
     const changes = [...created, ...renamed];
-    const counts = {
+    const summary = {
       createdCount: created.length,
       renamedCount: renamed.length,
       unchangedCount: rows.length - changes.length,
+      changeCount: changes.length,
+      ...report,
     };
     if (mode === 'preview' || changes.length === 0) {
-      return { ...counts, activationCodes: [] };
+      return { ...summary, activationCodes: [] };
     }
 
     await saveLocks(transaction, associationId, changes);
@@ -160,7 +138,7 @@ export async function importLocks(
       .where((builder) => builder('apartments.id', '=', builder.fn.any(builder.val(apartmentIds))))
       .execute();
     return {
-      ...counts,
+      ...summary,
       activationCodes: await resetDoorAccess(transaction, secretKey, households),
     };
   });

@@ -99,7 +99,7 @@ export async function importBankFile(
   mode: ImportMode,
 ): Promise<BankImport> {
   const { associationId } = actor;
-  const { payments, ignoredCount } = await readBankFileInWorker(content);
+  const { payments, ignoredCount, ignoredRows } = await readBankFileInWorker(content);
   const credits = payments.filter(isCredit);
   return dependencies.database.transaction().execute(async (transaction) => {
     await acquireTransactionLock(transaction, `bank-import:${associationId}`);
@@ -129,6 +129,11 @@ export async function importBankFile(
       duplicateCount: credits.length - newCredits.length,
       reversalCount: matches.length - newCredits.length,
       ignoredCount,
-    };
+changeCount: matches.length,
+ignoredColumns: [],
+missingColumns: [],
+ignoredRows,
+ignoredRowCount: ignoredCount,
+};
   });
 }

@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto';
+import { MAX_LISTED_ROW_COUNT, type ImportResult } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
 import { sumAmounts } from '../../core/billing/invoices/issue-invoices.ts';
+import { truncateText } from '../../infrastructure/spreadsheets/cells.ts';
 import { parseCamtEntries, type CamtEntry, type CamtTransaction } from './camt-document.ts';
 
 export interface PaymentShare {
@@ -27,6 +29,7 @@ interface ReportedPayment extends Omit<BankPayment, 'fingerprint'> {
 export interface BankFile {
   payments: BankPayment[];
   ignoredCount: number;
+  ignoredRows: ImportResult['ignoredRows'];
 }
 
 function readShares({ RmtInf }: CamtTransaction, amountOre: number): PaymentShare[] {
@@ -107,17 +110,30 @@ function addFingerprints(payments: ReportedPayment[]): BankPayment[] {
   });
 }
 
-/** A worker task. Reads the booked SEK credits and reversals, and counts the other entries. */
+function isPaymentEntry({ Sts, Amt, CdtDbtInd, RvslInd }: CamtEntry): boolean {
+  return Sts === 'BOOK' && Amt.currency === 'SEK' && (CdtDbtInd === 'CRDT' || RvslInd);
+}
+
+function describeEntry({ BookgDt, ValDt, Amt, CdtDbtInd, Sts }: CamtEntry): string {
+  const amount = `${CdtDbtInd === 'DBIT' ? '-' : ''}${(Amt.ore / 100).toFixed(2)} ${Amt.currency}`;
+  return truncateText([BookgDt ?? ValDt, amount, Sts].filter(Boolean).join('; '));
+}
+
+/** A worker task. Reads the booked SEK credits and reversals, and lists the other entries. */
 export function readBankFile(content: Uint8Array): BankFile {
-  const entries = parseCamtEntries(content);
-  const acceptedEntries = [...entries.entries()].filter(
-    ([, { Sts, Amt, CdtDbtInd, RvslInd }]) =>
-      Sts === 'BOOK' && Amt.currency === 'SEK' && (CdtDbtInd === 'CRDT' || RvslInd),
-  );
+  const entries = parseCamtEntries(content).map((entry, index) => ({
+    entry,
+    entryNumber: index + 1,
+  }));
+  const paymentEntries = entries.filter(({ entry }) => isPaymentEntry(entry));
+  const ignoredEntries = entries.filter(({ entry }) => !isPaymentEntry(entry));
   return {
     payments: addFingerprints(
-      acceptedEntries.flatMap(([index, entry]) => readPayments(entry, index + 1)),
+      paymentEntries.flatMap(({ entry, entryNumber }) => readPayments(entry, entryNumber)),
     ),
-    ignoredCount: entries.length - acceptedEntries.length,
+    ignoredCount: ignoredEntries.length,
+    ignoredRows: ignoredEntries
+      .slice(0, MAX_LISTED_ROW_COUNT)
+      .map(({ entry, entryNumber }) => ({ rowNumber: entryNumber, text: describeEntry(entry) })),
   };
 }

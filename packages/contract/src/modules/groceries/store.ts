@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { importModeSchema, MAX_SPREADSHEET_BYTES } from '../../core/spreadsheets.ts';
+import {
+  importResultSchema,
+  MAX_SPREADSHEET_BYTES,
+  spreadsheetImportInputSchema,
+} from '../../core/spreadsheets.ts';
 import { getSupplierEndpoint, supplierIdInputSchema } from '../../core/suppliers.ts';
 import { defineEndpoint } from '../../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../../protocol/pagination.ts';
@@ -175,6 +179,6 @@ export const importCatalogueEndpoint = defineEndpoint({
   module: 'groceries',
   topics: ['suppliers'],
   maxUploadBytes: MAX_SPREADSHEET_BYTES,
-  input: z.object({ mode: importModeSchema }),
-  output: catalogueChangesSchema,
+  input: spreadsheetImportInputSchema,
+  output: importResultSchema.extend(catalogueChangesSchema.shape),
 });

@@ -1,0 +1,60 @@
+import { apartmentFieldsSchema } from '@brf/contract/core/households';
+import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
+import { APARTMENT_NUMBER_COLUMN } from '../../core/households/read-apartment-file.ts';
+import { parseCell } from '../../infrastructure/spreadsheets/cells.ts';
+import { parseMonthCell } from '../../infrastructure/spreadsheets/date-cells.ts';
+import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';
+import { parsePriceCell } from '../../infrastructure/spreadsheets/number-cells.ts';
+import {
+  readSpreadsheet,
+  type SpreadsheetFile,
+  type SpreadsheetReport,
+} from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
+
+export interface FeeFileRow {
+  rowNumber: number;
+  apartmentNumber: string;
+  amountOre: number;
+  startMonth: string | undefined;
+}
+
+/** A worker task. */
+export async function readFeeFile(
+  file: SpreadsheetFile,
+): Promise<{ rows: FeeFileRow[]; report: SpreadsheetReport }> {
+  const { rows, createReport } = await readSpreadsheet(file, [
+    APARTMENT_NUMBER_COLUMN,
+    {
+      name: 'monthlyFee',
+      aliases: [
+        'Månadsavgift',
+        'Månadsavgift (kr)',
+        'Avgift',
+        'Avgift (kr)',
+        'Belopp',
+        'Fee',
+        'Amount',
+      ],
+      isRequired: true,
+    },
+    {
+      name: 'startMonth',
+      aliases: ['Startmånad', 'Från månad', 'Gäller från', 'Från', 'Fr.o.m.', 'Månad', 'Month'],
+      isRequired: false,
+    },
+  ]);
+  const fees = rows.map(({ rowNumber, getCell }) => ({
+    rowNumber,
+    apartmentNumber: parseCell(
+      getCell('apartmentNumber'),
+      apartmentFieldsSchema.shape.apartmentNumber,
+    ),
+    amountOre: parsePriceCell(getCell('monthlyFee')),
+    startMonth:
+      getCell('startMonth').value === '' ? undefined : parseMonthCell(getCell('startMonth')),
+  }));
+  const uniqueRows = removeDuplicateRows(fees, (row) =>
+    normaliseApartmentNumber(row.apartmentNumber),
+  );
+  return { rows: uniqueRows, report: createReport(uniqueRows) };
+}
