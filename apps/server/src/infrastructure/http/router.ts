@@ -23,7 +23,6 @@ import {
 import { HeavyRequestLimiter } from './heavy-request-limiter.ts';
 import { parseInput } from './parse-input.ts';
 import { createRateLimiter, type CountRequest } from './rate-limiter.ts';
-import { spoolToFile } from './spool-to-file.ts';
 import { UploadReceiver, type UploadStream } from './upload.ts';
 
 declare module 'fastify' {
@@ -125,10 +124,7 @@ export class Router {
     handleRequest: (context: RouteContext<E>) => Promise<FileResponse>,
   ): void {
     this.registerStoredFileRoute(endpoint, (context) =>
-      this.#runHeavyRequest(context, async () => {
-        const file = await handleRequest(context);
-        return { ...file, content: await spoolToFile(file.content) };
-      }),
+      this.#runHeavyRequest(context, () => handleRequest(context)),
     );
   }
 

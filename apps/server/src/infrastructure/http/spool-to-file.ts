@@ -9,7 +9,7 @@ import { convertDiskError } from '../convert-disk-error.ts';
  * Copies `source` to a temporary file and returns a stream of the copy. The file has no name, so it
  * is deleted when the stream closes or the process ends.
  */
-export async function spoolToFile(source: AsyncIterable<Buffer> | Buffer): Promise<Readable> {
+export async function spoolToFile(source: AsyncIterable<Buffer>): Promise<Readable> {
   const filePath = path.join(tmpdir(), `brf-spool-${randomUUID()}`);
   const file = await open(filePath, 'wx+', 0o600);
   try {

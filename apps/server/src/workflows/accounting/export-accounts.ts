@@ -73,7 +73,7 @@ async function* readEventBatches(
     order by date, invoice_number, sort_index
   `.execute(transaction);
   while (true) {
-    const { rows } = await sql<AccountEvent>`fetch 1000 from account_events`.execute(transaction);
+    const { rows } = await sql<AccountEvent>`fetch 200 from account_events`.execute(transaction);
     if (rows.length === 0) {
       return;
     }
