@@ -10,6 +10,14 @@ const layers = [
   'infrastructure|integrations|api|device|i18n|navigation|ui',
 ];
 
+/** The only files that may use `precompileQuery` or `createBatchQuery`. Do not add to the list. */
+const optimisedQueryFiles = [
+  'core/accounts/find-actor',
+  'infrastructure/database/batch-query',
+  'modules/bookings/(create-booking|insert-booking|slots)',
+  'modules/forum/(posts|read-posts)',
+];
+
 function forbidImports(name, fromPath, to) {
   return { name, severity: 'error', from: { path: fromPath, pathNot: tests }, to };
 }
@@ -33,6 +41,14 @@ module.exports = {
       path: '^apps/',
       pathNot: '^apps/$1/',
     }),
+    forbidImports(
+      'no-new-optimised-queries',
+      `^apps/server/src/(?!(${optimisedQueryFiles.join('|')})[.]ts$)`,
+      {
+        path: '/(precompile|batch)-query[.]ts$',
+        dependencyTypesNot: ['type-only'],
+      },
+    ),
     forbidImports('contract-is-independent', '^packages/', { path: '^apps/' }),
   ],
   options: {

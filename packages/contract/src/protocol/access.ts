@@ -70,6 +70,10 @@ export type Access =
   | 'owner_household'
   | Permission;
 
+export function isPermission(access: Access): access is Permission {
+  return permissionsByRole.admin.some((permission) => permission === access);
+}
+
 interface AccessSubject {
   role: Role;
   householdId: string | null;

@@ -1,7 +1,7 @@
 import type { NotificationPreference } from '@brf/contract/core/notifications';
-import { hasAccess, type Access, type Role } from '@brf/contract/protocol/access';
+import { hasAccess, isPermission, type Access, type Role } from '@brf/contract/protocol/access';
 import type { Language } from '@brf/contract/values/fields';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { selectActiveMemberships } from '../accounts/active-memberships.ts';
@@ -31,6 +31,11 @@ interface RecipientIndex {
   byAssociationId: Map<string, Recipient[]>;
 }
 
+/** The subquery hides the length of `ids`. PostgreSQL would otherwise plan again on every execution. */
+function matchAnyId(ids: string[]): RawBuilder<string> {
+  return sql`any((select ${ids}::uuid[])::uuid[])`;
+}
+
 async function listActiveRecipients(
   transaction: Transaction,
   now: Date,
@@ -43,9 +48,13 @@ async function listActiveRecipients(
     'householdId' in recipients ? [recipients.householdId] : [],
   );
   const associationIds = filters.flatMap(({ recipients, associationId }) =>
-    'access' in recipients ? [associationId] : [],
+    'access' in recipients && !isPermission(recipients.access) ? [associationId] : [],
   );
-  if (membershipIds.length + householdIds.length + associationIds.length === 0) {
+  // Only an assigned role has permissions, so the other members need not be loaded.
+  const staffAssociationIds = filters.flatMap(({ recipients, associationId }) =>
+    'access' in recipients && isPermission(recipients.access) ? [associationId] : [],
+  );
+  if ([membershipIds, householdIds, associationIds, staffAssociationIds].flat().length === 0) {
     return [];
   }
   return transaction
@@ -66,13 +75,16 @@ async function listActiveRecipients(
     ])
     .where(
       'membershipId',
-      'in',
-      sql<string>`(
+      '=',
+      sql<string>`any(array(
         select id from memberships
-        where id = any(${membershipIds})
-          or household_id = any(${householdIds})
-          or association_id = any(${associationIds})
-      )`,
+        where id = ${matchAnyId(membershipIds)}
+          or household_id = ${matchAnyId(householdIds)}
+          or association_id = ${matchAnyId(associationIds)}
+        union all
+        select id from role_assignments join memberships using (association_id, user_id)
+        where association_id = ${matchAnyId(staffAssociationIds)}
+      ))`,
     )
     .execute();
 }

@@ -7,8 +7,8 @@ import {
 import type { QueryResult as ClientResult, PoolClient, QueryConfig } from 'pg';
 import type { AcquiredClient, ConnectionPools } from './connection-pools.ts';
 import {
-  discardPreparedStatement,
-  getPreparedStatement,
+  discardStatementNames,
+  getStatementName,
   isOutdatedStatementError,
 } from './prepared-statements.ts';
 
@@ -43,9 +43,7 @@ export class Connection implements DatabaseConnection {
       this.#deferredPayloads = this.#deferredPayloads.concat(query.deferredPayloads);
       return { rows: [] };
     }
-    const { rows, rowCount } = await (this.#transactionState === 'none'
-      ? this.#executeWithAutocommit(query)
-      : this.#executeInTransaction(query));
+    const { rows, rowCount } = await this.#executeStatement(query.sql, [...query.parameters]);
     // A migration file has several statements, and its result has neither field.
     return { rows: rows ?? [], numAffectedRows: BigInt(rowCount ?? 0) };
   }
@@ -86,36 +84,29 @@ export class Connection implements DatabaseConnection {
     return result;
   }
 
-  async #executeWithAutocommit({ sql: text, parameters }: CompiledQuery): Promise<ClientResult> {
-    const values = [...parameters];
-    const name = getPreparedStatement(text, values.length)?.name;
+  async #executeStatement(text: string, values: unknown[]): Promise<ClientResult> {
+    const query = { name: getStatementName(text, values.length), text, values };
     try {
-      return await this.#sendQuery({ name, text, values });
+      return await (this.#transactionState === 'requested'
+        ? this.#sendWithBegin(query)
+        : this.#sendQuery(query));
     } catch (error) {
-      if (!isOutdatedStatementError(error)) {
-        throw error;
+      if (isOutdatedStatementError(error)) {
+        discardStatementNames();
+        // A transaction is aborted by the error, so it cannot continue.
+        if (this.#transactionState === 'none') {
+          return this.#sendQuery({ text, values });
+        }
       }
-      discardPreparedStatement(text);
-      return this.#sendQuery({ text, values });
+      throw error;
     }
   }
 
-  async #executeInTransaction({ sql: text, parameters }: CompiledQuery): Promise<ClientResult> {
-    const values = [...parameters];
-    const statement = getPreparedStatement(text, values.length);
-    // An outdated statement would abort the transaction, so it could not be retried.
-    const name = statement?.selectsAllColumns ? undefined : statement?.name;
-    if (this.#transactionState === 'open') {
-      return this.#sendQuery({ name, text, values });
-    }
-
+  async #sendWithBegin(query: QueryConfig): Promise<ClientResult> {
     this.#transactionState = 'open';
     const socket = this.#client.connection.stream;
     socket.cork();
-    const results = Promise.all([
-      this.#sendQuery({ text: 'begin' }),
-      this.#sendQuery({ name, text, values }),
-    ]);
+    const results = Promise.all([this.#sendQuery({ text: 'begin' }), this.#sendQuery(query)]);
     socket.uncork();
     const [, result] = await results;
     return result;

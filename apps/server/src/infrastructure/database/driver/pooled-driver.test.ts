@@ -91,6 +91,20 @@ test('a prepared `select *` returns a column that was added later', async () => 
   expect((await query.execute(database)).rows).toEqual([{ id: 1, addedValue: 2 }]);
 });
 
+test('an added column fails only the first transaction with a prepared `select *`', async () => {
+  await sql`create table extended as select 1 as id`.execute(database);
+  const runTransaction = () =>
+    database
+      .transaction()
+      .execute((transaction) => sql`select * from extended where id = ${1}`.execute(transaction));
+  await runTransaction();
+
+  await sql`alter table extended add column added_value integer default 2`.execute(database);
+
+  await expect(runTransaction()).rejects.toThrow('cached plan must not change result type');
+  expect((await runTransaction()).rows).toEqual([{ id: 1, addedValue: 2 }]);
+});
+
 test('an interactive query runs while 30 background transactions wait', async () => {
   const { promise: release, resolve: releaseTransactions } = Promise.withResolvers<void>();
   const transactions = Array.from({ length: 30 }, () =>
