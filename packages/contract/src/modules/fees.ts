@@ -129,6 +129,7 @@ export const adjustFeesEndpoint = defineEndpoint({
   access: 'manage_finance',
   module: 'fees',
   topics: ['fees'],
+  isHeavy: true,
   input: z.object({
     mode: importModeSchema,
     percent: z.number().min(-MAX_FEE_CHANGE_PERCENT).max(MAX_FEE_CHANGE_PERCENT),
@@ -181,6 +182,7 @@ export const issueFeeInvoicesEndpoint = defineEndpoint({
   access: 'manage_finance',
   module: 'fees',
   topics: ['fees', 'billing', 'accounting'],
+  isHeavy: true,
   input: z.object({}),
   output: z.object({ invoiceCount: z.int() }),
 });
