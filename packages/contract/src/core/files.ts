@@ -5,7 +5,6 @@ import { createTextSchema, idSchema } from '../values/fields.ts';
 export const filesErrors = {
   FILE_TOO_LARGE: [413, 'The file exceeds the size limit'],
   FILE_TOO_COMPLEX: [413, 'Processing the file exceeds the memory or time limit'],
-  FILE_QUEUE_FULL: [429, 'The queue of files to process is full'],
   UPLOAD_INTERRUPTED: [400, 'The connection closed before the end of the file'],
   PHOTO_INVALID: [415, 'The file is not a readable JPEG, PNG or WebP image'],
   PHOTO_TOO_MANY_PIXELS: [413, 'The image exceeds the pixel limit'],

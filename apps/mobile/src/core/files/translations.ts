@@ -15,7 +15,6 @@ const en = {
   errors: {
     FILE_TOO_LARGE: 'The file is larger than {{maxMegabytes}} MB.',
     FILE_TOO_COMPLEX: 'The file has too much content to process. Try a smaller part of it.',
-    FILE_QUEUE_FULL: 'Many files are being processed right now. Try again in a minute.',
     PDF_PASSWORD_REQUIRED: 'The PDF needs a password. Save a copy without one, and choose that.',
     UPLOAD_INTERRUPTED: 'The upload was interrupted. Try again.',
     PHOTO_INVALID: 'The photo could not be read. Choose a JPEG, PNG or WebP image.',
@@ -42,7 +41,6 @@ const sv: typeof en = {
     FILE_TOO_LARGE: 'Filen är större än {{maxMegabytes}} MB.',
     FILE_TOO_COMPLEX:
       'Filen har för mycket innehåll för att kunna behandlas. Försök med en mindre del.',
-    FILE_QUEUE_FULL: 'Många filer behandlas just nu. Försök igen om en minut.',
     PDF_PASSWORD_REQUIRED:
       'PDF-filen kräver ett lösenord. Spara en kopia utan lösenord och välj den.',
     UPLOAD_INTERRUPTED: 'Uppladdningen avbröts. Försök igen.',

@@ -111,6 +111,15 @@ test('refuses a 16-bit photo over 25 megapixels', async () => {
   });
 });
 
+test('refuses an interlaced photo over 25 megapixels', async () => {
+  const image = await createImage(5100, 5000).jpeg({ progressive: true }).toBuffer();
+
+  await expect(uploadTestPhoto(await createTestResident(), image)).rejects.toMatchObject({
+    code: 'PHOTO_TOO_MANY_PIXELS',
+    details: { maxMegapixels: 25 },
+  });
+});
+
 test('accepts a JPEG that causes only a decoder warning', async () => {
   const image = await createImage(40, 20).jpeg().toBuffer();
   // A sequential scan must end at coefficient 63, but some cameras write 0.

@@ -8,7 +8,7 @@ const MAX_MEGAPIXELS = 50;
 const FULL_EDGE_PIXELS = 2048;
 const THUMBNAIL_EDGE_PIXELS = 720;
 
-// An interlaced image is decoded whole, which takes up to 200 MB. sharp would also cache the result.
+// Decoding one image can take over 100 MB, which sharp's cache would retain.
 const runQueued = createBoundedQueue({ concurrency: 1, maxWaitingCount: 16 });
 sharp.cache(false);
 
@@ -30,12 +30,13 @@ function resizeToJpeg(content: Buffer, edgePixels: number): Sharp {
 }
 
 async function assertPixelLimit(content: Buffer): Promise<void> {
-  const { width, height, depth } = await sharp(content, {
+  const { width, height, depth, isProgressive } = await sharp(content, {
     failOn: 'error',
     limitInputPixels: false,
   }).metadata();
-  // A pixel with 16 bits per channel takes twice the memory.
-  const maxMegapixels = depth === 'ushort' ? MAX_MEGAPIXELS / 2 : MAX_MEGAPIXELS;
+  // An interlaced image is decoded whole, and 16 bits per channel take twice the memory.
+  const memoryFactor = (isProgressive ? 2 : 1) * (depth === 'ushort' ? 2 : 1);
+  const maxMegapixels = Math.ceil(MAX_MEGAPIXELS / memoryFactor);
   if (width * height > maxMegapixels * 1_000_000) {
     throw new ApiError('PHOTO_TOO_MANY_PIXELS', { width, height, maxMegapixels });
   }

@@ -74,11 +74,11 @@ export async function uploadDocumentFile(
   upload: UploadStream,
 ): Promise<DocumentFile> {
   return storeFile(dependencies, actor, { kind: 'document', name }, async (fileId) => {
-    const { fileStorage } = dependencies;
-    const storageKey = getStorageKey(fileId, 'full');
-    const { sizeBytes } = await fileStorage.writeFile(storageKey, upload);
-    const { contentType } = await inspectDocument(
-      await buffer(await fileStorage.openFile(storageKey)),
+    const content = await buffer(upload);
+    const { contentType } = await inspectDocument(content);
+    const { sizeBytes } = await dependencies.fileStorage.writeFile(
+      getStorageKey(fileId, 'full'),
+      content,
     );
     return { contentType, sizeBytes };
   });

@@ -1,5 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
-import pLimit from 'p-limit';
+import PQueue from 'p-queue';
+
+const RETRY_AFTER_SECONDS = 10;
 
 interface QueueLimits {
   concurrency: number;
@@ -9,13 +11,13 @@ interface QueueLimits {
 
 type RunQueued = <Result>(operation: () => Promise<Result>) => Promise<Result>;
 
-/** Returns a function that runs operations in arrival order, and throws FILE_QUEUE_FULL beyond the limits. */
+/** Returns a function that runs operations in arrival order, and throws SERVER_BUSY beyond the limits. */
 export function createBoundedQueue({ concurrency, maxWaitingCount }: QueueLimits): RunQueued {
-  const limit = pLimit(concurrency);
+  const queue = new PQueue({ concurrency });
   return async (operation) => {
-    if (limit.activeCount + limit.pendingCount >= concurrency + maxWaitingCount) {
-      throw new ApiError('FILE_QUEUE_FULL', { maxWaitingCount });
+    if (queue.size >= maxWaitingCount) {
+      throw new ApiError('SERVER_BUSY', { retryAfterSeconds: RETRY_AFTER_SECONDS });
     }
-    return limit(operation);
+    return queue.add(operation);
   };
 }

@@ -52,5 +52,5 @@ test('a waiting task runs after every thread has been terminated', async () => {
 test('refuses tasks beyond 2 running and 16 waiting', async () => {
   const results = await countResults(Array.from({ length: 20 }, () => runTask('reportThread')));
 
-  expect(results).toEqual({ OK: 18, FILE_QUEUE_FULL: 2 });
+  expect(results).toEqual({ OK: 18, SERVER_BUSY: 2 });
 });

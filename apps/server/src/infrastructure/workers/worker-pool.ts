@@ -13,7 +13,8 @@ const pool = new Piscina<TaskRequest>({
   name: handleTaskRequest.name,
   minThreads: 0,
   maxThreads: THREAD_COUNT,
-  idleTimeout: 10_000,
+  // A thread returns its memory only when it exits.
+  idleTimeout: 2000,
   resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB, maxYoungGenerationSizeMb: 16 },
 });
 
