@@ -27,6 +27,22 @@ test("a group's waiting requests do not delay another group", async () => {
   expect(startedGroupIds).toEqual(['busy', 'busy', 'other']);
 });
 
+test('two busy groups leave a slot for a third', async () => {
+  const { startedGroupIds } = startRequests(['a', 'a', 'b', 'b', 'c'], 1000);
+
+  await vi.advanceTimersByTimeAsync(0);
+
+  expect(startedGroupIds).toEqual(['a', 'a', 'b', 'c']);
+});
+
+test('a released slot goes to the group that has had none', async () => {
+  const { startedGroupIds } = startRequests(['a', 'b', 'c', 'd', 'a', 'b', 'c', 'd', 'e'], 1000);
+
+  await vi.advanceTimersByTimeAsync(1000);
+
+  expect(startedGroupIds.slice(0, 5)).toEqual(['a', 'b', 'c', 'd', 'e']);
+});
+
 test('runs at most four requests in total', async () => {
   const { startedGroupIds } = startRequests(['a', 'b', 'c', 'd', 'e'], 1000);
 
