@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { associationsAuditActions } from './core/associations.ts';
 import { billingAuditActions } from './core/billing.ts';
 import { householdsAuditActions } from './core/households.ts';
+import { registersAuditActions } from './core/registers.ts';
 import { suppliersAuditActions } from './core/suppliers.ts';
 import { bookingsAuditActions } from './modules/bookings.ts';
 import { consumptionAuditActions } from './modules/consumption.ts';
@@ -26,6 +27,7 @@ import { subletsAuditActions } from './workflows/sublets.ts';
 export const auditActionSchema = z.enum([
   ...associationsAuditActions,
   ...householdsAuditActions,
+  ...registersAuditActions,
   ...forumAuditActions,
   ...faultsAuditActions,
   ...documentsAuditActions,

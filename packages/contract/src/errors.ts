@@ -5,6 +5,7 @@ import { billingErrors } from './core/billing.ts';
 import { filesErrors } from './core/files.ts';
 import { householdsErrors } from './core/households.ts';
 import { notificationsErrors } from './core/notifications.ts';
+import { registersErrors } from './core/registers.ts';
 import { spreadsheetsErrors } from './core/spreadsheets.ts';
 import { suppliersErrors } from './core/suppliers.ts';
 import { bookingsErrors } from './modules/bookings.ts';
@@ -50,6 +51,7 @@ const errorDefinitions = {
   ...associationsErrors,
   ...filesErrors,
   ...householdsErrors,
+  ...registersErrors,
   ...spreadsheetsErrors,
   ...forumErrors,
   ...notificationsErrors,

@@ -11,6 +11,7 @@ const en = {
     close: 'Close',
     continue: 'Continue',
     delete: 'Delete',
+    deletedAccount: 'Deleted account',
     discard: 'Discard',
     discardQuestion: 'Discard your changes?',
     edit: 'Edit',
@@ -63,6 +64,7 @@ const en = {
   validation: {
     required: 'Fill in this field',
     invalid: 'Check this value',
+    number: 'Enter a number',
     minLength: 'Enter at least {{limit}} characters',
     maxLength: 'Enter at most {{limit}} characters',
     minimum: 'The minimum is {{limit}}',
@@ -108,6 +110,7 @@ const sv: typeof en = {
     close: 'Stäng',
     continue: 'Fortsätt',
     delete: 'Radera',
+    deletedAccount: 'Raderat konto',
     discard: 'Släng',
     discardQuestion: 'Vill du slänga dina ändringar?',
     edit: 'Ändra',
@@ -160,6 +163,7 @@ const sv: typeof en = {
   validation: {
     required: 'Fyll i fältet',
     invalid: 'Kontrollera värdet',
+    number: 'Ange ett tal',
     minLength: 'Skriv minst {{limit}} tecken',
     maxLength: 'Skriv högst {{limit}} tecken',
     minimum: 'Ange minst {{limit}}',

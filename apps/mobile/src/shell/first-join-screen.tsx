@@ -7,6 +7,7 @@ import { useSession, useSignOut } from '../api/session-context.ts';
 import { MembershipList } from '../core/accounts/membership-list.tsx';
 import { StepHeading } from '../core/accounts/step-heading.tsx';
 import { InviteFields } from '../core/households/invite-fields.tsx';
+import { OwnJoinRequestNotices } from '../core/households/join-requests.tsx';
 import type { LinkQueue } from '../navigation/link-queue.ts';
 import { Button } from '../ui/buttons/button.tsx';
 import { TextButton } from '../ui/buttons/text-button.tsx';
@@ -74,6 +75,7 @@ export function FirstJoinScreen({ linkQueue }: { linkQueue: LinkQueue }): ReactN
       ) : (
         <JoinedHomes />
       )}
+      <OwnJoinRequestNotices />
       <InviteFields control={control} />
       <PrivacyButton />
       <TextButton label={t('accounts.signOut')} onPress={signOut} />

@@ -25,6 +25,10 @@ function TabNavigator(): ReactNode {
   const colours = useColours();
   const insets = useSafeAreaInsets();
   const membership = useMembership();
+  const availableTabs = Object.entries(tabs).filter(([, tab]) =>
+    isScreenAvailable(tab, membership),
+  );
+  const hasTabBar = availableTabs.length > 1;
   return (
     <Tab.Navigator
       screenOptions={{
@@ -33,25 +37,24 @@ function TabNavigator(): ReactNode {
         // The bar has a fixed height. Its icons identify the tabs at any text size.
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: hasTabBar ? { height: TAB_BAR_HEIGHT + insets.bottom } : { display: 'none' },
+        sceneStyle: { paddingBottom: hasTabBar ? 0 : insets.bottom },
       }}
     >
-      {Object.entries(tabs)
-        .filter(([, tab]) => isScreenAvailable(tab, membership))
-        .map(([name, { component, titleKey, icon }]) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={{
-              title: t(titleKey),
-              tabBarAccessibilityLabel: t(titleKey),
-              tabBarIcon: ({ focused }) => (
-                <Icon icon={icon} colour={focused ? 'primary' : 'textMuted'} size={24} />
-              ),
-            }}
-          />
-        ))}
+      {availableTabs.map(([name, { component, titleKey, icon }]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(titleKey),
+            tabBarAccessibilityLabel: t(titleKey),
+            tabBarIcon: ({ focused }) => (
+              <Icon icon={icon} colour={focused ? 'primary' : 'textMuted'} size={24} />
+            ),
+          }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

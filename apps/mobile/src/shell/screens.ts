@@ -9,6 +9,7 @@ import {
   notificationsScreens,
   type NotificationsParamList,
 } from '../core/notifications/screens.ts';
+import { registersScreens, type RegistersParamList } from '../core/registers/screens.ts';
 import { suppliersScreens, type SuppliersParamList } from '../core/suppliers/screens.ts';
 import { termsOfUseScreens, type TermsOfUseParamList } from '../core/terms-of-use/screens.ts';
 import { userBlocksScreens, type UserBlocksParamList } from '../core/user-blocks/screens.ts';
@@ -55,6 +56,7 @@ type StackParamList = AccountsParamList &
   AssociationsParamList &
   FilesParamList &
   HouseholdsParamList &
+  RegistersParamList &
   ForumParamList &
   NotificationsParamList &
   LocksParamList &
@@ -87,6 +89,7 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...associationsScreens,
   ...filesScreens,
   ...householdsScreens,
+  ...registersScreens,
   ...forumScreens,
   ...notificationsScreens,
   ...locksScreens,

@@ -6,6 +6,7 @@ import { billingTranslations } from '../core/billing/translations.ts';
 import { filesTranslations } from '../core/files/translations.ts';
 import { householdsTranslations } from '../core/households/translations.ts';
 import { notificationsTranslations } from '../core/notifications/translations.ts';
+import { registersTranslations } from '../core/registers/translations.ts';
 import { spreadsheetsTranslations } from '../core/spreadsheets/translations.ts';
 import { suppliersTranslations } from '../core/suppliers/translations.ts';
 import { termsOfUseTranslations } from '../core/terms-of-use/translations.ts';
@@ -63,6 +64,7 @@ function getFeatureTexts(language: Language) {
     moveOut: moveOutTranslations[language],
     notifications: notificationsTranslations[language],
     personalData: personalDataTranslations[language],
+    registers: registersTranslations[language],
     serviceOrders: serviceOrdersTranslations[language],
     spreadsheets: spreadsheetsTranslations[language],
     sublets: subletsTranslations[language],

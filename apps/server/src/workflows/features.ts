@@ -8,6 +8,7 @@ import type { FeatureDefinition, ModuleDefinition } from '../core/features/featu
 import { filesFeature } from '../core/files/feature.ts';
 import { householdsFeature } from '../core/households/feature.ts';
 import { notificationsFeature } from '../core/notifications/feature.ts';
+import { registersFeature } from '../core/registers/feature.ts';
 import { suppliersFeature } from '../core/suppliers/feature.ts';
 import { userBlocksFeature } from '../core/user-blocks/feature.ts';
 import { bookingsModule } from '../modules/bookings/module.ts';
@@ -47,6 +48,7 @@ export const features: FeatureDefinition[] = [
   accountsFeature,
   associationsFeature,
   householdsFeature,
+  registersFeature,
   filesFeature,
   notificationsFeature,
   billingFeature,

@@ -14,6 +14,7 @@ import {
 } from '@brf/contract/core/households';
 import type { Office } from '@brf/contract/protocol/access';
 import type { ModuleName } from '@brf/contract/protocol/module-names';
+import { idSchema } from '@brf/contract/values/fields';
 import type { NewSession } from '../../src/core/accounts/sessions.ts';
 import { createTestApiClient } from '../clients/api-client.ts';
 import { callControlRoute, listMails } from '../clients/control-client.ts';
@@ -105,6 +106,15 @@ export async function createTestInvite(
   return { ...invite, apartment };
 }
 
+/** For an invite that needs no approval. */
+export async function redeemTestInvite(
+  { apiClient }: TestUser,
+  invite: { code: string; apartmentNumber: string },
+) {
+  const { householdId, membershipId } = await apiClient.callEndpoint(redeemInviteEndpoint, invite);
+  return { householdId, membershipId: idSchema.parse(membershipId) };
+}
+
 /** Creates a resident with an apartment of their own, in a new association unless one is given. */
 export async function createTestResident(
   existingAssociation?: TestAssociation,
@@ -113,7 +123,7 @@ export async function createTestResident(
   const association = existingAssociation ?? (await createTestAssociation());
   const invite = await createTestInvite(association, fields);
   const user = await createTestUser({ name });
-  const membership = await user.apiClient.callEndpoint(redeemInviteEndpoint, invite);
+  const membership = await redeemTestInvite(user, invite);
   return { ...user, ...membership, association, apartment: invite.apartment };
 }
 
@@ -128,7 +138,7 @@ export async function createTestHouseholdMember(
   return {
     ...resident,
     ...user,
-    ...(await user.apiClient.callEndpoint(redeemInviteEndpoint, invite)),
+    ...(await redeemTestInvite(user, invite)),
   };
 }
 
@@ -159,5 +169,5 @@ export async function createTestOfficer(
 /** Adds another home in the same association. The resident's session switches to it. */
 export async function addTestHome(resident: TestResident) {
   const invite = await createTestInvite(resident.association);
-  return resident.apiClient.callEndpoint(redeemInviteEndpoint, invite);
+  return redeemTestInvite(resident, invite);
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { redeemInviteEndpoint } from '@brf/contract/core/households';
 import { scheduleMoveOutEndpoint } from '@brf/contract/workflows/move-out';
-import { createTestUser, type TestResident } from './members.ts';
+import { createTestUser, redeemTestInvite, type TestResident } from './members.ts';
 
 /** The default date is the day on which server tests start, so it takes effect at once. */
 export function scheduleTestMoveOut(
@@ -26,6 +25,6 @@ export async function sellTestApartment(
   return {
     ...seller,
     ...buyer,
-    ...(await buyer.apiClient.callEndpoint(redeemInviteEndpoint, invite)),
+    ...(await redeemTestInvite(buyer, invite)),
   };
 }

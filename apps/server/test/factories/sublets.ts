@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { redeemInviteEndpoint } from '@brf/contract/core/households';
 import {
   createOwnSubletInviteEndpoint,
   createSubletEndpoint,
   type Sublet,
 } from '@brf/contract/workflows/sublets';
-import { createTestUser, type TestResident } from './members.ts';
+import { createTestUser, redeemTestInvite, type TestResident } from './members.ts';
 
 /** By default, the whole apartment from before the tests' start time until 30 June 2027. */
 export async function createTestSublet(
@@ -39,6 +38,6 @@ export async function createTestSubtenant(
   return {
     ...owner,
     ...user,
-    ...(await user.apiClient.callEndpoint(redeemInviteEndpoint, invite)),
+    ...(await redeemTestInvite(user, invite)),
   };
 }

@@ -7,6 +7,7 @@ import { uploadTestDocument, uploadTestPhoto } from '../factories/files.ts';
 import {
   createTestApartment,
   createTestAssociation,
+  createTestResident,
   createTestResidentAdmin,
 } from '../factories/members.ts';
 import { createTestSublet } from '../factories/sublets.ts';
@@ -37,6 +38,7 @@ export type Fixture = Awaited<ReturnType<typeof createFixture>>;
 
 const valueFactories: Record<string, (fixture: Fixture) => unknown> = {
   apartmentId: async ({ caller }) => (await createTestApartment(caller.association)).id,
+  householdId: async ({ caller }) => (await createTestResident(caller.association)).householdId,
   attachmentIds: async ({ caller }) => [(await uploadTestDocument(caller)).id],
   photoIds: async ({ caller }) => [(await uploadTestPhoto(caller)).id],
   serviceId: async ({ caller, input }) =>

@@ -40,6 +40,8 @@ const UNVERSIONED_PATHS = {
     '/v1/fees/apartments/:apartmentId/rates/:startMonth',
     '/v1/gym/price',
     '/v1/sublets/:subletId/end',
+    '/v1/register-entries/:entryId/account',
+    '/v1/apartments/:apartmentId/move-out/date',
     '/v1/members/:membershipId/role',
     '/v1/association/modules/:module',
     '/v1/payment-settings/bankgiro',

@@ -21,6 +21,9 @@ export const accountsErrors = {
   MAIL_UNAVAILABLE: [503, 'The SMTP server did not accept the message'],
 } as const;
 
+/** Replaces the name in records that outlive an account. */
+export const DELETED_USER_NAME = 'Raderat konto';
+
 export const SIGN_IN_CODE_LENGTH = 6;
 
 const activeMembershipSchema = z.object({
@@ -56,6 +59,8 @@ const sessionSchema = z.object({
       apartmentNumber: z.string().nullable(),
       moveInDate: dateSchema.nullable(),
       isActive: z.boolean(),
+      /** The household never moved in. */
+      isCancelled: z.boolean(),
     }),
   ),
 });
@@ -75,7 +80,10 @@ export const signInEndpoint = defineEndpoint({
   access: 'public',
   input: z.object({
     email: emailSchema,
-    code: z.string().trim().length(SIGN_IN_CODE_LENGTH),
+    code: z
+      .string()
+      .overwrite((text) => text.replace(/\s/g, ''))
+      .length(SIGN_IN_CODE_LENGTH),
     language: languageSchema,
     deviceName: createTextSchema(100),
   }),

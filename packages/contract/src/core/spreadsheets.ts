@@ -23,15 +23,46 @@ function parseJson(text: string, context: z.RefinementCtx): unknown {
 export const spreadsheetImportInputSchema = z.object({
   mode: importModeSchema,
   /** JSON, because the input of an upload is a query string. */
-  columnAssignments: z.string().max(2000).transform(parseJson).pipe(columnAssignmentsSchema).optional(),
+  columnAssignments: z
+    .string()
+    .max(2000)
+    .transform(parseJson)
+    .pipe(columnAssignmentsSchema)
+    .optional(),
 });
 export type SpreadsheetImportInput = z.input<typeof spreadsheetImportInputSchema>;
 
 /** The columns of every spreadsheet that the app imports. The app translates them. */
 export const columnNameSchema = z.enum([
-  'apartmentNumber', 'streetAddress', 'nationalApartmentNumber', 'moveInDate',
-  'monthlyFee', 'startMonth', 'kind', 'month', 'periodEnd', 'value', 'unit',
-  'sku', 'name', 'category', 'price', 'unitPrice', 'available', ]);
+  'apartmentNumber',
+  'streetAddress',
+  'nationalApartmentNumber',
+  'moveInDate',
+  'firstName',
+  'lastName',
+  'email',
+  'phone',
+  'postalAddress',
+  'ownershipShare',
+  'floor',
+  'roomCount',
+  'areaSquareMetres',
+  'participationShare',
+  'contribution',
+  'monthlyFee',
+  'startMonth',
+  'kind',
+  'month',
+  'periodEnd',
+  'value',
+  'unit',
+  'sku',
+  'name',
+  'category',
+  'price',
+  'unitPrice',
+  'available',
+]);
 export type ColumnName = z.infer<typeof columnNameSchema>;
 
 /** Part of every import's result, and of the details of COLUMN_MISSING. */
@@ -62,13 +93,16 @@ export const spreadsheetsErrors = {
   ],
   SPREADSHEET_TOO_MANY_ROWS: [413, 'The spreadsheet exceeds the row limit'],
   SPREADSHEET_CONTENT_TOO_LARGE: [413, 'The content exceeds the size limit'],
-SPREADSHEET_TOO_MANY_COLUMNS: [413, 'The spreadsheet exceeds the column limit'],
+  SPREADSHEET_TOO_MANY_COLUMNS: [413, 'The spreadsheet exceeds the column limit'],
   SPREADSHEET_EMPTY: [400, 'The spreadsheet has no data rows'],
-  SPREADSHEET_APARTMENTS_UNKNOWN: [400, 'No row is for an apartment of the association, so nothing was saved'],
-SPREADSHEET_SHEET_AMBIGUOUS: [400, 'Several sheets have the required columns. Keep one'],
+  SPREADSHEET_APARTMENTS_UNKNOWN: [
+    400,
+    'No row is for an apartment of the association, so nothing was saved',
+  ],
+  SPREADSHEET_SHEET_AMBIGUOUS: [400, 'Several sheets have the required columns. Keep one'],
   COLUMN_MISSING: [400, 'The header row lacks a required column'],
   COLUMN_ASSIGNMENT_INVALID: [400, 'A column assignment has an unknown name or header'],
-COLUMN_DUPLICATED: [400, 'The header row has the same column twice'],
+  COLUMN_DUPLICATED: [400, 'The header row has the same column twice'],
   ROW_QUOTES_INVALID: [400, 'The row has an unmatched quotation mark'],
   ROW_TOO_LONG: [
     400,
@@ -78,8 +112,8 @@ COLUMN_DUPLICATED: [400, 'The header row has the same column twice'],
   CELL_REQUIRED: [400, 'A required cell is empty'],
   CELL_INVALID: [400, 'The cell value is invalid for its column'],
   CELL_NOT_ACCEPTED: [400, 'The cell value is not among the accepted values'],
-CELL_TOO_LONG: [400, 'The cell value exceeds the length limit'],
-CELL_NUMBER_AMBIGUOUS: [
+  CELL_TOO_LONG: [400, 'The cell value exceeds the length limit'],
+  CELL_NUMBER_AMBIGUOUS: [
     400,
     'The separator can mark thousands or decimals. Omit thousands separators',
   ],

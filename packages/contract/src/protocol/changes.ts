@@ -28,6 +28,7 @@ export type Topic =
   | 'payees'
   | 'post'
   | 'posts'
+  | 'registers'
   | 'resources'
   | 'sales'
   | 'service-orders'

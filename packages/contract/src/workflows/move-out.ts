@@ -13,6 +13,7 @@ export const moveOutErrors = {
 
 export const moveOutAuditActions = [
   'move_out_scheduled',
+  'move_out_date_changed',
   'move_out_undone',
   'member_removed',
 ] as const;
@@ -95,4 +96,14 @@ export const listPayoutsEndpoint = defineEndpoint({
       paidOutAt: timestampSchema.nullable(),
     }),
   ),
+});
+
+/** Moves the seller's end and the buyer's start together. */
+export const changeMoveOutDateEndpoint = defineEndpoint({
+  method: 'PUT',
+  path: '/v1/apartments/:apartmentId/move-out/date',
+  access: 'manage_registers',
+  topics: ['apartments', 'members'],
+  input: moveOutInputSchema,
+  output: z.void(),
 });

@@ -1,4 +1,3 @@
-import { SIGN_IN_CODE_LENGTH } from '@brf/contract/core/accounts';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,7 @@ export function CodeField<Input extends FieldValues, Output>(
       label={t('accounts.code')}
       inputMode="numeric"
       autoComplete="one-time-code"
-      maxLength={SIGN_IN_CODE_LENGTH}
+
       autoFocus
     />
   );

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { translateName } from '../../i18n/translate-name.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ListRow } from '../../ui/lists/list-row.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
@@ -19,7 +20,7 @@ export function AuditLogScreen(): ReactNode {
     const module = moduleNameSchema.safeParse(subject).data;
     return action.startsWith('module_') && module !== undefined
       ? t(`associations.moduleNames.${module}`)
-      : subject;
+      : translateName(t, subject);
   }
 
   return (
@@ -29,7 +30,7 @@ export function AuditLogScreen(): ReactNode {
         layout="rows"
         renderItem={({ action, subject, actorName, createdAt }) => {
           const byline = joinDetails(
-            actorName ?? t('auditLog.operator'),
+            translateName(t, actorName ?? t('auditLog.operator')),
             formatDayAndTime(createdAt),
           );
           return (

@@ -8,6 +8,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { translateName } from '../../i18n/translate-name.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
@@ -58,7 +59,7 @@ export function PaymentScreen(): ReactNode {
           )}
           <InvoiceCard invoice={invoice} />
           <InvoiceFacts invoice={invoice}>
-            <DetailRow label={t('billing.payee')} value={invoice.payeeName} />
+            <DetailRow label={t('billing.payee')} value={translateName(t, invoice.payeeName)} />
           </InvoiceFacts>
           {invoice.status === 'open' && (
             <>

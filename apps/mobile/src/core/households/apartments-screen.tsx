@@ -1,16 +1,23 @@
-import { createInviteLettersEndpoint, listApartmentsEndpoint } from '@brf/contract/core/households';
+import {
+  createInviteLettersEndpoint,
+  listApartmentsEndpoint,
+  sendInviteMailsEndpoint,
+} from '@brf/contract/core/households';
 import { useNavigation } from '@react-navigation/native';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Mails from 'lucide-react-native/icons/mails';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';
 import { RequiresAccess } from '../../api/requires-access.tsx';
 import { useHasAccess } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { Badge } from '../../ui/content/badge.tsx';
+import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { FilterChips } from '../../ui/inputs/chips.tsx';
 import { SearchInput } from '../../ui/inputs/search-input.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
@@ -19,6 +26,33 @@ import { Screen } from '../../ui/screens/screen.tsx';
 import { useOpenFile } from '../files/use-open-file.ts';
 
 const filters = ['all', 'joined', 'notJoined'] as const;
+
+function InviteMailsRow(): ReactNode {
+  const { t } = useTranslation();
+  const { confirmAction, showSuccess } = useFeedback();
+  const sendInviteMails = useEndpointMutation(sendInviteMailsEndpoint);
+
+  async function confirmSend(): Promise<void> {
+    if (
+      await confirmAction({
+        title: t('households.inviteMailsQuestion'),
+        confirmLabel: t('common.send'),
+      })
+    ) {
+      const { mailCount } = await sendInviteMails({});
+      showSuccess(t('households.inviteMailsSent', { count: mailCount }));
+    }
+  }
+
+  return (
+    <ListRow
+      icon={AtSign}
+      title={t('households.inviteMails')}
+      subtitle={t('households.inviteMailsHint')}
+      onPress={confirmSend}
+    />
+  );
+}
 
 export function ApartmentsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -44,6 +78,7 @@ export function ApartmentsScreen(): ReactNode {
             title={t('households.importApartments')}
             onPress={() => navigation.navigate('ImportApartments')}
           />
+          <InviteMailsRow />
           <ListRow
             icon={Mails}
             title={t('households.inviteLetters')}

@@ -37,7 +37,9 @@ export function HouseholdSections({
     <>
       <Section title={t('households.members')}>
         {household.members.length === 0 ? (
-          <Notice message={t('households.noMembers')} />
+          <Notice
+            message={t(household.isAbandoned ? 'households.noMembersLeft' : 'households.noMembers')}
+          />
         ) : (
           <ListGroup>
             {household.members.map(({ id, name, role }) => (

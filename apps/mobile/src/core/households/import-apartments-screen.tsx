@@ -6,6 +6,7 @@ import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Badge } from '../../ui/content/badge.tsx';
 import { Caption } from '../../ui/content/text.tsx';
+import { Notice } from '../../ui/feedback/notice.tsx';
 import { Card } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
@@ -30,7 +31,20 @@ function ImportPreview({ preview }: { preview: ApartmentImport }): ReactNode {
           label={t('households.importCounts.unchanged')}
           value={String(preview.unchangedCount)}
         />
+        <DetailRow label={t('households.importCounts.owners')} value={String(preview.ownerCount)} />
       </Card>
+      {preview.ownerConflicts.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('households.ownerConflicts', { numbers: preview.ownerConflicts.join(', ') })}
+        />
+      )}
+      {preview.duplicateNames.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('households.duplicateNames', { names: preview.duplicateNames.join(', ') })}
+        />
+      )}
       <ListGroup>
         {preview.changes.map(
           ({ apartmentNumber, streetAddress, nationalApartmentNumber, moveInDate, action }) => (

@@ -10,6 +10,7 @@ import { Text } from '../../ui/content/text.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { InviteFields, type InviteValues } from './invite-fields.tsx';
+import { OwnJoinRequestNotices } from './join-requests.tsx';
 
 export function JoinScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function JoinScreen(): ReactNode {
 
   return (
     <FormScreen form={form} submitLabel={t('households.join')} onSubmit={joinHousehold}>
+      <OwnJoinRequestNotices />
       <Text colour="textMuted">{t('households.joinMessage')}</Text>
       <InviteFields control={form.control} />
     </FormScreen>

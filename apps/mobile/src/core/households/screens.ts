@@ -1,5 +1,6 @@
 import { joinLink } from '@brf/contract/core/households';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
+import { ApartmentDetailsScreen } from './apartment-details-screen.tsx';
 import { EditApartmentScreen, NewApartmentScreen } from './apartment-form-screens.tsx';
 import { ApartmentsScreen } from './apartments-screen.tsx';
 import { ImportApartmentsScreen } from './import-apartments-screen.tsx';
@@ -10,6 +11,7 @@ export type HouseholdsParamList = {
   Apartments: undefined;
   NewApartment: undefined;
   EditApartment: { apartmentId: string };
+  ApartmentDetails: { apartmentId: string };
   ImportApartments: undefined;
 };
 
@@ -36,6 +38,12 @@ export const householdsScreens: ScreenDefinitions<HouseholdsParamList> = {
     component: EditApartmentScreen,
     titleKey: 'households.apartment',
     path: 'admin/apartments/:apartmentId/edit',
+    access: 'manage_registers',
+  },
+  ApartmentDetails: {
+    component: ApartmentDetailsScreen,
+    titleKey: 'households.details',
+    path: 'admin/apartments/:apartmentId/details',
     access: 'manage_registers',
   },
   ImportApartments: {

@@ -11,8 +11,9 @@ const en = {
   apartmentNumberHint: 'The association’s number or the four-digit national number.',
   join: 'Join',
   household: 'My household',
-  members: 'Members',
+  members: 'In the app',
   noMembers: 'Nobody in the household has joined yet.',
+  noMembersLeft: 'Nobody in the household uses the app any longer.',
   invites: 'Open invites',
   inviteCreated: 'Created {{date}}',
   inviteExpires: 'Valid until {{date}}',
@@ -32,15 +33,48 @@ const en = {
   noApartmentsHint: 'Import your apartment register, or add the apartments one by one.',
   importApartments: 'Import apartments',
   importHint:
-    'Use the columns Apartment number, Street address, National number and Move-in date. Only the first is required.',
+    'Use one row per owner. Only Apartment number is required. The file can also have Street address, National number, Move-in date, Name, E-mail, Phone, Postal address, Ownership share, Floor, Rooms, Area, Participation share and Contribution.',
   inviteLetters: 'Invite letters',
-  inviteLettersHint: 'A PDF for the apartments that have not joined',
+  inviteLettersHint: 'A PDF for those who are not invited by e-mail',
   ownNumberHint: 'The number in the association’s own register.',
   streetAddress: 'Street address',
   nationalNumber: 'National number',
   nationalNumberHint: 'Optional. Four digits, such as 1102.',
   moveInDate: 'Move-in date',
-  importCounts: { created: 'New', updated: 'Changed', unchanged: 'Unchanged' },
+  floor: 'Floor',
+  floorHint: 'The entrance floor is 0.',
+  roomCount: 'Rooms',
+  area: 'Area in m²',
+  participationShare: 'Participation share',
+  contribution: 'Contribution',
+  details: 'Size and shares',
+  deleteApartment: 'Delete the apartment',
+  deleteQuestion: 'Delete the apartment and its register entries?',
+  abandoned:
+    'Everyone in the household has left the app. The last member can come back with a new invite. If someone else has moved in, register a move-out first.',
+  inviteMails: 'Invite owners by e-mail',
+  inviteMailsHint: 'Everyone who has an address and no account',
+  inviteMailsQuestion:
+    'Send a personal invite to every owner who has an e-mail address and no account?',
+  inviteMailsSent_one: '{{count}} invite is on its way',
+  inviteMailsSent_other: '{{count}} invites are on their way',
+  joinRequests: 'Waiting to join',
+  joinRequestHint:
+    'The board invited this person. If you approve, they see the household’s invoices, documents and bookings.',
+  approve: 'Approve',
+  decline: 'Decline',
+  awaitingApproval:
+    'Someone in apartment {{apartmentNumber}} must approve you. We will e-mail you when they have.',
+  duplicateNames:
+    'Several owners have the same name: {{names}}. If they are one person, merge them under Owners and registers.',
+  ownerConflicts:
+    'The owners of {{numbers}} are not imported, because the register has others. Register a move-out for a sale, or edit the owners on the apartment.',
+  importCounts: {
+    created: 'New',
+    updated: 'Changed',
+    unchanged: 'Unchanged',
+    owners: 'Owners in the file',
+  },
   importActions: { create: 'New', update: 'Changed' },
   moreChanges: 'And {{count}} more',
   errors: {
@@ -51,6 +85,15 @@ const en = {
     MOVE_IN_DATE_CONFLICT: 'The date is before the previous household moved out.',
     ROW_MOVE_IN_DATE_CONFLICT:
       'Row {{rowNumber}}: {{value}} is before the previous household moved out.',
+    MOVE_IN_DATE_FIXED:
+      'That date would lock out the household or split a takeover. Use Register a move-out on the apartment, or change the takeover date there.',
+    ROW_MOVE_IN_DATE_FIXED:
+      'Row {{rowNumber}}: {{value}} would lock out the household or split a takeover. Use Register a move-out on the apartment, or change the takeover date there.',
+    APARTMENT_IN_USE:
+      'The apartment has members, invoices or other history, so it cannot be deleted.',
+    HOUSEHOLD_HAS_FORMER_MEMBER:
+      'This home still holds an earlier member’s records. Ask the board to register the move-out and invite you again.',
+    SELLER_CANNOT_JOIN: 'This code is for the next household. Pass it on to them.',
     INVITE_INVALID: 'The code or the apartment number is wrong, or the code is no longer valid.',
     HOUSEHOLD_HAS_MEMBERS:
       'Someone in this apartment has already joined. Ask the household for an invite.',
@@ -61,6 +104,8 @@ const en = {
   auditActions: {
     apartment_created: 'Added an apartment',
     apartment_updated: 'Changed an apartment',
+    apartment_deleted: 'Deleted an apartment',
+    invite_mails_queued: 'Invited owners by e-mail',
     apartments_imported: 'Imported apartments',
     invite_created: 'Invited a household',
     invite_letters_created: 'Created invite letters',
@@ -81,8 +126,9 @@ const sv: typeof en = {
   apartmentNumberHint: 'Föreningens nummer eller det fyrsiffriga lantmäterinumret.',
   join: 'Gå med',
   household: 'Mitt hushåll',
-  members: 'Medlemmar',
+  members: 'I appen',
   noMembers: 'Ingen i hushållet har gått med än.',
+  noMembersLeft: 'Ingen i hushållet använder appen längre.',
   invites: 'Öppna inbjudningar',
   inviteCreated: 'Skapad {{date}}',
   inviteExpires: 'Gäller till {{date}}',
@@ -102,15 +148,48 @@ const sv: typeof en = {
   noApartmentsHint: 'Importera lägenhetsförteckningen eller lägg till en lägenhet i taget.',
   importApartments: 'Importera lägenheter',
   importHint:
-    'Använd kolumnerna Lägenhetsnummer, Adress, Lantmäterinummer och Inflyttningsdatum. Bara den första krävs.',
+    'Ha en rad per ägare. Bara Lägenhetsnummer krävs. Filen kan också ha Adress, Lantmäterinummer, Inflyttningsdatum, Namn, E-post, Telefon, Postadress, Ägarandel, Våning, Rum, Yta, Andelstal och Insats.',
   inviteLetters: 'Inbjudningsbrev',
-  inviteLettersHint: 'En PDF till lägenheter som inte är anslutna',
+  inviteLettersHint: 'En PDF till dem som inte bjuds in via e-post',
   ownNumberHint: 'Numret i föreningens egen förteckning.',
   streetAddress: 'Gatuadress',
   nationalNumber: 'Lantmäterinummer',
   nationalNumberHint: 'Valfritt. Fyra siffror, till exempel 1102.',
   moveInDate: 'Inflyttningsdatum',
-  importCounts: { created: 'Nya', updated: 'Ändrade', unchanged: 'Oförändrade' },
+  floor: 'Våning',
+  floorHint: 'Entréplanet är 0.',
+  roomCount: 'Rum',
+  area: 'Yta i m²',
+  participationShare: 'Andelstal',
+  contribution: 'Insats',
+  details: 'Storlek och andelar',
+  deleteApartment: 'Ta bort lägenheten',
+  deleteQuestion: 'Vill du ta bort lägenheten och dess anteckningar?',
+  abandoned:
+    'Alla i hushållet har lämnat appen. Den sista medlemmen kan komma tillbaka med en ny inbjudan. Registrera först en utflytt om någon annan har flyttat in.',
+  inviteMails: 'Bjud in ägare via e-post',
+  inviteMailsHint: 'Alla som har en adress men inget konto',
+  inviteMailsQuestion:
+    'Vill du skicka en personlig inbjudan till alla ägare som har e-postadress men inget konto?',
+  inviteMailsSent_one: '{{count}} inbjudan är på väg',
+  inviteMailsSent_other: '{{count}} inbjudningar är på väg',
+  joinRequests: 'Väntar på att gå med',
+  joinRequestHint:
+    'Styrelsen har bjudit in personen. Om du godkänner ser hen hushållets fakturor, dokument och bokningar.',
+  approve: 'Godkänn',
+  decline: 'Neka',
+  awaitingApproval:
+    'Någon i lägenhet {{apartmentNumber}} behöver godkänna dig. Vi mejlar när det är gjort.',
+  duplicateNames:
+    'Flera ägare har samma namn: {{names}}. Slå ihop dem under Ägare och förteckningar om det är samma person.',
+  ownerConflicts:
+    'Ägarna till {{numbers}} importeras inte, eftersom förteckningen har andra. Registrera en utflytt vid en försäljning, eller ändra ägarna på lägenheten.',
+  importCounts: {
+    created: 'Nya',
+    updated: 'Ändrade',
+    unchanged: 'Oförändrade',
+    owners: 'Ägare i filen',
+  },
   importActions: { create: 'Ny', update: 'Ändrad' },
   moreChanges: 'Och {{count}} till',
   errors: {
@@ -121,6 +200,15 @@ const sv: typeof en = {
     MOVE_IN_DATE_CONFLICT: 'Datumet ligger före det förra hushållets utflyttning.',
     ROW_MOVE_IN_DATE_CONFLICT:
       'Rad {{rowNumber}}: {{value}} ligger före det förra hushållets utflyttning.',
+    MOVE_IN_DATE_FIXED:
+      'Datumet skulle stänga ute hushållet eller dela upp ett tillträde. Använd Registrera utflytt på lägenheten, eller ändra tillträdesdagen där.',
+    ROW_MOVE_IN_DATE_FIXED:
+      'Rad {{rowNumber}}: {{value}} skulle stänga ute hushållet eller dela upp ett tillträde. Använd Registrera utflytt på lägenheten, eller ändra tillträdesdagen där.',
+    APARTMENT_IN_USE:
+      'Lägenheten har medlemmar, fakturor eller annan historik och kan inte tas bort.',
+    HOUSEHOLD_HAS_FORMER_MEMBER:
+      'Bostaden har kvar en tidigare medlems uppgifter. Be styrelsen att registrera utflytten och bjuda in dig igen.',
+    SELLER_CANNOT_JOIN: 'Koden är till nästa hushåll. Lämna den vidare till dem.',
     INVITE_INVALID: 'Koden eller lägenhetsnumret är fel, eller så gäller koden inte längre.',
     HOUSEHOLD_HAS_MEMBERS: 'Någon i lägenheten har redan gått med. Be hushållet om en inbjudan.',
     ALREADY_HOUSEHOLD_MEMBER: 'Du tillhör redan det här hushållet.',
@@ -130,6 +218,8 @@ const sv: typeof en = {
   auditActions: {
     apartment_created: 'Lade till en lägenhet',
     apartment_updated: 'Ändrade en lägenhet',
+    apartment_deleted: 'Tog bort en lägenhet',
+    invite_mails_queued: 'Bjöd in ägare via e-post',
     apartments_imported: 'Importerade lägenheter',
     invite_created: 'Bjöd in ett hushåll',
     invite_letters_created: 'Skapade inbjudningsbrev',

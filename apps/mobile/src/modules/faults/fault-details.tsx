@@ -11,6 +11,7 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useMembership } from '../../api/session-context.ts';
 import { PhotoGrid } from '../../core/files/photo-grid.tsx';
 import { useFileUrl } from '../../core/files/use-file-url.ts';
+import { translateName } from '../../i18n/translate-name.ts';
 import { Badge } from '../../ui/content/badge.tsx';
 import { Caption, Text } from '../../ui/content/text.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
@@ -68,7 +69,9 @@ export function FaultDetails({ fault }: { fault: Fault }): ReactNode {
           photos={fault.photos}
           getUrl={(fileId, variant) => getPhotoUrl({ faultId: fault.id, fileId, variant })}
         />
-        {isStaff && <DetailRow label={t('faults.reporter')} value={fault.reporterName} />}
+        {isStaff && (
+          <DetailRow label={t('faults.reporter')} value={translateName(t, fault.reporterName)} />
+        )}
         {!isStaff && fault.assigneeName !== null && (
           <DetailRow label={t('faults.assignee')} value={fault.assigneeName} />
         )}

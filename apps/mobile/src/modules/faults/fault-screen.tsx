@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery, useRecordQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { translateName } from '../../i18n/translate-name.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Icon } from '../../ui/content/icon.tsx';
@@ -24,7 +25,10 @@ import { FaultDetails } from './fault-details.tsx';
 function TimelineEntry({ event }: { event: FaultEvent }): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
-  const byline = joinDetails(event.authorName, formatDayAndTime(event.createdAt));
+  const byline = joinDetails(
+    event.authorName && translateName(t, event.authorName),
+    formatDayAndTime(event.createdAt),
+  );
   if (event.status === null) {
     return (
       <Card gap="xs">

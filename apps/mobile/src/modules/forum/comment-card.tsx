@@ -14,6 +14,7 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useMembership } from '../../api/session-context.ts';
 import { useModerationActions } from '../../core/user-blocks/use-moderation-actions.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { translateName } from '../../i18n/translate-name.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ActionMenu, type MenuAction } from '../../ui/buttons/action-menu.tsx';
 import { Avatar } from '../../ui/content/avatar.tsx';
@@ -63,7 +64,7 @@ export function CommentCard({ comment }: { comment: Comment }): ReactNode {
   const { formatAge } = useFormatters();
   const { status } = comment;
   const isPublished = status === 'published';
-  const authorName = status === 'erased' ? t('forum.deletedAccount') : comment.authorName;
+  const authorName = translateName(t, comment.authorName);
   return (
     <Card gap="sm">
       <Row gap="md">

@@ -10,6 +10,7 @@ import { useIsModuleEnabled } from '../../api/session-context.ts';
 import { PhotoGrid } from '../../core/files/photo-grid.tsx';
 import { useFileUrl } from '../../core/files/use-file-url.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { translateName } from '../../i18n/translate-name.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { Avatar } from '../../ui/content/avatar.tsx';
@@ -24,7 +25,7 @@ export function PostByline({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
   const isNews = post.category === 'news';
-  const authorName = post.status === 'erased' ? t('forum.deletedAccount') : post.authorName;
+  const authorName = translateName(t, post.authorName);
   return (
     <Row gap="md">
       {isNews ? <IconTile icon={Megaphone} /> : <Avatar name={authorName} />}

@@ -7,6 +7,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
+import { translateName } from '../../i18n/translate-name.ts';
 import { FilterChips } from '../../ui/inputs/chips.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
@@ -33,7 +34,7 @@ function OwnSales({ saleRole }: { saleRole: SaleRole }): ReactNode {
       renderItem={(sale) => (
         <SaleRow
           sale={sale}
-          partyName={saleRole === 'buyer' ? sale.sellerName : sale.buyerName}
+          partyName={translateName(t, saleRole === 'buyer' ? sale.sellerName : sale.buyerName)}
           onPress={() => navigation.navigate('Sale', { saleId: sale.id })}
         />
       )}

@@ -5,10 +5,16 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { DateTimePickerProps } from '../../device/date-time-picker.tsx';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { SwitchRow } from '../inputs/switch-row.tsx';
+import { ListGroup } from '../lists/list-row.tsx';
 import { FieldFrame, type FieldProps } from './field.tsx';
 import { PickerButton } from './picker-button.tsx';
 
-type DateTimeFieldProps<Input extends FieldValues, Output> = FieldProps<Input, Output, string> &
+type DateTimeFieldProps<Input extends FieldValues, Output> = FieldProps<
+  Input,
+  Output,
+  string | null
+> &
   Pick<DateTimePickerProps, 'mode' | 'minDate' | 'maxDate'>;
 
 /** Edits a `YYYY-MM-DD` or `HH:mm` value with the platform's picker. The value must not be empty. */
@@ -51,5 +57,27 @@ export function DateTimeField<Input extends FieldValues, Output>({
         />
       )}
     </FieldFrame>
+  );
+}
+
+/** A switch with the title `switchLabel`. While it is off, the value is null. */
+export function OptionalDateField<Input extends FieldValues, Output>({
+  switchLabel,
+  ...props
+}: FieldProps<Input, Output, string | null> & { switchLabel: string }): ReactNode {
+  const { getToday } = useFormatters();
+  const { field } = useController({ control: props.control, name: props.name });
+  const hasDate = field.value !== null;
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          title={switchLabel}
+          value={hasDate}
+          onChange={(isOn) => field.onChange(isOn ? getToday() : null)}
+        />
+      </ListGroup>
+      {hasDate && <DateTimeField {...props} mode="date" />}
+    </>
   );
 }

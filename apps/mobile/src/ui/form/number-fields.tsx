@@ -24,6 +24,39 @@ export function createIntegerFieldSchema(
   return z.string().trim().min(1).transform(Number).pipe(schema);
 }
 
+/** Like `createAmountFieldSchema`, with null for an empty field. */
+export function createOptionalAmountFieldSchema(
+  schema: z.ZodType<number | null, number | null>,
+): z.ZodType<number | null, string> {
+  return z
+    .string()
+    .trim()
+    .transform((text) => (text === '' ? null : (parseAmount(text) ?? Number.NaN)))
+    .pipe(schema);
+}
+
+/** The form schema of a `DecimalField`: text with a decimal comma or point, and null for an empty field. */
+export function createDecimalFieldSchema(
+  schema: z.ZodType<number | null, number | null>,
+): z.ZodType<number | null, string> {
+  return z
+    .string()
+    .trim()
+    .transform((text) => (text === '' ? null : Number(text.replace(',', '.'))))
+    .pipe(schema);
+}
+
+/** Returns `62,5`, or an empty string for null. */
+export function formatDecimal(value: number | null): string {
+  return value === null ? '' : String(value).replace('.', ',');
+}
+
+export function DecimalField<Input extends FieldValues, Output>(
+  props: FieldProps<Input, Output, string | undefined>,
+): ReactNode {
+  return <TextField {...props} inputMode="decimal" />;
+}
+
 export function AmountField<Input extends FieldValues, Output>(
   props: FieldProps<Input, Output, string | undefined> & { invalidMessage?: string },
 ): ReactNode {

@@ -19,7 +19,7 @@ function translateIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
       limit: issue.minimum,
     });
   }
-  return t('validation.invalid');
+  return t(Number.isNaN(issue.input) ? 'validation.number' : 'validation.invalid');
 }
 
 /** Creates a form that is validated by `schema`, normally an endpoint's input, with translated errors. */

@@ -1,3 +1,4 @@
+import BookUser from 'lucide-react-native/icons/book-user';
 import Building from 'lucide-react-native/icons/building';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -41,6 +42,7 @@ const moderationItems: MenuItem[] = [...marketplaceAdminItems, ...moderationAdmi
 
 const associationItems: MenuItem[] = [
   { screen: 'Apartments', titleKey: 'households.apartments', icon: DoorClosed },
+  { screen: 'Registers', titleKey: 'registers.title', icon: BookUser },
   { screen: 'Members', titleKey: 'memberships.members', icon: UsersRound },
   { screen: 'Modules', titleKey: 'moduleSettings.modules', icon: ToggleRight },
   { screen: 'AssociationSettings', titleKey: 'associations.settings', icon: Building },

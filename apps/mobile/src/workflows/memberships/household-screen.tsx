@@ -6,6 +6,8 @@ import { useEndpointQuery } from '../../api/queries.ts';
 import { RequiresAccess } from '../../api/requires-access.tsx';
 import { HouseholdSections } from '../../core/households/household-sections.tsx';
 import { InviteButton } from '../../core/households/invite-button.tsx';
+import { JoinRequestsSection } from '../../core/households/join-requests.tsx';
+import { OwnExtractButton } from '../../core/registers/own-extract-button.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
 import { OwnSubletsSection } from '../sublets/sublet-sections.tsx';
 import { LeaveHouseholdButton } from './leave-household-button.tsx';
@@ -26,9 +28,11 @@ export function HouseholdScreen(): ReactNode {
     >
       {(household) => (
         <>
+          <JoinRequestsSection />
           <HouseholdSections household={household} canRevokeInvites />
           <RequiresAccess access="owner_household">
             <OwnSubletsSection />
+            <OwnExtractButton />
           </RequiresAccess>
           <LeaveHouseholdButton />
         </>

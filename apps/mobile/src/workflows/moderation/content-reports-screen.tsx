@@ -13,6 +13,7 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useIsModuleEnabled } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { translateName } from '../../i18n/translate-name.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ActionMenu, type MenuAction } from '../../ui/buttons/action-menu.tsx';
 import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
@@ -84,7 +85,7 @@ function ReportCard({ report }: { report: ContentReport }): ReactNode {
   const resolveReport = useEndpointMutation(resolveContentReportEndpoint);
   const summary = joinDetails(
     t(`moderation.reasons.${report.reason}`),
-    t('moderation.queue.reporter', { name: report.reporterName }),
+    t('moderation.queue.reporter', { name: translateName(t, report.reporterName) }),
     formatAge(report.createdAt),
   );
 

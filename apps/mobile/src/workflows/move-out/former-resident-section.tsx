@@ -1,7 +1,7 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMembership } from '../../api/session-context.ts';
+import { useMembership, useSession } from '../../api/session-context.ts';
 import { billingHomeTiles } from '../../core/billing/menu-items.ts';
 import { Menu } from '../../navigation/menu.tsx';
 import type { MenuItem } from '../../navigation/screen-definition.ts';
@@ -15,13 +15,20 @@ const menuItems: MenuItem[] = [
 /** A former resident has no Home, and reaches Payments from Me. */
 export function FormerResidentSection(): ReactNode {
   const { t } = useTranslation();
-  const { role, association } = useMembership();
+  const { id, role, association } = useMembership();
+  const isCancelled = useSession().memberships.some(
+    (membership) => membership.id === id && membership.isCancelled,
+  );
   if (role !== 'former_resident') {
     return null;
   }
   return (
     <>
-      <Notice message={t('moveOut.formerNotice', { associationName: association.name })} />
+      <Notice
+        message={t(isCancelled ? 'moveOut.cancelledNotice' : 'moveOut.formerNotice', {
+          associationName: association.name,
+        })}
+      />
       <Menu items={menuItems} />
     </>
   );

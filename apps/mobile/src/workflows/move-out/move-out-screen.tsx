@@ -10,6 +10,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { ApartmentHeading } from '../../core/households/apartment-heading.tsx';
 import { InviteSheet } from '../../core/households/invite-button.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
@@ -97,6 +98,7 @@ export function MoveOutScreen(): ReactNode {
       firstAttempt={firstAttempt}
       canLeave={invite !== null}
     >
+      <ApartmentHeading apartmentId={apartmentId} />
       <DateTimeField
         control={form.control}
         name="moveOutDate"

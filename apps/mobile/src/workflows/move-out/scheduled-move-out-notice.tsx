@@ -1,11 +1,13 @@
 import { undoMoveOutEndpoint } from '@brf/contract/workflows/move-out';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useHasAccess } from '../../api/session-context.ts';
+import { RequiresAccess } from '../../api/requires-access.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { Button } from '../../ui/buttons/button.tsx';
+import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
-import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 
 export function ScheduledMoveOutNotice({
   apartmentId,
@@ -16,23 +18,25 @@ export function ScheduledMoveOutNotice({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { confirmAction } = useFeedback();
-  const canUndo = useHasAccess('manage_registers');
+  const navigation = useNavigation();
   const undoMoveOut = useEndpointMutation(undoMoveOutEndpoint);
 
-  async function confirmUndo(): Promise<void> {
-    if (
-      await confirmAction({ title: t('moveOut.undoQuestion'), confirmLabel: t('moveOut.undo') })
-    ) {
-      await undoMoveOut({ apartmentId });
-    }
-  }
-
   return (
-    <Notice
-      tone="warning"
-      message={t('moveOut.scheduled', { date: formatDate(date) })}
-      action={canUndo ? { label: t('moveOut.undo'), onPress: confirmUndo } : undefined}
-    />
+    <>
+      <Notice tone="warning" message={t('moveOut.scheduled', { date: formatDate(date) })} />
+      <RequiresAccess access="manage_registers">
+        <Button
+          variant="secondary"
+          label={t('moveOut.changeDate')}
+          onPress={() => navigation.navigate('TakeoverDate', { apartmentId })}
+        />
+        <ConfirmationButton
+          variant="danger"
+          label={t('moveOut.undo')}
+          question={t('moveOut.undoQuestion')}
+          onConfirm={() => undoMoveOut({ apartmentId })}
+        />
+      </RequiresAccess>
+    </>
   );
 }

@@ -1,9 +1,11 @@
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { MoveOutScreen } from './move-out-screen.tsx';
 import { PayoutsScreen } from './payouts-screen.tsx';
+import { TakeoverDateScreen } from './takeover-date-screen.tsx';
 
 export type MoveOutParamList = {
   MoveOut: { apartmentId: string };
+  TakeoverDate: { apartmentId: string };
   Payouts: undefined;
 };
 
@@ -12,6 +14,12 @@ export const moveOutScreens: ScreenDefinitions<MoveOutParamList> = {
     component: MoveOutScreen,
     titleKey: 'moveOut.title',
     path: 'admin/apartments/:apartmentId/move-out',
+    access: 'manage_registers',
+  },
+  TakeoverDate: {
+    component: TakeoverDateScreen,
+    titleKey: 'moveOut.changeDate',
+    path: 'admin/apartments/:apartmentId/move-out/date',
     access: 'manage_registers',
   },
   Payouts: {

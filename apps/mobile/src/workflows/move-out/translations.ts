@@ -18,6 +18,10 @@ const en = {
   scheduled: 'The current household moves out on {{date}}. The details below are for the next one.',
   undo: 'Undo the move-out',
   undoQuestion: 'Undo the move-out? The next household’s invite stops working.',
+  changeDate: 'Change the takeover date',
+  changeDateHint: 'Both households are told of the new date.',
+  cancelledNotice:
+    'The board of {{associationName}} has cancelled your move-in. Contact them if that is wrong.',
   formerNotice:
     'You no longer live in {{associationName}}. Your invoices, receipts and payouts remain here.',
   payouts: 'Payouts',
@@ -35,6 +39,7 @@ const en = {
   },
   auditActions: {
     move_out_scheduled: 'Registered a move-out',
+    move_out_date_changed: 'Changed a takeover date',
     move_out_undone: 'Undid a move-out',
     member_removed: 'Removed a household member',
   },
@@ -60,6 +65,10 @@ const sv: typeof en = {
   scheduled: 'Det nuvarande hushållet flyttar ut den {{date}} och uppgifterna nedan gäller nästa.',
   undo: 'Ångra utflytten',
   undoQuestion: 'Vill du ångra utflytten? Nästa hushålls inbjudan slutar gälla.',
+  changeDate: 'Ändra tillträdesdag',
+  changeDateHint: 'Båda hushållen får besked om det nya datumet.',
+  cancelledNotice:
+    'Styrelsen i {{associationName}} har ställt in din inflyttning. Kontakta dem om det är fel.',
   formerNotice:
     'Du bor inte längre i {{associationName}}. Dina fakturor, kvitton och utbetalningar finns kvar här.',
   payouts: 'Utbetalningar',
@@ -77,6 +86,7 @@ const sv: typeof en = {
   },
   auditActions: {
     move_out_scheduled: 'Registrerade en utflytt',
+    move_out_date_changed: 'Ändrade en tillträdesdag',
     move_out_undone: 'Ångrade en utflytt',
     member_removed: 'Tog bort en hushållsmedlem',
   },

@@ -17,7 +17,7 @@ const en = {
     },
     retention: {
       title: 'How long it is kept',
-      text: 'Door events for 30 days, notifications for a year and accounting records for at least seven years. What you write stays until you delete it or your account.',
+      text: 'Door events for 30 days, notifications for a year and accounting records for at least seven years. What you write stays until you delete it or your account. By law, your entry in the member and apartment registers stays for seven years after you leave, even if you delete your account.',
     },
     rights: {
       title: 'Your rights',
@@ -80,7 +80,7 @@ const sv: typeof en = {
     },
     retention: {
       title: 'Hur länge de sparas',
-      text: 'Dörrhändelser i 30 dagar, notiser i ett år och bokföring i minst sju år. Det du skriver finns kvar tills du raderar det eller ditt konto.',
+      text: 'Dörrhändelser i 30 dagar, notiser i ett år och bokföring i minst sju år. Det du skriver finns kvar tills du raderar det eller ditt konto. Enligt lag står du kvar i medlems- och lägenhetsförteckningen i sju år efter utträdet, även om du raderar ditt konto.',
     },
     rights: {
       title: 'Dina rättigheter',

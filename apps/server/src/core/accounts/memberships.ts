@@ -1,7 +1,6 @@
 import { sql, type Selectable } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import type { Actor } from '../../infrastructure/http/actor.ts';
 import { selectLocalDate } from '../associations/local-date.ts';
 import { isSublet } from '../households/occupancy.ts';
 import { selectAssignedRole } from './roles/read-roles.ts';
@@ -12,7 +11,7 @@ export type MembershipRow = Selectable<DB['memberships']>;
 export async function addHouseholdMember(
   transaction: Transaction,
   now: Date,
-  { userId }: Actor,
+  userId: string,
   { associationId, householdId }: { associationId: string; householdId: string },
 ): Promise<string> {
   const today = transaction
@@ -55,7 +54,7 @@ export async function addHouseholdMember(
 export async function updateMembership(
   transaction: Transaction,
   membershipId: string,
-  fields: Partial<Pick<MembershipRow, 'isListed' | 'showsEmail' | 'showsPhone'>>,
+  fields: Partial<Pick<MembershipRow, 'personId' | 'isListed' | 'showsEmail' | 'showsPhone'>>,
 ): Promise<void> {
   await transaction.updateTable('memberships').set(fields).where('id', '=', membershipId).execute();
 }

@@ -1,4 +1,5 @@
-import { DELETED_USER_NAME, type PersonalDataRules } from '../features/personal-data-rules.ts';
+import { DELETED_USER_NAME } from '@brf/contract/core/accounts';
+import { type PersonalDataRules } from '../features/personal-data-rules.ts';
 
 export const accountsPersonalDataRules: PersonalDataRules = {
   selectExportedRows(database, user) {
@@ -26,7 +27,7 @@ export const accountsPersonalDataRules: PersonalDataRules = {
     await transaction.deleteFrom('sessions').where('userId', '=', user.userId).execute();
     await transaction
       .updateTable('memberships')
-      .set({ isListed: false, showsEmail: false, showsPhone: false })
+      .set({ personId: null, isListed: false, showsEmail: false, showsPhone: false })
       .where('userId', '=', user.userId)
       .execute();
     await transaction

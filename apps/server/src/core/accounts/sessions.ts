@@ -1,5 +1,6 @@
 import type { Session } from '@brf/contract/core/accounts';
 import { ApiError } from '@brf/contract/errors';
+import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS, type Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
@@ -112,6 +113,7 @@ async function listUserMemberships(
       'associations.name as associationName',
       'apartments.apartmentNumber',
       'households.startsOn as moveInDate',
+      builder.fn.coalesce('households.isCancelled', sql.lit(false)).as('isCancelled'),
       builder('activeMemberships.membershipId', 'is not', null).$castTo<boolean>().as('isActive'),
     ])
     .where('memberships.userId', '=', actor.userId)
@@ -201,4 +203,19 @@ export async function openRemainingMembership(
       .where('membershipId', '=', id)
       .execute();
   }
+}
+
+/** Opens the membership in each of the user's sessions that has none. */
+export async function openFirstMembership(
+  transaction: Transaction,
+  userId: string,
+  membershipId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('sessions')
+    .set({ membershipId })
+    .where('userId', '=', userId)
+    .where('membershipId', 'is', null)
+    .execute();
+  await publishDisconnect(transaction, { userId });
 }

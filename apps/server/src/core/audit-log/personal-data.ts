@@ -1,4 +1,5 @@
-import { DELETED_USER_NAME, type PersonalDataRules } from '../features/personal-data-rules.ts';
+import { DELETED_USER_NAME } from '@brf/contract/core/accounts';
+import { type PersonalDataRules } from '../features/personal-data-rules.ts';
 
 export const auditLogPersonalDataRules: PersonalDataRules = {
   selectExportedRows: (database, user) => ({

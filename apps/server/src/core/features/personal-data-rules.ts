@@ -4,9 +4,6 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 
-/** Shown wherever a record that remains had the user's name. */
-export const DELETED_USER_NAME = 'Raderat konto';
-
 /** A user, with subqueries over all of their memberships, including ended ones. */
 export interface DataSubject {
   userId: string;

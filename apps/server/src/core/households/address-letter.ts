@@ -1,4 +1,5 @@
 import type { Letter } from '../../infrastructure/pdf/printed-document.ts';
+import type { EntryRow } from '../registers/read-entries.ts';
 import type { ApartmentRow } from './apartments.ts';
 import { householdsTranslations } from './translations.ts';
 
@@ -7,18 +8,29 @@ export type LetterApartment = ApartmentRow & { associationName: string };
 /** Addresses a letter from the board. It is in Swedish, since a recipient without an account has no language setting. */
 export function addressLetter(
   apartment: LetterApartment,
+  person: Pick<EntryRow, 'name' | 'postalAddress' | 'isProtected'> | null = null,
 ): Pick<Letter, 'language' | 'sender' | 'recipient' | 'contact'> {
   const { associationName, apartmentNumber, streetAddress, nationalApartmentNumber } = apartment;
   const texts = householdsTranslations.sv;
+  const apartmentLabel = texts.formatApartment(apartmentNumber);
+  const apartmentAddress = nationalApartmentNumber
+    ? `${streetAddress} (${nationalApartmentNumber})`
+    : streetAddress;
+  // A letter to a protected identity goes to the apartment, without a name.
+  const recipient =
+    person === null || person.isProtected
+      ? { name: apartmentLabel, lines: [apartmentAddress] }
+      : {
+          name: person.name,
+          lines:
+            person.postalAddress === ''
+              ? [apartmentLabel, apartmentAddress]
+              : person.postalAddress.split(/\s*[,\n]\s*/),
+        };
   return {
     language: 'sv',
     sender: { name: associationName, lines: [] },
-    recipient: {
-      name: texts.formatApartment(apartmentNumber),
-      lines: [
-        nationalApartmentNumber ? `${streetAddress} (${nationalApartmentNumber})` : streetAddress,
-      ],
-    },
+    recipient,
     contact: texts.formatBoardContact(associationName),
   };
 }

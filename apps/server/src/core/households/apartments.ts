@@ -1,9 +1,8 @@
 import type {
+  ApartmentDetails,
   ApartmentFields,
-  createApartmentEndpoint,
   getApartmentEndpoint,
   listApartmentsEndpoint,
-  updateApartmentEndpoint,
 } from '@brf/contract/core/households';
 import { ApiError } from '@brf/contract/errors';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
@@ -15,12 +14,9 @@ import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { matchSearch } from '../../infrastructure/database/search.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { assertSameContent, assertVersion } from '../../infrastructure/write-conflicts.ts';
-import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 import { getHousehold, selectMemberCount } from './household.ts';
-import { insertApartments, lockApartments, updateApartments } from './save-apartments.ts';
 
-export interface ApartmentRow extends ApartmentFields {
+export interface ApartmentRow extends ApartmentFields, ApartmentDetails {
   id: string;
   householdId: string;
   memberCount: number;
@@ -41,6 +37,11 @@ export function selectApartments(
       'apartments.streetAddress',
       'apartments.nationalApartmentNumber',
       'apartments.version',
+      'apartments.floor',
+      'apartments.roomCount',
+      'apartments.areaSquareMetres',
+      'apartments.participationShare',
+      'apartments.contributionOre',
       'households.id as householdId',
       'households.startsOn as moveInDate',
       selectMemberCount().as('memberCount'),
@@ -103,41 +104,4 @@ export async function getApartment(
     ...apartment,
     household: await getHousehold(database, clock.now(), apartment.householdId),
   };
-}
-
-export async function createApartment(
-  { database, clock }: Dependencies,
-  actor: MemberActor,
-  input: ParsedInput<typeof createApartmentEndpoint>,
-): Promise<ApartmentRow> {
-  return database.transaction().execute(async (transaction) => {
-    await lockApartments(transaction, actor.associationId);
-    const existingApartment = await transaction
-      .selectFrom('apartments')
-      .select('id')
-      .where('id', '=', input.id)
-      .executeTakeFirst();
-    if (existingApartment === undefined) {
-      await insertApartments(transaction, actor.associationId, [input]);
-      await recordAuditEvent(transaction, clock, actor, 'apartment_created', input.apartmentNumber);
-    }
-    const apartment = await getApartmentRow(transaction, actor, input.id);
-    assertSameContent(apartment, input);
-    return apartment;
-  });
-}
-
-export async function updateApartment(
-  { database, clock }: Dependencies,
-  actor: MemberActor,
-  { apartmentId, ...fields }: ParsedInput<typeof updateApartmentEndpoint>,
-): Promise<ApartmentRow> {
-  return database.transaction().execute(async (transaction) => {
-    await lockApartments(transaction, actor.associationId);
-    const apartment = await getApartmentRow(transaction, actor, apartmentId);
-    assertVersion(apartment, fields);
-    await updateApartments(transaction, actor.associationId, [{ ...apartment, ...fields }]);
-    await recordAuditEvent(transaction, clock, actor, 'apartment_updated', fields.apartmentNumber);
-    return getApartmentRow(transaction, actor, apartmentId);
-  });
 }

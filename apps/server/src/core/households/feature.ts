@@ -1,13 +1,18 @@
 import type { FeatureDefinition } from '../features/feature-definition.ts';
+import { registerHouseholdsJobs } from './jobs.ts';
+import { recordLastMember } from './last-member.ts';
 import { householdsPersonalDataRules } from './personal-data.ts';
 import { revokeHouseholdInvites, revokeMemberInvites } from './revoke-invites.ts';
 import { registerHouseholdsRoutes } from './routes.ts';
 
 export const householdsFeature: FeatureDefinition = {
   registerRoutes: registerHouseholdsRoutes,
-  registerJobs: null,
+  registerJobs: registerHouseholdsJobs,
   listPendingRecords: null,
   endHousehold: revokeHouseholdInvites,
-  endMembership: revokeMemberInvites,
+  async endMembership(transaction, dependencies, membership) {
+    await revokeMemberInvites(transaction, dependencies, membership);
+    await recordLastMember(transaction, dependencies, membership);
+  },
   personalDataRules: householdsPersonalDataRules,
 };

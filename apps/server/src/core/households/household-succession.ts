@@ -34,6 +34,30 @@ export async function createSuccessor(
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { id: successor.id }));
 }
 
+export async function saveTakeoverDate(
+  transaction: Transaction,
+  householdId: string,
+  successorId: string,
+  date: string,
+): Promise<void> {
+  // The successor's period is empty meanwhile, so that the two never overlap.
+  await transaction
+    .updateTable('households')
+    .set({ startsOn: date, endsOn: date })
+    .where('id', '=', successorId)
+    .execute();
+  await transaction
+    .updateTable('households')
+    .set({ endsOn: date })
+    .where('id', '=', householdId)
+    .execute();
+  await transaction
+    .updateTable('households')
+    .set({ endsOn: null })
+    .where('id', '=', successorId)
+    .execute();
+}
+
 /** Reverts `createSuccessor`. */
 export async function cancelSuccessor(
   transaction: Transaction,

@@ -70,8 +70,14 @@ export async function getHousehold(
     .select(['id', 'createdAt', 'expiresAt'])
     .where('householdId', '=', householdId)
     .where(isInviteOpen(now))
-    .$if(members.length > 0, (query) => query.where('issuer', '=', 'household'))
+
     .orderBy('createdAt')
     .execute();
-  return { members, invites };
+  const formerMember = await database
+    .selectFrom('memberships')
+    .select('id')
+    .where('householdId', '=', householdId)
+    .where('endedAt', 'is not', null)
+    .executeTakeFirst();
+  return { members, invites, isAbandoned: members.length === 0 && formerMember !== undefined };
 }

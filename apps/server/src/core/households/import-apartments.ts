@@ -14,8 +14,15 @@ import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
 import type { SpreadsheetImport } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
 import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
+import {
+  planOwnerImport,
+  saveOwnerImport,
+  type OwnerImportPlan,
+} from '../registers/import-owners.ts';
+import { selectCurrentAndFutureOwners } from '../registers/read-entries.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
-import { selectApartments, type ApartmentRow } from './apartments.ts';
+import { type ApartmentRow } from './apartments.ts';
+import { requiresMoveOut, selectStoredApartments, type StoredApartment } from './move-in-date.ts';
 import type { ApartmentFileRow, readApartmentFile } from './read-apartment-file.ts';
 import {
   insertApartments,
@@ -29,30 +36,9 @@ const readApartmentFileInWorker = defineWorkerTask<typeof readApartmentFile>(
   'readApartmentFile',
 );
 
-interface StoredApartment extends ApartmentRow {
-  previousMoveOutDate: string | null;
-}
-
 interface ImportPlan {
   created: (NewApartment & { rowNumber: number })[];
   updated: (ApartmentRow & { rowNumber: number })[];
-}
-
-function listStoredApartments(
-  transaction: Transaction,
-  associationId: string,
-): Promise<StoredApartment[]> {
-  return selectApartments(transaction, associationId)
-    .select((builder) =>
-      builder
-        .selectFrom('households as previous')
-        .select((previous) => previous.fn.max('previous.endsOn').as('endsOn'))
-        .where('previous.isCancelled', '=', false)
-        .where('previous.sublessorId', 'is', null)
-        .whereRef('previous.apartmentId', '=', 'apartments.id')
-        .as('previousMoveOutDate'),
-    )
-    .execute();
 }
 
 /** An empty cell keeps the value in `apartment`. */
@@ -62,6 +48,7 @@ function applyRow<Apartment extends ApartmentFields>(
 ): Apartment {
   return {
     ...apartment,
+    ...row.details,
     streetAddress: row.streetAddress ?? apartment.streetAddress,
     nationalApartmentNumber: row.nationalApartmentNumber ?? apartment.nationalApartmentNumber,
     moveInDate: row.moveInDate ?? apartment.moveInDate,
@@ -71,6 +58,7 @@ function applyRow<Apartment extends ApartmentFields>(
 function planImport(
   rows: ApartmentFileRow[],
   storedApartments: StoredApartment[],
+  ownerPlan: OwnerImportPlan,
   today: string,
 ): ImportPlan {
   const apartmentsByNumber = new Map(
@@ -97,7 +85,13 @@ function planImport(
     ) {
       throw new ApiError('ROW_MOVE_IN_DATE_CONFLICT', { rowNumber, value: apartment.moveInDate });
     }
-    if (!isDeepStrictEqual(apartment, storedApartment)) {
+    if (requiresMoveOut(storedApartment, apartment.moveInDate, today)) {
+      throw new ApiError('ROW_MOVE_IN_DATE_FIXED', { rowNumber, value: apartment.moveInDate });
+    }
+    const hasOwnerChange = ownerPlan.changedApartmentKeys.has(
+      normaliseApartmentNumber(apartmentNumber),
+    );
+    if (hasOwnerChange || !isDeepStrictEqual(apartment, storedApartment)) {
       plan.updated.push({ ...apartment, rowNumber });
     }
   }
@@ -156,8 +150,20 @@ export async function importApartments(
   const { rows, report } = await readApartmentFileInWorker(file);
   return database.transaction().execute(async (transaction) => {
     await lockApartments(transaction, actor.associationId);
-    const storedApartments = await listStoredApartments(transaction, actor.associationId);
-    const plan = planImport(rows, storedApartments, actor.today);
+    const storedApartments = await selectStoredApartments(
+      transaction,
+      actor.associationId,
+    ).execute();
+    const ownerPlan = planOwnerImport(
+      rows.flatMap(({ apartmentNumber, owners }) =>
+        owners.map((owner) => ({
+          ...owner,
+          apartmentKey: normaliseApartmentNumber(apartmentNumber),
+        })),
+      ),
+      await selectCurrentAndFutureOwners(transaction, actor.associationId, actor.today).execute(),
+    );
+    const plan = planImport(rows, storedApartments, ownerPlan, actor.today);
     assertUniqueNationalNumbers(plan, storedApartments);
 
     const changes = [
@@ -166,6 +172,7 @@ export async function importApartments(
     ];
     if (mode === 'save' && changes.length > 0) {
       await savePlan(transaction, actor.associationId, plan);
+      await saveOwnerImport(transaction, clock.now(), actor.associationId, ownerPlan);
       await recordAuditEvent(
         transaction,
         clock,
@@ -179,6 +186,7 @@ export async function importApartments(
       updatedCount: plan.updated.length,
       unchangedCount: rows.length - changes.length,
       changeCount: changes.length,
+      ...ownerPlan.summary,
       ...report,
       changes: changes.slice(0, MAX_PREVIEW_CHANGE_COUNT),
     };

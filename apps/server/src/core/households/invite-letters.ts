@@ -9,21 +9,21 @@ import type { Letter } from '../../infrastructure/pdf/printed-document.ts';
 import { renderPdf } from '../../infrastructure/pdf/render-pdf.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
-import { addressLetter, type LetterApartment } from './address-letter.ts';
-import { listApartmentsWithoutMembers } from './apartments.ts';
+import { addressLetter } from './address-letter.ts';
+import { listInviteRecipients, type InviteRecipient } from './invite-recipients.ts';
 import { generateInvite, type GeneratedInvite } from './invites.ts';
 import { householdsTranslations } from './translations.ts';
 
 /** The letter is Swedish with an English summary. */
 function createLetter(
-  apartment: LetterApartment,
+  { apartment, owner }: InviteRecipient,
   invite: GeneratedInvite,
   timeZone: string,
 ): Letter {
   const { sv, en } = householdsTranslations;
   const expiryDate = getLocalDate(invite.values.expiresAt, timeZone);
   return {
-    ...addressLetter(apartment),
+    ...addressLetter(apartment, owner),
     heading: sv.formatWelcome(apartment.associationName),
     subtitle: sv.introduction,
     action: { text: sv.formatJoinBy(formatDate(expiryDate, 'sv')) },
@@ -76,15 +76,19 @@ export async function createInviteLetters(
   dependencies: Dependencies,
   actor: MemberActor,
 ): Promise<FileResponse> {
-  const apartments = await listApartmentsWithoutMembers(dependencies.database, actor.associationId);
-  if (apartments.length === 0) {
+  const addressees = (await listInviteRecipients(dependencies.database, actor)).filter(
+    ({ channel }) => channel === 'letter',
+  );
+  if (addressees.length === 0) {
     throw new ApiError('NO_APARTMENTS_TO_INVITE');
   }
-  const recipients = apartments.map((apartment) => ({
-    apartment,
+  const recipients = addressees.map((addressee) => ({
+    addressee,
     invite: generateInvite(dependencies, actor, {
       id: randomUUID(),
-      householdId: apartment.householdId,
+      householdId: addressee.apartment.householdId,
+      personId: addressee.owner?.personId,
+      channel: 'letter',
       issuer: 'admin',
     }),
   }));
@@ -92,7 +96,7 @@ export async function createInviteLetters(
   // Rendering can be refused, so it comes first: no invite is saved without its letter.
   const file = await renderPdf(
     householdsTranslations[actor.language].letterTitle,
-    recipients.map(({ apartment, invite }) => createLetter(apartment, invite, actor.timeZone)),
+    recipients.map(({ addressee, invite }) => createLetter(addressee, invite, actor.timeZone)),
   );
   await saveInvites(
     dependencies,

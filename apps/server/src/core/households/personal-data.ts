@@ -6,6 +6,10 @@ export const householdsPersonalDataRules: PersonalDataRules = {
     const households = database.selectFrom('households').where('id', 'in', user.householdIds);
     return {
       households: households.selectAll(),
+      joinRequests: database
+        .selectFrom('joinRequests')
+        .selectAll()
+        .where('userId', '=', user.userId),
       invites: database
         .selectFrom('invites')
         .select([
@@ -27,9 +31,12 @@ export const householdsPersonalDataRules: PersonalDataRules = {
         .where('id', 'in', households.select('apartmentId')),
     };
   },
-  eraseRows: null,
+  async eraseRows(transaction, user) {
+    await transaction.deleteFrom('joinRequests').where('userId', '=', user.userId).execute();
+  },
   erasedTopics: [],
   async deleteExpiredRows(database, now) {
+    await database.deleteFrom('joinRequests').where('expiresAt', '<=', now).execute();
     await database
       .deleteFrom('invites')
       .where('expiresAt', '<=', now)

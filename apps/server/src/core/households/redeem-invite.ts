@@ -1,4 +1,4 @@
-import { householdLink, type redeemInviteEndpoint } from '@brf/contract/core/households';
+import { type redeemInviteEndpoint } from '@brf/contract/core/households';
 import { ApiError } from '@brf/contract/errors';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Dependencies } from '../../dependencies.ts';
@@ -6,16 +6,15 @@ import { limitFailures } from '../../infrastructure/attempt-limits.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { InviteIssuer } from '../../infrastructure/database/schema.generated.ts';
 import type { Actor } from '../../infrastructure/http/actor.ts';
-import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { hashCode } from '../../infrastructure/secrets.ts';
-import { addHouseholdMember } from '../accounts/memberships.ts';
 import { setSessionMembership } from '../accounts/sessions.ts';
 import { selectLocalDate } from '../associations/local-date.ts';
-import { sendNotifications } from '../notifications/send-notifications.ts';
+import { admitMember } from './admit-member.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
-import { isInviteOpen, lockHousehold } from './household.ts';
+import { getHousehold, isInviteOpen, lockHousehold } from './household.ts';
+import { createJoinRequest } from './join-requests.ts';
+import { isLastMember } from './last-member.ts';
 import { hasMovedOut } from './occupancy.ts';
-import { householdsTranslations } from './translations.ts';
 
 const FAILURES_PER_USER = { name: 'invite-failures-per-user', maxCountPerHour: 10 };
 // Accounts are free to create, so guesses of the apartment number are also limited per code.
@@ -29,6 +28,8 @@ interface OpenInvite {
   associationId: string;
   householdId: string;
   sublessorId: string | null;
+  apartmentId: string;
+  personId: string | null;
   issuer: InviteIssuer;
 }
 
@@ -48,6 +49,8 @@ async function getOpenInviteForUpdate(
       'invites.associationId',
       'invites.householdId',
       'invites.issuer',
+      'invites.personId',
+      'households.apartmentId',
       'households.sublessorId',
       'apartments.apartmentNumber',
       'apartments.nationalApartmentNumber',
@@ -68,57 +71,43 @@ async function getOpenInviteForUpdate(
   return invite;
 }
 
-async function assertCanJoin(
+/** Returns true if a member must approve the user, and throws if the user cannot join at all. */
+async function checkNewcomer(
   transaction: Transaction,
-  actor: Actor,
+  { clock, secretKey }: Dependencies,
+  { userId }: Actor,
   invite: OpenInvite,
-): Promise<void> {
-  await lockHousehold(transaction, invite.householdId);
-  const members = await transaction
+): Promise<boolean> {
+  const { householdId, sublessorId, issuer } = invite;
+  await lockHousehold(transaction, householdId);
+  const residents = await transaction
     .selectFrom('memberships')
-    .select(['userId', 'householdId'])
-    .where('householdId', 'in', [invite.householdId, invite.sublessorId])
+    .innerJoin('households', 'households.id', 'memberships.householdId')
+    .select(['userId', 'households.id as householdId', 'sublessorId'])
+    .where('apartmentId', '=', invite.apartmentId)
     .where('endedAt', 'is', null)
     .execute();
-  if (members.some(({ userId }) => userId === actor.userId)) {
+  const ownResidencies = residents.filter((resident) => resident.userId === userId);
+  if (
+    ownResidencies.some((resident) => [householdId, sublessorId].includes(resident.householdId))
+  ) {
     throw new ApiError('ALREADY_HOUSEHOLD_MEMBER');
   }
-  // The board's invite to a sublet also ends once the owner's household has a member.
-  const hasMembers = members.some(
-    ({ householdId }) => invite.issuer === 'admin' || householdId === invite.householdId,
-  );
-  if (invite.issuer !== 'household' && hasMembers) {
+  if (issuer === 'household') {
+    return false;
+  }
+
+  if (ownResidencies.some((resident) => resident.sublessorId === null)) {
+    throw new ApiError('SELLER_CANNOT_JOIN');
+  }
+  if (issuer === 'admin' && residents.some((resident) => resident.householdId === sublessorId)) {
     throw new ApiError('HOUSEHOLD_HAS_MEMBERS');
   }
-}
-
-async function announceNewMember(
-  transaction: Transaction,
-  dependencies: Dependencies,
-  { associationId, householdId }: OpenInvite,
-  membershipId: string,
-): Promise<void> {
-  const { userId, name, email } = await transaction
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['userId', 'name', 'email'])
-    .where('memberships.id', '=', membershipId)
-    .executeTakeFirstOrThrow();
-  await sendNotifications(transaction, dependencies, [
-    {
-      associationId,
-      recipients: { householdId },
-      excludedUserId: userId,
-      category: 'account',
-      path: householdLink.buildPath({}),
-      subjectMembershipId: membershipId,
-      sendsMail: true,
-      getText: (language) => ({
-        title: householdsTranslations[language].newMemberTitle,
-        body: householdsTranslations[language].formatNewMember(name, email),
-      }),
-    },
-  ]);
+  const { members, isAbandoned } = await getHousehold(transaction, clock.now(), householdId);
+  if (isAbandoned && !(await isLastMember(transaction, secretKey, householdId, userId))) {
+    throw new ApiError('HOUSEHOLD_HAS_FORMER_MEMBER');
+  }
+  return members.length > 0;
 }
 
 async function joinHousehold(
@@ -130,19 +119,21 @@ async function joinHousehold(
   const now = dependencies.clock.now();
   return dependencies.database.transaction().execute(async (transaction) => {
     const invite = await getOpenInviteForUpdate(transaction, now, codeHash, apartmentNumber);
-    await assertCanJoin(transaction, actor, invite);
-
-    const { associationId, householdId } = invite;
-    const membershipId = await addHouseholdMember(transaction, now, actor, invite);
+    const needsApproval = await checkNewcomer(transaction, dependencies, actor, invite);
     await transaction
       .updateTable('invites')
       .set({ usedAt: now })
       .where('id', '=', invite.id)
       .execute();
+
+    const { associationId, householdId, personId } = invite;
+    const newcomer = { associationId, householdId, personId, userId: actor.userId };
+    if (needsApproval) {
+      await createJoinRequest(transaction, dependencies, newcomer);
+      return { membershipId: null, householdId };
+    }
+    const membershipId = await admitMember(transaction, dependencies, newcomer);
     await setSessionMembership(transaction, actor, membershipId);
-    await announceNewMember(transaction, dependencies, invite, membershipId);
-    await publishChange(transaction, { householdId, topic: 'members' });
-    await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'members' });
     return { membershipId, householdId };
   });
 }

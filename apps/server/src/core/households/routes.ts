@@ -1,25 +1,39 @@
 import { buffer } from 'node:stream/consumers';
 import {
+  answerJoinRequestEndpoint,
   createApartmentEndpoint,
   createApartmentInviteEndpoint,
   createHouseholdInviteEndpoint,
   createInviteLettersEndpoint,
+  deleteApartmentEndpoint,
   getApartmentEndpoint,
   getHouseholdEndpoint,
   importApartmentsEndpoint,
   listApartmentsEndpoint,
+  listJoinRequestsEndpoint,
+  listOwnJoinRequestsEndpoint,
   redeemInviteEndpoint,
   revokeInviteEndpoint,
+  sendInviteMailsEndpoint,
+  updateApartmentDetailsEndpoint,
   updateApartmentEndpoint,
 } from '@brf/contract/core/households';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { createApartment, getApartment, listApartments, updateApartment } from './apartments.ts';
+import { getApartment, listApartments } from './apartments.ts';
+import {
+  createApartment,
+  deleteApartment,
+  updateApartment,
+  updateApartmentDetails,
+} from './edit-apartments.ts';
 import { getHousehold } from './household.ts';
 import { importApartments } from './import-apartments.ts';
 import { createInviteLetters } from './invite-letters.ts';
 import { createApartmentInvite, createHouseholdInvite, revokeInvite } from './invites.ts';
 import { registerJoinPage } from './join-page.ts';
+import { answerJoinRequest, listJoinRequests, listOwnJoinRequests } from './join-requests.ts';
+import { sendInviteMails } from './personal-invites.ts';
 import { redeemInvite } from './redeem-invite.ts';
 
 export function registerHouseholdsRoutes(router: Router, dependencies: Dependencies): void {
@@ -56,6 +70,24 @@ export function registerHouseholdsRoutes(router: Router, dependencies: Dependenc
   );
   router.registerRoute(redeemInviteEndpoint, ({ actor, input }) =>
     redeemInvite(dependencies, actor, input),
+  );
+  router.registerRoute(updateApartmentDetailsEndpoint, ({ actor, input }) =>
+    updateApartmentDetails(dependencies, actor, input),
+  );
+  router.registerRoute(deleteApartmentEndpoint, ({ actor, input }) =>
+    deleteApartment(dependencies, actor, input.apartmentId),
+  );
+  router.registerRoute(sendInviteMailsEndpoint, ({ actor }) =>
+    sendInviteMails(dependencies, actor),
+  );
+  router.registerRoute(listJoinRequestsEndpoint, ({ actor }) =>
+    listJoinRequests(dependencies, actor),
+  );
+  router.registerRoute(listOwnJoinRequestsEndpoint, ({ actor }) =>
+    listOwnJoinRequests(dependencies, actor),
+  );
+  router.registerRoute(answerJoinRequestEndpoint, ({ actor, input }) =>
+    answerJoinRequest(dependencies, actor, input),
   );
   registerJoinPage(router.app);
 }

@@ -1,4 +1,4 @@
-import type { ApartmentFields } from '@brf/contract/core/households';
+import type { ApartmentDetails, ApartmentFields } from '@brf/contract/core/households';
 import { ApiError } from '@brf/contract/errors';
 import type { Insertable } from 'kysely';
 import { isConstraintViolation } from '../../infrastructure/database/constraints.ts';
@@ -10,7 +10,7 @@ import type { Apartments } from '../../infrastructure/database/schema.generated.
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
 
-export interface NewApartment extends ApartmentFields {
+export interface NewApartment extends ApartmentFields, Partial<ApartmentDetails> {
   id: string;
 }
 
@@ -24,7 +24,7 @@ export async function lockApartments(
 
 function getApartmentValues(
   associationId: string,
-  { id, apartmentNumber, streetAddress, nationalApartmentNumber }: NewApartment,
+  { id, apartmentNumber, streetAddress, nationalApartmentNumber, ...details }: NewApartment,
 ): Insertable<Apartments> {
   return {
     id,
@@ -33,6 +33,11 @@ function getApartmentValues(
     streetAddress,
     nationalApartmentNumber,
     normalisedNumber: normaliseApartmentNumber(apartmentNumber),
+    floor: details.floor,
+    roomCount: details.roomCount,
+    areaSquareMetres: details.areaSquareMetres,
+    participationShare: details.participationShare,
+    contributionOre: details.contributionOre,
   };
 }
 
@@ -49,12 +54,26 @@ function throwConflictError(cause: unknown): never {
   throw cause;
 }
 
+async function saveEntrances(
+  transaction: Transaction,
+  associationId: string,
+  apartments: NewApartment[],
+): Promise<void> {
+  const addresses = new Set(apartments.map(({ streetAddress }) => streetAddress));
+  await transaction
+    .insertInto('entrances')
+    .values([...addresses].map((streetAddress) => ({ associationId, streetAddress })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
 /** Inserts apartments, each with its first household. */
 export async function insertApartments(
   transaction: Transaction,
   associationId: string,
   apartments: NewApartment[],
 ): Promise<void> {
+  await saveEntrances(transaction, associationId, apartments);
   await transaction
     .insertInto('apartments')
     .values(apartments.map((apartment) => getApartmentValues(associationId, apartment)))
@@ -79,6 +98,7 @@ export async function updateApartments(
   associationId: string,
   apartments: (NewApartment & { householdId: string })[],
 ): Promise<void> {
+  await saveEntrances(transaction, associationId, apartments);
   await transaction
     .insertInto('apartments')
     .values(apartments.map((apartment) => getApartmentValues(associationId, apartment)))
@@ -88,6 +108,11 @@ export async function updateApartments(
         normalisedNumber: builder.ref('excluded.normalisedNumber'),
         streetAddress: builder.ref('excluded.streetAddress'),
         nationalApartmentNumber: builder.ref('excluded.nationalApartmentNumber'),
+        floor: builder.ref('excluded.floor'),
+        roomCount: builder.ref('excluded.roomCount'),
+        areaSquareMetres: builder.ref('excluded.areaSquareMetres'),
+        participationShare: builder.ref('excluded.participationShare'),
+        contributionOre: builder.ref('excluded.contributionOre'),
         version: builder('apartments.version', '+', 1),
       })),
     )

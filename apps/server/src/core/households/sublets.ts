@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ApiError } from '@brf/contract/errors';
 import type { Sublet } from '@brf/contract/workflows/sublets';
 import {
@@ -12,6 +13,7 @@ import type { Database, Transaction } from '../../infrastructure/database/databa
 import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { HouseholdActor, MemberActor } from '../../infrastructure/http/actor.ts';
+import { insertEntry } from '../registers/save-entries.ts';
 import { getApartmentRow } from './apartments.ts';
 import type { EndedHousehold } from './household-succession.ts';
 import { selectMemberCount } from './household.ts';
@@ -38,7 +40,9 @@ export function selectOpenSublets(
       'sublessorId',
       'startsOn',
       'endsOn',
-      'subtenantName',
+      sql<string>`(select name from household_persons join persons on persons.id = person_id where household_id = households.id)`.as(
+        'subtenantName',
+      ),
       'isWholeApartment',
       selectMemberCount().as('memberCount'),
     ])
@@ -112,8 +116,15 @@ export async function insertSublet(
     .catch(throwOverlapError);
   await transaction
     .insertInto('sublets')
-    .values({ householdId, associationId, subtenantName, isWholeApartment })
+    .values({ householdId, associationId, isWholeApartment })
     .execute();
+  await insertEntry(transaction, {
+    id: randomUUID(),
+    associationId,
+    householdId,
+    name: subtenantName,
+    relation: 'subtenant',
+  });
 }
 
 /** Cancels the sublet if `endsOn` is not after its start. */

@@ -18,6 +18,14 @@ const en = {
   newMemberTitle: 'Your household has a new member',
   formatNewMember: (name: string, email: string): string =>
     `${name} (${email}) has joined. Contact the board if you do not know who this is.`,
+  formatGreeting: (name: string): string => `${`Hello ${name}`.trim()}!`,
+  joinRequestTitle: 'Someone wants to join your household',
+  joinRequestBody:
+    'The board has invited them. See who it is under My household, and approve only someone you know.',
+  joinApproved: {
+    title: 'You have joined the household',
+    body: 'Your home is now open in the app.',
+  },
   pageTitle: 'Join your association',
   openApp: 'Open in the app',
 };
@@ -42,6 +50,11 @@ const sv: typeof en = {
   newMemberTitle: 'Ert hushåll har en ny medlem',
   formatNewMember: (name, email) =>
     `${name} (${email}) har gått med. Kontakta styrelsen om du inte vet vem det är.`,
+  formatGreeting: (name) => `${`Hej ${name}`.trim()}!`,
+  joinRequestTitle: 'Någon vill gå med i ditt hushåll',
+  joinRequestBody:
+    'Styrelsen har bjudit in personen. Se vem det är under Mitt hushåll, och godkänn bara någon du känner.',
+  joinApproved: { title: 'Du har gått med i hushållet', body: 'Ditt hem är nu öppet i appen.' },
   pageTitle: 'Gå med i din förening',
   openApp: 'Öppna i appen',
 };

@@ -5,10 +5,16 @@ import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { selectActiveMemberships } from '../accounts/active-memberships.ts';
+import { selectLocalDate } from '../associations/local-date.ts';
 
 export interface RecipientFilter {
   associationId: string;
-  recipients: { householdId: string } | { membershipIds: string[] } | { access: Access };
+  /** `futureHouseholdId` selects the members of a household that has not moved in. */
+  recipients:
+    | { householdId: string }
+    | { futureHouseholdId: string }
+    | { membershipIds: string[] }
+    | { access: Access };
   /** Usually the user who caused the notification. */
   excludedUserId?: string;
 }
@@ -28,6 +34,7 @@ export interface Recipient {
 interface RecipientIndex {
   byMembershipId: Map<string, Recipient[]>;
   byHouseholdId: Map<string | null, Recipient[]>;
+  byFutureHouseholdId: Map<string | null, Recipient[]>;
   byAssociationId: Map<string, Recipient[]>;
 }
 
@@ -89,14 +96,51 @@ async function listActiveRecipients(
     .execute();
 }
 
-/** Loads the active memberships that `filters` can match, in at most one query. */
+async function listFutureRecipients(
+  transaction: Transaction,
+  now: Date,
+  filters: RecipientFilter[],
+): Promise<Recipient[]> {
+  const householdIds = filters.flatMap(({ recipients }) =>
+    'futureHouseholdId' in recipients ? [recipients.futureHouseholdId] : [],
+  );
+  if (householdIds.length === 0) {
+    return [];
+  }
+  const members = await transaction
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .innerJoin('households', 'households.id', 'memberships.householdId')
+    .innerJoin('associations', 'associations.id', 'memberships.associationId')
+    .select([
+      'memberships.id as membershipId',
+      'userId',
+      'memberships.associationId',
+      'householdId',
+      'language',
+    ])
+    .where('householdId', 'in', householdIds)
+    .where('startsOn', '>', selectLocalDate(now))
+    .where('endedAt', 'is', null)
+    .execute();
+  return members.map((member) => ({
+    ...member,
+    role: 'resident',
+    preferences: [],
+    sessionCount: 0,
+  }));
+}
+
+/** Loads the memberships that `filters` can match. */
 export async function loadRecipientIndex(
   transaction: Transaction,
   now: Date,
   filters: RecipientFilter[],
 ): Promise<RecipientIndex> {
   const recipients = await listActiveRecipients(transaction, now, filters);
+  const futureRecipients = await listFutureRecipients(transaction, now, filters);
   return {
+    byFutureHouseholdId: Map.groupBy(futureRecipients, ({ householdId }) => householdId),
     byMembershipId: Map.groupBy(recipients, ({ membershipId }) => membershipId),
     byHouseholdId: Map.groupBy(recipients, ({ householdId }) => householdId),
     byAssociationId: Map.groupBy(recipients, ({ associationId }) => associationId),
@@ -109,6 +153,9 @@ function listCandidates(
 ): Recipient[] {
   if ('householdId' in recipients) {
     return index.byHouseholdId.get(recipients.householdId) ?? [];
+  }
+  if ('futureHouseholdId' in recipients) {
+    return index.byFutureHouseholdId.get(recipients.futureHouseholdId) ?? [];
   }
   if ('membershipIds' in recipients) {
     return recipients.membershipIds.flatMap((id) => index.byMembershipId.get(id) ?? []);

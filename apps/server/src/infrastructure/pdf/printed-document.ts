@@ -1,6 +1,6 @@
 import type { Language } from '@brf/contract/values/fields';
 
-interface Party {
+export interface Party {
   name: string;
   /** An address or other details. */
   lines: string[];
@@ -31,7 +31,7 @@ export type Block =
   | { type: 'qrCode'; content: string; label: string; value: string; hint: string };
 
 /** A document without a recipient, such as a register or minutes. */
-interface Report {
+export interface Report {
   language: Language;
   sender: Party;
   heading: string;

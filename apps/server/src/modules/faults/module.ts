@@ -1,5 +1,5 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
-import { unassignOpenFaults } from './end-membership.ts';
+import { unassignOpenFaults, withdrawServiceKeyPermissions } from './end-membership.ts';
 import { faultsPersonalDataRules } from './personal-data.ts';
 import { registerFaultsRoutes } from './routes.ts';
 
@@ -8,7 +8,7 @@ export const faultsModule: ModuleDefinition = {
   registerRoutes: registerFaultsRoutes,
   registerJobs: null,
   listPendingRecords: null,
-  endHousehold: null,
+  endHousehold: withdrawServiceKeyPermissions,
   endMembership: unassignOpenFaults,
   disableModule: null,
   personalDataRules: faultsPersonalDataRules,

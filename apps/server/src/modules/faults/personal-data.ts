@@ -1,6 +1,6 @@
+import { DELETED_USER_NAME } from '@brf/contract/core/accounts';
 import type { SelectQueryBuilder } from 'kysely';
 import {
-  DELETED_USER_NAME,
   type DataSubject,
   type PersonalDataRules,
 } from '../../core/features/personal-data-rules.ts';

@@ -30,10 +30,13 @@ export async function reissueLaterFees(
   transaction: Transaction,
   dependencies: Dependencies,
   household: EndedHousehold,
+  /** If given, only the months that start before it. */
+  endDate?: string,
 ): Promise<void> {
   const { id, associationId, successorId, endsOn, today } = household;
   await lockFeeSchedule(transaction, household);
   const invoices = await selectLaterFees(transaction, id, endsOn)
+    .$if(endDate !== undefined, (query) => query.where(sql`(month || '-01')::date`, '<', endDate))
     .orderBy('month')
     .forNoKeyUpdate()
     .execute();

@@ -1,8 +1,8 @@
+import { DELETED_USER_NAME } from '@brf/contract/core/accounts';
 import type { SelectQueryBuilder } from 'kysely';
 import { renamePayee } from '../../core/billing/payees.ts';
 import type { TransferRow } from '../../core/billing/transfers/transfers.ts';
 import {
-  DELETED_USER_NAME,
   type DataSubject,
   type PersonalDataRules,
 } from '../../core/features/personal-data-rules.ts';

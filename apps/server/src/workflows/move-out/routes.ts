@@ -1,4 +1,5 @@
 import {
+  changeMoveOutDateEndpoint,
   getMoveOutEndpoint,
   listPayoutsEndpoint,
   previewMoveOutEndpoint,
@@ -7,8 +8,9 @@ import {
 } from '@brf/contract/workflows/move-out';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
+import { changeMoveOutDate, undoMoveOut } from './change-move-out.ts';
 import { listPayouts } from './payouts.ts';
-import { getMoveOut, previewMoveOut, scheduleMoveOut, undoMoveOut } from './schedule-move-out.ts';
+import { getMoveOut, previewMoveOut, scheduleMoveOut } from './schedule-move-out.ts';
 
 export function registerMoveOutRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(getMoveOutEndpoint, ({ actor, input }) =>
@@ -19,6 +21,9 @@ export function registerMoveOutRoutes(router: Router, dependencies: Dependencies
   );
   router.registerRoute(scheduleMoveOutEndpoint, ({ actor, input }) =>
     scheduleMoveOut(dependencies, actor, input),
+  );
+  router.registerRoute(changeMoveOutDateEndpoint, ({ actor, input }) =>
+    changeMoveOutDate(dependencies, actor, input),
   );
   router.registerRoute(undoMoveOutEndpoint, ({ actor, input }) =>
     undoMoveOut(dependencies, actor, input.apartmentId),

@@ -7,7 +7,7 @@ import type {
 import type { NotNull } from 'kysely';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { getApartmentRow, type ApartmentRow } from '../../core/households/apartments.ts';
-import { cancelSuccessor, createSuccessor } from '../../core/households/household-succession.ts';
+import { createSuccessor } from '../../core/households/household-succession.ts';
 import { getHousehold } from '../../core/households/household.ts';
 import { issueInvite } from '../../core/households/invites.ts';
 import { notifyHousehold } from '../../core/households/notify-household.ts';
@@ -19,18 +19,18 @@ import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
 import { countPendingRecords } from '../count-pending-records.ts';
-import { completeMoveOut, endHousehold } from './complete-move-out.ts';
+import { completeMoveOut } from './complete-move-out.ts';
 import { moveOutTranslations } from './translations.ts';
 
 type MoveOutInput = ParsedInput<typeof scheduleMoveOutEndpoint>;
 
-function findLeavingHousehold(
+export function findLeavingHousehold(
   database: Database,
   apartmentId: string,
-): Promise<{ id: string; endsOn: string } | undefined> {
+): Promise<{ id: string; startsOn: string; endsOn: string } | undefined> {
   return database
     .selectFrom('households')
-    .select(['id', 'endsOn'])
+    .select(['id', 'startsOn', 'endsOn'])
     .where('apartmentId', '=', apartmentId)
     .where('sublessorId', 'is', null)
     .where('isMoveOutPending', '=', true)
@@ -166,48 +166,5 @@ export async function scheduleMoveOut(
       issuer: 'admin',
     });
     return { ...invite, apartmentNumber: apartment.apartmentNumber };
-  });
-}
-
-export async function undoMoveOut(
-  dependencies: Dependencies,
-  actor: MemberActor,
-  apartmentId: string,
-): Promise<void> {
-  const { associationId, today } = actor;
-  await dependencies.database.transaction().execute(async (transaction) => {
-    await lockApartments(transaction, associationId);
-    const { householdId: nextHouseholdId, apartmentNumber } = await getApartmentRow(
-      transaction,
-      actor,
-      apartmentId,
-    );
-    const household = await findLeavingHousehold(transaction, apartmentId);
-    if (household === undefined || household.endsOn <= today) {
-      throw new ApiError('MOVE_OUT_NOT_SCHEDULED', { apartmentId });
-    }
-
-    await cancelSuccessor(transaction, household.id, nextHouseholdId);
-    await endHousehold(transaction, dependencies, {
-      id: nextHouseholdId,
-      associationId,
-      successorId: household.id,
-      endsOn: household.endsOn,
-      today,
-    });
-    await notifyHousehold(
-      transaction,
-      dependencies,
-      { associationId, householdId: household.id },
-      { getText: (language) => moveOutTranslations[language].undone },
-    );
-    await recordAuditEvent(
-      transaction,
-      dependencies.clock,
-      actor,
-      'move_out_undone',
-      apartmentNumber,
-    );
-    await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'apartments' });
   });
 }

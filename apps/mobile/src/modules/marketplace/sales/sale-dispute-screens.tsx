@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery, usePagedQuery } from '../../../api/queries.ts';
+import { translateName } from '../../../i18n/translate-name.ts';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { ConfirmationButton } from '../../../ui/buttons/confirmation-button.tsx';
 import { Text } from '../../../ui/content/text.tsx';
@@ -33,7 +34,7 @@ export function SaleDisputesScreen(): ReactNode {
         renderItem={(sale) => (
           <SaleRow
             sale={sale}
-            partyName={sale.buyerName}
+            partyName={translateName(t, sale.buyerName)}
             onPress={() => navigation.navigate('SaleDispute', { saleId: sale.id })}
           />
         )}
@@ -59,13 +60,19 @@ function DecisionButtons({ dispute }: { dispute: SaleDispute }): ReactNode {
       <ConfirmationButton
         variant="secondary"
         label={t('marketplace.disputes.refund')}
-        question={t('marketplace.sales.refundQuestion', { price, name: dispute.buyerName })}
+        question={t('marketplace.sales.refundQuestion', {
+          price,
+          name: translateName(t, dispute.buyerName),
+        })}
         onConfirm={() => decideDispute({ saleId: dispute.id, decision: 'refund' })}
       />
       <ConfirmationButton
         variant="secondary"
         label={t('marketplace.disputes.payout')}
-        question={t('marketplace.disputes.payoutQuestion', { price, name: dispute.sellerName })}
+        question={t('marketplace.disputes.payoutQuestion', {
+          price,
+          name: translateName(t, dispute.sellerName),
+        })}
         onConfirm={() => decideDispute({ saleId: dispute.id, decision: 'payout' })}
       />
     </>

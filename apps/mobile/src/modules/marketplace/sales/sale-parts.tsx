@@ -3,6 +3,7 @@ import { formatAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../i18n/join-details.ts';
+import { translateName } from '../../../i18n/translate-name.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { Badge } from '../../../ui/content/badge.tsx';
 import { Text } from '../../../ui/content/text.tsx';
@@ -58,8 +59,11 @@ export function SaleSummary({ sale }: { sale: Sale }): ReactNode {
           <Text variant="heading">{sale.title}</Text>
           <SaleBadge status={sale.status} />
         </Row>
-        <DetailRow label={t('marketplace.sales.seller')} value={sale.sellerName} />
-        <DetailRow label={t('marketplace.sales.buyer')} value={sale.buyerName} />
+        <DetailRow
+          label={t('marketplace.sales.seller')}
+          value={translateName(t, sale.sellerName)}
+        />
+        <DetailRow label={t('marketplace.sales.buyer')} value={translateName(t, sale.buyerName)} />
         <Divider />
         <DetailRow
           isTotal

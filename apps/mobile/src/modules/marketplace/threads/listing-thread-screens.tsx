@@ -18,6 +18,7 @@ import { useMembership } from '../../../api/session-context.ts';
 import { useMarkRead } from '../../../core/notifications/use-mark-read.ts';
 import { useModerationActions } from '../../../core/user-blocks/use-moderation-actions.ts';
 import { joinDetails } from '../../../i18n/join-details.ts';
+import { translateName } from '../../../i18n/translate-name.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { ScreenHeader } from '../../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
@@ -47,7 +48,7 @@ export function ListingThreadsScreen(): ReactNode {
         renderItem={(thread) => (
           <SummaryRow
             leading={<Avatar name={thread.counterpartName} />}
-            title={thread.counterpartName}
+            title={translateName(t, thread.counterpartName)}
             body={thread.lastMessageExcerpt ?? ''}
             maxLineCount={2}
             details={joinDetails(
@@ -78,7 +79,7 @@ function MessageBubble({ message, counterpartName }: MessageBubbleProps): ReactN
   const colours = useColours();
   const { formatDayAndTime } = useFormatters();
   const isOwn = useMembership().id === message.authorMembershipId;
-  const authorName = isOwn ? t('marketplace.threads.you') : counterpartName;
+  const authorName = isOwn ? t('marketplace.threads.you') : translateName(t, counterpartName);
   const moderationActions = useModerationActions(
     { contentType: 'message', contentId: message.id },
     { authorMembershipId: message.authorMembershipId, authorName },
@@ -118,7 +119,7 @@ export function ListingThreadScreen(): ReactNode {
           query={messagesQuery}
           header={
             <>
-              <ScreenHeader title={counterpartName} />
+              <ScreenHeader title={translateName(t, counterpartName)} />
               <ListGroup>
                 <ListRow
                   icon={Tag}

@@ -15,7 +15,6 @@ create index on households (sublessor_id) where sublessor_id is not null;
 create table sublets (
   household_id uuid primary key,
   association_id uuid not null,
-  subtenant_name text not null,
   is_whole_apartment boolean not null,
   foreign key (association_id, household_id) references households (association_id, id)
 );

@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import type { PersonalDataRules } from '../features/personal-data-rules.ts';
+import { deleteEntries } from './save-entries.ts';
+
+/** The statutory period for which the member register keeps someone who has left. */
+const RETENTION_YEARS = 7;
+
+/** The registers are statutory, so an account deletion keeps them. */
+export const registersPersonalDataRules: PersonalDataRules = {
+  selectExportedRows(database, user) {
+    const personIds = database
+      .selectFrom('memberships')
+      .select('personId')
+      .where('userId', '=', user.userId)
+      .where('endedAt', 'is', null);
+    return {
+      persons: database.selectFrom('persons').selectAll().where('id', 'in', personIds),
+      householdPersons: database
+        .selectFrom('householdPersons')
+        .selectAll()
+        .where('personId', 'in', personIds),
+    };
+  },
+  eraseRows: null,
+  erasedTopics: [],
+  async deleteExpiredRows(database, now) {
+    const exitDate = sql<Date>`least(household_persons.ends_on, households.ends_on)`;
+    const entries = await database
+      .selectFrom('householdPersons')
+      .innerJoin('households', 'households.id', 'householdPersons.householdId')
+      .select('householdPersons.id')
+      .where((builder) =>
+        builder('isCancelled', '=', true).or(
+          exitDate,
+          '<',
+          sql<Date>`${now}::timestamptz - make_interval(years => ${RETENTION_YEARS})`,
+        ),
+      )
+      .execute();
+    await deleteEntries(
+      database,
+      entries.map(({ id }) => id),
+    );
+  },
+};
