@@ -18,6 +18,7 @@ import { marketplaceAuditActions } from './modules/marketplace.ts';
 import { serviceOrdersAuditActions } from './modules/service-orders.ts';
 import { defineEndpoint } from './protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from './protocol/pagination.ts';
+import { allowUnknown } from './protocol/unknown-values.ts';
 import { idSchema, timestampSchema } from './values/fields.ts';
 import { accountingAuditActions } from './workflows/accounting.ts';
 import { moderationAuditActions } from './workflows/moderation.ts';
@@ -51,7 +52,7 @@ export type AuditAction = z.infer<typeof auditActionSchema>;
 
 const auditEventSchema = z.object({
   id: idSchema,
-  action: auditActionSchema,
+  action: allowUnknown(auditActionSchema),
   subject: z.string(),
   /** Null when the operator acted through the CLI. */
   actorName: z.string().nullable(),

@@ -44,6 +44,7 @@ const errorDefinitions = {
   TOO_MANY_REQUESTS: [429, 'The request rate exceeds the limit'],
   SERVER_BUSY: [429, 'Too many heavy requests are running'],
   INTERNAL_ERROR: [500, 'The server failed to handle the request'],
+  UNKNOWN_ERROR: [500, 'The server sent an error code that this client does not have'],
   INVALID_RESPONSE: [502, 'The response does not match the output schema'],
   SERVER_UNREACHABLE: [503, 'The client received no response'],
   STORAGE_FULL: [507, 'The file storage has no free space'],
@@ -78,8 +79,12 @@ const errorDefinitions = {
 export type ErrorCode = keyof typeof errorDefinitions;
 export type ErrorDetails = Record<string, unknown>;
 
+export function isErrorCode(code: string): code is ErrorCode {
+  return Object.hasOwn(errorDefinitions, code);
+}
+
 export const errorResponseSchema = z.object({
-  code: z.custom<ErrorCode>((code) => typeof code === 'string' && code in errorDefinitions),
+  code: z.string(),
   message: z.string(),
   details: z.record(z.string(), z.unknown()),
 });
@@ -90,7 +95,11 @@ export class ApiError extends Error {
   readonly status: number;
   readonly details: ErrorDetails;
 
-  constructor(code: ErrorCode, details: ErrorDetails = {}, options?: ErrorOptions) {
+  constructor(
+    code: ErrorCode,
+    details: ErrorDetails = {},
+    options?: ErrorOptions & { status?: number },
+  ) {
     const [status, message] = errorDefinitions[code];
     const detailTexts = Object.entries(details).map(
       ([name, value]) => `${name}=${JSON.stringify(value)}`,
@@ -98,7 +107,7 @@ export class ApiError extends Error {
     super(detailTexts.length === 0 ? message : `${message}: ${detailTexts.join(', ')}`, options);
     this.name = 'ApiError';
     this.code = code;
-    this.status = status;
+    this.status = options?.status ?? status;
     this.details = details;
   }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ApiError, errorResponseSchema } from './errors.ts';
+import { ApiError, errorResponseSchema, isErrorCode } from './errors.ts';
 import type { EndpointOutput, JsonEndpoint } from './protocol/endpoint.ts';
 
 export interface TextResponse {
@@ -20,7 +20,9 @@ function parseBody<Schema extends z.ZodType>(
 
 export function decodeError(response: TextResponse): ApiError {
   const { code, details } = parseBody(errorResponseSchema, response);
-  return new ApiError(code, details);
+  return isErrorCode(code)
+    ? new ApiError(code, details)
+    : new ApiError('UNKNOWN_ERROR', { code }, { status: response.status });
 }
 
 /** Returns the validated output, or throws the server's error as an `ApiError`. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Resource, ResourceKind } from '@brf/contract/modules/bookings';
 import { RESOURCE_PRESETS } from '@brf/contract/modules/bookings/presets';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { addDays } from '@brf/contract/values/dates';
 import { createBooking } from '../../src/modules/bookings/create-booking.ts';
 import { createResource } from '../../src/modules/bookings/resources.ts';
@@ -16,7 +17,7 @@ export async function seedBookings(context: DemoContext): Promise<void> {
     name: string,
     priceOre: number,
     houseRules = '',
-  ): Promise<Resource> {
+  ): Promise<Known<Resource>> {
     return createResource(dependencies, admin, {
       ...RESOURCE_PRESETS[kind],
       id: randomUUID(),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Service, SupplierFields } from '@brf/contract/core/suppliers';
 import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { saveService } from '../../src/core/suppliers/price-list.ts';
 import { createSupplier } from '../../src/core/suppliers/suppliers.ts';
 import { findSupplierWebhook, setSupplierWebhook } from '../../src/core/suppliers/webhooks.ts';
@@ -12,7 +13,7 @@ import type { DemoContext } from './demo-context.ts';
 interface DemoSupplier extends SupplierFields {
   /** With a webhook, the fake supplier advances the orders. Without one, they arrive as mail. */
   hasWebhook: boolean;
-  services: Omit<Service, 'id' | 'version'>[];
+  services: Omit<Known<Service>, 'id' | 'version'>[];
 }
 
 const RUT = { deductionType: 'rut', labourPercent: 100, allowsRecurrence: false } as const;

@@ -3,6 +3,7 @@ import { roleSchema } from '../protocol/access.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createTextSchema,
   dateSchema,
@@ -28,7 +29,7 @@ export const SIGN_IN_CODE_LENGTH = 6;
 
 const activeMembershipSchema = z.object({
   id: idSchema,
-  role: roleSchema,
+  role: allowUnknown(roleSchema),
   householdId: idSchema.nullable(),
   apartmentNumber: z.string().nullable(),
   association: associationSchema,
@@ -46,7 +47,7 @@ const sessionSchema = z.object({
     /** E.164, or empty. */
     phone: z.string(),
     /** The language of notifications and e-mail. */
-    language: languageSchema,
+    language: allowUnknown(languageSchema),
     /** False while the language follows the phone. */
     hasChosenLanguage: z.boolean(),
   }),
@@ -54,7 +55,7 @@ const sessionSchema = z.object({
   memberships: z.array(
     z.object({
       id: idSchema,
-      role: roleSchema,
+      role: allowUnknown(roleSchema),
       associationName: z.string(),
       apartmentNumber: z.string().nullable(),
       moveInDate: dateSchema.nullable(),

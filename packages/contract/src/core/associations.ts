@@ -4,6 +4,7 @@ import { defineEndpoint } from '../protocol/endpoint.ts';
 import { moduleNameSchema } from '../protocol/module-names.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { versionSchema } from '../protocol/record-version.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createTextSchema,
   dateSchema,
@@ -47,7 +48,7 @@ export const associationSchema = z.object({
   name: z.string(),
   organisationNumber: z.string(),
   timeZone: z.string(),
-  enabledModules: z.array(moduleNameSchema),
+  enabledModules: z.array(allowUnknown(moduleNameSchema)),
   version: versionSchema,
 });
 
@@ -82,7 +83,7 @@ const memberSchema = z.object({
   name: z.string(),
   /** Null unless `name` is empty. */
   email: z.string().nullable(),
-  role: roleSchema,
+  role: allowUnknown(roleSchema),
   roleEndsOn: dateSchema.nullable(),
   apartmentNumber: z.string().nullable(),
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import { dateSchema, idSchema, monthSchema, timestampSchema } from '../values/fields.ts';
 import { hasValidLuhnDigit } from '../values/luhn.ts';
 import { amountOreSchema, MIN_PRICE_ORE } from '../values/money.ts';
@@ -54,9 +55,9 @@ export function getRemainingOre(invoice: { amountOre: number; paidOre: number })
 export const invoiceSummarySchema = z.object({
   id: idSchema,
   invoiceNumber: z.int(),
-  kind: invoiceKindSchema,
+  kind: allowUnknown(invoiceKindSchema),
   /** A partly paid invoice is `open`, and a partly refunded one is `paid`. */
-  status: z.enum(['open', 'paid', 'void', 'refunded']),
+  status: allowUnknown(z.enum(['open', 'paid', 'void', 'refunded'])),
   description: z.string(),
   /** The month that a recurring invoice covers, otherwise the month of `dueDate`. */
   month: monthSchema,
@@ -87,7 +88,7 @@ export const invoiceSchema = invoiceSummarySchema.extend({
   payments: z.array(
     z.object({
       id: idSchema,
-      method: z.enum(['provider', 'bank', 'manual']),
+      method: allowUnknown(z.enum(['provider', 'bank', 'manual'])),
       amountOre: z.int(),
       paidOn: dateSchema,
     }),
@@ -95,7 +96,7 @@ export const invoiceSchema = invoiceSummarySchema.extend({
   refunds: z.array(
     z.object({
       id: idSchema,
-      status: z.enum(['pending', 'succeeded', 'failed']),
+      status: allowUnknown(z.enum(['pending', 'succeeded', 'failed'])),
       /** The payer's bank enforced the refund in a dispute. */
       isChargeback: z.boolean(),
       amountOre: z.int(),
@@ -169,7 +170,10 @@ export const getPaymentSettingsEndpoint = defineEndpoint({
   access: 'manage_finance',
   topics: ['payees'],
   input: z.object({}),
-  output: z.object({ bankgiro: z.string(), onboardingStatus: onboardingStatusSchema }),
+  output: z.object({
+    bankgiro: z.string(),
+    onboardingStatus: allowUnknown(onboardingStatusSchema),
+  }),
 });
 
 /** Empty, or seven or eight digits normalised to `NNN-NNNN` or `NNNN-NNNN`. */

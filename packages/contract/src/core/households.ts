@@ -4,6 +4,7 @@ import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { versionSchema } from '../protocol/record-version.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -99,9 +100,10 @@ const apartmentSchema = apartmentFieldsSchema.extend({
 });
 
 const householdSchema = z.object({
-  members: z.array(z.object({ id: idSchema, name: z.string(), role: roleSchema })),
+  members: z.array(z.object({ id: idSchema, name: z.string(), role: allowUnknown(roleSchema) })),
   /** True if every member has left. Only the last of them can then redeem an invite. */
   isAbandoned: z.boolean(),
+
   invites: z.array(
     z.object({ id: idSchema, createdAt: timestampSchema, expiresAt: timestampSchema }),
   ),
@@ -171,7 +173,9 @@ const apartmentImportSchema = importResultSchema.extend({
   /** The first apartments that have an owner who is leaving or whom the file does not list. Their owners are not imported. */
   ownerConflicts: z.array(z.string()),
   /** The first `MAX_PREVIEW_CHANGE_COUNT` created or updated apartments. */
-  changes: z.array(apartmentFieldsSchema.extend({ action: z.enum(['create', 'update']) })),
+  changes: z.array(
+    apartmentFieldsSchema.extend({ action: allowUnknown(z.enum(['create', 'update'])) }),
+  ),
 });
 export type ApartmentImport = z.infer<typeof apartmentImportSchema>;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import { createTextSchema, idSchema, timestampSchema } from '../values/fields.ts';
 
 export const notificationsErrors = {
@@ -36,7 +37,7 @@ export type PushTarget = z.infer<typeof pushTargetSchema>;
 
 const notificationSchema = z.object({
   id: idSchema,
-  category: notificationCategorySchema,
+  category: allowUnknown(notificationCategorySchema),
   /** The deep link path of the screen to open, without a leading slash. */
   path: z.string(),
   title: z.string(),
@@ -87,7 +88,9 @@ export const listNotificationPreferencesEndpoint = defineEndpoint({
   access: 'member',
   topics: ['notificationPreferences'],
   input: z.object({}),
-  output: z.array(notificationPreferenceSchema),
+  output: z.array(
+    notificationPreferenceSchema.extend({ category: allowUnknown(notificationCategorySchema) }),
+  ),
 });
 
 export const setNotificationPreferenceEndpoint = defineEndpoint({

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { versionSchema } from '../protocol/record-version.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -60,11 +61,15 @@ export const serviceFieldsSchema = z.object({
   allowsRecurrence: z.boolean(),
 });
 
-export const serviceSchema = serviceFieldsSchema.extend({ version: versionSchema });
+export const serviceSchema = serviceFieldsSchema.extend({
+  deductionType: allowUnknown(deductionTypeSchema),
+  version: versionSchema,
+});
 export type Service = z.infer<typeof serviceSchema>;
 
 export const supplierSchema = supplierFieldsSchema.extend({
   id: idSchema,
+  category: allowUnknown(supplierFieldsSchema.shape.category),
   phone: z.string(),
   isShared: z.boolean(),
   hasWebhook: z.boolean(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { versionSchema } from '../protocol/record-version.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -11,7 +12,7 @@ import {
   timestampSchema,
 } from '../values/fields.ts';
 import { priceOreSchema } from '../values/money.ts';
-import { scheduleSchema } from './bookings/schedules.ts';
+import { scheduleOutputSchema, scheduleSchema } from './bookings/schedules.ts';
 
 export const resourceLink = defineLink('resources/:resourceId', ['date']);
 export const bookingLink = defineLink('bookings/:bookingId');
@@ -58,7 +59,12 @@ export const resourceFieldsSchema = z.object({
 });
 export type ResourceFields = z.infer<typeof resourceFieldsSchema>;
 
-export const resourceSchema = resourceFieldsSchema.extend({ id: idSchema, version: versionSchema });
+export const resourceSchema = resourceFieldsSchema.extend({
+  id: idSchema,
+  kind: allowUnknown(resourceKindSchema),
+  schedule: scheduleOutputSchema,
+  version: versionSchema,
+});
 export type Resource = z.infer<typeof resourceSchema>;
 
 export const timeRangeSchema = z.object({ startsAt: timestampSchema, endsAt: timestampSchema });
@@ -68,8 +74,8 @@ export const bookingSchema = timeRangeSchema.extend({
   id: idSchema,
   resourceId: idSchema,
   resourceName: z.string(),
-  resourceKind: resourceKindSchema,
-  status: z.enum(['held', 'confirmed', 'cancelled']),
+  resourceKind: allowUnknown(resourceKindSchema),
+  status: allowUnknown(z.enum(['held', 'confirmed', 'cancelled'])),
   priceOre: z.int(),
   cancelDeadline: timestampSchema,
   holdExpiresAt: timestampSchema.nullable(),
@@ -82,7 +88,7 @@ export const homeBookingsSchema = z.array(bookingSchema);
 export type HomeBookings = z.infer<typeof homeBookingsSchema>;
 
 const slotSchema = timeRangeSchema.extend({
-  status: z.enum(['free', 'own', 'taken', 'blocked']),
+  status: allowUnknown(z.enum(['free', 'own', 'taken', 'blocked'])),
   /** Present only if the status is `own`. */
   bookingId: idSchema.optional(),
   isWaitlisted: z.boolean(),

@@ -7,6 +7,7 @@ import {
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { versionSchema } from '../protocol/record-version.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import { monthSchema } from '../values/fields.ts';
 
 export const consumptionLink = defineLink('consumption');
@@ -64,9 +65,9 @@ export type Consumption = z.infer<typeof consumptionSchema>;
 
 const pointsEntrySchema = z.object({
   month: monthSchema,
-  kind: meterKindSchema,
+  kind: allowUnknown(meterKindSchema),
   points: z.int(),
-  reason: z.enum(['below_median', 'not_below_median', 'no_data']),
+  reason: allowUnknown(z.enum(['below_median', 'not_below_median', 'no_data'])),
 });
 export type PointsEntry = z.infer<typeof pointsEntrySchema>;
 
@@ -96,7 +97,7 @@ const meterImportSchema = importResultSchema.extend({
   unchangedCount: z.int(),
   totals: z.array(
     z.object({
-      kind: meterKindSchema,
+      kind: allowUnknown(meterKindSchema),
       value: z.number(),
       apartmentCount: z.int(),
       firstMonth: monthSchema,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { versionSchema } from '../protocol/record-version.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -41,7 +42,7 @@ export function hasRequiredPhone({ kind, phone }: ContactFields): boolean {
 
 const contactSchema = z.object({
   id: idSchema,
-  kind: z.enum([...editableContactKindSchema.options, 'supplier', 'neighbour']),
+  kind: allowUnknown(z.enum([...editableContactKindSchema.options, 'supplier', 'neighbour'])),
   name: z.string(),
   description: z.string(),
   apartmentNumber: z.string().nullable(),
@@ -80,7 +81,10 @@ export const getContactEndpoint = defineEndpoint({
   access: 'manage_content',
   module: 'contacts',
   input: contactIdInputSchema,
-  output: contactFieldsSchema.extend({ version: versionSchema }),
+  output: contactFieldsSchema.extend({
+    kind: allowUnknown(editableContactKindSchema),
+    version: versionSchema,
+  }),
 });
 
 export const createContactEndpoint = defineEndpoint({

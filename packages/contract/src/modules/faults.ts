@@ -8,6 +8,7 @@ import {
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -61,9 +62,9 @@ export type FaultAssigneeFilter = z.infer<typeof faultAssigneeFilterSchema>;
 /** What every resident may see of a common-area fault. */
 const faultSummarySchema = z.object({
   id: idSchema,
-  category: faultCategorySchema,
+  category: allowUnknown(faultCategorySchema),
   locationDetail: z.string(),
-  status: faultStatusSchema,
+  status: allowUnknown(faultStatusSchema),
 });
 
 const commonFaultSchema = faultSummarySchema.extend({
@@ -92,7 +93,7 @@ export type Fault = z.infer<typeof faultSchema>;
 const faultEventSchema = z.object({
   id: idSchema,
   authorName: z.string(),
-  status: faultStatusSchema.nullable(),
+  status: allowUnknown(faultStatusSchema).nullable(),
   body: z.string(),
   createdAt: timestampSchema,
 });

@@ -10,6 +10,7 @@ import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { versionSchema } from '../protocol/record-version.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import { createTextSchema, idSchema, searchSchema, timestampSchema } from '../values/fields.ts';
 
 export const postLink = defineLink('posts/:postId');
@@ -41,8 +42,8 @@ export type PostFilter = z.infer<typeof postFilterSchema>;
 
 export const postSchema = z.object({
   id: idSchema,
-  category: z.enum(['general', 'question', 'news', 'market']),
-  status: contentStatusSchema,
+  category: allowUnknown(z.enum(['general', 'question', 'news', 'market'])),
+  status: allowUnknown(contentStatusSchema),
   authorMembershipId: idSchema,
   authorName: z.string(),
   title: z.string().nullable(),
@@ -217,7 +218,7 @@ export const downloadPaperCopiesEndpoint = defineEndpoint({
 
 const commentSchema = z.object({
   id: idSchema,
-  status: contentStatusSchema,
+  status: allowUnknown(contentStatusSchema),
   authorMembershipId: idSchema,
   authorName: z.string(),
   body: z.string(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createOptionalTextSchema,
   idSchema,
@@ -37,7 +38,7 @@ const groceryOrderStatusSchema = z.enum([
 export type GroceryOrderStatus = z.infer<typeof groceryOrderStatusSchema>;
 
 /** The resident can cancel an order until it is packed. */
-export function isBeforePacking(status: GroceryOrderStatus): boolean {
+export function isBeforePacking(status: GroceryOrder['status']): boolean {
   return status === 'unpaid' || status === 'placed' || status === 'acknowledged';
 }
 
@@ -58,8 +59,8 @@ export function hasDistinctSkus(items: { sku: string }[]): boolean {
 
 const groceryOrderSummarySchema = z.object({
   id: idSchema,
-  status: groceryOrderStatusSchema,
-  mode: groceryModeSchema,
+  status: allowUnknown(groceryOrderStatusSchema),
+  mode: allowUnknown(groceryModeSchema),
   windowStart: timestampSchema,
   windowEnd: timestampSchema,
   totalOre: z.int(),
@@ -74,7 +75,9 @@ const groceryOrderSchema = groceryOrderSummarySchema.extend({
   deliveryFeeOre: z.int(),
   refundedOre: z.int(),
   holdExpiresAt: timestampSchema,
-  cancelReason: z.enum(['expired', 'resident', 'rejected', 'unacknowledged']).nullable(),
+  cancelReason: allowUnknown(
+    z.enum(['expired', 'resident', 'rejected', 'unacknowledged']),
+  ).nullable(),
   items: z.array(cartItemSchema.extend({ name: z.string(), missingQuantity: z.int() })),
 });
 export type GroceryOrder = z.infer<typeof groceryOrderSchema>;

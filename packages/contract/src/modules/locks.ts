@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createTextSchema,
   dateSchema,
@@ -42,10 +43,10 @@ export type CommandResult = z.infer<typeof commandResultSchema>;
 const lockSchema = z.object({
   id: idSchema,
   name: z.string(),
-  state: z.enum(['locked', 'unlocked', 'unknown']),
+  state: allowUnknown(z.enum(['locked', 'unlocked', 'unknown'])),
   /** The time of the latest command that the gateway confirmed. */
   confirmedAt: timestampSchema.nullable(),
-  latestResult: commandResultSchema.nullable(),
+  latestResult: allowUnknown(commandResultSchema).nullable(),
 });
 export type Lock = z.infer<typeof lockSchema>;
 
@@ -68,8 +69,8 @@ const lockEventSchema = z.object({
   lockName: z.string(),
   requesterName: z.string(),
   isGuest: z.boolean(),
-  action: lockActionSchema,
-  result: commandResultSchema,
+  action: allowUnknown(lockActionSchema),
+  result: allowUnknown(commandResultSchema),
   createdAt: timestampSchema,
 });
 export type LockEvent = z.infer<typeof lockEventSchema>;
@@ -110,7 +111,7 @@ export const sendLockCommandEndpoint = defineEndpoint({
   module: 'locks',
   topics: ['locks'],
   input: z.object({ id: idSchema, lockId: idSchema, action: lockActionSchema }),
-  output: z.object({ result: commandResultSchema }),
+  output: z.object({ result: allowUnknown(commandResultSchema) }),
 });
 
 export const listLockEventsEndpoint = defineEndpoint({

@@ -9,6 +9,7 @@ import {
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -49,8 +50,10 @@ export type ListingType = z.infer<typeof listingTypeSchema>;
 
 const listingSummarySchema = z.object({
   id: idSchema,
-  type: listingTypeSchema,
-  status: z.enum(['active', 'reserved', 'sold', 'lent', 'given', 'closed', 'removed']),
+  type: allowUnknown(listingTypeSchema),
+  status: allowUnknown(
+    z.enum(['active', 'reserved', 'sold', 'lent', 'given', 'closed', 'removed']),
+  ),
   title: z.string(),
   /** 0 unless the type is `sell`. */
   priceOre: z.int(),

@@ -3,6 +3,7 @@ import { serviceCategorySchema, serviceSchema, supplierSchema } from '../core/su
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import { createOptionalTextSchema, dateSchema, idSchema } from '../values/fields.ts';
 import { amountOreSchema } from '../values/money.ts';
 import { personalIdNumberSchema } from '../values/personal-id-number.ts';
@@ -43,12 +44,12 @@ export const OPEN_SERVICE_STATUSES: ServiceOrderStatus[] = ['requested', 'quoted
 
 const serviceOrderSummarySchema = z.object({
   id: idSchema,
-  status: serviceOrderStatusSchema,
+  status: allowUnknown(serviceOrderStatusSchema),
   serviceName: z.string(),
   supplierName: z.string(),
   preferredDate: dateSchema,
   /** Null unless the order is a visit in a series. */
-  intervalWeeks: z.int().pipe(z.literal(INTERVALS_WEEKS)).nullable(),
+  intervalWeeks: z.int().nullable(),
 });
 export type ServiceOrderSummary = z.infer<typeof serviceOrderSummarySchema>;
 
@@ -56,7 +57,7 @@ const serviceOrderSchema = serviceOrderSummarySchema.extend({
   description: z.string(),
   supplierPhone: z.string(),
   supplierMessage: z.string(),
-  deductionType: deductionTypeSchema,
+  deductionType: allowUnknown(deductionTypeSchema),
   /** Null until the supplier has quoted. */
   price: servicePriceSchema.nullable(),
   invoiceId: idSchema.nullable(),

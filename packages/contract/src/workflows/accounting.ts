@@ -3,6 +3,7 @@ import { invoiceSchema, invoiceSummarySchema } from '../core/billing.ts';
 import { importModeSchema, importResultSchema } from '../core/spreadsheets.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createTextSchema,
   dateSchema,
@@ -139,15 +140,17 @@ export const importBankFileEndpoint = defineEndpoint({
 
 const reviewItemSchema = z.object({
   id: idSchema,
-  reason: z.enum([
-    'unknown_reference',
-    'unclear_split',
-    'overpayment',
-    'invoice_paid',
-    'invoice_void',
-    'reversal',
-    'household_moved',
-  ]),
+  reason: allowUnknown(
+    z.enum([
+      'unknown_reference',
+      'unclear_split',
+      'overpayment',
+      'invoice_paid',
+      'invoice_void',
+      'reversal',
+      'household_moved',
+    ]),
+  ),
   amountOre: z.int(),
   bookedOn: dateSchema,
   reference: z.string(),
@@ -176,7 +179,7 @@ export const resolveReviewItemEndpoint = defineEndpoint({
 
 const failedTransferSchema = z.object({
   id: idSchema,
-  kind: z.enum(['refund', 'payout', 'payout_reversal']),
+  kind: allowUnknown(z.enum(['refund', 'payout', 'payout_reversal'])),
   amountOre: z.int(),
   createdAt: timestampSchema,
   /** Null for a resident's purchase or order. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createOptionalTextSchema,
   idSchema,
@@ -34,13 +35,14 @@ export const reportReasonSchema = z.enum(['offensive', 'harassment', 'spam', 'pr
 
 const contentReportSchema = contentReferenceSchema.extend({
   id: idSchema,
+  contentType: allowUnknown(contentReferenceSchema.shape.contentType),
   /** The text at the time of the report. */
   contentText: z.string(),
   authorMembershipId: idSchema,
   authorName: z.string(),
   isAuthorSuspended: z.boolean(),
   reporterName: z.string(),
-  reason: reportReasonSchema,
+  reason: allowUnknown(reportReasonSchema),
   note: z.string(),
   createdAt: timestampSchema,
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { signInEndpoint } from '../core/accounts.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import { emailSchema } from '../values/fields.ts';
 
 export const personalDataErrors = {
@@ -35,7 +36,7 @@ export const listDeletionBlockersEndpoint = defineEndpoint({
   access: 'user',
   topics: ['members', 'billing', 'sales'],
   input: z.object({}),
-  output: z.array(deletionBlockerSchema),
+  output: z.array(allowUnknown(deletionBlockerSchema)),
 });
 
 /** Also ends every session of the user. */

@@ -23,7 +23,7 @@ export function LanguageScreen(): ReactNode {
           })),
         ]}
         value={user.hasChosenLanguage ? user.language : null}
-        onChange={(language) => chooseLanguage({ language })}
+        onChange={(language) => language !== 'unknown' && chooseLanguage({ language })}
       />
       <Caption>{t('accounts.languageHint')}</Caption>
     </ScrollScreen>

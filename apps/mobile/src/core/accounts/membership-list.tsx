@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useSession } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Badge } from '../../ui/content/badge.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
@@ -29,7 +30,7 @@ export function MembershipList(): ReactNode {
                 apartmentNumber && t('common.apartment', { apartmentNumber }),
                 !isSelectable && moveInDate
                   ? t('accounts.accessFrom', { date: formatDate(moveInDate) })
-                  : t(`associations.roles.${role}`),
+                  : t(getLabelKey(`associations.roles.${role}`)),
               )}
               trailing={isCurrent ? <Badge label={t('accounts.currentMembership')} /> : undefined}
               onPress={

@@ -16,7 +16,7 @@ export function useAccountLanguage(): void {
   const applyLanguage = useEffectEvent((code: string) => void i18n.changeLanguage(code));
 
   useLayoutEffect(() => {
-    if (!hasChosenLanguage) {
+    if (!hasChosenLanguage || language === 'unknown') {
       return undefined;
     }
     applyLanguage(language);

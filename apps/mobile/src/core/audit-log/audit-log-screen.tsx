@@ -1,10 +1,11 @@
-import { listAuditEventsEndpoint, type AuditAction } from '@brf/contract/audit-log';
+import { listAuditEventsEndpoint } from '@brf/contract/audit-log';
 import { moduleNameSchema } from '@brf/contract/protocol/module-names';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { translateName } from '../../i18n/translate-name.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ListRow } from '../../ui/lists/list-row.tsx';
@@ -16,7 +17,7 @@ export function AuditLogScreen(): ReactNode {
   const { formatDayAndTime } = useFormatters();
   const query = usePagedQuery(listAuditEventsEndpoint, {});
 
-  function translateSubject(action: AuditAction, subject: string): string {
+  function translateSubject(action: string, subject: string): string {
     const module = moduleNameSchema.safeParse(subject).data;
     return action.startsWith('module_') && module !== undefined
       ? t(`associations.moduleNames.${module}`)
@@ -35,7 +36,7 @@ export function AuditLogScreen(): ReactNode {
           );
           return (
             <ListRow
-              title={t(`auditActions.${action}`)}
+              title={t(getLabelKey(`auditActions.${action}`))}
               subtitle={`${translateSubject(action, subject)}\n${byline}`.trim()}
             />
           );

@@ -2,6 +2,7 @@ import { getRemainingOre, type Invoice, type InvoiceSummary } from '@brf/contrac
 import { formatAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Badge } from '../../ui/content/badge.tsx';
 import { Text } from '../../ui/content/text.tsx';
@@ -15,12 +16,13 @@ const statusTones = {
   paid: 'primary',
   void: 'neutral',
   refunded: 'neutral',
+  unknown: 'neutral',
 } as const;
 
 export function InvoiceBadge({ invoice }: { invoice: InvoiceSummary }): ReactNode {
   const { t } = useTranslation();
   const status = invoice.isOverdue ? 'overdue' : invoice.status;
-  return <Badge label={t(`billing.statuses.${status}`)} tone={statusTones[status]} />;
+  return <Badge label={t(getLabelKey(`billing.statuses.${status}`))} tone={statusTones[status]} />;
 }
 
 function InvoicePayments({ invoice }: { invoice: Invoice }): ReactNode {
@@ -31,14 +33,16 @@ function InvoicePayments({ invoice }: { invoice: Invoice }): ReactNode {
       {invoice.payments.map(({ id, method, paidOn, amountOre }) => (
         <DetailRow
           key={id}
-          label={`${t(`billing.methods.${method}`)} ${formatDate(paidOn)}`}
+          label={`${t(getLabelKey(`billing.methods.${method}`))} ${formatDate(paidOn)}`}
           value={formatAmount(amountOre)}
         />
       ))}
       {invoice.refunds.map(({ id, status, isChargeback, amountOre }) => (
         <DetailRow
           key={id}
-          label={t(isChargeback ? 'billing.chargedBack' : `billing.refundStatuses.${status}`)}
+          label={t(
+            isChargeback ? 'billing.chargedBack' : getLabelKey(`billing.refundStatuses.${status}`),
+          )}
           value={formatAmount(-amountOre)}
           valueColour={isChargeback ? 'danger' : 'primary'}
         />

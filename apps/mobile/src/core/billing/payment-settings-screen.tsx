@@ -87,7 +87,9 @@ export function PaymentSettingsScreen(): ReactNode {
     <FormLoader query={query}>
       {({ bankgiro, onboardingStatus }) => (
         <BankgiroForm bankgiro={bankgiro}>
-          <OnboardingSection status={onboardingStatus} refetchStatus={query.refetch} />
+          {onboardingStatus !== 'unknown' && (
+            <OnboardingSection status={onboardingStatus} refetchStatus={query.refetch} />
+          )}
         </BankgiroForm>
       )}
     </FormLoader>

@@ -23,7 +23,9 @@ export function useInvoiceTexts(): InvoiceTexts {
   }
 
   function formatTitle({ kind, month, isRecurring, description }: InvoiceSummary): string {
-    return isRecurring ? `${t(`billing.kinds.${kind}`)} ${formatMonth(month)}` : description;
+    return isRecurring && kind !== 'unknown'
+      ? `${t(`billing.kinds.${kind}`)} ${formatMonth(month)}`
+      : description;
   }
 
   function formatDue({ isOverdue, dueDate }: InvoiceSummary): string {

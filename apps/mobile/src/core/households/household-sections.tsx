@@ -2,6 +2,7 @@ import { revokeInviteEndpoint, type Household } from '@brf/contract/core/househo
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { Avatar } from '../../ui/content/avatar.tsx';
@@ -47,7 +48,7 @@ export function HouseholdSections({
                 key={id}
                 leading={<Avatar name={name} />}
                 title={name}
-                subtitle={t(`associations.roles.${role}`)}
+                subtitle={t(getLabelKey(`associations.roles.${role}`))}
               />
             ))}
           </ListGroup>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointUpload } from '../../api/mutations.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Badge } from '../../ui/content/badge.tsx';
 import { Caption } from '../../ui/content/text.tsx';
@@ -54,7 +55,7 @@ function ImportPreview({ preview }: { preview: ApartmentImport }): ReactNode {
               subtitle={joinDetails(streetAddress, nationalApartmentNumber, formatDate(moveInDate))}
               trailing={
                 <Badge
-                  label={t(`households.importActions.${action}`)}
+                  label={t(getLabelKey(`households.importActions.${action}`))}
                   tone={action === 'create' ? 'primary' : 'warning'}
                 />
               }

@@ -1,6 +1,7 @@
 import type { ActiveMembership } from '@brf/contract/core/accounts';
-import type { NotificationCategory } from '@brf/contract/core/notifications';
+import type { InboxNotification, NotificationCategory } from '@brf/contract/core/notifications';
 import type { ModuleName } from '@brf/contract/protocol/module-names';
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Leaf from 'lucide-react-native/icons/leaf';
@@ -20,7 +21,7 @@ interface CategoryDefinition {
   modules?: ModuleName[];
 }
 
-export const categoryDefinitions: Record<NotificationCategory, CategoryDefinition> = {
+export const categoryDefinitions: Record<InboxNotification['category'], CategoryDefinition> = {
   news: { icon: Megaphone },
   replies: { icon: MessageCircle, modules: ['forum'] },
   posts: { icon: MessagesSquare, modules: ['forum'] },
@@ -32,6 +33,7 @@ export const categoryDefinitions: Record<NotificationCategory, CategoryDefinitio
   marketplace: { icon: Tag, modules: ['marketplace'] },
   orders: { icon: Package, modules: ['service-orders', 'groceries'] },
   account: { icon: ShieldCheck },
+  unknown: { icon: Bell },
 };
 
 export function isCategoryInUse(

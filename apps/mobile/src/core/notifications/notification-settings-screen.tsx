@@ -39,19 +39,23 @@ export function NotificationSettingsScreen(): ReactNode {
           )}
           <Text colour="textMuted">{t('notifications.settingsHint')}</Text>
           <ListGroup>
-            {preferences
-              .filter(({ category }) => isCategoryInUse(category, membership))
-              .map(({ category, isEnabled }) => (
-                <SwitchRow
-                  key={category}
-                  icon={categoryDefinitions[category].icon}
-                  title={t(`notifications.categories.${category}`)}
-                  subtitle={isSecurityCategory(category) ? t('notifications.alwaysOn') : undefined}
-                  value={isEnabled}
-                  isDisabled={isSecurityCategory(category)}
-                  onChange={(value) => setPreference({ category, isEnabled: value })}
-                />
-              ))}
+            {preferences.map(
+              ({ category, isEnabled }) =>
+                category !== 'unknown' &&
+                isCategoryInUse(category, membership) && (
+                  <SwitchRow
+                    key={category}
+                    icon={categoryDefinitions[category].icon}
+                    title={t(`notifications.categories.${category}`)}
+                    subtitle={
+                      isSecurityCategory(category) ? t('notifications.alwaysOn') : undefined
+                    }
+                    value={isEnabled}
+                    isDisabled={isSecurityCategory(category)}
+                    onChange={(value) => setPreference({ category, isEnabled: value })}
+                  />
+                ),
+            )}
           </ListGroup>
         </>
       )}

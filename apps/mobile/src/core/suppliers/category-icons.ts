@@ -17,5 +17,6 @@ export const categoryIcons: Record<Supplier['category'], IconSource> = {
   painting: PaintRoller,
   moving: Truck,
   other: Wrench,
+  unknown: Wrench,
   groceries: ShoppingBasket,
 };

@@ -2,6 +2,7 @@ import {
   deleteServiceEndpoint,
   getSupplierEndpoint,
   saveServiceEndpoint,
+  serviceFieldsSchema,
   serviceSchema,
   type Service,
   type Supplier,
@@ -33,7 +34,7 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 
-const formSchema = serviceSchema.extend({
+const formSchema = serviceFieldsSchema.extend({
   priceOre: z.union([z.literal('').transform(() => null), createAmountFieldSchema(grossOreSchema)]),
   labourPercent: createIntegerFieldSchema(serviceSchema.shape.labourPercent),
 });
@@ -77,6 +78,7 @@ function ServiceForm({ service }: { service: Service }): ReactNode {
   const saveService = useEndpointMutation(saveServiceEndpoint);
   const form = useZodForm(formSchema, {
     ...service,
+    deductionType: service.deductionType === 'unknown' ? undefined : service.deductionType,
     priceOre: service.priceOre === null ? '' : formatPlainAmount(service.priceOre),
     labourPercent: String(service.labourPercent),
   });
@@ -86,7 +88,9 @@ function ServiceForm({ service }: { service: Service }): ReactNode {
     <FormScreen
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={(fields) => closeAfterSave(saveService({ supplierId, ...fields }))}
+      onSubmit={(fields) =>
+        closeAfterSave(saveService({ ...fields, supplierId, version: service.version }))
+      }
     >
       <TextField control={control} name="name" label={t('suppliers.service')} />
       <AmountField

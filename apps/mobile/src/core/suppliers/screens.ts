@@ -1,4 +1,4 @@
-import type { Supplier } from '@brf/contract/core/suppliers';
+import type { SupplierFields } from '@brf/contract/core/suppliers';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { EditServiceScreen } from './edit-service-screen.tsx';
 import { EditSupplierScreen, NewSupplierScreen } from './supplier-form-screens.tsx';
@@ -8,7 +8,7 @@ import { SuppliersScreen } from './suppliers-screen.tsx';
 export type SuppliersParamList = {
   Suppliers: undefined;
   Supplier: { supplierId: string };
-  NewSupplier: { category: Supplier['category'] };
+  NewSupplier: { category: SupplierFields['category'] };
   EditSupplier: { supplierId: string };
   /** Without `serviceId`, the form adds a service. */
   EditService: { supplierId: string; serviceId?: string };

@@ -3,6 +3,7 @@ import { formatAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { ListRow } from '../../ui/lists/list-row.tsx';
 
 export function ServiceRow({
@@ -16,7 +17,8 @@ export function ServiceRow({
   const { name, priceOre, deductionType } = service;
 
   function describePrice(): string {
-    const deduction = deductionType !== 'none' && t(`suppliers.deductionTypes.${deductionType}`);
+    const deduction =
+      deductionType !== 'none' && t(getLabelKey(`suppliers.deductionTypes.${deductionType}`));
     if (priceOre === null) {
       return joinDetails(t('suppliers.byQuote'), deduction);
     }

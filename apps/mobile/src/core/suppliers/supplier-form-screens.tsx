@@ -23,6 +23,7 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useNewRecord, type FirstAttempt } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { UnknownRecordScreen } from '../../ui/screens/unknown-record-screen.tsx';
 import { EmailField } from '../accounts/email-field.tsx';
 import { PhoneField } from '../accounts/phone-field.tsx';
 
@@ -105,14 +106,18 @@ export function EditSupplierScreen(): ReactNode {
   const updateSupplier = useEndpointMutation(updateSupplierEndpoint);
   return (
     <VersionedFormLoader query={query}>
-      {(supplier) => (
-        <SupplierForm
-          defaultValues={{ ...supplier, phone: formatPhone(supplier.phone) }}
-          onSubmit={(fields) =>
-            closeAfterSave(updateSupplier({ ...fields, supplierId, version: supplier.version }))
-          }
-        />
-      )}
+      {({ category, ...supplier }) =>
+        category === 'unknown' ? (
+          <UnknownRecordScreen />
+        ) : (
+          <SupplierForm
+            defaultValues={{ ...supplier, category, phone: formatPhone(supplier.phone) }}
+            onSubmit={(fields) =>
+              closeAfterSave(updateSupplier({ ...fields, supplierId, version: supplier.version }))
+            }
+          />
+        )
+      }
     </VersionedFormLoader>
   );
 }

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { Badge } from '../../ui/content/badge.tsx';
 import { ListRow } from '../../ui/lists/list-row.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
@@ -24,7 +25,7 @@ export function SuppliersScreen(): ReactNode {
           <ListRow
             icon={categoryIcons[category]}
             title={name}
-            subtitle={t(`suppliers.categories.${category}`)}
+            subtitle={t(getLabelKey(`suppliers.categories.${category}`))}
             trailing={
               isOnboarded ? undefined : <Badge label={t('suppliers.waiting')} tone="warning" />
             }

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointDownload, useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { useScreenExit } from '../../navigation/use-screen-exit.ts';
@@ -27,7 +28,12 @@ import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
 import { BookingDetails, isBeforeDeadline } from './booking-details.tsx';
 import { resourceIcons } from './resource-icons.ts';
 
-const statusTones = { held: 'warning', confirmed: 'primary', cancelled: 'neutral' } as const;
+const statusTones = {
+  held: 'warning',
+  confirmed: 'primary',
+  unknown: 'neutral',
+  cancelled: 'neutral',
+} as const;
 
 function BookingActions({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
@@ -99,7 +105,7 @@ export function BookingScreen(): ReactNode {
                 {booking.resourceName}
               </Text>
               <Badge
-                label={t(`bookings.statuses.${booking.status}`)}
+                label={t(getLabelKey(`bookings.statuses.${booking.status}`))}
                 tone={statusTones[booking.status]}
               />
             </Row>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { capitaliseText } from '../../i18n/formatters.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Touchable } from '../../ui/buttons/touchable.tsx';
 import { Icon } from '../../ui/content/icon.tsx';
@@ -96,7 +97,9 @@ export function DayGrid({ slots, onSelect }: SlotGridProps): ReactNode {
               </Text>
               <Row gap="xs">
                 {icon && <Icon icon={icon} colour={foreground} size={16} />}
-                <Caption colour={foreground}>{t(`bookings.slotStatuses.${state}`)}</Caption>
+                <Caption colour={foreground}>
+                  {t(getLabelKey(`bookings.slotStatuses.${state}`))}
+                </Caption>
               </Row>
             </Touchable>
           </View>

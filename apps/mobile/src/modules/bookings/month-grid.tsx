@@ -3,6 +3,7 @@ import { addDays, getWeekday, listMonthDates, WEEKDAYS } from '@brf/contract/val
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Touchable } from '../../ui/buttons/touchable.tsx';
 import { Icon } from '../../ui/content/icon.tsx';
@@ -53,7 +54,7 @@ function NightCell({ date, slot, onSelect }: NightCellProps): ReactNode {
   const { foreground, background, border, icon } = slotAppearances[state];
   return (
     <Touchable
-      aria-label={`${formatDate(date)}, ${t(`bookings.slotStatuses.${state}`)}`}
+      aria-label={`${formatDate(date)}, ${t(getLabelKey(`bookings.slotStatuses.${state}`))}`}
       disabled={state === 'blocked'}
       onPress={() => onSelect(slot)}
       style={styles.cell}

@@ -40,6 +40,9 @@ export function ResourceScreen(): ReactNode {
   return (
     <QueryScreen query={resourceQuery} onRefresh={slotsQuery.refetch}>
       {(resource) => {
+        if (resource.schedule.type === 'unknown') {
+          return <Notice message={t('common.unknownRecord')} />;
+        }
         const isNightly = resource.schedule.type === 'nights';
         const DateSelector = isNightly ? MonthSelector : DaySelector;
         return (

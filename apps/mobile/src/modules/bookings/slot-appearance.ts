@@ -27,6 +27,7 @@ export const slotAppearances: Record<SlotState, SlotAppearance> = {
   taken: { ...unavailable, icon: X },
   blocked: { ...unavailable, icon: Ban },
   waitlisted: { ...unavailable, icon: Bell },
+  unknown: unavailable,
 };
 
 export function getSlotState({ status, isWaitlisted }: Slot): SlotState {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointUpload } from '../../api/mutations.ts';
 import { ImportScreen } from '../../core/spreadsheets/import-screen.tsx';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { Card } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
@@ -36,8 +37,8 @@ function ImportPreview({ preview }: { preview: MeterImport }): ReactNode {
       {preview.totals.map(({ kind, value, apartmentCount, firstMonth, lastMonth }) => (
         <Card key={kind}>
           <DetailRow
-            label={t(`consumption.kinds.${kind}`)}
-            value={formatReading(value, kind)}
+            label={t(getLabelKey(`consumption.kinds.${kind}`))}
+            value={kind === 'unknown' ? formatNumber(value) : formatReading(value, kind)}
             isTotal
           />
           <DetailRow

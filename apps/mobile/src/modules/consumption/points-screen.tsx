@@ -9,6 +9,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Section } from '../../ui/content/section.tsx';
 import { Text } from '../../ui/content/text.tsx';
@@ -23,8 +24,8 @@ function PointsEntryRow({ kind, points, reason }: PointsEntry): ReactNode {
     <ListRow
       icon={kind === 'water' ? Droplet : Zap}
       tone={points > 0 ? 'primary' : 'neutral'}
-      title={t(`consumption.kinds.${kind}`)}
-      subtitle={t(`consumption.reasons.${reason}`)}
+      title={t(getLabelKey(`consumption.kinds.${kind}`))}
+      subtitle={t(getLabelKey(`consumption.reasons.${reason}`))}
       trailing={<Text variant="label">{t('consumption.points', { points })}</Text>}
     />
   );

@@ -24,6 +24,7 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useNewRecord, type FirstAttempt } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { UnknownRecordScreen } from '../../ui/screens/unknown-record-screen.tsx';
 
 const formSchema = contactFieldsSchema.refine(hasRequiredPhone, { path: ['phone'] });
 
@@ -96,12 +97,16 @@ export function EditContactScreen(): ReactNode {
   const updateContact = useEndpointMutation(updateContactEndpoint);
   return (
     <VersionedFormLoader query={query}>
-      {(contact) => (
-        <ContactForm
-          defaultValues={{ ...contact, phone: formatPhone(contact.phone) }}
-          onSave={(fields) => updateContact({ ...fields, contactId, version: contact.version })}
-        />
-      )}
+      {({ kind, ...contact }) =>
+        kind === 'unknown' ? (
+          <UnknownRecordScreen />
+        ) : (
+          <ContactForm
+            defaultValues={{ ...contact, kind, phone: formatPhone(contact.phone) }}
+            onSave={(fields) => updateContact({ ...fields, contactId, version: contact.version })}
+          />
+        )
+      }
     </VersionedFormLoader>
   );
 }

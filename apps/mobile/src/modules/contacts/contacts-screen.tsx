@@ -6,6 +6,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useHasAccess } from '../../api/session-context.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { Menu } from '../../navigation/menu.tsx';
 import { Section } from '../../ui/content/section.tsx';
 import { SearchInput } from '../../ui/inputs/search-input.tsx';
@@ -30,7 +31,7 @@ export function ContactsScreen(): ReactNode {
     const card = <ContactCard contact={contact} />;
     const isFirstOfKind = query.data?.find(({ kind }) => kind === contact.kind)?.id === contact.id;
     return isFirstOfKind ? (
-      <Section title={t(`contacts.kinds.${contact.kind}`)}>{card}</Section>
+      <Section title={t(getLabelKey(`contacts.kinds.${contact.kind}`))}>{card}</Section>
     ) : (
       card
     );

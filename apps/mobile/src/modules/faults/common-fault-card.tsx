@@ -5,6 +5,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { IconTile } from '../../ui/content/icon.tsx';
 import { Caption, Text } from '../../ui/content/text.tsx';
@@ -21,7 +22,7 @@ export function CommonFaultCard({ fault }: { fault: CommonFault }): ReactNode {
       <Row gap="md">
         <IconTile icon={categoryIcons[category]} />
         <Column isFlexible>
-          <Text variant="label">{t(`faults.categories.${category}`)}</Text>
+          <Text variant="label">{t(getLabelKey(`faults.categories.${category}`))}</Text>
           <Caption>{locationDetail || t('faults.locations.common')}</Caption>
         </Column>
         <FaultStatusBadge status={status} />

@@ -11,6 +11,7 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useMembership } from '../../api/session-context.ts';
 import { PhotoGrid } from '../../core/files/photo-grid.tsx';
 import { useFileUrl } from '../../core/files/use-file-url.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { translateName } from '../../i18n/translate-name.ts';
 import { Badge } from '../../ui/content/badge.tsx';
 import { Caption, Text } from '../../ui/content/text.tsx';
@@ -61,7 +62,7 @@ export function FaultDetails({ fault }: { fault: Fault }): ReactNode {
           {fault.isUrgent && <Badge tone="danger" label={t('faults.urgent')} />}
         </Row>
         <Column>
-          <Text variant="heading">{t(`faults.categories.${fault.category}`)}</Text>
+          <Text variant="heading">{t(getLabelKey(`faults.categories.${fault.category}`))}</Text>
           <Caption>{formatLocation(t, fault)}</Caption>
         </Column>
         <Text selectable>{fault.description}</Text>

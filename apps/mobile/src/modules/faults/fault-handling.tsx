@@ -32,7 +32,9 @@ function StatusSheet({ fault, onClose }: FaultSheetProps): ReactNode {
           label: t(`faults.statuses.${value}`),
         }))}
         value={fault.status}
-        onChange={(status) => setStatus({ faultId: fault.id, status }).then(onClose)}
+        onChange={(status) =>
+          status !== 'unknown' && setStatus({ faultId: fault.id, status }).then(onClose)
+        }
       />
     </Sheet>
   );

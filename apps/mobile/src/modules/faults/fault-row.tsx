@@ -1,4 +1,4 @@
-import type { Fault, FaultCategory, FaultStatus } from '@brf/contract/modules/faults';
+import type { Fault } from '@brf/contract/modules/faults';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
@@ -13,13 +13,14 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Badge } from '../../ui/content/badge.tsx';
 import { IconTile, type IconSource } from '../../ui/content/icon.tsx';
 import { SummaryRow } from '../../ui/lists/summary-row.tsx';
 import type { Tone } from '../../ui/theme.ts';
 
-export const categoryIcons: Record<FaultCategory, IconSource> = {
+export const categoryIcons: Record<Fault['category'], IconSource> = {
   plumbing: Droplets,
   heating: Thermometer,
   ventilation: Fan,
@@ -29,18 +30,20 @@ export const categoryIcons: Record<FaultCategory, IconSource> = {
   lift: ArrowUpDown,
   pests: Bug,
   other: Wrench,
+  unknown: Wrench,
 };
 
-const statusTones: Record<FaultStatus, Tone> = {
+const statusTones: Record<Fault['status'], Tone> = {
   new: 'neutral',
+  unknown: 'neutral',
   in_progress: 'warning',
   resolved: 'primary',
   closed: 'neutral',
 };
 
-export function FaultStatusBadge({ status }: { status: FaultStatus }): ReactNode {
+export function FaultStatusBadge({ status }: Pick<Fault, 'status'>): ReactNode {
   const { t } = useTranslation();
-  return <Badge label={t(`faults.statuses.${status}`)} tone={statusTones[status]} />;
+  return <Badge label={t(getLabelKey(`faults.statuses.${status}`))} tone={statusTones[status]} />;
 }
 
 export function formatLocation(t: TFunction, { apartmentNumber, locationDetail }: Fault): string {
@@ -62,7 +65,7 @@ export function FaultRow({ fault }: { fault: Fault }): ReactNode {
       }
       title={joinDetails(
         fault.isUrgent && t('faults.urgent'),
-        t(`faults.categories.${fault.category}`),
+        t(getLabelKey(`faults.categories.${fault.category}`)),
       )}
       body={fault.description}
       maxLineCount={2}

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery, useRecordQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { translateName } from '../../i18n/translate-name.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
@@ -41,7 +42,7 @@ function TimelineEntry({ event }: { event: FaultEvent }): ReactNode {
     <Row gap="md" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.xs }}>
       <Icon icon={CircleDot} colour="primary" size={20} />
       <Column isFlexible>
-        <Text variant="label">{t(`faults.statusEvents.${event.status}`)}</Text>
+        <Text variant="label">{t(getLabelKey(`faults.statusEvents.${event.status}`))}</Text>
         <Caption>{byline}</Caption>
       </Column>
     </Row>

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { ListRow } from '../../ui/lists/list-row.tsx';
 import { categoryIcons, FaultStatusBadge, formatLocation } from './fault-row.tsx';
 
@@ -18,7 +19,7 @@ export function FaultsHomeRows({ faults }: { faults: HomeFaults }): ReactNode {
         <ListRow
           key={fault.id}
           icon={categoryIcons[fault.category]}
-          title={t(`faults.categories.${fault.category}`)}
+          title={t(getLabelKey(`faults.categories.${fault.category}`))}
           subtitle={formatLocation(t, fault)}
           trailing={<FaultStatusBadge status={fault.status} />}
           onPress={() => navigation.navigate('Fault', { faultId: fault.id })}

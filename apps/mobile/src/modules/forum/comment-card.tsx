@@ -80,7 +80,9 @@ export function CommentCard({ comment }: { comment: Comment }): ReactNode {
       {isPublished ? (
         <Text selectable>{comment.body}</Text>
       ) : (
-        <Text colour="textMuted">{t(`forum.${status}`)}</Text>
+        <Text colour="textMuted">
+          {t(status === 'unknown' ? 'common.unknownRecord' : `forum.${status}`)}
+        </Text>
       )}
     </Card>
   );

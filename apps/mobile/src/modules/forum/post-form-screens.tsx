@@ -22,6 +22,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useNewRecord, type FirstAttempt } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { UnknownRecordScreen } from '../../ui/screens/unknown-record-screen.tsx';
 import { usePostDraftFiles } from './use-post-draft-files.ts';
 
 const formSchema = postFieldsSchema.omit({ photoIds: true }).extend({ photos: draftFilesSchema });
@@ -132,7 +133,9 @@ export function EditPostScreen(): ReactNode {
   return (
     <FormLoader query={query}>
       {({ category, body, photos }) =>
-        category !== 'news' && (
+        category === 'news' || category === 'unknown' ? (
+          <UnknownRecordScreen />
+        ) : (
           <PostForm
             postId={postId}
             defaultValues={{ category, body, photos: getDraftFiles(photos) }}

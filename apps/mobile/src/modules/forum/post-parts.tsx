@@ -10,6 +10,7 @@ import { useIsModuleEnabled } from '../../api/session-context.ts';
 import { PhotoGrid } from '../../core/files/photo-grid.tsx';
 import { useFileUrl } from '../../core/files/use-file-url.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { translateName } from '../../i18n/translate-name.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
@@ -41,7 +42,9 @@ export function PostByline({ post }: { post: Post }): ReactNode {
       </Column>
       {post.category !== 'general' && (
         <Badge
-          label={t(post.isImportant ? 'forum.important' : `forum.categories.${post.category}`)}
+          label={t(
+            post.isImportant ? 'forum.important' : getLabelKey(`forum.categories.${post.category}`),
+          )}
           tone={isNews ? 'warning' : 'primary'}
         />
       )}
@@ -52,7 +55,11 @@ export function PostByline({ post }: { post: Post }): ReactNode {
 export function PostText({ post, maxLineCount }: { post: Post; maxLineCount?: number }): ReactNode {
   const { t } = useTranslation();
   if (post.status !== 'published') {
-    return <Text colour="textMuted">{t(`forum.${post.status}`)}</Text>;
+    return (
+      <Text colour="textMuted">
+        {t(post.status === 'unknown' ? 'common.unknownRecord' : `forum.${post.status}`)}
+      </Text>
+    );
   }
   return (
     <Column gap="xs">

@@ -145,7 +145,9 @@ function PricedCart({ store }: { store: Store }): ReactNode {
     setSkus(items.map(({ sku }) => sku));
   }
   const query = useEndpointQuery(listCartProductsEndpoint, { supplierId, skus: skus.join(',') });
-  const [mode, setMode] = useState(store.windowRules[0]?.mode ?? 'delivery');
+  const [mode, setMode] = useState(
+    store.windowRules.map((rule) => rule.mode).find((value) => value !== 'unknown') ?? 'delivery',
+  );
   const windowsQuery = useEndpointQuery(listGroceryWindowsEndpoint, { supplierId, mode });
   return (
     <ScreenLoader query={query}>

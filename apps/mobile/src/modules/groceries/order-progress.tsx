@@ -31,6 +31,9 @@ export function OrderProgress({ order }: { order: GroceryOrder }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { status, mode, cancelReason, holdExpiresAt } = order;
+  if (status === 'unknown' || mode === 'unknown' || cancelReason === 'unknown') {
+    return null;
+  }
   if (cancelReason !== null) {
     return <Notice message={t(`groceries.cancelReasons.${cancelReason}`)} />;
   }

@@ -105,6 +105,7 @@ function StoreSettingsForm({ supplierId, deliveryFeeOre, windowRules, version }:
     deliveryFeeOre: formatPlainAmount(deliveryFeeOre),
     windowRules: windowRules.map((rule) => ({
       ...rule,
+      mode: rule.mode === 'unknown' ? undefined : rule.mode,
       capacity: String(rule.capacity),
       deadlineHours: String(rule.deadlineHours),
     })),

@@ -56,9 +56,13 @@ function FailureNotice({ result }: { result: Lock['latestResult'] }): ReactNode 
   return (
     <Column gap="sm">
       <Text role="alert" aria-live="assertive" variant="label" colour="warning" align="center">
-        {t(`locks.failures.${result}`)}
+        {t(result === 'unknown' ? 'locks.states.unknown' : `locks.failures.${result}`)}
       </Text>
-      <Notice tone="warning" icon={TriangleAlert} message={t(`locks.failureHints.${result}`)} />
+      <Notice
+        tone="warning"
+        icon={TriangleAlert}
+        message={t(`locks.failureHints.${result === 'unknown' ? 'no_response' : result}`)}
+      />
     </Column>
   );
 }

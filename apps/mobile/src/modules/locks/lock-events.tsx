@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Section } from '../../ui/content/section.tsx';
 import { Caption } from '../../ui/content/text.tsx';
@@ -28,12 +29,15 @@ function LockEventRow({ event }: { event: LockEvent }): ReactNode {
     return (
       <ListRow
         icon={action === 'lock' ? LockKeyhole : LockKeyholeOpen}
-        title={t(`locks.completedActions.${action}`, { name })}
+        title={t(getLabelKey(`locks.completedActions.${action}`), { name })}
         subtitle={details}
       />
     );
   }
-  const subtitle = joinDetails(t(`locks.attemptedActions.${action}`, { name }), details);
+  const subtitle = joinDetails(
+    t(getLabelKey(`locks.attemptedActions.${action}`), { name }),
+    details,
+  );
   return result === 'pending' ? (
     <ListRow
       icon={Hourglass}
@@ -45,7 +49,7 @@ function LockEventRow({ event }: { event: LockEvent }): ReactNode {
     <ListRow
       icon={TriangleAlert}
       tone="warning"
-      title={t(`locks.failures.${result}`)}
+      title={t(result === 'unknown' ? 'locks.states.unknown' : `locks.failures.${result}`)}
       subtitle={subtitle}
     />
   );

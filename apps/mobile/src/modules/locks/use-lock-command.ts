@@ -4,10 +4,10 @@ import {
   getTargetState,
   LOCK_COMMAND_TIMEOUT_MS,
   sendLockCommandEndpoint,
-  type CommandResult,
   type Door,
   type Lock,
   type LockAction,
+  type LockEvent,
 } from '@brf/contract/modules/locks';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -20,9 +20,11 @@ import { useDeviceAuthentication } from './use-device-authentication.ts';
 const RESULT_TIMEOUT_MS = LOCK_COMMAND_TIMEOUT_MS + 1000;
 
 /** A request that times out, or fails without a 4xx error, may still have reached the lock. */
-async function waitForResult(request: Promise<{ result: CommandResult }>): Promise<CommandResult> {
+async function waitForResult(
+  request: Promise<{ result: LockEvent['result'] }>,
+): Promise<LockEvent['result']> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<CommandResult>((resolve) => {
+  const timeout = new Promise<LockEvent['result']>((resolve) => {
     timer = setTimeout(() => resolve('no_response'), RESULT_TIMEOUT_MS);
   });
   try {
@@ -46,7 +48,7 @@ export function useLockCommand({ id: lockId, name }: Lock): (action: LockAction)
   const authenticateUser = useDeviceAuthentication();
 
   // The refetch can fail, and the cache must not keep the state from before the command.
-  async function cacheResult(action: LockAction, latestResult: CommandResult): Promise<void> {
+  async function cacheResult(action: LockAction, latestResult: LockEvent['result']): Promise<void> {
     const queryKey = getQueryKey(getDoorEndpoint);
     const changes: Partial<Lock> =
       latestResult === 'ok'

@@ -1,3 +1,4 @@
+import type { Service } from '@brf/contract/core/suppliers';
 import {
   cancelServiceOrderEndpoint,
   createServiceOrderEndpoint,
@@ -5,6 +6,7 @@ import {
   getServiceOfferEndpoint,
   type ServiceOffer,
 } from '@brf/contract/modules/service-orders';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { addDays } from '@brf/contract/values/dates';
 import { formatAmount } from '@brf/contract/values/money';
 import { type ReactNode } from 'react';
@@ -25,6 +27,7 @@ import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { ScreenLoader } from '../../ui/screens/scroll-screen.tsx';
+import { UnknownRecordScreen } from '../../ui/screens/unknown-record-screen.tsx';
 import { OrderFields, orderFormSchema, type FormValues } from './order-fields.tsx';
 import { PriceCard } from './price-card.tsx';
 import { useOrderPrice } from './use-order-price.ts';
@@ -34,7 +37,7 @@ const storedOrderSchema = createServiceOrderEndpoint.input.pick({
   description: true,
 });
 
-function OrderForm({ offer }: { offer: ServiceOffer }): ReactNode {
+function OrderForm({ offer }: { offer: ServiceOffer & { service: Known<Service> } }): ReactNode {
   const { t } = useTranslation();
   const { replaceScreen } = useScreenExit();
   const { getToday, formatDate } = useFormatters();
@@ -115,5 +118,15 @@ function OrderForm({ offer }: { offer: ServiceOffer }): ReactNode {
 export function NewServiceOrderScreen(): ReactNode {
   const { supplierId, serviceId } = useRouteParams<'NewServiceOrder'>();
   const query = useEndpointQuery(getServiceOfferEndpoint, { supplierId, serviceId });
-  return <ScreenLoader query={query}>{(offer) => <OrderForm offer={offer} />}</ScreenLoader>;
+  return (
+    <ScreenLoader query={query}>
+      {({ service: { deductionType, ...service }, ...offer }) =>
+        deductionType === 'unknown' ? (
+          <UnknownRecordScreen />
+        ) : (
+          <OrderForm offer={{ ...offer, service: { ...service, deductionType } }} />
+        )
+      }
+    </ScreenLoader>
+  );
 }

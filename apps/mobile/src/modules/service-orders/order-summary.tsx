@@ -1,7 +1,8 @@
-import type { ServiceOrderSummary } from '@brf/contract/modules/service-orders';
+import { INTERVALS_WEEKS, type ServiceOrderSummary } from '@brf/contract/modules/service-orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Badge } from '../../ui/content/badge.tsx';
 import { ListRow } from '../../ui/lists/list-row.tsx';
@@ -13,6 +14,7 @@ const statusTones = {
   done: 'warning',
   paid: 'primary',
   cancelled: 'neutral',
+  unknown: 'neutral',
 } as const;
 
 export function OrderSummary({
@@ -25,12 +27,18 @@ export function OrderSummary({
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const { serviceName, supplierName, preferredDate, intervalWeeks, status } = order;
-  const interval = intervalWeeks && t(`serviceOrders.intervals.weeks${intervalWeeks}`);
+  const weekCount = INTERVALS_WEEKS.find((count) => count === intervalWeeks);
+  const interval = weekCount && t(`serviceOrders.intervals.weeks${weekCount}`);
   return (
     <ListRow
       title={serviceName}
       subtitle={`${supplierName}\n${joinDetails(formatDay(preferredDate), interval)}`}
-      trailing={<Badge label={t(`serviceOrders.statuses.${status}`)} tone={statusTones[status]} />}
+      trailing={
+        <Badge
+          label={t(getLabelKey(`serviceOrders.statuses.${status}`))}
+          tone={statusTones[status]}
+        />
+      }
       onPress={onPress}
     />
   );

@@ -1,7 +1,9 @@
+import type { Service } from '@brf/contract/core/suppliers';
 import { formatAmount } from '@brf/contract/values/money';
-import type { DeductionType, ServicePrice } from '@brf/contract/values/tax-deduction';
+import type { ServicePrice } from '@brf/contract/values/tax-deduction';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { Card, Divider } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
@@ -9,7 +11,7 @@ import { DetailRow } from '../../ui/lists/detail-row.tsx';
 interface PriceCardProps {
   /** Null until the supplier has quoted. */
   price: ServicePrice | null;
-  deductionType: DeductionType;
+  deductionType: Service['deductionType'];
 }
 
 export function PriceCard({ price, deductionType }: PriceCardProps): ReactNode {
@@ -17,7 +19,7 @@ export function PriceCard({ price, deductionType }: PriceCardProps): ReactNode {
   if (price === null) {
     return <Notice message={t('serviceOrders.quoteHint')} />;
   }
-  const deduction = t(`suppliers.deductionTypes.${deductionType}`);
+  const deduction = t(getLabelKey(`suppliers.deductionTypes.${deductionType}`));
   return (
     <Card>
       {deductionType !== 'none' && (

@@ -14,6 +14,7 @@ import { useHasAccess } from '../../api/session-context.ts';
 import { categoryIcons } from '../../core/suppliers/category-icons.ts';
 import { ServiceRow } from '../../core/suppliers/service-row.tsx';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { Menu } from '../../navigation/menu.tsx';
 import { FilterChips } from '../../ui/inputs/chips.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
@@ -29,7 +30,7 @@ function SupplierCard({ supplier }: { supplier: Supplier }): ReactNode {
       <ListRow
         icon={categoryIcons[category]}
         title={name}
-        subtitle={joinDetails(t(`suppliers.categories.${category}`), description)}
+        subtitle={joinDetails(t(getLabelKey(`suppliers.categories.${category}`)), description)}
       />
       {services.map((service) => (
         <ServiceRow

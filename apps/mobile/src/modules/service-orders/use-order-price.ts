@@ -1,5 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import type { ServiceOffer } from '@brf/contract/modules/service-orders';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import {
   computeLabourOre,
   computeServicePrice,
@@ -18,7 +19,7 @@ interface OrderPrice {
 
 /** Assumes an unused yearly limit, which only the server can check, until the server corrects it. */
 export function useOrderPrice(
-  { service, taxDeductionPeriods }: ServiceOffer,
+  { service, taxDeductionPeriods }: Omit<Known<ServiceOffer>, 'supplier'>,
   date: string,
 ): OrderPrice {
   const [correctedPrice, setCorrectedPrice] = useState<ServicePrice>();

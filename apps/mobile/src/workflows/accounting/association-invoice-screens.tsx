@@ -100,6 +100,7 @@ export function AssociationInvoiceScreen(): ReactNode {
       renderFooter={(invoice) =>
         canManage &&
         invoice.status === 'open' &&
+        invoice.kind !== 'unknown' &&
         invoiceKindRules[invoice.kind].isPayableByBank && <InvoiceActions invoice={invoice} />
       }
     >

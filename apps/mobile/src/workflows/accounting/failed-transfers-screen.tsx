@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { Caption } from '../../ui/content/text.tsx';
@@ -45,7 +46,7 @@ function TransferCard({
     <Card>
       <DetailRow
         isTotal
-        label={t(`accounting.transfers.kinds.${kind}`)}
+        label={t(getLabelKey(`accounting.transfers.kinds.${kind}`))}
         value={formatAmount(amountOre)}
       />
       <Caption>{joinDetails(subject, formatDayAndTime(createdAt))}</Caption>

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';
 import { RequiresAccess } from '../../api/requires-access.tsx';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
@@ -44,7 +45,7 @@ function ReviewCard({
     <Card>
       <Row canWrap gap="sm" style={{ justifyContent: 'space-between' }}>
         <Text variant="heading">{formatAmount(amountOre)}</Text>
-        <Badge tone="warning" label={t(`accounting.review.reasons.${reason}`)} />
+        <Badge tone="warning" label={t(getLabelKey(`accounting.review.reasons.${reason}`))} />
       </Row>
       <DetailRow label={t('accounting.paidOn')} value={formatDate(bookedOn)} />
       {payerName !== '' && <DetailRow label={t('accounting.review.payer')} value={payerName} />}

@@ -12,6 +12,7 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useHasAccess, useMembership } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ActionMenu, type MenuAction } from '../../ui/buttons/action-menu.tsx';
 import { Avatar } from '../../ui/content/avatar.tsx';
@@ -49,7 +50,7 @@ function MemberRow({ member }: { member: Member }): ReactNode {
       leading={<Avatar name={name} />}
       title={name}
       subtitle={joinDetails(
-        t(`associations.roles.${role}`),
+        t(getLabelKey(`associations.roles.${role}`)),
         roleEndsOn && t('memberships.roleEnds', { date: formatDate(roleEndsOn) }),
         apartmentNumber && t('common.apartment', { apartmentNumber }),
         member.email && t('memberships.notSignedIn'),

@@ -13,6 +13,7 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useIsModuleEnabled } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { translateName } from '../../i18n/translate-name.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ActionMenu, type MenuAction } from '../../ui/buttons/action-menu.tsx';
@@ -42,7 +43,7 @@ function AuthorRow({ report }: { report: ContentReport }): ReactNode {
         <Text variant="label">{name}</Text>
         <Caption>
           {joinDetails(
-            t(`moderation.contentTypes.${report.contentType}`),
+            t(getLabelKey(`moderation.contentTypes.${report.contentType}`)),
             isAuthorSuspended && t('moderation.suspensions.suspended'),
           )}
         </Caption>
@@ -84,8 +85,9 @@ function ReportCard({ report }: { report: ContentReport }): ReactNode {
   const { formatAge } = useFormatters();
   const resolveReport = useEndpointMutation(resolveContentReportEndpoint);
   const summary = joinDetails(
-    t(`moderation.reasons.${report.reason}`),
+    t(getLabelKey(`moderation.reasons.${report.reason}`)),
     t('moderation.queue.reporter', { name: translateName(t, report.reporterName) }),
+
     formatAge(report.createdAt),
   );
 

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useSession, useSignOut } from '../../api/session-context.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { Section } from '../../ui/content/section.tsx';
 import { TextSection } from '../../ui/content/text-section.tsx';
@@ -54,7 +55,7 @@ export function AccountDeletion(): ReactNode {
                 <Notice
                   key={blocker}
                   tone="warning"
-                  message={t(`personalData.deletion.blockers.${blocker}`)}
+                  message={t(getLabelKey(`personalData.deletion.blockers.${blocker}`))}
                 />
               ))}
             </Section>

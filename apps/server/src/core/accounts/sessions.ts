@@ -1,5 +1,6 @@
 import type { Session } from '@brf/contract/core/accounts';
 import { ApiError } from '@brf/contract/errors';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS, type Clock } from '../../infrastructure/clock.ts';
@@ -95,7 +96,7 @@ export async function lockSession(transaction: Transaction, sessionId: string): 
 async function listUserMemberships(
   { database, clock }: Dependencies,
   actor: Actor,
-): Promise<Session['memberships']> {
+): Promise<Known<Session>['memberships']> {
   const memberships = await database
     .selectFrom('memberships')
     .innerJoin('associations', 'associations.id', 'memberships.associationId')
@@ -120,7 +121,7 @@ async function listUserMemberships(
     .orderBy('memberships.createdAt')
     .execute();
   const formerMemberships = await listFormerMemberships(database, clock.now(), actor.userId);
-  return memberships.flatMap<Session['memberships'][number]>((membership) => {
+  return memberships.flatMap<Known<Session>['memberships'][number]>((membership) => {
     if (formerMemberships.some(({ membershipId }) => membershipId === membership.id)) {
       return { ...membership, role: 'former_resident' };
     }
@@ -128,7 +129,10 @@ async function listUserMemberships(
   });
 }
 
-export async function getSession(dependencies: Dependencies, actor: Actor): Promise<Session> {
+export async function getSession(
+  dependencies: Dependencies,
+  actor: Actor,
+): Promise<Known<Session>> {
   const { database } = dependencies;
   const user = await database
     .selectFrom('users')

@@ -1,6 +1,7 @@
 import type { listMembersEndpoint, Member } from '@brf/contract/core/associations';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
@@ -12,7 +13,7 @@ export async function listMembers(
   { database }: Dependencies,
   actor: MemberActor,
   { search, cursor }: ParsedInput<typeof listMembersEndpoint>,
-): Promise<Page<Member>> {
+): Promise<Page<Known<Member>>> {
   const members = database
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')

@@ -1,6 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { formatAmount } from '@brf/contract/values/money';
 import type { resolveReviewItemEndpoint, ReviewItem } from '@brf/contract/workflows/accounting';
 import type { Dependencies } from '../../dependencies.ts';
@@ -12,7 +13,7 @@ import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 import type { InvoiceRow } from './invoices/invoice-events.ts';
 
-export type NewReviewItem = Omit<ReviewItem, 'id'>;
+export type NewReviewItem = Omit<Known<ReviewItem>, 'id'>;
 
 export async function addReviewItems(
   transaction: Transaction,
@@ -55,7 +56,7 @@ export async function listReviewItems(
   { database }: Dependencies,
   actor: MemberActor,
   cursor: string | undefined,
-): Promise<Page<ReviewItem>> {
+): Promise<Page<Known<ReviewItem>>> {
   const query = database
     .selectFrom('reviewItems')
     .selectAll()

@@ -6,6 +6,7 @@ import {
   type ApartmentImport,
 } from '@brf/contract/core/households';
 import { ApiError } from '@brf/contract/errors';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql } from 'kysely';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
@@ -146,7 +147,7 @@ export async function importApartments(
   { database, clock }: DatabaseDependencies,
   actor: AdminOrOperator,
   { mode, ...file }: SpreadsheetImport,
-): Promise<ApartmentImport> {
+): Promise<Known<ApartmentImport>> {
   const { rows, report } = await readApartmentFileInWorker(file);
   return database.transaction().execute(async (transaction) => {
     await lockApartments(transaction, actor.associationId);

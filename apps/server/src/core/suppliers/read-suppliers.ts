@@ -1,13 +1,14 @@
 import type { ServiceCategory, Supplier } from '@brf/contract/core/suppliers';
 import { ApiError } from '@brf/contract/errors';
 import type { Page } from '@brf/contract/protocol/pagination';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 
-export interface SupplierRow extends Supplier {
+export interface SupplierRow extends Known<Supplier> {
   payeeId: string;
 }
 
@@ -77,7 +78,7 @@ export function listServiceSuppliers(
   database: Database,
   associationId: string,
   { cursor, ...filter }: SupplierFilter,
-): Promise<Page<Supplier>> {
+): Promise<Page<Known<Supplier>>> {
   const query = selectAssociationSuppliers(database, associationId)
     .where('category', '<>', 'groceries')
     .where((builder) => builder.and(filter));

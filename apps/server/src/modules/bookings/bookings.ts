@@ -1,5 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import type { Booking } from '@brf/contract/modules/bookings';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import {
   expressionBuilder,
   type ExpressionWrapper,
@@ -14,7 +15,7 @@ import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import type { Interval } from './schedule.ts';
 
 export interface BookingRow
-  extends Interval, Omit<Booking, keyof Interval | 'cancelDeadline' | 'holdExpiresAt'> {
+  extends Interval, Omit<Known<Booking>, keyof Interval | 'cancelDeadline' | 'holdExpiresAt'> {
   associationId: string;
   householdId: string;
   cancelDeadline: Date;

@@ -2,6 +2,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { createBookingEndpoint, Resource } from '@brf/contract/modules/bookings';
 import { getCancelDeadline } from '@brf/contract/modules/bookings/schedules';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { createInvoice } from '../../core/billing/invoices/invoices.ts';
 import { assertPayeeCanBePaid, getAssociationPayeeId } from '../../core/billing/payees.ts';
 import { selectHouseholdForUpdate } from '../../core/households/household.ts';
@@ -47,7 +48,7 @@ const lockedResourceQuery = precompileQuery(
 
 function buildBooking(
   actor: MemberActor,
-  resource: Resource,
+  resource: Known<Resource>,
   request: BookingRequest,
   now: Date,
 ): NewBooking {

@@ -1,4 +1,5 @@
 import type { Resource } from '@brf/contract/modules/bookings';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../infrastructure/clock.ts';
@@ -7,7 +8,11 @@ import { selectBookings } from './bookings.ts';
 import { createBookingNotification } from './notifications.ts';
 
 /** One hour before a slot, or one day before a stay. Null if that time has passed. */
-export function getReminderTime({ schedule }: Resource, startsAt: Date, now: Date): Date | null {
+export function getReminderTime(
+  { schedule }: Known<Resource>,
+  startsAt: Date,
+  now: Date,
+): Date | null {
   const remindAt = addMilliseconds(startsAt, schedule.type === 'nights' ? -DAY_MS : -HOUR_MS);
   return remindAt > now ? remindAt : null;
 }

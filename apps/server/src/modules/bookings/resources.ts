@@ -6,6 +6,7 @@ import {
 } from '@brf/contract/modules/bookings/admin';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import type { SelectQueryBuilder } from 'kysely';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { assertPayeeCanBePaid, getAssociationPayeeId } from '../../core/billing/payees.ts';
@@ -27,7 +28,7 @@ const MAX_RESOURCE_COUNT = 100;
 export function selectResources(
   database: Database,
   actor: { associationId: QueryValue<string> },
-): SelectQueryBuilder<DB, 'resources', Resource> {
+): SelectQueryBuilder<DB, 'resources', Known<Resource>> {
   return database
     .selectFrom('resources')
     .select([
@@ -51,7 +52,7 @@ export async function getResource(
   actor: MemberActor,
   resourceId: string,
   { isForUpdate = false } = {},
-): Promise<Resource> {
+): Promise<Known<Resource>> {
   return selectResources(database, actor)
     .where('id', '=', resourceId)
     .$if(isForUpdate, (query) => query.forUpdate())
@@ -62,7 +63,7 @@ export async function listResources(
   { database }: Dependencies,
   actor: MemberActor,
   cursor: string | undefined,
-): Promise<Page<Resource>> {
+): Promise<Page<Known<Resource>>> {
   return fetchPage(selectResources(database, actor), {
     orderBy: ['isArchived', 'name', 'id'],
     direction: 'asc',
@@ -89,7 +90,7 @@ export async function createResource(
   dependencies: Dependencies,
   actor: MemberActor,
   resource: ParsedInput<typeof createResourceEndpoint>,
-): Promise<Resource> {
+): Promise<Known<Resource>> {
   return dependencies.database.transaction().execute(async (transaction) => {
     await acquireTransactionLock(transaction, `resources:${actor.associationId}`);
     const storedResource = await selectResources(transaction, actor)

@@ -5,6 +5,7 @@ import {
   MINUTES_PER_DAY,
   type Schedule,
 } from '@brf/contract/modules/bookings/schedules';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { addDays, getWeekday } from '@brf/contract/values/dates';
 import { getInstant, getLocalDate } from '../../infrastructure/calendar.ts';
 
@@ -61,7 +62,7 @@ export function computeSlots(schedule: Schedule, date: string, timeZone: string)
 
 /** Returns the slots of `date` that are within the booking window. A slot is bookable until it ends. */
 export function listOfferedSlots(
-  resource: Resource,
+  resource: Known<Resource>,
   date: string,
   { now, today, timeZone }: LocalTime,
 ): Interval[] {
@@ -73,7 +74,7 @@ export function listOfferedSlots(
 
 /** Accepts exactly one offered slot, or consecutive nights up to the maximum stay. */
 export function getOfferedInterval(
-  resource: Resource,
+  resource: Known<Resource>,
   request: { startsAt: string; endsAt: string },
   localTime: LocalTime,
 ): Interval & { slotCount: number } {

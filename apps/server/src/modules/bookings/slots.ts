@@ -5,6 +5,7 @@ import type {
   Resource,
 } from '@brf/contract/modules/bookings';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { addDays, listMonthDates } from '@brf/contract/values/dates';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -99,7 +100,7 @@ export async function listSlots(
 }
 
 function findNextFreeSlot(
-  resource: Resource,
+  resource: Known<Resource>,
   entries: CalendarEntry[],
   localTime: LocalTime,
 ): Interval | null {

@@ -4,6 +4,7 @@ import {
   type MeterImport,
   type MeterKind,
 } from '@brf/contract/modules/consumption';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import {
@@ -70,7 +71,7 @@ async function planImport(
   return plan;
 }
 
-function getTotals(readings: ImportedReading[]): MeterImport['totals'] {
+function getTotals(readings: ImportedReading[]): Known<MeterImport>['totals'] {
   return meterKindSchema.options.flatMap((kind) => {
     const kindReadings = readings.filter((reading) => reading.kind === kind);
     const months = kindReadings.map((reading) => reading.month).toSorted();
@@ -110,7 +111,7 @@ export async function importMeterReadings(
   dependencies: DatabaseDependencies,
   actor: AdminOrOperator,
   { mode, ...spreadsheetFile }: SpreadsheetImport,
-): Promise<MeterImport & { readings: ImportedReading[] }> {
+): Promise<Known<MeterImport> & { readings: ImportedReading[] }> {
   const { database, clock } = dependencies;
   const { associationId, today } = actor;
   const apartments = await database

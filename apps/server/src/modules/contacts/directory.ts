@@ -6,6 +6,7 @@ import type {
 import { hasAccess } from '@brf/contract/protocol/access';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql, type Expression } from 'kysely';
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -20,7 +21,7 @@ const MAX_LISTED_EMERGENCY_CONTACT_COUNT = 5;
 function selectListedNeighbours(
   { database, clock }: Dependencies,
   associationId: string,
-): Expression<Required<Contact>> {
+): Expression<Required<Known<Contact>>> {
   return database
     .selectFrom(selectActiveMemberships(database, clock.now()))
     .innerJoin('memberships', 'memberships.id', 'activeMemberships.membershipId')
@@ -43,7 +44,7 @@ function selectListedNeighbours(
 function selectSuppliers(
   { database }: Dependencies,
   { associationId, enabledModules }: MemberActor,
-): Expression<Required<Contact>> {
+): Expression<Required<Known<Contact>>> {
   return database
     .selectFrom('associationSuppliers')
     .innerJoin('suppliers', 'suppliers.id', 'associationSuppliers.supplierId')
@@ -58,7 +59,7 @@ export async function listContacts(
   dependencies: Dependencies,
   actor: MemberActor,
   { search, cursor }: ParsedInput<typeof listContactsEndpoint>,
-): Promise<Page<Contact>> {
+): Promise<Page<Known<Contact>>> {
   const { database } = dependencies;
   const directory = database
     .selectFrom('contacts')

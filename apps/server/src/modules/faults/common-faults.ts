@@ -6,6 +6,7 @@ import type {
 } from '@brf/contract/modules/faults';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
@@ -18,7 +19,7 @@ import { OPEN_STATUSES } from './read-faults.ts';
 function selectOpenCommonFaults(
   database: Database,
   { associationId, membershipId }: MemberActor,
-): SelectQueryBuilder<DB, 'faults', CommonFault> {
+): SelectQueryBuilder<DB, 'faults', Known<CommonFault>> {
   return database
     .selectFrom('faults')
     .select([
@@ -40,7 +41,7 @@ export async function listCommonFaults(
   { database }: Dependencies,
   actor: MemberActor,
   { category, cursor }: ParsedInput<typeof listCommonFaultsEndpoint>,
-): Promise<Page<CommonFault>> {
+): Promise<Page<Known<CommonFault>>> {
   const query = selectOpenCommonFaults(database, actor);
   return fetchPage(category === undefined ? query : query.where('category', '=', category), {
     orderBy: ['createdAt', 'id'],

@@ -6,6 +6,7 @@ import {
 } from '@brf/contract/modules/groceries/store';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { editSupplier, type SupplierEditor } from '../../core/suppliers/edit-supplier.ts';
 import {
@@ -58,7 +59,10 @@ export async function getStoreSettings(
   return settings ?? { deliveryFeeOre: 0, windowRules: [], version: UNSAVED_VERSION };
 }
 
-export async function findStore(database: Database, actor: MemberActor): Promise<Store | null> {
+export async function findStore(
+  database: Database,
+  actor: MemberActor,
+): Promise<Known<Store> | null> {
   const supplier = await selectAssociationSuppliers(database, actor.associationId)
     .where('category', '=', 'groceries')
     .executeTakeFirst();

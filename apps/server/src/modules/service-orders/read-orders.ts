@@ -3,6 +3,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { getServiceOrderEndpoint } from '@brf/contract/modules/service-orders';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { getDeductionDate } from '@brf/contract/values/tax-deduction';
 import { getAssociationSupplier, type SupplierRow } from '../../core/suppliers/read-suppliers.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -24,7 +25,7 @@ export async function getOfferedService(
   database: Database,
   actor: MemberActor,
   { supplierId, serviceId }: { supplierId: string; serviceId: string },
-): Promise<{ supplier: SupplierRow; service: Service }> {
+): Promise<{ supplier: SupplierRow; service: Known<Service> }> {
   const supplier = await getAssociationSupplier(database, actor, supplierId);
   const service = supplier.services.find(({ id }) => id === serviceId);
   if (service === undefined || !supplier.isOnboarded) {

@@ -1,3 +1,4 @@
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import type { ReviewItem } from '@brf/contract/workflows/accounting';
 import { sumAmounts } from '../../core/billing/invoices/issue-invoices.ts';
 import type { ReceivedPayment } from '../../core/billing/payments.ts';
@@ -25,7 +26,7 @@ export function extractOcr(reference: string): string {
 function createReviewItem(
   { bookedOn, payerName }: BankPayment,
   { reference, amountOre }: PaymentShare,
-  reason: ReviewItem['reason'],
+  reason: Known<ReviewItem>['reason'],
   invoiceId: string | null = null,
 ): NewReviewItem {
   return {

@@ -1,6 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import type {
   ContentReport,
   resolveContentReportEndpoint,
@@ -15,7 +16,7 @@ import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { removeContent } from './reported-content.ts';
 
-type ReportRow = Omit<ContentReport, 'createdAt'> & { createdAt: Date };
+type ReportRow = Omit<Known<ContentReport>, 'createdAt'> & { createdAt: Date };
 
 /** Excludes reports about the actor, who must neither see the reporter nor resolve the report. */
 function selectReports(

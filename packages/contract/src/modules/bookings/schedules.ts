@@ -84,6 +84,16 @@ export const scheduleSchema = z.discriminatedUnion('type', [
 ]);
 export type Schedule = z.infer<typeof scheduleSchema>;
 
+const scheduleTypes = scheduleSchema.options.map(({ shape }) => shape.type.value);
+
+/** A schedule of a type that a later server adds decodes as `{ type: 'unknown' }`. */
+export const scheduleOutputSchema: z.ZodType<Schedule | { type: 'unknown' }, Schedule> =
+  z.preprocess(
+    (schedule: Schedule) =>
+      scheduleTypes.includes(schedule.type) ? schedule : { type: 'unknown' },
+    z.discriminatedUnion('type', [scheduleSchema, z.object({ type: z.literal('unknown') })]),
+  );
+
 /** Counts elapsed hours, also across a daylight saving change. */
 export function getCancelDeadline(startsAt: Date, cancelHours: number): Date {
   return new Date(startsAt.getTime() - cancelHours * 3_600_000);

@@ -8,6 +8,7 @@ import { getSupplierEndpoint, supplierIdInputSchema } from '../../core/suppliers
 import { defineEndpoint } from '../../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../../protocol/pagination.ts';
 import { versionSchema } from '../../protocol/record-version.ts';
+import { allowUnknown } from '../../protocol/unknown-values.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -80,6 +81,7 @@ const storeSchema = storeSettingsSchema.extend({
   supplierId: idSchema,
   name: z.string(),
   isOnboarded: z.boolean(),
+  windowRules: z.array(windowRuleSchema.extend({ mode: allowUnknown(groceryModeSchema) })),
   categories: z.array(z.string()),
   productCount: z.int(),
   version: versionSchema,

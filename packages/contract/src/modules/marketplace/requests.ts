@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../../protocol/pagination.ts';
+import { allowUnknown } from '../../protocol/unknown-values.ts';
 import { dateSchema, idSchema } from '../../values/fields.ts';
 
 /** A request to borrow an item, or, without dates, to be given it. */
@@ -8,7 +9,7 @@ export const listingRequestSchema = z.object({
   id: idSchema,
   listingId: idSchema,
   listingTitle: z.string(),
-  status: z.enum(['pending', 'approved', 'declined', 'withdrawn', 'returned']),
+  status: allowUnknown(z.enum(['pending', 'approved', 'declined', 'withdrawn', 'returned'])),
   ownerName: z.string(),
   requesterMembershipId: idSchema,
   requesterName: z.string(),

@@ -3,6 +3,7 @@ import { onboardingStatusSchema } from '../../core/billing.ts';
 import { defineEndpoint } from '../../protocol/endpoint.ts';
 import { defineLink } from '../../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../../protocol/pagination.ts';
+import { allowUnknown } from '../../protocol/unknown-values.ts';
 import { createTextSchema, idSchema, timestampSchema } from '../../values/fields.ts';
 import { amountOreSchema } from '../../values/money.ts';
 
@@ -14,7 +15,9 @@ const saleSchema = z.object({
   listingId: idSchema,
   invoiceId: idSchema,
   /** `expired` and `cancelled` sales were never paid. A `completed` sale is paid out. */
-  status: z.enum(['reserved', 'expired', 'cancelled', 'paid', 'disputed', 'completed', 'refunded']),
+  status: allowUnknown(
+    z.enum(['reserved', 'expired', 'cancelled', 'paid', 'disputed', 'completed', 'refunded']),
+  ),
   title: z.string(),
   priceOre: z.int(),
   sellerName: z.string(),
@@ -47,7 +50,7 @@ export const getSellerOnboardingEndpoint = defineEndpoint({
   module: 'marketplace',
   topics: ['payees'],
   input: z.object({}),
-  output: z.object({ status: onboardingStatusSchema }),
+  output: z.object({ status: allowUnknown(onboardingStatusSchema) }),
 });
 
 export const startSellerOnboardingEndpoint = defineEndpoint({

@@ -18,6 +18,7 @@ import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery, usePagedQuery } from '../../../api/queries.ts';
 import { ApartmentSheet } from '../../../core/households/apartment-field.tsx';
 import { joinDetails } from '../../../i18n/join-details.ts';
+import { getLabelKey } from '../../../i18n/label-key.ts';
 import { ScreenHeader } from '../../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { ActionMenu } from '../../../ui/buttons/action-menu.tsx';
@@ -124,7 +125,7 @@ function AdminBookingRow({ booking }: { booking: AdminBooking }): ReactNode {
       title={formatRange(booking)}
       subtitle={joinDetails(
         t('common.apartment', { apartmentNumber: booking.apartmentNumber }),
-        t(`bookings.statuses.${booking.status}`),
+        t(getLabelKey(`bookings.statuses.${booking.status}`)),
       )}
       trailing={<ActionMenu title={t('bookings.admin.bookingOptions')} actions={[cancelAction]} />}
     />

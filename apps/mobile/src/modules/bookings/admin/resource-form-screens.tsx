@@ -23,6 +23,7 @@ import { TextField } from '../../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
 import { useNewRecord, type FirstAttempt } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
+import { UnknownRecordScreen } from '../../../ui/screens/unknown-record-screen.tsx';
 import { convertToFormValues, resourceFormSchema } from './resource-form-schema.ts';
 import { ScheduleFields } from './schedule-fields.tsx';
 
@@ -120,13 +121,19 @@ export function EditResourceScreen(): ReactNode {
   const updateResource = useEndpointMutation(updateResourceEndpoint);
   return (
     <VersionedFormLoader query={query}>
-      {(resource) => (
-        <ResourceForm
-          resource={resource}
-          isExisting
-          onSave={(fields) => updateResource({ ...fields, resourceId, version: resource.version })}
-        />
-      )}
+      {({ kind, schedule, ...resource }) =>
+        kind === 'unknown' || schedule.type === 'unknown' ? (
+          <UnknownRecordScreen />
+        ) : (
+          <ResourceForm
+            resource={{ ...resource, kind, schedule }}
+            isExisting
+            onSave={(fields) =>
+              updateResource({ ...fields, resourceId, version: resource.version })
+            }
+          />
+        )
+      }
     </VersionedFormLoader>
   );
 }

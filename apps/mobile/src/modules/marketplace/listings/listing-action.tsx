@@ -111,7 +111,8 @@ export function hasListingAction(listing: Listing, membershipId: string): boolea
   if (saleId !== null || status === 'reserved' || status === 'removed') {
     return true;
   }
-  const isOnOffer = (status === 'active' || status === 'lent') && type !== 'purchase_request';
+  const isOnOffer =
+    (status === 'active' || status === 'lent') && type !== 'purchase_request' && type !== 'unknown';
   return isOnOffer && ownerMembershipId !== membershipId && openRequests.length === 0;
 }
 

@@ -9,6 +9,7 @@ import {
   updateListingEndpoint,
   type Listing,
   type ListingFields,
+  type ListingType,
 } from '@brf/contract/modules/marketplace';
 import { getSellerOnboardingEndpoint } from '@brf/contract/modules/marketplace/sales';
 import { addDays } from '@brf/contract/values/dates';
@@ -35,6 +36,7 @@ import { TextField } from '../../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
 import { useNewRecord, type FirstAttempt } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
+import { UnknownRecordScreen } from '../../../ui/screens/unknown-record-screen.tsx';
 import {
   SellerOnboardingNotice,
   type SellerOnboardingQuery,
@@ -210,9 +212,9 @@ export function EditListingScreen(): ReactNode {
   const closeAfterSave = useCloseAfterSave();
   const getFileUrl = useFileUrl(downloadListingPhotoEndpoint);
 
-  function getFormValues(listing: Listing): FormValues {
+  function getFormValues(listing: Listing, type: ListingType): FormValues {
     const terms = {
-      type: listing.type,
+      type,
       priceOre: formatPlainAmount(listing.priceOre),
       lendUntil: listing.lendUntil ?? '',
     };
@@ -226,15 +228,19 @@ export function EditListingScreen(): ReactNode {
 
   return (
     <FormLoader query={query}>
-      {(listing) => (
-        <ListingForm
-          listingId={listingId}
-          defaultValues={getFormValues(listing)}
-          onboardingQuery={onboardingQuery}
-          submitLabel={t('common.save')}
-          onSave={(fields) => closeAfterSave(updateListing({ listingId, ...fields }))}
-        />
-      )}
+      {(listing) =>
+        listing.type === 'unknown' ? (
+          <UnknownRecordScreen />
+        ) : (
+          <ListingForm
+            listingId={listingId}
+            defaultValues={getFormValues(listing, listing.type)}
+            onboardingQuery={onboardingQuery}
+            submitLabel={t('common.save')}
+            onSave={(fields) => closeAfterSave(updateListing({ listingId, ...fields }))}
+          />
+        )
+      }
     </FormLoader>
   );
 }

@@ -9,6 +9,7 @@ import { useEndpointQuery } from '../../../api/queries.ts';
 import { useMembership } from '../../../api/session-context.ts';
 import { PhotoGrid } from '../../../core/files/photo-grid.tsx';
 import { useFileUrl } from '../../../core/files/use-file-url.ts';
+import { getLabelKey } from '../../../i18n/label-key.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { ScreenHeader } from '../../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
@@ -36,7 +37,7 @@ function ListingDetails({ listing }: { listing: Listing }): ReactNode {
   return (
     <>
       <ScreenHeader
-        title={t(`marketplace.types.${listing.type}`)}
+        title={t(getLabelKey(`marketplace.types.${listing.type}`))}
         action={<ListingMenu listing={listing} />}
       />
       <PhotoGrid
@@ -50,7 +51,10 @@ function ListingDetails({ listing }: { listing: Listing }): ReactNode {
             {terms}
           </Text>
           {listing.status !== 'active' && (
-            <Badge tone="warning" label={t(`marketplace.statuses.${listing.status}`)} />
+            <Badge
+              tone="warning"
+              label={t(getLabelKey(`marketplace.statuses.${listing.status}`))}
+            />
           )}
         </Row>
         {listing.description !== '' && <Text selectable>{listing.description}</Text>}

@@ -1,4 +1,4 @@
-import type { ListingType } from '@brf/contract/modules/marketplace';
+import type { Listing, ListingType } from '@brf/contract/modules/marketplace';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Drill from 'lucide-react-native/icons/drill';
 import FilePlus from 'lucide-react-native/icons/file-plus';
@@ -8,7 +8,8 @@ import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
 import type { IconSource } from '../../../ui/content/icon.tsx';
 
-export const listingTypeIcons: Record<ListingType, IconSource> = {
+export const listingTypeIcons: Record<Listing['type'], IconSource> = {
+  unknown: Tag,
   sell: Tag,
   lend: Handshake,
   give: Gift,

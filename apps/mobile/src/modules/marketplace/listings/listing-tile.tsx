@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AuthorisedImage } from '../../../core/files/authorised-image.tsx';
 import { useFileUrl } from '../../../core/files/use-file-url.ts';
+import { getLabelKey } from '../../../i18n/label-key.ts';
 import { Touchable } from '../../../ui/buttons/touchable.tsx';
 import { Badge } from '../../../ui/content/badge.tsx';
 import { Icon } from '../../../ui/content/icon.tsx';
@@ -41,7 +42,10 @@ export function ListingTile({ listing }: { listing: ListingSummary }): ReactNode
         )}
         {listing.status !== 'active' && (
           <View style={styles.badge}>
-            <Badge tone="warning" label={t(`marketplace.statuses.${listing.status}`)} />
+            <Badge
+              tone="warning"
+              label={t(getLabelKey(`marketplace.statuses.${listing.status}`))}
+            />
           </View>
         )}
       </View>

@@ -1,6 +1,7 @@
 import type { ListingSummary } from '@brf/contract/modules/marketplace';
 import { formatAmount } from '@brf/contract/values/money';
 import { useTranslation } from 'react-i18next';
+import { getLabelKey } from '../../../i18n/label-key.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 
 /** Returns the price of an item for sale, and otherwise the type with any lending period. */
@@ -10,7 +11,7 @@ export function useListingTerms({ type, priceOre, lendUntil }: ListingSummary): 
   if (type === 'sell') {
     return formatAmount(priceOre);
   }
-  const typeLabel = t(`marketplace.types.${type}`);
+  const typeLabel = t(getLabelKey(`marketplace.types.${type}`));
   return lendUntil === null
     ? typeLabel
     : `${typeLabel} ${t('marketplace.until', { date: formatDate(lendUntil) })}`;

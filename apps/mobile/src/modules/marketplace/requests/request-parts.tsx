@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useMembership } from '../../../api/session-context.ts';
 import { joinDetails } from '../../../i18n/join-details.ts';
+import { getLabelKey } from '../../../i18n/label-key.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { Button } from '../../../ui/buttons/button.tsx';
 import { ConfirmationButton } from '../../../ui/buttons/confirmation-button.tsx';
@@ -30,6 +31,7 @@ interface RequestProps {
 
 const statusTones: Record<ListingRequest['status'], Tone> = {
   pending: 'warning',
+  unknown: 'neutral',
   approved: 'primary',
   declined: 'neutral',
   withdrawn: 'neutral',
@@ -46,7 +48,12 @@ function useLoanPeriod({ startsOn, endsOn }: ListingRequest): string | null {
 
 function RequestBadge({ request: { status } }: RequestProps): ReactNode {
   const { t } = useTranslation();
-  return <Badge tone={statusTones[status]} label={t(`marketplace.requests.statuses.${status}`)} />;
+  return (
+    <Badge
+      tone={statusTones[status]}
+      label={t(getLabelKey(`marketplace.requests.statuses.${status}`))}
+    />
+  );
 }
 
 export function RequestRow({ request }: RequestProps): ReactNode {

@@ -3,6 +3,7 @@ import { formatAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../i18n/join-details.ts';
+import { getLabelKey } from '../../../i18n/label-key.ts';
 import { translateName } from '../../../i18n/translate-name.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { Badge } from '../../../ui/content/badge.tsx';
@@ -21,11 +22,17 @@ const statusTones: Record<Sale['status'], Tone> = {
   disputed: 'danger',
   completed: 'primary',
   refunded: 'neutral',
+  unknown: 'neutral',
 };
 
 function SaleBadge({ status }: Pick<Sale, 'status'>): ReactNode {
   const { t } = useTranslation();
-  return <Badge tone={statusTones[status]} label={t(`marketplace.sales.statuses.${status}`)} />;
+  return (
+    <Badge
+      tone={statusTones[status]}
+      label={t(getLabelKey(`marketplace.sales.statuses.${status}`))}
+    />
+  );
 }
 
 interface SaleRowProps {
@@ -48,10 +55,13 @@ export function SaleRow({ sale, partyName, onPress }: SaleRowProps): ReactNode {
 export function SaleSummary({ sale }: { sale: Sale }): ReactNode {
   const { t } = useTranslation();
   const { formatTime, formatLocalDate } = useFormatters();
-  const hint = t(`marketplace.sales.hints.${sale.status}`, {
-    time: formatTime(sale.reservedUntil),
-    date: sale.payoutDueAt && formatLocalDate(sale.payoutDueAt),
-  });
+  const hint = t(
+    sale.status === 'unknown' ? 'common.unknownRecord' : `marketplace.sales.hints.${sale.status}`,
+    {
+      time: formatTime(sale.reservedUntil),
+      date: sale.payoutDueAt && formatLocalDate(sale.payoutDueAt),
+    },
+  );
   return (
     <>
       <Card>

@@ -8,7 +8,7 @@ import { Notice } from '../../../ui/feedback/notice.tsx';
 import type { QueryState } from '../../../ui/feedback/query-view.tsx';
 import { Column } from '../../../ui/layout.tsx';
 
-export type SellerOnboardingQuery = QueryState<{ status: OnboardingStatus }>;
+export type SellerOnboardingQuery = QueryState<{ status: OnboardingStatus | 'unknown' }>;
 
 /** Renders nothing once the member can be paid. */
 export function SellerOnboardingNotice({ query }: { query: SellerOnboardingQuery }): ReactNode {
@@ -16,7 +16,7 @@ export function SellerOnboardingNotice({ query }: { query: SellerOnboardingQuery
   const startOnboarding = useEndpointMutation(startSellerOnboardingEndpoint);
   const status = query.data?.status;
 
-  if (status === undefined || status === 'completed') {
+  if (status === undefined || status === 'unknown' || status === 'completed') {
     return null;
   }
   return (

@@ -1,4 +1,5 @@
 import type { HomeInvoices } from '@brf/contract/core/billing';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { matchVisibleInvoices, selectInvoiceSummaries } from './read-invoices.ts';
@@ -8,7 +9,7 @@ const HOME_INVOICE_COUNT = 3;
 export async function getHomeInvoices(
   { database }: Dependencies,
   actor: MemberActor,
-): Promise<HomeInvoices> {
+): Promise<Known<HomeInvoices>> {
   return selectInvoiceSummaries(database, actor)
     .where(matchVisibleInvoices(actor))
     .where('status', '=', 'open')

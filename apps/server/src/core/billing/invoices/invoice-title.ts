@@ -1,4 +1,5 @@
 import type { InvoiceKind, InvoiceSummary } from '@brf/contract/core/billing';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sharedTranslations } from '@brf/contract/translations';
 import type { Language } from '@brf/contract/values/fields';
 import { formatMonth } from '../../../infrastructure/calendar.ts';
@@ -9,7 +10,7 @@ export function formatRecurringTitle(kind: InvoiceKind, month: string, language:
 }
 
 export function formatInvoiceTitle(
-  invoice: Pick<InvoiceSummary, 'kind' | 'month' | 'isRecurring' | 'description'>,
+  invoice: Pick<Known<InvoiceSummary>, 'kind' | 'month' | 'isRecurring' | 'description'>,
   language: Language,
 ): string {
   return invoice.isRecurring

@@ -2,6 +2,7 @@ import type { Invoice, InvoiceSummary, listInvoicesEndpoint } from '@brf/contrac
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Dependencies } from '../../../dependencies.ts';
@@ -12,7 +13,10 @@ import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import type { InvoiceRow } from './invoice-events.ts';
 
 export type InvoiceResult = InvoiceRow &
-  Omit<Invoice, 'expiresAt'> & { organisationNumber: string | null; streetAddress: string | null };
+  Omit<Known<Invoice>, 'expiresAt'> & {
+    organisationNumber: string | null;
+    streetAddress: string | null;
+  };
 
 /** A member who has left a household sees only the invoices created before `leftAt`. */
 export function matchVisibleInvoices({
@@ -45,7 +49,7 @@ export function selectApartmentColumn(
 export function selectInvoiceSummaries(
   database: Database,
   actor: MemberActor,
-): SelectQueryBuilder<DB, 'invoices', InvoiceRow & InvoiceSummary> {
+): SelectQueryBuilder<DB, 'invoices', InvoiceRow & Known<InvoiceSummary>> {
   return database
     .selectFrom('invoices')
     .selectAll('invoices')

@@ -7,6 +7,7 @@ import type {
 } from '@brf/contract/modules/marketplace';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import type { SelectQueryBuilder } from 'kysely';
 import { selectActiveMemberships } from '../../../core/accounts/active-memberships.ts';
 import { selectMemberName } from '../../../core/accounts/member-name.ts';
@@ -62,7 +63,7 @@ export function listListings(
   { database, clock }: Dependencies,
   actor: MemberActor,
   { type, search, cursor }: ParsedInput<typeof listListingsEndpoint>,
-): Promise<Page<ListingSummary>> {
+): Promise<Page<Known<ListingSummary>>> {
   const query = selectListingsOnOffer(database, actor, clock.now())
     .where(isNotBlockedBy(actor.userId, 'listings.ownerMembershipId'))
     .where((builder) => matchSearch(builder, ['title', 'description'], search));
@@ -77,7 +78,7 @@ export function listOwnListings(
   { database }: Dependencies,
   actor: MemberActor,
   cursor: string | undefined,
-): Promise<Page<ListingSummary>> {
+): Promise<Page<Known<ListingSummary>>> {
   const query = selectListings(database, actor).where('ownerMembershipId', '=', actor.membershipId);
   return fetchPage(query, { orderBy: ['createdAt', 'id'], direction: 'desc', cursor });
 }

@@ -5,6 +5,7 @@ import type {
   LoanPeriod,
 } from '@brf/contract/modules/marketplace/requests';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
@@ -29,7 +30,7 @@ export async function createListingRequest(
   dependencies: Dependencies,
   actor: MemberActor,
   { id, listingId, loanPeriod }: ParsedInput<typeof createListingRequestEndpoint>,
-): Promise<ListingRequest> {
+): Promise<Known<ListingRequest>> {
   const { database, clock } = dependencies;
   const isLoan = loanPeriod !== null;
   return database.transaction().execute(async (transaction) => {

@@ -1,5 +1,6 @@
 import type { ListingRequest } from '@brf/contract/modules/marketplace/requests';
 import type { Page } from '@brf/contract/protocol/pagination';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { selectMemberName } from '../../../core/accounts/member-name.ts';
 import type { Dependencies } from '../../../dependencies.ts';
@@ -12,7 +13,7 @@ import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 export function selectRequests(
   database: Database,
   { membershipId }: MemberActor,
-): SelectQueryBuilder<DB, 'listingRequests', ListingRequest> {
+): SelectQueryBuilder<DB, 'listingRequests', Known<ListingRequest>> {
   return database
     .selectFrom('listingRequests')
     .select([
@@ -35,7 +36,7 @@ export function listOpenRequests(
   database: Database,
   actor: MemberActor,
   listingId: string,
-): Promise<ListingRequest[]> {
+): Promise<Known<ListingRequest>[]> {
   return selectRequests(database, actor)
     .where('listingId', '=', listingId)
     .where('status', 'in', ['pending', 'approved'])
@@ -48,7 +49,7 @@ export function listListingRequests(
   { database }: Dependencies,
   actor: MemberActor,
   cursor: string | undefined,
-): Promise<Page<ListingRequest>> {
+): Promise<Page<Known<ListingRequest>>> {
   return fetchPage(selectRequests(database, actor), {
     orderBy: ['createdAt', 'id'],
     direction: 'desc',
