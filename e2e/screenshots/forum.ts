@@ -44,3 +44,58 @@ captureScreen('forum-offline', {
     await chooseOption(page, t('forum.filters.question'));
   },
 });
+
+function createConflict(code: string, details = {}) {
+  return {
+    status: 409,
+    headers: { 'access-control-allow-origin': '*' },
+    json: { code, message: '', details },
+  };
+}
+
+const ALREADY_CREATED = createConflict('ALREADY_CREATED', {
+  storedFields: { category: 'general', body: 'Vi ses på gården klockan 18.', photoIds: [] },
+});
+
+captureScreen('forum-first-attempt', {
+  email,
+  path: 'forum/new',
+  async prepareScreen(page, t) {
+    await page.route('**/v1/posts', (route) => route.fulfill(ALREADY_CREATED));
+    await page.getByLabel(t('forum.body'), { exact: true }).fill('Vi ses på gården klockan 19.');
+    await pressButton(page, t('forum.publish'));
+  },
+});
+captureScreen('forum-comment-first-attempt', {
+  email,
+  path: 'forum',
+  async prepareScreen(page, t) {
+    await pressButton(page, /barncykel/);
+    await page.route('**/comments', (route) =>
+      route.request().method() === 'POST' ? route.fulfill(ALREADY_CREATED) : route.continue(),
+    );
+    await page.getByLabel(t('forum.writeComment')).fill('Vi ses på gården klockan 19.');
+    await pressButton(page, t('common.send'));
+  },
+});
+captureScreen('forum-edit-conflict', {
+  email: DEMO_ADMIN_EMAIL,
+  path: 'news',
+  async prepareScreen(page, t) {
+    await pressButton(page, /Årsstämman/);
+    await pressButton(page, t('forum.postOptions'));
+    await pressButton(page, t('common.edit'));
+    await page.getByLabel(t('forum.newsTitle')).fill('Årsstämma på tisdag');
+    await page.route('**/v1/posts/*', async (route) => {
+      if (route.request().method() === 'PUT') {
+        return route.fulfill(createConflict('EDIT_CONFLICT'));
+      }
+      const response = await route.fetch();
+      return route.fulfill({
+        response,
+        json: { ...(await response.json()), title: 'Årsstämma på onsdag' },
+      });
+    });
+    await pressButton(page, t('common.save'));
+  },
+});

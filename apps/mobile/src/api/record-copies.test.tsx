@@ -78,6 +78,20 @@ test('a removed post is dropped when the refetch fails', async () => {
   expect(screen.getByText('Kind text')).toBeOnTheScreen();
 });
 
+test('an open post is dropped when the refetch after its removal fails', async () => {
+  const { phone, removePost } = await readPostEverywhere();
+  await pressButton(/Rude text/);
+  await screen.findByText('Rude comment');
+  jest
+    .spyOn(ApiClient.prototype, 'callEndpoint')
+    .mockRejectedValue(new ApiError('SERVER_UNREACHABLE'));
+
+  await removePost();
+
+  await waitUntilErased(phone, 'Rude text');
+  expect(screen.queryByText('Rude text')).not.toBeOnTheScreen();
+});
+
 test('a removal that was missed offline reaches every copy through the feed', async () => {
   const { phone, removePost } = await readPostEverywhere();
   phone.network.goOffline();

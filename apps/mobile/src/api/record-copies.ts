@@ -61,6 +61,12 @@ const OFFLINE_DETAILS: JsonEndpoint[] = [
   listEmergencyContactsEndpoint,
 ];
 
+type RecordChange = Change & { recordId: string };
+
+function hasTopic({ meta }: Query, topic: Topic): boolean {
+  return meta?.topics.includes(topic) ?? false;
+}
+
 async function refetchOffScreen(
   queryClient: QueryClient,
   apiClient: ApiClient,
@@ -84,18 +90,27 @@ function dropRecord(query: Query, recordId: string): void {
   });
 }
 
-/** An open screen keeps the record during its refetch, so that it does not lose a comment that is being typed. */
-function dropUnlessRefetched(queryCache: QueryCache, query: Query, recordId: string): void {
+/**
+ * An open screen keeps the record during its refetch, so that it does not lose a comment that is being typed.
+ * One failure drops every outdated copy, because `useRecordQuery` would otherwise restore one from another.
+ */
+function dropUnlessRefetched(queryCache: QueryCache, { topic, recordId }: RecordChange): void {
+  const refetchedQueries = new Set<Query>();
   const unsubscribe = queryCache.subscribe((event) => {
-    if (event.query !== query) {
+    if (event.type !== 'updated') {
       return;
     }
-    const action = event.type === 'updated' ? event.action : undefined;
-    if (action?.type === 'success' && !action.manual) {
+    if (event.action.type === 'success' && !event.action.manual) {
+      refetchedQueries.add(event.query);
+    }
+    const outdatedQueries = queryCache.findAll({
+      predicate: (query) =>
+        hasTopic(query, topic) && !refetchedQueries.has(query) && hasRecord(query, recordId),
+    });
+    const hasFailed = event.action.type === 'error' && outdatedQueries.includes(event.query);
+    if (hasFailed || outdatedQueries.length === 0) {
       unsubscribe();
-    } else if (action?.type === 'error' || !query.isActive()) {
-      unsubscribe();
-      dropRecord(query, recordId);
+      outdatedQueries.forEach((query) => dropRecord(query, recordId));
     }
   });
 }
@@ -104,30 +119,24 @@ function dropUnlessRefetched(queryCache: QueryCache, query: Query, recordId: str
 export async function replaceRecordCopies(
   queryClient: QueryClient,
   apiClient: ApiClient,
-  change: Change & { recordId: string },
+  change: RecordChange,
 ): Promise<void> {
   const { topic, recordId } = change;
   const queryCache = queryClient.getQueryCache();
   // A request in flight may have been answered before the change.
   const queries = queryCache.findAll({
+    type: 'inactive',
     predicate: (query) =>
-      query.meta !== undefined &&
-      query.meta.topics.includes(topic) &&
+      hasTopic(query, topic) &&
       (hasRecord(query, recordId) || query.state.fetchStatus === 'fetching'),
   });
-  await queryClient.cancelQueries({
-    type: 'inactive',
-    predicate: (query) => queries.includes(query),
-  });
+  await queryClient.cancelQueries({ predicate: (query) => queries.includes(query) });
 
   for (const query of queries) {
-    if (query.isActive()) {
-      dropUnlessRefetched(queryCache, query, recordId);
-    } else {
-      dropRecord(query, recordId);
-      void refetchOffScreen(queryClient, apiClient, query);
-    }
+    dropRecord(query, recordId);
+    void refetchOffScreen(queryClient, apiClient, query);
   }
+  dropUnlessRefetched(queryCache, change);
   await refetchChanges(queryClient, [change]);
 }
 
@@ -144,8 +153,7 @@ export function subscribeToResponses(queryCache: QueryCache): () => void {
   function findRelatedQueries(topics: readonly Topic[] = []): Query[] {
     return queryCache.findAll({
       type: 'inactive',
-      predicate: ({ meta }) =>
-        meta !== undefined && meta.topics.some((topic) => topics.includes(topic)),
+      predicate: (query) => topics.some((topic) => hasTopic(query, topic)),
     });
   }
 

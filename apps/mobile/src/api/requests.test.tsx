@@ -24,6 +24,7 @@ import {
 import type { BaseEndpoint } from '@brf/contract/protocol/endpoint';
 import { moduleNameSchema } from '@brf/contract/protocol/module-names';
 import { getHomeEndpoint } from '@brf/contract/workflows/home';
+import { listOwnSubletsEndpoint } from '@brf/contract/workflows/sublets';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -129,7 +130,10 @@ test('a warm start shows the cached Home before any response', async () => {
 });
 
 test.each([
-  ['door', [getDoorEndpoint, listGuestAccessesEndpoint, listLockEventsEndpoint]],
+  [
+    'door',
+    [getDoorEndpoint, listGuestAccessesEndpoint, listLockEventsEndpoint, listOwnSubletsEndpoint],
+  ],
   ['consumption', [getConsumptionEndpoint, getLeaderboardEndpoint, getLeaderboardNameEndpoint]],
   ['posts/1', [getPostEndpoint, listCommentsEndpoint]],
   ['groceries', [getStoreEndpoint, listProductsEndpoint]],
