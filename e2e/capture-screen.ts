@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { selectLanguage } from '../apps/mobile/src/i18n/select-language.ts';
 import { createI18n } from '../apps/mobile/src/shell/create-i18n.ts';
 import { expectAccessible, openPreview } from './preview.ts';
 

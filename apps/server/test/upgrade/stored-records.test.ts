@@ -54,3 +54,14 @@ test('the household of an undone move-out is marked as cancelled', async () => {
     { startsOn: expect.not.stringMatching(/^1900/), endsOn: households[0].startsOn },
   ]);
 });
+
+test('a stored notification about a post has that post as its source', async () => {
+  const notifications = await server.dependencies.database
+    .selectFrom('notifications')
+    .select(['path', 'sourceId'])
+    .where('path', 'like', 'posts/%')
+    .execute();
+
+  expect(notifications).not.toEqual([]);
+  expect(notifications.filter(({ path, sourceId }) => path !== `posts/${sourceId}`)).toEqual([]);
+});

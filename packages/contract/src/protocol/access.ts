@@ -75,7 +75,7 @@ export function isPermission(access: Access): access is Permission {
 }
 
 interface AccessSubject {
-  role: Role;
+  role: Role | 'unknown';
   householdId: string | null;
 }
 
@@ -89,7 +89,7 @@ export function hasAccess(access: Access, membership: AccessSubject | null): boo
   }
 
   const { role, householdId } = membership;
-  const permissions = permissionsByRole[role];
+  const permissions = role === 'unknown' ? [] : permissionsByRole[role];
   // A board member who lives elsewhere uses the residents' screens too.
   const isResident = householdId !== null || permissions.includes('manage_content');
   const levels: Partial<Record<Access, boolean>> = {

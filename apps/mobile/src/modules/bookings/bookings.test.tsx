@@ -1,10 +1,13 @@
+import { createBookingEndpoint, getBookingOverviewEndpoint } from '@brf/contract/modules/bookings';
 import { addDays } from '@brf/contract/values/dates';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   createResidentAndResource,
   createTestBooking,
+  NIGHTS_SCHEDULE,
 } from '../../../../server/test/factories/bookings.ts';
 import { createTestResident } from '../../../../server/test/factories/members.ts';
+import { submitAndLoseResponse } from '../../../test/lost-responses.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, restartApp, waitUntilStored } from '../../../test/test-phone.tsx';
 import { fillField, openTab, pressButton } from '../../../test/user-actions.ts';
@@ -111,4 +114,19 @@ test('an admin books for an apartment', async () => {
   await pressButton('Book');
 
   expect(await screen.findByText('Taken')).toBeOnTheScreen();
+});
+
+test('a stay that is resent with another night replaces the first', async () => {
+  const { resident, resource } = await createResidentAndResource({ schedule: NIGHTS_SCHEDULE });
+  await renderApp(resident, `resources/${resource.id}?date=${date}`);
+  await pressButton(new RegExp(`^${Number(date.slice(8))}\\s.*Free`));
+  await submitAndLoseResponse('Book', createBookingEndpoint);
+  await pressButton(/^Increase/);
+  await pressButton('Book');
+
+  await pressButton('Replace it with this');
+
+  await screen.findByText('Booked');
+  const { bookings } = await resident.apiClient.callEndpoint(getBookingOverviewEndpoint, {});
+  expect(bookings).toMatchObject([{ endsAt: expect.stringContaining(addDays(date, 2)) }]);
 });

@@ -1,3 +1,7 @@
+import {
+  createApartmentDocumentEndpoint,
+  listDocumentsEndpoint,
+} from '@brf/contract/modules/documents';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestAssociationDocument } from '../../../../server/test/factories/documents.ts';
 import { TEST_PDF } from '../../../../server/test/factories/files.ts';
@@ -5,6 +9,7 @@ import {
   createTestAssociation,
   createTestResident,
 } from '../../../../server/test/factories/members.ts';
+import { submitAndLoseResponse } from '../../../test/lost-responses.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import {
   renderApp,
@@ -109,4 +114,25 @@ test('sign-out erases the downloads', async () => {
 
   await waitFor(() => expect(phone.files.persistedUrisByKey.size).toBe(0));
   expect(phone.getStoredText()).toBe('');
+});
+
+test('a document that is resent for another apartment replaces the first', async () => {
+  const { association } = await createTestResident(undefined, { apartmentNumber: '1102' });
+  await createTestResident(association, { apartmentNumber: '1103' });
+  await chooseUpload(await renderApp(association.admin, 'admin/documents'), 'Contract.pdf');
+  await pressButton('Apartment, Choose apartment');
+  await pressButton('Apt 1102');
+  await submitAndLoseResponse('Save', createApartmentDocumentEndpoint);
+  await pressButton(/^Apartment, /);
+  await pressButton('Apt 1103');
+  await pressButton('Save');
+  await screen.findByText(/Already saved: Contract · Apt\s1102/);
+
+  await pressButton('Replace it with this');
+
+  await screen.findByText('Saved');
+  const { items } = await association.admin.apiClient.callEndpoint(listDocumentsEndpoint, {
+    scope: 'managed',
+  });
+  expect(items).toMatchObject([{ apartmentNumber: '1103' }]);
 });

@@ -1,4 +1,7 @@
-import { listGroceryOrdersEndpoint } from '@brf/contract/modules/groceries';
+import {
+  createGroceryOrderEndpoint,
+  listGroceryOrdersEndpoint,
+} from '@brf/contract/modules/groceries';
 import { screen } from '@testing-library/react-native';
 import { submitTestCard } from '../../../../server/test/factories/billing.ts';
 import {
@@ -7,6 +10,7 @@ import {
   importTestCatalogue,
 } from '../../../../server/test/factories/groceries.ts';
 import { submitOrderPage } from '../../../../server/test/factories/suppliers.ts';
+import { submitAndLoseResponse } from '../../../test/lost-responses.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, restartApp } from '../../../test/test-phone.tsx';
 import { chooseOption, pressBackButton, pressButton } from '../../../test/user-actions.ts';
@@ -67,4 +71,21 @@ test('shows an error when two windows have the same start time', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText(/cannot start together/)).toBeOnTheScreen();
+});
+
+test('a cart that is resent with another quantity replaces the first order', async () => {
+  const { resident } = await createGroceryCustomer();
+  await renderApp(resident, 'groceries');
+  await pressButton('Add Milk 1.5 l');
+  await pressButton(/^Cart/);
+  await chooseOption('Tomorrow');
+  await submitAndLoseResponse('Go to payment', createGroceryOrderEndpoint);
+  await pressButton('Increase: Milk 1.5 l');
+  await pressButton('Go to payment');
+
+  await pressButton('Replace it with this');
+
+  await screen.findByText(/^Pay 91,00\skr$/);
+  const { items } = await resident.apiClient.callEndpoint(listGroceryOrdersEndpoint, {});
+  expect(items).toMatchObject([{ status: 'unpaid' }, { status: 'cancelled' }]);
 });

@@ -1,3 +1,4 @@
+import { createListingEndpoint } from '@brf/contract/modules/marketplace';
 import { screen } from '@testing-library/react-native';
 import {
   completeTestOnboarding,
@@ -19,6 +20,7 @@ import {
   setTestModuleEnabled,
   type TestResident,
 } from '../../../../server/test/factories/members.ts';
+import { submitAndLoseResponse } from '../../../test/lost-responses.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, restartApp } from '../../../test/test-phone.tsx';
 import {
@@ -199,4 +201,36 @@ test('a template prompt that has no answer is not published', async () => {
   await pressButton(/Drill/);
 
   expect(await screen.findByText('Included: Two batteries')).toBeOnTheScreen();
+});
+
+async function fillNewListing() {
+  const { owner } = await createTradersAndListing('sell');
+  const phone = await renderApp(owner, 'marketplace');
+  await pressButton('New listing');
+  await pressButton(/Furniture for sale/);
+  await fillField('Title', 'Sofa');
+  await fillField('Price', '200');
+  return phone;
+}
+
+test('a listing that is resent with another price gets that price', async () => {
+  await fillNewListing();
+  await submitAndLoseResponse('Publish', createListingEndpoint);
+  await fillField('Price', '2000');
+  await pressButton('Publish');
+  await screen.findByText(/Already saved: Sofa · 200,00\skr/);
+
+  await pressButton('Save my changes to it');
+
+  expect(await screen.findByText(/2\s000,00\skr/)).toBeOnTheScreen();
+});
+
+test('an unfinished listing survives a restart', async () => {
+  const phone = await fillNewListing();
+
+  await restartApp(phone, 'marketplace');
+  await pressButton('New listing');
+  await pressButton(/Furniture for sale/);
+
+  expect(await screen.findByLabelText('Price')).toHaveDisplayValue('200');
 });

@@ -1,3 +1,4 @@
+import { createServiceOrderEndpoint } from '@brf/contract/modules/service-orders';
 import { addDays } from '@brf/contract/values/dates';
 import { screen } from '@testing-library/react-native';
 import { setFakeBehaviour } from '../../../../server/test/clients/control-client.ts';
@@ -9,6 +10,7 @@ import {
   TEST_PERSONAL_ID_NUMBER,
 } from '../../../../server/test/factories/service-orders.ts';
 import { submitOrderPage } from '../../../../server/test/factories/suppliers.ts';
+import { submitAndLoseResponse } from '../../../test/lost-responses.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, waitUntilStored } from '../../../test/test-phone.tsx';
 import { chooseOption, fillField, pressButton } from '../../../test/user-actions.ts';
@@ -114,4 +116,18 @@ test('an admin adds a supplier with a price list', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('900,00 kr before RUT')).toBeOnTheScreen();
+});
+
+test('an order that is resent with another description replaces the first', async () => {
+  const customer = await createServiceCustomer();
+  await openFilledForm(customer);
+  await submitAndLoseResponse('Send order', createServiceOrderEndpoint);
+  await fillField('Description', 'We have a dog');
+  await pressButton('Send order');
+
+  await pressButton('Replace it with this');
+
+  await screen.findByText('We have a dog');
+  const orders = await listTestServiceOrders(customer.resident);
+  expect(orders.map(({ status }) => status).toSorted()).toEqual(['accepted', 'cancelled']);
 });

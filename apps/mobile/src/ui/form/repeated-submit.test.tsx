@@ -6,7 +6,6 @@ import {
   createPostEndpoint,
   listPostsEndpoint,
 } from '@brf/contract/modules/forum';
-import type { BaseEndpoint } from '@brf/contract/protocol/endpoint';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { TEST_IMAGE } from '../../../../server/test/factories/files.ts';
 import { createTestPost } from '../../../../server/test/factories/forum.ts';
@@ -15,7 +14,7 @@ import {
   createTestResident,
   type TestResident,
 } from '../../../../server/test/factories/members.ts';
-import { loseNextResponse } from '../../../test/lost-responses.ts';
+import { submitAndLoseResponse } from '../../../test/lost-responses.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, restartApp, type TestPhone } from '../../../test/test-phone.tsx';
 import {
@@ -30,12 +29,6 @@ import { ApiClient } from '../../api/api-client.ts';
 
 setUpServer();
 afterEach(() => jest.restoreAllMocks());
-
-async function submitAndLoseResponse(label: string, endpoint: BaseEndpoint) {
-  loseNextResponse(endpoint);
-  await pressButton(label);
-  await screen.findByText(/No connection/);
-}
 
 async function listPostBodies({ apiClient }: TestResident) {
   const { items } = await apiClient.callEndpoint(listPostsEndpoint, {});
