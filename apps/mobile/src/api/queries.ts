@@ -18,7 +18,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { z } from 'zod';
-import { ApiClient } from './api-client.ts';
+import type { ApiClient } from './api-client.ts';
 import { useApiClient } from './api-context.tsx';
 import { findCachedRecord } from './cached-records.ts';
 

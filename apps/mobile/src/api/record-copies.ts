@@ -29,7 +29,7 @@ import {
   type QueryCache,
   type QueryClient,
 } from '@tanstack/react-query';
-import { ApiClient } from './api-client.ts';
+import type { ApiClient } from './api-client.ts';
 import { hasRecord, isRecord, listRecords, mapRecords } from './cached-records.ts';
 import {
   getPagedQueryOptions,

@@ -54,11 +54,12 @@ function getRecordIds({ params = {} }: { params?: object }): string {
   return JSON.stringify(Object.entries(params).filter(([name]) => name.endsWith('Id')));
 }
 
-export function createLinkingOptions(
+export function useLinkingOptions(
   linkQueue: LinkQueue,
-  guardPath: PathGuard,
   navigationRef: NavigationContainerRef<ReactNavigation.RootParamList>,
 ): LinkingOptions<ReactNavigation.RootParamList> {
+  const guardPath = usePathGuard();
+
   // The default navigation replaces the parameters of an open screen, which discards its input.
   // `getId` prevents that too, but it reorders the routes of the native stack.
   function openPath(path: string, navigateByDefault: () => void): void {

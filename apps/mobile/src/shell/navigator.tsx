@@ -12,7 +12,7 @@ import { PathGuardContext } from '../navigation/path-guard.ts';
 import { isScreenAvailable } from '../navigation/screen-definition.ts';
 import { Icon } from '../ui/content/icon.tsx';
 import { useColours } from '../ui/theme.ts';
-import { createLinkingOptions, usePathGuard } from './linking.ts';
+import { useLinkingOptions, usePathGuard } from './linking.ts';
 import { stackScreens, tabs } from './screens.ts';
 
 const TAB_BAR_HEIGHT = 58;
@@ -67,17 +67,14 @@ export function Navigator({ linkQueue }: { linkQueue: LinkQueue }): ReactNode {
   const membership = useMembership();
   const guardPath = usePathGuard();
   const navigationRef = useNavigationContainerRef();
+  const linking = useLinkingOptions(linkQueue, navigationRef);
   const screens = Object.entries(stackScreens).filter(([, screen]) =>
     isScreenAvailable(screen, membership),
   );
   return (
     <AvailableScreensContext value={screens.map(([name]) => name)}>
       <PathGuardContext value={guardPath}>
-        <NavigationContainer
-          ref={navigationRef}
-          theme={theme}
-          linking={createLinkingOptions(linkQueue, guardPath, navigationRef)}
-        >
+        <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
           <Stack.Navigator screenOptions={headerOptions}>
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
             {screens.map(([name, { component, titleKey }]) => (

@@ -3,7 +3,7 @@ import { dateSchema } from './fields.ts';
 import { amountOreSchema } from './money.ts';
 
 export const deductionTypeSchema = z.enum(['rot', 'rut', 'none']);
-export type DeductionType = z.infer<typeof deductionTypeSchema>;
+type DeductionType = z.infer<typeof deductionTypeSchema>;
 
 const ratePercentSchema = z.int().min(0).max(90);
 

@@ -65,11 +65,11 @@ export function useDraftAutosave<Input extends FieldValues, Output>(
   id: string,
   draft: (Pick<Draft<NoInfer<Input>>, 'storeDraft'> & { restored: unknown }) | undefined,
 ): void {
-  const { control, getValues } = form;
+  const { control } = form;
   const { isDirty } = useFormState({ control });
-  const watchedValues = useWatch({ control });
+  const values = useWatch({ control, compute: (formValues: Input) => formValues });
   useEffect(() => {
     const hasInput = isDirty || draft?.restored !== null;
-    void draft?.storeDraft(hasInput ? { id, values: { ...getValues(), ...watchedValues } } : null);
-  }, [draft, id, isDirty, getValues, watchedValues]);
+    void draft?.storeDraft(hasInput ? { id, values } : null);
+  }, [draft, id, isDirty, values]);
 }

@@ -40,7 +40,9 @@ export function useConflictMerge<Input extends FieldValues, Output>(
       ([name, value]) => !isSameValue(value, previousValues[name]),
     );
     form.reset(latestValues);
-    form.reset({ ...latestValues, ...Object.fromEntries(ownChanges) }, { keepDefaultValues: true });
+    form.reset(Object.assign({}, latestValues, Object.fromEntries(ownChanges)), {
+      keepDefaultValues: true,
+    });
     conflictState.setConcurrentEdit({ previousValues, latestValues });
   });
   useEffect(() => {

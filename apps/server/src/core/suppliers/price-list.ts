@@ -1,4 +1,4 @@
-import { MAX_SERVICE_COUNT, saveServiceEndpoint } from '@brf/contract/core/suppliers';
+import { MAX_SERVICE_COUNT, type saveServiceEndpoint } from '@brf/contract/core/suppliers';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';

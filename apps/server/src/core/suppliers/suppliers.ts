@@ -1,4 +1,4 @@
-import { updateSupplierEndpoint, type SupplierFields } from '@brf/contract/core/suppliers';
+import { type SupplierFields, type updateSupplierEndpoint } from '@brf/contract/core/suppliers';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { DatabaseDependencies } from '../../dependencies.ts';

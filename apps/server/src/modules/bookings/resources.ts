@@ -1,7 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import type { Resource, ResourceFields } from '@brf/contract/modules/bookings';
 import {
-  createResourceEndpoint,
+  type createResourceEndpoint,
   type updateResourceEndpoint,
 } from '@brf/contract/modules/bookings/admin';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';

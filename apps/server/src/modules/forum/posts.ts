@@ -1,6 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  createNewsEndpoint,
+  type createNewsEndpoint,
   type createPostEndpoint,
   type updatePostEndpoint,
 } from '@brf/contract/modules/forum';

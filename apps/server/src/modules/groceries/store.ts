@@ -1,8 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  updateStoreSettingsEndpoint,
   type Store,
   type StoreSettings,
+  type updateStoreSettingsEndpoint,
 } from '@brf/contract/modules/groceries/store';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
