@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { versionSchema } from '../protocol/record-version.ts';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -60,8 +61,9 @@ const registerEntrySchema = registerEntryFieldsSchema.extend({
   personId: idSchema,
   householdId: idSchema,
   version: versionSchema,
-  kind: personKindSchema,
-  relation: relationSchema,
+  kind: allowUnknown(personKindSchema),
+  email: z.string(),
+  relation: allowUnknown(relationSchema),
   /** These three apply the defaults of the nullable fields. */
   effectiveShare: z.number().nullable(),
   entryDate: dateSchema,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { allowUnknown } from '../protocol/unknown-values.ts';
 
 export const MAX_SPREADSHEET_BYTES = 5 * 1024 * 1024;
 export const MAX_SPREADSHEET_ROW_COUNT = 50_000;
@@ -70,7 +71,7 @@ export const unmatchedColumnsSchema = z.object({
   /** The headers of the file's columns that were not read. */
   ignoredColumns: z.array(z.string()),
   /** The import's columns that the file lacks. An ignored column can be assigned to each. */
-  missingColumns: z.array(columnNameSchema),
+  missingColumns: z.array(allowUnknown(columnNameSchema)),
 });
 export type UnmatchedColumns = z.infer<typeof unmatchedColumnsSchema>;
 

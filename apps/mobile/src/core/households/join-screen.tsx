@@ -1,5 +1,4 @@
 import { redeemInviteEndpoint } from '@brf/contract/core/households';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
@@ -14,7 +13,7 @@ import { OwnJoinRequestNotices } from './join-requests.tsx';
 
 export function JoinScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const { closeScreen } = useScreenExit();
   const membership = useMembership();
   const code = useRouteParams<'Join'>()?.code ?? '';

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useHasAccess } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { Section } from '../../ui/content/section.tsx';
@@ -35,7 +36,7 @@ function EntryRow({ entry }: { entry: RegisterEntry }): ReactNode {
     <ListRow
       title={name}
       subtitle={joinDetails(
-        t(`registers.relations.${relation}`),
+        t(getLabelKey(`registers.relations.${relation}`)),
         effectiveShare === null
           ? undefined
           : `${formatDecimal(Math.round(effectiveShare * 100) / 100)}\u00A0%`,

@@ -28,6 +28,7 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useNewRecord, type FirstAttempt } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
+import { UnknownRecordScreen } from '../../ui/screens/unknown-record-screen.tsx';
 import { EmailField } from '../accounts/email-field.tsx';
 import { PhoneField } from '../accounts/phone-field.tsx';
 
@@ -148,16 +149,20 @@ export function EditRegisterEntryScreen(): ReactNode {
   const updateEntry = useEndpointMutation(updateRegisterEntryEndpoint);
   return (
     <VersionedFormLoader query={query}>
-      {({ kind, relation, ...entry }) => (
-        <EntryForm
-          entry={{
-            ...entry,
-            kind: personKindSchema.catch('individual').parse(kind),
-            relation: editableRelationSchema.catch('co_resident').parse(relation),
-          }}
-          onSave={(values) => updateEntry({ ...values, entryId, version: entry.version })}
-        />
-      )}
+      {({ kind, relation, ...entry }) =>
+        kind === 'unknown' || relation === 'unknown' ? (
+          <UnknownRecordScreen />
+        ) : (
+          <EntryForm
+            entry={{
+              ...entry,
+              kind,
+              relation: editableRelationSchema.catch('co_resident').parse(relation),
+            }}
+            onSave={(values) => updateEntry({ ...values, entryId, version: entry.version })}
+          />
+        )
+      }
     </VersionedFormLoader>
   );
 }

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
@@ -77,7 +78,10 @@ export function RegisterEntryScreen(): ReactNode {
         <>
           {entry.isProtected && <Notice tone="warning" message={t('registers.protectedNotice')} />}
           <Card>
-            <DetailRow label={t(`registers.relations.${entry.relation}`)} value={entry.name} />
+            <DetailRow
+              label={t(getLabelKey(`registers.relations.${entry.relation}`))}
+              value={entry.name}
+            />
             <DetailRow
               label={t('registers.postalAddress')}
               value={entry.postalAddress || t('registers.sameAsApartment')}

@@ -1,6 +1,7 @@
 import type { ImportResult } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
 import type { FeeChanges } from '@brf/contract/modules/fees';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -38,7 +39,7 @@ export async function importFees(
   { database, clock }: Dependencies,
   actor: MemberActor,
   { mode, ...file }: SpreadsheetImport,
-): Promise<FeeChanges & ImportResult> {
+): Promise<FeeChanges & Known<ImportResult>> {
   const { rows, report } = await readFeeFileInWorker(file);
   return database.transaction().execute(async (transaction) => {
     await lockFeeSchedule(transaction, actor);

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ImportResult } from '@brf/contract/core/spreadsheets';
 import type { CatalogueChanges, ProductFields } from '@brf/contract/modules/groceries/store';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import {
   editSupplier,
   getEditableSupplier,
@@ -93,7 +94,7 @@ export async function importCatalogue(
   editor: SupplierEditor,
   supplierId: string,
   { mode, ...file }: SpreadsheetImport,
-): Promise<CatalogueChanges & ImportResult> {
+): Promise<CatalogueChanges & Known<ImportResult>> {
   const store = await getEditableSupplier(dependencies.database, editor, supplierId);
   const { products, report } = await readCatalogueFileInWorker(file);
   let { counts } = await compareCatalogue(dependencies.database, store, products);

@@ -1,5 +1,6 @@
 import { getRemainingOre } from '@brf/contract/core/billing';
 import type { ImportMode } from '@brf/contract/core/spreadsheets';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { formatAmount } from '@brf/contract/values/money';
 import type { BankImport } from '@brf/contract/workflows/accounting';
 import { sql } from 'kysely';
@@ -97,7 +98,7 @@ export async function importBankFile(
   actor: AdminOrOperator,
   content: Buffer,
   mode: ImportMode,
-): Promise<BankImport> {
+): Promise<Known<BankImport>> {
   const { associationId } = actor;
   const { payments, ignoredCount, ignoredRows } = await readBankFileInWorker(content);
   const credits = payments.filter(isCredit);
@@ -129,11 +130,11 @@ export async function importBankFile(
       duplicateCount: credits.length - newCredits.length,
       reversalCount: matches.length - newCredits.length,
       ignoredCount,
-changeCount: matches.length,
-ignoredColumns: [],
-missingColumns: [],
-ignoredRows,
-ignoredRowCount: ignoredCount,
-};
+      changeCount: matches.length,
+      ignoredColumns: [],
+      missingColumns: [],
+      ignoredRows,
+      ignoredRowCount: ignoredCount,
+    };
   });
 }
