@@ -5,7 +5,9 @@ import { chooseFiles, openPreview, pressButton } from '../preview.ts';
 
 const register = {
   name: 'lägenheter.csv',
-  buffer: Buffer.from('Lägenhetsnummer;Adress;Balkong\n1001;Lindvägen 2 A;ja\n3001;Lindvägen 6;nej\nAntal: 2'),
+  buffer: Buffer.from(
+    'Lägenhetsnummer;Adress;Balkong\n1001;Lindvägen 2 A;ja\n3001;Lindvägen 6;nej\nAntal: 2',
+  ),
 };
 
 captureScreen('households-apartments', { email, path: 'admin/apartments' });
@@ -22,12 +24,13 @@ captureScreen('households-import-preview', {
   prepareScreen: (page, t) => chooseFiles(page, t('spreadsheets.chooseFile'), [register]),
 });
 captureScreen('households-import-assign-column', {
-email, path: 'admin/apartments/import',
-async prepareScreen(page, t) {
-const buffer = Buffer.from('Objekt;Adress\n3001;Lindvägen 6');
-await chooseFiles(page, t('spreadsheets.chooseFile'), [{ ...register, buffer }]);
-await pressButton(page, /Objekt/);
-},
+  email,
+  path: 'admin/apartments/import',
+  async prepareScreen(page, t) {
+    const buffer = Buffer.from('Objekt;Adress\n3001;Lindvägen 6');
+    await chooseFiles(page, t('spreadsheets.chooseFile'), [{ ...register, buffer }]);
+    await pressButton(page, /Objekt/);
+  },
 });
 captureScreen('households-join', { email, path: 'join' });
 captureScreen('households-invite', {

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { findActor } from './core/accounts/find-actor.ts';
+import { guardMemberWrite } from './core/accounts/member-writes.ts';
 import type { Dependencies } from './dependencies.ts';
 import type { FindActor } from './infrastructure/http/actor.ts';
 import { createApp } from './infrastructure/http/create-app.ts';
@@ -45,7 +46,11 @@ export async function createServer(dependencies: Dependencies): Promise<FastifyI
   const findActorByToken: FindActor = (token) => findActor(dependencies, token);
 
   const app = await createApp(logger, dependencies.trustedProxies);
-  const router = new Router(app, findActorByToken, dependencies.maxRequestsPerMinute);
+  const router = new Router(
+    app,
+    { findActor: findActorByToken, guardMemberWrite },
+    dependencies.maxRequestsPerMinute,
+  );
   registerRoutes(router, dependencies);
   let openApiDocument: object | undefined;
   app.get('/v1/openapi.json', () => (openApiDocument ??= createOpenApiDocument(router.endpoints)));

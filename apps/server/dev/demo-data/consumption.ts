@@ -52,7 +52,10 @@ export async function seedConsumption({
       .flatMap((month) => createRows(apartmentNumber, month, factor));
   });
 
-  await importMeterReadings(dependencies, admin, { content: Buffer.from(rows.join('\n')), mode: 'save' });
+  await importMeterReadings(dependencies, admin, {
+    content: Buffer.from(rows.join('\n')),
+    mode: 'save',
+  });
   await updateTariffs(dependencies, admin, {
     version: UNSAVED_VERSION,
     waterPriceOre: 4850,

@@ -5,6 +5,7 @@ import type { MemberActor } from '../../src/infrastructure/http/actor.ts';
 import {
   createApartmentDocument,
   createAssociationDocument,
+  createBoardDocument,
   createHouseholdDocument,
 } from '../../src/modules/documents/documents.ts';
 import type { DemoContext } from './demo-context.ts';
@@ -35,6 +36,21 @@ export async function seedDocuments({ dependencies, admin, resident }: DemoConte
       await uploadDemoDocument(dependencies, admin, document),
     );
   }
+
+  const title = 'Styrelseprotokoll januari';
+  await createBoardDocument(dependencies, admin, {
+    id: randomUUID(),
+    folder: 'Protokoll',
+    title,
+    staysWithApartment: false,
+    fileId: await uploadDemoPdf(
+      dependencies,
+      admin,
+      title,
+      'Styrelsen tar in tre offerter på taket.',
+      'board_document',
+    ),
+  });
 
   const inspectionReport = await uploadDemoDocument(dependencies, admin, {
     folder: 'Besiktningar',

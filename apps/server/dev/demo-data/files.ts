@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
+import type { DocumentKind } from '../../src/core/files/inspect-document.ts';
 import { uploadDocumentFile, uploadPhoto } from '../../src/core/files/upload-files.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { MemberActor } from '../../src/infrastructure/http/actor.ts';
@@ -23,6 +24,7 @@ export async function uploadDemoPdf(
   actor: MemberActor,
   title: string,
   text: string,
+  kind: DocumentKind = 'document',
 ): Promise<string> {
   const association = await dependencies.database
     .selectFrom('associations')
@@ -37,6 +39,11 @@ export async function uploadDemoPdf(
       blocks: [{ type: 'paragraph', text }],
     },
   ]);
-  const file = await uploadDocumentFile(dependencies, actor, name, Readable.from(content));
+  const file = await uploadDocumentFile(
+    dependencies,
+    actor,
+    { kind, name },
+    Readable.from(content),
+  );
   return file.id;
 }

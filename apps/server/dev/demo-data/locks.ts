@@ -67,7 +67,10 @@ export async function seedLocks({ dependencies, resident }: DemoContext): Promis
     'Lägenhetsnummer;Lås-id;Namn',
     ...apartments.map(({ apartmentNumber }) => `${apartmentNumber};L${apartmentNumber};Ytterdörr`),
   ];
-  await importLocks(dependencies, operator, { content: Buffer.from(lines.join('\n')), mode: 'save' });
+  await importLocks(dependencies, operator, {
+    content: Buffer.from(lines.join('\n')),
+    mode: 'save',
+  });
 
   await approveDevice(dependencies, resident, await issueDemoDoorCode(dependencies));
   const { locks } = await getDoor(dependencies, resident);

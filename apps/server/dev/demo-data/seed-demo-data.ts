@@ -25,6 +25,7 @@ import { seedHouseholds, signInDemoUser } from './households.ts';
 import { issueDemoDoorCode, seedLocks } from './locks.ts';
 import { seedMarketplace } from './marketplace.ts';
 import { seedModeration } from './moderation.ts';
+import { seedRegisters } from './registers.ts';
 import { seedServiceOrders } from './service-orders.ts';
 import { seedSublets } from './sublets.ts';
 import { seedSuppliers } from './suppliers.ts';
@@ -39,6 +40,7 @@ export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fak
     return;
   }
   const context: DemoContext = { dependencies, fakes, ...(await seedHouseholds(dependencies)) };
+  await seedRegisters(context);
   await seedForum(context);
   await seedBilling(context);
   await seedFaults(context);

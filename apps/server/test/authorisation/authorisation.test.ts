@@ -66,6 +66,7 @@ const allowedCallers: Record<Access, CallerName[]> = {
   payer: [...households, ...board, 'former resident'],
   member: [...households, ...board, ...auditors, 'caretaker'],
   resident: [...households, ...board],
+  resident_or_auditor: [...new Set([...households, ...board, ...auditors])],
   household: households,
   owner_household: owners,
   handle_faults: [...board, 'caretaker'],

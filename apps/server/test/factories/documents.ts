@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { uploadBoardFileEndpoint } from '@brf/contract/core/files';
 import {
   createApartmentDocumentEndpoint,
   createAssociationDocumentEndpoint,
+  createBoardDocumentEndpoint,
   createHouseholdDocumentEndpoint,
   type NewDocument,
 } from '@brf/contract/modules/documents';
-import { uploadTestDocument } from './files.ts';
+import { TEST_PDF, uploadTestDocument } from './files.ts';
 import type { TestAssociation, TestResident, TestUser } from './members.ts';
 
 /** Uploads a PDF unless `fields` has a file id. */
@@ -49,4 +51,17 @@ export async function createTestHouseholdDocument(
     createHouseholdDocumentEndpoint,
     await createDocumentInput(resident, fields),
   );
+}
+
+export async function createTestBoardDocument({ apiClient }: TestUser, content: Buffer = TEST_PDF) {
+  const file = await apiClient.uploadFile(uploadBoardFileEndpoint, { name: 'budget' }, content);
+  const input = {
+    id: randomUUID(),
+    fileId: file.id,
+    title: 'Budget',
+    folder: '',
+    staysWithApartment: false,
+  };
+  await apiClient.callEndpoint(createBoardDocumentEndpoint, input);
+  return input;
 }

@@ -25,8 +25,10 @@ function createWorkbook(rowsXml: string, doctype = '') {
 }
 
 async function readRows(content: Buffer) {
-const { rows } = await readSpreadsheet({ content }, [{ name: 'number', aliases: [], isRequired: true }]);
-return rows;
+  const { rows } = await readSpreadsheet({ content }, [
+    { name: 'number', aliases: [], isRequired: true },
+  ]);
+  return rows;
 }
 
 /** Measures CPU time in all threads, which other processes on the machine do not affect. */
@@ -59,10 +61,10 @@ test.each([
   },
   {
     problem: 'an .xlsx with only a header and an empty row 1e9',
-content: createWorkbook(`${HEADER_ROW}<row r="1e9"/>`),
-code: 'SPREADSHEET_EMPTY',
+    content: createWorkbook(`${HEADER_ROW}<row r="1e9"/>`),
+    code: 'SPREADSHEET_EMPTY',
   },
-  
+
   {
     problem: 'a truncated .xlsx',
     content: createWorkbook(HEADER_ROW + DATA_ROW).subarray(0, 500),
@@ -86,11 +88,11 @@ code: 'SPREADSHEET_EMPTY',
 });
 
 test('does not expand entities in an .xlsx', async () => {
-const entityRow = '<row r="2"><c r="A2"><v>&e9;</v></c></row>';
+  const entityRow = '<row r="2"><c r="A2"><v>&e9;</v></c></row>';
 
-const [row] = await readRows(createWorkbook(HEADER_ROW + entityRow, EXPANDING_DOCTYPE));
+  const [row] = await readRows(createWorkbook(HEADER_ROW + entityRow, EXPANDING_DOCTYPE));
 
-expect(row.getCell('number').value).toBe('&e9;');
+  expect(row.getCell('number').value).toBe('&e9;');
 });
 
 test('reads an .xlsx whose last cell and last row are formatted but empty', async () => {

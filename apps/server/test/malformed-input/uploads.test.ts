@@ -34,6 +34,7 @@ await createTestStore(association);
 const validFiles = [
   { name: 'uploadPhotoEndpoint', content: TEST_IMAGE },
   { name: 'uploadDocumentFileEndpoint', content: TEST_PDF },
+  { name: 'uploadBoardFileEndpoint', content: TEST_PDF },
   {
     name: 'importApartmentsEndpoint',
     content: 'apartmentNumber;streetAddress;moveInDate\n2;Storgatan 1;2020-01-01',

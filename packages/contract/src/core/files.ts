@@ -10,6 +10,10 @@ export const filesErrors = {
   PHOTO_TOO_MANY_PIXELS: [413, 'The image exceeds the pixel limit'],
   PDF_PASSWORD_REQUIRED: [415, 'The PDF needs a password to open'],
   DOCUMENT_TYPE_UNSUPPORTED: [415, 'The file is not a PDF, JPEG, PNG or WebP file'],
+  BOARD_DOCUMENT_TYPE_UNSUPPORTED: [
+    415,
+    'The file is not a PDF, JPEG, PNG, WebP, DOCX or XLSX file',
+  ],
 } as const;
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
@@ -17,6 +21,13 @@ export const MAX_PHOTO_COUNT = 4;
 
 export const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 export const DOCUMENT_CONTENT_TYPES = ['application/pdf', ...IMAGE_CONTENT_TYPES];
+
+/** Adds Word and Excel files. */
+export const BOARD_DOCUMENT_CONTENT_TYPES = [
+  ...DOCUMENT_CONTENT_TYPES,
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
 
 export const photoSchema = z.object({ id: idSchema, width: z.int(), height: z.int() });
 export type Photo = z.infer<typeof photoSchema>;
@@ -58,4 +69,10 @@ export const uploadDocumentFileEndpoint = defineEndpoint({
   maxUploadBytes: MAX_FILE_BYTES,
   input: z.object({ name: createTextSchema(255) }),
   output: documentFileSchema,
+});
+
+export const uploadBoardFileEndpoint = defineEndpoint({
+  ...uploadDocumentFileEndpoint,
+  path: '/v1/files/board-documents',
+  access: 'manage_content',
 });

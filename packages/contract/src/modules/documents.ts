@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { documentFileSchema } from '../core/files.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { versionSchema } from '../protocol/record-version.ts';
 import {
@@ -23,9 +24,9 @@ export const MAX_DOCUMENT_TITLE_LENGTH = 150;
 
 /**
  * `association` is shared by all residents, and `apartment` is the member's own apartment.
- * `managed` is what the board has uploaded to any apartment, and requires an admin.
+ * `managed` is what the board has uploaded to any apartment, and `board` is for the board and the auditor.
  */
-const documentScopeSchema = z.enum(['association', 'apartment', 'managed']);
+const documentScopeSchema = z.enum(['association', 'apartment', 'managed', 'board']);
 export type DocumentScope = z.infer<typeof documentScopeSchema>;
 
 export const documentFieldsSchema = z.object({
@@ -60,7 +61,7 @@ export type NewDocument = z.infer<typeof newDocumentSchema>;
 export const listDocumentsEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/documents',
-  access: 'resident',
+  access: 'resident_or_auditor',
   module: 'documents',
   topics: ['documents'],
   input: z.object({
@@ -75,7 +76,7 @@ export const listDocumentsEndpoint = defineEndpoint({
 export const listDocumentFoldersEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/document-folders',
-  access: 'resident',
+  access: 'resident_or_auditor',
   module: 'documents',
   topics: ['documents'],
   input: z.object({ scope: documentScopeSchema }),
@@ -95,7 +96,7 @@ export const getEditableDocumentEndpoint = defineEndpoint({
 export const downloadDocumentEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/documents/:documentId/file',
-  access: 'resident',
+  access: 'resident_or_auditor',
   module: 'documents',
   input: documentIdInputSchema,
   output: 'file',
@@ -109,6 +110,12 @@ export const createAssociationDocumentEndpoint = defineEndpoint({
   topics: ['documents'],
   input: newDocumentSchema,
   output: documentSchema,
+});
+
+/** Only the board and the auditor can open the document. `fileId` is from `uploadBoardFileEndpoint`. */
+export const createBoardDocumentEndpoint = defineEndpoint({
+  ...createAssociationDocumentEndpoint,
+  path: '/v1/board/documents',
 });
 
 /** Only the apartment's residents can open the document. */
@@ -153,3 +160,5 @@ export const deleteDocumentEndpoint = defineEndpoint({
   input: documentIdInputSchema,
   output: z.void(),
 });
+
+export const apartmentBinderLink = defineLink('documents/apartment');

@@ -66,6 +66,7 @@ export type Access =
   | 'payer'
   | 'member'
   | 'resident'
+  | 'resident_or_auditor'
   | 'household'
   | 'owner_household'
   | Permission;
@@ -96,6 +97,7 @@ export function hasAccess(access: Access, membership: AccessSubject | null): boo
     member: role !== 'former_resident',
     payer: isResident || role === 'former_resident',
     resident: isResident,
+    resident_or_auditor: isResident || role === 'auditor',
     household: householdId !== null,
     owner_household: householdId !== null && role !== 'subtenant',
   };

@@ -18,7 +18,7 @@ function FileContent({ file }: { file: LocalFile }): ReactNode {
   if (file.contentType.startsWith('image/')) {
     return <ZoomableImage uri={file.uri} label={file.name} />;
   }
-  if (hasFailed) {
+  if (hasFailed || !file.contentType.startsWith('application/pdf')) {
     return (
       <EmptyState
         icon={FileX}

@@ -19,6 +19,8 @@ const en = {
     UPLOAD_INTERRUPTED: 'The upload was interrupted. Try again.',
     PHOTO_INVALID: 'The photo could not be read. Choose a JPEG, PNG or WebP image.',
     PHOTO_TOO_MANY_PIXELS: 'The photo is larger than {{maxMegapixels}} megapixels.',
+    BOARD_DOCUMENT_TYPE_UNSUPPORTED:
+      'Choose a PDF, an image, or a Word or Excel file. Save an older .doc or .xls file as .docx or .xlsx first.',
     DOCUMENT_TYPE_UNSUPPORTED: 'Choose a PDF file, or a JPEG, PNG or WebP image.',
   },
 };
@@ -46,6 +48,8 @@ const sv: typeof en = {
     UPLOAD_INTERRUPTED: 'Uppladdningen avbröts. Försök igen.',
     PHOTO_INVALID: 'Bilden gick inte att läsa. Välj en JPEG-, PNG- eller WebP-bild.',
     PHOTO_TOO_MANY_PIXELS: 'Bilden är större än {{maxMegapixels}} megapixel.',
+    BOARD_DOCUMENT_TYPE_UNSUPPORTED:
+      'Välj en PDF, en bild eller en Word- eller Excelfil. Spara först en äldre .doc- eller .xls-fil som .docx eller .xlsx.',
     DOCUMENT_TYPE_UNSUPPORTED: 'Välj en PDF-fil eller en JPEG-, PNG- eller WebP-bild.',
   },
 };

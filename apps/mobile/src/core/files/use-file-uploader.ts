@@ -1,4 +1,8 @@
-import { uploadDocumentFileEndpoint, uploadPhotoEndpoint } from '@brf/contract/core/files';
+import {
+  uploadBoardFileEndpoint,
+  uploadDocumentFileEndpoint,
+  uploadPhotoEndpoint,
+} from '@brf/contract/core/files';
 import { useRef, useState } from 'react';
 import { z } from 'zod';
 import { useEndpointUpload } from '../../api/mutations.ts';
@@ -22,6 +26,7 @@ interface FileUploader {
   /** Uploads the new files and returns every file's id, in order. */
   uploadPhotos: (files: DraftFile[], recordId: string) => Promise<string[]>;
   uploadDocuments: (files: DraftFile[], recordId: string) => Promise<string[]>;
+  uploadBoardFiles: (files: DraftFile[], recordId: string) => Promise<string[]>;
   /** Between 0 and 1 during an upload, and otherwise null. */
   uploadProgress: number | null;
 }
@@ -30,6 +35,7 @@ interface FileUploader {
 export function useFileUploader(): FileUploader {
   const uploadPhoto = useEndpointUpload(uploadPhotoEndpoint);
   const uploadDocument = useEndpointUpload(uploadDocumentFileEndpoint);
+  const uploadBoardFile = useEndpointUpload(uploadBoardFileEndpoint);
   const fileIdsByKey = useRef(new Map<string, string>());
   const [uploadProgress, setUploadProgress] = useState<number | null>(null);
 
@@ -75,6 +81,10 @@ export function useFileUploader(): FileUploader {
     uploadDocuments: (files, recordId) =>
       uploadFiles(files, recordId, (file, onProgress) =>
         uploadDocument({ name: file.name }, file, onProgress),
+      ),
+    uploadBoardFiles: (files, recordId) =>
+      uploadFiles(files, recordId, (file, onProgress) =>
+        uploadBoardFile({ name: file.name }, file, onProgress),
       ),
     uploadProgress,
   };

@@ -1,4 +1,4 @@
-import { getApartmentEndpoint } from '@brf/contract/core/households';
+import type { getApartmentEndpoint } from '@brf/contract/core/households';
 import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
 import { formatAmount } from '@brf/contract/values/money';
 import { useNavigation } from '@react-navigation/native';

@@ -7,7 +7,11 @@ import { Card } from '../../ui/layout.tsx';
 
 const COLLAPSED_ROW_COUNT = 3;
 
-export function IgnoredRows({ result: { ignoredRows, ignoredRowCount } }: { result: ImportResult }): ReactNode {
+export function IgnoredRows({
+  result: { ignoredRows, ignoredRowCount },
+}: {
+  result: ImportResult;
+}): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   if (ignoredRowCount === 0) {
@@ -15,9 +19,15 @@ export function IgnoredRows({ result: { ignoredRows, ignoredRowCount } }: { resu
   }
   const visibleRows = isExpanded ? ignoredRows : ignoredRows.slice(0, COLLAPSED_ROW_COUNT);
   const hiddenCount = ignoredRowCount - visibleRows.length;
-  const expandAction = { label: t('spreadsheets.showMoreRows'), onPress: () => setIsExpanded(true) };
+  const expandAction = {
+    label: t('spreadsheets.showMoreRows'),
+    onPress: () => setIsExpanded(true),
+  };
   return (
-    <Section title={t('spreadsheets.ignoredRows')} action={visibleRows.length < ignoredRows.length ? expandAction : undefined}>
+    <Section
+      title={t('spreadsheets.ignoredRows')}
+      action={visibleRows.length < ignoredRows.length ? expandAction : undefined}
+    >
       <Card gap="sm">
         {visibleRows.map((row) => (
           <Caption key={row.rowNumber}>{t('spreadsheets.ignoredRow', row)}</Caption>

@@ -1,4 +1,10 @@
-import { unmatchedColumnsSchema, type ColumnAssignments, type ImportResult, type SpreadsheetImportInput, type UnmatchedColumns } from '@brf/contract/core/spreadsheets';
+import {
+  unmatchedColumnsSchema,
+  type ColumnAssignments,
+  type ImportResult,
+  type SpreadsheetImportInput,
+  type UnmatchedColumns,
+} from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactNode } from 'react';
@@ -35,7 +41,9 @@ function PreviewNotice({ file, result }: Preview<ImportResult>): ReactNode {
     return <Notice tone="warning" message={translateError(t, result)} />;
   }
   if (result.changeCount === 0) {
-    return <Notice tone="warning" message={t('spreadsheets.nothingToSave', { fileName: file.name })} />;
+    return (
+      <Notice tone="warning" message={t('spreadsheets.nothingToSave', { fileName: file.name })} />
+    );
   }
   return <Notice message={t('spreadsheets.previewHint', { fileName: file.name })} />;
 }
@@ -56,13 +64,21 @@ export function ImportScreen<Result extends ImportResult>({
 
   async function loadPreview(file: LocalFile, assignments: ColumnAssignments): Promise<void> {
     try {
-      const result = await importFile({ mode: 'preview', columnAssignments: JSON.stringify(assignments) }, file);
+      const result = await importFile(
+        { mode: 'preview', columnAssignments: JSON.stringify(assignments) },
+        file,
+      );
       setPreview({ file, assignments, columns: result, result });
     } catch (error) {
       if (!(error instanceof ApiError && error.code === 'COLUMN_MISSING')) {
         throw error;
       }
-      setPreview({ file, assignments, columns: unmatchedColumnsSchema.parse(error.details), result: error });
+      setPreview({
+        file,
+        assignments,
+        columns: unmatchedColumnsSchema.parse(error.details),
+        result: error,
+      });
     }
   }
 
@@ -76,7 +92,10 @@ export function ImportScreen<Result extends ImportResult>({
   }
 
   async function saveFile({ file, assignments }: Preview<Result>): Promise<void> {
-    const request = importFile({ mode: 'save', columnAssignments: JSON.stringify(assignments) }, file);
+    const request = importFile(
+      { mode: 'save', columnAssignments: JSON.stringify(assignments) },
+      file,
+    );
     const result = await request;
     // The same content can have been imported since the preview.
     if (result.changeCount === 0) {
@@ -90,7 +109,13 @@ export function ImportScreen<Result extends ImportResult>({
     <ScrollScreen
       footer={
         <>
-          {canSave && <Button label={t('spreadsheets.import')} onPress={() => saveFile(preview)} requiresConnection />}
+          {canSave && (
+            <Button
+              label={t('spreadsheets.import')}
+              onPress={() => saveFile(preview)}
+              requiresConnection
+            />
+          )}
           <Button
             variant={canSave ? 'secondary' : 'primary'}
             label={t(preview ? 'spreadsheets.chooseAnotherFile' : 'spreadsheets.chooseFile')}

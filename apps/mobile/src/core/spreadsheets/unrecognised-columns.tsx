@@ -1,4 +1,9 @@
-import { columnNameSchema, type ColumnAssignments, type ColumnName, type UnmatchedColumns } from '@brf/contract/core/spreadsheets';
+import {
+  columnNameSchema,
+  type ColumnAssignments,
+  type ColumnName,
+  type UnmatchedColumns,
+} from '@brf/contract/core/spreadsheets';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../ui/content/section.tsx';
@@ -13,10 +18,16 @@ interface UnrecognisedColumnsProps {
   onChange: (assignments: ColumnAssignments) => Promise<void>;
 }
 
-function ColumnRow({ header, columns, assignments, onChange }: UnrecognisedColumnsProps & { header: string }): ReactNode {
+function ColumnRow({
+  header,
+  columns,
+  assignments,
+  onChange,
+}: UnrecognisedColumnsProps & { header: string }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const assignedName = columnNameSchema.options.find((name) => assignments[name] === header) ?? null;
+  const assignedName =
+    columnNameSchema.options.find((name) => assignments[name] === header) ?? null;
   const nameOptions = columnNameSchema.options
     .filter((name) => name === assignedName || columns.missingColumns.includes(name))
     .map((name) => ({ value: name, label: t(`spreadsheets.columns.${name}`) }));
@@ -27,14 +38,20 @@ function ColumnRow({ header, columns, assignments, onChange }: UnrecognisedColum
       : t('spreadsheets.importedAs', { column: t(`spreadsheets.columns.${assignedName}`) });
 
   async function assignName(name: ColumnName | null): Promise<void> {
-    const otherAssignments = Object.fromEntries(Object.entries(assignments).filter(([, assignedHeader]) => assignedHeader !== header));
+    const otherAssignments = Object.fromEntries(
+      Object.entries(assignments).filter(([, assignedHeader]) => assignedHeader !== header),
+    );
     await onChange(name === null ? otherAssignments : { ...otherAssignments, [name]: header });
     setIsOpen(false);
   }
 
   return (
     <>
-      <ListRow title={header} subtitle={subtitle} onPress={canAssign ? () => setIsOpen(true) : undefined} />
+      <ListRow
+        title={header}
+        subtitle={subtitle}
+        onPress={canAssign ? () => setIsOpen(true) : undefined}
+      />
       {isOpen && (
         <Sheet title={t('spreadsheets.assignTitle', { header })} onClose={() => setIsOpen(false)}>
           <RadioList

@@ -36,7 +36,7 @@ export function DocumentFields({ scope }: { scope: DocumentScope }): ReactNode {
           />
         )}
       </Column>
-      {scope !== 'association' && (
+      {(scope === 'apartment' || scope === 'managed') && (
         <SwitchField
           control={control}
           name="staysWithApartment"

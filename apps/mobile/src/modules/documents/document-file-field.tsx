@@ -1,4 +1,8 @@
-import { DOCUMENT_CONTENT_TYPES, uploadDocumentFileEndpoint } from '@brf/contract/core/files';
+import {
+  BOARD_DOCUMENT_CONTENT_TYPES,
+  DOCUMENT_CONTENT_TYPES,
+  uploadDocumentFileEndpoint,
+} from '@brf/contract/core/files';
 import { assertFileSize } from '@brf/contract/uploads';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
@@ -17,8 +21,10 @@ import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 export function DocumentFileField<Input extends FieldValues, Output>({
   control,
   name,
+  isForBoard,
   onFileName,
 }: Pick<FieldProps<Input, Output, DraftFile>, 'control' | 'name'> & {
+  isForBoard: boolean;
   onFileName: (fileName: string) => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +34,9 @@ export function DocumentFileField<Input extends FieldValues, Output>({
   const selectedFile: DraftFile | undefined = field.value;
 
   async function chooseFile(): Promise<void> {
-    const file = await pickers.pickFile(DOCUMENT_CONTENT_TYPES);
+    const file = await pickers.pickFile(
+      isForBoard ? BOARD_DOCUMENT_CONTENT_TYPES : DOCUMENT_CONTENT_TYPES,
+    );
     if (file !== null) {
       assertFileSize(file.sizeBytes, uploadDocumentFileEndpoint.maxUploadBytes);
       field.onChange(file);
@@ -47,7 +55,7 @@ export function DocumentFileField<Input extends FieldValues, Output>({
   return (
     <FieldFrame
       label={t('documents.file')}
-      hint={t('documents.fileHint')}
+      hint={t(isForBoard ? 'documents.boardFileHint' : 'documents.fileHint')}
       errorMessage={fieldState.error && t('documents.fileMissing')}
     >
       <Column gap="sm">

@@ -20,12 +20,14 @@ import { useDownloads } from './use-downloads.ts';
 
 const scopes = ['association', 'apartment'] as const;
 
-export function BinderScreen(): ReactNode {
+type BinderScope = (typeof scopes)[number];
+
+function Binder({ initialScope }: { initialScope: BinderScope }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const hasApartmentBinder = useHasAccess('owner_household');
-  const [scope, setScope] = useState<(typeof scopes)[number]>('association');
+  const [scope, setScope] = useState(initialScope);
   const downloadsAction = {
     icon: Download,
     label: t('documents.downloads'),
@@ -52,6 +54,26 @@ export function BinderScreen(): ReactNode {
         action={<IconButton colour="primary" {...downloadsAction} />}
       />
       <DocumentList scope={scope} header={header} />
+    </Screen>
+  );
+}
+
+export function BinderScreen(): ReactNode {
+  return <Binder initialScope="association" />;
+}
+
+export function ApartmentBinderScreen(): ReactNode {
+  return <Binder initialScope="apartment" />;
+}
+
+export function BoardDocumentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <DocumentList
+        scope="board"
+        header={<Notice icon={Lock} message={t('documents.accessHints.board')} />}
+      />
     </Screen>
   );
 }

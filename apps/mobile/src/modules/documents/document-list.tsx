@@ -26,13 +26,14 @@ export function DocumentList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canUpload = useHasAccess('manage_content') || scope === 'apartment';
-  const downloads = useDownloads();
+
   const [search, setSearch] = useState('');
   const [selectedFolder, setSelectedFolder] = useState<string>();
   const { data: folders = [] } = useEndpointQuery(listDocumentFoldersEndpoint, { scope });
   // A folder exists only while it has a document.
   const folder = folders.find((name) => name === selectedFolder);
   const query = usePagedQuery(listDocumentsEndpoint, { scope, folder, search });
+  const downloads = useDownloads(query.data);
   const uploadAction = {
     label: t('documents.upload'),
     icon: Upload,

@@ -1,6 +1,7 @@
 import {
   createApartmentDocumentEndpoint,
   createAssociationDocumentEndpoint,
+  createBoardDocumentEndpoint,
   createHouseholdDocumentEndpoint,
   deleteDocumentEndpoint,
   documentFieldsSchema,
@@ -40,7 +41,8 @@ export function NewDocumentScreen(): ReactNode {
   const createAssociationDocument = useEndpointMutation(createAssociationDocumentEndpoint);
   const createApartmentDocument = useEndpointMutation(createApartmentDocumentEndpoint);
   const createHouseholdDocument = useEndpointMutation(createHouseholdDocumentEndpoint);
-  const { uploadDocuments, uploadProgress } = useFileUploader();
+  const createBoardDocument = useEndpointMutation(createBoardDocumentEndpoint);
+  const { uploadDocuments, uploadBoardFiles, uploadProgress } = useFileUploader();
   const form = useZodForm<FormValues, FormValues>(
     scope === 'managed' ? managedFormSchema : formSchema,
     { title: '', folder: '', staysWithApartment: false },
@@ -57,12 +59,15 @@ export function NewDocumentScreen(): ReactNode {
     { file, apartment, ...fields }: FormValues,
     id: string,
   ): Promise<void> {
-    const [fileId = ''] = await uploadDocuments([file], id);
+    const uploadFiles = scope === 'board' ? uploadBoardFiles : uploadDocuments;
+    const [fileId = ''] = await uploadFiles([file], id);
     const document = { id, fileId, ...fields };
     if (apartment !== undefined) {
       await createApartmentDocument({ ...document, apartmentId: apartment.id });
     } else if (scope === 'association') {
       await createAssociationDocument(document);
+    } else if (scope === 'board') {
+      await createBoardDocument(document);
     } else {
       await createHouseholdDocument(document);
     }
@@ -89,7 +94,12 @@ export function NewDocumentScreen(): ReactNode {
       {scope === 'managed' && (
         <ApartmentField control={form.control} name="apartment" label={t('households.apartment')} />
       )}
-      <DocumentFileField control={form.control} name="file" onFileName={suggestTitle} />
+      <DocumentFileField
+        control={form.control}
+        name="file"
+        isForBoard={scope === 'board'}
+        onFileName={suggestTitle}
+      />
       <FormProvider {...form}>
         <DocumentFields scope={scope} />
       </FormProvider>

@@ -1,8 +1,10 @@
-import type { DocumentScope } from '@brf/contract/modules/documents';
+import { apartmentBinderLink, type DocumentScope } from '@brf/contract/modules/documents';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import {
+  ApartmentBinderScreen,
   ApartmentDocumentsScreen,
   BinderScreen,
+  BoardDocumentsScreen,
   DownloadsScreen,
 } from './document-list-screens.tsx';
 import { EditDocumentScreen } from './edit-document-screen.tsx';
@@ -10,6 +12,8 @@ import { NewDocumentScreen } from './new-document-screen.tsx';
 
 export type DocumentsParamList = {
   Binder: undefined;
+  ApartmentBinder: undefined;
+  BoardDocuments: undefined;
   Downloads: undefined;
   ApartmentDocuments: undefined;
   NewDocument: { scope: DocumentScope };
@@ -21,14 +25,28 @@ export const documentsScreens: ScreenDefinitions<DocumentsParamList> = {
     component: BinderScreen,
     titleKey: 'documents.title',
     path: 'documents',
-    access: 'resident',
+    access: 'resident_or_auditor',
+    module: 'documents',
+  },
+  ApartmentBinder: {
+    component: ApartmentBinderScreen,
+    titleKey: 'documents.title',
+    path: apartmentBinderLink.pattern,
+    access: 'owner_household',
+    module: 'documents',
+  },
+  BoardDocuments: {
+    component: BoardDocumentsScreen,
+    titleKey: 'documents.boardDocuments',
+    path: 'admin/board-documents',
+    access: 'read_board_documents',
     module: 'documents',
   },
   Downloads: {
     component: DownloadsScreen,
     titleKey: 'documents.downloads',
     path: 'documents/downloads',
-    access: 'resident',
+    access: 'resident_or_auditor',
     module: 'documents',
   },
   ApartmentDocuments: {

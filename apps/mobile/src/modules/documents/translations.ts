@@ -1,16 +1,20 @@
 const en = {
   title: 'Binder',
   apartmentDocuments: 'Apartment documents',
+  boardDocuments: 'Board documents',
+  boardFileHint: 'A PDF, an image, or a Word or Excel file of at most 20 MB.',
   scopes: { association: 'Association', apartment: 'Apartment' },
   noDocuments: 'No documents yet',
   emptyHints: {
     association: 'The board keeps the statutes, annual reports and minutes here.',
     apartment: 'Upload your floor plan, manuals and contracts to have them at hand.',
+    board: 'Keep the board’s minutes, quotes and budgets here.',
     managed: 'Upload a floor plan or an inspection report to one apartment.',
   },
   accessHints: {
     association: 'Every resident can open the document.',
     apartment: 'Only those who live in your apartment see the document. The board does not.',
+    board: 'Only the board and the auditor can open these documents.',
     managed: 'Only the apartment’s residents can open what you upload. The board sees the title.',
   },
   upload: 'Upload',
@@ -46,16 +50,20 @@ const en = {
 const sv: typeof en = {
   title: 'Pärm',
   apartmentDocuments: 'Lägenhetsdokument',
+  boardDocuments: 'Styrelsens dokument',
+  boardFileHint: 'En PDF, en bild eller en Word- eller Excelfil på högst 20 MB.',
   scopes: { association: 'Föreningen', apartment: 'Lägenheten' },
   noDocuments: 'Inga dokument än',
   emptyHints: {
     association: 'Här samlar styrelsen stadgar, årsredovisningar och protokoll.',
     apartment: 'Ladda upp planritning, manualer och avtal så har du dem till hands.',
+    board: 'Här samlar ni styrelseprotokoll, offerter och budgetar.',
     managed: 'Ladda upp en planritning eller ett besiktningsprotokoll till en lägenhet.',
   },
   accessHints: {
     association: 'Alla boende kan öppna dokumentet.',
     apartment: 'Bara de som bor i din lägenhet ser dokumentet. Styrelsen ser det inte.',
+    board: 'Bara styrelsen och revisorn kan öppna de här dokumenten.',
     managed: 'Bara de som bor i lägenheten kan öppna det du laddar upp. Styrelsen ser titeln.',
   },
   upload: 'Ladda upp',

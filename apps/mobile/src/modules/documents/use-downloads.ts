@@ -3,8 +3,9 @@ import {
   downloadDocumentEndpoint,
   type BinderDocument,
 } from '@brf/contract/modules/documents';
+import { UNSAVED_VERSION, versionSchema } from '@brf/contract/protocol/record-version';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { z } from 'zod';
 import { useEndpointDownload } from '../../api/mutations.ts';
 import { useMembership } from '../../api/session-context.ts';
@@ -12,7 +13,9 @@ import { useStoredValue } from '../../api/use-stored-value.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
 import type { LocalFile } from '../../device/files.ts';
 
-const downloadsSchema = z.array(documentSchema);
+const downloadsSchema = z.array(
+  documentSchema.extend({ version: versionSchema.default(UNSAVED_VERSION) }),
+);
 
 export interface Downloads {
   /** The documents that are persisted on the phone. Undefined while loading. */
@@ -23,7 +26,8 @@ export interface Downloads {
   removeDownload: (document: BinderDocument) => Promise<void>;
 }
 
-export function useDownloads(): Downloads {
+/** A download takes the title and folder of its document in `listedDocuments`. */
+export function useDownloads(listedDocuments?: BinderDocument[]): Downloads {
   const navigation = useNavigation();
   const { files } = useDeviceServices();
   const membership = useMembership();
@@ -47,6 +51,24 @@ export function useDownloads(): Downloads {
     latestValue.current = documents;
     return storeValue(documents);
   }
+
+  const updateDownloads = useEffectEvent(() => {
+    const storedDocuments = latestValue.current ?? [];
+    const documents = storedDocuments.map(
+      (stored) =>
+        listedDocuments?.find(
+          ({ id, version, file }) => id === stored.id && version > stored.version && file !== null,
+        ) ?? stored,
+    );
+    if (documents.some((document, index) => document !== storedDocuments[index])) {
+      void storeDownloads(documents);
+    }
+  });
+  useEffect(() => {
+    if (value && listedDocuments) {
+      updateDownloads();
+    }
+  }, [value, listedDocuments]);
 
   function fetchFile({ id, file, title }: BinderDocument): Promise<LocalFile> {
     return downloadFile({ documentId: id }, file?.name ?? title);

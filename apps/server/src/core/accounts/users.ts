@@ -5,7 +5,7 @@ import type { Clock } from '../../infrastructure/clock.ts';
 import { isConstraintViolation } from '../../infrastructure/database/constraints.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import type { Actor } from '../../infrastructure/http/actor.ts';
+import type { Actor, UserActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 
 /** Returns the id of the user with the normalised address `email`. Only a new user gets `suggestedName`. */
@@ -25,12 +25,32 @@ export async function findOrCreateUser(
   return user.id;
 }
 
+/** Waits for a concurrent deletion of the account, and throws UNAUTHENTICATED after one. */
+export async function lockUser(
+  transaction: Transaction,
+  { userId, sessionId }: UserActor,
+): Promise<{ email: string }> {
+  const user = await transaction
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  await transaction
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow(() => new ApiError('UNAUTHENTICATED'));
+  return user;
+}
+
 export async function updateUser(
   { database }: Dependencies,
   actor: Actor,
   values: Updateable<DB['users']>,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, actor);
     await transaction.updateTable('users').set(values).where('id', '=', actor.userId).execute();
     await publishChange(transaction, { userId: actor.userId, topic: 'session' });
   });

@@ -1,6 +1,7 @@
-import { DOCUMENT_CONTENT_TYPES } from '@brf/contract/core/files';
+import { BOARD_DOCUMENT_CONTENT_TYPES, DOCUMENT_CONTENT_TYPES } from '@brf/contract/core/files';
 import { ApiError } from '@brf/contract/errors';
 import { fileTypeFromBuffer } from 'file-type';
+import type { FileKind } from '../../infrastructure/database/schema.generated.ts';
 import type { requiresPassword } from '../../infrastructure/pdf/requires-password.ts';
 import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
 
@@ -19,11 +20,25 @@ async function detectContentType(content: Buffer): Promise<string> {
   return fileType?.mime ?? (hasPdfHeader ? PDF_CONTENT_TYPE : 'unknown');
 }
 
-/** Throws unless the app can show the document. */
-export async function inspectDocument(content: Buffer): Promise<{ contentType: string }> {
+export type DocumentKind = Exclude<FileKind, 'photo'>;
+
+const rulesByKind = {
+  document: { contentTypes: DOCUMENT_CONTENT_TYPES, errorCode: 'DOCUMENT_TYPE_UNSUPPORTED' },
+  board_document: {
+    contentTypes: BOARD_DOCUMENT_CONTENT_TYPES,
+    errorCode: 'BOARD_DOCUMENT_TYPE_UNSUPPORTED',
+  },
+} as const;
+
+/** Throws unless `content` is a readable file of a type that `kind` allows. */
+export async function inspectDocument(
+  content: Buffer,
+  kind: DocumentKind,
+): Promise<{ contentType: string }> {
   const contentType = await detectContentType(content);
-  if (!DOCUMENT_CONTENT_TYPES.includes(contentType)) {
-    throw new ApiError('DOCUMENT_TYPE_UNSUPPORTED', { contentType });
+  const { contentTypes, errorCode } = rulesByKind[kind];
+  if (!contentTypes.includes(contentType)) {
+    throw new ApiError(errorCode, { contentType });
   }
   // The trailer's /Encrypt key is never compressed, so a PDF without it needs no parsing.
   const isEncryptedPdf = contentType === PDF_CONTENT_TYPE && content.includes('/Encrypt');

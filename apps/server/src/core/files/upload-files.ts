@@ -6,7 +6,7 @@ import type { FileKind } from '../../infrastructure/database/schema.generated.ts
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { UploadStream } from '../../infrastructure/http/upload.ts';
 import { deleteFile, getStorageKey } from './files.ts';
-import { inspectDocument } from './inspect-document.ts';
+import { inspectDocument, type DocumentKind } from './inspect-document.ts';
 import { processPhoto } from './process-photo.ts';
 import { assertStorageLimit } from './storage-limit.ts';
 
@@ -70,12 +70,12 @@ export async function uploadPhoto(
 export async function uploadDocumentFile(
   dependencies: Dependencies,
   actor: MemberActor,
-  name: string,
+  file: { kind: DocumentKind; name: string },
   upload: UploadStream,
 ): Promise<DocumentFile> {
-  return storeFile(dependencies, actor, { kind: 'document', name }, async (fileId) => {
+  return storeFile(dependencies, actor, file, async (fileId) => {
     const content = await buffer(upload);
-    const { contentType } = await inspectDocument(content);
+    const { contentType } = await inspectDocument(content, file.kind);
     const { sizeBytes } = await dependencies.fileStorage.writeFile(
       getStorageKey(fileId, 'full'),
       content,

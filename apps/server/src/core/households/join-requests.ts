@@ -1,8 +1,8 @@
 import {
-  answerJoinRequestEndpoint,
   householdLink,
-  listJoinRequestsEndpoint,
-  listOwnJoinRequestsEndpoint,
+  type answerJoinRequestEndpoint,
+  type listJoinRequestsEndpoint,
+  type listOwnJoinRequestsEndpoint,
 } from '@brf/contract/core/households';
 import { ApiError } from '@brf/contract/errors';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createPersonalInviteEndpoint } from '@brf/contract/core/registers';
+import type { createPersonalInviteEndpoint } from '@brf/contract/core/registers';
 import { ApiError } from '@brf/contract/errors';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import { idSchema, languageSchema } from '@brf/contract/values/fields';

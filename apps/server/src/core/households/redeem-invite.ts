@@ -8,6 +8,7 @@ import type { InviteIssuer } from '../../infrastructure/database/schema.generate
 import type { Actor } from '../../infrastructure/http/actor.ts';
 import { hashCode } from '../../infrastructure/secrets.ts';
 import { setSessionMembership } from '../accounts/sessions.ts';
+import { lockUser } from '../accounts/users.ts';
 import { selectLocalDate } from '../associations/local-date.ts';
 import { admitMember } from './admit-member.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
@@ -118,6 +119,7 @@ async function joinHousehold(
 ): Promise<Redemption> {
   const now = dependencies.clock.now();
   return dependencies.database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, actor);
     const invite = await getOpenInviteForUpdate(transaction, now, codeHash, apartmentNumber);
     const needsApproval = await checkNewcomer(transaction, dependencies, actor, invite);
     await transaction

@@ -1,9 +1,9 @@
 import {
-  createRegisterEntryEndpoint,
-  linkAccountEndpoint,
-  mergePersonsEndpoint,
-  updateRegisterEntryEndpoint,
+  type createRegisterEntryEndpoint,
+  type linkAccountEndpoint,
+  type mergePersonsEndpoint,
   type RegisterEntryFields,
+  type updateRegisterEntryEndpoint,
 } from '@brf/contract/core/registers';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';

@@ -1,4 +1,4 @@
-import { listOwnersEndpoint, type PersonSummary } from '@brf/contract/core/registers';
+import { type listOwnersEndpoint, type PersonSummary } from '@brf/contract/core/registers';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import { sql } from 'kysely';

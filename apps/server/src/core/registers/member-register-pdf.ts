@@ -1,9 +1,9 @@
-import type { Report } from '../../infrastructure/pdf/printed-document.ts';
 import type { Language } from '@brf/contract/values/fields';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatDate } from '../../infrastructure/calendar.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
+import type { Report } from '../../infrastructure/pdf/printed-document.ts';
 import { renderPdf } from '../../infrastructure/pdf/render-pdf.ts';
 import { getLetterSender } from '../associations/letter-sender.ts';
 import { selectEntries, type EntryRow } from './read-entries.ts';

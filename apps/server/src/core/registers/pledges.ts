@@ -1,7 +1,7 @@
 import {
-  createPledgeEndpoint,
-  updatePledgeEndpoint,
+  type createPledgeEndpoint,
   type PledgeFields,
+  type updatePledgeEndpoint,
 } from '@brf/contract/core/registers';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';

@@ -1,6 +1,6 @@
 import {
-  getApartmentRegisterEndpoint,
-  getRegisterEntryEndpoint,
+  type getApartmentRegisterEndpoint,
+  type getRegisterEntryEndpoint,
   type RegisterEntryFields,
 } from '@brf/contract/core/registers';
 import { ApiError } from '@brf/contract/errors';

@@ -19,7 +19,7 @@ import {
   updateRegisterEntryEndpoint,
 } from '@brf/contract/core/registers';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { createPersonalInvite } from '../households/personal-invites.ts';
 import {
   createRegisterEntry,

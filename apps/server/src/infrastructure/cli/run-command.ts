@@ -51,10 +51,11 @@ export async function runCommand(
     if (program.opts<{ json?: boolean }>().json === true) {
       console.log(JSON.stringify(result));
     } else {
-      printResult(result); }
-if ('changeCount' in result && result.changeCount === 0) {
-console.error('Nothing was saved: the file has no new or changed records');
-}
+      printResult(result);
+    }
+    if ('changeCount' in result && result.changeCount === 0) {
+      console.error('Nothing was saved: the file has no new or changed records');
+    }
   } finally {
     await jobQueue.stop();
     await database.destroy();

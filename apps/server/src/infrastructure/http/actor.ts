@@ -46,12 +46,19 @@ export interface ActorByAccess extends Record<Permission, MemberActor> {
   payer: MemberActor;
   member: MemberActor;
   resident: MemberActor;
+  resident_or_auditor: MemberActor;
   household: HouseholdActor;
   owner_household: HouseholdActor;
 }
 
 /** Returns null unless `token` belongs to a valid session. */
 export type FindActor = (token: string) => Promise<Actor | null>;
+
+export interface Authentication {
+  findActor: FindActor;
+  /** Runs a member's write, and refuses it if the membership ends meanwhile. */
+  guardMemberWrite: <Result>(actor: MemberActor, operation: () => Result) => Result;
+}
 
 export function isMemberActor(actor: Actor | null): actor is MemberActor {
   return actor !== null && 'membershipId' in actor;

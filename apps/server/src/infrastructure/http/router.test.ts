@@ -33,7 +33,10 @@ async function createTestRouter(maxRequestsPerMinute = 100) {
   onTestFinished(() => app.close());
   const router = new Router(
     app,
-    async (token) => ({ userId: token, sessionId: token, language: 'en' }),
+    {
+      findActor: async (token) => ({ userId: token, sessionId: token, language: 'en' }),
+      guardMemberWrite: (_actor, operation) => operation(),
+    },
     maxRequestsPerMinute,
   );
   const createFile = async () => ({

@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { Access } from '@brf/contract/protocol/access';
 import {
   hasJsonBody,
   type BaseEndpoint,
@@ -18,7 +19,7 @@ import {
   isMemberActor,
   type Actor,
   type ActorByAccess,
-  type FindActor,
+  type Authentication,
 } from './actor.ts';
 import { HeavyRequestLimiter } from './heavy-request-limiter.ts';
 import { parseInput } from './parse-input.ts';
@@ -53,6 +54,18 @@ function isHeavyRequest(endpoint: JsonEndpoint, input: Record<string, unknown>):
   return endpoint.isHeavy === true || Boolean(input.search);
 }
 
+const MEMBER_ACCESS_LEVELS = new Set<Access>([
+  'member',
+  'resident',
+  'household',
+  'owner_household',
+]);
+
+/** True if the endpoint can create a record that must end with the caller's membership. */
+function isMemberWrite({ method, access }: Endpoint): boolean {
+  return (method === 'POST' || method === 'PUT') && MEMBER_ACCESS_LEVELS.has(access);
+}
+
 /** The route is part of the key, so that a flood of one page does not block the others behind one NAT. */
 function getAnonymousKey(request: FastifyRequest): string {
   return `${request.ip} ${request.routeOptions.url}`;
@@ -68,12 +81,12 @@ export class Router {
   readonly app: FastifyInstance;
   readonly heavyRequestLimiter = new HeavyRequestLimiter();
   readonly #uploadReceiver = new UploadReceiver();
-  readonly #findActor: FindActor;
+  readonly #authentication: Authentication;
   readonly #countRequest: CountRequest;
 
-  constructor(app: FastifyInstance, findActor: FindActor, maxRequestsPerMinute: number) {
+  constructor(app: FastifyInstance, authentication: Authentication, maxRequestsPerMinute: number) {
     this.app = app;
-    this.#findActor = findActor;
+    this.#authentication = authentication;
     this.#countRequest = createRateLimiter(maxRequestsPerMinute);
     app.addHook('onRoute', (route) => {
       if (route.config?.skipsAddressRateLimit !== true) {
@@ -160,8 +173,12 @@ export class Router {
       url: endpoint.path,
       // `#createContext` counts the request, once the account is known.
       config: { skipsAddressRateLimit: true },
-      handler: async (request, reply) =>
-        sendResponse(await this.#createContext(endpoint, request), reply),
+      handler: async (request, reply) => {
+        const context = await this.#createContext(endpoint, request);
+        return isMemberWrite(endpoint) && isMemberActor(context.actor)
+          ? this.#authentication.guardMemberWrite(context.actor, () => sendResponse(context, reply))
+          : sendResponse(context, reply);
+      },
     });
   }
 
@@ -170,7 +187,7 @@ export class Router {
     request: FastifyRequest,
   ): Promise<RouteContext<E>> {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const actor = token === undefined ? null : await this.#findActor(token);
+    const actor = token === undefined ? null : await this.#authentication.findActor(token);
     await this.#countRequest(actor?.userId ?? getAnonymousKey(request));
     assertAccess<E['access']>(actor, endpoint.access);
     if (endpoint.module !== undefined) {

@@ -16,7 +16,11 @@ export function truncateText(text: string): string {
   return text.slice(0, MAX_REPORTED_TEXT_LENGTH);
 }
 
-export function createCellError(code: ApiError['code'], cell: Cell, details: ErrorDetails = {}): ApiError {
+export function createCellError(
+  code: ApiError['code'],
+  cell: Cell,
+  details: ErrorDetails = {},
+): ApiError {
   return new ApiError(code, { ...cell, value: truncateText(cell.value), ...details });
 }
 
@@ -31,7 +35,11 @@ export function createValueError(cell: Cell, acceptedValues?: string): ApiError 
 }
 
 /** Validates a cell with the schema of the matching form field. */
-export function parseCell<Value>(cell: Cell, schema: z.ZodType<Value>, acceptedValues?: string): Value {
+export function parseCell<Value>(
+  cell: Cell,
+  schema: z.ZodType<Value>,
+  acceptedValues?: string,
+): Value {
   // Exports protect leading zeros from Excel as ="0901" or '0901, and can write 101 as 101.0.
   const text = cell.value
     .replace(/^="(.*)"$/, '$1')

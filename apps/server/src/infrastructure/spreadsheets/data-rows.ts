@@ -2,7 +2,8 @@ import { truncateText } from './cells.ts';
 import { countFilledCells, type Header } from './find-header.ts';
 
 const TOTAL_PATTERN = /^(summa|totalt?):?$/i;
-const NOTE_PATTERN = /^(summa|totalt?|antal|utskriven|utskrivet|utskriftsdatum|sida|count|printed|page)\b/i;
+const NOTE_PATTERN =
+  /^(summa|totalt?|antal|utskriven|utskrivet|utskriftsdatum|sida|count|printed|page)\b/i;
 /** A colon or two words. An identifier such as "Lokal 1" has neither. */
 const PROSE_PATTERN = /\p{L}:|\p{L}{2} \p{L}{2}/u;
 

@@ -30,7 +30,9 @@ export interface Header<Name extends string> {
 }
 
 function normaliseHeader(text: string): string {
-  return truncateText(text).toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return truncateText(text)
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 export function countFilledCells(cells: string[]): number {
@@ -56,14 +58,19 @@ function inferHeaders<Name extends string>(
   );
 }
 
-function recogniseNames<Name extends string>(cells: string[], columns: Column<Name>[]): (Name | undefined)[] {
+function recogniseNames<Name extends string>(
+  cells: string[],
+  columns: Column<Name>[],
+): (Name | undefined)[] {
   const headers = cells.map(normaliseHeader);
   const namesByHeader = new Map(
     columns.flatMap(({ name, aliases, fallbackAliases = [] }) => {
       const preferredHeaders = [name, ...aliases].map(normaliseHeader);
       const hasPreferredHeader = preferredHeaders.some((header) => headers.includes(header));
-      const fallbackHeaders = fallbackAliases.map(normaliseHeader).filter((header) => headers.includes(header));
-const acceptedHeaders = hasPreferredHeader ? preferredHeaders : fallbackHeaders.slice(0, 1);
+      const fallbackHeaders = fallbackAliases
+        .map(normaliseHeader)
+        .filter((header) => headers.includes(header));
+      const acceptedHeaders = hasPreferredHeader ? preferredHeaders : fallbackHeaders.slice(0, 1);
       return acceptedHeaders.map((header) => [header, name] as const);
     }),
   );
@@ -71,7 +78,10 @@ const acceptedHeaders = hasPreferredHeader ? preferredHeaders : fallbackHeaders.
 }
 
 /** Returns the top rows of every table, with the one that names the most columns first. */
-function listHeaderCandidates<Name extends string>(tables: Table[], columns: Column<Name>[]): Header<Name>[] {
+function listHeaderCandidates<Name extends string>(
+  tables: Table[],
+  columns: Column<Name>[],
+): Header<Name>[] {
   return tables
     .flatMap((table) =>
       table.rows.slice(0, MAX_HEADER_ROW_NUMBER).map((cells, rowIndex) => {
@@ -82,7 +92,8 @@ function listHeaderCandidates<Name extends string>(tables: Table[], columns: Col
     )
     .toSorted(
       (first, second) =>
-        second.matchCount - first.matchCount || countFilledCells(second.cells) - countFilledCells(first.cells),
+        second.matchCount - first.matchCount ||
+        countFilledCells(second.cells) - countFilledCells(first.cells),
     );
 }
 

@@ -19,17 +19,31 @@ interface ColumnMatch<Name extends string> {
 }
 
 /** Lists the columns that have a header or a value. */
-function listFileColumns<Name extends string>({ table, rowIndex, cells, names }: Header<Name>): FileColumn<Name>[] {
+function listFileColumns<Name extends string>({
+  table,
+  rowIndex,
+  cells,
+  names,
+}: Header<Name>): FileColumn<Name>[] {
   const rows = [cells, ...table.rows.slice(rowIndex + 1)];
-  const columnCount = rows.reduce((count, row) => Math.max(count, row.findLastIndex(Boolean) + 1), 0);
+  const columnCount = rows.reduce(
+    (count, row) => Math.max(count, row.findLastIndex(Boolean) + 1),
+    0,
+  );
   if (columnCount > MAX_COLUMN_COUNT) {
     throw new ApiError('SPREADSHEET_TOO_MANY_COLUMNS', { maxColumnCount: MAX_COLUMN_COUNT });
   }
-  const headers = Array.from({ length: columnCount }, (_value, index) => truncateText(cells[index] ?? ''));
+  const headers = Array.from({ length: columnCount }, (_value, index) =>
+    truncateText(cells[index] ?? ''),
+  );
   return headers
     .map((header, index) => {
       const isUnique = header !== '' && headers.indexOf(header) === headers.lastIndexOf(header);
-      return { index, label: isUnique ? header : `${header} #${index + 1}`.trim(), name: names[index] };
+      return {
+        index,
+        label: isUnique ? header : `${header} #${index + 1}`.trim(),
+        name: names[index],
+      };
     })
     .filter(({ index }) => rows.some((row) => Boolean(row[index])));
 }
@@ -48,7 +62,12 @@ function applyAssignments<Name extends string>(
   for (const [name, header] of Object.entries(assignments)) {
     if (!assignedColumns.some((column) => column.name === name)) {
       const acceptedHeaders = fileColumns.map(({ label }) => label);
-      throw new ApiError('COLUMN_ASSIGNMENT_INVALID', { name, header, acceptedNames: names, acceptedHeaders });
+      throw new ApiError('COLUMN_ASSIGNMENT_INVALID', {
+        name,
+        header,
+        acceptedNames: names,
+        acceptedHeaders,
+      });
     }
   }
   return assignedColumns;
@@ -71,7 +90,11 @@ export function matchColumns<Name extends string>(
   for (const { name, aliases, isRequired } of columns) {
     const column = [name, ...aliases.slice(0, 1)].join(' / ');
     if (isRequired && !indexesByName.has(name)) {
-      throw new ApiError('COLUMN_MISSING', { column, acceptedHeaders: [name, ...aliases], ...unmatchedColumns });
+      throw new ApiError('COLUMN_MISSING', {
+        column,
+        acceptedHeaders: [name, ...aliases],
+        ...unmatchedColumns,
+      });
     }
     if (fileColumns.filter((fileColumn) => fileColumn.name === name).length > 1) {
       throw new ApiError('COLUMN_DUPLICATED', { rowNumber: header.rowIndex + 1, column });

@@ -34,7 +34,11 @@ function assertCsvSize(text: string): void {
   if (text.split('\n', MAX_CSV_LINE_COUNT + 1).length > MAX_CSV_LINE_COUNT) {
     throw new ApiError('SPREADSHEET_TOO_MANY_ROWS', { maxRowCount: MAX_SPREADSHEET_ROW_COUNT });
   }
-  if (DELIMITERS.some((delimiter) => text.split(delimiter, MAX_CELL_COUNT + 1).length > MAX_CELL_COUNT)) {
+  if (
+    DELIMITERS.some(
+      (delimiter) => text.split(delimiter, MAX_CELL_COUNT + 1).length > MAX_CELL_COUNT,
+    )
+  ) {
     throw new ApiError('SPREADSHEET_CONTENT_TOO_LARGE', { maxCellCount: MAX_CELL_COUNT });
   }
 }

@@ -1,6 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
+import type { MembershipRow } from '../../core/accounts/memberships.ts';
 import { getInvoiceForUpdate, voidOrRefundInvoice } from '../../core/billing/invoices/invoices.ts';
 import type { EndedHousehold } from '../../core/households/household-succession.ts';
+import { getHousehold } from '../../core/households/household.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { HouseholdActor } from '../../infrastructure/http/actor.ts';
@@ -72,12 +74,27 @@ export async function cancelBooking(
 export async function cancelHouseholdBookings(
   transaction: Transaction,
   dependencies: Dependencies,
-  { id: householdId }: EndedHousehold,
+  { id: householdId }: Pick<EndedHousehold, 'id'>,
 ): Promise<void> {
   const now = dependencies.clock.now();
   for (const booking of await selectHouseholdBookings(transaction, now, householdId)
     .where('startsAt', '>', now)
     .execute()) {
     await releaseBooking(transaction, dependencies, await lockBooking(transaction, booking));
+  }
+}
+
+/** Nobody could cancel the bookings of a household whose last member has left. */
+export async function cancelLastMemberBookings(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  { householdId }: MembershipRow,
+): Promise<void> {
+  if (householdId === null) {
+    return;
+  }
+  const { isAbandoned } = await getHousehold(transaction, dependencies.clock.now(), householdId);
+  if (isAbandoned) {
+    await cancelHouseholdBookings(transaction, dependencies, { id: householdId });
   }
 }

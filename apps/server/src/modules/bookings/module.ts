@@ -1,5 +1,5 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
-import { cancelHouseholdBookings } from './cancel-booking.ts';
+import { cancelHouseholdBookings, cancelLastMemberBookings } from './cancel-booking.ts';
 import { registerBookingsJobs } from './jobs.ts';
 import { listPendingBookingsRecords } from './pending-records.ts';
 import { bookingsPersonalDataRules } from './personal-data.ts';
@@ -11,7 +11,7 @@ export const bookingsModule: ModuleDefinition = {
   registerJobs: registerBookingsJobs,
   listPendingRecords: listPendingBookingsRecords,
   endHousehold: cancelHouseholdBookings,
-  endMembership: null,
+  endMembership: cancelLastMemberBookings,
   disableModule: null,
   personalDataRules: bookingsPersonalDataRules,
 };

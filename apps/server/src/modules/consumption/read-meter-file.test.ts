@@ -96,7 +96,11 @@ test.each([
     '901;2026-10-01;2026-12-31;EL;0;900;900;900,00;;1,00;kWh;;;1;',
     'CELL_PERIOD_INVALID',
   ],
-  ['another unit', '901;2026-12-01;2026-12-31;EL;0;1;1;900,00;;900,00;MWh;;;1;', 'CELL_NOT_ACCEPTED'],
+  [
+    'another unit',
+    '901;2026-12-01;2026-12-31;EL;0;1;1;900,00;;900,00;MWh;;;1;',
+    'CELL_NOT_ACCEPTED',
+  ],
 ])('refuses an Infometric row for %s', async (_variant, row, code) => {
   await expect(readFile(row)).rejects.toMatchObject({ code });
 });
@@ -108,5 +112,7 @@ test('an incomplete header is not read by position', async () => {
 });
 
 test('an unknown kind is refused with the accepted kinds', async () => {
-await expect(readFile('Lgh;Typ;Månad;Värde\n901;gas;2026-11;1')).rejects.toMatchObject({ details: { value: 'gas', acceptedValues: 'water, vatten, electricity, el' } });
+  await expect(readFile('Lgh;Typ;Månad;Värde\n901;gas;2026-11;1')).rejects.toMatchObject({
+    details: { value: 'gas', acceptedValues: 'water, vatten, electricity, el' },
+  });
 });

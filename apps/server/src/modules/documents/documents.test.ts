@@ -25,6 +25,7 @@ import {
   type TestResident,
   type TestUser,
 } from '../../../test/factories/members.ts';
+import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 const { dependencies } = await setUpTestServer();
@@ -209,4 +210,31 @@ test("an admin cannot make the seller's private document visible to the buyer", 
   await expect(
     updateDocument(seller.association.admin, document, { staysWithApartment: true }),
   ).rejects.toMatchObject(NOT_FOUND);
+});
+
+test('folder names that differ only in case are one folder', async () => {
+  const resident = await createTestResident();
+  await createTestHouseholdDocument(resident, { folder: 'Årsmöten' });
+  await createTestHouseholdDocument(resident, { folder: 'årsmöten' });
+
+  expect(
+    await resident.apiClient.callEndpoint(listDocumentFoldersEndpoint, { scope: 'apartment' }),
+  ).toEqual(['Årsmöten']);
+});
+
+test('search matches the folder name', async () => {
+  const resident = await createTestResident();
+  await createTestHouseholdDocument(resident, { folder: 'Protokoll', title: 'Mars' });
+
+  expect(await listTitles(resident, { scope: 'apartment', search: 'protokoll' })).toEqual(['Mars']);
+});
+
+test('a household is notified of a document that the board files for it', async () => {
+  const resident = await createTestResident();
+
+  await createTestApartmentDocument(resident);
+
+  expect(await listTestNotifications(resident)).toMatchObject([
+    { title: 'The board has filed a document for you' },
+  ]);
 });

@@ -24,6 +24,7 @@ const MAX_LISTED_FOLDER_COUNT = 100;
 export type DocumentRow = EndpointResult<typeof createAssociationDocumentEndpoint> & {
   apartmentId: string | null;
   householdId: string | null;
+  isBoardOnly: boolean;
   fileId: string;
 };
 type DocumentsQuery = SelectQueryBuilder<DB, 'documents', DocumentRow>;
@@ -40,7 +41,11 @@ function isInOwnApartment(actor: MemberActor): RawBuilder<boolean> {
 }
 
 function isReadable(actor: MemberActor): RawBuilder<boolean> {
-  return sql`(documents.apartment_id is null or ${isInOwnApartment(actor)})`;
+  return sql`(
+    documents.apartment_id is null
+    and (not documents.is_board_only or ${hasAccess('read_board_documents', actor)})
+    or ${isInOwnApartment(actor)}
+  )`;
 }
 
 /** Excludes the documents of a household that has moved out, so that no admin can make them visible to the buyer. */
@@ -77,7 +82,10 @@ function selectScope(database: Database, actor: MemberActor, scope: DocumentScop
   const query = selectDocuments(database, actor);
   switch (scope) {
     case 'association':
-      return query.where('apartmentId', 'is', null);
+      return query.where('apartmentId', 'is', null).where('isBoardOnly', '=', false);
+    case 'board':
+      assertAccess(actor, 'read_board_documents');
+      return query.where('apartmentId', 'is', null).where('isBoardOnly', '=', true);
     case 'apartment':
       return query.where(isInOwnApartment(actor));
     case 'managed':
@@ -125,7 +133,11 @@ export async function listDocuments(
     .selectFrom(selectScope(database, actor, scope).as('scopedDocuments'))
     .selectAll()
     .where((builder) =>
-      matchSearch(builder, scope === 'managed' ? ['title', 'apartmentNumber'] : ['title'], search),
+      matchSearch(
+        builder,
+        scope === 'managed' ? ['title', 'folder', 'apartmentNumber'] : ['title', 'folder'],
+        search,
+      ),
     );
   return fetchPage(folder === undefined ? query : query.where('folder', '=', folder), {
     orderBy: ['folder', 'title', 'id'],
@@ -149,6 +161,34 @@ export async function listDocumentFolders(
     .limit(MAX_LISTED_FOLDER_COUNT)
     .execute();
   return rows.map(({ folder }) => folder);
+}
+
+/** Returns the spelling of `folder` that the other documents in the same binder use, if any does. */
+export async function getFolderSpelling(
+  database: Database,
+  actor: MemberActor,
+  {
+    id,
+    folder,
+    apartmentId,
+    isBoardOnly,
+    isFromBoard,
+  }: Pick<DocumentRow, 'id' | 'folder' | 'apartmentId' | 'isBoardOnly' | 'isFromBoard'>,
+): Promise<string> {
+  const sharedScope = isBoardOnly ? 'board' : 'association';
+  const apartmentScope = isFromBoard ? 'managed' : 'apartment';
+  const sibling = await selectScope(
+    database,
+    actor,
+    apartmentId === null ? sharedScope : apartmentScope,
+  )
+    .clearSelect()
+    .select('folder')
+    .where('id', '<>', id)
+    .where(sql`lower(folder)`, '=', folder.toLowerCase())
+    .limit(1)
+    .executeTakeFirst();
+  return sibling?.folder ?? folder;
 }
 
 export async function downloadDocument(

@@ -1,6 +1,7 @@
 import {
   createApartmentDocumentEndpoint,
   createAssociationDocumentEndpoint,
+  createBoardDocumentEndpoint,
   createHouseholdDocumentEndpoint,
   deleteDocumentEndpoint,
   downloadDocumentEndpoint,
@@ -14,6 +15,7 @@ import type { Router } from '../../infrastructure/http/router.ts';
 import {
   createApartmentDocument,
   createAssociationDocument,
+  createBoardDocument,
   createHouseholdDocument,
   deleteDocument,
   updateDocument,
@@ -37,6 +39,9 @@ export function registerDocumentsRoutes(router: Router, dependencies: Dependenci
   );
   router.registerRoute(createAssociationDocumentEndpoint, ({ actor, input }) =>
     createAssociationDocument(dependencies, actor, input),
+  );
+  router.registerRoute(createBoardDocumentEndpoint, ({ actor, input }) =>
+    createBoardDocument(dependencies, actor, input),
   );
   router.registerRoute(createApartmentDocumentEndpoint, ({ actor, input }) =>
     createApartmentDocument(dependencies, actor, input),

@@ -49,7 +49,10 @@ export function registerGroceriesRoutes(router: Router, dependencies: Dependenci
   );
   router.registerUploadRoute(importCatalogueEndpoint, async ({ actor, input, upload }) => {
     const supplierId = await getStoreId(database, actor);
-    return importCatalogue(dependencies, actor, supplierId, { ...input, content: await buffer(upload) });
+    return importCatalogue(dependencies, actor, supplierId, {
+      ...input,
+      content: await buffer(upload),
+    });
   });
 
   router.registerRoute(createGroceryOrderEndpoint, ({ actor, input }) =>

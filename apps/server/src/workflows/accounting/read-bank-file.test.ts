@@ -55,7 +55,7 @@ test.each<Partial<BankFileEntry>>([{ direction: 'DBIT' }, { status: 'PDNG' }, { 
     expect(await readText(createBankFile([{ transactions, ...fields }]))).toEqual({
       payments: [],
       ignoredCount: 1,
-ignoredRows: [{ rowNumber: 1, text: expect.stringMatching(/^2027-02-01; -?4200.50/) }],
+      ignoredRows: [{ rowNumber: 1, text: expect.stringMatching(/^2027-02-01; -?4200.50/) }],
     });
   },
 );

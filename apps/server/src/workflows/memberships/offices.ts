@@ -1,5 +1,5 @@
 import { meLink } from '@brf/contract/core/accounts';
-import { appointOfficerEndpoint, changeRoleEndpoint } from '@brf/contract/core/associations';
+import type { appointOfficerEndpoint, changeRoleEndpoint } from '@brf/contract/core/associations';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { sql } from 'kysely';

@@ -1,3 +1,4 @@
+import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
@@ -11,6 +12,7 @@ export async function removeCaretaker(
 ): Promise<void> {
   const { database, clock } = dependencies;
   await database.transaction().execute(async (transaction) => {
+    await blockMemberWrites(transaction, actor.associationId);
     const { name } = await getCaretaker(transaction, actor, membershipId);
     await endMembership(transaction, dependencies, membershipId);
     await recordAuditEvent(transaction, clock, actor, 'caretaker_removed', { membershipId, name });

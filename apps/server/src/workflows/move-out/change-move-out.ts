@@ -1,6 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
-import { changeMoveOutDateEndpoint } from '@brf/contract/workflows/move-out';
+import type { changeMoveOutDateEndpoint } from '@brf/contract/workflows/move-out';
+import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { getApartmentRow } from '../../core/households/apartments.ts';
 import { cancelSuccessor, saveTakeoverDate } from '../../core/households/household-succession.ts';
@@ -29,6 +30,7 @@ async function lockScheduledMoveOut(
   actor: MemberActor,
   apartmentId: string,
 ): Promise<ScheduledMoveOut> {
+  await blockMemberWrites(transaction, actor.associationId);
   await lockApartments(transaction, actor.associationId);
   const { householdId: buyerId, apartmentNumber } = await getApartmentRow(
     transaction,

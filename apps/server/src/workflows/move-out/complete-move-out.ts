@@ -1,3 +1,4 @@
+import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { selectLocalDate } from '../../core/associations/local-date.ts';
 import {
   markMoveOutCompleted,
@@ -77,6 +78,7 @@ export async function completeDueMoveOuts(dependencies: Dependencies): Promise<v
   for (const { id, associationId, today } of households) {
     try {
       await database.transaction().execute(async (transaction) => {
+        await blockMemberWrites(transaction, associationId);
         await lockApartments(transaction, associationId);
         await completeMoveOut(transaction, dependencies, id, today);
       });

@@ -5,6 +5,7 @@ import type {
   scheduleMoveOutEndpoint,
 } from '@brf/contract/workflows/move-out';
 import type { NotNull } from 'kysely';
+import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { getApartmentRow, type ApartmentRow } from '../../core/households/apartments.ts';
 import { createSuccessor } from '../../core/households/household-succession.ts';
@@ -155,6 +156,7 @@ export async function scheduleMoveOut(
   input: MoveOutInput,
 ): Promise<EndpointResult<typeof scheduleMoveOutEndpoint>> {
   return dependencies.database.transaction().execute(async (transaction) => {
+    await blockMemberWrites(transaction, actor.associationId);
     await lockApartments(transaction, actor.associationId);
     const apartment = await getApartmentRow(transaction, actor, input.apartmentId);
     if (!(await isRepeatedMoveOut(transaction, actor, input))) {

@@ -4,7 +4,7 @@ import { languageSchema } from '@brf/contract/values/fields';
 import type { changeEmailEndpoint } from '@brf/contract/workflows/personal-data';
 import { z } from 'zod';
 import { redeemEmailCode, sendEmailCode } from '../../core/accounts/email-codes.ts';
-import { saveEmail } from '../../core/accounts/users.ts';
+import { lockUser, saveEmail } from '../../core/accounts/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import type { Actor } from '../../infrastructure/http/actor.ts';
@@ -49,17 +49,13 @@ export async function requestEmailChange(
 
 export async function changeEmail(
   dependencies: Dependencies,
-  { userId, language }: Actor,
+  actor: Actor,
   { email, code }: ParsedInput<typeof changeEmailEndpoint>,
 ): Promise<void> {
+  const { userId, language } = actor;
   const scopedCode = { email, code, userId, purpose: 'changeEmail' } as const;
   await redeemEmailCode(dependencies, scopedCode, async (transaction) => {
-    const { email: previousEmail } = await transaction
-      .selectFrom('users')
-      .select('email')
-      .where('id', '=', userId)
-      .forUpdate()
-      .executeTakeFirstOrThrow();
+    const { email: previousEmail } = await lockUser(transaction, actor);
 
     await saveEmail(transaction, userId, email);
     await dependencies.jobQueue.enqueueJob(transaction, announceEmailChangeJob, {

@@ -1,4 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
+import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { createDataSubject } from '../../core/features/personal-data-rules.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
@@ -13,6 +14,15 @@ export async function deleteAccount(
   dependencies: Dependencies,
   userId: string,
 ): Promise<void> {
+  const associations = await transaction
+    .selectFrom('memberships')
+    .select('associationId')
+    .where('userId', '=', userId)
+    .orderBy('associationId')
+    .execute();
+  for (const { associationId } of associations) {
+    await blockMemberWrites(transaction, associationId);
+  }
   // The lock makes a concurrent sign-in or invite redemption wait.
   await transaction
     .selectFrom('users')

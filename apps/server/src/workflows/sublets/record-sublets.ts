@@ -1,7 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { addDays } from '@brf/contract/values/dates';
-import { createSubletEndpoint, setSubletEndEndpoint } from '@brf/contract/workflows/sublets';
+import type { createSubletEndpoint, setSubletEndEndpoint } from '@brf/contract/workflows/sublets';
+import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { getApartmentRow } from '../../core/households/apartments.ts';
 import { notifyHousehold } from '../../core/households/notify-household.ts';
@@ -71,6 +72,7 @@ export async function createSublet(
   const { associationId, today } = actor;
   const { id, apartmentId, startsOn, endsOn } = input;
   await dependencies.database.transaction().execute(async (transaction) => {
+    await blockMemberWrites(transaction, associationId);
     await lockApartments(transaction, associationId);
     const { apartmentNumber } = await getApartmentRow(transaction, actor, apartmentId);
     const storedSublet = await selectOpenSublets(transaction, associationId)
@@ -108,6 +110,7 @@ export async function setSubletEnd(
 ): Promise<void> {
   const { associationId, today } = actor;
   await dependencies.database.transaction().execute(async (transaction) => {
+    await blockMemberWrites(transaction, associationId);
     await lockApartments(transaction, associationId);
     const storedSublet = await selectOpenSublets(transaction, associationId)
       .where('households.id', '=', subletId)

@@ -8,7 +8,7 @@ import {
 } from '@brf/contract/workflows/sublets';
 import { listApartmentSublets, listOwnSublets } from '../../core/households/sublets.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { createSublet, setSubletEnd } from './record-sublets.ts';
 import { createBoardSubletInvite, createOwnSubletInvite } from './sublet-invites.ts';
 

@@ -1,6 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
-import { createOwnSubletInviteEndpoint } from '@brf/contract/workflows/sublets';
+import type { createOwnSubletInviteEndpoint } from '@brf/contract/workflows/sublets';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { getApartmentRow } from '../../core/households/apartments.ts';
 import { getHousehold } from '../../core/households/household.ts';

@@ -1,5 +1,9 @@
 import * as documents from '@brf/contract/modules/documents';
-import { createDocumentInput, createTestHouseholdDocument } from '../../factories/documents.ts';
+import {
+  createDocumentInput,
+  createTestBoardDocument,
+  createTestHouseholdDocument,
+} from '../../factories/documents.ts';
 import type { TestResident } from '../../factories/members.ts';
 import { defineCase } from '../authorisation-case.ts';
 
@@ -9,13 +13,19 @@ async function createInput(owner: TestResident) {
 }
 
 const resident = { access: 'resident', module: 'documents' } as const;
+const reader = { access: 'resident_or_auditor', module: 'documents' } as const;
 const admin = { module: 'documents' } as const;
 const privateDocument = { ...resident, isPrivate: true, createInput };
 
 export const cases = [
-  defineCase(documents.listDocumentsEndpoint, resident),
-  defineCase(documents.listDocumentFoldersEndpoint, resident),
-  defineCase(documents.downloadDocumentEndpoint, privateDocument),
+  defineCase(documents.listDocumentsEndpoint, reader),
+  defineCase(documents.listDocumentFoldersEndpoint, reader),
+  defineCase(documents.downloadDocumentEndpoint, { ...privateDocument, ...reader }),
+  defineCase(documents.createBoardDocumentEndpoint, {
+    ...admin,
+    access: 'manage_content',
+    createInput: createTestBoardDocument,
+  }),
   defineCase(documents.getEditableDocumentEndpoint, privateDocument),
   defineCase(documents.updateDocumentEndpoint, privateDocument),
   defineCase(documents.deleteDocumentEndpoint, privateDocument),

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { ConnectionPools, runAsWorkload } from './connection-pools.ts';
 import { Connection, NOTIFY_STATEMENT } from './connection.ts';
 import { NotifyBuffer } from './notify-buffer.ts';
+import { getTransactionGuard } from './transaction-guard.ts';
 
 /** Kysely's own driver has one pool, no prepared statements and no hook after a commit. */
 export class PooledDriver implements Driver {
@@ -31,6 +32,13 @@ export class PooledDriver implements Driver {
     }
     if (accessMode !== undefined) {
       await connection.executeQuery(CompiledQuery.raw(`set transaction ${accessMode}`));
+    }
+    try {
+      await getTransactionGuard()?.(connection);
+    } catch (error) {
+      // Kysely does not roll back a transaction whose start failed.
+      await connection.rollBackTransaction();
+      throw error;
     }
   }
 
