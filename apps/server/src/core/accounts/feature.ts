@@ -7,6 +7,7 @@ export const accountsFeature: FeatureDefinition = {
   registerRoutes: registerAccountsRoutes,
   registerJobs: null,
   listPendingRecords: listPendingAccountsRecords,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: accountsPersonalDataRules,

@@ -6,6 +6,7 @@ export const associationsFeature: FeatureDefinition = {
   registerRoutes: registerAssociationsRoutes,
   registerJobs: null,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: associationsPersonalDataRules,

@@ -6,6 +6,7 @@ export const auditLogFeature: FeatureDefinition = {
   registerRoutes: registerAuditLogRoutes,
   registerJobs: null,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: auditLogPersonalDataRules,

@@ -8,6 +8,7 @@ export const billingFeature: FeatureDefinition = {
   registerRoutes: registerBillingRoutes,
   registerJobs: registerBillingJobs,
   listPendingRecords: listPendingBillingRecords,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: billingPersonalDataRules,

@@ -5,6 +5,7 @@ export const contentReportsFeature: FeatureDefinition = {
   registerRoutes: null,
   registerJobs: null,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: contentReportsPersonalDataRules,

@@ -3,6 +3,7 @@ import type { Database, Transaction } from '../../infrastructure/database/databa
 import type { Router } from '../../infrastructure/http/router.ts';
 import type { MembershipRow } from '../accounts/memberships.ts';
 import type { EndedHousehold } from '../households/household-succession.ts';
+import type { BoardTask, BoardTaskContext } from './board-tasks.ts';
 import type { PendingRecords, PendingScope } from './pending-records.ts';
 import type { PersonalDataRules } from './personal-data-rules.ts';
 
@@ -19,6 +20,8 @@ export interface FeatureDefinition {
   registerJobs: ((dependencies: Dependencies) => Promise<void>) | null;
   /** Returns the queries for what is unfinished in `scope`, without executing them. */
   listPendingRecords: ((database: Database, scope: PendingScope) => PendingRecords[]) | null;
+  /** Returns what waits for the officer in `context`, and checks their permission. A disabled module's is not called. */
+  listBoardTasks: ((database: Database, context: BoardTaskContext) => Promise<BoardTask[]>) | null;
   /** Stops what depends on a household, including its consents. Its memberships end afterwards. */
   endHousehold: EndStep<EndedHousehold> | null;
   /** Stops what depends on a membership, including its consents. */

@@ -7,6 +7,7 @@ export const filesFeature: FeatureDefinition = {
   registerRoutes: registerFilesRoutes,
   registerJobs: registerFilesJobs,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: filesPersonalDataRules,

@@ -9,6 +9,7 @@ export const householdsFeature: FeatureDefinition = {
   registerRoutes: registerHouseholdsRoutes,
   registerJobs: registerHouseholdsJobs,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: revokeHouseholdInvites,
   async endMembership(transaction, dependencies, membership) {
     await revokeMemberInvites(transaction, dependencies, membership);

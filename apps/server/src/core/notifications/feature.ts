@@ -7,6 +7,7 @@ export const notificationsFeature: FeatureDefinition = {
   registerRoutes: registerNotificationsRoutes,
   registerJobs: registerNotificationsJobs,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: notificationsPersonalDataRules,

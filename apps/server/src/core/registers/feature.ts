@@ -6,6 +6,7 @@ export const registersFeature: FeatureDefinition = {
   registerRoutes: registerRegistersRoutes,
   registerJobs: null,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: registersPersonalDataRules,

@@ -6,6 +6,7 @@ export const suppliersFeature: FeatureDefinition = {
   registerRoutes: registerSuppliersRoutes,
   registerJobs: registerSuppliersJobs,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: null,

@@ -6,6 +6,7 @@ export const userBlocksFeature: FeatureDefinition = {
   registerRoutes: registerUserBlocksRoutes,
   registerJobs: null,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: userBlocksPersonalDataRules,

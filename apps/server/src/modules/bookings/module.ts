@@ -10,6 +10,7 @@ export const bookingsModule: ModuleDefinition = {
   registerRoutes: registerBookingsRoutes,
   registerJobs: registerBookingsJobs,
   listPendingRecords: listPendingBookingsRecords,
+  listBoardTasks: null,
   endHousehold: cancelHouseholdBookings,
   endMembership: cancelLastMemberBookings,
   disableModule: null,

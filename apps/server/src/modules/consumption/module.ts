@@ -7,6 +7,7 @@ export const consumptionModule: ModuleDefinition = {
   registerRoutes: registerConsumptionRoutes,
   registerJobs: null,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   disableModule: null,

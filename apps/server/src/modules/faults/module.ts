@@ -8,6 +8,7 @@ export const faultsModule: ModuleDefinition = {
   registerRoutes: registerFaultsRoutes,
   registerJobs: null,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: withdrawServiceKeyPermissions,
   endMembership: unassignOpenFaults,
   disableModule: null,

@@ -9,6 +9,7 @@ export const feesModule: ModuleDefinition = {
   registerRoutes: registerFeesRoutes,
   registerJobs: registerFeesJobs,
   listPendingRecords: listPendingFeesRecords,
+  listBoardTasks: null,
   endHousehold: reissueLaterFees,
   endMembership: null,
   disableModule: null,

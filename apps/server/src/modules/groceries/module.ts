@@ -9,6 +9,7 @@ export const groceriesModule: ModuleDefinition = {
   registerRoutes: registerGroceriesRoutes,
   registerJobs: registerGroceriesJobs,
   listPendingRecords: listPendingGroceriesRecords,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   disableModule: null,

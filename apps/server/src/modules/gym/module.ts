@@ -9,6 +9,7 @@ export const gymModule: ModuleDefinition = {
   registerRoutes: registerGymRoutes,
   registerJobs: registerGymJobs,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: endGymSubscription,
   disableModule: null,

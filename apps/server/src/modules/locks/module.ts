@@ -10,6 +10,7 @@ export const locksModule: ModuleDefinition = {
   registerRoutes: registerLocksRoutes,
   registerJobs: registerLocksJobs,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: revokeActivationCode,
   endMembership: revokeMemberDoorAccess,
   disableModule: revokeAllGuestAccesses,

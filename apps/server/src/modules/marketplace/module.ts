@@ -10,6 +10,7 @@ export const marketplaceModule: ModuleDefinition = {
   registerRoutes: registerMarketplaceRoutes,
   registerJobs: registerMarketplaceJobs,
   listPendingRecords: listPendingMarketplaceRecords,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: closeMemberListings,
   disableModule: null,

@@ -10,6 +10,7 @@ export const serviceOrdersModule: ModuleDefinition = {
   registerRoutes: registerServiceOrdersRoutes,
   registerJobs: registerServiceOrdersJobs,
   listPendingRecords: listPendingServiceOrdersRecords,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: cancelMemberSeries,
   disableModule: null,

@@ -5,6 +5,7 @@ export const accountingFeature: FeatureDefinition = {
   registerRoutes: registerAccountingRoutes,
   registerJobs: null,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: null,

@@ -5,6 +5,7 @@ export const moderationFeature: FeatureDefinition = {
   registerRoutes: registerModerationRoutes,
   registerJobs: null,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: null,

@@ -6,6 +6,7 @@ export const settlementFeature: FeatureDefinition = {
   registerRoutes: registerSettlementRoutes,
   registerJobs: registerSettlementJobs,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: null,

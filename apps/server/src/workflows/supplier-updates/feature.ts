@@ -5,6 +5,7 @@ export const supplierUpdatesFeature: FeatureDefinition = {
   registerRoutes: registerSupplierUpdatesRoutes,
   registerJobs: null,
   listPendingRecords: null,
+  listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
   personalDataRules: null,

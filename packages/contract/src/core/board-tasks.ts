@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+/** What a task is about. It selects the icon in the app. */
+export const boardTaskKindSchema = z.enum([
+  'fault',
+  'finance',
+  'household',
+  'office',
+  'moderation',
+  'message',
+  'letter',
+  'other',
+]);
+export type BoardTaskKind = z.infer<typeof boardTaskKindSchema>;
