@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createTestResident } from '../../../../server/test/factories/members.ts';
 import {
-  createTestSublet,
-  createTestSubtenant,
+  createTestEntry,
+  createTestJoinRequest,
 } from '../../../../server/test/factories/registers.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp } from '../../../test/test-phone.tsx';
