@@ -6,6 +6,7 @@ import { registerAccountsRoutes } from './routes.ts';
 export const accountsFeature: FeatureDefinition = {
   registerRoutes: registerAccountsRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: listPendingAccountsRecords,
   listBoardTasks: null,
   endHousehold: null,

@@ -5,6 +5,7 @@ import { registerAssociationsRoutes } from './routes.ts';
 export const associationsFeature: FeatureDefinition = {
   registerRoutes: registerAssociationsRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

@@ -5,6 +5,7 @@ import { registerAuditLogRoutes } from './routes.ts';
 export const auditLogFeature: FeatureDefinition = {
   registerRoutes: registerAuditLogRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

@@ -7,6 +7,7 @@ import { registerBillingRoutes } from './routes.ts';
 export const billingFeature: FeatureDefinition = {
   registerRoutes: registerBillingRoutes,
   registerJobs: registerBillingJobs,
+  listCalendarEntries: null,
   listPendingRecords: listPendingBillingRecords,
   listBoardTasks: null,
   endHousehold: null,

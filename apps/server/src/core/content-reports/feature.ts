@@ -4,6 +4,7 @@ import { contentReportsPersonalDataRules } from './personal-data.ts';
 export const contentReportsFeature: FeatureDefinition = {
   registerRoutes: null,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

@@ -1,9 +1,11 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import type { MembershipRow } from '../accounts/memberships.ts';
 import type { EndedHousehold } from '../households/household-succession.ts';
 import type { BoardTask, BoardTaskContext } from './board-tasks.ts';
+import type { CalendarEntry, CalendarRange } from './calendar-entries.ts';
 import type { PendingRecords, PendingScope } from './pending-records.ts';
 import type { PersonalDataRules } from './personal-data-rules.ts';
 
@@ -18,6 +20,14 @@ type EndStep<Subject> = (
 export interface FeatureDefinition {
   registerRoutes: ((router: Router, dependencies: Dependencies) => void) | null;
   registerJobs: ((dependencies: Dependencies) => Promise<void>) | null;
+  /** Returns what overlaps `range` in the actor's own calendar. A disabled module's is not called. */
+  listCalendarEntries:
+    | ((
+        dependencies: Dependencies,
+        actor: MemberActor,
+        range: CalendarRange,
+      ) => Promise<CalendarEntry[]>)
+    | null;
   /** Returns the queries for what is unfinished in `scope`, without executing them. */
   listPendingRecords: ((database: Database, scope: PendingScope) => PendingRecords[]) | null;
   /** Returns what waits for the officer in `context`, and checks their permission. A disabled module's is not called. */

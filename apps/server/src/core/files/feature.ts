@@ -6,6 +6,7 @@ import { registerFilesRoutes } from './routes.ts';
 export const filesFeature: FeatureDefinition = {
   registerRoutes: registerFilesRoutes,
   registerJobs: registerFilesJobs,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

@@ -8,6 +8,7 @@ import { registerHouseholdsRoutes } from './routes.ts';
 export const householdsFeature: FeatureDefinition = {
   registerRoutes: registerHouseholdsRoutes,
   registerJobs: registerHouseholdsJobs,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: revokeHouseholdInvites,

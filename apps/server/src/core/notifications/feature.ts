@@ -6,6 +6,7 @@ import { registerNotificationsRoutes } from './routes.ts';
 export const notificationsFeature: FeatureDefinition = {
   registerRoutes: registerNotificationsRoutes,
   registerJobs: registerNotificationsJobs,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

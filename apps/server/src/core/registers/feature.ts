@@ -5,6 +5,7 @@ import { registerRegistersRoutes } from './routes.ts';
 export const registersFeature: FeatureDefinition = {
   registerRoutes: registerRegistersRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

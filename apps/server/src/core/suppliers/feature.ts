@@ -5,6 +5,7 @@ import { registerSuppliersRoutes } from './routes.ts';
 export const suppliersFeature: FeatureDefinition = {
   registerRoutes: registerSuppliersRoutes,
   registerJobs: registerSuppliersJobs,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

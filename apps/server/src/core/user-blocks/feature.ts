@@ -5,6 +5,7 @@ import { registerUserBlocksRoutes } from './routes.ts';
 export const userBlocksFeature: FeatureDefinition = {
   registerRoutes: registerUserBlocksRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

@@ -9,6 +9,7 @@ export const bookingsModule: ModuleDefinition = {
   requiredService: null,
   registerRoutes: registerBookingsRoutes,
   registerJobs: registerBookingsJobs,
+  listCalendarEntries: null,
   listPendingRecords: listPendingBookingsRecords,
   listBoardTasks: null,
   endHousehold: cancelHouseholdBookings,

@@ -6,6 +6,7 @@ export const consumptionModule: ModuleDefinition = {
   requiredService: null,
   registerRoutes: registerConsumptionRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

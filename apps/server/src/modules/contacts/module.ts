@@ -5,6 +5,7 @@ export const contactsModule: ModuleDefinition = {
   requiredService: null,
   registerRoutes: registerContactsRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

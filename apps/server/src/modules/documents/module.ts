@@ -6,6 +6,7 @@ export const documentsModule: ModuleDefinition = {
   requiredService: null,
   registerRoutes: registerDocumentsRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

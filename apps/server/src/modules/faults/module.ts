@@ -7,6 +7,7 @@ export const faultsModule: ModuleDefinition = {
   requiredService: null,
   registerRoutes: registerFaultsRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: withdrawServiceKeyPermissions,

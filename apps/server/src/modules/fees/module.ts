@@ -8,6 +8,7 @@ export const feesModule: ModuleDefinition = {
   requiredService: null,
   registerRoutes: registerFeesRoutes,
   registerJobs: registerFeesJobs,
+  listCalendarEntries: null,
   listPendingRecords: listPendingFeesRecords,
   listBoardTasks: null,
   endHousehold: reissueLaterFees,

@@ -6,6 +6,7 @@ export const forumModule: ModuleDefinition = {
   requiredService: null,
   registerRoutes: registerForumRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

@@ -8,6 +8,7 @@ export const groceriesModule: ModuleDefinition = {
   requiredService: 'paymentProvider',
   registerRoutes: registerGroceriesRoutes,
   registerJobs: registerGroceriesJobs,
+  listCalendarEntries: null,
   listPendingRecords: listPendingGroceriesRecords,
   listBoardTasks: null,
   endHousehold: null,

@@ -8,6 +8,7 @@ export const gymModule: ModuleDefinition = {
   requiredService: null,
   registerRoutes: registerGymRoutes,
   registerJobs: registerGymJobs,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

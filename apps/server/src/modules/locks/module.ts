@@ -9,6 +9,7 @@ export const locksModule: ModuleDefinition = {
   requiredService: 'lockGateway',
   registerRoutes: registerLocksRoutes,
   registerJobs: registerLocksJobs,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: revokeActivationCode,

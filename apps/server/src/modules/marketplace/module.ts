@@ -9,6 +9,7 @@ export const marketplaceModule: ModuleDefinition = {
   requiredService: null,
   registerRoutes: registerMarketplaceRoutes,
   registerJobs: registerMarketplaceJobs,
+  listCalendarEntries: null,
   listPendingRecords: listPendingMarketplaceRecords,
   listBoardTasks: null,
   endHousehold: null,

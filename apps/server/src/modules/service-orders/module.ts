@@ -9,6 +9,7 @@ export const serviceOrdersModule: ModuleDefinition = {
   requiredService: 'paymentProvider',
   registerRoutes: registerServiceOrdersRoutes,
   registerJobs: registerServiceOrdersJobs,
+  listCalendarEntries: null,
   listPendingRecords: listPendingServiceOrdersRecords,
   listBoardTasks: null,
   endHousehold: null,

@@ -4,6 +4,7 @@ import { registerAccountingRoutes } from './routes.ts';
 export const accountingFeature: FeatureDefinition = {
   registerRoutes: registerAccountingRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

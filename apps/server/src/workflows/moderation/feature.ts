@@ -4,6 +4,7 @@ import { registerModerationRoutes } from './routes.ts';
 export const moderationFeature: FeatureDefinition = {
   registerRoutes: registerModerationRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

@@ -5,6 +5,7 @@ import { registerSettlementRoutes } from './routes.ts';
 export const settlementFeature: FeatureDefinition = {
   registerRoutes: registerSettlementRoutes,
   registerJobs: registerSettlementJobs,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

@@ -4,6 +4,7 @@ import { registerSupplierUpdatesRoutes } from './routes.ts';
 export const supplierUpdatesFeature: FeatureDefinition = {
   registerRoutes: registerSupplierUpdatesRoutes,
   registerJobs: null,
+  listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,
