@@ -30,8 +30,9 @@ captureScreen('registers-edit-person', {
 captureScreen('registers-pledge', {
   email,
   path,
-  async prepareScreen(page) {
+  async prepareScreen(page, t) {
     await openApartment(page);
+    await pressButton(page, t('registers.detailsAndPledges'));
     await pressButton(page, /^Sparbanken/);
   },
 });
@@ -40,6 +41,7 @@ captureScreen('registers-apartment-details', {
   path,
   async prepareScreen(page, t) {
     await openApartment(page);
+    await pressButton(page, t('registers.detailsAndPledges'));
     await pressButton(page, t('households.details'));
   },
 });

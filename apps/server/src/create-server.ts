@@ -7,6 +7,8 @@ import { createApp } from './infrastructure/http/create-app.ts';
 import { createOpenApiDocument } from './infrastructure/http/openapi.ts';
 import { Router } from './infrastructure/http/router.ts';
 import { attachSocketServer } from './infrastructure/realtime/socket-server.ts';
+import { registerBoardJobs } from './workflows/board/jobs.ts';
+import { registerBoardRoutes } from './workflows/board/routes.ts';
 import { features } from './workflows/features.ts';
 import { registerHomeRoutes } from './workflows/home/routes.ts';
 import { registerMembershipsJobs } from './workflows/memberships/jobs.ts';
@@ -22,7 +24,8 @@ function registerRoutes(router: Router, dependencies: Dependencies): void {
   for (const feature of features) {
     feature.registerRoutes?.(router, dependencies);
   }
-  // These workflows combine the features, and own no table.
+  // These workflows combine the features.
+  registerBoardRoutes(router, dependencies);
   registerHomeRoutes(router, dependencies);
   registerMembershipsRoutes(router, dependencies);
   registerModuleSettingsRoutes(router, dependencies);
@@ -35,6 +38,7 @@ async function registerJobs(dependencies: Dependencies): Promise<void> {
   for (const feature of features) {
     await feature.registerJobs?.(dependencies);
   }
+  await registerBoardJobs(dependencies);
   await registerMembershipsJobs(dependencies);
   await registerMoveOutJobs(dependencies);
   await registerPersonalDataJobs(dependencies);

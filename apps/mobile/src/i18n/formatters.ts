@@ -26,6 +26,8 @@ export interface Formatters {
   formatTimeRange: (startTimestamp: string, endTimestamp: string) => string;
   /** `Today 17:00` */
   formatDayAndTime: (timestamp: string) => string;
+  /** `12 min`, `2 h` or `6 days`. */
+  formatElapsedTime: (timestamp: string) => string;
   /** `12 min`, `2 h` or the day. */
   formatAge: (timestamp: string) => string;
   /** `weekday` is 1 for Monday. */
@@ -108,7 +110,7 @@ export function createFormatters(t: TFunction, language: string, timeZone: strin
     return `${formatDay(getLocalDate(timestamp))} ${formatTime(timestamp)}`;
   }
 
-  function formatAge(timestamp: string): string {
+  function formatElapsedTime(timestamp: string): string {
     const minuteCount = Math.floor((Date.now() - Date.parse(timestamp)) / MINUTE_MS);
     if (minuteCount < 1) {
       return t('time.now');
@@ -118,6 +120,12 @@ export function createFormatters(t: TFunction, language: string, timeZone: strin
     }
     return minuteCount < 24 * 60
       ? t('time.hours', { count: Math.floor(minuteCount / 60) })
+      : t('time.days', { count: Math.floor(minuteCount / (24 * 60)) });
+  }
+
+  function formatAge(timestamp: string): string {
+    return Date.now() - Date.parse(timestamp) < DAY_MS
+      ? formatElapsedTime(timestamp)
       : formatDay(getLocalDate(timestamp));
   }
 
@@ -134,6 +142,7 @@ export function createFormatters(t: TFunction, language: string, timeZone: strin
     formatTimeRange: (startTimestamp, endTimestamp) =>
       `${formatTime(startTimestamp)}–${formatTime(endTimestamp)}`,
     formatDayAndTime,
+    formatElapsedTime,
     formatAge,
     formatWeekday: (weekday, style) =>
       formatDateWith(addDays(REFERENCE_SUNDAY, weekday), { weekday: style }),

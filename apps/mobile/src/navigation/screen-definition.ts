@@ -22,16 +22,31 @@ export interface TabDefinition extends ScreenDefinition {
 }
 
 type RootParamList = ReactNavigation.RootParamList;
-type ScreenWithoutParams = {
-  [Name in keyof RootParamList]: undefined extends RootParamList[Name] ? Name : never;
+type ScreenAccepting<Params> = {
+  [Name in keyof RootParamList]: Params extends RootParamList[Name] ? Name : never;
 }[keyof RootParamList];
 
-/** A Home tile or a menu row. It is hidden while its screen is unavailable. */
-export interface MenuItem {
-  screen: ScreenWithoutParams;
+type TabName = NonNullable<RootParamList['Tabs']['screen']>;
+
+/** A tile or a menu row. It is hidden while its screen is unavailable. */
+export interface MenuItem<Params = undefined> {
+  screen: ScreenAccepting<Params> | TabName;
   titleKey: ParseKeys;
   icon: IconSource;
 }
+
+/** `everyday` is the row of large actions, which has space for four. */
+export type HomeGroup = 'everyday' | 'myHome' | 'neighbourhood';
+export type BoardArea =
+  'apartments' | 'finance' | 'information' | 'property' | 'moderation' | 'settings';
+
+/** An item on Home or under the Board tab. */
+export interface GroupedMenuItem extends MenuItem {
+  group: HomeGroup | BoardArea;
+}
+
+/** A row on an apartment's page. */
+export type ApartmentMenuItem = MenuItem<{ apartmentId: string }>;
 
 export function isScreenAvailable(
   { access, module }: ScreenDefinition,

@@ -1,3 +1,4 @@
+import type { ActiveMembership } from '@brf/contract/core/accounts';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -9,9 +10,10 @@ import type { LinkQueue } from '../navigation/link-queue.ts';
 import { AvailableScreensContext } from '../navigation/menu.tsx';
 import { useHeaderOptions, useNavigationTheme } from '../navigation/navigation-theme.ts';
 import { PathGuardContext } from '../navigation/path-guard.ts';
-import { isScreenAvailable } from '../navigation/screen-definition.ts';
+import { isScreenAvailable, type ScreenDefinition } from '../navigation/screen-definition.ts';
 import { Icon } from '../ui/content/icon.tsx';
 import { useColours } from '../ui/theme.ts';
+import { useBoardTasks } from '../workflows/board/use-board-tasks.ts';
 import { useLinkingOptions, usePathGuard } from './linking.ts';
 import { stackScreens, tabs } from './screens.ts';
 
@@ -20,15 +22,25 @@ const TAB_BAR_HEIGHT = 58;
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
+function listAvailableScreens<Definition extends ScreenDefinition>(
+  definitions: Record<string, Definition>,
+  membership: ActiveMembership,
+): [name: string, Definition][] {
+  return Object.entries(definitions).filter(([, screen]) => isScreenAvailable(screen, membership));
+}
+
 function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
   const insets = useSafeAreaInsets();
   const membership = useMembership();
-  const availableTabs = Object.entries(tabs).filter(([, tab]) =>
-    isScreenAvailable(tab, membership),
-  );
+  const availableTabs = listAvailableScreens(tabs, membership);
   const hasTabBar = availableTabs.length > 1;
+  const taskCount = useBoardTasks().data?.waitingTasks.length ?? 0;
+  const boardBadgeOptions = taskCount > 0 && {
+    tabBarBadge: taskCount,
+    tabBarAccessibilityLabel: t('board.tabWithTasks', { taskCount }),
+  };
   return (
     <Tab.Navigator
       screenOptions={{
@@ -36,6 +48,7 @@ function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colours.textMuted,
         // The bar has a fixed height. Its icons identify the tabs at any text size.
         tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: { backgroundColor: colours.danger, color: colours.onPrimary },
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
         tabBarStyle: hasTabBar ? { height: TAB_BAR_HEIGHT + insets.bottom } : { display: 'none' },
         sceneStyle: { paddingBottom: hasTabBar ? 0 : insets.bottom },
@@ -52,6 +65,7 @@ function TabNavigator(): ReactNode {
             tabBarIcon: ({ focused }) => (
               <Icon icon={icon} colour={focused ? 'primary' : 'textMuted'} size={24} />
             ),
+            ...(name === 'Board' && boardBadgeOptions),
           }}
         />
       ))}
@@ -68,11 +82,10 @@ export function Navigator({ linkQueue }: { linkQueue: LinkQueue }): ReactNode {
   const guardPath = usePathGuard();
   const navigationRef = useNavigationContainerRef();
   const linking = useLinkingOptions(linkQueue, navigationRef);
-  const screens = Object.entries(stackScreens).filter(([, screen]) =>
-    isScreenAvailable(screen, membership),
-  );
+  const screens = listAvailableScreens(stackScreens, membership);
+  const screenNames = [...listAvailableScreens(tabs, membership), ...screens].map(([name]) => name);
   return (
-    <AvailableScreensContext value={screens.map(([name]) => name)}>
+    <AvailableScreensContext value={screenNames}>
       <PathGuardContext value={guardPath}>
         <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
           <Stack.Navigator screenOptions={headerOptions}>

@@ -34,7 +34,7 @@ import {
 } from '../modules/service-orders/screens.ts';
 import type { ScreenDefinitions } from '../navigation/screen-definition.ts';
 import { accountingScreens, type AccountingParamList } from '../workflows/accounting/screens.ts';
-import { adminScreens, type AdminParamList } from '../workflows/admin/screens.ts';
+import { boardScreens, boardTab, type BoardParamList } from '../workflows/board/screens.ts';
 import { homeTab } from '../workflows/home/screens.ts';
 import { meTab } from '../workflows/me/screens.ts';
 import { membershipsScreens, type MembershipsParamList } from '../workflows/memberships/screens.ts';
@@ -50,7 +50,13 @@ import {
 } from '../workflows/personal-data/screens.ts';
 import { subletsScreens, type SubletsParamList } from '../workflows/sublets/screens.ts';
 
-export const tabs = { Home: homeTab, Forum: forumTab, Bookings: bookingsTab, Me: meTab };
+export const tabs = {
+  Home: homeTab,
+  Forum: forumTab,
+  Bookings: bookingsTab,
+  Board: boardTab,
+  Me: meTab,
+};
 
 type StackParamList = AccountsParamList &
   AssociationsParamList &
@@ -78,7 +84,7 @@ type StackParamList = AccountsParamList &
   SubletsParamList &
   MembershipsParamList &
   ModuleSettingsParamList &
-  AdminParamList &
+  BoardParamList &
   AuditLogParamList &
   UserBlocksParamList &
   TermsOfUseParamList &
@@ -111,7 +117,7 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...subletsScreens,
   ...membershipsScreens,
   ...moduleSettingsScreens,
-  ...adminScreens,
+  ...boardScreens,
   ...auditLogScreens,
   ...userBlocksScreens,
   ...termsOfUseScreens,

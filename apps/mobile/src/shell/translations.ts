@@ -25,7 +25,7 @@ import { locksTranslations } from '../modules/locks/translations.ts';
 import { marketplaceTranslations } from '../modules/marketplace/translations.ts';
 import { serviceOrdersTranslations } from '../modules/service-orders/translations.ts';
 import { accountingTranslations } from '../workflows/accounting/translations.ts';
-import { adminTranslations } from '../workflows/admin/translations.ts';
+import { boardTranslations } from '../workflows/board/translations.ts';
 import { homeTranslations } from '../workflows/home/translations.ts';
 import { membershipsTranslations } from '../workflows/memberships/translations.ts';
 import { moderationTranslations } from '../workflows/moderation/translations.ts';
@@ -40,10 +40,10 @@ function getFeatureTexts(language: Language) {
   return {
     accounting: accountingTranslations[language],
     accounts: accountsTranslations[language],
-    admin: adminTranslations[language],
     associations: associationsTranslations[language],
     auditLog: auditLogTranslations[language],
     billing: billingTranslations[language],
+    board: boardTranslations[language],
     bookings: bookingsTranslations[language],
     consumption: consumptionTranslations[language],
     contacts: contactsTranslations[language],

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Access } from '@brf/contract/protocol/access';
 import { moduleNameSchema } from '@brf/contract/protocol/module-names';
 import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
+import { addDays } from '@brf/contract/values/dates';
 import { findActor } from '../../src/core/accounts/find-actor.ts';
 import { createSession } from '../../src/core/accounts/sessions.ts';
 import { findOrCreateUser, updateName } from '../../src/core/accounts/users.ts';
@@ -96,7 +97,7 @@ export async function seedHouseholds(dependencies: Dependencies): Promise<DemoMe
   await appointOfficer(dependencies, admin, {
     email: DEMO_AUDITOR_EMAIL,
     role: 'auditor',
-    endsOn: null,
+    endsOn: addDays(admin.today, 130),
   });
   await updateName(
     dependencies,

@@ -15,6 +15,7 @@ import {
 import { phoneSchema } from '../values/phone.ts';
 import { associationSchema } from './associations.ts';
 
+export const membersLink = defineLink('admin/members');
 export const meLink = defineLink('me');
 
 export const accountsErrors = {

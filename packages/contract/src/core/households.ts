@@ -20,6 +20,7 @@ import {
 } from './spreadsheets.ts';
 
 export const householdLink = defineLink('household');
+export const apartmentLink = defineLink('admin/apartments/:apartmentId');
 export const joinLink = defineLink('join', ['code']);
 
 export const householdsErrors = {

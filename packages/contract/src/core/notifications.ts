@@ -20,6 +20,8 @@ export const notificationCategorySchema = z.enum([
   'marketplace',
   'orders',
   'account',
+  // The weekly e-mail to officers.
+  'board_summary',
 ]);
 export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 

@@ -73,6 +73,17 @@ export const listDocumentsEndpoint = defineEndpoint({
   output: createPageSchema(documentSchema),
 });
 
+/** The documents that the board has added to one apartment, without the household's own. */
+export const listApartmentDocumentsEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/apartments/:apartmentId/documents',
+  access: 'manage_content',
+  module: 'documents',
+  topics: ['documents'],
+  input: z.object({ apartmentId: idSchema, cursor: cursorSchema }),
+  output: createPageSchema(documentSchema),
+});
+
 export const listDocumentFoldersEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/document-folders',

@@ -106,6 +106,8 @@ export const homeFaultsSchema = z
     openFaults: z.array(faultSchema),
     /** The association's reports with the status `new`. It is 0 for a resident. */
     newFaultCount: z.int(),
+    /** The start of a caretaker's queue: urgent faults, then their own, then the oldest. Null for other roles. */
+    queue: z.array(faultSchema).nullable(),
   })
   .nullable();
 export type HomeFaults = z.infer<typeof homeFaultsSchema>;
@@ -158,6 +160,17 @@ export const listFaultQueueEndpoint = defineEndpoint({
     search: searchSchema,
     cursor: cursorSchema,
   }),
+  output: createPageSchema(faultSchema),
+});
+
+/** The faults that any household has reported in the apartment, newest first. */
+export const listApartmentFaultsEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/apartments/:apartmentId/faults',
+  access: 'handle_faults',
+  module: 'faults',
+  topics: ['faults'],
+  input: z.object({ apartmentId: idSchema, cursor: cursorSchema }),
   output: createPageSchema(faultSchema),
 });
 

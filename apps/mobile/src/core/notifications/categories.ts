@@ -3,6 +3,7 @@ import type { InboxNotification, NotificationCategory } from '@brf/contract/core
 import type { ModuleName } from '@brf/contract/protocol/module-names';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -33,6 +34,7 @@ export const categoryDefinitions: Record<InboxNotification['category'], Category
   marketplace: { icon: Tag, modules: ['marketplace'] },
   orders: { icon: Package, modules: ['service-orders', 'groceries'] },
   account: { icon: ShieldCheck },
+  board_summary: { icon: ClipboardList },
   unknown: { icon: Bell },
 };
 

@@ -4,7 +4,7 @@ import {
   markNotificationReadEndpoint,
   type InboxNotification,
 } from '@brf/contract/core/notifications';
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { PathGuardContext } from '../../navigation/path-guard.ts';
+import { useOpenPath } from '../../navigation/path-guard.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
@@ -21,14 +21,12 @@ import { IconTile } from '../../ui/content/icon.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
 import { SummaryRow } from '../../ui/lists/summary-row.tsx';
 import { Screen } from '../../ui/screens/screen.tsx';
-import { useRequiredContext } from '../../use-required-context.ts';
 import { categoryDefinitions } from './categories.ts';
 
 function NotificationRow({ notification }: { notification: InboxNotification }): ReactNode {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
-  const linkTo = useLinkTo();
-  const guardPath = useRequiredContext(PathGuardContext, 'PathGuardContext');
+  const openPath = useOpenPath();
   const markRead = useEndpointMutation(markNotificationReadEndpoint);
   const { id, category, path, title, body, isRead, createdAt } = notification;
 
@@ -37,9 +35,7 @@ function NotificationRow({ notification }: { notification: InboxNotification }):
       // The screen opens offline too. The notification then stays unread.
       void Promise.allSettled([markRead({ notificationId: id })]);
     }
-    if (guardPath(path)) {
-      linkTo(`/${path}`);
-    }
+    openPath(path);
   }
 
   return (

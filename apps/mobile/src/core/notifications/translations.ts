@@ -21,6 +21,7 @@ const en = {
     marketplace: 'Marketplace',
     orders: 'Orders',
     account: 'Account and household',
+    board_summary: 'Weekly e-mail to the board',
   },
   errors: { NOTIFICATION_CATEGORY_REQUIRED: 'Security notifications cannot be turned off.' },
 };
@@ -48,6 +49,7 @@ const sv: typeof en = {
     marketplace: 'Köp & låna',
     orders: 'Beställningar',
     account: 'Konto och hushåll',
+    board_summary: 'Veckomejl till styrelsen',
   },
   errors: { NOTIFICATION_CATEGORY_REQUIRED: 'Säkerhetsnotiser går inte att stänga av.' },
 };

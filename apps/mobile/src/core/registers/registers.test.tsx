@@ -26,6 +26,7 @@ test('the board records a pledge', async () => {
   const { association, apartment } = await createTestResident();
   await renderApp(association.admin, `admin/apartments/${apartment.id}`);
 
+  await pressButton('Details and pledges');
   await pressButton('Add a pledge');
   await fillField('Lender', 'Sparbanken Syd');
   await pressButton('Save');

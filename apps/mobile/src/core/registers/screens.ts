@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
+import { ApartmentHistoryScreen, ApartmentRegisterScreen } from './apartment-register-screens.tsx';
 import { EditPledgeScreen, NewPledgeScreen } from './pledge-form-screens.tsx';
 import { EditRegisterEntryScreen, NewRegisterEntryScreen } from './register-entry-form-screens.tsx';
 import { RegisterEntryScreen } from './register-entry-screen.tsx';
@@ -6,6 +7,8 @@ import { RegistersScreen } from './registers-screen.tsx';
 
 export type RegistersParamList = {
   Registers: undefined;
+  ApartmentRegister: { apartmentId: string };
+  ApartmentHistory: { apartmentId: string };
   NewRegisterEntry: { householdId: string };
   RegisterEntry: { entryId: string };
   EditRegisterEntry: { entryId: string };
@@ -18,6 +21,18 @@ export const registersScreens: ScreenDefinitions<RegistersParamList> = {
     component: RegistersScreen,
     titleKey: 'registers.title',
     path: 'admin/registers',
+    access: 'read_registers',
+  },
+  ApartmentRegister: {
+    component: ApartmentRegisterScreen,
+    titleKey: 'registers.detailsAndPledges',
+    path: 'admin/apartments/:apartmentId/register',
+    access: 'read_registers',
+  },
+  ApartmentHistory: {
+    component: ApartmentHistoryScreen,
+    titleKey: 'registers.otherPersons',
+    path: 'admin/apartments/:apartmentId/history',
     access: 'read_registers',
   },
   NewRegisterEntry: {

@@ -1,6 +1,6 @@
 import Hammer from 'lucide-react-native/icons/hammer';
-import type { MenuItem } from '../../navigation/screen-definition.ts';
+import type { GroupedMenuItem } from '../../navigation/screen-definition.ts';
 
-export const suppliersAdminItems: MenuItem[] = [
-  { screen: 'Suppliers', titleKey: 'suppliers.title', icon: Hammer },
+export const suppliersMenuItems: GroupedMenuItem[] = [
+  { group: 'property', screen: 'Suppliers', titleKey: 'suppliers.title', icon: Hammer },
 ];

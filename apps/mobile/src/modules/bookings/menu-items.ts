@@ -1,6 +1,13 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import type { MenuItem } from '../../navigation/screen-definition.ts';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { GroupedMenuItem } from '../../navigation/screen-definition.ts';
 
-export const bookingsAdminItems: MenuItem[] = [
-  { screen: 'AdminResources', titleKey: 'bookings.admin.resources', icon: CalendarDays },
+export const bookingsMenuItems: GroupedMenuItem[] = [
+  { group: 'everyday', screen: 'Bookings', titleKey: 'bookings.book', icon: CalendarPlus },
+  {
+    group: 'property',
+    screen: 'AdminResources',
+    titleKey: 'bookings.admin.resources',
+    icon: CalendarDays,
+  },
 ];

@@ -36,7 +36,7 @@ type FormValues = z.infer<typeof formSchema>;
 export function NewDocumentScreen(): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave();
-  const { scope } = useRouteParams<'NewDocument'>();
+  const { scope, apartment: initialApartment } = useRouteParams<'NewDocument'>();
   const deleteDocument = useEndpointMutation(deleteDocumentEndpoint);
   const createAssociationDocument = useEndpointMutation(createAssociationDocumentEndpoint);
   const createApartmentDocument = useEndpointMutation(createApartmentDocumentEndpoint);
@@ -45,7 +45,7 @@ export function NewDocumentScreen(): ReactNode {
   const { uploadDocuments, uploadBoardFiles, uploadProgress } = useFileUploader();
   const form = useZodForm<FormValues, FormValues>(
     scope === 'managed' ? managedFormSchema : formSchema,
-    { title: '', folder: '', staysWithApartment: false },
+    { title: '', folder: '', staysWithApartment: false, apartment: initialApartment },
   );
 
   function suggestTitle(fileName: string): void {

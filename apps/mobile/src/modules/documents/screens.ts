@@ -7,6 +7,7 @@ import {
   BoardDocumentsScreen,
   DownloadsScreen,
 } from './document-list-screens.tsx';
+import { DocumentsFromBoardScreen } from './documents-from-board-screen.tsx';
 import { EditDocumentScreen } from './edit-document-screen.tsx';
 import { NewDocumentScreen } from './new-document-screen.tsx';
 
@@ -16,7 +17,8 @@ export type DocumentsParamList = {
   BoardDocuments: undefined;
   Downloads: undefined;
   ApartmentDocuments: undefined;
-  NewDocument: { scope: DocumentScope };
+  DocumentsFromBoard: { apartmentId: string };
+  NewDocument: { scope: DocumentScope; apartment?: { id: string; apartmentNumber: string } };
   EditDocument: { documentId: string; scope: DocumentScope };
 };
 
@@ -53,6 +55,12 @@ export const documentsScreens: ScreenDefinitions<DocumentsParamList> = {
     component: ApartmentDocumentsScreen,
     titleKey: 'documents.apartmentDocuments',
     path: 'admin/documents',
+    access: 'manage_content',
+    module: 'documents',
+  },
+  DocumentsFromBoard: {
+    component: DocumentsFromBoardScreen,
+    titleKey: 'documents.documentsFromBoard',
     access: 'manage_content',
     module: 'documents',
   },

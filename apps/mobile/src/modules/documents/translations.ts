@@ -1,5 +1,6 @@
 const en = {
   title: 'Binder',
+  documentsFromBoard: 'Documents from the board',
   apartmentDocuments: 'Apartment documents',
   boardDocuments: 'Board documents',
   boardFileHint: 'A PDF, an image, or a Word or Excel file of at most 20 MB.',
@@ -49,6 +50,7 @@ const en = {
 
 const sv: typeof en = {
   title: 'Pärm',
+  documentsFromBoard: 'Dokument från styrelsen',
   apartmentDocuments: 'Lägenhetsdokument',
   boardDocuments: 'Styrelsens dokument',
   boardFileHint: 'En PDF, en bild eller en Word- eller Excelfil på högst 20 MB.',

@@ -78,7 +78,7 @@ test("a caretaker's Home offers only faults and contacts", async () => {
 
   await renderApp(await createTestCaretaker(resident.association));
 
-  expect(await screen.findByText('1 new fault report')).toBeOnTheScreen();
+  expect(await screen.findByText('The tap drips')).toBeOnTheScreen();
   expect(screen.getByText('Contacts')).toBeOnTheScreen();
   expect(screen.queryByText(/^(Forum|Binder|News)$/)).not.toBeOnTheScreen();
 });

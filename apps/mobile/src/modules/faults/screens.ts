@@ -1,5 +1,6 @@
 import { faultLink, faultQueueLink, faultsLink } from '@brf/contract/modules/faults';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
+import { ApartmentFaultsScreen } from './apartment-faults-screen.tsx';
 import { CaretakersScreen, InviteCaretakerScreen } from './caretaker-screens.tsx';
 import { FaultQueueScreen } from './fault-queue-screen.tsx';
 import { FaultScreen } from './fault-screen.tsx';
@@ -11,6 +12,7 @@ export type FaultsParamList = {
   NewFault: undefined;
   Fault: { faultId: string };
   FaultQueue: undefined;
+  ApartmentFaults: { apartmentId: string };
   Caretakers: undefined;
   InviteCaretaker: undefined;
 };
@@ -41,6 +43,12 @@ export const faultsScreens: ScreenDefinitions<FaultsParamList> = {
     component: FaultQueueScreen,
     titleKey: 'faults.queue',
     path: faultQueueLink.pattern,
+    access: 'handle_faults',
+    module: 'faults',
+  },
+  ApartmentFaults: {
+    component: ApartmentFaultsScreen,
+    titleKey: 'faults.title',
     access: 'handle_faults',
     module: 'faults',
   },

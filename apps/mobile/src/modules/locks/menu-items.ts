@@ -1,6 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import type { MenuItem } from '../../navigation/screen-definition.ts';
+import type { GroupedMenuItem } from '../../navigation/screen-definition.ts';
 
-export const locksHomeTiles: MenuItem[] = [
-  { screen: 'Door', titleKey: 'locks.title', icon: KeyRound },
+export const locksMenuItems: GroupedMenuItem[] = [
+  { group: 'everyday', screen: 'Door', titleKey: 'locks.title', icon: KeyRound },
 ];

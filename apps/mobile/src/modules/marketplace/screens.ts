@@ -1,5 +1,9 @@
 import { listingLink } from '@brf/contract/modules/marketplace';
-import { saleDisputeLink, saleLink } from '@brf/contract/modules/marketplace/sales';
+import {
+  saleDisputeLink,
+  saleDisputesLink,
+  saleLink,
+} from '@brf/contract/modules/marketplace/sales';
 import { listingThreadLink } from '@brf/contract/modules/marketplace/threads';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { EditListingScreen, NewListingScreen } from './listings/listing-form-screens.tsx';
@@ -79,7 +83,7 @@ export const marketplaceScreens: ScreenDefinitions<MarketplaceParamList> = {
   SaleDisputes: {
     component: SaleDisputesScreen,
     titleKey: 'marketplace.disputes.title',
-    path: 'admin/sale-disputes',
+    path: saleDisputesLink.pattern,
     access: 'moderate_content',
     module: 'marketplace',
   },

@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { MenuItem } from '../../navigation/screen-definition.ts';
+import type { GroupedMenuItem } from '../../navigation/screen-definition.ts';
 
-export const serviceOrdersHomeTiles: MenuItem[] = [
-  { screen: 'Services', titleKey: 'serviceOrders.title', icon: Sparkles },
+export const serviceOrdersMenuItems: GroupedMenuItem[] = [
+  { group: 'neighbourhood', screen: 'Services', titleKey: 'serviceOrders.title', icon: Sparkles },
 ];

@@ -3,20 +3,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useMembership, useSession } from '../../api/session-context.ts';
-import { InvoicesHomeRows } from '../../core/billing/home-rows.tsx';
 import { InboxButton } from '../../core/notifications/inbox-button.tsx';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import { BookingRows } from '../../modules/bookings/booking-rows.tsx';
-import { FaultsHomeRows } from '../../modules/faults/home-rows.tsx';
+import { HomeFaultQueue } from '../../modules/faults/home-rows.tsx';
+import { TileMenu, useMenuEntries } from '../../navigation/menu.tsx';
+import { LargeActions } from '../../ui/buttons/tiles.tsx';
 import { Caption, Text } from '../../ui/content/text.tsx';
 import { QueryView } from '../../ui/feedback/query-view.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { ListGroup } from '../../ui/lists/list-row.tsx';
 import { ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
+import { listMenuItems } from '../menu-items.ts';
+import { AttentionList } from './attention-list.tsx';
 import { HomeNews } from './home-news.tsx';
-import { HomeTiles } from './home-tiles.tsx';
-import { SetupChecklist } from './setup-checklist.tsx';
 
 function getDayPeriod(localTime: string): 'morning' | 'day' | 'evening' {
   if (localTime >= '18:00') {
@@ -47,7 +46,9 @@ function Greeting(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
   const query = useEndpointQuery(getHomeEndpoint, {});
+  const everydayActions = useMenuEntries(listMenuItems('everyday'));
   return (
     <ScrollScreen onRefresh={query.refetch}>
       <Row gap="sm">
@@ -57,17 +58,18 @@ export function HomeScreen(): ReactNode {
       <QueryView query={query}>
         {(home) => (
           <>
-            {home.setupProgress && <SetupChecklist progress={home.setupProgress} />}
             <HomeNews news={home.news} />
-            <ListGroup>
-              <BookingRows bookings={home.bookings} />
-              <InvoicesHomeRows invoices={home.invoices} />
-              <FaultsHomeRows faults={home.faults} />
-            </ListGroup>
+            {home.faults?.queue ? (
+              <HomeFaultQueue faults={home.faults.queue} />
+            ) : (
+              <AttentionList home={home} />
+            )}
           </>
         )}
       </QueryView>
-      <HomeTiles />
+      {everydayActions.length > 0 && <LargeActions tiles={everydayActions} />}
+      <TileMenu title={t('home.groups.myHome')} items={listMenuItems('myHome')} />
+      <TileMenu title={t('home.groups.neighbourhood')} items={listMenuItems('neighbourhood')} />
     </ScrollScreen>
   );
 }

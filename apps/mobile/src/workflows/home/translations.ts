@@ -6,16 +6,9 @@ const en = {
     evening: 'Good evening, {{name}}',
   },
   fromBoard: 'From the board',
-  setup: {
-    title: 'Get started',
-    progress: '{{completedCount}} of {{stepCount}} steps done',
-    done: 'Done',
-    hasOrganisationNumber: 'Fill in the association’s details',
-    hasChosenModules: 'Choose features',
-    hasApartments: 'Add the apartments',
-    hasNews: 'Write a welcome message',
-    hasInvites: 'Invite the households',
-  },
+  nothingToDo: 'Nothing needs you right now',
+  continueSetup: 'Finish setting up the association',
+  groups: { myHome: 'My home', neighbourhood: 'Neighbourhood' },
 };
 
 const sv: typeof en = {
@@ -26,16 +19,9 @@ const sv: typeof en = {
     evening: 'God kväll, {{name}}',
   },
   fromBoard: 'Från styrelsen',
-  setup: {
-    title: 'Kom igång',
-    progress: '{{completedCount}} av {{stepCount}} steg klara',
-    done: 'Klart',
-    hasOrganisationNumber: 'Fyll i föreningens uppgifter',
-    hasChosenModules: 'Välj funktioner',
-    hasApartments: 'Lägg till lägenheterna',
-    hasNews: 'Skriv en välkomsthälsning',
-    hasInvites: 'Bjud in hushållen',
-  },
+  nothingToDo: 'Inget väntar på dig just nu',
+  continueSetup: 'Gör klart föreningens start',
+  groups: { myHome: 'Mitt boende', neighbourhood: 'Grannskapet' },
 };
 
 export const homeTranslations = { en, sv };

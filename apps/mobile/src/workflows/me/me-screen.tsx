@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import Languages from 'lucide-react-native/icons/languages';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
@@ -25,7 +24,6 @@ import { personalDataSettingsItems } from '../personal-data/menu-items.ts';
 const menuItems: MenuItem[] = [
   { screen: 'Household', titleKey: 'households.household', icon: UsersRound },
   { screen: 'Memberships', titleKey: 'accounts.memberships', icon: Building },
-  { screen: 'Admin', titleKey: 'admin.title', icon: ShieldCheck },
 ];
 
 const settingsItems: MenuItem[] = [

@@ -1,3 +1,4 @@
+import { membersLink } from '@brf/contract/core/accounts';
 import type { Member } from '@brf/contract/core/associations';
 import { householdLink } from '@brf/contract/core/households';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
@@ -16,7 +17,7 @@ export const membershipsScreens: ScreenDefinitions<MembershipsParamList> = {
   Members: {
     component: MembersScreen,
     titleKey: 'memberships.members',
-    path: 'admin/members',
+    path: membersLink.pattern,
     access: 'read_registers',
   },
   ChangeRole: {

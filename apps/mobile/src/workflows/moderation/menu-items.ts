@@ -2,13 +2,16 @@ import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
-import type { MenuItem } from '../../navigation/screen-definition.ts';
+import type { GroupedMenuItem, MenuItem } from '../../navigation/screen-definition.ts';
 
-export const moderationAdminItems: MenuItem[] = [
-  { screen: 'ContentReports', titleKey: 'moderation.queue.title', icon: Flag },
-  { screen: 'Suspensions', titleKey: 'moderation.suspensions.title', icon: MessageSquareOff },
-  { screen: 'AuditLog', titleKey: 'auditLog.title', icon: ScrollText },
+export const moderationMenuItems: GroupedMenuItem[] = [
+  { group: 'moderation', screen: 'ContentReports', titleKey: 'moderation.queue.title', icon: Flag },
+  {
+    group: 'moderation',
+    screen: 'Suspensions',
+    titleKey: 'moderation.suspensions.title',
+    icon: MessageSquareOff,
+  },
 ];
 
 export const moderationSettingsItems: MenuItem[] = [

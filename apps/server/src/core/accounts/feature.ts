@@ -1,6 +1,7 @@
 import type { FeatureDefinition } from '../features/feature-definition.ts';
 import { listPendingAccountsRecords } from './pending-records.ts';
 import { accountsPersonalDataRules } from './personal-data.ts';
+import { listOfficesBoardTasks } from './roles/board-tasks.ts';
 import { registerAccountsRoutes } from './routes.ts';
 
 export const accountsFeature: FeatureDefinition = {
@@ -8,7 +9,7 @@ export const accountsFeature: FeatureDefinition = {
   registerJobs: null,
   listCalendarEntries: null,
   listPendingRecords: listPendingAccountsRecords,
-  listBoardTasks: null,
+  listBoardTasks: listOfficesBoardTasks,
   endHousehold: null,
   endMembership: null,
   personalDataRules: accountsPersonalDataRules,

@@ -1,4 +1,5 @@
 const en = {
+  officesEndTask: 'Terms of office end',
   codeMails: {
     signIn: {
       formatSubject: (code: string): string => `${code} is your sign-in code`,
@@ -19,6 +20,7 @@ const en = {
 };
 
 const sv: typeof en = {
+  officesEndTask: 'Uppdrag löper ut',
   codeMails: {
     signIn: {
       formatSubject: (code) => `${code} är din inloggningskod`,

@@ -1,4 +1,5 @@
 import type { FeatureDefinition } from '../features/feature-definition.ts';
+import { listHouseholdsBoardTasks } from './board-tasks.ts';
 import { registerHouseholdsJobs } from './jobs.ts';
 import { recordLastMember } from './last-member.ts';
 import { householdsPersonalDataRules } from './personal-data.ts';
@@ -10,7 +11,7 @@ export const householdsFeature: FeatureDefinition = {
   registerJobs: registerHouseholdsJobs,
   listCalendarEntries: null,
   listPendingRecords: null,
-  listBoardTasks: null,
+  listBoardTasks: listHouseholdsBoardTasks,
   endHousehold: revokeHouseholdInvites,
   async endMembership(transaction, dependencies, membership) {
     await revokeMemberInvites(transaction, dependencies, membership);

@@ -26,6 +26,11 @@ const en = {
     title: 'You have joined the household',
     body: 'Your home is now open in the app.',
   },
+  formatAbandonedTask: (apartmentNumber: string): string =>
+    `Has apt ${apartmentNumber} moved out? Everyone has left the app`,
+  formatTakeoverTask: (apartmentNumber: string): string => `Takeover of apt ${apartmentNumber}`,
+  formatSubletEndTask: (apartmentNumber: string): string =>
+    `The sublet of apt ${apartmentNumber} ends`,
   pageTitle: 'Join your association',
   openApp: 'Open in the app',
 };
@@ -55,6 +60,10 @@ const sv: typeof en = {
   joinRequestBody:
     'Styrelsen har bjudit in personen. Se vem det är under Mitt hushåll, och godkänn bara någon du känner.',
   joinApproved: { title: 'Du har gått med i hushållet', body: 'Ditt hem är nu öppet i appen.' },
+  formatAbandonedTask: (apartmentNumber) =>
+    `Har lgh ${apartmentNumber} flyttat? Alla har lämnat appen`,
+  formatTakeoverTask: (apartmentNumber) => `Tillträde till lgh ${apartmentNumber}`,
+  formatSubletEndTask: (apartmentNumber) => `Uthyrningen av lgh ${apartmentNumber} upphör`,
   pageTitle: 'Gå med i din förening',
   openApp: 'Öppna i appen',
 };

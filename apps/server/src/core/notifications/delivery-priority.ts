@@ -19,6 +19,7 @@ const PRIORITIES: Record<NotificationCategory, number> = {
   news: BROADCAST,
   posts: BROADCAST,
   payments: BULK,
+  board_summary: BULK,
 };
 
 /** Returns the job priority of a batch, which is that of its most urgent notification. */

@@ -5,6 +5,7 @@ import {
   type NotificationPreference,
 } from '@brf/contract/core/notifications';
 import { ApiError } from '@brf/contract/errors';
+import { hasAccess } from '@brf/contract/protocol/access';
 import { sql, type RawBuilder } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
@@ -37,10 +38,12 @@ export async function listPreferences(
     .select(['category', 'isEnabled'])
     .where('membershipId', '=', actor.membershipId)
     .execute();
-  return notificationCategorySchema.options.map((category) => ({
-    category,
-    isEnabled: isCategoryEnabled(storedPreferences, category),
-  }));
+  return notificationCategorySchema.options
+    .filter((category) => category !== 'board_summary' || hasAccess('open_board_area', actor))
+    .map((category) => ({
+      category,
+      isEnabled: isCategoryEnabled(storedPreferences, category),
+    }));
 }
 
 export async function setPreference(

@@ -1,8 +1,9 @@
 import { ApiError } from '@brf/contract/errors';
-import type {
-  createAssociationDocumentEndpoint,
-  DocumentScope,
-  listDocumentsEndpoint,
+import {
+  listApartmentDocumentsEndpoint,
+  type createAssociationDocumentEndpoint,
+  type DocumentScope,
+  type listDocumentsEndpoint,
 } from '@brf/contract/modules/documents';
 import { hasAccess } from '@brf/contract/protocol/access';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
@@ -10,6 +11,7 @@ import type { Page } from '@brf/contract/protocol/pagination';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { openFile } from '../../core/files/files.ts';
+import { getApartmentRow } from '../../core/households/apartments.ts';
 import { hasMovedOut } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
@@ -144,6 +146,19 @@ export async function listDocuments(
     direction: 'asc',
     cursor,
     pageSize: 50,
+  });
+}
+
+export async function listApartmentDocuments(
+  { database }: Dependencies,
+  actor: MemberActor,
+  { apartmentId, cursor }: ParsedInput<typeof listApartmentDocumentsEndpoint>,
+): Promise<Page<DocumentRow>> {
+  await getApartmentRow(database, actor, apartmentId);
+  return fetchPage(selectScope(database, actor, 'managed').where('apartmentId', '=', apartmentId), {
+    orderBy: ['folder', 'title', 'id'],
+    direction: 'asc',
+    cursor,
   });
 }
 

@@ -6,6 +6,7 @@ import {
   deleteDocumentEndpoint,
   downloadDocumentEndpoint,
   getEditableDocumentEndpoint,
+  listApartmentDocumentsEndpoint,
   listDocumentFoldersEndpoint,
   listDocumentsEndpoint,
   updateDocumentEndpoint,
@@ -23,6 +24,7 @@ import {
 import {
   downloadDocument,
   getEditableDocument,
+  listApartmentDocuments,
   listDocumentFolders,
   listDocuments,
 } from './read-documents.ts';
@@ -33,6 +35,9 @@ export function registerDocumentsRoutes(router: Router, dependencies: Dependenci
   );
   router.registerRoute(listDocumentFoldersEndpoint, ({ actor, input }) =>
     listDocumentFolders(dependencies, actor, input.scope),
+  );
+  router.registerRoute(listApartmentDocumentsEndpoint, ({ actor, input }) =>
+    listApartmentDocuments(dependencies, actor, input),
   );
   router.registerStoredFileRoute(downloadDocumentEndpoint, ({ actor, input }) =>
     downloadDocument(dependencies, actor, input.documentId),

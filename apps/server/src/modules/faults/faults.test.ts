@@ -199,7 +199,24 @@ test("Home has the resident's open faults", async () => {
 
   const { faults } = await resident.apiClient.callEndpoint(getHomeEndpoint, {});
 
-  expect(faults).toEqual({ openFaults: [openFault], newFaultCount: 0 });
+  expect(faults).toEqual({ openFaults: [openFault], newFaultCount: 0, queue: null });
+});
+
+test("a caretaker's Home lists urgent faults, then their own, then the others", async () => {
+  const resident = await createTestResident();
+  const caretaker = await createTestCaretaker(resident.association);
+  const otherFault = await createTestFault(resident);
+  const assignedFault = await createTestFault(resident);
+  const urgentFault = await createTestFault(resident, { isUrgent: true });
+  await assignTestFault(resident.association, assignedFault, caretaker);
+
+  const { faults } = await caretaker.apiClient.callEndpoint(getHomeEndpoint, {});
+
+  expect(faults?.queue?.map(({ id }) => id)).toEqual([
+    urgentFault.id,
+    assignedFault.id,
+    otherFault.id,
+  ]);
 });
 
 test("a caretaker's Home has the assigned faults and the count of new ones", async () => {

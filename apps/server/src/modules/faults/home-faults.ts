@@ -4,9 +4,20 @@ import type { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { isOwnFault, OPEN_STATUSES, selectFaults } from './read-faults.ts';
+import { isOwnFault, OPEN_STATUSES, selectFaults, type FaultRow } from './read-faults.ts';
 
 const HOME_FAULT_COUNT = 3;
+const HOME_QUEUE_LENGTH = 10;
+
+function listQueueStart(database: Database, actor: MemberActor): Promise<FaultRow[]> {
+  return selectFaults(database, actor)
+    .where('status', 'in', OPEN_STATUSES)
+    .orderBy('isUrgent', 'desc')
+    .orderBy((builder) => builder('assigneeMembershipId', 'is distinct from', actor.membershipId))
+    .orderBy('createdAt')
+    .limit(HOME_QUEUE_LENGTH)
+    .execute();
+}
 
 async function countNewFaults(database: Database, associationId: string): Promise<number> {
   const { faultCount } = await database
@@ -36,5 +47,8 @@ export async function getHomeFaults(
   const newFaultCount = hasAccess('handle_faults', actor)
     ? await countNewFaults(database, actor.associationId)
     : 0;
-  return { openFaults, newFaultCount };
+  // An officer finds the queue under the Board tab.
+  const hasQueueOnHome = hasAccess('handle_faults', actor) && !hasAccess('open_board_area', actor);
+  const queue = hasQueueOnHome ? await listQueueStart(database, actor) : null;
+  return { openFaults, newFaultCount, queue };
 }

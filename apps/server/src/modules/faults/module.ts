@@ -1,4 +1,5 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { listFaultsBoardTasks } from './board-tasks.ts';
 import { unassignOpenFaults, withdrawServiceKeyPermissions } from './end-membership.ts';
 import { faultsPersonalDataRules } from './personal-data.ts';
 import { registerFaultsRoutes } from './routes.ts';
@@ -9,7 +10,7 @@ export const faultsModule: ModuleDefinition = {
   registerJobs: null,
   listCalendarEntries: null,
   listPendingRecords: null,
-  listBoardTasks: null,
+  listBoardTasks: listFaultsBoardTasks,
   endHousehold: withdrawServiceKeyPermissions,
   endMembership: unassignOpenFaults,
   disableModule: null,

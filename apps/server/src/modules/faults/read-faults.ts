@@ -1,9 +1,10 @@
 import { ApiError } from '@brf/contract/errors';
-import type {
-  downloadFaultPhotoEndpoint,
-  FaultStatus,
-  getFaultEndpoint,
-  listFaultQueueEndpoint,
+import {
+  listApartmentFaultsEndpoint,
+  type downloadFaultPhotoEndpoint,
+  type FaultStatus,
+  type getFaultEndpoint,
+  type listFaultQueueEndpoint,
 } from '@brf/contract/modules/faults';
 import { hasAccess } from '@brf/contract/protocol/access';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
@@ -12,6 +13,7 @@ import { expressionBuilder, type Expression, type SelectQueryBuilder, type SqlBo
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { openFile } from '../../core/files/files.ts';
+import { getApartmentRow } from '../../core/households/apartments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
@@ -28,8 +30,10 @@ export type FaultRow = EndpointResult<typeof getFaultEndpoint> & {
   reporterMembershipId: string;
 };
 
+type FaultReader = Pick<MemberActor, 'associationId' | 'membershipId' | 'householdId' | 'role'>;
+
 /** Matches the household's apartment faults and the member's own common-area reports. */
-export function isOwnFault({ householdId, membershipId }: MemberActor): Expression<SqlBool> {
+export function isOwnFault({ householdId, membershipId }: FaultReader): Expression<SqlBool> {
   const builder = expressionBuilder<DB, 'faults'>();
   return builder.or([
     builder('faults.householdId', '=', householdId),
@@ -52,7 +56,7 @@ function selectFaultApartment(): SelectQueryBuilder<
 /** The faults that the actor may read in full. */
 export function selectFaults(
   database: Database,
-  actor: MemberActor,
+  actor: FaultReader,
 ): SelectQueryBuilder<DB, 'faults', FaultRow> {
   return database
     .selectFrom('faults')
@@ -128,6 +132,23 @@ export async function listFaultQueue(
     )
     .$if(assignee === 'unassigned', (faults) => faults.where('assigneeMembershipId', 'is', null));
   return fetchPage(query, { orderBy: ['isUrgent', 'createdAt', 'id'], direction: 'desc', cursor });
+}
+
+export async function listApartmentFaults(
+  { database }: Dependencies,
+  actor: MemberActor,
+  { apartmentId, cursor }: ParsedInput<typeof listApartmentFaultsEndpoint>,
+): Promise<Page<FaultRow>> {
+  await getApartmentRow(database, actor, apartmentId);
+  const householdIds = database
+    .selectFrom('households')
+    .select('id')
+    .where('apartmentId', '=', apartmentId);
+  return fetchPage(selectFaults(database, actor).where('householdId', 'in', householdIds), {
+    orderBy: ['createdAt', 'id'],
+    direction: 'desc',
+    cursor,
+  });
 }
 
 export async function downloadFaultPhoto(

@@ -4,6 +4,7 @@ import {
   createFaultMessageEndpoint,
   downloadFaultPhotoEndpoint,
   getFaultEndpoint,
+  listApartmentFaultsEndpoint,
   listCommonFaultsEndpoint,
   listFaultAssigneesEndpoint,
   listFaultEventsEndpoint,
@@ -25,7 +26,13 @@ import { inviteCaretaker, listCaretakers } from './caretakers.ts';
 import { listCommonFaults, setFaultFollowed } from './common-faults.ts';
 import { createFaultMessage, listFaultEvents } from './fault-events.ts';
 import { assignFault, setFaultStatus } from './handle-faults.ts';
-import { downloadFaultPhoto, getFault, listFaultQueue, listOwnFaults } from './read-faults.ts';
+import {
+  downloadFaultPhoto,
+  getFault,
+  listApartmentFaults,
+  listFaultQueue,
+  listOwnFaults,
+} from './read-faults.ts';
 import { createFault, setServiceKeyPermission, withdrawFault } from './report-faults.ts';
 
 export function registerFaultsRoutes(router: Router, dependencies: Dependencies): void {
@@ -34,6 +41,9 @@ export function registerFaultsRoutes(router: Router, dependencies: Dependencies)
   );
   router.registerRoute(getFaultEndpoint, ({ actor, input }) =>
     getFault(dependencies.database, actor, input.faultId),
+  );
+  router.registerRoute(listApartmentFaultsEndpoint, ({ actor, input }) =>
+    listApartmentFaults(dependencies, actor, input),
   );
   router.registerStoredFileRoute(downloadFaultPhotoEndpoint, ({ actor, input }) =>
     downloadFaultPhoto(dependencies, actor, input),

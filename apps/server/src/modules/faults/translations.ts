@@ -13,6 +13,8 @@ const en = {
   },
   categories: sharedTranslations.en.faultCategories,
   formatApartment: (apartmentNumber: string): string => `Apt ${apartmentNumber}`,
+  newFaultsTask: 'New fault reports',
+  startedFaultsTask: 'Faults in progress',
   inviteTitle: 'You have been invited as a caretaker',
   formatInviteBody: (email: string): string =>
     `The board has given you access to the association’s fault reports. Sign in to the app Min BRF with ${email}.`,
@@ -31,6 +33,8 @@ const sv: typeof en = {
   },
   categories: sharedTranslations.sv.faultCategories,
   formatApartment: (apartmentNumber) => `Lgh ${apartmentNumber}`,
+  newFaultsTask: 'Nya felanmälningar',
+  startedFaultsTask: 'Pågående felärenden',
   inviteTitle: 'Du är inbjuden som fastighetsskötare',
   formatInviteBody: (email) =>
     `Styrelsen har gett dig tillgång till föreningens felanmälningar. Logga in i appen Min BRF med ${email}.`,

@@ -1,4 +1,5 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { listMarketplaceBoardTasks } from './board-tasks.ts';
 import { closeMemberListings } from './end-membership.ts';
 import { registerMarketplaceJobs } from './jobs.ts';
 import { listPendingMarketplaceRecords } from './pending-records.ts';
@@ -11,7 +12,7 @@ export const marketplaceModule: ModuleDefinition = {
   registerJobs: registerMarketplaceJobs,
   listCalendarEntries: null,
   listPendingRecords: listPendingMarketplaceRecords,
-  listBoardTasks: null,
+  listBoardTasks: listMarketplaceBoardTasks,
   endHousehold: null,
   endMembership: closeMemberListings,
   disableModule: null,

@@ -142,3 +142,5 @@ const sv: typeof en = {
 };
 
 export const marketplaceTranslations = { en, sv };
+
+export const disputesTaskTitles = { en: 'Disputes to decide', sv: 'Tvister att avgöra' };

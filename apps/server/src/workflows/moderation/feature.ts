@@ -1,4 +1,5 @@
 import type { FeatureDefinition } from '../../core/features/feature-definition.ts';
+import { listModerationBoardTasks } from './report-queue.ts';
 import { registerModerationRoutes } from './routes.ts';
 
 export const moderationFeature: FeatureDefinition = {
@@ -6,7 +7,7 @@ export const moderationFeature: FeatureDefinition = {
   registerJobs: null,
   listCalendarEntries: null,
   listPendingRecords: null,
-  listBoardTasks: null,
+  listBoardTasks: listModerationBoardTasks,
   endHousehold: null,
   endMembership: null,
   personalDataRules: null,

@@ -1,27 +1,35 @@
 import { ApiError } from '@brf/contract/errors';
+import { hasAccess } from '@brf/contract/protocol/access';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
-import type {
-  ContentReport,
-  resolveContentReportEndpoint,
+import {
+  contentReportsLink,
+  type ContentReport,
+  type resolveContentReportEndpoint,
 } from '@brf/contract/workflows/moderation';
 import type { SelectQueryBuilder } from 'kysely';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { closeContentReports } from '../../core/content-reports/content-reports.ts';
+import {
+  summariseWaitingRecords,
+  type BoardTask,
+  type BoardTaskContext,
+} from '../../core/features/board-tasks.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { removeContent } from './reported-content.ts';
+import { moderationTranslations } from './translations.ts';
 
 type ReportRow = Omit<Known<ContentReport>, 'createdAt'> & { createdAt: Date };
 
 /** Excludes reports about the actor, who must neither see the reporter nor resolve the report. */
 function selectReports(
   database: Database,
-  actor: MemberActor,
+  actor: Pick<MemberActor, 'associationId' | 'userId'>,
 ): SelectQueryBuilder<DB, 'contentReports' | 'memberships', ReportRow> {
   return database
     .selectFrom('contentReports')
@@ -45,6 +53,23 @@ export function listContentReports(
     orderBy: ['contentReports.createdAt', 'contentReports.id'],
     direction: 'asc',
     cursor,
+  });
+}
+
+export async function listModerationBoardTasks(
+  database: Database,
+  context: BoardTaskContext,
+): Promise<BoardTask[]> {
+  if (!hasAccess('moderate_content', context)) {
+    return [];
+  }
+  const reports = selectReports(database, context)
+    .clearSelect()
+    .select('contentReports.createdAt as waitingSince');
+  return summariseWaitingRecords(database, reports, {
+    kind: 'moderation',
+    getTitle: (language) => moderationTranslations[language].reportsTask,
+    path: contentReportsLink.buildPath({}),
   });
 }
 

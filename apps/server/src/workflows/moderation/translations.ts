@@ -1,4 +1,5 @@
 const en = {
+  reportsTask: 'Reports to review',
   contentReported: {
     title: 'New report to review',
     body: 'A resident has reported something that a neighbour wrote.',
@@ -14,6 +15,7 @@ const en = {
 };
 
 const sv: typeof en = {
+  reportsTask: 'Anmälningar att granska',
   contentReported: {
     title: 'Ny anmälan att granska',
     body: 'En boende har anmält något som en granne har skrivit.',

@@ -18,6 +18,11 @@ const admin = { module: 'documents' } as const;
 const privateDocument = { ...resident, isPrivate: true, createInput };
 
 export const cases = [
+  defineCase(documents.listApartmentDocumentsEndpoint, {
+    access: 'manage_content',
+    module: 'documents',
+    createInput: async ({ apartment }) => ({ apartmentId: apartment.id }),
+  }),
   defineCase(documents.listDocumentsEndpoint, reader),
   defineCase(documents.listDocumentFoldersEndpoint, reader),
   defineCase(documents.downloadDocumentEndpoint, { ...privateDocument, ...reader }),

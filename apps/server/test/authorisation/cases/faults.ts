@@ -27,6 +27,11 @@ const admin = { module: 'faults' } as const;
 const privateFault = { ...member, isPrivate: true, createInput };
 
 export const cases = [
+  defineCase(faults.listApartmentFaultsEndpoint, {
+    access: 'handle_faults',
+    module: 'faults',
+    createInput: async ({ apartment }) => ({ apartmentId: apartment.id }),
+  }),
   defineCase(faults.listOwnFaultsEndpoint, { access: 'resident', module: 'faults' }),
   defineCase(faults.getFaultEndpoint, privateFault),
   defineCase(faults.downloadFaultPhotoEndpoint, privateFault),

@@ -5,7 +5,7 @@ import type {
 } from '@brf/contract/modules/marketplace/sales';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
 import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../../dependencies.ts';
@@ -27,7 +27,11 @@ export async function reportSaleProblem(
       return;
     }
 
-    await updateSale(transaction, sale, { status: 'disputed', problemDescription });
+    await updateSale(transaction, sale, {
+      status: 'disputed',
+      problemDescription,
+      disputedAt: dependencies.clock.now(),
+    });
     await sendNotifications(transaction, dependencies, [
       createSaleNotification(sale, 'problemReported', [sale.sellerMembershipId]),
       { ...createDisputeNotification(sale), excludedUserId: actor.userId },
@@ -44,20 +48,31 @@ export function listSaleDisputes(
   return fetchPage(query, { orderBy: ['createdAt', 'id'], direction: 'asc', cursor });
 }
 
+/** True if the officer or their household is a party to the enclosing query's `sales` row. */
+export function involvesOfficer({
+  userId,
+  householdId,
+}: Pick<MemberActor, 'userId' | 'householdId'>): RawBuilder<boolean> {
+  // Comparing users covers an officer who bought or sold through another membership.
+  return sql`exists (
+    select from memberships
+    where memberships.id in (buyer_membership_id, seller_membership_id)
+      and (user_id = ${userId} or household_id = ${householdId})
+  )`;
+}
+
 export function getSaleDispute(
   { database }: Dependencies,
   actor: MemberActor,
   saleId: string,
 ): Promise<SaleResult & { listingDescription: string; involvesCaller: boolean }> {
   const listingDescription = sql<string>`(select description from listings where listings.id = listing_id)`;
-  // Comparing users covers an admin who bought or sold through another membership.
-  const involvesCaller = sql<boolean>`exists (
-    select from memberships
-    where memberships.id in (buyer_membership_id, seller_membership_id)
-      and (user_id = ${actor.userId} or household_id = ${actor.householdId})
-  )`;
+
   return selectSales(database, actor)
-    .select([listingDescription.as('listingDescription'), involvesCaller.as('involvesCaller')])
+    .select([
+      listingDescription.as('listingDescription'),
+      involvesOfficer(actor).as('involvesCaller'),
+    ])
     .where('id', '=', saleId)
     .where('problemDescription', 'is not', null)
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { saleId }));

@@ -41,7 +41,12 @@ export async function getSaleForUpdate(
 export async function updateSale(
   transaction: Transaction,
   sale: SaleRow,
-  changes: { status: SaleStatus; payoutDueAt?: Date; problemDescription?: string },
+  changes: {
+    status: SaleStatus;
+    payoutDueAt?: Date;
+    problemDescription?: string;
+    disputedAt?: Date;
+  },
 ): Promise<void> {
   if (!NEXT_STATUSES[sale.status].includes(changes.status)) {
     throw new ApiError('SALE_STATUS_CONFLICT', { saleId: sale.id, status: sale.status });

@@ -10,10 +10,14 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useHasAccess } from '../../api/session-context.ts';
-import { ApartmentCard } from '../../core/households/apartment-card.tsx';
+import { ApartmentHeading } from '../../core/households/apartment-heading.tsx';
 import { HouseholdSections } from '../../core/households/household-sections.tsx';
 import { InviteButton } from '../../core/households/invite-button.tsx';
-import { ApartmentRegisterSections } from '../../core/registers/apartment-register-sections.tsx';
+import { ApartmentPersonsSections } from '../../core/registers/apartment-persons.tsx';
+import { registersApartmentItems } from '../../core/registers/menu-items.ts';
+import { documentsApartmentItems } from '../../modules/documents/menu-items.ts';
+import { faultsApartmentItems } from '../../modules/faults/menu-items.ts';
+import { Menu } from '../../navigation/menu.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
@@ -22,6 +26,12 @@ import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
 import { ScheduledMoveOutNotice } from '../move-out/scheduled-move-out-notice.tsx';
 import { ApartmentSubletsSection } from '../sublets/sublet-sections.tsx';
+
+const apartmentItems = [
+  ...faultsApartmentItems,
+  ...documentsApartmentItems,
+  ...registersApartmentItems,
+];
 
 export function ApartmentScreen(): ReactNode {
   const { t } = useTranslation();
@@ -52,12 +62,13 @@ export function ApartmentScreen(): ReactNode {
     >
       {(apartment) => (
         <>
+          <ApartmentHeading apartmentId={apartmentId} />
           {moveOutDate && <ScheduledMoveOutNotice apartmentId={apartmentId} date={moveOutDate} />}
           {canManage && apartment.household.isAbandoned && (
             <Notice tone="warning" message={t('households.abandoned')} action={moveOutAction} />
           )}
-          <ApartmentCard apartment={apartment} />
-          <ApartmentRegisterSections apartmentId={apartmentId} />
+          <ApartmentPersonsSections apartmentId={apartmentId} />
+          <Menu items={apartmentItems} params={{ apartmentId }} />
           <HouseholdSections household={apartment.household} canRevokeInvites={canManage} />
           {apartment.memberCount > 0 && <Notice message={t('households.householdInvitesItself')} />}
           <ApartmentSubletsSection

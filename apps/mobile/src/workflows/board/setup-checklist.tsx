@@ -18,18 +18,22 @@ const steps = [
   { name: 'hasInvites', screen: 'Apartments' },
 ] as const;
 
+export function isSetupComplete(progress: SetupProgress): boolean {
+  // An association that keeps the default modules never completes that step.
+  return steps.every(({ name }) => progress[name] || name === 'hasChosenModules');
+}
+
 export function SetupChecklist({ progress }: { progress: SetupProgress }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const completedCount = steps.filter(({ name }) => progress[name]).length;
-  // An association that keeps the default modules never completes that step.
-  if (steps.every(({ name }) => progress[name] || name === 'hasChosenModules')) {
+  if (isSetupComplete(progress)) {
     return null;
   }
   return (
-    <Section title={t('home.setup.title')}>
+    <Section title={t('board.setup.title')}>
       <ProgressBar
-        label={t('home.setup.progress', { completedCount, stepCount: steps.length })}
+        label={t('board.setup.progress', { completedCount, stepCount: steps.length })}
         fraction={completedCount / steps.length}
       />
       <ListGroup>
@@ -39,8 +43,8 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
             leading={
               progress[name] ? <Icon icon={CircleCheck} colour="primary" /> : <Icon icon={Circle} />
             }
-            title={t(`home.setup.${name}`)}
-            trailing={progress[name] ? <Badge label={t('home.setup.done')} /> : undefined}
+            title={t(`board.setup.${name}`)}
+            trailing={progress[name] ? <Badge label={t('board.setup.done')} /> : undefined}
             onPress={() => navigation.navigate(screen)}
           />
         ))}

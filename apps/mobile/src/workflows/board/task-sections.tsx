@@ -1,0 +1,114 @@
+import { formatAmount } from '@brf/contract/values/money';
+import type { TranslatedBoardTask } from '@brf/contract/workflows/board';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import Flag from 'lucide-react-native/icons/flag';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Printer from 'lucide-react-native/icons/printer';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/join-details.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useOpenPath } from '../../navigation/path-guard.ts';
+import { Badge } from '../../ui/content/badge.tsx';
+import type { IconSource } from '../../ui/content/icon.tsx';
+import { Section } from '../../ui/content/section.tsx';
+import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import type { Tone } from '../../ui/theme.ts';
+
+const COLLAPSED_UPCOMING_COUNT = 2;
+
+const kindIcons: Record<TranslatedBoardTask['kind'], IconSource> = {
+  fault: Wrench,
+  finance: Banknote,
+  household: DoorClosed,
+  office: UsersRound,
+  moderation: Flag,
+  message: Inbox,
+  letter: Printer,
+  other: ClipboardList,
+  unknown: ClipboardList,
+};
+
+function getTone({ isUrgent, amountOre }: TranslatedBoardTask): Tone {
+  if (isUrgent) {
+    return 'danger';
+  }
+  return amountOre === null ? 'primary' : 'warning';
+}
+
+function getTaskKey({ path, title, dueOn }: TranslatedBoardTask): string {
+  return [path, title, dueOn].join();
+}
+
+function TaskRow({ task }: { task: TranslatedBoardTask }): ReactNode {
+  const { t } = useTranslation();
+  const { formatElapsedTime, formatDay } = useFormatters();
+  const openPath = useOpenPath();
+  const { count, amountOre, waitingSince, dueOn, isUrgent } = task;
+  const tone = getTone(task);
+  const age = waitingSince && formatElapsedTime(waitingSince);
+  const hasSeveralRecords = count !== null && count > 1;
+  return (
+    <ListRow
+      icon={isUrgent ? TriangleAlert : kindIcons[task.kind]}
+      tone={tone}
+      title={task.title}
+      subtitle={joinDetails(
+        isUrgent && t('board.urgent'),
+        amountOre !== null && formatAmount(amountOre),
+        age && (hasSeveralRecords ? t('board.oldest', { age }) : age),
+        dueOn && formatDay(dueOn),
+      )}
+      trailing={count === null ? undefined : <Badge label={String(count)} tone={tone} />}
+      onPress={() => openPath(task.path)}
+    />
+  );
+}
+
+export function WaitingSection({ tasks }: { tasks: TranslatedBoardTask[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('board.needsAttention')}>
+      <ListGroup>
+        {tasks.length === 0 && (
+          <ListRow
+            icon={CircleCheck}
+            title={t('board.nothingWaiting')}
+            subtitle={t('board.nothingWaitingHint')}
+          />
+        )}
+        {tasks.map((task) => (
+          <TaskRow key={getTaskKey(task)} task={task} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+export function UpcomingSection({ tasks }: { tasks: TranslatedBoardTask[] }): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleTasks = isExpanded ? tasks : tasks.slice(0, COLLAPSED_UPCOMING_COUNT);
+  if (tasks.length === 0) {
+    return null;
+  }
+  const expandAction = { label: t('common.all'), onPress: () => setIsExpanded(true) };
+  return (
+    <Section
+      title={t('board.comingUp')}
+      action={visibleTasks.length < tasks.length ? expandAction : undefined}
+    >
+      <ListGroup>
+        {visibleTasks.map((task) => (
+          <TaskRow key={getTaskKey(task)} task={task} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

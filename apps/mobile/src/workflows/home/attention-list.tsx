@@ -1,0 +1,59 @@
+import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
+import { getHomeEndpoint } from '@brf/contract/workflows/home';
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InvoicesHomeRows } from '../../core/billing/home-rows.tsx';
+import { BookingRows } from '../../modules/bookings/booking-rows.tsx';
+import { FaultsHomeRows } from '../../modules/faults/home-rows.tsx';
+import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import { isSetupComplete } from '../board/setup-checklist.tsx';
+
+type Home = EndpointOutput<typeof getHomeEndpoint>;
+
+interface DatedRow {
+  /** A date or a UTC timestamp. Both sort as text. */
+  deadline: string;
+  row: ReactNode;
+}
+
+function listDatedRows({ invoices, bookings }: Home): DatedRow[] {
+  return [
+    ...invoices.map((invoice) => ({
+      deadline: invoice.dueDate,
+      row: <InvoicesHomeRows key={invoice.id} invoices={[invoice]} />,
+    })),
+    ...bookings.map((booking) => ({
+      deadline: (booking.status === 'held' && booking.holdExpiresAt) || booking.startsAt,
+      row: <BookingRows key={booking.id} bookings={[booking]} />,
+    })),
+  ].sort((first, second) => first.deadline.localeCompare(second.deadline));
+}
+
+/** What needs the member: urgent faults, then everything with a deadline, then the other faults. */
+export function AttentionList({ home }: { home: Home }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const faults = home.faults?.openFaults ?? [];
+  const datedRows = listDatedRows(home);
+  const needsSetup = home.setupProgress !== null && !isSetupComplete(home.setupProgress);
+  const isEmpty = !needsSetup && faults.length === 0 && datedRows.length === 0;
+  return (
+    <ListGroup>
+      {isEmpty && <ListRow icon={CircleCheck} title={t('home.nothingToDo')} />}
+      {needsSetup && (
+        <ListRow
+          icon={ListChecks}
+          tone="warning"
+          title={t('home.continueSetup')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Board' })}
+        />
+      )}
+      <FaultsHomeRows faults={faults.filter(({ isUrgent }) => isUrgent)} />
+      {datedRows.map(({ row }) => row)}
+      <FaultsHomeRows faults={faults.filter(({ isUrgent }) => !isUrgent)} />
+    </ListGroup>
+  );
+}

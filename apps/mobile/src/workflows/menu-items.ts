@@ -1,0 +1,55 @@
+import { associationsMenuItems } from '../core/associations/menu-items.ts';
+import { auditLogMenuItems } from '../core/audit-log/menu-items.ts';
+import { billingAdminItems, billingHomeTiles } from '../core/billing/menu-items.ts';
+import { householdsMenuItems } from '../core/households/menu-items.ts';
+import { registersMenuItems } from '../core/registers/menu-items.ts';
+import { suppliersMenuItems } from '../core/suppliers/menu-items.ts';
+import { bookingsMenuItems } from '../modules/bookings/menu-items.ts';
+import { consumptionMenuItems } from '../modules/consumption/menu-items.ts';
+import { contactsMenuItems } from '../modules/contacts/menu-items.ts';
+import { documentsMenuItems } from '../modules/documents/menu-items.ts';
+import { faultsMenuItems } from '../modules/faults/menu-items.ts';
+import { feesAdminItems } from '../modules/fees/menu-items.ts';
+import { forumMenuItems } from '../modules/forum/menu-items.ts';
+import { groceriesMenuItems } from '../modules/groceries/menu-items.ts';
+import { gymMenuItems } from '../modules/gym/menu-items.ts';
+import { locksMenuItems } from '../modules/locks/menu-items.ts';
+import { marketplaceMenuItems } from '../modules/marketplace/menu-items.ts';
+import { serviceOrdersMenuItems } from '../modules/service-orders/menu-items.ts';
+import type { GroupedMenuItem, MenuItem } from '../navigation/screen-definition.ts';
+import { accountingAdminItems } from './accounting/menu-items.ts';
+import { membershipsMenuItems } from './memberships/menu-items.ts';
+import { moderationMenuItems } from './moderation/menu-items.ts';
+import { moduleSettingsMenuItems } from './module-settings/menu-items.ts';
+
+/** A group shows its items in this order. */
+const menuItems: GroupedMenuItem[] = [
+  ...billingHomeTiles.map((item) => ({ ...item, group: 'myHome' as const })),
+  ...[...accountingAdminItems, ...feesAdminItems, ...billingAdminItems].map((item) => ({
+    ...item,
+    group: 'finance' as const,
+  })),
+  ...householdsMenuItems,
+  ...registersMenuItems,
+  ...forumMenuItems,
+  ...locksMenuItems,
+  ...bookingsMenuItems,
+  ...faultsMenuItems,
+  ...documentsMenuItems,
+  ...consumptionMenuItems,
+  ...contactsMenuItems,
+  ...gymMenuItems,
+  ...marketplaceMenuItems,
+  ...serviceOrdersMenuItems,
+  ...suppliersMenuItems,
+  ...groceriesMenuItems,
+  ...membershipsMenuItems,
+  ...moderationMenuItems,
+  ...associationsMenuItems,
+  ...moduleSettingsMenuItems,
+  ...auditLogMenuItems,
+];
+
+export function listMenuItems(group: GroupedMenuItem['group']): MenuItem[] {
+  return menuItems.filter((item) => item.group === group);
+}
