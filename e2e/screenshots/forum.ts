@@ -26,12 +26,40 @@ captureScreen('forum-news-menu', {
     await pressButton(page, t('forum.postOptions'));
   },
 });
-captureScreen('forum-paper-copies', {
+captureScreen('forum-news-delivery', {
   email: DEMO_ADMIN_EMAIL,
   path: 'news',
   async prepareScreen(page, t) {
-    await pressButton(page, /Årsstämman/);
-    await page.getByText(t('forum.paperCopies')).click();
+    await pressButton(page, /Vattnet/);
+    await page.getByText(t('forum.deliveryHint')).click();
+  },
+});
+captureScreen('forum-print-queue', { email: DEMO_ADMIN_EMAIL, path: 'admin/letters' });
+captureScreen('forum-news-entrance', {
+  email: DEMO_ADMIN_EMAIL,
+  path: 'admin/news/new',
+  async prepareScreen(page, t) {
+    await chooseOption(page, t('forum.audience.types.entrances'));
+    await page.getByRole('checkbox', { name: 'Lindvägen 2' }).click();
+    await page.getByRole('switch', { name: t('forum.markImportant') }).click();
+    await page.getByText(t('delivery.letterWaiting')).scrollIntoViewIfNeeded();
+  },
+});
+captureScreen('forum-news-apartments', {
+  email: DEMO_ADMIN_EMAIL,
+  path: 'admin/news/new',
+  async prepareScreen(page, t) {
+    await chooseOption(page, t('forum.audience.types.apartments'));
+    await page.getByText(t('forum.audience.chooseApartments')).click();
+    await page.getByRole('checkbox', { name: '1002' }).click();
+  },
+});
+captureScreen('forum-news-period', {
+  email: DEMO_ADMIN_EMAIL,
+  path: 'admin/news/new',
+  async prepareScreen(page, t) {
+    await page.getByRole('switch', { name: t('forum.period.label') }).click();
+    await page.getByRole('switch', { name: t('forum.schedule.label') }).click();
   },
 });
 captureScreen('forum-new-news', { email: DEMO_ADMIN_EMAIL, path: 'admin/news/new' });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { associationsAuditActions } from './core/associations.ts';
 import { billingAuditActions } from './core/billing.ts';
+import { deliveryAuditActions } from './core/delivery.ts';
 import { householdsAuditActions } from './core/households.ts';
 import { registersAuditActions } from './core/registers.ts';
 import { suppliersAuditActions } from './core/suppliers.ts';
@@ -29,6 +30,7 @@ export const auditActionSchema = z.enum([
   ...associationsAuditActions,
   ...householdsAuditActions,
   ...registersAuditActions,
+  ...deliveryAuditActions,
   ...forumAuditActions,
   ...faultsAuditActions,
   ...documentsAuditActions,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { accountsErrors } from './core/accounts.ts';
 import { associationsErrors } from './core/associations.ts';
 import { billingErrors } from './core/billing.ts';
+import { deliveryErrors } from './core/delivery.ts';
 import { filesErrors } from './core/files.ts';
 import { householdsErrors } from './core/households.ts';
 import { notificationsErrors } from './core/notifications.ts';
@@ -56,6 +57,7 @@ const errorDefinitions = {
   ...spreadsheetsErrors,
   ...forumErrors,
   ...notificationsErrors,
+  ...deliveryErrors,
   ...faultsErrors,
   ...documentsErrors,
   ...contactsErrors,

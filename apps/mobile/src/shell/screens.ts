@@ -3,6 +3,7 @@ import { accountsScreens, type AccountsParamList } from '../core/accounts/screen
 import { associationsScreens, type AssociationsParamList } from '../core/associations/screens.ts';
 import { auditLogScreens, type AuditLogParamList } from '../core/audit-log/screens.ts';
 import { billingScreens, type BillingParamList } from '../core/billing/screens.ts';
+import { deliveryScreens, type DeliveryParamList } from '../core/delivery/screens.ts';
 import { filesScreens, type FilesParamList } from '../core/files/screens.ts';
 import { householdsScreens, type HouseholdsParamList } from '../core/households/screens.ts';
 import {
@@ -63,6 +64,7 @@ type StackParamList = AccountsParamList &
   FilesParamList &
   HouseholdsParamList &
   RegistersParamList &
+  DeliveryParamList &
   ForumParamList &
   NotificationsParamList &
   LocksParamList &
@@ -96,6 +98,7 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...filesScreens,
   ...householdsScreens,
   ...registersScreens,
+  ...deliveryScreens,
   ...forumScreens,
   ...notificationsScreens,
   ...locksScreens,

@@ -3,6 +3,7 @@ import { accountsTranslations } from '../core/accounts/translations.ts';
 import { associationsTranslations } from '../core/associations/translations.ts';
 import { auditLogTranslations } from '../core/audit-log/translations.ts';
 import { billingTranslations } from '../core/billing/translations.ts';
+import { deliveryTranslations } from '../core/delivery/translations.ts';
 import { filesTranslations } from '../core/files/translations.ts';
 import { householdsTranslations } from '../core/households/translations.ts';
 import { notificationsTranslations } from '../core/notifications/translations.ts';
@@ -65,6 +66,7 @@ function getFeatureTexts(language: Language) {
     notifications: notificationsTranslations[language],
     personalData: personalDataTranslations[language],
     registers: registersTranslations[language],
+    delivery: deliveryTranslations[language],
     serviceOrders: serviceOrdersTranslations[language],
     spreadsheets: spreadsheetsTranslations[language],
     sublets: subletsTranslations[language],

@@ -1,6 +1,7 @@
 import { associationsMenuItems } from '../core/associations/menu-items.ts';
 import { auditLogMenuItems } from '../core/audit-log/menu-items.ts';
 import { billingAdminItems, billingHomeTiles } from '../core/billing/menu-items.ts';
+import { deliveryMenuItems } from '../core/delivery/menu-items.ts';
 import { householdsMenuItems } from '../core/households/menu-items.ts';
 import { registersMenuItems } from '../core/registers/menu-items.ts';
 import { suppliersMenuItems } from '../core/suppliers/menu-items.ts';
@@ -32,6 +33,7 @@ const menuItems: GroupedMenuItem[] = [
   ...householdsMenuItems,
   ...registersMenuItems,
   ...forumMenuItems,
+  ...deliveryMenuItems,
   ...locksMenuItems,
   ...bookingsMenuItems,
   ...faultsMenuItems,

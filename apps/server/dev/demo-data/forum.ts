@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '@brf/contract/values/dates';
+import { listEntrances } from '../../src/core/households/entrances.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/infrastructure/clock.ts';
 import { createComment } from '../../src/modules/forum/comments.ts';
-import { createNews } from '../../src/modules/forum/news.ts';
+import { createNews } from '../../src/modules/forum/news/edit-news.ts';
 import { createPost } from '../../src/modules/forum/posts.ts';
 import { setHeart } from '../../src/modules/forum/reactions.ts';
 import { rewindClock, type DemoContext } from './demo-context.ts';
@@ -24,12 +26,19 @@ async function seedNews({ dependencies, admin }: DemoContext): Promise<void> {
       ),
     ],
   });
+  const entrances = await listEntrances(dependencies, admin);
+  const nextTuesday = addDays(admin.today, (9 - new Date(admin.today).getUTCDay()) % 7 || 7);
   await createNews(rewindClock(dependencies, 3 * HOUR_MS), admin, {
     id: randomUUID(),
     title: 'Vattnet stängs av på tisdag',
-    body: 'Kl. 09–12 i port 2 och 4. Tappa gärna upp vatten i förväg.',
+    body: 'Vi byter en ventil i källaren i port 2. Tappa gärna upp vatten i förväg.',
+    audience: { type: 'entrances', ids: entrances.slice(0, 1).map(({ id }) => id) },
+    period: {
+      start: { date: nextTuesday, time: '09:00' },
+      end: { date: nextTuesday, time: '12:00' },
+    },
     isPinned: false,
-    isImportant: false,
+    isImportant: true,
     photoIds: [],
     attachmentIds: [],
   });

@@ -1,4 +1,4 @@
-import type { Mail, Mailer } from '../../src/integrations/mail/mailer.ts';
+import { MailRefusedError, type Mail, type Mailer } from '../../src/integrations/mail/mailer.ts';
 import { FakeService } from './fake-service.ts';
 
 export class FakeMailer extends FakeService<Mail> implements Mailer {
@@ -6,7 +6,10 @@ export class FakeMailer extends FakeService<Mail> implements Mailer {
 
   async sendMail(mail: Mail): Promise<void> {
     await this.applyBehaviour();
-    this.requests.push(mail);
+    if (mail.to.endsWith('@refused.example')) {
+ throw new MailRefusedError('FakeMailer refuses the domain refused.example');
+}
+this.requests.push(mail);
     this.onMail?.(mail);
   }
 }

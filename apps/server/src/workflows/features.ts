@@ -4,6 +4,7 @@ import { associationsFeature } from '../core/associations/feature.ts';
 import { auditLogFeature } from '../core/audit-log/feature.ts';
 import { billingFeature } from '../core/billing/feature.ts';
 import { contentReportsFeature } from '../core/content-reports/feature.ts';
+import { deliveryFeature } from '../core/delivery/feature.ts';
 import type { FeatureDefinition, ModuleDefinition } from '../core/features/feature-definition.ts';
 import { filesFeature } from '../core/files/feature.ts';
 import { householdsFeature } from '../core/households/feature.ts';
@@ -18,6 +19,7 @@ import { documentsModule } from '../modules/documents/module.ts';
 import { faultsModule } from '../modules/faults/module.ts';
 import { feesModule } from '../modules/fees/module.ts';
 import { forumModule } from '../modules/forum/module.ts';
+import { newsFeature } from '../modules/forum/news/feature.ts';
 import { groceriesModule } from '../modules/groceries/module.ts';
 import { gymModule } from '../modules/gym/module.ts';
 import { locksModule } from '../modules/locks/module.ts';
@@ -51,12 +53,14 @@ export const features: FeatureDefinition[] = [
   registersFeature,
   filesFeature,
   notificationsFeature,
+  deliveryFeature,
   billingFeature,
   suppliersFeature,
   auditLogFeature,
   userBlocksFeature,
   contentReportsFeature,
   ...Object.values(modules),
+  newsFeature,
   settlementFeature,
   accountingFeature,
   moderationFeature,

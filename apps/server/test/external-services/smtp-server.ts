@@ -13,6 +13,11 @@ export async function startSmtpServer(responseDelayMs = 0) {
       password === 'secret'
         ? callback(null, { user: username })
         : callback(new Error('Invalid password')),
+    // An address such as 550@example.com gets that reply code.
+    onRcptTo({ address }, _session, callback) {
+      const responseCode = Number(address.match(/^(\d{3})@/)?.[1]);
+      callback(responseCode ? Object.assign(new Error('Refused'), { responseCode }) : null);
+    },
     onData(stream, _session, callback) {
       simpleParser(stream, (error: Error | null, mail: ParsedMail) => {
         mails.push(mail);

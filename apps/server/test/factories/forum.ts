@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { listEntrancesEndpoint } from '@brf/contract/core/entrances';
 import {
   createCommentEndpoint,
   createNewsEndpoint,
@@ -6,6 +7,7 @@ import {
   updateNewsEndpoint,
   type Post,
 } from '@brf/contract/modules/forum';
+import { getNewsDetailsEndpoint } from '@brf/contract/modules/forum/news-delivery';
 import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import type { TestAssociation, TestUser } from './members.ts';
 
@@ -59,3 +61,24 @@ export function updateTestNews(
     ...fields,
   });
 }
+
+export async function getTestEntranceAudience({ admin }: TestAssociation, streetAddress: string) {
+  const entrances = await admin.apiClient.callEndpoint(listEntrancesEndpoint, {});
+  const ids = entrances
+    .filter((entrance) => entrance.streetAddress === streetAddress)
+    .map(({ id }) => id);
+  return { type: 'entrances' as const, ids };
+}
+
+export async function getTestDeliveryReport({ admin }: TestAssociation, news: Post) {
+  const { report } = await admin.apiClient.callEndpoint(getNewsDetailsEndpoint, {
+    postId: news.id,
+  });
+  return report;
+}
+
+/** The day after the one on which server tests start. */
+export const TEST_PERIOD = {
+  start: { date: '2027-02-02', time: '09:00' },
+  end: { date: '2027-02-02', time: '12:00' },
+};

@@ -4,7 +4,7 @@ import { createTestUser, redeemTestInvite, type TestResident } from './members.t
 
 /** The default date is the day on which server tests start, so it takes effect at once. */
 export function scheduleTestMoveOut(
-  { association, apartment }: TestResident,
+  { association, apartment }: Pick<TestResident, 'association' | 'apartment'>,
   moveOutDate = '2027-02-01',
   id: string = randomUUID(),
 ) {

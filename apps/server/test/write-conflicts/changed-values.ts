@@ -4,6 +4,7 @@ import type { AuthorisationCase } from '../authorisation/authorisation-case.ts';
 import { NIGHTS_SCHEDULE } from '../factories/bookings.ts';
 import { createTestOneOffInvoice } from '../factories/fees.ts';
 import { uploadTestDocument, uploadTestPhoto } from '../factories/files.ts';
+import { TEST_PERIOD } from '../factories/forum.ts';
 import {
   createTestApartment,
   createTestAssociation,
@@ -54,6 +55,9 @@ const valueFactories: Record<string, (fixture: Fixture) => unknown> = {
     const period = { startsOn: '2027-09-01', endsOn: '2027-10-01' };
     return (await createTestSublet({ association, apartment }, period)).id;
   },
+  audience: () => ({ type: 'owners', ids: [] }),
+  period: () => TEST_PERIOD,
+  publicationTime: () => TEST_PERIOD.start,
   items: () => [{ sku: 'other', quantity: 1, priceOre: 1000 }],
   loanPeriod: () => ({ startsOn: '2027-02-20', endsOn: '2027-02-21' }),
   organisationNumber: () => '769999-0003',

@@ -33,6 +33,7 @@ const activeMembershipSchema = z.object({
   role: allowUnknown(roleSchema),
   householdId: idSchema.nullable(),
   apartmentNumber: z.string().nullable(),
+  isPostingSuspended: z.boolean(),
   association: associationSchema,
 });
 export type ActiveMembership = z.infer<typeof activeMembershipSchema>;

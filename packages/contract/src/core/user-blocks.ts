@@ -5,7 +5,7 @@ import { idSchema } from '../values/fields.ts';
 
 export const USER_BLOCK_TOPICS = [
   'userBlocks',
-  'posts',
+  'posts', 'news',
   'comments',
   'listings',
   'listingThreads',

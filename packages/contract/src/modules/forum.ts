@@ -12,13 +12,23 @@ import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { versionSchema } from '../protocol/record-version.ts';
 import { allowUnknown } from '../protocol/unknown-values.ts';
 import { createTextSchema, idSchema, searchSchema, timestampSchema } from '../values/fields.ts';
+import {
+  audienceSchema,
+  audienceTypeSchema,
+  localTimeSchema,
+  periodSchema,
+} from './forum/news-fields.ts';
 
 export const postLink = defineLink('posts/:postId');
 
 export const forumErrors = {
   TOO_MANY_POSTS: [409, 'The member has the maximum number of stored posts or comments'],
   CONTENT_REMOVED: [409, 'The post or comment has been removed'],
-  NO_PAPER_COPIES_NEEDED: [409, 'Every apartment has a member with an account'],
+  NEWS_ALREADY_PUBLISHED: [
+    409,
+    'The audience and the publication time of published news cannot change',
+  ],
+  PUBLICATION_TIME_PASSED: [409, 'publicationTime is not in the future'],
 } as const;
 
 export const forumAuditActions = [
@@ -56,6 +66,12 @@ export const postSchema = z.object({
   isBookmarked: z.boolean(),
   isPinned: z.boolean(),
   isImportant: z.boolean(),
+  audienceType: allowUnknown(audienceTypeSchema),
+  /** The period that news is about. */
+  startsAt: timestampSchema.nullable(),
+  endsAt: timestampSchema.nullable(),
+  /** The publication time of news that is not published yet, which only the board sees. */
+  scheduledAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
   editedAt: timestampSchema.nullable(),
   /** Only an edit of news changes it. */
@@ -73,10 +89,14 @@ export const newsFieldsSchema = z.object({
   title: createTextSchema(120),
   body: createTextSchema(MAX_NEWS_LENGTH),
   isPinned: z.boolean(),
-  /** Important news is also sent by e-mail. */
+  /** Important news reaches each household by app, e-mail or letter. */
   isImportant: z.boolean().default(false),
   photoIds: createFileIdsSchema(MAX_PHOTO_COUNT),
   attachmentIds: createFileIdsSchema(MAX_ATTACHMENT_COUNT),
+  // By default, news goes to everyone at once. An update that omits one of these keeps its value.
+  audience: audienceSchema.optional(),
+  period: periodSchema.nullish(),
+  publicationTime: localTimeSchema.nullish(),
 });
 
 const postIdInputSchema = z.object({ postId: idSchema });
@@ -194,7 +214,12 @@ export const updateNewsEndpoint = defineEndpoint({
   path: '/v1/news/:postId',
   access: 'manage_content',
   topics: ['news'],
-  input: newsFieldsSchema.extend({ postId: idSchema, version: versionSchema }),
+  input: newsFieldsSchema.extend({
+    postId: idSchema,
+    version: versionSchema,
+    /** Sends the edited news to its audience again. */
+    isCorrection: z.boolean().default(false),
+  }),
   output: postSchema,
 });
 
@@ -205,15 +230,6 @@ export const deleteNewsEndpoint = defineEndpoint({
   topics: ['news'],
   input: postIdInputSchema,
   output: z.void(),
-});
-
-/** One addressed copy for each apartment in which nobody has an account. */
-export const downloadPaperCopiesEndpoint = defineEndpoint({
-  method: 'GET',
-  path: '/v1/news/:postId/paper-copies',
-  access: 'manage_content',
-  input: postIdInputSchema,
-  output: 'file',
 });
 
 const commentSchema = z.object({

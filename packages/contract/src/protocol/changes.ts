@@ -8,7 +8,7 @@ export type Topic =
   | 'consumption'
   | 'contacts'
   | 'contentReports'
-  | 'documents'
+  | 'deliveries' | 'documents'
   | 'faults'
   | 'fees'
   | 'grocery-orders'

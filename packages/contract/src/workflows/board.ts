@@ -31,7 +31,7 @@ export const listBoardTasksEndpoint = defineEndpoint({
     'apartments',
     'billing',
     'contentReports',
-    'faults',
+    'deliveries', 'faults',
     'fees',
     'members',
     'sales',

@@ -34,7 +34,7 @@ export const getHomeEndpoint = defineEndpoint({
   ],
   input: z.object({}),
   output: z.object({
-    /** The latest news item, followed by pinned ones. */
+    /** The latest news item, followed by those that are pinned or whose period has not ended. */
     news: z.array(newsSummarySchema),
     faults: homeFaultsSchema,
     invoices: homeInvoicesSchema,

@@ -20,11 +20,12 @@ import { IconTile } from '../../ui/content/icon.tsx';
 import { Caption, Text } from '../../ui/content/text.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { useNewsCaption } from './news/use-news-caption.ts';
 import { usePostReactions } from './queries.ts';
 
 export function PostByline({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
-  const { formatAge } = useFormatters();
+  const { formatAge, formatDayAndTime } = useFormatters();
   const isNews = post.category === 'news';
   const authorName = translateName(t, post.authorName);
   return (
@@ -35,7 +36,9 @@ export function PostByline({ post }: { post: Post }): ReactNode {
         <Caption>
           {joinDetails(
             post.isPinned && t('forum.pinned'),
-            formatAge(post.createdAt),
+            post.scheduledAt === null
+              ? formatAge(post.createdAt)
+              : t('forum.schedule.scheduled', { time: formatDayAndTime(post.scheduledAt) }),
             post.editedAt && t('forum.edited'),
           )}
         </Caption>
@@ -54,6 +57,8 @@ export function PostByline({ post }: { post: Post }): ReactNode {
 
 export function PostText({ post, maxLineCount }: { post: Post; maxLineCount?: number }): ReactNode {
   const { t } = useTranslation();
+  const getCaption = useNewsCaption();
+  const caption = getCaption(post);
   if (post.status !== 'published') {
     return (
       <Text colour="textMuted">
@@ -64,6 +69,11 @@ export function PostText({ post, maxLineCount }: { post: Post; maxLineCount?: nu
   return (
     <Column gap="xs">
       {post.title !== null && <Text variant="heading">{post.title}</Text>}
+      {caption !== '' && (
+        <Text variant="captionLabel" colour="primary">
+          {caption}
+        </Text>
+      )}
       <Text numberOfLines={maxLineCount} selectable={maxLineCount === undefined}>
         {post.body}
       </Text>

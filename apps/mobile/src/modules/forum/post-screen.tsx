@@ -4,18 +4,22 @@ import {
   getPostEndpoint,
   listCommentsEndpoint,
   MAX_COMMENT_LENGTH,
+  postLink,
   updateCommentEndpoint,
   type Post,
 } from '@brf/contract/modules/forum';
-import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
-import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery, useRecordQuery } from '../../api/queries.ts';
 import { useHasAccess, useIsModuleEnabled } from '../../api/session-context.ts';
+import {
+  PostingSuspendedNotice,
+  useIsPostingSuspended,
+} from '../../core/accounts/posting-suspension.tsx';
 import { useOpenAttachment } from '../../core/files/use-open-file.ts';
+import { useMarkRead } from '../../core/notifications/use-mark-read.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Text } from '../../ui/content/text.tsx';
@@ -25,12 +29,13 @@ import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { QueryScreen, ScreenLoader } from '../../ui/screens/scroll-screen.tsx';
 import { ThreadScreen } from '../../ui/screens/thread-screen.tsx';
 import { CommentCard } from './comment-card.tsx';
+import { NewsActions } from './news/news-actions.tsx';
 import { PostMenu } from './post-menu.tsx';
 import { PostByline, PostPhotos, PostReactionBar, PostText } from './post-parts.tsx';
 
 function PostDetail({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const canManage = useHasAccess('manage_content');
   const openFile = useOpenAttachment(downloadPostFileEndpoint);
   return (
@@ -59,15 +64,8 @@ function PostDetail({ post }: { post: Post }): ReactNode {
           ))}
         </ListGroup>
       )}
-      {canManage && post.isImportant && (
-        <ListGroup>
-          <ListRow
-            icon={Printer}
-            title={t('forum.paperCopies')}
-            subtitle={t('forum.paperCopiesHint')}
-            onPress={() => navigation.navigate('PaperCopies', { postId: post.id })}
-          />
-        </ListGroup>
+      {canManage && post.category === 'news' && post.status === 'published' && (
+        <NewsActions news={post} />
       )}
     </>
   );
@@ -85,6 +83,8 @@ export function PostScreen(): ReactNode {
   );
   const createComment = useEndpointMutation(createCommentEndpoint);
   const updateComment = useEndpointMutation(updateCommentEndpoint);
+  const isSuspended = useIsPostingSuspended();
+  useMarkRead(postLink.buildPath({ postId }), commentsQuery.data?.[0]?.id ?? postQuery.data?.id);
   const composer: MessageComposerProps = {
     label: t('forum.writeComment'),
     maxLength: MAX_COMMENT_LENGTH,
@@ -105,11 +105,12 @@ export function PostScreen(): ReactNode {
             <>
               <PostDetail post={post} />
               <Text variant="heading">{t('forum.comments')}</Text>
+              {isSuspended && <PostingSuspendedNotice />}
             </>
           }
           renderItem={(comment) => <CommentCard comment={comment} />}
           emptyMessage={t('forum.noComments')}
-          composer={post.status === 'published' ? composer : undefined}
+          composer={post.status === 'published' && !isSuspended ? composer : undefined}
         />
       )}
     </ScreenLoader>

@@ -5,6 +5,7 @@ import {
   saleLink,
 } from '@brf/contract/modules/marketplace/sales';
 import { listingThreadLink } from '@brf/contract/modules/marketplace/threads';
+import { guardPosting } from '../../core/accounts/posting-suspension.tsx';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { EditListingScreen, NewListingScreen } from './listings/listing-form-screens.tsx';
 import { ListingScreen } from './listings/listing-screen.tsx';
@@ -49,7 +50,7 @@ export const marketplaceScreens: ScreenDefinitions<MarketplaceParamList> = {
   },
   NewListing: {
     ...residentAccess,
-    component: NewListingScreen,
+    component: guardPosting(NewListingScreen),
     titleKey: 'marketplace.newListing',
   },
   Listing: {
@@ -60,7 +61,7 @@ export const marketplaceScreens: ScreenDefinitions<MarketplaceParamList> = {
   },
   EditListing: {
     ...residentAccess,
-    component: EditListingScreen,
+    component: guardPosting(EditListingScreen),
     titleKey: 'marketplace.editListing',
   },
   LoanRequest: {

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { useNewsCaption } from '../../modules/forum/news/use-news-caption.ts';
 import { Touchable } from '../../ui/buttons/touchable.tsx';
 import { Icon } from '../../ui/content/icon.tsx';
 import { Caption, Text } from '../../ui/content/text.tsx';
@@ -18,7 +19,11 @@ export function HomeNews({ news }: { news: NewsSummary[] }): ReactNode {
   const navigation = useNavigation();
   const colours = useColours();
   const { formatDay, getLocalDate } = useFormatters();
-  const [latest, ...pinned] = news;
+  const getCaption = useNewsCaption();
+  // A cached response can hold an item whose period has ended since.
+  const [latest, ...others] = news.filter(
+    ({ endsAt }) => endsAt === null || new Date(endsAt) > new Date(),
+  );
   if (latest === undefined) {
     return null;
   }
@@ -29,7 +34,8 @@ export function HomeNews({ news }: { news: NewsSummary[] }): ReactNode {
           <Row gap="sm">
             <Icon icon={Megaphone} colour="onPrimary" size={16} />
             <Caption colour="onPrimary">
-              {joinDetails(t('home.fromBoard'), formatDay(getLocalDate(latest.createdAt)))}
+              {getCaption(latest) ||
+                joinDetails(t('home.fromBoard'), formatDay(getLocalDate(latest.createdAt)))}
             </Caption>
           </Row>
           <Text variant="heading" colour="onPrimary">
@@ -40,14 +46,15 @@ export function HomeNews({ news }: { news: NewsSummary[] }): ReactNode {
           </Text>
         </Card>
       </Touchable>
-      {pinned.length > 0 && (
+      {others.length > 0 && (
         <ListGroup>
-          {pinned.map(({ id, title }) => (
+          {others.map((item) => (
             <ListRow
-              key={id}
-              icon={Pin}
-              title={title ?? ''}
-              onPress={() => navigation.navigate('Post', { postId: id })}
+              key={item.id}
+              icon={item.isPinned ? Pin : Megaphone}
+              title={item.title ?? ''}
+              subtitle={getCaption(item)}
+              onPress={() => navigation.navigate('Post', { postId: item.id })}
             />
           ))}
         </ListGroup>

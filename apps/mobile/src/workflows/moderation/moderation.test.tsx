@@ -128,12 +128,33 @@ test('an admin lifts a suspension', async () => {
   expect(await screen.findByText('Nobody is suspended')).toBeOnTheScreen();
 });
 
-test("a suspended member's comment shows POSTING_SUSPENDED and keeps the text", async () => {
+test('a suspended member sees the reason instead of the post form', async () => {
+  const { author } = await createAuthorAndReader();
+  await setTestSuspended(author);
+  await renderApp(author, 'forum');
+
+  await pressButton('Write');
+
+  expect(await screen.findByText(/has suspended your posting/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Text')).not.toBeOnTheScreen();
+});
+
+test('a suspended member sees the reason instead of the comment field', async () => {
   const { author, post } = await createAuthorAndReader();
   await setTestSuspended(author);
+
+  await renderApp(author, `posts/${post.id}`);
+
+  expect(await screen.findByText(/has suspended your posting/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Write a comment')).not.toBeOnTheScreen();
+});
+
+test('a suspension during typing shows POSTING_SUSPENDED and keeps the text', async () => {
+  const { author, post } = await createAuthorAndReader();
   await renderApp(author, `posts/${post.id}`);
 
   await fillField('Write a comment', 'My reply');
+  await setTestSuspended(author);
   await pressButton('Send');
 
   expect(await screen.findByText(/has suspended your posting/)).toBeOnTheScreen();

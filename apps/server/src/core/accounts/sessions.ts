@@ -159,6 +159,7 @@ export async function getSession(
       role: actor.role,
       householdId: actor.householdId,
       apartmentNumber,
+      isPostingSuspended: actor.isPostingSuspended,
       association,
     },
   };

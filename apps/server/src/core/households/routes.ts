@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { listEntrancesEndpoint } from '@brf/contract/core/entrances';
 import {
   answerJoinRequestEndpoint,
   createApartmentEndpoint,
@@ -27,6 +28,7 @@ import {
   updateApartment,
   updateApartmentDetails,
 } from './edit-apartments.ts';
+import { listEntrances } from './entrances.ts';
 import { getHousehold } from './household.ts';
 import { importApartments } from './import-apartments.ts';
 import { createInviteLetters } from './invite-letters.ts';
@@ -40,6 +42,7 @@ export function registerHouseholdsRoutes(router: Router, dependencies: Dependenc
   router.registerRoute(listApartmentsEndpoint, ({ actor, input }) =>
     listApartments(dependencies, actor, input),
   );
+  router.registerRoute(listEntrancesEndpoint, ({ actor }) => listEntrances(dependencies, actor));
   router.registerRoute(getApartmentEndpoint, ({ actor, input }) =>
     getApartment(dependencies, actor, input.apartmentId),
   );

@@ -1,3 +1,4 @@
+import type { NotificationCategory } from '@brf/contract/core/notifications';
 import { languageSchema } from '@brf/contract/values/fields';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
@@ -42,13 +43,15 @@ export async function reviseNotifications(
   }
 }
 
+/** With `category`, deletes only the source's notifications of that category. */
 export async function deleteNotifications(
   transaction: Transaction,
   sourceId: string,
+  category?: NotificationCategory,
 ): Promise<void> {
   const notifications = await transaction
     .deleteFrom('notifications')
-    .where('sourceId', '=', sourceId)
+    .where((builder) => builder.and({ sourceId, category }))
     .returning(['id', 'membershipId'])
     .execute();
   await publishNotificationChanges(transaction, notifications);

@@ -16,7 +16,7 @@ export const notificationsPersonalDataRules: PersonalDataRules = {
         'sendsPush',
         'sendsMail',
         'isDispatched',
-        'isRead',
+        'isRead', 'isOpened',
         'createdAt',
       ])
       .where('membershipId', 'in', user.membershipIds),

@@ -1,9 +1,10 @@
 import type { NotificationPreference } from '@brf/contract/core/notifications';
 import { hasAccess, isPermission, type Access, type Role } from '@brf/contract/protocol/access';
 import type { Language } from '@brf/contract/values/fields';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import { matchAnyId } from '../../infrastructure/database/match-any-id.ts';
 import { selectActiveMemberships } from '../accounts/active-memberships.ts';
 import { selectLocalDate } from '../associations/local-date.ts';
 
@@ -36,11 +37,6 @@ interface RecipientIndex {
   byHouseholdId: Map<string | null, Recipient[]>;
   byFutureHouseholdId: Map<string | null, Recipient[]>;
   byAssociationId: Map<string, Recipient[]>;
-}
-
-/** The subquery hides the length of `ids`. PostgreSQL would otherwise plan again on every execution. */
-function matchAnyId(ids: string[]): RawBuilder<string> {
-  return sql`any((select ${ids}::uuid[])::uuid[])`;
 }
 
 async function listActiveRecipients(

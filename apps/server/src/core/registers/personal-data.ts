@@ -1,18 +1,28 @@
-import { sql } from 'kysely';
-import type { PersonalDataRules } from '../features/personal-data-rules.ts';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../infrastructure/database/database.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import type { DataSubject, PersonalDataRules } from '../features/personal-data-rules.ts';
 import { deleteEntries } from './save-entries.ts';
 
 /** The statutory period for which the member register keeps someone who has left. */
 const RETENTION_YEARS = 7;
 
+/** The persons that the user's current memberships are linked to. */
+export function selectLinkedPersonIds(
+  database: Database,
+  user: DataSubject,
+): SelectQueryBuilder<DB, 'memberships', { personId: string | null }> {
+  return database
+    .selectFrom('memberships')
+    .select('personId')
+    .where('userId', '=', user.userId)
+    .where('endedAt', 'is', null);
+}
+
 /** The registers are statutory, so an account deletion keeps them. */
 export const registersPersonalDataRules: PersonalDataRules = {
   selectExportedRows(database, user) {
-    const personIds = database
-      .selectFrom('memberships')
-      .select('personId')
-      .where('userId', '=', user.userId)
-      .where('endedAt', 'is', null);
+    const personIds = selectLinkedPersonIds(database, user);
     return {
       persons: database.selectFrom('persons').selectAll().where('id', 'in', personIds),
       householdPersons: database

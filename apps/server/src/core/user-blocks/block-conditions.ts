@@ -12,6 +12,10 @@ function selectBlockedMembershipIds(userId: QueryValue<string>): RawBuilder<stri
   )`;
 }
 
+export function hasBlockedAnyone(userId: QueryValue<string>): RawBuilder<boolean> {
+  return sql`cardinality(${selectBlockedMembershipIds(userId)}) > 0`;
+}
+
 /** The memberships of the users who have blocked `userId`. */
 export function selectBlockerMembershipIds(userId: QueryValue<string>): RawBuilder<string[]> {
   return sql`array(

@@ -85,7 +85,7 @@
   below: 18pt,
   breakable: false,
   {
-    block(text(size: 13pt, strong(action.text)))
+    block(text(size: 13em / 11, strong(action.text)))
     if "fields" in action { strong(render-fields(action.fields)) }
   },
 )
@@ -104,6 +104,8 @@
   set text(lang: printed.language)
   page(footer: render-footer(printed, end-label), {
     counter(page).update(1)
+    set text(size: 18pt) if printed.at("isPoster", default: false)
+    show heading.where(level: 1): set text(size: 38pt, hyphenate: true) if printed.at("isPoster", default: false)
     if "recipient" in printed { render-letterhead(printed) } else { render-party(printed.sender) }
     heading(printed.heading)
     if "subtitle" in printed { block(printed.subtitle) }

@@ -1,8 +1,15 @@
 import { createTransport } from 'nodemailer';
-import type { Mailer } from './mailer.ts';
+import { z } from 'zod';
+import { MailRefusedError, type Mailer } from './mailer.ts';
 
 const TIMEOUT_MS = 10_000;
 const LOOPBACK_HOSTNAMES = new Set(['localhost', '127.0.0.1', '[::1]']);
+
+/** A 5xx reply to the envelope or the message. A refused password has the code `EAUTH`. */
+const refusalSchema = z.object({
+  code: z.enum(['EENVELOPE', 'EMESSAGE']),
+  responseCode: z.int().min(500),
+});
 
 interface SmtpOptions {
   /** `smtp://user:password@host:587` or `smtps://user:password@host:465`. */
@@ -20,8 +27,18 @@ export function createSmtpMailer({ smtpUrl, fromAddress }: SmtpOptions): Mailer 
     socketTimeout: TIMEOUT_MS,
   });
   return {
-    async sendMail({ to, subject, text }) {
-      await transport.sendMail({ from: fromAddress, to, subject, text });
+    async sendMail({ to, subject, text, attachments }) {
+      try {
+        await transport.sendMail({ from: fromAddress, to, subject, text, attachments });
+      } catch (cause) {
+        const refusal = refusalSchema.safeParse(cause);
+        throw refusal.success
+          ? new MailRefusedError(
+              `The SMTP server refused the message with code ${refusal.data.responseCode}`,
+              { cause },
+            )
+          : cause;
+      }
     },
   };
 }

@@ -3,12 +3,14 @@ import {
   deleteCommentEndpoint,
   getPostEndpoint,
   listCommentsEndpoint,
+  listPostsEndpoint,
   removeCommentEndpoint,
   updateCommentEndpoint,
 } from '@brf/contract/modules/forum';
 import { expect, test } from 'vitest';
 import { createTestComment, createTestPost } from '../../../test/factories/forum.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
+import { blockTestUser } from '../../../test/factories/moderation.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
@@ -67,5 +69,19 @@ test("an admin's removal erases the text", async () => {
   expect(await readThread()).toMatchObject({
     commentCount: 0,
     comments: [{ status: 'removed', body: '' }],
+  });
+});
+
+test("the comment count omits a blocked neighbour's comments", async () => {
+  const reader = await createTestResident();
+  const neighbour = await createTestResident(reader.association);
+  const post = await createTestPost(reader);
+  await createTestComment(reader, post);
+  await createTestComment(neighbour, post);
+
+  await blockTestUser(reader, neighbour);
+
+  expect(await reader.apiClient.callEndpoint(listPostsEndpoint, {})).toMatchObject({
+    items: [{ commentCount: 1 }],
   });
 });

@@ -1,10 +1,7 @@
-import {
-  deleteNewsEndpoint,
-  downloadPaperCopiesEndpoint,
-  updateNewsEndpoint,
-} from '@brf/contract/modules/forum';
+import { deleteNewsEndpoint, updateNewsEndpoint } from '@brf/contract/modules/forum';
 import { expect, test } from 'vitest';
 import { listMails, runJobs } from '../../../test/clients/control-client.ts';
+import { printTestLetters } from '../../../test/factories/delivery.ts';
 import {
   createTestComment,
   createTestNews,
@@ -73,41 +70,35 @@ test('only the edit that marks news as important sends an e-mail', async () => {
   expect(await deliverNewsMails(resident)).toHaveLength(1);
 });
 
-test('paper copies are addressed to the apartments without an account', async () => {
+test('letters are addressed to the apartments without an account', async () => {
   const { association } = await createTestResident();
   await createTestApartment(association, { apartmentNumber: '1203' });
-  const news = await createTestNews(association, { isImportant: true });
+  await createTestNews(association, { isImportant: true });
 
-  const { content } = await association.admin.apiClient.downloadFile(downloadPaperCopiesEndpoint, {
-    postId: news.id,
-  });
+  const content = await printTestLetters(association);
 
   expect(await readPdfPages(content)).toEqual([
     expect.stringMatching(/Lägenhet 1203.*Annual meeting/s),
   ]);
 });
 
-test('a paper copy names the association and the date of the news', async () => {
+test('a letter names the association and the date of the news', async () => {
   const { association } = await createTestResident();
   await createTestApartment(association);
-  const news = await createTestNews(association, { isImportant: true });
+  await createTestNews(association, { isImportant: true });
 
-  const { content } = await association.admin.apiClient.downloadFile(downloadPaperCopiesEndpoint, {
-    postId: news.id,
-  });
+  const content = await printTestLetters(association);
 
   const [page] = await readPdfPages(content);
   expect(page).toContain('Brf Test · Nyhet från styrelsen · 1 februari 2027');
 });
 
-test('a paper copy omits emoji', async () => {
+test('a letter omits emoji', async () => {
   const { association } = await createTestResident();
   await createTestApartment(association);
-  const news = await createTestNews(association, { isImportant: true, body: 'At 9👨‍🔧, door 2😊.' });
+  await createTestNews(association, { isImportant: true, body: 'At 9👨‍🔧, door 2😊.' });
 
-  const { content } = await association.admin.apiClient.downloadFile(downloadPaperCopiesEndpoint, {
-    postId: news.id,
-  });
+  const content = await printTestLetters(association);
 
   const [page] = await readPdfPages(content);
   expect(page).toContain('At 9, door 2.');

@@ -5,7 +5,6 @@ import {
   deleteCommentEndpoint,
   deleteNewsEndpoint,
   deletePostEndpoint,
-  downloadPaperCopiesEndpoint,
   downloadPostFileEndpoint,
   getPostEndpoint,
   listCommentsEndpoint,
@@ -19,6 +18,11 @@ import {
   updateNewsEndpoint,
   updatePostEndpoint,
 } from '@brf/contract/modules/forum';
+import {
+  downloadPosterEndpoint,
+  getNewsDetailsEndpoint,
+  previewAudienceEndpoint,
+} from '@brf/contract/modules/forum/news-delivery';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import {
@@ -28,8 +32,9 @@ import {
   removeComment,
   updateComment,
 } from './comments.ts';
-import { createNews, deleteNews, updateNews } from './news.ts';
-import { renderPaperCopies } from './paper-copies.ts';
+import { previewAudience } from './news/audience.ts';
+import { createNews, deleteNews, updateNews } from './news/edit-news.ts';
+import { getNewsDetails, renderPoster } from './news/read-news.ts';
 import { createPost, deletePost, removePost, updatePost } from './posts.ts';
 import { setBookmark, setHeart } from './reactions.ts';
 import { downloadPostFile, getPost, listPosts } from './read-posts.ts';
@@ -75,8 +80,15 @@ export function registerForumRoutes(router: Router, dependencies: Dependencies):
   router.registerRoute(deleteNewsEndpoint, ({ actor, input }) =>
     deleteNews(dependencies, actor, input.postId),
   );
-  router.registerDownloadRoute(downloadPaperCopiesEndpoint, ({ actor, input }) =>
-    renderPaperCopies(dependencies, actor, input.postId),
+
+  router.registerDownloadRoute(downloadPosterEndpoint, ({ actor, input }) =>
+    renderPoster(dependencies, actor, input.postId),
+  );
+  router.registerRoute(getNewsDetailsEndpoint, ({ actor, input }) =>
+    getNewsDetails(dependencies, actor, input.postId),
+  );
+  router.registerRoute(previewAudienceEndpoint, ({ actor, input }) =>
+    previewAudience(dependencies, actor, input),
   );
 
   router.registerRoute(listCommentsEndpoint, ({ actor, input }) =>

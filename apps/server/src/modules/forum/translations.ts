@@ -3,7 +3,7 @@ const en = {
   importantNewsTitle: 'Important news from the board',
   postTitle: 'New post in the forum',
   replyTitle: 'New reply in the forum',
-  paperCopies: 'Paper copies',
+  correctionTitle: 'Correction from the board', poster: 'Poster',
   formatPostBody: (authorName: string): string => `${authorName} wrote a post.`,
   formatReplyBody: (authorName: string): string =>
     `${authorName} replied in a thread that you have written in.`,
@@ -14,7 +14,7 @@ const sv: typeof en = {
   importantNewsTitle: 'Viktig nyhet från styrelsen',
   postTitle: 'Nytt inlägg i forumet',
   replyTitle: 'Nytt svar i forumet',
-  paperCopies: 'Papperskopior',
+  correctionTitle: 'Rättelse från styrelsen', poster: 'Anslag',
   formatPostBody: (authorName) => `${authorName} har skrivit ett inlägg.`,
   formatReplyBody: (authorName) => `${authorName} har svarat i en tråd där du har skrivit.`,
 };

@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { getHomeBookings } from '../../modules/bookings/home-bookings.ts';
 import { getHomeFaults } from '../../modules/faults/home-faults.ts';
-import { listHomeNews } from '../../modules/forum/news.ts';
+import { listHomeNews } from '../../modules/forum/news/read-news.ts';
 import { getSetupProgress } from './setup-progress.ts';
 
 export async function getHome(

@@ -80,6 +80,10 @@ export async function setPostingSuspended(
           moderationTranslations[language][isSuspended ? 'postingSuspended' : 'postingRestored'],
       },
     ]);
-    await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'members' });
+    await publishChange(
+      transaction,
+      { staffOfAssociationId: associationId, topic: 'members' },
+      { userId, topic: 'session' },
+    );
   });
 }

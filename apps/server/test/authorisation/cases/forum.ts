@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import * as forum from '@brf/contract/modules/forum';
+import {
+  downloadPosterEndpoint,
+  getNewsDetailsEndpoint,
+  previewAudienceEndpoint,
+} from '@brf/contract/modules/forum/news-delivery';
 import { uploadTestPhoto } from '../../factories/files.ts';
 import { createTestComment, createTestNews, createTestPost } from '../../factories/forum.ts';
 import { createTestApartment, type TestResident } from '../../factories/members.ts';
@@ -71,11 +76,17 @@ export const cases = [
   }),
   defineCase(forum.updateNewsEndpoint, { access: 'manage_content', createInput: createNewsInput }),
   defineCase(forum.deleteNewsEndpoint, { access: 'manage_content', createInput: createNewsInput }),
-  defineCase(forum.downloadPaperCopiesEndpoint, {
+
+  defineCase(getNewsDetailsEndpoint, { access: 'manage_content', createInput: createNewsInput }),
+  defineCase(downloadPosterEndpoint, { access: 'manage_content', createInput: createNewsInput }),
+  defineCase(previewAudienceEndpoint, {
     access: 'manage_content',
-    createInput: createNewsInput,
-    prepareCaller: ({ association }) => createTestApartment(association),
+    createInput: async ({ association }) => ({
+      type: 'apartments' as const,
+      ids: (await createTestApartment(association)).id,
+    }),
   }),
+
   defineCase(forum.listCommentsEndpoint, { ...resident, createInput: createPostInput }),
   defineCase(forum.createCommentEndpoint, { ...resident, createInput: createPostInput }),
   defineCase(forum.updateCommentEndpoint, {

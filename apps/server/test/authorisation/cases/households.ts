@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { listEntrancesEndpoint } from '@brf/contract/core/entrances';
 import * as households from '@brf/contract/core/households';
 import { createTestApartment, type TestResident } from '../../factories/members.ts';
 import { createTestJoinRequest } from '../../factories/registers.ts';
@@ -11,6 +12,7 @@ function createOwnInvite(owner: TestResident) {
 }
 
 export const cases = [
+  defineCase(listEntrancesEndpoint, { access: 'read_registers' }),
   defineCase(households.listApartmentsEndpoint, { access: 'read_registers' }),
   defineCase(households.importApartmentsEndpoint, { access: 'manage_registers' }),
   defineCase(households.createInviteLettersEndpoint, { access: 'manage_registers' }),

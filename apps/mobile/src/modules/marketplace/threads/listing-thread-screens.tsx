@@ -15,6 +15,10 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery, usePagedQuery } from '../../../api/queries.ts';
 import { useMembership } from '../../../api/session-context.ts';
+import {
+  PostingSuspendedNotice,
+  useIsPostingSuspended,
+} from '../../../core/accounts/posting-suspension.tsx';
 import { useMarkRead } from '../../../core/notifications/use-mark-read.ts';
 import { useModerationActions } from '../../../core/user-blocks/use-moderation-actions.ts';
 import { joinDetails } from '../../../i18n/join-details.ts';
@@ -110,6 +114,7 @@ export function ListingThreadScreen(): ReactNode {
   const threadQuery = useEndpointQuery(getListingThreadEndpoint, { threadId });
   const messagesQuery = usePagedQuery(listListingMessagesEndpoint, { threadId });
   const createMessage = useEndpointMutation(createListingMessageEndpoint);
+  const isSuspended = useIsPostingSuspended();
   useMarkRead(listingThreadLink.buildPath({ threadId }), messagesQuery.data?.[0]?.id);
   return (
     <ScreenLoader query={threadQuery}>
@@ -127,17 +132,22 @@ export function ListingThreadScreen(): ReactNode {
                   onPress={() => navigation.navigate('Listing', { listingId })}
                 />
               </ListGroup>
+              {isSuspended && <PostingSuspendedNotice />}
             </>
           }
           renderItem={(message) => (
             <MessageBubble message={message} counterpartName={counterpartName} />
           )}
           emptyMessage={t('marketplace.threads.noMessages', { name: counterpartName })}
-          composer={{
-            label: t('marketplace.threads.write'),
-            maxLength: MAX_LISTING_MESSAGE_LENGTH,
-            onSend: (message) => createMessage({ threadId, ...message }),
-          }}
+          composer={
+            isSuspended
+              ? undefined
+              : {
+                  label: t('marketplace.threads.write'),
+                  maxLength: MAX_LISTING_MESSAGE_LENGTH,
+                  onSend: (message) => createMessage({ threadId, ...message }),
+                }
+          }
         />
       )}
     </ScreenLoader>

@@ -1,0 +1,45 @@
+import type { Permission } from '@brf/contract/protocol/access';
+import { sql, type RawBuilder } from 'kysely';
+import type { Letter } from '../../infrastructure/pdf/printed-document.ts';
+import type { NewNotification } from '../notifications/send-notifications.ts';
+
+export const LETTER_PERMISSIONS = ['manage_content', 'manage_finance'] satisfies Permission[];
+
+export interface Addressees {
+  householdIds: string[];
+  /** `residents` reaches each household once. `owners` reaches each of its owners. */
+  to: 'residents' | 'owners';
+}
+
+/** In Swedish, since a recipient without an account has no language setting. */
+export type LetterContent = Pick<Letter, 'heading' | 'subtitle' | 'action' | 'blocks'>;
+
+export interface NoticeContent extends Pick<NewNotification, 'getText'> {
+  letter: LetterContent;
+  /** Stored files. An e-mail has them attached, and a letter names them. */
+  attachmentIds: string[];
+}
+
+export interface Notice extends NoticeContent, Omit<NewNotification, 'recipients'> {
+  /** The record that the notice is about. A report covers the notices that share it. */
+  sourceId: string;
+  addressees: Addressees;
+  /** Needed to see and print the notice's letters. */
+  permission: (typeof LETTER_PERMISSIONS)[number];
+  /** Further members who get the notification. They are not part of the report. */
+  copyMembershipIds?: string[];
+}
+
+/** What a delivery stores until its e-mail is sent or its letter is delivered. */
+export interface StoredContent extends Omit<NoticeContent, 'getText'> {
+  mail: { title: string; body: string };
+}
+
+export function serialiseContent({ getText, letter, attachmentIds }: NoticeContent): string {
+  const content: StoredContent = { mail: getText('sv'), letter, attachmentIds };
+  return JSON.stringify(content);
+}
+
+export function selectStoredContent(): RawBuilder<StoredContent> {
+  return sql`deliveries.content`;
+}
