@@ -15,8 +15,9 @@ import { fillField, openPreview, pressButton } from '../preview.ts';
 captureScreen('home-two-modules', {
   async prepareScreen(page) {
     const resident = await createTestResident();
-    await setTestModuleEnabled(resident.association.admin, 'forum', false);
-    await setTestModuleEnabled(resident.association.admin, 'contacts', false);
+    for (const module of ['forum', 'contacts', 'bookings'] as const) {
+      await setTestModuleEnabled(resident.association.admin, module, false);
+    }
     await createTestNews(resident.association);
     await openPreview(page, resident.email);
   },

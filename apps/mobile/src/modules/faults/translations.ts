@@ -17,7 +17,7 @@ const en = {
   noOpenFaults: 'No open faults',
   noFaultsHint: 'Is something broken? Report it and follow the work here.',
   report: 'Report a fault',
-  reportShort: 'Report',
+  reportShort: 'Report fault',
   noApartmentFaults: 'No fault reports',
   noApartmentFaultsHint: 'Faults that are reported in the apartment appear here.',
   location: 'Where is the fault?',

@@ -25,7 +25,7 @@ test('a board member opens an urgent fault in two taps from Home', async () => {
   await createTestFault(resident, LIFT_FAULT);
   await renderApp(await createTestOfficer(resident.association, 'board_member'));
 
-  await openTab('Board, 1 waiting');
+  await openTab('Matters waiting: 1. Board');
   await pressButton(/^Lift · 12B/);
 
   expect(await screen.findByText('The lift has stopped')).toBeOnTheScreen();
@@ -35,7 +35,7 @@ test('a board member opens a counted record in three taps from Home', async () =
   const { owner } = await createTestDispute();
   await renderApp(await createTestOfficer(owner.association, 'board_member'));
 
-  await openTab('Board, 1 waiting');
+  await openTab('Matters waiting: 1. Board');
   await pressButton(/^Disputes to decide/);
   await pressButton(/Bookcase/);
 
@@ -50,7 +50,7 @@ test('a new report replaces the empty state and sets the badge', async () => {
   await createTestFault(resident);
 
   expect(await screen.findByText('New fault reports')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Board, 1 waiting')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Matters waiting: 1. Board')).toBeOnTheScreen();
 });
 
 test('a resident has no Board tab', async () => {

@@ -1,6 +1,6 @@
 const en = {
   title: 'Board',
-  tabWithTasks: 'Board, {{taskCount}} waiting',
+  tabWithTasks: 'Matters waiting: {{taskCount}}. Board',
   needsAttention: 'Needs attention',
   nothingWaiting: 'Nothing is waiting',
   nothingWaitingHint: 'New matters appear here as they arrive.',
@@ -32,7 +32,7 @@ const en = {
 
 const sv: typeof en = {
   title: 'Styrelse',
-  tabWithTasks: 'Styrelse, {{taskCount}} väntar',
+  tabWithTasks: 'Väntande ärenden: {{taskCount}}. Styrelse',
   needsAttention: 'Att ta hand om',
   nothingWaiting: 'Inget väntar',
   nothingWaitingHint: 'Nya ärenden visas här när de kommer in.',

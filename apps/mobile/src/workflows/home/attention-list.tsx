@@ -5,6 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasAccess } from '../../api/session-context.ts';
 import { InvoicesHomeRows } from '../../core/billing/home-rows.tsx';
 import { BookingRows } from '../../modules/bookings/booking-rows.tsx';
 import { FaultsHomeRows } from '../../modules/faults/home-rows.tsx';
@@ -36,13 +37,20 @@ function listDatedRows({ invoices, bookings }: Home): DatedRow[] {
 export function AttentionList({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOfficer = useHasAccess('open_board_area');
   const faults = home.faults?.openFaults ?? [];
   const datedRows = listDatedRows(home);
   const needsSetup = home.setupProgress !== null && !isSetupComplete(home.setupProgress);
-  const isEmpty = !needsSetup && faults.length === 0 && datedRows.length === 0;
+  if (!needsSetup && faults.length === 0 && datedRows.length === 0) {
+    // Something can be waiting for an officer under the Board tab.
+    return isOfficer ? null : (
+      <ListGroup>
+        <ListRow icon={CircleCheck} title={t('home.nothingToDo')} />
+      </ListGroup>
+    );
+  }
   return (
     <ListGroup>
-      {isEmpty && <ListRow icon={CircleCheck} title={t('home.nothingToDo')} />}
       {needsSetup && (
         <ListRow
           icon={ListChecks}

@@ -2,7 +2,7 @@ import { getHomeEndpoint } from '@brf/contract/workflows/home';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useMembership, useSession } from '../../api/session-context.ts';
+import { useHasAccess, useMembership, useSession } from '../../api/session-context.ts';
 import { InboxButton } from '../../core/notifications/inbox-button.tsx';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
@@ -45,6 +45,27 @@ function Greeting(): ReactNode {
   );
 }
 
+function HomeGroups(): ReactNode {
+  const { t } = useTranslation();
+  const hasHousehold = useHasAccess('household');
+  const homeItems = listMenuItems('myHome');
+  const neighbourhoodItems = listMenuItems('neighbourhood');
+  if (!hasHousehold) {
+    return (
+      <TileMenu
+        title={t('home.groups.association')}
+        items={[...homeItems, ...neighbourhoodItems]}
+      />
+    );
+  }
+  return (
+    <>
+      <TileMenu title={t('home.groups.myHome')} items={homeItems} />
+      <TileMenu title={t('home.groups.neighbourhood')} items={neighbourhoodItems} />
+    </>
+  );
+}
+
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useEndpointQuery(getHomeEndpoint, {});
@@ -68,8 +89,7 @@ export function HomeScreen(): ReactNode {
         )}
       </QueryView>
       {everydayActions.length > 0 && <LargeActions tiles={everydayActions} />}
-      <TileMenu title={t('home.groups.myHome')} items={listMenuItems('myHome')} />
-      <TileMenu title={t('home.groups.neighbourhood')} items={listMenuItems('neighbourhood')} />
+      <HomeGroups />
     </ScrollScreen>
   );
 }

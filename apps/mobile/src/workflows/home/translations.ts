@@ -8,7 +8,7 @@ const en = {
   fromBoard: 'From the board',
   nothingToDo: 'Nothing needs you right now',
   continueSetup: 'Finish setting up the association',
-  groups: { myHome: 'My home', neighbourhood: 'Neighbourhood' },
+  groups: { myHome: 'My home', neighbourhood: 'Neighbourhood', association: 'The association' },
 };
 
 const sv: typeof en = {
@@ -20,8 +20,8 @@ const sv: typeof en = {
   },
   fromBoard: 'Från styrelsen',
   nothingToDo: 'Inget väntar på dig just nu',
-  continueSetup: 'Gör klart föreningens start',
-  groups: { myHome: 'Mitt boende', neighbourhood: 'Grannskapet' },
+  continueSetup: 'Kom igång med föreningen',
+  groups: { myHome: 'Mitt boende', neighbourhood: 'Grannskapet', association: 'Föreningen' },
 };
 
 export const homeTranslations = { en, sv };
