@@ -35,17 +35,23 @@ export function useEndpointMutation<E extends JsonEndpoint>(
   return (input) => refetchAfter(apiClient.callEndpoint(endpoint, input));
 }
 
+export interface UploadFunction<Input, Output> {
+  (input: Input, file: LocalFile, onProgress?: (fraction: number) => void): Promise<Output>;
+  endpoint: UploadEndpoint;
+}
+
 export function useEndpointUpload<E extends UploadEndpoint>(
   endpoint: E,
-): (
-  input: EndpointInput<E>,
-  file: LocalFile,
-  onProgress?: (fraction: number) => void,
-) => Promise<EndpointOutput<E>> {
+): UploadFunction<EndpointInput<E>, EndpointOutput<E>> {
   const apiClient = useApiClient();
   const refetchAfter = useRefetchAfter(endpoint);
-  return (input, file, onProgress) =>
-    refetchAfter(apiClient.uploadFile(endpoint, input, file, onProgress));
+  const uploadFile: UploadFunction<EndpointInput<E>, EndpointOutput<E>> = (
+    input,
+    file,
+    onProgress,
+  ) => refetchAfter(apiClient.uploadFile(endpoint, input, file, onProgress));
+  uploadFile.endpoint = endpoint;
+  return uploadFile;
 }
 
 export function useEndpointDownload<E extends DownloadEndpoint>(

@@ -3,6 +3,7 @@ import { accountsTranslations } from '../core/accounts/translations.ts';
 import { associationsTranslations } from '../core/associations/translations.ts';
 import { auditLogTranslations } from '../core/audit-log/translations.ts';
 import { billingTranslations } from '../core/billing/translations.ts';
+import { computerTransfersTranslations } from '../core/computer-transfers/translations.ts';
 import { deliveryTranslations } from '../core/delivery/translations.ts';
 import { filesTranslations } from '../core/files/translations.ts';
 import { householdsTranslations } from '../core/households/translations.ts';
@@ -46,6 +47,7 @@ function getFeatureTexts(language: Language) {
     billing: billingTranslations[language],
     board: boardTranslations[language],
     bookings: bookingsTranslations[language],
+    computerTransfers: computerTransfersTranslations[language],
     consumption: consumptionTranslations[language],
     contacts: contactsTranslations[language],
     documents: documentsTranslations[language],

@@ -3,6 +3,7 @@ import { accountsFeature } from '../core/accounts/feature.ts';
 import { associationsFeature } from '../core/associations/feature.ts';
 import { auditLogFeature } from '../core/audit-log/feature.ts';
 import { billingFeature } from '../core/billing/feature.ts';
+import { computerTransfersFeature } from '../core/computer-transfers/feature.ts';
 import { contentReportsFeature } from '../core/content-reports/feature.ts';
 import { deliveryFeature } from '../core/delivery/feature.ts';
 import type { FeatureDefinition, ModuleDefinition } from '../core/features/feature-definition.ts';
@@ -52,6 +53,7 @@ export const features: FeatureDefinition[] = [
   householdsFeature,
   registersFeature,
   filesFeature,
+  computerTransfersFeature,
   notificationsFeature,
   deliveryFeature,
   billingFeature,

@@ -32,6 +32,9 @@ test.each(['/guest', '/join', ...Object.values(supplierLinkPaths)])(
 
 test.each([
   ['the guest code form', '/guest'],
+  ['the computer code form', '/pc'],
+  ['the computer upload form', '/pc/upload'],
+  ['the computer download form', '/pc/download'],
   ['the payment webhook', PAYMENT_WEBHOOK_PATH],
   ['the supplier webhook', `${SUPPLIER_UPDATES_PATH}/${randomUUID()}`],
 ])('%s refuses a malformed body', async (_name, path) => {

@@ -1,3 +1,4 @@
+import type { FileRequest } from '@brf/contract/core/computer-transfers';
 import type { LocalFile } from '../../device/files.ts';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { FileViewerScreen } from './file-viewer-screen.tsx';
@@ -5,7 +6,8 @@ import { PhotoViewerScreen } from './photo-viewer-screen.tsx';
 
 export type FilesParamList = {
   PhotoViewer: { urls: string[]; initialIndex: number };
-  FileViewer: { file: LocalFile };
+  /** `request` generates the file again, for a computer. */
+  FileViewer: { file: LocalFile; request?: FileRequest };
 };
 
 export const filesScreens: ScreenDefinitions<FilesParamList> = {

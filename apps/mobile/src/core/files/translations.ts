@@ -10,6 +10,8 @@ const en = {
     'The app has no access to your camera or photos. You can continue without photos, or allow access in the settings.',
   openSettings: 'Open settings',
   file: 'Document',
+  ready: 'The file is ready',
+  shareFile: 'Share the file',
   cannotDisplay: 'The file cannot be shown here',
   cannotDisplayHint: 'Share it to open it in another app.',
   errors: {
@@ -37,6 +39,8 @@ const sv: typeof en = {
     'Appen har inte tillgång till din kamera eller dina bilder. Du kan fortsätta utan bilder eller ge tillgång i inställningarna.',
   openSettings: 'Öppna inställningar',
   file: 'Dokument',
+  ready: 'Filen är klar',
+  shareFile: 'Dela filen',
   cannotDisplay: 'Filen kan inte visas här',
   cannotDisplayHint: 'Dela den för att öppna den i en annan app.',
   errors: {

@@ -1,17 +1,21 @@
+import { describeFileRequest } from '@brf/contract/core/computer-transfers';
 import type { DocumentFile } from '@brf/contract/core/files';
 import type { DownloadEndpoint, EndpointInput } from '@brf/contract/protocol/endpoint';
 import { useNavigation } from '@react-navigation/native';
 import { useEndpointDownload } from '../../api/mutations.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
 
-/** Returns a function that downloads a PDF or an image and opens it in the viewer, from where it can be shared. */
+/** Returns a function that downloads a generated file and opens it in the viewer, which offers sharing and "Use a computer". */
 export function useOpenFile<E extends DownloadEndpoint>(
   endpoint: E,
 ): (input: EndpointInput<E>, fileName: string) => Promise<void> {
   const navigation = useNavigation();
   const downloadFile = useEndpointDownload(endpoint);
   return async (input, fileName) =>
-    navigation.navigate('FileViewer', { file: await downloadFile(input, fileName) });
+    navigation.navigate('FileViewer', {
+      file: await downloadFile(input, fileName),
+      request: describeFileRequest(endpoint, input),
+    });
 }
 
 /** Like `useOpenFile`, but keeps the file, so that it opens offline. The content of a `fileId` never changes. */

@@ -9,6 +9,7 @@ import { ApiError } from '@brf/contract/errors';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { UploadFunction } from '../../api/mutations.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
 import type { LocalFile } from '../../device/files.ts';
 import { translateError } from '../../i18n/translate-error.ts';
@@ -17,13 +18,14 @@ import { EmptyState } from '../../ui/feedback/empty-state.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
+import { ComputerUploadButton } from '../computer-transfers/computer-upload-button.tsx';
 import { IgnoredRows } from './ignored-rows.tsx';
 import { UnrecognisedColumns } from './unrecognised-columns.tsx';
 
 interface ImportScreenProps<Result> {
   title: string;
   instructions: string;
-  importFile: (input: SpreadsheetImportInput, file: LocalFile) => Promise<Result>;
+  importFile: UploadFunction<SpreadsheetImportInput, Result>;
   renderPreview: (result: Result) => ReactNode;
 }
 
@@ -82,12 +84,16 @@ export function ImportScreen<Result extends ImportResult>({
     }
   }
 
+  async function previewNewFile(file: LocalFile): Promise<void> {
+    setPreview(null);
+    await loadPreview(file, {});
+  }
+
   async function chooseFile(): Promise<void> {
     // Devices report many different content types for CSV, so the server detects the type.
     const file = await pickers.pickFile(['*/*']);
     if (file !== null) {
-      setPreview(null);
-      await loadPreview(file, {});
+      await previewNewFile(file);
     }
   }
 
@@ -139,6 +145,7 @@ export function ImportScreen<Result extends ImportResult>({
           {previewResult && renderPreview(previewResult)}
         </>
       )}
+      <ComputerUploadButton endpoint={importFile.endpoint} onFile={previewNewFile} />
     </ScrollScreen>
   );
 }

@@ -1,9 +1,11 @@
+import { describeFileRequest } from '@brf/contract/core/computer-transfers';
 import { exportPersonalDataEndpoint } from '@brf/contract/workflows/personal-data';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointDownload } from '../../api/mutations.ts';
+import { ComputerDownloadButton } from '../../core/computer-transfers/computer-download-button.tsx';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { TextSection } from '../../ui/content/text-section.tsx';
@@ -32,6 +34,7 @@ export function PrivacyOverview({ onDeleteAccount }: { onDeleteAccount: () => vo
           onPress={shareExport}
           requiresConnection
         />
+        <ComputerDownloadButton request={describeFileRequest(exportPersonalDataEndpoint)} />
         <Button
           variant="danger"
           icon={Trash}

@@ -38,13 +38,13 @@ const loadSession = createBatchQuery(
 );
 
 /** Loads the session's user and membership in one query, and extends the session at most once a day. */
-export async function findActor(
+export async function findActorByTokenHash(
   { database, clock }: Dependencies,
-  token: string,
+  tokenHash: Buffer,
 ): Promise<Actor | null> {
   const now = clock.now();
   const session = await loadSession(database, {
-    tokenHash: hashToken(token).toString('hex'),
+    tokenHash: tokenHash.toString('hex'),
     now,
   });
   if (session === null) {
@@ -64,4 +64,8 @@ export async function findActor(
     return { ...user, ...formerMemberships.find((former) => former.membershipId === membershipId) };
   }
   return { ...user, ...membership };
+}
+
+export function findActor(dependencies: Dependencies, token: string): Promise<Actor | null> {
+  return findActorByTokenHash(dependencies, hashToken(token));
 }

@@ -1,5 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import { hasAccess, type Access, type Permission, type Role } from '@brf/contract/protocol/access';
+import type { BaseEndpoint } from '@brf/contract/protocol/endpoint';
 import type { ModuleName } from '@brf/contract/protocol/module-names';
 import type { Language } from '@brf/contract/values/fields';
 
@@ -79,5 +80,15 @@ export function assertAccess<A extends Access>(
 export function assertModuleEnabled(actor: Actor | null, module: ModuleName): void {
   if (!isMemberActor(actor) || !actor.enabledModules.includes(module)) {
     throw new ApiError('MODULE_DISABLED', { module });
+  }
+}
+
+export function assertEndpointAccess<E extends BaseEndpoint>(
+  actor: Actor | null,
+  endpoint: E,
+): asserts actor is ActorByAccess[E['access']] {
+  assertAccess(actor, endpoint.access);
+  if (endpoint.module !== undefined) {
+    assertModuleEnabled(actor, endpoint.module);
   }
 }

@@ -14,8 +14,7 @@ import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import {
-  assertAccess,
-  assertModuleEnabled,
+  assertEndpointAccess,
   isMemberActor,
   type Actor,
   type ActorByAccess,
@@ -50,6 +49,24 @@ function sendOutput(reply: FastifyReply, outputSchema: z.ZodType, result: unknow
   return reply.code(output === undefined ? 204 : 200).send(output);
 }
 
+export function sendFile(reply: FastifyReply, file: FileResponse): FastifyReply {
+  return reply
+    .type(file.contentType)
+    .header('content-disposition', createContentDisposition(file.name))
+    .send(file.content);
+}
+
+/** A generated file's endpoint, for a caller other than its own route. */
+export interface DownloadRoute {
+  endpoint: DownloadEndpoint;
+  /** Checks the access, the module and the input like the route, and runs the same handler. */
+  generateFile: (request: {
+    actor: Actor;
+    values: unknown;
+    ipAddress: string;
+  }) => Promise<FileResponse>;
+}
+
 function isHeavyRequest(endpoint: JsonEndpoint, input: Record<string, unknown>): boolean {
   return endpoint.isHeavy === true || Boolean(input.search);
 }
@@ -77,6 +94,7 @@ function getAnonymousKey(request: FastifyRequest): string {
  */
 export class Router {
   readonly endpoints: Endpoint[] = [];
+  readonly downloadRoutes: DownloadRoute[] = [];
   /** For routes outside the contract: server-rendered pages and webhooks. */
   readonly app: FastifyInstance;
   readonly heavyRequestLimiter = new HeavyRequestLimiter();
@@ -136,9 +154,17 @@ export class Router {
     endpoint: E,
     handleRequest: (context: RouteContext<E>) => Promise<FileResponse>,
   ): void {
-    this.registerStoredFileRoute(endpoint, (context) =>
-      this.#runHeavyRequest(context, () => handleRequest(context)),
-    );
+    const generateFile = (context: RouteContext<E>): Promise<FileResponse> =>
+      this.#runHeavyRequest(context, () => handleRequest(context));
+    this.registerStoredFileRoute(endpoint, generateFile);
+    this.downloadRoutes.push({
+      endpoint,
+      generateFile: async ({ actor, values, ipAddress }) => {
+        assertEndpointAccess(actor, endpoint);
+        const context = { actor, input: parseInput<E['input']>(endpoint.input, values), ipAddress };
+        return this.#guardWrite(endpoint, actor, () => generateFile(context));
+      },
+    });
   }
 
   /** For a file that is only read from the storage, which is not heavy. */
@@ -146,13 +172,9 @@ export class Router {
     endpoint: E,
     handleRequest: (context: RouteContext<E>) => Promise<FileResponse>,
   ): void {
-    this.#addRoute(endpoint, async (context, reply) => {
-      const file = await handleRequest(context);
-      return reply
-        .type(file.contentType)
-        .header('content-disposition', createContentDisposition(file.name))
-        .send(file.content);
-    });
+    this.#addRoute(endpoint, async (context, reply) =>
+      sendFile(reply, await handleRequest(context)),
+    );
   }
 
   #runHeavyRequest<Result>(
@@ -161,6 +183,12 @@ export class Router {
   ): Promise<Result> {
     const groupId = isMemberActor(actor) ? actor.associationId : (actor?.userId ?? ipAddress);
     return this.heavyRequestLimiter.runRequest(groupId, handleRequest);
+  }
+
+  #guardWrite<Result>(endpoint: Endpoint, actor: Actor | null, operation: () => Result): Result {
+    return isMemberWrite(endpoint) && isMemberActor(actor)
+      ? this.#authentication.guardMemberWrite(actor, operation)
+      : operation();
   }
 
   #addRoute<E extends Endpoint>(
@@ -175,9 +203,7 @@ export class Router {
       config: { skipsAddressRateLimit: true },
       handler: async (request, reply) => {
         const context = await this.#createContext(endpoint, request);
-        return isMemberWrite(endpoint) && isMemberActor(context.actor)
-          ? this.#authentication.guardMemberWrite(context.actor, () => sendResponse(context, reply))
-          : sendResponse(context, reply);
+        return this.#guardWrite(endpoint, context.actor, () => sendResponse(context, reply));
       },
     });
   }
@@ -189,10 +215,7 @@ export class Router {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const actor = token === undefined ? null : await this.#authentication.findActor(token);
     await this.#countRequest(actor?.userId ?? getAnonymousKey(request));
-    assertAccess<E['access']>(actor, endpoint.access);
-    if (endpoint.module !== undefined) {
-      assertModuleEnabled(actor, endpoint.module);
-    }
+    assertEndpointAccess(actor, endpoint);
     const values: unknown = Object.assign(
       {},
       hasJsonBody(endpoint) ? request.body : request.query,

@@ -1,4 +1,4 @@
-import type { IncomingMessage } from 'node:http';
+import type { Readable } from 'node:stream';
 import { ApiError } from '@brf/contract/errors';
 import { assertFileSize, UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
 import type { FastifyRequest } from 'fastify';
@@ -9,7 +9,8 @@ const MAX_OPEN_UPLOAD_COUNT = 30;
 
 export type UploadStream = AsyncIterable<Buffer>;
 
-async function* readChunks(message: IncomingMessage, maxBytes: number): UploadStream {
+/** Fails with FILE_TOO_LARGE once `message` exceeds `maxBytes`. */
+export async function* readChunks(message: Readable, maxBytes: number): UploadStream {
   // Destroying the request would close the socket before the error response is sent.
   const chunks: AsyncIterable<Buffer> = message.iterator({ destroyOnReturn: false });
   let sizeBytes = 0;
