@@ -5,8 +5,12 @@ import { setUpUpgradedServer } from './set-up-upgraded-server.ts';
 
 const { server, getUser, readFixtureFile } = await setUpUpgradedServer('format-1');
 
-/** Format 1 returns a sentinel as the move-in date of a cancelled household. */
-function acceptMigratedValue(_key: string, value: unknown) {
+function acceptMigratedValue(key: string, value: unknown) {
+  // The board tasks replace this field of Home.
+  if (key === 'newFaultCount') {
+    return undefined;
+  }
+  // Format 1 returns a sentinel as the move-in date of a cancelled household.
   return value === '1900-01-01' ? expect.any(String) : value;
 }
 

@@ -104,8 +104,7 @@ export const homeFaultsSchema = z
   .object({
     /** The member's own faults and those assigned to the member. */
     openFaults: z.array(faultSchema),
-    /** The association's reports with the status `new`. It is 0 for a resident. */
-    newFaultCount: z.int(),
+
     /** The start of a caretaker's queue: urgent faults, then their own, then the oldest. Null for other roles. */
     queue: z.array(faultSchema).nullable(),
   })

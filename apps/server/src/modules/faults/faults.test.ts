@@ -199,7 +199,7 @@ test("Home has the resident's open faults", async () => {
 
   const { faults } = await resident.apiClient.callEndpoint(getHomeEndpoint, {});
 
-  expect(faults).toEqual({ openFaults: [openFault], newFaultCount: 0, queue: null });
+  expect(faults).toEqual({ openFaults: [openFault], queue: null });
 });
 
 test("a caretaker's Home lists urgent faults, then their own, then the others", async () => {
@@ -219,7 +219,7 @@ test("a caretaker's Home lists urgent faults, then their own, then the others", 
   ]);
 });
 
-test("a caretaker's Home has the assigned faults and the count of new ones", async () => {
+test("a caretaker's Home has the assigned faults", async () => {
   const resident = await createTestResident();
   const caretaker = await createTestCaretaker(resident.association);
   const assignedFault = await createTestFault(resident);
@@ -228,7 +228,7 @@ test("a caretaker's Home has the assigned faults and the count of new ones", asy
 
   const { faults } = await caretaker.apiClient.callEndpoint(getHomeEndpoint, {});
 
-  expect(faults).toMatchObject({ openFaults: [{ id: assignedFault.id }], newFaultCount: 2 });
+  expect(faults).toMatchObject({ openFaults: [{ id: assignedFault.id }] });
 });
 
 test('Home has no faults while the module is disabled', async () => {

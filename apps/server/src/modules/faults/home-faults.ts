@@ -19,16 +19,6 @@ function listQueueStart(database: Database, actor: MemberActor): Promise<FaultRo
     .execute();
 }
 
-async function countNewFaults(database: Database, associationId: string): Promise<number> {
-  const { faultCount } = await database
-    .selectFrom('faults')
-    .select((builder) => builder.fn.countAll<number>().as('faultCount'))
-    .where('associationId', '=', associationId)
-    .where('status', '=', 'new')
-    .executeTakeFirstOrThrow();
-  return faultCount;
-}
-
 export async function getHomeFaults(
   { database }: Dependencies,
   actor: MemberActor,
@@ -44,11 +34,9 @@ export async function getHomeFaults(
     .orderBy('updatedAt', 'desc')
     .limit(HOME_FAULT_COUNT)
     .execute();
-  const newFaultCount = hasAccess('handle_faults', actor)
-    ? await countNewFaults(database, actor.associationId)
-    : 0;
+
   // An officer finds the queue under the Board tab.
   const hasQueueOnHome = hasAccess('handle_faults', actor) && !hasAccess('open_board_area', actor);
   const queue = hasQueueOnHome ? await listQueueStart(database, actor) : null;
-  return { openFaults, newFaultCount, queue };
+  return { openFaults, queue };
 }
