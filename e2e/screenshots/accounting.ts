@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 import { DEMO_ADMIN_EMAIL as email } from '../../apps/server/dev/demo-data/accounts.ts';
 import { createBankFile } from '../../apps/server/dev/fakes/bank-file.ts';
 import { captureScreen } from '../capture-screen.ts';
@@ -11,10 +10,9 @@ const bankFile = {
   buffer: Buffer.from(createBankFile([{ transactions: [{ amountOre: 420_000 }] }])),
 };
 
-async function openOverdueInvoice(page: Page, t: TFunction) {
-  await pressButton(page, t('accounting.allOverdue'));
-  await pressButton(page, /2001/);
-}
+const overduePath = 'admin/overdue';
+const openOverdueInvoice = (page: Page) => pressButton(page, /2001/);
+const openReviewItem = (page: Page) => pressButton(page, /BERG, NILS/);
 
 captureScreen('accounting-overview', { email, path });
 captureScreen('accounting-invoices', {
@@ -22,20 +20,24 @@ captureScreen('accounting-invoices', {
   path,
   prepareScreen: (page, t) => pressButton(page, t('accounting.showInvoices')),
 });
-captureScreen('accounting-invoice', { email, path, prepareScreen: openOverdueInvoice });
+captureScreen('accounting-invoice', {
+  email,
+  path: overduePath,
+  prepareScreen: openOverdueInvoice,
+});
 captureScreen('accounting-record-payment', {
   email,
-  path,
+  path: overduePath,
   async prepareScreen(page, t) {
-    await openOverdueInvoice(page, t);
+    await openOverdueInvoice(page);
     await pressButton(page, t('accounting.recordPayment'));
   },
 });
 captureScreen('accounting-void', {
   email,
-  path,
+  path: overduePath,
   async prepareScreen(page, t) {
-    await openOverdueInvoice(page, t);
+    await openOverdueInvoice(page);
     await pressButton(page, t('accounting.voidInvoice'));
   },
 });
@@ -48,7 +50,32 @@ captureScreen('accounting-review', { email, path: `${path}/review` });
 captureScreen('accounting-resolve', {
   email,
   path: `${path}/review`,
-  prepareScreen: (page, t) => pressButton(page, t('accounting.review.resolve')),
+  prepareScreen: openReviewItem,
 });
 captureScreen('accounting-export', { email, path: `${path}/export` });
 captureScreen('accounting-transfers', { email, path: 'admin/failed-transfers' });
+captureScreen('accounting-credit', {
+  email,
+  path: overduePath,
+  async prepareScreen(page, t) {
+    await openOverdueInvoice(page);
+    await pressButton(page, t('accounting.creditInvoice'));
+  },
+});
+captureScreen('accounting-move', {
+  email,
+  path: `${path}/review`,
+  async prepareScreen(page, t) {
+    await openReviewItem(page);
+    await pressButton(page, t('accounting.review.chooseOrSplit'));
+  },
+});
+captureScreen('accounting-payments', { email, path: 'admin/payments' });
+captureScreen('accounting-balances', { email, path: 'admin/balances' });
+captureScreen('accounting-household', {
+  email,
+  path: 'admin/balances',
+  prepareScreen: (page) => pressButton(page, /1001/),
+});
+captureScreen('accounting-account-numbers', { email, path: `${path}/account-numbers` });
+captureScreen('accounting-own-statement', { email, path: 'statement' });

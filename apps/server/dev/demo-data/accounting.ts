@@ -1,5 +1,5 @@
 import { addDays } from '@brf/contract/values/dates';
-import { importBankFile } from '../../src/workflows/accounting/import-bank-file.ts';
+import { importBankFile } from '../../src/workflows/accounting/bank-files/import-bank-file.ts';
 import { createBankFile } from '../fakes/bank-file.ts';
 import type { DemoContext } from './demo-context.ts';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { sumAmounts } from '../../src/core/billing/invoices/issue-invoices.ts';
+import { sumAmounts } from '../../src/core/billing/amounts.ts';
 import type { ProviderRefund } from '../../src/integrations/payment-provider/payment-provider.ts';
 
 /** A change that the operator or the payer's bank makes to a charge outside the server. */

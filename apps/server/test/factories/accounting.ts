@@ -3,11 +3,11 @@ import { addDays } from '@brf/contract/values/dates';
 import {
   importBankFileEndpoint,
   listFailedTransfersEndpoint,
-  listReviewItemsEndpoint,
   recordPaymentEndpoint,
   retryTransferEndpoint,
   voidInvoiceEndpoint,
 } from '@brf/contract/workflows/accounting';
+import { listReviewItemsEndpoint } from '@brf/contract/workflows/accounting/payments';
 import { createBankFile, type BankFileTransaction } from '../../dev/fakes/bank-file.ts';
 import { runJobs, setFakeBehaviour, setServerTime } from '../clients/control-client.ts';
 import type { TestUser } from './members.ts';

@@ -7,6 +7,7 @@ import {
   listServiceOrdersEndpoint,
 } from '@brf/contract/modules/service-orders';
 import type { EndpointInput } from '@brf/contract/protocol/endpoint';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { createTestAssociation, createTestResident, type TestResident } from './members.ts';
 import { createTestService, createTestSupplier } from './suppliers.ts';
 
@@ -21,7 +22,7 @@ interface OrderParties {
 }
 
 /** Creates a resident whose association has one supplier with one service. */
-export async function createServiceCustomer(fields: Partial<Service> = {}) {
+export async function createServiceCustomer(fields: Partial<Known<Service>> = {}) {
   const association = await createTestAssociation({ modules: ['service-orders'] });
   await association.admin.apiClient.callEndpoint(updateAssociationEndpoint, {
     version: 1,

@@ -6,6 +6,7 @@ import {
   type Service,
   type SupplierFields,
 } from '@brf/contract/core/suppliers';
+import type { Known } from '@brf/contract/protocol/unknown-values';
 import { listMails, runJobs } from '../clients/control-client.ts';
 import { completeTestOnboarding } from './billing.ts';
 import { createTestEmail, type TestAssociation } from './members.ts';
@@ -90,9 +91,9 @@ export async function createTestSupplier(
 export async function createTestService(
   { admin }: TestAssociation,
   supplierId: string,
-  fields: Partial<Service> = {},
+  fields: Partial<Known<Service>> = {},
 ) {
-  const service: Service = {
+  const service: Known<Service> = {
     id: randomUUID(),
     name: 'Home cleaning',
     priceOre: 100_000,

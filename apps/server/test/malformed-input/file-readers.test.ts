@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { createBankFile } from '../../dev/fakes/bank-file.ts';
 import { readSpreadsheet } from '../../src/infrastructure/spreadsheets/read-spreadsheet.ts';
-import { readBankFile } from '../../src/workflows/accounting/read-bank-file.ts';
+import { readBankFile } from '../../src/workflows/accounting/bank-files/read-bank-file.ts';
 
 const MAX_CPU_TIME_MS = 2000;
 const HEADER_ROW = '<row r="1"><c r="A1" t="inlineStr"><is><t>number</t></is></c></row>';

@@ -21,6 +21,11 @@ export function createSampleValue(schema: z.core.$ZodType): unknown {
       Object.entries(schema.shape).map(([name, field]) => [name, createSampleValue(field)]),
     );
   }
+  if (schema instanceof z.ZodRecord && schema.keyType instanceof z.ZodEnum) {
+    return Object.fromEntries(
+      schema.keyType.options.map((key) => [key, createSampleValue(schema.valueType)]),
+    );
+  }
   if (schema instanceof z.ZodArray) {
     return [createSampleValue(schema.element)];
   }

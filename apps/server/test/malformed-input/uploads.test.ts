@@ -43,6 +43,14 @@ const validFiles = [
     name: 'importApartmentsEndpoint',
     content: await writeXlsxFile([['apartmentNumber'], [3]]).toBuffer(),
   },
+  {
+    name: 'importOpeningBalancesEndpoint',
+    content: 'apartmentNumber;balance;dueDate\n1;4200;2027-04-01',
+  },
+  {
+    name: 'importBankFileEndpoint',
+    content: 'Bokföringsdag;Text;Belopp\n2027-01-29;Avgift;4200,00',
+  },
   { name: 'importFeesEndpoint', content: 'apartmentNumber;monthlyFee;startMonth\n1;4200;2027-04' },
   {
     name: 'importMeterReadingsEndpoint',

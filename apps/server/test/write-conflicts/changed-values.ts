@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { ledgerAccountSchema } from '@brf/contract/core/ledger';
 import { getDoorEndpoint } from '@brf/contract/modules/locks';
 import { z } from 'zod';
 import type { AuthorisationCase } from '../authorisation/authorisation-case.ts';
@@ -38,6 +40,10 @@ export async function createFixture(testCase: AuthorisationCase, fields: object 
 export type Fixture = Awaited<ReturnType<typeof createFixture>>;
 
 const valueFactories: Record<string, (fixture: Fixture) => unknown> = {
+  accountNumbers: () =>
+    Object.fromEntries(ledgerAccountSchema.options.map((account) => [account, 3000])),
+  fromInvoiceId: () => randomUUID(),
+  toInvoiceId: () => randomUUID(),
   apartmentId: async ({ caller }) => (await createTestApartment(caller.association)).id,
   householdId: async ({ caller }) => (await createTestResident(caller.association)).householdId,
   attachmentIds: async ({ caller }) => [(await uploadTestDocument(caller)).id],

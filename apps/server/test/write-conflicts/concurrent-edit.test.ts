@@ -55,6 +55,7 @@ const UNVERSIONED_PATHS = {
 const INPUT_FIELDS: Record<string, object> = {
   'PUT /v1/association': { timeZone: 'Europe/Stockholm', version: 1 },
   'PUT /v1/consumption/tariffs': { version: 0 },
+  'PUT /v1/accounting/account-numbers': { version: 0 },
 };
 
 const updateCases = cases.filter(({ endpoint }) => endpoint.method === 'PUT');

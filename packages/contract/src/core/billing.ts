@@ -48,8 +48,12 @@ export const invoiceKindRules: Record<InvoiceKind, InvoiceKindRules> = {
   grocery: { isPayableByBank: false, reopensOnChargeback: false, payoutOn: 'delivery' },
 };
 
-export function getRemainingOre(invoice: { amountOre: number; paidOre: number }): number {
-  return invoice.amountOre - invoice.paidOre;
+export function getRemainingOre(invoice: {
+  amountOre: number;
+  paidOre: number;
+  creditedOre: number;
+}): number {
+  return invoice.amountOre - invoice.creditedOre - invoice.paidOre;
 }
 
 export const invoiceSummarySchema = z.object({
@@ -65,11 +69,15 @@ export const invoiceSummarySchema = z.object({
   amountOre: z.int(),
   paidOre: z.int(),
   refundedOre: z.int(),
+  /** Credited in part, or written off. */
+  creditedOre: z.int(),
   dueDate: dateSchema,
   isOverdue: z.boolean(),
   paidOn: dateSchema.nullable(),
 });
 export type InvoiceSummary = z.infer<typeof invoiceSummarySchema>;
+
+export const paymentMethodSchema = z.enum(['provider', 'bank', 'manual', 'opening']);
 
 const invoiceLineSchema = z.object({ description: z.string(), amountOre: z.int() });
 export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
@@ -85,10 +93,13 @@ export const invoiceSchema = invoiceSummarySchema.extend({
   hasPendingPayment: z.boolean(),
   expiresAt: timestampSchema.nullable(),
   voidReason: z.string().nullable(),
+  credits: z.array(
+    z.object({ id: idSchema, amountOre: z.int(), reason: z.string(), isWriteOff: z.boolean() }),
+  ),
   payments: z.array(
     z.object({
       id: idSchema,
-      method: allowUnknown(z.enum(['provider', 'bank', 'manual'])),
+      method: allowUnknown(paymentMethodSchema),
       amountOre: z.int(),
       paidOn: dateSchema,
     }),

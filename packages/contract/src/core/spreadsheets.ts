@@ -50,6 +50,8 @@ export const columnNameSchema = z.enum([
   'areaSquareMetres',
   'participationShare',
   'contribution',
+  'balance',
+  'dueDate',
   'monthlyFee',
   'startMonth',
   'kind',

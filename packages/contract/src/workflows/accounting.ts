@@ -15,13 +15,16 @@ import {
 import { amountOreSchema } from '../values/money.ts';
 
 export const accountingErrors = {
-  BANK_FILE_UNREADABLE: [400, 'The file is not a camt.054 or camt.053 document in UTF-8'],
+  BANK_FILE_UNREADABLE: [400, 'The XML file is not a camt.054 or camt.053 document'],
   BANK_FILE_INVALID: [400, 'An element of the bank file is missing or invalid'],
   INVOICE_NOT_PAYABLE_BY_BANK: [
     409,
     'Only an invoice with an OCR reference can be voided or paid manually',
   ],
   PAYMENT_EXCEEDS_REMAINDER: [409, 'amountOre exceeds what remains to be paid'],
+  AMOUNT_EXCEEDS_AVAILABLE: [409, 'amountOre exceeds what can be credited, moved or repaid'],
+  PAYMENT_CHANGED: [409, "The payment's state does not allow the correction"],
+  ROW_OPENING_BALANCE_EXISTS: [400, "The row's household already has another opening balance"],
   NO_UNPAID_INVOICES: [409, 'The month has no unpaid invoice with an OCR reference'],
   EXPORT_PERIOD_INVALID: [400, 'endDate must be from 0 to 731 days after startDate'],
 } as const;
@@ -32,6 +35,15 @@ export const accountingAuditActions = [
   'bank_file_imported',
   'review_item_resolved',
   'transfer_retried',
+  'invoice_credited',
+  'invoice_written_off',
+  'payment_moved',
+  'payment_undone',
+  'payment_reopened',
+  'repayment_recorded',
+  'opening_balances_imported',
+  'ledger_accounts_updated',
+  'period_closed',
 ] as const;
 
 const monthOverviewSchema = z.object({
@@ -113,6 +125,23 @@ export const voidInvoiceEndpoint = defineEndpoint({
   output: z.void(),
 });
 
+/** What the household has paid beyond the new total becomes its credit. */
+export const creditInvoiceEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/v1/accounting/invoices/:invoiceId/credit-notes',
+  access: 'manage_finance',
+  topics: ['accounting', 'billing'],
+  input: z.object({
+    id: idSchema,
+    invoiceId: idSchema,
+    amountOre: amountOreSchema.min(1),
+    reason: createTextSchema(200),
+    /** The amount is posted as a loss, and must be unpaid. */
+    isWriteOff: z.boolean(),
+  }),
+  output: z.void(),
+});
+
 const bankImportSchema = importResultSchema.extend({
   /** The booked SEK credits. Each is matched, unmatched or a duplicate. */
   paymentCount: z.int(),
@@ -121,10 +150,12 @@ const bankImportSchema = importResultSchema.extend({
   /** Payments of which all or part is on the review list. */
   unmatchedCount: z.int(),
   duplicateCount: z.int(),
-  /** Reversals that are added to the review list. */
+  /** Reversals that no earlier file has reported. */
   reversalCount: z.int(),
   /** Entries that are debits, not booked or not in SEK. They are the `ignoredRows`. */
   ignoredCount: z.int(),
+  /** The file's account, if it differs from the bankgiro number or from those of earlier files. */
+  otherAccount: z.string().nullable(),
 });
 export type BankImport = z.infer<typeof bankImportSchema>;
 
@@ -136,45 +167,6 @@ export const importBankFileEndpoint = defineEndpoint({
   maxUploadBytes: 5 * 1024 * 1024,
   input: z.object({ mode: importModeSchema }),
   output: bankImportSchema,
-});
-
-const reviewItemSchema = z.object({
-  id: idSchema,
-  reason: allowUnknown(
-    z.enum([
-      'unknown_reference',
-      'unclear_split',
-      'overpayment',
-      'invoice_paid',
-      'invoice_void',
-      'reversal',
-      'household_moved',
-    ]),
-  ),
-  amountOre: z.int(),
-  bookedOn: dateSchema,
-  reference: z.string(),
-  payerName: z.string(),
-  invoiceId: idSchema.nullable(),
-});
-export type ReviewItem = z.infer<typeof reviewItemSchema>;
-
-export const listReviewItemsEndpoint = defineEndpoint({
-  method: 'GET',
-  path: '/v1/accounting/review-items',
-  access: 'read_finance',
-  topics: ['accounting'],
-  input: z.object({ cursor: cursorSchema }),
-  output: createPageSchema(reviewItemSchema),
-});
-
-export const resolveReviewItemEndpoint = defineEndpoint({
-  method: 'POST',
-  path: '/v1/accounting/review-items/:reviewItemId/resolve',
-  access: 'manage_finance',
-  topics: ['accounting'],
-  input: z.object({ reviewItemId: idSchema, note: createTextSchema(200) }),
-  output: z.void(),
 });
 
 const failedTransferSchema = z.object({
@@ -203,12 +195,4 @@ export const retryTransferEndpoint = defineEndpoint({
   topics: ['accounting'],
   input: z.object({ transferId: idSchema }),
   output: z.void(),
-});
-
-export const exportAccountsEndpoint = defineEndpoint({
-  method: 'GET',
-  path: '/v1/accounting/export',
-  access: 'read_finance',
-  input: z.object({ startDate: dateSchema, endDate: dateSchema }),
-  output: 'file',
 });

@@ -11,7 +11,7 @@ import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 
-function CopyRow({ label, value }: { label: string; value: string }): ReactNode {
+export function CopyRow({ label, value }: { label: string; value: string }): ReactNode {
   const { t } = useTranslation();
   const { system } = useDeviceServices();
   const { showSuccess } = useFeedback();

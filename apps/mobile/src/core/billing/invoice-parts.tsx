@@ -21,8 +21,14 @@ const statusTones = {
 
 export function InvoiceBadge({ invoice }: { invoice: InvoiceSummary }): ReactNode {
   const { t } = useTranslation();
+  const isPartlyPaid = invoice.status === 'open' && invoice.paidOre > 0;
   const status = invoice.isOverdue ? 'overdue' : invoice.status;
-  return <Badge label={t(getLabelKey(`billing.statuses.${status}`))} tone={statusTones[status]} />;
+  return (
+    <Badge
+      label={t(isPartlyPaid ? 'billing.partlyPaid' : getLabelKey(`billing.statuses.${status}`))}
+      tone={statusTones[status]}
+    />
+  );
 }
 
 function InvoicePayments({ invoice }: { invoice: Invoice }): ReactNode {
@@ -30,6 +36,13 @@ function InvoicePayments({ invoice }: { invoice: Invoice }): ReactNode {
   const { formatDate } = useFormatters();
   return (
     <>
+      {invoice.credits.map(({ id, isWriteOff, reason, amountOre }) => (
+        <DetailRow
+          key={id}
+          label={t(isWriteOff ? 'billing.writtenOff' : 'billing.credited', { reason })}
+          value={formatAmount(amountOre)}
+        />
+      ))}
       {invoice.payments.map(({ id, method, paidOn, amountOre }) => (
         <DetailRow
           key={id}
@@ -47,7 +60,7 @@ function InvoicePayments({ invoice }: { invoice: Invoice }): ReactNode {
           valueColour={isChargeback ? 'danger' : 'primary'}
         />
       ))}
-      {invoice.status === 'open' && invoice.payments.length > 0 && (
+      {invoice.status === 'open' && getRemainingOre(invoice) < invoice.amountOre && (
         <DetailRow
           isTotal
           label={t('billing.remaining')}

@@ -1,17 +1,19 @@
 import { listInvoicesEndpoint, type Invoice } from '@brf/contract/core/billing';
+import { getOwnBalanceEndpoint } from '@brf/contract/core/ledger';
 import { formatAmount } from '@brf/contract/values/money';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePagedQuery } from '../../api/queries.ts';
+import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
-import { ListRow } from '../../ui/lists/list-row.tsx';
+import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
 import { Screen } from '../../ui/screens/screen.tsx';
 import { InvoiceBadge, InvoiceCard } from './invoice-parts.tsx';
@@ -56,6 +58,25 @@ function HistoryRow({ invoice }: { invoice: Invoice }): ReactNode {
   );
 }
 
+function StatementLink(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const balanceOre = useEndpointQuery(getOwnBalanceEndpoint, {}).data?.balance?.balanceOre;
+  if (balanceOre === undefined) {
+    return null;
+  }
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Scale}
+        title={t('billing.statement')}
+        subtitle={`${t(balanceOre < 0 ? 'billing.inCredit' : 'billing.balanceDue')} ${formatAmount(Math.abs(balanceOre))}`}
+        onPress={() => navigation.navigate('Statement')}
+      />
+    </ListGroup>
+  );
+}
+
 export function PaymentsScreen(): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<(typeof filters)[number]>('open');
@@ -67,11 +88,14 @@ export function PaymentsScreen(): ReactNode {
         query={query}
         layout={isHistory ? 'rows' : 'cards'}
         header={
-          <SegmentedControl
-            options={filters.map((value) => ({ value, label: t(`billing.filters.${value}`) }))}
-            value={filter}
-            onChange={setFilter}
-          />
+          <>
+            <StatementLink />
+            <SegmentedControl
+              options={filters.map((value) => ({ value, label: t(`billing.filters.${value}`) }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </>
         }
         renderItem={(invoice) =>
           isHistory ? <HistoryRow invoice={invoice} /> : <OpenInvoiceCard invoice={invoice} />

@@ -1,12 +1,15 @@
 import { invoiceLink } from '@brf/contract/core/billing';
+import { statementLink } from '@brf/contract/core/ledger';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { PaymentScreen } from './payment-screen.tsx';
 import { PaymentSettingsScreen } from './payment-settings-screen.tsx';
 import { PaymentsScreen } from './payments-screen.tsx';
+import { StatementScreen } from './statement-screen.tsx';
 
 export type BillingParamList = {
   Payments: undefined;
   Payment: { invoiceId: string };
+  Statement: undefined;
   PaymentSettings: undefined;
 };
 
@@ -21,6 +24,12 @@ export const billingScreens: ScreenDefinitions<BillingParamList> = {
     component: PaymentScreen,
     titleKey: 'billing.invoice',
     path: invoiceLink.pattern,
+    access: 'payer',
+  },
+  Statement: {
+    component: StatementScreen,
+    titleKey: 'billing.statement',
+    path: statementLink.pattern,
     access: 'payer',
   },
   PaymentSettings: {

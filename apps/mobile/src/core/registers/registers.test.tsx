@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestResident } from '../../../../server/test/factories/members.ts';
 import {
   createTestEntry,
@@ -37,11 +37,15 @@ test('the board records a pledge', async () => {
 test('the board is warned before it prints a member register with a protected identity', async () => {
   const resident = await createTestResident();
   await createTestEntry(resident, { isProtected: true });
-  await renderApp(resident.association.admin, 'admin/registers');
+  const phone = await renderApp(resident.association.admin, 'admin/registers');
 
   await pressButton(/^Member register/);
 
-  expect(await screen.findByText('A member has a protected identity')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(phone.system.confirmations).toMatchObject([
+      { title: 'A member has a protected identity' },
+    ]),
+  );
 });
 
 test('a member approves a newcomer whom the board invited', async () => {

@@ -1,8 +1,10 @@
-import { getRemainingOre, invoiceKindRules, type Invoice } from '@brf/contract/core/billing';
+import { getRemainingOre, type Invoice } from '@brf/contract/core/billing';
+import { formatAmount } from '@brf/contract/values/money';
 import {
   getAssociationInvoiceEndpoint,
   invoiceFilterSchema,
   listAssociationInvoicesEndpoint,
+  type InvoiceFilter,
 } from '@brf/contract/workflows/accounting';
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -16,6 +18,7 @@ import { joinDetails } from '../../i18n/join-details.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
+import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { FilterChips } from '../../ui/inputs/chips.tsx';
 import { SearchInput } from '../../ui/inputs/search-input.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
@@ -24,11 +27,17 @@ import { Screen } from '../../ui/screens/screen.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
 import { AssociationInvoiceRow } from './association-invoice-row.tsx';
 
-export function AssociationInvoicesScreen(): ReactNode {
+function InvoiceList({
+  month,
+  filter: initialFilter,
+}: {
+  month?: string;
+  filter: InvoiceFilter;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMonth } = useInvoiceTexts();
-  const { month, filter: initialFilter } = useRouteParams<'AssociationInvoices'>();
+
   const [filter, setFilter] = useState(initialFilter);
   const [search, setSearch] = useState('');
   const query = usePagedQuery(listAssociationInvoicesEndpoint, { month, filter, search });
@@ -65,45 +74,51 @@ export function AssociationInvoicesScreen(): ReactNode {
   );
 }
 
+export function AssociationInvoicesScreen(): ReactNode {
+  return <InvoiceList {...useRouteParams<'AssociationInvoices'>()} />;
+}
+
+export function OverdueInvoicesScreen(): ReactNode {
+  return <InvoiceList filter="overdue" />;
+}
+
 function InvoiceActions({ invoice }: { invoice: Invoice }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const invoiceId = invoice.id;
+  const params = { invoiceId: invoice.id, remainingOre: getRemainingOre(invoice) };
+  const isOpen = invoice.status === 'open';
   return (
     <>
+      {isOpen && (
+        <Button
+          label={t('accounting.recordPayment')}
+          onPress={() => navigation.navigate('RecordPayment', params)}
+        />
+      )}
       <Button
-        label={t('accounting.recordPayment')}
-        onPress={() =>
-          navigation.navigate('RecordPayment', {
-            invoiceId,
-            remainingOre: getRemainingOre(invoice),
-          })
-        }
+        variant="secondary"
+        label={t('accounting.creditInvoice')}
+        onPress={() => navigation.navigate('CreditInvoice', params)}
       />
-      <Button
-        variant="danger"
-        label={t('accounting.voidInvoice')}
-        onPress={() => navigation.navigate('VoidInvoice', { invoiceId })}
-      />
+      {isOpen && (
+        <Button
+          variant="danger"
+          label={t('accounting.voidInvoice')}
+          onPress={() => navigation.navigate('VoidInvoice', params)}
+        />
+      )}
     </>
   );
 }
 
 export function AssociationInvoiceScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const canManage = useHasAccess('manage_finance');
   const { invoiceId } = useRouteParams<'AssociationInvoice'>();
   const query = useEndpointQuery(getAssociationInvoiceEndpoint, { invoiceId });
   return (
-    <QueryScreen
-      query={query}
-      renderFooter={(invoice) =>
-        canManage &&
-        invoice.status === 'open' &&
-        invoice.kind !== 'unknown' &&
-        invoiceKindRules[invoice.kind].isPayableByBank && <InvoiceActions invoice={invoice} />
-      }
-    >
+    <QueryScreen query={query}>
       {(invoice) => (
         <>
           <InvoiceCard invoice={invoice} />
@@ -113,6 +128,16 @@ export function AssociationInvoiceScreen(): ReactNode {
             )}
             {invoice.ocr !== null && <DetailRow label={t('billing.ocr')} value={invoice.ocr} />}
           </InvoiceFacts>
+          {invoice.payments.map(({ id: paymentId, amountOre }) => (
+            <TextButton
+              key={paymentId}
+              label={t('accounting.showPayment', { amount: formatAmount(amountOre) })}
+              onPress={() => navigation.navigate('AssociationPayment', { paymentId })}
+            />
+          ))}
+          {canManage &&
+            (invoice.status === 'open' || invoice.status === 'paid') &&
+            invoice.ocr !== null && <InvoiceActions invoice={invoice} />}
         </>
       )}
     </QueryScreen>

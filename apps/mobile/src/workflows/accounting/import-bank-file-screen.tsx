@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointUpload } from '../../api/mutations.ts';
 import { ImportScreen } from '../../core/spreadsheets/import-screen.tsx';
+import { Notice } from '../../ui/feedback/notice.tsx';
 import { Card, Divider } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
 
@@ -25,21 +26,29 @@ export function ImportBankFileScreen(): ReactNode {
       instructions={t('accounting.bankImport.hint')}
       importFile={importBankFile}
       renderPreview={(preview) => (
-        <Card>
-          {COUNT_NAMES.map((name) => (
-            <DetailRow
-              key={name}
-              label={t(`accounting.bankImport.${name}`)}
-              value={String(preview[name])}
+        <>
+          {preview.otherAccount !== null && (
+            <Notice
+              tone="danger"
+              message={t('accounting.bankImport.otherAccount', { account: preview.otherAccount })}
             />
-          ))}
-          <Divider />
-          <DetailRow
-            isTotal
-            label={t('accounting.bankImport.total')}
-            value={formatAmount(preview.totalOre)}
-          />
-        </Card>
+          )}
+          <Card>
+            {COUNT_NAMES.map((name) => (
+              <DetailRow
+                key={name}
+                label={t(`accounting.bankImport.${name}`)}
+                value={String(preview[name])}
+              />
+            ))}
+            <Divider />
+            <DetailRow
+              isTotal
+              label={t('accounting.bankImport.total')}
+              value={formatAmount(preview.totalOre)}
+            />
+          </Card>
+        </>
       )}
     />
   );

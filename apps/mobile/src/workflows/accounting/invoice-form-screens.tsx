@@ -1,5 +1,6 @@
 import { formatAmount, formatPlainAmount } from '@brf/contract/values/money';
 import {
+  creditInvoiceEndpoint,
   getAssociationInvoiceEndpoint,
   recordPaymentEndpoint,
   voidInvoiceEndpoint,
@@ -9,22 +10,26 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { joinDetails } from '../../i18n/join-details.ts';
-import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { QueryView } from '../../ui/feedback/query-view.tsx';
-import { DateTimeField } from '../../ui/form/date-time-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
+import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup } from '../../ui/lists/list-row.tsx';
 import { AssociationInvoiceRow } from './association-invoice-row.tsx';
+import { PaymentForm } from './payments/payment-form.tsx';
 
-const paymentFormSchema = recordPaymentEndpoint.input.omit({ id: true }).extend({
-  amountOre: createAmountFieldSchema(recordPaymentEndpoint.input.shape.amountOre),
+const creditFieldsSchema = creditInvoiceEndpoint.input.pick({
+  amountOre: true,
+  reason: true,
+  isWriteOff: true,
+});
+const creditFormSchema = creditFieldsSchema.extend({
+  amountOre: createAmountFieldSchema(creditFieldsSchema.shape.amountOre),
 });
 
 function InvoiceSummary({ invoiceId }: { invoiceId: string }): ReactNode {
@@ -43,24 +48,34 @@ function InvoiceSummary({ invoiceId }: { invoiceId: string }): ReactNode {
 export function RecordPaymentScreen(): ReactNode {
   const { t } = useTranslation();
   const { invoiceId, remainingOre } = useRouteParams<'RecordPayment'>();
-  const { getToday, formatDate } = useFormatters();
-  const today = getToday();
-
-  const closeAfterSave = useCloseAfterSave();
   const recordPayment = useEndpointMutation(recordPaymentEndpoint);
-  const { submitRecord, firstAttempt } = useNewRecord<z.output<typeof paymentFormSchema>>({
-    createRecord: (values, id) => closeAfterSave(recordPayment({ ...values, id })),
-    describeRecord(storedFields) {
-      const { amountOre, paidOn } = recordPaymentEndpoint.input.parse(storedFields);
-      return joinDetails(formatAmount(amountOre), formatDate(paidOn));
-    },
-  });
+  return (
+    <PaymentForm
+      defaultAmountOre={remainingOre}
+      hint={t('accounting.recordPaymentHint')}
+      recordPayment={(payment) => recordPayment({ ...payment, invoiceId })}
+    >
+      <InvoiceSummary invoiceId={invoiceId} />
+    </PaymentForm>
+  );
+}
 
-  const form = useZodForm(paymentFormSchema, {
-    invoiceId,
-    amountOre: formatPlainAmount(remainingOre),
-    paidOn: today,
+export function CreditInvoiceScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { invoiceId, remainingOre } = useRouteParams<'CreditInvoice'>();
+  const closeAfterSave = useCloseAfterSave();
+  const creditInvoice = useEndpointMutation(creditInvoiceEndpoint);
+  const { submitRecord, firstAttempt } = useNewRecord<z.output<typeof creditFormSchema>>({
+    createRecord: (values, id) => closeAfterSave(creditInvoice({ ...values, id, invoiceId })),
+    describeRecord: (storedFields) =>
+      formatAmount(creditFieldsSchema.parse(storedFields).amountOre),
   });
+  const form = useZodForm(creditFormSchema, {
+    amountOre: remainingOre === 0 ? '' : formatPlainAmount(remainingOre),
+    reason: '',
+    isWriteOff: false,
+  });
+  const { control } = form;
   return (
     <FormScreen
       form={form}
@@ -70,19 +85,26 @@ export function RecordPaymentScreen(): ReactNode {
     >
       <InvoiceSummary invoiceId={invoiceId} />
       <AmountField
-        control={form.control}
+        control={control}
         name="amountOre"
         label={t('billing.amount')}
-        hint={t('accounting.recordPaymentHint')}
-        invalidMessage={t('validation.invalid')}
+        hint={t('accounting.creditHint')}
+        invalidMessage={t('accounting.amountInvalid')}
       />
-      <DateTimeField
-        control={form.control}
-        name="paidOn"
-        label={t('accounting.paidOn')}
-        mode="date"
-        maxDate={today}
+      <TextField
+        control={control}
+        name="reason"
+        label={t('billing.voidReason')}
+        hint={t('accounting.voidHint')}
       />
+      {remainingOre > 0 && (
+        <SwitchField
+          control={control}
+          name="isWriteOff"
+          label={t('accounting.writeOff')}
+          hint={t('accounting.writeOffHint')}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -24,10 +24,12 @@ import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
+import { accountingApartmentItems } from '../accounting/menu-items.ts';
 import { ScheduledMoveOutNotice } from '../move-out/scheduled-move-out-notice.tsx';
 import { ApartmentSubletsSection } from '../sublets/sublet-sections.tsx';
 
 const apartmentItems = [
+  ...accountingApartmentItems,
   ...faultsApartmentItems,
   ...documentsApartmentItems,
   ...registersApartmentItems,

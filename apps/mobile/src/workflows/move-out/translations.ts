@@ -8,7 +8,7 @@ const en = {
   bookingCount: 'Bookings cancelled and refunded',
   listingCount: 'Listings closed',
   openFeeCount: 'Unpaid fees moved to the buyer',
-  paidFeeCount: 'Paid fees for the treasurer to review',
+  paidFeeCount: 'Paid fees to repay to the seller',
   privacyNote:
     'Door access, subscriptions and recurring cleaning end. The next household sees nothing of the current one’s, except documents that stay with the apartment.',
   immediateWarning: 'This takes effect at once and cannot be undone.',
@@ -55,7 +55,7 @@ const sv: typeof en = {
   bookingCount: 'Bokningar som avbokas',
   listingCount: 'Annonser som stängs',
   openFeeCount: 'Avgifter som flyttas till köparen',
-  paidFeeCount: 'Betalda avgifter att granska',
+  paidFeeCount: 'Betalda avgifter att återbetala',
   privacyNote:
     'Dörråtkomst, abonnemang och återkommande städning upphör. Nästa hushåll ser inget av det nuvarande, utom dokument som följer med lägenheten.',
   immediateWarning: 'Det här gäller direkt och går inte att ångra.',

@@ -54,20 +54,7 @@ export async function getAssociationPayeeId(
 ): Promise<string> {
   await transaction
     .insertInto('payees')
-    .columns(['id', 'kind', 'name'])
-    // ON CONFLICT alone would consume a payee_number on every call.
-    .expression((builder) =>
-      builder
-        .selectFrom('associations')
-        .leftJoin('payees as existing', 'existing.id', 'associations.id')
-        .select([
-          'associations.id',
-          builder.val('association').as('kind'),
-          builder.val('').as('name'),
-        ])
-        .where('associations.id', '=', associationId)
-        .where('existing.id', 'is', null),
-    )
+    .values({ id: associationId, kind: 'association', name: '' })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return associationId;

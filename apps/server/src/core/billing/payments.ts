@@ -1,12 +1,12 @@
-import { sql, type Selectable } from 'kysely';
+import { sql, type NotNull, type Selectable } from 'kysely';
 import { z } from 'zod';
 import type { DatabaseDependencies } from '../../dependencies.ts';
-import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { defineJob, groupIdSchema } from '../../infrastructure/jobs/job-queue.ts';
 
-export type PaymentRow = Selectable<DB['payments']>;
+/** A payment through the provider, with the invoice that it was started for. */
+export type PaymentRow = Selectable<DB['payments']> & { invoiceId: string };
 
 /** The settlement workflow handles it, because the provider can report the payment as succeeded. */
 export const cancelPaymentJob = defineJob(
@@ -22,6 +22,7 @@ export function findPendingPayment(
   return database
     .selectFrom('payments')
     .selectAll()
+    .$narrowType<{ invoiceId: NotNull }>()
     .where('invoiceId', '=', invoiceId)
     .where('status', '=', 'pending')
     .executeTakeFirst();
@@ -34,11 +35,12 @@ export function findProviderPayment(
   return database
     .selectFrom('payments')
     .selectAll()
+    .$narrowType<{ invoiceId: NotNull }>()
     .where('providerReference', '=', providerReference)
     .executeTakeFirst();
 }
 
-/** A provider payment covers the whole remainder, so an invoice has several only after a chargeback. */
+/** A provider payment covers the whole remainder, so an invoice has several only after it was reopened. */
 export function listAcceptedProviderPayments(
   database: Database,
   invoiceId: string,
@@ -46,10 +48,12 @@ export function listAcceptedProviderPayments(
   return database
     .selectFrom('payments')
     .selectAll()
+    .$narrowType<{ invoiceId: NotNull }>()
     .where('invoiceId', '=', invoiceId)
     .where('method', '=', 'provider')
     .where('status', '=', 'succeeded')
     .where('isSurplus', '=', false)
+    .where('originalPaymentId', 'is', null)
     .orderBy('createdAt')
     .execute();
 }
@@ -69,53 +73,4 @@ export async function cancelPendingPayments(
   for (const payment of payments) {
     await jobQueue.enqueueJob(transaction, cancelPaymentJob, payment);
   }
-}
-
-/** Recomputes the paid amount and status of open, locked invoices from their payments. */
-export async function updatePaidAmounts(
-  transaction: Transaction,
-  invoiceIds: string[],
-): Promise<void> {
-  await sql`
-    update invoices set
-      paid_ore = totals.paid_ore,
-      status = case when totals.paid_ore = amount_ore then 'paid' else status end,
-      paid_on = case when totals.paid_ore = amount_ore then totals.paid_on end
-    from (
-      select invoice_id, sum(amount_ore - reopened_ore) as paid_ore, max(paid_on) as paid_on
-      from payments
-      where invoice_id = any(${invoiceIds}) and status = 'succeeded' and not is_surplus
-      group by invoice_id
-    ) totals
-    where invoices.id = totals.invoice_id
-  `.execute(transaction);
-}
-
-export interface ReceivedPayment {
-  id?: string;
-  invoiceId: string;
-  method: 'bank' | 'manual';
-  amountOre: number;
-  paidOn: string;
-}
-
-/** Records money received outside the provider for open, locked invoices, and cancels their pending payments. */
-export async function recordReceivedPayments(
-  transaction: Transaction,
-  dependencies: DatabaseDependencies,
-  associationId: string,
-  payments: ReceivedPayment[],
-): Promise<void> {
-  const createdAt = dependencies.clock.now();
-  for (const batch of splitIntoBatches(payments)) {
-    await transaction
-      .insertInto('payments')
-      .values(
-        batch.map((payment) => ({ ...payment, associationId, status: 'succeeded', createdAt })),
-      )
-      .execute();
-  }
-  const invoiceIds = payments.map(({ invoiceId }) => invoiceId);
-  await updatePaidAmounts(transaction, invoiceIds);
-  await cancelPendingPayments(transaction, dependencies, invoiceIds);
 }

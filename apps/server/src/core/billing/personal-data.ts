@@ -55,11 +55,19 @@ export const billingPersonalDataRules: PersonalDataRules = {
           'status',
           'amountOre',
           'isSurplus',
-          'reopenedOre',
+
           'providerReference',
           'paidOn',
           'createdAt',
         ])
+        .where('invoiceId', 'in', invoiceIds),
+      paymentAllocations: database
+        .selectFrom('paymentAllocations')
+        .selectAll()
+        .where('invoiceId', 'in', invoiceIds),
+      creditNotes: database
+        .selectFrom('creditNotes')
+        .selectAll()
         .where('invoiceId', 'in', invoiceIds),
       transfers: selectOwnRefunds(database, user),
     };

@@ -1,6 +1,7 @@
 import { getRemainingOre } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import { MIN_PRICE_ORE } from '@brf/contract/values/money';
+import type { NotNull } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import { sendNotifications } from '../notifications/send-notifications.ts';
@@ -55,6 +56,7 @@ export async function findOrCreatePendingPayment(
         createdAt: clock.now(),
       })
       .returningAll()
+      .$narrowType<{ invoiceId: NotNull }>()
       .executeTakeFirstOrThrow();
   });
 }

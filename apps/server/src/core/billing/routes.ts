@@ -6,10 +6,21 @@ import {
   startAssociationOnboardingEndpoint,
   updateBankgiroEndpoint,
 } from '@brf/contract/core/billing';
+import {
+  downloadOwnStatementEndpoint,
+  getOwnBalanceEndpoint,
+  listOwnStatementEndpoint,
+} from '@brf/contract/core/ledger';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { downloadInvoice } from './invoices/invoice-pdf.ts';
 import { getInvoice, listInvoices } from './invoices/read-invoices.ts';
+import {
+  downloadStatement,
+  getOwnBalance,
+  getOwnStatementScope,
+  listStatement,
+} from './ledger/statement.ts';
 import {
   getPaymentSettings,
   startAssociationOnboarding,
@@ -28,6 +39,15 @@ export function registerBillingRoutes(router: Router, dependencies: Dependencies
     downloadInvoice(dependencies, actor, input.invoiceId),
   );
 
+  router.registerRoute(getOwnBalanceEndpoint, ({ actor }) =>
+    getOwnBalance(dependencies.database, actor),
+  );
+  router.registerRoute(listOwnStatementEndpoint, ({ actor, input }) =>
+    listStatement(dependencies.database, actor, getOwnStatementScope(actor), input),
+  );
+  router.registerDownloadRoute(downloadOwnStatementEndpoint, ({ actor }) =>
+    downloadStatement(dependencies.database, actor, getOwnStatementScope(actor)),
+  );
   router.registerRoute(getPaymentSettingsEndpoint, ({ actor }) =>
     getPaymentSettings(dependencies, actor),
   );

@@ -29,7 +29,12 @@ const en = {
   },
   pdf: {
     headings: { open: 'Invoice', paid: 'Receipt', refunded: 'Receipt', void: 'Cancelled invoice' },
-    methods: { provider: 'Paid in the app', bank: 'Paid through the bank', manual: 'Paid' },
+    methods: {
+      provider: 'Paid in the app',
+      bank: 'Paid through the bank',
+      manual: 'Paid',
+      opening: 'Opening credit',
+    },
     organisationNumber: 'Organisation number',
     invoiceNumber: 'Invoice number',
     invoiceDate: 'Invoice date',
@@ -76,7 +81,12 @@ const sv: typeof en = {
   },
   pdf: {
     headings: { open: 'Faktura', paid: 'Kvitto', refunded: 'Kvitto', void: 'Makulerad faktura' },
-    methods: { provider: 'Betalt i appen', bank: 'Betalt via banken', manual: 'Betalt' },
+    methods: {
+      provider: 'Betalt i appen',
+      bank: 'Betalt via banken',
+      manual: 'Betalt',
+      opening: 'Ingående tillgodo',
+    },
     organisationNumber: 'Organisationsnummer',
     invoiceNumber: 'Fakturanummer',
     invoiceDate: 'Fakturadatum',

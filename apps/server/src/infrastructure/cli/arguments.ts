@@ -26,9 +26,13 @@ export function createAssociationOption(): Option {
   return createRequiredOption('--association <id>', 'association id', idSchema);
 }
 
+/** npm runs scripts in the package directory and passes the caller's directory as INIT_CWD. */
+export function resolveUserPath(filePath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '.', filePath);
+}
+
 export async function readInputFile(filePath: string, maxBytes: number): Promise<Buffer> {
-  // npm runs scripts in the package directory and passes the caller's directory as INIT_CWD.
-  const absolutePath = path.resolve(process.env.INIT_CWD ?? '.', filePath);
+  const absolutePath = resolveUserPath(filePath);
   const { size } = await stat(absolutePath);
   assertFileSize(size, maxBytes);
   return readFile(absolutePath);

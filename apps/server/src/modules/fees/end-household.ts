@@ -1,7 +1,7 @@
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import { voidInvoice } from '../../core/billing/invoices/invoices.ts';
+import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
 import { issueAssociationInvoices } from '../../core/billing/invoices/issue-invoices.ts';
-import { addInvoiceToReview } from '../../core/billing/review-items.ts';
+import { creditInvoice, getCreditableOre } from '../../core/billing/ledger/credit-notes.ts';
 import type { EndedHousehold } from '../../core/households/household-succession.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
@@ -25,7 +25,7 @@ export function selectLaterFees(
     .where(sql`(month || '-01')::date`, '>=', firstDate);
 }
 
-/** Voids the open fees and issues them to the successor. Each paid amount gets a review item. */
+/** Voids the fees and issues them to the successor. What the household has paid becomes its credit. */
 export async function reissueLaterFees(
   transaction: Transaction,
   dependencies: Dependencies,
@@ -33,24 +33,27 @@ export async function reissueLaterFees(
   /** If given, only the months that start before it. */
   endDate?: string,
 ): Promise<void> {
-  const { id, associationId, successorId, endsOn, today } = household;
+  const { id, associationId, successorId, endsOn } = household;
   await lockFeeSchedule(transaction, household);
   const invoices = await selectLaterFees(transaction, id, endsOn)
     .$if(endDate !== undefined, (query) => query.where(sql`(month || '-01')::date`, '<', endDate))
     .orderBy('month')
-    .forNoKeyUpdate()
+
     .execute();
-  for (const invoice of invoices) {
-    await addInvoiceToReview(transaction, invoice, 'household_moved', today);
-    if (invoice.status === 'open') {
-      await voidInvoice(transaction, dependencies, invoice.id);
-      const drafts = await listFeeDrafts(transaction, associationId, invoice.month);
-      await issueAssociationInvoices(
-        transaction,
-        dependencies,
-        associationId,
-        drafts.filter(({ householdId }) => householdId === successorId),
-      );
-    }
+  for (const { id: invoiceId, month } of invoices) {
+    // Credit from an earlier month can have changed the invoice.
+    const invoice = await getInvoiceForUpdate(transaction, invoiceId);
+    await creditInvoice(transaction, dependencies, invoice, {
+      kind: 'void',
+      amountOre: getCreditableOre(invoice),
+      reason: '',
+    });
+    const drafts = await listFeeDrafts(transaction, associationId, month);
+    await issueAssociationInvoices(
+      transaction,
+      dependencies,
+      associationId,
+      drafts.filter(({ householdId }) => householdId === successorId),
+    );
   }
 }

@@ -78,7 +78,10 @@ export async function listFeeDrafts(
     householdId: id,
     buyerMembershipId: null,
     description,
-    lines: feeOre ? [{ description, amountOre: feeOre }, ...extras] : extras,
+    lines: [
+      ...(feeOre ? [{ description, amountOre: feeOre, account: 'fees' as const }] : []),
+      ...extras.map((extra) => ({ ...extra, account: 'extras' as const })),
+    ],
     dueDate: addDays(`${month}-01`, -1),
     recurringMonth: month,
   }));

@@ -1,5 +1,6 @@
 import { addMonths } from '@brf/contract/values/dates';
 import { sql, type RawBuilder } from 'kysely';
+import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 
 /** An association and its local date. `MemberActor` satisfies it. */
@@ -17,6 +18,7 @@ export async function lockFeeSchedule(
   transaction: Transaction,
   { associationId, today }: FeeContext,
 ): Promise<string> {
+  await lockLedger(transaction, associationId);
   await transaction
     .insertInto('feeSchedules')
     .values({ associationId, nextMonth: getNextMonth(today) })

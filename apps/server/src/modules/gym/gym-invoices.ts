@@ -8,6 +8,7 @@ import {
   issueAssociationInvoices,
   type InvoiceDraft,
 } from '../../core/billing/invoices/issue-invoices.ts';
+import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
@@ -68,6 +69,7 @@ export async function lockGymPrice(
   transaction: Transaction,
   associationId: string,
 ): Promise<number | undefined> {
+  await lockLedger(transaction, associationId);
   const price = await transaction
     .selectFrom('gymPrices')
     .select('priceOre')

@@ -1,10 +1,19 @@
+import { writeFile } from 'node:fs/promises';
+import { dateSchema } from '@brf/contract/values/fields';
 import { importBankFileEndpoint } from '@brf/contract/workflows/accounting';
 import type { Command } from 'commander';
 import { getOperatorActor } from '../../core/associations/operator.ts';
 import { cancelPaymentJob } from '../../core/billing/payments.ts';
-import { createAssociationOption, readInputFile } from '../../infrastructure/cli/arguments.ts';
+import { deliverNotificationsJob } from '../../core/notifications/send-notifications.ts';
+import {
+  createAssociationOption,
+  createRequiredOption,
+  readInputFile,
+  resolveUserPath,
+} from '../../infrastructure/cli/arguments.ts';
 import { runCommand } from '../../infrastructure/cli/run-command.ts';
-import { importBankFile } from './import-bank-file.ts';
+import { importBankFile } from './bank-files/import-bank-file.ts';
+import { exportSie } from './exports/export-sie.ts';
 
 export function registerAccountingCommands(program: Command): void {
   program
@@ -12,13 +21,33 @@ export function registerAccountingCommands(program: Command): void {
     .description('record the payments in a bank file')
     .addOption(createAssociationOption())
     .option('--dry-run', 'print the result and save nothing', false)
-    .argument('<file>', 'camt.054 or camt.053 file')
+    .argument('<file>', 'camt.054 or camt.053 file, or a statement as CSV or Excel')
     .action((filePath: string, options: { association: string; dryRun: boolean }) =>
       runCommand(program, async (dependencies) => {
         const actor = await getOperatorActor(dependencies, options.association);
         const content = await readInputFile(filePath, importBankFileEndpoint.maxUploadBytes);
         await dependencies.jobQueue.createQueue(cancelPaymentJob);
+        await dependencies.jobQueue.createQueue(deliverNotificationsJob);
         return importBankFile(dependencies, actor, content, options.dryRun ? 'preview' : 'save');
+      }),
+    );
+
+  program
+    .command('export-sie')
+    .description('write the journal as an SIE 4I file, without closing the period')
+    .addOption(createAssociationOption())
+    .addOption(createRequiredOption('--from <date>', 'first day, as YYYY-MM-DD', dateSchema))
+    .addOption(createRequiredOption('--to <date>', 'last day, as YYYY-MM-DD', dateSchema))
+    .argument('<file>', 'file to write')
+    .action((filePath: string, options: { association: string; from: string; to: string }) =>
+      runCommand(program, async (dependencies) => {
+        const actor = await getOperatorActor(dependencies, options.association);
+        const { content, voucherCount } = await exportSie(dependencies.database, actor, {
+          startDate: options.from,
+          endDate: options.to,
+        });
+        await writeFile(resolveUserPath(filePath), content);
+        return { voucherCount };
       }),
     );
 }

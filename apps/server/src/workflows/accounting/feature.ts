@@ -1,4 +1,5 @@
 import type { FeatureDefinition } from '../../core/features/feature-definition.ts';
+import { listAccountingTasks } from './board-tasks.ts';
 import { registerAccountingRoutes } from './routes.ts';
 
 export const accountingFeature: FeatureDefinition = {
@@ -6,7 +7,7 @@ export const accountingFeature: FeatureDefinition = {
   registerJobs: null,
   listCalendarEntries: null,
   listPendingRecords: null,
-  listBoardTasks: null,
+  listBoardTasks: listAccountingTasks,
   endHousehold: null,
   endMembership: null,
   personalDataRules: null,

@@ -2,22 +2,29 @@ import { getRemainingOre, invoiceKindRules } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { formatAmount } from '@brf/contract/values/money';
-import type {
-  recordPaymentEndpoint,
-  voidInvoiceEndpoint,
+import {
+  creditInvoiceEndpoint,
+  type recordPaymentEndpoint,
+  type voidInvoiceEndpoint,
 } from '@brf/contract/workflows/accounting';
+import { recordHouseholdPaymentEndpoint } from '@brf/contract/workflows/accounting/household-accounts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import {
   publishInvoiceChange,
   type InvoiceRow,
 } from '../../core/billing/invoices/invoice-events.ts';
 import { getInvoiceForUpdate, voidInvoice } from '../../core/billing/invoices/invoices.ts';
-import { recordReceivedPayments } from '../../core/billing/payments.ts';
-import { addInvoiceToReview } from '../../core/billing/review-items.ts';
+import type { LedgerPayment } from '../../core/billing/ledger/allocations.ts';
+import { announceCorrection } from '../../core/billing/ledger/balance-notifications.ts';
+import { creditInvoice, getCreditableOre } from '../../core/billing/ledger/credit-notes.ts';
+import { lockLedger } from '../../core/billing/ledger/journal.ts';
+import { recordPayments } from '../../core/billing/ledger/received-payments.ts';
+import { getDebtorHouseholdId } from '../../core/billing/ledger/revenue-entries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
+import { getHouseholdAccount } from './household-accounts.ts';
 
 async function getBankInvoiceForUpdate(
   transaction: Transaction,
@@ -40,28 +47,50 @@ function assertOpen({ id, status }: InvoiceRow): void {
   }
 }
 
+export function assertAvailable(amountOre: number, availableOre: number): void {
+  if (amountOre > availableOre) {
+    throw new ApiError('AMOUNT_EXCEEDS_AVAILABLE', { maxAmount: formatAmount(availableOre) });
+  }
+}
+
+function assertNotFuture(paidOn: string, { today }: MemberActor): void {
+  if (paidOn > today) {
+    throw new ApiError('INVALID_INPUT', { paidOn, maxDate: today });
+  }
+}
+
+export async function findStoredPayment(
+  transaction: Transaction,
+  actor: MemberActor,
+  id: string,
+): Promise<LedgerPayment | undefined> {
+  const payment = await transaction
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (
+    payment !== undefined &&
+    (payment.associationId !== actor.associationId || !payment.isPosted)
+  ) {
+    throw new ApiError('NOT_FOUND', { id });
+  }
+  return payment;
+}
+
 export async function recordManualPayment(
   dependencies: Dependencies,
   actor: MemberActor,
   payment: ParsedInput<typeof recordPaymentEndpoint>,
 ): Promise<void> {
   const { id, invoiceId, amountOre, paidOn } = payment;
-  if (paidOn > actor.today) {
-    throw new ApiError('INVALID_INPUT', { paidOn, maxDate: actor.today });
-  }
+  assertNotFuture(paidOn, actor);
   await dependencies.database.transaction().execute(async (transaction) => {
     const invoice = await getBankInvoiceForUpdate(transaction, actor, invoiceId);
-    const storedPayment = await transaction
-      .selectFrom('payments')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (storedPayment?.associationId === actor.associationId && storedPayment.method === 'manual') {
+    const storedPayment = await findStoredPayment(transaction, actor, id);
+    if (storedPayment !== undefined) {
       assertSameContent(storedPayment, payment);
       return;
-    }
-    if (storedPayment !== undefined) {
-      throw new ApiError('NOT_FOUND', { id });
     }
     assertOpen(invoice);
     if (amountOre > getRemainingOre(invoice)) {
@@ -69,13 +98,113 @@ export async function recordManualPayment(
         maxAmount: formatAmount(getRemainingOre(invoice)),
       });
     }
-
-    await recordReceivedPayments(transaction, dependencies, actor.associationId, [
-      { ...payment, method: 'manual' },
+    await recordPayments(transaction, dependencies, actor.associationId, [
+      { ...payment, method: 'manual', householdId: getDebtorHouseholdId(invoice) },
     ]);
     const subject = `${invoice.invoiceNumber}, ${formatAmount(amountOre)}`;
     await recordAuditEvent(transaction, dependencies.clock, actor, 'payment_recorded', subject);
     await publishInvoiceChange(transaction, invoice);
+  });
+}
+
+export async function recordHouseholdPayment(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  input: ParsedInput<typeof recordHouseholdPaymentEndpoint>,
+): Promise<void> {
+  const { id, householdId, amountOre, paidOn, isRepayment } = input;
+  assertNotFuture(paidOn, actor);
+  await dependencies.database.transaction().execute(async (transaction) => {
+    await lockLedger(transaction, actor.associationId);
+    const { apartmentNumber, creditOre } = await getHouseholdAccount(
+      transaction,
+      actor,
+      householdId,
+    );
+    const storedPayment = await findStoredPayment(transaction, actor, id);
+    if (storedPayment !== undefined) {
+      assertSameContent(
+        {
+          ...storedPayment,
+          amountOre: Math.abs(storedPayment.amountOre),
+          isRepayment: storedPayment.amountOre < 0,
+        },
+        input,
+      );
+      return;
+    }
+    if (isRepayment) {
+      assertAvailable(amountOre, creditOre);
+    }
+    await recordPayments(transaction, dependencies, actor.associationId, [
+      {
+        id,
+        householdId,
+        paidOn,
+        method: 'manual',
+        invoiceId: null,
+        amountOre: isRepayment ? -amountOre : amountOre,
+      },
+    ]);
+    await recordAuditEvent(
+      transaction,
+      dependencies.clock,
+      actor,
+      isRepayment ? 'repayment_recorded' : 'payment_recorded',
+      `${apartmentNumber}, ${formatAmount(amountOre)}`,
+    );
+    await announceCorrection(
+      transaction,
+      dependencies,
+      actor.associationId,
+      [householdId],
+      isRepayment ? 'repayment' : 'manual',
+    );
+  });
+}
+
+export async function creditInvoiceManually(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  input: ParsedInput<typeof creditInvoiceEndpoint>,
+): Promise<void> {
+  const { id, invoiceId, amountOre, reason, isWriteOff } = input;
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const invoice = await getBankInvoiceForUpdate(transaction, actor, invoiceId);
+    const storedNote = await transaction
+      .selectFrom('creditNotes')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (storedNote?.associationId === actor.associationId) {
+      assertSameContent({ ...storedNote, isWriteOff: storedNote.kind === 'write_off' }, input);
+      return;
+    }
+    if (storedNote !== undefined) {
+      throw new ApiError('NOT_FOUND', { id });
+    }
+    const creditableOre = getCreditableOre(invoice);
+    assertAvailable(
+      amountOre,
+      isWriteOff ? Math.min(creditableOre, getRemainingOre(invoice)) : creditableOre,
+    );
+    const creditKind = amountOre === creditableOre ? 'void' : 'credit';
+    const kind = isWriteOff ? 'write_off' : creditKind;
+    await creditInvoice(transaction, dependencies, invoice, { id, kind, amountOre, reason });
+    await recordAuditEvent(
+      transaction,
+      dependencies.clock,
+      actor,
+      isWriteOff ? 'invoice_written_off' : 'invoice_credited',
+      `${invoice.invoiceNumber}, ${formatAmount(amountOre)}, ${reason}`,
+    );
+    await announceCorrection(
+      transaction,
+      dependencies,
+      actor.associationId,
+      [getDebtorHouseholdId(invoice)],
+      kind,
+    );
   });
 }
 
@@ -92,7 +221,13 @@ export async function voidInvoiceManually(
     assertOpen(invoice);
 
     await voidInvoice(transaction, dependencies, invoiceId, reason);
-    await addInvoiceToReview(transaction, invoice, 'invoice_void', actor.today);
+    await announceCorrection(
+      transaction,
+      dependencies,
+      actor.associationId,
+      [getDebtorHouseholdId(invoice)],
+      'void',
+    );
     const subject = `${invoice.invoiceNumber}, ${reason}`;
     await recordAuditEvent(transaction, dependencies.clock, actor, 'invoice_voided', subject);
   });

@@ -1,19 +1,44 @@
 import { buffer } from 'node:stream/consumers';
 import {
+  creditInvoiceEndpoint,
   downloadNoticesEndpoint,
-  exportAccountsEndpoint,
   getAssociationInvoiceEndpoint,
   getMonthOverviewEndpoint,
   importBankFileEndpoint,
   listAssociationInvoicesEndpoint,
   listFailedTransfersEndpoint,
-  listReviewItemsEndpoint,
   recordPaymentEndpoint,
-  resolveReviewItemEndpoint,
   retryTransferEndpoint,
   voidInvoiceEndpoint,
 } from '@brf/contract/workflows/accounting';
-import { listReviewItems, resolveReviewItem } from '../../core/billing/review-items.ts';
+import {
+  closePeriodEndpoint,
+  exportAccountsEndpoint,
+  exportSieEndpoint,
+  getLedgerSettingsEndpoint,
+  updateAccountNumbersEndpoint,
+} from '@brf/contract/workflows/accounting/exports';
+import {
+  downloadStatementEndpoint,
+  getArrearsEndpoint,
+  getHouseholdAccountEndpoint,
+  getReceivablesEndpoint,
+  importOpeningBalancesEndpoint,
+  listHouseholdAccountsEndpoint,
+  listStatementEndpoint,
+  recordHouseholdPaymentEndpoint,
+} from '@brf/contract/workflows/accounting/household-accounts';
+import {
+  getPaymentEndpoint,
+  listPaymentsEndpoint,
+  listReviewItemsEndpoint,
+  movePaymentEndpoint,
+  reopenPaymentEndpoint,
+  resolveReviewItemsEndpoint,
+  undoPaymentEndpoint,
+} from '@brf/contract/workflows/accounting/payments';
+import { getLedgerDates } from '../../core/billing/ledger/journal.ts';
+import { downloadStatement } from '../../core/billing/ledger/statement.ts';
 import { retryTransfer } from '../../core/billing/transfers/retry-transfer.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
@@ -23,12 +48,106 @@ import {
   getMonthOverview,
   listAssociationInvoices,
 } from './association-invoices.ts';
-import { exportAccounts } from './export-accounts.ts';
+import { importBankFile } from './bank-files/import-bank-file.ts';
+import { exportAccounts } from './exports/export-csv.ts';
+import { exportSie } from './exports/export-sie.ts';
+import { closePeriod, getLedgerSettings, updateAccountNumbers } from './exports/ledger-settings.ts';
 import { listFailedTransfers } from './failed-transfers.ts';
-import { importBankFile } from './import-bank-file.ts';
-import { recordManualPayment, voidInvoiceManually } from './manual-entries.ts';
+import {
+  getHouseholdAccount,
+  listHouseholdAccounts,
+  listHouseholdStatement,
+} from './household-accounts.ts';
+import { importOpeningBalances } from './import-opening-balances.ts';
+import {
+  creditInvoiceManually,
+  recordHouseholdPayment,
+  recordManualPayment,
+  voidInvoiceManually,
+} from './manual-entries.ts';
+import {
+  movePayment,
+  reopenPayment,
+  resolveReviewItems,
+  undoPayment,
+} from './payment-corrections.ts';
+import { getPayment, listPayments } from './read-payments.ts';
+import { getArrears, getReceivables } from './receivables.ts';
+
+function registerPaymentRoutes(router: Router, dependencies: Dependencies): void {
+  router.registerRoute(listReviewItemsEndpoint, ({ actor, input }) =>
+    listPayments(dependencies, actor, 'review', input),
+  );
+  router.registerRoute(listPaymentsEndpoint, ({ actor, input }) =>
+    listPayments(dependencies, actor, 'all', input),
+  );
+  router.registerRoute(getPaymentEndpoint, ({ actor, input }) =>
+    getPayment(dependencies, actor, input.paymentId),
+  );
+  router.registerRoute(movePaymentEndpoint, ({ actor, input }) =>
+    movePayment(dependencies, actor, input),
+  );
+  router.registerRoute(undoPaymentEndpoint, ({ actor, input }) =>
+    undoPayment(dependencies, actor, input.paymentId),
+  );
+  router.registerRoute(reopenPaymentEndpoint, ({ actor, input }) =>
+    reopenPayment(dependencies, actor, input.paymentId),
+  );
+  router.registerRoute(resolveReviewItemsEndpoint, ({ actor, input }) =>
+    resolveReviewItems(dependencies, actor, input),
+  );
+}
+
+function registerHouseholdAccountRoutes(router: Router, dependencies: Dependencies): void {
+  const { database } = dependencies;
+  router.registerRoute(getArrearsEndpoint, ({ actor }) => getArrears(database, actor));
+  router.registerRoute(getReceivablesEndpoint, ({ actor, input }) =>
+    getReceivables(database, actor, input.date),
+  );
+  router.registerRoute(listHouseholdAccountsEndpoint, ({ actor, input }) =>
+    listHouseholdAccounts(dependencies, actor, input),
+  );
+  router.registerRoute(getHouseholdAccountEndpoint, ({ actor, input }) =>
+    getHouseholdAccount(database, actor, input.householdId),
+  );
+  router.registerRoute(listStatementEndpoint, ({ actor, input }) =>
+    listHouseholdStatement(dependencies, actor, input),
+  );
+  router.registerDownloadRoute(downloadStatementEndpoint, ({ actor, input }) =>
+    downloadStatement(database, actor, input),
+  );
+  router.registerRoute(recordHouseholdPaymentEndpoint, ({ actor, input }) =>
+    recordHouseholdPayment(dependencies, actor, input),
+  );
+  router.registerUploadRoute(importOpeningBalancesEndpoint, async ({ actor, input, upload }) =>
+    importOpeningBalances(dependencies, actor, { ...input, content: await buffer(upload) }),
+  );
+}
+
+function registerExportRoutes(router: Router, dependencies: Dependencies): void {
+  const { database, clock } = dependencies;
+  router.registerDownloadRoute(exportAccountsEndpoint, ({ actor, input }) =>
+    exportAccounts(dependencies, actor, input),
+  );
+  router.registerDownloadRoute(exportSieEndpoint, ({ actor, input }) =>
+    exportSie(database, actor, input),
+  );
+  router.registerRoute(getLedgerSettingsEndpoint, async ({ actor }) => ({
+    ...(await getLedgerSettings(database, actor.associationId)),
+    ...(await getLedgerDates(database, clock, actor.associationId)),
+  }));
+  router.registerRoute(updateAccountNumbersEndpoint, ({ actor, input }) =>
+    updateAccountNumbers(dependencies, actor, input),
+  );
+  router.registerRoute(closePeriodEndpoint, ({ actor, input }) =>
+    closePeriod(dependencies, actor, input.endDate),
+  );
+}
 
 export function registerAccountingRoutes(router: Router, dependencies: Dependencies): void {
+  registerPaymentRoutes(router, dependencies);
+  registerHouseholdAccountRoutes(router, dependencies);
+  registerExportRoutes(router, dependencies);
   router.registerRoute(getMonthOverviewEndpoint, ({ actor, input }) =>
     getMonthOverview(dependencies, actor, input.month),
   );
@@ -41,9 +160,6 @@ export function registerAccountingRoutes(router: Router, dependencies: Dependenc
   router.registerDownloadRoute(downloadNoticesEndpoint, ({ actor, input }) =>
     downloadNotices(dependencies, actor, input.month),
   );
-  router.registerDownloadRoute(exportAccountsEndpoint, ({ actor, input }) =>
-    exportAccounts(dependencies, actor, input),
-  );
 
   router.registerRoute(recordPaymentEndpoint, ({ actor, input }) =>
     recordManualPayment(dependencies, actor, input),
@@ -55,11 +171,8 @@ export function registerAccountingRoutes(router: Router, dependencies: Dependenc
     importBankFile(dependencies, actor, await buffer(upload), input.mode),
   );
 
-  router.registerRoute(listReviewItemsEndpoint, ({ actor, input }) =>
-    listReviewItems(dependencies, actor, input.cursor),
-  );
-  router.registerRoute(resolveReviewItemEndpoint, ({ actor, input }) =>
-    resolveReviewItem(dependencies, actor, input),
+  router.registerRoute(creditInvoiceEndpoint, ({ actor, input }) =>
+    creditInvoiceManually(dependencies, actor, input),
   );
   router.registerRoute(listFailedTransfersEndpoint, ({ actor, input }) =>
     listFailedTransfers(dependencies, actor, input.cursor),

@@ -4,7 +4,6 @@ import { getConsumptionEndpoint, getLeaderboardEndpoint } from '@brf/contract/mo
 import { listDocumentsEndpoint } from '@brf/contract/modules/documents';
 import { listOwnFaultsEndpoint } from '@brf/contract/modules/faults';
 import { listLockEventsEndpoint } from '@brf/contract/modules/locks';
-import { listReviewItemsEndpoint } from '@brf/contract/workflows/accounting';
 import { listPayoutsEndpoint } from '@brf/contract/workflows/move-out';
 import { expect, test } from 'vitest';
 import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
@@ -24,6 +23,7 @@ import { createTestHouseholdDocument } from '../../../test/factories/documents.t
 import { createTestFault } from '../../../test/factories/faults.ts';
 import { createTestFeeInvoice } from '../../../test/factories/fees.ts';
 import { createTestGymResident, startTestGymSubscription } from '../../../test/factories/gym.ts';
+import { getTestAccount } from '../../../test/factories/ledger.ts';
 import {
   addTestDoor,
   approveTestDevice,
@@ -106,15 +106,13 @@ test('an open fee for a later month is voided and reissued to the buyer', async 
   expect(await listTestInvoices(buyer)).toMatchObject([{ month: '2027-03', amountOre: 420_000 }]);
 });
 
-test('a paid fee for a later month gets a review item', async () => {
-  const { resident: seller, admin, invoiceId } = await createTestFeeInvoice();
+test("a paid fee for a later month becomes the seller's credit", async () => {
+  const { resident: seller, invoiceId } = await createTestFeeInvoice();
   await payTestInvoice(seller, invoiceId);
 
   await scheduleTestMoveOut(seller);
 
-  expect(await admin.apiClient.callEndpoint(listReviewItemsEndpoint, {})).toMatchObject({
-    items: [{ reason: 'household_moved', invoiceId }],
-  });
+  expect(await getTestAccount(seller)).toMatchObject({ creditOre: 420_000 });
 });
 
 test('an earlier invoice stays with the seller, who can pay it after signing in again', async () => {

@@ -1,3 +1,4 @@
+import type { NotNull } from 'kysely';
 import { callProvider } from '../../core/billing/payees.ts';
 import { recordFailure } from '../../core/billing/provider-payments.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -13,6 +14,7 @@ export async function cancelPayment(dependencies: Dependencies, paymentId: strin
   const payment = await dependencies.database
     .selectFrom('payments')
     .selectAll()
+    .$narrowType<{ invoiceId: NotNull }>()
     .where('id', '=', paymentId)
     .executeTakeFirstOrThrow();
   const { providerReference } = payment;

@@ -8,13 +8,10 @@ import {
   requestPayout,
   voidInvoice,
 } from '../../core/billing/invoices/invoices.ts';
+import { saveAllocations } from '../../core/billing/ledger/allocations.ts';
+import { postProviderPayment } from '../../core/billing/ledger/provider-entries.ts';
 import { callProvider } from '../../core/billing/payees.ts';
-import {
-  cancelPendingPayments,
-  findProviderPayment,
-  updatePaidAmounts,
-  type PaymentRow,
-} from '../../core/billing/payments.ts';
+import { findProviderPayment, type PaymentRow } from '../../core/billing/payments.ts';
 import {
   markPaymentSucceeded,
   recordFailure,
@@ -32,6 +29,12 @@ async function applyPayment(
   invoice: InvoiceRow,
   payment: PaymentRow,
 ): Promise<void> {
+  const postedPayment = await postProviderPayment(
+    transaction,
+    dependencies.clock,
+    invoice,
+    payment.id,
+  );
   if (invoice.status !== 'open' || payment.amountOre !== getRemainingOre(invoice)) {
     return refundSurplusPayment(transaction, dependencies, invoice, payment);
   }
@@ -40,8 +43,9 @@ async function applyPayment(
     await voidInvoice(transaction, dependencies, invoice.id);
     return refundSurplusPayment(transaction, dependencies, invoice, payment);
   }
-  await updatePaidAmounts(transaction, [invoice.id]);
-  await cancelPendingPayments(transaction, dependencies, [invoice.id]);
+  await saveAllocations(transaction, dependencies, [
+    { payment: postedPayment, invoice, amountOre: payment.amountOre },
+  ]);
   if (invoiceKindRules[invoice.kind].payoutOn === 'payment') {
     await requestPayout(transaction, dependencies, invoice.id);
   }

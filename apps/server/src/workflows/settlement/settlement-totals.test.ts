@@ -14,6 +14,7 @@ import {
   runScheduledJob,
   setFakeBehaviour,
 } from '../../../test/clients/control-client.ts';
+import { listLedgerViolations } from '../../../test/databases/ledger-violations.ts';
 import { recordTestPayment, retryTestTransfers } from '../../../test/factories/accounting.ts';
 import {
   getTestInvoice,
@@ -24,8 +25,8 @@ import {
 import { createTestFeeInvoice, createTestOneOffInvoice } from '../../../test/factories/fees.ts';
 import { callBilling } from '../../../test/scenarios/billing-operations.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+import { sumAmounts } from '../../core/billing/amounts.ts';
 import { refundInvoice, voidOrRefundInvoice } from '../../core/billing/invoices/invoices.ts';
-import { sumAmounts } from '../../core/billing/invoices/issue-invoices.ts';
 import { reconcileChargesJob, reconcilePaymentsJob } from './jobs.ts';
 
 const server = await setUpTestServer({ logger: pino({ level: 'error' }) });
@@ -162,6 +163,7 @@ test.each([
       const manualOre = sumAmounts(payments.filter(({ method }) => method === 'manual'));
       const recordedOre = paidOre - manualOre - refundedOre;
       expect(await sumLedger(scenario)).toEqual({ payerOre: recordedOre, payeeOre: recordedOre });
+      expect(await listLedgerViolations(server.dependencies.database)).toEqual([]);
     });
 
     await fc.assert(property, { seed: 4200, numRuns: 30 });

@@ -1,11 +1,7 @@
 import * as accounting from '@brf/contract/workflows/accounting';
-import {
-  failTestTransfers,
-  importTestBankPayments,
-  listTestReviewItems,
-  recordTestPayment,
-} from '../../factories/accounting.ts';
+import { failTestTransfers, recordTestPayment } from '../../factories/accounting.ts';
 import { payTestInvoice } from '../../factories/billing.ts';
+import { creditTestInvoice } from '../../factories/ledger.ts';
 import { defineCase } from '../authorisation-case.ts';
 import { createInvoiceInput } from './billing.ts';
 
@@ -14,9 +10,7 @@ export const cases = [
   defineCase(accounting.downloadNoticesEndpoint, { access: 'read_finance' }),
   defineCase(accounting.listAssociationInvoicesEndpoint, { access: 'read_finance' }),
   defineCase(accounting.importBankFileEndpoint, { access: 'manage_finance' }),
-  defineCase(accounting.listReviewItemsEndpoint, { access: 'read_finance' }),
   defineCase(accounting.listFailedTransfersEndpoint, { access: 'manage_finance' }),
-  defineCase(accounting.exportAccountsEndpoint, { access: 'read_finance' }),
   defineCase(accounting.getAssociationInvoiceEndpoint, {
     access: 'read_finance',
     createInput: createInvoiceInput,
@@ -30,13 +24,10 @@ export const cases = [
     access: 'manage_finance',
     createInput: async (owner) => ({ ...(await createInvoiceInput(owner)), reason: 'Mistake' }),
   }),
-  defineCase(accounting.resolveReviewItemEndpoint, {
+  defineCase(accounting.creditInvoiceEndpoint, {
     access: 'manage_finance',
-    async createInput(owner) {
-      await importTestBankPayments(owner, [{ amountOre: 100 }]);
-      const [item] = await listTestReviewItems(owner);
-      return { reviewItemId: String(item?.id), note: 'Paid back' };
-    },
+    createInput: async (owner) =>
+      creditTestInvoice(owner, (await createInvoiceInput(owner)).invoiceId, 100),
   }),
   defineCase(accounting.retryTransferEndpoint, {
     access: 'manage_finance',

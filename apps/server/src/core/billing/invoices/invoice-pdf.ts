@@ -7,13 +7,21 @@ import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../../infrastructure/http/router.ts';
 import type { Block, Field, Letter } from '../../../infrastructure/pdf/printed-document.ts';
 import { renderPdf } from '../../../infrastructure/pdf/render-pdf.ts';
+import { ledgerTranslations } from '../ledger/translations.ts';
 import { billingTranslations } from '../translations.ts';
 import { formatInvoiceTitle } from './invoice-title.ts';
 import { getInvoice, type InvoiceResult } from './read-invoices.ts';
 
-function listPaymentFields({ payments, refunds }: InvoiceResult, language: Language): Field[] {
+function listPaymentFields(
+  { credits, payments, refunds }: InvoiceResult,
+  language: Language,
+): Field[] {
   const texts = billingTranslations[language].pdf;
   return [
+    ...credits.map(({ isWriteOff, reason, amountOre }) => ({
+      label: `${ledgerTranslations[language].entryTypes[isWriteOff ? 'write_off' : 'credit']}: ${reason}`,
+      value: formatAmount(amountOre),
+    })),
     ...payments.map(({ method, paidOn, amountOre }) => ({
       label: `${texts.methods[method]} ${formatDate(paidOn, language)}`,
       value: formatAmount(amountOre),

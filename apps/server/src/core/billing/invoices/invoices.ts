@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { invoiceAmountOreSchema } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
-import { sql } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
-import {
-  cancelPendingPayments,
-  listAcceptedProviderPayments,
-  type PaymentRow,
-} from '../payments.ts';
+import { sumAmounts } from '../amounts.ts';
+import { creditInvoice, getCreditableOre } from '../ledger/credit-notes.ts';
+import { lockLedger } from '../ledger/journal.ts';
+import { coverRefunds } from '../ledger/provider-entries.ts';
+import { isAssociationInvoice } from '../ledger/revenue-entries.ts';
+import { listAcceptedProviderPayments } from '../payments.ts';
 import {
   findPayout,
   getRefundableOre,
@@ -16,12 +16,7 @@ import {
   requestTransfer,
 } from '../transfers/transfers.ts';
 import { publishInvoiceChange, type InvoiceRow } from './invoice-events.ts';
-import {
-  insertInvoices,
-  sumAmounts,
-  type InvoiceDraft,
-  type InvoiceIssuer,
-} from './issue-invoices.ts';
+import { insertInvoices, type InvoiceDraft, type InvoiceIssuer } from './issue-invoices.ts';
 
 export async function createInvoice(
   transaction: Transaction,
@@ -44,6 +39,14 @@ export async function getInvoiceForUpdate(
   transaction: Transaction,
   invoiceId: string,
 ): Promise<InvoiceRow> {
+  const issuer = await transaction
+    .selectFrom('invoices')
+    .select(['associationId', 'payeeId'])
+    .where('id', '=', invoiceId)
+    .executeTakeFirst();
+  if (issuer !== undefined && isAssociationInvoice(issuer)) {
+    await lockLedger(transaction, issuer.associationId);
+  }
   return transaction
     .selectFrom('invoices')
     .selectAll()
@@ -57,38 +60,16 @@ export async function voidInvoice(
   transaction: Transaction,
   dependencies: DatabaseDependencies,
   invoiceId: string,
-  voidReason: string | null = null,
+  reason = '',
 ): Promise<void> {
-  const invoice = await transaction
-    .updateTable('invoices')
-    .set({ status: 'void', voidedAt: dependencies.clock.now(), voidReason })
-    .where('id', '=', invoiceId)
-    .where('status', '=', 'open')
-    .returningAll()
-    .executeTakeFirst();
-  if (invoice !== undefined) {
-    await cancelPendingPayments(transaction, dependencies, [invoiceId]);
-    await publishInvoiceChange(transaction, invoice);
+  const invoice = await getInvoiceForUpdate(transaction, invoiceId);
+  if (invoice.status === 'open') {
+    await creditInvoice(transaction, dependencies, invoice, {
+      kind: 'void',
+      amountOre: getCreditableOre(invoice),
+      reason,
+    });
   }
-}
-
-/** Records on a locked invoice that `amountOre` of `payment` is refunded, and takes it from the payee. */
-export async function creditInvoice(
-  transaction: Transaction,
-  dependencies: DatabaseDependencies,
-  payment: PaymentRow,
-  amountOre: number,
-): Promise<void> {
-  const refundedOre = sql<number>`refunded_ore + ${amountOre}`;
-  await transaction
-    .updateTable('invoices')
-    .set({
-      refundedOre,
-      status: sql`case when ${refundedOre} = amount_ore then 'refunded' else status end`,
-    })
-    .where('id', '=', payment.invoiceId)
-    .execute();
-  await reducePayout(transaction, dependencies, payment, amountOre);
 }
 
 /** Refunds `maxAmountOre`, or what remains of the payments through the provider if that is less. */
@@ -104,7 +85,8 @@ export async function refundInvoice(
     const amountOre = Math.min(remainingOre, await getRefundableOre(transaction, payment));
     if (amountOre > 0) {
       await requestTransfer(transaction, dependencies, payment, { kind: 'refund', amountOre });
-      await creditInvoice(transaction, dependencies, payment, amountOre);
+      await coverRefunds(transaction, dependencies, payment, { reopensInvoice: false });
+      await reducePayout(transaction, dependencies, payment, amountOre);
       remainingOre -= amountOre;
     }
   }
@@ -117,8 +99,8 @@ export async function voidOrRefundInvoice(
   dependencies: DatabaseDependencies,
   invoiceId: string,
 ): Promise<void> {
-  await voidInvoice(transaction, dependencies, invoiceId);
   await refundInvoice(transaction, dependencies, invoiceId, Infinity);
+  await voidInvoice(transaction, dependencies, invoiceId);
 }
 
 /** Sends the payee what was paid through the provider, net of refunds. It is idempotent. */

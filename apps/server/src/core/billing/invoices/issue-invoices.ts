@@ -1,19 +1,38 @@
 import { randomUUID } from 'node:crypto';
 import { invoiceKindRules, type InvoiceKind, type InvoiceLine } from '@brf/contract/core/billing';
+import type { LedgerAccount } from '@brf/contract/core/ledger';
+import { sql, type Selectable } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Clock } from '../../../infrastructure/clock.ts';
 import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
+import type { DB } from '../../../infrastructure/database/schema.generated.ts';
 import { sendNotifications } from '../../notifications/send-notifications.ts';
+import { sumAmounts } from '../amounts.ts';
+import { getLedgerDates, lockLedger, postEntries } from '../ledger/journal.ts';
+import {
+  createRevenueEntries,
+  getDebtorHouseholdId,
+  isAssociationInvoice,
+} from '../ledger/revenue-entries.ts';
+import { settleBalances } from '../ledger/settle-balances.ts';
 import { getAssociationPayeeId } from '../payees.ts';
 import {
   createAmountDueNotification,
   publishBulkInvoiceChange,
   type InvoiceRow,
 } from './invoice-events.ts';
-import { createOcr } from './ocr.ts';
+import { createInvoiceOcr } from './ocr.ts';
 
-const OCR_INVOICE_NUMBER_LENGTH = 6;
+/** Null for the kinds whose payee is not the association. */
+const defaultAccountsByKind: Record<InvoiceKind, LedgerAccount | null> = {
+  fee: 'charges',
+  gym: 'gym',
+  booking: 'bookings',
+  market: null,
+  service: null,
+  grocery: null,
+};
 
 export interface InvoiceIssuer {
   associationId: string;
@@ -28,7 +47,7 @@ export interface InvoiceDraft {
   buyerMembershipId: string | null;
   description: string;
   /** A deduction is a line with a negative amount. */
-  lines: InvoiceLine[];
+  lines: (InvoiceLine & { account?: LedgerAccount })[];
   dueDate: string;
   /** No payment can start after this time. The owning module voids the invoice. */
   expiresAt?: Date;
@@ -36,8 +55,24 @@ export interface InvoiceDraft {
   recurringMonth?: string;
 }
 
-export function sumAmounts(items: { amountOre: number }[]): number {
-  return items.reduce((totalOre, { amountOre }) => totalOre + amountOre, 0);
+async function postInvoices(
+  transaction: Transaction,
+  clock: Clock,
+  associationId: string,
+  invoices: InvoiceRow[],
+  lines: Selectable<DB['invoiceLines']>[],
+): Promise<void> {
+  const { today } = await getLedgerDates(transaction, clock, associationId);
+  const linesByInvoiceId = Map.groupBy(lines, ({ invoiceId }) => invoiceId);
+  const entries = invoices.flatMap((invoice) => {
+    const revenue = (linesByInvoiceId.get(invoice.id) ?? []).flatMap(({ account, amountOre }) =>
+      account === null ? [] : [{ account, amountOre }],
+    );
+    return createRevenueEntries(invoice, revenue, today, {
+      type: revenue[0]?.account === 'opening' ? 'opening' : 'invoice',
+    });
+  });
+  await postEntries(transaction, clock, associationId, entries);
 }
 
 /** The payee's row stays locked until the transaction ends, so its invoice numbers have no gaps. */
@@ -47,32 +82,38 @@ export async function insertInvoices(
   { associationId, payeeId }: InvoiceIssuer,
   drafts: (InvoiceDraft & { id: string })[],
 ): Promise<InvoiceRow[]> {
-  const { payeeNumber, lastInvoiceNumber } = await transaction
+  const isPosted = isAssociationInvoice({ associationId, payeeId });
+  if (isPosted) {
+    await lockLedger(transaction, associationId);
+  }
+  const { lastInvoiceNumber } = await transaction
     .updateTable('payees')
     .set((builder) => ({ lastInvoiceNumber: builder('lastInvoiceNumber', '+', drafts.length) }))
     .where('id', '=', payeeId)
-    .returning(['payeeNumber', 'lastInvoiceNumber'])
+    .returning('lastInvoiceNumber')
     .executeTakeFirstOrThrow();
   const createdAt = clock.now();
   const invoiceValues = drafts.map(({ lines, recurringMonth, ...fields }, index) => {
     const invoiceNumber = lastInvoiceNumber - drafts.length + index + 1;
-    const paddedNumber = String(invoiceNumber).padStart(OCR_INVOICE_NUMBER_LENGTH, '0');
+
     return {
       ...fields,
       associationId,
       payeeId,
       invoiceNumber,
-      ocr: invoiceKindRules[fields.kind].isPayableByBank
-        ? createOcr(`${payeeNumber}${paddedNumber}`)
-        : null,
+      ocr:
+        invoiceKindRules[fields.kind].isPayableByBank && fields.householdId !== null
+          ? createInvoiceOcr(fields.householdId, invoiceNumber)
+          : null,
       month: recurringMonth ?? fields.dueDate.slice(0, 7),
       isRecurring: recurringMonth !== undefined,
       amountOre: sumAmounts(lines),
       createdAt,
     };
   });
-  const lineValues = drafts.flatMap(({ id: invoiceId, lines }) =>
-    lines.map(({ description, amountOre }, lineIndex) => ({
+  const lineValues = drafts.flatMap(({ id: invoiceId, kind, lines }) =>
+    lines.map(({ description, amountOre, account }, lineIndex) => ({
+      account: account ?? defaultAccountsByKind[kind],
       associationId,
       invoiceId,
       lineIndex,
@@ -90,10 +131,13 @@ export async function insertInvoices(
   for (const batch of splitIntoBatches(lineValues)) {
     await transaction.insertInto('invoiceLines').values(batch).execute();
   }
+  if (isPosted) {
+    await postInvoices(transaction, clock, associationId, invoices, lineValues);
+  }
   return invoices;
 }
 
-/** Creates invoices whose payee is the association, and notifies their payers. */
+/** Creates invoices whose payee is the association, applies their households' credit, and notifies the payers of the rest. */
 export async function issueAssociationInvoices(
   transaction: Transaction,
   dependencies: DatabaseDependencies,
@@ -103,6 +147,7 @@ export async function issueAssociationInvoices(
   if (drafts.length === 0) {
     return;
   }
+  await lockLedger(transaction, associationId);
   const payeeId = await getAssociationPayeeId(transaction, associationId);
   const invoices = await insertInvoices(
     transaction,
@@ -110,10 +155,17 @@ export async function issueAssociationInvoices(
     { associationId, payeeId },
     drafts.map((draft) => ({ id: randomUUID(), ...draft })),
   );
+  await settleBalances(transaction, dependencies, invoices.map(getDebtorHouseholdId));
+  const openInvoices = await transaction
+    .selectFrom('invoices')
+    .selectAll()
+    .where('id', '=', sql<string>`any(${invoices.map(({ id }) => id)})`)
+    .where('status', '=', 'open')
+    .execute();
   await sendNotifications(
     transaction,
     dependencies,
-    invoices.map((invoice) => createAmountDueNotification(invoice, 'issuedTitle')),
+    openInvoices.map((invoice) => createAmountDueNotification(invoice, 'issuedTitle')),
   );
   await publishBulkInvoiceChange(transaction, associationId);
 }

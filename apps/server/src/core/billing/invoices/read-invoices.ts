@@ -3,7 +3,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
-import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
@@ -57,6 +57,22 @@ export function selectInvoiceSummaries(
     .where('invoices.associationId', '=', actor.associationId);
 }
 
+/** A provider payment that was started for the invoice has its whole amount, because `refunds` lists what went back. */
+function selectInvoicePayments(): RawBuilder<Known<Invoice>['payments'][number]> {
+  return sql`(
+    select id, method, parts.amount_ore, paid_on
+    from (
+      select id, amount_ore, true as is_whole from payments where invoice_id = invoices.id and status = 'succeeded'
+      union all
+      select payment_id, sum(amount_ore), false from payment_allocations
+      where invoice_id = invoices.id and kind = 'payment'
+      group by payment_id having sum(amount_ore) > 0
+    ) parts join payments using (id)
+    where is_whole = (provider_reference is not null and payments.invoice_id = invoices.id)
+    order by created_at
+  )`;
+}
+
 /** Selects from all invoices of the actor's association. The caller adds the access filter. */
 export function selectInvoices(
   { database, paymentProvider }: Dependencies,
@@ -90,13 +106,20 @@ export function selectInvoices(
           .whereRef('invoiceLines.invoiceId', '=', 'invoices.id')
           .orderBy('lineIndex'),
       ).as('lines'),
+      jsonArrayFrom(selectInvoicePayments()).as('payments'),
       jsonArrayFrom(
-        payments
-          .select(['payments.id', 'payments.method', 'payments.amountOre', 'payments.paidOn'])
-          .where('payments.status', '=', 'succeeded')
-          .orderBy('payments.createdAt')
-          .$narrowType<{ paidOn: NotNull }>(),
-      ).as('payments'),
+        builder
+          .selectFrom('creditNotes')
+          .select((note) => [
+            'creditNotes.id',
+            'creditNotes.amountOre',
+            'reason',
+            note('creditNotes.kind', '=', 'write_off').$castTo<boolean>().as('isWriteOff'),
+          ])
+          .whereRef('creditNotes.invoiceId', '=', 'invoices.id')
+          .where('creditNotes.kind', 'in', ['credit', 'write_off'])
+          .orderBy('creditNotes.createdAt'),
+      ).as('credits'),
       jsonArrayFrom(
         payments
           .innerJoin('transfers', 'transfers.paymentId', 'payments.id')

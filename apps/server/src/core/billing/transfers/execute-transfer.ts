@@ -5,6 +5,7 @@ import type { TransferKind } from '../../../infrastructure/database/schema.gener
 import type { ProviderTransfer } from '../../../integrations/payment-provider/payment-provider.ts';
 import { publishInvoiceChange } from '../invoices/invoice-events.ts';
 import { getInvoiceForUpdate } from '../invoices/invoices.ts';
+import { postRefund } from '../ledger/provider-entries.ts';
 import { getPaymentProvider } from '../payees.ts';
 import { reportFailedTransfer, requestTransfer } from './transfers.ts';
 
@@ -37,7 +38,7 @@ function findPendingTransfer(
       'transfers.associationId',
       'transfers.amountOre',
       'transfers.paymentId',
-      'payments.invoiceId',
+      'invoices.id as invoiceId',
       'payments.providerReference as paymentReference',
       'payees.providerAccountId as accountId',
     ])
@@ -99,16 +100,20 @@ async function saveTransferResult(
 ): Promise<void> {
   await dependencies.database.transaction().execute(async (transaction) => {
     const invoice = await getInvoiceForUpdate(transaction, transfer.invoiceId);
-    const { numUpdatedRows } = await transaction
+    const updatedTransfer = await transaction
       .updateTable('transfers')
       .set({ status, providerReference, completedAt: dependencies.clock.now() })
       .where('id', '=', transfer.transferId)
       .where('status', '<>', 'succeeded')
-      .executeTakeFirstOrThrow();
+      .returningAll()
+      .executeTakeFirst();
+    if (status === 'succeeded' && updatedTransfer?.kind === 'refund') {
+      await postRefund(transaction, dependencies.clock, updatedTransfer, 'refund');
+    }
     if (paidOutOre !== undefined) {
       await reverseExcessPayout(transaction, dependencies, transfer, paidOutOre);
     }
-    if (status === 'failed' && numUpdatedRows > 0) {
+    if (status === 'failed' && updatedTransfer !== undefined) {
       await reportFailedTransfer(transaction, dependencies, transfer.associationId);
     }
     await publishInvoiceChange(transaction, invoice);

@@ -1,5 +1,4 @@
 import { invoiceKindRules } from '@brf/contract/core/billing';
-import { sql } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import { sendNotifications } from '../../notifications/send-notifications.ts';
@@ -7,7 +6,8 @@ import {
   createAmountDueNotification,
   createExternalRefundNotification,
 } from '../invoices/invoice-events.ts';
-import { creditInvoice, getInvoiceForUpdate } from '../invoices/invoices.ts';
+import { getInvoiceForUpdate } from '../invoices/invoices.ts';
+import { coverRefunds, postRefund } from '../ledger/provider-entries.ts';
 import type { PaymentRow } from '../payments.ts';
 import { getRefundableOre, listRefunds, reducePayout } from './transfers.ts';
 
@@ -39,36 +39,6 @@ async function reduceUnsentRefunds(
     remainingOre -= amountOre;
   }
   return maxAmountOre - remainingOre;
-}
-
-/** Makes `amountOre` of `payment` owed again, and takes it from the payee. A void invoice stays void. */
-async function reopenInvoice(
-  transaction: Transaction,
-  dependencies: DatabaseDependencies,
-  payment: PaymentRow,
-  amountOre: number,
-): Promise<void> {
-  await transaction
-    .updateTable('payments')
-    .set({ reopenedOre: sql`reopened_ore + ${amountOre}` })
-    .where('id', '=', payment.id)
-    .execute();
-  const invoice = await transaction
-    .updateTable('invoices')
-    .set({
-      paidOre: sql`paid_ore - ${amountOre}`,
-      status: sql`case when status = 'paid' then 'open' else status end`,
-      paidOn: null,
-    })
-    .where('id', '=', payment.invoiceId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await reducePayout(transaction, dependencies, payment, amountOre);
-  if (invoice.status === 'open') {
-    await sendNotifications(transaction, dependencies, [
-      { ...createAmountDueNotification(invoice, 'reopenedTitle'), sendsMail: true },
-    ]);
-  }
 }
 
 /**
@@ -103,16 +73,27 @@ export async function recordExternalRefund(
       completedAt: now,
     })
     .execute();
+  await postRefund(
+    transaction,
+    dependencies.clock,
+    { paymentId, amountOre: refund.amountOre },
+    refund.isChargeback ? 'chargeback' : 'refund',
+  );
+  const reopensInvoice = refund.isChargeback && invoiceKindRules[invoice.kind].reopensOnChargeback;
+  await coverRefunds(transaction, dependencies, payment, { reopensInvoice });
   await sendNotifications(transaction, dependencies, [
     createExternalRefundNotification(invoice, refund),
   ]);
   if (deductedOre === 0) {
     return 0;
   }
-  if (refund.isChargeback && invoiceKindRules[invoice.kind].reopensOnChargeback) {
-    await reopenInvoice(transaction, dependencies, payment, deductedOre);
-  } else {
-    await creditInvoice(transaction, dependencies, payment, deductedOre);
+
+  await reducePayout(transaction, dependencies, payment, deductedOre);
+  const updatedInvoice = await getInvoiceForUpdate(transaction, invoice.id);
+  if (reopensInvoice && updatedInvoice.status === 'open') {
+    await sendNotifications(transaction, dependencies, [
+      { ...createAmountDueNotification(updatedInvoice, 'reopenedTitle'), sendsMail: true },
+    ]);
   }
   return deductedOre;
 }

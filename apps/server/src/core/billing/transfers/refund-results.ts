@@ -1,6 +1,7 @@
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { ProviderRefund } from '../../../integrations/payment-provider/payment-provider.ts';
+import { postRefund } from '../ledger/provider-entries.ts';
 import { listRefunds, reportFailedTransfer, type TransferRow } from './transfers.ts';
 
 /** The payer is still owed the refund, so the invoice and the payout are unchanged. */
@@ -27,6 +28,7 @@ async function recordReturnedRefund(
       completedAt: now,
     })
     .execute();
+  await postRefund(transaction, dependencies.clock, { paymentId, amountOre }, 'returned_refund');
   await reportFailedTransfer(transaction, dependencies, associationId);
 }
 
@@ -53,6 +55,7 @@ export async function saveRefundResults(
         })
         .where('id', '=', refund.id)
         .execute();
+      await postRefund(transaction, dependencies.clock, refund, 'refund');
     } else if (failed.some(({ reference }) => reference === refund.providerReference)) {
       await recordReturnedRefund(transaction, dependencies, refund);
     }

@@ -7,7 +7,7 @@ import type { DB, TransferKind } from '../../../infrastructure/database/schema.g
 import { defineJob, groupIdSchema } from '../../../infrastructure/jobs/job-queue.ts';
 import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import { sendNotifications } from '../../notifications/send-notifications.ts';
-import { sumAmounts } from '../invoices/issue-invoices.ts';
+import { sumAmounts } from '../amounts.ts';
 import type { PaymentRow } from '../payments.ts';
 import { billingTranslations } from '../translations.ts';
 

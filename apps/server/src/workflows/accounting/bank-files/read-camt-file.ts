@@ -1,35 +1,19 @@
-import { hash } from 'node:crypto';
-import { MAX_LISTED_ROW_COUNT, type ImportResult } from '@brf/contract/core/spreadsheets';
+import { MAX_LISTED_ROW_COUNT } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
-import { sumAmounts } from '../../core/billing/invoices/issue-invoices.ts';
-import { truncateText } from '../../infrastructure/spreadsheets/cells.ts';
-import { parseCamtEntries, type CamtEntry, type CamtTransaction } from './camt-document.ts';
-
-export interface PaymentShare {
-  reference: string;
-  amountOre: number;
-}
-
-export interface BankPayment {
-  /** The same in every file that reports the payment. */
-  fingerprint: string;
-  amountOre: number;
-  bookedOn: string;
-  payerName: string;
-  isReversal: boolean;
-  /** The shares in the file. Their sum can differ from `amountOre`. */
-  shares: PaymentShare[];
-}
+import { sumAmounts } from '../../../core/billing/amounts.ts';
+import { findOcrs } from '../../../core/billing/invoices/ocr.ts';
+import { truncateText } from '../../../infrastructure/spreadsheets/cells.ts';
+import {
+  createFingerprinter,
+  type BankFile,
+  type BankPayment,
+  type PaymentShare,
+} from './bank-file.ts';
+import { parseCamtDocument, type CamtEntry, type CamtTransaction } from './camt-document.ts';
 
 interface ReportedPayment extends Omit<BankPayment, 'fingerprint'> {
-  transactionReference: string | undefined;
-  entryReference: string | undefined;
-}
-
-export interface BankFile {
-  payments: BankPayment[];
-  ignoredCount: number;
-  ignoredRows: ImportResult['ignoredRows'];
+  /** The texts outside the remittance information, which can hold a reference too. */
+  otherTexts: (string | undefined)[];
 }
 
 function readShares({ RmtInf }: CamtTransaction, amountOre: number): PaymentShare[] {
@@ -60,7 +44,8 @@ function readPayments(entry: CamtEntry, entryNumber: number): ReportedPayment[] 
   const entryFields = {
     bookedOn,
     isReversal: entry.RvslInd,
-    entryReference: entry.AcctSvcrRef ?? entry.NtryRef,
+    isOutgoing: entry.CdtDbtInd === 'DBIT',
+    depositOre: entry.Amt.ore,
   };
   const transactions = entry.NtryDtls.flatMap(({ TxDtls }) => TxDtls);
   const payments = transactions.map((transaction) => {
@@ -73,7 +58,14 @@ function readPayments(entry: CamtEntry, entryNumber: number): ReportedPayment[] 
       ...entryFields,
       amountOre,
       payerName: payer?.Nm ?? payer?.Pty?.Nm ?? '',
-      transactionReference: transaction.Refs?.AcctSvcrRef,
+      bankReference: transaction.Refs?.AcctSvcrRef ?? '',
+      otherTexts: [
+        ...(transaction.RmtInf?.Ustrd ?? []),
+        ...(transaction.RmtInf?.Strd ?? []).flatMap(({ AddtlRmtInf }) => AddtlRmtInf),
+        transaction.AddtlTxInf,
+        transaction.Refs?.EndToEndId,
+        transactions.length === 1 ? entry.AddtlNtryInf : undefined,
+      ],
       shares: readShares(transaction, amountOre),
     };
   });
@@ -87,27 +79,21 @@ function readPayments(entry: CamtEntry, entryNumber: number): ReportedPayment[] 
       ...entryFields,
       amountOre: entry.Amt.ore,
       payerName: '',
-      transactionReference: undefined,
+      bankReference: '',
+      otherTexts: [entry.AddtlNtryInf],
       shares,
     },
   ];
 }
 
-/** The occurrence index distinguishes equal payments that have no bank reference of their own. */
-function addFingerprints(payments: ReportedPayment[]): BankPayment[] {
-  const occurrenceCounts = new Map<string, number>();
-  return payments.map(({ transactionReference, entryReference, ...payment }) => {
-    const key = JSON.stringify([
-      transactionReference || entryReference,
-      payment.bookedOn,
-      payment.isReversal,
-      payment.amountOre,
-      payment.shares.map(({ reference }) => reference),
-    ]);
-    const occurrence = transactionReference ? 1 : (occurrenceCounts.get(key) ?? 0) + 1;
-    occurrenceCounts.set(key, occurrence);
-    return { ...payment, fingerprint: hash('sha256', `${key}${occurrence}`) };
-  });
+/** Takes the reference from another text, if the payment has one share or none, and no valid reference. */
+function completeShares({ shares, otherTexts, amountOre }: ReportedPayment): PaymentShare[] {
+  const [share = { reference: '', amountOre }, ...otherShares] = shares;
+  const texts = [share.reference, ...otherTexts].filter((text) => text !== undefined);
+  const reference =
+    texts.find((text) => findOcrs(text).length > 0) ??
+    (shares.length === 0 ? texts.find(Boolean) : undefined);
+  return otherShares.length > 0 || reference === undefined ? shares : [{ ...share, reference }];
 }
 
 function isPaymentEntry({ Sts, Amt, CdtDbtInd, RvslInd }: CamtEntry): boolean {
@@ -119,18 +105,40 @@ function describeEntry({ BookgDt, ValDt, Amt, CdtDbtInd, Sts }: CamtEntry): stri
   return truncateText([BookgDt ?? ValDt, amount, Sts].filter(Boolean).join('; '));
 }
 
-/** A worker task. Reads the booked SEK credits and reversals, and lists the other entries. */
-export function readBankFile(content: Uint8Array): BankFile {
-  const entries = parseCamtEntries(content).map((entry, index) => ({
+export function readCamtFile(content: Uint8Array): BankFile {
+  const { format, account, ...document } = parseCamtDocument(content);
+  const entries = document.entries.map((entry, index) => ({
     entry,
     entryNumber: index + 1,
   }));
   const paymentEntries = entries.filter(({ entry }) => isPaymentEntry(entry));
   const ignoredEntries = entries.filter(({ entry }) => !isPaymentEntry(entry));
+  const createFingerprint = createFingerprinter();
+  const payments = paymentEntries.flatMap(({ entry, entryNumber }) =>
+    readPayments(entry, entryNumber).map(({ otherTexts, ...payment }) => ({
+      ...payment,
+      shares: completeShares({ ...payment, otherTexts }),
+      // Stored fingerprints depend on these values and their order.
+      fingerprint: createFingerprint([
+        payment.bankReference || (entry.AcctSvcrRef ?? entry.NtryRef),
+        payment.bookedOn,
+        payment.isReversal,
+        payment.amountOre,
+        payment.shares.map(({ reference }) => reference),
+      ]),
+    })),
+  );
+  const bankgiroNumbers = paymentEntries
+    .flatMap(({ entry }) => entry.NtryDtls)
+    .flatMap(({ TxDtls }) => TxDtls)
+    .flatMap(({ RltdPties }) =>
+      RltdPties?.CdtrAcct?.isBankgiro ? [RltdPties.CdtrAcct.digits] : [],
+    );
   return {
-    payments: addFingerprints(
-      paymentEntries.flatMap(({ entry, entryNumber }) => readPayments(entry, entryNumber)),
-    ),
+    format,
+    account,
+    payments,
+    bankgiroNumbers: [...new Set(bankgiroNumbers)],
     ignoredCount: ignoredEntries.length,
     ignoredRows: ignoredEntries
       .slice(0, MAX_LISTED_ROW_COUNT)

@@ -1,23 +1,24 @@
 import { importBankFileEndpoint } from '@brf/contract/workflows/accounting';
 import { expect, test } from 'vitest';
-import { createBankFile } from '../../../dev/fakes/bank-file.ts';
-import { runJobs } from '../../../test/clients/control-client.ts';
-import { runCli, writeTemporaryFile } from '../../../test/clients/run-cli.ts';
+import { createBankFile } from '../../../../dev/fakes/bank-file.ts';
+import { runJobs } from '../../../../test/clients/control-client.ts';
+import { runCli, writeTemporaryFile } from '../../../../test/clients/run-cli.ts';
 import {
   importTestBankFile,
   importTestBankPayments,
   listTestReviewItems,
   voidTestInvoice,
-} from '../../../test/factories/accounting.ts';
+} from '../../../../test/factories/accounting.ts';
 import {
   getTestInvoice,
   listTestInvoices,
   listTestLedgerEntries,
   startTestPayment,
   submitTestCard,
-} from '../../../test/factories/billing.ts';
-import { createTestFeeInvoice, createTestOneOffInvoice } from '../../../test/factories/fees.ts';
-import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+} from '../../../../test/factories/billing.ts';
+import { createTestFeeInvoice, createTestOneOffInvoice } from '../../../../test/factories/fees.ts';
+import { getTestAccount } from '../../../../test/factories/ledger.ts';
+import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 
@@ -77,35 +78,31 @@ test('a split whose sum differs from the payment creates a review item', async (
   ]);
 });
 
-test('an overpayment pays the invoice and creates a review item for the excess', async () => {
+test('an overpayment pays the invoice, and the excess is credit', async () => {
   const { resident, admin, invoiceId, ocr } = await createTestFeeInvoice();
 
   await importTestBankPayments(admin, [{ amountOre: 430_000, references: ocr }]);
 
   expect(await getTestInvoice(resident, invoiceId)).toMatchObject({ status: 'paid' });
-  expect(await listTestReviewItems(admin)).toMatchObject([
-    { reason: 'overpayment', amountOre: 10_000, invoiceId },
-  ]);
+  expect(await getTestAccount(resident)).toMatchObject({ creditOre: 10_000 });
 });
 
-test('the second of two equal payments creates a review item', async () => {
-  const { admin, ocr } = await createTestFeeInvoice();
+test('the second of two equal payments is credit', async () => {
+  const { resident, admin, ocr } = await createTestFeeInvoice();
   const payment = { amountOre: 420_000, references: ocr };
 
   await importTestBankPayments(admin, [payment, payment]);
 
-  expect(await listTestReviewItems(admin)).toMatchObject([
-    { reason: 'invoice_paid', amountOre: 420_000 },
-  ]);
+  expect(await getTestAccount(resident)).toMatchObject({ creditOre: 420_000 });
 });
 
-test('a payment for a void invoice creates a review item', async () => {
-  const { admin, invoiceId, ocr } = await createTestFeeInvoice();
+test('a payment for a void invoice is credit', async () => {
+  const { resident, admin, invoiceId, ocr } = await createTestFeeInvoice();
   await voidTestInvoice(admin, invoiceId);
 
   await importTestBankPayments(admin, [{ amountOre: 420_000, references: ocr }]);
 
-  expect(await listTestReviewItems(admin)).toMatchObject([{ reason: 'invoice_void', invoiceId }]);
+  expect(await getTestAccount(resident)).toMatchObject({ creditOre: 420_000 });
 });
 
 test('another association’s OCR reference is unknown', async () => {

@@ -1,0 +1,37 @@
+import { formatAmount } from '@brf/contract/values/money';
+import type { HouseholdAccount } from '@brf/contract/workflows/accounting/household-accounts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../i18n/join-details.ts';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import type { Action } from '../../../ui/buttons/use-action.ts';
+import { Text } from '../../../ui/content/text.tsx';
+import { ListRow } from '../../../ui/lists/list-row.tsx';
+
+export function AccountRow({
+  account,
+  onPress,
+}: {
+  account: HouseholdAccount;
+  onPress?: Action;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, getToday } = useFormatters();
+  const { apartmentNumber, names, startsOn, endsOn, balanceOre } = account;
+  return (
+    <ListRow
+      title={t('common.apartment', { apartmentNumber })}
+      onPress={onPress}
+      subtitle={joinDetails(
+        names.join(', '),
+        startsOn > getToday() && t('accounting.accounts.from', { date: formatDate(startsOn) }),
+        endsOn && t('accounting.accounts.until', { date: formatDate(endsOn) }),
+      )}
+      trailing={
+        <Text variant="label" colour={balanceOre < 0 ? 'primary' : 'text'}>
+          {formatAmount(balanceOre)}
+        </Text>
+      }
+    />
+  );
+}

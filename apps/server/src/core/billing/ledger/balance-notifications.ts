@@ -1,0 +1,55 @@
+import { statementLink, type EntryType } from '@brf/contract/core/ledger';
+import type { Language } from '@brf/contract/values/fields';
+import { formatAmount } from '@brf/contract/values/money';
+import { sql, type RawBuilder } from 'kysely';
+import type { DatabaseDependencies } from '../../../dependencies.ts';
+import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { sendNotifications } from '../../notifications/send-notifications.ts';
+import { publishBulkInvoiceChange } from '../invoices/invoice-events.ts';
+import { ledgerTranslations } from './translations.ts';
+
+/** What the enclosing query's `households` row owes, now or at the end of `date`. */
+export function selectBalanceOre(date?: string): RawBuilder<number> {
+  return sql`(
+    select coalesce(sum(amount_ore), 0)::bigint from journal_lines
+    where household_id = households.id
+      ${date === undefined ? sql`` : sql`and (select posted_on from journal_entries where id = entry_id) <= ${date}`}
+  )`;
+}
+
+export function formatBalance(balanceOre: number, language: Language): string {
+  const texts = ledgerTranslations[language];
+  return balanceOre < 0
+    ? texts.formatCredit(formatAmount(-balanceOre))
+    : texts.formatDebt(formatAmount(balanceOre));
+}
+
+/** Notifies households of a correction of `type`, and of their new balance. */
+export async function announceCorrection(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  associationId: string,
+  householdIds: (string | null)[],
+  type: EntryType,
+): Promise<void> {
+  const households = await transaction
+    .selectFrom('households')
+    .select(['id', selectBalanceOre().as('balanceOre')])
+    .where('id', '=', sql<string>`any(${householdIds})`)
+    .execute();
+  await sendNotifications(
+    transaction,
+    dependencies,
+    households.map(({ id: householdId, balanceOre }) => ({
+      associationId,
+      recipients: { householdId },
+      category: 'payments',
+      path: statementLink.buildPath({}),
+      getText: (language) => ({
+        title: ledgerTranslations[language].balanceChanged,
+        body: `${ledgerTranslations[language].entryTypes[type]}. ${formatBalance(balanceOre, language)}.`,
+      }),
+    })),
+  );
+  await publishBulkInvoiceChange(transaction, associationId);
+}
