@@ -1,6 +1,6 @@
 import {
-  getPrintQueueEndpoint,
-  listWaitingLettersEndpoint,
+  type getPrintQueueEndpoint,
+  type listWaitingLettersEndpoint,
   type WaitingLetter,
 } from '@brf/contract/core/delivery';
 import { ApiError } from '@brf/contract/errors';
@@ -39,6 +39,7 @@ export const LETTER_ORDER = [
   'floor',
   'nationalApartmentNumber',
   'normalisedNumber',
+  'letters.createdAt',
   'letters.id',
 ] as const;
 

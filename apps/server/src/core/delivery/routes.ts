@@ -6,7 +6,7 @@ import {
   markLettersDeliveredEndpoint,
 } from '@brf/contract/core/delivery';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { createLetterBatch, markLettersDelivered, renderWaitingLetters } from './letter-batches.ts';
 import { getPrintQueue, listWaitingLetters } from './print-queue.ts';
 

@@ -51,19 +51,6 @@ export function selectApartments(
     .where('households.endsOn', 'is', null);
 }
 
-/** Lists the apartments in which nobody has an account, which only a letter can reach. */
-export function listApartmentsWithoutMembers(
-  database: Database,
-  associationId: string,
-): Promise<(ApartmentRow & { associationName: string })[]> {
-  return selectApartments(database, associationId)
-    .innerJoin('associations', 'associations.id', 'apartments.associationId')
-    .select('associations.name as associationName')
-    .where(selectMemberCount(), '=', 0)
-    .orderBy('apartments.normalisedNumber')
-    .execute();
-}
-
 export async function getApartmentRow(
   database: Database,
   actor: MemberActor,

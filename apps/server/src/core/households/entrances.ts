@@ -1,4 +1,4 @@
-import { listEntrancesEndpoint } from '@brf/contract/core/entrances';
+import type { listEntrancesEndpoint } from '@brf/contract/core/entrances';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';

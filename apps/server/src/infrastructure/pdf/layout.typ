@@ -90,6 +90,14 @@
   },
 )
 
+#let apply-poster-style(body) = {
+  set text(size: 20pt)
+  show heading.where(level: 1): set text(size: 40pt, hyphenate: true)
+  show heading.where(level: 1): set par(leading: 0.45em)
+  show heading.where(level: 1): set block(above: 56pt, below: 28pt)
+  body
+}
+
 // Each document counts its own pages. One of a single page has no footer.
 #let render-footer(printed, end-label) = context {
   let page-count = counter(page).at(end-label).first()
@@ -104,8 +112,7 @@
   set text(lang: printed.language)
   page(footer: render-footer(printed, end-label), {
     counter(page).update(1)
-    set text(size: 18pt) if printed.at("isPoster", default: false)
-    show heading.where(level: 1): set text(size: 38pt, hyphenate: true) if printed.at("isPoster", default: false)
+    show: body => if printed.at("isPoster", default: false) { apply-poster-style(body) } else { body }
     if "recipient" in printed { render-letterhead(printed) } else { render-party(printed.sender) }
     heading(printed.heading)
     if "subtitle" in printed { block(printed.subtitle) }

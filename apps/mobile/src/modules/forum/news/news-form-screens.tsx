@@ -124,7 +124,7 @@ function NewsForm({
         label={t('forum.pin')}
         hint={t('forum.pinHint')}
       />
-      <PeriodField control={control} />
+      <PeriodField form={form} />
       {!isPublished && <PublicationTimeField control={control} />}
     </FormScreen>
   );

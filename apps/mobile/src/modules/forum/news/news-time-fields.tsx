@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useEffect, type ReactNode } from 'react';
+import { useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../ui/form/date-time-field.tsx';
 import { SwitchField } from '../../../ui/form/switch-field.tsx';
@@ -24,9 +24,18 @@ function LocalTimeFields({ control, name, dateLabel, timeLabel }: LocalTimeField
   );
 }
 
-export function PeriodField({ control }: TimeFieldProps): ReactNode {
+export function PeriodField({ form }: { form: UseFormReturn<NewsFormValues> }): ReactNode {
+  const { control, getValues, setValue } = form;
   const { t } = useTranslation();
-  const hasPeriod = useWatch({ control, name: 'hasPeriod' });
+  const [hasPeriod, startDate] = useWatch({ control, name: ['hasPeriod', 'period.start.date'] });
+
+  // Most periods are one day, so the end date follows a later start date.
+  useEffect(() => {
+    if (getValues('period.end.date') < startDate) {
+      setValue('period.end.date', startDate);
+    }
+  }, [startDate, getValues, setValue]);
+
   return (
     <>
       <SwitchField

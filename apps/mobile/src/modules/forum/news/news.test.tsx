@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestNews } from '../../../../../server/test/factories/forum.ts';
 import {
   createTestApartment,
@@ -125,4 +125,28 @@ test('reading news from Home marks its notification as read', async () => {
   await waitFor(async () =>
     expect(await listTestNotifications(resident)).toMatchObject([{ isRead: true }]),
   );
+});
+
+test('the end date follows a later start date', async () => {
+  const association = await createTestAssociation();
+  await renderApp(association.admin, 'admin/news/new');
+  await setSwitch('Applies to a period', true);
+
+  await pressButton(/^Start date/);
+  await fireEvent.changeText(screen.getByLabelText('Start date'), '2099-03-10');
+
+  expect(await screen.findByRole('button', { name: /^End date, 10.Mar.2099/ })).toBeOnTheScreen();
+});
+
+test('a period that ends before it starts shows its error', async () => {
+  const association = await createTestAssociation();
+  await renderApp(association.admin, 'admin/news/new');
+  await fillNewsForm();
+  await setSwitch('Applies to a period', true);
+
+  await pressButton(/^End time/);
+  await fireEvent.changeText(screen.getByLabelText('End time'), '08:00');
+  await pressButton('Publish');
+
+  expect(await screen.findByText('The period must end after it starts')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { previewAudienceEndpoint } from '@brf/contract/modules/forum/news-delivery';
+import type { previewAudienceEndpoint } from '@brf/contract/modules/forum/news-delivery';
 import type { AudienceType, NewsAudience } from '@brf/contract/modules/forum/news-fields';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { sql } from 'kysely';

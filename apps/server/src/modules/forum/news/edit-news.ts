@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@brf/contract/errors';
-import { createNewsEndpoint, updateNewsEndpoint } from '@brf/contract/modules/forum';
+import type { createNewsEndpoint, updateNewsEndpoint } from '@brf/contract/modules/forum';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
 import { deleteDeliveries } from '../../../core/delivery/deliver-notices.ts';

@@ -35,7 +35,7 @@ function getLetterContent(news: StoredNews): LetterContent {
   const period = formatNewsPeriod(news, 'sv');
   return {
     heading: news.title,
-    subtitle: `${news.associationName} · ${label} · ${date}`,
+    subtitle: `${label} · ${date}`,
     action: period === null ? undefined : { text: period },
     blocks: [{ type: 'paragraph', text: news.body }],
   };

@@ -1,4 +1,4 @@
-import { createNewsEndpoint } from '@brf/contract/modules/forum';
+import type { createNewsEndpoint } from '@brf/contract/modules/forum';
 import type { LocalTime, NewsAudience } from '@brf/contract/modules/forum/news-fields';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { AttachedFileIds } from '../../../core/files/files.ts';

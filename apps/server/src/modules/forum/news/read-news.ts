@@ -1,8 +1,8 @@
 import { postLink } from '@brf/contract/modules/forum';
-import { getNewsDetailsEndpoint } from '@brf/contract/modules/forum/news-delivery';
+import type { getNewsDetailsEndpoint } from '@brf/contract/modules/forum/news-delivery';
 import { hasAccess } from '@brf/contract/protocol/access';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
-import { getHomeEndpoint } from '@brf/contract/workflows/home';
+import type { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { sql, type NotNull } from 'kysely';
 import { getDeliveryReport } from '../../../core/delivery/delivery-report.ts';
 import type { CalendarEntry, CalendarRange } from '../../../core/features/calendar-entries.ts';

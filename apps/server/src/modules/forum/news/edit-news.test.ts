@@ -7,15 +7,15 @@ import {
   updateNewsEndpoint,
 } from '@brf/contract/modules/forum';
 import { expect, test } from 'vitest';
-import { TEST_PDF, uploadTestDocument } from '../../../test/factories/files.ts';
-import { createTestNews, createTestPost } from '../../../test/factories/forum.ts';
+import { TEST_PDF, uploadTestDocument } from '../../../../test/factories/files.ts';
+import { createTestNews, createTestPost } from '../../../../test/factories/forum.ts';
 import {
   createTestAssociation,
   createTestResident,
   createTestResidentAdmin,
   setTestModuleEnabled,
-} from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+} from '../../../../test/factories/members.ts';
+import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 
