@@ -8,11 +8,13 @@ const permissionTexts = {
   en: {
     NSCameraUsageDescription: 'Take photos for posts, listings and fault reports.',
     NSPhotoLibraryUsageDescription: 'Choose photos for posts, listings and fault reports.',
+    NSCalendarsUsageDescription: 'Add events and bookings to your calendar.',
     NSFaceIDUsageDescription: 'Confirm that it is you before your door is locked or unlocked.',
   },
   sv: {
     NSCameraUsageDescription: 'Ta bilder till inlägg, annonser och felanmälningar.',
     NSPhotoLibraryUsageDescription: 'Välj bilder till inlägg, annonser och felanmälningar.',
+    NSCalendarsUsageDescription: 'Lägg till aktiviteter och bokningar i din kalender.',
     NSFaceIDUsageDescription: 'Bekräfta att det är du innan din dörr låses eller låses upp.',
   },
 };
@@ -51,6 +53,8 @@ const config: ExpoConfig = {
     },
     // Declared by libraries but unused. The camera needs WRITE_EXTERNAL_STORAGE before Android 10.
     blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -68,6 +72,14 @@ const config: ExpoConfig = {
         cameraPermission: permissionTexts.en.NSCameraUsageDescription,
         photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
+      },
+    ],
+    // Only iOS 16 asks for the permission.
+    [
+      'expo-calendar',
+      {
+        calendarPermission: permissionTexts.en.NSCalendarsUsageDescription,
+        remindersPermission: false,
       },
     ],
     [

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { expoCalendar } from './src/device/calendar.ts';
 import { ExpoDateTimePicker } from './src/device/date-time-picker.tsx';
 import { expoDeviceAuthentication } from './src/device/device-authentication.ts';
 import type { DeviceServices } from './src/device/device-services.ts';
@@ -30,6 +31,7 @@ const deviceServices: DeviceServices = {
   files: expoFiles,
   pickers: expoPickers,
   links: expoLinks,
+  calendar: expoCalendar,
   push: expoPush,
   deviceAuthentication: expoDeviceAuthentication,
   system: expoSystem,

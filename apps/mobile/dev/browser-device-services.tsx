@@ -33,10 +33,16 @@ export const browserDeviceServices: DeviceServices = {
     // React Navigation reads the browser's address bar by itself.
     subscribeToUrls: () => () => {},
     openUrl: async (url) => open(url),
-    openFile: browserFiles.shareFile,
+
     openBrowser: openWindowUntilClosed,
     openDeviceSettings: async () => alert('A phone opens its settings here.'),
     openScreenLockSettings: null,
+  },
+  calendar: {
+    async openNewEntryDialog({ title }) {
+      alert(`A phone opens its calendar with “${title}” here.`);
+      return 'closed';
+    },
   },
   system: {
     deviceName: 'Browser preview',

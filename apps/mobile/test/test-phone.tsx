@@ -10,7 +10,7 @@ import { FakeFiles, FakePickers } from './device/files.ts';
 import { FakeMonitoring } from './device/monitoring.ts';
 import { FakePush } from './device/push.ts';
 import { FakeStorage } from './device/storage.ts';
-import { FakeLinks, FakeSystem } from './device/system.ts';
+import { FakeCalendar, FakeLinks, FakeSystem } from './device/system.ts';
 import { createTestNetwork } from './test-network.ts';
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
@@ -24,6 +24,7 @@ export async function createTestPhone(user?: TestUser) {
     files: new FakeFiles(),
     pickers: new FakePickers(),
     links: new FakeLinks(),
+    calendar: new FakeCalendar(),
     push: new FakePush(),
     deviceAuthentication: new FakeDeviceAuthentication(),
     system: new FakeSystem(),

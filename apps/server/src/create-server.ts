@@ -9,6 +9,7 @@ import { Router } from './infrastructure/http/router.ts';
 import { attachSocketServer } from './infrastructure/realtime/socket-server.ts';
 import { registerBoardJobs } from './workflows/board/jobs.ts';
 import { registerBoardRoutes } from './workflows/board/routes.ts';
+import { registerCalendarRoutes } from './workflows/calendar/routes.ts';
 import { features } from './workflows/features.ts';
 import { registerHomeRoutes } from './workflows/home/routes.ts';
 import { registerMembershipsJobs } from './workflows/memberships/jobs.ts';
@@ -26,6 +27,7 @@ function registerRoutes(router: Router, dependencies: Dependencies): void {
   }
   // These workflows combine the features.
   registerBoardRoutes(router, dependencies);
+  registerCalendarRoutes(router, dependencies);
   registerHomeRoutes(router, dependencies);
   registerMembershipsRoutes(router, dependencies);
   registerModuleSettingsRoutes(router, dependencies);

@@ -9,6 +9,7 @@ import { bookingsAuditActions } from './modules/bookings.ts';
 import { consumptionAuditActions } from './modules/consumption.ts';
 import { contactsAuditActions } from './modules/contacts.ts';
 import { documentsAuditActions } from './modules/documents.ts';
+import { eventsAuditActions } from './modules/events.ts';
 import { faultsAuditActions } from './modules/faults.ts';
 import { feesAuditActions } from './modules/fees.ts';
 import { forumAuditActions } from './modules/forum.ts';
@@ -32,6 +33,7 @@ export const auditActionSchema = z.enum([
   ...registersAuditActions,
   ...deliveryAuditActions,
   ...forumAuditActions,
+  ...eventsAuditActions,
   ...faultsAuditActions,
   ...documentsAuditActions,
   ...contactsAuditActions,

@@ -13,6 +13,7 @@ import { bookingsErrors } from './modules/bookings.ts';
 import { consumptionErrors } from './modules/consumption.ts';
 import { contactsErrors } from './modules/contacts.ts';
 import { documentsErrors } from './modules/documents.ts';
+import { eventsErrors } from './modules/events.ts';
 import { faultsErrors } from './modules/faults.ts';
 import { feesErrors } from './modules/fees.ts';
 import { forumErrors } from './modules/forum.ts';
@@ -20,6 +21,7 @@ import { groceriesErrors } from './modules/groceries.ts';
 import { gymErrors } from './modules/gym.ts';
 import { locksErrors } from './modules/locks.ts';
 import { marketplaceErrors } from './modules/marketplace.ts';
+import { messagesErrors } from './modules/messages.ts';
 import { serviceOrdersErrors } from './modules/service-orders.ts';
 import { accountingErrors } from './workflows/accounting.ts';
 import { moderationErrors } from './workflows/moderation.ts';
@@ -58,6 +60,8 @@ const errorDefinitions = {
   ...forumErrors,
   ...notificationsErrors,
   ...deliveryErrors,
+  ...messagesErrors,
+  ...eventsErrors,
   ...faultsErrors,
   ...documentsErrors,
   ...contactsErrors,

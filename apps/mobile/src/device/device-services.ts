@@ -1,5 +1,6 @@
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../use-required-context.ts';
+import type { PhoneCalendar } from './calendar.ts';
 import type { DateTimePickerProps } from './date-time-picker.tsx';
 import type { DeviceAuthentication } from './device-authentication.ts';
 import type { Files } from './files.ts';
@@ -21,6 +22,7 @@ export interface DeviceServices {
   files: Files;
   pickers: Pickers;
   links: Links;
+  calendar: PhoneCalendar;
   push: Push;
   deviceAuthentication: DeviceAuthentication;
   system: System;

@@ -1,9 +1,7 @@
 import { APP_URL_PREFIX } from '@brf/contract/protocol/links';
-import { File } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import type { LocalFile } from './files.ts';
 
 export interface Links {
   /** Calls `onUrl` with the URL that started the app, if any, and with each later one. Returns a function that unsubscribes. */
@@ -12,8 +10,7 @@ export interface Links {
   openUrl: (url: string) => Promise<unknown>;
   /** Shows a web page over the app. Resolves when the user closes it or it redirects to an app link. */
   openBrowser: (url: string) => Promise<unknown>;
-  /** Opens a file in the app that the system has for its type, such as the calendar. */
-  openFile: (file: LocalFile) => Promise<unknown>;
+
   /** Opens the app's own page, with its permissions. */
   openDeviceSettings: () => Promise<void>;
   /** Null on iOS, which has no public URL for these settings. */
@@ -36,7 +33,7 @@ export const expoLinks: Links = {
   openUrl: Linking.openURL,
   // An ephemeral session avoids the iOS prompt about signing in.
   openBrowser: (url) => openAuthSessionAsync(url, APP_URL_PREFIX, { preferEphemeralSession: true }),
-  openFile: (file) => new File(file.uri).preview({ mimeType: file.contentType }),
+
   openDeviceSettings: Linking.openSettings,
   openScreenLockSettings:
     Platform.OS === 'android'

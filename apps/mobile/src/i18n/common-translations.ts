@@ -69,6 +69,16 @@ const en = {
     required: 'Fill in this field',
     invalid: 'Check this value',
     number: 'Enter a number',
+    integer: 'Enter a whole number',
+    causes: {
+      endsTooEarly: 'The end must be after the start',
+      slotTooLong: 'A slot must fit within each opening period',
+      checkOutTooLate: 'Check-out cannot be later in the day than check-in',
+      emergencyPhoneMissing: 'An emergency contact needs a phone number',
+      unsupportedYear: 'Choose a year from 1900 to 2199',
+      unsupportedCharacter:
+        'The text has a character that cannot be saved. Type it instead of pasting it',
+    },
     minLength: 'Enter at least {{limit}} characters',
     maxLength: 'Enter at most {{limit}} characters',
     minimum: 'The minimum is {{limit}}',
@@ -173,6 +183,16 @@ const sv: typeof en = {
     required: 'Fyll i fältet',
     invalid: 'Kontrollera värdet',
     number: 'Ange ett tal',
+    integer: 'Ange ett heltal',
+    causes: {
+      endsTooEarly: 'Slutet måste vara efter starten',
+      slotTooLong: 'Ett pass måste rymmas inom varje öppettid',
+      checkOutTooLate: 'Utcheckningen kan inte vara senare på dagen än incheckningen',
+      emergencyPhoneMissing: 'En jourkontakt behöver ett telefonnummer',
+      unsupportedYear: 'Välj ett år mellan 1900 och 2199',
+      unsupportedCharacter:
+        'Texten har ett tecken som inte går att spara. Skriv den i stället för att klistra in',
+    },
     minLength: 'Skriv minst {{limit}} tecken',
     maxLength: 'Skriv högst {{limit}} tecken',
     minimum: 'Ange minst {{limit}}',

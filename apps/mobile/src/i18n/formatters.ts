@@ -26,6 +26,8 @@ export interface Formatters {
   formatTimeRange: (startTimestamp: string, endTimestamp: string) => string;
   /** `Today 17:00` */
   formatDayAndTime: (timestamp: string) => string;
+  /** `Today 17:00–22:00`, or both days if they differ. */
+  formatPeriod: (startTimestamp: string, endTimestamp: string) => string;
   /** `12 min`, `2 h` or `6 days`. */
   formatElapsedTime: (timestamp: string) => string;
   /** `12 min`, `2 h` or the day. */
@@ -123,6 +125,13 @@ export function createFormatters(t: TFunction, language: string, timeZone: strin
       : t('time.days', { count: Math.floor(minuteCount / (24 * 60)) });
   }
 
+  function formatPeriod(startTimestamp: string, endTimestamp: string): string {
+    const start = formatDayAndTime(startTimestamp);
+    return getLocalDate(startTimestamp) === getLocalDate(endTimestamp)
+      ? `${start}–${formatTime(endTimestamp)}`
+      : `${start} – ${formatDayAndTime(endTimestamp)}`;
+  }
+
   function formatAge(timestamp: string): string {
     return Date.now() - Date.parse(timestamp) < DAY_MS
       ? formatElapsedTime(timestamp)
@@ -142,6 +151,7 @@ export function createFormatters(t: TFunction, language: string, timeZone: strin
     formatTimeRange: (startTimestamp, endTimestamp) =>
       `${formatTime(startTimestamp)}–${formatTime(endTimestamp)}`,
     formatDayAndTime,
+    formatPeriod,
     formatElapsedTime,
     formatAge,
     formatWeekday: (weekday, style) =>

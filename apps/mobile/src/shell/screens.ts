@@ -22,6 +22,7 @@ import {
 import { consumptionScreens, type ConsumptionParamList } from '../modules/consumption/screens.ts';
 import { contactsScreens, type ContactsParamList } from '../modules/contacts/screens.ts';
 import { documentsScreens, type DocumentsParamList } from '../modules/documents/screens.ts';
+import { eventsScreens, type EventsParamList } from '../modules/events/screens.ts';
 import { faultsScreens, type FaultsParamList } from '../modules/faults/screens.ts';
 import { feesScreens, type FeesParamList } from '../modules/fees/screens.ts';
 import { forumScreens, forumTab, type ForumParamList } from '../modules/forum/screens.ts';
@@ -29,6 +30,7 @@ import { groceriesScreens, type GroceriesParamList } from '../modules/groceries/
 import { gymScreens, type GymParamList } from '../modules/gym/screens.ts';
 import { locksScreens, type LocksParamList } from '../modules/locks/screens.ts';
 import { marketplaceScreens, type MarketplaceParamList } from '../modules/marketplace/screens.ts';
+import { messagesScreens, type MessagesParamList } from '../modules/messages/screens.ts';
 import {
   serviceOrdersScreens,
   type ServiceOrdersParamList,
@@ -36,6 +38,7 @@ import {
 import type { ScreenDefinitions } from '../navigation/screen-definition.ts';
 import { accountingScreens, type AccountingParamList } from '../workflows/accounting/screens.ts';
 import { boardScreens, boardTab, type BoardParamList } from '../workflows/board/screens.ts';
+import { calendarScreens, type CalendarParamList } from '../workflows/calendar/screens.ts';
 import { homeTab } from '../workflows/home/screens.ts';
 import { meTab } from '../workflows/me/screens.ts';
 import { membershipsScreens, type MembershipsParamList } from '../workflows/memberships/screens.ts';
@@ -69,6 +72,9 @@ type StackParamList = AccountsParamList &
   NotificationsParamList &
   LocksParamList &
   BillingParamList &
+  MessagesParamList &
+  EventsParamList &
+  CalendarParamList &
   FaultsParamList &
   DocumentsParamList &
   ConsumptionParamList &
@@ -103,6 +109,9 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...notificationsScreens,
   ...locksScreens,
   ...billingScreens,
+  ...messagesScreens,
+  ...eventsScreens,
+  ...calendarScreens,
   ...faultsScreens,
   ...documentsScreens,
   ...consumptionScreens,

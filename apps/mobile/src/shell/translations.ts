@@ -3,6 +3,7 @@ import { accountsTranslations } from '../core/accounts/translations.ts';
 import { associationsTranslations } from '../core/associations/translations.ts';
 import { auditLogTranslations } from '../core/audit-log/translations.ts';
 import { billingTranslations } from '../core/billing/translations.ts';
+import { calendarEntriesTranslations } from '../core/calendar-entries/translations.ts';
 import { computerTransfersTranslations } from '../core/computer-transfers/translations.ts';
 import { deliveryTranslations } from '../core/delivery/translations.ts';
 import { filesTranslations } from '../core/files/translations.ts';
@@ -12,12 +13,14 @@ import { registersTranslations } from '../core/registers/translations.ts';
 import { spreadsheetsTranslations } from '../core/spreadsheets/translations.ts';
 import { suppliersTranslations } from '../core/suppliers/translations.ts';
 import { termsOfUseTranslations } from '../core/terms-of-use/translations.ts';
+import { timelinesTranslations } from '../core/timelines/translations.ts';
 import { userBlocksTranslations } from '../core/user-blocks/translations.ts';
 import { commonTranslations } from '../i18n/common-translations.ts';
 import { bookingsTranslations } from '../modules/bookings/translations.ts';
 import { consumptionTranslations } from '../modules/consumption/translations.ts';
 import { contactsTranslations } from '../modules/contacts/translations.ts';
 import { documentsTranslations } from '../modules/documents/translations.ts';
+import { eventsTranslations } from '../modules/events/translations.ts';
 import { faultsTranslations } from '../modules/faults/translations.ts';
 import { feesTranslations } from '../modules/fees/translations.ts';
 import { forumTranslations } from '../modules/forum/translations.ts';
@@ -25,9 +28,11 @@ import { groceriesTranslations } from '../modules/groceries/translations.ts';
 import { gymTranslations } from '../modules/gym/translations.ts';
 import { locksTranslations } from '../modules/locks/translations.ts';
 import { marketplaceTranslations } from '../modules/marketplace/translations.ts';
+import { messagesTranslations } from '../modules/messages/translations.ts';
 import { serviceOrdersTranslations } from '../modules/service-orders/translations.ts';
 import { accountingTranslations } from '../workflows/accounting/translations.ts';
 import { boardTranslations } from '../workflows/board/translations.ts';
+import { calendarTranslations } from '../workflows/calendar/translations.ts';
 import { homeTranslations } from '../workflows/home/translations.ts';
 import { membershipsTranslations } from '../workflows/memberships/translations.ts';
 import { moderationTranslations } from '../workflows/moderation/translations.ts';
@@ -51,6 +56,11 @@ function getFeatureTexts(language: Language) {
     consumption: consumptionTranslations[language],
     contacts: contactsTranslations[language],
     documents: documentsTranslations[language],
+    timelines: timelinesTranslations[language],
+    messages: messagesTranslations[language],
+    events: eventsTranslations[language],
+    calendarEntries: calendarEntriesTranslations[language],
+    calendar: calendarTranslations[language],
     faults: faultsTranslations[language],
     fees: feesTranslations[language],
     files: filesTranslations[language],

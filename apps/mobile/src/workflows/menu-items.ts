@@ -9,6 +9,7 @@ import { bookingsMenuItems } from '../modules/bookings/menu-items.ts';
 import { consumptionMenuItems } from '../modules/consumption/menu-items.ts';
 import { contactsMenuItems } from '../modules/contacts/menu-items.ts';
 import { documentsMenuItems } from '../modules/documents/menu-items.ts';
+import { eventsMenuItems } from '../modules/events/menu-items.ts';
 import { faultsMenuItems } from '../modules/faults/menu-items.ts';
 import { feesAdminItems } from '../modules/fees/menu-items.ts';
 import { forumMenuItems } from '../modules/forum/menu-items.ts';
@@ -16,9 +17,11 @@ import { groceriesMenuItems } from '../modules/groceries/menu-items.ts';
 import { gymMenuItems } from '../modules/gym/menu-items.ts';
 import { locksMenuItems } from '../modules/locks/menu-items.ts';
 import { marketplaceMenuItems } from '../modules/marketplace/menu-items.ts';
+import { messagesMenuItems } from '../modules/messages/menu-items.ts';
 import { serviceOrdersMenuItems } from '../modules/service-orders/menu-items.ts';
 import type { GroupedMenuItem, MenuItem } from '../navigation/screen-definition.ts';
 import { accountingAdminItems } from './accounting/menu-items.ts';
+import { calendarMenuItems } from './calendar/menu-items.ts';
 import { membershipsMenuItems } from './memberships/menu-items.ts';
 import { moderationMenuItems } from './moderation/menu-items.ts';
 import { moduleSettingsMenuItems } from './module-settings/menu-items.ts';
@@ -33,6 +36,9 @@ const menuItems: GroupedMenuItem[] = [
   ...householdsMenuItems,
   ...registersMenuItems,
   ...forumMenuItems,
+  ...messagesMenuItems,
+  ...calendarMenuItems,
+  ...eventsMenuItems,
   ...deliveryMenuItems,
   ...locksMenuItems,
   ...bookingsMenuItems,

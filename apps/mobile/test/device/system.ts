@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { LocalFile } from '../../src/device/files.ts';
+import type { PhoneCalendar, PhoneCalendarEntry } from '../../src/device/calendar.ts';
 import type { Links } from '../../src/device/links.ts';
 import type { Confirmation, System } from '../../src/device/system.ts';
 
@@ -28,7 +28,7 @@ export class FakeLinks implements Links {
   initialUrl: string | null = null;
   hasOpenedSettings = false;
   hasOpenedScreenLockSettings = false;
-  readonly openedFiles: LocalFile[] = [];
+
   readonly openedUrls: string[] = [];
   onUrl?: (url: string) => void;
 
@@ -42,11 +42,21 @@ export class FakeLinks implements Links {
   openUrl = async (url: string) => this.openedUrls.push(url);
   /** A test replaces this to simulate the user's actions on the page. */
   openBrowser: Links['openBrowser'] = this.openUrl;
-  openFile = async (file: LocalFile) => this.openedFiles.push(file);
+
   openDeviceSettings = async () => {
     this.hasOpenedSettings = true;
   };
   openScreenLockSettings: Links['openScreenLockSettings'] = async () => {
     this.hasOpenedScreenLockSettings = true;
+  };
+}
+
+export class FakeCalendar implements PhoneCalendar {
+  readonly entries: PhoneCalendarEntry[] = [];
+  result: 'closed' | 'permission-denied' = 'closed';
+
+  openNewEntryDialog = async (entry: PhoneCalendarEntry) => {
+    this.entries.push(entry);
+    return this.result;
   };
 }

@@ -19,7 +19,7 @@ const contacts: ContactFields[] = [
     name: 'Karin Lindqvist',
     description: 'Ordförande',
     phone: '+46701740605',
-    email: 'styrelsen@example.com',
+    email: 'bostadsrattsforeningsstyrelsen@example.com',
   },
   {
     kind: 'caretaker',

@@ -1,4 +1,4 @@
-import type { ModuleName } from '@brf/contract/protocol/module-names';
+import { moduleNameSchema, type ModuleName } from '@brf/contract/protocol/module-names';
 import { accountsFeature } from '../core/accounts/feature.ts';
 import { associationsFeature } from '../core/associations/feature.ts';
 import { auditLogFeature } from '../core/audit-log/feature.ts';
@@ -12,11 +12,14 @@ import { householdsFeature } from '../core/households/feature.ts';
 import { notificationsFeature } from '../core/notifications/feature.ts';
 import { registersFeature } from '../core/registers/feature.ts';
 import { suppliersFeature } from '../core/suppliers/feature.ts';
+import { timelinesFeature } from '../core/timelines/feature.ts';
 import { userBlocksFeature } from '../core/user-blocks/feature.ts';
+import type { MemberActor } from '../infrastructure/http/actor.ts';
 import { bookingsModule } from '../modules/bookings/module.ts';
 import { consumptionModule } from '../modules/consumption/module.ts';
 import { contactsModule } from '../modules/contacts/module.ts';
 import { documentsModule } from '../modules/documents/module.ts';
+import { eventsModule } from '../modules/events/module.ts';
 import { faultsModule } from '../modules/faults/module.ts';
 import { feesModule } from '../modules/fees/module.ts';
 import { forumModule } from '../modules/forum/module.ts';
@@ -25,6 +28,7 @@ import { groceriesModule } from '../modules/groceries/module.ts';
 import { gymModule } from '../modules/gym/module.ts';
 import { locksModule } from '../modules/locks/module.ts';
 import { marketplaceModule } from '../modules/marketplace/module.ts';
+import { messagesModule } from '../modules/messages/module.ts';
 import { serviceOrdersModule } from '../modules/service-orders/module.ts';
 import { accountingFeature } from './accounting/feature.ts';
 import { moderationFeature } from './moderation/feature.ts';
@@ -35,6 +39,8 @@ export const modules: Record<ModuleName, ModuleDefinition> = {
   forum: forumModule,
   documents: documentsModule,
   contacts: contactsModule,
+  messages: messagesModule,
+  events: eventsModule,
   faults: faultsModule,
   bookings: bookingsModule,
   fees: feesModule,
@@ -56,7 +62,9 @@ export const features: FeatureDefinition[] = [
   computerTransfersFeature,
   notificationsFeature,
   deliveryFeature,
+  timelinesFeature,
   billingFeature,
+
   suppliersFeature,
   auditLogFeature,
   userBlocksFeature,
@@ -68,3 +76,14 @@ export const features: FeatureDefinition[] = [
   moderationFeature,
   supplierUpdatesFeature,
 ];
+
+export function listEnabledFeatures({
+  enabledModules,
+}: Pick<MemberActor, 'enabledModules'>): FeatureDefinition[] {
+  const disabledModules = new Set<FeatureDefinition>(
+    moduleNameSchema.options
+      .filter((name) => !enabledModules.includes(name))
+      .map((name) => modules[name]),
+  );
+  return features.filter((feature) => !disabledModules.has(feature));
+}

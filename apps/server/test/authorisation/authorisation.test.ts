@@ -75,6 +75,7 @@ const allowedCallers: Record<Access, CallerName[]> = {
   read_board_documents: [...board, ...auditors],
   read_audit_log: [...board, ...auditors],
   read_finance: [...treasurers, ...auditors],
+  handle_messages: board,
   manage_content: board,
   manage_facilities: board,
   manage_registers: board,

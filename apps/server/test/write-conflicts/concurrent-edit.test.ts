@@ -34,6 +34,10 @@ const UNVERSIONED_PATHS = {
   ],
   /** The request sets one value that the user chose, so it reverts no other field. */
   singleValue: [
+    '/v1/message-threads/:threadId/assignee',
+    '/v1/message-threads/:threadId/status',
+    '/v1/events/:eventId/sign-up',
+    '/v1/events/:eventId/sign-ups/:householdId',
     '/v1/faults/:faultId/assignee',
     '/v1/faults/:faultId/service-key',
     '/v1/faults/:faultId/status',

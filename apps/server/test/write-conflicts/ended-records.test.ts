@@ -1,5 +1,6 @@
 import { createHouseholdInviteEndpoint, revokeInviteEndpoint } from '@brf/contract/core/households';
 import { cancelBookingEndpoint, createBookingEndpoint } from '@brf/contract/modules/bookings';
+import { cancelEventEndpoint, createEventEndpoint } from '@brf/contract/modules/events';
 import { createFaultEndpoint, withdrawFaultEndpoint } from '@brf/contract/modules/faults';
 import * as forum from '@brf/contract/modules/forum';
 import {
@@ -35,6 +36,7 @@ const casesByEndpoint = new Map(cases.map((testCase) => [testCase.endpoint, test
 test.each([
   ['bookingId', createBookingEndpoint, cancelBookingEndpoint],
   ['commentId', forum.createCommentEndpoint, forum.removeCommentEndpoint],
+  ['eventId', createEventEndpoint, cancelEventEndpoint],
   ['faultId', createFaultEndpoint, withdrawFaultEndpoint],
   ['inviteId', createHouseholdInviteEndpoint, revokeInviteEndpoint],
   ['listingId', createListingEndpoint, removeListingEndpoint],

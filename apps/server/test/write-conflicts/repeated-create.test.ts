@@ -20,6 +20,8 @@ const UNCOMPARED_FIELDS: Record<string, string[]> = {
   'POST /v1/service-orders': ['supplierId', 'expectedPayOre'],
   // It has no effect on an association document.
   'POST /v1/association/documents': ['staysWithApartment'],
+  // The id of another thread's entry is NOT_FOUND, because the caller may have lost access to it.
+  'POST /v1/message-threads/:threadId/entries': ['threadId'],
   // An association has one store.
   'POST /v1/grocery-orders': ['supplierId'],
 };

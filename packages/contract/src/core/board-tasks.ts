@@ -9,6 +9,7 @@ export const boardTaskKindSchema = z.enum([
   'moderation',
   'message',
   'letter',
+  'event',
   'other',
 ]);
 export type BoardTaskKind = z.infer<typeof boardTaskKindSchema>;

@@ -18,6 +18,7 @@ export const filesErrors = {
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_PHOTO_COUNT = 4;
+export const MAX_ATTACHMENT_COUNT = 5;
 
 export const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 export const DOCUMENT_CONTENT_TYPES = ['application/pdf', ...IMAGE_CONTENT_TYPES];

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../protocol/endpoint.ts';
+import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { allowUnknown } from '../protocol/unknown-values.ts';
 import { createTextSchema, idSchema, timestampSchema } from '../values/fields.ts';
+
+export const inboxLink = defineLink('notifications');
 
 export const notificationsErrors = {
   NOTIFICATION_CATEGORY_REQUIRED: [409, 'Security notifications cannot be disabled'],
@@ -12,6 +15,8 @@ export const notificationCategorySchema = z.enum([
   'news',
   'replies',
   'posts',
+  'messages',
+  'events',
   'faults',
   'payments',
   'bookings',

@@ -3,6 +3,7 @@ import {
   createFileIdsSchema,
   documentFileSchema,
   fileVariantSchema,
+  MAX_ATTACHMENT_COUNT,
   MAX_PHOTO_COUNT,
   photoSchema,
 } from '../core/files.ts';
@@ -42,7 +43,6 @@ export const forumAuditActions = [
 export const MAX_POST_LENGTH = 2000;
 const MAX_NEWS_LENGTH = 10_000;
 export const MAX_COMMENT_LENGTH = 1000;
-export const MAX_ATTACHMENT_COUNT = 5;
 
 /** `removed` means by an admin, and `erased` with the author's account. */
 const contentStatusSchema = z.enum(['published', 'removed', 'erased']);

@@ -16,6 +16,7 @@ export type Role = z.infer<typeof roleSchema>;
 
 export type Permission =
   | 'handle_faults'
+  | 'handle_messages'
   | 'open_board_area'
   | 'read_registers'
   | 'read_board_documents'
@@ -41,6 +42,7 @@ const readerPermissions: Permission[] = [
 const boardPermissions: Permission[] = [
   ...readerPermissions,
   'handle_faults',
+  'handle_messages',
   'manage_content',
   'manage_facilities',
   'manage_registers',

@@ -4,6 +4,8 @@ export const moduleNameSchema = z.enum([
   'forum',
   'documents',
   'contacts',
+  'messages',
+  'events',
   'faults',
   'bookings',
   'fees',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createIssueParams } from './issue-causes.ts';
 
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 function isStorableText(text: string): boolean {
@@ -7,7 +8,11 @@ function isStorableText(text: string): boolean {
 
 /** Trimmed text that may be empty. */
 export function createOptionalTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength).refine(isStorableText);
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine(isStorableText, { params: createIssueParams('unsupportedCharacter') });
 }
 
 /** Trimmed text of at least one character. */
@@ -28,7 +33,9 @@ function hasSupportedYear(isoText: string): boolean {
 }
 
 /** A calendar date, `YYYY-MM-DD`. */
-export const dateSchema = z.iso.date().refine(hasSupportedYear);
+export const dateSchema = z.iso
+  .date()
+  .refine(hasSupportedYear, { params: createIssueParams('unsupportedYear') });
 
 /** A timestamp in a response. The server passes a `Date` and clients receive ISO 8601 text. */
 export const timestampSchema = z.preprocess(

@@ -36,6 +36,8 @@ export const reportReasonSchema = z.enum(['offensive', 'harassment', 'spam', 'pr
 const contentReportSchema = contentReferenceSchema.extend({
   id: idSchema,
   contentType: allowUnknown(contentReferenceSchema.shape.contentType),
+  /** The post of a reported comment. */
+  postId: idSchema.nullable(),
   /** The text at the time of the report. */
   contentText: z.string(),
   authorMembershipId: idSchema,
@@ -58,7 +60,8 @@ export const reportContentEndpoint = defineEndpoint({
     reason: reportReasonSchema,
     note: createOptionalTextSchema(500),
   }),
-  output: z.void(),
+  /** `hasReviewer` is false if only the author moderates. The report then waits for another moderator. */
+  output: z.object({ hasReviewer: z.boolean() }),
 });
 
 /** The open reports, oldest first, except those about the caller's own content. */

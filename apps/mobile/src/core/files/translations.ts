@@ -8,6 +8,9 @@ const en = {
   removePhoto: 'Remove photo {{number}}',
   permissionDenied:
     'The app has no access to your camera or photos. You can continue without photos, or allow access in the settings.',
+  attachments: 'Attachments',
+  attachPdf: 'Attach a PDF',
+  removeAttachment: 'Remove {{name}}',
   openSettings: 'Open settings',
   file: 'Document',
   ready: 'The file is ready',
@@ -37,6 +40,9 @@ const sv: typeof en = {
   removePhoto: 'Ta bort bild {{number}}',
   permissionDenied:
     'Appen har inte tillgång till din kamera eller dina bilder. Du kan fortsätta utan bilder eller ge tillgång i inställningarna.',
+  attachments: 'Bilagor',
+  attachPdf: 'Bifoga en PDF',
+  removeAttachment: 'Ta bort {{name}}',
   openSettings: 'Öppna inställningar',
   file: 'Dokument',
   ready: 'Filen är klar',

@@ -5,13 +5,9 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { usePagedQuery } from '../../api/queries.ts';
-import { TextButton } from '../../ui/buttons/text-button.tsx';
-import { QueryView } from '../../ui/feedback/query-view.tsx';
 import { FieldFrame, type FieldProps } from '../../ui/form/field.tsx';
 import { PickerButton } from '../../ui/form/picker-button.tsx';
-import { SearchInput } from '../../ui/inputs/search-input.tsx';
-import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
-import { Sheet } from '../../ui/screens/sheet.tsx';
+import { SearchSheet } from '../../ui/screens/search-sheet.tsx';
 
 /** The form schema of an `ApartmentField`. Leave the field out of the default values to start with no choice. */
 export const apartmentChoiceSchema = z.object({ id: z.string(), apartmentNumber: z.string() });
@@ -28,33 +24,18 @@ export function ApartmentSheet({ onChoose, onClose }: ApartmentSheetProps): Reac
   const [search, setSearch] = useState('');
   const query = usePagedQuery(listApartmentsEndpoint, { filter: 'all', search });
 
-  function chooseApartment(apartment: ApartmentChoice): void {
-    onClose();
-    onChoose(apartment);
-  }
-
   return (
-    <Sheet title={t('households.chooseApartment')} onClose={onClose}>
-      <SearchInput onSearch={setSearch} />
-      <QueryView query={query}>
-        {(apartments) => (
-          <ListGroup>
-            {apartments.length === 0 && <ListRow title={t('common.noMatches')} />}
-            {apartments.map(({ id, apartmentNumber, streetAddress }) => (
-              <ListRow
-                key={id}
-                title={t('common.apartment', { apartmentNumber })}
-                subtitle={streetAddress}
-                onPress={() => chooseApartment({ id, apartmentNumber })}
-              />
-            ))}
-          </ListGroup>
-        )}
-      </QueryView>
-      {query.hasNextPage && (
-        <TextButton label={t('common.showMore')} onPress={() => query.fetchNextPage()} />
-      )}
-    </Sheet>
+    <SearchSheet
+      title={t('households.chooseApartment')}
+      query={query}
+      describeItem={({ apartmentNumber, streetAddress }) => ({
+        title: t('common.apartment', { apartmentNumber }),
+        subtitle: streetAddress,
+      })}
+      onSearch={setSearch}
+      onChoose={({ id, apartmentNumber }) => onChoose({ id, apartmentNumber })}
+      onClose={onClose}
+    />
   );
 }
 

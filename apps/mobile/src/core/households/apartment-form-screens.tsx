@@ -43,6 +43,7 @@ function ApartmentForm({ defaultValues, onSave, firstAttempt }: ApartmentFormPro
         name="apartmentNumber"
         label={t('households.apartmentNumber')}
         hint={t('households.ownNumberHint')}
+        invalidMessage={t('households.apartmentNumberInvalid')}
         keyboardType="numbers-and-punctuation"
       />
       <TextField
@@ -56,6 +57,7 @@ function ApartmentForm({ defaultValues, onSave, firstAttempt }: ApartmentFormPro
         name="nationalApartmentNumber"
         label={t('households.nationalNumber')}
         hint={t('households.nationalNumberHint')}
+        invalidMessage={t('households.nationalNumberInvalid')}
         inputMode="numeric"
         maxLength={4}
       />

@@ -25,6 +25,7 @@ export function InviteFields({ control }: { control: Control<InviteValues> }): R
         name="apartmentNumber"
         label={t('households.apartmentNumber')}
         hint={t('households.apartmentNumberHint')}
+        invalidMessage={t('households.apartmentNumberInvalid')}
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
       />

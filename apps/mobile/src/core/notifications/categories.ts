@@ -1,6 +1,7 @@
 import type { ActiveMembership } from '@brf/contract/core/accounts';
 import type { InboxNotification, NotificationCategory } from '@brf/contract/core/notifications';
 import type { ModuleName } from '@brf/contract/protocol/module-names';
+import { CalendarRange, MessageSquare } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -26,6 +27,8 @@ export const categoryDefinitions: Record<InboxNotification['category'], Category
   news: { icon: Megaphone },
   replies: { icon: MessageCircle, modules: ['forum'] },
   posts: { icon: MessagesSquare, modules: ['forum'] },
+  messages: { icon: MessageSquare, modules: ['messages'] },
+  events: { icon: CalendarRange, modules: ['events'] },
   faults: { icon: Wrench, modules: ['faults'] },
   payments: { icon: Wallet },
   bookings: { icon: CalendarDays, modules: ['bookings'] },

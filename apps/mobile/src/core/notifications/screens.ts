@@ -1,3 +1,4 @@
+import { inboxLink } from '@brf/contract/core/notifications';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { InboxScreen } from './inbox-screen.tsx';
 import { NotificationSettingsScreen } from './notification-settings-screen.tsx';
@@ -11,7 +12,7 @@ export const notificationsScreens: ScreenDefinitions<NotificationsParamList> = {
   Inbox: {
     component: InboxScreen,
     titleKey: 'notifications.title',
-    path: 'notifications',
+    path: inboxLink.pattern,
     access: 'member',
   },
   NotificationSettings: {

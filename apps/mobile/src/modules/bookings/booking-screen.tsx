@@ -1,16 +1,11 @@
-import {
-  cancelBookingEndpoint,
-  downloadCalendarEventEndpoint,
-  getBookingEndpoint,
-  type Booking,
-} from '@brf/contract/modules/bookings';
+import { cancelBookingEndpoint, getBookingEndpoint } from '@brf/contract/modules/bookings';
+import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
 import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEndpointDownload, useEndpointMutation } from '../../api/mutations.ts';
+import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useDeviceServices } from '../../device/device-services.ts';
+import { AddToCalendarButton } from '../../core/calendar-entries/add-to-calendar.tsx';
 import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
@@ -35,24 +30,24 @@ const statusTones = {
   cancelled: 'neutral',
 } as const;
 
-function BookingActions({ booking }: { booking: Booking }): ReactNode {
+function BookingActions({
+  booking,
+}: {
+  booking: EndpointOutput<typeof getBookingEndpoint>;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { closeScreen } = useScreenExit();
-  const { links } = useDeviceServices();
+
   const { showSuccess } = useFeedback();
   const cancelBooking = useEndpointMutation(cancelBookingEndpoint);
-  const downloadCalendarEvent = useEndpointDownload(downloadCalendarEventEndpoint);
+
   const { id: bookingId, status, invoiceId } = booking;
 
   async function cancelAndLeave(): Promise<void> {
     await cancelBooking({ bookingId });
     showSuccess(t('bookings.statuses.cancelled'));
     closeScreen();
-  }
-
-  async function addToCalendar(): Promise<void> {
-    await links.openFile(await downloadCalendarEvent({ bookingId }, `${booking.resourceName}.ics`));
   }
 
   return (
@@ -64,11 +59,13 @@ function BookingActions({ booking }: { booking: Booking }): ReactNode {
         />
       )}
       {status === 'confirmed' && (
-        <Button
-          variant="secondary"
-          icon={CalendarPlus}
-          label={t('bookings.addToCalendar')}
-          onPress={addToCalendar}
+        <AddToCalendarButton
+          entry={{
+            title: booking.resourceName,
+            startsAt: booking.startsAt,
+            endsAt: booking.endsAt,
+            notes: booking.houseRules,
+          }}
         />
       )}
       {(status === 'held' || isBeforeDeadline(booking.cancelDeadline)) && (

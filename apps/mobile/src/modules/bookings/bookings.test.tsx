@@ -60,16 +60,16 @@ test('tapping a taken slot offers the waitlist', async () => {
   expect(await screen.findByText('On waitlist')).toBeOnTheScreen();
 });
 
-test('"Add to calendar" opens an .ics file', async () => {
+test("a booking opens in the phone's calendar", async () => {
   const { resident, resource } = await createResidentAndResource();
   const booking = await createTestBooking(resident, resource, startsAt);
   const phone = await renderApp(resident, `bookings/${booking.id}`);
 
-  await pressButton('Add to calendar');
+  await pressButton('Add to the phone’s calendar');
 
   await waitFor(() =>
-    expect(phone.links.openedFiles).toMatchObject([
-      { name: 'Sauna.ics', contentType: 'text/calendar' },
+    expect(phone.calendar.entries).toMatchObject([
+      { title: 'Sauna', startsAt: booking.startsAt, endsAt: booking.endsAt },
     ]),
   );
 });

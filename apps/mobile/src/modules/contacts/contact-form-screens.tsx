@@ -8,6 +8,7 @@ import {
   type ContactFields,
 } from '@brf/contract/modules/contacts';
 import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
+import { createIssueParams } from '@brf/contract/values/issue-causes';
 import { formatPhone } from '@brf/contract/values/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +27,10 @@ import { useNewRecord, type FirstAttempt } from '../../ui/form/use-new-record.ts
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { UnknownRecordScreen } from '../../ui/screens/unknown-record-screen.tsx';
 
-const formSchema = contactFieldsSchema.refine(hasRequiredPhone, { path: ['phone'] });
+const formSchema = contactFieldsSchema.refine(hasRequiredPhone, {
+  path: ['phone'],
+  params: createIssueParams('emergencyPhoneMissing'),
+});
 
 interface ContactFormProps {
   firstAttempt?: FirstAttempt;

@@ -1,4 +1,6 @@
-import { deleteContactEndpoint } from '@brf/contract/modules/contacts';
+import { updateProfileEndpoint } from '@brf/contract/core/accounts';
+import { deleteContactEndpoint, setVisibilityEndpoint } from '@brf/contract/modules/contacts';
+import { formatPhone } from '@brf/contract/values/phone';
 import { screen } from '@testing-library/react-native';
 import { createTestContact } from '../../../../server/test/factories/contacts.ts';
 import {
@@ -62,4 +64,37 @@ test("a deleted contact's open menu is not reused for the next contact", async (
   await screen.findByText('Nils Berg');
 
   expect(screen.queryByText('Delete')).not.toBeOnTheScreen();
+});
+
+test('an emergency contact without a number is refused with the cause', async () => {
+  const { admin } = await createTestAssociation();
+  await renderApp(admin, 'contacts');
+  await pressButton('Add');
+  await chooseOption('Emergency');
+  await fillField('Name', 'Night service');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('An emergency contact needs a phone number')).toBeOnTheScreen();
+});
+
+test("a neighbour's new phone number reaches an open contact list", async () => {
+  const neighbour = await createTestResident(undefined, { name: 'Nils Berg' });
+  await neighbour.apiClient.callEndpoint(setVisibilityEndpoint, {
+    setting: 'isListed',
+    isEnabled: true,
+  });
+  await neighbour.apiClient.callEndpoint(setVisibilityEndpoint, {
+    setting: 'showsPhone',
+    isEnabled: true,
+  });
+  await renderApp(await createTestResident(neighbour.association), 'contacts');
+  await screen.findByText('Nils Berg');
+
+  await neighbour.apiClient.callEndpoint(updateProfileEndpoint, {
+    name: 'Nils Berg',
+    phone: '+46701740605',
+  });
+
+  expect(await screen.findByText(formatPhone('+46701740605'))).toBeOnTheScreen();
 });

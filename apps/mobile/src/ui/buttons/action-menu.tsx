@@ -13,12 +13,14 @@ export interface MenuAction extends LabelledAction {
   confirmation?: string;
 }
 
-/** A "more" button that opens a sheet of actions. It renders nothing if there are none. */
+/** A button that opens a sheet of actions. It renders nothing if there are none. */
 export function ActionMenu({
   title,
+  icon = Ellipsis,
   actions,
 }: {
   title: string;
+  icon?: IconSource;
   actions: MenuAction[];
 }): ReactNode {
   const { confirmAction, showError } = useFeedback();
@@ -40,7 +42,7 @@ export function ActionMenu({
   }
   return (
     <>
-      <IconButton icon={Ellipsis} label={title} onPress={() => setIsOpen(true)} />
+      <IconButton icon={icon} label={title} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
           {actions.map((action) => (

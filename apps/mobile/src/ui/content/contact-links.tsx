@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { Touchable } from '../buttons/touchable.tsx';
 import { Row } from '../layout.tsx';
+import { spacing } from '../theme.ts';
 import { Icon, type IconSource } from './icon.tsx';
 import { Text } from './text.tsx';
 
@@ -21,9 +22,9 @@ function ContactLink({ icon, text, label, url }: ContactLinkProps): ReactNode {
   const { links } = useDeviceServices();
   return (
     <Touchable aria-label={label} onPress={() => links.openUrl(url)}>
-      <Row gap="md">
+      <Row gap="md" style={{ paddingVertical: spacing.sm }}>
         <Icon icon={icon} colour="primary" size={20} />
-        <Text variant="label" colour="primary">
+        <Text variant="label" colour="primary" style={{ flex: 1, minWidth: 0 }}>
           {text}
         </Text>
       </Row>

@@ -63,8 +63,12 @@ export function DateTimeField<Input extends FieldValues, Output>({
 /** A switch with the title `switchLabel`. While it is off, the value is null. */
 export function OptionalDateField<Input extends FieldValues, Output>({
   switchLabel,
+  initialDate,
   ...props
-}: FieldProps<Input, Output, string | null> & { switchLabel: string }): ReactNode {
+}: FieldProps<Input, Output, string | null> & {
+  switchLabel: string;
+  initialDate?: string;
+}): ReactNode {
   const { getToday } = useFormatters();
   const { field } = useController({ control: props.control, name: props.name });
   const hasDate = field.value !== null;
@@ -74,7 +78,7 @@ export function OptionalDateField<Input extends FieldValues, Output>({
         <SwitchRow
           title={switchLabel}
           value={hasDate}
-          onChange={(isOn) => field.onChange(isOn ? getToday() : null)}
+          onChange={(isOn) => field.onChange(isOn ? (initialDate ?? getToday()) : null)}
         />
       </ListGroup>
       {hasDate && <DateTimeField {...props} mode="date" />}

@@ -1,3 +1,4 @@
+import { issueCauseSchema } from '@brf/contract/values/issue-causes';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
@@ -8,6 +9,14 @@ import { useConflictMerge } from './edit-conflict.ts';
 function translateIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
   if (issue.input === '' || issue.input === undefined || issue.input === null) {
     return t('validation.required');
+  }
+  const cause =
+    issue.code === 'custom' ? issueCauseSchema.safeParse(issue.params?.cause).data : undefined;
+  if (cause !== undefined) {
+    return t(`validation.causes.${cause}`);
+  }
+  if (issue.code === 'invalid_type' && issue.expected === 'int') {
+    return t('validation.integer');
   }
   if (issue.code === 'too_big') {
     return t(issue.origin === 'string' ? 'validation.maxLength' : 'validation.maximum', {

@@ -17,6 +17,10 @@ const storedMessageSchema = z.object({ body: z.string() });
 export interface MessageComposerProps {
   label: string;
   maxLength: number;
+  /** Shown above the input, such as the attached files. */
+  header?: ReactNode;
+  /** A button before the input. */
+  leading?: ReactNode;
   onSend: (message: { id: string; body: string }) => Promise<unknown>;
   /** Replaces the text of a message whose first attempt went through. */
   onEdit?: (message: { id: string; body: string }) => Promise<unknown>;
@@ -26,6 +30,8 @@ export interface MessageComposerProps {
 export function MessageComposer({
   label,
   maxLength,
+  header,
+  leading,
   onSend,
   onEdit,
 }: MessageComposerProps): ReactNode {
@@ -62,32 +68,31 @@ export function MessageComposer({
           )}
         </Column>
       )}
-      <Row
-        gap="xs"
-        style={{
-          padding: spacing.sm,
-          paddingLeft: spacing.lg,
-          borderTopWidth: 1,
-          borderTopColor: colours.border,
-        }}
+      <Column
+        gap="sm"
+        style={{ padding: spacing.sm, borderTopWidth: 1, borderTopColor: colours.border }}
       >
-        <TextInput
-          label={label}
-          placeholder={label}
-          value={body}
-          onChangeText={setBody}
-          maxLength={maxLength}
-          multiline
-          style={{ flex: 1, maxHeight: 140 }}
-        />
-        <IconButton
-          icon={SendHorizontal}
-          label={t('common.send')}
-          colour={canSend ? 'primary' : 'textMuted'}
-          isDisabled={!canSend}
-          onPress={sendMessage}
-        />
-      </Row>
+        {header}
+        <Row gap="xs" style={{ paddingLeft: leading ? 0 : spacing.sm }}>
+          {leading}
+          <TextInput
+            label={label}
+            placeholder={label}
+            value={body}
+            onChangeText={setBody}
+            maxLength={maxLength}
+            multiline
+            style={{ flex: 1, maxHeight: 140 }}
+          />
+          <IconButton
+            icon={SendHorizontal}
+            label={t('common.send')}
+            colour={canSend ? 'primary' : 'textMuted'}
+            isDisabled={!canSend}
+            onPress={sendMessage}
+          />
+        </Row>
+      </Column>
     </>
   );
 }

@@ -17,6 +17,7 @@ import { ApartmentPersonsSections } from '../../core/registers/apartment-persons
 import { registersApartmentItems } from '../../core/registers/menu-items.ts';
 import { documentsApartmentItems } from '../../modules/documents/menu-items.ts';
 import { faultsApartmentItems } from '../../modules/faults/menu-items.ts';
+import { messagesApartmentItems } from '../../modules/messages/menu-items.ts';
 import { Menu } from '../../navigation/menu.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
@@ -30,6 +31,7 @@ import { ApartmentSubletsSection } from '../sublets/sublet-sections.tsx';
 
 const apartmentItems = [
   ...accountingApartmentItems,
+  ...messagesApartmentItems,
   ...faultsApartmentItems,
   ...documentsApartmentItems,
   ...registersApartmentItems,

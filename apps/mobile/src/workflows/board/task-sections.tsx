@@ -1,5 +1,6 @@
 import { formatAmount } from '@brf/contract/values/money';
 import type { TranslatedBoardTask } from '@brf/contract/workflows/board';
+import { CalendarRange } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -31,6 +32,7 @@ const kindIcons: Record<TranslatedBoardTask['kind'], IconSource> = {
   moderation: Flag,
   message: Inbox,
   letter: Printer,
+  event: CalendarRange,
   other: ClipboardList,
   unknown: ClipboardList,
 };

@@ -55,17 +55,19 @@ function AuthorRow({ report }: { report: ContentReport }): ReactNode {
   );
 }
 
-/** A report holds only text, so the admin opens a post or a listing to see its photos. */
-function ContentLink({ report: { contentType, contentId } }: { report: ContentReport }): ReactNode {
+/** A report holds only text, so the admin opens a post or a listing to see its photos and its comments. */
+function ContentLink({ report }: { report: ContentReport }): ReactNode {
+  const { contentType, contentId } = report;
+  const postId = contentType === 'post' ? contentId : report.postId;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isForumEnabled = useIsModuleEnabled('forum');
   const isMarketplaceEnabled = useIsModuleEnabled('marketplace');
-  if (contentType === 'post' && isForumEnabled) {
+  if (postId !== null && isForumEnabled) {
     return (
       <TextButton
         label={t('moderation.queue.openPost')}
-        onPress={() => navigation.navigate('Post', { postId: contentId })}
+        onPress={() => navigation.navigate('Post', { postId })}
       />
     );
   }

@@ -1,6 +1,6 @@
 import { auditActionSchema } from '@brf/contract/audit-log';
-import { screen } from '@testing-library/react-native';
-import { createTestComment } from '../../../../server/test/factories/forum.ts';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createTestComment, createTestPost } from '../../../../server/test/factories/forum.ts';
 import {
   createTestListingMessage,
   createTestThread,
@@ -25,11 +25,15 @@ import { getTranslations } from '../../shell/translations.ts';
 
 setUpServer();
 
-async function sendReport(menuLabel: string) {
+async function submitReport(menuLabel: string) {
   await pressButton(menuLabel);
   await pressButton('Report to the board');
   await chooseOption('Offensive');
   await pressButton('Send report');
+}
+
+async function sendReport(menuLabel: string) {
+  await submitReport(menuLabel);
   await screen.findByText('The board has your report');
 }
 
@@ -165,4 +169,27 @@ test('every audit action has a label', () => {
   const labels = getTranslations('en').auditActions;
 
   expect(auditActionSchema.options.filter((action) => !(action in labels))).toEqual([]);
+});
+
+test('a report about the only moderator says that nobody can review it', async () => {
+  const { reader, admin } = await createAuthorAndReader();
+  const post = await createTestPost(admin);
+  const phone = await renderApp(reader, `posts/${post.id}`);
+
+  await submitReport('Post options');
+
+  await waitFor(() =>
+    expect(phone.system.alertTitles).toEqual(['Nobody can review your report yet']),
+  );
+});
+
+test('a reported comment opens its thread', async () => {
+  const { author, reader, admin, post } = await createAuthorAndReader();
+  const comment = await createTestComment(author, post);
+  await reportTestContent(reader, 'comment', comment.id);
+  await renderApp(admin, 'admin/reports');
+
+  await pressButton('Open the post');
+
+  expect(await screen.findByText('A rude post')).toBeOnTheScreen();
 });

@@ -1,28 +1,39 @@
+import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import { reportContentEndpoint, reportReasonSchema } from '@brf/contract/workflows/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
+import { useDeviceServices } from '../../device/device-services.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
+import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
-import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 
 export function ReportContentScreen(): ReactNode {
   const { t } = useTranslation();
-  const closeAfterSave = useCloseAfterSave(t('moderation.report.sent'));
+  const { closeScreen } = useScreenExit();
+  const { showSuccess } = useFeedback();
+  const { system } = useDeviceServices();
   const content = useRouteParams<'ReportContent'>();
   const reportContent = useEndpointMutation(reportContentEndpoint);
   const form = useZodForm(reportContentEndpoint.input, { ...content, note: '' });
 
+  async function sendReport(report: EndpointInput<typeof reportContentEndpoint>): Promise<void> {
+    const { hasReviewer } = await reportContent(report);
+    if (hasReviewer) {
+      showSuccess(t('moderation.report.sent'));
+    } else {
+      system.showAlert(t('moderation.report.noReviewer'), t('moderation.report.noReviewerHint'));
+    }
+    closeScreen();
+  }
+
   return (
-    <FormScreen
-      form={form}
-      submitLabel={t('moderation.report.send')}
-      onSubmit={(report) => closeAfterSave(reportContent(report))}
-    >
+    <FormScreen form={form} submitLabel={t('moderation.report.send')} onSubmit={sendReport}>
       <ChoiceField
         control={form.control}
         name="reason"

@@ -18,6 +18,9 @@ const en = {
     hint: 'The board sees the text and your name. The author is not told who reported it.',
     messageHint: 'The board sees this message and your name, but not the rest of the conversation.',
     send: 'Send report',
+    noReviewer: 'Nobody can review your report yet',
+    noReviewerHint:
+      'The author is the only board member in the app, and cannot see the report. It is saved until another board member joins. To have it handled now, contact someone else on the board directly.',
     sent: 'The board has your report',
   },
   queue: {
@@ -80,6 +83,9 @@ const sv: typeof en = {
     messageHint:
       'Styrelsen ser det här meddelandet och ditt namn, men inte resten av konversationen.',
     send: 'Skicka anmälan',
+    noReviewer: 'Ingen kan granska din anmälan ännu',
+    noReviewerHint:
+      'Den som har skrivit är den enda styrelseledamoten i appen och kan inte se anmälan. Den sparas tills ytterligare en ledamot ansluter. Kontakta någon annan i styrelsen direkt om den behöver hanteras nu.',
     sent: 'Styrelsen har fått din anmälan',
   },
   queue: {

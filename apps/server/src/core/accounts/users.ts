@@ -6,7 +6,7 @@ import { isConstraintViolation } from '../../infrastructure/database/constraints
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { Actor, UserActor } from '../../infrastructure/http/actor.ts';
-import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { publishChange, publishChangeToAudiences } from '../../infrastructure/realtime/publish.ts';
 
 /** Returns the id of the user with the normalised address `email`. Only a new user gets `suggestedName`. */
 export async function findOrCreateUser(
@@ -44,6 +44,18 @@ export async function lockUser(
   return user;
 }
 
+/** The contact list of each of the user's associations can show their name, phone number and e-mail address. */
+async function publishContactChange(transaction: Transaction, userId: string): Promise<void> {
+  const associations = await transaction
+    .selectFrom('memberships')
+    .select('associationId')
+    .distinct()
+    .where('userId', '=', userId)
+    .where('endedAt', 'is', null)
+    .execute();
+  await publishChangeToAudiences(transaction, associations, { topic: 'contacts' });
+}
+
 export async function updateUser(
   { database }: Dependencies,
   actor: Actor,
@@ -53,6 +65,9 @@ export async function updateUser(
     await lockUser(transaction, actor);
     await transaction.updateTable('users').set(values).where('id', '=', actor.userId).execute();
     await publishChange(transaction, { userId: actor.userId, topic: 'session' });
+    if (values.name !== undefined || values.phone !== undefined) {
+      await publishContactChange(transaction, actor.userId);
+    }
   });
 }
 
@@ -77,4 +92,5 @@ export async function saveEmail(
     .catch((cause: unknown) => {
       throw isConstraintViolation(cause, 'users_email_key') ? new ApiError('EMAIL_TAKEN') : cause;
     });
+  await publishContactChange(transaction, userId);
 }

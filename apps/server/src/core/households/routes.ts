@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { listCurrentHouseholdsEndpoint } from '@brf/contract/core/current-households';
 import { listEntrancesEndpoint } from '@brf/contract/core/entrances';
 import {
   answerJoinRequestEndpoint,
@@ -22,6 +23,7 @@ import {
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { getApartment, listApartments } from './apartments.ts';
+import { listCurrentHouseholds } from './current-households.ts';
 import {
   createApartment,
   deleteApartment,
@@ -39,6 +41,9 @@ import { sendInviteMails } from './personal-invites.ts';
 import { redeemInvite } from './redeem-invite.ts';
 
 export function registerHouseholdsRoutes(router: Router, dependencies: Dependencies): void {
+  router.registerRoute(listCurrentHouseholdsEndpoint, ({ actor, input }) =>
+    listCurrentHouseholds(dependencies, actor, input),
+  );
   router.registerRoute(listApartmentsEndpoint, ({ actor, input }) =>
     listApartments(dependencies, actor, input),
   );

@@ -16,6 +16,8 @@ const PRIORITIES: Record<NotificationCategory, number> = {
   marketplace: URGENT,
   orders: URGENT,
   replies: URGENT,
+  messages: URGENT,
+  events: BROADCAST,
   news: BROADCAST,
   posts: BROADCAST,
   payments: BULK,

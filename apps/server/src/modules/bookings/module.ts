@@ -1,5 +1,6 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
 import { cancelHouseholdBookings, cancelLastMemberBookings } from './cancel-booking.ts';
+import { listBookingsCalendarEntries } from './household-calendar.ts';
 import { registerBookingsJobs } from './jobs.ts';
 import { listPendingBookingsRecords } from './pending-records.ts';
 import { bookingsPersonalDataRules } from './personal-data.ts';
@@ -9,7 +10,7 @@ export const bookingsModule: ModuleDefinition = {
   requiredService: null,
   registerRoutes: registerBookingsRoutes,
   registerJobs: registerBookingsJobs,
-  listCalendarEntries: null,
+  listCalendarEntries: listBookingsCalendarEntries,
   listPendingRecords: listPendingBookingsRecords,
   listBoardTasks: null,
   endHousehold: cancelHouseholdBookings,

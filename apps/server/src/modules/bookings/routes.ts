@@ -1,7 +1,6 @@
 import {
   cancelBookingEndpoint,
   createBookingEndpoint,
-  downloadCalendarEventEndpoint,
   getBookingEndpoint,
   getBookingOverviewEndpoint,
   getResourceEndpoint,
@@ -29,7 +28,6 @@ import {
 } from './admin-bookings.ts';
 import { createBlock, deleteBlock, listBlocks, previewBlock } from './blocks.ts';
 import { getHouseholdBooking } from './bookings.ts';
-import { downloadCalendarEvent } from './calendar-event.ts';
 import { cancelBooking } from './cancel-booking.ts';
 import { createBooking } from './create-booking.ts';
 import { createResource, getResource, listResources, updateResource } from './resources.ts';
@@ -55,9 +53,7 @@ export function registerBookingsRoutes(router: Router, dependencies: Dependencie
   router.registerRoute(cancelBookingEndpoint, ({ actor, input }) =>
     cancelBooking(dependencies, actor, input.bookingId),
   );
-  router.registerDownloadRoute(downloadCalendarEventEndpoint, ({ actor, input }) =>
-    downloadCalendarEvent(dependencies, actor, input.bookingId),
-  );
+
   router.registerRoute(setWaitlistEntryEndpoint, ({ actor, input }) =>
     setWaitlistEntry(dependencies, actor, input),
   );

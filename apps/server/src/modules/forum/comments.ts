@@ -10,7 +10,10 @@ import type { SelectQueryBuilder } from 'kysely';
 import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { assertPostingAllowed } from '../../core/accounts/posting-suspension.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { closeContentReports } from '../../core/content-reports/content-reports.ts';
+import {
+  closeContentReports,
+  notifyOfDecision,
+} from '../../core/content-reports/content-reports.ts';
 import { isNotBlockedBy } from '../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
@@ -214,10 +217,11 @@ export async function deleteComment(
 }
 
 export async function removeComment(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   actor: MemberActor,
   commentId: string,
 ): Promise<void> {
+  const { database, clock } = dependencies;
   await database.transaction().execute(async (transaction) => {
     const comment = await getCommentForUpdate(transaction, actor, commentId);
     if (comment.status !== 'published') {
@@ -230,7 +234,14 @@ export async function removeComment(
       .where('id', '=', commentId)
       .execute();
     await recordAuditEvent(transaction, clock, actor, 'comment_removed', '');
-    await closeContentReports(transaction, clock, actor, {
+    await notifyOfDecision(
+      transaction,
+      dependencies,
+      actor,
+      [comment.authorMembershipId],
+      'comment_removed',
+    );
+    await closeContentReports(transaction, dependencies, actor, {
       contentType: 'comment',
       contentId: commentId,
     });

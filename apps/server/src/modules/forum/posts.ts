@@ -3,7 +3,10 @@ import { type createPostEndpoint, type updatePostEndpoint } from '@brf/contract/
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { assertPostingAllowed } from '../../core/accounts/posting-suspension.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { closeContentReports } from '../../core/content-reports/content-reports.ts';
+import {
+  closeContentReports,
+  notifyOfDecision,
+} from '../../core/content-reports/content-reports.ts';
 import { deleteDeliveries } from '../../core/delivery/deliver-notices.ts';
 import { deleteNotifications } from '../../core/notifications/notification-sources.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -167,10 +170,11 @@ export async function deletePost(
 
 /** Erases the content and keeps the row, which the app shows as "Removed by the board". */
 export async function removePost(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   actor: MemberActor,
   postId: string,
 ): Promise<void> {
+  const { database, clock } = dependencies;
   await database.transaction().execute(async (transaction) => {
     const post = await getPostForUpdate(transaction, actor, postId);
     if (post.status !== 'published') {
@@ -186,7 +190,16 @@ export async function removePost(
     await recordAuditEvent(transaction, clock, actor, 'post_removed', '');
     await deleteNotifications(transaction, postId);
     await deleteDeliveries(transaction, { associationId: actor.associationId, sourceId: postId });
-    await closeContentReports(transaction, clock, actor, {
+    if (post.category !== 'news') {
+      await notifyOfDecision(
+        transaction,
+        dependencies,
+        actor,
+        [post.authorMembershipId],
+        'post_removed',
+      );
+    }
+    await closeContentReports(transaction, dependencies, actor, {
       contentType: 'post',
       contentId: postId,
     });

@@ -1,9 +1,7 @@
-import { moduleNameSchema } from '@brf/contract/protocol/module-names';
 import type { Language } from '@brf/contract/values/fields';
 import type { BoardTask, BoardTaskContext } from '../../core/features/board-tasks.ts';
-import type { FeatureDefinition } from '../../core/features/feature-definition.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
-import { features, modules } from '../features.ts';
+import { listEnabledFeatures } from '../features.ts';
 
 const MAX_UPCOMING_TASK_COUNT = 50;
 
@@ -12,15 +10,6 @@ export type TitledTask = BoardTask & { title: string };
 export interface BoardTaskLists {
   waitingTasks: TitledTask[];
   upcomingTasks: TitledTask[];
-}
-
-function listEnabledFeatures({ enabledModules }: BoardTaskContext): FeatureDefinition[] {
-  const disabledModules = new Set<FeatureDefinition>(
-    moduleNameSchema.options
-      .filter((name) => !enabledModules.includes(name))
-      .map((name) => modules[name]),
-  );
-  return features.filter((feature) => !disabledModules.has(feature));
 }
 
 export async function listBoardTasks(

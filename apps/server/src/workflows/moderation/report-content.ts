@@ -1,7 +1,12 @@
-import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import { contentReportsLink, type reportContentEndpoint } from '@brf/contract/workflows/moderation';
 import { getOtherMember } from '../../core/accounts/other-member.ts';
 import { insertContentReport } from '../../core/content-reports/content-reports.ts';
+import {
+  findRecipients,
+  loadRecipientIndex,
+  type RecipientFilter,
+} from '../../core/notifications/recipients.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
@@ -16,13 +21,21 @@ export async function reportContent(
   dependencies: Dependencies,
   actor: MemberActor,
   input: ParsedInput<typeof reportContentEndpoint>,
-): Promise<void> {
+): Promise<EndpointResult<typeof reportContentEndpoint>> {
   const { database, clock } = dependencies;
   const { associationId } = actor;
   await recordAttempt(dependencies, REPORTS_PER_USER, actor.userId);
-  await database.transaction().execute(async (transaction) => {
+  return database.transaction().execute(async (transaction) => {
     const { authorMembershipId, body } = await getReportableContent(transaction, actor, input);
     const author = await getOtherMember(transaction, actor, authorMembershipId);
+
+    const reviewers: RecipientFilter = {
+      associationId,
+      recipients: { access: 'moderate_content' },
+      excludedUserId: author.userId,
+    };
+    const recipientIndex = await loadRecipientIndex(transaction, clock.now(), [reviewers]);
+    const hasReviewer = findRecipients(recipientIndex, reviewers).length > 0;
 
     const isNew = await insertContentReport(transaction, {
       ...input,
@@ -33,13 +46,11 @@ export async function reportContent(
       createdAt: clock.now(),
     });
     if (!isNew) {
-      return;
+      return { hasReviewer };
     }
     await sendNotifications(transaction, dependencies, [
       {
-        associationId,
-        recipients: { access: 'moderate_content' },
-        excludedUserId: author.userId,
+        ...reviewers,
         category: 'account',
         path: contentReportsLink.buildPath({}),
         getText: (language) => moderationTranslations[language].contentReported,
@@ -49,5 +60,6 @@ export async function reportContent(
       staffOfAssociationId: associationId,
       topic: 'contentReports',
     });
+    return { hasReviewer };
   });
 }

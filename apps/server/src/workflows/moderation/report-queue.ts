@@ -35,7 +35,13 @@ function selectReports(
     .selectFrom('contentReports')
     .innerJoin('memberships', 'memberships.id', 'contentReports.authorMembershipId')
     .selectAll('contentReports')
-    .select([
+    .select((builder) => [
+      builder
+        .selectFrom('comments')
+        .select('postId')
+        .whereRef('comments.id', '=', 'contentReports.contentId')
+        .where('contentType', '=', 'comment')
+        .as('postId'),
       'memberships.isPostingSuspended as isAuthorSuspended',
       selectMemberName('contentReports.authorMembershipId').as('authorName'),
       selectMemberName('contentReports.reporterMembershipId').as('reporterName'),
@@ -78,7 +84,7 @@ export async function resolveContentReport(
   actor: MemberActor,
   { reportId, decision }: ParsedInput<typeof resolveContentReportEndpoint>,
 ): Promise<void> {
-  const { database, clock } = dependencies;
+  const { database } = dependencies;
   const report = await selectReports(database, actor)
     .where('contentReports.id', '=', reportId)
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { reportId }));
@@ -90,5 +96,7 @@ export async function resolveContentReport(
   const action = decision === 'remove' ? 'report_upheld' : 'report_dismissed';
   await database
     .transaction()
-    .execute((transaction) => closeContentReports(transaction, clock, actor, report, action));
+    .execute((transaction) =>
+      closeContentReports(transaction, dependencies, actor, report, action),
+    );
 }

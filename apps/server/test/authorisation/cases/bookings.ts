@@ -41,7 +41,7 @@ export const cases = [
   defineCase(bookings.createBookingEndpoint, ownBooking),
   defineCase(bookings.getBookingEndpoint, ownBooking),
   defineCase(bookings.cancelBookingEndpoint, ownBooking),
-  defineCase(bookings.downloadCalendarEventEndpoint, ownBooking),
+
   defineCase(bookingsAdmin.listResourcesEndpoint, { ...admin, access: 'manage_facilities' }),
   defineCase(bookingsAdmin.createResourceEndpoint, {
     ...adminResource,

@@ -3,6 +3,7 @@ import { defineEndpoint } from '../../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../../protocol/pagination.ts';
 import { versionSchema } from '../../protocol/record-version.ts';
 import { createTextSchema, dateSchema, idSchema, timeSchema } from '../../values/fields.ts';
+import { createIssueParams } from '../../values/issue-causes.ts';
 import {
   bookingSchema,
   resourceFieldsSchema,
@@ -25,7 +26,7 @@ const blockPeriodSchema = z
   })
   .refine(
     ({ startDate, startTime, endDate, endTime }) => startDate + startTime < endDate + endTime,
-    { path: ['endTime'] },
+    { path: ['endTime'], params: createIssueParams('endsTooEarly') },
   );
 export type BlockPeriod = z.infer<typeof blockPeriodSchema>;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { timeSchema } from '../../values/fields.ts';
+import { createIssueParams } from '../../values/issue-causes.ts';
 
 export const MINUTES_PER_DAY = 24 * 60;
 export const MAX_PERIOD_COUNT = 50;
@@ -27,6 +28,7 @@ const periodSchema = z
   })
   .refine((period) => getMinuteRange(period).startMinute < getMinuteRange(period).endMinute, {
     path: ['openTo'],
+    params: createIssueParams('endsTooEarly'),
   });
 export type Period = z.infer<typeof periodSchema>;
 
@@ -75,11 +77,12 @@ export const scheduleSchema = z.discriminatedUnion('type', [
       periods
         .map(getMinuteRange)
         .every(({ startMinute, endMinute }) => endMinute - startMinute >= slotMinutes),
-    { path: ['slotMinutes'] },
+    { path: ['slotMinutes'], params: createIssueParams('slotTooLong') },
   ),
   fixedPeriodsScheduleSchema,
   nightsScheduleSchema.refine(({ checkIn, checkOut }) => checkOut <= checkIn, {
     path: ['checkOut'],
+    params: createIssueParams('checkOutTooLate'),
   }),
 ]);
 export type Schedule = z.infer<typeof scheduleSchema>;

@@ -17,6 +17,7 @@ import {
   timeSchema,
   timestampSchema,
 } from '../../values/fields.ts';
+import { createIssueParams } from '../../values/issue-causes.ts';
 import { amountOreSchema } from '../../values/money.ts';
 
 export const groceryModeSchema = z.enum(['delivery', 'pickup']);
@@ -70,6 +71,7 @@ export const storeSettingsSchema = z.object({
     .array(
       windowRuleSchema.refine(({ startTime, endTime }) => startTime < endTime, {
         path: ['endTime'],
+        params: createIssueParams('endsTooEarly'),
       }),
     )
     .max(MAX_WINDOW_RULE_COUNT)

@@ -3,6 +3,7 @@ import { defineEndpoint } from '../../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../../protocol/pagination.ts';
 import { allowUnknown } from '../../protocol/unknown-values.ts';
 import { dateSchema, idSchema } from '../../values/fields.ts';
+import { createIssueParams } from '../../values/issue-causes.ts';
 
 /** A request to borrow an item, or, without dates, to be given it. */
 export const listingRequestSchema = z.object({
@@ -29,7 +30,10 @@ export function isRequestWithdrawable(
 /** Both dates are inclusive. */
 export const loanPeriodSchema = z
   .object({ startsOn: dateSchema, endsOn: dateSchema })
-  .refine(({ startsOn, endsOn }) => startsOn <= endsOn, { path: ['endsOn'] });
+  .refine(({ startsOn, endsOn }) => startsOn <= endsOn, {
+    path: ['endsOn'],
+    params: createIssueParams('endsTooEarly'),
+  });
 export type LoanPeriod = z.infer<typeof loanPeriodSchema>;
 
 /** The requests that the caller has sent or received, newest first. */

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery } from '../../../api/queries.ts';
+import { AttachmentsField } from '../../../core/files/attachments-field.tsx';
 import { PhotosField } from '../../../core/files/photos-field.tsx';
 import { useFileUploader } from '../../../core/files/use-file-uploader.ts';
 import { joinDetails } from '../../../i18n/join-details.ts';
@@ -23,7 +24,6 @@ import { SwitchField } from '../../../ui/form/switch-field.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
 import { useNewRecord, type FirstAttempt } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
-import { AttachmentsField } from '../attachments-field.tsx';
 import { usePostDraftFiles } from '../use-post-draft-files.ts';
 import { AudienceField } from './audience-field.tsx';
 import { DeliveryPreview } from './audience-preview.tsx';
@@ -101,7 +101,7 @@ function NewsForm({
       <TextField control={control} name="title" label={t('forum.newsTitle')} />
       <TextField control={control} name="body" label={t('forum.body')} multiline />
       <PhotosField control={control} name="photos" />
-      <AttachmentsField control={control} name="attachments" label={t('forum.attachments')} />
+      <AttachmentsField control={control} name="attachments" />
       {!isPublished && <AudienceField control={control} />}
       <SwitchField
         control={control}

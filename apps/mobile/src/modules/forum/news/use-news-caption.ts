@@ -8,15 +8,9 @@ import { useFormatters } from '../../../i18n/use-formatters.ts';
 /** Returns a function that gives text such as `Your entrance · Tue 9 Feb 09:00–12:00`, which is empty for most posts. */
 export function useNewsCaption(): (post: Post) => string {
   const { t } = useTranslation();
-  const { getLocalDate, formatTime, formatDayAndTime } = useFormatters();
+  const { formatPeriod } = useFormatters();
   // The board also sees news whose audience it is not in.
   const labelGroup = useHasAccess('manage_content') ? 'types' : 'ownTypes';
-
-  function formatPeriod(startsAt: string, endsAt: string): string {
-    return getLocalDate(startsAt) === getLocalDate(endsAt)
-      ? `${formatDayAndTime(startsAt)}–${formatTime(endsAt)}`
-      : `${formatDayAndTime(startsAt)} – ${formatDayAndTime(endsAt)}`;
-  }
 
   return ({ audienceType, startsAt, endsAt }) =>
     joinDetails(

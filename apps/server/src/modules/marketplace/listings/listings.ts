@@ -187,7 +187,7 @@ export async function removeListing(
     await sendNotifications(transaction, dependencies, [
       createListingNotification(listing, 'listingRemoved', [listing.ownerMembershipId]),
     ]);
-    await closeContentReports(transaction, clock, actor, {
+    await closeContentReports(transaction, dependencies, actor, {
       contentType: 'listing',
       contentId: listingId,
     });

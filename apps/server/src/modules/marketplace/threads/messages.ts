@@ -7,7 +7,10 @@ import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoin
 import type { Page } from '@brf/contract/protocol/pagination';
 import { assertPostingAllowed } from '../../../core/accounts/posting-suspension.ts';
 import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
-import { closeContentReports } from '../../../core/content-reports/content-reports.ts';
+import {
+  closeContentReports,
+  notifyOfDecision,
+} from '../../../core/content-reports/content-reports.ts';
 import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
 import { hasBlockBetween, isNotBlockedBy } from '../../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../../dependencies.ts';
@@ -118,10 +121,11 @@ export async function createListingMessage(
 
 /** Deletes a reported message without giving the admin access to its thread. */
 export async function removeListingMessage(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   actor: MemberActor,
   messageId: string,
 ): Promise<void> {
+  const { database, clock } = dependencies;
   await database.transaction().execute(async (transaction) => {
     const thread = await transaction
       .deleteFrom('listingMessages')
@@ -129,10 +133,17 @@ export async function removeListingMessage(
       .whereRef('listingThreads.id', '=', 'listingMessages.threadId')
       .where('listingMessages.id', '=', messageId)
       .where('listingMessages.associationId', '=', actor.associationId)
-      .returning(['threadId', 'ownerMembershipId', 'neighbourMembershipId'])
+      .returning(['threadId', 'authorMembershipId', 'ownerMembershipId', 'neighbourMembershipId'])
       .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { messageId }));
     await recordAuditEvent(transaction, clock, actor, 'listing_message_removed', '');
-    await closeContentReports(transaction, clock, actor, {
+    await notifyOfDecision(
+      transaction,
+      dependencies,
+      actor,
+      [thread.authorMembershipId],
+      'listing_message_removed',
+    );
+    await closeContentReports(transaction, dependencies, actor, {
       contentType: 'message',
       contentId: messageId,
     });

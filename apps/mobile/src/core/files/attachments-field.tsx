@@ -1,22 +1,21 @@
-import { MAX_ATTACHMENT_COUNT } from '@brf/contract/modules/forum';
+import { MAX_ATTACHMENT_COUNT } from '@brf/contract/core/files';
 import FileText from 'lucide-react-native/icons/file-text';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { DraftFile } from '../../core/files/use-file-uploader.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { FieldFrame, type FieldProps } from '../../ui/form/field.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import type { DraftFile } from './use-file-uploader.ts';
 
 export function AttachmentsField<Input extends FieldValues, Output>({
   control,
   name,
-  label,
-}: FieldProps<Input, Output, DraftFile[]>): ReactNode {
+}: Pick<FieldProps<Input, Output, DraftFile[]>, 'control' | 'name'>): ReactNode {
   const { t } = useTranslation();
   const { pickers } = useDeviceServices();
   const { field } = useController({ control, name });
@@ -30,7 +29,7 @@ export function AttachmentsField<Input extends FieldValues, Output>({
   }
 
   return (
-    <FieldFrame name={name} label={label}>
+    <FieldFrame name={name} label={t('files.attachments')}>
       <ListGroup>
         {files.map((file) => (
           <ListRow
@@ -40,7 +39,7 @@ export function AttachmentsField<Input extends FieldValues, Output>({
             trailing={
               <IconButton
                 icon={X}
-                label={t('forum.removeAttachment', { name: file.name })}
+                label={t('files.removeAttachment', { name: file.name })}
                 onPress={() => field.onChange(files.filter(({ uri }) => uri !== file.uri))}
               />
             }
@@ -51,7 +50,7 @@ export function AttachmentsField<Input extends FieldValues, Output>({
         <Button
           variant="secondary"
           icon={Paperclip}
-          label={t('forum.attachPdf')}
+          label={t('files.attachPdf')}
           onPress={addFile}
         />
       )}

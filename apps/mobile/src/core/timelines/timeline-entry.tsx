@@ -1,0 +1,115 @@
+import type { DocumentFile, FileVariant } from '@brf/contract/core/files';
+import type { TimelineEntry } from '@brf/contract/core/timelines';
+import { CircleDot, FileText, Trash } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/join-details.ts';
+import { translateName } from '../../i18n/translate-name.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
+import { ActionMenu, type MenuAction } from '../../ui/buttons/action-menu.tsx';
+import { Button } from '../../ui/buttons/button.tsx';
+import { Icon } from '../../ui/content/icon.tsx';
+import { Caption, Text } from '../../ui/content/text.tsx';
+import { Card, Column, Row } from '../../ui/layout.tsx';
+import { spacing, useColours } from '../../ui/theme.ts';
+import { PhotoGrid } from '../files/photo-grid.tsx';
+
+/** What the feature that owns a timeline provides for its entries. */
+export interface TimelineEntryHandlers {
+  /** Returns undefined for an event that this version of the app does not know. */
+  describeEvent: (entry: TimelineEntry) => string | undefined;
+  getFileUrl: (fileId: string, variant: FileVariant) => string;
+  onOpenAttachment: (attachment: DocumentFile) => Promise<unknown>;
+  onRemove: (entryId: string) => Promise<unknown>;
+}
+
+type EntryProps = TimelineEntryHandlers & { entry: TimelineEntry };
+
+function Byline({
+  entry: { authorName, isFromBoard, createdAt },
+}: {
+  entry: TimelineEntry;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
+  const author =
+    authorName !== null &&
+    joinDetails(isFromBoard && t('common.board'), translateName(t, authorName));
+  return <Caption>{joinDetails(author, formatDayAndTime(createdAt))}</Caption>;
+}
+
+function EventEntry({
+  entry,
+  description,
+}: {
+  entry: TimelineEntry;
+  description: string;
+}): ReactNode {
+  return (
+    <Row gap="md" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.xs }}>
+      <Icon icon={CircleDot} colour="primary" size={20} />
+      <Column isFlexible>
+        <Text variant="label">{description}</Text>
+        <Byline entry={entry} />
+      </Column>
+    </Row>
+  );
+}
+
+function TextEntry({ entry, getFileUrl, onOpenAttachment, onRemove }: EntryProps): ReactNode {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const isNote = entry.kind === 'note';
+  const removeAction: MenuAction = {
+    label: t('timelines.remove'),
+    icon: Trash,
+    confirmation: t('timelines.removeQuestion'),
+    onPress: () => onRemove(entry.id),
+  };
+
+  return (
+    <Card gap="sm" style={isNote && { backgroundColor: colours.warningMuted }}>
+      <Row>
+        <Column isFlexible>
+          {isNote && (
+            <Text variant="captionLabel" colour="warning">
+              {t('timelines.kinds.note')}
+            </Text>
+          )}
+          <Byline entry={entry} />
+        </Column>
+        {entry.isOwn && (
+          <Column style={{ margin: -spacing.md, marginLeft: 0 }}>
+            <ActionMenu title={t('timelines.options')} actions={[removeAction]} />
+          </Column>
+        )}
+      </Row>
+      <Text selectable>{entry.body}</Text>
+      <PhotoGrid photos={entry.photos} getUrl={getFileUrl} />
+      {entry.attachments.map((attachment) => (
+        <Button
+          key={attachment.id}
+          variant="secondary"
+          icon={FileText}
+          label={attachment.name}
+          onPress={() => onOpenAttachment(attachment)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function TimelineEntryView(props: EntryProps): ReactNode {
+  const { t } = useTranslation();
+  const { entry, describeEvent } = props;
+  if (entry.kind === 'event' || entry.kind === 'unknown') {
+    return (
+      <EventEntry entry={entry} description={describeEvent(entry) ?? t('common.unknownRecord')} />
+    );
+  }
+  return entry.isRemoved ? (
+    <EventEntry entry={entry} description={t(`timelines.removed.${entry.kind}`)} />
+  ) : (
+    <TextEntry {...props} />
+  );
+}

@@ -1,0 +1,6 @@
+import { CalendarRange } from 'lucide-react-native';
+import type { GroupedMenuItem } from '../../navigation/screen-definition.ts';
+
+export const eventsMenuItems: GroupedMenuItem[] = [
+  { group: 'information', screen: 'Events', titleKey: 'events.title', icon: CalendarRange },
+];

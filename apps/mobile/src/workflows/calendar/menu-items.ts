@@ -1,0 +1,6 @@
+import { CalendarRange } from 'lucide-react-native';
+import type { GroupedMenuItem } from '../../navigation/screen-definition.ts';
+
+export const calendarMenuItems: GroupedMenuItem[] = [
+  { group: 'neighbourhood', screen: 'Calendar', titleKey: 'calendar.title', icon: CalendarRange },
+];

@@ -1,0 +1,142 @@
+import { cancelEventEndpoint, setHouseholdSignUpEndpoint } from '@brf/contract/modules/events';
+import { listBoardTasksEndpoint } from '@brf/contract/workflows/board';
+import { expect, test } from 'vitest';
+import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
+import { createTestHousehold, listTestLetters } from '../../../test/factories/delivery.ts';
+import {
+  createResidentAndEvent,
+  getTestEvent,
+  setTestSignUp,
+  updateTestEvent,
+} from '../../../test/factories/events.ts';
+import { setTestModuleEnabled, type TestUser } from '../../../test/factories/members.ts';
+import { listTestNotifications } from '../../../test/factories/notifications.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+import { sendEventRemindersJob } from './jobs.ts';
+
+await setUpTestServer();
+
+const SATURDAY = { startDate: '2027-02-06' };
+const REMINDER_TIME = '2027-02-05T09:00:00Z';
+
+async function runReminderJob(time: string) {
+  await setServerTime(time);
+  await runScheduledJob(sendEventRemindersJob);
+}
+
+async function listTitles(member: TestUser) {
+  const notifications = await listTestNotifications(member);
+  return notifications.map(({ title }) => title);
+}
+
+test("an event's times are in the association's time zone, also in summer", async () => {
+  const { resident, eventId } = await createResidentAndEvent();
+
+  expect(await getTestEvent(resident, eventId)).toMatchObject({
+    startsAt: '2027-04-17T08:00:00.000Z',
+  });
+});
+
+test('an event cannot end before it starts', async () => {
+  await expect(createResidentAndEvent({ endTime: '09:00' })).rejects.toMatchObject({
+    code: 'EVENT_PERIOD_INVALID',
+  });
+});
+
+test('a signed-up household gets one reminder', async () => {
+  const { resident, eventId } = await createResidentAndEvent(SATURDAY);
+  await setTestSignUp(resident, eventId, 1);
+
+  await runReminderJob(REMINDER_TIME);
+  await runReminderJob('2027-02-05T09:05:00Z');
+
+  expect(await listTitles(resident)).toEqual([
+    'Reminder: Cleaning day',
+    'In the calendar: Cleaning day',
+  ]);
+});
+
+test('a household that has not signed up gets no reminder', async () => {
+  const { resident } = await createResidentAndEvent(SATURDAY);
+
+  await runReminderJob(REMINDER_TIME);
+
+  expect(await listTitles(resident)).toEqual(['In the calendar: Cleaning day']);
+});
+
+test('every resident is reminded of an event without a sign-up', async () => {
+  const { resident } = await createResidentAndEvent({ ...SATURDAY, hasSignUp: false });
+
+  await runReminderJob(REMINDER_TIME);
+
+  expect(await listTitles(resident)).toContain('Reminder: Cleaning day');
+});
+
+test('a disabled module sends no reminder', async () => {
+  const { resident, admin } = await createResidentAndEvent({ ...SATURDAY, hasSignUp: false });
+  await setTestModuleEnabled(admin, 'events', false);
+
+  await runReminderJob(REMINDER_TIME);
+
+  expect(await listTitles(resident)).toEqual(['In the calendar: Cleaning day']);
+});
+
+test('a moved event replaces its notifications and is reminded again', async () => {
+  const { resident, admin, eventId } = await createResidentAndEvent(SATURDAY);
+  await setTestSignUp(resident, eventId, 1);
+  await runReminderJob(REMINDER_TIME);
+
+  await updateTestEvent(admin, eventId, { startDate: '2027-02-13' });
+  await runReminderJob('2027-02-12T09:00:00Z');
+
+  expect(await listTitles(resident)).toEqual([
+    'Reminder: Cleaning day',
+    'New time or place: Cleaning day',
+  ]);
+});
+
+test('a corrected title changes the inbox without a new notification', async () => {
+  const { resident, admin, eventId } = await createResidentAndEvent();
+
+  await updateTestEvent(admin, eventId, { title: 'Spring cleaning' });
+
+  expect(await listTitles(resident)).toEqual(['In the calendar: Spring cleaning']);
+});
+
+test('a cancellation is announced and stops the reminder', async () => {
+  const { resident, admin, eventId } = await createResidentAndEvent(SATURDAY);
+  await setTestSignUp(resident, eventId, 1);
+
+  await admin.apiClient.callEndpoint(cancelEventEndpoint, { eventId });
+  await runReminderJob(REMINDER_TIME);
+
+  expect(await listTitles(resident)).toEqual(['Cancelled: Cleaning day']);
+});
+
+test('a signed-up household without the app gets a letter about a cancellation', async () => {
+  const { association, admin, eventId } = await createResidentAndEvent();
+  const { householdId } = await createTestHousehold(association, [{ name: 'Gunnel Ek' }]);
+  await admin.apiClient.callEndpoint(setHouseholdSignUpEndpoint, {
+    eventId,
+    householdId,
+    personCount: 1,
+  });
+
+  await admin.apiClient.callEndpoint(cancelEventEndpoint, { eventId });
+
+  expect(await listTestLetters(association)).toMatchObject([{ heading: 'Inställt: Cleaning day' }]);
+});
+
+test('the next event is an upcoming board task', async () => {
+  const { admin, eventId } = await createResidentAndEvent();
+
+  const { upcomingTasks } = await admin.apiClient.callEndpoint(listBoardTasksEndpoint, {});
+
+  expect(upcomingTasks).toContainEqual(
+    expect.objectContaining({
+      title: 'Cleaning day',
+      dueOn: '2027-04-17',
+      path: `events/${eventId}`,
+    }),
+  );
+});

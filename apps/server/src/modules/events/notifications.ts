@@ -1,0 +1,104 @@
+import { eventLink } from '@brf/contract/modules/events';
+import { deleteDeliveries, deliverNotices } from '../../core/delivery/deliver-notices.ts';
+import { selectHasApp } from '../../core/households/current-households.ts';
+import {
+  deleteNotifications,
+  reviseNotifications,
+} from '../../core/notifications/notification-sources.ts';
+import {
+  sendNotifications,
+  type NewNotification,
+} from '../../core/notifications/send-notifications.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { formatLocalTime } from '../../infrastructure/calendar.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
+import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import type { EventRow } from './read-events.ts';
+import { eventsTranslations } from './translations.ts';
+
+type Occasion = keyof typeof eventsTranslations.en.formatTitle;
+
+export function createEventNotification(
+  event: EventRow,
+  timeZone: string,
+  occasion: Occasion,
+): Omit<NewNotification, 'recipients'> & { sourceId: string } {
+  return {
+    associationId: event.associationId,
+    sourceId: event.id,
+    category: 'events',
+    path: eventLink.buildPath({ eventId: event.id }),
+    getText(language) {
+      const period = [event.startsAt, event.endsAt]
+        .map((time) => formatLocalTime(time, timeZone, language))
+        .join(' – ');
+      return {
+        title: eventsTranslations[language].formatTitle[occasion](event.title),
+        body: [period, event.location].filter(Boolean).join(' · '),
+      };
+    },
+  };
+}
+
+export async function announceEvent(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  actor: MemberActor,
+  event: EventRow,
+  occasion: Occasion = 'scheduled',
+): Promise<void> {
+  await sendNotifications(transaction, dependencies, [
+    {
+      ...createEventNotification(event, actor.timeZone, occasion),
+      recipients: { access: 'resident' },
+      excludedUserId: actor.userId,
+    },
+  ]);
+}
+
+/**
+ * Replaces the earlier notifications. Every resident gets it, since anyone can have the event in their
+ * phone's calendar. A signed-up household without the app gets an e-mail or a letter.
+ */
+export async function announceEventChange(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  actor: MemberActor,
+  event: EventRow,
+  occasion: 'moved' | 'cancelled',
+): Promise<void> {
+  const notification = createEventNotification(event, actor.timeZone, occasion);
+  await deleteNotifications(transaction, event.id);
+  await deleteDeliveries(transaction, notification);
+  await announceEvent(transaction, dependencies, actor, event, occasion);
+
+  const households = await transaction
+    .selectFrom('eventSignUps')
+    .innerJoin('households', 'households.id', 'eventSignUps.householdId')
+    .select('households.id')
+    .where('eventId', '=', event.id)
+    .where((builder) => builder.not(selectHasApp()))
+    .execute();
+  const { title, body } = notification.getText('sv');
+  await deliverNotices(transaction, dependencies, [
+    {
+      ...notification,
+      addressees: { householdIds: households.map(({ id }) => id), to: 'residents' },
+      permission: 'manage_content',
+      letter: { heading: title, blocks: [{ type: 'paragraph', text: body }] },
+      attachmentIds: [],
+    },
+  ]);
+}
+
+export function reviseEventNotifications(
+  transaction: Transaction,
+  event: EventRow,
+  timeZone: string,
+): Promise<void> {
+  return reviseNotifications(
+    transaction,
+    event.id,
+    createEventNotification(event, timeZone, 'scheduled'),
+  );
+}

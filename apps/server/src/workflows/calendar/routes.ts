@@ -1,0 +1,8 @@
+import { getAgendaEndpoint } from '@brf/contract/workflows/calendar';
+import type { Dependencies } from '../../dependencies.ts';
+import { Router } from '../../infrastructure/http/router.ts';
+import { getAgenda } from './get-agenda.ts';
+
+export function registerCalendarRoutes(router: Router, dependencies: Dependencies): void {
+  router.registerRoute(getAgendaEndpoint, ({ actor }) => getAgenda(dependencies, actor));
+}
