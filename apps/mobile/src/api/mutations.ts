@@ -45,13 +45,11 @@ export function useEndpointUpload<E extends UploadEndpoint>(
 ): UploadFunction<EndpointInput<E>, EndpointOutput<E>> {
   const apiClient = useApiClient();
   const refetchAfter = useRefetchAfter(endpoint);
-  const uploadFile: UploadFunction<EndpointInput<E>, EndpointOutput<E>> = (
-    input,
-    file,
-    onProgress,
-  ) => refetchAfter(apiClient.uploadFile(endpoint, input, file, onProgress));
-  uploadFile.endpoint = endpoint;
-  return uploadFile;
+  return Object.assign(
+    (input: EndpointInput<E>, file: LocalFile, onProgress?: (fraction: number) => void) =>
+      refetchAfter(apiClient.uploadFile(endpoint, input, file, onProgress)),
+    { endpoint },
+  );
 }
 
 export function useEndpointDownload<E extends DownloadEndpoint>(

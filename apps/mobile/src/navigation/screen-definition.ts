@@ -36,7 +36,7 @@ export interface MenuItem<Params = undefined> {
 }
 
 /** `everyday` is the row of large actions, which has space for four. */
-export type HomeGroup = 'everyday' | 'myHome' | 'neighbourhood';
+type HomeGroup = 'everyday' | 'myHome' | 'neighbourhood';
 export type BoardArea =
   'apartments' | 'finance' | 'information' | 'property' | 'moderation' | 'settings';
 

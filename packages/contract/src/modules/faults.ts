@@ -109,7 +109,6 @@ export const homeFaultsSchema = z
     queue: z.array(faultSchema).nullable(),
   })
   .nullable();
-export type HomeFaults = z.infer<typeof homeFaultsSchema>;
 
 const faultIdInputSchema = z.object({ faultId: idSchema });
 

@@ -1,5 +1,5 @@
 import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
-import { getHomeEndpoint } from '@brf/contract/workflows/home';
+import type { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';

@@ -67,7 +67,6 @@ function HomeGroups(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
   const query = useEndpointQuery(getHomeEndpoint, {});
   const everydayActions = useMenuEntries(listMenuItems('everyday'));
   return (

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { getPageLanguage, loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';
 import { parseInput } from '../../infrastructure/http/parse-input.ts';
-import { Router, sendFile } from '../../infrastructure/http/router.ts';
+import { sendFile, type Router } from '../../infrastructure/http/router.ts';
 import { COMPUTER_PAGE_PATH } from './computer-transfers.ts';
 import { generateComputerDownload, getTransferByCode, storeComputerUpload } from './redeem-code.ts';
 import { computerTransfersTranslations } from './translations.ts';

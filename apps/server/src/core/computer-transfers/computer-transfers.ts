@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   COMPUTER_CODE_LIFETIME_MINUTES,
-  createComputerTransferEndpoint,
+  type createComputerTransferEndpoint,
   type FileRequest,
 } from '@brf/contract/core/computer-transfers';
 import { ApiError } from '@brf/contract/errors';
@@ -18,7 +18,7 @@ import {
   type Actor,
 } from '../../infrastructure/http/actor.ts';
 import { parseInput } from '../../infrastructure/http/parse-input.ts';
-import { Router, type FileResponse } from '../../infrastructure/http/router.ts';
+import { type FileResponse, type Router } from '../../infrastructure/http/router.ts';
 import { generateCode, hashCode } from '../../infrastructure/secrets.ts';
 import { getFileEndpoint, parseInputJson } from './file-routes.ts';
 

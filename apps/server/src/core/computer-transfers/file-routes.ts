@@ -1,7 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import { isPermission } from '@brf/contract/protocol/access';
 import type { DownloadEndpoint, UploadEndpoint } from '@brf/contract/protocol/endpoint';
-import { Router, type DownloadRoute } from '../../infrastructure/http/router.ts';
+import { type DownloadRoute, type Router } from '../../infrastructure/http/router.ts';
 
 interface RouteReference {
   method: string;

@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { limitFailures, recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import { assertAccess, type Actor } from '../../infrastructure/http/actor.ts';
-import { Router, type FileResponse } from '../../infrastructure/http/router.ts';
+import { type FileResponse, type Router } from '../../infrastructure/http/router.ts';
 import { spoolToFile } from '../../infrastructure/http/spool-to-file.ts';
 import { readChunks } from '../../infrastructure/http/upload.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';

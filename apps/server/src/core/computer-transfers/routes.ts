@@ -5,7 +5,7 @@ import {
   getComputerTransferEndpoint,
 } from '@brf/contract/core/computer-transfers';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { registerComputerPage } from './computer-page.ts';
 import {
   createComputerTransfer,

@@ -1,8 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  listApartmentDocumentsEndpoint,
   type createAssociationDocumentEndpoint,
   type DocumentScope,
+  type listApartmentDocumentsEndpoint,
   type listDocumentsEndpoint,
 } from '@brf/contract/modules/documents';
 import { hasAccess } from '@brf/contract/protocol/access';

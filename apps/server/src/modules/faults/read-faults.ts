@@ -1,9 +1,9 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  listApartmentFaultsEndpoint,
   type downloadFaultPhotoEndpoint,
   type FaultStatus,
   type getFaultEndpoint,
+  type listApartmentFaultsEndpoint,
   type listFaultQueueEndpoint,
 } from '@brf/contract/modules/faults';
 import { hasAccess } from '@brf/contract/protocol/access';

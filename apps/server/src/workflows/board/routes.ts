@@ -1,6 +1,6 @@
 import { listBoardTasksEndpoint, searchBoardEndpoint } from '@brf/contract/workflows/board';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { listBoardTasks } from './list-board-tasks.ts';
 import { searchBoard } from './search-board.ts';
 

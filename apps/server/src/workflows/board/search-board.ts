@@ -1,6 +1,6 @@
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
-import { searchBoardEndpoint, type BoardSearchResult } from '@brf/contract/workflows/board';
+import { type BoardSearchResult, type searchBoardEndpoint } from '@brf/contract/workflows/board';
 import { sql, type RawBuilder } from 'kysely';
 import { selectEntries } from '../../core/registers/read-entries.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,6 +1,7 @@
 import * as documents from '@brf/contract/modules/documents';
 import {
   createDocumentInput,
+  createTestApartmentDocument,
   createTestBoardDocument,
   createTestHouseholdDocument,
 } from '../../factories/documents.ts';
@@ -21,7 +22,10 @@ export const cases = [
   defineCase(documents.listApartmentDocumentsEndpoint, {
     access: 'manage_content',
     module: 'documents',
-    createInput: async ({ apartment }) => ({ apartmentId: apartment.id }),
+    async createInput(owner) {
+      await createTestApartmentDocument(owner);
+      return { apartmentId: owner.apartment.id };
+    },
   }),
   defineCase(documents.listDocumentsEndpoint, reader),
   defineCase(documents.listDocumentFoldersEndpoint, reader),

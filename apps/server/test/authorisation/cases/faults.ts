@@ -30,7 +30,10 @@ export const cases = [
   defineCase(faults.listApartmentFaultsEndpoint, {
     access: 'handle_faults',
     module: 'faults',
-    createInput: async ({ apartment }) => ({ apartmentId: apartment.id }),
+    async createInput(owner) {
+      await createTestFault(owner);
+      return { apartmentId: owner.apartment.id };
+    },
   }),
   defineCase(faults.listOwnFaultsEndpoint, { access: 'resident', module: 'faults' }),
   defineCase(faults.getFaultEndpoint, privateFault),
