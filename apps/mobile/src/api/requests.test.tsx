@@ -23,6 +23,7 @@ import {
 } from '@brf/contract/modules/locks';
 import type { BaseEndpoint } from '@brf/contract/protocol/endpoint';
 import { moduleNameSchema } from '@brf/contract/protocol/module-names';
+import { listBoardTasksEndpoint } from '@brf/contract/workflows/board';
 import { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { listOwnSubletsEndpoint } from '@brf/contract/workflows/sublets';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
@@ -146,8 +147,12 @@ test.each([
 
   await renderApp(admin, path);
 
-  // A link also mounts Home, below its screen.
-  await waitFor(() => expect(requestedPaths).toEqual(getPaths([getHomeEndpoint, ...endpoints])));
+  // A link also mounts Home and the Board tab's badge, below its screen.
+  await waitFor(() =>
+    expect(requestedPaths).toEqual(
+      getPaths([getHomeEndpoint, listBoardTasksEndpoint, ...endpoints]),
+    ),
+  );
 });
 
 test('the cart requests its windows without waiting for its prices', async () => {

@@ -12,7 +12,7 @@ setUpServer();
 
 test('the first admin adds an apartment from the checklist', async () => {
   const { admin } = await createTestAssociation();
-  await renderApp(admin);
+  await renderApp(admin, 'admin');
 
   await pressButton('Add the apartments');
   await pressButton('Add');
