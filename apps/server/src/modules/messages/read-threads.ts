@@ -87,6 +87,10 @@ export function selectMessageThreads(
       selectTimelinePreview(sql.ref('timelines.id')).as('preview'),
     ])
     .where('messageThreads.associationId', '=', reader.associationId)
+    // Without these, a hash join reads the rows of every association.
+    .where('timelines.associationId', '=', reader.associationId)
+    .where('households.associationId', '=', reader.associationId)
+    .where('apartments.associationId', '=', reader.associationId)
     .where((builder) => builder('householdId', '=', reader.householdId).or(isBoardView(reader)));
   return database.selectFrom(threads.as('threads')).selectAll();
 }
