@@ -1,4 +1,4 @@
-import { CalendarPlus } from 'lucide-react-native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PhoneCalendarEntry } from '../../device/calendar.ts';

@@ -1,6 +1,6 @@
 import { listCurrentHouseholdsEndpoint } from '@brf/contract/core/current-households';
 import type { TFunction } from 'i18next';
-import { DoorClosed } from 'lucide-react-native';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,8 @@
 import type { ActiveMembership } from '@brf/contract/core/accounts';
 import type { InboxNotification, NotificationCategory } from '@brf/contract/core/notifications';
 import type { ModuleName } from '@brf/contract/protocol/module-names';
-import { CalendarRange, MessageSquare } from 'lucide-react-native';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';

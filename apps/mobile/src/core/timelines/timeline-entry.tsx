@@ -1,6 +1,8 @@
 import type { DocumentFile, FileVariant } from '@brf/contract/core/files';
 import type { TimelineEntry } from '@brf/contract/core/timelines';
-import { CircleDot, FileText, Trash } from 'lucide-react-native';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import FileText from 'lucide-react-native/icons/file-text';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/join-details.ts';

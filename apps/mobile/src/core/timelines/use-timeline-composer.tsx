@@ -4,7 +4,11 @@ import {
   type TimelineText,
   type TimelineTextKind,
 } from '@brf/contract/core/timelines';
-import { Camera, FileText, Images, Paperclip, X } from 'lucide-react-native';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/device-services.ts';

@@ -4,7 +4,8 @@ import {
   setHouseholdSignUpEndpoint,
   type AssociationEvent,
 } from '@brf/contract/modules/events';
-import { UserRoundPlus, UsersRound } from 'lucide-react-native';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';

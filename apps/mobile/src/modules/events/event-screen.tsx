@@ -5,7 +5,12 @@ import {
   type AssociationEvent,
 } from '@brf/contract/modules/events';
 import { useNavigation } from '@react-navigation/native';
-import { CalendarX, CircleCheck, Clock, MapPin, Pencil, UsersRound } from 'lucide-react-native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';

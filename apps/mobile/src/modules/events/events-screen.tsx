@@ -5,7 +5,9 @@ import {
   type EventFilter,
 } from '@brf/contract/modules/events';
 import { useNavigation } from '@react-navigation/native';
-import { CalendarRange, Plus, UsersRound } from 'lucide-react-native';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Plus from 'lucide-react-native/icons/plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';

@@ -1,4 +1,5 @@
-import { Inbox, MessageSquare } from 'lucide-react-native';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ApartmentMenuItem, GroupedMenuItem } from '../../navigation/screen-definition.ts';
 
 export const messagesMenuItems: GroupedMenuItem[] = [

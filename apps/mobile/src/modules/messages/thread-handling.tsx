@@ -5,7 +5,9 @@ import {
   type MessageThread,
 } from '@brf/contract/modules/messages';
 import { useNavigation } from '@react-navigation/native';
-import { CircleCheck, RotateCcw, UserRound } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';

@@ -5,7 +5,9 @@ import {
   type ThreadFilter,
 } from '@brf/contract/modules/messages';
 import { useNavigation } from '@react-navigation/native';
-import { Inbox, MessageSquare, SquarePen } from 'lucide-react-native';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries.ts';

@@ -1,6 +1,6 @@
 import type { MessageThread } from '@brf/contract/modules/messages';
 import { useNavigation } from '@react-navigation/native';
-import { MessageSquare } from 'lucide-react-native';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatHousehold } from '../../core/households/household-field.tsx';

@@ -1,4 +1,4 @@
-import { CalendarRange } from 'lucide-react-native';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { GroupedMenuItem } from '../../navigation/screen-definition.ts';
 
 export const calendarMenuItems: GroupedMenuItem[] = [
