@@ -1,11 +1,9 @@
 import { getAgendaEndpoint, type AgendaEntry } from '@brf/contract/workflows/calendar';
-import {
-  CalendarDays,
-  CalendarPlus,
-  CalendarRange,
-  Megaphone,
-  UsersRound,
-} from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';

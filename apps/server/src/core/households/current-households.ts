@@ -1,6 +1,6 @@
 import {
-  listCurrentHouseholdsEndpoint,
   type CurrentHousehold,
+  type listCurrentHouseholdsEndpoint,
 } from '@brf/contract/core/current-households';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@brf/contract/errors';
 import {
-  createEventEndpoint,
-  updateEventEndpoint,
+  type createEventEndpoint,
   type EventFields,
+  type updateEventEndpoint,
 } from '@brf/contract/modules/events';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';

@@ -1,5 +1,9 @@
 import { ApiError } from '@brf/contract/errors';
-import { eventLink, listEventsEndpoint, type AssociationEvent } from '@brf/contract/modules/events';
+import {
+  eventLink,
+  type AssociationEvent,
+  type listEventsEndpoint,
+} from '@brf/contract/modules/events';
 import { hasAccess } from '@brf/contract/protocol/access';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';

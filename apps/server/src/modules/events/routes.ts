@@ -9,7 +9,7 @@ import {
   updateEventEndpoint,
 } from '@brf/contract/modules/events';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { cancelEvent, createEvent, updateEvent } from './edit-events.ts';
 import { getEvent, listEvents } from './read-events.ts';
 import { listSignUps, setHouseholdSignUp, setOwnSignUp } from './sign-ups.ts';

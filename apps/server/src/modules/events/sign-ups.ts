@@ -1,9 +1,9 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  listSignUpsEndpoint,
-  setHouseholdSignUpEndpoint,
-  setOwnSignUpEndpoint,
   type EventSignUp,
+  type listSignUpsEndpoint,
+  type setHouseholdSignUpEndpoint,
+  type setOwnSignUpEndpoint,
 } from '@brf/contract/modules/events';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@brf/contract/errors';
-import { createThreadToHouseholdEndpoint } from '@brf/contract/modules/messages';
+import type { createThreadToHouseholdEndpoint } from '@brf/contract/modules/messages';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { lockCurrentHousehold } from '../../core/households/current-households.ts';
 import { getFirstTimelineEntry, getTimelineContent } from '../../core/timelines/read-timelines.ts';

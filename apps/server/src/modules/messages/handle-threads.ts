@@ -1,7 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  assignThreadEndpoint,
-  setThreadStatusEndpoint,
+  type assignThreadEndpoint,
+  type setThreadStatusEndpoint,
   type ThreadEventType,
 } from '@brf/contract/modules/messages';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';

@@ -1,6 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  listThreadQueueEndpoint,
+  type listThreadQueueEndpoint,
   type MessageThread,
   type ThreadFilter,
 } from '@brf/contract/modules/messages';

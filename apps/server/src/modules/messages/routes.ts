@@ -13,7 +13,7 @@ import {
   setThreadStatusEndpoint,
 } from '@brf/contract/modules/messages';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { createMessageThread } from './create-thread.ts';
 import { assignThread, listThreadAssignees, setThreadStatus } from './handle-threads.ts';
 import { getMessageThread, listOwnThreads, listThreadQueue } from './read-threads.ts';

@@ -1,5 +1,5 @@
 import type { TimelineText } from '@brf/contract/core/timelines';
-import {
+import type {
   createThreadEntryEndpoint,
   downloadThreadFileEndpoint,
   listThreadEntriesEndpoint,

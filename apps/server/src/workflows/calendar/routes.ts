@@ -1,6 +1,6 @@
 import { getAgendaEndpoint } from '@brf/contract/workflows/calendar';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { getAgenda } from './get-agenda.ts';
 
 export function registerCalendarRoutes(router: Router, dependencies: Dependencies): void {
