@@ -1,6 +1,7 @@
 const en = {
   title: 'Messages',
   thread: 'Conversation',
+  askBoard: 'Ask board',
   writeToBoard: 'Write to the board',
   writeToHousehold: 'Write to a household',
   empty: 'No messages',
@@ -44,6 +45,7 @@ const en = {
 const sv: typeof en = {
   title: 'Meddelanden',
   thread: 'Ärende',
+  askBoard: 'Fråga styrelsen',
   writeToBoard: 'Skriv till styrelsen',
   writeToHousehold: 'Skriv till ett hushåll',
   empty: 'Inga meddelanden',
