@@ -30,3 +30,8 @@ captureScreen('fees-adjust', {
     await pressButton(page, t('fees.preview'));
   },
 });
+
+captureScreen('fees-next-run', { email, path: 'admin/fees/next-run' });
+captureScreen('fees-distribute', { email, path: 'admin/fees/distribute' });
+captureScreen('fees-billing-settings', { email, path: 'admin/billing-settings' });
+captureScreen('fees-meter-readings', { email, path: 'admin/readings' });

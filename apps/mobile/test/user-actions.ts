@@ -11,7 +11,7 @@ export async function chooseOption(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
-export async function openTab(name: string) {
+export async function openTab(name: string | RegExp) {
   await fireEvent.press(await screen.findByLabelText(name));
 }
 

@@ -1,6 +1,6 @@
 import { associationsMenuItems } from '../core/associations/menu-items.ts';
 import { auditLogMenuItems } from '../core/audit-log/menu-items.ts';
-import { billingAdminItems, billingHomeTiles } from '../core/billing/menu-items.ts';
+import { billingMenuItems, billingSettingsItems } from '../core/billing/menu-items.ts';
 import { deliveryMenuItems } from '../core/delivery/menu-items.ts';
 import { householdsMenuItems } from '../core/households/menu-items.ts';
 import { registersMenuItems } from '../core/registers/menu-items.ts';
@@ -11,7 +11,7 @@ import { contactsMenuItems } from '../modules/contacts/menu-items.ts';
 import { documentsMenuItems } from '../modules/documents/menu-items.ts';
 import { eventsMenuItems } from '../modules/events/menu-items.ts';
 import { faultsMenuItems } from '../modules/faults/menu-items.ts';
-import { feesAdminItems } from '../modules/fees/menu-items.ts';
+import { feesMenuItems } from '../modules/fees/menu-items.ts';
 import { forumMenuItems } from '../modules/forum/menu-items.ts';
 import { groceriesMenuItems } from '../modules/groceries/menu-items.ts';
 import { gymMenuItems } from '../modules/gym/menu-items.ts';
@@ -20,7 +20,7 @@ import { marketplaceMenuItems } from '../modules/marketplace/menu-items.ts';
 import { messagesMenuItems } from '../modules/messages/menu-items.ts';
 import { serviceOrdersMenuItems } from '../modules/service-orders/menu-items.ts';
 import type { GroupedMenuItem, MenuItem } from '../navigation/screen-definition.ts';
-import { accountingAdminItems } from './accounting/menu-items.ts';
+import { accountingMenuItems } from './accounting/menu-items.ts';
 import { calendarMenuItems } from './calendar/menu-items.ts';
 import { membershipsMenuItems } from './memberships/menu-items.ts';
 import { moderationMenuItems } from './moderation/menu-items.ts';
@@ -28,11 +28,10 @@ import { moduleSettingsMenuItems } from './module-settings/menu-items.ts';
 
 /** A group shows its items in this order. */
 const menuItems: GroupedMenuItem[] = [
-  ...billingHomeTiles.map((item) => ({ ...item, group: 'myHome' as const })),
-  ...[...accountingAdminItems, ...feesAdminItems, ...billingAdminItems].map((item) => ({
-    ...item,
-    group: 'finance' as const,
-  })),
+  ...billingMenuItems,
+  ...accountingMenuItems,
+  ...feesMenuItems,
+  ...billingSettingsItems,
   ...householdsMenuItems,
   ...registersMenuItems,
   ...forumMenuItems,

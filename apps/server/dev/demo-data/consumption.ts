@@ -4,7 +4,7 @@ import { addMonths } from '@brf/contract/values/dates';
 import { selectApartments } from '../../src/core/households/apartments.ts';
 import { importMeterReadings } from '../../src/modules/consumption/import-meter-readings.ts';
 import { setLeaderboardName } from '../../src/modules/consumption/leaderboard.ts';
-import { updateTariffs } from '../../src/modules/consumption/tariffs.ts';
+import { updateTariffs } from '../../src/modules/consumption/update-tariffs.ts';
 import type { DemoContext } from './demo-context.ts';
 
 const MONTH_COUNT = 24;
@@ -59,6 +59,9 @@ export async function seedConsumption({
   await updateTariffs(dependencies, admin, {
     version: UNSAVED_VERSION,
     waterPriceOre: 4850,
+    hotWaterPriceOre: null,
+    startMonth: addMonths(admin.today.slice(0, 7), -1),
+    isBilled: true,
     electricityPriceOre: 215,
   });
   await setLeaderboardName(dependencies, neighbours.samira, true);

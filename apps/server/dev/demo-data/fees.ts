@@ -24,6 +24,9 @@ export async function seedFees({ dependencies, admin, resident }: DemoContext): 
     apartmentId: resident.apartmentId,
     description: 'Parkering, plats 14',
     amountOre: 45_000,
+    account: 'parking',
+    isRecurring: true,
+    endMonth: null,
     startMonth: addMonths(month, -1),
   });
 

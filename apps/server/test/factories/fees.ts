@@ -1,4 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { updateBankgiroEndpoint } from '@brf/contract/core/billing';
+import {
+  billingSettingsSchema,
+  getBillingSettingsEndpoint,
+  updateBillingSettingsEndpoint,
+  type BillingSettings,
+} from '@brf/contract/core/billing-settings';
 import {
   createFeeExtraEndpoint,
   createOneOffInvoiceEndpoint,
@@ -8,13 +15,34 @@ import {
 } from '@brf/contract/modules/fees';
 import { addMonths } from '@brf/contract/values/dates';
 import { getTestInvoice, listTestInvoices, onboardTestAssociation } from './billing.ts';
-import { createTestAssociation, createTestResident, type TestResident } from './members.ts';
+import {
+  createTestAssociation,
+  createTestResident,
+  type TestResident,
+  type TestUser,
+} from './members.ts';
 
 type ApartmentOwner = Pick<TestResident, 'association' | 'apartment'>;
 
 /** Creates a resident of a new association that has the fees module. */
 export async function createTestFeePayer(fields?: Parameters<typeof createTestResident>[1]) {
-  return createTestResident(await createTestAssociation({ modules: ['fees'] }), fields);
+  const association = await createTestAssociation({ modules: ['fees'] });
+  await setTestBankgiro(association.admin);
+  return createTestResident(association, fields);
+}
+
+export async function setTestBankgiro(admin: TestUser, bankgiro = '5555-5551') {
+  await admin.apiClient.callEndpoint(updateBankgiroEndpoint, { bankgiro });
+}
+
+export async function setTestBillingSettings(
+  { apiClient }: TestUser,
+  fields: Partial<BillingSettings>,
+) {
+  const settings = billingSettingsSchema.parse(
+    await apiClient.callEndpoint(getBillingSettingsEndpoint, {}),
+  );
+  await apiClient.callEndpoint(updateBillingSettingsEndpoint, { ...settings, ...fields });
 }
 
 export async function setTestFee(
@@ -49,6 +77,8 @@ export async function createTestFeeInvoice(
   const { admin } = resident.association;
   if (isOnboarded) {
     await onboardTestAssociation(resident.association);
+  } else {
+    await setTestBankgiro(admin);
   }
   await setTestFee(resident);
   await admin.apiClient.callEndpoint(issueFeeInvoicesEndpoint, {});

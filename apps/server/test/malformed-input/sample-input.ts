@@ -26,6 +26,9 @@ export function createSampleValue(schema: z.core.$ZodType): unknown {
       schema.keyType.options.map((key) => [key, createSampleValue(schema.valueType)]),
     );
   }
+  if (schema instanceof z.ZodLiteral) {
+    return [...schema.values][0];
+  }
   if (schema instanceof z.ZodArray) {
     return [createSampleValue(schema.element)];
   }

@@ -114,7 +114,7 @@ test('every acknowledged payment exists once', async () => {
     .where('status', '=', 'succeeded')
     .execute();
 
-  expect(payments.map(({ invoiceId }) => invoiceId).toSorted()).toEqual(
+  expect(payments.map(({ invoiceId }) => String(invoiceId)).toSorted()).toEqual(
     workload.paidInvoiceIds.toSorted(),
   );
 });

@@ -40,6 +40,7 @@ export async function createFixture(testCase: AuthorisationCase, fields: object 
 export type Fixture = Awaited<ReturnType<typeof createFixture>>;
 
 const valueFactories: Record<string, (fixture: Fixture) => unknown> = {
+  account: () => 'parking',
   accountNumbers: () =>
     Object.fromEntries(ledgerAccountSchema.options.map((account) => [account, 3000])),
   fromInvoiceId: () => randomUUID(),
@@ -71,6 +72,7 @@ const valueFactories: Record<string, (fixture: Fixture) => unknown> = {
   schedule: () => NIGHTS_SCHEDULE,
   terms: () => ({ type: 'purchase_request' }),
   timeZone: () => 'Europe/Helsinki',
+  vatRates: () => [],
   windowRules: () => [
     {
       mode: 'pickup',

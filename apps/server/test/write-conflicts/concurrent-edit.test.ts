@@ -43,6 +43,8 @@ const UNVERSIONED_PATHS = {
     '/v1/faults/:faultId/status',
     '/v1/fees/apartments/:apartmentId/rates/:startMonth',
     '/v1/gym/price',
+    '/v1/accounting/households/:householdId/reminders-paused',
+    '/v1/apartments/:apartmentId/meter-readings/:month/:kind',
     '/v1/sublets/:subletId/end',
     '/v1/register-entries/:entryId/account',
     '/v1/apartments/:apartmentId/move-out/date',
@@ -58,6 +60,7 @@ const UNVERSIONED_PATHS = {
 /** For the endpoints whose authorisation case has no input. */
 const INPUT_FIELDS: Record<string, object> = {
   'PUT /v1/association': { timeZone: 'Europe/Stockholm', version: 1 },
+  'PUT /v1/billing-settings': { version: 0 },
   'PUT /v1/consumption/tariffs': { version: 0 },
   'PUT /v1/accounting/account-numbers': { version: 0 },
 };

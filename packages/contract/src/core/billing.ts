@@ -9,6 +9,7 @@ import { amountOreSchema, MIN_PRICE_ORE } from '../values/money.ts';
 
 export const invoiceLink = defineLink('payments/:invoiceId');
 export const associationInvoiceLink = defineLink('admin/invoices/:invoiceId');
+export const paymentSettingsLink = defineLink('admin/payment-settings');
 export const accountingLink = defineLink('admin/accounting');
 export const failedTransfersLink = defineLink('admin/failed-transfers');
 
@@ -22,7 +23,11 @@ export const billingErrors = {
   INVOICE_AMOUNT_INVALID: [400, 'An invoice total must be from 3 to 1,000,000 kr'],
 } as const;
 
-export const billingAuditActions = ['bankgiro_updated', 'payee_onboarding_started'] as const;
+export const billingAuditActions = [
+  'bankgiro_updated',
+  'payee_onboarding_started',
+  'billing_settings_updated',
+] as const;
 
 /** An amount that can be invoiced. */
 export const invoiceAmountOreSchema = amountOreSchema.min(MIN_PRICE_ORE);
@@ -56,6 +61,23 @@ export function getRemainingOre(invoice: {
   return invoice.amountOre - invoice.creditedOre - invoice.paidOre;
 }
 
+/** Returns the VAT and the net amount for each rate above zero. */
+export function summariseVat(
+  lines: { amountOre: number; vatPercent: number; vatOre: number }[],
+): { percent: number; vatOre: number; netOre: number }[] {
+  const percentages = new Set(
+    lines.map(({ vatPercent }) => vatPercent).filter((percent) => percent > 0),
+  );
+  return [...percentages].map((percent) => {
+    const rateLines = lines.filter(({ vatPercent }) => vatPercent === percent);
+    return {
+      percent,
+      vatOre: rateLines.reduce((total, { vatOre }) => total + vatOre, 0),
+      netOre: rateLines.reduce((total, { amountOre, vatOre }) => total + amountOre - vatOre, 0),
+    };
+  });
+}
+
 export const invoiceSummarySchema = z.object({
   id: idSchema,
   invoiceNumber: z.int(),
@@ -73,6 +95,8 @@ export const invoiceSummarySchema = z.object({
   creditedOre: z.int(),
   dueDate: dateSchema,
   isOverdue: z.boolean(),
+  /** The latest reminder. */
+  remindedAt: timestampSchema.nullable(),
   paidOn: dateSchema.nullable(),
 });
 export type InvoiceSummary = z.infer<typeof invoiceSummarySchema>;
@@ -85,7 +109,10 @@ export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
 export const invoiceSchema = invoiceSummarySchema.extend({
   payeeName: z.string(),
   apartmentNumber: z.string().nullable(),
-  lines: z.array(invoiceLineSchema),
+  /** The member, if the invoice is not the whole household's. */
+  buyerName: z.string().nullable(),
+  /** The amounts include VAT. */
+  lines: z.array(invoiceLineSchema.extend({ vatPercent: z.int(), vatOre: z.int() })),
   ocr: z.string().nullable(),
   /** Empty if the payee has none. */
   bankgiro: z.string(),

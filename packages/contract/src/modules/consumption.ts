@@ -6,9 +6,10 @@ import {
 } from '../core/spreadsheets.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { defineLink } from '../protocol/links.ts';
+import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { versionSchema } from '../protocol/record-version.ts';
 import { allowUnknown } from '../protocol/unknown-values.ts';
-import { monthSchema } from '../values/fields.ts';
+import { idSchema, monthSchema } from '../values/fields.ts';
 
 export const consumptionLink = defineLink('consumption');
 
@@ -18,7 +19,11 @@ export const consumptionErrors = {
   CELL_PERIOD_INVALID: [400, 'The period must be within one calendar month'],
 } as const;
 
-export const consumptionAuditActions = ['meter_readings_imported', 'tariffs_updated'] as const;
+export const consumptionAuditActions = [
+  'meter_readings_imported',
+  'meter_reading_corrected',
+  'tariffs_updated',
+] as const;
 
 export const POINTS_BELOW_MEDIAN = 10;
 /** The median of fewer apartments would reveal a neighbour's reading. */
@@ -27,14 +32,30 @@ export const MIN_MEDIAN_APARTMENT_COUNT = 5;
 export const meterKindSchema = z.enum(['water', 'electricity']);
 export type MeterKind = z.infer<typeof meterKindSchema>;
 
-export const METER_UNITS: Record<MeterKind, string> = { water: 'm³', electricity: 'kWh' };
+/** A `water` reading is cold or undivided. The chart and the points add `hot_water` to it. */
+const readingKindSchema = z.enum(['water', 'hot_water', 'electricity']);
+export type ReadingKind = z.infer<typeof readingKindSchema>;
+
+export const meterReadingsLink = defineLink('admin/readings');
+
+export const METER_UNITS: Record<ReadingKind, string> = {
+  water: 'm³',
+  hot_water: 'm³',
+  electricity: 'kWh',
+};
 
 /** Öre per m³ or kWh. */
 export const unitPriceOreSchema = z.int().min(1).max(100_000);
 
 const tariffsSchema = z.object({
   waterPriceOre: unitPriceOreSchema.nullable(),
+  /** Null means the price of cold water. */
+  hotWaterPriceOre: unitPriceOreSchema.nullable().default(null),
   electricityPriceOre: unitPriceOreSchema.nullable(),
+  /** Null means the current month. The tariff replaces any that starts later. */
+  startMonth: monthSchema.nullable().default(null),
+  /** Use from `startMonth` goes on the monthly notice. */
+  isBilled: z.boolean().default(false),
   version: versionSchema,
 });
 export type Tariffs = z.infer<typeof tariffsSchema>;
@@ -60,6 +81,7 @@ const consumptionSchema = z.object({
   water: z.array(consumptionMonthSchema),
   electricity: z.array(consumptionMonthSchema),
   possibleLeakMonth: monthSchema.nullable(),
+  hasEarlierReadings: z.boolean(),
 });
 export type Consumption = z.infer<typeof consumptionSchema>;
 
@@ -99,6 +121,8 @@ const meterImportSchema = importResultSchema.extend({
     z.object({
       kind: allowUnknown(meterKindSchema),
       value: z.number(),
+      /** The part of a water total that is hot. */
+      hotValue: z.number(),
       apartmentCount: z.int(),
       firstMonth: monthSchema,
       lastMonth: monthSchema,
@@ -117,7 +141,7 @@ export const getConsumptionEndpoint = defineEndpoint({
   access: 'owner_household',
   module: 'consumption',
   topics: ['consumption', 'tariffs'],
-  input: z.object({}),
+  input: z.object({ yearsBack: z.coerce.number<number>().int().min(0).max(100).default(0) }),
   output: consumptionSchema,
 });
 
@@ -191,4 +215,42 @@ export const importMeterReadingsEndpoint = defineEndpoint({
   maxUploadBytes: MAX_SPREADSHEET_BYTES,
   input: spreadsheetImportInputSchema,
   output: meterImportSchema,
+});
+
+export const readingValueSchema = z.number().min(0).max(1_000_000).nullable();
+
+const apartmentReadingsSchema = z.object({
+  id: idSchema,
+  apartmentNumber: z.string(),
+  water: z.number().nullable(),
+  hotWater: z.number().nullable(),
+  electricity: z.number().nullable(),
+  /** It lacks a kind that other apartments have for the month. */
+  isMissing: z.boolean(),
+});
+export type ApartmentReadings = z.infer<typeof apartmentReadingsSchema>;
+
+export const listMeterReadingsEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/meter-readings',
+  access: 'manage_facilities',
+  module: 'consumption',
+  topics: ['consumption'],
+  input: z.object({ month: monthSchema, filter: z.enum(['all', 'missing']), cursor: cursorSchema }),
+  output: createPageSchema(apartmentReadingsSchema),
+});
+
+export const setMeterReadingEndpoint = defineEndpoint({
+  method: 'PUT',
+  path: '/v1/apartments/:apartmentId/meter-readings/:month/:kind',
+  access: 'manage_facilities',
+  module: 'consumption',
+  topics: ['consumption'],
+  input: z.object({
+    apartmentId: idSchema,
+    month: monthSchema,
+    kind: readingKindSchema,
+    value: readingValueSchema,
+  }),
+  output: z.void(),
 });

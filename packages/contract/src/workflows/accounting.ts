@@ -25,6 +25,7 @@ export const accountingErrors = {
   AMOUNT_EXCEEDS_AVAILABLE: [409, 'amountOre exceeds what can be credited, moved or repaid'],
   PAYMENT_CHANGED: [409, "The payment's state does not allow the correction"],
   ROW_OPENING_BALANCE_EXISTS: [400, "The row's household already has another opening balance"],
+  NO_PLEDGE_NOTICE_DUE: [409, "The household's arrears require no notice to a pledge holder"],
   NO_UNPAID_INVOICES: [409, 'The month has no unpaid invoice with an OCR reference'],
   EXPORT_PERIOD_INVALID: [400, 'endDate must be from 0 to 731 days after startDate'],
 } as const;
@@ -44,6 +45,10 @@ export const accountingAuditActions = [
   'opening_balances_imported',
   'ledger_accounts_updated',
   'period_closed',
+  'reminder_sent',
+  'reminders_paused',
+  'reminders_resumed',
+  'pledge_holders_notified',
 ] as const;
 
 const monthOverviewSchema = z.object({

@@ -1,8 +1,14 @@
-import { getRemainingOre, type Invoice, type InvoiceSummary } from '@brf/contract/core/billing';
+import {
+  getRemainingOre,
+  summariseVat,
+  type Invoice,
+  type InvoiceSummary,
+} from '@brf/contract/core/billing';
 import { formatAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getLabelKey } from '../../i18n/label-key.ts';
+import { translateName } from '../../i18n/translate-name.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Badge } from '../../ui/content/badge.tsx';
 import { Text } from '../../ui/content/text.tsx';
@@ -98,6 +104,13 @@ export function InvoiceCard({
         ))}
       <Divider />
       <DetailRow isTotal label={t('billing.total')} value={formatAmount(invoice.amountOre)} />
+      {summariseVat(invoice.lines).map(({ percent, vatOre }) => (
+        <DetailRow
+          key={percent}
+          label={t('billing.includedVat', { percent })}
+          value={formatAmount(vatOre)}
+        />
+      ))}
       <InvoicePayments invoice={invoice} />
       {children}
     </Card>
@@ -112,12 +125,18 @@ export function InvoiceFacts({
   children?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatLocalDate } = useFormatters();
   return (
     <Card>
       {children}
+      {invoice.buyerName !== null && (
+        <DetailRow label={t('billing.member')} value={translateName(t, invoice.buyerName)} />
+      )}
       <DetailRow label={t('billing.dueDate')} value={formatDate(invoice.dueDate)} />
       <DetailRow label={t('billing.invoiceNumber')} value={String(invoice.invoiceNumber)} />
+      {invoice.remindedAt !== null && (
+        <DetailRow label={t('billing.reminded')} value={formatLocalDate(invoice.remindedAt)} />
+      )}
       {invoice.voidReason !== null && (
         <DetailRow label={t('billing.voidReason')} value={invoice.voidReason} />
       )}

@@ -1,12 +1,14 @@
-import { invoiceLink } from '@brf/contract/core/billing';
+import { invoiceLink, paymentSettingsLink } from '@brf/contract/core/billing';
 import { statementLink } from '@brf/contract/core/ledger';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
+import { BillingSettingsScreen } from './billing-settings-screen.tsx';
 import { PaymentScreen } from './payment-screen.tsx';
 import { PaymentSettingsScreen } from './payment-settings-screen.tsx';
 import { PaymentsScreen } from './payments-screen.tsx';
 import { StatementScreen } from './statement-screen.tsx';
 
 export type BillingParamList = {
+  BillingSettings: undefined;
   Payments: undefined;
   Payment: { invoiceId: string };
   Statement: undefined;
@@ -35,7 +37,13 @@ export const billingScreens: ScreenDefinitions<BillingParamList> = {
   PaymentSettings: {
     component: PaymentSettingsScreen,
     titleKey: 'billing.settings.title',
-    path: 'admin/payment-settings',
+    path: paymentSettingsLink.pattern,
+    access: 'manage_finance',
+  },
+  BillingSettings: {
+    component: BillingSettingsScreen,
+    titleKey: 'billing.rules.title',
+    path: 'admin/billing-settings',
     access: 'manage_finance',
   },
 };

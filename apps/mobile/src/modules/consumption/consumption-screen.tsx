@@ -9,9 +9,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useIsModuleEnabled } from '../../api/session-context.ts';
+import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { QueryView } from '../../ui/feedback/query-view.tsx';
 import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
 import { ConsumptionCard } from './consumption-card.tsx';
 import { LeaderboardSection } from './leaderboard-section.tsx';
@@ -38,7 +40,8 @@ function LeakNotice({ month }: { month: string }): ReactNode {
 
 export function ConsumptionScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useEndpointQuery(getConsumptionEndpoint, {});
+  const [yearsBack, setYearsBack] = useState(0);
+  const query = useEndpointQuery(getConsumptionEndpoint, { yearsBack });
   const [kind, setKind] = useState<MeterKind>('water');
   const kindOptions = meterKindSchema.options.map((value) => ({
     value,
@@ -53,7 +56,21 @@ export function ConsumptionScreen(): ReactNode {
               <LeakNotice month={consumption.possibleLeakMonth} />
             )}
             <SegmentedControl options={kindOptions} value={kind} onChange={setKind} />
-            <ConsumptionCard kind={kind} months={consumption[kind]} />
+            <ConsumptionCard key={yearsBack} kind={kind} months={consumption[kind]} />
+            <Row canWrap style={{ justifyContent: 'space-between' }}>
+              {consumption.hasEarlierReadings && (
+                <TextButton
+                  label={t('consumption.earlierYear')}
+                  onPress={() => setYearsBack(yearsBack + 1)}
+                />
+              )}
+              {yearsBack > 0 && (
+                <TextButton
+                  label={t('consumption.laterYear')}
+                  onPress={() => setYearsBack(yearsBack - 1)}
+                />
+              )}
+            </Row>
           </>
         )}
       </QueryView>

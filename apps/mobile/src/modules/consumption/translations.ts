@@ -55,11 +55,32 @@ const en = {
   listWithOthers: '{{list}} and {{otherCount}} more',
   tariffs: 'Utility prices',
   tariffsHint:
-    'With a price, residents see an estimated cost for each month. Nothing is charged. Leave a field empty to show no cost.',
-  unitPrices: { water: 'Water, kr per m³', electricity: 'Electricity, kr per kWh' },
+    'With a price, residents see an estimated cost for each month. Leave a field empty to show no cost.',
+  readings: 'Meter readings',
+  readingFilters: {
+    all: 'All',
+    missing: 'Missing',
+  },
+  meters: {
+    water: 'Water or cold water, m³',
+    hotWater: 'Hot water, m³',
+    electricity: 'Electricity, kWh',
+  },
+  earlierYear: 'A year earlier',
+  laterYear: 'A year later',
+  tariffStart: 'Applies to use from',
+  tariffStartHint: 'Months that are already billed are adjusted on the next notice.',
+  isBilled: 'Bill it on the monthly notice',
+  isBilledHint: 'Each reading that has a price is billed once its month has ended.',
+  unitPrices: {
+    hotWater: 'Hot water, kr per m³, if it differs',
+    water: 'Water, kr per m³',
+    electricity: 'Electricity, kr per kWh',
+  },
   unitPriceInvalid: 'Enter a price from 0,01 to 1 000 kr, with at most two decimals.',
   auditActions: {
     meter_readings_imported: 'Imported meter readings',
+    meter_reading_corrected: 'Corrected a meter reading',
     tariffs_updated: 'Changed the utility prices',
   },
   errors: {
@@ -127,11 +148,32 @@ const sv: typeof en = {
   listWithOthers: '{{list}} och {{otherCount}} till',
   tariffs: 'Pris för vatten och el',
   tariffsHint:
-    'Med ett pris ser de boende en uppskattad kostnad för varje månad. Inget debiteras. Lämna fältet tomt om ingen kostnad ska visas.',
-  unitPrices: { water: 'Vatten, kr per m³', electricity: 'El, kr per kWh' },
+    'Med ett pris ser de boende en uppskattad kostnad för varje månad. Lämna fältet tomt om ingen kostnad ska visas.',
+  readings: 'Mätvärden',
+  readingFilters: {
+    all: 'Alla',
+    missing: 'Saknas',
+  },
+  meters: {
+    water: 'Vatten eller kallvatten, m³',
+    hotWater: 'Varmvatten, m³',
+    electricity: 'El, kWh',
+  },
+  earlierYear: 'Ett år tidigare',
+  laterYear: 'Ett år senare',
+  tariffStart: 'Gäller förbrukning från',
+  tariffStartHint: 'Månader som redan är debiterade justeras på nästa avi.',
+  isBilled: 'Debitera på månadsavin',
+  isBilledHint: 'Varje mätvärde som har ett pris debiteras när månaden är slut.',
+  unitPrices: {
+    hotWater: 'Varmvatten, kr per m³, om det skiljer sig',
+    water: 'Vatten, kr per m³',
+    electricity: 'El, kr per kWh',
+  },
   unitPriceInvalid: 'Ange ett pris mellan 0,01 och 1 000 kr, med högst två decimaler.',
   auditActions: {
     meter_readings_imported: 'Importerade mätvärden',
+    meter_reading_corrected: 'Rättade ett mätvärde',
     tariffs_updated: 'Ändrade priset för vatten och el',
   },
   errors: {

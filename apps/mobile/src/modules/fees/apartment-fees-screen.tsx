@@ -1,8 +1,9 @@
 import {
+  deleteApartmentFeeEndpoint,
   deleteFeeExtraEndpoint,
   getApartmentFeesEndpoint,
-  type FeeExtra,
 } from '@brf/contract/modules/fees';
+import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
 import { formatAmount } from '@brf/contract/values/money';
 import { useNavigation } from '@react-navigation/native';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
@@ -13,6 +14,7 @@ import { useEndpointQuery } from '../../api/queries.ts';
 import { RequiresAccess } from '../../api/requires-access.tsx';
 import { useHasAccess } from '../../api/session-context.ts';
 import { useInvoiceTexts } from '../../core/billing/use-invoice-texts.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { ActionMenu } from '../../ui/buttons/action-menu.tsx';
@@ -22,7 +24,15 @@ import { Caption } from '../../ui/content/text.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
 
-function ExtraRow({ id, description, amountOre, startMonth }: FeeExtra): ReactNode {
+function ExtraRow({
+  id,
+  description,
+  amountOre,
+  startMonth,
+  endMonth,
+  isRecurring,
+  isComputed,
+}: EndpointOutput<typeof getApartmentFeesEndpoint>['extras'][number]): ReactNode {
   const { t } = useTranslation();
   const { formatMonth } = useInvoiceTexts();
   const deleteExtra = useEndpointMutation(deleteFeeExtraEndpoint);
@@ -35,11 +45,17 @@ function ExtraRow({ id, description, amountOre, startMonth }: FeeExtra): ReactNo
   return (
     <ListRow
       title={description}
-      subtitle={`${formatAmount(amountOre)} ${t('fees.from', { month: formatMonth(startMonth) })}`}
+      subtitle={joinDetails(
+        formatAmount(amountOre),
+        isRecurring ? t('fees.from', { month: formatMonth(startMonth) }) : t('fees.repeats.once'),
+        endMonth && t('fees.through', { month: formatMonth(endMonth) }),
+      )}
       trailing={
-        <RequiresAccess access="manage_finance">
-          <ActionMenu title={description} actions={[endAction]} />
-        </RequiresAccess>
+        !isComputed && (
+          <RequiresAccess access="manage_finance">
+            <ActionMenu title={description} actions={[endAction]} />
+          </RequiresAccess>
+        )
       }
     />
   );
@@ -52,6 +68,7 @@ export function ApartmentFeesScreen(): ReactNode {
   const { formatMonth } = useInvoiceTexts();
   const { apartmentId } = useRouteParams<'ApartmentFees'>();
   const query = useEndpointQuery(getApartmentFeesEndpoint, { apartmentId });
+  const deleteFee = useEndpointMutation(deleteApartmentFeeEndpoint);
   return (
     <QueryScreen
       query={query}
@@ -77,6 +94,22 @@ export function ApartmentFeesScreen(): ReactNode {
                   key={startMonth}
                   title={formatAmount(amountOre)}
                   subtitle={t('fees.from', { month: formatMonth(startMonth) })}
+                  trailing={
+                    canManage &&
+                    startMonth >= minMonth && (
+                      <ActionMenu
+                        title={formatAmount(amountOre)}
+                        actions={[
+                          {
+                            icon: CircleMinus,
+                            label: t('common.delete'),
+                            confirmation: t('fees.deleteFeeQuestion'),
+                            onPress: () => deleteFee({ apartmentId, startMonth }),
+                          },
+                        ]}
+                      />
+                    )
+                  }
                 />
               ))}
             </ListGroup>

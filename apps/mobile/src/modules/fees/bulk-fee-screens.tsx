@@ -1,5 +1,7 @@
+import type { ImportMode } from '@brf/contract/core/spreadsheets';
 import {
   adjustFeesEndpoint,
+  distributeFeesEndpoint,
   getFeeScheduleEndpoint,
   importFeesEndpoint,
   MAX_FEE_CHANGE_PERCENT,
@@ -7,7 +9,7 @@ import {
 } from '@brf/contract/modules/fees';
 import { formatAmount } from '@brf/contract/values/money';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEndpointMutation, useEndpointUpload } from '../../api/mutations.ts';
@@ -15,16 +17,18 @@ import { useEndpointQuery } from '../../api/queries.ts';
 import { useInvoiceTexts } from '../../core/billing/use-invoice-texts.ts';
 import { ImportScreen } from '../../core/spreadsheets/import-screen.tsx';
 import { Caption } from '../../ui/content/text.tsx';
+import { Notice } from '../../ui/feedback/notice.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { Card } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
-import { StartMonthField } from './start-month-field.tsx';
+import { MonthField } from './month-field.tsx';
 
 // The sign is a separate choice, because the decimal keypad on iOS has no minus.
 const adjustmentSchema = adjustFeesEndpoint.input.pick({ startMonth: true }).extend({
@@ -37,11 +41,16 @@ const adjustmentSchema = adjustFeesEndpoint.input.pick({ startMonth: true }).ext
     .pipe(z.number().min(0).max(MAX_FEE_CHANGE_PERCENT)),
 });
 
+const distributionSchema = distributeFeesEndpoint.input.pick({ startMonth: true }).extend({
+  yearlyTotalOre: createAmountFieldSchema(distributeFeesEndpoint.input.shape.yearlyTotalOre),
+});
+
 function FeeChangesPreview({
   changes,
   changedCount,
   unchangedCount,
   differenceOre,
+  replacedCount,
 }: FeeChanges): ReactNode {
   const { t } = useTranslation();
   const { formatMonth } = useInvoiceTexts();
@@ -52,6 +61,9 @@ function FeeChangesPreview({
         <DetailRow label={t('fees.unchangedCount')} value={String(unchangedCount)} />
         <DetailRow label={t('fees.difference')} value={formatAmount(differenceOre)} />
       </Card>
+      {replacedCount > 0 && (
+        <Notice tone="warning" message={t('fees.replaced', { replacedCount })} />
+      )}
       <ListGroup>
         {changes.map(({ apartmentNumber, previousOre, amountOre, startMonth }) => (
           <ListRow
@@ -78,31 +90,47 @@ export function ImportFeesScreen(): ReactNode {
       title={t('spreadsheets.chooseSpreadsheet')}
       instructions={t('fees.importHint')}
       importFile={importFees}
-      renderPreview={(preview) => <FeeChangesPreview {...preview} />}
+      renderPreview={(preview) => (
+        <>
+          {preview.changedExtraCount > 0 && (
+            <Card>
+              <DetailRow
+                label={t('fees.changedExtras')}
+                value={String(preview.changedExtraCount)}
+              />
+            </Card>
+          )}
+          <FeeChangesPreview {...preview} />
+        </>
+      )}
     />
   );
 }
 
-function AdjustFeesForm({ minMonth }: { minMonth: string }): ReactNode {
+interface PreviewedFormProps<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>;
+  changeFees: (values: Output, mode: ImportMode) => Promise<FeeChanges>;
+  children: ReactNode;
+}
+
+/** The first submit shows a preview, and the second saves. */
+function PreviewedForm<Input extends FieldValues, Output>({
+  form,
+  changeFees,
+  children,
+}: PreviewedFormProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave();
-  const adjustFees = useEndpointMutation(adjustFeesEndpoint);
-  const form = useZodForm(adjustmentSchema, { sign: 1, percent: '', startMonth: minMonth });
   // A preview is valid only for the input that produced it.
   const valuesKey = JSON.stringify(useWatch({ control: form.control }));
   const [preview, setPreview] = useState<{ valuesKey: string; result: FeeChanges }>();
   const isPreviewed = preview?.valuesKey === valuesKey;
 
-  async function submitAdjustment({
-    sign,
-    percent,
-    startMonth,
-  }: z.output<typeof adjustmentSchema>): Promise<void> {
-    const adjustment = { percent: sign * percent, startMonth };
+  async function submitValues(values: Output): Promise<void> {
     if (isPreviewed) {
-      await closeAfterSave(adjustFees({ ...adjustment, mode: 'save' }));
+      await closeAfterSave(changeFees(values, 'save'));
     } else {
-      setPreview({ valuesKey, result: await adjustFees({ ...adjustment, mode: 'preview' }) });
+      setPreview({ valuesKey, result: await changeFees(values, 'preview') });
     }
   }
 
@@ -110,8 +138,51 @@ function AdjustFeesForm({ minMonth }: { minMonth: string }): ReactNode {
     <FormScreen
       form={form}
       submitLabel={t(isPreviewed ? 'common.save' : 'fees.preview')}
-      onSubmit={submitAdjustment}
+      onSubmit={submitValues}
       canLeave={false}
+    >
+      {children}
+      {isPreviewed && <FeeChangesPreview {...preview.result} />}
+    </FormScreen>
+  );
+}
+
+function DistributeFeesForm({ minMonth }: { minMonth: string }): ReactNode {
+  const { t } = useTranslation();
+  const distributeFees = useEndpointMutation(distributeFeesEndpoint);
+  const form = useZodForm(distributionSchema, { yearlyTotalOre: '', startMonth: minMonth });
+  return (
+    <PreviewedForm form={form} changeFees={(values, mode) => distributeFees({ ...values, mode })}>
+      <AmountField
+        control={form.control}
+        name="yearlyTotalOre"
+        label={t('fees.yearlyTotal')}
+        hint={t('fees.yearlyTotalHint')}
+      />
+      <MonthField control={form.control} name="startMonth" minMonth={minMonth} />
+    </PreviewedForm>
+  );
+}
+
+export function DistributeFeesScreen(): ReactNode {
+  const query = useEndpointQuery(getFeeScheduleEndpoint, {});
+  return (
+    <FormLoader query={query}>
+      {(schedule) => <DistributeFeesForm minMonth={schedule.firstUninvoicedMonth} />}
+    </FormLoader>
+  );
+}
+
+function AdjustFeesForm({ minMonth }: { minMonth: string }): ReactNode {
+  const { t } = useTranslation();
+  const adjustFees = useEndpointMutation(adjustFeesEndpoint);
+  const form = useZodForm(adjustmentSchema, { sign: 1, percent: '', startMonth: minMonth });
+  return (
+    <PreviewedForm
+      form={form}
+      changeFees={({ sign, percent, startMonth }, mode) =>
+        adjustFees({ percent: sign * percent, startMonth, mode })
+      }
     >
       <ChoiceField
         control={form.control}
@@ -129,9 +200,8 @@ function AdjustFeesForm({ minMonth }: { minMonth: string }): ReactNode {
         hint={t('fees.percentHint')}
         inputMode="decimal"
       />
-      <StartMonthField control={form.control} name="startMonth" minMonth={minMonth} />
-      {isPreviewed && <FeeChangesPreview {...preview.result} />}
-    </FormScreen>
+      <MonthField control={form.control} name="startMonth" minMonth={minMonth} />
+    </PreviewedForm>
   );
 }
 

@@ -5,6 +5,8 @@ import {
 } from '@brf/contract/modules/fees';
 import { formatAmount } from '@brf/contract/values/money';
 import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Percent from 'lucide-react-native/icons/percent';
@@ -14,12 +16,21 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
 import { RequiresAccess } from '../../api/requires-access.tsx';
 import { useInvoiceTexts } from '../../core/billing/use-invoice-texts.ts';
+import { Menu } from '../../navigation/menu.tsx';
+import type { MenuItem } from '../../navigation/screen-definition.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { SearchInput } from '../../ui/inputs/search-input.tsx';
-import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import { ListRow } from '../../ui/lists/list-row.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
 import { Screen } from '../../ui/screens/screen.tsx';
+
+const feeItems: MenuItem[] = [
+  { screen: 'FeeRun', titleKey: 'fees.run.title', icon: CalendarClock },
+  { screen: 'ImportFees', titleKey: 'fees.import', icon: FileSpreadsheet },
+  { screen: 'AdjustFees', titleKey: 'fees.adjust', icon: Percent },
+  { screen: 'DistributeFees', titleKey: 'fees.distribute', icon: ChartPie },
+];
 
 function PendingInvoicesNotice(): ReactNode {
   const { t } = useTranslation();
@@ -65,20 +76,7 @@ export function FeesScreen(): ReactNode {
       <RequiresAccess access="manage_finance">
         <PendingInvoicesNotice />
       </RequiresAccess>
-      <RequiresAccess access="manage_finance">
-        <ListGroup>
-          <ListRow
-            icon={FileSpreadsheet}
-            title={t('fees.import')}
-            onPress={() => navigation.navigate('ImportFees')}
-          />
-          <ListRow
-            icon={Percent}
-            title={t('fees.adjust')}
-            onPress={() => navigation.navigate('AdjustFees')}
-          />
-        </ListGroup>
-      </RequiresAccess>
+      <Menu items={feeItems} />
       <SearchInput onSearch={setSearch} />
     </>
   );

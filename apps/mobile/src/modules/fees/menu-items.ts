@@ -1,6 +1,6 @@
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import type { MenuItem } from '../../navigation/screen-definition.ts';
+import type { GroupedMenuItem } from '../../navigation/screen-definition.ts';
 
-export const feesAdminItems: MenuItem[] = [
-  { screen: 'Fees', titleKey: 'fees.title', icon: CalendarSync },
+export const feesMenuItems: GroupedMenuItem[] = [
+  { group: 'finance', screen: 'Fees', titleKey: 'fees.title', icon: CalendarSync },
 ];

@@ -1,12 +1,15 @@
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { ApartmentFeesScreen } from './apartment-fees-screen.tsx';
-import { AdjustFeesScreen, ImportFeesScreen } from './bulk-fee-screens.tsx';
+import { AdjustFeesScreen, DistributeFeesScreen, ImportFeesScreen } from './bulk-fee-screens.tsx';
 import { NewFeeExtraScreen, NewOneOffInvoiceScreen, SetFeeScreen } from './fee-form-screens.tsx';
+import { FeeRunScreen } from './fee-run-screen.tsx';
 import { FeesScreen } from './fees-screen.tsx';
 
 type ApartmentParams = { apartmentId: string; apartmentNumber: string };
 
 export type FeesParamList = {
+  FeeRun: undefined;
+  DistributeFees: undefined;
   Fees: undefined;
   ImportFees: undefined;
   AdjustFees: undefined;
@@ -60,6 +63,20 @@ export const feesScreens: ScreenDefinitions<FeesParamList> = {
   NewOneOffInvoice: {
     component: NewOneOffInvoiceScreen,
     titleKey: 'fees.charge',
+    access: 'manage_finance',
+    module: 'fees',
+  },
+  FeeRun: {
+    component: FeeRunScreen,
+    titleKey: 'fees.run.title',
+    path: 'admin/fees/next-run',
+    access: 'read_finance',
+    module: 'fees',
+  },
+  DistributeFees: {
+    component: DistributeFeesScreen,
+    titleKey: 'fees.distribute',
+    path: 'admin/fees/distribute',
     access: 'manage_finance',
     module: 'fees',
   },

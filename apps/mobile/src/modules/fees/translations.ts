@@ -24,6 +24,30 @@ const en = {
   unchangedCount: 'Unchanged',
   difference: 'Difference per month',
   setFee: 'Set the monthly fee',
+  run: {
+    title: 'Next notices',
+    noticesFor: 'Notices for {{month}}',
+    issuedOn: 'Issued',
+    byType: 'Compared with the month before',
+    changes: 'Largest changes',
+    withoutFee: 'These apartments have no fee: {{numbers}}.',
+  },
+  distribute: 'Set fees from a yearly total',
+  yearlyTotal: 'All fees for a year',
+  yearlyTotalHint: 'It is split by the participation shares.',
+  replaced: 'Fees scheduled for later months that this replaces: {{replacedCount}}.',
+  changedExtras: 'Changed extras',
+  setFeeHint: 'It replaces any fee that is scheduled for a later month. The household is told.',
+  deleteFeeQuestion: 'Delete the scheduled fee?',
+  through: 'through {{month}}',
+  endMonth: 'Last month',
+  repeat: 'On the notice',
+  repeats: {
+    monthly: 'Every month',
+    limited: 'For a period',
+    once: 'Once',
+    credit: 'Once, as a credit',
+  },
   extras: 'Extras',
   extrasHint:
     'Parking, storage and the like are separate lines on the monthly invoice. They end when the household moves.',
@@ -37,6 +61,7 @@ const en = {
   sendInvoice: 'Send invoice',
   auditActions: {
     fee_updated: 'Set a monthly fee',
+    fee_deleted: 'Deleted a scheduled fee',
     fees_imported: 'Imported monthly fees',
     fees_adjusted: 'Changed all monthly fees',
     fee_extra_created: 'Added an extra to a fee',
@@ -50,6 +75,9 @@ const en = {
     FEE_APARTMENT_UNKNOWN: 'Row {{rowNumber}}: there is no apartment {{apartmentNumber}}.',
     FEE_OUT_OF_RANGE:
       'The fee of apartment {{apartmentNumber}} would be under 3 kr or over 1,000,000 kr.',
+    NO_WAY_TO_PAY:
+      'Nothing is invoiced until there is a way to pay. Enter the bankgiro number under Payment settings.',
+    PARTICIPATION_SHARE_MISSING: 'Apartment {{apartmentNumber}} has no participation share.',
     TOO_MANY_FEE_EXTRAS: 'An apartment can have at most {{maxCount}} extras.',
   },
 };
@@ -80,6 +108,30 @@ const sv: typeof en = {
   unchangedCount: 'Oförändrade',
   difference: 'Skillnad per månad',
   setFee: 'Ange månadsavgift',
+  run: {
+    title: 'Nästa avisering',
+    noticesFor: 'Avier för {{month}}',
+    issuedOn: 'Skickas',
+    byType: 'Jämfört med månaden innan',
+    changes: 'Största ändringarna',
+    withoutFee: 'De här lägenheterna saknar avgift: {{numbers}}.',
+  },
+  distribute: 'Sätt avgifter från ett årsbelopp',
+  yearlyTotal: 'Alla avgifter under ett år',
+  yearlyTotalHint: 'Det fördelas efter andelstalen.',
+  replaced: 'Avgifter för senare månader som detta ersätter: {{replacedCount}}.',
+  changedExtras: 'Ändrade tillägg',
+  setFeeHint: 'Den ersätter avgifter som är inlagda för senare månader. Hushållet får besked.',
+  deleteFeeQuestion: 'Vill du ta bort den inlagda avgiften?',
+  through: 'till och med {{month}}',
+  endMonth: 'Sista månad',
+  repeat: 'På avin',
+  repeats: {
+    monthly: 'Varje månad',
+    limited: 'Under en period',
+    once: 'En gång',
+    credit: 'En gång, som avdrag',
+  },
   extras: 'Tillägg',
   extrasHint:
     'Parkering, förråd och liknande blir egna rader på månadsfakturan. De upphör när hushållet flyttar.',
@@ -93,6 +145,7 @@ const sv: typeof en = {
   sendInvoice: 'Skicka faktura',
   auditActions: {
     fee_updated: 'Angav en månadsavgift',
+    fee_deleted: 'Tog bort en inlagd avgift',
     fees_imported: 'Importerade månadsavgifter',
     fees_adjusted: 'Ändrade alla månadsavgifter',
     fee_extra_created: 'Lade till ett avgiftstillägg',
@@ -106,6 +159,9 @@ const sv: typeof en = {
     FEE_APARTMENT_UNKNOWN: 'Rad {{rowNumber}}: lägenhet {{apartmentNumber}} finns inte.',
     FEE_OUT_OF_RANGE:
       'Avgiften för lägenhet {{apartmentNumber}} skulle bli under 3 kr eller över 1 000 000 kr.',
+    NO_WAY_TO_PAY:
+      'Inget faktureras förrän det går att betala. Ange bankgironumret i betalinställningarna.',
+    PARTICIPATION_SHARE_MISSING: 'Lägenhet {{apartmentNumber}} saknar andelstal.',
     TOO_MANY_FEE_EXTRAS: 'En lägenhet kan ha högst {{maxCount}} tillägg.',
   },
 };

@@ -1,10 +1,12 @@
 import {
+  endGymSubscriptionEndpoint,
   getGymEndpoint,
   listGymSubscribersEndpoint,
   setGymPriceEndpoint,
 } from '@brf/contract/modules/gym';
 import { formatAmount, formatPlainAmount, priceOreSchema } from '@brf/contract/values/money';
 import { useNavigation } from '@react-navigation/native';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
@@ -15,6 +17,7 @@ import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
 import { useHasAccess } from '../../api/session-context.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
+import { ActionMenu } from '../../ui/buttons/action-menu.tsx';
 import { Avatar } from '../../ui/content/avatar.tsx';
 import { Section } from '../../ui/content/section.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
@@ -36,6 +39,7 @@ export function GymAdminScreen(): ReactNode {
   const { data: gym } = useEndpointQuery(getGymEndpoint, {});
   const query = usePagedQuery(listGymSubscribersEndpoint, {});
 
+  const endSubscription = useEndpointMutation(endGymSubscriptionEndpoint);
   const header = (
     <>
       <ListGroup>
@@ -56,8 +60,24 @@ export function GymAdminScreen(): ReactNode {
         query={query}
         layout="rows"
         header={header}
-        renderItem={({ name, apartmentNumber, validUntil }) => (
+        renderItem={({ id: membershipId, name, apartmentNumber, validUntil }) => (
           <ListRow
+            trailing={
+              canManage &&
+              validUntil === null && (
+                <ActionMenu
+                  title={t('common.optionsFor', { name })}
+                  actions={[
+                    {
+                      icon: CircleMinus,
+                      label: t('gym.cancel'),
+                      confirmation: t('gym.cancelQuestion'),
+                      onPress: () => endSubscription({ membershipId }),
+                    },
+                  ]}
+                />
+              )
+            }
             leading={<Avatar name={name} />}
             title={name}
             subtitle={joinDetails(

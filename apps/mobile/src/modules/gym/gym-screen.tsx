@@ -32,13 +32,27 @@ function getSubscriptionStatus(
 
 function SubscriptionButton({ priceOre, subscription }: Gym & { priceOre: number }): ReactNode {
   const { t } = useTranslation();
-  const { showSuccess } = useFeedback();
+  const navigation = useNavigation();
+  const { confirmAction, showSuccess } = useFeedback();
   const startSubscription = useEndpointMutation(startGymSubscriptionEndpoint);
   const cancelSubscription = useEndpointMutation(cancelGymSubscriptionEndpoint);
 
   async function joinGym(): Promise<void> {
+    const isInvoiced = subscription === null && priceOre > 0;
+    if (
+      isInvoiced &&
+      !(await confirmAction({
+        title: t('gym.startQuestion', { price: formatAmount(priceOre) }),
+        confirmLabel: t('gym.start'),
+      }))
+    ) {
+      return;
+    }
     await startSubscription({ priceOre });
     showSuccess(t('gym.started'));
+    if (isInvoiced) {
+      navigation.navigate('Payments');
+    }
   }
 
   return getSubscriptionStatus(subscription) === 'active' ? (

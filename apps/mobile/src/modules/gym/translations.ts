@@ -14,6 +14,7 @@ const en = {
   memberSince: 'Member since',
   validUntil: 'Valid until',
   start: 'Start membership',
+  startQuestion: 'Join for {{price}} a month? This month is invoiced now.',
   started: 'Welcome to the gym',
   resume: 'Resume membership',
   cancel: 'Cancel membership',
@@ -22,7 +23,10 @@ const en = {
   members: 'Members',
   noMembers: 'No members yet',
   noMembersHint: 'Residents join under Gym on Home.',
-  auditActions: { gym_price_updated: 'Changed the gym price' },
+  auditActions: {
+    gym_subscription_ended: 'Ended a gym membership',
+    gym_price_updated: 'Changed the gym price',
+  },
   errors: { GYM_PRICE_CHANGED: 'The price has changed. Check it and try again.' },
 };
 
@@ -42,6 +46,7 @@ const sv: typeof en = {
   memberSince: 'Gymkort sedan',
   validUntil: 'Gäller till',
   start: 'Skaffa gymkort',
+  startQuestion: 'Vill du gå med för {{price}} i månaden? Den här månaden faktureras nu.',
   started: 'Välkommen till gymmet',
   resume: 'Återuppta gymkortet',
   cancel: 'Säg upp gymkortet',
@@ -50,7 +55,10 @@ const sv: typeof en = {
   members: 'Har gymkort',
   noMembers: 'Ingen har gymkort än',
   noMembersHint: 'De boende skaffar gymkort under Gym på Hem.',
-  auditActions: { gym_price_updated: 'Ändrade gympriset' },
+  auditActions: {
+    gym_subscription_ended: 'Avslutade ett gymmedlemskap',
+    gym_price_updated: 'Ändrade gympriset',
+  },
   errors: { GYM_PRICE_CHANGED: 'Priset har ändrats. Kontrollera det och försök igen.' },
 };
 

@@ -47,7 +47,7 @@ function AccountNumbersForm({
           key={account}
           control={form.control}
           name={account}
-          label={t(`accounting.ledgerAccounts.${account}`)}
+          label={t(`billing.ledgerAccounts.${account}`)}
         />
       ))}
     </FormScreen>

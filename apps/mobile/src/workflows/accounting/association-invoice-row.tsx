@@ -24,7 +24,11 @@ export function AssociationInvoiceRow({ invoice, onPress }: AssociationInvoiceRo
       title={
         apartmentNumber === null ? t('billing.invoice') : t('common.apartment', { apartmentNumber })
       }
-      subtitle={joinDetails(formatTitle(invoice), formatAmount(amountOre))}
+      subtitle={joinDetails(
+        formatTitle(invoice),
+        formatAmount(amountOre),
+        invoice.isOverdue && invoice.remindedAt !== null && t('billing.reminded'),
+      )}
       trailing={<InvoiceBadge invoice={invoice} />}
       onPress={onPress}
     />

@@ -6,10 +6,12 @@ import {
   listAssociationInvoicesEndpoint,
   type InvoiceFilter,
 } from '@brf/contract/workflows/accounting';
+import { sendReminderEndpoint } from '@brf/contract/workflows/accounting/collection';
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
 import { useHasAccess } from '../../api/session-context.ts';
 import { InvoiceCard, InvoiceFacts } from '../../core/billing/invoice-parts.tsx';
@@ -18,6 +20,7 @@ import { joinDetails } from '../../i18n/join-details.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
+import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { FilterChips } from '../../ui/inputs/chips.tsx';
 import { SearchInput } from '../../ui/inputs/search-input.tsx';
@@ -86,6 +89,7 @@ function InvoiceActions({ invoice }: { invoice: Invoice }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const params = { invoiceId: invoice.id, remainingOre: getRemainingOre(invoice) };
+  const sendReminder = useEndpointMutation(sendReminderEndpoint);
   const isOpen = invoice.status === 'open';
   return (
     <>
@@ -93,6 +97,14 @@ function InvoiceActions({ invoice }: { invoice: Invoice }): ReactNode {
         <Button
           label={t('accounting.recordPayment')}
           onPress={() => navigation.navigate('RecordPayment', params)}
+        />
+      )}
+      {invoice.isOverdue && (
+        <ConfirmationButton
+          variant="secondary"
+          label={t('accounting.collection.remind')}
+          question={t('accounting.collection.remindQuestion')}
+          onConfirm={() => sendReminder(params)}
         />
       )}
       <Button

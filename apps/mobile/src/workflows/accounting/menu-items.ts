@@ -1,8 +1,8 @@
 import Landmark from 'lucide-react-native/icons/landmark';
-import type { ApartmentMenuItem, MenuItem } from '../../navigation/screen-definition.ts';
+import type { ApartmentMenuItem, GroupedMenuItem } from '../../navigation/screen-definition.ts';
 
-export const accountingAdminItems: MenuItem[] = [
-  { screen: 'Accounting', titleKey: 'accounting.title', icon: Landmark },
+export const accountingMenuItems: GroupedMenuItem[] = [
+  { group: 'finance', screen: 'Accounting', titleKey: 'accounting.title', icon: Landmark },
 ];
 
 export const accountingApartmentItems: ApartmentMenuItem[] = [

@@ -5,9 +5,14 @@ import {
 } from '@brf/contract/core/billing';
 import type { InvoiceFilter } from '@brf/contract/workflows/accounting';
 import {
+  bankImportLink,
+  householdAccountLink,
+} from '@brf/contract/workflows/accounting/collection';
+import {
   creditAccountsLink,
   overdueInvoicesLink,
 } from '@brf/contract/workflows/accounting/household-accounts';
+import { reviewItemsLink } from '@brf/contract/workflows/accounting/payments';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { AccountNumbersScreen } from './account-numbers-screen.tsx';
 import { AccountingScreen } from './accounting-screen.tsx';
@@ -88,13 +93,13 @@ export const accountingScreens: ScreenDefinitions<AccountingParamList> = {
   ImportBankFile: {
     component: ImportBankFileScreen,
     titleKey: 'accounting.bankImport.title',
-    path: 'admin/accounting/import',
+    path: bankImportLink.pattern,
     access: 'manage_finance',
   },
   ReviewItems: {
     component: ReviewItemsScreen,
     titleKey: 'accounting.review.title',
-    path: 'admin/accounting/review',
+    path: reviewItemsLink.pattern,
     access: 'read_finance',
   },
   OverdueInvoices: {
@@ -140,7 +145,7 @@ export const accountingScreens: ScreenDefinitions<AccountingParamList> = {
   HouseholdAccount: {
     component: HouseholdAccountScreen,
     titleKey: 'accounting.accounts.household',
-    path: 'admin/balances/:householdId',
+    path: householdAccountLink.pattern,
     access: 'read_finance',
   },
   HouseholdPayment: {

@@ -33,21 +33,6 @@ const en = {
   accountNumbers: 'Account numbers',
   accountNumbersHint:
     'Use the numbers in your bookkeeping program. Other income and opening balances are booked there already, so by default the export adds nothing for them.',
-  ledgerAccounts: {
-    receivables: 'Receivables',
-    bank: 'Bank',
-    provider_clearing: 'At the payment service',
-    unallocated: 'Credit and unallocated',
-    prepaid: 'Prepaid fees',
-    fees: 'Monthly fees',
-    extras: 'Extras, such as parking',
-    charges: 'One-off charges',
-    gym: 'Gym',
-    bookings: 'Bookings',
-    losses: 'Write-offs',
-    other_income: 'Other income',
-    opening: 'Opening balances',
-  },
   opening: {
     title: 'Opening balances',
     hint: 'For what households owed or had in credit before you started here. Use the columns Apartment number and Balance, with a minus sign for credit. Due date is optional.',
@@ -88,6 +73,15 @@ const en = {
     undoQuestion: 'Remove the whole payment?',
     undoHint:
       'Only if it never happened or is recorded twice. Invoices that any part of it paid become unpaid.',
+  },
+  collection: {
+    remind: 'Send a reminder',
+    remindQuestion: 'Remind the payer now? At most one reminder is sent per day.',
+    pause: 'Pause reminders',
+    pledgeHint:
+      'The apartment is pledged. Tell the lender of these arrears now, or the association can lose its priority.',
+    letter: 'Letter to the lender',
+    markSent: 'Mark as sent',
   },
   bankImport: {
     title: 'Import bank file',
@@ -179,6 +173,10 @@ const en = {
     opening_balances_imported: 'Imported opening balances',
     ledger_accounts_updated: 'Changed the account numbers',
     period_closed: 'Closed a period',
+    reminder_sent: 'Sent a reminder',
+    reminders_paused: 'Paused reminders',
+    reminders_resumed: 'Resumed reminders',
+    pledge_holders_notified: 'Notified a lender',
     invoice_voided: 'Cancelled an invoice',
     bank_file_imported: 'Imported a bank file',
     review_item_resolved: 'Reviewed a payment',
@@ -195,6 +193,7 @@ const en = {
     PAYMENT_CHANGED: 'This is not possible for that payment. Open it to see what is.',
     ROW_OPENING_BALANCE_EXISTS:
       'Row {{rowNumber}}: apartment {{apartmentNumber}} already has another opening balance. Cancel or remove that first.',
+    NO_PLEDGE_NOTICE_DUE: 'The arrears no longer require a notice.',
     NO_UNPAID_INVOICES: 'The month has no unpaid notices.',
     EXPORT_PERIOD_INVALID: 'Choose an end date after the start date, at most two years later.',
   },
@@ -235,21 +234,6 @@ const sv: typeof en = {
   accountNumbers: 'Kontonummer',
   accountNumbersHint:
     'Använd numren i ert bokföringsprogram. Övriga intäkter och ingående saldon är redan bokförda där, så exporten lägger som standard inte till något för dem.',
-  ledgerAccounts: {
-    receivables: 'Kundfordringar',
-    bank: 'Bank',
-    provider_clearing: 'Hos betaltjänsten',
-    unallocated: 'Tillgodo och oplacerat',
-    prepaid: 'Förutbetalda avgifter',
-    fees: 'Årsavgifter',
-    extras: 'Tillägg, som parkering',
-    charges: 'Engångsdebiteringar',
-    gym: 'Gym',
-    bookings: 'Bokningar',
-    losses: 'Kundförluster',
-    other_income: 'Övriga intäkter',
-    opening: 'Ingående saldon',
-  },
   opening: {
     title: 'Ingående saldon',
     hint: 'För det hushållen var skyldiga eller hade tillgodo innan ni började här. Använd kolumnerna Lägenhetsnummer och Saldo, med minustecken för tillgodo. Förfallodag är valfri.',
@@ -290,6 +274,15 @@ const sv: typeof en = {
     undoQuestion: 'Vill du ta bort hela betalningen?',
     undoHint:
       'Bara om den aldrig har skett eller är registrerad två gånger. Fakturor som någon del av den har betalat blir obetalda.',
+  },
+  collection: {
+    remind: 'Skicka påminnelse',
+    remindQuestion: 'Vill du påminna betalaren nu? Högst en påminnelse skickas per dag.',
+    pause: 'Pausa påminnelser',
+    pledgeHint:
+      'Lägenheten är pantsatt. Underrätta långivaren om skulden nu, annars kan föreningen förlora sin förmånsrätt.',
+    letter: 'Brev till långivaren',
+    markSent: 'Markera som skickat',
   },
   bankImport: {
     title: 'Läs in bankfil',
@@ -385,6 +378,10 @@ const sv: typeof en = {
     opening_balances_imported: 'Importerade ingående saldon',
     ledger_accounts_updated: 'Ändrade kontonumren',
     period_closed: 'Stängde en period',
+    reminder_sent: 'Skickade en påminnelse',
+    reminders_paused: 'Pausade påminnelser',
+    reminders_resumed: 'Återupptog påminnelser',
+    pledge_holders_notified: 'Underrättade en långivare',
     invoice_voided: 'Makulerade en faktura',
     bank_file_imported: 'Läste in en bankfil',
     review_item_resolved: 'Granskade en betalning',
@@ -400,6 +397,7 @@ const sv: typeof en = {
     PAYMENT_CHANGED: 'Det går inte för den betalningen. Öppna den för att se vad som går.',
     ROW_OPENING_BALANCE_EXISTS:
       'Rad {{rowNumber}}: lägenhet {{apartmentNumber}} har redan ett annat ingående saldo. Makulera eller ta bort det först.',
+    NO_PLEDGE_NOTICE_DUE: 'Skulden kräver inte längre någon underrättelse.',
     NO_UNPAID_INVOICES: 'Månaden har inga obetalda avier.',
     EXPORT_PERIOD_INVALID: 'Välj ett slutdatum efter startdatumet, högst två år senare.',
   },

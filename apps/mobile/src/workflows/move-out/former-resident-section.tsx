@@ -2,13 +2,13 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership, useSession } from '../../api/session-context.ts';
-import { billingHomeTiles } from '../../core/billing/menu-items.ts';
+import { billingMenuItems } from '../../core/billing/menu-items.ts';
 import { Menu } from '../../navigation/menu.tsx';
 import type { MenuItem } from '../../navigation/screen-definition.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
 
 const menuItems: MenuItem[] = [
-  ...billingHomeTiles,
+  ...billingMenuItems,
   { screen: 'Payouts', titleKey: 'moveOut.payouts', icon: HandCoins },
 ];
 

@@ -11,6 +11,7 @@ import {
   type InvoiceRow,
 } from './invoices/invoice-events.ts';
 import { getInvoiceForUpdate } from './invoices/invoices.ts';
+import { acceptsCard } from './invoices/read-invoices.ts';
 import { assertPayeeCanBePaid } from './payees.ts';
 import { findPendingPayment, type PaymentRow } from './payments.ts';
 import { requestTransfer } from './transfers/transfers.ts';
@@ -41,6 +42,12 @@ export async function findOrCreatePendingPayment(
     }
     assertPayable(invoice, clock.now());
     await assertPayeeCanBePaid(transaction, dependencies, invoice.payeeId);
+    await transaction
+      .selectFrom('invoices')
+      .select('id')
+      .where('id', '=', invoiceId)
+      .where(acceptsCard())
+      .executeTakeFirstOrThrow(() => new ApiError('PAYEE_NOT_ONBOARDED'));
     const pendingPayment = await findPendingPayment(transaction, invoiceId);
     if (pendingPayment !== undefined) {
       return pendingPayment;

@@ -7,12 +7,17 @@ import {
   updateBankgiroEndpoint,
 } from '@brf/contract/core/billing';
 import {
+  getBillingSettingsEndpoint,
+  updateBillingSettingsEndpoint,
+} from '@brf/contract/core/billing-settings';
+import {
   downloadOwnStatementEndpoint,
   getOwnBalanceEndpoint,
   listOwnStatementEndpoint,
 } from '@brf/contract/core/ledger';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
+import { getBillingSettings, updateBillingSettings } from './billing-settings.ts';
 import { downloadInvoice } from './invoices/invoice-pdf.ts';
 import { getInvoice, listInvoices } from './invoices/read-invoices.ts';
 import {
@@ -47,6 +52,12 @@ export function registerBillingRoutes(router: Router, dependencies: Dependencies
   );
   router.registerDownloadRoute(downloadOwnStatementEndpoint, ({ actor }) =>
     downloadStatement(dependencies.database, actor, getOwnStatementScope(actor)),
+  );
+  router.registerRoute(getBillingSettingsEndpoint, ({ actor }) =>
+    getBillingSettings(dependencies.database, actor.associationId),
+  );
+  router.registerRoute(updateBillingSettingsEndpoint, ({ actor, input }) =>
+    updateBillingSettings(dependencies, actor, input),
   );
   router.registerRoute(getPaymentSettingsEndpoint, ({ actor }) =>
     getPaymentSettings(dependencies, actor),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
@@ -104,4 +104,20 @@ export async function deleteDeliveries(
     .where((builder) => builder.and({ associationId, sourceId }))
     .execute();
   await publishDeliveryChange(transaction, associationId);
+}
+
+/** Withdraws the unsent e-mail and the waiting letters of the sources. */
+export async function withdrawPendingDeliveries(
+  transaction: Transaction,
+  associationId: string,
+  sourceIds: string[],
+): Promise<void> {
+  const { numDeletedRows } = await transaction
+    .deleteFrom('deliveries')
+    .where((builder) => builder.and({ associationId, status: 'pending' }))
+    .where('sourceId', '=', sql<string>`any(${sourceIds})`)
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows > 0) {
+    await publishDeliveryChange(transaction, associationId);
+  }
 }

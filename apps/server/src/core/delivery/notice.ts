@@ -18,6 +18,8 @@ export interface NoticeContent extends Pick<NewNotification, 'getText'> {
   letter: LetterContent;
   /** Stored files. An e-mail has them attached, and a letter names them. */
   attachmentIds: string[];
+  /** An e-mail has the letter as a PDF. */
+  attachesLetter?: boolean;
 }
 
 export interface Notice extends NoticeContent, Omit<NewNotification, 'recipients'> {
@@ -35,8 +37,13 @@ export interface StoredContent extends Omit<NoticeContent, 'getText'> {
   mail: { title: string; body: string };
 }
 
-export function serialiseContent({ getText, letter, attachmentIds }: NoticeContent): string {
-  const content: StoredContent = { mail: getText('sv'), letter, attachmentIds };
+export function serialiseContent({
+  getText,
+  letter,
+  attachmentIds,
+  attachesLetter,
+}: NoticeContent): string {
+  const content: StoredContent = { mail: getText('sv'), letter, attachmentIds, attachesLetter };
   return JSON.stringify(content);
 }
 

@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { acquireTransactionLock, type Database } from '../../infrastructure/database/database.ts';
 import type { LetterReason } from '../../infrastructure/database/schema.generated.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
+import { renderPdf } from '../../infrastructure/pdf/render-pdf.ts';
 import { MailRefusedError, type Mail } from '../../integrations/mail/mailer.ts';
 import { describeOmittedAttachments, readMailAttachments } from './attachments.ts';
 import { selectStoredContent, type StoredContent } from './notice.ts';
@@ -49,6 +50,12 @@ async function composeMail(
     dependencies,
     content.attachmentIds,
   );
+  if (content.attachesLetter) {
+    const file = await renderPdf(content.letter.heading, [
+      { ...content.letter, language: 'sv', sender: { name: associationName, lines: [] } },
+    ]);
+    attachments.push({ filename: file.name, contentType: file.contentType, content: file.content });
+  }
   const paragraphs = [
     content.mail.body,
     ...describeOmittedAttachments(omittedFiles),

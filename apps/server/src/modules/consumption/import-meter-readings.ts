@@ -1,8 +1,9 @@
 import { ApiError } from '@brf/contract/errors';
 import {
+  METER_UNITS,
   meterKindSchema,
   type MeterImport,
-  type MeterKind,
+  type ReadingKind,
 } from '@brf/contract/modules/consumption';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
@@ -18,6 +19,7 @@ import type { SpreadsheetImport } from '../../infrastructure/spreadsheets/read-s
 import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
 import { includesMonth, listCurrentPeriods, type HouseholdPeriod } from './household-periods.ts';
 import { sendLeakAlerts } from './leaks.ts';
+import { syncMeterItems } from './meter-billing.ts';
 import type { FileReading, readMeterFile } from './read-meter-file.ts';
 import { saveReadings, THOUSANDTHS_PER_UNIT, type Reading } from './readings.ts';
 
@@ -28,7 +30,7 @@ const readMeterFileInWorker = defineWorkerTask<typeof readMeterFile>(
 
 interface ImportedReading {
   apartmentNumber: string;
-  kind: MeterKind;
+  kind: ReadingKind;
   month: string;
   value: number;
 }
@@ -71,18 +73,31 @@ async function planImport(
   return plan;
 }
 
+function sumValues(readings: ImportedReading[]): number {
+  return Number(readings.reduce((total, { value }) => total + value, 0).toFixed(3));
+}
+
 function getTotals(readings: ImportedReading[]): Known<MeterImport>['totals'] {
   return meterKindSchema.options.flatMap((kind) => {
-    const kindReadings = readings.filter((reading) => reading.kind === kind);
+    const kindReadings = readings.filter(
+      (reading) => METER_UNITS[reading.kind] === METER_UNITS[kind],
+    );
     const months = kindReadings.map((reading) => reading.month).toSorted();
     const firstMonth = months.at(0);
     const lastMonth = months.at(-1);
     if (firstMonth === undefined || lastMonth === undefined) {
       return [];
     }
-    const sum = kindReadings.reduce((total, { value }) => total + value, 0);
+
     const apartmentCount = new Set(kindReadings.map((reading) => reading.apartmentNumber)).size;
-    return { kind, value: Number(sum.toFixed(3)), apartmentCount, firstMonth, lastMonth };
+    return {
+      kind,
+      value: sumValues(kindReadings),
+      hotValue: sumValues(kindReadings.filter((reading) => reading.kind === 'hot_water')),
+      apartmentCount,
+      firstMonth,
+      lastMonth,
+    };
   });
 }
 
@@ -135,6 +150,7 @@ export async function importMeterReadings(
       const changes = [...plan.created, ...plan.replaced, ...plan.removed];
       if (mode === 'save' && changes.length > 0) {
         await saveReadings(transaction, associationId, changes);
+        await syncMeterItems(transaction, actor);
         await sendLeakAlerts(transaction, dependencies, actor, periods, changes);
         await recordAuditEvent(
           transaction,

@@ -3,7 +3,7 @@ import {
   type Leaderboard,
   type LeaderboardRow,
 } from '@brf/contract/modules/consumption';
-import { sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
@@ -53,7 +53,7 @@ async function getMonthsBelowMedian(
   year: number,
 ): Promise<Map<string, string[]>> {
   const rows = await database
-    .selectFrom('meterReadings as readings')
+    .selectFrom('meterTotals as readings')
     .innerJoin('meterMedians as medians', (join) =>
       join
         .onRef('medians.associationId', '=', 'readings.associationId')
@@ -65,6 +65,7 @@ async function getMonthsBelowMedian(
     .where((builder) => builder.between('readings.month', `${year}-01`, `${year}-12`))
     .whereRef('valueThousandths', '<', 'medianThousandths')
     .groupBy('apartmentId')
+    .$narrowType<{ apartmentId: NotNull }>()
     .execute();
   return new Map(rows.map(({ apartmentId, months }) => [apartmentId, months]));
 }

@@ -1,5 +1,6 @@
 import { consumptionLink } from '@brf/contract/modules/consumption';
 import { addMonths } from '@brf/contract/values/dates';
+import type { NotNull } from 'kysely';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
@@ -55,11 +56,12 @@ async function findLeaks(
   changes: Reading[],
 ): Promise<{ householdId: string; month: string }[]> {
   const readings = await transaction
-    .selectFrom('meterReadings')
+    .selectFrom('meterTotals')
     .select(['apartmentId', 'month', 'valueThousandths'])
     .where('associationId', '=', associationId)
     .where('kind', '=', 'water')
     .where('month', '>=', addMonths(today.slice(0, 7), -MAX_AGE_MONTHS - BASELINE_MONTH_COUNT))
+    .$narrowType<{ apartmentId: NotNull; month: NotNull; valueThousandths: NotNull }>()
     .execute();
   const readingsByApartment = Map.groupBy(readings, (reading) => reading.apartmentId);
   const changesByApartment = Map.groupBy(changes, (reading) => reading.apartmentId);
@@ -71,7 +73,7 @@ async function findLeaks(
       today,
     );
     return (changesByApartment.get(period.apartmentId) ?? [])
-      .filter(({ kind, month }) => kind === 'water' && month === leakMonth)
+      .filter(({ kind, month }) => kind !== 'electricity' && month === leakMonth)
       .map(({ month }) => ({ householdId: period.householdId, month }));
   });
 }

@@ -113,6 +113,10 @@ test('an incomplete header is not read by position', async () => {
 
 test('an unknown kind is refused with the accepted kinds', async () => {
   await expect(readFile('Lgh;Typ;Månad;Värde\n901;gas;2026-11;1')).rejects.toMatchObject({
-    details: { value: 'gas', acceptedValues: 'water, vatten, electricity, el' },
+    details: {
+      value: 'gas',
+      acceptedValues:
+        'water, vatten, cold water, kallvatten, hot water, varmvatten, electricity, el',
+    },
   });
 });

@@ -1,4 +1,4 @@
-import { METER_UNITS, type MeterKind } from '@brf/contract/modules/consumption';
+import { METER_UNITS, type ReadingKind } from '@brf/contract/modules/consumption';
 import { addMonths } from '@brf/contract/values/dates';
 import { createTextSchema } from '@brf/contract/values/fields';
 import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
@@ -34,14 +34,18 @@ export interface FileReading extends Reading {
 /** Longer than an apartment number, because the column also names meters in common areas. */
 const meterNameSchema = createTextSchema(200);
 
-const kindsByName = new Map<string, MeterKind>([
+const kindsByName = new Map<string, ReadingKind>([
   ['water', 'water'],
   ['vatten', 'water'],
+  ['cold water', 'water'],
+  ['kallvatten', 'water'],
+  ['hot water', 'hot_water'],
+  ['varmvatten', 'hot_water'],
   ['electricity', 'electricity'],
   ['el', 'electricity'],
 ]);
 
-function findKind(name = ''): MeterKind | undefined {
+function findKind(name = ''): ReadingKind | undefined {
   return kindsByName.get(name.toLowerCase());
 }
 
@@ -71,11 +75,11 @@ const INFOMETRIC_LAYOUT: HeaderlessLayout<ColumnName> = {
   matchesRow: (cells) => findKind(cells[3]) !== undefined && cells.length > 10,
 };
 
-function isUnitOf(kind: MeterKind, text: string): boolean {
+function isUnitOf(kind: ReadingKind, text: string): boolean {
   return text.toLowerCase().replace('3', '³') === METER_UNITS[kind].toLowerCase();
 }
 
-function parseKind({ getCell }: Row): MeterKind {
+function parseKind({ getCell }: Row): ReadingKind {
   const kindCell = getCell('kind');
   const kind = findKind(kindCell.value);
   if (kind === undefined) {
@@ -172,7 +176,8 @@ export async function readMeterFile(
   assertUnambiguousElectricity(apartmentRows);
   const uniqueReadings = removeDuplicateRows(
     readings,
-    ({ apartmentNumber, kind, month }) => `${apartmentNumber}, ${month} (${METER_UNITS[kind]})`,
+    ({ apartmentNumber, kind, month }) =>
+      `${apartmentNumber}, ${month} (${kind === 'hot_water' ? 'varmvatten' : METER_UNITS[kind]})`,
   );
   return {
     readings: uniqueReadings,

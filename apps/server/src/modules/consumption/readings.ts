@@ -1,4 +1,4 @@
-import type { MeterKind } from '@brf/contract/modules/consumption';
+import type { ReadingKind } from '@brf/contract/modules/consumption';
 import { sql, type RawBuilder } from 'kysely';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
@@ -7,7 +7,7 @@ export const THOUSANDTHS_PER_UNIT = 1000;
 
 export interface Reading {
   apartmentId: string;
-  kind: MeterKind;
+  kind: ReadingKind;
   month: string;
   /** Null means no data. */
   valueThousandths: number | null;
@@ -28,7 +28,7 @@ async function updateMedians(
     .columns(['associationId', 'kind', 'month', 'medianThousandths', 'apartmentCount'])
     .expression(
       transaction
-        .selectFrom('meterReadings')
+        .selectFrom('meterTotals')
         .select((builder) => [
           'associationId',
           'kind',

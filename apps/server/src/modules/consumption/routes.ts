@@ -5,19 +5,31 @@ import {
   getLeaderboardNameEndpoint,
   getTariffsEndpoint,
   importMeterReadingsEndpoint,
+  listMeterReadingsEndpoint,
   listPointsEntriesEndpoint,
   setLeaderboardNameEndpoint,
+  setMeterReadingEndpoint,
   updateTariffsEndpoint,
 } from '@brf/contract/modules/consumption';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
+import { listMeterReadings, setMeterReading } from './edit-readings.ts';
 import { getConsumption, listPointsEntries } from './household-consumption.ts';
 import { importMeterReadings } from './import-meter-readings.ts';
 import { getLeaderboard, getLeaderboardName, setLeaderboardName } from './leaderboard.ts';
-import { getTariffs, updateTariffs } from './tariffs.ts';
+import { getTariffs } from './tariffs.ts';
+import { updateTariffs } from './update-tariffs.ts';
 
 export function registerConsumptionRoutes(router: Router, dependencies: Dependencies): void {
-  router.registerRoute(getConsumptionEndpoint, ({ actor }) => getConsumption(dependencies, actor));
+  router.registerRoute(getConsumptionEndpoint, ({ actor, input }) =>
+    getConsumption(dependencies, actor, input.yearsBack),
+  );
+  router.registerRoute(listMeterReadingsEndpoint, ({ actor, input }) =>
+    listMeterReadings(dependencies.database, actor, input),
+  );
+  router.registerRoute(setMeterReadingEndpoint, ({ actor, input }) =>
+    setMeterReading(dependencies, actor, input),
+  );
   router.registerRoute(listPointsEntriesEndpoint, ({ actor, input }) =>
     listPointsEntries(dependencies, actor, input.year),
   );

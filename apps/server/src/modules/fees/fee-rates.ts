@@ -1,19 +1,23 @@
 import type { ImportMode } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
-import type {
-  adjustFeesEndpoint,
-  FeeChanges,
-  setApartmentFeeEndpoint,
+import {
+  type adjustFeesEndpoint,
+  type deleteApartmentFeeEndpoint,
+  type distributeFeesEndpoint,
+  type FeeChanges,
+  type setApartmentFeeEndpoint,
 } from '@brf/contract/modules/fees';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { formatAmount, priceOreSchema } from '@brf/contract/values/money';
+import { sql } from 'kysely';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import type { Dependencies } from '../../dependencies.ts';
+import type { DatabaseDependencies, Dependencies } from '../../dependencies.ts';
 import { formatMonth } from '../../infrastructure/calendar.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { announceFeeChanges } from './announce-fee-changes.ts';
 import { lockFeeSchedule } from './fee-schedule.ts';
 import { getFeeApartment, selectFeeApartments, type FeeApartment } from './read-fees.ts';
 
@@ -35,9 +39,10 @@ export function assertMonthNotInvoiced(
   }
 }
 
-/** Returns how `rates` differ from the current fees, and in `save` mode stores them. */
+/** Returns how `rates` differ from the current fees, and in `save` mode stores them. A change replaces any later fee. */
 export async function applyFeeRates(
   transaction: Transaction,
+  dependencies: DatabaseDependencies,
   associationId: string,
   rates: NewFeeRate[],
   mode: ImportMode,
@@ -62,6 +67,18 @@ export async function applyFeeRates(
       startMonth,
       amountOre,
     }));
+    for (const [startMonth, monthRows] of Map.groupBy(rows, (row) => row.startMonth)) {
+      await transaction
+        .deleteFrom('feeRates')
+        .where(
+          'apartmentId',
+          '=',
+          sql<string>`any(${monthRows.map(({ apartmentId }) => apartmentId)})`,
+        )
+        .where('startMonth', '>', startMonth)
+        .execute();
+    }
+    await announceFeeChanges(transaction, dependencies, associationId, changes);
     for (const batch of splitIntoBatches(rows)) {
       await transaction
         .insertInto('feeRates')
@@ -77,6 +94,9 @@ export async function applyFeeRates(
   }
   return {
     changedCount: changes.length,
+    replacedCount: changes.flatMap(({ apartment, startMonth }) =>
+      apartment.rates.filter((rate) => rate.startMonth > startMonth),
+    ).length,
     unchangedCount: rates.length - changes.length,
     differenceOre: changes.reduce((sum, change) => sum + change.amountOre - change.previousOre, 0),
     changes: changes.slice(0, MAX_PREVIEW_CHANGE_COUNT),
@@ -84,14 +104,21 @@ export async function applyFeeRates(
 }
 
 export async function setApartmentFee(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   actor: MemberActor,
   { apartmentId, ...rate }: ParsedInput<typeof setApartmentFeeEndpoint>,
 ): Promise<void> {
+  const { database, clock } = dependencies;
   await database.transaction().execute(async (transaction) => {
     await lockFeeSchedule(transaction, actor);
     const apartment = await getFeeApartment(transaction, actor, apartmentId);
-    await applyFeeRates(transaction, actor.associationId, [{ apartment, ...rate }], 'save');
+    await applyFeeRates(
+      transaction,
+      dependencies,
+      actor.associationId,
+      [{ apartment, ...rate }],
+      'save',
+    );
     const subject = `${apartment.apartmentNumber}, ${formatAmount(rate.amountOre)}, ${formatMonth(rate.startMonth, actor.language)}`;
     await recordAuditEvent(transaction, clock, actor, 'fee_updated', subject);
   });
@@ -116,10 +143,11 @@ function computeAdjustedRate(
 }
 
 export async function adjustFees(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   actor: MemberActor,
   { mode, percent, startMonth }: ParsedInput<typeof adjustFeesEndpoint>,
 ): Promise<FeeChanges> {
+  const { database, clock } = dependencies;
   return database.transaction().execute(async (transaction) => {
     await lockFeeSchedule(transaction, actor);
     const apartments = await selectFeeApartments(transaction, actor.associationId)
@@ -128,7 +156,7 @@ export async function adjustFees(
     const rates = apartments.flatMap(
       (apartment) => computeAdjustedRate(apartment, startMonth, percent) ?? [],
     );
-    const result = await applyFeeRates(transaction, actor.associationId, rates, mode);
+    const result = await applyFeeRates(transaction, dependencies, actor.associationId, rates, mode);
     if (mode === 'save' && result.changedCount > 0) {
       await recordAuditEvent(
         transaction,
@@ -139,5 +167,84 @@ export async function adjustFees(
       );
     }
     return result;
+  });
+}
+
+export async function distributeFees(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  { mode, yearlyTotalOre, startMonth }: ParsedInput<typeof distributeFeesEndpoint>,
+): Promise<FeeChanges> {
+  return dependencies.database.transaction().execute(async (transaction) => {
+    await lockFeeSchedule(transaction, actor);
+    const apartments = await selectFeeApartments(transaction, actor.associationId)
+      .orderBy('normalisedNumber')
+      .execute();
+    const shareTotal = apartments.reduce(
+      (total, { participationShare }) => total + (participationShare ?? 0),
+      0,
+    );
+    const rates = apartments.map((apartment) => {
+      const { apartmentNumber, participationShare } = apartment;
+      if (participationShare === null) {
+        throw new ApiError('PARTICIPATION_SHARE_MISSING', { apartmentNumber });
+      }
+      const amountOre =
+        Math.round((yearlyTotalOre * participationShare) / shareTotal / 12 / 100) * 100;
+      if (!priceOreSchema.safeParse(amountOre).success) {
+        throw new ApiError('FEE_OUT_OF_RANGE', { apartmentNumber });
+      }
+      return { apartment, startMonth, amountOre };
+    });
+    const result = await applyFeeRates(transaction, dependencies, actor.associationId, rates, mode);
+    if (mode === 'save' && result.changedCount > 0) {
+      await recordAuditEvent(
+        transaction,
+        dependencies.clock,
+        actor,
+        'fees_adjusted',
+        `${formatAmount(yearlyTotalOre)}, ${formatMonth(startMonth, actor.language)}`,
+      );
+    }
+    return result;
+  });
+}
+
+export async function deleteApartmentFee(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  { apartmentId, startMonth }: ParsedInput<typeof deleteApartmentFeeEndpoint>,
+): Promise<void> {
+  await dependencies.database.transaction().execute(async (transaction) => {
+    await lockFeeSchedule(transaction, actor);
+    const apartment = await getFeeApartment(transaction, actor, apartmentId);
+    assertMonthNotInvoiced(apartment, startMonth);
+    const [rate, earlierRate] = apartment.rates.filter(
+      (candidate) => candidate.startMonth <= startMonth,
+    );
+    if (rate?.startMonth !== startMonth) {
+      return;
+    }
+    await transaction
+      .deleteFrom('feeRates')
+      .where('apartmentId', '=', apartmentId)
+      .where('startMonth', '=', startMonth)
+      .execute();
+    await announceFeeChanges(transaction, dependencies, actor.associationId, [
+      {
+        apartment,
+        startMonth,
+        previousOre: rate.amountOre,
+        amountOre: earlierRate?.amountOre ?? 0,
+      },
+    ]);
+    await recordAuditEvent(
+      transaction,
+      dependencies.clock,
+      actor,
+      'fee_deleted',
+      `${apartment.apartmentNumber}, ${formatMonth(startMonth, actor.language)}`,
+    );
+    await publishChange(transaction, { staffOfAssociationId: actor.associationId, topic: 'fees' });
   });
 }

@@ -10,6 +10,7 @@ import {
   createTestFeeInvoice,
   createTestFeePayer,
   createTestOneOffInvoice,
+  setTestBankgiro,
   setTestFee,
 } from '../../../test/factories/fees.ts';
 import {
@@ -162,6 +163,7 @@ test('months that pass while the module is disabled are never invoiced', async (
 test('invoices an apartment whose residents have no account', async () => {
   const association = await createTestAssociation({ modules: ['fees'] });
   const apartment = await createTestApartment(association);
+  await setTestBankgiro(association.admin);
   await setTestFee({ association, apartment });
 
   await runScheduledJob(issueFeeInvoicesJob);

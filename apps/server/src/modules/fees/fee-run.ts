@@ -1,21 +1,27 @@
+import { ApiError } from '@brf/contract/errors';
 import { addMonths } from '@brf/contract/values/dates';
 import { idSchema } from '@brf/contract/values/fields';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { selectLocalDate } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import {
-  issueAssociationInvoices,
-  type InvoiceDraft,
-} from '../../core/billing/invoices/issue-invoices.ts';
+import { markItemsBilled } from '../../core/billing/billing-items.ts';
+import { syncInterestItems } from '../../core/billing/collection/late-interest.ts';
+import { issueAssociationInvoices } from '../../core/billing/invoices/issue-invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getLocalDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { isAwaitingFeeInvoice, listFeeDrafts } from './fee-drafts.ts';
+import {
+  isAwaitingFeeInvoice,
+  listFeeDrafts,
+  listFinalDrafts,
+  type FeeDraft,
+} from './fee-drafts.ts';
 import { getNextMonth, lockFeeSchedule, type FeeContext } from './fee-schedule.ts';
+import { hasWayToPay } from './preview-fee-run.ts';
 
 export const executeFeeRunJob = defineJob(
   'execute-fee-run',
@@ -34,6 +40,22 @@ async function advanceFeeSchedule(
     .execute();
 }
 
+async function issueDrafts(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  associationId: string,
+  drafts: FeeDraft[],
+): Promise<number> {
+  await issueAssociationInvoices(
+    transaction,
+    dependencies,
+    associationId,
+    drafts.map(({ apartmentId: _apartmentId, itemIds: _itemIds, ...draft }) => draft),
+  );
+  await markItemsBilled(transaction, drafts);
+  return drafts.length;
+}
+
 /** Issues next month's invoices and those of months missed during downtime. Returns their count. */
 async function issueDueInvoices(
   transaction: Transaction,
@@ -42,14 +64,25 @@ async function issueDueInvoices(
 ): Promise<number> {
   const { associationId, today } = context;
   const firstMonth = await lockFeeSchedule(transaction, context);
-  let drafts: InvoiceDraft[] = [];
+  await syncInterestItems(transaction, context);
+  let invoiceCount = 0;
   for (let month = firstMonth; month <= getNextMonth(today); month = addMonths(month, 1)) {
-    drafts = drafts.concat(await listFeeDrafts(transaction, associationId, month));
+    invoiceCount += await issueDrafts(
+      transaction,
+      dependencies,
+      associationId,
+      await listFeeDrafts(transaction, context, month),
+    );
   }
-  await issueAssociationInvoices(transaction, dependencies, associationId, drafts);
+  invoiceCount += await issueDrafts(
+    transaction,
+    dependencies,
+    associationId,
+    await listFinalDrafts(transaction, context),
+  );
   await advanceFeeSchedule(transaction, context);
   await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'fees' });
-  return drafts.length;
+  return invoiceCount;
 }
 
 export async function issueFeeInvoices(
@@ -58,6 +91,9 @@ export async function issueFeeInvoices(
 ): Promise<{ invoiceCount: number }> {
   const { database, clock } = dependencies;
   return database.transaction().execute(async (transaction) => {
+    if (!(await hasWayToPay(transaction, actor.associationId))) {
+      throw new ApiError('NO_WAY_TO_PAY');
+    }
     const invoiceCount = await issueDueInvoices(transaction, dependencies, actor);
     await recordAuditEvent(transaction, clock, actor, 'fee_invoices_issued', String(invoiceCount));
     return { invoiceCount };
@@ -76,11 +112,11 @@ export async function executeFeeRun(
       .where('id', '=', associationId)
       .executeTakeFirstOrThrow();
     const context = { associationId, today: getLocalDate(clock.now(), timeZone) };
-    if (enabledModules.includes('fees')) {
-      await issueDueInvoices(transaction, dependencies, context);
-    } else {
+    if (!enabledModules.includes('fees')) {
       // Months that pass while the module is disabled are not invoiced later.
       await advanceFeeSchedule(transaction, context);
+    } else if (await hasWayToPay(transaction, associationId)) {
+      await issueDueInvoices(transaction, dependencies, context);
     }
   });
 }

@@ -1,15 +1,15 @@
-import type { ImportResult } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
-import type { FeeChanges } from '@brf/contract/modules/fees';
-import type { Known } from '@brf/contract/protocol/unknown-values';
+import type { importFeesEndpoint } from '@brf/contract/modules/fees';
+import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { SpreadsheetImport } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
 import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
-import { applyFeeRates, type NewFeeRate } from './fee-rates.ts';
+import { applyFeeRates } from './fee-rates.ts';
 import { getFirstUninvoicedMonth, lockFeeSchedule } from './fee-schedule.ts';
+import { importExtras, type ImportedRate } from './import-extras.ts';
 import type { FeeFileRow, readFeeFile } from './read-fee-file.ts';
 import { selectFeeApartments, type FeeApartment } from './read-fees.ts';
 
@@ -22,24 +22,27 @@ function matchApartments(
   rows: FeeFileRow[],
   apartments: FeeApartment[],
   defaultMonth: string,
-): NewFeeRate[] {
+): ImportedRate[] {
   const apartmentsByNumber = new Map(
     apartments.map((apartment) => [apartment.normalisedNumber, apartment]),
   );
-  return rows.map(({ rowNumber, apartmentNumber, amountOre, startMonth = defaultMonth }) => {
-    const apartment = apartmentsByNumber.get(normaliseApartmentNumber(apartmentNumber));
-    if (apartment === undefined) {
-      throw new ApiError('FEE_APARTMENT_UNKNOWN', { rowNumber, apartmentNumber });
-    }
-    return { apartment, startMonth, amountOre };
-  });
+  return rows.map(
+    ({ rowNumber, apartmentNumber, amountOre, extras, startMonth = defaultMonth }) => {
+      const apartment = apartmentsByNumber.get(normaliseApartmentNumber(apartmentNumber));
+      if (apartment === undefined) {
+        throw new ApiError('FEE_APARTMENT_UNKNOWN', { rowNumber, apartmentNumber });
+      }
+      return { apartment, startMonth, amountOre, extras };
+    },
+  );
 }
 
 export async function importFees(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   actor: MemberActor,
   { mode, ...file }: SpreadsheetImport,
-): Promise<FeeChanges & Known<ImportResult>> {
+): Promise<EndpointResult<typeof importFeesEndpoint>> {
+  const { database, clock } = dependencies;
   const { rows, report } = await readFeeFileInWorker(file);
   return database.transaction().execute(async (transaction) => {
     await lockFeeSchedule(transaction, actor);
@@ -49,16 +52,12 @@ export async function importFees(
       apartments,
       await getFirstUninvoicedMonth(transaction, actor),
     );
-    const result = await applyFeeRates(transaction, actor.associationId, rates, mode);
-    if (mode === 'save' && result.changedCount > 0) {
-      await recordAuditEvent(
-        transaction,
-        clock,
-        actor,
-        'fees_imported',
-        String(result.changedCount),
-      );
+    const result = await applyFeeRates(transaction, dependencies, actor.associationId, rates, mode);
+    const changedExtraCount = await importExtras(transaction, actor.associationId, rates, mode);
+    const changeCount = result.changedCount + changedExtraCount;
+    if (mode === 'save' && changeCount > 0) {
+      await recordAuditEvent(transaction, clock, actor, 'fees_imported', String(changeCount));
     }
-    return { ...result, ...report, changeCount: result.changedCount };
+    return { ...result, ...report, changeCount, changedExtraCount };
   });
 }

@@ -2,6 +2,7 @@ import type { ModuleDefinition } from '../../core/features/feature-definition.ts
 import { reissueLaterFees } from './end-household.ts';
 import { registerFeesJobs } from './jobs.ts';
 import { listPendingFeesRecords } from './pending-records.ts';
+import { listFeesTasks } from './preview-fee-run.ts';
 import { registerFeesRoutes } from './routes.ts';
 
 export const feesModule: ModuleDefinition = {
@@ -10,7 +11,7 @@ export const feesModule: ModuleDefinition = {
   registerJobs: registerFeesJobs,
   listCalendarEntries: null,
   listPendingRecords: listPendingFeesRecords,
-  listBoardTasks: null,
+  listBoardTasks: listFeesTasks,
   endHousehold: reissueLaterFees,
   endMembership: null,
   disableModule: null,

@@ -4,8 +4,9 @@ import type {
   listApartmentFeesEndpoint,
 } from '@brf/contract/modules/fees';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { COMPUTED_SOURCES, isItemDue } from '../../core/billing/billing-items.ts';
 import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
@@ -21,6 +22,7 @@ export interface FeeApartment {
   id: string;
   apartmentNumber: string;
   normalisedNumber: string;
+  participationShare: number | null;
   lastInvoicedMonth: string | null;
   /** Newest first. */
   rates: { startMonth: string; amountOre: number }[];
@@ -36,6 +38,7 @@ export function selectFeeApartments(
       'id',
       'apartmentNumber',
       'normalisedNumber',
+      'participationShare',
       selectLastInvoicedMonth().as('lastInvoicedMonth'),
       jsonArrayFrom(
         builder
@@ -97,9 +100,15 @@ export async function getApartmentFees(
   apartmentId: string,
 ): Promise<EndpointResult<typeof getApartmentFeesEndpoint>> {
   const apartment = await getFeeApartment(database, actor, apartmentId);
+  const firstUninvoicedMonth = computeFirstUninvoicedMonth(
+    apartment.lastInvoicedMonth,
+    actor.today,
+  );
   const extras = await database
-    .selectFrom('feeExtras')
+    .selectFrom('billingItems')
     .selectAll()
+    .select(sql<boolean>`coalesce(source = any(${COMPUTED_SOURCES}), false)`.as('isComputed'))
+    .where(isItemDue(sql<string>`greatest(start_month, ${firstUninvoicedMonth})`))
     .where('householdId', 'in', selectHouseholdsFrom(database, apartmentId, actor.today))
     .orderBy('description')
     .execute();
@@ -107,6 +116,6 @@ export async function getApartmentFees(
     apartmentNumber: apartment.apartmentNumber,
     rates: apartment.rates.slice(0, SHOWN_RATE_COUNT),
     extras,
-    firstUninvoicedMonth: computeFirstUninvoicedMonth(apartment.lastInvoicedMonth, actor.today),
+    firstUninvoicedMonth,
   };
 }

@@ -3,12 +3,15 @@ import {
   adjustFeesEndpoint,
   createFeeExtraEndpoint,
   createOneOffInvoiceEndpoint,
+  deleteApartmentFeeEndpoint,
   deleteFeeExtraEndpoint,
+  distributeFeesEndpoint,
   getApartmentFeesEndpoint,
   getFeeScheduleEndpoint,
   importFeesEndpoint,
   issueFeeInvoicesEndpoint,
   listApartmentFeesEndpoint,
+  previewFeeRunEndpoint,
   setApartmentFeeEndpoint,
 } from '@brf/contract/modules/fees';
 import type { Dependencies } from '../../dependencies.ts';
@@ -16,9 +19,10 @@ import type { Router } from '../../infrastructure/http/router.ts';
 import { createOneOffInvoice } from './create-one-off-invoice.ts';
 import { getFeeSchedule } from './fee-drafts.ts';
 import { createFeeExtra, deleteFeeExtra } from './fee-extras.ts';
-import { adjustFees, setApartmentFee } from './fee-rates.ts';
+import { adjustFees, deleteApartmentFee, distributeFees, setApartmentFee } from './fee-rates.ts';
 import { issueFeeInvoices } from './fee-run.ts';
 import { importFees } from './import-fees.ts';
+import { previewFeeRun } from './preview-fee-run.ts';
 import { getApartmentFees, listApartmentFees } from './read-fees.ts';
 
 export function registerFeesRoutes(router: Router, dependencies: Dependencies): void {
@@ -35,6 +39,15 @@ export function registerFeesRoutes(router: Router, dependencies: Dependencies): 
   );
   router.registerUploadRoute(importFeesEndpoint, async ({ actor, input, upload }) =>
     importFees(dependencies, actor, { ...input, content: await buffer(upload) }),
+  );
+  router.registerRoute(deleteApartmentFeeEndpoint, ({ actor, input }) =>
+    deleteApartmentFee(dependencies, actor, input),
+  );
+  router.registerRoute(distributeFeesEndpoint, ({ actor, input }) =>
+    distributeFees(dependencies, actor, input),
+  );
+  router.registerRoute(previewFeeRunEndpoint, ({ actor }) =>
+    previewFeeRun(dependencies.database, actor),
   );
   router.registerRoute(adjustFeesEndpoint, ({ actor, input }) =>
     adjustFees(dependencies, actor, input),

@@ -1,8 +1,9 @@
 import { addDays } from '@brf/contract/values/dates';
 import { idSchema } from '@brf/contract/values/fields';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
+import { selectLocalDate } from '../../core/associations/local-date.ts';
 import { formatRecurringTitle } from '../../core/billing/invoices/invoice-title.ts';
 import {
   issueAssociationInvoices,
@@ -28,9 +29,10 @@ interface UninvoicedSubscription {
   householdId: string | null;
   priceOre: number;
   today: string;
+  month: string;
 }
 
-/** Selects the subscriptions that lack an invoice for the current month. */
+/** Selects the subscriptions that lack an invoice, once for each month from `nextMonth` to the current one. */
 function selectUninvoicedSubscriptions(
   database: Database,
   now: Date,
@@ -43,11 +45,17 @@ function selectUninvoicedSubscriptions(
       'activeMemberships.membershipId',
       'gymSubscriptions.membershipId',
     )
+    .crossJoinLateral(
+      sql<{ dueMonth: string }>`(
+        select to_char(day, 'YYYY-MM') as due_month
+        from generate_series(coalesce((next_month || '-01')::date, today)::timestamp, today, '1 month') as day
+      )`.as('months'),
+    )
     .leftJoin('invoices', (join) =>
       join
         .onRef('invoices.buyerMembershipId', '=', 'gymSubscriptions.membershipId')
         .on('invoices.kind', '=', 'gym')
-        .on('invoices.month', '=', sql<string>`to_char(today, 'YYYY-MM')`),
+        .onRef('invoices.month', '=', 'dueMonth'),
     )
     .select([
       'gymSubscriptions.associationId',
@@ -55,6 +63,7 @@ function selectUninvoicedSubscriptions(
       'activeMemberships.householdId',
       'priceOre',
       'today',
+      'dueMonth as month',
     ])
     .where('invoices.id', 'is', null)
     .where('validUntil', 'is', null)
@@ -84,8 +93,8 @@ function createDraft({
   householdId,
   priceOre,
   today,
+  month,
 }: UninvoicedSubscription): InvoiceDraft {
-  const month = today.slice(0, 7);
   const description = formatRecurringTitle('gym', month, 'sv');
   return {
     kind: 'gym',
@@ -96,6 +105,20 @@ function createDraft({
     dueDate: addDays(today, PAYMENT_TERM_DAYS),
     recurringMonth: month,
   };
+}
+
+/** Marks the current month as handled in the associations that match `condition`. */
+async function advanceSubscriptions(
+  database: Database,
+  now: Date,
+  condition: RawBuilder<unknown>,
+): Promise<void> {
+  const nextMonth = sql`to_char(${selectLocalDate(now)} + interval '1 month', 'YYYY-MM')`;
+  await sql`
+    update gym_subscriptions set next_month = ${nextMonth}
+    from associations join gym_prices on gym_prices.association_id = associations.id
+    where associations.id = gym_subscriptions.association_id and next_month is distinct from ${nextMonth} and ${condition}
+  `.execute(database);
 }
 
 export async function issueGymInvoices(
@@ -114,6 +137,11 @@ export async function issueGymInvoices(
     associationId,
     subscriptions.map(createDraft),
   );
+  await advanceSubscriptions(
+    transaction,
+    dependencies.clock.now(),
+    sql`associations.id = ${associationId}`,
+  );
 }
 
 export async function executeGymRun(
@@ -127,6 +155,12 @@ export async function executeGymRun(
 
 /** Enqueues a job for each association in which an invoice is missing. */
 export async function enqueueGymRuns({ database, clock, jobQueue }: Dependencies): Promise<void> {
+  // A month that starts while the gym is closed or free is not invoiced later.
+  await advanceSubscriptions(
+    database,
+    clock.now(),
+    sql`(price_ore = 0 or 'gym' <> all(enabled_modules))`,
+  );
   const associations = await selectUninvoicedSubscriptions(database, clock.now())
     .select('associationId')
     .distinct()

@@ -122,3 +122,28 @@ test('subscribers are notified of a new price', async () => {
 
   expect((await listTestNotifications(resident))[0]?.body).toMatch(/200,00\skr/);
 });
+
+test('a month without a run is invoiced afterwards', async () => {
+  const resident = await createSubscriber();
+
+  await setServerTime('2027-04-02T08:10:00Z');
+  await runScheduledJob(issueGymInvoicesJob);
+
+  expect((await listTestInvoices(resident)).map(({ month }) => month).toSorted()).toEqual([
+    '2027-02',
+    '2027-03',
+    '2027-04',
+  ]);
+});
+
+test('a month that starts while the module is disabled is not invoiced', async () => {
+  const resident = await createSubscriber();
+  await setTestModuleEnabled(resident.association.admin, 'gym', false);
+  await runMarchJob();
+
+  await setServerTime('2027-03-31T08:10:00Z');
+  await setTestModuleEnabled(resident.association.admin, 'gym', true);
+  await runScheduledJob(issueGymInvoicesJob);
+
+  expect(await listTestInvoices(resident)).toMatchObject([{ month: '2027-02' }]);
+});

@@ -1,5 +1,6 @@
 import {
   cancelGymSubscriptionEndpoint,
+  endGymSubscriptionEndpoint,
   getGymEndpoint,
   listGymSubscribersEndpoint,
   setGymPriceEndpoint,
@@ -21,7 +22,10 @@ export function registerGymRoutes(router: Router, dependencies: Dependencies): v
     startGymSubscription(dependencies, actor, input.priceOre),
   );
   router.registerRoute(cancelGymSubscriptionEndpoint, ({ actor }) =>
-    cancelGymSubscription(dependencies, actor),
+    cancelGymSubscription(dependencies, actor, actor.membershipId),
+  );
+  router.registerRoute(endGymSubscriptionEndpoint, ({ actor, input }) =>
+    cancelGymSubscription(dependencies, actor, input.membershipId),
   );
   router.registerRoute(setGymPriceEndpoint, ({ actor, input }) =>
     setGymPrice(dependencies, actor, input.priceOre),

@@ -6,7 +6,10 @@ import type {
   MonthOverview,
 } from '@brf/contract/workflows/accounting';
 import { sql, type RawBuilder } from 'kysely';
-import { createInvoiceLetter } from '../../core/billing/invoices/invoice-pdf.ts';
+import {
+  createInvoiceLetter,
+  selectPrintedInvoices,
+} from '../../core/billing/invoices/invoice-pdf.ts';
 import {
   matchOverdueInvoices,
   selectInvoices,
@@ -117,7 +120,7 @@ export async function downloadNotices(
   actor: MemberActor,
   month: string,
 ): Promise<FileResponse> {
-  const invoices = await selectInvoices(dependencies, actor)
+  const invoices = await selectPrintedInvoices(dependencies.database, actor)
     .where(matchAssociationInvoices(actor))
     .where('month', '=', month)
     .where('status', '=', 'open')

@@ -14,6 +14,7 @@ import {
   type BoardTaskContext,
 } from '../../core/features/board-tasks.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
+import { listCollectionTasks } from './collection.ts';
 import { getArrears } from './receivables.ts';
 import { accountingTranslations } from './translations.ts';
 
@@ -55,6 +56,7 @@ export async function listAccountingTasks(
     .where('status', '=', 'failed');
 
   return [
+    ...(await listCollectionTasks(database, context)),
     ...(await summariseWaitingRecords(database, failedTransfers, {
       kind: 'finance',
       getTitle: getTitle('failedTransfers'),

@@ -5,10 +5,10 @@ import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoin
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import {
-  getHouseholdAccountEndpoint,
-  listHouseholdAccountsEndpoint,
-  listStatementEndpoint,
+  type getHouseholdAccountEndpoint,
   type HouseholdAccount,
+  type listHouseholdAccountsEndpoint,
+  type listStatementEndpoint,
 } from '@brf/contract/workflows/accounting/household-accounts';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { createHouseholdOcr } from '../../core/billing/invoices/ocr.ts';

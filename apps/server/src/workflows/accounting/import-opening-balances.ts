@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@brf/contract/errors';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { addDays } from '@brf/contract/values/dates';
-import { importOpeningBalancesEndpoint } from '@brf/contract/workflows/accounting/household-accounts';
+import type { importOpeningBalancesEndpoint } from '@brf/contract/workflows/accounting/household-accounts';
 import { sql } from 'kysely';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { sumAmounts } from '../../core/billing/amounts.ts';

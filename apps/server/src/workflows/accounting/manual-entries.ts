@@ -3,13 +3,14 @@ import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { formatAmount } from '@brf/contract/values/money';
 import {
-  creditInvoiceEndpoint,
+  type creditInvoiceEndpoint,
   type recordPaymentEndpoint,
   type voidInvoiceEndpoint,
 } from '@brf/contract/workflows/accounting';
-import { recordHouseholdPaymentEndpoint } from '@brf/contract/workflows/accounting/household-accounts';
+import type { recordHouseholdPaymentEndpoint } from '@brf/contract/workflows/accounting/household-accounts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import {
+  createAmountDueNotification,
   publishInvoiceChange,
   type InvoiceRow,
 } from '../../core/billing/invoices/invoice-events.ts';
@@ -20,13 +21,14 @@ import { creditInvoice, getCreditableOre } from '../../core/billing/ledger/credi
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import { recordPayments } from '../../core/billing/ledger/received-payments.ts';
 import { getDebtorHouseholdId } from '../../core/billing/ledger/revenue-entries.ts';
+import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
 import { getHouseholdAccount } from './household-accounts.ts';
 
-async function getBankInvoiceForUpdate(
+export async function getBankInvoiceForUpdate(
   transaction: Transaction,
   actor: MemberActor,
   invoiceId: string,
@@ -221,13 +223,9 @@ export async function voidInvoiceManually(
     assertOpen(invoice);
 
     await voidInvoice(transaction, dependencies, invoiceId, reason);
-    await announceCorrection(
-      transaction,
-      dependencies,
-      actor.associationId,
-      [getDebtorHouseholdId(invoice)],
-      'void',
-    );
+    await sendNotifications(transaction, dependencies, [
+      { ...createAmountDueNotification(invoice, 'voidedTitle'), sendsMail: true },
+    ]);
     const subject = `${invoice.invoiceNumber}, ${reason}`;
     await recordAuditEvent(transaction, dependencies.clock, actor, 'invoice_voided', subject);
   });

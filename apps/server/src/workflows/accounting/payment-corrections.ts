@@ -1,7 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { formatAmount } from '@brf/contract/values/money';
-import {
+import type {
   movePaymentEndpoint,
   resolveReviewItemsEndpoint,
 } from '@brf/contract/workflows/accounting/payments';

@@ -4,7 +4,7 @@ import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { parseAmount } from '@brf/contract/values/money';
 import {
-  listPaymentsEndpoint,
+  type listPaymentsEndpoint,
   type Payment,
   type PaymentSummary,
 } from '@brf/contract/workflows/accounting/payments';

@@ -1,6 +1,6 @@
 import type { LedgerAccount } from '@brf/contract/core/ledger';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
-import {
+import type {
   getArrearsEndpoint,
   getReceivablesEndpoint,
 } from '@brf/contract/workflows/accounting/household-accounts';

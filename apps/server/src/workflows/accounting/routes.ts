@@ -12,6 +12,13 @@ import {
   voidInvoiceEndpoint,
 } from '@brf/contract/workflows/accounting';
 import {
+  downloadPledgeNoticesEndpoint,
+  getCollectionEndpoint,
+  markPledgeNoticesSentEndpoint,
+  sendReminderEndpoint,
+  setRemindersPausedEndpoint,
+} from '@brf/contract/workflows/accounting/collection';
+import {
   closePeriodEndpoint,
   exportAccountsEndpoint,
   exportSieEndpoint,
@@ -49,6 +56,12 @@ import {
   listAssociationInvoices,
 } from './association-invoices.ts';
 import { importBankFile } from './bank-files/import-bank-file.ts';
+import {
+  downloadPledgeNotices,
+  getCollection,
+  sendReminder,
+  updateCollection,
+} from './collection.ts';
 import { exportAccounts } from './exports/export-csv.ts';
 import { exportSie } from './exports/export-sie.ts';
 import { closePeriod, getLedgerSettings, updateAccountNumbers } from './exports/ledger-settings.ts';
@@ -124,6 +137,35 @@ function registerHouseholdAccountRoutes(router: Router, dependencies: Dependenci
   );
 }
 
+function registerCollectionRoutes(router: Router, dependencies: Dependencies): void {
+  const { database } = dependencies;
+  router.registerRoute(sendReminderEndpoint, ({ actor, input }) =>
+    sendReminder(dependencies, actor, input.invoiceId),
+  );
+  router.registerRoute(getCollectionEndpoint, ({ actor, input }) =>
+    getCollection(database, actor, input.householdId),
+  );
+  router.registerRoute(setRemindersPausedEndpoint, ({ actor, input }) =>
+    updateCollection(
+      dependencies,
+      actor,
+      input,
+      input.isPaused ? 'reminders_paused' : 'reminders_resumed',
+    ),
+  );
+  router.registerDownloadRoute(downloadPledgeNoticesEndpoint, ({ actor, input }) =>
+    downloadPledgeNotices(database, actor, input.householdId),
+  );
+  router.registerRoute(markPledgeNoticesSentEndpoint, ({ actor, input }) =>
+    updateCollection(
+      dependencies,
+      actor,
+      { ...input, pledgeNotifiedOn: actor.today },
+      'pledge_holders_notified',
+    ),
+  );
+}
+
 function registerExportRoutes(router: Router, dependencies: Dependencies): void {
   const { database, clock } = dependencies;
   router.registerDownloadRoute(exportAccountsEndpoint, ({ actor, input }) =>
@@ -147,6 +189,7 @@ function registerExportRoutes(router: Router, dependencies: Dependencies): void 
 export function registerAccountingRoutes(router: Router, dependencies: Dependencies): void {
   registerPaymentRoutes(router, dependencies);
   registerHouseholdAccountRoutes(router, dependencies);
+  registerCollectionRoutes(router, dependencies);
   registerExportRoutes(router, dependencies);
   router.registerRoute(getMonthOverviewEndpoint, ({ actor, input }) =>
     getMonthOverview(dependencies, actor, input.month),

@@ -12,7 +12,18 @@ const en = {
     'Due date',
     'Amount',
   ],
+  formatPledgeTask: (apartmentNumber: string): string =>
+    `Notify the lender of the arrears in apartment ${apartmentNumber}`,
+  pledgeNotice: {
+    heading: 'Notice of unpaid fees',
+    body: 'You hold a pledge in the apartment below. Its fees are more than two weeks overdue by more than one monthly fee. This notice is given under chapter 7, section 31 of the Tenant-Ownership Act.',
+    reference: 'Your reference',
+    apartment: 'Apartment',
+    arrears: 'More than two weeks overdue',
+    oldestDueDate: 'Oldest due date',
+  },
   tasks: {
+    bankImport: 'Import the bank file, so that reminders can go out',
     review: 'Payments to review',
     arrears: 'Overdue invoices',
     failedTransfers: 'Failed refunds and payouts',
@@ -37,7 +48,18 @@ const sv: typeof en = {
     'Förfallodag',
     'Belopp',
   ],
+  formatPledgeTask: (apartmentNumber) =>
+    `Underrätta långivaren om skulden i lägenhet ${apartmentNumber}`,
+  pledgeNotice: {
+    heading: 'Underrättelse om obetalda avgifter',
+    body: 'Ni har pant i bostadsrätten nedan. Avgifter som överstiger en månadsavgift är mer än två veckor försenade. Underrättelsen lämnas enligt 7 kap. 31 § bostadsrättslagen.',
+    reference: 'Er referens',
+    apartment: 'Lägenhet',
+    arrears: 'Mer än två veckor försenat',
+    oldestDueDate: 'Äldsta förfallodag',
+  },
   tasks: {
+    bankImport: 'Importera bankfilen, så att påminnelser kan skickas',
     review: 'Betalningar att granska',
     arrears: 'Förfallna fakturor',
     failedTransfers: 'Misslyckade åter- och utbetalningar',

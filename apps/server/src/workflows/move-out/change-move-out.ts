@@ -12,7 +12,7 @@ import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { reissueLaterFees } from '../../modules/fees/end-household.ts';
+import { transferMonthlyFees } from '../../modules/fees/end-household.ts';
 import { completeMoveOut, endHousehold } from './complete-move-out.ts';
 import { findLeavingHousehold } from './schedule-move-out.ts';
 import { moveOutTranslations } from './translations.ts';
@@ -81,13 +81,8 @@ export async function changeMoveOutDate(
       );
     }
     await saveTakeoverDate(transaction, sellerId, buyerId, moveOutDate);
-    // After a postponement, the seller owes the months in between.
-    await reissueLaterFees(
-      transaction,
-      dependencies,
-      { id: buyerId, associationId, successorId: sellerId, endsOn: date, today },
-      moveOutDate,
-    );
+    await transferMonthlyFees(transaction, dependencies, actor, buyerId, date);
+    await transferMonthlyFees(transaction, dependencies, actor, sellerId, moveOutDate);
     await completeMoveOut(transaction, dependencies, sellerId, today);
 
     await recordAuditEvent(

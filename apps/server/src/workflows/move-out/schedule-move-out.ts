@@ -19,6 +19,7 @@ import type { Database, Transaction } from '../../infrastructure/database/databa
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
+import { transferMonthlyFees } from '../../modules/fees/end-household.ts';
 import { countPendingRecords } from '../count-pending-records.ts';
 import { completeMoveOut } from './complete-move-out.ts';
 import { moveOutTranslations } from './translations.ts';
@@ -115,6 +116,7 @@ async function replaceHousehold(
     apartmentId,
     startsOn: moveOutDate,
   });
+  await transferMonthlyFees(transaction, dependencies, actor, householdId, moveOutDate);
   await completeMoveOut(transaction, dependencies, householdId, actor.today);
   await recordAuditEvent(
     transaction,

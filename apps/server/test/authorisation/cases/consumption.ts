@@ -13,4 +13,18 @@ export const cases = [
   defineCase(consumption.getTariffsEndpoint, { ...admin, access: 'manage_finance' }),
   defineCase(consumption.updateTariffsEndpoint, { ...admin, access: 'manage_finance' }),
   defineCase(consumption.importMeterReadingsEndpoint, { ...admin, access: 'manage_facilities' }),
+  defineCase(consumption.listMeterReadingsEndpoint, {
+    access: 'manage_facilities',
+    module: 'consumption',
+  }),
+  defineCase(consumption.setMeterReadingEndpoint, {
+    access: 'manage_facilities',
+    module: 'consumption',
+    createInput: async ({ apartment }) => ({
+      apartmentId: apartment.id,
+      month: '2027-01',
+      kind: 'water' as const,
+      value: 4,
+    }),
+  }),
 ];

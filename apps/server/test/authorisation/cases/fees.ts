@@ -39,4 +39,11 @@ export const cases = [
     access: 'manage_finance',
     createInput: createTestOneOffInvoice,
   }),
+  defineCase(fees.previewFeeRunEndpoint, { access: 'read_finance', module: 'fees' }),
+  defineCase(fees.distributeFeesEndpoint, { access: 'manage_finance', module: 'fees' }),
+  defineCase(fees.deleteApartmentFeeEndpoint, {
+    access: 'manage_finance',
+    module: 'fees',
+    createInput: async ({ apartment }) => ({ apartmentId: apartment.id, startMonth: '2027-06' }),
+  }),
 ];

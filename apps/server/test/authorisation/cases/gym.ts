@@ -7,4 +7,9 @@ export const cases = [
   defineCase(gym.cancelGymSubscriptionEndpoint, { access: 'household', module: 'gym' }),
   defineCase(gym.setGymPriceEndpoint, { access: 'manage_finance', module: 'gym' }),
   defineCase(gym.listGymSubscribersEndpoint, { access: 'read_finance', module: 'gym' }),
+  defineCase(gym.endGymSubscriptionEndpoint, {
+    access: 'manage_finance',
+    module: 'gym',
+    createInput: async ({ membershipId }) => ({ membershipId }),
+  }),
 ];

@@ -1,9 +1,22 @@
+import {
+  getBillingSettingsEndpoint,
+  updateBillingSettingsEndpoint,
+} from '@brf/contract/core/billing-settings';
 import * as ledger from '@brf/contract/core/ledger';
+import {
+  downloadPledgeNoticesEndpoint,
+  getCollectionEndpoint,
+  markPledgeNoticesSentEndpoint,
+  sendReminderEndpoint,
+  setRemindersPausedEndpoint,
+} from '@brf/contract/workflows/accounting/collection';
 import * as books from '@brf/contract/workflows/accounting/exports';
 import * as accounts from '@brf/contract/workflows/accounting/household-accounts';
 import * as payments from '@brf/contract/workflows/accounting/payments';
+import { createTestOneOffInvoice, setTestFee } from '../../factories/fees.ts';
 import { moveTestPayment, recordTestHouseholdPayment } from '../../factories/ledger.ts';
-import type { TestResident } from '../../factories/members.ts';
+import { setTestModuleEnabled, type TestResident } from '../../factories/members.ts';
+import { createTestPledge } from '../../factories/registers.ts';
 import { defineCase } from '../authorisation-case.ts';
 
 async function createPaymentInput(owner: TestResident) {
@@ -52,6 +65,35 @@ export const cases = [
     createInput: (owner) => recordTestHouseholdPayment(owner, 10_000),
   }),
   defineCase(accounts.importOpeningBalancesEndpoint, treasurer),
+  defineCase(getBillingSettingsEndpoint, treasurer),
+  defineCase(updateBillingSettingsEndpoint, treasurer),
+  defineCase(sendReminderEndpoint, {
+    ...treasurer,
+    async createInput(owner) {
+      await setTestModuleEnabled(owner, 'fees', true);
+      return { invoiceId: (await createTestOneOffInvoice(owner)).id };
+    },
+  }),
+  defineCase(getCollectionEndpoint, accountReader),
+  defineCase(setRemindersPausedEndpoint, {
+    ...treasurer,
+    createInput: async ({ householdId }) => ({ householdId, isPaused: true }),
+  }),
+  defineCase(downloadPledgeNoticesEndpoint, {
+    ...treasurer,
+    async createInput(owner) {
+      await setTestModuleEnabled(owner, 'fees', true);
+      await setTestFee(owner);
+      await createTestPledge(owner);
+      await owner.apiClient.uploadFile(
+        accounts.importOpeningBalancesEndpoint,
+        { mode: 'save' },
+        `apartmentNumber;balance;dueDate\n${owner.apartment.apartmentNumber};9000;2026-12-31`,
+      );
+      return { householdId: owner.householdId };
+    },
+  }),
+  defineCase(markPledgeNoticesSentEndpoint, { ...accountReader, ...treasurer }),
   defineCase(books.exportAccountsEndpoint, reader),
   defineCase(books.exportSieEndpoint, reader),
   defineCase(books.getLedgerSettingsEndpoint, reader),

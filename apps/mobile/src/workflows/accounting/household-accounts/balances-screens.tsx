@@ -50,11 +50,11 @@ function Balances({ initialFilter }: { initialFilter: (typeof filters)[number] }
         {({ receivablesOre, unallocatedOre }) => (
           <Card>
             <DetailRow
-              label={t('accounting.ledgerAccounts.receivables')}
+              label={t('billing.ledgerAccounts.receivables')}
               value={formatAmount(receivablesOre)}
             />
             <DetailRow
-              label={t('accounting.ledgerAccounts.unallocated')}
+              label={t('billing.ledgerAccounts.unallocated')}
               value={formatAmount(unallocatedOre)}
             />
           </Card>

@@ -21,6 +21,7 @@ import { QueryView } from '../../../ui/feedback/query-view.tsx';
 import { Card } from '../../../ui/layout.tsx';
 import { DetailRow } from '../../../ui/lists/detail-row.tsx';
 import { Screen } from '../../../ui/screens/screen.tsx';
+import { CollectionSection } from './collection-section.tsx';
 
 function AccountCard({
   id: householdId,
@@ -84,7 +85,16 @@ export function HouseholdAccountScreen(): ReactNode {
         query={query}
         getRowAction={getRowAction}
         header={
-          <QueryView query={accountQuery}>{(account) => <AccountCard {...account} />}</QueryView>
+          <QueryView query={accountQuery}>
+            {(account) => (
+              <>
+                <AccountCard {...account} />
+                <RequiresAccess access="manage_finance">
+                  <CollectionSection householdId={householdId} />
+                </RequiresAccess>
+              </>
+            )}
+          </QueryView>
         }
       />
     </Screen>

@@ -27,8 +27,20 @@ import { Screen } from '../../../ui/screens/screen.tsx';
 function useDescribePayment(): (payment: PaymentSummary) => { title: string; subtitle: string } {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  return ({ amountOre, isOutgoing, payerName, apartmentNumber, bookedOn, reference, reason }) => ({
-    title: joinDetails(formatAmount(isOutgoing ? -amountOre : amountOre), payerName),
+  return ({
+    amountOre,
+    isOutgoing,
+    payerName,
+    apartmentNumber,
+    bookedOn,
+    reference,
+    reason,
+    method,
+  }) => ({
+    title: joinDetails(
+      formatAmount(isOutgoing ? -amountOre : amountOre),
+      payerName || (method === 'provider' && t('billing.methods.provider')),
+    ),
     subtitle: joinDetails(
       formatDate(bookedOn),
       apartmentNumber === null ? reference : t('common.apartment', { apartmentNumber }),

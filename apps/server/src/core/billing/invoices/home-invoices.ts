@@ -1,7 +1,6 @@
-import type { HomeInvoices } from '@brf/contract/core/billing';
-import type { Known } from '@brf/contract/protocol/unknown-values';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
+import type { InvoiceRow } from './invoice-events.ts';
 import { matchVisibleInvoices, selectInvoiceSummaries } from './read-invoices.ts';
 
 const HOME_INVOICE_COUNT = 3;
@@ -9,7 +8,7 @@ const HOME_INVOICE_COUNT = 3;
 export async function getHomeInvoices(
   { database }: Dependencies,
   actor: MemberActor,
-): Promise<Known<HomeInvoices>> {
+): Promise<(InvoiceRow & { isOverdue: boolean })[]> {
   return selectInvoiceSummaries(database, actor)
     .where(matchVisibleInvoices(actor))
     .where('status', '=', 'open')

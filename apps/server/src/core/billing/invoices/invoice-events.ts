@@ -56,7 +56,7 @@ function createPayerNotification(
 
 export function createAmountDueNotification(
   invoice: InvoiceRow,
-  titleKey: 'issuedTitle' | 'overdueTitle' | 'reopenedTitle',
+  titleKey: 'issuedTitle' | 'overdueTitle' | 'reopenedTitle' | 'voidedTitle',
 ): NewNotification {
   return createPayerNotification(invoice, (language) => ({
     title: billingTranslations[language][titleKey],

@@ -1,16 +1,93 @@
-import { getRemainingOre } from '@brf/contract/core/billing';
+import { getRemainingOre, summariseVat } from '@brf/contract/core/billing';
+import { ApiError } from '@brf/contract/errors';
 import type { Language } from '@brf/contract/values/fields';
 import { formatAmount } from '@brf/contract/values/money';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Dependencies } from '../../../dependencies.ts';
 import { formatDate, getLocalDate } from '../../../infrastructure/calendar.ts';
+import type { Database } from '../../../infrastructure/database/database.ts';
+import type { DB } from '../../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../../infrastructure/http/router.ts';
 import type { Block, Field, Letter } from '../../../infrastructure/pdf/printed-document.ts';
 import { renderPdf } from '../../../infrastructure/pdf/render-pdf.ts';
+import { selectBalanceOre } from '../ledger/balance-notifications.ts';
+import { getDebtorHouseholdId } from '../ledger/revenue-entries.ts';
 import { ledgerTranslations } from '../ledger/translations.ts';
 import { billingTranslations } from '../translations.ts';
 import { formatInvoiceTitle } from './invoice-title.ts';
-import { getInvoice, type InvoiceResult } from './read-invoices.ts';
+import {
+  matchVisibleInvoices,
+  selectInvoices,
+  type InvoiceContext,
+  type InvoiceResult,
+} from './read-invoices.ts';
+
+type PrintedInvoice = InvoiceResult & { ownerNames: string[]; balanceOre: number | null };
+
+/** The caller adds the access filter. */
+export function selectPrintedInvoices(
+  database: Database,
+  context: InvoiceContext,
+): SelectQueryBuilder<DB, 'invoices', PrintedInvoice> {
+  return selectInvoices({ database, paymentProvider: null }, context).select([
+    sql<string[]>`array(
+      select name from household_persons join persons on persons.id = person_id
+      where household_id = invoices.household_id and relation = 'owner' and not is_protected
+        and daterange(starts_on, ends_on) @> invoices.due_date
+      order by name
+    )`.as('ownerNames'),
+    sql<
+      number | null
+    >`(select ${selectBalanceOre()} from households where id = invoices.household_id)`.as(
+      'balanceOre',
+    ),
+  ]);
+}
+
+function listVatFields({ lines, organisationNumber }: InvoiceResult, language: Language): Field[] {
+  const texts = billingTranslations[language].pdf;
+  const fields = summariseVat(lines).map(({ percent, vatOre, netOre }) => ({
+    label: texts.formatVat(percent, formatAmount(netOre)),
+    value: formatAmount(vatOre),
+  }));
+  return fields.length > 0 && organisationNumber
+    ? [...fields, { label: texts.vatNumber, value: `SE${organisationNumber.replace('-', '')}01` }]
+    : fields;
+}
+
+/** The UsingQR code that Swedish bank apps scan. */
+function listQrBlocks(invoice: InvoiceResult, language: Language): Block[] {
+  const { status, ocr, bankgiro, payeeName, organisationNumber, dueDate } = invoice;
+  if (status !== 'open' || ocr === null || bankgiro === '') {
+    return [];
+  }
+  const fields = {
+    uqr: 1,
+    tp: 1,
+    nme: payeeName,
+    cid: organisationNumber ?? '',
+    iref: ocr,
+    ddt: dueDate.replaceAll('-', ''),
+    due: getRemainingOre(invoice) / 100,
+    pt: 'BG',
+    acc: bankgiro,
+  };
+  const content = JSON.stringify(fields).replace(
+    /[^ -~]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+  const texts = billingTranslations[language].pdf;
+  return [
+    {
+      type: 'qrCode',
+      content,
+      label: texts.amountDue,
+      value: formatAmount(getRemainingOre(invoice)),
+      hint: texts.scanHint,
+    },
+  ];
+}
 
 function listPaymentFields(
   { credits, payments, refunds }: InvoiceResult,
@@ -54,7 +131,7 @@ function createPaymentAction(invoice: InvoiceResult, language: Language): Letter
 }
 
 export function createInvoiceLetter(
-  invoice: InvoiceResult,
+  invoice: PrintedInvoice,
   { language, timeZone }: Pick<MemberActor, 'language' | 'timeZone'>,
 ): Letter {
   const { apartmentNumber, streetAddress, organisationNumber } = invoice;
@@ -65,6 +142,11 @@ export function createInvoiceLetter(
     label: description === invoice.description ? title : description,
     value: formatAmount(amountOre),
   }));
+  const names = invoice.buyerName ?? invoice.ownerNames.join(', ');
+  const hasBalance = invoice.status === 'open' && getDebtorHouseholdId(invoice) !== null;
+  const balanceFields = hasBalance
+    ? [{ label: texts.balance, value: formatAmount(invoice.balanceOre ?? 0) }]
+    : [];
   const blocks = [
     { type: 'fields', fields: lineFields },
     {
@@ -72,7 +154,14 @@ export function createInvoiceLetter(
       fields: [{ label: texts.total, value: formatAmount(invoice.amountOre) }],
       isBold: true,
     },
-    { type: 'fields', fields: listPaymentFields(invoice, language) },
+    {
+      type: 'fields',
+      fields: [
+        ...listVatFields(invoice, language),
+        ...listPaymentFields(invoice, language),
+        ...balanceFields,
+      ],
+    },
   ] satisfies Block[];
   return {
     language,
@@ -85,9 +174,12 @@ export function createInvoiceLetter(
       lines: streetAddress === null ? [] : [streetAddress],
     },
     heading: texts.headings[invoice.status],
-    subtitle: `${title}\n${texts.invoiceNumber} ${invoice.invoiceNumber} · ${texts.invoiceDate} ${invoiceDate}`,
+    subtitle: `${[title, names].filter(Boolean).join(' · ')}\n${texts.invoiceNumber} ${invoice.invoiceNumber} · ${texts.invoiceDate} ${invoiceDate}`,
     action: invoice.status === 'open' ? createPaymentAction(invoice, language) : undefined,
-    blocks: blocks.filter(({ fields }) => fields.length > 0),
+    blocks: [
+      ...blocks.filter(({ fields }) => fields.length > 0),
+      ...listQrBlocks(invoice, language),
+    ],
     contact: texts.formatContact(invoice.payeeName),
   };
 }
@@ -97,7 +189,10 @@ export async function downloadInvoice(
   actor: MemberActor,
   invoiceId: string,
 ): Promise<FileResponse> {
-  const invoice = await getInvoice(dependencies, actor, invoiceId);
+  const invoice = await selectPrintedInvoices(dependencies.database, actor)
+    .where(matchVisibleInvoices(actor))
+    .where('id', '=', invoiceId)
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { invoiceId }));
   const heading = billingTranslations[actor.language].pdf.headings[invoice.status];
   return renderPdf(`${heading} ${invoice.invoiceNumber}`, [createInvoiceLetter(invoice, actor)]);
 }

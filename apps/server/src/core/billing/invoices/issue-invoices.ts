@@ -7,8 +7,8 @@ import type { Clock } from '../../../infrastructure/clock.ts';
 import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { DB } from '../../../infrastructure/database/schema.generated.ts';
-import { sendNotifications } from '../../notifications/send-notifications.ts';
 import { sumAmounts } from '../amounts.ts';
+import { getBillingSettings } from '../billing-settings.ts';
 import { getLedgerDates, lockLedger, postEntries } from '../ledger/journal.ts';
 import {
   createRevenueEntries,
@@ -17,12 +17,10 @@ import {
 } from '../ledger/revenue-entries.ts';
 import { settleBalances } from '../ledger/settle-balances.ts';
 import { getAssociationPayeeId } from '../payees.ts';
-import {
-  createAmountDueNotification,
-  publishBulkInvoiceChange,
-  type InvoiceRow,
-} from './invoice-events.ts';
+import { deliverInvoices } from './deliver-invoices.ts';
+import { publishBulkInvoiceChange, type InvoiceRow } from './invoice-events.ts';
 import { createInvoiceOcr } from './ocr.ts';
+import { computeVat, listRevenueLines } from './vat.ts';
 
 /** Null for the kinds whose payee is not the association. */
 const defaultAccountsByKind: Record<InvoiceKind, LedgerAccount | null> = {
@@ -39,6 +37,12 @@ export interface InvoiceIssuer {
   payeeId: string;
 }
 
+interface DraftLine extends InvoiceLine {
+  account?: LedgerAccount;
+  /** Selects the VAT rate. The default is the start of `recurringMonth`, or else today. */
+  supplyDate?: string;
+}
+
 export interface InvoiceDraft {
   kind: InvoiceKind;
   /** Null only for a buyer without a household. */
@@ -47,7 +51,7 @@ export interface InvoiceDraft {
   buyerMembershipId: string | null;
   description: string;
   /** A deduction is a line with a negative amount. */
-  lines: (InvoiceLine & { account?: LedgerAccount })[];
+  lines: DraftLine[];
   dueDate: string;
   /** No payment can start after this time. The owning module voids the invoice. */
   expiresAt?: Date;
@@ -65,9 +69,7 @@ async function postInvoices(
   const { today } = await getLedgerDates(transaction, clock, associationId);
   const linesByInvoiceId = Map.groupBy(lines, ({ invoiceId }) => invoiceId);
   const entries = invoices.flatMap((invoice) => {
-    const revenue = (linesByInvoiceId.get(invoice.id) ?? []).flatMap(({ account, amountOre }) =>
-      account === null ? [] : [{ account, amountOre }],
-    );
+    const revenue = (linesByInvoiceId.get(invoice.id) ?? []).flatMap(listRevenueLines);
     return createRevenueEntries(invoice, revenue, today, {
       type: revenue[0]?.account === 'opening' ? 'opening' : 'invoice',
     });
@@ -111,15 +113,18 @@ export async function insertInvoices(
       createdAt,
     };
   });
-  const lineValues = drafts.flatMap(({ id: invoiceId, kind, lines }) =>
-    lines.map(({ description, amountOre, account }, lineIndex) => ({
-      account: account ?? defaultAccountsByKind[kind],
-      associationId,
-      invoiceId,
-      lineIndex,
-      description,
-      amountOre,
-    })),
+  const { today } = await getLedgerDates(transaction, clock, associationId);
+  const settings = await getBillingSettings(transaction, associationId);
+  const lineValues = drafts.flatMap(({ id: invoiceId, kind, lines, recurringMonth }) =>
+    lines.map(({ description, amountOre, supplyDate, ...line }, lineIndex) => {
+      const account = line.account ?? defaultAccountsByKind[kind];
+      const vat = computeVat(
+        settings,
+        { account, amountOre },
+        supplyDate ?? (recurringMonth === undefined ? today : `${recurringMonth}-01`),
+      );
+      return { ...vat, associationId, invoiceId, lineIndex, account, description, amountOre };
+    }),
   );
 
   const invoices: InvoiceRow[] = [];
@@ -162,10 +167,6 @@ export async function issueAssociationInvoices(
     .where('id', '=', sql<string>`any(${invoices.map(({ id }) => id)})`)
     .where('status', '=', 'open')
     .execute();
-  await sendNotifications(
-    transaction,
-    dependencies,
-    openInvoices.map((invoice) => createAmountDueNotification(invoice, 'issuedTitle')),
-  );
+  await deliverInvoices(transaction, dependencies, openInvoices, 'issuedTitle');
   await publishBulkInvoiceChange(transaction, associationId);
 }

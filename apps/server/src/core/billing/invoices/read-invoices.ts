@@ -1,4 +1,4 @@
-import type { Invoice, InvoiceSummary, listInvoicesEndpoint } from '@brf/contract/core/billing';
+import type { Invoice, listInvoicesEndpoint } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
@@ -10,13 +10,23 @@ import type { Database } from '../../../infrastructure/database/database.ts';
 import { fetchPage } from '../../../infrastructure/database/pagination.ts';
 import type { DB } from '../../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
+import { selectMemberName } from '../../accounts/member-name.ts';
 import type { InvoiceRow } from './invoice-events.ts';
 
 export type InvoiceResult = InvoiceRow &
-  Omit<Known<Invoice>, 'expiresAt'> & {
+  Omit<Known<Invoice>, 'expiresAt' | 'remindedAt'> & {
     organisationNumber: string | null;
     streetAddress: string | null;
   };
+
+export type InvoiceContext = Pick<MemberActor, 'associationId' | 'today'>;
+
+/** False for a fee, if the association takes those through the bank only. */
+export function acceptsCard(): RawBuilder<boolean> {
+  return sql`(invoices.kind <> 'fee' or (
+    select accepts_cards_for_fees from billing_settings where association_id = invoices.association_id
+  ) is not false)`;
+}
 
 /** A member who has left a household sees only the invoices created before `leftAt`. */
 export function matchVisibleInvoices({
@@ -36,7 +46,7 @@ export function matchOverdueInvoices(today: string | RawBuilder<string>): RawBui
   return sql`(invoices.status = 'open' and invoices.expires_at is null and invoices.due_date < ${today})`;
 }
 
-export function selectApartmentColumn(
+function selectApartmentColumn(
   column: 'apartmentNumber' | 'streetAddress',
 ): RawBuilder<string | null> {
   return sql`(
@@ -48,8 +58,8 @@ export function selectApartmentColumn(
 
 export function selectInvoiceSummaries(
   database: Database,
-  actor: MemberActor,
-): SelectQueryBuilder<DB, 'invoices', InvoiceRow & Known<InvoiceSummary>> {
+  actor: InvoiceContext,
+): SelectQueryBuilder<DB, 'invoices', InvoiceRow & { isOverdue: boolean }> {
   return database
     .selectFrom('invoices')
     .selectAll('invoices')
@@ -75,8 +85,8 @@ function selectInvoicePayments(): RawBuilder<Known<Invoice>['payments'][number]>
 
 /** Selects from all invoices of the actor's association. The caller adds the access filter. */
 export function selectInvoices(
-  { database, paymentProvider }: Dependencies,
-  actor: MemberActor,
+  { database, paymentProvider }: Pick<Dependencies, 'database' | 'paymentProvider'>,
+  actor: InvoiceContext,
 ): SelectQueryBuilder<DB, 'invoices', InvoiceResult> {
   return selectInvoiceSummaries(database, actor).select((builder) => {
     const payee = builder.selectFrom('payees').whereRef('payees.id', '=', 'invoices.payeeId');
@@ -93,16 +103,17 @@ export function selectInvoices(
       ),
       payeeAssociation.select('organisationNumber').as('organisationNumber'),
       payee.select('bankgiro').$asScalar().$notNull().as('bankgiro'),
-      sql<boolean>`${paymentProvider !== null} and ${payee.select('isOnboarded')}`.as(
+      sql<boolean>`${paymentProvider !== null} and ${payee.select('isOnboarded')} and ${acceptsCard()}`.as(
         'isPayableInApp',
       ),
       sql<boolean>`${pendingPayment} is not null`.as('hasPendingPayment'),
+      selectMemberName('invoices.buyerMembershipId').as('buyerName'),
       selectApartmentColumn('apartmentNumber').as('apartmentNumber'),
       selectApartmentColumn('streetAddress').as('streetAddress'),
       jsonArrayFrom(
         builder
           .selectFrom('invoiceLines')
-          .select(['invoiceLines.description', 'invoiceLines.amountOre'])
+          .select(['invoiceLines.description', 'invoiceLines.amountOre', 'vatPercent', 'vatOre'])
           .whereRef('invoiceLines.invoiceId', '=', 'invoices.id')
           .orderBy('lineIndex'),
       ).as('lines'),

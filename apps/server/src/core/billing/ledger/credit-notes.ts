@@ -1,9 +1,9 @@
 import { getRemainingOre } from '@brf/contract/core/billing';
-import type { EntryType } from '@brf/contract/core/ledger';
-import type { NotNull } from 'kysely';
+import type { EntryType, LedgerAccount } from '@brf/contract/core/ledger';
+import { sql } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Clock } from '../../../infrastructure/clock.ts';
-import type { Transaction } from '../../../infrastructure/database/database.ts';
+import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
 import type { CreditNoteKind } from '../../../infrastructure/database/schema.generated.ts';
 import { takeAmounts } from '../amounts.ts';
 import { publishInvoiceChange, type InvoiceRow } from '../invoices/invoice-events.ts';
@@ -24,6 +24,8 @@ interface NewCreditNote {
   kind: CreditNoteKind;
   amountOre: number;
   reason: string;
+  /** Limits the note to the revenue of one account. */
+  account?: LedgerAccount;
 }
 
 const entryTypesByKind: Record<CreditNoteKind, EntryType> = {
@@ -43,25 +45,21 @@ export function getCreditableOre({
   return status === 'void' ? 0 : amountOre - creditedOre - refundedOre;
 }
 
-/** The split is cumulative, so that credit notes for the whole invoice reverse each line exactly. */
-async function listReversedRevenue(
-  transaction: Transaction,
-  invoice: InvoiceRow,
-  amountOre: number,
+/** The invoice's revenue and VAT per account, net of credit notes. */
+export function listRemainingRevenue(
+  database: Database,
+  invoiceId: string,
 ): Promise<RevenueLine[]> {
-  const lines = await transaction
-    .selectFrom('invoiceLines')
-    .select(['account', 'amountOre'])
-    .where('invoiceId', '=', invoice.id)
-    .orderBy('lineIndex')
-    .$narrowType<{ account: NotNull }>()
+  return database
+    .selectFrom('journalEntries')
+    .innerJoin('journalLines', 'journalLines.entryId', 'journalEntries.id')
+    .select(['account', sql<number>`-sum(journal_lines.amount_ore)::bigint`.as('amountOre')])
+    .where('invoiceId', '=', invoiceId)
+    .where('paymentId', 'is', null)
+    .where('account', 'not in', ['receivables', 'prepaid', 'losses'])
+    .groupBy('account')
+    .orderBy('account')
     .execute();
-  const earlierOre = invoice.creditedOre + invoice.refundedOre;
-  const earlierLines = splitProportionally(lines, earlierOre);
-  return splitProportionally(lines, earlierOre + amountOre).map((line, index) => ({
-    account: line.account,
-    amountOre: (earlierLines[index]?.amountOre ?? 0) - line.amountOre,
-  }));
 }
 
 /** Reduces a locked invoice. The caller releases what is then paid beyond its total. */
@@ -69,7 +67,7 @@ export async function saveCreditNote(
   transaction: Transaction,
   clock: Clock,
   invoice: InvoiceRow,
-  note: NewCreditNote,
+  { account, ...note }: NewCreditNote,
 ): Promise<void> {
   const { id: invoiceId, associationId } = invoice;
   const { kind, amountOre, reason } = note;
@@ -80,10 +78,11 @@ export async function saveCreditNote(
   await deriveInvoiceBalances(transaction, [invoiceId]);
   if (isAssociationInvoice(invoice)) {
     const { today } = await getLedgerDates(transaction, clock, associationId);
-    const revenue: RevenueLine[] =
-      kind === 'write_off'
-        ? [{ account: 'losses', amountOre: -amountOre }]
-        : await listReversedRevenue(transaction, invoice, amountOre);
+    const singleAccount = kind === 'write_off' ? 'losses' : account;
+    const revenue =
+      singleAccount === undefined
+        ? splitProportionally(await listRemainingRevenue(transaction, invoiceId), -amountOre)
+        : [{ account: singleAccount, amountOre: -amountOre }];
     await postEntries(
       transaction,
       clock,

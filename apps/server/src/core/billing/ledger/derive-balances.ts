@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { withdrawPendingDeliveries } from '../../delivery/deliver-notices.ts';
 
-/** Derives the amounts and the status of invoices from their allocations and credit notes. */
+/** Derives the amounts and the status of invoices from their allocations and credit notes. A settled one needs no letter. */
 export async function deriveInvoiceBalances(
   transaction: Transaction,
   invoiceIds: string[],
 ): Promise<void> {
-  await sql`
+  const { rows } = await sql<{ id: string; associationId: string; status: string }>`
     update invoices set (paid_ore, refunded_ore, credited_ore, status, paid_on) = (
       select paid.amount_ore, notes.refunded_ore, notes.credited_ore, derived.status,
         case when derived.status in ('paid', 'refunded') then paid.paid_on end
@@ -32,7 +33,19 @@ export async function deriveInvoiceBalances(
       ) derived
     )
     where id = any(${invoiceIds})
+    returning id, association_id, status
   `.execute(transaction);
+  const settledInvoices = rows.filter(({ status }) => status !== 'open');
+  for (const [associationId, invoices] of Map.groupBy(
+    settledInvoices,
+    (invoice) => invoice.associationId,
+  )) {
+    await withdrawPendingDeliveries(
+      transaction,
+      associationId,
+      invoices.map(({ id }) => id),
+    );
+  }
 }
 
 /** A refund is no longer available from the time that it is requested. */

@@ -1,5 +1,6 @@
 create type ledger_account as enum (
   'receivables', 'bank', 'provider_clearing', 'unallocated', 'prepaid', 'fees', 'extras', 'charges',
+  'parking', 'water', 'electricity', 'reminder_fees', 'interest', 'vat_25', 'vat_12', 'vat_6',
   'gym', 'bookings', 'losses', 'other_income', 'opening'
 );
 create type journal_entry_type as enum (
@@ -139,6 +140,7 @@ create table journal_entries (
   foreign key (association_id, payment_id) references payments (association_id, id)
 );
 create index on journal_entries (association_id, posted_on, sequence);
+create index on journal_entries (invoice_id) where payment_id is null;
 create index on journal_entries (payment_id) where payment_id is not null;
 
 create table journal_lines (

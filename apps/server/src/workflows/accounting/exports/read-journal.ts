@@ -2,7 +2,7 @@ import type { EntryType, LedgerAccount } from '@brf/contract/core/ledger';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { addDays } from '@brf/contract/values/dates';
-import { exportAccountsEndpoint } from '@brf/contract/workflows/accounting/exports';
+import type { exportAccountsEndpoint } from '@brf/contract/workflows/accounting/exports';
 import { sql } from 'kysely';
 import { selectMemberName } from '../../../core/accounts/member-name.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';

@@ -1,0 +1,69 @@
+import { sql, type NotNull } from 'kysely';
+import type { DatabaseDependencies } from '../../../dependencies.ts';
+import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { deliverNotices, withdrawPendingDeliveries } from '../../delivery/deliver-notices.ts';
+import type { Notice } from '../../delivery/notice.ts';
+import { sendNotifications } from '../../notifications/send-notifications.ts';
+import { getLedgerDates } from '../ledger/journal.ts';
+import { getDebtorHouseholdId } from '../ledger/revenue-entries.ts';
+import { billingTranslations } from '../translations.ts';
+import { createAmountDueNotification, type InvoiceRow } from './invoice-events.ts';
+import { createInvoiceLetter, selectPrintedInvoices } from './invoice-pdf.ts';
+
+/**
+ * Sends a household's invoices by app, e-mail or letter, and any other as a notification.
+ * The invoices are open, and of one association.
+ */
+export async function deliverInvoices(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  invoices: InvoiceRow[],
+  titleKey: 'issuedTitle' | 'overdueTitle',
+): Promise<void> {
+  const isReminder = titleKey === 'overdueTitle';
+  const { shared = [], other = [] } = Object.groupBy(invoices, (invoice) =>
+    getDebtorHouseholdId(invoice) === null ? 'other' : 'shared',
+  );
+  await sendNotifications(
+    transaction,
+    dependencies,
+    other.map((invoice) => ({
+      ...createAmountDueNotification(invoice, titleKey),
+      sendsMail: isReminder,
+    })),
+  );
+  const associationId = shared[0]?.associationId;
+  if (associationId === undefined) {
+    return;
+  }
+
+  const invoiceIds = shared.map(({ id }) => id);
+  const { today, timeZone } = await getLedgerDates(transaction, dependencies.clock, associationId);
+  const printedInvoices = await selectPrintedInvoices(transaction, { associationId, today })
+    .where('id', '=', sql<string>`any(${invoiceIds})`)
+    .$narrowType<{ householdId: NotNull }>()
+    .execute();
+  const notices = printedInvoices.map((invoice): Notice => {
+    const { heading, subtitle, action, blocks } = createInvoiceLetter(invoice, {
+      language: 'sv',
+      timeZone,
+    });
+    return {
+      ...createAmountDueNotification(invoice, titleKey),
+      sendsMail: isReminder,
+      sourceId: invoice.id,
+      permission: 'manage_finance',
+      addressees: { householdIds: [invoice.householdId], to: 'residents' },
+      attachmentIds: [],
+      attachesLetter: true,
+      letter: {
+        heading: isReminder ? billingTranslations.sv.pdf.reminder : heading,
+        subtitle,
+        action,
+        blocks,
+      },
+    };
+  });
+  await withdrawPendingDeliveries(transaction, associationId, invoiceIds);
+  await deliverNotices(transaction, dependencies, notices);
+}

@@ -1,0 +1,114 @@
+import { issueFeeInvoicesEndpoint } from '@brf/contract/modules/fees';
+import {
+  downloadPledgeNoticesEndpoint,
+  sendReminderEndpoint,
+  setRemindersPausedEndpoint,
+} from '@brf/contract/workflows/accounting/collection';
+import { listBoardTasksEndpoint } from '@brf/contract/workflows/board';
+import { expect, test } from 'vitest';
+import { createBankFile } from '../../../dev/fakes/bank-file.ts';
+import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
+import { importTestBankFile } from '../../../test/factories/accounting.ts';
+import { getTestInvoice, listTestInvoices } from '../../../test/factories/billing.ts';
+import {
+  createTestFeeExtra,
+  createTestFeeInvoice,
+  createTestFeePayer,
+  setTestBillingSettings,
+} from '../../../test/factories/fees.ts';
+import type { TestUser } from '../../../test/factories/members.ts';
+import { createTestPledge } from '../../../test/factories/registers.ts';
+import { readPdfPages } from '../../../test/read-pdf.ts';
+import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+import { computeInterestOre } from '../../core/billing/collection/late-interest.ts';
+import { sendOverdueRemindersJob } from '../../core/billing/jobs.ts';
+
+await setUpTestServer();
+
+/** The invoice is due on 28 February. */
+async function runReminders(admin: TestUser, date: string, bankDate = date) {
+  await setServerTime(`${date}T09:00:00Z`);
+  await importTestBankFile(
+    admin,
+    createBankFile([{ bookedOn: bankDate, transactions: [{ amountOre: 100 }] }]),
+  );
+  await runScheduledJob(sendOverdueRemindersJob);
+}
+
+async function listTaskTitles(admin: TestUser) {
+  return JSON.stringify(await admin.apiClient.callEndpoint(listBoardTasksEndpoint, {}));
+}
+
+test.each([
+  { date: '2027-03-05', isReminded: false },
+  { date: '2027-03-06', isReminded: true },
+])('on $date, the grace period gives isReminded $isReminded', async ({ date, isReminded }) => {
+  const { admin, resident, invoiceId } = await createTestFeeInvoice();
+
+  await runReminders(admin, date);
+
+  expect((await getTestInvoice(resident, invoiceId)).remindedAt !== null).toBe(isReminded);
+});
+
+test('without a bank file past the due date, the treasurer gets a task instead', async () => {
+  const { admin, resident, invoiceId } = await createTestFeeInvoice();
+
+  await runReminders(admin, '2027-03-06', '2027-02-28');
+
+  expect(await getTestInvoice(resident, invoiceId)).toMatchObject({ remindedAt: null });
+  expect(await listTaskTitles(admin)).toContain('Import the bank file');
+});
+
+test('a paused household is not reminded', async () => {
+  const { admin, resident, invoiceId } = await createTestFeeInvoice();
+  await admin.apiClient.callEndpoint(setRemindersPausedEndpoint, {
+    householdId: resident.householdId,
+    isPaused: true,
+  });
+
+  await runReminders(admin, '2027-03-06');
+
+  expect(await getTestInvoice(resident, invoiceId)).toMatchObject({ remindedAt: null });
+});
+
+test('two reminders give one fee, which joins the interest on the next notice', async () => {
+  const { admin, resident, invoiceId, ocr } = await createTestFeeInvoice();
+  await setTestBillingSettings(admin, { reminderFeeOre: 6000, interestFrom: '2027-01-01' });
+  await runReminders(admin, '2027-03-06');
+  await setServerTime('2027-03-20T08:00:00Z');
+  await admin.apiClient.callEndpoint(sendReminderEndpoint, { invoiceId });
+  await importTestBankFile(
+    admin,
+    createBankFile([
+      { bookedOn: '2027-03-20', transactions: [{ amountOre: 420_000, references: ocr }] },
+    ]),
+  );
+
+  await admin.apiClient.callEndpoint(issueFeeInvoicesEndpoint, {});
+
+  // 4,200 kr at 10 percent for 20 days.
+  expect((await listTestInvoices(resident))[0].lines.slice(1)).toMatchObject([
+    { amountOre: 2301 },
+    { amountOre: 6000 },
+  ]);
+});
+
+test('interest follows the reference rate of each half-year', () => {
+  // 10,000 kr at 11 percent for 10 days, and at 10 percent for 10 days.
+  expect(Math.round(computeInterestOre(1_000_000, '2025-06-20', '2025-07-10'))).toBe(5753);
+});
+
+test('arrears above one fee for more than two weeks give a letter to the pledge holder', async () => {
+  const resident = await createTestFeePayer();
+  await createTestFeeExtra(resident);
+  await createTestPledge(resident);
+  const { admin } = await createTestFeeInvoice(resident);
+
+  await setServerTime('2027-03-15T08:00:00Z');
+
+  const { content } = await admin.apiClient.downloadFile(downloadPledgeNoticesEndpoint, {
+    householdId: resident.householdId,
+  });
+  expect(await listTaskTitles(admin)).toContain('Notify the lender');
+  expect((await readPdfPages(content))[0]).toMatch(/Sparbanken Syd.*LN-4711.*4\s650,00/s);
+});
