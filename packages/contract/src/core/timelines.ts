@@ -12,7 +12,7 @@ import {
 export const MAX_TIMELINE_TEXT_LENGTH = 4000;
 
 /** A `note` is internal: the household never receives it. */
-export const timelineTextKindSchema = z.enum(['message', 'note']);
+const timelineTextKindSchema = z.enum(['message', 'note']);
 export type TimelineTextKind = z.infer<typeof timelineTextKindSchema>;
 
 export const timelineEntrySchema = z.object({

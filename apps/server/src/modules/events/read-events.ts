@@ -27,7 +27,7 @@ export type EventRow = Selectable<DB['events']>;
 export type EventView = EventRow &
   Pick<AssociationEvent, 'hasEnded' | 'participantCount' | 'ownPersonCount'>;
 
-export function selectEvents(
+function selectEvents(
   database: Database,
   now: Date,
   { associationId, householdId }: MemberActor,
