@@ -94,27 +94,22 @@ export async function reviseDeliveries(
   await publishDeliveryChange(transaction, associationId);
 }
 
-/** Deletes the source's deliveries, which withdraws its unsent e-mail and its waiting letters. */
-export async function deleteDeliveries(
+export function deleteDeliveries(
   transaction: Transaction,
   { associationId, sourceId }: NoticeSource,
 ): Promise<void> {
-  await transaction
-    .deleteFrom('deliveries')
-    .where((builder) => builder.and({ associationId, sourceId }))
-    .execute();
-  await publishDeliveryChange(transaction, associationId);
+  return deleteDeliveriesOfSources(transaction, associationId, [sourceId]);
 }
 
-/** Withdraws the unsent e-mail and the waiting letters of the sources. */
-export async function withdrawPendingDeliveries(
+/** Deleting a delivery withdraws its unsent e-mail or its waiting letter. */
+export async function deleteDeliveriesOfSources(
   transaction: Transaction,
   associationId: string,
   sourceIds: string[],
 ): Promise<void> {
   const { numDeletedRows } = await transaction
     .deleteFrom('deliveries')
-    .where((builder) => builder.and({ associationId, status: 'pending' }))
+    .where('associationId', '=', associationId)
     .where('sourceId', '=', sql<string>`any(${sourceIds})`)
     .executeTakeFirstOrThrow();
   if (numDeletedRows > 0) {

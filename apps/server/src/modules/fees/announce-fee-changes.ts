@@ -1,6 +1,6 @@
 import { statementLink } from '@brf/contract/core/ledger';
 import { formatAmount } from '@brf/contract/values/money';
-import { deliverNotices, withdrawPendingDeliveries } from '../../core/delivery/deliver-notices.ts';
+import { deleteDeliveriesOfSources, deliverNotices } from '../../core/delivery/deliver-notices.ts';
 import type { Notice } from '../../core/delivery/notice.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { formatMonth } from '../../infrastructure/calendar.ts';
@@ -61,7 +61,7 @@ export async function announceFeeChanges(
         },
       };
     });
-  await withdrawPendingDeliveries(
+  await deleteDeliveriesOfSources(
     transaction,
     associationId,
     notices.map(({ sourceId }) => sourceId),

@@ -1,7 +1,7 @@
 import { sql, type NotNull } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
-import { deliverNotices, withdrawPendingDeliveries } from '../../delivery/deliver-notices.ts';
+import { deleteDeliveriesOfSources, deliverNotices } from '../../delivery/deliver-notices.ts';
 import type { Notice } from '../../delivery/notice.ts';
 import { sendNotifications } from '../../notifications/send-notifications.ts';
 import { getLedgerDates } from '../ledger/journal.ts';
@@ -64,6 +64,6 @@ export async function deliverInvoices(
       },
     };
   });
-  await withdrawPendingDeliveries(transaction, associationId, invoiceIds);
+  await deleteDeliveriesOfSources(transaction, associationId, invoiceIds);
   await deliverNotices(transaction, dependencies, notices);
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
-import { withdrawPendingDeliveries } from '../../delivery/deliver-notices.ts';
+import { deleteDeliveriesOfSources } from '../../delivery/deliver-notices.ts';
 
 /** Derives the amounts and the status of invoices from their allocations and credit notes. A settled one needs no letter. */
 export async function deriveInvoiceBalances(
@@ -40,7 +40,7 @@ export async function deriveInvoiceBalances(
     settledInvoices,
     (invoice) => invoice.associationId,
   )) {
-    await withdrawPendingDeliveries(
+    await deleteDeliveriesOfSources(
       transaction,
       associationId,
       invoices.map(({ id }) => id),
