@@ -142,7 +142,7 @@ export function BillingSettingsScreen(): ReactNode {
   return (
     <VersionedFormLoader query={query}>
       {(storedSettings) => {
-        // Saving would drop a rate that only a later version of the app knows.
+        // Saving would drop a rate whose account this app version cannot decode.
         const { data: settings } = billingSettingsSchema.safeParse(storedSettings);
         return settings ? (
           <SettingsForm {...settings} />

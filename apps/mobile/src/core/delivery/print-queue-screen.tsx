@@ -109,14 +109,14 @@ export function LetterQueue({ sourceId, header, onRefresh }: LetterQueueProps): 
     await openBatch(batchId);
   }
 
-  function refetch(): Promise<unknown> {
+  function refetchQueries(): Promise<unknown> {
     return Promise.all([lettersQuery.refetch(), queueQuery.refetch(), onRefresh?.()]);
   }
 
   return (
     <Screen>
       <PagedList
-        query={{ ...lettersQuery, refetch }}
+        query={{ ...lettersQuery, refetch: refetchQueries }}
         layout="rows"
         header={
           <>

@@ -8,7 +8,7 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { FeeApartment } from './read-fees.ts';
 import { feesTranslations } from './translations.ts';
 
-/** Tells the household that has each apartment when its change starts. */
+/** Notifies the household that has each apartment when its change starts. */
 export async function announceFeeChanges(
   transaction: Transaction,
   dependencies: DatabaseDependencies,

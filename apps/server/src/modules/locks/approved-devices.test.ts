@@ -117,7 +117,7 @@ test('allows 10 wrong codes an hour', async () => {
   expect(results).toEqual({ ACTIVATION_CODE_INVALID: 10, TOO_MANY_ATTEMPTS: 2 });
 });
 
-test('the household is told of an approval by push and e-mail', async () => {
+test('the household is notified of an approval by push and e-mail', async () => {
   const { resident, activationCode } = await createTestDoor();
   const member = await createTestHouseholdMember(resident);
   const pushToken = await registerTestPushToken(member);

@@ -129,7 +129,7 @@ test('a visit whose deduction the limit lowers waits for acceptance', async () =
   ]);
 });
 
-test('the resident is told when the series ends because the supplier is removed', async () => {
+test('the resident is notified when the series ends because the supplier is removed', async () => {
   const { association, resident, supplier } = await createWeeklySeries();
   await association.admin.apiClient.callEndpoint(removeSupplierEndpoint, {
     supplierId: supplier.id,

@@ -38,7 +38,7 @@ import { getHouseholdAccount } from './household-accounts.ts';
 import { getBankInvoiceForUpdate } from './manual-entries.ts';
 import { accountingTranslations } from './translations.ts';
 
-/** A lender must be told of arrears that exceed one monthly fee and are more than this late. */
+/** A lender must be notified of arrears that exceed one monthly fee and are more than this late. */
 const PLEDGE_NOTICE_DAYS = 14;
 
 interface PledgeArrears {
