@@ -20,6 +20,7 @@ const UNCOMPARED_FIELDS: Record<string, string[]> = {
   'POST /v1/service-orders': ['supplierId', 'expectedPayOre'],
   // It has no effect on an association document.
   'POST /v1/association/documents': ['staysWithApartment'],
+  'POST /v1/board/documents': ['staysWithApartment'],
   // The id of another thread's entry is NOT_FOUND, because the caller may have lost access to it.
   'POST /v1/message-threads/:threadId/entries': ['threadId'],
   // An association has one store.

@@ -1,7 +1,7 @@
 import { ledgerAccountSchema } from '@brf/contract/core/ledger';
 import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
 import {
-  accountNumbersSchema,
+  accountNumberSchema,
   getLedgerSettingsEndpoint,
   updateAccountNumbersEndpoint,
 } from '@brf/contract/workflows/accounting/exports';
@@ -19,7 +19,7 @@ import { useZodForm } from '../../ui/form/use-zod-form.ts';
 
 const numbersFormSchema = z.record(
   ledgerAccountSchema,
-  createIntegerFieldSchema(accountNumbersSchema.valueType),
+  createIntegerFieldSchema(accountNumberSchema),
 );
 
 function AccountNumbersForm({
@@ -32,7 +32,7 @@ function AccountNumbersForm({
   const form = useZodForm(
     numbersFormSchema,
     Object.fromEntries(
-      Object.entries(accountNumbers).map(([account, number]) => [account, String(number)]),
+      ledgerAccountSchema.options.map((account) => [account, String(accountNumbers[account])]),
     ),
   );
   return (

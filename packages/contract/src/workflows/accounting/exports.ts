@@ -4,8 +4,7 @@ import { defineEndpoint } from '../../protocol/endpoint.ts';
 import { versionSchema } from '../../protocol/record-version.ts';
 import { dateSchema } from '../../values/fields.ts';
 
-export const accountNumbersSchema = z.record(ledgerAccountSchema, z.int().min(1000).max(9999));
-export type AccountNumbers = z.infer<typeof accountNumbersSchema>;
+export const accountNumberSchema = z.int().min(1000).max(9999);
 
 export const exportAccountsEndpoint = defineEndpoint({
   method: 'GET',
@@ -27,19 +26,22 @@ export const getLedgerSettingsEndpoint = defineEndpoint({
   topics: ['accounting'],
   input: z.object({}),
   output: z.object({
-    accountNumbers: accountNumbersSchema,
+    accountNumbers: z.record(z.string(), accountNumberSchema),
     version: versionSchema,
     closedThrough: dateSchema.nullable(),
   }),
 });
 
-/** A closed period keeps the numbers that it was closed with. */
+/** An omitted account keeps its number. A closed period keeps the numbers that it was closed with. */
 export const updateAccountNumbersEndpoint = defineEndpoint({
   method: 'PUT',
   path: '/v1/accounting/account-numbers',
   access: 'manage_finance',
   topics: ['accounting'],
-  input: z.object({ accountNumbers: accountNumbersSchema, version: versionSchema }),
+  input: z.object({
+    accountNumbers: z.partialRecord(ledgerAccountSchema, accountNumberSchema),
+    version: versionSchema,
+  }),
   output: z.void(),
 });
 

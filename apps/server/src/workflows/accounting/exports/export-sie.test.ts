@@ -87,7 +87,7 @@ test('the CLI writes the file in CP437', async () => {
   const { resident } = await createTestFeeInvoice();
   const filePath = await writeTemporaryFile('books.si', '');
 
-  runCli([
+  await runCli([
     'export-sie',
     `--association=${resident.association.id}`,
     '--from=2027-02-01',

@@ -1,8 +1,9 @@
-import { ledgerAccountSchema } from '@brf/contract/core/ledger';
+import { ledgerAccountSchema, type LedgerAccount } from '@brf/contract/core/ledger';
 import { ApiError } from '@brf/contract/errors';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
 import { addDays } from '@brf/contract/values/dates';
-import { type AccountNumbers } from '@brf/contract/workflows/accounting/exports';
+import { updateAccountNumbersEndpoint } from '@brf/contract/workflows/accounting/exports';
 import { z } from 'zod';
 import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
 import { getLedgerDates, lockLedger } from '../../../core/billing/ledger/journal.ts';
@@ -11,6 +12,8 @@ import type { Database } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import { assertVersion } from '../../../infrastructure/write-conflicts.ts';
+
+type AccountNumbers = Record<LedgerAccount, number>;
 
 /** From the BAS chart. Other income and opening balances are in the books already, so their defaults cancel out. */
 const DEFAULT_ACCOUNT_NUMBERS: AccountNumbers = {
@@ -96,15 +99,16 @@ export async function listClosedPeriods(
 export async function updateAccountNumbers(
   { database, clock }: Dependencies,
   actor: MemberActor,
-  input: LedgerSettings,
+  input: ParsedInput<typeof updateAccountNumbersEndpoint>,
 ): Promise<void> {
   const { associationId } = actor;
   await database.transaction().execute(async (transaction) => {
     await lockLedger(transaction, associationId);
     const settings = await getLedgerSettings(transaction, associationId);
-    assertVersion(settings, input);
+    const accountNumbers = { ...settings.accountNumbers, ...input.accountNumbers };
+    assertVersion(settings, { ...input, accountNumbers });
     const values = {
-      accountNumbers: encodeAccountNumbers(input.accountNumbers),
+      accountNumbers: encodeAccountNumbers(accountNumbers),
       version: settings.version + 1,
     };
     await transaction
