@@ -9,7 +9,10 @@ import {
   submitTestCard,
 } from '../../../../server/test/factories/billing.ts';
 import { createTestFeeInvoice } from '../../../../server/test/factories/fees.ts';
-import { createTestGymResident } from '../../../../server/test/factories/gym.ts';
+import {
+  createTestGymResident,
+  startTestGymSubscription,
+} from '../../../../server/test/factories/gym.ts';
 import { createTestAssociation } from '../../../../server/test/factories/members.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, restartApp, waitUntilStored } from '../../../test/test-phone.tsx';
@@ -99,9 +102,19 @@ test('an admin activates payments through the provider’s onboarding', async ()
   expect(await screen.findByText('Activated')).toBeOnTheScreen();
 });
 
-test('a cancelled gym membership shows its last day', async () => {
-  await renderApp(await createTestGymResident(), 'gym');
+test('joining the gym requires confirmation and leads to the invoice', async () => {
+  const phone = await renderApp(await createTestGymResident(), 'gym');
+
   await pressButton('Start membership');
+
+  expect(await screen.findByRole('button', { name: 'Pay' })).toBeOnTheScreen();
+  expect(phone.system.confirmations).toHaveLength(1);
+});
+
+test('a cancelled gym membership shows its last day', async () => {
+  const resident = await createTestGymResident();
+  await startTestGymSubscription(resident);
+  await renderApp(resident, 'gym');
 
   await pressButton('Cancel membership');
 

@@ -64,7 +64,12 @@ function TransferStatus({ transfer, onNewCode, renderCompleted }: TransferStatus
     { transferId: transfer.id },
     { refetchInterval: EXPIRY_POLL_INTERVAL_MS },
   );
-  if (hasErrorCode(error, 'NOT_FOUND')) {
+  // `error` is null again during each refetch.
+  const [isExpired, setIsExpired] = useState(false);
+  if (!isExpired && hasErrorCode(error, 'NOT_FOUND')) {
+    setIsExpired(true);
+  }
+  if (isExpired) {
     return (
       <>
         <Notice tone="warning" message={t('computerTransfers.expired')} />
@@ -114,6 +119,7 @@ export function ComputerTransferButton({
       {transfer && (
         <Sheet title={t('computerTransfers.title')} onClose={closeTransfer}>
           <TransferStatus
+            key={transfer.id}
             transfer={transfer}
             onNewCode={createCode}
             renderCompleted={(fileName) =>

@@ -26,7 +26,11 @@ function normaliseCell(text: string): string {
   if (text.length > MAX_CELL_LENGTH) {
     return text;
   }
-  return text.normalize().replaceAll('\u200B', '').replace(/\s+/g, ' ').trim();
+  return text
+    .normalize()
+    .replaceAll('\u200B', '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 /** Empty rows and cells cost one byte in the file, but an allocation each in the parser. */

@@ -204,3 +204,11 @@ describe('a bank payment that equals a manual one', () => {
     expect(await getTestAccount(resident)).toMatchObject({ balanceOre: 270_000 });
   });
 });
+
+test('a control character in a statement is read as a space', async () => {
+  const { admin } = await createTestFeeInvoice();
+
+  await importTestBankFile(admin, 'Bokföringsdag;Text;Belopp\n2027-01-29;Bo Ek\0;10,00');
+
+  expect(await listTestReviewItems(admin)).toMatchObject([{ reference: 'Bo Ek' }]);
+});
