@@ -12,6 +12,7 @@ import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
+import { iterateWithoutBlocking } from '../../infrastructure/iterate-without-blocking.ts';
 import type { SpreadsheetImport } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
 import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
@@ -56,12 +57,12 @@ function applyRow<Apartment extends ApartmentFields>(
   };
 }
 
-function planImport(
+async function planImport(
   rows: ApartmentFileRow[],
   storedApartments: StoredApartment[],
   ownerPlan: OwnerImportPlan,
   today: string,
-): ImportPlan {
+): Promise<ImportPlan> {
   const apartmentsByNumber = new Map(
     storedApartments.map((apartment) => [
       normaliseApartmentNumber(apartment.apartmentNumber),
@@ -69,7 +70,7 @@ function planImport(
     ]),
   );
   const plan: ImportPlan = { created: [], updated: [] };
-  for (const row of rows) {
+  for await (const row of iterateWithoutBlocking(rows)) {
     const { rowNumber, apartmentNumber } = row;
     const storedApartment = apartmentsByNumber.get(normaliseApartmentNumber(apartmentNumber));
     if (storedApartment === undefined) {
@@ -164,7 +165,7 @@ export async function importApartments(
       ),
       await selectCurrentAndFutureOwners(transaction, actor.associationId, actor.today).execute(),
     );
-    const plan = planImport(rows, storedApartments, ownerPlan, actor.today);
+    const plan = await planImport(rows, storedApartments, ownerPlan, actor.today);
     assertUniqueNationalNumbers(plan, storedApartments);
 
     const changes = [

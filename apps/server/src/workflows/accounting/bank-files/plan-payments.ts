@@ -13,6 +13,7 @@ import { selectAdjustedOre } from '../../../core/billing/ledger/correct-payments
 import type { NewPayment } from '../../../core/billing/ledger/received-payments.ts';
 import { getDebtorHouseholdId } from '../../../core/billing/ledger/revenue-entries.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
+import { iterateWithoutBlocking } from '../../../infrastructure/iterate-without-blocking.ts';
 import type { PaymentShare } from './bank-file.ts';
 import type { NewTransaction } from './plan-transactions.ts';
 
@@ -175,15 +176,16 @@ export async function planPayments(
 ): Promise<NewPayment[]> {
   const index = await loadReferenceIndex(database, associationId, transactions);
   const manualPayments = new Set(
-    await listUnmatchedManualPayments(
-      database,
-      associationId,
-      transactions.map(({ bookedOn }) => bookedOn),
-    ),
+    await listUnmatchedManualPayments(database, associationId, [
+      ...new Set(transactions.map(({ bookedOn }) => bookedOn)),
+    ]),
   );
-  const payments = transactions
-    .filter(({ amountOre }) => amountOre !== 0)
-    .flatMap((transaction) => splitTransaction(index, transaction));
+  const payments: NewPayment[] = [];
+  for await (const transaction of iterateWithoutBlocking(transactions)) {
+    if (transaction.amountOre !== 0) {
+      payments.push(...splitTransaction(index, transaction));
+    }
+  }
   // A payment with a known household is the likelier duplicate, so those are compared first.
   return payments
     .toSorted(

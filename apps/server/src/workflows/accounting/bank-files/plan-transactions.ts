@@ -6,6 +6,7 @@ import type { DatabaseDependencies } from '../../../dependencies.ts';
 import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
 import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
 import type { BankFileFormat, DB } from '../../../infrastructure/database/schema.generated.ts';
+import { iterateWithoutBlocking } from '../../../infrastructure/iterate-without-blocking.ts';
 import type { BankFile, BankPayment, PaymentShare } from './bank-file.ts';
 import { matchReports, type TransactionReport } from './match-reports.ts';
 
@@ -75,7 +76,9 @@ export async function planTransactions(
   associationId: string,
   { format, payments }: BankFile,
 ): Promise<TransactionPlan> {
-  const reports = payments.map((payment) => convertToTransaction(payment, format));
+  const reports = await Array.fromAsync(iterateWithoutBlocking(payments), (payment) =>
+    convertToTransaction(payment, format),
+  );
   const fileFingerprints = new Set(reports.map(({ fingerprint }) => fingerprint));
   const importedRows = await database
     .selectFrom('importedBankPayments')
