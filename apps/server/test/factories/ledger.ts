@@ -4,6 +4,7 @@ import { creditInvoiceEndpoint } from '@brf/contract/workflows/accounting';
 import { exportSieEndpoint } from '@brf/contract/workflows/accounting/exports';
 import {
   getHouseholdAccountEndpoint,
+  importOpeningBalancesEndpoint,
   recordHouseholdPaymentEndpoint,
 } from '@brf/contract/workflows/accounting/household-accounts';
 import { movePaymentEndpoint } from '@brf/contract/workflows/accounting/payments';
@@ -70,4 +71,13 @@ export async function sumTestAccounts(admin: TestUser, startDate?: string, endDa
     totals[account] = (totals[account] ?? 0) + Math.round(Number(amount) * 100);
   }
   return totals;
+}
+
+/** Imports a debt of 9,000 kr that was due on 31 December 2026. */
+export async function importTestArrears({ association, apartment }: TestResident) {
+  await association.admin.apiClient.uploadFile(
+    importOpeningBalancesEndpoint,
+    { mode: 'save' },
+    `apartmentNumber;balance;dueDate\n${apartment.apartmentNumber};9000;2026-12-31`,
+  );
 }

@@ -14,7 +14,11 @@ import * as books from '@brf/contract/workflows/accounting/exports';
 import * as accounts from '@brf/contract/workflows/accounting/household-accounts';
 import * as payments from '@brf/contract/workflows/accounting/payments';
 import { createTestOneOffInvoice, setTestFee } from '../../factories/fees.ts';
-import { moveTestPayment, recordTestHouseholdPayment } from '../../factories/ledger.ts';
+import {
+  importTestArrears,
+  moveTestPayment,
+  recordTestHouseholdPayment,
+} from '../../factories/ledger.ts';
 import { setTestModuleEnabled, type TestResident } from '../../factories/members.ts';
 import { createTestPledge } from '../../factories/registers.ts';
 import { defineCase } from '../authorisation-case.ts';
@@ -85,11 +89,7 @@ export const cases = [
       await setTestModuleEnabled(owner, 'fees', true);
       await setTestFee(owner);
       await createTestPledge(owner);
-      await owner.apiClient.uploadFile(
-        accounts.importOpeningBalancesEndpoint,
-        { mode: 'save' },
-        `apartmentNumber;balance;dueDate\n${owner.apartment.apartmentNumber};9000;2026-12-31`,
-      );
+      await importTestArrears(owner);
       return { householdId: owner.householdId };
     },
   }),
