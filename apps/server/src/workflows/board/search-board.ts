@@ -2,6 +2,7 @@ import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import { type BoardSearchResult, type searchBoardEndpoint } from '@brf/contract/workflows/board';
 import { sql, type RawBuilder } from 'kysely';
+import { selectMemberName } from '../../core/accounts/member-name.ts';
 import { selectEntries } from '../../core/registers/read-entries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
@@ -9,11 +10,11 @@ import { matchSearch } from '../../infrastructure/database/search.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 
 /**
- * True if the account of the enclosing query's `users` row can belong to a protected person: it is
+ * True if the account of the enclosing query's `memberships` row can belong to a protected person: it is
  * linked to one, or it is not linked and shares a household with one.
  */
 function mayBeProtected(associationId: string): RawBuilder<boolean> {
-  return sql`users.id in (
+  return sql`memberships.user_id in (
     select account.user_id
     from persons person
     join household_persons entry on entry.person_id = person.id
@@ -45,19 +46,19 @@ export function searchBoard(
     .where('isProtected', '=', false);
   const accounts = database
     .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
+
     .innerJoin('households', 'households.id', 'memberships.householdId')
     .select([
       'memberships.id',
       'apartmentId',
-      'users.name',
+      selectMemberName('memberships.id').as('name'),
       emptyText.as('postalAddress'),
       'households.endsOn as exitDate',
     ])
     .where('memberships.associationId', '=', associationId)
     .where('households.associationId', '=', associationId)
     .where('memberships.endedAt', 'is', null)
-    .where('users.name', '<>', '')
+    .where(selectMemberName('memberships.id'), '<>', '')
     .where((builder) => builder.not(mayBeProtected(associationId)));
 
   // A person with an account, or with several periods in the apartment, is one result.
