@@ -7,9 +7,9 @@ export class FakeMailer extends FakeService<Mail> implements Mailer {
   async sendMail(mail: Mail): Promise<void> {
     await this.applyBehaviour();
     if (mail.to.endsWith('@refused.example')) {
- throw new MailRefusedError('FakeMailer refuses the domain refused.example');
-}
-this.requests.push(mail);
+      throw new MailRefusedError('FakeMailer refuses the domain refused.example');
+    }
+    this.requests.push(mail);
     this.onMail?.(mail);
   }
 }

@@ -52,9 +52,19 @@ export function formatLocalTime(time: Date, timeZone: string, language: Language
 }
 
 /** Returns text such as `Tuesday 9 February, 09:00–12:00`. */
-export function formatLocalPeriod(startsAt: Date, endsAt: Date, timeZone: string, language: Language): string {
+export function formatLocalPeriod(
+  startsAt: Date,
+  endsAt: Date,
+  timeZone: string,
+  language: Language,
+): string {
   const text = new Intl.DateTimeFormat(LOCALES[language], {
-    weekday: 'long', day: 'numeric', month: 'long', hour: '2-digit', minute: '2-digit', timeZone,
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+    hour: '2-digit',
+    minute: '2-digit',
+    timeZone,
   }).formatRange(startsAt, endsAt);
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

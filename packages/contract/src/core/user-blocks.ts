@@ -5,7 +5,8 @@ import { idSchema } from '../values/fields.ts';
 
 export const USER_BLOCK_TOPICS = [
   'userBlocks',
-  'posts', 'news',
+  'posts',
+  'news',
   'comments',
   'listings',
   'listingThreads',

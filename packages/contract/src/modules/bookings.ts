@@ -167,7 +167,6 @@ export const cancelBookingEndpoint = defineEndpoint({
   output: z.void(),
 });
 
-
 export const setWaitlistEntryEndpoint = defineEndpoint({
   method: 'PUT',
   path: '/v1/resources/:resourceId/waitlist-entry',

@@ -33,7 +33,8 @@ const en = {
   noLetters: 'No letters are waiting',
   noLettersHint: 'A household that the app and e-mail do not reach gets its letter here.',
   errors: {
-    NO_WAITING_LETTERS: 'There is no letter to print. Someone else may have printed or withdrawn it.',
+    NO_WAITING_LETTERS:
+      'There is no letter to print. Someone else may have printed or withdrawn it.',
   },
   auditActions: { letters_delivered: 'Marked letters as delivered' },
 };
@@ -73,7 +74,8 @@ const sv: typeof en = {
   noLetters: 'Inga brev väntar',
   noLettersHint: 'Här hamnar brev till hushåll som inte nås i appen eller med e-post.',
   errors: {
-    NO_WAITING_LETTERS: 'Det finns inget brev att skriva ut. Någon annan kan ha skrivit ut eller dragit tillbaka det.',
+    NO_WAITING_LETTERS:
+      'Det finns inget brev att skriva ut. Någon annan kan ha skrivit ut eller dragit tillbaka det.',
   },
   auditActions: { letters_delivered: 'Markerade brev som utdelade' },
 };

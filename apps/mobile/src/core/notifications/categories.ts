@@ -1,15 +1,15 @@
 import type { ActiveMembership } from '@brf/contract/core/accounts';
 import type { InboxNotification, NotificationCategory } from '@brf/contract/core/notifications';
 import type { ModuleName } from '@brf/contract/protocol/module-names';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import MessageSquare from 'lucide-react-native/icons/message-square';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Package from 'lucide-react-native/icons/package';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';

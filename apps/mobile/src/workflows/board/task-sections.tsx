@@ -1,7 +1,7 @@
 import { formatAmount } from '@brf/contract/values/money';
 import type { TranslatedBoardTask } from '@brf/contract/workflows/board';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Banknote from 'lucide-react-native/icons/banknote';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import DoorClosed from 'lucide-react-native/icons/door-closed';

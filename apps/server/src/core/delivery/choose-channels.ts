@@ -27,7 +27,14 @@ export interface ChannelChoice {
 }
 
 function createChoice(channel: DeliveryChannel, fields: Partial<ChannelChoice>): ChannelChoice {
-  return { channel, personId: null, isPersonal: false, letterReason: null, membershipIds: [], ...fields };
+  return {
+    channel,
+    personId: null,
+    isPersonal: false,
+    letterReason: null,
+    membershipIds: [],
+    ...fields,
+  };
 }
 
 function chooseRequestedLetters(persons: PersonContact[]): ChannelChoice[] {
@@ -61,7 +68,10 @@ function chooseForContacts(contacts: HouseholdContacts): ChannelChoice[] {
  * Chooses the app, else e-mail, else a letter, for a household or for each of its owners. A person
  * who prefers paper always gets a letter. A household with no owner on record is reached as a whole.
  */
-export function chooseChannels(household: HouseholdContacts, to: Addressees['to']): ChannelChoice[] {
+export function chooseChannels(
+  household: HouseholdContacts,
+  to: Addressees['to'],
+): ChannelChoice[] {
   const owners = household.persons.filter(({ relation }) => relation === 'owner');
   if (to === 'residents' || owners.length === 0) {
     return chooseForContacts(household);

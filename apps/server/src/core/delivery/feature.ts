@@ -15,7 +15,7 @@ export const deliveryFeature: FeatureDefinition = {
   registerRoutes: registerDeliveryRoutes,
   registerJobs: registerDeliveryJobs,
   listCalendarEntries: null,
-listPendingRecords: null,
+  listPendingRecords: null,
   listBoardTasks: listLetterTasks,
   // `selectWaitingLetters` checks the household's dates.
   endHousehold: null,

@@ -7,7 +7,10 @@ export type LetterApartment = ApartmentRow & { associationName: string };
 
 /** Addresses a letter from the board. It is in Swedish, since a recipient without an account has no language setting. */
 export function addressLetter(
-  apartment: Pick<LetterApartment, 'associationName' | 'apartmentNumber' | 'streetAddress' | 'nationalApartmentNumber'>,
+  apartment: Pick<
+    LetterApartment,
+    'associationName' | 'apartmentNumber' | 'streetAddress' | 'nationalApartmentNumber'
+  >,
   person: Pick<EntryRow, 'name' | 'postalAddress' | 'isProtected'> | null = null,
 ): Pick<Letter, 'language' | 'sender' | 'recipient' | 'contact'> {
   const { associationName, apartmentNumber, streetAddress, nationalApartmentNumber } = apartment;

@@ -16,7 +16,8 @@ export const notificationsPersonalDataRules: PersonalDataRules = {
         'sendsPush',
         'sendsMail',
         'isDispatched',
-        'isRead', 'isOpened',
+        'isRead',
+        'isOpened',
         'createdAt',
       ])
       .where('membershipId', 'in', user.membershipIds),

@@ -41,8 +41,8 @@ export interface Report {
   blocks: Block[];
   /** A sentence that says whom to contact. */
   contact?: string;
- /** Uses large type, to be read from a distance. */
- isPoster?: boolean;
+  /** Uses large type, to be read from a distance. */
+  isPoster?: boolean;
 }
 
 export interface Letter extends Report {

@@ -7,7 +7,7 @@ import { audienceSchema, audienceTypeSchema } from './news-fields.ts';
 
 const newsDetailsSchema = postSchema.extend({
   /** The chosen entrances or apartments, named by street address or apartment number. */
-audienceChoices: z.array(z.object({ id: idSchema, name: z.string() })),
+  audienceChoices: z.array(z.object({ id: idSchema, name: z.string() })),
   /** It counts no household unless the news is important and published. */
   report: deliveryReportSchema,
 });
@@ -32,7 +32,11 @@ export const previewAudienceEndpoint = defineEndpoint({
   input: z.object({
     type: audienceTypeSchema,
     /** Separated by commas. */
-    ids: z.string().default('').transform((ids) => ids.split(',').filter(Boolean)).pipe(audienceSchema.shape.ids),
+    ids: z
+      .string()
+      .default('')
+      .transform((ids) => ids.split(',').filter(Boolean))
+      .pipe(audienceSchema.shape.ids),
   }),
   output: z.object({
     report: deliveryReportSchema,

@@ -24,4 +24,6 @@ export type LocalTime = z.infer<typeof localTimeSchema>;
 
 export const periodSchema = z
   .object({ start: localTimeSchema, end: localTimeSchema })
-  .refine(({ start, end }) => `${end.date} ${end.time}` > `${start.date} ${start.time}`, { path: ['end', 'time'] });
+  .refine(({ start, end }) => `${end.date} ${end.time}` > `${start.date} ${start.time}`, {
+    path: ['end', 'time'],
+  });

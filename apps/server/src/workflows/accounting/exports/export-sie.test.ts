@@ -85,7 +85,7 @@ test('a changed account number applies only to open periods', async () => {
 
 test('the CLI writes the file in CP437', async () => {
   const { resident } = await createTestFeeInvoice();
-  const filePath = await writeTemporaryFile('books.si', '');
+  const filePath = writeTemporaryFile('books.si', '');
 
   await runCli([
     'export-sie',

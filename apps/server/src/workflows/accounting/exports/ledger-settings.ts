@@ -3,7 +3,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
 import { addDays } from '@brf/contract/values/dates';
-import { updateAccountNumbersEndpoint } from '@brf/contract/workflows/accounting/exports';
+import type { updateAccountNumbersEndpoint } from '@brf/contract/workflows/accounting/exports';
 import { z } from 'zod';
 import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
 import { getLedgerDates, lockLedger } from '../../../core/billing/ledger/journal.ts';
