@@ -25,6 +25,7 @@ import { messagesErrors } from './modules/messages.ts';
 import { serviceOrdersErrors } from './modules/service-orders.ts';
 import { accountingErrors } from './workflows/accounting.ts';
 import { moderationErrors } from './workflows/moderation.ts';
+import { moduleSettingsErrors } from './workflows/module-settings.ts';
 import { moveOutErrors } from './workflows/move-out.ts';
 import { personalDataErrors } from './workflows/personal-data.ts';
 import { subletsErrors } from './workflows/sublets.ts';
@@ -76,6 +77,7 @@ const errorDefinitions = {
   ...suppliersErrors,
   ...serviceOrdersErrors,
   ...groceriesErrors,
+  ...moduleSettingsErrors,
   ...moveOutErrors,
   ...subletsErrors,
   ...personalDataErrors,

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { FeatureDefinition } from '../core/features/feature-definition.ts';
 import type { PendingRecordKind, PendingScope } from '../core/features/pending-records.ts';
 import type { Database } from '../infrastructure/database/database.ts';
 import { features } from './features.ts';
@@ -7,10 +8,14 @@ import { features } from './features.ts';
 export async function countPendingRecords(
   database: Database,
   scope: PendingScope,
+  countedFeatures: FeatureDefinition[] = features,
 ): Promise<Partial<Record<PendingRecordKind, number>>> {
-  const kindQueries = features
+  const kindQueries = countedFeatures
     .flatMap((feature) => feature.listPendingRecords?.(database, scope) ?? [])
     .map(({ kind, query }) => sql`select ${sql.lit(kind)} as kind from ${query} as records`);
+  if (kindQueries.length === 0) {
+    return {};
+  }
   const { rows } = await sql<{ kind: PendingRecordKind; recordCount: number }>`
     select kind, count(*) as record_count
     from (${sql.join(kindQueries, sql` union all `)}) as kinds

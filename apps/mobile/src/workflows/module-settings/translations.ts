@@ -1,7 +1,23 @@
 const en = {
   modules: 'Features',
   disableLocksQuestion: 'Turning Door off ends all guest access for good. Continue?',
-  modulesHint: 'Residents see only the features that are on. Turning one off deletes nothing.',
+  modulesHint: 'Residents see only the features that are on. Turning one off keeps its history.',
+  turnOff: 'Turn off',
+  disableQuestion: 'Turn off {{name}}?',
+  disableHint:
+    'These are cancelled and any payment is refunded. Everyone affected is told.\n\n{{recordList}}',
+  blockedTitle: 'Cannot be turned off yet',
+  blockedHint: '{{name}} can be turned off when these have ended:\n\n{{recordList}}',
+  openRecords: {
+    booking: 'Upcoming bookings',
+    booking_in_progress: 'Bookings in progress',
+    service_order: 'Orders and quotes',
+    service_series: 'Recurring orders',
+    service_order_in_progress: 'Work in progress or disputed',
+    grocery_order: 'Grocery orders',
+    grocery_order_in_progress: 'Grocery orders that are packed or on their way',
+  },
+  errors: { MODULE_IN_USE: 'Something is in progress. Turn the feature off when it has ended.' },
   moduleDescriptions: {
     forum: 'Posts between neighbours. News is always on.',
     documents: 'Documents for the association and each apartment',
@@ -24,7 +40,23 @@ const sv: typeof en = {
   modules: 'Funktioner',
   disableLocksQuestion: 'Om du stänger av Dörr slutar alla gästkoder att gälla. Vill du fortsätta?',
   modulesHint:
-    'De boende ser bara påslagna funktioner. Inget raderas när du stänger av en funktion.',
+    'De boende ser bara påslagna funktioner. Historiken finns kvar när du stänger av en funktion.',
+  turnOff: 'Stäng av',
+  disableQuestion: 'Stänga av {{name}}?',
+  disableHint:
+    'Det här avbokas och det som är betalt betalas tillbaka. Alla berörda får besked.\n\n{{recordList}}',
+  blockedTitle: 'Går inte att stänga av än',
+  blockedHint: '{{name}} kan stängas av när det här är avslutat:\n\n{{recordList}}',
+  openRecords: {
+    booking: 'Kommande bokningar',
+    booking_in_progress: 'Pågående bokningar',
+    service_order: 'Beställningar och offerter',
+    service_series: 'Återkommande beställningar',
+    service_order_in_progress: 'Pågående eller bestridda arbeten',
+    grocery_order: 'Matbeställningar',
+    grocery_order_in_progress: 'Matbeställningar som är packade eller på väg',
+  },
+  errors: { MODULE_IN_USE: 'Något pågår. Stäng av funktionen när det är avslutat.' },
   moduleDescriptions: {
     forum: 'Inlägg mellan grannar. Nyheter är alltid på.',
     documents: 'Dokument för föreningen och varje lägenhet',

@@ -7,6 +7,10 @@ export function listPendingMarketplaceRecords(
   database: Database,
   scope: PendingScope,
 ): PendingRecords[] {
+  // A paid sale stays reachable while the module is disabled.
+  if (scope.subject === 'association') {
+    return [];
+  }
   if (scope.subject === 'household') {
     const query = database
       .selectFrom('listings')

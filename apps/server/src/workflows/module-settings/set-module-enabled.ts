@@ -1,18 +1,42 @@
 import type { setModuleEnabledEndpoint } from '@brf/contract/core/associations';
 import { ApiError, type ErrorCode } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { ModuleName } from '@brf/contract/protocol/module-names';
+import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { saveModuleEnabled } from '../../core/associations/settings.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { OptionalService } from '../../core/features/feature-definition.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { modules } from '../features.ts';
+import { listOpenRecords } from './open-records.ts';
 
 const MISSING_SERVICE_ERRORS: Record<OptionalService, ErrorCode> = {
   lockGateway: 'LOCK_GATEWAY_MISSING',
   paymentProvider: 'PAYMENT_PROVIDER_MISSING',
 };
+
+async function endOpenRecords(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  associationId: string,
+  module: ModuleName,
+): Promise<void> {
+  await blockMemberWrites(transaction, associationId);
+  const records = await listOpenRecords(
+    transaction,
+    dependencies.clock.now(),
+    associationId,
+    module,
+  );
+  const blockingKinds = records.filter(({ isBlocking }) => isBlocking).map(({ kind }) => kind);
+  if (blockingKinds.length > 0) {
+    throw new ApiError('MODULE_IN_USE', { module, blockingKinds });
+  }
+  await modules[module].disableModule?.(transaction, dependencies, associationId);
+}
 
 export async function setModuleEnabled(
   dependencies: Dependencies,
@@ -20,15 +44,15 @@ export async function setModuleEnabled(
   { module, isEnabled }: ParsedInput<typeof setModuleEnabledEndpoint>,
 ): Promise<void> {
   const { database, clock } = dependencies;
-  const { requiredService, disableModule } = modules[module];
+  const { requiredService } = modules[module];
   if (isEnabled && requiredService !== null && dependencies[requiredService] === null) {
     throw new ApiError(MISSING_SERVICE_ERRORS[requiredService], { module });
   }
   await database.transaction().execute(async (transaction) => {
-    await saveModuleEnabled(transaction, actor.associationId, module, isEnabled);
     if (!isEnabled) {
-      await disableModule?.(transaction, dependencies, actor.associationId);
+      await endOpenRecords(transaction, dependencies, actor.associationId, module);
     }
+    await saveModuleEnabled(transaction, actor.associationId, module, isEnabled);
     await recordAuditEvent(
       transaction,
       clock,
