@@ -146,12 +146,13 @@ export async function listFinalDrafts(
     .execute();
   return households.flatMap(({ items, ...household }): FeeDraft[] => {
     const oneOffItems = items.filter(({ isRecurring }) => !isRecurring);
-    return sumAmounts(oneOffItems) <= 0
+    const collectedItems = collectItems(oneOffItems, 0, today);
+    return collectedItems.lines.length === 0
       ? []
       : [
           {
             ...household,
-            ...collectItems(oneOffItems, 0, today),
+            ...collectedItems,
             id: randomUUID(),
             kind: 'fee',
             buyerMembershipId: null,

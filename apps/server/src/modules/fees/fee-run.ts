@@ -21,6 +21,7 @@ import {
   type FeeDraft,
 } from './fee-drafts.ts';
 import { getNextMonth, lockFeeSchedule, type FeeContext } from './fee-schedule.ts';
+import { creditFormerHouseholds } from './final-credits.ts';
 import { hasWayToPay } from './preview-fee-run.ts';
 
 export const executeFeeRunJob = defineJob(
@@ -74,6 +75,7 @@ async function issueDueInvoices(
       await listFeeDrafts(transaction, context, month),
     );
   }
+  await creditFormerHouseholds(transaction, dependencies, context);
   invoiceCount += await issueDrafts(
     transaction,
     dependencies,

@@ -27,7 +27,11 @@ import {
   setTestBillingSettings,
   setTestFee,
 } from '../../../test/factories/fees.ts';
-import { getTestAccount, sumTestAccounts } from '../../../test/factories/ledger.ts';
+import {
+  getTestAccount,
+  recordTestHouseholdPayment,
+  sumTestAccounts,
+} from '../../../test/factories/ledger.ts';
 import {
   createTestApartment,
   createTestAssociation,
@@ -134,6 +138,23 @@ describe('metered use', () => {
     expect(await listTestInvoices(seller)).toMatchObject([
       { description: 'Slutfaktura', amountOre: 100 * 210 },
     ]);
+  });
+
+  test("that is corrected downwards after the final invoice becomes the seller's credit, with its VAT", async () => {
+    const seller = await createMeteredResident();
+    const { admin } = seller.association;
+    await setTestBillingSettings(admin, { vatRegisteredFrom: '2027-01-01' });
+    await sellTestApartment(seller, '2027-02-01');
+    await importReadings(seller, 'el;2027-01;300');
+    await issueNotice(seller);
+    await recordTestHouseholdPayment(seller, 300 * 210);
+
+    await importReadings(seller, 'el;2027-01;200');
+    await issueNotice(seller);
+    await issueNotice(seller);
+
+    expect(await getTestAccount(seller)).toMatchObject({ balanceOre: -100 * 210 });
+    expect(await sumTestAccounts(admin)).toMatchObject({ 2611: -200 * 42, 3022: -200 * 168 });
   });
 });
 

@@ -4,7 +4,12 @@ import type { Selectable } from 'kysely';
 import type { DB } from '../../../infrastructure/database/schema.generated.ts';
 import type { RevenueLine } from '../ledger/revenue-entries.ts';
 
-/** Returns the VAT that is included in a line whose supply is on `date`. Half an öre rounds away from zero. */
+/** Half an öre rounds away from zero. */
+export function computeIncludedVat(amountOre: number, vatPercent: number): number {
+  return Math.sign(amountOre) * Math.round((Math.abs(amountOre) * vatPercent) / (100 + vatPercent));
+}
+
+/** Returns the VAT that is included in a line whose supply is on `date`. */
 export function computeVat(
   { vatRegisteredFrom, vatRates }: BillingSettings,
   { account, amountOre }: { account: LedgerAccount | null; amountOre: number },
@@ -16,11 +21,7 @@ export function computeVat(
     .at(-1);
   const vatPercent =
     vatRegisteredFrom !== null && vatRegisteredFrom <= date ? (rate?.percent ?? 0) : 0;
-  return {
-    vatPercent,
-    vatOre:
-      Math.sign(amountOre) * Math.round((Math.abs(amountOre) * vatPercent) / (100 + vatPercent)),
-  };
+  return { vatPercent, vatOre: computeIncludedVat(amountOre, vatPercent) };
 }
 
 /** Splits a line into its revenue and its VAT. A purchase has neither. */
@@ -29,7 +30,10 @@ export function listRevenueLines({
   amountOre,
   vatPercent,
   vatOre,
-}: Selectable<DB['invoiceLines']>): RevenueLine[] {
+}: Pick<
+  Selectable<DB['invoiceLines']>,
+  'account' | 'amountOre' | 'vatPercent' | 'vatOre'
+>): RevenueLine[] {
   if (account === null) {
     return [];
   }

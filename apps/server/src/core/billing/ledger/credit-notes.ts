@@ -7,6 +7,7 @@ import type { Database, Transaction } from '../../../infrastructure/database/dat
 import type { CreditNoteKind } from '../../../infrastructure/database/schema.generated.ts';
 import { takeAmounts } from '../amounts.ts';
 import { publishInvoiceChange, type InvoiceRow } from '../invoices/invoice-events.ts';
+import { computeIncludedVat, listRevenueLines } from '../invoices/vat.ts';
 import { cancelPendingPayments } from '../payments.ts';
 import { listAllocations, releaseAllocations } from './allocations.ts';
 import { deriveInvoiceBalances } from './derive-balances.ts';
@@ -24,7 +25,7 @@ interface NewCreditNote {
   kind: CreditNoteKind;
   amountOre: number;
   reason: string;
-  /** Limits the note to the revenue of one account. */
+  /** Limits the note to the revenue of one account, and its VAT. */
   account?: LedgerAccount;
 }
 
@@ -62,6 +63,29 @@ export function listRemainingRevenue(
     .execute();
 }
 
+/** The amounts are negative. */
+async function listCreditedRevenue(
+  database: Database,
+  invoiceId: string,
+  { kind, amountOre, account }: NewCreditNote,
+): Promise<RevenueLine[]> {
+  if (kind === 'write_off') {
+    return [{ account: 'losses', amountOre: -amountOre }];
+  }
+  if (account === undefined) {
+    return splitProportionally(await listRemainingRevenue(database, invoiceId), -amountOre);
+  }
+  const line = await database
+    .selectFrom('invoiceLines')
+    .select('vatPercent')
+    .where('invoiceId', '=', invoiceId)
+    .where('account', '=', account)
+    .executeTakeFirst();
+  const vatPercent = line?.vatPercent ?? 0;
+  const vatOre = computeIncludedVat(-amountOre, vatPercent);
+  return listRevenueLines({ account, amountOre: -amountOre, vatPercent, vatOre });
+}
+
 /** Reduces a locked invoice. The caller releases what is then paid beyond its total. */
 export async function saveCreditNote(
   transaction: Transaction,
@@ -70,7 +94,7 @@ export async function saveCreditNote(
   { account, ...note }: NewCreditNote,
 ): Promise<void> {
   const { id: invoiceId, associationId } = invoice;
-  const { kind, amountOre, reason } = note;
+  const { kind, reason } = note;
   await transaction
     .insertInto('creditNotes')
     .values({ ...note, associationId, invoiceId, createdAt: clock.now() })
@@ -78,11 +102,7 @@ export async function saveCreditNote(
   await deriveInvoiceBalances(transaction, [invoiceId]);
   if (isAssociationInvoice(invoice)) {
     const { today } = await getLedgerDates(transaction, clock, associationId);
-    const singleAccount = kind === 'write_off' ? 'losses' : account;
-    const revenue =
-      singleAccount === undefined
-        ? splitProportionally(await listRemainingRevenue(transaction, invoiceId), -amountOre)
-        : [{ account: singleAccount, amountOre: -amountOre }];
+    const revenue = await listCreditedRevenue(transaction, invoiceId, { ...note, account });
     await postEntries(
       transaction,
       clock,

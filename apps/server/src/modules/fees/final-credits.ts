@@ -1,0 +1,71 @@
+import type { LedgerAccount } from '@brf/contract/core/ledger';
+import { sql } from 'kysely';
+import { sumAmounts, takeAmounts } from '../../core/billing/amounts.ts';
+import { isItemDue, markItemsBilled } from '../../core/billing/billing-items.ts';
+import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
+import { announceCorrection } from '../../core/billing/ledger/balance-notifications.ts';
+import { creditInvoice, getCreditableOre } from '../../core/billing/ledger/credit-notes.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
+import { getNextMonth, type FeeContext } from './fee-schedule.ts';
+
+async function listCreditableInvoices(
+  transaction: Transaction,
+  { householdId, account }: { householdId: string; account: LedgerAccount },
+): Promise<{ id: string; amountOre: number }[]> {
+  const invoices = await transaction
+    .selectFrom('invoices')
+    .selectAll()
+    .where('householdId', '=', householdId)
+    .where('kind', '=', 'fee')
+    .orderBy(
+      sql`exists (select from invoice_lines where invoice_id = invoices.id and account = ${account})`,
+      'desc',
+    )
+    .orderBy('invoiceNumber', 'desc')
+    .execute();
+  return invoices.map((invoice) => ({ id: invoice.id, amountOre: getCreditableOre(invoice) }));
+}
+
+/** A household that has moved out gets no further notice, so its negative items reduce its issued invoices. */
+export async function creditFormerHouseholds(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  { associationId, today }: FeeContext,
+): Promise<void> {
+  const items = await transaction
+    .selectFrom('billingItems')
+    .innerJoin('households', 'households.id', 'billingItems.householdId')
+    .select(['billingItems.id', 'householdId', 'account', 'description', 'amountOre'])
+    .where('billingItems.associationId', '=', associationId)
+    .where('endsOn', '<=', today)
+    .where('isRecurring', '=', false)
+    .where('amountOre', '<', 0)
+    .where(isItemDue(getNextMonth(today)))
+    .execute();
+
+  for (const item of items) {
+    const credits = takeAmounts(await listCreditableInvoices(transaction, item), -item.amountOre);
+    const [firstCredit] = credits;
+    // An item that exceeds everything invoiced waits for a final invoice that is large enough.
+    if (firstCredit === undefined || sumAmounts(credits) < -item.amountOre) {
+      continue;
+    }
+    for (const { id, amountOre } of credits) {
+      await creditInvoice(transaction, dependencies, await getInvoiceForUpdate(transaction, id), {
+        kind: 'credit',
+        amountOre,
+        account: item.account,
+        reason: item.description,
+      });
+    }
+    await markItemsBilled(transaction, [{ id: firstCredit.id, itemIds: [item.id] }]);
+    await announceCorrection(
+      transaction,
+      dependencies,
+      associationId,
+      [item.householdId],
+      'credit',
+    );
+  }
+}
