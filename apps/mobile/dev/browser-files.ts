@@ -55,6 +55,7 @@ export const browserFiles: Files = {
     return file.uri;
   },
   findPersistedFileUri: (key) => persistedUrisByKey.get(key) ?? null,
+  listPersistedKeys: () => [...persistedUrisByKey.keys()],
   deletePersistedFile: (key) => void persistedUrisByKey.delete(key),
   eraseFiles: async () => persistedUrisByKey.clear(),
 };

@@ -1,4 +1,4 @@
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { getVisibleData } from './visible-data.ts';
 
@@ -36,10 +36,6 @@ export function mapRecords(
         Object.entries(data).map(([name, value]) => [name, mapRecords(value, mapRecord)]),
       )
     : data;
-}
-
-export function hasRecord({ state }: Query, recordId: string): boolean {
-  return listRecords(state.data).some(({ id }) => id === recordId);
 }
 
 /** Returns a cached copy of the record that has every field of `schema`. */

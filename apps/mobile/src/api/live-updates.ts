@@ -3,9 +3,11 @@ import type { Change } from '@brf/contract/protocol/changes';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
+import { useDeviceServices } from '../device/device-services.ts';
 import { useApiClient, useSocket } from './api-context.tsx';
 import { getQueryKey, refetchChanges, refetchQueries } from './queries.ts';
 import { replaceRecordCopies, subscribeToResponses } from './record-copies.ts';
+import { deleteAttachmentsWithRecords } from './stored-attachments.ts';
 
 const RECONNECT_DELAY_MS = 1000;
 
@@ -24,13 +26,15 @@ export function useLiveUpdates(): void {
   const socket = useSocket();
   const queryClient = useQueryClient();
   const apiClient = useApiClient();
+  const { files } = useDeviceServices();
   useChangeListener(
-    ({ recordId, ...change }) =>
-      void (recordId === undefined
-        ? refetchChanges(queryClient, [change])
-        : replaceRecordCopies(queryClient, apiClient, { ...change, recordId })),
+    (change) =>
+      void (change.recordId !== undefined || change.affectsAllRecords
+        ? replaceRecordCopies(queryClient, apiClient, change)
+        : refetchChanges(queryClient, [change])),
   );
   useEffect(() => subscribeToResponses(queryClient.getQueryCache()), [queryClient]);
+  useEffect(() => deleteAttachmentsWithRecords(queryClient, files), [queryClient, files]);
 
   useEffect(() => {
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;

@@ -13,6 +13,7 @@ import {
   updateTestNews,
 } from '../../../server/test/factories/forum.ts';
 import { createTestResident } from '../../../server/test/factories/members.ts';
+import { deleteTestAccount } from '../../../server/test/factories/personal-data.ts';
 import { setUpServer } from '../../test/set-up-server.ts';
 import { renderApp, restartApp, waitUntilStored, type TestPhone } from '../../test/test-phone.tsx';
 import {
@@ -190,4 +191,40 @@ test('an attachment that was opened before opens offline', async () => {
   await pressButton(file.name);
 
   expect(await screen.findByLabelText('PDF')).toBeOnTheScreen();
+});
+
+test('an opened attachment is deleted with its news item', async () => {
+  const resident = await createTestResident();
+  const { admin } = resident.association;
+  const file = await uploadTestDocument(admin);
+  const news = await createTestNews(resident.association, { attachmentIds: [file.id] });
+  const phone = await renderApp(resident, `posts/${news.id}`);
+  await pressButton(file.name);
+  await screen.findByLabelText('PDF');
+  expect(phone.files.listPersistedKeys()).toHaveLength(1);
+
+  await admin.apiClient.callEndpoint(deleteNewsEndpoint, { postId: news.id });
+
+  await waitFor(() => expect(phone.files.listPersistedKeys()).toEqual([]));
+});
+
+test('a deleted account leaves no stored text, and the other posts stay readable offline', async () => {
+  const resident = await createTestResident();
+  const author = await createTestResident(resident.association);
+  await createTestPost(resident, { body: 'Kept text', category: 'question' });
+  await createTestPost(author, { body: 'Erased text', category: 'question' });
+  const phone = await renderApp(resident, 'forum');
+  await chooseOption('Questions');
+  await pressButton(/Erased text/);
+  await waitUntilStored(phone, '/v1/posts/:postId');
+  await pressBackButton();
+  await chooseOption('All');
+
+  await deleteTestAccount(author);
+
+  await waitUntilErased(phone, 'Erased text');
+  await waitFor(() => expect(phone.getStoredText().match(/Kept text/g)).toHaveLength(2));
+  await restartOffline(phone, 'forum');
+  await chooseOption('Questions');
+  expect(await screen.findByText('Kept text')).toBeOnTheScreen();
 });

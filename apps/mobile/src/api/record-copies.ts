@@ -30,7 +30,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import type { ApiClient } from './api-client.ts';
-import { hasRecord, isRecord, listRecords, mapRecords } from './cached-records.ts';
+import { isRecord, listRecords, mapRecords } from './cached-records.ts';
 import {
   getPagedQueryOptions,
   getQueryOptions,
@@ -61,7 +61,11 @@ const OFFLINE_DETAILS: JsonEndpoint[] = [
   listEmergencyContactsEndpoint,
 ];
 
-type RecordChange = Change & { recordId: string };
+type RecordFilter = (record: { id: string }) => boolean;
+
+function hasRecord({ state }: Query, isMatch: RecordFilter): boolean {
+  return listRecords(state.data).some(isMatch);
+}
 
 function hasTopic({ meta }: Query, topic: Topic): boolean {
   return meta?.topics.includes(topic) ?? false;
@@ -84,9 +88,9 @@ async function refetchOffScreen(
 }
 
 // Unlike `setQueryData`, `setState` keeps the query's error, which can be what hides its data.
-function dropRecord(query: Query, recordId: string): void {
+function dropRecords(query: Query, isOutdated: RecordFilter): void {
   query.setState({
-    data: mapRecords(query.state.data, (record) => (record.id === recordId ? undefined : record)),
+    data: mapRecords(query.state.data, (record) => (isOutdated(record) ? undefined : record)),
   });
 }
 
@@ -94,7 +98,7 @@ function dropRecord(query: Query, recordId: string): void {
  * An open screen keeps the record during its refetch, so that it does not lose a comment that is being typed.
  * One failure drops every outdated copy, because `useRecordQuery` would otherwise restore one from another.
  */
-function dropUnlessRefetched(queryCache: QueryCache, { topic, recordId }: RecordChange): void {
+function dropUnlessRefetched(queryCache: QueryCache, topic: Topic, isOutdated: RecordFilter): void {
   const refetchedQueries = new Set<Query>();
   const unsubscribe = queryCache.subscribe((event) => {
     if (event.type !== 'updated') {
@@ -105,12 +109,12 @@ function dropUnlessRefetched(queryCache: QueryCache, { topic, recordId }: Record
     }
     const outdatedQueries = queryCache.findAll({
       predicate: (query) =>
-        hasTopic(query, topic) && !refetchedQueries.has(query) && hasRecord(query, recordId),
+        hasTopic(query, topic) && !refetchedQueries.has(query) && hasRecord(query, isOutdated),
     });
     const hasFailed = event.action.type === 'error' && outdatedQueries.includes(event.query);
     if (hasFailed || outdatedQueries.length === 0) {
       unsubscribe();
-      outdatedQueries.forEach((query) => dropRecord(query, recordId));
+      outdatedQueries.forEach((query) => dropRecords(query, isOutdated));
     }
   });
 }
@@ -119,24 +123,25 @@ function dropUnlessRefetched(queryCache: QueryCache, { topic, recordId }: Record
 export async function replaceRecordCopies(
   queryClient: QueryClient,
   apiClient: ApiClient,
-  change: RecordChange,
+  change: Change,
 ): Promise<void> {
-  const { topic, recordId } = change;
+  const { topic, recordId, affectsAllRecords = false } = change;
+  const isOutdated: RecordFilter = ({ id }) => affectsAllRecords || id === recordId;
   const queryCache = queryClient.getQueryCache();
   // A request in flight may have been answered before the change.
   const queries = queryCache.findAll({
     type: 'inactive',
     predicate: (query) =>
       hasTopic(query, topic) &&
-      (hasRecord(query, recordId) || query.state.fetchStatus === 'fetching'),
+      (hasRecord(query, isOutdated) || query.state.fetchStatus === 'fetching'),
   });
   await queryClient.cancelQueries({ predicate: (query) => queries.includes(query) });
 
   for (const query of queries) {
-    dropRecord(query, recordId);
+    dropRecords(query, isOutdated);
     void refetchOffScreen(queryClient, apiClient, query);
   }
-  dropUnlessRefetched(queryCache, change);
+  dropUnlessRefetched(queryCache, topic, isOutdated);
   await refetchChanges(queryClient, [change]);
 }
 
@@ -182,8 +187,9 @@ export function subscribeToResponses(queryCache: QueryCache): () => void {
       hasErrorCode(action.error, 'NOT_FOUND') &&
       isRecord(state.data)
     ) {
+      const missingId = state.data.id;
       for (const query of findRelatedQueries(meta?.topics)) {
-        dropRecord(query, state.data.id);
+        dropRecords(query, ({ id }) => id === missingId);
       }
     }
   });

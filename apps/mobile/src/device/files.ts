@@ -30,6 +30,7 @@ export interface Files {
   /** Stores a temporary file under `key` and returns its new URI. The operating system can delete it when storage is low. */
   persistFile: (key: string, file: LocalFile) => Promise<string>;
   findPersistedFileUri: (key: string) => string | null;
+  listPersistedKeys: () => string[];
   deletePersistedFile: (key: string) => void;
   /** Deletes every persisted, downloaded, picked and cached file. */
   eraseFiles: () => Promise<void>;
@@ -108,6 +109,9 @@ export const expoFiles: Files = {
     const directory = new Directory(persistedDirectory, key);
     return directory.exists ? (directory.list()[0]?.uri ?? null) : null;
   },
+
+  listPersistedKeys: () =>
+    persistedDirectory.exists ? persistedDirectory.list().map(({ name }) => name) : [],
 
   deletePersistedFile: (key) => deleteDirectory(new Directory(persistedDirectory, key)),
 

@@ -37,6 +37,7 @@ export class FakeFiles implements Files {
     return file.uri;
   };
   findPersistedFileUri = (key: string) => this.persistedUrisByKey.get(key) ?? null;
+  listPersistedKeys = () => [...this.persistedUrisByKey.keys()];
   deletePersistedFile = (key: string) => void this.persistedUrisByKey.delete(key);
   eraseFiles = async () => {
     this.contentsByUri.clear();

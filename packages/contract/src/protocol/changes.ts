@@ -51,6 +51,8 @@ export interface Change {
   id?: string;
   /** A record whose content was corrected or removed. The app replaces or drops every cached copy of it. */
   recordId?: string;
+  /** Like `recordId`, for every record of the topic. */
+  affectsAllRecords?: boolean;
 }
 
 export interface ServerEvents {

@@ -3,6 +3,7 @@ import type { DocumentFile } from '@brf/contract/core/files';
 import type { DownloadEndpoint, EndpointInput } from '@brf/contract/protocol/endpoint';
 import { useNavigation } from '@react-navigation/native';
 import { useEndpointDownload } from '../../api/mutations.ts';
+import { getAttachmentKey } from '../../api/stored-attachments.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
 
 /** Returns a function that downloads a generated file and opens it in the viewer, which offers sharing and "Use a computer". */
@@ -27,7 +28,7 @@ export function useOpenAttachment<E extends DownloadEndpoint>(
   const downloadFile = useEndpointDownload(endpoint);
 
   return async (input, { id, ...attachment }) => {
-    const key = `attachment-${id}`;
+    const key = getAttachmentKey(id);
     const uri =
       files.findPersistedFileUri(key) ??
       (await files.persistFile(key, await downloadFile(input, attachment.name)));

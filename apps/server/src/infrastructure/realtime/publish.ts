@@ -32,11 +32,14 @@ function encodeMessage(message: RealtimeMessage): string {
   return JSON.stringify(message);
 }
 
-function encodeChange(audience: Audience, { topic, id, recordId }: Change): string {
+function encodeChange(
+  audience: Audience,
+  { topic, id, recordId, affectsAllRecords }: Change,
+): string {
   return encodeMessage({
     room: getRoomName(audience),
     type: 'change',
-    change: { topic, id, recordId },
+    change: { topic, id, recordId, affectsAllRecords },
   });
 }
 

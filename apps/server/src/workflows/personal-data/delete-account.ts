@@ -57,7 +57,7 @@ export async function deleteAccount(
   await publishChange(
     transaction,
     ...memberships.flatMap(({ associationId }) =>
-      topics.map((topic) => ({ associationId, topic })),
+      topics.map((topic) => ({ associationId, topic, affectsAllRecords: true })),
     ),
   );
   await publishDisconnect(transaction, { userId });
