@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { boardTaskKindSchema } from '../core/board-tasks.ts';
+import { taskKindSchema } from '../core/tasks.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { allowUnknown } from '../protocol/unknown-values.ts';
 import { dateSchema, idSchema, searchSchema, timestampSchema } from '../values/fields.ts';
 
 const boardTaskSchema = z.object({
-  kind: allowUnknown(boardTaskKindSchema),
+  kind: allowUnknown(taskKindSchema),
   /** In the account's language, so that an installed app can show a task that a later server adds. */
   title: z.string(),
   /** Null if the task is one record, which the title names. */

@@ -1,41 +1,19 @@
 import { formatAmount } from '@brf/contract/values/money';
 import type { TranslatedBoardTask } from '@brf/contract/workflows/board';
-import Banknote from 'lucide-react-native/icons/banknote';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import DoorClosed from 'lucide-react-native/icons/door-closed';
-import Flag from 'lucide-react-native/icons/flag';
-import Inbox from 'lucide-react-native/icons/inbox';
-import Printer from 'lucide-react-native/icons/printer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import UsersRound from 'lucide-react-native/icons/users-round';
-import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useOpenPath } from '../../navigation/path-guard.ts';
 import { Badge } from '../../ui/content/badge.tsx';
-import type { IconSource } from '../../ui/content/icon.tsx';
 import { Section } from '../../ui/content/section.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import type { Tone } from '../../ui/theme.ts';
+import { taskIcons } from './task-icons.ts';
 
 const COLLAPSED_UPCOMING_COUNT = 2;
-
-const kindIcons: Record<TranslatedBoardTask['kind'], IconSource> = {
-  fault: Wrench,
-  finance: Banknote,
-  household: DoorClosed,
-  office: UsersRound,
-  moderation: Flag,
-  message: Inbox,
-  letter: Printer,
-  event: CalendarRange,
-  other: ClipboardList,
-  unknown: ClipboardList,
-};
 
 function getTone({ isUrgent, amountOre }: TranslatedBoardTask): Tone {
   if (isUrgent) {
@@ -58,7 +36,7 @@ function TaskRow({ task }: { task: TranslatedBoardTask }): ReactNode {
   const hasSeveralRecords = count !== null && count > 1;
   return (
     <ListRow
-      icon={isUrgent ? TriangleAlert : kindIcons[task.kind]}
+      icon={isUrgent ? TriangleAlert : taskIcons[task.kind]}
       tone={tone}
       title={task.title}
       subtitle={joinDetails(

@@ -1,5 +1,5 @@
 import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
-import type { getHomeEndpoint } from '@brf/contract/workflows/home';
+import type { getHomeEndpoint, HomeTask } from '@brf/contract/workflows/home';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -9,8 +9,11 @@ import { useHasAccess } from '../../api/session-context.ts';
 import { InvoicesHomeRows } from '../../core/billing/home-rows.tsx';
 import { BookingRows } from '../../modules/bookings/booking-rows.tsx';
 import { FaultsHomeRows } from '../../modules/faults/home-rows.tsx';
+import { useOpenPath } from '../../navigation/path-guard.ts';
+import { Badge } from '../../ui/content/badge.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { isSetupComplete } from '../board/setup-checklist.tsx';
+import { taskIcons } from '../board/task-icons.ts';
 
 type Home = EndpointOutput<typeof getHomeEndpoint>;
 
@@ -20,8 +23,27 @@ interface DatedRow {
   row: ReactNode;
 }
 
-function listDatedRows({ invoices, bookings }: Home): DatedRow[] {
+function HomeTaskRow({ task }: { task: HomeTask }): ReactNode {
+  const openPath = useOpenPath();
+  const { actionLabel } = task;
+  return (
+    <ListRow
+      icon={taskIcons[task.kind]}
+      tone={actionLabel === null ? 'primary' : 'warning'}
+      title={task.title}
+      subtitle={task.subtitle}
+      trailing={actionLabel === null ? undefined : <Badge label={actionLabel} tone="warning" />}
+      onPress={() => openPath(task.path)}
+    />
+  );
+}
+
+function listDatedRows({ invoices, bookings, tasks }: Home): DatedRow[] {
   return [
+    ...tasks.map((task) => ({
+      deadline: task.dueOn,
+      row: <HomeTaskRow key={task.id} task={task} />,
+    })),
     ...invoices.map((invoice) => ({
       deadline: invoice.dueDate,
       row: <InvoicesHomeRows key={invoice.id} invoices={[invoice]} />,

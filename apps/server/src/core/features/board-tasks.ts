@@ -1,4 +1,4 @@
-import type { BoardTaskKind } from '@brf/contract/core/board-tasks';
+import type { TaskKind } from '@brf/contract/core/tasks';
 import type { LinkPath } from '@brf/contract/protocol/links';
 import type { Language } from '@brf/contract/values/fields';
 import { sql, type Expression } from 'kysely';
@@ -9,7 +9,7 @@ import type { MemberActor } from '../../infrastructure/http/actor.ts';
 export type BoardTaskContext = Omit<MemberActor, 'sessionId' | 'language'> & { now: Date };
 
 export interface BoardTask {
-  kind: BoardTaskKind;
+  kind: TaskKind;
   /** For the Board tab and the weekly e-mail, which add the count, the amount and the dates. */
   getTitle: (language: Language) => string;
   /** Null if the task is one record, which the title names. */

@@ -1,3 +1,5 @@
+import type { Known } from '@brf/contract/protocol/unknown-values';
+import type { HomeTask } from '@brf/contract/workflows/home';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
@@ -46,6 +48,8 @@ export type OptionalService = 'lockGateway' | 'paymentProvider';
 export interface ModuleDefinition extends FeatureDefinition {
   /** The module cannot be enabled without it. */
   requiredService: OptionalService | null;
+  /** Returns what waits for the actor on Home. A disabled module's is not called. */
+  listHomeTasks: ((database: Database, actor: MemberActor) => Promise<Known<HomeTask>[]>) | null;
   /** Stops what must not continue while the module is disabled. It receives the association's id. */
   disableModule: EndStep<string> | null;
 }

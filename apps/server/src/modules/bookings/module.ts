@@ -11,6 +11,7 @@ export const bookingsModule: ModuleDefinition = {
   registerRoutes: registerBookingsRoutes,
   registerJobs: registerBookingsJobs,
   listCalendarEntries: listBookingsCalendarEntries,
+  listHomeTasks: null,
   listPendingRecords: listPendingBookingsRecords,
   listBoardTasks: null,
   endHousehold: cancelHouseholdBookings,

@@ -9,6 +9,7 @@ export const consumptionModule: ModuleDefinition = {
   registerRoutes: registerConsumptionRoutes,
   registerJobs: registerConsumptionJobs,
   listCalendarEntries: null,
+  listHomeTasks: null,
   listPendingRecords: null,
   listBoardTasks: listMissingReadingTasks,
   endHousehold: (transaction, _dependencies, household) => syncMeterItems(transaction, household),

@@ -6,6 +6,7 @@ export const contactsModule: ModuleDefinition = {
   registerRoutes: registerContactsRoutes,
   registerJobs: null,
   listCalendarEntries: null,
+  listHomeTasks: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

@@ -7,6 +7,7 @@ export const documentsModule: ModuleDefinition = {
   registerRoutes: registerDocumentsRoutes,
   registerJobs: null,
   listCalendarEntries: null,
+  listHomeTasks: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

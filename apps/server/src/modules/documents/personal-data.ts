@@ -1,6 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { deleteDocumentRows } from '../../core/binder/save-documents.ts';
 import type { DataSubject, PersonalDataRules } from '../../core/features/personal-data-rules.ts';
-import { detachFiles } from '../../core/files/files.ts';
 import { selectOwnFiles } from '../../core/files/personal-data.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
@@ -46,15 +46,15 @@ export const documentsPersonalDataRules: PersonalDataRules = {
   async eraseRows(transaction, user) {
     // A document without a household stays with the apartment.
     const documents = await transaction
-      .deleteFrom('documents')
+      .selectFrom('documents')
+      .select('id')
       .where('uploaderMembershipId', 'in', user.membershipIds)
       .where('isFromBoard', '=', false)
       .where('householdId', 'is not', null)
-      .returning('fileId')
       .execute();
-    await detachFiles(
+    await deleteDocumentRows(
       transaction,
-      documents.map(({ fileId }) => fileId),
+      documents.map(({ id }) => id),
     );
   },
   erasedTopics: ['documents'],

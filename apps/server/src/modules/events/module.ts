@@ -10,6 +10,7 @@ export const eventsModule: ModuleDefinition = {
   registerRoutes: registerEventsRoutes,
   registerJobs: registerEventsJobs,
   listCalendarEntries: listEventsCalendarEntries,
+  listHomeTasks: null,
   listPendingRecords: null,
   listBoardTasks: listEventsBoardTasks,
   endHousehold: deleteHouseholdSignUps,

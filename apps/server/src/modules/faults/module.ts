@@ -9,6 +9,7 @@ export const faultsModule: ModuleDefinition = {
   registerRoutes: registerFaultsRoutes,
   registerJobs: null,
   listCalendarEntries: null,
+  listHomeTasks: null,
   listPendingRecords: null,
   listBoardTasks: listFaultsBoardTasks,
   endHousehold: withdrawServiceKeyPermissions,

@@ -10,6 +10,7 @@ export const feesModule: ModuleDefinition = {
   registerRoutes: registerFeesRoutes,
   registerJobs: registerFeesJobs,
   listCalendarEntries: null,
+  listHomeTasks: null,
   listPendingRecords: listPendingFeesRecords,
   listBoardTasks: listFeesTasks,
   endHousehold: reissueLaterFees,

@@ -7,6 +7,7 @@ export const forumModule: ModuleDefinition = {
   registerRoutes: registerForumRoutes,
   registerJobs: null,
   listCalendarEntries: null,
+  listHomeTasks: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

@@ -9,6 +9,7 @@ export const groceriesModule: ModuleDefinition = {
   registerRoutes: registerGroceriesRoutes,
   registerJobs: registerGroceriesJobs,
   listCalendarEntries: null,
+  listHomeTasks: null,
   listPendingRecords: listPendingGroceriesRecords,
   listBoardTasks: null,
   endHousehold: null,

@@ -9,6 +9,7 @@ export const gymModule: ModuleDefinition = {
   registerRoutes: registerGymRoutes,
   registerJobs: registerGymJobs,
   listCalendarEntries: null,
+  listHomeTasks: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: null,

@@ -10,6 +10,7 @@ export const locksModule: ModuleDefinition = {
   registerRoutes: registerLocksRoutes,
   registerJobs: registerLocksJobs,
   listCalendarEntries: null,
+  listHomeTasks: null,
   listPendingRecords: null,
   listBoardTasks: null,
   endHousehold: revokeActivationCode,

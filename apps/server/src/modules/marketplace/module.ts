@@ -11,6 +11,7 @@ export const marketplaceModule: ModuleDefinition = {
   registerRoutes: registerMarketplaceRoutes,
   registerJobs: registerMarketplaceJobs,
   listCalendarEntries: null,
+  listHomeTasks: null,
   listPendingRecords: listPendingMarketplaceRecords,
   listBoardTasks: listMarketplaceBoardTasks,
   endHousehold: null,

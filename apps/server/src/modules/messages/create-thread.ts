@@ -3,6 +3,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { createThreadToHouseholdEndpoint } from '@brf/contract/modules/messages';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { lockCurrentHousehold } from '../../core/households/current-households.ts';
+import { listImpartialHandlers } from '../../core/timelines/case-handlers.ts';
 import { getFirstTimelineEntry, getTimelineContent } from '../../core/timelines/read-timelines.ts';
 import { createTimeline } from '../../core/timelines/write-timelines.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -10,7 +11,6 @@ import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
-import { listThreadHandlers } from './handlers.ts';
 import { getMessageThread, selectMessageThreads, type MessageThreadRow } from './read-threads.ts';
 import { addThreadText, THREAD_ENTRIES_PER_USER } from './thread-entries.ts';
 import { getTimelineAccess } from './thread-timeline.ts';
@@ -22,7 +22,7 @@ async function assertOtherHousehold(
   actor: MemberActor,
   householdId: string,
 ): Promise<void> {
-  const handlers = await listThreadHandlers(transaction, actor, householdId);
+  const handlers = await listImpartialHandlers(transaction, actor, 'handle_messages', householdId);
   if (!handlers.some(({ userId }) => userId === actor.userId)) {
     throw new ApiError('THREAD_HOUSEHOLD_IS_OWN', { householdId });
   }

@@ -7,12 +7,12 @@ import {
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { EndedHousehold } from '../../core/households/household-succession.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
+import { listImpartialHandlers, type CaseHandler } from '../../core/timelines/case-handlers.ts';
 import { addTimelineEvent } from '../../core/timelines/write-timelines.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChangeToAudiences } from '../../infrastructure/realtime/publish.ts';
-import { listThreadHandlers, type ThreadHandler } from './handlers.ts';
 import { createHandlerNotification } from './notifications.ts';
 import {
   getMessageThread,
@@ -51,9 +51,14 @@ export async function listThreadAssignees(
   { database }: Dependencies,
   actor: MemberActor,
   threadId: string,
-): Promise<ThreadHandler[]> {
+): Promise<CaseHandler[]> {
   const thread = await getMessageThread(database, actor, threadId);
-  const handlers = await listThreadHandlers(database, actor, thread.householdId);
+  const handlers = await listImpartialHandlers(
+    database,
+    actor,
+    'handle_messages',
+    thread.householdId,
+  );
   return [...new Map(handlers.map((handler) => [handler.userId, handler])).values()];
 }
 
@@ -65,7 +70,12 @@ export async function assignThread(
   await dependencies.database.transaction().execute(async (transaction) => {
     const thread = await getMessageThreadForUpdate(transaction, actor, threadId);
     assertBoardView(thread);
-    const handlers = await listThreadHandlers(transaction, actor, thread.householdId);
+    const handlers = await listImpartialHandlers(
+      transaction,
+      actor,
+      'handle_messages',
+      thread.householdId,
+    );
     if (assigneeMembershipId !== null && !handlers.some(({ id }) => id === assigneeMembershipId)) {
       throw new ApiError('NOT_FOUND', { assigneeMembershipId });
     }

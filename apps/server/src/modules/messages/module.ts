@@ -9,6 +9,7 @@ export const messagesModule: ModuleDefinition = {
   registerRoutes: registerMessagesRoutes,
   registerJobs: null,
   listCalendarEntries: null,
+  listHomeTasks: null,
   listPendingRecords: null,
   listBoardTasks: listMessagesBoardTasks,
   endHousehold: closeHouseholdThreads,

@@ -5,10 +5,10 @@ import {
   sendNotifications,
   type NewNotification,
 } from '../../core/notifications/send-notifications.ts';
+import { listImpartialHandlers } from '../../core/timelines/case-handlers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { listThreadHandlers } from './handlers.ts';
 import type { MessageThreadRow } from './read-threads.ts';
 import { messagesTranslations } from './translations.ts';
 
@@ -46,7 +46,12 @@ export async function notifyBoardOfMessage(
     .select('assigneeMembershipId')
     .where('id', '=', thread.id)
     .executeTakeFirstOrThrow();
-  const handlers = await listThreadHandlers(transaction, actor, thread.householdId);
+  const handlers = await listImpartialHandlers(
+    transaction,
+    actor,
+    'handle_messages',
+    thread.householdId,
+  );
   const assignee = handlers.find(({ id }) => id === assigneeMembershipId);
   const membershipIds = assignee === undefined ? handlers.map(({ id }) => id) : [assignee.id];
   await sendNotifications(transaction, dependencies, [

@@ -4,7 +4,6 @@ import {
   type MessageThread,
   type ThreadFilter,
 } from '@brf/contract/modules/messages';
-import { hasAccess } from '@brf/contract/protocol/access';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
@@ -19,6 +18,7 @@ import {
 import { getApartmentRow } from '../../core/households/apartments.ts';
 import { selectHasApp, selectIsSublet } from '../../core/households/current-households.ts';
 import { hasMovedOut } from '../../core/households/occupancy.ts';
+import { isImpartialHandler, selectHandlers } from '../../core/timelines/case-handlers.ts';
 import { selectTimelinePreview } from '../../core/timelines/read-timelines.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
@@ -26,7 +26,6 @@ import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { matchSearch } from '../../infrastructure/database/search.ts';
 import type { HouseholdActor, MemberActor } from '../../infrastructure/http/actor.ts';
-import { selectHandlers } from './handlers.ts';
 
 export type MessageThreadRow = Omit<Known<MessageThread>, 'lastActivityAt'> & {
   associationId: string;
@@ -43,11 +42,7 @@ type ThreadTables = DB & { threads: MessageThreadRow };
 
 /** A board member never has the board's view of a household that they belong or have belonged to. */
 function isBoardView(reader: ThreadReader): RawBuilder<boolean> {
-  return hasAccess('handle_messages', reader)
-    ? sql`message_threads.household_id <> all(array(
-        select household_id from memberships where user_id = ${reader.userId} and household_id is not null
-      ))`
-    : sql`false`;
+  return isImpartialHandler(reader, 'handle_messages', sql.ref('messageThreads.householdId'));
 }
 
 /** The threads that `reader` may read, as `reader` may see them. */
@@ -60,7 +55,7 @@ export function selectMessageThreads(
     .innerJoin('timelines', 'timelines.id', 'messageThreads.timelineId')
     .innerJoin('households', 'households.id', 'messageThreads.householdId')
     .innerJoin('apartments', 'apartments.id', 'households.apartmentId')
-    .leftJoin(selectHandlers(database, reader).as('assignees'), (join) =>
+    .leftJoin(selectHandlers(database, reader, 'handle_messages').as('assignees'), (join) =>
       join
         .onRef('assignees.id', '=', 'messageThreads.assigneeMembershipId')
         .on(isBoardView(reader)),

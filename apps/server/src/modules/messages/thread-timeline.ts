@@ -1,10 +1,10 @@
 import { ApiError } from '@brf/contract/errors';
 import type { ThreadEventType, ThreadStatus } from '@brf/contract/modules/messages';
+import { listImpartialHandlers, type AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { TimelineAccess } from '../../core/timelines/read-timelines.ts';
 import { addTimelineEvent, type WritableTimeline } from '../../core/timelines/write-timelines.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { listThreadHandlers, type AssociationDay } from './handlers.ts';
 import type { MessageThreadRow } from './read-threads.ts';
 
 export type ThreadReference = Pick<MessageThreadRow, 'householdId' | 'timelineId' | 'isBoardView'>;
@@ -19,7 +19,12 @@ export async function getWritableTimeline(
   day: AssociationDay,
   thread: ThreadReference,
 ): Promise<WritableTimeline> {
-  const handlers = await listThreadHandlers(database, day, thread.householdId);
+  const handlers = await listImpartialHandlers(
+    database,
+    day,
+    'handle_messages',
+    thread.householdId,
+  );
   return {
     ...getTimelineAccess(thread),
     associationId: day.associationId,

@@ -10,6 +10,7 @@ export const serviceOrdersModule: ModuleDefinition = {
   registerRoutes: registerServiceOrdersRoutes,
   registerJobs: registerServiceOrdersJobs,
   listCalendarEntries: null,
+  listHomeTasks: null,
   listPendingRecords: listPendingServiceOrdersRecords,
   listBoardTasks: null,
   endHousehold: null,
