@@ -14,7 +14,7 @@ const layers = [
 const optimisedQueryFiles = [
   'core/accounts/find-actor',
   'infrastructure/database/batch-query',
-  'modules/bookings/(create-booking|insert-booking|slots)',
+  'modules/bookings/(create-booking|insert-booking|slots/slots)',
   'modules/forum/(posts|read-posts)',
 ];
 

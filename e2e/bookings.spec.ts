@@ -14,20 +14,26 @@ async function createAndOpenResource(page: Page, presetName: string) {
   await pressButton(page, /Show times/);
 }
 
-for (const { presetName, hours } of [
-  { presetName: 'Laundry room', hours: '17:00–22:00' },
-  { presetName: 'Sauna', hours: '12:00–14:00' },
-]) {
-  test(`the preset ${presetName} can be booked ${hours}`, async ({ page }) => {
-    await createAndOpenResource(page, presetName);
+test('the laundry preset can be booked in the week view', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await createAndOpenResource(page, 'Laundry room');
 
-    await page.getByRole('radio').nth(1).click();
-    await pressButton(page, `${hours} Free`);
-    await pressButton(page, 'Book');
+  await pressButton(page, 'Tomorrow 17:00–22:00 Free');
+  await pressButton(page, 'Book');
 
-    await expect(page.getByRole('button', { name: `${hours} Mine` })).toBeVisible();
-  });
-}
+  await expect(page.getByRole('button', { name: 'Tomorrow 17:00–22:00 Mine' })).toBeVisible();
+});
+
+test('the sauna preset can be booked in the day grid', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await createAndOpenResource(page, 'Sauna');
+
+  await page.getByRole('radio').nth(1).click();
+  await pressButton(page, '12:00–14:00 Free');
+  await pressButton(page, 'Book');
+
+  await expect(page.getByRole('button', { name: '12:00–14:00 Mine' })).toBeVisible();
+});
 
 test('the guest apartment can be booked for two nights', async ({ page }) => {
   await createAndOpenResource(page, 'Guest apartment');

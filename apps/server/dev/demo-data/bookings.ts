@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { Resource, ResourceKind } from '@brf/contract/modules/bookings';
+import type { Resource, ResourceFields, ResourceKind } from '@brf/contract/modules/bookings';
 import { RESOURCE_PRESETS } from '@brf/contract/modules/bookings/presets';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { addDays } from '@brf/contract/values/dates';
+import { createBlock } from '../../src/modules/bookings/admin/blocks.ts';
 import { createBooking } from '../../src/modules/bookings/create-booking.ts';
 import { createResource } from '../../src/modules/bookings/resources.ts';
-import { computeSlots } from '../../src/modules/bookings/schedule.ts';
+import { computeSlots } from '../../src/modules/bookings/slots/schedule.ts';
 import { payDemoInvoice } from './billing.ts';
 import type { DemoContext } from './demo-context.ts';
 
@@ -16,7 +17,7 @@ export async function seedBookings(context: DemoContext): Promise<void> {
     kind: ResourceKind,
     name: string,
     priceOre: number,
-    houseRules = '',
+    fields: Partial<ResourceFields> = {},
   ): Promise<Known<Resource>> {
     return createResource(dependencies, admin, {
       ...RESOURCE_PRESETS[kind],
@@ -24,27 +25,30 @@ export async function seedBookings(context: DemoContext): Promise<void> {
       kind,
       name,
       priceOre,
-      houseRules,
+      groupName: '',
+      isBilledOnNotice: false,
+      houseRules: '',
       isArchived: false,
+      ...fields,
     });
   }
-  const laundry = await addResource(
-    'laundry',
-    'Tvättstuga 1',
-    0,
-    'Rensa luddfiltret och torka av maskinerna efter dig.',
-  );
-  const sauna = await addResource('sauna', 'Bastu', 0, 'Sitt på en handduk och vädra efteråt.');
-  const guestApartment = await addResource(
-    'guest_apartment',
-    'Gästlägenhet',
-    35_000,
-    'Ta med egna lakan och städa före utcheckningen.',
-  );
+  const laundryFields = {
+    groupName: 'Tvättstuga',
+    houseRules: 'Rensa luddfiltret och torka av maskinerna efter dig.',
+  };
+  const laundry = await addResource('laundry', 'Tvättstuga 1', 0, laundryFields);
+  const secondLaundry = await addResource('laundry', 'Tvättstuga 2', 0, laundryFields);
+  const sauna = await addResource('sauna', 'Bastu', 0, {
+    houseRules: 'Sitt på en handduk och vädra efteråt.',
+  });
+  const guestApartment = await addResource('guest_apartment', 'Gästlägenhet', 35_000, {
+    houseRules: 'Ta med egna lakan och städa före utcheckningen.',
+  });
   await addResource('padel', 'Padelbana', 12_000);
 
   const bookings = [
     { actor: neighbours.nils, resource: laundry, dayCount: 1, slotIndex: 0 },
+    { actor: neighbours.lukasz, resource: secondLaundry, dayCount: 1, slotIndex: 0 },
     { actor: resident, resource: laundry, dayCount: 1, slotIndex: 2 },
     { actor: neighbours.gunnel, resource: laundry, dayCount: 2, slotIndex: 1 },
     { actor: neighbours.lukasz, resource: sauna, dayCount: 1, slotIndex: 3 },
@@ -63,5 +67,20 @@ export async function seedBookings(context: DemoContext): Promise<void> {
         await payDemoInvoice(context, actor, invoiceId);
       }
     }
+  }
+
+  const blockDate = addDays(admin.today, 3);
+  for (const { id: resourceId } of [laundry, secondLaundry]) {
+    await createBlock(dependencies, admin, {
+      id: randomUUID(),
+      resourceId,
+      startDate: blockDate,
+      startTime: '08:00',
+      endDate: blockDate,
+      endTime: '14:00',
+      reason: 'Service av maskinerna',
+      confirmedBookingIds: [],
+      excludedBookingIds: [],
+    });
   }
 }

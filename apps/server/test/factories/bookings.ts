@@ -15,6 +15,11 @@ export const NIGHTS_SCHEDULE = {
   maxNightCount: 3,
 } as const;
 
+export const ALL_DAY_SCHEDULE = {
+  type: 'fixedPeriods' as const,
+  periods: [{ weekdays: WEEKDAYS, openFrom: '00:00', openTo: '00:00' }],
+};
+
 /** By default, a free sauna with a slot every hour of every day. */
 export function createTestResource(
   { admin }: TestAssociation,

@@ -35,6 +35,7 @@ test.each([
   ['the computer code form', '/pc'],
   ['the computer upload form', '/pc/upload'],
   ['the computer download form', '/pc/download'],
+  ['the wall screen', '/screen'],
   ['the payment webhook', PAYMENT_WEBHOOK_PATH],
   ['the supplier webhook', `${SUPPLIER_UPDATES_PATH}/${randomUUID()}`],
 ])('%s refuses a malformed body', async (_name, path) => {

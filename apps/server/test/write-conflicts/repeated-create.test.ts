@@ -15,7 +15,7 @@ const REPLACING_TITLES = ['POST /v1/guest-accesses'];
 
 /** The input fields that are not part of a record's content. */
 const UNCOMPARED_FIELDS: Record<string, string[]> = {
-  'POST /v1/resources/:resourceId/blocks': ['confirmedBookingIds'],
+  'POST /v1/resources/:resourceId/blocks': ['confirmedBookingIds', 'excludedBookingIds'],
   // `serviceId` determines the supplier and the price.
   'POST /v1/service-orders': ['supplierId', 'expectedPayOre'],
   // It has no effect on an association document.

@@ -97,6 +97,8 @@ export const newsFieldsSchema = z.object({
   audience: audienceSchema.optional(),
   period: periodSchema.nullish(),
   publicationTime: localTimeSchema.nullish(),
+  /** Shows the text on the booking screens, where anyone can read it. Only for the audience `all`. */
+  isOnWallScreen: z.boolean().optional(),
 });
 
 const postIdInputSchema = z.object({ postId: idSchema });

@@ -6,19 +6,21 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
 import { useBookingFormatters } from './use-booking-formatters.ts';
 
-export function isBeforeDeadline(cancelDeadline: string): boolean {
-  return Date.now() < Date.parse(cancelDeadline);
+export function isInFuture(timestamp: string): boolean {
+  return Date.now() < Date.parse(timestamp);
 }
 
-export function BookingDetails({
-  booking,
-}: {
-  booking: TimeRange & Pick<Booking, 'priceOre' | 'cancelDeadline'>;
-}): ReactNode {
+interface BookingDetailsProps {
+  booking: TimeRange & Pick<Booking, 'priceOre' | 'isBilledOnNotice' | 'cancelDeadline'>;
+  /** False for a booking that is cancelled or has ended. */
+  showsDeadline?: boolean;
+}
+
+export function BookingDetails({ booking, showsDeadline = true }: BookingDetailsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const { formatRange } = useBookingFormatters();
-  const { priceOre, cancelDeadline } = booking;
+  const { priceOre, isBilledOnNotice, cancelDeadline } = booking;
   return (
     <>
       <DetailRow label={t('bookings.time')} value={formatRange(booking)} />
@@ -26,14 +28,19 @@ export function BookingDetails({
         label={t('bookings.price')}
         value={priceOre === 0 ? t('common.free') : formatAmount(priceOre)}
       />
-      <DetailRow
-        label={t('bookings.cancelBy')}
-        value={
-          isBeforeDeadline(cancelDeadline)
-            ? formatDayAndTime(cancelDeadline)
-            : t('bookings.cannotCancel')
-        }
-      />
+      {priceOre > 0 && isBilledOnNotice && (
+        <DetailRow label={t('bookings.payment')} value={t('bookings.onNotice')} />
+      )}
+      {showsDeadline && (
+        <DetailRow
+          label={t('bookings.cancelBy')}
+          value={
+            isInFuture(cancelDeadline)
+              ? formatDayAndTime(cancelDeadline)
+              : t('bookings.cannotCancel')
+          }
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,9 @@
-import { cancelBookingEndpoint, getBookingEndpoint } from '@brf/contract/modules/bookings';
+import {
+  cancelBookingEndpoint,
+  finishBookingEndpoint,
+  getBookingEndpoint,
+  type Booking,
+} from '@brf/contract/modules/bookings';
 import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -20,8 +25,9 @@ import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { Card, Row } from '../../ui/layout.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
-import { BookingDetails, isBeforeDeadline } from './booking-details.tsx';
+import { BookingDetails, isInFuture } from './booking-details.tsx';
 import { resourceIcons } from './resource-icons.ts';
+import { useBookingFormatters } from './use-booking-formatters.ts';
 
 const statusTones = {
   held: 'warning',
@@ -29,6 +35,43 @@ const statusTones = {
   unknown: 'neutral',
   cancelled: 'neutral',
 } as const;
+
+function isActive({ status, endsAt, isFinishedEarly }: Booking): boolean {
+  return status !== 'cancelled' && !isFinishedEarly && isInFuture(endsAt);
+}
+
+/** Why the booking was cancelled or shortened, and what was returned. */
+function BookingOutcome({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatRepayment } = useBookingFormatters();
+  const { status, revocationReason, invoiceId } = booking;
+  const repaymentText = formatRepayment(booking);
+  const revocationText = t(
+    status === 'cancelled' ? 'bookings.cancelledByBoard' : 'bookings.shortenedByBoard',
+  );
+  return (
+    <>
+      {revocationReason !== null && (
+        <Notice tone="warning" message={`${revocationText} ${revocationReason}`.trim()} />
+      )}
+      {repaymentText !== null && (
+        <Notice
+          message={repaymentText}
+          action={
+            invoiceId === null
+              ? undefined
+              : {
+                  label: t('bookings.showInvoice'),
+                  onPress: () => navigation.navigate('Payment', { invoiceId }),
+                }
+          }
+        />
+      )}
+      {booking.isFinishedEarly && <Notice message={t('bookings.finished')} />}
+    </>
+  );
+}
 
 function BookingActions({
   booking,
@@ -41,12 +84,20 @@ function BookingActions({
 
   const { showSuccess } = useFeedback();
   const cancelBooking = useEndpointMutation(cancelBookingEndpoint);
+  const finishBooking = useEndpointMutation(finishBookingEndpoint);
+  const { formatRepayment } = useBookingFormatters();
 
   const { id: bookingId, status, invoiceId } = booking;
 
   async function cancelAndLeave(): Promise<void> {
-    await cancelBooking({ bookingId });
-    showSuccess(t('bookings.statuses.cancelled'));
+    const cancelledBooking = await cancelBooking({ bookingId });
+    showSuccess(formatRepayment(cancelledBooking) ?? t('bookings.statuses.cancelled'));
+    closeScreen();
+  }
+
+  async function finishAndLeave(): Promise<void> {
+    await finishBooking({ bookingId });
+    showSuccess(t('bookings.finished'));
     closeScreen();
   }
 
@@ -58,7 +109,15 @@ function BookingActions({
           onPress={() => navigation.navigate('Payment', { invoiceId })}
         />
       )}
-      {status === 'confirmed' && (
+      {status === 'confirmed' && !isInFuture(booking.startsAt) && (
+        <ConfirmationButton
+          label={t('bookings.finish')}
+          question={t('bookings.finishQuestion')}
+          message={booking.priceOre > 0 ? t('bookings.finishPriceHint') : undefined}
+          onConfirm={finishAndLeave}
+        />
+      )}
+      {status === 'confirmed' && isInFuture(booking.startsAt) && (
         <AddToCalendarButton
           entry={{
             title: booking.resourceName,
@@ -68,12 +127,14 @@ function BookingActions({
           }}
         />
       )}
-      {(status === 'held' || isBeforeDeadline(booking.cancelDeadline)) && (
+      {(status === 'held' || isInFuture(booking.cancelDeadline)) && (
         <ConfirmationButton
           variant="danger"
           label={t('bookings.cancel')}
           question={t('bookings.cancelQuestion')}
-          message={invoiceId === null ? undefined : t('bookings.refundHint')}
+          message={
+            invoiceId !== null || booking.isBilledOnNotice ? t('bookings.refundHint') : undefined
+          }
           onConfirm={cancelAndLeave}
         />
       )}
@@ -89,9 +150,7 @@ export function BookingScreen(): ReactNode {
   return (
     <QueryScreen
       query={query}
-      renderFooter={(booking) =>
-        booking.status !== 'cancelled' && <BookingActions booking={booking} />
-      }
+      renderFooter={(booking) => isActive(booking) && <BookingActions booking={booking} />}
     >
       {(booking) => (
         <>
@@ -106,8 +165,9 @@ export function BookingScreen(): ReactNode {
                 tone={statusTones[booking.status]}
               />
             </Row>
-            <BookingDetails booking={booking} />
+            <BookingDetails booking={booking} showsDeadline={isActive(booking)} />
           </Card>
+          <BookingOutcome booking={booking} />
           {booking.holdExpiresAt !== null && (
             <Notice
               tone="warning"

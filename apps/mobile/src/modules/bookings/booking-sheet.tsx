@@ -14,7 +14,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
-import { useMembership } from '../../api/session-context.ts';
+import { useIsModuleEnabled, useMembership } from '../../api/session-context.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { Text } from '../../ui/content/text.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
@@ -46,6 +46,7 @@ export function BookingSheet({
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const { householdId } = useMembership();
+  const hasNotices = useIsModuleEnabled('fees');
   const { formatRange } = useBookingFormatters();
   const cancelBooking = useEndpointMutation(
     apartmentId === undefined ? cancelBookingEndpoint : cancelBookingAsAdminEndpoint,
@@ -67,6 +68,7 @@ export function BookingSheet({
     resource.cancelHours,
   ).toISOString();
   const isOwnBooking = apartmentId === undefined;
+  const isBilledOnNotice = isOwnBooking ? resource.isBilledOnNotice : hasNotices;
 
   async function bookSlot(id: string): Promise<void> {
     const { status, invoiceId } = isOwnBooking
@@ -85,7 +87,8 @@ export function BookingSheet({
     cancelRecord: (bookingId) => cancelBooking({ bookingId }),
     describeRecord: (storedFields) => formatRange(timeRangeSchema.parse(storedFields)),
   });
-  const bookKey = isOwnBooking && priceOre > 0 ? 'bookings.bookAndPay' : 'bookings.book';
+  const bookKey =
+    isOwnBooking && priceOre > 0 && !isBilledOnNotice ? 'bookings.bookAndPay' : 'bookings.book';
 
   return (
     <Sheet title={t('bookings.bookTitle', { name: resource.name })} onClose={onClose}>
@@ -101,8 +104,8 @@ export function BookingSheet({
           />
         </Row>
       )}
-      <BookingDetails booking={{ ...input, priceOre, cancelDeadline }} />
-      {!isOwnBooking && priceOre > 0 && (
+      <BookingDetails booking={{ ...input, priceOre, isBilledOnNotice, cancelDeadline }} />
+      {!isOwnBooking && priceOre > 0 && !isBilledOnNotice && (
         <Notice tone="warning" message={t('bookings.admin.noInvoiceHint')} />
       )}
       {firstAttempt && <FirstAttemptNotice {...firstAttempt} />}

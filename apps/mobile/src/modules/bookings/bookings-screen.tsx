@@ -3,8 +3,10 @@ import {
   type Resource,
   type TimeRange,
 } from '@brf/contract/modules/bookings';
+import { getViewName, groupByView } from '@brf/contract/modules/bookings/week-table';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,46 +27,56 @@ import { BookingRows } from './booking-rows.tsx';
 import { BookingSheet } from './booking-sheet.tsx';
 import { resourceIcons } from './resource-icons.ts';
 import { useBookingFormatters } from './use-booking-formatters.ts';
+import { WaitlistSection } from './waitlist-section.tsx';
 
-function ResourceCard({
-  resource,
-}: {
-  resource: Resource & { nextFreeSlot: TimeRange | null };
-}): ReactNode {
+type Room = Resource & { nextFreeSlot: TimeRange | null; blockReason: string | null };
+
+interface Offer {
+  resource: Resource;
+  slot: TimeRange;
+}
+
+function findEarliestOffer(rooms: Room[]): Offer | undefined {
+  const offers = rooms.flatMap((resource) =>
+    resource.nextFreeSlot === null ? [] : [{ resource, slot: resource.nextFreeSlot }],
+  );
+  return offers.find(({ slot }) => offers.every((other) => slot.startsAt <= other.slot.startsAt));
+}
+
+/** One resource, or the rooms of a group. */
+function ResourceCard({ rooms }: { rooms: [Room, ...Room[]] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayAndTime } = useFormatters();
   const { formatResourcePrice } = useBookingFormatters();
   // The sheet keeps the slot that was tapped, even if a neighbour's booking changes the next free one.
-  const [selectedSlot, setSelectedSlot] = useState<TimeRange | null>(null);
-  const { nextFreeSlot } = resource;
+  const [selectedOffer, setSelectedOffer] = useState<Offer | null>(null);
+  const [resource] = rooms;
+  const offer = findEarliestOffer(rooms);
+  const unavailableText = rooms.every(({ blockReason }) => blockReason !== null)
+    ? t('bookings.closed', { reason: resource.blockReason })
+    : t('bookings.fullyBooked');
   return (
     <ListGroup>
       <ListRow
         icon={resourceIcons[resource.kind]}
-        title={resource.name}
+        title={getViewName(rooms)}
         subtitle={joinDetails(
           formatResourcePrice(resource),
-          t(nextFreeSlot ? 'bookings.allTimes' : 'bookings.fullyBooked'),
+          offer ? t('bookings.allTimes') : unavailableText,
         )}
         onPress={() => navigation.navigate('Resource', { resourceId: resource.id })}
       />
-      {nextFreeSlot && (
+      {offer && (
         <View style={{ padding: spacing.lg, paddingTop: 0 }}>
           <Button
             variant="secondary"
-            label={t('bookings.bookNext', { time: formatDayAndTime(nextFreeSlot.startsAt) })}
-            onPress={() => setSelectedSlot(nextFreeSlot)}
+            label={t('bookings.bookNext', { time: formatDayAndTime(offer.slot.startsAt) })}
+            onPress={() => setSelectedOffer(offer)}
           />
         </View>
       )}
-      {selectedSlot && (
-        <BookingSheet
-          resource={resource}
-          slot={selectedSlot}
-          onClose={() => setSelectedSlot(null)}
-        />
-      )}
+      {selectedOffer && <BookingSheet {...selectedOffer} onClose={() => setSelectedOffer(null)} />}
     </ListGroup>
   );
 }
@@ -89,6 +101,8 @@ function NoResources(): ReactNode {
 
 export function BookingsScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasHousehold = useHasAccess('household');
   const isFocused = useIsFocused();
   // The next free slots depend on the time and on every neighbour, so they load only while visible.
   const query = useEndpointQuery(getBookingOverviewEndpoint, {}, { enabled: isFocused });
@@ -101,7 +115,7 @@ export function BookingsScreen(): ReactNode {
     <ScrollScreen onRefresh={query.refetch}>
       <Text variant="title">{t('bookings.title')}</Text>
       <QueryView query={query}>
-        {({ bookings, resources }) => (
+        {({ bookings, resources, waitlistEntries, hasWallScreen }) => (
           <>
             {bookings.length > 0 && (
               <Section title={t('bookings.ownBookings')}>
@@ -110,14 +124,24 @@ export function BookingsScreen(): ReactNode {
                 </ListGroup>
               </Section>
             )}
+            <WaitlistSection entries={waitlistEntries} />
             {resources.length === 0 ? (
               <NoResources />
             ) : (
               <Section title={t('bookings.newBooking')}>
-                {resources.map((resource) => (
-                  <ResourceCard key={resource.id} resource={resource} />
+                {groupByView(resources).map((rooms) => (
+                  <ResourceCard key={rooms[0].id} rooms={rooms} />
                 ))}
               </Section>
+            )}
+            {hasWallScreen && hasHousehold && (
+              <ListGroup>
+                <ListRow
+                  icon={KeyRound}
+                  title={t('bookings.pin.title')}
+                  onPress={() => navigation.navigate('BookingPin')}
+                />
+              </ListGroup>
             )}
           </>
         )}

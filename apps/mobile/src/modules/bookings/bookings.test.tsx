@@ -1,9 +1,12 @@
 import { createBookingEndpoint, getBookingOverviewEndpoint } from '@brf/contract/modules/bookings';
+import { cancelBookingAsAdminEndpoint } from '@brf/contract/modules/bookings/admin';
+import { RESOURCE_PRESETS } from '@brf/contract/modules/bookings/presets';
 import { addDays } from '@brf/contract/values/dates';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   createResidentAndResource,
   createTestBooking,
+  createTestResource,
   NIGHTS_SCHEDULE,
 } from '../../../../server/test/factories/bookings.ts';
 import { createTestResident } from '../../../../server/test/factories/members.ts';
@@ -88,18 +91,19 @@ test('offline, cached bookings show and booking is disabled', async () => {
   await waitFor(() => expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled());
 });
 
-test('blocking a period lists the affected booking first', async () => {
+test("a block's last day follows its first, and the affected booking is listed", async () => {
   const { resident, resource } = await createResidentAndResource();
   await createTestBooking(resident, resource, startsAt);
   await renderApp(resident.association.admin, `admin/resources/${resource.id}`);
 
   await pressButton('Block a period');
   await fillField('Reason', 'Heater repair');
-  await pressButton(/Last day/);
-  await fillField('Last day', date);
+  await pressButton(/First day/);
+  await fillField('First day', date);
   await pressButton('Continue');
   await screen.findByText(`Apt ${resident.apartment.apartmentNumber}`);
   await pressButton('Block');
+  await pressButton('Done');
 
   expect(await screen.findByText('No upcoming bookings')).toBeOnTheScreen();
 });
@@ -129,4 +133,30 @@ test('a stay that is resent with another night replaces the first', async () => 
   await screen.findByText('Booked');
   const { bookings } = await resident.apiClient.callEndpoint(getBookingOverviewEndpoint, {});
   expect(bookings).toMatchObject([{ endsAt: expect.stringContaining(addDays(date, 2)) }]);
+});
+
+test('booking any room of a group takes one of its free rooms', async () => {
+  const laundry = { ...RESOURCE_PRESETS.laundry, groupName: 'Laundry' };
+  const { resident, resource } = await createResidentAndResource({ ...laundry, name: 'Room 1' });
+  await createTestResource(resident.association, { ...laundry, name: 'Room 2' });
+  await renderApp(resident, `resources/${resource.id}?date=${date}`);
+
+  await pressButton(/17:00–22:00.*2 free/);
+  await pressButton('Book');
+
+  expect(await screen.findByText('You have 1 of 2 bookings')).toBeOnTheScreen();
+});
+
+test('a booking that the board has cancelled shows the reason and no deadline', async () => {
+  const { resident, resource } = await createResidentAndResource();
+  const { id: bookingId } = await createTestBooking(resident, resource, startsAt);
+  await resident.association.admin.apiClient.callEndpoint(cancelBookingAsAdminEndpoint, {
+    bookingId,
+    reason: 'Heater repair',
+  });
+
+  await renderApp(resident, `bookings/${bookingId}`);
+
+  expect(await screen.findByText(/cancelled the booking. Heater repair/)).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel by')).toBeNull();
 });

@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Tablet from 'lucide-react-native/icons/tablet';
 import type { GroupedMenuItem } from '../../navigation/screen-definition.ts';
 
 export const bookingsMenuItems: GroupedMenuItem[] = [
@@ -9,5 +10,11 @@ export const bookingsMenuItems: GroupedMenuItem[] = [
     screen: 'AdminResources',
     titleKey: 'bookings.admin.resources',
     icon: CalendarDays,
+  },
+  {
+    group: 'property',
+    screen: 'WallScreens',
+    titleKey: 'bookings.wallScreens.title',
+    icon: Tablet,
   },
 ];

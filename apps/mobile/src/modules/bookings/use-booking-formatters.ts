@@ -1,6 +1,7 @@
-import type { Resource, TimeRange } from '@brf/contract/modules/bookings';
+import type { Booking, Resource, TimeRange } from '@brf/contract/modules/bookings';
 import { formatAmount } from '@brf/contract/values/money';
 import { useTranslation } from 'react-i18next';
+import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 
 interface BookingFormatters {
@@ -9,6 +10,8 @@ interface BookingFormatters {
   /** `Today 17:00–22:00`, or both days for a stay. */
   formatRange: (range: TimeRange) => string;
   formatResourcePrice: (resource: Resource) => string;
+  /** What is recorded as returned, or null. */
+  formatRepayment: (booking: Booking) => string | null;
 }
 
 export function useBookingFormatters(): BookingFormatters {
@@ -28,6 +31,13 @@ export function useBookingFormatters(): BookingFormatters {
       return date === lastDate
         ? `${formatDay(date)} ${formatHours(range)}`
         : `${formatDayAndTime(range.startsAt)} – ${formatDayAndTime(range.endsAt)}`;
+    },
+    formatRepayment({ repaymentKind, repaidOre }) {
+      return repaymentKind === null
+        ? null
+        : t(getLabelKey(`bookings.repayments.${repaymentKind}`), {
+            amount: formatAmount(repaidOre),
+          });
     },
     formatResourcePrice({ priceOre, schedule }) {
       if (priceOre === 0) {

@@ -26,7 +26,13 @@ test('a taken slot reveals nothing about its holder', async () => {
 
   const slot = await getTestSlot(await createTestResident(resident.association), resource);
 
-  expect(slot).toEqual({ startsAt, endsAt, status: 'taken', isWaitlisted: false });
+  expect(slot).toEqual({
+    resourceId: resource.id,
+    startsAt,
+    endsAt,
+    status: 'taken',
+    isWaitlisted: false,
+  });
 });
 
 test('any household member can cancel', async () => {

@@ -6,7 +6,10 @@ import {
 } from '../../infrastructure/database/precompile-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 
-export type NewBooking = Omit<Selectable<DB['bookings']>, 'invoiceId'>;
+export type NewBooking = Omit<
+  Selectable<DB['bookings']>,
+  'invoiceId' | 'isFinishedEarly' | 'revocationReason' | 'repaymentKind' | 'repaidOre'
+>;
 
 const insertQuery = precompileQuery((database, getParameter: GetParameter<NewBooking>) =>
   database
@@ -21,6 +24,8 @@ const insertQuery = precompileQuery((database, getParameter: GetParameter<NewBoo
       startsAt: getParameter('startsAt'),
       endsAt: getParameter('endsAt'),
       priceOre: getParameter('priceOre'),
+      isBilledOnNotice: getParameter('isBilledOnNotice'),
+      nightCount: getParameter('nightCount'),
       cancelDeadline: getParameter('cancelDeadline'),
       holdExpiresAt: getParameter('holdExpiresAt'),
       remindAt: getParameter('remindAt'),

@@ -5,6 +5,7 @@ import { registerBookingsJobs } from './jobs.ts';
 import { listPendingBookingsRecords } from './pending-records.ts';
 import { bookingsPersonalDataRules } from './personal-data.ts';
 import { registerBookingsRoutes } from './routes.ts';
+import { deleteHouseholdPin, deleteMemberPin } from './wall-screen/pins.ts';
 
 export const bookingsModule: ModuleDefinition = {
   requiredService: null,
@@ -14,8 +15,14 @@ export const bookingsModule: ModuleDefinition = {
   listHomeTasks: null,
   listPendingRecords: listPendingBookingsRecords,
   listBoardTasks: null,
-  endHousehold: cancelHouseholdBookings,
-  endMembership: cancelLastMemberBookings,
+  async endHousehold(transaction, dependencies, household) {
+    await deleteHouseholdPin(transaction, household.id);
+    await cancelHouseholdBookings(transaction, dependencies, household);
+  },
+  async endMembership(transaction, dependencies, membership) {
+    await deleteMemberPin(transaction, membership.id);
+    await cancelLastMemberBookings(transaction, dependencies, membership);
+  },
   disableModule: null,
   personalDataRules: bookingsPersonalDataRules,
 };

@@ -6,6 +6,10 @@ export const bookingsPersonalDataRules: PersonalDataRules = {
       .selectFrom('bookings')
       .selectAll()
       .where('creatorMembershipId', 'in', user.membershipIds),
+    bookingPins: database
+      .selectFrom('bookingPins')
+      .select(['householdId', 'creatorMembershipId'])
+      .where('creatorMembershipId', 'in', user.membershipIds),
     waitlistEntries: database
       .selectFrom('waitlistEntries')
       .selectAll()
@@ -20,5 +24,10 @@ export const bookingsPersonalDataRules: PersonalDataRules = {
   erasedTopics: [],
   async deleteExpiredRows(database, now) {
     await database.deleteFrom('waitlistEntries').where('endsAt', '<=', now).execute();
+    await database
+      .deleteFrom('wallScreens')
+      .where('tokenHash', 'is', null)
+      .where('codeExpiresAt', '<=', now)
+      .execute();
   },
 };

@@ -1,9 +1,11 @@
 import {
   cancelBookingEndpoint,
   createBookingEndpoint,
+  finishBookingEndpoint,
   getBookingEndpoint,
   getBookingOverviewEndpoint,
   getResourceEndpoint,
+  listRoomsEndpoint,
   listSlotsEndpoint,
   setWaitlistEntryEndpoint,
 } from '@brf/contract/modules/bookings';
@@ -13,6 +15,7 @@ import {
   createBlockEndpoint,
   createResourceEndpoint,
   deleteBlockEndpoint,
+  downloadWeekSheetEndpoint,
   listBlocksEndpoint,
   listResourceBookingsEndpoint,
   listResourcesEndpoint,
@@ -25,14 +28,23 @@ import {
   cancelBookingAsAdmin,
   createApartmentBooking,
   listResourceBookings,
-} from './admin-bookings.ts';
-import { createBlock, deleteBlock, listBlocks, previewBlock } from './blocks.ts';
+} from './admin/admin-bookings.ts';
+import { createBlock, deleteBlock, listBlocks, previewBlock } from './admin/blocks.ts';
+import { renderWeekSheet } from './admin/week-sheet.ts';
 import { getHouseholdBooking } from './bookings.ts';
-import { cancelBooking } from './cancel-booking.ts';
+import { cancelBooking, finishBooking } from './cancel-booking.ts';
 import { createBooking } from './create-booking.ts';
-import { createResource, getResource, listResources, updateResource } from './resources.ts';
-import { getBookingOverview, listSlots } from './slots.ts';
-import { setWaitlistEntry } from './waitlist.ts';
+import {
+  createResource,
+  getResource,
+  listResources,
+  listRooms,
+  updateResource,
+} from './resources.ts';
+import { getBookingOverview } from './slots/overview.ts';
+import { listSlots } from './slots/slots.ts';
+import { setWaitlistEntry } from './slots/waitlist.ts';
+import { registerWallScreenRoutes } from './wall-screen/routes.ts';
 
 export function registerBookingsRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(getBookingOverviewEndpoint, ({ actor }) =>
@@ -40,6 +52,9 @@ export function registerBookingsRoutes(router: Router, dependencies: Dependencie
   );
   router.registerRoute(getResourceEndpoint, ({ actor, input }) =>
     getResource(dependencies.database, actor, input.resourceId),
+  );
+  router.registerRoute(listRoomsEndpoint, ({ actor, input }) =>
+    listRooms(dependencies.database, actor, input.resourceId),
   );
   router.registerRoute(listSlotsEndpoint, ({ actor, input }) =>
     listSlots(dependencies, actor, input),
@@ -53,7 +68,9 @@ export function registerBookingsRoutes(router: Router, dependencies: Dependencie
   router.registerRoute(cancelBookingEndpoint, ({ actor, input }) =>
     cancelBooking(dependencies, actor, input.bookingId),
   );
-
+  router.registerRoute(finishBookingEndpoint, ({ actor, input }) =>
+    finishBooking(dependencies, actor, input.bookingId),
+  );
   router.registerRoute(setWaitlistEntryEndpoint, ({ actor, input }) =>
     setWaitlistEntry(dependencies, actor, input),
   );
@@ -74,7 +91,7 @@ export function registerBookingsRoutes(router: Router, dependencies: Dependencie
     createApartmentBooking(dependencies, actor, input),
   );
   router.registerRoute(cancelBookingAsAdminEndpoint, ({ actor, input }) =>
-    cancelBookingAsAdmin(dependencies, actor, input.bookingId),
+    cancelBookingAsAdmin(dependencies, actor, input),
   );
   router.registerRoute(previewBlockEndpoint, ({ actor, input }) =>
     previewBlock(dependencies, actor, input),
@@ -88,4 +105,9 @@ export function registerBookingsRoutes(router: Router, dependencies: Dependencie
   router.registerRoute(deleteBlockEndpoint, ({ actor, input }) =>
     deleteBlock(dependencies, actor, input.blockId),
   );
+  router.registerDownloadRoute(downloadWeekSheetEndpoint, ({ actor, input }) =>
+    renderWeekSheet(dependencies, actor, input),
+  );
+
+  registerWallScreenRoutes(router, dependencies);
 }

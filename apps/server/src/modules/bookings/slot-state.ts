@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { isBookingActive } from './bookings.ts';
+import { selectGroupIds } from './resources.ts';
 
 interface SlotRequest {
   id: string;
@@ -16,7 +17,7 @@ interface SlotState {
   isBlocked: boolean;
   /** An expired hold is not counted, so it must be released before a late payment confirms it. */
   hasExpiredHolds: boolean;
-  /** The household's bookings of the resource that have not ended. */
+  /** The household's bookings in the resource's group that have not ended. */
   activeBookingCount: number;
 }
 
@@ -40,7 +41,7 @@ export function getSlotState(
       ),
     ])
     .where('householdId', '=', householdId)
-    .where('resourceId', '=', resourceId)
+    .where('resourceId', 'in', selectGroupIds(resourceId))
     .where(isBookingActive(now))
     .executeTakeFirstOrThrow();
 }

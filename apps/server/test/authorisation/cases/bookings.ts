@@ -1,6 +1,8 @@
 import * as bookings from '@brf/contract/modules/bookings';
 import * as bookingsAdmin from '@brf/contract/modules/bookings/admin';
+import * as wallScreens from '@brf/contract/modules/bookings/wall-screens';
 import {
+  ALL_DAY_SCHEDULE,
   createBlockInput,
   createSlotInput,
   createTestBlock,
@@ -8,6 +10,7 @@ import {
   createTestResource,
 } from '../../factories/bookings.ts';
 import type { TestResident } from '../../factories/members.ts';
+import { createTestWallScreen } from '../../factories/wall-screens.ts';
 import { defineCase } from '../authorisation-case.ts';
 
 async function createResourceInput({ association, apartment }: TestResident) {
@@ -19,12 +22,22 @@ async function createResourceInput({ association, apartment }: TestResident) {
     date: '2027-02-01',
     apartmentId: apartment.id,
     isWaitlisted: true,
+    resourceIds: [resource.id],
   };
 }
 
 async function createBookingInput(owner: TestResident) {
   const booking = await createTestBooking(owner, await createTestResource(owner.association));
   return { ...booking, bookingId: booking.id };
+}
+
+async function createStartedBookingInput(owner: TestResident) {
+  const resource = await createTestResource(owner.association, { schedule: ALL_DAY_SCHEDULE });
+  const booking = await owner.apiClient.callEndpoint(bookings.createBookingEndpoint, {
+    ...createSlotInput(resource, '2027-01-31T23:00:00Z'),
+    endsAt: '2027-02-01T23:00:00Z',
+  });
+  return { bookingId: booking.id };
 }
 
 const resident = { access: 'resident', module: 'bookings' } as const;
@@ -36,11 +49,16 @@ const adminResource = { ...admin, createInput: createResourceInput };
 export const cases = [
   defineCase(bookings.getBookingOverviewEndpoint, resident),
   defineCase(bookings.getResourceEndpoint, { ...resident, createInput: createResourceInput }),
+  defineCase(bookings.listRoomsEndpoint, { ...resident, createInput: createResourceInput }),
   defineCase(bookings.listSlotsEndpoint, { ...resident, createInput: createResourceInput }),
   defineCase(bookings.setWaitlistEntryEndpoint, { ...household, createInput: createResourceInput }),
   defineCase(bookings.createBookingEndpoint, ownBooking),
   defineCase(bookings.getBookingEndpoint, ownBooking),
   defineCase(bookings.cancelBookingEndpoint, ownBooking),
+  defineCase(bookings.finishBookingEndpoint, {
+    ...ownBooking,
+    createInput: createStartedBookingInput,
+  }),
 
   defineCase(bookingsAdmin.listResourcesEndpoint, { ...admin, access: 'manage_facilities' }),
   defineCase(bookingsAdmin.createResourceEndpoint, {
@@ -73,5 +91,23 @@ export const cases = [
     createInput: async ({ association }) => ({
       blockId: (await createTestBlock(association, await createTestResource(association))).id,
     }),
+  }),
+  defineCase(bookingsAdmin.downloadWeekSheetEndpoint, {
+    ...adminResource,
+    access: 'manage_facilities',
+  }),
+
+  defineCase(wallScreens.createBookingPinEndpoint, household),
+  defineCase(wallScreens.listWallScreensEndpoint, { ...admin, access: 'manage_facilities' }),
+  defineCase(wallScreens.createWallScreenEndpoint, {
+    ...adminResource,
+    access: 'manage_facilities',
+  }),
+  defineCase(wallScreens.sendStartCodesEndpoint, { ...adminResource, access: 'manage_facilities' }),
+  defineCase(wallScreens.deleteWallScreenEndpoint, {
+    ...admin,
+    access: 'manage_facilities',
+    createInput: async ({ association }) =>
+      createTestWallScreen(association, [await createTestResource(association)]),
   }),
 ];

@@ -9,35 +9,41 @@ function parseMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-/** Returns minutes since midnight. An `openTo` of `00:00` is the end of the day. */
+/** Returns minutes since midnight. An `openTo` that is not after `openFrom` is on the next day. */
 export function getMinuteRange(period: { openFrom: string; openTo: string }): {
   startMinute: number;
   endMinute: number;
 } {
+  const startMinute = parseMinuteOfDay(period.openFrom);
+  const endMinute = parseMinuteOfDay(period.openTo);
   return {
-    startMinute: parseMinuteOfDay(period.openFrom),
-    endMinute: parseMinuteOfDay(period.openTo) || MINUTES_PER_DAY,
+    startMinute,
+    endMinute: endMinute > startMinute ? endMinute : endMinute + MINUTES_PER_DAY,
   };
 }
 
-const periodSchema = z
-  .object({
-    weekdays: z.array(z.int().min(1).max(7)).min(1).max(7),
-    openFrom: timeSchema,
-    openTo: timeSchema,
-  })
-  .refine((period) => getMinuteRange(period).startMinute < getMinuteRange(period).endMinute, {
-    path: ['openTo'],
-    params: createIssueParams('endsTooEarly'),
-  });
+const periodSchema = z.object({
+  weekdays: z.array(z.int().min(1).max(7)).min(1).max(7),
+  openFrom: timeSchema,
+  openTo: timeSchema,
+});
 export type Period = z.infer<typeof periodSchema>;
 
+/** True if `second` starts during `first`, on the same day or after its midnight. */
+function startsDuring(first: Period, second: Period): boolean {
+  const { startMinute, endMinute } = getMinuteRange(first);
+  return [0, 1].some((dayCount) => {
+    const minute = getMinuteRange(second).startMinute + dayCount * MINUTES_PER_DAY;
+    return (
+      startMinute <= minute &&
+      minute < endMinute &&
+      first.weekdays.some((weekday) => second.weekdays.includes(((weekday - 1 + dayCount) % 7) + 1))
+    );
+  });
+}
+
 function arePeriodsOverlapping(first: Period, second: Period): boolean {
-  return (
-    first.weekdays.some((weekday) => second.weekdays.includes(weekday)) &&
-    getMinuteRange(first).startMinute < getMinuteRange(second).endMinute &&
-    getMinuteRange(second).startMinute < getMinuteRange(first).endMinute
-  );
+  return startsDuring(first, second) || startsDuring(second, first);
 }
 
 const periodsSchema = z

@@ -8,6 +8,7 @@ import { audienceSchema, audienceTypeSchema } from './news-fields.ts';
 const newsDetailsSchema = postSchema.extend({
   /** The chosen entrances or apartments, named by street address or apartment number. */
   audienceChoices: z.array(z.object({ id: idSchema, name: z.string() })),
+  isOnWallScreen: z.boolean(),
   /** It counts no household unless the news is important and published. */
   report: deliveryReportSchema,
 });

@@ -4,65 +4,31 @@ import {
   createBlockEndpoint,
   deleteBlockEndpoint,
   previewBlockEndpoint,
-  type AdminBooking,
+  type AffectedBooking,
+  type PreviewedBooking,
 } from '@brf/contract/modules/bookings/admin';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { useScreenExit } from '../../../navigation/use-screen-exit.ts';
-import { Button } from '../../../ui/buttons/button.tsx';
-import { Text } from '../../../ui/content/text.tsx';
 import { DateTimeField } from '../../../ui/form/date-time-field.tsx';
-import { FirstAttemptNotice } from '../../../ui/form/first-attempt-notice.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
-import { useNewRecord, type NewRecord } from '../../../ui/form/use-new-record.ts';
+import { useNewRecord } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
-import { DetailRow } from '../../../ui/lists/detail-row.tsx';
-import { Sheet } from '../../../ui/screens/sheet.tsx';
 import { useBookingFormatters } from '../use-booking-formatters.ts';
+import { RevocationResultSheet } from './affected-bookings.tsx';
+import { BlockPreviewSheet, type BookingSelection } from './block-preview-sheet.tsx';
+
+type BlockFields = z.infer<typeof blockFieldsSchema>;
 
 interface BlockPreview {
-  fields: z.infer<typeof blockFieldsSchema>;
-  bookings: AdminBooking[];
-}
-
-interface BlockPreviewSheetProps {
-  preview: BlockPreview;
-  newBlock: NewRecord<BlockPreview>;
-  onClose: () => void;
-}
-
-function BlockPreviewSheet({
-  preview,
-  newBlock: { submitRecord, firstAttempt },
-  onClose,
-}: BlockPreviewSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatRange } = useBookingFormatters();
-  const { bookings } = preview;
-  return (
-    <Sheet title={t('bookings.admin.block')} onClose={onClose}>
-      <Text>{t('bookings.admin.affected', { count: bookings.length })}</Text>
-      {bookings.map((booking) => (
-        <DetailRow
-          key={booking.id}
-          label={t('common.apartment', { apartmentNumber: booking.apartmentNumber })}
-          value={formatRange(booking)}
-        />
-      ))}
-      {firstAttempt && <FirstAttemptNotice {...firstAttempt} />}
-      <Button
-        variant={bookings.length > 0 ? 'danger' : 'primary'}
-        label={t(firstAttempt ? 'firstAttempt.replace' : 'bookings.admin.confirmBlock')}
-        onPress={() => submitRecord(preview)}
-        requiresConnection
-      />
-    </Sheet>
-  );
+  fields: BlockFields;
+  bookings: PreviewedBooking[];
 }
 
 export function NewBlockScreen(): ReactNode {
@@ -71,19 +37,19 @@ export function NewBlockScreen(): ReactNode {
   const { resourceId } = useRouteParams<'NewBlock'>();
   const previewBlock = useEndpointMutation(previewBlockEndpoint);
   const [preview, setPreview] = useState<BlockPreview | null>(null);
+  const [affectedBookings, setAffectedBookings] = useState<AffectedBooking[]>([]);
   const { closeScreen } = useScreenExit();
   const { formatRange } = useBookingFormatters();
   const createBlock = useEndpointMutation(createBlockEndpoint);
   const deleteBlock = useEndpointMutation(deleteBlockEndpoint);
-  const newBlock = useNewRecord<BlockPreview>({
-    async createRecord({ fields, bookings }, id) {
-      await createBlock({
-        ...fields,
-        id,
-        confirmedBookingIds: bookings.map((booking) => booking.id),
-      });
+  const { submitRecord, firstAttempt } = useNewRecord<BlockFields & BookingSelection>({
+    async createRecord(fields, id) {
+      const bookings = await createBlock({ ...fields, id });
       setPreview(null);
-      closeScreen();
+      setAffectedBookings(bookings);
+      if (bookings.length === 0) {
+        closeScreen();
+      }
     },
     cancelRecord: (blockId) => deleteBlock({ blockId }),
     describeRecord: (storedFields) => formatRange(timeRangeSchema.parse(storedFields)),
@@ -96,12 +62,19 @@ export function NewBlockScreen(): ReactNode {
     endDate: today,
     endTime: '23:59',
   });
+  const startDate = useWatch({ control: form.control, name: 'startDate' });
+  useEffect(() => {
+    if (form.getValues('endDate') < startDate) {
+      form.setValue('endDate', startDate, { shouldValidate: true });
+    }
+  }, [form, startDate]);
+
   return (
     <FormScreen
       form={form}
       submitLabel={t('common.continue')}
       onSubmit={async (fields) => setPreview({ fields, bookings: await previewBlock(fields) })}
-      canLeave={preview !== null}
+      canLeave={preview !== null || affectedBookings.length > 0}
     >
       <TextField
         control={form.control}
@@ -126,7 +99,7 @@ export function NewBlockScreen(): ReactNode {
         control={form.control}
         name="endDate"
         mode="date"
-        minDate={today}
+        minDate={startDate}
         label={t('bookings.admin.endDate')}
       />
       <DateTimeField
@@ -136,7 +109,15 @@ export function NewBlockScreen(): ReactNode {
         label={t('bookings.admin.to')}
       />
       {preview && (
-        <BlockPreviewSheet preview={preview} newBlock={newBlock} onClose={() => setPreview(null)} />
+        <BlockPreviewSheet
+          bookings={preview.bookings}
+          firstAttempt={firstAttempt}
+          onConfirm={(selection) => submitRecord({ ...preview.fields, ...selection })}
+          onClose={() => setPreview(null)}
+        />
+      )}
+      {affectedBookings.length > 0 && (
+        <RevocationResultSheet bookings={affectedBookings} onClose={closeScreen} />
       )}
     </FormScreen>
   );

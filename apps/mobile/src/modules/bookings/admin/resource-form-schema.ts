@@ -17,6 +17,7 @@ import {
 const fieldSchemas = resourceFieldsSchema.shape;
 
 export const resourceFormSchema = resourceFieldsSchema.extend({
+  groupName: fieldSchemas.groupName.unwrap(),
   priceOre: createAmountFieldSchema(fieldSchemas.priceOre),
   maxActivePerHousehold: createIntegerFieldSchema(fieldSchemas.maxActivePerHousehold.unwrap()),
   maxAdvanceDays: createIntegerFieldSchema(fieldSchemas.maxAdvanceDays),

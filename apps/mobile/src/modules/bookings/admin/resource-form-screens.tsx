@@ -15,6 +15,7 @@ import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery } from '../../../api/queries.ts';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { Notice } from '../../../ui/feedback/notice.tsx';
+import { ChoiceField } from '../../../ui/form/choice-field.tsx';
 import { VersionedFormLoader } from '../../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
 import { AmountField, IntegerField } from '../../../ui/form/number-fields.tsx';
@@ -54,12 +55,27 @@ function ResourceForm({
     >
       {isExisting && <Notice message={t('bookings.admin.editHint')} />}
       <TextField control={control} name="name" label={t('bookings.admin.name')} />
+      <TextField
+        control={control}
+        name="groupName"
+        label={t('bookings.admin.groupName')}
+        hint={t('bookings.admin.groupNameHint')}
+      />
       <ScheduleFields control={control} />
       <AmountField
         control={control}
         name="priceOre"
         label={t('bookings.price')}
         hint={t('bookings.admin.priceHint')}
+      />
+      <ChoiceField
+        control={control}
+        name="isBilledOnNotice"
+        label={t('bookings.payment')}
+        options={[
+          { value: false, label: t('bookings.inApp') },
+          { value: true, label: t('bookings.onNotice') },
+        ]}
       />
       <IntegerField
         control={control}
@@ -105,7 +121,9 @@ export function NewResourceScreen(): ReactNode {
         ...RESOURCE_PRESETS[kind],
         kind,
         name,
+        groupName: '',
         priceOre: 0,
+        isBilledOnNotice: false,
         houseRules: '',
         isArchived: false,
       }}

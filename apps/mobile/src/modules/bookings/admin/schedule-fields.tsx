@@ -1,4 +1,8 @@
-import { MAX_PERIOD_COUNT } from '@brf/contract/modules/bookings/schedules';
+import {
+  getMinuteRange,
+  MAX_PERIOD_COUNT,
+  MINUTES_PER_DAY,
+} from '@brf/contract/modules/bookings/schedules';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -26,6 +30,7 @@ function PeriodsField({
 }): ReactNode {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'schedule.periods' });
+  const periods = useWatch({ control, name: 'schedule.periods' });
   const { errors } = useFormState({ control });
   const hasOverlap = Boolean(
     get(errors, 'schedule.periods.root') ?? get(errors, 'schedule.periods.message'),
@@ -34,6 +39,9 @@ function PeriodsField({
     <>
       {fields.map(({ id }, index) => {
         const title = t(`bookings.admin.periodTitles.${type}`, { number: index + 1 });
+        const period = periods[index];
+        const endsNextDay =
+          period !== undefined && getMinuteRange(period).endMinute > MINUTES_PER_DAY;
         return (
           <Card key={id}>
             <Row style={{ justifyContent: 'space-between' }}>
@@ -57,6 +65,7 @@ function PeriodsField({
               name={`schedule.periods.${index}.openTo`}
               mode="time"
               label={t('bookings.admin.to')}
+              hint={endsNextDay ? t('bookings.admin.endsNextDay') : undefined}
             />
             <WeekdaysField
               control={control}

@@ -35,6 +35,7 @@ import {
   type NewsFormValues,
 } from './news-form-values.ts';
 import { PeriodField, PublicationTimeField } from './news-time-fields.tsx';
+import { WallScreenField } from './wall-screen-field.tsx';
 
 type NewsFields = z.infer<typeof newsFieldsSchema>;
 
@@ -78,6 +79,7 @@ function NewsForm({
       body: values.body,
       isPinned: values.isPinned,
       isImportant,
+      isOnWallScreen: values.isOnWallScreen,
       period: values.hasPeriod ? values.period : null,
       photoIds: await uploadPhotos(values.photos, postId),
       attachmentIds: await uploadDocuments(values.attachments, postId),
@@ -124,6 +126,7 @@ function NewsForm({
         label={t('forum.pin')}
         hint={t('forum.pinHint')}
       />
+      <WallScreenField control={control} />
       <PeriodField form={form} />
       {!isPublished && <PublicationTimeField control={control} />}
     </FormScreen>

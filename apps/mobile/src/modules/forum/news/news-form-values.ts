@@ -21,6 +21,7 @@ const choicesSchema = z.array(z.object({ value: z.string(), label: z.string() })
 
 const valuesSchema = newsFieldsSchema.pick({ title: true, body: true, isPinned: true }).extend({
   isImportant: z.boolean(),
+  isOnWallScreen: z.boolean(),
   isCorrection: z.boolean(),
   photos: draftFilesSchema,
   attachments: draftFilesSchema,
@@ -60,6 +61,7 @@ export function createEmptyNewsValues({ getToday }: Formatters): NewsFormValues 
     body: '',
     isPinned: false,
     isImportant: false,
+    isOnWallScreen: false,
     isCorrection: false,
     photos: [],
     attachments: [],
@@ -97,6 +99,7 @@ export function getNewsFormValues(news: NewsDetails, formatters: Formatters): Ne
     body,
     isPinned,
     isImportant,
+    isOnWallScreen: news.isOnWallScreen,
     // An empty choice of apartments cannot be saved, so an unknown audience is never widened.
     audienceType: audienceType === 'unknown' ? 'apartments' : audienceType,
     entrances: audienceType === 'entrances' ? choices : [],

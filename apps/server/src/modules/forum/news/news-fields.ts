@@ -13,17 +13,28 @@ export interface NewsFields
   extends
     Pick<
       StoredNews,
-      'title' | 'body' | 'isPinned' | 'isImportant' | 'startsAt' | 'endsAt' | 'publishesAt'
+      | 'title'
+      | 'body'
+      | 'isPinned'
+      | 'isImportant'
+      | 'isOnWallScreen'
+      | 'startsAt'
+      | 'endsAt'
+      | 'publishesAt'
     >,
     Required<AttachedFileIds> {
   audience: NewsAudience;
 }
 
-type OptionalFields = Pick<NewsFields, 'audience' | 'startsAt' | 'endsAt' | 'publishesAt'>;
+type OptionalFields = Pick<
+  NewsFields,
+  'audience' | 'isOnWallScreen' | 'startsAt' | 'endsAt' | 'publishesAt'
+>;
 
 /** To everyone, at once, without a period. */
 export const DEFAULT_FIELDS: OptionalFields = {
   audience: { type: 'all', ids: [] },
+  isOnWallScreen: false,
   startsAt: null,
   endsAt: null,
   publishesAt: null,
@@ -31,14 +42,16 @@ export const DEFAULT_FIELDS: OptionalFields = {
 
 /** A field that the input omits gets its value from `defaults`. */
 export function readInputFields(
-  { audience, period, publicationTime, ...fields }: NewsInput,
+  { audience, period, publicationTime, isOnWallScreen, ...fields }: NewsInput,
   timeZone: string,
   defaults: OptionalFields,
 ): NewsFields {
   const convertTime = (localTime: LocalTime | null | undefined): Date | null =>
     localTime ? getInstant(localTime.date, localTime.time, timeZone) : null;
+  const isForEveryone = (audience ?? defaults.audience).type === 'all';
   return {
     ...fields,
+    isOnWallScreen: isForEveryone && (isOnWallScreen ?? defaults.isOnWallScreen),
     audience: audience ?? defaults.audience,
     startsAt: period === undefined ? defaults.startsAt : convertTime(period?.start),
     endsAt: period === undefined ? defaults.endsAt : convertTime(period?.end),

@@ -85,11 +85,14 @@ export async function getNewsDetails(
   actor: MemberActor,
   postId: string,
 ): Promise<EndpointResult<typeof getNewsDetailsEndpoint>> {
-  const { audience } = getStoredFields(await getStoredNews(database, actor, postId));
+  const { audience, isOnWallScreen } = getStoredFields(
+    await getStoredNews(database, actor, postId),
+  );
   const apartments = await listChosenApartments(database, actor.associationId, audience);
   const namesById = new Map(apartments.map(({ choiceId, choiceName }) => [choiceId, choiceName]));
   return {
     ...(await getPost(database, actor, postId)),
+    isOnWallScreen,
     audienceChoices: [...namesById].map(([id, name]) => ({ id, name })),
     report: await getDeliveryReport(database, actor, postId),
   };

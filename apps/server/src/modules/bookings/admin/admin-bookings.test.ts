@@ -8,7 +8,7 @@ import {
   updateResourceEndpoint,
 } from '@brf/contract/modules/bookings/admin';
 import { expect, test } from 'vitest';
-import { onboardTestAssociation } from '../../../test/factories/billing.ts';
+import { onboardTestAssociation } from '../../../../test/factories/billing.ts';
 import {
   createBlockInput,
   createResidentAndResource,
@@ -17,10 +17,10 @@ import {
   createTestBooking,
   getTestSlot,
   NIGHTS_SCHEDULE,
-} from '../../../test/factories/bookings.ts';
-import { createTestApartment } from '../../../test/factories/members.ts';
-import { listTestNotifications } from '../../../test/factories/notifications.ts';
-import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+} from '../../../../test/factories/bookings.ts';
+import { createTestApartment } from '../../../../test/factories/members.ts';
+import { listTestNotifications } from '../../../../test/factories/notifications.ts';
+import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -3,15 +3,15 @@ import { addDays, getWeekday, listMonthDates, WEEKDAYS } from '@brf/contract/val
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getLabelKey } from '../../i18n/label-key.ts';
-import { useFormatters } from '../../i18n/use-formatters.ts';
-import { Touchable } from '../../ui/buttons/touchable.tsx';
-import { Icon } from '../../ui/content/icon.tsx';
-import { Caption, Text } from '../../ui/content/text.tsx';
-import { MonthStepper } from '../../ui/inputs/month-stepper.tsx';
-import { Row } from '../../ui/layout.tsx';
-import { MIN_TARGET_SIZE, radii, spacing, useColours } from '../../ui/theme.ts';
-import type { DateSelectorProps, SlotGridProps } from './day-grid.tsx';
+import { getLabelKey } from '../../../i18n/label-key.ts';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { Touchable } from '../../../ui/buttons/touchable.tsx';
+import { Icon } from '../../../ui/content/icon.tsx';
+import { Caption, Text } from '../../../ui/content/text.tsx';
+import { MonthStepper } from '../../../ui/inputs/month-stepper.tsx';
+import { Row } from '../../../ui/layout.tsx';
+import { MIN_TARGET_SIZE, radii, spacing, useColours } from '../../../ui/theme.ts';
+import type { DateSelectorProps } from './day-grid.tsx';
 import { getSlotState, slotAppearances } from './slot-appearance.ts';
 
 // Seven columns are too narrow for a larger font scale.
@@ -78,7 +78,11 @@ export function MonthGrid({
   month,
   slots,
   onSelect,
-}: SlotGridProps & { month: string }): ReactNode {
+}: {
+  month: string;
+  slots: Slot[];
+  onSelect: (slot: Slot) => void;
+}): ReactNode {
   const { getLocalDate, formatWeekday } = useFormatters();
   const slotsByDate = new Map(slots.map((slot) => [getLocalDate(slot.startsAt), slot]));
   const leadingWeekdays = WEEKDAYS.filter((weekday) => weekday < getWeekday(`${month}-01`));

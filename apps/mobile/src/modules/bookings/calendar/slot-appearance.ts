@@ -1,10 +1,13 @@
 import type { Slot } from '@brf/contract/modules/bookings';
-import Ban from 'lucide-react-native/icons/ban';
+import type { WeekCell } from '@brf/contract/modules/bookings/week-table';
+import type { TFunction } from 'i18next';
 import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
+import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
-import type { IconSource } from '../../ui/content/icon.tsx';
-import type { ColourName } from '../../ui/theme.ts';
+import { getLabelKey } from '../../../i18n/label-key.ts';
+import type { IconSource } from '../../../ui/content/icon.tsx';
+import type { ColourName } from '../../../ui/theme.ts';
 
 type SlotState = Slot['status'] | 'waitlisted';
 
@@ -25,11 +28,27 @@ export const slotAppearances: Record<SlotState, SlotAppearance> = {
   free: { foreground: 'primary', background: 'surface', border: 'primary' },
   own: { foreground: 'onPrimary', background: 'primary', border: 'primary', icon: Check },
   taken: { ...unavailable, icon: X },
-  blocked: { ...unavailable, icon: Ban },
+  blocked: {
+    foreground: 'warning',
+    background: 'warningMuted',
+    border: 'warningMuted',
+    icon: Wrench,
+  },
   waitlisted: { ...unavailable, icon: Bell },
   unknown: unavailable,
 };
 
 export function getSlotState({ status, isWaitlisted }: Slot): SlotState {
   return status === 'taken' && isWaitlisted ? 'waitlisted' : status;
+}
+
+export function getCellState({ slot, slots }: WeekCell): SlotState {
+  return getSlotState({ ...slot, isWaitlisted: slots.some(({ isWaitlisted }) => isWaitlisted) });
+}
+
+export function getCellLabel(t: TFunction, cell: WeekCell): string {
+  const state = getCellState(cell);
+  return state === 'free' && cell.freeCount > 1
+    ? t('bookings.freeCount', { count: cell.freeCount })
+    : t(getLabelKey(`bookings.slotStatuses.${state}`));
 }

@@ -1,14 +1,31 @@
 import { resourceLink, type setWaitlistEntryEndpoint } from '@brf/contract/modules/bookings';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { sql } from 'kysely';
-import { sendNotifications } from '../../core/notifications/send-notifications.ts';
-import type { Dependencies } from '../../dependencies.ts';
-import { getLocalDate } from '../../infrastructure/calendar.ts';
-import type { Transaction } from '../../infrastructure/database/database.ts';
-import type { HouseholdActor } from '../../infrastructure/http/actor.ts';
-import { getResource } from './resources.ts';
-import { getOfferedInterval } from './schedule.ts';
-import { bookingsTranslations, describeSlot } from './translations.ts';
+import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import { getLocalDate } from '../../../infrastructure/calendar.ts';
+import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
+import type { HouseholdActor } from '../../../infrastructure/http/actor.ts';
+import { getResource } from '../resources.ts';
+import { bookingsTranslations, describeSlot } from '../translations.ts';
+import { getOfferedInterval, type Interval } from './schedule.ts';
+
+export function listWaitlistEntries(
+  database: Database,
+  now: Date,
+  membershipId: string,
+): Promise<(Interval & { resourceId: string; resourceName: string })[]> {
+  return database
+    .selectFrom('waitlistEntries')
+    .innerJoin('resources', 'resources.id', 'resourceId')
+    .select(['resourceId', 'name as resourceName', 'startsAt', 'endsAt'])
+    .where('membershipId', '=', membershipId)
+    .where('isArchived', '=', false)
+    .where('endsAt', '>', now)
+    .orderBy('startsAt')
+    .orderBy('name')
+    .execute();
+}
 
 export async function setWaitlistEntry(
   { database, clock }: Dependencies,
@@ -16,8 +33,11 @@ export async function setWaitlistEntry(
   input: ParsedInput<typeof setWaitlistEntryEndpoint>,
 ): Promise<void> {
   const resource = await getResource(database, actor, input.resourceId);
-  const { startsAt, endsAt } = getOfferedInterval(resource, input, { ...actor, now: clock.now() });
   if (input.isWaitlisted) {
+    const { startsAt, endsAt } = getOfferedInterval(resource, input, {
+      ...actor,
+      now: clock.now(),
+    });
     await database
       .insertInto('waitlistEntries')
       .values({
@@ -34,8 +54,8 @@ export async function setWaitlistEntry(
       .deleteFrom('waitlistEntries')
       .where('membershipId', '=', actor.membershipId)
       .where('resourceId', '=', resource.id)
-      .where('startsAt', '<', endsAt)
-      .where('endsAt', '>', startsAt)
+      .where('startsAt', '<', new Date(input.endsAt))
+      .where('endsAt', '>', new Date(input.startsAt))
       .execute();
   }
 }
@@ -57,13 +77,15 @@ export async function notifyWaitlist(
     .where('isArchived', '=', false)
     .where('endsAt', '>', dependencies.clock.now())
     .where(
-      sql<boolean>`not exists (select from bookings where status <> 'cancelled' and ${overlapsEntry})`,
+      sql<boolean>`not exists (select from bookings
+        where status <> 'cancelled' and not is_finished_early and ${overlapsEntry})`,
     )
     .where(sql<boolean>`not exists (select from resource_blocks where ${overlapsEntry})`)
     .returning([
       'resources.associationId',
       'membershipId',
       'startsAt',
+      'endsAt',
       'resources.name as resourceName',
       'timeZone',
     ])
@@ -80,7 +102,7 @@ export async function notifyWaitlist(
         date: getLocalDate(entry.startsAt, entry.timeZone),
       }),
       getText: (language) => ({
-        title: bookingsTranslations[language].slotFreeTitle,
+        title: bookingsTranslations[language].titles.slotFreeTitle,
         body: describeSlot(entry, language),
       }),
     })),

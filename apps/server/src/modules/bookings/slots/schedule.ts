@@ -7,7 +7,7 @@ import {
 } from '@brf/contract/modules/bookings/schedules';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { addDays, getWeekday } from '@brf/contract/values/dates';
-import { getInstant, getLocalDate } from '../../infrastructure/calendar.ts';
+import { getInstant, getLocalDate } from '../../../infrastructure/calendar.ts';
 
 export interface Interval {
   startsAt: Date;
@@ -21,13 +21,30 @@ export interface LocalTime {
 }
 
 function getInstantAtMinute(date: string, minuteOfDay: number, timeZone: string): Date {
-  if (minuteOfDay === MINUTES_PER_DAY) {
-    return getInstant(addDays(date, 1), '00:00', timeZone);
+  if (minuteOfDay >= MINUTES_PER_DAY) {
+    return getInstantAtMinute(addDays(date, 1), minuteOfDay - MINUTES_PER_DAY, timeZone);
   }
   const time = [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
     .map((part) => String(part).padStart(2, '0'))
     .join(':');
   return getInstant(date, time, timeZone);
+}
+
+/** Lists the slots of the periods that open on `weekday`, in minutes from that day's midnight. */
+function listMinuteRanges(
+  schedule: Exclude<Schedule, { type: 'nights' }>,
+  weekday: number,
+): [number, number][] {
+  const ranges: [number, number][] = [];
+  for (const period of schedule.periods.filter(({ weekdays }) => weekdays.includes(weekday))) {
+    const { startMinute, endMinute } = getMinuteRange(period);
+    const slotMinutes =
+      schedule.type === 'equalSlots' ? schedule.slotMinutes : endMinute - startMinute;
+    for (let minute = startMinute; minute + slotMinutes <= endMinute; minute += slotMinutes) {
+      ranges.push([minute, minute + slotMinutes]);
+    }
+  }
+  return ranges;
 }
 
 /** Returns the slots that start on `date`, in order. They follow the wall clock across daylight saving changes. */
@@ -42,18 +59,15 @@ export function computeSlots(schedule: Schedule, date: string, timeZone: string)
   }
 
   const weekday = getWeekday(date);
-  const slots: Interval[] = [];
-  for (const period of schedule.periods.filter(({ weekdays }) => weekdays.includes(weekday))) {
-    const { startMinute, endMinute } = getMinuteRange(period);
-    const slotMinutes =
-      schedule.type === 'equalSlots' ? schedule.slotMinutes : endMinute - startMinute;
-    for (let minute = startMinute; minute + slotMinutes <= endMinute; minute += slotMinutes) {
-      slots.push({
-        startsAt: getInstantAtMinute(date, minute, timeZone),
-        endsAt: getInstantAtMinute(date, minute + slotMinutes, timeZone),
-      });
-    }
-  }
+  const previousDayRanges = listMinuteRanges(schedule, weekday === 1 ? 7 : weekday - 1).map(
+    ([start, end]): [number, number] => [start - MINUTES_PER_DAY, end - MINUTES_PER_DAY],
+  );
+  const slots = [...previousDayRanges, ...listMinuteRanges(schedule, weekday)]
+    .filter(([startMinute]) => startMinute >= 0 && startMinute < MINUTES_PER_DAY)
+    .map(([startMinute, endMinute]) => ({
+      startsAt: getInstantAtMinute(date, startMinute, timeZone),
+      endsAt: getInstantAtMinute(date, endMinute, timeZone),
+    }));
   // A slot inside the hour that daylight saving skips has no duration.
   return slots
     .filter(({ startsAt, endsAt }) => startsAt < endsAt)

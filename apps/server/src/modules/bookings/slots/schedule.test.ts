@@ -55,6 +55,35 @@ test.each([
   },
 );
 
+const FRIDAY_NIGHT = { weekdays: [5], openFrom: '17:00', openTo: '02:00' };
+
+test('a period can end after midnight', () => {
+  expect(
+    computeSlots({ type: 'fixedPeriods', periods: [FRIDAY_NIGHT] }, '2027-02-05', timeZone),
+  ).toEqual([{ startsAt: new Date('2027-02-05T16:00Z'), endsAt: new Date('2027-02-06T01:00Z') }]);
+});
+
+test('equal slots after midnight belong to the next date', () => {
+  const schedule: Schedule = { type: 'equalSlots', slotMinutes: 60, periods: [FRIDAY_NIGHT] };
+
+  expect(listUtcTimes(schedule, '2027-02-06')).toEqual(['23:00-00:00', '00:00-01:00']);
+});
+
+test.each([
+  { openFrom: '01:00', isValid: false },
+  { openFrom: '02:00', isValid: true },
+])(
+  "Sunday's night limits a Monday period from $openFrom: valid is $isValid",
+  ({ openFrom, isValid }) => {
+    const periods = [
+      { ...FRIDAY_NIGHT, weekdays: [7] },
+      { weekdays: [1], openFrom, openTo: '08:00' },
+    ];
+
+    expect(scheduleSchema.safeParse({ type: 'fixedPeriods', periods }).success).toBe(isValid);
+  },
+);
+
 const timeArbitrary = fc
   .nat(287)
   .map((step) => new Date(step * 5 * 60_000).toISOString().slice(11, 16));
@@ -106,11 +135,13 @@ test('slots stay inside the opening hours', async () => {
       (schedule, date) => {
         const outsideSlots = computeSlots(schedule, date, timeZone).filter(
           ({ startsAt, endsAt }) =>
-            !schedule.periods.some(
-              ({ openFrom, openTo }) =>
-                wallClockFormat.format(startsAt) >= `${date} ${openFrom}` &&
-                wallClockFormat.format(endsAt.getTime() - 1) <
-                  `${date} ${openTo.replace('00:00', '24:00')}`,
+            !schedule.periods.some(({ openFrom, openTo }) =>
+              [addDays(date, -1), date].some(
+                (openDate) =>
+                  wallClockFormat.format(startsAt) >= `${openDate} ${openFrom}` &&
+                  wallClockFormat.format(endsAt.getTime() - 1) <
+                    `${addDays(openDate, openTo > openFrom ? 0 : 1)} ${openTo}`,
+              ),
             ),
         );
 
