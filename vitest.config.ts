@@ -25,7 +25,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/{src,test}/**/*.test.ts'],
-          exclude: ['apps/server/test/{development,production,resilience}/**', ...isolatedFiles],
+          exclude: ['apps/server/test/{development,production,resilience,stripe-test-mode}/**', ...isolatedFiles],
           isolate: false,
           globalSetup: 'apps/server/test/server/global-setup.ts',
           ...serverTimeouts,
@@ -51,6 +51,15 @@ export default defineConfig({
           name: 'production',
           include: ['apps/server/test/production/*.test.ts'],
           ...serverTimeouts,
+        },
+      },
+      {
+        test: {
+          name: 'stripe-test-mode',
+          include: ['apps/server/test/stripe-test-mode/*.test.ts'],
+          // The operator completes Stripe's pages in a browser.
+          testTimeout: 20 * 60_000,
+          hookTimeout: 40 * 60_000,
         },
       },
       {

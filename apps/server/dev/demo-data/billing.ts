@@ -1,8 +1,6 @@
-import {
-  getAssociationPayeeId,
-  refreshOnboardingStatus,
-  startPayeeOnboarding,
-} from '../../src/core/billing/payees.ts';
+import { startPayeeOnboarding } from '../../src/core/billing/payee-accounts.ts';
+import { refreshOnboardingStatus } from '../../src/core/billing/payee-status.ts';
+import { getAssociationPayeeId } from '../../src/core/billing/payees.ts';
 import { updateBankgiro } from '../../src/core/billing/payment-settings.ts';
 import { listAcceptedProviderPayments } from '../../src/core/billing/payments.ts';
 import type { MemberActor } from '../../src/infrastructure/http/actor.ts';
@@ -16,7 +14,7 @@ export async function onboardDemoPayee(
   payeeId: string,
 ): Promise<void> {
   const { onboardingUrl } = await startPayeeOnboarding(dependencies, payeeId);
-  fakes.paymentProvider.onboardings.delete(getProviderReference(onboardingUrl));
+  fakes.paymentProvider.accounts.activateAccount(getProviderReference(onboardingUrl));
   await refreshOnboardingStatus(dependencies, payeeId);
 }
 
@@ -46,7 +44,7 @@ export async function chargeBackDemoInvoice(
       amountOre: payment.amountOre,
       webhook: 'lost',
     });
-    await settleCharge(dependencies, reference);
+    await settleCharge(dependencies, { reference, accountId: payment.providerAccountId });
   }
 }
 

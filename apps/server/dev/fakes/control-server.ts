@@ -2,6 +2,7 @@ import formBody from '@fastify/formbody';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { loadTemplate, sendPage } from '../../src/infrastructure/http/pages.ts';
+import { accountEventSchema } from './fake-accounts.ts';
 import { chargeEventSchema } from './fake-charge.ts';
 import type { FakePaymentProvider } from './fake-payment-provider.ts';
 import type { FakeService } from './fake-service.ts';
@@ -35,6 +36,10 @@ export async function createControlServer(
   }
   app.post('/charge-events', async (request, reply) => {
     await fakes.paymentProvider.applyChargeEvent(chargeEventSchema.parse(request.body));
+    return reply.code(204).send();
+  });
+  app.post('/account-events', async (request, reply) => {
+    await fakes.paymentProvider.applyAccountEvent(accountEventSchema.parse(request.body));
     return reply.code(204).send();
   });
   return app;

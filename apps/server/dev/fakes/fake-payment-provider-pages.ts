@@ -8,14 +8,15 @@ import type {
   NewProviderPayment,
   ProviderPayment,
 } from '../../src/integrations/payment-provider/payment-provider.ts';
+import type { FakeAccounts } from './fake-accounts.ts';
 import { TEST_CARDS } from './fake-payment-provider-cards.ts';
 
 const renderCardPage = loadTemplate(new URL('fake-payment-provider-page.eta', import.meta.url));
 const ONBOARDING_FORM_HTML = '<form method="post"><button>Complete onboarding</button></form>';
 
 interface ProviderState {
-  payments: Map<string, NewProviderPayment & ProviderPayment>;
-  onboardings: Map<string, string>;
+  payments: Map<string, NewProviderPayment & Pick<ProviderPayment, 'status'>>;
+  accounts: FakeAccounts;
   submitCard(reference: string, cardNumber: string): Promise<void>;
 }
 
@@ -49,8 +50,13 @@ export function registerProviderPages(app: FastifyInstance, provider: ProviderSt
     sendPage(reply, { language: 'en', title: 'Test onboarding', bodyHtml: ONBOARDING_FORM_HTML }),
   );
   app.post<PageRoute>('/fake-provider/onboarding/:reference', ({ params }, reply) => {
-    const returnUrl = getRecord(provider.onboardings, params.reference);
-    provider.onboardings.delete(params.reference);
+    const { returnUrl } = getRecord(provider.accounts.byId, params.reference);
+    provider.accounts.activateAccount(params.reference);
     return reply.redirect(returnUrl, 303);
+  });
+  app.get<PageRoute>('/fake-provider/dashboard/:reference', ({ params }, reply) => {
+    const balanceOre = provider.accounts.byId.get(params.reference)?.balanceOre ?? 0;
+    const bodyHtml = `<p>Balance: ${formatAmount(balanceOre)}</p>`;
+    return sendPage(reply, { language: 'en', title: 'Test payout account', bodyHtml });
   });
 }

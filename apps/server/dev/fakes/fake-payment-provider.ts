@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { estimatePaymentFeeOre } from '@brf/contract/core/billing';
 import type { FastifyInstance } from 'fastify';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
@@ -8,44 +9,43 @@ import type { Clock } from '../../src/infrastructure/clock.ts';
 import {
   PAYMENT_WEBHOOK_PATH,
   PROVIDER_TIMEOUT_MS,
+  type BankPayout,
   type CreatedProviderPayment,
   type NewPayeeAccount,
   type NewProviderPayment,
   type PaymentProvider,
   type ProviderCharge,
   type ProviderEvent,
+  type ProviderLocator,
   type ProviderPayment,
+  type ProviderRefund,
   type ProviderTransfer,
 } from '../../src/integrations/payment-provider/payment-provider.ts';
-import { FakeCharge, type ChargeEvent } from './fake-charge.ts';
+import { FakeAccounts, type AccountEvent } from './fake-accounts.ts';
+import type { ChargeEvent, FakeCharge } from './fake-charge.ts';
+import { FakePaymentLedger, type LedgerEntry } from './fake-payment-ledger.ts';
 import { TEST_CARDS } from './fake-payment-provider-cards.ts';
 import { registerProviderPages } from './fake-payment-provider-pages.ts';
 import { FakeService } from './fake-service.ts';
 
 const DELAYED_CARD_DELAY_MS = 15_000;
-const CHARGE_CHANGE_TYPES: LedgerEntry['type'][] = ['refund', 'refundReturn', 'chargeback'];
 
-const eventSchema = z.object({
-  subject: z.enum(['payment', 'charge']).default('payment'),
-  reference: z.string(),
-});
+const eventSchema = z.union([
+  z.object({ subject: z.literal('payment').default('payment'), reference: z.string() }),
+  z.object({ subject: z.literal('charge'), reference: z.string(), accountId: z.string().nullable() }),
+  z.object({ subject: z.enum(['account', 'bankPayout']), accountId: z.string() }),
+]);
 type PaymentEvent = z.input<typeof eventSchema> & Partial<ProviderPayment>;
 
-interface LedgerEntry {
-  id: string;
-  type: 'charge' | 'refund' | 'refundReturn' | 'chargeback' | 'payout' | 'payoutReversal';
-  paymentReference: string;
-  amountOre: number;
-  time: Date;
-}
+type FakePayment = NewProviderPayment & Pick<ProviderPayment, 'status'>;
 
 /** `requests` is the ledger of all money moved. The state is in memory, so a restart fails open payments. */
 export class FakePaymentProvider extends FakeService<LedgerEntry> implements PaymentProvider {
-  readonly payments = new Map<string, NewProviderPayment & ProviderPayment>();
-  /** The return URL of each account whose onboarding is incomplete. */
-  readonly onboardings = new Map<string, string>();
-  /** A charge has its payment's reference. */
-  readonly #charges = new Map<string, FakeCharge>();
+  readonly payments = new Map<string, FakePayment>();
+  readonly accounts = new FakeAccounts();
+  /** The time of each charge's latest refund or dispute event. */
+  readonly chargeEventTimes = new Map<string, Date>();
+  readonly #ledger: FakePaymentLedger;
   readonly #webhook = new Webhook(randomBytes(32).toString('base64'));
   readonly #publicUrl: string;
   readonly #clock: Clock;
@@ -55,6 +55,7 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
     super();
     this.#publicUrl = publicUrl;
     this.#clock = clock;
+    this.#ledger = new FakePaymentLedger(this.requests, this.accounts, clock);
   }
 
   registerPages(app: FastifyInstance): void {
@@ -75,6 +76,7 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
 
   async createPayment(payment: NewProviderPayment): Promise<CreatedProviderPayment> {
     await this.applyBehaviour();
+    this.accounts.assertActive(payment.accountId);
     const reference = `payment-${payment.paymentId}`;
     if (!this.payments.has(reference)) {
       this.payments.set(reference, { ...payment, status: 'open' });
@@ -82,75 +84,92 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
     return { reference, authorisationUrl: `${this.#publicUrl}/fake-provider/pay/${reference}` };
   }
 
-  async getPayment(reference: string): Promise<ProviderPayment> {
+  async getPayment(locator: ProviderLocator): Promise<ProviderPayment> {
     await this.applyBehaviour();
-    const payment = this.payments.get(reference);
-    return { status: payment?.status ?? 'failed', amountOre: payment?.amountOre ?? 0 };
+    const { status = 'failed', amountOre = 0 } = this.#findPayment(locator) ?? {};
+    const feeOre = status === 'succeeded' ? estimatePaymentFeeOre(amountOre) : null;
+    return { status, amountOre, feeOre };
   }
 
-  async cancelPayment(reference: string): Promise<void> {
+  async cancelPayment(locator: ProviderLocator): Promise<void> {
     await this.applyBehaviour();
-    const payment = this.payments.get(reference);
+    const payment = this.#findPayment(locator);
     if (payment?.status === 'open') {
       payment.status = 'failed';
     }
   }
 
-  async findCharge(reference: string): Promise<ProviderCharge | null> {
+  async findCharge(locator: ProviderLocator): Promise<ProviderCharge | null> {
     await this.applyBehaviour();
-    if (!this.payments.has(reference)) {
+    if (this.#findPayment(locator) === undefined) {
       return null;
     }
-    const { refunds, chargedBackOre } = this.#getCharge(reference);
-    return { paymentReference: reference, refunds: structuredClone(refunds), chargedBackOre };
+    const { refunds, disputes } = this.#getCharge(locator);
+    return structuredClone({ paymentReference: locator.reference, refunds, disputes });
   }
 
-  async listChangedCharges(startTime: Date): Promise<string[]> {
+  async listChangedCharges(accountId: string | null, startTime: Date): Promise<string[]> {
     await this.applyBehaviour();
-    const references = this.requests
-      .filter(({ type, time }) => CHARGE_CHANGE_TYPES.includes(type) && time >= startTime)
-      .map(({ paymentReference }) => paymentReference);
-    return [...new Set(references)];
+    return [...this.chargeEventTimes]
+      .filter(([, time]) => time >= startTime)
+      .map(([reference]) => reference)
+      .filter((reference) => this.getLocator(reference).accountId === accountId);
   }
 
-  async refundPayment({
-    transferId,
-    paymentReference,
-    amountOre,
-  }: ProviderTransfer): Promise<string> {
+  async refundPayment(transfer: ProviderTransfer): Promise<ProviderRefund> {
     await this.applyBehaviour();
-    const reference = this.#getCharge(paymentReference).createRefund(amountOre, transferId);
+    const { payment } = transfer;
+    const refund = { ...this.#ledger.createRefund(this.#getCharge(payment), transfer) };
+    this.chargeEventTimes.set(payment.reference, this.#clock.now());
     // As with Stripe, the webhook can arrive before the response.
-    await this.sendWebhook({ subject: 'charge', reference: paymentReference });
-    return reference;
+    await this.sendWebhook({ subject: 'charge', ...payment });
+    return refund;
   }
 
-  createPayout(payout: ProviderTransfer): Promise<number> {
-    return this.#recordTransfer('payout', payout);
+  async createPayout(payout: ProviderTransfer, accountId: string): Promise<number> {
+    const { feeOre } = await this.getPayment(payout.payment);
+    return this.#ledger.sendPayout('payout', payout, { accountId, feeOre: feeOre ?? 0 });
   }
 
   async reversePayout(reversal: ProviderTransfer): Promise<void> {
-    await this.#recordTransfer('payoutReversal', reversal);
+    await this.applyBehaviour();
+    this.#ledger.reversePayout(reversal);
   }
 
-  async createPayeeAccount({ payeeId }: NewPayeeAccount): Promise<string> {
+  async restorePayout(restoration: ProviderTransfer, accountId: string): Promise<void> {
     await this.applyBehaviour();
-    const accountId = `account-${payeeId}`;
-    this.onboardings.set(accountId, this.#publicUrl);
+    this.#ledger.sendPayout('payoutRestoration', restoration, { accountId, feeOre: 0 });
+  }
+
+  async listBankPayouts(accountId: string, startTime: Date): Promise<BankPayout[]> {
+    await this.applyBehaviour();
+    const { bankPayouts } = this.accounts.getAccount(accountId);
+    return structuredClone(bankPayouts.filter(({ arrivedOn }) => new Date(arrivedOn) >= startTime));
+  }
+
+  async createPayeeAccount({ payeeId, attempt }: NewPayeeAccount): Promise<string> {
+    await this.applyBehaviour();
+    const accountId = `account-${payeeId}-${attempt}`;
+    this.accounts.createAccount(accountId);
     return accountId;
   }
 
   async createOnboardingUrl(accountId: string, returnUrl: string): Promise<string> {
-    if (await this.isPayeeOnboarded(accountId)) {
+    if (await this.isAccountActive(accountId)) {
       return returnUrl;
     }
-    this.onboardings.set(accountId, returnUrl);
+    this.accounts.getAccount(accountId).returnUrl = returnUrl;
     return `${this.#publicUrl}/fake-provider/onboarding/${accountId}`;
   }
 
-  async isPayeeOnboarded(accountId: string): Promise<boolean> {
+  async createDashboardUrl(accountId: string): Promise<string> {
     await this.applyBehaviour();
-    return !this.onboardings.has(accountId);
+    return `${this.#publicUrl}/fake-provider/dashboard/${accountId}`;
+  }
+
+  async isAccountActive(accountId: string): Promise<boolean> {
+    await this.applyBehaviour();
+    return this.accounts.getAccount(accountId).isActive;
   }
 
   verifyWebhook(rawBody: Buffer, headers: IncomingHttpHeaders): ProviderEvent {
@@ -172,8 +191,7 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
       ).unref();
     } else if (cardNumber === TEST_CARDS.succeeds || cardNumber === TEST_CARDS.losesWebhook) {
       payment.status = 'succeeded';
-      const { paymentId: id, amountOre } = payment;
-      this.#addLedgerEntry({ id, type: 'charge', paymentReference: reference, amountOre });
+      this.#ledger.recordCharge(reference, payment);
     } else {
       payment.status = 'failed';
     }
@@ -187,10 +205,25 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
     if (this.payments.get(reference)?.status !== 'succeeded') {
       throw new Error(`Payment ${reference} has not succeeded`);
     }
-    this.#getCharge(reference).applyEvent(event);
+    const locator = this.getLocator(reference);
+    this.#getCharge(locator).applyEvent(event);
+    this.chargeEventTimes.set(reference, this.#clock.now());
     if (webhook === 'sent') {
-      await this.sendWebhook({ subject: 'charge', reference });
+      await this.sendWebhook({ subject: 'charge', ...locator });
     }
+  }
+
+  async applyAccountEvent(event: AccountEvent): Promise<void> {
+    const { accountId, type, webhook } = event;
+    this.accounts.applyEvent(event, this.#clock.now().toISOString().slice(0, 10));
+    if (webhook === 'sent') {
+      const subject = type === 'restricted' || type === 'activated' ? 'account' : 'bankPayout';
+      await this.sendWebhook({ subject, accountId });
+    }
+  }
+
+  getLocator(reference: string): ProviderLocator {
+    return { reference, accountId: this.payments.get(reference)?.accountId ?? null };
   }
 
   createWebhook(event: PaymentEvent): { payload: string; headers: Record<string, string> } {
@@ -214,38 +247,16 @@ export class FakePaymentProvider extends FakeService<LedgerEntry> implements Pay
     });
   }
 
-  #addLedgerEntry(entry: Omit<LedgerEntry, 'time'>): void {
-    this.requests.push({ ...entry, time: this.#clock.now() });
-  }
-
-  /** A payment from before a restart has no known amount, so its refunds have no limit. */
-  #getCharge(paymentReference: string): FakeCharge {
-    const charge =
-      this.#charges.get(paymentReference) ??
-      new FakeCharge(
-        this.payments.get(paymentReference)?.amountOre ?? Infinity,
-        (type, amountOre, transferId) =>
-          this.#addLedgerEntry({
-            id: transferId ?? randomUUID(),
-            type,
-            paymentReference,
-            amountOre,
-          }),
-      );
-    this.#charges.set(paymentReference, charge);
-    return charge;
-  }
-
-  /** Returns the amount of the first call with `transferId`. */
-  async #recordTransfer(
-    type: LedgerEntry['type'],
-    { transferId, paymentReference, amountOre }: ProviderTransfer,
-  ): Promise<number> {
-    await this.applyBehaviour();
-    const earlierEntry = this.requests.find(({ id }) => id === transferId);
-    if (earlierEntry === undefined && amountOre > 0) {
-      this.#addLedgerEntry({ id: transferId, type, paymentReference, amountOre });
+  /** Returns undefined for a payment from before a restart. */
+  #findPayment({ reference, accountId }: ProviderLocator): FakePayment | undefined {
+    const payment = this.payments.get(reference);
+    if (payment !== undefined && payment.accountId !== accountId) {
+      throw new Error(`No such payment in account ${accountId}: ${reference}`);
     }
-    return earlierEntry?.amountOre ?? amountOre;
+    return payment;
+  }
+
+  #getCharge(locator: ProviderLocator): FakeCharge {
+    return this.#ledger.getCharge(locator, this.#findPayment(locator)?.amountOre);
   }
 }

@@ -28,6 +28,20 @@ export async function listLedgerViolations(database: Database) {
     from payments join invoices using (household_id)
     where unallocated_ore > 0 and invoices.status = 'open' and ocr is not null and buyer_membership_id is null
     union
+    select 'payment costs equal the fees of direct charges' from (
+      select association_id, amount_ore from lines where account = 'payment_costs'
+      union all
+      select association_id, -coalesce(fee_ore, 0) - (
+        select coalesce(sum(fee_ore), 0) from payment_disputes where payment_id = payments.id
+      ) from payments where is_posted and provider_account_id is not null
+    ) amounts group by association_id having sum(amount_ore) <> 0
+    union
+    select 'a matched bank payout has no payment of its own'
+    from bank_payouts join payments using (bank_transaction_id)
+    where is_posted and payments.amount_ore <> (
+      select coalesce(sum(amount_ore), 0) from payment_adjustments where payment_id = payments.id and kind = 'undo'
+    )
+    union
     select 'the paid amount equals the allocations' from invoices
     where paid_ore <> (
       select coalesce(sum(amount_ore), 0) from payment_allocations where invoice_id = invoices.id and kind = 'payment'

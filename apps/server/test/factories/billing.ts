@@ -6,6 +6,7 @@ import {
   startAssociationOnboardingEndpoint,
   startPaymentEndpoint,
 } from '@brf/contract/core/billing';
+import type { AccountEvent } from '../../dev/fakes/fake-accounts.ts';
 import type { ChargeEvent } from '../../dev/fakes/fake-charge.ts';
 import {
   getProviderReference,
@@ -13,7 +14,7 @@ import {
   type TestCard,
 } from '../../dev/fakes/fake-payment-provider-cards.ts';
 import { callControlRoute, listFakeRequests, runJobs } from '../clients/control-client.ts';
-import type { TestAssociation, TestUser } from './members.ts';
+import type { TestUser } from './members.ts';
 
 type Payer = Pick<TestUser, 'apiClient'>;
 
@@ -34,7 +35,7 @@ export async function completeTestOnboarding(onboardingUrl: string) {
   await submitProviderForm(onboardingUrl, {});
 }
 
-export async function onboardTestAssociation({ admin: { apiClient } }: TestAssociation) {
+export async function onboardTestAssociation({ admin: { apiClient } }: { admin: Payer }) {
   const { onboardingStatus } = await apiClient.callEndpoint(getPaymentSettingsEndpoint, {});
   if (onboardingStatus !== 'completed') {
     const { onboardingUrl } = await apiClient.callEndpoint(startAssociationOnboardingEndpoint, {});
@@ -64,7 +65,7 @@ export async function payTestInvoice(member: Payer, invoiceId: string) {
   return member.apiClient.callEndpoint(confirmPaymentEndpoint, { invoiceId });
 }
 
-/** Pays the invoice and runs the jobs, which send its payout. Returns the URL of the card page. */
+/** Pays the invoice and runs the jobs. Returns the URL of the card page. */
 export async function completeTestPayment(member: Payer, invoiceId: string) {
   const authorisationUrl = await startTestPayment(member, invoiceId);
   await submitTestCard(authorisationUrl);
@@ -72,7 +73,7 @@ export async function completeTestPayment(member: Payer, invoiceId: string) {
   return authorisationUrl;
 }
 
-/** Acts at the provider, as the operator or the payer's bank, and runs the jobs. */
+/** Acts at the provider, as the account's owner or the payer's bank, and runs the jobs. */
 export async function sendTestChargeEvent(
   authorisationUrl: string,
   type: ChargeEvent['type'],
@@ -81,6 +82,20 @@ export async function sendTestChargeEvent(
   const reference = getProviderReference(authorisationUrl);
   await callControlRoute('/charge-events', { reference, type, ...fields });
   await runJobs();
+}
+
+/** Acts as the provider on a payee's first account, and runs the jobs. */
+export async function sendTestAccountEvent(
+  payeeId: string,
+  type: AccountEvent['type'],
+  webhook: AccountEvent['webhook'] = 'sent',
+) {
+  await callControlRoute('/account-events', { accountId: getTestAccountId(payeeId), type, webhook });
+  await runJobs();
+}
+
+export function getTestAccountId(payeeId: string) {
+  return `account-${payeeId}-0`;
 }
 
 export function getTestInvoice(member: Payer, invoiceId: string) {

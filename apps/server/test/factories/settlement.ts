@@ -1,7 +1,7 @@
 import { completeTestPayment, getTestInvoice, listTestLedgerEntries } from './billing.ts';
 import { createTestFeeInvoice } from './fees.ts';
 
-/** Creates a fee of 4,200 kr that is paid in the app and paid out. */
+/** Creates a fee of 4,200 kr that is paid in the app. */
 export async function createTestPaidFee() {
   const fee = await createTestFeeInvoice();
   const url = await completeTestPayment(fee.resident, fee.invoiceId);

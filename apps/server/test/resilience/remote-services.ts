@@ -56,7 +56,10 @@ export function createRemoteServices(
       reversePayout: createMethod('paymentProvider', 'reversePayout'),
       createPayeeAccount: createMethod('paymentProvider', 'createPayeeAccount'),
       createOnboardingUrl: createMethod('paymentProvider', 'createOnboardingUrl'),
-      isPayeeOnboarded: createMethod('paymentProvider', 'isPayeeOnboarded'),
+      createDashboardUrl: createMethod('paymentProvider', 'createDashboardUrl'),
+      isAccountActive: createMethod('paymentProvider', 'isAccountActive'),
+      restorePayout: createMethod('paymentProvider', 'restorePayout'),
+      listBankPayouts: createMethod('paymentProvider', 'listBankPayouts'),
       // The body of the test's webhook is the payment reference.
       verifyWebhook: (rawBody) => ({ subject: 'payment', reference: rawBody.toString() }),
     },

@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { MINUTE_MS } from '../../src/infrastructure/clock.ts';
 import { setServerTime, setTestServerUrls } from '../clients/control-client.ts';
 import { connectTestSocket } from '../clients/socket-client.ts';
+import { holdPayeePayments } from '../databases/held-payments.ts';
 import { onboardTestAssociation } from '../factories/billing.ts';
 import { createTestResource } from '../factories/bookings.ts';
 import { createTestPost } from '../factories/forum.ts';
@@ -36,6 +37,8 @@ const { paymentProvider: provider, mailer } = setupServer.fakes;
 
 const association = await createTestAssociation({ modules: ['groceries'] });
 await onboardTestAssociation(association);
+// The bookings then have payouts and reversals, and the store has direct charges.
+await holdPayeePayments(setupServer.dependencies.database, association.id);
 const store = await createTestStore(association, WINDOW_CAPACITY);
 const resource = await createTestResource(association, {
   priceOre: 10_000,

@@ -17,6 +17,7 @@ const { server, state, getUser, readFixtureFile } = await setUpUpgradedServer('f
 for (const [reference, payment] of Object.entries<object>(state.providerPayments)) {
   server.fakes.paymentProvider.payments.set(reference, {
     ...payment,
+    accountId: null,
     returnUrl: getReturnUrl(server.dependencies),
   });
 }

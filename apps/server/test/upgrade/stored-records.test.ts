@@ -10,6 +10,10 @@ function acceptMigratedValue(this: { path?: string }, key: string, value: unknow
   if (this.path === '/v1/notification-preferences' && Array.isArray(value)) {
     return expect.arrayContaining(value);
   }
+  // An association or a supplier needs a new account at the provider before it takes payments.
+  if (['isPayableInApp', 'isOnboarded', 'onboardingStatus'].includes(key)) {
+    return undefined;
+  }
   // The board tasks replace this field of Home.
   if (key === 'newFaultCount') {
     return undefined;

@@ -14,7 +14,7 @@ export const accountingLink = defineLink('admin/accounting');
 export const failedTransfersLink = defineLink('admin/failed-transfers');
 
 export const billingErrors = {
-  PAYEE_NOT_ONBOARDED: [409, 'The payee has not completed the payment provider’s onboarding'],
+  PAYEE_NOT_ONBOARDED: [409, 'The payee has no active account at the payment provider'],
   PAYMENT_PROVIDER_UNAVAILABLE: [424, 'The payment provider failed or timed out'],
   PAYMENT_NOT_COMPLETED: [424, 'The payment provider did not start the payment'],
   PAYMENT_TOO_SMALL: [409, 'The remaining amount is below the provider’s minimum charge'],
@@ -26,6 +26,8 @@ export const billingErrors = {
 export const billingAuditActions = [
   'bankgiro_updated',
   'payee_onboarding_started',
+  'payout_account_opened',
+  'payout_account_replaced',
   'billing_settings_updated',
 ] as const;
 
@@ -52,6 +54,11 @@ export const invoiceKindRules: Record<InvoiceKind, InvoiceKindRules> = {
   service: { isPayableByBank: false, reopensOnChargeback: true, payoutOn: 'payment' },
   grocery: { isPayableByBank: false, reopensOnChargeback: false, payoutOn: 'delivery' },
 };
+
+/** Stripe's list price for a standard European card is 1.5% and 1.80 kr. Other cards cost more. */
+export function estimatePaymentFeeOre(amountOre: number): number {
+  return Math.round(amountOre * 0.015) + 180;
+}
 
 export function getRemainingOre(invoice: {
   amountOre: number;
@@ -199,6 +206,8 @@ export const onboardingStatusSchema = z.enum([
   'notStarted',
   'started',
   'completed',
+  /** The provider has stopped an account that was active. */
+  'restricted',
 ]);
 export type OnboardingStatus = z.infer<typeof onboardingStatusSchema>;
 
@@ -210,6 +219,7 @@ export const getPaymentSettingsEndpoint = defineEndpoint({
   input: z.object({}),
   output: z.object({
     bankgiro: z.string(),
+    hasPayoutAccount: z.boolean(),
     onboardingStatus: allowUnknown(onboardingStatusSchema),
   }),
 });
@@ -240,4 +250,23 @@ export const startAssociationOnboardingEndpoint = defineEndpoint({
   topics: ['payees'],
   input: z.object({}),
   output: z.object({ onboardingUrl: z.url() }),
+});
+
+export const openPayoutAccountEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/v1/payment-settings/payout-account/link',
+  access: 'manage_finance',
+  topics: ['payees'],
+  input: z.object({}),
+  output: z.object({ dashboardUrl: z.url() }),
+});
+
+/** Stops payments in the app until a new onboarding is completed. */
+export const replacePayoutAccountEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/v1/payment-settings/payout-account/replacement',
+  access: 'manage_finance',
+  topics: ['payees'],
+  input: z.object({}),
+  output: z.void(),
 });

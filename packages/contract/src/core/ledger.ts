@@ -27,6 +27,7 @@ export const ledgerAccountSchema = z.enum([
   'gym',
   'bookings',
   'losses',
+  'payment_costs',
   'other_income',
   'opening',
 ]);
@@ -47,6 +48,8 @@ const entryTypeSchema = z.enum([
   'refund',
   'chargeback',
   'returned_refund',
+  'returned_chargeback',
+  'provider_fee',
   'reversal',
   'reversal_match',
   'repayment',

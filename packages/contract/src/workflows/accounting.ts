@@ -176,7 +176,7 @@ export const importBankFileEndpoint = defineEndpoint({
 
 const failedTransferSchema = z.object({
   id: idSchema,
-  kind: allowUnknown(z.enum(['refund', 'payout', 'payout_reversal'])),
+  kind: allowUnknown(z.enum(['refund', 'payout', 'payout_reversal', 'payout_restoration'])),
   amountOre: z.int(),
   createdAt: timestampSchema,
   /** Null for a resident's purchase or order. */

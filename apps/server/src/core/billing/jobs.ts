@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
 import { sendOverdueReminders } from './invoices/send-reminders.ts';
-import { refreshRecentOnboardings } from './payees.ts';
+import { checkAccount, checkAccountJob, refreshPayeeStatuses } from './payee-status.ts';
 import { executeTransfer } from './transfers/execute-transfer.ts';
 import { executeTransferJob } from './transfers/transfers.ts';
 
@@ -16,6 +16,9 @@ export async function registerBillingJobs(dependencies: Dependencies): Promise<v
     sendOverdueReminders(dependencies),
   );
   await dependencies.jobQueue.registerScheduledJob(refreshOnboardingsJob, () =>
-    refreshRecentOnboardings(dependencies),
+    refreshPayeeStatuses(dependencies),
+  );
+  await dependencies.jobQueue.registerJob(checkAccountJob, ({ accountId }) =>
+    checkAccount(dependencies, accountId),
   );
 }

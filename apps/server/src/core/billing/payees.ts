@@ -2,15 +2,18 @@ import type { OnboardingStatus } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import type { Selectable } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
-import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
-import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import { processConcurrently } from '../../infrastructure/jobs/process-concurrently.ts';
+import type { DB, PayeeStatus } from '../../infrastructure/database/schema.generated.ts';
 import type { PaymentProvider } from '../../integrations/payment-provider/payment-provider.ts';
-import { getReturnUrl } from './return-page.ts';
 
-const ONBOARDING_REVIEW_PERIOD_MS = 14 * DAY_MS;
+const onboardingStatuses: Record<PayeeStatus, OnboardingStatus> = {
+  not_started: 'notStarted',
+  started: 'started',
+  active: 'completed',
+  restricted: 'restricted',
+};
 
+export type PayeeRow = Selectable<DB['payees']>;
 type ProviderDependencies = Pick<Dependencies, 'paymentProvider'>;
 
 export function getPaymentProvider({ paymentProvider }: ProviderDependencies): PaymentProvider {
@@ -60,7 +63,7 @@ export async function getAssociationPayeeId(
   return associationId;
 }
 
-export function getPayee(database: Database, payeeId: string): Promise<Selectable<DB['payees']>> {
+export function getPayee(database: Database, payeeId: string): Promise<PayeeRow> {
   return database
     .selectFrom('payees')
     .selectAll()
@@ -77,11 +80,7 @@ export async function getOnboardingStatus(
   if (paymentProvider === null) {
     return 'providerMissing';
   }
-  const payee = await getPayee(database, payeeId);
-  if (payee.isOnboarded) {
-    return 'completed';
-  }
-  return payee.providerAccountId === null ? 'notStarted' : 'started';
+  return onboardingStatuses[(await getPayee(database, payeeId)).status];
 }
 
 export async function assertPayeeCanBePaid(
@@ -95,65 +94,4 @@ export async function assertPayeeCanBePaid(
       status === 'providerMissing' ? 'PAYMENT_PROVIDER_MISSING' : 'PAYEE_NOT_ONBOARDED',
     );
   }
-}
-
-/** Returns a single-use link to the provider's onboarding. Call it outside a transaction. */
-export async function startPayeeOnboarding(
-  dependencies: Dependencies,
-  payeeId: string,
-  returnUrl = getReturnUrl(dependencies),
-): Promise<{ onboardingUrl: string }> {
-  const { database } = dependencies;
-  const payee = await getPayee(database, payeeId);
-  const providerAccountId =
-    payee.providerAccountId ??
-    (await callProvider(dependencies, (provider) =>
-      provider.createPayeeAccount({ payeeId, isIndividual: payee.kind === 'seller' }),
-    ));
-  await database
-    .updateTable('payees')
-    .set({ providerAccountId, onboardingOpenedAt: dependencies.clock.now() })
-    .where('id', '=', payeeId)
-    .execute();
-  const onboardingUrl = await callProvider(dependencies, (provider) =>
-    provider.createOnboardingUrl(providerAccountId, returnUrl),
-  );
-  return { onboardingUrl };
-}
-
-/**
- * Fetches the status of a started onboarding from the provider, and returns the stored status if
- * that fails. Call it outside a transaction.
- */
-export async function refreshOnboardingStatus(
-  dependencies: Dependencies,
-  payeeId: string,
-): Promise<OnboardingStatus> {
-  const { database, paymentProvider } = dependencies;
-  const { providerAccountId, isOnboarded } = await getPayee(database, payeeId);
-  if (paymentProvider !== null && providerAccountId !== null && !isOnboarded) {
-    const isComplete = await callProvider(dependencies, (provider) =>
-      provider.isPayeeOnboarded(providerAccountId),
-    ).catch(() => false);
-    if (isComplete) {
-      await database
-        .updateTable('payees')
-        .set({ isOnboarded: true })
-        .where('id', '=', payeeId)
-        .execute();
-    }
-  }
-  return getOnboardingStatus(database, dependencies, payeeId);
-}
-
-/** A provider can approve a payee days after the onboarding page was closed. */
-export async function refreshRecentOnboardings(dependencies: Dependencies): Promise<void> {
-  const { database, clock } = dependencies;
-  const payees = await database
-    .selectFrom('payees')
-    .select('id')
-    .where('isOnboarded', '=', false)
-    .where('onboardingOpenedAt', '>', addMilliseconds(clock.now(), -ONBOARDING_REVIEW_PERIOD_MS))
-    .execute();
-  await processConcurrently(payees, ({ id }) => refreshOnboardingStatus(dependencies, id));
 }

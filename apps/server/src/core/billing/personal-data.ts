@@ -55,7 +55,6 @@ export const billingPersonalDataRules: PersonalDataRules = {
           'status',
           'amountOre',
           'isSurplus',
-
           'providerReference',
           'paidOn',
           'createdAt',

@@ -12,6 +12,7 @@ import {
 } from './invoices/invoice-events.ts';
 import { getInvoiceForUpdate } from './invoices/invoices.ts';
 import { acceptsCard } from './invoices/read-invoices.ts';
+import { getChargedAccountId } from './payee-accounts.ts';
 import { assertPayeeCanBePaid } from './payees.ts';
 import { findPendingPayment, type PaymentRow } from './payments.ts';
 import { requestTransfer } from './transfers/transfers.ts';
@@ -58,6 +59,7 @@ export async function findOrCreatePendingPayment(
         associationId: invoice.associationId,
         invoiceId,
         method: 'provider',
+        providerAccountId: await getChargedAccountId(transaction, invoice.payeeId),
         status: 'pending',
         amountOre: getRemainingOre(invoice),
         createdAt: clock.now(),

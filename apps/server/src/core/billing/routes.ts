@@ -3,6 +3,8 @@ import {
   getInvoiceEndpoint,
   getPaymentSettingsEndpoint,
   listInvoicesEndpoint,
+  openPayoutAccountEndpoint,
+  replacePayoutAccountEndpoint,
   startAssociationOnboardingEndpoint,
   updateBankgiroEndpoint,
 } from '@brf/contract/core/billing';
@@ -28,6 +30,8 @@ import {
 } from './ledger/statement.ts';
 import {
   getPaymentSettings,
+  openAssociationPayoutAccount,
+  replaceAssociationPayoutAccount,
   startAssociationOnboarding,
   updateBankgiro,
 } from './payment-settings.ts';
@@ -67,6 +71,12 @@ export function registerBillingRoutes(router: Router, dependencies: Dependencies
   );
   router.registerRoute(startAssociationOnboardingEndpoint, ({ actor }) =>
     startAssociationOnboarding(dependencies, actor),
+  );
+  router.registerRoute(openPayoutAccountEndpoint, ({ actor }) =>
+    openAssociationPayoutAccount(dependencies, actor),
+  );
+  router.registerRoute(replacePayoutAccountEndpoint, ({ actor }) =>
+    replaceAssociationPayoutAccount(dependencies, actor),
   );
   registerReturnPage(router.app);
 }

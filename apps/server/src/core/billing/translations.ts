@@ -17,11 +17,18 @@ const en = {
     title: 'A refund or payout failed',
     body: 'The payment service did not complete it. Open the list to try again.',
   },
+  payoutAccountReplaced: {
+    title: 'The payout account is being replaced',
+    body: 'Payments in the app are stopped until a new account is activated. The audit log shows who replaced it.',
+  },
+  returnedChargebackTitle: 'Your bank has changed its decision on a payment',
+  formatReturnedChargeback: (title: string, amount: string): string =>
+    `${title}: ${amount} counts as paid again. Open the invoice to see what remains.`,
   surplusTitle: 'Your payment is being refunded',
   formatSurplus: (title: string, amount: string): string =>
     `${title} was already paid or no longer available. ${amount} is on its way back to you.`,
   externalRefund: {
-    refundTitle: 'The operator refunded a payment',
+    refundTitle: 'A payment was refunded at the payment service',
     chargebackTitle: 'A card payment was charged back',
     formatInvoiceBody: (amount: string, invoiceNumber: number): string =>
       `Invoice ${invoiceNumber}: ${amount} has gone back to the payer.`,
@@ -78,11 +85,18 @@ const sv: typeof en = {
     title: 'En återbetalning eller utbetalning misslyckades',
     body: 'Betaltjänsten genomförde den inte. Öppna listan för att försöka igen.',
   },
+  payoutAccountReplaced: {
+    title: 'Utbetalningskontot byts ut',
+    body: 'Betalningar i appen är stoppade tills ett nytt konto har aktiverats. Händelseloggen visar vem som bytte det.',
+  },
+  returnedChargebackTitle: 'Din bank har ändrat sitt beslut om en betalning',
+  formatReturnedChargeback: (title, amount) =>
+    `${title}: ${amount} räknas som betalt igen. Öppna fakturan för att se vad som återstår.`,
   surplusTitle: 'Din betalning återbetalas',
   formatSurplus: (title, amount) =>
     `Fakturan för ${title} var redan betald eller gällde inte längre. ${amount} är på väg tillbaka till dig.`,
   externalRefund: {
-    refundTitle: 'Driftansvarig har gjort en återbetalning',
+    refundTitle: 'En återbetalning har gjorts hos betaltjänsten',
     chargebackTitle: 'En betalning har återförts efter en kortreklamation',
     formatInvoiceBody: (amount, invoiceNumber) =>
       `Faktura ${invoiceNumber}: ${amount} har gått tillbaka till betalaren.`,

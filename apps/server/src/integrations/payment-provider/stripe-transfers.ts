@@ -1,101 +1,133 @@
 import type { Stripe } from 'stripe';
-import type { ProviderTransfer } from './payment-provider.ts';
+import type { ProviderRefund, ProviderTransfer } from './payment-provider.ts';
+import { convertRefund } from './stripe-charges.ts';
+import { findFeeOre, getCharge } from './stripe-checkout.ts';
+import { getAccountClient, MAX_PAGE_SIZE, throwRequestError } from './stripe-requests.ts';
 
 // Stripe keeps an idempotency key for only 24 hours, so each function first looks for the
 // result of an earlier attempt.
 
-export const MAX_PAGE_SIZE = 100;
-
-async function getCharge(stripe: Stripe, paymentReference: string): Promise<Stripe.Charge> {
-  const { payment_intent: intent } = await stripe.checkout.sessions.retrieve(paymentReference, {
-    expand: ['payment_intent.latest_charge.balance_transaction'],
-  });
-  const charge = typeof intent === 'object' ? intent?.latest_charge : null;
-  if (typeof charge !== 'object' || charge === null) {
-    throw new Error(`Checkout Session ${paymentReference} has no charge`);
+async function listTransfers(stripe: Stripe, group: string | null): Promise<Stripe.Transfer[]> {
+  if (group === null) {
+    return [];
   }
-  return charge;
+  return (await stripe.transfers.list({ transfer_group: group, limit: MAX_PAGE_SIZE })).data;
 }
 
-async function findPayout(
-  stripe: Stripe,
-  charge: Stripe.Charge,
-): Promise<Stripe.Transfer | undefined> {
-  // Stripe assigns the charge a transfer_group when a transfer names it as source_transaction.
-  if (charge.transfer_group === null) {
-    return undefined;
-  }
-  const transfers = await stripe.transfers.list({ transfer_group: charge.transfer_group });
-  return transfers.data[0];
+/** A payout is in the charge's own `transfer_group`, which Stripe assigns to a `source_transaction`. */
+function getRestorationGroup(charge: Stripe.Charge): string {
+  return `restorations-${charge.id}`;
 }
 
 export async function refundPayment(
   stripe: Stripe,
-  { transferId, paymentReference, amountOre }: ProviderTransfer,
-): Promise<string> {
-  const charge = await getCharge(stripe, paymentReference);
-  const refunds = await stripe.refunds.list({ charge: charge.id, limit: MAX_PAGE_SIZE });
-  const attempts = refunds.data.filter(({ metadata }) => metadata?.transferId === transferId);
+  { transferId, attempt, payment, amountOre }: ProviderTransfer,
+): Promise<ProviderRefund> {
+  const client = getAccountClient(stripe, payment.accountId);
+  const charge = await getCharge(stripe, payment);
+  const refunds = await client.refunds.list({ charge: charge.id, limit: MAX_PAGE_SIZE });
+  const earlierRefunds = refunds.data.filter(({ metadata }) => metadata?.transferId === transferId);
   const refund =
-    attempts.find(({ status }) => status !== 'failed' && status !== 'canceled') ??
-    (await stripe.refunds.create(
-      { charge: charge.id, amount: amountOre, metadata: { transferId } },
-      // Stripe refuses a key that was used with another amount, and an unsent refund can be reduced.
-      { idempotencyKey: `${transferId}-${attempts.length}-${amountOre}` },
-    ));
-  if (refund.status !== 'succeeded') {
-    throw new Error(`Refund ${refund.id} has status ${refund.status}`);
-  }
-  return refund.id;
+    earlierRefunds.find((earlier) => convertRefund(earlier).status !== 'failed') ??
+    earlierRefunds.find(({ metadata }) => Number(metadata?.attempt ?? 0) === attempt) ??
+    (await client.refunds
+      .create(
+        { charge: charge.id, amount: amountOre, metadata: { transferId, attempt } },
+        // Stripe refuses a key that was used with another amount, and an unsent refund can be reduced.
+        { idempotencyKey: `${transferId}-${attempt}-${amountOre}` },
+      )
+      .catch(throwRequestError));
+  return convertRefund(refund);
+}
+
+async function createTransfer(
+  stripe: Stripe,
+  { transferId, attempt }: ProviderTransfer,
+  fields: Omit<Stripe.TransferCreateParams, 'currency'>,
+): Promise<void> {
+  await stripe.transfers
+    .create(
+      { ...fields, currency: 'sek', metadata: { transferId } },
+      { idempotencyKey: `${transferId}-${attempt}` },
+    )
+    .catch(throwRequestError);
 }
 
 export async function createPayout(
   stripe: Stripe,
-  { transferId, paymentReference, amountOre }: ProviderTransfer,
+  payout: ProviderTransfer,
   accountId: string,
 ): Promise<number> {
-  const charge = await getCharge(stripe, paymentReference);
-  if (typeof charge.balance_transaction !== 'object' || charge.balance_transaction === null) {
+  const charge = await getCharge(stripe, payout.payment);
+  const feeOre = findFeeOre(charge);
+  if (feeOre === null) {
     throw new Error(`Charge ${charge.id} has no balance_transaction yet`);
   }
-  const feeOre = charge.balance_transaction.fee;
-  const earlierPayout = await findPayout(stripe, charge);
+  const [earlierPayout] = await listTransfers(stripe, charge.transfer_group);
   if (earlierPayout !== undefined) {
     return earlierPayout.amount + feeOre;
   }
-  if (amountOre > feeOre) {
-    await stripe.transfers.create(
-      {
-        amount: amountOre - feeOre,
-        currency: 'sek',
-        destination: accountId,
-        source_transaction: charge.id,
-        metadata: { transferId },
-      },
-      { idempotencyKey: transferId },
-    );
+  if (payout.amountOre > feeOre) {
+    await createTransfer(stripe, payout, {
+      amount: payout.amountOre - feeOre,
+      destination: accountId,
+      source_transaction: charge.id,
+    });
   }
-  return amountOre;
+  return payout.amountOre;
 }
 
-export async function reversePayout(
+export async function restorePayout(
   stripe: Stripe,
-  { transferId, paymentReference, amountOre }: ProviderTransfer,
+  restoration: ProviderTransfer,
+  accountId: string,
 ): Promise<void> {
-  const payout = await findPayout(stripe, await getCharge(stripe, paymentReference));
-  if (payout === undefined || payout.reversed) {
-    return;
+  const group = getRestorationGroup(await getCharge(stripe, restoration.payment));
+  const earlierTransfers = await listTransfers(stripe, group);
+  if (earlierTransfers.every(({ metadata }) => metadata.transferId !== restoration.transferId)) {
+    await createTransfer(stripe, restoration, {
+      amount: restoration.amountOre,
+      destination: accountId,
+      transfer_group: group,
+    });
   }
-  const reversals = await stripe.transfers.listReversals(payout.id, { limit: MAX_PAGE_SIZE });
-  if (reversals.data.some(({ metadata }) => metadata?.transferId === transferId)) {
-    return;
-  }
-  await stripe.transfers.createReversal(
-    payout.id,
-    {
-      amount: Math.min(amountOre, payout.amount - payout.amount_reversed),
-      metadata: { transferId },
-    },
-    { idempotencyKey: transferId },
+}
+
+/** Returns the amount that `reversal` has taken from `transfer`, in this call or an earlier one. */
+async function reverseTransfer(
+  stripe: Stripe,
+  transfer: Stripe.Transfer,
+  { transferId, attempt, amountOre }: ProviderTransfer,
+): Promise<number> {
+  const reversals = await stripe.transfers.listReversals(transfer.id, { limit: MAX_PAGE_SIZE });
+  const earlierReversal = reversals.data.find(
+    ({ metadata }) => metadata?.transferId === transferId,
   );
+  if (earlierReversal !== undefined) {
+    return earlierReversal.amount;
+  }
+  const amount = Math.min(amountOre, transfer.amount - transfer.amount_reversed);
+  if (amount > 0) {
+    await stripe.transfers
+      .createReversal(
+        transfer.id,
+        { amount, metadata: { transferId } },
+        { idempotencyKey: `${transferId}-${attempt}-${transfer.id}` },
+      )
+      .catch(throwRequestError);
+  }
+  return amount;
+}
+
+export async function reversePayout(stripe: Stripe, reversal: ProviderTransfer): Promise<void> {
+  const charge = await getCharge(stripe, reversal.payment);
+  const transfers = [
+    ...(await listTransfers(stripe, charge.transfer_group)),
+    // The oldest first, so that a repeated call finds its earlier reversals before it creates one.
+    ...(await listTransfers(stripe, getRestorationGroup(charge))).toReversed(),
+  ];
+  let amountOre = reversal.amountOre;
+  for (const transfer of transfers) {
+    amountOre -= await reverseTransfer(stripe, transfer, { ...reversal, amountOre });
+  }
 }

@@ -1,4 +1,4 @@
-import { failedTransfersLink } from '@brf/contract/core/billing';
+import { failedTransfersLink, paymentSettingsLink } from '@brf/contract/core/billing';
 import { hasAccess } from '@brf/contract/protocol/access';
 import type { Language } from '@brf/contract/values/fields';
 import {
@@ -54,8 +54,35 @@ export async function listAccountingTasks(
     .select('createdAt as waitingSince')
     .where('associationId', '=', associationId)
     .where('status', '=', 'failed');
+  const restrictedPayees = await database
+    .selectFrom('payees')
+    .select('id')
+    .where('id', '=', associationId)
+    .where('status', '=', 'restricted')
+    .execute();
+  const openDisputes = database
+    .selectFrom('paymentDisputes')
+    .innerJoin('payments', 'payments.id', 'paymentDisputes.paymentId')
+    .select(sql<null>`null::timestamptz`.as('waitingSince'))
+    .where('paymentDisputes.associationId', '=', associationId)
+    .where('paymentDisputes.status', '=', 'open')
+    .where('isPosted', '=', true)
+    .where('providerAccountId', 'is not', null);
 
   return [
+    ...restrictedPayees.map(() =>
+      createBoardTask({
+        kind: 'finance',
+        getTitle: getTitle('restricted'),
+        isUrgent: true,
+        path: paymentSettingsLink.buildPath({}),
+      }),
+    ),
+    ...(await summariseWaitingRecords(database, openDisputes, {
+      kind: 'finance',
+      getTitle: getTitle('disputes'),
+      path: paymentSettingsLink.buildPath({}),
+    })),
     ...(await listCollectionTasks(database, context)),
     ...(await summariseWaitingRecords(database, failedTransfers, {
       kind: 'finance',

@@ -14,7 +14,9 @@ import { listLedgerViolations } from '../../../test/databases/ledger-violations.
 import { importTestBankFile, voidTestInvoice } from '../../../test/factories/accounting.ts';
 import {
   completeTestPayment,
+  getTestAccountId,
   listTestInvoices,
+  sendTestAccountEvent,
   sendTestChargeEvent,
 } from '../../../test/factories/billing.ts';
 import { createTestFeeInvoice, createTestOneOffInvoice } from '../../../test/factories/fees.ts';
@@ -33,7 +35,7 @@ import {
 import { sellTestApartment } from '../../../test/factories/move-out.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
-const { dependencies } = await setUpTestServer();
+const { dependencies, fakes } = await setUpTestServer();
 
 interface Scenario {
   admin: TestUser;
@@ -47,6 +49,10 @@ interface Step {
   resident: TestResident;
   index: number;
   amountOre: number;
+}
+
+function getProviderAccount(associationId: string) {
+  return fakes.paymentProvider.accounts.getAccount(getTestAccountId(associationId));
 }
 
 function pickItem<Item>(items: Item[], index: number): Item | undefined {
@@ -121,6 +127,23 @@ const actions: Record<string, (step: Step) => Promise<unknown>> = {
         await sendTestChargeEvent(url, 'disputeLost');
       }),
     ),
+  returnChargeback: ({ scenario }) =>
+    Promise.allSettled(scenario.authorisationUrls.map((url) => sendTestChargeEvent(url, 'disputeWon'))),
+  async payOutToBank(step) {
+    const { id: associationId } = step.resident.association;
+    const { balanceOre } = getProviderAccount(associationId);
+    if (balanceOre <= 0) {
+      return;
+    }
+    const reports = [
+      () => sendTestAccountEvent(associationId, 'bankPayoutPaid'),
+      () =>
+        importEntry(step, { transactions: [{ amountOre: balanceOre, payerName: 'TEST PROVIDER' }] }),
+    ];
+    for (const sendReport of step.index % 2 === 0 ? reports : reports.toReversed()) {
+      await sendReport();
+    }
+  },
   recordPayment: ({ resident, amountOre }) => recordTestHouseholdPayment(resident, amountOre),
   repayCredit: async ({ resident, amountOre }) =>
     recordTestHouseholdPayment(
@@ -195,6 +218,8 @@ test(
           }).catch(ignoreRefusal);
           expect(await listLedgerViolations(dependencies.database)).toEqual([]);
         }
+        const { 1686: clearingOre = 0 } = await sumTestAccounts(admin);
+        expect(clearingOre).toBe(getProviderAccount(resident.association.id).balanceOre);
         expect(await sumTestAccounts(admin, '2027-01-01', '2027-01-31')).toEqual({});
       },
     );

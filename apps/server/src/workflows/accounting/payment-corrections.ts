@@ -15,6 +15,7 @@ import {
   type LedgerPayment,
 } from '../../core/billing/ledger/allocations.ts';
 import { announceCorrection } from '../../core/billing/ledger/balance-notifications.ts';
+import { matchImportedPayouts } from '../../core/billing/ledger/bank-payouts.ts';
 import {
   confirmSeparatePayment,
   dismissPayment,
@@ -207,10 +208,11 @@ export async function reopenPayment(
 
 /** Skips a payment that no longer needs review. */
 export async function resolveReviewItems(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   actor: MemberActor,
   { paymentIds, resolution }: ParsedInput<typeof resolveReviewItemsEndpoint>,
 ): Promise<void> {
+  const { database, clock } = dependencies;
   await database.transaction().execute(async (transaction) => {
     for (const paymentId of paymentIds) {
       const payment = await lockPayment(transaction, actor, paymentId);
@@ -226,6 +228,7 @@ export async function resolveReviewItems(
         );
       }
     }
+    await matchImportedPayouts(transaction, dependencies, actor.associationId);
     await publishBulkInvoiceChange(transaction, actor.associationId);
   });
 }

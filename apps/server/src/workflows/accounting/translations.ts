@@ -24,6 +24,8 @@ const en = {
   },
   tasks: {
     bankImport: 'Import the bank file, so that reminders can go out',
+    restricted: 'Payments in the app are stopped',
+    disputes: 'Disputed card payments',
     review: 'Payments to review',
     arrears: 'Overdue invoices',
     failedTransfers: 'Failed refunds and payouts',
@@ -60,6 +62,8 @@ const sv: typeof en = {
   },
   tasks: {
     bankImport: 'Importera bankfilen, så att påminnelser kan skickas',
+    restricted: 'Betalningar i appen är stoppade',
+    disputes: 'Reklamerade kortbetalningar',
     review: 'Betalningar att granska',
     arrears: 'Förfallna fakturor',
     failedTransfers: 'Misslyckade åter- och utbetalningar',

@@ -4,6 +4,7 @@ import { publishInvoiceChange } from '../../core/billing/invoices/invoice-events
 import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
 import { callProvider } from '../../core/billing/payees.ts';
 import { findProviderPayment, type PaymentRow } from '../../core/billing/payments.ts';
+import { findChargedBackOre, saveDispute } from '../../core/billing/transfers/disputes.ts';
 import { recordExternalRefund } from '../../core/billing/transfers/external-refunds.ts';
 import { saveRefundResults } from '../../core/billing/transfers/refund-results.ts';
 import { listRefunds } from '../../core/billing/transfers/transfers.ts';
@@ -11,13 +12,14 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import type { ProviderCharge } from '../../integrations/payment-provider/payment-provider.ts';
+import type { ProviderCharge, ProviderLocator } from '../../integrations/payment-provider/payment-provider.ts';
 import { fulfilments } from './fulfilments.ts';
+import { returnChargeback } from './return-chargeback.ts';
 import { settlePayment } from './settle-payment.ts';
 
 export const settleChargeJob = defineJob(
   'settle-charge',
-  z.object({ chargeReference: z.string() }),
+  z.object({ chargeReference: z.string(), accountId: z.string().nullable().default(null) }),
   // The association is unknown until the charge has been fetched.
   { getGroupId: ({ chargeReference }) => chargeReference },
 );
@@ -50,22 +52,23 @@ async function recordMissingRefunds(
   return deductedOre;
 }
 
-/** Records the increase in the charged-back total. Returns the amount taken from the invoice. */
-async function recordMissingChargeback(
+/** Records the change in the charged-back total. Returns the amount taken from the invoice. */
+async function recordChargebackChange(
   transaction: Transaction,
   dependencies: Dependencies,
   payment: PaymentRow,
-  { chargedBackOre }: ProviderCharge,
 ): Promise<number> {
+  const chargedBackOre = await findChargedBackOre(transaction, payment.id);
+  if (chargedBackOre === null) {
+    return 0;
+  }
   const refunds = await listRefunds(transaction, payment.id);
   const recordedOre = sumAmounts(refunds.filter(({ isChargeback }) => isChargeback));
   if (chargedBackOre < recordedOre) {
-    dependencies.logger.error(
-      { paymentId: payment.id, chargedBackOre, recordedOre },
-      'The provider has reversed a recorded chargeback',
-    );
+    await returnChargeback(transaction, dependencies, payment, recordedOre - chargedBackOre);
+    return 0;
   }
-  // A bank can charge back a part that is already refunded. The platform bears that part.
+  // A bank can charge back a part that is already refunded. The charged account bears that part.
   const repaidOre = sumAmounts(refunds.filter(({ status }) => status === 'succeeded'));
   const amountOre = Math.min(chargedBackOre - recordedOre, payment.amountOre - repaidOre);
   if (amountOre <= 0) {
@@ -81,10 +84,10 @@ async function recordMissingChargeback(
 /** Reads a charge's refunds and disputes from the provider, and records them. It is idempotent. */
 export async function settleCharge(
   dependencies: Dependencies,
-  chargeReference: string,
+  locator: ProviderLocator,
 ): Promise<void> {
   const charge = await callProvider(dependencies, (provider) =>
-    provider.findCharge(chargeReference),
+    provider.findCharge(locator),
   );
   if (charge === null) {
     return;
@@ -98,9 +101,12 @@ export async function settleCharge(
   await dependencies.database.transaction().execute(async (transaction) => {
     const invoice = await getInvoiceForUpdate(transaction, payment.invoiceId);
     await saveRefundResults(transaction, dependencies, payment.id, charge.refunds);
+    for (const dispute of charge.disputes) {
+      await saveDispute(transaction, dependencies, invoice, payment, dispute);
+    }
     const deductedOre =
       (await recordMissingRefunds(transaction, dependencies, payment, charge)) +
-      (await recordMissingChargeback(transaction, dependencies, payment, charge));
+      (await recordChargebackChange(transaction, dependencies, payment));
     if (deductedOre > 0) {
       const { revertFulfilment } = fulfilments[invoice.kind];
       const updatedInvoice = await getInvoiceForUpdate(transaction, invoice.id);

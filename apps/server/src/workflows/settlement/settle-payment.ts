@@ -12,6 +12,7 @@ import { saveAllocations } from '../../core/billing/ledger/allocations.ts';
 import { postProviderPayment } from '../../core/billing/ledger/provider-entries.ts';
 import { callProvider } from '../../core/billing/payees.ts';
 import { findProviderPayment, type PaymentRow } from '../../core/billing/payments.ts';
+import { recordPaymentFee } from '../../core/billing/provider-fees.ts';
 import {
   markPaymentSucceeded,
   recordFailure,
@@ -51,7 +52,7 @@ async function applyPayment(
   }
 }
 
-async function recordSuccess(dependencies: Dependencies, payment: PaymentRow): Promise<void> {
+async function recordSuccess(dependencies: Dependencies, payment: PaymentRow, feeOre: number | null): Promise<void> {
   await dependencies.database.transaction().execute(async (transaction) => {
     const invoice = await getInvoiceForUpdate(transaction, payment.invoiceId);
     const { timeZone } = await transaction
@@ -63,6 +64,9 @@ async function recordSuccess(dependencies: Dependencies, payment: PaymentRow): P
     if (await markPaymentSucceeded(transaction, payment.id, paidOn)) {
       await applyPayment(transaction, dependencies, invoice, payment);
       await publishInvoiceChange(transaction, invoice);
+    }
+    if (feeOre !== null) {
+      await recordPaymentFee(transaction, dependencies.clock, payment.id, feeOre);
     }
   });
 }
@@ -79,8 +83,8 @@ export async function settlePayment(
   if (payment === undefined) {
     return null;
   }
-  const { status, amountOre } = await callProvider(dependencies, (provider) =>
-    provider.getPayment(providerReference),
+  const { status, amountOre, feeOre } = await callProvider(dependencies, (provider) =>
+    provider.getPayment({ reference: providerReference, accountId: payment.providerAccountId }),
   );
   if (status === 'succeeded' && amountOre !== payment.amountOre) {
     dependencies.logger.error(
@@ -90,7 +94,7 @@ export async function settlePayment(
     return null;
   }
   if (status === 'succeeded') {
-    await recordSuccess(dependencies, payment);
+    await recordSuccess(dependencies, payment, feeOre);
   } else if (status === 'failed') {
     await recordFailure(dependencies, payment);
   }

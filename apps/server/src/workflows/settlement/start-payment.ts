@@ -2,6 +2,7 @@ import { getRemainingOre } from '@brf/contract/core/billing';
 import { ApiError, hasErrorCode } from '@brf/contract/errors';
 import type { InvoiceRow } from '../../core/billing/invoices/invoice-events.ts';
 import { getInvoice, type InvoiceResult } from '../../core/billing/invoices/read-invoices.ts';
+import { checkAccountJob } from '../../core/billing/payee-status.ts';
 import { callProvider } from '../../core/billing/payees.ts';
 import { findPendingPayment, type PaymentRow } from '../../core/billing/payments.ts';
 import {
@@ -12,6 +13,7 @@ import {
 import { getReturnUrl } from '../../core/billing/return-page.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { ProviderRefusalError } from '../../integrations/payment-provider/payment-provider.ts';
 import { cancelPayment } from './reconcile-payments.ts';
 import { settlePayment } from './settle-payment.ts';
 
@@ -27,13 +29,17 @@ async function createAuthorisationUrl(
   payment: PaymentRow,
   description: string,
 ): Promise<string> {
-  const { id: paymentId, amountOre } = payment;
+  const { id: paymentId, amountOre, providerAccountId: accountId } = payment;
   const returnUrl = getReturnUrl(dependencies);
   const { reference, authorisationUrl } = await callProvider(dependencies, (provider) =>
-    provider.createPayment({ paymentId, amountOre, description, returnUrl }),
+    provider.createPayment({ paymentId, accountId, amountOre, description, returnUrl }),
   ).catch(async (error: unknown) => {
     // A provider can replay its error for the same idempotency key, so a retry needs a new payment.
     await recordFailure(dependencies, payment);
+    // A refusal can be the first sign of a restricted account.
+    if (accountId !== null && error instanceof Error && error.cause instanceof ProviderRefusalError) {
+      await dependencies.jobQueue.enqueueJob(dependencies.database, checkAccountJob, { accountId });
+    }
     return throwPaymentError(error);
   });
   await saveAuthorisation(dependencies.database, paymentId, {

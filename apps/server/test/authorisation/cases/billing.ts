@@ -24,4 +24,6 @@ export const cases = [
   defineCase(billing.getPaymentSettingsEndpoint, { access: 'manage_finance' }),
   defineCase(billing.updateBankgiroEndpoint, { access: 'manage_finance' }),
   defineCase(billing.startAssociationOnboardingEndpoint, { access: 'manage_finance' }),
+  defineCase(billing.openPayoutAccountEndpoint, { access: 'manage_finance' }),
+  defineCase(billing.replacePayoutAccountEndpoint, { access: 'manage_finance' }),
 ];

@@ -8,6 +8,7 @@ import { createTextSchema, idSchema, timestampSchema } from '../../values/fields
 import { amountOreSchema } from '../../values/money.ts';
 
 export const saleLink = defineLink('sales/:saleId');
+export const sellerAccountLink = defineLink('seller-account');
 export const saleDisputesLink = defineLink('admin/sale-disputes');
 export const saleDisputeLink = defineLink('admin/sale-disputes/:saleId');
 

@@ -78,6 +78,19 @@ export function createSurplusNotification(invoice: InvoiceRow, amountOre: number
   }));
 }
 
+export function createReturnedChargebackNotification(
+  invoice: InvoiceRow,
+  amountOre: number,
+): NewNotification {
+  return createPayerNotification(invoice, (language) => ({
+    title: billingTranslations[language].returnedChargebackTitle,
+    body: billingTranslations[language].formatReturnedChargeback(
+      formatInvoiceTitle(invoice, language),
+      formatAmount(amountOre),
+    ),
+  }));
+}
+
 /** The recipients are admins, so the text omits the description of a resident's purchase. */
 export function createExternalRefundNotification(
   { id, associationId, payeeId, invoiceNumber }: InvoiceRow,

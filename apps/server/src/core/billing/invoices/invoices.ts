@@ -103,14 +103,15 @@ export async function voidOrRefundInvoice(
   await voidInvoice(transaction, dependencies, invoiceId);
 }
 
-/** Sends the payee what was paid through the provider, net of refunds. It is idempotent. */
+/** Sends the payee what the platform holds, net of refunds. A direct charge needs no payout. It is idempotent. */
 export async function requestPayout(
   transaction: Transaction,
   dependencies: DatabaseDependencies,
   invoiceId: string,
 ): Promise<void> {
   await getInvoiceForUpdate(transaction, invoiceId);
-  for (const payment of await listAcceptedProviderPayments(transaction, invoiceId)) {
+  const payments = await listAcceptedProviderPayments(transaction, invoiceId);
+  for (const payment of payments.filter(({ providerAccountId }) => providerAccountId === null)) {
     const amountOre = await getRefundableOre(transaction, payment);
     if (amountOre > 0 && (await findPayout(transaction, payment.id)) === undefined) {
       await requestTransfer(transaction, dependencies, payment, { kind: 'payout', amountOre });

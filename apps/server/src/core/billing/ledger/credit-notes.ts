@@ -1,10 +1,10 @@
 import { getRemainingOre } from '@brf/contract/core/billing';
 import type { EntryType, LedgerAccount } from '@brf/contract/core/ledger';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Clock } from '../../../infrastructure/clock.ts';
 import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
-import type { CreditNoteKind } from '../../../infrastructure/database/schema.generated.ts';
+import type { CreditNoteKind, DB } from '../../../infrastructure/database/schema.generated.ts';
 import { takeAmounts } from '../amounts.ts';
 import { publishInvoiceChange, type InvoiceRow } from '../invoices/invoice-events.ts';
 import { computeIncludedVat, listRevenueLines } from '../invoices/vat.ts';
@@ -46,11 +46,10 @@ export function getCreditableOre({
   return status === 'void' ? 0 : amountOre - creditedOre - refundedOre;
 }
 
-/** The invoice's revenue and VAT per account, net of credit notes. */
-export function listRemainingRevenue(
+function selectRevenue(
   database: Database,
   invoiceId: string,
-): Promise<RevenueLine[]> {
+): SelectQueryBuilder<DB, 'journalEntries' | 'journalLines', RevenueLine> {
   return database
     .selectFrom('journalEntries')
     .innerJoin('journalLines', 'journalLines.entryId', 'journalEntries.id')
@@ -59,8 +58,12 @@ export function listRemainingRevenue(
     .where('paymentId', 'is', null)
     .where('account', 'not in', ['receivables', 'prepaid', 'losses'])
     .groupBy('account')
-    .orderBy('account')
-    .execute();
+    .orderBy('account');
+}
+
+/** The invoice's revenue and VAT per account, net of credit notes. */
+export function listRemainingRevenue(database: Database, invoiceId: string): Promise<RevenueLine[]> {
+  return selectRevenue(database, invoiceId).execute();
 }
 
 /** The amounts are negative. */
@@ -108,6 +111,41 @@ export async function saveCreditNote(
       clock,
       associationId,
       createRevenueEntries(invoice, revenue, today, { type: entryTypesByKind[kind], note: reason }),
+    );
+  }
+}
+
+/** Reverts `amountOre` of the refund notes of a locked purchase. The caller allocates the money. */
+export async function revertRefundNote(
+  transaction: Transaction,
+  clock: Clock,
+  invoice: InvoiceRow,
+  amountOre: number,
+): Promise<void> {
+  const { id: invoiceId, associationId } = invoice;
+  await transaction
+    .insertInto('creditNotes')
+    .values({
+      associationId,
+      invoiceId,
+      kind: 'refund',
+      amountOre: -amountOre,
+      reason: '',
+      createdAt: clock.now(),
+    })
+    .execute();
+  if (isAssociationInvoice(invoice)) {
+    const { today } = await getLedgerDates(transaction, clock, associationId);
+    const invoicedRevenue = await selectRevenue(transaction, invoiceId)
+      .where('type', '=', 'invoice')
+      .execute();
+    await postEntries(
+      transaction,
+      clock,
+      associationId,
+      createRevenueEntries(invoice, splitProportionally(invoicedRevenue, amountOre), today, {
+        type: 'credit',
+      }),
     );
   }
 }

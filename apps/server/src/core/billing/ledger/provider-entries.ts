@@ -31,12 +31,36 @@ export async function postProviderPayment(
   return payment;
 }
 
+/** Posts a fee that the provider has taken from the association's own account. A negative fee was returned. */
+export async function postFee(
+  transaction: Transaction,
+  clock: Clock,
+  { id: paymentId, associationId, invoiceId, isPosted, providerAccountId }: LedgerPayment,
+  amountOre: number,
+): Promise<void> {
+  if (!isPosted || providerAccountId === null || amountOre === 0) {
+    return;
+  }
+  await postEntries(transaction, clock, associationId, [
+    {
+      type: 'provider_fee',
+      amountOre: -amountOre,
+      paymentId,
+      invoiceId,
+      lines: [
+        { account: 'payment_costs', amountOre },
+        { account: 'provider_clearing', amountOre: -amountOre },
+      ],
+    },
+  ]);
+}
+
 /** Posts money that has left the provider for the payer, or has come back. A purchase posts nothing. */
 export async function postRefund(
   transaction: Transaction,
   clock: Clock,
   refund: { paymentId: string; amountOre: number },
-  type: 'refund' | 'chargeback' | 'returned_refund',
+  type: 'refund' | 'chargeback' | 'returned_refund' | 'returned_chargeback',
 ): Promise<void> {
   const {
     id: paymentId,
@@ -49,7 +73,7 @@ export async function postRefund(
     .selectAll()
     .where('id', '=', refund.paymentId)
     .executeTakeFirstOrThrow();
-  const amountOre = type === 'returned_refund' ? refund.amountOre : -refund.amountOre;
+  const amountOre = type === 'refund' || type === 'chargeback' ? -refund.amountOre : refund.amountOre;
   if (isPosted) {
     await postEntries(transaction, clock, associationId, [
       {

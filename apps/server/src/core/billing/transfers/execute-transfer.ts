@@ -2,50 +2,69 @@ import type { NotNull } from 'kysely';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
 import type { TransferKind } from '../../../infrastructure/database/schema.generated.ts';
-import type { ProviderTransfer } from '../../../integrations/payment-provider/payment-provider.ts';
+import { ProviderRefusalError, type ProviderTransfer } from '../../../integrations/payment-provider/payment-provider.ts';
 import { publishInvoiceChange } from '../invoices/invoice-events.ts';
 import { getInvoiceForUpdate } from '../invoices/invoices.ts';
 import { postRefund } from '../ledger/provider-entries.ts';
+import { getHeldAccountId } from '../payee-accounts.ts';
 import { getPaymentProvider } from '../payees.ts';
-import { reportFailedTransfer, requestTransfer } from './transfers.ts';
+import { recordFailedRefund } from './refund-results.ts';
+import { adjustSentPayout, reportFailedTransfer } from './transfers.ts';
 
 interface PendingTransfer extends ProviderTransfer {
   kind: TransferKind;
   associationId: string;
   invoiceId: string;
   paymentId: string;
-  accountId: string;
+  payeeId: string;
 }
 
-interface TransferResult {
-  status: 'succeeded' | 'failed';
-  providerReference?: string;
-  paidOutOre?: number;
-}
+type TransferResult =
+  | { status: 'succeeded'; providerReference?: string; paidOutOre?: number }
+  /** The provider has accepted a refund, and reports its result later. */
+  | { status: 'pending'; providerReference: string }
+  /** The provider has failed a refund that it had accepted. */
+  | { status: 'failed' };
 
-function findPendingTransfer(
+async function findPendingTransfer(
   database: Database,
   transferId: string,
 ): Promise<PendingTransfer | undefined> {
-  return database
+  const row = await database
     .selectFrom('transfers')
     .innerJoin('payments', 'payments.id', 'transfers.paymentId')
     .innerJoin('invoices', 'invoices.id', 'payments.invoiceId')
-    .innerJoin('payees', 'payees.id', 'invoices.payeeId')
     .select([
       'transfers.id as transferId',
+      'transfers.attempt',
       'transfers.kind',
       'transfers.associationId',
       'transfers.amountOre',
       'transfers.paymentId',
       'invoices.id as invoiceId',
-      'payments.providerReference as paymentReference',
-      'payees.providerAccountId as accountId',
+      'invoices.payeeId',
+      'payments.providerReference as reference',
+      'payments.providerAccountId as accountId',
     ])
     .where('transfers.id', '=', transferId)
     .where('transfers.status', '=', 'pending')
-    .$narrowType<{ paymentReference: NotNull; accountId: NotNull }>()
+    .$narrowType<{ reference: NotNull }>()
     .executeTakeFirst();
+  return row && { ...row, payment: { reference: row.reference, accountId: row.accountId } };
+}
+
+/** A reversal takes at most what the payee has, so the payment's restorations must be sent first. */
+async function assertRestorationsSent(database: Database, paymentId: string): Promise<void> {
+  const restoration = await database
+    .selectFrom('transfers')
+    .select('id')
+    .where('paymentId', '=', paymentId)
+    .where('kind', '=', 'payout_restoration')
+    .where('status', '<>', 'succeeded')
+    .executeTakeFirst();
+  if (restoration !== undefined) {
+    throw new Error(`Payout restoration ${restoration.id} has not been sent`);
+  }
 }
 
 async function sendTransfer(
@@ -53,23 +72,30 @@ async function sendTransfer(
   transfer: PendingTransfer,
 ): Promise<TransferResult> {
   const provider = getPaymentProvider(dependencies);
+  if (transfer.kind === 'refund') {
+    const { status, reference } = await provider.refundPayment(transfer);
+    return status === 'failed' ? { status } : { status, providerReference: reference };
+  }
   const status = 'succeeded';
+  const accountId = await getHeldAccountId(dependencies.database, transfer.payeeId);
   switch (transfer.kind) {
-    case 'refund':
-      return { status, providerReference: await provider.refundPayment(transfer) };
     case 'payout':
-      return { status, paidOutOre: await provider.createPayout(transfer, transfer.accountId) };
+      return { status, paidOutOre: await provider.createPayout(transfer, accountId) };
     case 'payout_reversal':
+      await assertRestorationsSent(dependencies.database, transfer.paymentId);
       await provider.reversePayout(transfer);
+      return { status };
+    case 'payout_restoration':
+      await provider.restorePayout(transfer, accountId);
       return { status };
   }
 }
 
-/** A refund can reduce a payout that the provider has already sent, but that is not yet saved as succeeded. */
-async function reverseExcessPayout(
+/** A refund or a returned chargeback can change a payout that the provider has sent, but that is not yet saved as succeeded. */
+async function correctSentPayout(
   transaction: Transaction,
   dependencies: Dependencies,
-  { transferId, paymentId, associationId }: PendingTransfer,
+  { transferId, paymentId }: PendingTransfer,
   paidOutOre: number,
 ): Promise<void> {
   const { amountOre } = await transaction
@@ -77,7 +103,7 @@ async function reverseExcessPayout(
     .select('amountOre')
     .where('id', '=', transferId)
     .executeTakeFirstOrThrow();
-  if (paidOutOre <= amountOre) {
+  if (paidOutOre === amountOre) {
     return;
   }
   await transaction
@@ -85,38 +111,93 @@ async function reverseExcessPayout(
     .set({ amountOre: paidOutOre })
     .where('id', '=', transferId)
     .execute();
-  await requestTransfer(
-    transaction,
-    dependencies,
-    { id: paymentId, associationId },
-    { kind: 'payout_reversal', amountOre: paidOutOre - amountOre },
-  );
+  const payment = await transaction
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', paymentId)
+    .executeTakeFirstOrThrow();
+  await adjustSentPayout(transaction, dependencies, payment, amountOre - paidOutOre);
 }
 
-async function saveTransferResult(
+async function saveSuccess(
+  transaction: Transaction,
   dependencies: Dependencies,
   transfer: PendingTransfer,
-  { status, providerReference, paidOutOre }: TransferResult,
+  { providerReference, paidOutOre }: TransferResult & { status: 'succeeded' },
 ): Promise<void> {
+  const updatedTransfer = await transaction
+    .updateTable('transfers')
+    .set({ status: 'succeeded', providerReference, completedAt: dependencies.clock.now() })
+    .where('id', '=', transfer.transferId)
+    .where('status', '<>', 'succeeded')
+    .returningAll()
+    .executeTakeFirst();
+  if (updatedTransfer?.kind === 'refund') {
+    await postRefund(transaction, dependencies.clock, updatedTransfer, 'refund');
+  }
+  if (paidOutOre !== undefined) {
+    await correctSentPayout(transaction, dependencies, transfer, paidOutOre);
+  }
+}
+
+async function saveResult(
+  dependencies: Dependencies,
+  transfer: PendingTransfer,
+  result: TransferResult,
+): Promise<void> {
+  const { transferId: id, associationId, attempt } = transfer;
   await dependencies.database.transaction().execute(async (transaction) => {
     const invoice = await getInvoiceForUpdate(transaction, transfer.invoiceId);
-    const updatedTransfer = await transaction
-      .updateTable('transfers')
-      .set({ status, providerReference, completedAt: dependencies.clock.now() })
-      .where('id', '=', transfer.transferId)
-      .where('status', '<>', 'succeeded')
-      .returningAll()
-      .executeTakeFirst();
-    if (status === 'succeeded' && updatedTransfer?.kind === 'refund') {
-      await postRefund(transaction, dependencies.clock, updatedTransfer, 'refund');
-    }
-    if (paidOutOre !== undefined) {
-      await reverseExcessPayout(transaction, dependencies, transfer, paidOutOre);
-    }
-    if (status === 'failed' && updatedTransfer !== undefined) {
-      await reportFailedTransfer(transaction, dependencies, transfer.associationId);
+    switch (result.status) {
+      case 'succeeded':
+        await saveSuccess(transaction, dependencies, transfer, result);
+        break;
+      case 'failed':
+        await recordFailedRefund(transaction, dependencies, { id, associationId, attempt });
+        break;
+      case 'pending':
+        await transaction
+          .updateTable('transfers')
+          .set({ providerReference: result.providerReference })
+          .where('id', '=', id)
+          .where('attempt', '=', attempt)
+          .execute();
     }
     await publishInvoiceChange(transaction, invoice);
+  });
+}
+
+/** The provider replays a refusal for the same idempotency key, so the next call needs a new one. */
+async function startNextAttempt(
+  database: Database,
+  { transferId, attempt }: PendingTransfer,
+): Promise<void> {
+  await database
+    .updateTable('transfers')
+    .set({ attempt: attempt + 1 })
+    .where('id', '=', transferId)
+    .where('attempt', '=', attempt)
+    .execute();
+}
+
+/** A refund that the provider has accepted stays pending. */
+async function markTransferFailed(
+  dependencies: Dependencies,
+  { transferId, invoiceId, associationId }: PendingTransfer,
+): Promise<void> {
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const invoice = await getInvoiceForUpdate(transaction, invoiceId);
+    const { numUpdatedRows } = await transaction
+      .updateTable('transfers')
+      .set({ status: 'failed', completedAt: dependencies.clock.now() })
+      .where('id', '=', transferId)
+      .where('status', '=', 'pending')
+      .where('providerReference', 'is', null)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows > 0) {
+      await reportFailedTransfer(transaction, dependencies, associationId);
+      await publishInvoiceChange(transaction, invoice);
+    }
   });
 }
 
@@ -130,10 +211,13 @@ export async function executeTransfer(
     return;
   }
   const result = await sendTransfer(dependencies, transfer).catch(async (error: unknown) => {
+    if (error instanceof ProviderRefusalError) {
+      await startNextAttempt(dependencies.database, transfer);
+    }
     if (isLastAttempt) {
-      await saveTransferResult(dependencies, transfer, { status: 'failed' });
+      await markTransferFailed(dependencies, transfer);
     }
     throw error;
   });
-  await saveTransferResult(dependencies, transfer, result);
+  await saveResult(dependencies, transfer, result);
 }

@@ -2,6 +2,7 @@ import { invoiceKindRules } from '@brf/contract/core/billing';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import { sendNotifications } from '../../notifications/send-notifications.ts';
+import { sumAmounts } from '../amounts.ts';
 import {
   createAmountDueNotification,
   createExternalRefundNotification,
@@ -65,6 +66,7 @@ export async function recordExternalRefund(
     .insertInto('transfers')
     .values({
       ...refund,
+      replacedOre: refund.amountOre - deductedOre,
       associationId,
       paymentId,
       kind: 'refund',
@@ -96,4 +98,46 @@ export async function recordExternalRefund(
     ]);
   }
   return deductedOre;
+}
+
+/**
+ * Records that the payer's bank has returned `amountOre` of the payment's chargebacks.
+ * Returns the part that had replaced refunds, which the payer is owed again.
+ */
+export async function markChargebacksReturned(
+  transaction: Transaction,
+  { clock }: DatabaseDependencies,
+  { id: paymentId, associationId }: PaymentRow,
+  amountOre: number,
+): Promise<number> {
+  const now = clock.now();
+  const chargebacks = await transaction
+    .updateTable('transfers')
+    .set({ returnedAt: now })
+    .where('paymentId', '=', paymentId)
+    .where('isChargeback', '=', true)
+    .where('returnedAt', 'is', null)
+    .returning(['amountOre', 'replacedOre'])
+    .execute();
+  const replacedOre = chargebacks.reduce((totalOre, row) => totalOre + row.replacedOre, 0);
+  const remainingOre = sumAmounts(chargebacks) - amountOre;
+  const remainingReplacedOre = Math.min(replacedOre, remainingOre);
+  if (remainingOre > 0) {
+    await transaction
+      .insertInto('transfers')
+      .values({
+        associationId,
+        paymentId,
+        kind: 'refund',
+        status: 'succeeded',
+        isChargeback: true,
+        amountOre: remainingOre,
+        replacedOre: remainingReplacedOre,
+        createdAt: now,
+        completedAt: now,
+      })
+      .execute();
+  }
+  await postRefund(transaction, clock, { paymentId, amountOre }, 'returned_chargeback');
+  return replacedOre - remainingReplacedOre;
 }

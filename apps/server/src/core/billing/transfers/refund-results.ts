@@ -32,9 +32,32 @@ async function recordReturnedRefund(
   await reportFailedTransfer(transaction, dependencies, associationId);
 }
 
+/** Records that the provider has failed the refund of `attempt`, unless that is recorded already. */
+export async function recordFailedRefund(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  { id, associationId, attempt }: Pick<TransferRow, 'id' | 'associationId' | 'attempt'>,
+): Promise<void> {
+  const { numUpdatedRows } = await transaction
+    .updateTable('transfers')
+    .set({
+      status: 'failed',
+      attempt: attempt + 1,
+      providerReference: null,
+      completedAt: dependencies.clock.now(),
+    })
+    .where('id', '=', id)
+    .where('attempt', '=', attempt)
+    .where('status', '<>', 'succeeded')
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) {
+    await reportFailedTransfer(transaction, dependencies, associationId);
+  }
+}
+
 /**
- * Applies the provider's results to the recorded refunds of a payment whose invoice is locked. The
- * only transitions are to succeeded and then to returned, so outdated results change nothing.
+ * Applies the provider's results to the recorded refunds of a payment whose invoice is locked. An
+ * attempt ends as failed, or as succeeded and then returned, so outdated results change nothing.
  */
 export async function saveRefundResults(
   transaction: Transaction,
@@ -57,7 +80,8 @@ export async function saveRefundResults(
         .execute();
       await postRefund(transaction, dependencies.clock, refund, 'refund');
     } else if (failed.some(({ reference }) => reference === refund.providerReference)) {
-      await recordReturnedRefund(transaction, dependencies, refund);
+      const recordFailure = refund.status === 'succeeded' ? recordReturnedRefund : recordFailedRefund;
+      await recordFailure(transaction, dependencies, refund);
     }
   }
 }

@@ -83,9 +83,9 @@ test('a refund reduces a queued payout', async () => {
 test('a refund during the payout’s provider call reverses that part of it', async () => {
   const { invoiceId, url } = await createPaidPurchase();
   const provider = server.fakes.paymentProvider;
-  vi.spyOn(provider, 'createPayout').mockImplementationOnce(async (payout) => {
+  vi.spyOn(provider, 'createPayout').mockImplementationOnce(async (payout, accountId) => {
     await callBilling(server, refundInvoice, invoiceId, 10_000);
-    return provider.createPayout(payout);
+    return provider.createPayout(payout, accountId);
   });
 
   await callBilling(server, requestPayout, invoiceId);

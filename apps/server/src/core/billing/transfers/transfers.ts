@@ -9,6 +9,7 @@ import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import { sendNotifications } from '../../notifications/send-notifications.ts';
 import { sumAmounts } from '../amounts.ts';
 import type { PaymentRow } from '../payments.ts';
+import { getNetOre } from '../provider-fees.ts';
 import { billingTranslations } from '../translations.ts';
 
 export type TransferRow = Selectable<DB['transfers']>;
@@ -19,7 +20,7 @@ export const executeTransferJob = defineJob(
   { getGroupId: ({ associationId }) => associationId },
 );
 
-/** Stores a refund, payout or payout reversal, and enqueues the job that sends it to the provider. */
+/** Stores a transfer, and enqueues the job that sends it to the provider. */
 export async function requestTransfer(
   transaction: Transaction,
   { clock, jobQueue }: DatabaseDependencies,
@@ -46,7 +47,7 @@ export function listRefunds(database: Database, paymentId: string): Promise<Tran
     .execute();
 }
 
-export async function getRefundableOre(database: Database, payment: PaymentRow): Promise<number> {
+export async function getRefundableOre(database: Database, payment: Pick<PaymentRow, 'id' | 'amountOre'>): Promise<number> {
   return Math.max(0, payment.amountOre - sumAmounts(await listRefunds(database, payment.id)));
 }
 
@@ -62,6 +63,24 @@ export function findPayout(
     .executeTakeFirst();
 }
 
+/** Moves what the payee has of the payment, after the fee, when its refundable part changes by `changeOre`. */
+export async function adjustSentPayout(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  payment: Pick<PaymentRow, 'id' | 'associationId' | 'amountOre' | 'feeOre'>,
+  changeOre: number,
+): Promise<void> {
+  const totalOre = await getRefundableOre(transaction, payment);
+  const feeOre = payment.feeOre ?? 0;
+  const netChangeOre = getNetOre(totalOre, feeOre) - getNetOre(totalOre - changeOre, feeOre);
+  if (netChangeOre !== 0) {
+    await requestTransfer(transaction, dependencies, payment, {
+      kind: netChangeOre > 0 ? 'payout_restoration' : 'payout_reversal',
+      amountOre: Math.abs(netChangeOre),
+    });
+  }
+}
+
 /** Reverses `amountOre` of a succeeded payout, or deducts it from an unsent one. The invoice must be locked. */
 export async function reducePayout(
   transaction: Transaction,
@@ -74,10 +93,7 @@ export async function reducePayout(
     return;
   }
   if (payout.status === 'succeeded') {
-    return requestTransfer(transaction, dependencies, payment, {
-      kind: 'payout_reversal',
-      amountOre,
-    });
+    return adjustSentPayout(transaction, dependencies, payment, -amountOre);
   }
   await transaction
     .updateTable('transfers')
@@ -91,6 +107,25 @@ export async function reducePayout(
       transferId: payout.id,
       associationId: payment.associationId,
     });
+  }
+}
+
+/** Sends the payee `amountOre` that a chargeback had taken from the payout, and that is refundable again. */
+export async function restorePayout(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  payment: PaymentRow,
+  amountOre: number,
+): Promise<void> {
+  const payout = await findPayout(transaction, payment.id);
+  if (payout?.status === 'succeeded') {
+    await adjustSentPayout(transaction, dependencies, payment, amountOre);
+  } else if (payout !== undefined) {
+    await transaction
+      .updateTable('transfers')
+      .set({ amountOre: payout.amountOre + amountOre })
+      .where('id', '=', payout.id)
+      .execute();
   }
 }
 

@@ -5,6 +5,7 @@ import type { BankImport } from '@brf/contract/workflows/accounting';
 import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
 import { sumAmounts } from '../../../core/billing/amounts.ts';
 import { publishBulkInvoiceChange } from '../../../core/billing/invoices/invoice-events.ts';
+import { findPayoutMatches, savePayoutMatches } from '../../../core/billing/ledger/bank-payouts.ts';
 import { lockLedger } from '../../../core/billing/ledger/journal.ts';
 import { insertPayments, recordPayments } from '../../../core/billing/ledger/received-payments.ts';
 import { getBankgiro } from '../../../core/billing/ledger/statement.ts';
@@ -60,7 +61,25 @@ export async function importBankFile(
     await lockLedger(transaction, associationId);
     const otherAccount = await findOtherAccount(transaction, associationId, file);
     const plan = await planTransactions(transaction, associationId, file);
-    const payments = await planPayments(transaction, associationId, plan.newTransactions);
+    const payoutMatches = await findPayoutMatches(
+      transaction,
+      associationId,
+      plan.newTransactions
+        .filter(({ ocrs, isReversal }) => ocrs === '' && !isReversal)
+        .map(({ id, amountOre, bookedOn, payerName, shares }) => ({
+          bankTransactionId: id,
+          amountOre,
+          paidOn: bookedOn,
+          payerName,
+          reference: shares.map(({ reference }) => reference).join(' '),
+        })),
+    );
+    const payoutIds = new Set(payoutMatches.map(({ bankTransactionId }) => bankTransactionId));
+    const payments = await planPayments(
+      transaction,
+      associationId,
+      plan.newTransactions.filter(({ id }) => !payoutIds.has(id)),
+    );
     const newCredits = plan.newTransactions.filter(({ isReversal }) => !isReversal);
 
     if (mode === 'save' && plan.newFingerprints.length > 0) {
@@ -68,6 +87,7 @@ export async function importBankFile(
         matchingPaymentId === undefined ? 'accepted' : 'held',
       );
       await saveTransactions(transaction, dependencies, associationId, file, plan);
+      await savePayoutMatches(transaction, payoutMatches);
       await insertPayments(transaction, dependencies.clock, associationId, held, {
         isPosted: false,
       });

@@ -36,6 +36,7 @@ const DEFAULT_ACCOUNT_NUMBERS: AccountNumbers = {
   gym: 3990,
   bookings: 3990,
   losses: 6351,
+  payment_costs: 6570,
   other_income: 1930,
   opening: 1510,
 };
