@@ -25,7 +25,10 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/{src,test}/**/*.test.ts'],
-          exclude: ['apps/server/test/{development,production,resilience,stripe-test-mode}/**', ...isolatedFiles],
+          exclude: [
+            'apps/server/test/{development,production,resilience,stripe-test-mode}/**',
+            ...isolatedFiles,
+          ],
           isolate: false,
           globalSetup: 'apps/server/test/server/global-setup.ts',
           ...serverTimeouts,

@@ -57,7 +57,9 @@ async function main(): Promise<void> {
     }),
     pushSender: createExpoPushSender({ accessToken: environment.EXPO_ACCESS_TOKEN }),
     paymentProvider:
-      secretKey && webhookSecret ? createStripePaymentProvider({ secretKey, webhookSecrets: webhookSecret.split(/\s*,\s*/) }) : null,
+      secretKey && webhookSecret
+        ? createStripePaymentProvider({ secretKey, webhookSecrets: webhookSecret.split(/\s*,\s*/) })
+        : null,
     lockGateway: url && token ? createHttpLockGateway({ url, token }) : null,
     supplierWebhook: createHttpSupplierWebhook(),
     taxDeductionPeriods: environment.TAX_DEDUCTION_PERIODS,

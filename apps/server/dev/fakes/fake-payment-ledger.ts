@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { estimatePaymentFeeOre } from '@brf/contract/core/billing';
-import { getNetOre } from '../../src/core/billing/provider-fees.ts';
+import { estimatePaymentFeeOre, getNetOre } from '@brf/contract/core/billing';
 import type { Clock } from '../../src/infrastructure/clock.ts';
 import {
   ProviderRefusalError,

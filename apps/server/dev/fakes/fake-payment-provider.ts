@@ -32,7 +32,11 @@ const DELAYED_CARD_DELAY_MS = 15_000;
 
 const eventSchema = z.union([
   z.object({ subject: z.literal('payment').default('payment'), reference: z.string() }),
-  z.object({ subject: z.literal('charge'), reference: z.string(), accountId: z.string().nullable() }),
+  z.object({
+    subject: z.literal('charge'),
+    reference: z.string(),
+    accountId: z.string().nullable(),
+  }),
   z.object({ subject: z.enum(['account', 'bankPayout']), accountId: z.string() }),
 ]);
 type PaymentEvent = z.input<typeof eventSchema> & Partial<ProviderPayment>;

@@ -20,7 +20,10 @@ export async function startStripeServer() {
   addTransferRoutes(router, state);
   addAccountRoutes(router, state);
   app.setErrorHandler<StripeApiError>(({ message, statusCode = 500, type }, _request, reply) =>
-    reply.code(statusCode).header('stripe-should-retry', 'false').send({ error: { type, message } }),
+    reply
+      .code(statusCode)
+      .header('stripe-should-retry', 'false')
+      .send({ error: { type, message } }),
   );
 
   const { port } = new URL(await app.listen({ host: '127.0.0.1', port: 0 }));

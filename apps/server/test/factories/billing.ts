@@ -90,7 +90,11 @@ export async function sendTestAccountEvent(
   type: AccountEvent['type'],
   webhook: AccountEvent['webhook'] = 'sent',
 ) {
-  await callControlRoute('/account-events', { accountId: getTestAccountId(payeeId), type, webhook });
+  await callControlRoute('/account-events', {
+    accountId: getTestAccountId(payeeId),
+    type,
+    webhook,
+  });
   await runJobs();
 }
 

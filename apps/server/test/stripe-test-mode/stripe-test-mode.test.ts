@@ -29,7 +29,10 @@ defineProviderCases({
   },
   async getPaidOutOre(accountId) {
     const transfers = await Array.fromAsync(stripe.transfers.list({ destination: accountId }));
-    return transfers.reduce((total, { amount, amount_reversed }) => total + amount - amount_reversed, 0);
+    return transfers.reduce(
+      (total, { amount, amount_reversed }) => total + amount - amount_reversed,
+      0,
+    );
   },
   // Stripe's keys cannot be expired early.
   expireIdempotencyKeys() {},

@@ -1,18 +1,29 @@
 import { getSessionEndpoint } from '@brf/contract/core/accounts';
 import { downloadDocumentEndpoint, listDocumentsEndpoint } from '@brf/contract/modules/documents';
 import { expect, test } from 'vitest';
+import { startPayeeOnboarding } from '../../src/core/billing/payee-accounts.ts';
+import { refreshOnboardingStatus } from '../../src/core/billing/payee-status.ts';
+import { completeTestOnboarding } from '../factories/billing.ts';
 import { setUpUpgradedServer } from './set-up-upgraded-server.ts';
 
 const { server, getUser, readFixtureFile } = await setUpUpgradedServer('format-1');
+
+// An association or a supplier needs a new account at the provider before it takes payments.
+const restrictedPayees = await server.dependencies.database
+  .selectFrom('payees')
+  .select('id')
+  .where('status', '=', 'restricted')
+  .execute();
+for (const { id } of restrictedPayees) {
+  const { onboardingUrl } = await startPayeeOnboarding(server.dependencies, id);
+  await completeTestOnboarding(onboardingUrl);
+  await refreshOnboardingStatus(server.dependencies, id);
+}
 
 function acceptMigratedValue(this: { path?: string }, key: string, value: unknown) {
   // Later formats have more notification categories.
   if (this.path === '/v1/notification-preferences' && Array.isArray(value)) {
     return expect.arrayContaining(value);
-  }
-  // An association or a supplier needs a new account at the provider before it takes payments.
-  if (['isPayableInApp', 'isOnboarded', 'onboardingStatus'].includes(key)) {
-    return undefined;
   }
   // The board tasks replace this field of Home.
   if (key === 'newFaultCount') {

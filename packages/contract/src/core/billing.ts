@@ -60,6 +60,24 @@ export function estimatePaymentFeeOre(amountOre: number): number {
   return Math.round(amountOre * 0.015) + 180;
 }
 
+/** Returns what a payout of `amountOre` leaves for the payee. */
+export function getNetOre(amountOre: number, feeOre: number): number {
+  return Math.max(0, amountOre - feeOre);
+}
+
+export const proceedsSchema = z.object({
+  feeOre: z.int(),
+  netOre: z.int(),
+  /** The provider has not reported the fee. */
+  isEstimate: z.boolean(),
+});
+export type Proceeds = z.infer<typeof proceedsSchema>;
+
+export function estimateProceeds(priceOre: number): Proceeds {
+  const feeOre = estimatePaymentFeeOre(priceOre);
+  return { feeOre, netOre: getNetOre(priceOre, feeOre), isEstimate: true };
+}
+
 export function getRemainingOre(invoice: {
   amountOre: number;
   paidOre: number;

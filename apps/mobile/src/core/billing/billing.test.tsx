@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setFakeBehaviour } from '../../../../server/test/clients/control-client.ts';
 import {
   completeTestOnboarding,
+  onboardTestAssociation,
   payTestInvoice,
   startTestPayment,
   submitTestCard,
@@ -100,6 +101,16 @@ test('an admin activates payments through the provider’s onboarding', async ()
   await pressButton('Activate payments');
 
   expect(await screen.findByText('Activated')).toBeOnTheScreen();
+});
+
+test('an admin replaces the payout account', async () => {
+  const association = await createTestAssociation();
+  await onboardTestAssociation(association);
+  await renderApp(association.admin, 'admin/payment-settings');
+
+  await pressButton('Replace the payout account');
+
+  expect(await screen.findByText('Not activated')).toBeOnTheScreen();
 });
 
 test('joining the gym requires confirmation and leads to the invoice', async () => {

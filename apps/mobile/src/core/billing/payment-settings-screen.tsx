@@ -18,13 +18,19 @@ import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { OnboardingButton } from './onboarding-button.tsx';
+import { PayoutAccountActions } from './payout-account-actions.tsx';
 
 interface OnboardingSectionProps {
   status: OnboardingStatus;
+  hasPayoutAccount: boolean;
   refetchStatus: () => Promise<unknown>;
 }
 
-function OnboardingSection({ status, refetchStatus }: OnboardingSectionProps): ReactNode {
+function OnboardingSection({
+  status,
+  hasPayoutAccount,
+  refetchStatus,
+}: OnboardingSectionProps): ReactNode {
   const { t } = useTranslation();
   const startOnboarding = useEndpointMutation(startAssociationOnboardingEndpoint);
 
@@ -38,13 +44,14 @@ function OnboardingSection({ status, refetchStatus }: OnboardingSectionProps): R
           subtitle={t(`billing.settings.hints.${status}`)}
         />
       </ListGroup>
-      {(status === 'notStarted' || status === 'started') && (
+      {status !== 'completed' && status !== 'providerMissing' && (
         <OnboardingButton
           label={t('billing.settings.activate')}
           startOnboarding={() => startOnboarding({})}
           refetchStatus={refetchStatus}
         />
       )}
+      {hasPayoutAccount && <PayoutAccountActions />}
     </Section>
   );
 }
@@ -85,10 +92,14 @@ export function PaymentSettingsScreen(): ReactNode {
   const query = useEndpointQuery(getPaymentSettingsEndpoint, {});
   return (
     <FormLoader query={query}>
-      {({ bankgiro, onboardingStatus }) => (
+      {({ bankgiro, hasPayoutAccount, onboardingStatus }) => (
         <BankgiroForm bankgiro={bankgiro}>
           {onboardingStatus !== 'unknown' && (
-            <OnboardingSection status={onboardingStatus} refetchStatus={query.refetch} />
+            <OnboardingSection
+              status={onboardingStatus}
+              hasPayoutAccount={hasPayoutAccount}
+              refetchStatus={query.refetch}
+            />
           )}
         </BankgiroForm>
       )}

@@ -67,6 +67,7 @@ const en = {
     gym: 'Gym',
     bookings: 'Bookings',
     losses: 'Write-offs',
+    payment_costs: 'The payment service’s fees',
     other_income: 'Other income',
     opening: 'Opening balances',
   },
@@ -118,6 +119,10 @@ const en = {
   copied: 'Copied',
   showReceipt: 'Show receipt',
   showPdf: 'Show as PDF',
+  proceeds: {
+    estimate: { fee: 'Payment fee, about', net: 'You get about' },
+    actual: { fee: 'Payment fee', net: 'Your payout' },
+  },
   settings: {
     title: 'Payment settings',
     inApp: 'Payments in the app',
@@ -126,15 +131,24 @@ const en = {
       notStarted: 'Not activated',
       started: 'Activation not completed',
       completed: 'Activated',
+      restricted: 'Stopped',
     },
     hints: {
       providerMissing:
         'The server has no payment service, so fees are paid through the bank. Ask the operator to connect one.',
       notStarted: 'Give the payment service the association’s details and bank account.',
       started: 'The payment service needs more details, or is still checking them.',
-      completed: 'The association gets a payout after each payment, less the service’s charge.',
+      completed:
+        'Payments go to the association’s own account at the payment service, which sends them to the bank less its fee.',
+      restricted:
+        'The payment service needs more details. Until then, nobody can pay the association in the app.',
     },
     activate: 'Activate payments',
+    openAccount: 'Open the payout account',
+    replaceAccount: 'Replace the payout account',
+    replaceQuestion: 'Replace the payout account?',
+    replaceHint:
+      'Do this if nobody can sign in to it. Payments in the app stop until you have activated a new account. Money in the old one goes to its bank account. Admins, treasurers and the auditor are notified.',
     byBank: 'Payments through the bank',
     bankgiroHint: 'Shown with the OCR reference on invoices that can be paid by bank.',
     bankgiroInvalid: 'Check the bankgiro number',
@@ -142,10 +156,12 @@ const en = {
   auditActions: {
     billing_settings_updated: 'Changed reminders, VAT or cards',
     bankgiro_updated: 'Changed the bankgiro number',
+    payout_account_opened: 'Opened the payout account',
+    payout_account_replaced: 'Replaced the payout account',
     payee_onboarding_started: 'Opened the payment service’s registration',
   },
   errors: {
-    PAYEE_NOT_ONBOARDED: 'The recipient has not activated payments in the app yet.',
+    PAYEE_NOT_ONBOARDED: 'The recipient cannot take payments in the app right now.',
     PAYMENT_PROVIDER_UNAVAILABLE: 'The payment service is not responding. Try again in a moment.',
     PAYMENT_NOT_COMPLETED: 'Payment not completed',
     PAYMENT_TOO_SMALL: 'An amount under 3 kr can only be paid through the bank.',
@@ -227,6 +243,7 @@ const sv: typeof en = {
     gym: 'Gym',
     bookings: 'Bokningar',
     losses: 'Kundförluster',
+    payment_costs: 'Betaltjänstens avgifter',
     other_income: 'Övriga intäkter',
     opening: 'Ingående saldon',
   },
@@ -277,6 +294,10 @@ const sv: typeof en = {
   copied: 'Kopierat',
   showReceipt: 'Visa kvitto',
   showPdf: 'Visa som PDF',
+  proceeds: {
+    estimate: { fee: 'Betalavgift, cirka', net: 'Du får cirka' },
+    actual: { fee: 'Betalavgift', net: 'Din utbetalning' },
+  },
   settings: {
     title: 'Betalningsinställningar',
     inApp: 'Betalningar i appen',
@@ -285,15 +306,24 @@ const sv: typeof en = {
       notStarted: 'Inte aktiverat',
       started: 'Aktiveringen är inte klar',
       completed: 'Aktiverat',
+      restricted: 'Stoppat',
     },
     hints: {
       providerMissing:
         'Servern har ingen betaltjänst, så avgifter betalas via banken. Be driftansvarig att ansluta en.',
       notStarted: 'Lämna föreningens uppgifter och bankkonto till betaltjänsten.',
       started: 'Betaltjänsten behöver fler uppgifter eller granskar dem fortfarande.',
-      completed: 'Föreningen får en utbetalning efter varje betalning, minus tjänstens avgift.',
+      completed:
+        'Betalningarna går till föreningens eget konto hos betaltjänsten, som för över dem till banken minus sin avgift.',
+      restricted:
+        'Betaltjänsten behöver fler uppgifter. Tills dess kan ingen betala till föreningen i appen.',
     },
     activate: 'Aktivera betalningar',
+    openAccount: 'Öppna utbetalningskontot',
+    replaceAccount: 'Byt utbetalningskonto',
+    replaceQuestion: 'Byta utbetalningskonto?',
+    replaceHint:
+      'Gör det om ingen kan logga in på kontot. Betalningar i appen stoppas tills du har aktiverat ett nytt. Pengar på det gamla går till dess bankkonto. Administratörer, kassörer och revisorn meddelas.',
     byBank: 'Betalningar via banken',
     bankgiroHint: 'Visas med OCR-numret på fakturor som kan betalas via banken.',
     bankgiroInvalid: 'Kontrollera bankgironumret',
@@ -301,10 +331,12 @@ const sv: typeof en = {
   auditActions: {
     billing_settings_updated: 'Ändrade påminnelser, moms eller kort',
     bankgiro_updated: 'Ändrade bankgironumret',
+    payout_account_opened: 'Öppnade utbetalningskontot',
+    payout_account_replaced: 'Bytte utbetalningskonto',
     payee_onboarding_started: 'Öppnade registreringen hos betaltjänsten',
   },
   errors: {
-    PAYEE_NOT_ONBOARDED: 'Mottagaren har inte aktiverat betalningar i appen än.',
+    PAYEE_NOT_ONBOARDED: 'Mottagaren kan inte ta emot betalningar i appen just nu.',
     PAYMENT_PROVIDER_UNAVAILABLE: 'Betaltjänsten svarar inte. Försök igen om en stund.',
     PAYMENT_NOT_COMPLETED: 'Betalningen slutfördes inte',
     PAYMENT_TOO_SMALL: 'Belopp under 3 kr kan bara betalas via banken.',

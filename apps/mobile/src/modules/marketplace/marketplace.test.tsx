@@ -48,6 +48,7 @@ test('two residents complete a sale, from onboarding to payout', async () => {
   await waitUntilHidden('Activate payouts');
   await fillField('Title', 'Armchair');
   await fillField('Price', '450');
+  await screen.findByText(/^441,45\skr$/);
   await pressButton('Publish');
   await screen.findByText('Your listing is published');
 

@@ -3,6 +3,7 @@ import {
   saleDisputeLink,
   saleDisputesLink,
   saleLink,
+  sellerAccountLink,
 } from '@brf/contract/modules/marketplace/sales';
 import { listingThreadLink } from '@brf/contract/modules/marketplace/threads';
 import { guardPosting } from '../../core/accounts/posting-suspension.tsx';
@@ -16,6 +17,7 @@ import { LoanRequestScreen } from './requests/loan-request-screen.tsx';
 import { SaleDisputeScreen, SaleDisputesScreen } from './sales/sale-dispute-screens.tsx';
 import { SaleProblemScreen } from './sales/sale-problem-screen.tsx';
 import { SaleScreen } from './sales/sale-screen.tsx';
+import { SellerAccountScreen } from './sales/seller-account-screen.tsx';
 import { ListingThreadScreen, ListingThreadsScreen } from './threads/listing-thread-screens.tsx';
 
 export type MarketplaceParamList = {
@@ -29,6 +31,7 @@ export type MarketplaceParamList = {
   ListingThread: { threadId: string };
   Sale: { saleId: string };
   SaleProblem: { saleId: string };
+  SellerAccount: undefined;
   SaleDisputes: undefined;
   SaleDispute: { saleId: string };
 };
@@ -47,6 +50,12 @@ export const marketplaceScreens: ScreenDefinitions<MarketplaceParamList> = {
     component: OwnTradesScreen,
     titleKey: 'marketplace.own.title',
     path: 'marketplace/own',
+  },
+  SellerAccount: {
+    ...residentAccess,
+    component: SellerAccountScreen,
+    titleKey: 'marketplace.onboarding.title',
+    path: sellerAccountLink.pattern,
   },
   NewListing: {
     ...residentAccess,

@@ -65,6 +65,10 @@ const en = {
       'Selling needs payments in the app, which your association does not have. You can lend and give away.',
     notStarted: 'Before your first sale, give the payment service your details and bank account.',
     started: 'The payment service needs more details, or is still checking them.',
+    restricted:
+      'The payment service needs more details. Nobody can buy from you until you have given them.',
+    completed: 'Payouts are activated, so you can sell.',
+    title: 'Payouts',
     start: 'Activate payouts',
   },
   own: {
@@ -209,6 +213,10 @@ const sv: typeof en = {
     notStarted:
       'Före din första försäljning lämnar du dina uppgifter och ditt bankkonto till betaltjänsten.',
     started: 'Betaltjänsten behöver fler uppgifter eller granskar dem fortfarande.',
+    restricted:
+      'Betaltjänsten behöver fler uppgifter. Ingen kan köpa av dig förrän du har lämnat dem.',
+    completed: 'Utbetalningar är aktiverade, så du kan sälja.',
+    title: 'Utbetalningar',
     start: 'Aktivera utbetalningar',
   },
   own: {

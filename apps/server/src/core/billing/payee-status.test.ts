@@ -126,17 +126,22 @@ test('a restricted seller is notified', async () => {
 test.each([
   { error: new ProviderRefusalError('Refused'), attempts: [0, 1] },
   { error: new Error('Timeout'), attempts: [0, 0] },
-])('after "$error.message", the account is requested with attempts $attempts', async ({ error, attempts }) => {
-  const { apiClient } = (await createTestAssociation()).admin;
-  using createAccount = vi.spyOn(provider, 'createPayeeAccount').mockRejectedValueOnce(error);
-  await expect(apiClient.callEndpoint(startAssociationOnboardingEndpoint, {})).rejects.toMatchObject({
-    code: 'PAYMENT_PROVIDER_UNAVAILABLE',
-  });
+])(
+  'after "$error.message", the account is requested with attempts $attempts',
+  async ({ error, attempts }) => {
+    const { apiClient } = (await createTestAssociation()).admin;
+    using createAccount = vi.spyOn(provider, 'createPayeeAccount').mockRejectedValueOnce(error);
+    await expect(
+      apiClient.callEndpoint(startAssociationOnboardingEndpoint, {}),
+    ).rejects.toMatchObject({
+      code: 'PAYMENT_PROVIDER_UNAVAILABLE',
+    });
 
-  await apiClient.callEndpoint(startAssociationOnboardingEndpoint, {});
+    await apiClient.callEndpoint(startAssociationOnboardingEndpoint, {});
 
-  expect(createAccount.mock.calls.map(([{ attempt }]) => attempt)).toEqual(attempts);
-});
+    expect(createAccount.mock.calls.map(([{ attempt }]) => attempt)).toEqual(attempts);
+  },
+);
 
 test('a new treasurer opens the payout account that someone else activated', async () => {
   const association = await createTestAssociation();
@@ -169,7 +174,9 @@ test('a payment after a replacement goes to the new account', async () => {
 
   await completeTestPayment(resident, invoiceId);
 
-  expect(provider.accounts.getAccount(`account-${resident.association.id}-1`).balanceOre).toBe(413_520);
+  expect(provider.accounts.getAccount(`account-${resident.association.id}-1`).balanceOre).toBe(
+    413_520,
+  );
 });
 
 test('a payment on a replaced account stays refundable', async () => {

@@ -50,7 +50,10 @@ export async function checkAccount(dependencies: Dependencies, accountId: string
 }
 
 /** Leaves the stored status if the provider is unavailable. */
-async function tryCheckAccount(dependencies: Dependencies, accountId: string | null): Promise<void> {
+async function tryCheckAccount(
+  dependencies: Dependencies,
+  accountId: string | null,
+): Promise<void> {
   if (dependencies.paymentProvider === null || accountId === null) {
     return;
   }

@@ -5,7 +5,11 @@ import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 import { sendNotifications } from '../notifications/send-notifications.ts';
-import { createDashboardUrl, replacePayoutAccount, startPayeeOnboarding } from './payee-accounts.ts';
+import {
+  createDashboardUrl,
+  replacePayoutAccount,
+  startPayeeOnboarding,
+} from './payee-accounts.ts';
 import { refreshOnboardingStatus } from './payee-status.ts';
 import { getAssociationPayeeId, getPayee } from './payees.ts';
 import { getReturnUrl } from './return-page.ts';
@@ -17,7 +21,11 @@ export async function getPaymentSettings(
 ): Promise<EndpointResult<typeof getPaymentSettingsEndpoint>> {
   const payeeId = await getAssociationPayeeId(dependencies.database, actor.associationId);
   const { bankgiro, providerAccountId } = await getPayee(dependencies.database, payeeId);
-  return { bankgiro, hasPayoutAccount: dependencies.paymentProvider !== null && providerAccountId !== null, onboardingStatus: await refreshOnboardingStatus(dependencies, payeeId) };
+  return {
+    bankgiro,
+    hasPayoutAccount: dependencies.paymentProvider !== null && providerAccountId !== null,
+    onboardingStatus: await refreshOnboardingStatus(dependencies, payeeId),
+  };
 }
 
 export async function updateBankgiro(
@@ -44,7 +52,12 @@ export async function startAssociationOnboarding(
     .select('email')
     .where('id', '=', actor.userId)
     .executeTakeFirstOrThrow();
-  const onboarding = await startPayeeOnboarding(dependencies, payeeId, getReturnUrl(dependencies), email);
+  const onboarding = await startPayeeOnboarding(
+    dependencies,
+    payeeId,
+    getReturnUrl(dependencies),
+    email,
+  );
   await database
     .transaction()
     .execute((transaction) =>

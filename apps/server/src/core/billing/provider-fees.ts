@@ -20,8 +20,3 @@ export async function recordPaymentFee(
     await postFee(transaction, clock, payment, feeOre);
   }
 }
-
-/** Returns what a payout of `amountOre` leaves for the payee. */
-export function getNetOre(amountOre: number, feeOre: number): number {
-  return Math.max(0, amountOre - feeOre);
-}

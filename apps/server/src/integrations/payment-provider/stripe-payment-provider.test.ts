@@ -121,14 +121,17 @@ test.each([
 test.each([
   { attempt: 0, status: 'failed' },
   { attempt: 1, status: 'pending' },
-])('after a pending refund has failed, attempt $attempt is $status', async ({ attempt, status }) => {
-  const { locator, stored } = await createCharge({ refundStatus: 'pending' });
-  const refund = createTransferInput(locator);
-  await provider.refundPayment(refund);
-  stored.refunds[0].status = 'failed';
+])(
+  'after a pending refund has failed, attempt $attempt is $status',
+  async ({ attempt, status }) => {
+    const { locator, stored } = await createCharge({ refundStatus: 'pending' });
+    const refund = createTransferInput(locator);
+    await provider.refundPayment(refund);
+    stored.refunds[0].status = 'failed';
 
-  expect(await provider.refundPayment({ ...refund, attempt })).toMatchObject({ status });
-});
+    expect(await provider.refundPayment({ ...refund, attempt })).toMatchObject({ status });
+  },
+);
 
 test('a direct charge lists a dashboard refund without a transfer id', async () => {
   const refunds = [{ id: 're_1', amount: 4000, status: 'succeeded', metadata: {} }];
@@ -164,7 +167,10 @@ test('the changed charges are the account’s with a refund or dispute event sin
     { ...createEvent('refund.created', 'refund', 'pi_direct'), account: 'acct_1' },
   );
 
-  expect(await provider.listChangedCharges(null, START_TIME)).toEqual(['pi_refunded', 'pi_disputed']);
+  expect(await provider.listChangedCharges(null, START_TIME)).toEqual([
+    'pi_refunded',
+    'pi_disputed',
+  ]);
   expect(await provider.listChangedCharges('acct_1', START_TIME)).toEqual(['pi_direct']);
 });
 
@@ -191,6 +197,12 @@ test('the bank payouts omit one in transit', async () => {
   ];
 
   expect(await provider.listBankPayouts(accountId, START_TIME)).toEqual([
-    { reference: 'po_1', status: 'paid', amountOre: 9670, arrivedOn: '2027-02-01', descriptor: 'STRIPE' },
+    {
+      reference: 'po_1',
+      status: 'paid',
+      amountOre: 9670,
+      arrivedOn: '2027-02-01',
+      descriptor: 'STRIPE',
+    },
   ]);
 });

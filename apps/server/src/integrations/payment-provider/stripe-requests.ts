@@ -7,7 +7,9 @@ const REFUSAL_STATUS_CODES = [400, 402, 403, 404];
 
 /** Returns a client that acts as the connected account, or as the platform if `accountId` is null. */
 export function getAccountClient(stripe: Stripe, accountId: string | null): Stripe {
-  return accountId === null ? stripe : stripe.withStripeContext(Stripe.StripeContext.parse(accountId));
+  return accountId === null
+    ? stripe
+    : stripe.withStripeContext(Stripe.StripeContext.parse(accountId));
 }
 
 export function convertToUnixTime(time: Date): number {

@@ -8,6 +8,10 @@ const envelopeSchema = z.object({
   livemode: z.boolean(),
 });
 
+const accountNotificationSchema = z.object({
+  related_object: z.object({ type: z.literal('v2.core.account'), id: z.string() }),
+});
+
 interface SignedWebhook {
   rawBody: Buffer;
   signature: string | string[];
@@ -30,8 +34,8 @@ function convertSnapshotEvent(event: Stripe.Event): ProviderEvent | null {
 }
 
 function convertThinEvent(notification: Stripe.V2.Core.EventNotification): ProviderEvent | null {
-  const object = 'related_object' in notification ? notification.related_object : null;
-  return object?.type === 'v2.core.account' && 'id' in object ? { subject: 'account', accountId: object.id } : null;
+  const { data } = accountNotificationSchema.safeParse(notification);
+  return data === undefined ? null : { subject: 'account', accountId: data.related_object.id };
 }
 
 function parseEvent(

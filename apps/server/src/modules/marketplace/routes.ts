@@ -66,7 +66,7 @@ import {
   reportSaleProblem,
 } from './sales/disputes.ts';
 import { confirmSaleDelivery, refundSale } from './sales/paid-sales.ts';
-import { getOwnSale, listSales } from './sales/read-sales.ts';
+import { getSale, listSales } from './sales/read-sales.ts';
 import { cancelReservation } from './sales/reservations.ts';
 import { reserveListing } from './sales/reserve-listing.ts';
 import { getSellerOnboarding, startSellerOnboarding } from './sales/sellers.ts';
@@ -135,7 +135,7 @@ function registerSaleRoutes(router: Router, dependencies: Dependencies): void {
     listSales(dependencies, actor, input),
   );
   router.registerRoute(getSaleEndpoint, ({ actor, input }) =>
-    getOwnSale(dependencies.database, actor, input.saleId),
+    getSale(dependencies.database, actor, input.saleId),
   );
   router.registerRoute(cancelReservationEndpoint, ({ actor, input }) =>
     cancelReservation(dependencies, actor, input.saleId),

@@ -128,7 +128,9 @@ const actions: Record<string, (step: Step) => Promise<unknown>> = {
       }),
     ),
   returnChargeback: ({ scenario }) =>
-    Promise.allSettled(scenario.authorisationUrls.map((url) => sendTestChargeEvent(url, 'disputeWon'))),
+    Promise.allSettled(
+      scenario.authorisationUrls.map((url) => sendTestChargeEvent(url, 'disputeWon')),
+    ),
   async payOutToBank(step) {
     const { id: associationId } = step.resident.association;
     const { balanceOre } = getProviderAccount(associationId);
@@ -138,7 +140,9 @@ const actions: Record<string, (step: Step) => Promise<unknown>> = {
     const reports = [
       () => sendTestAccountEvent(associationId, 'bankPayoutPaid'),
       () =>
-        importEntry(step, { transactions: [{ amountOre: balanceOre, payerName: 'TEST PROVIDER' }] }),
+        importEntry(step, {
+          transactions: [{ amountOre: balanceOre, payerName: 'TEST PROVIDER' }],
+        }),
     ];
     for (const sendReport of step.index % 2 === 0 ? reports : reports.toReversed()) {
       await sendReport();

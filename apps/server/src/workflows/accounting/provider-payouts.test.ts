@@ -19,7 +19,8 @@ async function createPayout() {
   const payeeId = resident.association.id;
   const steps = {
     provider: () => sendTestAccountEvent(payeeId, 'bankPayoutPaid'),
-    bank: () => importTestBankPayments(admin, [{ amountOre: NET_ORE, payerName: 'Test Provider AB' }]),
+    bank: () =>
+      importTestBankPayments(admin, [{ amountOre: NET_ORE, payerName: 'Test Provider AB' }]),
     unnamedBank: () => importTestBankPayments(admin, [{ amountOre: NET_ORE, payerName: 'EK, BO' }]),
     async treasurer() {
       await admin.apiClient.callEndpoint(resolveReviewItemsEndpoint, {

@@ -40,7 +40,10 @@ describe('an opened dispute', () => {
     await sendTestChargeEvent(url, 'disputeOpened');
 
     expect(await listTestNotifications(admin)).toMatchObject([
-      { title: 'A card payment is disputed', body: expect.stringContaining('Answer in your account') },
+      {
+        title: 'A card payment is disputed',
+        body: expect.stringContaining('Answer in your account'),
+      },
     ]);
   });
 

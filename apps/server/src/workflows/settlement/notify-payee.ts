@@ -24,10 +24,7 @@ type Notifier = (
   getText: GetText | null,
 ) => Promise<void>;
 
-async function loadText(
-  database: Database,
-  notice: PayeeNotice,
-): Promise<GetText | null> {
+async function loadText(database: Database, notice: PayeeNotice): Promise<GetText | null> {
   if (!('invoiceId' in notice)) {
     return notice.type === 'restricted'
       ? (language) => settlementTranslations[language].restricted

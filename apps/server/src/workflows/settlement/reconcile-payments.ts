@@ -23,7 +23,9 @@ export async function cancelPayment(dependencies: Dependencies, paymentId: strin
   if (providerReference === null) {
     return recordFailure(dependencies, payment);
   }
-  await callProvider(dependencies, (provider) => provider.cancelPayment({ reference: providerReference, accountId }));
+  await callProvider(dependencies, (provider) =>
+    provider.cancelPayment({ reference: providerReference, accountId }),
+  );
   await settlePayment(dependencies, providerReference);
 }
 
@@ -48,7 +50,8 @@ export async function reconcilePayments(dependencies: Dependencies): Promise<voi
     .where('createdAt', '<', addMilliseconds(now, -RECONCILIATION_DELAY_MS))
     .execute();
   await processConcurrently(payments, async ({ id, status, providerReference, createdAt }) => {
-    const isAbandoned = status === 'pending' && addMilliseconds(createdAt, PAYMENT_LIFETIME_MS) < now;
+    const isAbandoned =
+      status === 'pending' && addMilliseconds(createdAt, PAYMENT_LIFETIME_MS) < now;
     try {
       if (providerReference === null || isAbandoned) {
         await cancelPayment(dependencies, id);

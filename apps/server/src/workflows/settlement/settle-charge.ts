@@ -12,7 +12,10 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import type { ProviderCharge, ProviderLocator } from '../../integrations/payment-provider/payment-provider.ts';
+import type {
+  ProviderCharge,
+  ProviderLocator,
+} from '../../integrations/payment-provider/payment-provider.ts';
 import { fulfilments } from './fulfilments.ts';
 import { returnChargeback } from './return-chargeback.ts';
 import { settlePayment } from './settle-payment.ts';
@@ -86,9 +89,7 @@ export async function settleCharge(
   dependencies: Dependencies,
   locator: ProviderLocator,
 ): Promise<void> {
-  const charge = await callProvider(dependencies, (provider) =>
-    provider.findCharge(locator),
-  );
+  const charge = await callProvider(dependencies, (provider) => provider.findCharge(locator));
   if (charge === null) {
     return;
   }

@@ -52,7 +52,11 @@ async function applyPayment(
   }
 }
 
-async function recordSuccess(dependencies: Dependencies, payment: PaymentRow, feeOre: number | null): Promise<void> {
+async function recordSuccess(
+  dependencies: Dependencies,
+  payment: PaymentRow,
+  feeOre: number | null,
+): Promise<void> {
   await dependencies.database.transaction().execute(async (transaction) => {
     const invoice = await getInvoiceForUpdate(transaction, payment.invoiceId);
     const { timeZone } = await transaction

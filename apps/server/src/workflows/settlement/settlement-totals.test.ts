@@ -1,4 +1,9 @@
-import { confirmPaymentEndpoint, estimatePaymentFeeOre, startPaymentEndpoint } from '@brf/contract/core/billing';
+import {
+  confirmPaymentEndpoint,
+  estimatePaymentFeeOre,
+  getNetOre,
+  startPaymentEndpoint,
+} from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import * as fc from 'fast-check';
 import { pino } from 'pino';
@@ -29,7 +34,6 @@ import { callBilling } from '../../../test/scenarios/billing-operations.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { sumAmounts } from '../../core/billing/amounts.ts';
 import { refundInvoice, voidOrRefundInvoice } from '../../core/billing/invoices/invoices.ts';
-import { getNetOre } from '../../core/billing/provider-fees.ts';
 import { reconcileChargesJob, reconcilePaymentsJob } from './jobs.ts';
 
 const server = await setUpTestServer({ logger: pino({ level: 'error' }) });
@@ -153,7 +157,8 @@ async function listKeptAmounts({ urls }: Scenario) {
       sumAmounts(ledger.filter(({ type }) => types.includes(type)));
     return {
       amountOre:
-        sumEntries('charge', 'refundReturn', 'chargebackReturn') - sumEntries('refund', 'chargeback'),
+        sumEntries('charge', 'refundReturn', 'chargebackReturn') -
+        sumEntries('refund', 'chargeback'),
       feeOre: estimatePaymentFeeOre(sumEntries('charge')),
     };
   });
@@ -192,11 +197,16 @@ test.each([
       const earlierHeldOre = getBalanceOre(heldPayee);
       const scenario = await runScenario(isHeld ? heldPayee : directPayee, [firstStep, ...steps]);
 
-      const { paidOre, refundedOre, payments } = await getTestInvoice(scenario.resident, scenario.invoiceId);
+      const { paidOre, refundedOre, payments } = await getTestInvoice(
+        scenario.resident,
+        scenario.invoiceId,
+      );
       const manualOre = sumAmounts(payments.filter(({ method }) => method === 'manual'));
       const recordedOre = paidOre - manualOre - refundedOre;
       const keptAmounts = await listKeptAmounts(scenario);
-      const netAmounts = keptAmounts.map((kept) => ({ amountOre: getNetOre(kept.amountOre, kept.feeOre) }));
+      const netAmounts = keptAmounts.map((kept) => ({
+        amountOre: getNetOre(kept.amountOre, kept.feeOre),
+      }));
       expect(sumAmounts(keptAmounts)).toBe(recordedOre);
       expect(getBalanceOre(heldPayee) - earlierHeldOre).toBe(isHeld ? sumAmounts(netAmounts) : 0);
       expect(await getClearingOre(directPayee)).toBe(getBalanceOre(directPayee));

@@ -37,7 +37,11 @@ async function createAuthorisationUrl(
     // A provider can replay its error for the same idempotency key, so a retry needs a new payment.
     await recordFailure(dependencies, payment);
     // A refusal can be the first sign of a restricted account.
-    if (accountId !== null && error instanceof Error && error.cause instanceof ProviderRefusalError) {
+    if (
+      accountId !== null &&
+      error instanceof Error &&
+      error.cause instanceof ProviderRefusalError
+    ) {
       await dependencies.jobQueue.enqueueJob(dependencies.database, checkAccountJob, { accountId });
     }
     return throwPaymentError(error);

@@ -48,7 +48,11 @@ export class StripeRouter {
       };
       this.#resultsByKey.set(key, stored);
       if (stored.parameters !== parameters) {
-        throw new StripeApiError('The key was used with other parameters', 400, 'idempotency_error');
+        throw new StripeApiError(
+          'The key was used with other parameters',
+          400,
+          'idempotency_error',
+        );
       }
       if (stored.result instanceof Error) {
         throw stored.result;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { onboardingStatusSchema } from '../../core/billing.ts';
+import { onboardingStatusSchema, proceedsSchema } from '../../core/billing.ts';
 import { defineEndpoint } from '../../protocol/endpoint.ts';
 import { defineLink } from '../../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../../protocol/pagination.ts';
@@ -93,7 +93,10 @@ export const getSaleEndpoint = defineEndpoint({
   access: 'resident',
   topics: ['sales', 'billing'],
   input: saleIdInputSchema,
-  output: saleSchema,
+  output: saleSchema.extend({
+    /** Null for the buyer, and unless the seller has something to receive. */
+    proceeds: proceedsSchema.nullable(),
+  }),
 });
 
 const saleAction = {

@@ -20,6 +20,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery } from '../../../api/queries.ts';
+import { EstimatedProceedsCard } from '../../../core/billing/proceeds-card.tsx';
 import { DraftLoader, useDraftAutosave, type Draft } from '../../../core/files/form-draft.tsx';
 import { PhotosField } from '../../../core/files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../../../core/files/use-file-uploader.ts';
@@ -90,6 +91,7 @@ function ListingForm({
   useDraftAutosave(form, listingId, draft);
   const { control } = form;
   const listingType = useWatch({ control, name: 'terms.type' });
+  const priceText = useWatch({ control, name: 'terms.priceOre' });
   return (
     <FormScreen
       form={form}
@@ -122,6 +124,7 @@ function ListingForm({
           hint={t('marketplace.form.priceHint')}
         />
       )}
+      {listingType === 'sell' && <EstimatedProceedsCard priceText={priceText} />}
       {listingType === 'lend' && (
         <DateTimeField
           control={control}

@@ -1,3 +1,4 @@
+import type { Proceeds } from '@brf/contract/core/billing';
 import {
   cancelReservationEndpoint,
   confirmSaleDeliveryEndpoint,
@@ -16,6 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery } from '../../../api/queries.ts';
 import { useIsModuleEnabled, useMembership } from '../../../api/session-context.ts';
+import { ProceedsCard } from '../../../core/billing/proceeds-card.tsx';
 import { ScreenHeader } from '../../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { Button } from '../../../ui/buttons/button.tsx';
@@ -97,7 +99,7 @@ function renderActions(sale: Sale): ReactNode {
   return (sale.status === 'paid' || sale.status === 'disputed') && <PaidSaleActions sale={sale} />;
 }
 
-function SaleDetails({ sale }: { sale: Sale }): ReactNode {
+function SaleDetails({ sale }: { sale: Sale & { proceeds: Proceeds | null } }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const role = useSaleRole(sale);
@@ -107,6 +109,7 @@ function SaleDetails({ sale }: { sale: Sale }): ReactNode {
     <>
       <ScreenHeader title={t(`marketplace.sales.titles.${role}`)} />
       <SaleSummary sale={sale} />
+      {sale.proceeds !== null && <ProceedsCard proceeds={sale.proceeds} />}
       <ListGroup>
         {isMarketplaceEnabled && (
           <>

@@ -62,7 +62,10 @@ function selectRevenue(
 }
 
 /** The invoice's revenue and VAT per account, net of credit notes. */
-export function listRemainingRevenue(database: Database, invoiceId: string): Promise<RevenueLine[]> {
+export function listRemainingRevenue(
+  database: Database,
+  invoiceId: string,
+): Promise<RevenueLine[]> {
   return selectRevenue(database, invoiceId).execute();
 }
 

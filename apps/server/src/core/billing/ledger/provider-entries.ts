@@ -73,7 +73,8 @@ export async function postRefund(
     .selectAll()
     .where('id', '=', refund.paymentId)
     .executeTakeFirstOrThrow();
-  const amountOre = type === 'refund' || type === 'chargeback' ? -refund.amountOre : refund.amountOre;
+  const amountOre =
+    type === 'refund' || type === 'chargeback' ? -refund.amountOre : refund.amountOre;
   if (isPosted) {
     await postEntries(transaction, clock, associationId, [
       {

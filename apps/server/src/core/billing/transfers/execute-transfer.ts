@@ -2,7 +2,10 @@ import type { NotNull } from 'kysely';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
 import type { TransferKind } from '../../../infrastructure/database/schema.generated.ts';
-import { ProviderRefusalError, type ProviderTransfer } from '../../../integrations/payment-provider/payment-provider.ts';
+import {
+  ProviderRefusalError,
+  type ProviderTransfer,
+} from '../../../integrations/payment-provider/payment-provider.ts';
 import { publishInvoiceChange } from '../invoices/invoice-events.ts';
 import { getInvoiceForUpdate } from '../invoices/invoices.ts';
 import { postRefund } from '../ledger/provider-entries.ts';

@@ -80,7 +80,8 @@ export async function saveRefundResults(
         .execute();
       await postRefund(transaction, dependencies.clock, refund, 'refund');
     } else if (failed.some(({ reference }) => reference === refund.providerReference)) {
-      const recordFailure = refund.status === 'succeeded' ? recordReturnedRefund : recordFailedRefund;
+      const recordFailure =
+        refund.status === 'succeeded' ? recordReturnedRefund : recordFailedRefund;
       await recordFailure(transaction, dependencies, refund);
     }
   }

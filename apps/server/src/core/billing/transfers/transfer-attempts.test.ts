@@ -1,7 +1,14 @@
 import { pino } from 'pino';
 import { describe, expect, test, vi } from 'vitest';
-import { runJobs, runScheduledJob, setServerTime } from '../../../../test/clients/control-client.ts';
-import { listTestFailedTransfers, retryTestTransfers } from '../../../../test/factories/accounting.ts';
+import {
+  runJobs,
+  runScheduledJob,
+  setServerTime,
+} from '../../../../test/clients/control-client.ts';
+import {
+  listTestFailedTransfers,
+  retryTestTransfers,
+} from '../../../../test/factories/accounting.ts';
 import { sendTestChargeEvent } from '../../../../test/factories/billing.ts';
 import { createTestPaidFee } from '../../../../test/factories/settlement.ts';
 import { callBilling } from '../../../../test/scenarios/billing-operations.ts';

@@ -1,4 +1,4 @@
-import { failedTransfersLink } from '@brf/contract/core/billing';
+import { failedTransfersLink, getNetOre } from '@brf/contract/core/billing';
 import type { Selectable } from 'kysely';
 import { z } from 'zod';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
@@ -9,7 +9,6 @@ import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import { sendNotifications } from '../../notifications/send-notifications.ts';
 import { sumAmounts } from '../amounts.ts';
 import type { PaymentRow } from '../payments.ts';
-import { getNetOre } from '../provider-fees.ts';
 import { billingTranslations } from '../translations.ts';
 
 export type TransferRow = Selectable<DB['transfers']>;
@@ -47,7 +46,10 @@ export function listRefunds(database: Database, paymentId: string): Promise<Tran
     .execute();
 }
 
-export async function getRefundableOre(database: Database, payment: Pick<PaymentRow, 'id' | 'amountOre'>): Promise<number> {
+export async function getRefundableOre(
+  database: Database,
+  payment: Pick<PaymentRow, 'id' | 'amountOre'>,
+): Promise<number> {
   return Math.max(0, payment.amountOre - sumAmounts(await listRefunds(database, payment.id)));
 }
 

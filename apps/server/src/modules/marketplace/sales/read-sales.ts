@@ -1,9 +1,11 @@
+import type { Proceeds } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import type { listSalesEndpoint, SaleRole } from '@brf/contract/modules/marketplace/sales';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { selectMemberName } from '../../../core/accounts/member-name.ts';
+import { findProceeds } from '../../../core/billing/proceeds.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
 import { fetchPage } from '../../../infrastructure/database/pagination.ts';
@@ -46,6 +48,16 @@ export function getOwnSale(
   return selectOwnSales(database, actor, roles)
     .where('id', '=', saleId)
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { saleId }));
+}
+
+export async function getSale(
+  database: Database,
+  actor: MemberActor,
+  saleId: string,
+): Promise<SaleResult & { proceeds: Proceeds | null }> {
+  const sale = await getOwnSale(database, actor, saleId);
+  const isSeller = sale.sellerMembershipId === actor.membershipId;
+  return { ...sale, proceeds: isSeller ? await findProceeds(database, sale.invoiceId) : null };
 }
 
 /** Omits the reservations that ended without a payment. */

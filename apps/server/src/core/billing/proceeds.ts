@@ -1,0 +1,18 @@
+import { estimatePaymentFeeOre, getNetOre, type Proceeds } from '@brf/contract/core/billing';
+import type { Database } from '../../infrastructure/database/database.ts';
+import { listAcceptedProviderPayments } from './payments.ts';
+import { getRefundableOre } from './transfers/transfers.ts';
+
+/** Returns what a purchase leaves its payee after refunds and the fee, or null if nothing is paid or all is refunded. */
+export async function findProceeds(
+  database: Database,
+  invoiceId: string,
+): Promise<Proceeds | null> {
+  const [payment] = await listAcceptedProviderPayments(database, invoiceId);
+  const keptOre = payment === undefined ? 0 : await getRefundableOre(database, payment);
+  if (payment === undefined || keptOre === 0) {
+    return null;
+  }
+  const feeOre = payment.feeOre ?? estimatePaymentFeeOre(payment.amountOre);
+  return { feeOre, netOre: getNetOre(keptOre, feeOre), isEstimate: payment.feeOre === null };
+}
