@@ -27,6 +27,7 @@ captureScreen('marketplace-new-listing', {
   async prepareScreen(page, t) {
     await pressButton(page, t('marketplace.newListing'));
     await pressButton(page, new RegExp(t('marketplace.templates.furniture.title')));
+    await page.getByLabel(t('marketplace.form.price')).fill('450');
   },
 });
 captureScreen('marketplace-listing', {
@@ -56,6 +57,7 @@ captureScreen('marketplace-sale-problem', {
     await pressButton(page, t('marketplace.sales.reportProblem'));
   },
 });
+captureScreen('marketplace-seller-account', { email, path: 'seller-account' });
 captureScreen('marketplace-threads', threads);
 captureScreen('marketplace-thread', {
   ...threads,

@@ -19,7 +19,7 @@ export async function startStripeServer() {
   addChargeRoutes(router, state);
   addTransferRoutes(router, state);
   addAccountRoutes(router, state);
-  app.setErrorHandler<StripeApiError>(({ message, statusCode = 500, type }, _request, reply) =>
+  app.setErrorHandler<StripeApiError>(({ message, statusCode, type }, _request, reply) =>
     reply
       .code(statusCode)
       .header('stripe-should-retry', 'false')

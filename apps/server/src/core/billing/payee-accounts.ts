@@ -1,9 +1,10 @@
 import { ApiError } from '@brf/contract/errors';
 import { sql } from 'kysely';
-import type { Dependencies } from '../../dependencies.ts';
+import type { DatabaseDependencies, Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import { ProviderRefusalError } from '../../integrations/payment-provider/payment-provider.ts';
 import { callProvider, getPayee, type PayeeRow } from './payees.ts';
+import { cancelPendingPayments } from './payments.ts';
 import { getReturnUrl } from './return-page.ts';
 
 /** Returns the account that the payee's payments are charged on, or null for the platform's. */
@@ -140,12 +141,25 @@ export async function createDashboardUrl(
 
 /**
  * The only function that replaces a payout account. Payments stop until the next onboarding has
- * created a new one, and earlier payments stay on the old one. Returns false if the payee has none.
+ * created a new one, and completed payments stay on the old one. Returns false if the payee has none.
  */
 export async function replacePayoutAccount(
   transaction: Transaction,
+  dependencies: DatabaseDependencies,
   payeeId: string,
 ): Promise<boolean> {
+  const pendingInvoices = await transaction
+    .selectFrom('payments')
+    .innerJoin('invoices', 'invoices.id', 'payments.invoiceId')
+    .select('invoices.id')
+    .where('payeeId', '=', payeeId)
+    .where('payments.status', '=', 'pending')
+    .execute();
+  await cancelPendingPayments(
+    transaction,
+    dependencies,
+    pendingInvoices.map(({ id }) => id),
+  );
   const { numUpdatedRows } = await transaction
     .updateTable('payees')
     .set({

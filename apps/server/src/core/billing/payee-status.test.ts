@@ -167,6 +167,16 @@ test('a repeated replacement stops payments, and notifies once', async () => {
   ]);
 });
 
+test('a replacement cancels an open payment to the old account', async () => {
+  const { admin, resident, invoiceId } = await createTestFeeInvoice();
+  await startTestPayment(resident, invoiceId);
+
+  await admin.apiClient.callEndpoint(replacePayoutAccountEndpoint, {});
+  await runJobs();
+
+  expect(await getTestInvoice(resident, invoiceId)).toMatchObject({ hasPendingPayment: false });
+});
+
 test('a payment after a replacement goes to the new account', async () => {
   const { admin, resident, invoiceId } = await createTestFeeInvoice();
   await admin.apiClient.callEndpoint(replacePayoutAccountEndpoint, {});

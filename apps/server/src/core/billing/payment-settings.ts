@@ -88,7 +88,7 @@ export async function replaceAssociationPayoutAccount(
   const { associationId } = actor;
   await dependencies.database.transaction().execute(async (transaction) => {
     const payeeId = await getAssociationPayeeId(transaction, associationId);
-    if (!(await replacePayoutAccount(transaction, payeeId))) {
+    if (!(await replacePayoutAccount(transaction, dependencies, payeeId))) {
       return;
     }
     await recordAuditEvent(transaction, dependencies.clock, actor, 'payout_account_replaced', '');

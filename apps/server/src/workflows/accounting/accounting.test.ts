@@ -161,6 +161,7 @@ test('the export has invoices, payments and refunds in the format of Swedish Exc
     '2027-02-01;Credit note;1;Fee;Apt 0901;;Månadsavgift mars 2027;2027-02-28;-200,50',
     '2027-02-01;Payment in the app;1;Fee;Apt 0901;;Månadsavgift mars 2027;2027-02-28;4200,00',
     '2027-02-01;Refund;1;Fee;Apt 0901;;Månadsavgift mars 2027;2027-02-28;-200,50',
+    '2027-02-01;The payment service’s fee;1;Fee;Apt 0901;;Månadsavgift mars 2027;2027-02-28;-64,80',
   ]);
 });
 
@@ -173,6 +174,7 @@ test('the export has a chargeback as a negative row', async () => {
 
   expect((await exportLines(admin, '2027-02-02')).slice(1)).toEqual([
     expect.stringMatching(/^2027-02-10;Chargeback;.*;-4200,00$/),
+    expect.stringMatching(/^2027-02-10;The payment service’s fee;.*;-200,00$/),
   ]);
 });
 
@@ -188,6 +190,7 @@ test('the export keeps a refund that fails later, and adds its return and its re
 
   expect((await exportLines(admin)).slice(4)).toEqual([
     expect.stringMatching(/^2027-02-01;Refund;.*;-4200,00$/),
+    expect.stringMatching(/^2027-02-01;The payment service’s fee;/),
     expect.stringMatching(/^2027-02-10;Returned refund;.*;4200,00$/),
     expect.stringMatching(/^2027-02-11;Refund;.*;-4200,00$/),
   ]);

@@ -97,6 +97,12 @@ export async function matchImportedPayouts(
     .where('invoiceId', 'is', null)
     .where('isPosted', '=', true)
     .whereRef('amountOre', '=', selectRetainedOre())
+    .where('amountOre', '=', (builder) =>
+      builder
+        .selectFrom('bankTransactions')
+        .select('bankTransactions.amountOre')
+        .whereRef('bankTransactions.id', '=', 'payments.bankTransactionId'),
+    )
     .$narrowType<{ bankTransactionId: NotNull; paidOn: NotNull }>()
     .execute();
   const matches = await findPayoutMatches(transaction, associationId, payments);
