@@ -26,6 +26,7 @@ const en = {
     packed: 'Packed',
     out: 'On its way',
     ready: 'Ready for pickup',
+    disputed: 'Not received',
     completed: 'Completed',
     cancelled: 'Cancelled',
   },
@@ -36,6 +37,8 @@ const en = {
     pending_payment: 'A payment is in progress. It completes or expires within two hours.',
     open_trade:
       'A sale, a purchase or an order is not complete. Finish or cancel it first. A paid sale completes by itself after 14 days.',
+    open_loan:
+      'You have borrowed something from a neighbour. Return it, and ask the owner to mark it as returned.',
     pending_refund: 'A refund is on its way to you. Contact the board if it is delayed.',
     pending_payout: 'A payout is on its way to you. Contact the board if it is delayed.',
   },
@@ -69,6 +72,7 @@ const sv: typeof en = {
     packed: 'Packad',
     out: 'På väg',
     ready: 'Klar att hämta',
+    disputed: 'Inte mottagen',
     completed: 'Slutförd',
     cancelled: 'Avbruten',
   },
@@ -79,6 +83,8 @@ const sv: typeof en = {
     pending_payment: 'En betalning pågår. Den slutförs eller avbryts inom två timmar.',
     open_trade:
       'En försäljning, ett köp eller en beställning är inte klar. Slutför eller avbryt den först. En betald affär slutförs av sig själv efter 14 dagar.',
+    open_loan:
+      'Du har lånat något av en granne. Lämna tillbaka det och be ägaren markera det som återlämnat.',
     pending_refund: 'En återbetalning är på väg till dig. Kontakta styrelsen om den dröjer.',
     pending_payout: 'En utbetalning är på väg till dig. Kontakta styrelsen om den dröjer.',
   },

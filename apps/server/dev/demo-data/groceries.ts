@@ -40,6 +40,7 @@ async function seedPackedOrder(context: DemoContext, supplierId: string): Promis
     type: 'grocery_order',
     orderId: order.id,
     status: 'packed',
+    message: '',
     missingItems: [{ sku: '301', qty: 1 }],
   });
 }

@@ -14,7 +14,7 @@ const PERSONAL_ID_NUMBER = '198501012382';
 
 type OrderFields = Omit<
   ParsedInput<typeof createServiceOrderEndpoint>,
-  'id' | 'supplierId' | 'serviceId'
+  'id' | 'supplierId' | 'serviceId' | 'claimsDeduction' | 'isOwnershipConfirmed'
 >;
 
 async function orderService(
@@ -29,6 +29,8 @@ async function orderService(
     .executeTakeFirstOrThrow();
   const order = await createServiceOrder(dependencies, resident, {
     id: randomUUID(),
+    claimsDeduction: true,
+    isOwnershipConfirmed: true,
     personalIdNumber: PERSONAL_ID_NUMBER,
     ...service,
     ...fields,

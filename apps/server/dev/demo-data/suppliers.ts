@@ -10,11 +10,13 @@ import type { FakeSupplier } from '../fakes/fake-supplier.ts';
 import { onboardDemoPayee } from './billing.ts';
 import type { DemoContext } from './demo-context.ts';
 
-interface DemoSupplier extends SupplierFields {
+interface DemoSupplier extends Omit<SupplierFields, 'organisationNumber' | 'isVatRegistered'> {
   /** With a webhook, the fake supplier advances the orders. Without one, they arrive as mail. */
   hasWebhook: boolean;
   services: Omit<Known<Service>, 'id' | 'version'>[];
 }
+
+const ORGANISATION_NUMBER = '559999-0008';
 
 const RUT = { deductionType: 'rut', labourPercent: 100, allowsRecurrence: false } as const;
 const ROT = { deductionType: 'rot', labourPercent: 75, allowsRecurrence: false } as const;
@@ -65,7 +67,12 @@ export async function createDemoSupplier(
 ): Promise<string> {
   const { dependencies, fakes, admin } = context;
   const supplierId = randomUUID();
-  const { payeeId } = await createSupplier(dependencies, admin, { id: supplierId, ...fields });
+  const { payeeId } = await createSupplier(dependencies, admin, {
+    id: supplierId,
+    organisationNumber: ORGANISATION_NUMBER,
+    isVatRegistered: true,
+    ...fields,
+  });
   await onboardDemoPayee(context, payeeId);
   for (const service of services) {
     await saveService(dependencies, admin, {

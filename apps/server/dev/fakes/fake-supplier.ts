@@ -3,6 +3,7 @@ import Fastify from 'fastify';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 import { SUPPLIER_UPDATES_PATH } from '../../src/core/suppliers/webhooks.ts';
+import { getLocalDate } from '../../src/infrastructure/calendar.ts';
 import { createHttpSupplierWebhook } from '../../src/integrations/supplier-webhook/http-supplier-webhook.ts';
 import type { WebhookTarget } from '../../src/integrations/supplier-webhook/supplier-webhook.ts';
 import { FakeService } from './fake-service.ts';
@@ -17,22 +18,32 @@ export const FAKE_QUOTE = {
   message: 'Priset gäller arbete, material och bortforsling.',
 } as const;
 
+const FAKE_CONFIRMATION = { status: 'confirmed', message: 'Vi kommer mellan 9 och 11.' };
+
 const orderSchema = z.looseObject({
   type: z.enum(['service_order', 'grocery_order']),
   orderId: z.uuid(),
   status: z.string(),
   mode: z.string().optional(),
-  firstOrderId: z.uuid().nullish(),
+  preferredDate: z.string().optional(),
+  createdAt: z.string().optional(),
+  isSeriesEnded: z.boolean().optional(),
 });
 type ReceivedOrder = z.infer<typeof orderSchema>;
 
-/** Later visits of a series stay open, so that skipping one can be tried. */
-function listUpdates({ orderId, status, mode, firstOrderId }: ReceivedOrder): object[] {
+/** Only work that is ordered for the same day is invoiced. Other work stays open, so that cancelling it can be tried. */
+function listUpdates(order: ReceivedOrder): object[] {
+  const { status, mode, preferredDate = '', createdAt = '' } = order;
+  if (order.isSeriesEnded === true) {
+    return [];
+  }
   switch (status) {
     case 'requested':
       return [FAKE_QUOTE];
     case 'accepted':
-      return (firstOrderId ?? orderId) === orderId ? [{ status: 'done' }] : [];
+      return preferredDate <= getLocalDate(new Date(createdAt), 'Europe/Stockholm')
+        ? [{ status: 'done' }]
+        : [FAKE_CONFIRMATION];
     case 'placed':
       return ['acknowledged', 'packed', mode === 'delivery' ? 'out' : 'ready', 'completed'].map(
         (nextStatus) => ({ status: nextStatus }),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   createGroceryOrderEndpoint,
+  disputeGroceryOrderEndpoint,
   getGroceryOrderEndpoint,
 } from '@brf/contract/modules/groceries';
 import {
@@ -17,7 +18,7 @@ import {
   type TestAssociation,
   type TestResident,
 } from './members.ts';
-import { createTestSupplier } from './suppliers.ts';
+import { createTestSupplier, submitOrderPage } from './suppliers.ts';
 
 export const TEST_CATALOGUE = [
   'sku;name;category;price;unitPrice;unit;available',
@@ -108,4 +109,21 @@ export async function createPaidGroceryOrder(parties: OrderParties, fields?: Par
 
 export function getTestGroceryOrder(resident: TestResident, orderId: string) {
   return resident.apiClient.callEndpoint(getGroceryOrderEndpoint, { orderId });
+}
+
+/** Creates a paid order whose window is from 17:00 to 19:00 on the test clock's first day, and sets each of `statuses` from its page. */
+export async function createAdvancedGroceryOrder(statuses: string[], fields?: Partial<OrderInput>) {
+  const customer = await createGroceryCustomer();
+  const order = await createPaidGroceryOrder(customer, fields);
+  for (const status of statuses) {
+    await submitOrderPage(customer.store, order.orderId, { status });
+  }
+  return { ...customer, ...order };
+}
+
+export function disputeTestGroceryOrder(resident: TestResident, orderId: string) {
+  return resident.apiClient.callEndpoint(disputeGroceryOrderEndpoint, {
+    orderId,
+    message: 'Nothing arrived',
+  });
 }

@@ -3,13 +3,14 @@ import { updateAssociationEndpoint } from '@brf/contract/core/associations';
 import type { Service } from '@brf/contract/core/suppliers';
 import {
   createServiceOrderEndpoint,
+  disputeServiceOrderEndpoint,
   getServiceOrderEndpoint,
   listServiceOrdersEndpoint,
 } from '@brf/contract/modules/service-orders';
 import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { createTestAssociation, createTestResident, type TestResident } from './members.ts';
-import { createTestService, createTestSupplier } from './suppliers.ts';
+import { createTestService, createTestSupplier, submitOrderPage } from './suppliers.ts';
 
 /** One of the Swedish Tax Agency's test numbers. */
 export const TEST_PERSONAL_ID_NUMBER = '198501012382';
@@ -51,6 +52,7 @@ export function createServiceOrderInput(
     preferredDate: '2027-02-08',
     description: 'Three rooms and a kitchen',
     intervalWeeks: null,
+    isOwnershipConfirmed: true,
     personalIdNumber: TEST_PERSONAL_ID_NUMBER,
     expectedPayOre: service.priceOre === null ? null : 50_000,
     ...fields,
@@ -75,4 +77,34 @@ export function getTestServiceOrder(resident: TestResident, orderId: string) {
 export async function listTestServiceOrders(resident: TestResident) {
   const { items } = await resident.apiClient.callEndpoint(listServiceOrdersEndpoint, {});
   return items;
+}
+
+/** Invoices an order from its page. The order's date must have come. */
+export function invoiceTestOrder(supplier: { email: string }, orderId: string) {
+  return submitOrderPage(supplier, orderId, { status: 'done', isWorkDone: 'on' });
+}
+
+/** Creates an order for the test clock's first day, and invoices 500 kr for it. */
+export async function createInvoicedServiceOrder(
+  serviceFields?: Partial<Known<Service>>,
+  fields?: Partial<OrderInput>,
+) {
+  const customer = await createServiceCustomer(serviceFields);
+  const { id: orderId } = await createTestServiceOrder(customer, {
+    preferredDate: '2027-02-01',
+    ...fields,
+  });
+  await invoiceTestOrder(customer.supplier, orderId);
+  const { invoiceId } = await getTestServiceOrder(customer.resident, orderId);
+  if (invoiceId === null) {
+    throw new Error(`Service order ${orderId} was not invoiced`);
+  }
+  return { ...customer, orderId, invoiceId };
+}
+
+export function disputeTestServiceOrder(resident: TestResident, orderId: string) {
+  return resident.apiClient.callEndpoint(disputeServiceOrderEndpoint, {
+    orderId,
+    message: 'Nobody came',
+  });
 }

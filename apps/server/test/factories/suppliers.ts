@@ -23,6 +23,8 @@ export function createSupplierInput(fields: Partial<SupplierFields> = {}) {
     description: '',
     email: createTestEmail(),
     phone: '',
+    organisationNumber: '559999-0008',
+    isVatRegistered: true,
     ...fields,
   } as const;
 }

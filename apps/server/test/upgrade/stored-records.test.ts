@@ -1,6 +1,7 @@
 import { getSessionEndpoint } from '@brf/contract/core/accounts';
 import { downloadDocumentEndpoint, listDocumentsEndpoint } from '@brf/contract/modules/documents';
 import { expect, test } from 'vitest';
+import { z } from 'zod';
 import { startPayeeOnboarding } from '../../src/core/billing/payee-accounts.ts';
 import { refreshOnboardingStatus } from '../../src/core/billing/payee-status.ts';
 import { completeTestOnboarding } from '../factories/billing.ts';
@@ -24,6 +25,20 @@ function acceptMigratedValue(this: { path?: string }, key: string, value: unknow
   // Later formats have more notification categories.
   if (this.path === '/v1/notification-preferences' && Array.isArray(value)) {
     return expect.arrayContaining(value);
+  }
+  // Lists replace an order's single message and its refunded total.
+  if (key === 'body' && this.path?.startsWith('/v1/service-orders/')) {
+    const { supplierMessage, ...order } = z
+      .looseObject({ supplierMessage: z.string() })
+      .parse(value);
+    return {
+      ...order,
+      messages: supplierMessage === '' ? [] : [{ author: 'supplier', body: supplierMessage }],
+    };
+  }
+  if (key === 'body' && this.path?.startsWith('/v1/grocery-orders/')) {
+    const { refundedOre, ...order } = z.looseObject({ refundedOre: z.int() }).parse(value);
+    return { ...order, refunds: [{ amountOre: refundedOre }] };
   }
   // The board tasks replace this field of Home.
   if (key === 'newFaultCount') {

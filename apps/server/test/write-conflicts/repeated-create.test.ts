@@ -16,8 +16,8 @@ const REPLACING_TITLES = ['POST /v1/guest-accesses'];
 /** The input fields that are not part of a record's content. */
 const UNCOMPARED_FIELDS: Record<string, string[]> = {
   'POST /v1/resources/:resourceId/blocks': ['confirmedBookingIds', 'excludedBookingIds'],
-  // `serviceId` determines the supplier and the price.
-  'POST /v1/service-orders': ['supplierId', 'expectedPayOre'],
+  // `serviceId` determines the supplier and the price. Ownership has no effect on a RUT order.
+  'POST /v1/service-orders': ['supplierId', 'expectedPayOre', 'isOwnershipConfirmed'],
   // It has no effect on an association document.
   'POST /v1/association/documents': ['staysWithApartment'],
   'POST /v1/board/documents': ['staysWithApartment'],

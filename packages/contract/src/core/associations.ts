@@ -12,7 +12,7 @@ import {
   idSchema,
   searchSchema,
 } from '../values/fields.ts';
-import { hasValidLuhnDigit } from '../values/luhn.ts';
+import { organisationNumberSchema } from '../values/organisation-number.ts';
 
 export const associationsErrors = {
   PAYMENT_PROVIDER_MISSING: [409, 'The server has no payment provider'],
@@ -32,16 +32,6 @@ export const associationsAuditActions = [
   'auditor_role_granted',
   'role_revoked',
 ] as const;
-
-/** Empty, or ten digits normalised to `NNNNNN-NNNN`. */
-const organisationNumberSchema = z
-  .string()
-  .max(20)
-  .overwrite((text) => text.replace(/[\s–-]/g, '').replace(/^(\d{6})(\d{4})$/, '$1-$2'))
-  .refine(
-    (text) =>
-      text === '' || (/^\d{6}-\d{4}$/.test(text) && hasValidLuhnDigit(text.replace('-', ''))),
-  );
 
 export const associationSchema = z.object({
   id: idSchema,

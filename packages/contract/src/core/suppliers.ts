@@ -8,7 +8,9 @@ import {
   createTextSchema,
   emailSchema,
   idSchema,
+  timestampSchema,
 } from '../values/fields.ts';
+import { organisationNumberSchema } from '../values/organisation-number.ts';
 import { phoneSchema } from '../values/phone.ts';
 import { deductionTypeSchema, grossOreSchema } from '../values/tax-deduction.ts';
 
@@ -46,6 +48,8 @@ export const supplierFieldsSchema = z.object({
   description: createOptionalTextSchema(300),
   email: emailSchema,
   phone: phoneSchema,
+  organisationNumber: organisationNumberSchema.min(1),
+  isVatRegistered: z.boolean(),
 });
 export type SupplierFields = z.infer<typeof supplierFieldsSchema>;
 
@@ -71,6 +75,8 @@ export const supplierSchema = supplierFieldsSchema.extend({
   id: idSchema,
   category: allowUnknown(supplierFieldsSchema.shape.category),
   phone: z.string(),
+  /** Empty until the board has entered it. */
+  organisationNumber: z.string(),
   isShared: z.boolean(),
   hasWebhook: z.boolean(),
   /** Residents can order only from a supplier that can be paid. */
@@ -79,6 +85,24 @@ export const supplierSchema = supplierFieldsSchema.extend({
   version: versionSchema,
 });
 export type Supplier = z.infer<typeof supplierSchema>;
+
+export const MAX_ORDER_MESSAGE_LENGTH = 1000;
+
+/** What the supplier and the resident have written about an order, oldest first. */
+export const orderMessagesSchema = z.array(
+  z.object({
+    id: z.int(),
+    author: allowUnknown(z.enum(['supplier', 'resident'])),
+    body: z.string(),
+    createdAt: timestampSchema.nullable(),
+  }),
+);
+export type OrderMessages = z.infer<typeof orderMessagesSchema>;
+
+export const orderDisputeSchema = z.object({
+  orderId: idSchema,
+  message: createTextSchema(MAX_ORDER_MESSAGE_LENGTH),
+});
 
 export const supplierIdInputSchema = z.object({ supplierId: idSchema });
 

@@ -59,6 +59,8 @@ const listingSummarySchema = z.object({
   priceOre: z.int(),
   /** The last day of the lending period. Null unless the type is `lend`. */
   lendUntil: dateSchema.nullable(),
+  /** The first day of the approved loan, until that day. */
+  reservedFrom: dateSchema.nullable(),
   photos: z.array(photoSchema),
 });
 export type ListingSummary = z.infer<typeof listingSummarySchema>;

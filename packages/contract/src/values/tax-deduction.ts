@@ -47,13 +47,8 @@ export interface PricedWork {
   deductionType: DeductionType;
   grossOre: number;
   labourOre: number;
-  /** Selects the period. See `getDeductionDate`. */
+  /** The day of the work. It is the best estimate of the payment date, which decides the rate and the year. */
   date: string;
-}
-
-/** The payment date decides the rate and the year. The day of the work is its best estimate. */
-export function getDeductionDate(preferredDate: string, today: string): string {
-  return preferredDate > today ? preferredDate : today;
 }
 
 export function computeLabourOre(grossOre: number, labourPercent: number): number {
@@ -89,4 +84,11 @@ export function computeServicePrice(
   const { grossOre, labourOre } = work;
   const deductionOre = computeDeductionOre(periods, work, usedOre);
   return { grossOre, labourOre, deductionOre, payOre: grossOre - deductionOre };
+}
+
+const MIN_DEDUCTION_AGE = 18;
+
+/** The buyer must turn 18 by the end of the year of `date`. `personalIdNumber` has twelve digits. */
+export function hasDeductionAge(personalIdNumber: string, date: string): boolean {
+  return Number(date.slice(0, 4)) - Number(personalIdNumber.slice(0, 4)) >= MIN_DEDUCTION_AGE;
 }

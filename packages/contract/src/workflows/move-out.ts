@@ -39,6 +39,10 @@ export const previewMoveOutEndpoint = defineEndpoint({
     memberNames: z.array(z.string()),
     bookingCount: z.int(),
     listingCount: z.int(),
+    /** Service and grocery orders that are cancelled. */
+    orderCount: z.int(),
+    /** Paid purchases and sales, which continue. */
+    tradeCount: z.int(),
     openFeeCount: z.int(),
     paidFeeCount: z.int(),
   }),

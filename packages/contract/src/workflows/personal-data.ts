@@ -24,6 +24,7 @@ export const deletionBlockerSchema = z.enum([
   'unpaid_invoice',
   'pending_payment',
   'open_trade',
+  'open_loan',
   'pending_refund',
   'pending_payout',
 ]);

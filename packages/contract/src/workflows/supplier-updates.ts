@@ -1,18 +1,21 @@
 import { z } from 'zod';
 import { MAX_SPREADSHEET_ROW_COUNT } from '../core/spreadsheets.ts';
+import { MAX_ORDER_MESSAGE_LENGTH } from '../core/suppliers.ts';
 import { hasDistinctSkus, MAX_CART_ITEM_COUNT, MAX_ITEM_QUANTITY } from '../modules/groceries.ts';
 import { productFieldsSchema, skuSchema } from '../modules/groceries/store.ts';
-import { createOptionalTextSchema, idSchema } from '../values/fields.ts';
+import { createOptionalTextSchema, createTextSchema, idSchema } from '../values/fields.ts';
 import { amountOreSchema } from '../values/money.ts';
 import { grossOreSchema } from '../values/tax-deduction.ts';
 
 const DUPLICATE_SKU_MESSAGE = 'Each sku must occur once';
 
+/** Shown to the resident. */
+const messageSchema = createOptionalTextSchema(MAX_ORDER_MESSAGE_LENGTH).default('');
+
 const serviceUpdateBaseSchema = z.object({
   type: z.literal('service_order'),
   orderId: idSchema,
-  /** Shown to the resident. */
-  message: createOptionalTextSchema(1000).default(''),
+  message: messageSchema,
 });
 
 export const serviceOrderUpdateSchema = z.discriminatedUnion('status', [
@@ -27,7 +30,15 @@ export const serviceOrderUpdateSchema = z.discriminatedUnion('status', [
       path: ['labourOre'],
       message: 'labourOre must not exceed grossOre',
     }),
-  serviceUpdateBaseSchema.extend({ status: z.enum(['done', 'cancelled']) }),
+  serviceUpdateBaseSchema.extend({ status: z.enum(['confirmed', 'done', 'credited']) }),
+  serviceUpdateBaseSchema.extend({
+    status: z.literal('upheld'),
+    message: createTextSchema(MAX_ORDER_MESSAGE_LENGTH),
+  }),
+  serviceUpdateBaseSchema.extend({
+    status: z.literal('cancelled'),
+    endsSeries: z.boolean().default(false),
+  }),
 ]);
 export type ServiceOrderUpdate = z.infer<typeof serviceOrderUpdateSchema>;
 
@@ -35,6 +46,7 @@ export const groceryOrderUpdateSchema = z.object({
   type: z.literal('grocery_order'),
   orderId: idSchema,
   status: z.enum(['acknowledged', 'packed', 'out', 'ready', 'completed', 'cancelled']),
+  message: messageSchema,
   /** `qty` is the total that is missing, so a repeated report refunds nothing more. */
   missingItems: z
     .array(z.object({ sku: skuSchema, qty: z.int().min(0).max(MAX_ITEM_QUANTITY) }))

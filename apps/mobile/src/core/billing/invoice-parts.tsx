@@ -14,6 +14,7 @@ import { Badge } from '../../ui/content/badge.tsx';
 import { Text } from '../../ui/content/text.tsx';
 import { Card, Divider, Row } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
+import { RefundRows } from './refund-rows.tsx';
 import { useInvoiceTexts } from './use-invoice-texts.ts';
 
 const statusTones = {
@@ -56,16 +57,7 @@ function InvoicePayments({ invoice }: { invoice: Invoice }): ReactNode {
           value={formatAmount(amountOre)}
         />
       ))}
-      {invoice.refunds.map(({ id, status, isChargeback, amountOre }) => (
-        <DetailRow
-          key={id}
-          label={t(
-            isChargeback ? 'billing.chargedBack' : getLabelKey(`billing.refundStatuses.${status}`),
-          )}
-          value={formatAmount(-amountOre)}
-          valueColour={isChargeback ? 'danger' : 'primary'}
-        />
-      ))}
+      <RefundRows refunds={invoice.refunds} />
       {invoice.status === 'open' && getRemainingOre(invoice) < invoice.amountOre && (
         <DetailRow
           isTotal

@@ -43,9 +43,10 @@ export function PayButton({ invoice }: { invoice: Invoice }): ReactNode {
       {isIncomplete && (
         <>
           <ErrorText message={t('billing.notCompleted')} />
-          <Caption>
-            {t(invoice.hasPendingPayment ? 'billing.pendingHint' : 'billing.notChargedHint')}
-          </Caption>
+          {invoice.hasPendingPayment && <Caption>{t('billing.pendingHint')}</Caption>}
+          {!invoice.hasPendingPayment && invoice.refunds.length === 0 && (
+            <Caption>{t('billing.notChargedHint')}</Caption>
+          )}
         </>
       )}
       <Button

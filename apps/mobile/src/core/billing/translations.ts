@@ -166,7 +166,7 @@ const en = {
     PAYMENT_NOT_COMPLETED: 'Payment not completed',
     PAYMENT_TOO_SMALL: 'An amount under 3 kr can only be paid through the bank.',
     INVOICE_NOT_OPEN: 'The invoice is already paid or cancelled.',
-    INVOICE_EXPIRED: 'The time to pay has run out. Nothing was charged.',
+    INVOICE_EXPIRED: 'The time to pay has run out. A late payment is refunded automatically.',
     INVOICE_AMOUNT_INVALID: 'The total must be between 3 kr and 1,000,000 kr.',
   },
 };
@@ -341,7 +341,7 @@ const sv: typeof en = {
     PAYMENT_NOT_COMPLETED: 'Betalningen slutfördes inte',
     PAYMENT_TOO_SMALL: 'Belopp under 3 kr kan bara betalas via banken.',
     INVOICE_NOT_OPEN: 'Fakturan är redan betald eller makulerad.',
-    INVOICE_EXPIRED: 'Tiden för att betala har gått ut. Inga pengar har dragits.',
+    INVOICE_EXPIRED: 'Tiden för att betala har gått ut. En sen betalning återbetalas automatiskt.',
     INVOICE_AMOUNT_INVALID: 'Summan måste vara mellan 3 kr och 1 000 000 kr.',
   },
 };

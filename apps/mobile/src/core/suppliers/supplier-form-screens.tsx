@@ -19,6 +19,7 @@ import { Caption } from '../../ui/content/text.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useNewRecord, type FirstAttempt } from '../../ui/form/use-new-record.ts';
@@ -57,9 +58,23 @@ function SupplierForm({ defaultValues, onSubmit, firstAttempt }: SupplierFormPro
         />
       )}
       <TextField control={control} name="description" label={t('suppliers.description')} />
+      <TextField
+        control={control}
+        name="organisationNumber"
+        label={t('suppliers.organisationNumber')}
+        invalidMessage={t('suppliers.organisationNumberInvalid')}
+        inputMode="numeric"
+      />
+      <SwitchField
+        control={control}
+        name="isVatRegistered"
+        label={t('suppliers.isVatRegistered')}
+      />
       <PhoneField control={control} name="phone" />
       <EmailField control={control} name="email" />
-      <Caption>{t('suppliers.emailHint')}</Caption>
+      <Caption>
+        {t(defaultValues.email === '' ? 'suppliers.emailHint' : 'suppliers.emailChangeHint')}
+      </Caption>
     </FormScreen>
   );
 }
@@ -92,7 +107,15 @@ export function NewSupplierScreen(): ReactNode {
 
   return (
     <SupplierForm
-      defaultValues={{ name: '', category, description: '', email: '', phone: '' }}
+      defaultValues={{
+        name: '',
+        category,
+        description: '',
+        email: '',
+        phone: '',
+        organisationNumber: '',
+        isVatRegistered: true,
+      }}
       onSubmit={submitRecord}
       firstAttempt={firstAttempt}
     />

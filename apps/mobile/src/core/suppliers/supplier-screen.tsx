@@ -78,6 +78,9 @@ export function SupplierOverview({ query, children }: SupplierOverviewProps): Re
               }}
             />
           )}
+          {supplier.organisationNumber === '' && (
+            <Notice tone="warning" message={t('suppliers.organisationNumberMissing')} />
+          )}
           {supplier.isShared && <Notice message={t('suppliers.sharedHint')} />}
           {children(supplier)}
           <ConfirmationButton

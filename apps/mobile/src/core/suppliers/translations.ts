@@ -8,6 +8,16 @@ const en = {
   name: 'Company name',
   category: 'Category',
   description: 'Short description',
+  organisationNumber: 'Organisation number',
+  organisationNumberInvalid: 'Enter the ten digits of the organisation number',
+  organisationNumberMissing:
+    'The organisation number is missing. It is needed on the residents’ receipts.',
+  isVatRegistered: 'Registered for VAT',
+  emailChangeHint: 'If the address changes, old links stop working and open orders are sent again.',
+  messages: 'Messages',
+  you: 'You',
+  contact: 'Contact {{name}}',
+  disputeLabel: 'What has happened?',
   emailHint: 'Orders and the link for registering payment details go to this address.',
   categories: {
     cleaning: 'Cleaning',
@@ -72,6 +82,16 @@ const sv: typeof en = {
   name: 'Företagets namn',
   category: 'Kategori',
   description: 'Kort beskrivning',
+  organisationNumber: 'Organisationsnummer',
+  organisationNumberInvalid: 'Ange organisationsnumrets tio siffror',
+  organisationNumberMissing: 'Organisationsnumret saknas. Det behövs på de boendes kvitton.',
+  isVatRegistered: 'Momsregistrerad',
+  emailChangeHint:
+    'Om adressen ändras slutar gamla länkar att fungera och öppna beställningar skickas igen.',
+  messages: 'Meddelanden',
+  you: 'Du',
+  contact: 'Kontakta {{name}}',
+  disputeLabel: 'Vad har hänt?',
   emailHint: 'Hit skickas beställningar och länken för att registrera betaluppgifter.',
   categories: {
     cleaning: 'Städning',

@@ -47,6 +47,10 @@ interface CheckoutProps {
   windowsQuery: QueryState<GroceryWindow[]>;
 }
 
+function listOfferedModes({ windowRules }: Store): GroceryMode[] {
+  return groceryModeSchema.options.filter((mode) => windowRules.some((rule) => rule.mode === mode));
+}
+
 function Checkout({ store, products, mode, onModeChange, windowsQuery }: CheckoutProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -112,7 +116,7 @@ function Checkout({ store, products, mode, onModeChange, windowsQuery }: Checkou
     >
       <CartLines supplierId={supplierId} lines={lines} />
       <SegmentedControl
-        options={groceryModeSchema.options.map((value) => ({
+        options={listOfferedModes(store).map((value) => ({
           value,
           label: t(`groceries.modes.${value}`),
         }))}
@@ -145,9 +149,7 @@ function PricedCart({ store }: { store: Store }): ReactNode {
     setSkus(items.map(({ sku }) => sku));
   }
   const query = useEndpointQuery(listCartProductsEndpoint, { supplierId, skus: skus.join(',') });
-  const [mode, setMode] = useState(
-    store.windowRules.map((rule) => rule.mode).find((value) => value !== 'unknown') ?? 'delivery',
-  );
+  const [mode, setMode] = useState(listOfferedModes(store)[0] ?? 'delivery');
   const windowsQuery = useEndpointQuery(listGroceryWindowsEndpoint, { supplierId, mode });
   return (
     <ScreenLoader query={query}>

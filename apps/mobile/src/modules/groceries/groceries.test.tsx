@@ -2,6 +2,7 @@ import {
   createGroceryOrderEndpoint,
   listGroceryOrdersEndpoint,
 } from '@brf/contract/modules/groceries';
+import { updateStoreSettingsEndpoint } from '@brf/contract/modules/groceries/store';
 import { screen } from '@testing-library/react-native';
 import { submitTestCard } from '../../../../server/test/factories/billing.ts';
 import {
@@ -88,4 +89,30 @@ test('a cart that is resent with another quantity replaces the first order', asy
   await screen.findByText(/^Pay 91,00\skr$/);
   const { items } = await resident.apiClient.callEndpoint(listGroceryOrdersEndpoint, {});
   expect(items).toMatchObject([{ status: 'unpaid' }, { status: 'cancelled' }]);
+});
+
+test('pickup is not offered without pickup times', async () => {
+  const { association, store, resident } = await createGroceryCustomer();
+  await association.admin.apiClient.callEndpoint(updateStoreSettingsEndpoint, {
+    supplierId: store.id,
+    version: 1,
+    deliveryFeeOre: 0,
+    windowRules: [
+      {
+        mode: 'delivery',
+        weekdays: [1],
+        startTime: '17:00',
+        endTime: '19:00',
+        capacity: 5,
+        deadlineHours: 2,
+      },
+    ],
+  });
+  await renderApp(resident, 'groceries');
+  await pressButton('Add Rye bread');
+
+  await pressButton(/^Cart · 30,00/);
+
+  await screen.findByText('Delivery');
+  expect(screen.queryByText('Pickup')).not.toBeOnTheScreen();
 });

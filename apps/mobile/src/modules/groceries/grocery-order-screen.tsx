@@ -5,6 +5,7 @@ import {
   type GroceryOrder,
 } from '@brf/contract/modules/groceries';
 import { getStoreEndpoint } from '@brf/contract/modules/groceries/store';
+import { hasAccess } from '@brf/contract/protocol/access';
 import { formatAmount } from '@brf/contract/values/money';
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -12,6 +13,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { useIsModuleEnabled, useMembership } from '../../api/session-context.ts';
+import { OrderContact } from '../../core/suppliers/order-contact.tsx';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
@@ -66,7 +69,9 @@ export function GroceryOrderScreen(): ReactNode {
   const navigation = useNavigation();
   const { orderId } = useRouteParams<'GroceryOrder'>();
   const query = useEndpointQuery(getGroceryOrderEndpoint, { orderId });
-  const store = useEndpointQuery(getStoreEndpoint, {}).data?.store;
+  const isModuleEnabled = useIsModuleEnabled('groceries');
+  const canOrder = hasAccess('household', useMembership()) && isModuleEnabled;
+  const store = useEndpointQuery(getStoreEndpoint, {}, { enabled: canOrder }).data?.store;
   const cancelOrder = useEndpointMutation(cancelGroceryOrderEndpoint);
 
   function renderFooter(order: GroceryOrder): ReactNode {
@@ -79,7 +84,7 @@ export function GroceryOrderScreen(): ReactNode {
       );
     }
     // The association may have changed store since the order.
-    return order.supplierId === store?.supplierId && <OrderAgainButton order={order} />;
+    return canOrder && order.supplierId === store?.supplierId && <OrderAgainButton order={order} />;
   }
 
   return (
@@ -99,6 +104,19 @@ export function GroceryOrderScreen(): ReactNode {
             </ListGroup>
           </Section>
           <TotalsCard {...order} />
+          <OrderContact
+            name={order.storeName}
+            phone={order.storePhone}
+            email={order.storeEmail}
+            messages={order.messages}
+          />
+          {order.canDispute && (
+            <Button
+              variant="secondary"
+              label={t('groceries.dispute')}
+              onPress={() => navigation.navigate('GroceryDispute', { orderId })}
+            />
+          )}
           {isBeforePacking(order.status) && (
             <ConfirmationButton
               variant="danger"

@@ -29,8 +29,8 @@ function Step({ status, isDone }: { status: GroceryOrderStatus; isDone: boolean 
 
 export function OrderProgress({ order }: { order: GroceryOrder }): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
-  const { status, mode, cancelReason, holdExpiresAt } = order;
+  const { formatTime, formatLocalDate } = useFormatters();
+  const { status, mode, cancelReason, holdExpiresAt, answerDueAt } = order;
   if (status === 'unknown' || mode === 'unknown' || cancelReason === 'unknown') {
     return null;
   }
@@ -42,6 +42,14 @@ export function OrderProgress({ order }: { order: GroceryOrder }): ReactNode {
       <Notice
         tone="warning"
         message={t('groceries.holdHint', { time: formatTime(holdExpiresAt) })}
+      />
+    );
+  }
+  if (answerDueAt !== null) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('groceries.answerHint', { date: formatLocalDate(answerDueAt) })}
       />
     );
   }

@@ -11,6 +11,7 @@ import type { Tone } from '../../ui/theme.ts';
 
 const statusTones: Partial<Record<GroceryOrderSummary['status'], Tone>> = {
   unpaid: 'warning',
+  disputed: 'danger',
   completed: 'neutral',
   cancelled: 'neutral',
   unknown: 'neutral',

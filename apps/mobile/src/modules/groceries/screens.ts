@@ -1,6 +1,7 @@
 import { groceryOrderLink } from '@brf/contract/modules/groceries';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { CartScreen } from './cart-screen.tsx';
+import { GroceryDisputeScreen } from './dispute-screen.tsx';
 import { GroceriesScreen } from './groceries-screen.tsx';
 import { GroceryOrderScreen } from './grocery-order-screen.tsx';
 import { GroceryOrdersScreen } from './grocery-orders-screen.tsx';
@@ -12,6 +13,7 @@ export type GroceriesParamList = {
   GroceryCart: undefined;
   GroceryOrders: undefined;
   GroceryOrder: { orderId: string };
+  GroceryDispute: { orderId: string };
   GroceryStore: undefined;
   StoreSettings: undefined;
   ImportCatalogue: undefined;
@@ -33,14 +35,20 @@ export const groceriesScreens: ScreenDefinitions<GroceriesParamList> = {
     titleKey: 'groceries.cart',
     path: 'groceries/cart',
   },
+  // These stay available after a move-out and while the module is disabled.
+  GroceryDispute: {
+    access: 'payer',
+    component: GroceryDisputeScreen,
+    titleKey: 'groceries.dispute',
+  },
   GroceryOrders: {
-    ...householdAccess,
+    access: 'payer',
     component: GroceryOrdersScreen,
     titleKey: 'groceries.myOrders',
     path: 'grocery-orders',
   },
   GroceryOrder: {
-    ...householdAccess,
+    access: 'payer',
     component: GroceryOrderScreen,
     titleKey: 'groceries.order',
     path: groceryOrderLink.pattern,

@@ -1,20 +1,18 @@
+import type { Invoice } from '@brf/contract/core/billing';
 import { formatAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RefundRows } from '../../core/billing/refund-rows.tsx';
 import { Card, Divider } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
 
 interface TotalsCardProps {
   totalOre: number;
   deliveryFeeOre: number;
-  refundedOre?: number;
+  refunds?: Invoice['refunds'];
 }
 
-export function TotalsCard({
-  totalOre,
-  deliveryFeeOre,
-  refundedOre = 0,
-}: TotalsCardProps): ReactNode {
+export function TotalsCard({ totalOre, deliveryFeeOre, refunds = [] }: TotalsCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Card>
@@ -29,13 +27,7 @@ export function TotalsCard({
         </>
       )}
       <DetailRow isTotal label={t('groceries.total')} value={formatAmount(totalOre)} />
-      {refundedOre > 0 && (
-        <DetailRow
-          label={t('groceries.refunded')}
-          value={formatAmount(-refundedOre)}
-          valueColour="primary"
-        />
-      )}
+      <RefundRows refunds={refunds} />
     </Card>
   );
 }

@@ -164,7 +164,7 @@ test('an admin decides a dispute from its notification while the module is disab
   await pressButton(/A buyer has reported a problem/);
   await pressButton('Refund the buyer');
 
-  expect(await screen.findByText('Refunded')).toBeOnTheScreen();
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
 });
 
 test('a later start date of a loan shifts the return date', async () => {

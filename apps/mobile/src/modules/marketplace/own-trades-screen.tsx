@@ -17,7 +17,7 @@ import { ListingGrid } from './listings/listing-grid.tsx';
 import { RequestRow } from './requests/request-parts.tsx';
 import { SaleRow } from './sales/sale-parts.tsx';
 
-const views = ['listings', 'sales', 'purchases', 'requests'] as const;
+type TradeView = 'listings' | 'sales' | 'purchases' | 'requests';
 
 function OwnListings(): ReactNode {
   return <ListingGrid query={usePagedQuery(listOwnListingsEndpoint, {})} />;
@@ -64,9 +64,9 @@ function OwnRequests(): ReactNode {
   );
 }
 
-export function OwnTradesScreen(): ReactNode {
+function Trades({ views }: { views: [TradeView, ...TradeView[]] }): ReactNode {
   const { t } = useTranslation();
-  const [view, setView] = useState<(typeof views)[number]>('listings');
+  const [view, setView] = useState(views[0]);
   return (
     <Screen>
       <Column style={{ paddingHorizontal: spacing.lg }}>
@@ -82,4 +82,13 @@ export function OwnTradesScreen(): ReactNode {
       {view === 'requests' && <OwnRequests />}
     </Screen>
   );
+}
+
+export function OwnTradesScreen(): ReactNode {
+  return <Trades views={['listings', 'sales', 'purchases', 'requests']} />;
+}
+
+/** The views that remain after a move-out. */
+export function PaidTradesScreen(): ReactNode {
+  return <Trades views={['purchases', 'sales']} />;
 }

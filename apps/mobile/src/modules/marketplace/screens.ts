@@ -12,7 +12,7 @@ import { EditListingScreen, NewListingScreen } from './listings/listing-form-scr
 import { ListingScreen } from './listings/listing-screen.tsx';
 import type { ListingTemplate } from './listings/listing-templates.ts';
 import { MarketplaceScreen } from './marketplace-screen.tsx';
-import { OwnTradesScreen } from './own-trades-screen.tsx';
+import { OwnTradesScreen, PaidTradesScreen } from './own-trades-screen.tsx';
 import { LoanRequestScreen } from './requests/loan-request-screen.tsx';
 import { SaleDisputeScreen, SaleDisputesScreen } from './sales/sale-dispute-screens.tsx';
 import { SaleProblemScreen } from './sales/sale-problem-screen.tsx';
@@ -23,6 +23,7 @@ import { ListingThreadScreen, ListingThreadsScreen } from './threads/listing-thr
 export type MarketplaceParamList = {
   Marketplace: undefined;
   OwnTrades: undefined;
+  PaidTrades: undefined;
   NewListing: { template: ListingTemplate };
   Listing: { listingId: string };
   EditListing: { listingId: string };
@@ -97,17 +98,18 @@ export const marketplaceScreens: ScreenDefinitions<MarketplaceParamList> = {
     access: 'moderate_content',
     module: 'marketplace',
   },
-  // While the module is disabled, notifications still open these, so that a paid sale can end.
+  // These stay available after a move-out and while the module is disabled, so that a paid sale can end.
+  PaidTrades: { component: PaidTradesScreen, titleKey: 'marketplace.own.title', access: 'payer' },
   Sale: {
     component: SaleScreen,
     titleKey: 'marketplace.title',
     path: saleLink.pattern,
-    access: 'resident',
+    access: 'payer',
   },
   SaleProblem: {
     component: SaleProblemScreen,
     titleKey: 'marketplace.sales.reportProblem',
-    access: 'resident',
+    access: 'payer',
   },
   SaleDispute: {
     component: SaleDisputeScreen,

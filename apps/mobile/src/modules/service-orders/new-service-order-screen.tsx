@@ -50,12 +50,21 @@ function OrderForm({ offer }: { offer: ServiceOffer & { service: Known<Service> 
     preferredDate: addDays(getToday(), 7),
     intervalWeeks: null,
     description: '',
+    claimsDeduction: true,
+    isOwnershipConfirmed: false,
     personalIdNumber: service.deductionType === 'none' ? undefined : '',
   });
   const { control } = form;
   const { errors } = useFormState({ control });
-  const preferredDate = useWatch({ control, name: 'preferredDate' });
-  const { price, isCorrected, correctPrice } = useOrderPrice(offer, preferredDate);
+  const [preferredDate, claimsDeduction] = useWatch({
+    control,
+    name: ['preferredDate', 'claimsDeduction'],
+  });
+  const deductionType = claimsDeduction ? service.deductionType : 'none';
+  const { price, isCorrected, correctPrice } = useOrderPrice(
+    { ...offer, service: { ...service, deductionType } },
+    preferredDate,
+  );
 
   async function sendOrder(values: FormValues, id: string): Promise<void> {
     const ids = { id, supplierId: supplier.id, serviceId: service.id };
@@ -108,7 +117,7 @@ function OrderForm({ offer }: { offer: ServiceOffer & { service: Known<Service> 
           subtitle={supplier.name}
         />
       </ListGroup>
-      <PriceCard price={price} deductionType={service.deductionType} />
+      <PriceCard price={price} deductionType={deductionType} />
       <OrderFields form={form} service={service} />
       <Caption>{t('serviceOrders.termsHint')}</Caption>
     </FormScreen>

@@ -12,6 +12,7 @@ const statusTones = {
   quoted: 'warning',
   accepted: 'primary',
   done: 'warning',
+  disputed: 'danger',
   paid: 'primary',
   cancelled: 'neutral',
   unknown: 'neutral',

@@ -1,5 +1,6 @@
 import { serviceOrderLink } from '@brf/contract/modules/service-orders';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
+import { ServiceDisputeScreen } from './dispute-screen.tsx';
 import { NewServiceOrderScreen } from './new-service-order-screen.tsx';
 import { ServiceOrderScreen } from './service-order-screen.tsx';
 import { ServiceOrdersScreen } from './service-orders-screen.tsx';
@@ -10,6 +11,7 @@ export type ServiceOrdersParamList = {
   NewServiceOrder: { supplierId: string; serviceId: string };
   ServiceOrders: undefined;
   ServiceOrder: { orderId: string };
+  ServiceDispute: { orderId: string };
 };
 
 const householdAccess = { access: 'household', module: 'service-orders' } as const;
@@ -27,14 +29,20 @@ export const serviceOrdersScreens: ScreenDefinitions<ServiceOrdersParamList> = {
     titleKey: 'serviceOrders.order',
     path: 'services/:supplierId/:serviceId',
   },
+  // These stay available after a move-out and while the module is disabled.
+  ServiceDispute: {
+    access: 'payer',
+    component: ServiceDisputeScreen,
+    titleKey: 'serviceOrders.dispute',
+  },
   ServiceOrders: {
-    ...householdAccess,
+    access: 'payer',
     component: ServiceOrdersScreen,
     titleKey: 'serviceOrders.myOrders',
     path: 'service-orders',
   },
   ServiceOrder: {
-    ...householdAccess,
+    access: 'payer',
     component: ServiceOrderScreen,
     titleKey: 'serviceOrders.order',
     path: serviceOrderLink.pattern,

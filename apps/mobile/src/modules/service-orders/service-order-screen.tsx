@@ -7,22 +7,31 @@ import {
 } from '@brf/contract/modules/service-orders';
 import { formatAmount } from '@brf/contract/values/money';
 import { useNavigation } from '@react-navigation/native';
+import type { ParseKeys } from 'i18next';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { RefundRows } from '../../core/billing/refund-rows.tsx';
+import { OrderContact } from '../../core/suppliers/order-contact.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
-import { PhoneLink } from '../../ui/content/contact-links.tsx';
 import { Caption } from '../../ui/content/text.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
+import { Card } from '../../ui/layout.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
+import { OrderNotice } from './order-notice.tsx';
 import { OrderSummary } from './order-summary.tsx';
 import { PriceCard } from './price-card.tsx';
+
+const invoiceLabelKeys: Partial<Record<ServiceOrder['status'], ParseKeys>> = {
+  done: 'serviceOrders.pay',
+  paid: 'billing.showReceipt',
+};
 
 function getCancelAction({ status, intervalWeeks }: ServiceOrder): 'skip' | 'decline' | 'cancel' {
   if (intervalWeeks !== null) {
@@ -84,7 +93,7 @@ export function ServiceOrderScreen(): ReactNode {
     try {
       await acceptQuote({ orderId, expectedPayOre });
     } catch (error) {
-      // The yearly limit may have changed the price since it was read.
+      // A revised quote or the yearly limit may have changed the price since it was read.
       await query.refetch();
       throw error;
     }
@@ -99,7 +108,8 @@ export function ServiceOrderScreen(): ReactNode {
     return (
       invoiceId !== null && (
         <Button
-          label={t(status === 'paid' ? 'billing.showReceipt' : 'serviceOrders.pay')}
+          variant={status === 'done' || status === 'paid' ? 'primary' : 'secondary'}
+          label={t(invoiceLabelKeys[status] ?? 'serviceOrders.showInvoice')}
           onPress={() => navigation.navigate('Payment', { invoiceId })}
         />
       )
@@ -115,17 +125,29 @@ export function ServiceOrderScreen(): ReactNode {
             {order.description !== '' && (
               <ListRow title={t('serviceOrders.description')} subtitle={order.description} />
             )}
-            {order.supplierMessage !== '' && (
-              <ListRow
-                title={t('serviceOrders.supplierMessage')}
-                subtitle={order.supplierMessage}
-              />
-            )}
           </ListGroup>
+          <OrderNotice order={order} />
           {order.status !== 'cancelled' && (
             <PriceCard price={order.price} deductionType={order.deductionType} />
           )}
-          {order.supplierPhone !== '' && <PhoneLink phone={order.supplierPhone} />}
+          {order.refunds.length > 0 && (
+            <Card>
+              <RefundRows refunds={order.refunds} />
+            </Card>
+          )}
+          <OrderContact
+            name={order.supplierName}
+            phone={order.supplierPhone}
+            email={order.supplierEmail}
+            messages={order.messages}
+          />
+          {order.canDispute && (
+            <Button
+              variant="secondary"
+              label={t('serviceOrders.dispute')}
+              onPress={() => navigation.navigate('ServiceDispute', { orderId })}
+            />
+          )}
           {order.isSeriesActive && <SeriesNotice orderId={orderId} />}
           {order.canCancel && <CancelButton order={order} />}
           {order.status === 'accepted' && !order.canCancel && (

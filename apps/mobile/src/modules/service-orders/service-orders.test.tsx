@@ -1,9 +1,10 @@
 import { createServiceOrderEndpoint } from '@brf/contract/modules/service-orders';
 import { addDays } from '@brf/contract/values/dates';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setFakeBehaviour } from '../../../../server/test/clients/control-client.ts';
 import { createTestAssociation } from '../../../../server/test/factories/members.ts';
 import {
+  createInvoicedServiceOrder,
   createServiceCustomer,
   createTestServiceOrder,
   listTestServiceOrders,
@@ -13,7 +14,7 @@ import { submitOrderPage } from '../../../../server/test/factories/suppliers.ts'
 import { submitAndLoseResponse } from '../../../test/lost-responses.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, waitUntilStored } from '../../../test/test-phone.tsx';
-import { chooseOption, fillField, pressButton } from '../../../test/user-actions.ts';
+import { chooseOption, fillField, pressButton, setSwitch } from '../../../test/user-actions.ts';
 
 setUpServer();
 
@@ -107,6 +108,7 @@ test('an admin adds a supplier with a price list', async () => {
   await renderApp(admin, 'admin/suppliers');
   await pressButton('Add supplier');
   await fillField('Company name', 'Clear View');
+  await fillField('Organisation number', '5599990008');
   await fillField('E-mail address', 'orders@example.com');
   await pressButton('Save');
 
@@ -130,4 +132,43 @@ test('an order that is resent with another description replaces the first', asyn
   await screen.findByText('We have a dog');
   const orders = await listTestServiceOrders(customer.resident);
   expect(orders.map(({ status }) => status).toSorted()).toEqual(['accepted', 'cancelled']);
+});
+
+test('a resident orders without the deduction and without an ID number', async () => {
+  const { resident, service } = await createServiceCustomer();
+  await renderApp(resident, `services/${service.supplierId}/${service.id}`);
+
+  await setSwitch('Use the tax deduction', false);
+  await pressButton('Send order');
+
+  await screen.findByText('Accepted');
+  expect(screen.getByText(/^1\s000,00\skr$/)).toBeOnTheScreen();
+});
+
+test('a resident disputes an invoice', async () => {
+  const { resident, orderId } = await createInvoicedServiceOrder(
+    {},
+    { preferredDate: addDays(preferredDate, -7) },
+  );
+  await renderApp(resident, `service-orders/${orderId}`);
+
+  await pressButton('Dispute the invoice');
+  await fillField('What has happened?', 'Nobody came');
+  await pressButton('Send');
+
+  expect(await screen.findByText('Disputed')).toBeOnTheScreen();
+});
+
+test('turning off Services lists the open orders in its confirmation', async () => {
+  const customer = await createServiceCustomer();
+  await createTestServiceOrder(customer, { preferredDate });
+  const phone = await renderApp(customer.association.admin, 'admin/modules');
+
+  await setSwitch('Services', false);
+
+  await waitFor(() =>
+    expect(phone.system.confirmations).toMatchObject([
+      { message: expect.stringContaining('Orders and quotes: 1') },
+    ]),
+  );
 });

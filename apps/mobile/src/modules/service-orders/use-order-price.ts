@@ -22,12 +22,15 @@ export function useOrderPrice(
   { service, taxDeductionPeriods }: Omit<Known<ServiceOffer>, 'supplier'>,
   date: string,
 ): OrderPrice {
-  const [correctedPrice, setCorrectedPrice] = useState<ServicePrice>();
   const { priceOre: grossOre, labourPercent, deductionType } = service;
+  const [correctedPrices, setCorrectedPrices] = useState<
+    Partial<Record<typeof deductionType, ServicePrice>>
+  >({});
+  const correctedPrice = correctedPrices[deductionType];
 
   function correctPrice(error: unknown): void {
     if (error instanceof ApiError && error.code === 'SERVICE_PRICE_CHANGED') {
-      setCorrectedPrice(servicePriceSchema.safeParse(error.details).data);
+      setCorrectedPrices({ [deductionType]: servicePriceSchema.safeParse(error.details).data });
     }
   }
 

@@ -1,4 +1,8 @@
+import type { ModuleName } from '@brf/contract/protocol/module-names';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership, useSession } from '../../api/session-context.ts';
@@ -10,6 +14,27 @@ import { Notice } from '../../ui/feedback/notice.tsx';
 const menuItems: MenuItem[] = [
   ...billingMenuItems,
   { screen: 'Payouts', titleKey: 'moveOut.payouts', icon: HandCoins },
+];
+
+const orderMenuItems: (MenuItem & { module: ModuleName })[] = [
+  {
+    module: 'marketplace',
+    screen: 'PaidTrades',
+    titleKey: 'marketplace.own.title',
+    icon: ShoppingBag,
+  },
+  {
+    module: 'service-orders',
+    screen: 'ServiceOrders',
+    titleKey: 'serviceOrders.title',
+    icon: Wrench,
+  },
+  {
+    module: 'groceries',
+    screen: 'GroceryOrders',
+    titleKey: 'groceries.title',
+    icon: ShoppingBasket,
+  },
 ];
 
 /** A former resident has no Home, and reaches Payments from Me. */
@@ -29,7 +54,12 @@ export function FormerResidentSection(): ReactNode {
           associationName: association.name,
         })}
       />
-      <Menu items={menuItems} />
+      <Menu
+        items={[
+          ...menuItems,
+          ...orderMenuItems.filter(({ module }) => association.enabledModules.includes(module)),
+        ]}
+      />
     </>
   );
 }

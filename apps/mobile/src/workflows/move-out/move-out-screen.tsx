@@ -27,7 +27,14 @@ import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { Card } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
 
-const COUNT_NAMES = ['bookingCount', 'listingCount', 'openFeeCount', 'paidFeeCount'] as const;
+const COUNT_NAMES = [
+  'bookingCount',
+  'listingCount',
+  'orderCount',
+  'tradeCount',
+  'openFeeCount',
+  'paidFeeCount',
+] as const;
 
 function MoveOutPreview(input: { apartmentId: string; moveOutDate: string }): ReactNode {
   const { t } = useTranslation();

@@ -7,6 +7,8 @@ const en = {
   members: 'Lose access',
   bookingCount: 'Bookings cancelled and refunded',
   listingCount: 'Listings closed',
+  orderCount: 'Service and grocery orders cancelled',
+  tradeCount: 'Paid purchases and sales that continue',
   openFeeCount: 'Unpaid fees moved to the buyer',
   paidFeeCount: 'Paid fees to repay to the seller',
   privacyNote:
@@ -54,6 +56,8 @@ const sv: typeof en = {
   members: 'Förlorar åtkomst',
   bookingCount: 'Bokningar som avbokas',
   listingCount: 'Annonser som stängs',
+  orderCount: 'Beställningar som avbokas',
+  tradeCount: 'Betalda köp och försäljningar som fortsätter',
   openFeeCount: 'Avgifter som flyttas till köparen',
   paidFeeCount: 'Betalda avgifter att återbetala',
   privacyNote:

@@ -1,4 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
+import type { ModuleName } from '@brf/contract/protocol/module-names';
 import { CompiledQuery } from 'kysely';
 import {
   acquireTransactionLock,
@@ -13,7 +14,7 @@ function getLockKey(associationId: string): string {
 
 /**
  * Waits for the transactions of the association's members, and makes later ones wait for this one.
- * A transaction that ends a household or a membership calls it first, so that it sees all of their records.
+ * A transaction that ends a household or a membership, or disables a module, calls it first, so that it sees all of their records.
  */
 export async function blockMemberWrites(
   transaction: Transaction,
@@ -22,8 +23,12 @@ export async function blockMemberWrites(
   await acquireTransactionLock(transaction, getLockKey(associationId));
 }
 
-/** Each transaction of `operation` fails with FORBIDDEN if the membership has ended since `actor` was loaded. */
-export function guardMemberWrite<Result>(actor: MemberActor, operation: () => Result): Result {
+/** Each transaction of `operation` fails if the membership has ended, or `module` has been disabled, since `actor` was loaded. */
+export function guardMemberWrite<Result>(
+  actor: Pick<MemberActor, 'associationId' | 'membershipId'>,
+  module: ModuleName | undefined,
+  operation: () => Result,
+): Result {
   return runWithTransactionGuard(async (connection) => {
     // The connection is pipelined, so the statements run in this order.
     const [, { rows }] = await Promise.all([
@@ -32,14 +37,21 @@ export function guardMemberWrite<Result>(actor: MemberActor, operation: () => Re
           getLockKey(actor.associationId),
         ]),
       ),
-      connection.executeQuery(
-        CompiledQuery.raw('select id from memberships where id = $1 and ended_at is null', [
-          actor.membershipId,
-        ]),
+      connection.executeQuery<{ modules: ModuleName[] }>(
+        CompiledQuery.raw(
+          `select enabled_modules::text[] as modules from memberships
+           join associations on associations.id = association_id
+           where memberships.id = $1 and ended_at is null`,
+          [actor.membershipId],
+        ),
       ),
     ]);
-    if (rows.length === 0) {
+    const [membership] = rows;
+    if (membership === undefined) {
       throw new ApiError('FORBIDDEN', { membershipId: actor.membershipId });
+    }
+    if (module !== undefined && !membership.modules.includes(module)) {
+      throw new ApiError('MODULE_DISABLED', { module });
     }
   }, operation);
 }

@@ -10,7 +10,7 @@ export type PendingScope =
   | { subject: 'association'; now: Date; associationId: string };
 
 export type PendingRecordKind =
-  DeletionBlocker | OpenRecordKind | 'listing' | 'open_fee' | 'paid_fee';
+  DeletionBlocker | OpenRecordKind | 'listing' | 'paid_sale' | 'open_fee' | 'paid_fee';
 
 export interface PendingRecords {
   kind: PendingRecordKind;

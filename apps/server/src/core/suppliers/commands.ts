@@ -16,6 +16,7 @@ import { getOperatorActor } from '../associations/operator.ts';
 import { sendOnboardingMailJob } from './onboarding.ts';
 import { deleteService, saveService } from './price-list.ts';
 import { getSupplier, selectAssociationSuppliers } from './read-suppliers.ts';
+import { resendOpenOrdersJob } from './send-order.ts';
 import { shareSupplier, updateSupplier } from './suppliers.ts';
 import {
   generateWebhookSecret,
@@ -89,6 +90,7 @@ function registerEditCommands(program: Command): void {
       runCommand(program, async (dependencies) => {
         const fields = await readJsonFile(filePath, supplierFieldsSchema);
         await dependencies.jobQueue.createQueue(sendOnboardingMailJob);
+        await dependencies.jobQueue.createQueue(resendOpenOrdersJob);
         const { version } = await getSupplier(dependencies.database, supplierId);
         await updateSupplier(dependencies, 'operator', { supplierId, version, ...fields });
         return getSupplier(dependencies.database, supplierId);

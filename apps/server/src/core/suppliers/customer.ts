@@ -1,6 +1,7 @@
 import type { Language } from '@brf/contract/values/fields';
 import { formatPhone } from '@brf/contract/values/phone';
 import type { Database } from '../../infrastructure/database/database.ts';
+import type { OrderMessageRow } from './order-messages.ts';
 import type { OrderFact } from './send-order.ts';
 import { suppliersTranslations } from './translations.ts';
 
@@ -45,4 +46,9 @@ export function listCustomerFacts({ contact, address }: Customer, language: Lang
     [labels.phone, formatPhone(contact.phone)],
     [labels.email, contact.email],
   ];
+}
+
+export function listMessageFacts(messages: OrderMessageRow[], language: Language): OrderFact[] {
+  const { messageAuthors } = suppliersTranslations[language];
+  return messages.map(({ author, body }) => [messageAuthors[author], body]);
 }

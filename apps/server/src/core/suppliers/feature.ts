@@ -1,5 +1,6 @@
 import type { FeatureDefinition } from '../features/feature-definition.ts';
 import { registerSuppliersJobs } from './jobs.ts';
+import { suppliersPersonalDataRules } from './personal-data.ts';
 import { registerSuppliersRoutes } from './routes.ts';
 
 export const suppliersFeature: FeatureDefinition = {
@@ -10,5 +11,5 @@ export const suppliersFeature: FeatureDefinition = {
   listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
-  personalDataRules: null,
+  personalDataRules: suppliersPersonalDataRules,
 };

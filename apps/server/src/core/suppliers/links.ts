@@ -50,15 +50,11 @@ export function getSupplierLink(
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND'));
 }
 
-export async function deleteOnboardingLinks(
+export async function deleteSupplierLinks(
   transaction: Transaction,
   supplierId: string,
 ): Promise<void> {
-  await transaction
-    .deleteFrom('supplierLinks')
-    .where('supplierId', '=', supplierId)
-    .where('kind', '=', 'onboarding')
-    .execute();
+  await transaction.deleteFrom('supplierLinks').where('supplierId', '=', supplierId).execute();
 }
 
 export async function deleteExpiredSupplierLinks({ database, clock }: Dependencies): Promise<void> {

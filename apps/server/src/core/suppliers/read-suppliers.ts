@@ -21,6 +21,8 @@ function selectSuppliers(database: Database): SupplierQuery {
     .select(['suppliers.id', 'suppliers.name', 'category', 'description', 'email', 'phone'])
     .select((builder) => [
       'suppliers.version',
+      'suppliers.organisationNumber',
+      'isVatRegistered',
       'payeeId',
       'isShared',
       'isOnboarded',

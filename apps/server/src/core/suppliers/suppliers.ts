@@ -15,9 +15,10 @@ import {
   publishSupplierChange,
   type SupplierEditor,
 } from './edit-supplier.ts';
-import { deleteOnboardingLinks } from './links.ts';
+import { deleteSupplierLinks } from './links.ts';
 import { sendOnboardingMailJob } from './onboarding.ts';
 import { getAssociationSupplier, getSupplier, type SupplierRow } from './read-suppliers.ts';
+import { resendOpenOrdersJob } from './send-order.ts';
 
 async function addToAssociation(
   transaction: Transaction,
@@ -87,9 +88,10 @@ export async function updateSupplier(
       .execute();
     await renamePayee(transaction, supplier.payeeId, fields.name);
     if (fields.email !== supplier.email) {
-      // A link that was sent to the previous address must not be able to register a bank account.
-      await deleteOnboardingLinks(transaction, supplierId);
+      // A link that was sent to the previous address must not show a customer, invoice or register a bank account.
+      await deleteSupplierLinks(transaction, supplierId);
       await dependencies.jobQueue.enqueueJob(transaction, sendOnboardingMailJob, { supplierId });
+      await dependencies.jobQueue.enqueueJob(transaction, resendOpenOrdersJob, { supplierId });
     }
   });
 }

@@ -6,7 +6,8 @@ export const SUPPLIER_MAIL_LANGUAGE: Language = 'sv';
 const en = {
   linkInvalid: {
     title: 'The link does not work',
-    message: 'It is incomplete or has expired. Use the link in the latest e-mail.',
+    message:
+      'It is incomplete, has expired or was sent to a previous address. Use the link in the latest e-mail.',
   },
   providerUnavailable: {
     title: 'The payment service is not responding',
@@ -31,13 +32,15 @@ const en = {
     phone: 'Phone',
     email: 'E-mail',
   },
+  messageAuthors: { supplier: 'You wrote', resident: 'The customer wrote' },
   formatOrderLink: (url: string): string => `Answer and update the order here:\n${url}`,
 };
 
 const sv: typeof en = {
   linkInvalid: {
     title: 'Länken fungerar inte',
-    message: 'Den är ofullständig eller har gått ut. Använd länken i det senaste mejlet.',
+    message:
+      'Den är ofullständig, har gått ut eller skickades till en tidigare adress. Använd länken i det senaste mejlet.',
   },
   providerUnavailable: {
     title: 'Betaltjänsten svarar inte',
@@ -62,6 +65,7 @@ const sv: typeof en = {
     phone: 'Telefon',
     email: 'E-post',
   },
+  messageAuthors: { supplier: 'Ni skrev', resident: 'Kunden skrev' },
   formatOrderLink: (url) => `Svara på och uppdatera beställningen här:\n${url}`,
 };
 

@@ -58,7 +58,11 @@ export type FindActor = (token: string) => Promise<Actor | null>;
 export interface Authentication {
   findActor: FindActor;
   /** Runs a member's write, and refuses it if the membership ends meanwhile. */
-  guardMemberWrite: <Result>(actor: MemberActor, operation: () => Result) => Result;
+  guardMemberWrite: <Result>(
+    actor: MemberActor,
+    module: ModuleName | undefined,
+    operation: () => Result,
+  ) => Result;
 }
 
 export function isMemberActor(actor: Actor | null): actor is MemberActor {

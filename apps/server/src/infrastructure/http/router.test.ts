@@ -35,7 +35,7 @@ async function createTestRouter(maxRequestsPerMinute = 100) {
     app,
     {
       findActor: async (token) => ({ userId: token, sessionId: token, language: 'en' }),
-      guardMemberWrite: (_actor, operation) => operation(),
+      guardMemberWrite: (_actor, _module, operation) => operation(),
     },
     maxRequestsPerMinute,
   );

@@ -187,7 +187,7 @@ export class Router {
 
   #guardWrite<Result>(endpoint: Endpoint, actor: Actor | null, operation: () => Result): Result {
     return isMemberWrite(endpoint) && isMemberActor(actor)
-      ? this.#authentication.guardMemberWrite(actor, operation)
+      ? this.#authentication.guardMemberWrite(actor, endpoint.module, operation)
       : operation();
   }
 

@@ -2,16 +2,12 @@ import { ApiError } from '@brf/contract/errors';
 import type { GroceryOrderStatus } from '@brf/contract/modules/groceries';
 import type { GroceryOrderUpdate } from '@brf/contract/workflows/supplier-updates';
 import { refundInvoice, requestPayout } from '../../core/billing/invoices/invoices.ts';
+import { saveOrderMessage } from '../../core/suppliers/order-messages.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
-import { cancelLockedOrder } from './cancel-order.ts';
 import { notifyResident } from './notifications.ts';
-import {
-  lockGroceryOrder,
-  publishGroceryOrderChange,
-  updateGroceryOrder,
-  type GroceryOrderRow,
-} from './orders.ts';
+import { cancelLockedOrder, updateGroceryOrder } from './order-status.ts';
+import { lockGroceryOrder, publishGroceryOrderChange, type GroceryOrderRow } from './orders.ts';
 
 type StoreStatus = GroceryOrderUpdate['status'];
 
@@ -27,6 +23,7 @@ export function listStoreTransitions(order: GroceryOrderRow): StoreStatus[] {
     packed: [getHandoverStatus(order), 'cancelled'],
     out: ['completed', 'cancelled'],
     ready: ['completed', 'cancelled'],
+    disputed: ['completed', 'cancelled'],
     completed: [],
     cancelled: [],
   };
@@ -39,6 +36,7 @@ function hasReachedStatus(order: GroceryOrderRow, status: StoreStatus): boolean 
     'acknowledged',
     'packed',
     getHandoverStatus(order),
+    'disputed',
     'completed',
   ];
   return (
@@ -96,7 +94,7 @@ async function refundMissingItems(
 export async function applyGroceryOrderUpdate(
   dependencies: Dependencies,
   supplierId: string,
-  { orderId, status, missingItems }: GroceryOrderUpdate,
+  { orderId, status, missingItems, message }: GroceryOrderUpdate,
 ): Promise<void> {
   await dependencies.database.transaction().execute(async (transaction) => {
     const order = await lockGroceryOrder(transaction, { supplierId }, orderId);
@@ -110,6 +108,12 @@ export async function applyGroceryOrderUpdate(
     }
 
     const items = mergeMissingItems(order, missingItems);
+    if (isNewStatus) {
+      await saveOrderMessage(transaction, dependencies.clock, order, {
+        author: 'supplier',
+        body: message,
+      });
+    }
     if (status === 'cancelled' || items.every((item) => item.missingQuantity === item.quantity)) {
       await cancelLockedOrder(transaction, dependencies, order, 'rejected');
       return;

@@ -107,3 +107,15 @@ test('the store posts a catalogue of 10,000 products', async () => {
     store: { productCount: 10_000, categories: ['Category 0', 'Category 1'] },
   });
 });
+
+test.each(['0,00', '0', '0 kr'])('the comparison price "%s" means none', async (unitPrice) => {
+  const customer = await createGroceryCustomer();
+
+  await importTestCatalogue(
+    customer.association,
+    `${HEADER};Jämförpris\nbag;Kasse;Övrigt;7;${unitPrice}`,
+  );
+
+  const { items } = await customer.resident.apiClient.callEndpoint(listProductsEndpoint, {});
+  expect(items).toMatchObject([{ sku: 'bag', unitPriceOre: null }]);
+});

@@ -1,6 +1,8 @@
+import type { InvoiceRow } from '../../core/billing/invoices/invoice-events.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
-import { publishGroceryOrderChange } from './orders.ts';
+import { cancelLockedOrder, updateGroceryOrder } from './order-status.ts';
+import { getGroceryOrder } from './orders.ts';
 import { enqueueStoreMessage } from './store-messages.ts';
 import { lockWindows } from './windows.ts';
 
@@ -12,7 +14,7 @@ export async function fulfilGroceryOrder(
 ): Promise<boolean> {
   const order = await transaction
     .selectFrom('groceryOrders')
-    .select(['id', 'supplierId', 'membershipId', 'holdExpiresAt'])
+    .select(['id', 'status', 'supplierId', 'membershipId', 'holdExpiresAt'])
     .where('invoiceId', '=', invoiceId)
     .where('status', '=', 'unpaid')
     .executeTakeFirst();
@@ -26,12 +28,25 @@ export async function fulfilGroceryOrder(
     return false;
   }
 
-  await transaction
-    .updateTable('groceryOrders')
-    .set({ status: 'placed', placedAt: now })
-    .where('id', '=', order.id)
-    .execute();
+  await updateGroceryOrder(transaction, order, { status: 'placed', placedAt: now });
   await enqueueStoreMessage(transaction, dependencies, order, 'placed');
-  await publishGroceryOrderChange(transaction, order);
   return true;
+}
+
+/** Cancels an uncompleted order whose whole payment has gone back, so that the store does not hand it over. */
+export async function revertGroceryOrder(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  invoice: InvoiceRow,
+): Promise<void> {
+  const openOrder = await transaction
+    .selectFrom('groceryOrders')
+    .select(['id', 'membershipId'])
+    .where('invoiceId', '=', invoice.id)
+    .where('status', 'not in', ['completed', 'cancelled'])
+    .executeTakeFirst();
+  if (openOrder !== undefined && invoice.status === 'refunded') {
+    const order = await getGroceryOrder(transaction, openOrder, openOrder.id);
+    await cancelLockedOrder(transaction, dependencies, order, 'refunded');
+  }
 }

@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
-import { cancelOverdueOrders } from './cancel-order.ts';
+import { cancelOverdueOrders } from './overdue-orders.ts';
 import { sendGroceryOrder, sendGroceryOrderJob } from './store-messages.ts';
 
 export const cancelOverdueOrdersJob = defineScheduledJob(

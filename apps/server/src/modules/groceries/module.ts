@@ -1,4 +1,5 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { cancelAssociationOrders, cancelMemberOrders } from './cancel-order.ts';
 import { registerGroceriesJobs } from './jobs.ts';
 import { listPendingGroceriesRecords } from './pending-records.ts';
 import { groceriesPersonalDataRules } from './personal-data.ts';
@@ -13,7 +14,7 @@ export const groceriesModule: ModuleDefinition = {
   listPendingRecords: listPendingGroceriesRecords,
   listBoardTasks: null,
   endHousehold: null,
-  endMembership: null,
-  disableModule: null,
+  endMembership: cancelMemberOrders,
+  disableModule: cancelAssociationOrders,
   personalDataRules: groceriesPersonalDataRules,
 };

@@ -1,8 +1,12 @@
 import { ApiError } from '@brf/contract/errors';
 import type { GroceryOrder } from '@brf/contract/modules/groceries';
 import type { Page } from '@brf/contract/protocol/pagination';
-import type { Selectable, SelectQueryBuilder, Updateable } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import {
+  selectInvoiceRefunds,
+  type InvoiceRefunds,
+} from '../../core/billing/invoices/invoice-refunds.ts';
 import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
@@ -16,6 +20,9 @@ interface OrderSummaryRow extends Selectable<DB['groceryOrders']> {
 
 export interface GroceryOrderRow extends OrderSummaryRow {
   storeName: string;
+  storePhone: string;
+  storeEmail: string;
+  refunds: InvoiceRefunds;
   timeZone: string;
   items: GroceryOrder['items'];
 }
@@ -63,6 +70,8 @@ export function getGroceryOrder(
     .innerJoin('suppliers', 'suppliers.id', 'groceryOrders.supplierId')
     .innerJoin('associations', 'associations.id', 'groceryOrders.associationId')
     .select(['suppliers.name as storeName', 'timeZone', jsonArrayFrom(items).as('items')])
+    .select(['suppliers.phone as storePhone', 'suppliers.email as storeEmail'])
+    .select(selectInvoiceRefunds('groceryOrders.invoiceId').as('refunds'))
     .where('groceryOrders.id', '=', orderId)
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { orderId }));
 }
@@ -83,13 +92,4 @@ export async function publishGroceryOrderChange(
   { membershipId }: { membershipId: string },
 ): Promise<void> {
   await publishChange(transaction, { membershipId, topic: 'grocery-orders' });
-}
-
-export async function updateGroceryOrder(
-  transaction: Transaction,
-  order: GroceryOrderRow,
-  fields: Updateable<DB['groceryOrders']>,
-): Promise<void> {
-  await transaction.updateTable('groceryOrders').set(fields).where('id', '=', order.id).execute();
-  await publishGroceryOrderChange(transaction, order);
 }

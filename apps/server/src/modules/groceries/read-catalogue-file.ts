@@ -22,9 +22,13 @@ const availabilitySchema = z.stringbool({
   falsy: ['nej', 'n', 'no', 'falskt', 'false', '0', 'slut'],
 });
 
+function removeCurrency(text: string): string {
+  return text.replace(/^(kr|sek) ?| ?(kr|sek|:-)$/i, '');
+}
+
 /** Unlike an invoice, a product can cost less than the provider's minimum charge. */
 function parseProductPriceCell(cell: Cell): number {
-  const value = cell.value.replace(/^(kr|sek) ?| ?(kr|sek|:-)$/i, '');
+  const value = removeCurrency(cell.value);
   if (/^\d{1,3}[.,]\d{3}$/.test(value)) {
     throw createCellError('CELL_NUMBER_AMBIGUOUS', cell);
   }
@@ -33,6 +37,12 @@ function parseProductPriceCell(cell: Cell): number {
     throw createValueError(cell, `${formatAmount(1)} – ${formatAmount(MAX_AMOUNT_ORE)}`);
   }
   return priceOre;
+}
+
+/** Store systems export an absent comparison price as an empty cell or as zero. */
+function parseUnitPriceCell(cell: Cell): number | null {
+  const isAbsent = /^(0+([.,]0+)?)?$/.test(removeCurrency(cell.value));
+  return isAbsent ? null : parseProductPriceCell(cell);
 }
 
 /** A worker task. */
@@ -55,8 +65,7 @@ export async function readCatalogueFile(
       name: parseCell(getCell('name'), shape.name),
       category: parseCell(getCell('category'), shape.category),
       priceOre: parseProductPriceCell(getCell('price')),
-      unitPriceOre:
-        getCell('unitPrice').value === '' ? null : parseProductPriceCell(getCell('unitPrice')),
+      unitPriceOre: parseUnitPriceCell(getCell('unitPrice')),
       unit: parseCell(getCell('unit'), shape.unit),
       isAvailable: parseCell(getCell('available'), availabilitySchema, 'ja, nej, yes, no, 1, 0'),
     },

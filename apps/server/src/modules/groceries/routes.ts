@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import {
   cancelGroceryOrderEndpoint,
   createGroceryOrderEndpoint,
+  disputeGroceryOrderEndpoint,
   getGroceryOrderEndpoint,
   listGroceryOrdersEndpoint,
 } from '@brf/contract/modules/groceries';
@@ -20,8 +21,10 @@ import type { Router } from '../../infrastructure/http/router.ts';
 import { cancelGroceryOrder } from './cancel-order.ts';
 import { importCatalogue } from './catalogue.ts';
 import { createGroceryOrder } from './create-order.ts';
+import { disputeGroceryOrder } from './dispute-order.ts';
 import { getGroceryOrder, listGroceryOrders } from './orders.ts';
 import { listAvailableProducts, listProducts } from './products.ts';
+import { createOrderResult } from './read-order.ts';
 import { findStore, getAssociationStore, getStoreId, updateStoreSettings } from './store.ts';
 import { listOpenWindows } from './windows.ts';
 
@@ -55,14 +58,17 @@ export function registerGroceriesRoutes(router: Router, dependencies: Dependenci
     });
   });
 
-  router.registerRoute(createGroceryOrderEndpoint, ({ actor, input }) =>
-    createGroceryOrder(dependencies, actor, input),
+  router.registerRoute(createGroceryOrderEndpoint, async ({ actor, input }) =>
+    createOrderResult(dependencies, await createGroceryOrder(dependencies, actor, input)),
   );
   router.registerRoute(listGroceryOrdersEndpoint, ({ actor, input }) =>
     listGroceryOrders(database, actor, input.cursor),
   );
-  router.registerRoute(getGroceryOrderEndpoint, ({ actor, input }) =>
-    getGroceryOrder(database, actor, input.orderId),
+  router.registerRoute(getGroceryOrderEndpoint, async ({ actor, input }) =>
+    createOrderResult(dependencies, await getGroceryOrder(database, actor, input.orderId)),
+  );
+  router.registerRoute(disputeGroceryOrderEndpoint, ({ actor, input }) =>
+    disputeGroceryOrder(dependencies, actor, input),
   );
   router.registerRoute(cancelGroceryOrderEndpoint, ({ actor, input }) =>
     cancelGroceryOrder(dependencies, actor, input.orderId),

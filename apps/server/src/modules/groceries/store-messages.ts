@@ -1,7 +1,14 @@
 import { idSchema, type Language } from '@brf/contract/values/fields';
 import { formatAmount } from '@brf/contract/values/money';
 import { z } from 'zod';
-import { getCustomer, listCustomerFacts, type Customer } from '../../core/suppliers/customer.ts';
+import {
+  getCustomer,
+  listCustomerFacts,
+  listMessageFacts,
+  type Customer,
+} from '../../core/suppliers/customer.ts';
+import { listOrderMessages, type OrderMessageRow } from '../../core/suppliers/order-messages.ts';
+import type { SupplierRow } from '../../core/suppliers/read-suppliers.ts';
 import {
   sendOrderToSupplier,
   type OrderDescription,
@@ -17,7 +24,8 @@ import { groceriesTranslations } from './translations.ts';
 const storeMessageSchema = z.object({
   orderId: idSchema,
   supplierId: idSchema,
-  status: z.enum(['placed', 'cancelled']),
+  /** `open` is an e-mail with a new link, in any status that waits for the store. */
+  status: z.enum(['placed', 'cancelled', 'open']),
 });
 type StoreMessage = z.infer<typeof storeMessageSchema>;
 
@@ -34,9 +42,18 @@ export async function enqueueStoreMessage(
   await jobQueue.enqueueJob(transaction, sendGroceryOrderJob, { orderId, supplierId, status });
 }
 
+function getInstruction(order: GroceryOrderRow, language: Language): string {
+  const { formatAnswerInstruction, cancelReasons } = groceriesTranslations[language];
+  if (order.answerDueAt !== null) {
+    return formatAnswerInstruction(formatLocalTime(order.answerDueAt, order.timeZone, language));
+  }
+  return order.cancelReason === null ? '' : cancelReasons[order.cancelReason];
+}
+
 export function describeGroceryOrder(
   order: GroceryOrderRow,
   customer: Customer,
+  messages: OrderMessageRow[],
   language: Language,
 ): OrderDescription {
   const { labels, modes, statuses } = groceriesTranslations[language];
@@ -44,6 +61,7 @@ export function describeGroceryOrder(
   const endTime = formatLocalTime(order.windowEnd, order.timeZone, language);
   return {
     title: `${statuses[order.status]}: ${modes[order.mode]} ${startTime}`,
+    instruction: getInstruction(order, language),
     facts: [
       [labels.window, `${startTime} – ${endTime}`],
       ...order.items.map(({ sku, name, quantity, priceOre }): OrderFact => [
@@ -52,8 +70,9 @@ export function describeGroceryOrder(
       ]),
       [labels.deliveryFee, order.deliveryFeeOre === 0 ? '' : formatAmount(order.deliveryFeeOre)],
       [labels.total, formatAmount(order.totalOre)],
-      [labels.refunded, order.refundedOre === 0 ? '' : formatAmount(order.refundedOre)],
+      [labels.credited, order.refundedOre === 0 ? '' : formatAmount(order.refundedOre)],
       [labels.note, order.note],
+      ...listMessageFacts(messages, language),
       ...listCustomerFacts(customer, language),
       [labels.orderId, order.id],
     ],
@@ -66,32 +85,56 @@ export async function sendGroceryOrder(
   { orderId, supplierId, status }: StoreMessage,
 ): Promise<void> {
   const order = await getGroceryOrder(dependencies.database, { supplierId }, orderId);
-  if (order.status !== status) {
+  const isOpen = order.status !== 'completed' && order.status !== 'cancelled';
+  if (status === 'open' ? !isOpen : order.status !== status) {
     return;
   }
   const customer = await getCustomer(dependencies.database, order);
+  const messages = await listOrderMessages(dependencies.database, order);
   await sendOrderToSupplier(dependencies, {
     type: 'grocery_order',
     orderId,
     supplierId,
     dueAt: order.windowEnd,
-    payload: {
-      status,
-      items: order.items.map(({ sku, name, quantity: qty, priceOre }) => ({
-        sku,
-        name,
-        qty,
-        priceOre,
-      })),
-      mode: order.mode,
-      windowStart: order.windowStart,
-      windowEnd: order.windowEnd,
-      deliveryFeeOre: order.deliveryFeeOre,
-      totalOre: order.totalOre,
-      note: order.note,
-      address: customer.address,
-      contact: customer.contact,
-    },
-    describeOrder: (language) => describeGroceryOrder(order, customer, language),
+    payload:
+      status === 'open'
+        ? null
+        : {
+            status,
+            items: order.items.map(({ sku, name, quantity: qty, priceOre }) => ({
+              sku,
+              name,
+              qty,
+              priceOre,
+            })),
+            mode: order.mode,
+            windowStart: order.windowStart,
+            windowEnd: order.windowEnd,
+            deliveryFeeOre: order.deliveryFeeOre,
+            totalOre: order.totalOre,
+            note: order.note,
+            address: customer.address,
+            contact: customer.contact,
+          },
+    describeOrder: (language) => describeGroceryOrder(order, customer, messages, language),
   });
+}
+
+/** Sends a new link for each open order that the store has received by e-mail. */
+export async function resendGroceryOrders(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  store: SupplierRow,
+): Promise<void> {
+  const orders = await transaction
+    .selectFrom('groceryOrders')
+    .select(['id', 'supplierId', 'answerDueAt'])
+    .where('supplierId', '=', store.id)
+    .where('status', 'not in', ['unpaid', 'completed', 'cancelled'])
+    .execute();
+  for (const order of orders.filter(
+    ({ answerDueAt }) => !store.hasWebhook || answerDueAt !== null,
+  )) {
+    await enqueueStoreMessage(transaction, dependencies, order, 'open');
+  }
 }

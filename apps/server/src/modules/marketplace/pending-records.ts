@@ -1,3 +1,4 @@
+import { selectLocalDate } from '../../core/associations/local-date.ts';
 import type { PendingRecords, PendingScope } from '../../core/features/pending-records.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { OPEN_LISTING_STATUSES } from './end-membership.ts';
@@ -18,7 +19,21 @@ export function listPendingMarketplaceRecords(
       .select('listings.id')
       .where('householdId', '=', scope.householdId)
       .where('status', 'in', OPEN_LISTING_STATUSES);
-    return [{ kind: 'listing', query }];
+    const memberIds = database
+      .selectFrom('memberships')
+      .select('id')
+      .where('householdId', '=', scope.householdId);
+    const paidSales = database
+      .selectFrom('sales')
+      .select('id')
+      .where((builder) =>
+        builder('buyerMembershipId', 'in', memberIds).or('sellerMembershipId', 'in', memberIds),
+      )
+      .where('status', 'in', ['paid', 'disputed']);
+    return [
+      { kind: 'listing', query },
+      { kind: 'paid_sale', query: paidSales },
+    ];
   }
 
   const { user } = scope;
@@ -32,11 +47,19 @@ export function listPendingMarketplaceRecords(
     .select('id')
     .where('sellerMembershipId', 'in', user.membershipIds)
     .where('status', 'in', ['reserved', 'paid', 'disputed']);
+  const startedLoans = database
+    .selectFrom('listingRequests')
+    .innerJoin('associations', 'associations.id', 'listingRequests.associationId')
+    .select('listingRequests.id')
+    .where('requesterMembershipId', 'in', user.membershipIds)
+    .where('status', '=', 'approved')
+    .where('startsOn', '<=', selectLocalDate(scope.now));
   // A failed payout is still owed, and an admin retries it.
   const owedPayouts = selectOwnPayouts(database, user).where('transfers.status', '<>', 'succeeded');
   return [
     { kind: 'open_trade', query: purchases },
     { kind: 'open_trade', query: sales },
+    { kind: 'open_loan', query: startedLoans },
     { kind: 'pending_payout', query: owedPayouts },
   ];
 }

@@ -10,6 +10,7 @@ import {
 } from '@brf/contract/modules/marketplace';
 import {
   approveListingRequestEndpoint,
+  cancelLoanEndpoint,
   createListingRequestEndpoint,
   declineListingRequestEndpoint,
   listListingRequestsEndpoint,
@@ -54,6 +55,7 @@ import {
 import { createListingRequest } from './requests/create-request.ts';
 import {
   approveListingRequest,
+  cancelLoan,
   declineListingRequest,
   markLoanReturned,
   withdrawListingRequest,
@@ -115,6 +117,9 @@ function registerRequestRoutes(router: Router, dependencies: Dependencies): void
   );
   router.registerRoute(withdrawListingRequestEndpoint, ({ actor, input }) =>
     withdrawListingRequest(dependencies, actor, input.requestId),
+  );
+  router.registerRoute(cancelLoanEndpoint, ({ actor, input }) =>
+    cancelLoan(dependencies, actor, input.requestId),
   );
   router.registerRoute(markLoanReturnedEndpoint, ({ actor, input }) =>
     markLoanReturned(dependencies, actor, input.requestId),

@@ -27,7 +27,7 @@ const en = {
   },
   salePaidOut: {
     title: 'The sale is complete',
-    formatBody: (item) => `The payment for “${item}” is on its way to the seller.`,
+    formatBody: (item) => `The payment for “${item}” will be paid out to the seller.`,
   },
   saleRefunded: {
     title: 'The sale is cancelled',
@@ -35,7 +35,8 @@ const en = {
   },
   problemReported: {
     title: 'A buyer has reported a problem',
-    formatBody: (item) => `The payout for “${item}” is paused until the problem is resolved.`,
+    formatBody: (item) =>
+      `The payout for “${item}” is paused. If the problem is not resolved within 30 days, the buyer is refunded.`,
   },
   loanRequested: {
     title: 'A neighbour wants to borrow from you',
@@ -60,6 +61,19 @@ const en = {
   requestWithdrawn: {
     title: 'A request was withdrawn',
     formatBody: (item) => `A neighbour no longer needs “${item}”.`,
+  },
+  requestExpired: {
+    title: 'Your request was not answered',
+    formatBody: (item) => `Your request for “${item}” has expired.`,
+  },
+  loanCancelled: {
+    title: 'Your loan is cancelled',
+    formatBody: (item) => `The owner can no longer lend you “${item}”.`,
+  },
+  loanUnreturned: {
+    title: 'A loan has been closed',
+    formatBody: (item) =>
+      `“${item}” was not marked as returned within 30 days. The listing is closed until the owner publishes it again.`,
   },
   loanDue: {
     title: 'Time to return what you borrowed',
@@ -97,7 +111,7 @@ const sv: typeof en = {
   },
   salePaidOut: {
     title: 'Affären är klar',
-    formatBody: (item) => `Betalningen för ”${item}” är på väg till säljaren.`,
+    formatBody: (item) => `Betalningen för ”${item}” kommer att betalas ut till säljaren.`,
   },
   saleRefunded: {
     title: 'Affären är avbruten',
@@ -105,7 +119,8 @@ const sv: typeof en = {
   },
   problemReported: {
     title: 'En köpare har anmält ett problem',
-    formatBody: (item) => `Utbetalningen för ”${item}” är pausad tills problemet är löst.`,
+    formatBody: (item) =>
+      `Utbetalningen för ”${item}” är pausad. Om problemet inte är löst inom 30 dagar får köparen pengarna tillbaka.`,
   },
   loanRequested: {
     title: 'En granne vill låna av dig',
@@ -130,6 +145,19 @@ const sv: typeof en = {
   requestWithdrawn: {
     title: 'En förfrågan har tagits tillbaka',
     formatBody: (item) => `En granne behöver inte längre ”${item}”.`,
+  },
+  requestExpired: {
+    title: 'Din förfrågan fick inget svar',
+    formatBody: (item) => `Din förfrågan om ”${item}” har gått ut.`,
+  },
+  loanCancelled: {
+    title: 'Ditt lån är inställt',
+    formatBody: (item) => `Ägaren kan inte längre låna ut ”${item}” till dig.`,
+  },
+  loanUnreturned: {
+    title: 'Ett lån har stängts',
+    formatBody: (item) =>
+      `Ingen återlämning av ”${item}” registrerades inom 30 dagar. Annonsen är avslutad tills ägaren publicerar den igen.`,
   },
   loanDue: {
     title: 'Dags att lämna tillbaka det du lånat',

@@ -1,31 +1,39 @@
 import { ApiError } from '@brf/contract/errors';
 import type { ServiceOrderStatus } from '@brf/contract/modules/service-orders';
-import { addDays } from '@brf/contract/values/dates';
-import { computeLabourOre, getDeductionDate } from '@brf/contract/values/tax-deduction';
+import { computeLabourOre } from '@brf/contract/values/tax-deduction';
 import type { ServiceOrderUpdate } from '@brf/contract/workflows/supplier-updates';
-import { createInvoice } from '../../core/billing/invoices/invoices.ts';
+import { saveOrderMessage } from '../../core/suppliers/order-messages.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { formatDate, getLocalDate } from '../../infrastructure/calendar.ts';
+import { getLocalDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import { invoiceOrder } from './invoice-order.ts';
 import { notifyResident } from './notifications.ts';
-import { lockServiceOrder, updateServiceOrder, type ServiceOrderRow } from './orders.ts';
-import { getRequiredPrice, priceWork } from './pricing.ts';
+import { cancelLockedOrder, updateServiceOrder } from './order-status.ts';
+import { lockServiceOrder, publishServiceOrderChange, type ServiceOrderRow } from './orders.ts';
+import { priceWork } from './pricing.ts';
 import { markOrderSent } from './send-new-order.ts';
 import { cancelSeries } from './series.ts';
-import { serviceOrdersTranslations } from './translations.ts';
-
-const PAYMENT_TERM_DAYS = 10;
 
 type Quote = Extract<ServiceOrderUpdate, { status: 'quoted' }>;
+type SupplierAction = ServiceOrderUpdate['status'];
 
-export const supplierTransitions: Record<ServiceOrderStatus, ServiceOrderUpdate['status'][]> = {
-  requested: ['quoted', 'cancelled'],
-  quoted: ['cancelled'],
-  accepted: ['done', 'cancelled'],
-  done: [],
-  paid: [],
-  cancelled: [],
-};
+export function listSupplierActions(order: ServiceOrderRow, now: Date): SupplierAction[] {
+  const today = getLocalDate(now, order.timeZone);
+  // A visit of a series is `quoted` only because its deduction has changed. Its gross price is fixed.
+  const canQuote = order.firstOrderId === null && today <= order.preferredDate;
+  const quoteActions: SupplierAction[] = canQuote ? ['quoted', 'cancelled'] : ['cancelled'];
+  const actions: Record<ServiceOrderStatus, SupplierAction[]> = {
+    requested: quoteActions,
+    quoted: quoteActions,
+    accepted:
+      today < order.preferredDate ? ['confirmed', 'cancelled'] : ['confirmed', 'done', 'cancelled'],
+    done: ['credited'],
+    disputed: ['upheld', 'credited'],
+    paid: ['credited'],
+    cancelled: [],
+  };
+  return actions[order.status];
+}
 
 function getQuotedLabourOre(order: ServiceOrderRow, quote: Quote): number {
   return quote.labourOre ?? computeLabourOre(quote.grossOre, order.labourPercent);
@@ -38,8 +46,13 @@ function isRepeatedUpdate(order: ServiceOrderRow, update: ServiceOrderUpdate): b
       return (
         order.grossOre === update.grossOre && order.labourOre === getQuotedLabourOre(order, update)
       );
+    case 'confirmed':
+      return order.confirmedAt !== null;
     case 'done':
-      return order.status === 'done' || order.status === 'paid';
+      return order.invoiceId !== null;
+    case 'upheld':
+      return order.disputedAt !== null && (order.status === 'done' || order.status === 'paid');
+    case 'credited':
     case 'cancelled':
       return order.status === 'cancelled';
   }
@@ -51,58 +64,44 @@ async function saveQuote(
   order: ServiceOrderRow,
   quote: Quote,
 ): Promise<void> {
-  const today = getLocalDate(dependencies.clock.now(), order.timeZone);
   const { grossOre, labourOre, deductionOre } = await priceWork(transaction, dependencies, {
     ...order,
     grossOre: quote.grossOre,
     labourOre: getQuotedLabourOre(order, quote),
-    date: getDeductionDate(order.preferredDate, today),
+    date: order.preferredDate,
   });
-  await updateServiceOrder(transaction, order, { grossOre, labourOre, deductionOre });
-  await notifyResident(transaction, dependencies, order, 'quoted');
+  await updateServiceOrder(transaction, order, {
+    status: 'quoted',
+    grossOre,
+    labourOre,
+    deductionOre,
+  });
+  const event = order.status === 'quoted' ? 'quoteRevised' : 'quoted';
+  await notifyResident(transaction, dependencies, order, event);
 }
 
-async function invoiceOrder(
+async function applyAction(
   transaction: Transaction,
   dependencies: Dependencies,
   order: ServiceOrderRow,
+  update: ServiceOrderUpdate,
 ): Promise<void> {
-  const { grossOre, deductionOre } = getRequiredPrice(order);
-  // Invoice lines are stored in Swedish, the language of the accounts.
-  const deductionText = serviceOrdersTranslations.sv.formatDeduction(
-    order.deductionType.toUpperCase(),
-  );
-  const lines = [
-    {
-      description: `${order.serviceName} ${formatDate(order.preferredDate, 'sv')}`,
-      amountOre: grossOre,
-    },
-    { description: deductionText, amountOre: -deductionOre },
-  ];
-  const { id: invoiceId } = await createInvoice(transaction, dependencies, {
-    associationId: order.associationId,
-    payeeId: order.payeeId,
-    kind: 'service',
-    householdId: order.householdId,
-    buyerMembershipId: order.membershipId,
-    description: order.serviceName,
-    lines: lines.filter(({ amountOre }) => amountOre !== 0),
-    dueDate: addDays(getLocalDate(dependencies.clock.now(), order.timeZone), PAYMENT_TERM_DAYS),
-  });
-  await updateServiceOrder(transaction, order, { invoiceId });
-  await notifyResident(transaction, dependencies, { ...order, invoiceId }, 'done');
-}
-
-/** A supplier that declines the first order of a series declines the series. */
-async function handleDecline(
-  transaction: Transaction,
-  dependencies: Dependencies,
-  order: ServiceOrderRow,
-): Promise<void> {
-  if (order.firstOrderId === order.id) {
-    await cancelSeries(transaction, dependencies, order);
+  switch (update.status) {
+    case 'quoted':
+      return saveQuote(transaction, dependencies, order, update);
+    case 'confirmed':
+      await updateServiceOrder(transaction, order, { confirmedAt: dependencies.clock.now() });
+      return notifyResident(transaction, dependencies, order, 'confirmed');
+    case 'done':
+      return invoiceOrder(transaction, dependencies, order);
+    case 'upheld':
+      await updateServiceOrder(transaction, order, { status: 'done' });
+      return notifyResident(transaction, dependencies, order, 'upheld');
+    case 'credited':
+      return cancelLockedOrder(transaction, dependencies, order, 'credited');
+    case 'cancelled':
+      return cancelLockedOrder(transaction, dependencies, order, 'declined');
   }
-  await notifyResident(transaction, dependencies, order, 'cancelled');
 }
 
 export async function applyServiceOrderUpdate(
@@ -110,27 +109,29 @@ export async function applyServiceOrderUpdate(
   supplierId: string,
   update: ServiceOrderUpdate,
 ): Promise<void> {
-  await dependencies.database.transaction().execute(async (transaction) => {
+  const { database, clock } = dependencies;
+  await database.transaction().execute(async (transaction) => {
     const order = await lockServiceOrder(transaction, { supplierId }, update.orderId);
-    if (isRepeatedUpdate(order, update)) {
-      return;
-    }
-    const allowedStatuses = supplierTransitions[order.status];
-    if (!allowedStatuses.includes(update.status)) {
+    const isRepeated = isRepeatedUpdate(order, update);
+    const allowedStatuses = listSupplierActions(order, clock.now());
+    const isAllowed = allowedStatuses.includes(update.status);
+    if (!isRepeated && !isAllowed) {
       throw new ApiError('ORDER_TRANSITION_INVALID', { status: order.status, allowedStatuses });
     }
 
-    await markOrderSent(transaction, dependencies, order);
-    await updateServiceOrder(transaction, order, {
-      status: update.status,
-      supplierMessage: update.message,
-    });
-    if (update.status === 'quoted') {
-      await saveQuote(transaction, dependencies, order, update);
-    } else if (update.status === 'done') {
-      await invoiceOrder(transaction, dependencies, order);
-    } else {
-      await handleDecline(transaction, dependencies, order);
+    if (isAllowed) {
+      await markOrderSent(transaction, dependencies, order);
+      const message = { author: 'supplier', body: update.message } as const;
+      const hasNewMessage = await saveOrderMessage(transaction, clock, order, message);
+      if (!isRepeated) {
+        await applyAction(transaction, dependencies, order, update);
+      } else if (hasNewMessage) {
+        await notifyResident(transaction, dependencies, order, 'messageReceived');
+        await publishServiceOrderChange(transaction, order);
+      }
+    }
+    if (update.status === 'cancelled' && update.endsSeries) {
+      await cancelSeries(transaction, dependencies, order, 'supplier');
     }
   });
 }

@@ -1,10 +1,15 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
+import { endOverdueServiceOrders } from './overdue-orders.ts';
 import { withdrawUnsentOrder, withdrawUnsentOrderJob } from './send-new-order.ts';
 import { sendQueuedServiceOrder, sendServiceOrderJob } from './supplier-messages.ts';
 import { orderAllDueVisits } from './visits.ts';
 
 export const orderDueVisitsJob = defineScheduledJob('order-due-visits', '10 7 * * *');
+export const endOverdueServiceOrdersJob = defineScheduledJob(
+  'end-overdue-service-orders',
+  '5 * * * *',
+);
 
 export async function registerServiceOrdersJobs(dependencies: Dependencies): Promise<void> {
   const { jobQueue } = dependencies;
@@ -15,4 +20,7 @@ export async function registerServiceOrdersJobs(dependencies: Dependencies): Pro
     withdrawUnsentOrder(dependencies, orderId),
   );
   await jobQueue.registerScheduledJob(orderDueVisitsJob, () => orderAllDueVisits(dependencies));
+  await jobQueue.registerScheduledJob(endOverdueServiceOrdersJob, () =>
+    endOverdueServiceOrders(dependencies),
+  );
 }

@@ -1,5 +1,5 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
-import { cancelMemberSeries } from './end-membership.ts';
+import { cancelAssociationOrders, cancelMemberOrders } from './cancel-open-orders.ts';
 import { registerServiceOrdersJobs } from './jobs.ts';
 import { listPendingServiceOrdersRecords } from './pending-records.ts';
 import { serviceOrdersPersonalDataRules } from './personal-data.ts';
@@ -14,7 +14,7 @@ export const serviceOrdersModule: ModuleDefinition = {
   listPendingRecords: listPendingServiceOrdersRecords,
   listBoardTasks: null,
   endHousehold: null,
-  endMembership: cancelMemberSeries,
-  disableModule: null,
+  endMembership: cancelMemberOrders,
+  disableModule: cancelAssociationOrders,
   personalDataRules: serviceOrdersPersonalDataRules,
 };

@@ -5,8 +5,8 @@ import { listTestNotifications } from '../../../test/factories/notifications.ts'
 import {
   createServiceCustomer,
   createTestServiceOrder,
+  invoiceTestOrder,
 } from '../../../test/factories/service-orders.ts';
-import { submitOrderPage } from '../../../test/factories/suppliers.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
@@ -15,7 +15,7 @@ async function createCompletedOrder() {
   const customer = await createServiceCustomer();
   const { id } = await createTestServiceOrder(customer, { preferredDate: '2027-02-08' });
   await setServerTime('2027-02-08T12:00:00Z');
-  await submitOrderPage(customer.supplier, id, { status: 'done' });
+  await invoiceTestOrder(customer.supplier, id);
   return customer;
 }
 

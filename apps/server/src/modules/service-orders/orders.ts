@@ -1,6 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
 import { OPEN_SERVICE_STATUSES } from '@brf/contract/modules/service-orders';
-import type { Selectable, SelectQueryBuilder, Updateable } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
+import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import {
   acquireTransactionLock,
   type Database,
@@ -9,11 +11,15 @@ import {
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 
+const DISPUTE_ANSWER_PERIOD_MS = 14 * DAY_MS;
+
 export interface ServiceOrderRow extends Selectable<DB['serviceOrders']> {
   userId: string;
   timeZone: string;
   supplierName: string;
   supplierPhone: string;
+  supplierEmail: string;
+  isVatRegistered: boolean;
   payeeId: string;
 }
 
@@ -29,6 +35,18 @@ export function canResidentCancel(order: ServiceOrderRow, today: string): boolea
     : OPEN_SERVICE_STATUSES.includes(order.status);
 }
 
+/** An invoice that the supplier has upheld cannot be disputed again. */
+export function canResidentDispute({ status, disputedAt }: ServiceOrderRow): boolean {
+  return status === 'done' && disputedAt === null;
+}
+
+/** Null unless a dispute waits for the supplier. */
+export function getAnswerDueAt({ status, disputedAt }: ServiceOrderRow): Date | null {
+  return status === 'disputed' && disputedAt !== null
+    ? addMilliseconds(disputedAt, DISPUTE_ANSWER_PERIOD_MS)
+    : null;
+}
+
 export function selectServiceOrders(
   database: Database,
 ): SelectQueryBuilder<DB, JoinedTable, ServiceOrderRow> {
@@ -40,7 +58,7 @@ export function selectServiceOrders(
     .selectAll('serviceOrders')
     .select(['memberships.userId', 'associations.timeZone'])
     .select(['suppliers.name as supplierName', 'suppliers.phone as supplierPhone'])
-    .select('suppliers.payeeId');
+    .select(['suppliers.email as supplierEmail', 'suppliers.payeeId', 'isVatRegistered']);
 }
 
 export function getServiceOrderRow(
@@ -61,6 +79,7 @@ export async function lockUserOrders(transaction: Transaction, userId: string): 
   await acquireTransactionLock(transaction, `service-orders:${userId}`);
 }
 
+/** Also locks the order's invoice, which is the only lock that settlement holds. */
 export async function lockServiceOrder(
   transaction: Transaction,
   party: OrderParty,
@@ -68,6 +87,10 @@ export async function lockServiceOrder(
 ): Promise<ServiceOrderRow> {
   const { userId } = await getServiceOrderRow(transaction, party, orderId);
   await lockUserOrders(transaction, userId);
+  const { invoiceId } = await getServiceOrderRow(transaction, party, orderId);
+  if (invoiceId !== null) {
+    await getInvoiceForUpdate(transaction, invoiceId);
+  }
   return getServiceOrderRow(transaction, party, orderId);
 }
 
@@ -76,13 +99,4 @@ export async function publishServiceOrderChange(
   { membershipId }: { membershipId: string },
 ): Promise<void> {
   await publishChange(transaction, { membershipId, topic: 'service-orders' });
-}
-
-export async function updateServiceOrder(
-  transaction: Transaction,
-  order: ServiceOrderRow,
-  fields: Updateable<DB['serviceOrders']>,
-): Promise<void> {
-  await transaction.updateTable('serviceOrders').set(fields).where('id', '=', order.id).execute();
-  await publishServiceOrderChange(transaction, order);
 }

@@ -4,8 +4,8 @@ import type { DataSubject, PersonalDataRules } from '../../core/features/persona
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import { lockUserOrders, selectServiceOrders, updateServiceOrder } from './orders.ts';
-import { enqueueSupplierMessage } from './supplier-messages.ts';
+import { cancelLockedOrder } from './order-status.ts';
+import { lockUserOrders, selectServiceOrders } from './orders.ts';
 
 function selectOwnOrderIds(
   database: Database,
@@ -29,8 +29,7 @@ async function cancelOpenServiceOrders(
     .where('isSent', '=', true)
     .execute();
   for (const order of orders) {
-    await updateServiceOrder(transaction, order, { status: 'cancelled' });
-    await enqueueSupplierMessage(transaction, dependencies, order.id, 'cancelled');
+    await cancelLockedOrder(transaction, dependencies, order, 'membership_ended');
   }
 }
 
@@ -54,7 +53,11 @@ export const serviceOrdersPersonalDataRules: PersonalDataRules = {
         'labourOre',
         'deductionOre',
         'deductionDate',
-        'supplierMessage',
+        'cancelReason',
+        'isOwnershipConfirmed',
+        'confirmedAt',
+        'supplierRemindedAt',
+        'disputedAt',
         'invoiceId',
         'firstOrderId',
         'intervalWeeks',
@@ -75,7 +78,7 @@ export const serviceOrdersPersonalDataRules: PersonalDataRules = {
       .execute();
     await transaction
       .updateTable('serviceOrders')
-      .set({ description: '', supplierMessage: '', personalIdHash: null })
+      .set({ description: '', personalIdHash: null })
       .where('membershipId', 'in', user.membershipIds)
       .execute();
   },

@@ -3,12 +3,14 @@ import {
   cancelServiceOrderEndpoint,
 } from '@brf/contract/modules/service-orders';
 import { expect, test } from 'vitest';
+import { setServerTime } from '../../../test/clients/control-client.ts';
 import { listTestInvoices, payTestInvoice } from '../../../test/factories/billing.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
 import {
   createServiceCustomer,
   createTestServiceOrder,
   getTestServiceOrder,
+  invoiceTestOrder,
 } from '../../../test/factories/service-orders.ts';
 import { createTestService, submitOrderPage } from '../../../test/factories/suppliers.ts';
 import { countResults } from '../../../test/results.ts';
@@ -77,7 +79,8 @@ test('of two quotes accepted concurrently, 1,000 kr is deducted in total', async
 
 test('an order that is done counts towards the limit', async () => {
   const customer = await createCustomerNearLimit();
-  await submitOrderPage(customer.supplier, customer.largeOrder.id, { status: 'done' });
+  await setServerTime('2027-02-08T12:00:00Z');
+  await invoiceTestOrder(customer.supplier, customer.largeOrder.id);
 
   const order = await createTestServiceOrder(customer, REMAINING_DEDUCTION);
 
@@ -86,7 +89,8 @@ test('an order that is done counts towards the limit', async () => {
 
 test('a paid order counts towards the limit', async () => {
   const customer = await createCustomerNearLimit();
-  await submitOrderPage(customer.supplier, customer.largeOrder.id, { status: 'done' });
+  await setServerTime('2027-02-08T12:00:00Z');
+  await invoiceTestOrder(customer.supplier, customer.largeOrder.id);
   const [invoice] = await listTestInvoices(customer.resident);
   await payTestInvoice(customer.resident, invoice.id);
 

@@ -26,7 +26,7 @@ export async function priceWork(
     ])
     .where('memberships.userId', '=', work.userId)
     .where('personalIdHash', '=', work.personalIdHash)
-    .where('status', 'in', ['accepted', 'done', 'paid'])
+    .where('status', 'in', ['accepted', 'done', 'disputed', 'paid'])
     .where(sql`to_char(deduction_date, 'YYYY')`, '=', work.date.slice(0, 4))
     .executeTakeFirstOrThrow();
   return computeServicePrice(taxDeductionPeriods, work, usedOre);

@@ -4,7 +4,8 @@ import type { getServiceOrderEndpoint } from '@brf/contract/modules/service-orde
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
-import { getDeductionDate } from '@brf/contract/values/tax-deduction';
+import { selectInvoiceRefunds } from '../../core/billing/invoices/invoice-refunds.ts';
+import { listOrderMessages } from '../../core/suppliers/order-messages.ts';
 import { getAssociationSupplier, type SupplierRow } from '../../core/suppliers/read-suppliers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
@@ -12,6 +13,8 @@ import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import {
   canResidentCancel,
+  canResidentDispute,
+  getAnswerDueAt,
   getServiceOrderRow,
   selectServiceOrders,
   type ServiceOrderRow,
@@ -56,15 +59,23 @@ export async function getServiceOrder(
 ): Promise<ServiceOrderResult> {
   const { database } = dependencies;
   const order = await getServiceOrderRow(database, actor, orderId);
-  const deductionDate = getDeductionDate(order.preferredDate, actor.today);
+  const { refunds } = await database
+    .selectFrom('serviceOrders')
+    .select(selectInvoiceRefunds('serviceOrders.invoiceId').as('refunds'))
+    .where('id', '=', orderId)
+    .executeTakeFirstOrThrow();
   return {
     ...order,
     // A quote reserves nothing, so its deduction follows the resident's other orders.
     price:
       order.status === 'quoted'
-        ? await repriceOrder(database, dependencies, order, deductionDate)
+        ? await repriceOrder(database, dependencies, order, order.preferredDate)
         : getStoredPrice(order),
     isSeriesActive: (await findSeries(database, order)) !== undefined,
     canCancel: canResidentCancel(order, actor.today),
+    canDispute: canResidentDispute(order),
+    answerDueAt: getAnswerDueAt(order),
+    messages: await listOrderMessages(database, order),
+    refunds,
   };
 }

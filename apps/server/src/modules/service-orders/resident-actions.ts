@@ -1,8 +1,10 @@
 import { ApiError } from '@brf/contract/errors';
-import { getDeductionDate } from '@brf/contract/values/tax-deduction';
+import { DISPUTES_PER_USER, saveOrderMessage } from '../../core/suppliers/order-messages.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { canResidentCancel, lockServiceOrder, updateServiceOrder } from './orders.ts';
+import { cancelLockedOrder, updateServiceOrder } from './order-status.ts';
+import { canResidentCancel, canResidentDispute, lockServiceOrder } from './orders.ts';
 import { repriceOrder } from './pricing.ts';
 import { cancelSeries } from './series.ts';
 import { enqueueSupplierMessage } from './supplier-messages.ts';
@@ -20,8 +22,10 @@ export async function acceptQuote(
     if (order.status !== 'quoted') {
       return;
     }
-    const deductionDate = getDeductionDate(order.preferredDate, actor.today);
-    const price = await repriceOrder(transaction, dependencies, order, deductionDate);
+    if (order.preferredDate < actor.today) {
+      throw new ApiError('ORDER_TRANSITION_INVALID', { status: order.status });
+    }
+    const price = await repriceOrder(transaction, dependencies, order, order.preferredDate);
     if (price.payOre !== expectedPayOre) {
       throw new ApiError('SERVICE_PRICE_CHANGED', { ...price });
     }
@@ -30,14 +34,13 @@ export async function acceptQuote(
     await updateServiceOrder(transaction, order, {
       status: 'accepted',
       deductionOre,
-      deductionDate,
     });
     await transaction
       .updateTable('serviceSeries')
       .set({ acceptedPayOre: payOre })
       .where('firstOrderId', '=', order.firstOrderId)
       .execute();
-    await enqueueSupplierMessage(transaction, dependencies, orderId, 'accepted');
+    await enqueueSupplierMessage(transaction, dependencies, order, 'accepted');
   });
 }
 
@@ -54,8 +57,7 @@ export async function cancelServiceOrder(
     if (!canResidentCancel(order, actor.today)) {
       throw new ApiError('ORDER_TRANSITION_INVALID', { status: order.status });
     }
-    await updateServiceOrder(transaction, order, { status: 'cancelled' });
-    await enqueueSupplierMessage(transaction, dependencies, orderId, 'cancelled');
+    await cancelLockedOrder(transaction, dependencies, order, 'resident');
   });
 }
 
@@ -66,6 +68,27 @@ export async function endServiceSeries(
 ): Promise<void> {
   await dependencies.database.transaction().execute(async (transaction) => {
     const visit = await lockServiceOrder(transaction, actor, orderId);
-    await cancelSeries(transaction, dependencies, visit);
+    await cancelSeries(transaction, dependencies, visit, 'resident');
+  });
+}
+
+export async function disputeServiceOrder(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  { orderId, message }: { orderId: string; message: string },
+): Promise<void> {
+  const { database, clock } = dependencies;
+  await recordAttempt(dependencies, DISPUTES_PER_USER, actor.userId);
+  await database.transaction().execute(async (transaction) => {
+    const order = await lockServiceOrder(transaction, actor, orderId);
+    if (canResidentDispute(order)) {
+      await updateServiceOrder(transaction, order, { status: 'disputed', disputedAt: clock.now() });
+    } else if (order.status !== 'disputed') {
+      throw new ApiError('ORDER_TRANSITION_INVALID', { status: order.status });
+    }
+    // A repeated request with another text adds a message.
+    if (await saveOrderMessage(transaction, clock, order, { author: 'resident', body: message })) {
+      await enqueueSupplierMessage(transaction, dependencies, order, 'disputed');
+    }
   });
 }

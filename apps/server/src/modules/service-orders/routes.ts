@@ -2,6 +2,7 @@ import {
   acceptQuoteEndpoint,
   cancelServiceOrderEndpoint,
   createServiceOrderEndpoint,
+  disputeServiceOrderEndpoint,
   endServiceSeriesEndpoint,
   getServiceOfferEndpoint,
   getServiceOrderEndpoint,
@@ -13,7 +14,12 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { createServiceOrder } from './create-order.ts';
 import { getOfferedService, getServiceOrder, listServiceOrders } from './read-orders.ts';
-import { acceptQuote, cancelServiceOrder, endServiceSeries } from './resident-actions.ts';
+import {
+  acceptQuote,
+  cancelServiceOrder,
+  disputeServiceOrder,
+  endServiceSeries,
+} from './resident-actions.ts';
 
 export function registerServiceOrdersRoutes(router: Router, dependencies: Dependencies): void {
   const { database, taxDeductionPeriods } = dependencies;
@@ -39,6 +45,9 @@ export function registerServiceOrdersRoutes(router: Router, dependencies: Depend
   );
   router.registerRoute(cancelServiceOrderEndpoint, ({ actor, input }) =>
     cancelServiceOrder(dependencies, actor, input.orderId),
+  );
+  router.registerRoute(disputeServiceOrderEndpoint, ({ actor, input }) =>
+    disputeServiceOrder(dependencies, actor, input),
   );
   router.registerRoute(endServiceSeriesEndpoint, ({ actor, input }) =>
     endServiceSeries(dependencies, actor, input.orderId),

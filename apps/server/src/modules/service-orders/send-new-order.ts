@@ -5,7 +5,8 @@ import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, MINUTE_MS } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
-import { lockServiceOrder, updateServiceOrder, type ServiceOrderRow } from './orders.ts';
+import { cancelLockedOrder, updateServiceOrder } from './order-status.ts';
+import { lockServiceOrder, type ServiceOrderRow } from './orders.ts';
 import { enqueueSupplierMessage, sendServiceOrder } from './supplier-messages.ts';
 import { startSeries } from './visits.ts';
 
@@ -26,6 +27,16 @@ export async function scheduleUnsentOrderCheck(
   await jobQueue.enqueueJob(transaction, withdrawUnsentOrderJob, { orderId }, { startAfter });
 }
 
+async function cancelUnsentOrder(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  order: ServiceOrderRow,
+): Promise<void> {
+  if (order.status !== 'cancelled') {
+    await cancelLockedOrder(transaction, dependencies, order, 'unsent');
+  }
+}
+
 /** After a timeout or a crash, the supplier may have received an order whose request failed. */
 export async function withdrawUnsentOrder(
   dependencies: Dependencies,
@@ -33,15 +44,19 @@ export async function withdrawUnsentOrder(
 ): Promise<void> {
   const { database, clock } = dependencies;
   await database.transaction().execute(async (transaction) => {
-    const { numUpdatedRows } = await transaction
-      .updateTable('serviceOrders')
-      .set({ status: 'cancelled' })
+    const unsentOrder = await transaction
+      .selectFrom('serviceOrders')
+      .select('supplierId')
       .where('id', '=', orderId)
       .where('isSent', '=', false)
-      .where('createdAt', '<=', addMilliseconds(clock.now(), -UNSENT_ORDER_TIMEOUT_MS))
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows > 0) {
-      await enqueueSupplierMessage(transaction, dependencies, orderId, 'cancelled');
+      .executeTakeFirst();
+    if (unsentOrder === undefined) {
+      return;
+    }
+    const order = await lockServiceOrder(transaction, unsentOrder, orderId);
+    if (!order.isSent && addMilliseconds(order.createdAt, UNSENT_ORDER_TIMEOUT_MS) <= clock.now()) {
+      await cancelUnsentOrder(transaction, dependencies, order);
+      await enqueueSupplierMessage(transaction, dependencies, order, 'cancelled');
     }
   });
 }
@@ -64,7 +79,7 @@ async function trySendOrder(
   personalIdNumber: string | undefined,
 ): Promise<boolean> {
   try {
-    await sendServiceOrder(dependencies, order, personalIdNumber);
+    await sendServiceOrder(dependencies, order, { personalIdNumber });
     return true;
   } catch (error) {
     // A mail server's rejection can quote the message, so the error object is not logged.
@@ -89,7 +104,7 @@ export async function sendNewOrder(
       await markOrderSent(transaction, dependencies, order);
       return true;
     }
-    await updateServiceOrder(transaction, order, { status: 'cancelled' });
+    await cancelUnsentOrder(transaction, dependencies, order);
     return false;
   });
   if (!isSent) {

@@ -1,121 +1,118 @@
 import type { ServiceOrderStatus } from '@brf/contract/modules/service-orders';
-import { idSchema, type Language } from '@brf/contract/values/fields';
-import { formatAmount } from '@brf/contract/values/money';
+import { idSchema } from '@brf/contract/values/fields';
 import { z } from 'zod';
-import { getCustomer, listCustomerFacts, type Customer } from '../../core/suppliers/customer.ts';
-import {
-  sendOrderToSupplier,
-  type OrderDescription,
-  type OrderFact,
-} from '../../core/suppliers/send-order.ts';
+import type { SupplierRow } from '../../core/suppliers/read-suppliers.ts';
+import { sendOrderToSupplier } from '../../core/suppliers/send-order.ts';
 import type { DatabaseDependencies, Dependencies } from '../../dependencies.ts';
-import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { defineJob, groupIdSchema } from '../../infrastructure/jobs/job-queue.ts';
+import {
+  describeServiceOrder,
+  loadOrderDetails,
+  type MessageOptions,
+  type SupplierNotice,
+} from './describe-order.ts';
 import { selectServiceOrders, type ServiceOrderRow } from './orders.ts';
 import { getStoredPrice } from './pricing.ts';
-import { serviceOrdersTranslations } from './translations.ts';
 
-export const sendServiceOrderJob = defineJob(
-  'send-service-order',
-  z.object({ orderId: idSchema, supplierId: groupIdSchema, status: z.string() }),
-  { getGroupId: ({ supplierId }) => supplierId },
-);
+const queuedMessageSchema = z.object({
+  orderId: idSchema,
+  supplierId: groupIdSchema,
+  /** Null if the message applies in every status. */
+  status: z.string().nullable(),
+  notice: z.enum(['resent', 'seriesEnded', 'uninvoiced', 'unpaid', 'chargedBack']).optional(),
+});
 
-function listPriceFacts(order: ServiceOrderRow, language: Language): OrderFact[] {
-  const { labels } = serviceOrdersTranslations[language];
-  const price = getStoredPrice(order);
-  if (price === null) {
-    return [];
-  }
-  return [
-    [labels.gross, formatAmount(price.grossOre)],
-    [labels.labour, formatAmount(price.labourOre)],
-    [labels.deduction, order.deductionType === 'none' ? '' : formatAmount(price.deductionOre)],
-    [labels.pay, formatAmount(price.payOre)],
-  ];
-}
+export const sendServiceOrderJob = defineJob('send-service-order', queuedMessageSchema, {
+  getGroupId: ({ supplierId }) => supplierId,
+});
 
-export function describeServiceOrder(
-  order: ServiceOrderRow,
-  customer: Customer,
-  language: Language,
-  personalIdNumber = '',
-): OrderDescription {
-  const { labels, statuses, formatInterval } = serviceOrdersTranslations[language];
-  const { id, deductionType, intervalWeeks, firstOrderId } = order;
-  return {
-    title: `${statuses[order.status]}: ${order.serviceName}`,
-    facts: [
-      [labels.preferredDate, formatDate(order.preferredDate, language)],
-      [labels.interval, intervalWeeks === null ? '' : formatInterval(intervalWeeks)],
-      [labels.description, order.description],
-      ...listCustomerFacts(customer, language),
-      [labels.deductionType, deductionType === 'none' ? '' : deductionType.toUpperCase()],
-      [labels.personalIdNumber, personalIdNumber],
-      [labels.organisationNumber, deductionType === 'rot' ? customer.organisationNumber : ''],
-      ...listPriceFacts(order, language),
-      [labels.orderId, id],
-      [labels.firstOrderId, firstOrderId === id ? '' : (firstOrderId ?? '')],
-    ],
-  };
+/** A person must read a dispute or a reminder, so it is an e-mail even if the supplier has a webhook. */
+function isMailOnly({ status }: ServiceOrderRow, notice: SupplierNotice | undefined): boolean {
+  return notice === undefined ? status === 'disputed' : notice !== 'seriesEnded';
 }
 
 export async function sendServiceOrder(
   dependencies: Dependencies,
   order: ServiceOrderRow,
-  personalIdNumber?: string,
+  options: MessageOptions,
 ): Promise<void> {
-  const customer = await getCustomer(dependencies.database, order);
-  const { address, contact, organisationNumber } = customer;
+  const details = await loadOrderDetails(dependencies.database, order);
+  const { address, contact, organisationNumber } = details.customer;
+  const payload = {
+    status: order.status,
+    // Differs per attempt, so that an order sent again after its withdrawal gets a new message id.
+    createdAt: order.createdAt,
+    service: order.serviceName,
+    description: order.description,
+    preferredDate: order.preferredDate,
+    intervalWeeks: order.intervalWeeks,
+    firstOrderId: order.firstOrderId,
+    isSeriesEnded: options.notice === 'seriesEnded' ? true : undefined,
+    deductionType: order.deductionType,
+    price: getStoredPrice(order),
+    paidOn: details.paidOn ?? undefined,
+    personalIdNumber: options.personalIdNumber,
+    organisationNumber: order.deductionType === 'rot' ? organisationNumber : undefined,
+    address,
+    contact,
+  };
   await sendOrderToSupplier(dependencies, {
     type: 'service_order',
     orderId: order.id,
     supplierId: order.supplierId,
     dueAt: new Date(order.preferredDate),
-    payload: {
-      status: order.status,
-      // Differs per attempt, so that an order sent again after its withdrawal gets a new message id.
-      createdAt: order.createdAt,
-      service: order.serviceName,
-      description: order.description,
-      preferredDate: order.preferredDate,
-      intervalWeeks: order.intervalWeeks,
-      firstOrderId: order.firstOrderId,
-      deductionType: order.deductionType,
-      price: getStoredPrice(order),
-      personalIdNumber,
-      organisationNumber: order.deductionType === 'rot' ? organisationNumber : undefined,
-      address,
-      contact,
-    },
-    describeOrder: (language) => describeServiceOrder(order, customer, language, personalIdNumber),
+    payload: isMailOnly(order, options.notice) ? null : payload,
+    describeOrder: (language) => describeServiceOrder(details, language, options),
   });
 }
 
 export async function enqueueSupplierMessage(
   transaction: Transaction,
   { jobQueue }: DatabaseDependencies,
-  orderId: string,
-  status: ServiceOrderStatus,
+  { id: orderId, supplierId }: { id: string; supplierId: string },
+  status: ServiceOrderStatus | null,
+  notice?: SupplierNotice,
 ): Promise<void> {
-  const { supplierId } = await transaction
-    .selectFrom('serviceOrders')
-    .select('supplierId')
-    .where('id', '=', orderId)
-    .executeTakeFirstOrThrow();
-  await jobQueue.enqueueJob(transaction, sendServiceOrderJob, { orderId, supplierId, status });
+  await jobQueue.enqueueJob(transaction, sendServiceOrderJob, {
+    orderId,
+    supplierId,
+    status,
+    notice,
+  });
 }
 
 /** Sends nothing if the order has left `status`, so a late retry cannot undo a newer message. */
 export async function sendQueuedServiceOrder(
   dependencies: Dependencies,
-  { orderId, status }: { orderId: string; status: string },
+  { orderId, status, notice }: z.infer<typeof queuedMessageSchema>,
 ): Promise<void> {
   const order = await selectServiceOrders(dependencies.database)
     .where('serviceOrders.id', '=', orderId)
     .executeTakeFirst();
-  if (order?.status === status) {
-    await sendServiceOrder(dependencies, order);
+  if (order !== undefined && (status === null || order.status === status)) {
+    await sendServiceOrder(dependencies, order, { notice });
+  }
+}
+
+/** Sends a new link for each open order that the supplier has received by e-mail. */
+export async function resendServiceOrders(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  supplier: SupplierRow,
+): Promise<void> {
+  const orders = await selectServiceOrders(transaction)
+    .where('supplierId', '=', supplier.id)
+    .where('isSent', '=', true)
+    .where('status', 'not in', ['paid', 'cancelled'])
+    // A quoted visit of a series reaches the supplier only once it is accepted.
+    .where((builder) => builder('status', '<>', 'quoted').or('firstOrderId', 'is', null))
+    .execute();
+  for (const order of orders) {
+    if (order.status === 'disputed') {
+      await enqueueSupplierMessage(transaction, dependencies, order, order.status);
+    } else if (!supplier.hasWebhook || order.supplierRemindedAt !== null) {
+      await enqueueSupplierMessage(transaction, dependencies, order, order.status, 'resent');
+    }
   }
 }

@@ -12,9 +12,10 @@ import { listTestNotifications } from '../../../test/factories/notifications.ts'
 import {
   createServiceCustomer,
   createTestServiceOrder,
+  invoiceTestOrder,
   listTestServiceOrders,
 } from '../../../test/factories/service-orders.ts';
-import { submitOrderPage } from '../../../test/factories/suppliers.ts';
+import { listSupplierMails, submitOrderPage } from '../../../test/factories/suppliers.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { orderDueVisitsJob } from './jobs.ts';
 
@@ -63,8 +64,9 @@ test('a later visit cites the first order instead of the ID number', async () =>
 test('each visit gets its own invoice', async () => {
   const { resident, supplier, firstOrder, secondVisit } = await createWeeklySeries();
 
-  await submitOrderPage(supplier, secondVisit.id, { status: 'done' });
-  await submitOrderPage(supplier, firstOrder.id, { status: 'done' });
+  await setServerTime('2027-02-15T12:00:00Z');
+  await invoiceTestOrder(supplier, secondVisit.id);
+  await invoiceTestOrder(supplier, firstOrder.id);
 
   expect(await listTestInvoices(resident)).toMatchObject([
     { amountOre: 50_000 },
@@ -107,10 +109,36 @@ test('ending the series cancels the visits after today and orders no more', asyn
   });
 });
 
-test('a supplier that declines the first order ends the series', async () => {
+test('a supplier that declines the first visit keeps the series', async () => {
   const { resident, supplier, firstOrder } = await createWeeklySeries();
 
   await submitOrderPage(supplier, firstOrder.id, { status: 'cancelled' });
+
+  expect(await planVisits(resident, '2027-02-08')).toEqual({
+    '2027-02-08': 'cancelled',
+    '2027-02-15': 'accepted',
+    '2027-02-22': 'accepted',
+  });
+});
+
+test('the supplier is notified of an ended series that has no open visit', async () => {
+  const customer = await createServiceCustomer();
+  const { id: orderId } = await createTestServiceOrder(customer, {
+    preferredDate: '2027-02-01',
+    intervalWeeks: 4,
+  });
+
+  await customer.resident.apiClient.callEndpoint(endServiceSeriesEndpoint, { orderId });
+
+  expect((await listSupplierMails(customer.supplier, orderId)).at(-1)?.subject).toBe(
+    'Serien är avslutad: Home cleaning, 1 februari 2027',
+  );
+});
+
+test('a supplier can decline the whole series', async () => {
+  const { resident, supplier, firstOrder } = await createWeeklySeries();
+
+  await submitOrderPage(supplier, firstOrder.id, { status: 'cancelled', scope: 'series' });
 
   expect(await planVisits(resident, '2027-02-20')).toEqual({
     '2027-02-08': 'cancelled',

@@ -8,7 +8,7 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import { notifyResident } from './notifications.ts';
 import { lockServiceOrder, publishServiceOrderChange, type ServiceOrderRow } from './orders.ts';
 import { getRequiredPrice, repriceOrder } from './pricing.ts';
-import { deleteSeries, findSeries, type SeriesRow } from './series.ts';
+import { endSeries, findSeries, type SeriesRow } from './series.ts';
 import { enqueueSupplierMessage } from './supplier-messages.ts';
 
 const VISIT_LEAD_DAYS = 14;
@@ -64,6 +64,7 @@ async function insertVisit(
       deductionType: firstOrder.deductionType,
       description: firstOrder.description,
       personalIdHash: firstOrder.personalIdHash,
+      isOwnershipConfirmed: firstOrder.isOwnershipConfirmed,
       intervalWeeks: firstOrder.intervalWeeks,
       firstOrderId: firstOrder.id,
       preferredDate: date,
@@ -72,10 +73,10 @@ async function insertVisit(
       createdAt: dependencies.clock.now(),
     })
     .execute();
+  const visit = { ...firstOrder, id, preferredDate: date };
   if (status === 'accepted') {
-    await enqueueSupplierMessage(transaction, dependencies, id, status);
+    await enqueueSupplierMessage(transaction, dependencies, visit, status);
   } else {
-    const visit = { ...firstOrder, id, preferredDate: date, invoiceId: null };
     await notifyResident(transaction, dependencies, visit, 'priceChanged');
   }
   await publishServiceOrderChange(transaction, firstOrder);
@@ -90,13 +91,7 @@ async function orderDueVisits(
   let series = await findSeries(transaction, firstOrder);
   while (series !== undefined && series.nextVisitDate <= getPlanningHorizon(dependencies.clock)) {
     if (!(await canOrderVisit(transaction, firstOrder, series.nextVisitDate))) {
-      await deleteSeries(transaction, firstOrder);
-      await notifyResident(
-        transaction,
-        dependencies,
-        { ...firstOrder, invoiceId: null },
-        'seriesEnded',
-      );
+      await endSeries(transaction, dependencies, firstOrder, 'association');
       return;
     }
     if (series.nextVisitDate >= today) {

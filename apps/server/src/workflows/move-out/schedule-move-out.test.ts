@@ -61,6 +61,8 @@ test('the preview counts the records after the move-out date', async () => {
     memberNames: [resident.name],
     bookingCount: 1,
     listingCount: 0,
+    orderCount: 0,
+    tradeCount: 0,
     openFeeCount: 1,
     paidFeeCount: 0,
   });

@@ -85,6 +85,8 @@ export async function previewMoveOut(
     memberNames: members.map(({ name }) => name),
     bookingCount: counts.booking ?? 0,
     listingCount: counts.listing ?? 0,
+    orderCount: (counts.service_order ?? 0) + (counts.grocery_order ?? 0),
+    tradeCount: counts.paid_sale ?? 0,
     openFeeCount: counts.open_fee ?? 0,
     paidFeeCount: counts.paid_fee ?? 0,
   };

@@ -8,6 +8,13 @@ import { endMembership } from '../memberships/end-membership.ts';
 import { listDeletionBlockers } from './deletion-blockers.ts';
 import { personalDataRules } from './personal-data-rules.ts';
 
+async function assertDeletable(transaction: Transaction, now: Date, userId: string): Promise<void> {
+  const blockers = await listDeletionBlockers(transaction, now, userId);
+  if (blockers.length > 0) {
+    throw new ApiError('ACCOUNT_DELETION_BLOCKED', { blockers });
+  }
+}
+
 /** The rows in `users` and `memberships` stay without personal details, because accounting records refer to them. */
 export async function deleteAccount(
   transaction: Transaction,
@@ -36,15 +43,14 @@ export async function deleteAccount(
     .where('userId', '=', userId)
     .execute();
 
-  // This precedes the check, because its locks stop a concurrent reservation or another admin's
+  // Ending a membership refunds its paid orders, so only this check names them as the blocker.
+  await assertDeletable(transaction, dependencies.clock.now(), userId);
+  // This precedes the second check, because its locks stop a concurrent reservation or another admin's
   // departure. A last admin keeps the role, which the check then finds.
   for (const { id } of memberships) {
     await endMembership(transaction, dependencies, id);
   }
-  const blockers = await listDeletionBlockers(transaction, dependencies.clock.now(), userId);
-  if (blockers.length > 0) {
-    throw new ApiError('ACCOUNT_DELETION_BLOCKED', { blockers });
-  }
+  await assertDeletable(transaction, dependencies.clock.now(), userId);
 
   const user = createDataSubject(transaction, userId);
   // In reverse, so that no feature reads a row that is already erased.

@@ -8,7 +8,7 @@ import {
   type DeletionBlocker,
 } from '@brf/contract/workflows/personal-data';
 import { expect, test } from 'vitest';
-import { runJobs } from '../../../test/clients/control-client.ts';
+import { runJobs, setServerTime } from '../../../test/clients/control-client.ts';
 import { startTestPayment } from '../../../test/factories/billing.ts';
 import { createTestFeeInvoice } from '../../../test/factories/fees.ts';
 import {
@@ -16,7 +16,11 @@ import {
   createPaidGroceryOrder,
 } from '../../../test/factories/groceries.ts';
 import { createTestGymResident, startTestGymSubscription } from '../../../test/factories/gym.ts';
-import { createTestPaidSale, createTestReservation } from '../../../test/factories/marketplace.ts';
+import {
+  createTestLoan,
+  createTestPaidSale,
+  createTestReservation,
+} from '../../../test/factories/marketplace.ts';
 import { createTestAssociation, createTestResidentAdmin } from '../../../test/factories/members.ts';
 import { deleteTestAccount } from '../../../test/factories/personal-data.ts';
 import { countResults } from '../../../test/results.ts';
@@ -118,4 +122,11 @@ test('a completed payout does not block deletion', async () => {
   await runJobs();
 
   await expect(deleteTestAccount(owner)).resolves.toBeUndefined();
+});
+
+test('a borrower cannot delete the account during a loan', async () => {
+  const { neighbour } = await createTestLoan();
+  await setServerTime('2027-02-03T12:00:00Z');
+
+  await expect(deleteTestAccount(neighbour)).rejects.toMatchObject(describeRefusal('open_loan'));
 });

@@ -2,7 +2,10 @@ import type { InvoiceKind } from '@brf/contract/core/billing';
 import type { Fulfilment } from '../../core/billing/invoices/fulfilment.ts';
 import { confirmPaidBooking } from '../../modules/bookings/holds.ts';
 import { revertBooking } from '../../modules/bookings/revoke-booking.ts';
-import { fulfilGroceryOrder } from '../../modules/groceries/fulfil-grocery-order.ts';
+import {
+  fulfilGroceryOrder,
+  revertGroceryOrder,
+} from '../../modules/groceries/fulfil-grocery-order.ts';
 import { fulfilSale, revertSale } from '../../modules/marketplace/sales/fulfil-sale.ts';
 import { serviceOrderFulfilment } from '../../modules/service-orders/fulfil-service-order.ts';
 
@@ -12,5 +15,5 @@ export const fulfilments: Record<InvoiceKind, Fulfilment> = {
   booking: { fulfilInvoice: confirmPaidBooking, revertFulfilment: revertBooking },
   market: { fulfilInvoice: fulfilSale, revertFulfilment: revertSale },
   service: serviceOrderFulfilment,
-  grocery: { fulfilInvoice: fulfilGroceryOrder, revertFulfilment: null },
+  grocery: { fulfilInvoice: fulfilGroceryOrder, revertFulfilment: revertGroceryOrder },
 };

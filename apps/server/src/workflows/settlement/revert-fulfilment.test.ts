@@ -14,8 +14,8 @@ import {
   createServiceCustomer,
   createTestServiceOrder,
   getTestServiceOrder,
+  invoiceTestOrder,
 } from '../../../test/factories/service-orders.ts';
-import { submitOrderPage } from '../../../test/factories/suppliers.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
@@ -72,8 +72,8 @@ test('the seller is notified of a chargeback after the sale is completed', async
 
 test('a charged-back service order is unpaid again', async () => {
   const customer = await createServiceCustomer();
-  const order = await createTestServiceOrder(customer);
-  await submitOrderPage(customer.supplier, order.id, { status: 'done' });
+  const order = await createTestServiceOrder(customer, { preferredDate: '2027-02-01' });
+  await invoiceTestOrder(customer.supplier, order.id);
   const [invoice] = await listTestInvoices(customer.resident);
   const url = await completeTestPayment(customer.resident, invoice.id);
 

@@ -1,9 +1,10 @@
 import type { FeatureDefinition } from '../../core/features/feature-definition.ts';
+import { registerSupplierUpdatesJobs } from './jobs.ts';
 import { registerSupplierUpdatesRoutes } from './routes.ts';
 
 export const supplierUpdatesFeature: FeatureDefinition = {
   registerRoutes: registerSupplierUpdatesRoutes,
-  registerJobs: null,
+  registerJobs: registerSupplierUpdatesJobs,
   listCalendarEntries: null,
   listPendingRecords: null,
   listBoardTasks: null,

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@brf/contract/errors';
+import { ApiError, hasErrorCode } from '@brf/contract/errors';
 import { parseAmount } from '@brf/contract/values/money';
 import {
   groceryOrderUpdateSchema,
@@ -10,6 +10,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { getCustomer } from '../../core/suppliers/customer.ts';
 import { registerLinkPage, type LinkPageContext } from '../../core/suppliers/link-page.ts';
+import { listOrderMessages } from '../../core/suppliers/order-messages.ts';
 import type { OrderDescription } from '../../core/suppliers/send-order.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';
@@ -22,10 +23,14 @@ import { getGroceryOrder } from '../../modules/groceries/orders.ts';
 import { describeGroceryOrder } from '../../modules/groceries/store-messages.ts';
 import {
   applyServiceOrderUpdate,
-  supplierTransitions,
+  listSupplierActions,
 } from '../../modules/service-orders/apply-supplier-update.ts';
+import {
+  describeServiceOrder,
+  loadOrderDetails,
+} from '../../modules/service-orders/describe-order.ts';
 import { getServiceOrderRow } from '../../modules/service-orders/orders.ts';
-import { describeServiceOrder } from '../../modules/service-orders/supplier-messages.ts';
+import { findSeries } from '../../modules/service-orders/series.ts';
 import { supplierUpdatesTranslations } from './translations.ts';
 
 const MISSING_FIELD_PREFIX = 'missing:';
@@ -43,18 +48,30 @@ interface Submission {
   fields: FormFields;
 }
 
+const INVALID_OUTCOMES = new Map<string | undefined, Submission['outcome']>([
+  ['quoted', 'quoteInvalid'],
+  ['done', 'confirmationMissing'],
+  ['upheld', 'reasonMissing'],
+]);
+
 interface OrderPage extends OrderDescription, Submission {
   allowedStatuses: string[];
+  actionLabels: Record<string, string>;
+  isSeriesActive: boolean;
   fieldsHtml: string;
 }
 
 function parseServiceForm(orderId: string, fields: FormFields): ServiceOrderUpdate {
   const { status, message, gross = '', labour = '' } = fields;
+  if (status === 'done' && fields.isWorkDone === undefined) {
+    throw new ApiError('INVALID_INPUT', { issues: ['isWorkDone: Required for an invoice'] });
+  }
   return parseInput(serviceOrderUpdateSchema, {
     type: 'service_order',
     orderId,
     status,
     message,
+    endsSeries: fields.scope === 'series',
     grossOre: parseAmount(gross),
     labourOre: labour.trim() === '' ? undefined : parseAmount(labour),
   });
@@ -64,7 +81,8 @@ function parseGroceryForm(orderId: string, fields: FormFields): GroceryOrderUpda
   const missingItems = Object.entries(fields)
     .filter(([name]) => name.startsWith(MISSING_FIELD_PREFIX))
     .map(([name, value]) => ({ sku: name.slice(MISSING_FIELD_PREFIX.length), qty: Number(value) }));
-  const update = { type: 'grocery_order', orderId, status: fields.status, missingItems };
+  const { status, message } = fields;
+  const update = { type: 'grocery_order', orderId, status, message, missingItems };
   return parseInput(groceryOrderUpdateSchema, update);
 }
 
@@ -87,7 +105,7 @@ async function handleSubmission(
     }
     if (hasErrorCode(error, 'INVALID_INPUT') || hasErrorCode(error, 'GROCERY_ITEM_INVALID')) {
       reply.code(400);
-      return { outcome: fields.status === 'quoted' ? 'quoteInvalid' : 'inputInvalid', fields };
+      return { outcome: INVALID_OUTCOMES.get(fields.status) ?? 'inputInvalid', fields };
     }
     throw error;
   }
@@ -109,11 +127,18 @@ async function handleServiceOrderPage(
   );
   const order = await getServiceOrderRow(database, { supplierId }, orderId);
   const texts = supplierUpdatesTranslations[context.language];
+  const allowedStatuses = listSupplierActions(order, dependencies.clock.now());
   return sendOrderPage(context, {
     ...submission,
-    ...describeServiceOrder(order, await getCustomer(database, order), context.language),
-    allowedStatuses: supplierTransitions[order.status],
-    fieldsHtml: renderServiceFields({ texts, order, fields: submission.fields }),
+    ...describeServiceOrder(await loadOrderDetails(database, order), context.language),
+    allowedStatuses,
+    actionLabels: {
+      ...texts.actions,
+      ...(order.status === 'quoted' && { quoted: texts.reviseQuote }),
+      ...(order.confirmedAt !== null && { confirmed: texts.sendMessage }),
+    },
+    isSeriesActive: (await findSeries(database, order)) !== undefined,
+    fieldsHtml: renderServiceFields({ texts, order, allowedStatuses, fields: submission.fields }),
   });
 }
 
@@ -130,8 +155,15 @@ async function handleGroceryOrderPage(
   const texts = supplierUpdatesTranslations[context.language];
   return sendOrderPage(context, {
     ...submission,
-    ...describeGroceryOrder(order, await getCustomer(database, order), context.language),
+    ...describeGroceryOrder(
+      order,
+      await getCustomer(database, order),
+      await listOrderMessages(database, order),
+      context.language,
+    ),
     allowedStatuses: listStoreTransitions(order),
+    actionLabels: texts.actions,
+    isSeriesActive: false,
     fieldsHtml: renderGroceryFields({ texts, order, ...submission, prefix: MISSING_FIELD_PREFIX }),
   });
 }

@@ -3,7 +3,7 @@ import type { Router } from '../../infrastructure/http/router.ts';
 import { registerOrderPages } from './order-pages.ts';
 import { registerSupplierWebhook } from './supplier-webhook.ts';
 
-/** Neither route checks the module, so existing orders continue after it is disabled. */
+/** Neither route checks the module, so an invoice can be credited after it is disabled. */
 export function registerSupplierUpdatesRoutes(router: Router, dependencies: Dependencies): void {
   registerSupplierWebhook(router, dependencies);
   registerOrderPages(router.app, dependencies);

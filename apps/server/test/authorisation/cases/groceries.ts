@@ -1,7 +1,14 @@
 import * as groceries from '@brf/contract/modules/groceries';
 import * as stores from '@brf/contract/modules/groceries/store';
-import { createGroceryOrderInput, createTestStore } from '../../factories/groceries.ts';
-import type { TestResident } from '../../factories/members.ts';
+import { setServerTime } from '../../clients/control-client.ts';
+import {
+  createGroceryOrderInput,
+  createPaidGroceryOrder,
+  createTestStore,
+  disputeTestGroceryOrder,
+} from '../../factories/groceries.ts';
+import { setTestModuleEnabled, type TestResident } from '../../factories/members.ts';
+import { submitOrderPage } from '../../factories/suppliers.ts';
 import { defineCase } from '../authorisation-case.ts';
 
 async function createStoreInput({ association }: TestResident) {
@@ -23,6 +30,17 @@ async function createOrderInput(resident: TestResident) {
   return { ...input, orderId: input.id };
 }
 
+/** A repeated report is accepted at any time, so the clock is restored. */
+async function createDisputeInput(resident: TestResident) {
+  const store = await createTestStore(resident.association);
+  const { orderId } = await createPaidGroceryOrder({ resident, store });
+  await submitOrderPage(store, orderId, { status: 'packed' });
+  await setServerTime('2027-02-01T18:00:00Z');
+  await disputeTestGroceryOrder(resident, orderId);
+  await setServerTime('2027-02-01T08:00:00Z');
+  return { orderId, message: 'Nothing arrived' };
+}
+
 const module = 'groceries';
 const storeCase = { access: 'resident', module, createInput: createStoreInput } as const;
 const orderCase = {
@@ -30,6 +48,14 @@ const orderCase = {
   module,
   createInput: createOrderInput,
   isPrivate: true,
+} as const;
+
+const payerCase = {
+  access: 'payer',
+  createInput: createOrderInput,
+  isPrivate: true,
+  prepareCaller: ({ association }: TestResident) =>
+    setTestModuleEnabled(association.admin, module, true),
 } as const;
 
 export const cases = [
@@ -40,8 +66,12 @@ export const cases = [
   defineCase(stores.listGroceryWindowsEndpoint, storeCase),
   defineCase(stores.updateStoreSettingsEndpoint, { ...storeCase, access: 'manage_facilities' }),
   defineCase(stores.importCatalogueEndpoint, { access: 'manage_facilities', module }),
-  defineCase(groceries.listGroceryOrdersEndpoint, { access: 'household', module }),
+  defineCase(groceries.listGroceryOrdersEndpoint, { access: 'payer' }),
   defineCase(groceries.createGroceryOrderEndpoint, orderCase),
-  defineCase(groceries.getGroceryOrderEndpoint, orderCase),
+  defineCase(groceries.getGroceryOrderEndpoint, payerCase),
+  defineCase(groceries.disputeGroceryOrderEndpoint, {
+    ...payerCase,
+    createInput: createDisputeInput,
+  }),
   defineCase(groceries.cancelGroceryOrderEndpoint, orderCase),
 ];

@@ -94,7 +94,7 @@ const listing = { ...resident, createInput: createListingInput };
 const ownRecord = { ...resident, isPrivate: true };
 const receivedRequest = { ...ownRecord, createInput: createReceivedRequestInput };
 const ownThread = { ...ownRecord, createInput: createThreadInput };
-const ownSale = { access: 'resident', isPrivate: true, prepareCaller: enableMarketplace } as const;
+const ownSale = { access: 'payer', isPrivate: true, prepareCaller: enableMarketplace } as const;
 const ownPurchase = { ...ownSale, createInput: createPurchaseInput };
 const dispute = {
   createInput: createDisputeInput,
@@ -122,12 +122,13 @@ export const cases = [
   }),
   defineCase(requests.approveListingRequestEndpoint, receivedRequest),
   defineCase(requests.declineListingRequestEndpoint, receivedRequest),
+  defineCase(requests.cancelLoanEndpoint, { ...ownRecord, createInput: createLoanInput }),
   defineCase(requests.markLoanReturnedEndpoint, { ...ownRecord, createInput: createLoanInput }),
 
   defineCase(sales.getSellerOnboardingEndpoint, resident),
   defineCase(sales.startSellerOnboardingEndpoint, resident),
   defineCase(sales.reserveListingEndpoint, { ...resident, createInput: createReservationInput }),
-  defineCase(sales.listSalesEndpoint, { access: 'resident' }),
+  defineCase(sales.listSalesEndpoint, { access: 'payer' }),
   defineCase(sales.getSaleEndpoint, ownPurchase),
   defineCase(sales.cancelReservationEndpoint, { ...ownSale, createInput: createReservationInput }),
   defineCase(sales.refundSaleEndpoint, { ...ownSale, createInput: createSaleInput }),

@@ -10,7 +10,18 @@ export const listingRequestSchema = z.object({
   id: idSchema,
   listingId: idSchema,
   listingTitle: z.string(),
-  status: allowUnknown(z.enum(['pending', 'approved', 'declined', 'withdrawn', 'returned'])),
+  status: allowUnknown(
+    z.enum([
+      'pending',
+      'approved',
+      'declined',
+      'withdrawn',
+      'cancelled',
+      'expired',
+      'returned',
+      'unreturned',
+    ]),
+  ),
   ownerName: z.string(),
   requesterMembershipId: idSchema,
   requesterName: z.string(),
@@ -19,12 +30,20 @@ export const listingRequestSchema = z.object({
 });
 export type ListingRequest = z.infer<typeof listingRequestSchema>;
 
-/** A loan that has started ends only when the owner marks the item returned. */
+/** The borrower cannot end a loan that has started. */
 export function isRequestWithdrawable(
   { status, startsOn }: Pick<ListingRequest, 'status' | 'startsOn'>,
   today: string,
 ): boolean {
   return status === 'pending' || (status === 'approved' && startsOn !== null && today < startsOn);
+}
+
+/** The owner can cancel an approved loan up to and including its first day. */
+export function isLoanCancellable(
+  { status, startsOn }: Pick<ListingRequest, 'status' | 'startsOn'>,
+  today: string,
+): boolean {
+  return status === 'approved' && startsOn !== null && today <= startsOn;
 }
 
 /** Both dates are inclusive. */
@@ -85,6 +104,11 @@ export const declineListingRequestEndpoint = defineEndpoint({
 export const withdrawListingRequestEndpoint = defineEndpoint({
   ...requestAction,
   path: '/v1/listing-requests/:requestId/withdraw',
+});
+
+export const cancelLoanEndpoint = defineEndpoint({
+  ...requestAction,
+  path: '/v1/listing-requests/:requestId/cancel',
 });
 
 export const markLoanReturnedEndpoint = defineEndpoint({

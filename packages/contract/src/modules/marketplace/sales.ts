@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { onboardingStatusSchema, proceedsSchema } from '../../core/billing.ts';
+import { invoiceSchema, onboardingStatusSchema, proceedsSchema } from '../../core/billing.ts';
 import { defineEndpoint } from '../../protocol/endpoint.ts';
 import { defineLink } from '../../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../../protocol/pagination.ts';
@@ -16,7 +16,7 @@ const saleSchema = z.object({
   id: idSchema,
   listingId: idSchema,
   invoiceId: idSchema,
-  /** `expired` and `cancelled` sales were never paid. A `completed` sale is paid out. */
+  /** `expired` and `cancelled` sales were never paid. `payoutStatus` and `refunds` say whether the money has moved. */
   status: allowUnknown(
     z.enum(['reserved', 'expired', 'cancelled', 'paid', 'disputed', 'completed', 'refunded']),
   ),
@@ -28,6 +28,11 @@ const saleSchema = z.object({
   reservedUntil: timestampSchema,
   /** The time of the automatic payout. It applies only while the status is `paid`. */
   payoutDueAt: timestampSchema.nullable(),
+  /** The time of the automatic refund. It applies only while the status is `disputed`. */
+  refundDueAt: timestampSchema.nullable(),
+  /** Null until a payout is requested. */
+  payoutStatus: invoiceSchema.shape.refunds.element.shape.status.nullable(),
+  refunds: invoiceSchema.shape.refunds,
   problemDescription: z.string().nullable(),
   createdAt: timestampSchema,
 });
@@ -76,12 +81,12 @@ export const reserveListingEndpoint = defineEndpoint({
   output: saleSchema,
 });
 
-// The endpoints below name no module, so that disabling it never blocks a refund or a payout.
+// The endpoints below name no module and accept a former resident, so that a paid sale can always end.
 
 export const listSalesEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/sales',
-  access: 'resident',
+  access: 'payer',
   topics: ['sales'],
   input: z.object({ role: saleRoleSchema, cursor: cursorSchema }),
   output: createPageSchema(saleSchema),
@@ -90,7 +95,7 @@ export const listSalesEndpoint = defineEndpoint({
 export const getSaleEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/sales/:saleId',
-  access: 'resident',
+  access: 'payer',
   topics: ['sales', 'billing'],
   input: saleIdInputSchema,
   output: saleSchema.extend({
@@ -101,7 +106,7 @@ export const getSaleEndpoint = defineEndpoint({
 
 const saleAction = {
   method: 'POST',
-  access: 'resident',
+  access: 'payer',
   topics: ['sales', 'listings', 'billing'],
   input: saleIdInputSchema,
   output: z.void(),

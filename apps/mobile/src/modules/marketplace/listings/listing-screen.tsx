@@ -14,7 +14,6 @@ import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { ScreenHeader } from '../../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { Avatar } from '../../../ui/content/avatar.tsx';
-import { Badge } from '../../../ui/content/badge.tsx';
 import { Section } from '../../../ui/content/section.tsx';
 import { Caption, Text } from '../../../ui/content/text.tsx';
 import { Card, Row } from '../../../ui/layout.tsx';
@@ -23,6 +22,7 @@ import { QueryScreen } from '../../../ui/screens/scroll-screen.tsx';
 import { RequestCard } from '../requests/request-parts.tsx';
 import { useOpenThread } from '../threads/use-open-thread.ts';
 import { hasListingAction, ListingAction } from './listing-action.tsx';
+import { ListingBadge } from './listing-badge.tsx';
 import { ListingMenu } from './listing-menu.tsx';
 import { useListingTerms } from './use-listing-terms.ts';
 
@@ -50,12 +50,7 @@ function ListingDetails({ listing }: { listing: Listing }): ReactNode {
           <Text variant="label" colour="primary">
             {terms}
           </Text>
-          {listing.status !== 'active' && (
-            <Badge
-              tone="warning"
-              label={t(getLabelKey(`marketplace.statuses.${listing.status}`))}
-            />
-          )}
+          {listing.status !== 'active' && <ListingBadge listing={listing} />}
         </Row>
         {listing.description !== '' && <Text selectable>{listing.description}</Text>}
         <Caption>{formatAge(listing.createdAt)}</Caption>

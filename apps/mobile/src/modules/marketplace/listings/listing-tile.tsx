@@ -4,22 +4,19 @@ import {
 } from '@brf/contract/modules/marketplace';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AuthorisedImage } from '../../../core/files/authorised-image.tsx';
 import { useFileUrl } from '../../../core/files/use-file-url.ts';
-import { getLabelKey } from '../../../i18n/label-key.ts';
 import { Touchable } from '../../../ui/buttons/touchable.tsx';
-import { Badge } from '../../../ui/content/badge.tsx';
 import { Icon } from '../../../ui/content/icon.tsx';
 import { Caption, Text } from '../../../ui/content/text.tsx';
 import { Column } from '../../../ui/layout.tsx';
 import { radii, spacing, useColours } from '../../../ui/theme.ts';
+import { ListingBadge } from './listing-badge.tsx';
 import { listingTypeIcons } from './listing-templates.ts';
 import { useListingTerms } from './use-listing-terms.ts';
 
 export function ListingTile({ listing }: { listing: ListingSummary }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const colours = useColours();
   const getFileUrl = useFileUrl(downloadListingPhotoEndpoint);
@@ -42,10 +39,7 @@ export function ListingTile({ listing }: { listing: ListingSummary }): ReactNode
         )}
         {listing.status !== 'active' && (
           <View style={styles.badge}>
-            <Badge
-              tone="warning"
-              label={t(getLabelKey(`marketplace.statuses.${listing.status}`))}
-            />
+            <ListingBadge listing={listing} />
           </View>
         )}
       </View>
@@ -67,5 +61,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  badge: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+  },
 });

@@ -1,6 +1,8 @@
 import {
   approveListingRequestEndpoint,
+  cancelLoanEndpoint,
   declineListingRequestEndpoint,
+  isLoanCancellable,
   isRequestWithdrawable,
   markLoanReturnedEndpoint,
   withdrawListingRequestEndpoint,
@@ -35,7 +37,10 @@ const statusTones: Record<ListingRequest['status'], Tone> = {
   approved: 'primary',
   declined: 'neutral',
   withdrawn: 'neutral',
+  cancelled: 'neutral',
+  expired: 'neutral',
   returned: 'neutral',
+  unreturned: 'danger',
 };
 
 /** Returns text such as `3 Feb – 5 Feb`, or null for a gift. */
@@ -106,16 +111,26 @@ function DecisionButtons({ request }: RequestProps): ReactNode {
 
 function OwnerActions({ request }: RequestProps): ReactNode {
   const { t } = useTranslation();
+  const today = useFormatters().getToday();
+  const cancelLoan = useEndpointMutation(cancelLoanEndpoint);
   const markReturned = useEndpointMutation(markLoanReturnedEndpoint);
   const openThread = useOpenThread(request.listingId, request.requesterMembershipId);
   return (
     <Column gap="sm">
       {request.status === 'pending' && <DecisionButtons request={request} />}
-      {request.status === 'approved' && request.endsOn !== null && (
+      {request.status === 'approved' && request.startsOn !== null && request.startsOn <= today && (
         <ConfirmationButton
           label={t('marketplace.requests.markReturned')}
           question={t('marketplace.requests.returnedQuestion')}
           onConfirm={() => markReturned({ requestId: request.id })}
+        />
+      )}
+      {isLoanCancellable(request, today) && (
+        <ConfirmationButton
+          variant="secondary"
+          label={t('marketplace.requests.cancelLoan')}
+          question={t('marketplace.requests.cancelLoanQuestion', { name: request.requesterName })}
+          onConfirm={() => cancelLoan({ requestId: request.id })}
         />
       )}
       <TextButton label={t('marketplace.threads.open')} onPress={openThread} />

@@ -2,6 +2,7 @@ import type { Sale } from '@brf/contract/modules/marketplace/sales';
 import { formatAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RefundRows } from '../../../core/billing/refund-rows.tsx';
 import { joinDetails } from '../../../i18n/join-details.ts';
 import { getLabelKey } from '../../../i18n/label-key.ts';
 import { translateName } from '../../../i18n/translate-name.ts';
@@ -55,11 +56,12 @@ export function SaleRow({ sale, partyName, onPress }: SaleRowProps): ReactNode {
 export function SaleSummary({ sale }: { sale: Sale }): ReactNode {
   const { t } = useTranslation();
   const { formatTime, formatLocalDate } = useFormatters();
+  const dueAt = sale.status === 'disputed' ? sale.refundDueAt : sale.payoutDueAt;
   const hint = t(
     sale.status === 'unknown' ? 'common.unknownRecord' : `marketplace.sales.hints.${sale.status}`,
     {
       time: formatTime(sale.reservedUntil),
-      date: sale.payoutDueAt && formatLocalDate(sale.payoutDueAt),
+      date: dueAt && formatLocalDate(dueAt),
     },
   );
   return (
@@ -80,8 +82,16 @@ export function SaleSummary({ sale }: { sale: Sale }): ReactNode {
           label={t('marketplace.form.price')}
           value={formatAmount(sale.priceOre)}
         />
+        <RefundRows refunds={sale.refunds} />
       </Card>
-      <Notice message={hint} />
+      {sale.payoutStatus === null ? (
+        <Notice message={hint} />
+      ) : (
+        <Notice
+          tone={sale.payoutStatus === 'failed' ? 'warning' : undefined}
+          message={t(getLabelKey(`marketplace.sales.payoutStatuses.${sale.payoutStatus}`))}
+        />
+      )}
       {sale.problemDescription !== null && (
         <Card gap="xs">
           <Text variant="label">{t('marketplace.sales.problem')}</Text>

@@ -7,6 +7,7 @@ import {
   type Sale,
   type SaleRole,
 } from '@brf/contract/modules/marketplace/sales';
+import { hasAccess } from '@brf/contract/protocol/access';
 import { formatAmount } from '@brf/contract/values/money';
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -104,6 +105,7 @@ function SaleDetails({ sale }: { sale: Sale & { proceeds: Proceeds | null } }): 
   const navigation = useNavigation();
   const role = useSaleRole(sale);
   const isMarketplaceEnabled = useIsModuleEnabled('marketplace');
+  const isResident = hasAccess('resident', useMembership());
   const openThread = useOpenThread(sale.listingId, sale.buyerMembershipId);
   return (
     <>
@@ -111,7 +113,7 @@ function SaleDetails({ sale }: { sale: Sale & { proceeds: Proceeds | null } }): 
       <SaleSummary sale={sale} />
       {sale.proceeds !== null && <ProceedsCard proceeds={sale.proceeds} />}
       <ListGroup>
-        {isMarketplaceEnabled && (
+        {isMarketplaceEnabled && isResident && (
           <>
             <ListRow
               icon={MessageCircle}

@@ -15,7 +15,7 @@ const en = {
       paid: 'Paid',
       disputed: 'Problem',
       completed: 'Completed',
-      refunded: 'Refunded',
+      refunded: 'Cancelled',
     },
     hints: {
       reserved: 'Reserved until {{time}}, while the buyer pays.',
@@ -23,10 +23,14 @@ const en = {
       cancelled: 'The reservation was cancelled. A late payment is refunded automatically.',
       paid: 'Agree on the handover. The seller gets the money when the buyer confirms delivery, or automatically on {{date}} unless a problem is reported.',
       disputed:
-        'The payout is paused until the seller refunds, the buyer confirms delivery or the board decides.',
-      completed:
-        'The payment is released to the seller. It can take a few days to reach their bank.',
-      refunded: 'The buyer gets the whole amount back. It can take a few days to reach their bank.',
+        'The payout is paused until the seller refunds, the buyer confirms delivery or the board decides. Otherwise the buyer is refunded on {{date}}.',
+      completed: 'The sale is complete.',
+      refunded: 'The sale is cancelled. A refund can take a few days to reach the buyer’s bank.',
+    },
+    payoutStatuses: {
+      pending: 'The payout to the seller has not been sent yet.',
+      succeeded: 'The payout has been sent. It can take a few days to reach the seller’s bank.',
+      failed: 'The payout to the seller has failed. The board is notified.',
     },
     cancelReservation: 'Cancel reservation',
     cancelReservationQuestion: 'Cancel the reservation?',
@@ -72,7 +76,7 @@ const sv: typeof en = {
       paid: 'Betald',
       disputed: 'Problem',
       completed: 'Klar',
-      refunded: 'Återbetald',
+      refunded: 'Avbruten',
     },
     hints: {
       reserved: 'Reserverad till {{time}} medan köparen betalar.',
@@ -80,11 +84,15 @@ const sv: typeof en = {
       cancelled: 'Reservationen avbröts. En sen betalning återbetalas automatiskt.',
       paid: 'Kom överens om överlämningen. Säljaren får pengarna när köparen bekräftar den, eller automatiskt den {{date}} om inget problem anmäls.',
       disputed:
-        'Utbetalningen är pausad tills säljaren betalar tillbaka, köparen bekräftar eller styrelsen avgör.',
-      completed:
-        'Pengarna betalas ut till säljaren. Det kan ta några dagar innan de syns på kontot.',
-      refunded:
-        'Köparen får tillbaka hela beloppet. Det kan ta några dagar innan det syns på kontot.',
+        'Utbetalningen är pausad tills säljaren betalar tillbaka, köparen bekräftar eller styrelsen avgör. Annars får köparen pengarna tillbaka den {{date}}.',
+      completed: 'Affären är klar.',
+      refunded: 'Affären är avbruten. En återbetalning kan ta några dagar att nå köparens konto.',
+    },
+    payoutStatuses: {
+      pending: 'Utbetalningen till säljaren är inte skickad än.',
+      succeeded:
+        'Utbetalningen är skickad. Det kan ta några dagar innan den syns på säljarens konto.',
+      failed: 'Utbetalningen till säljaren misslyckades. Styrelsen har fått besked.',
     },
     cancelReservation: 'Avbryt reservationen',
     cancelReservationQuestion: 'Avbryta reservationen?',

@@ -23,7 +23,11 @@ import {
   type InvoiceResult,
 } from './read-invoices.ts';
 
-type PrintedInvoice = InvoiceResult & { ownerNames: string[]; balanceOre: number | null };
+type PrintedInvoice = InvoiceResult & {
+  ownerNames: string[];
+  balanceOre: number | null;
+  supplierOrganisationNumber: string | null;
+};
 
 /** The caller adds the access filter. */
 export function selectPrintedInvoices(
@@ -42,10 +46,19 @@ export function selectPrintedInvoices(
     >`(select ${selectBalanceOre()} from households where id = invoices.household_id)`.as(
       'balanceOre',
     ),
+    sql<
+      string | null
+    >`(select organisation_number from suppliers where payee_id = invoices.payee_id)`.as(
+      'supplierOrganisationNumber',
+    ),
   ]);
 }
 
-function listVatFields({ lines, organisationNumber }: InvoiceResult, language: Language): Field[] {
+function listVatFields(
+  { lines }: InvoiceResult,
+  organisationNumber: string | null,
+  language: Language,
+): Field[] {
   const texts = billingTranslations[language].pdf;
   const fields = summariseVat(lines).map(({ percent, vatOre, netOre }) => ({
     label: texts.formatVat(percent, formatAmount(netOre)),
@@ -134,7 +147,8 @@ export function createInvoiceLetter(
   invoice: PrintedInvoice,
   { language, timeZone }: Pick<MemberActor, 'language' | 'timeZone'>,
 ): Letter {
-  const { apartmentNumber, streetAddress, organisationNumber } = invoice;
+  const { apartmentNumber, streetAddress, buyerName } = invoice;
+  const organisationNumber = invoice.supplierOrganisationNumber ?? invoice.organisationNumber;
   const texts = billingTranslations[language].pdf;
   const title = formatInvoiceTitle(invoice, language);
   const invoiceDate = formatDate(getLocalDate(invoice.createdAt, timeZone), language);
@@ -142,7 +156,8 @@ export function createInvoiceLetter(
     label: description === invoice.description ? title : description,
     value: formatAmount(amountOre),
   }));
-  const names = invoice.buyerName ?? invoice.ownerNames.join(', ');
+  const names =
+    buyerName === null ? invoice.ownerNames.join(', ') : `${texts.customer}: ${buyerName}`;
   const hasBalance = invoice.status === 'open' && getDebtorHouseholdId(invoice) !== null;
   const balanceFields = hasBalance
     ? [{ label: texts.balance, value: formatAmount(invoice.balanceOre ?? 0) }]
@@ -157,7 +172,7 @@ export function createInvoiceLetter(
     {
       type: 'fields',
       fields: [
-        ...listVatFields(invoice, language),
+        ...listVatFields(invoice, organisationNumber, language),
         ...listPaymentFields(invoice, language),
         ...balanceFields,
       ],

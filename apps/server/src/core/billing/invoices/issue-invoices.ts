@@ -20,7 +20,7 @@ import { getAssociationPayeeId } from '../payees.ts';
 import { deliverInvoices } from './deliver-invoices.ts';
 import { publishBulkInvoiceChange, type InvoiceRow } from './invoice-events.ts';
 import { createInvoiceOcr } from './ocr.ts';
-import { computeVat, listRevenueLines } from './vat.ts';
+import { computeIncludedVat, computeVat, listRevenueLines } from './vat.ts';
 
 /** Null for the kinds whose payee is not the association. */
 const defaultAccountsByKind: Record<InvoiceKind, LedgerAccount | null> = {
@@ -41,6 +41,8 @@ interface DraftLine extends InvoiceLine {
   account?: LedgerAccount;
   /** Selects the VAT rate. The default is the start of `recurringMonth`, or else today. */
   supplyDate?: string;
+  /** The rate of a payee other than the association. */
+  vatPercent?: number;
 }
 
 export interface InvoiceDraft {
@@ -118,11 +120,14 @@ export async function insertInvoices(
   const lineValues = drafts.flatMap(({ id: invoiceId, kind, lines, recurringMonth }) =>
     lines.map(({ description, amountOre, supplyDate, ...line }, lineIndex) => {
       const account = line.account ?? defaultAccountsByKind[kind];
-      const vat = computeVat(
-        settings,
-        { account, amountOre },
-        supplyDate ?? (recurringMonth === undefined ? today : `${recurringMonth}-01`),
-      );
+      const vat =
+        line.vatPercent !== undefined
+          ? { vatPercent: line.vatPercent, vatOre: computeIncludedVat(amountOre, line.vatPercent) }
+          : computeVat(
+              settings,
+              { account, amountOre },
+              supplyDate ?? (recurringMonth === undefined ? today : `${recurringMonth}-01`),
+            );
       return { ...vat, associationId, invoiceId, lineIndex, account, description, amountOre };
     }),
   );

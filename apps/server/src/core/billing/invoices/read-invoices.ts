@@ -12,6 +12,7 @@ import type { DB } from '../../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { selectMemberName } from '../../accounts/member-name.ts';
 import type { InvoiceRow } from './invoice-events.ts';
+import { selectInvoiceRefunds } from './invoice-refunds.ts';
 
 export type InvoiceResult = InvoiceRow &
   Omit<Known<Invoice>, 'expiresAt' | 'remindedAt'> & {
@@ -131,19 +132,7 @@ export function selectInvoices(
           .where('creditNotes.kind', 'in', ['credit', 'write_off'])
           .orderBy('creditNotes.createdAt'),
       ).as('credits'),
-      jsonArrayFrom(
-        payments
-          .innerJoin('transfers', 'transfers.paymentId', 'payments.id')
-          .select([
-            'transfers.id',
-            'transfers.status',
-            'transfers.amountOre',
-            'transfers.isChargeback',
-          ])
-          .where('transfers.kind', '=', 'refund')
-          .where('transfers.returnedAt', 'is', null)
-          .orderBy('transfers.createdAt'),
-      ).as('refunds'),
+      selectInvoiceRefunds('invoices.id').as('refunds'),
     ];
   });
 }

@@ -14,9 +14,9 @@ import { billingTranslations } from '../translations.ts';
 import { deliverInvoices } from './deliver-invoices.ts';
 import type { InvoiceRow } from './invoice-events.ts';
 
-/** True if the enclosing query's invoice is past its grace period, unreminded and not paused. Only invoices with an OCR reference have those rules. */
+/** True if the enclosing query's invoice is past its grace period, unreminded, undisputed and not paused. Only invoices with an OCR reference have those rules. */
 export function isReminderDue(today: QueryValue<string>): RawBuilder<boolean> {
-  return sql`(reminded_at is null and invoices.status = 'open' and expires_at is null and due_date < ${today} and (ocr is null or (
+  return sql`(reminded_at is null and not is_disputed and invoices.status = 'open' and expires_at is null and due_date < ${today} and (ocr is null or (
     due_date + coalesce(
       (select grace_day_count from billing_settings where association_id = invoices.association_id),
       ${DEFAULT_BILLING_SETTINGS.graceDayCount}
@@ -31,6 +31,19 @@ export function isAwaitingBankImport(): RawBuilder<boolean> {
     ocr is not null and (select bankgiro from payees where id = payee_id) <> ''
     and coalesce((select max(booked_on) from bank_transactions where association_id = payee_id) <= due_date, true)
   )`;
+}
+
+/** A disputed invoice stays payable, but gets no reminder. The invoice is locked. */
+export async function setInvoiceDisputed(
+  transaction: Transaction,
+  invoiceId: string,
+  isDisputed: boolean,
+): Promise<void> {
+  await transaction
+    .updateTable('invoices')
+    .set({ isDisputed })
+    .where('id', '=', invoiceId)
+    .execute();
 }
 
 /** An invoice gets at most one fee. */

@@ -1,8 +1,12 @@
 import { ApiError } from '@brf/contract/errors';
-import { isRequestWithdrawable } from '@brf/contract/modules/marketplace/requests';
+import {
+  isLoanCancellable,
+  isRequestWithdrawable,
+} from '@brf/contract/modules/marketplace/requests';
 import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
 import { hasBlockBetween } from '../../../core/user-blocks/block-conditions.ts';
 import type { Dependencies } from '../../../dependencies.ts';
+import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { changeListingStatus } from '../listings/listing-status.ts';
 import { createListingNotification } from '../notifications.ts';
@@ -12,6 +16,7 @@ import {
   declinePendingRequests,
   getRequestForUpdate,
   updateRequest,
+  type LockedRequest,
 } from './request-status.ts';
 
 /** The other requests for a loan stay pending, so that the owner can approve one after the return. */
@@ -65,6 +70,16 @@ export async function declineListingRequest(
   });
 }
 
+export async function withdrawLockedRequest(
+  transaction: Transaction,
+  { request, listing }: LockedRequest,
+): Promise<void> {
+  await updateRequest(transaction, request, { status: 'withdrawn' });
+  if (request.status === 'approved') {
+    await changeListingStatus(transaction, listing.id, { from: 'lent', to: 'active' });
+  }
+}
+
 export async function withdrawListingRequest(
   dependencies: Dependencies,
   actor: MemberActor,
@@ -84,15 +99,41 @@ export async function withdrawListingRequest(
       throw createRequestConflictError(request);
     }
 
-    await updateRequest(transaction, request, { status: 'withdrawn' });
-    if (request.status === 'approved') {
-      await changeListingStatus(transaction, listing.id, { from: 'lent', to: 'active' });
-    }
+    await withdrawLockedRequest(transaction, { request, listing });
     if (!(await hasBlockBetween(transaction, actor.userId, request.ownerMembershipId))) {
       await sendNotifications(transaction, dependencies, [
         createListingNotification(listing, 'requestWithdrawn', [request.ownerMembershipId]),
       ]);
     }
+  });
+}
+
+export async function cancelLockedLoan(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  { request, listing }: LockedRequest,
+): Promise<void> {
+  await updateRequest(transaction, request, { status: 'cancelled' });
+  await changeListingStatus(transaction, listing.id, { from: 'lent', to: 'active' });
+  await sendNotifications(transaction, dependencies, [
+    createListingNotification(listing, 'loanCancelled', [request.requesterMembershipId]),
+  ]);
+}
+
+export async function cancelLoan(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  requestId: string,
+): Promise<void> {
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const { request, listing } = await getRequestForUpdate(transaction, actor, requestId, 'owner');
+    if (request.status === 'cancelled') {
+      return;
+    }
+    if (!isLoanCancellable(request, actor.today)) {
+      throw createRequestConflictError(request);
+    }
+    await cancelLockedLoan(transaction, dependencies, { request, listing });
   });
 }
 

@@ -15,36 +15,55 @@ import { createListingNotification } from '../notifications.ts';
 
 type RequestRow = Selectable<DB['listingRequests']>;
 
+/** Only a loan leaves `approved`. */
 const NEXT_STATUSES: Record<ListingRequestStatus, ListingRequestStatus[]> = {
-  pending: ['approved', 'declined', 'withdrawn'],
-  approved: ['withdrawn', 'returned'],
+  pending: ['approved', 'declined', 'withdrawn', 'expired'],
+  approved: ['withdrawn', 'cancelled', 'returned', 'unreturned'],
   declined: [],
   withdrawn: [],
+  cancelled: [],
+  expired: [],
   returned: [],
+  unreturned: [],
 };
 
+export interface LockedRequest {
+  request: RequestRow;
+  listing: Selectable<DB['listings']>;
+}
+
 /** Every change to a request first locks its listing, which serialises the changes. */
-export async function getRequestForUpdate(
+export async function lockRequest(
   transaction: Transaction,
-  actor: MemberActor,
-  requestId: string,
-  role: 'owner' | 'requester',
-): Promise<{ request: RequestRow; listing: Selectable<DB['listings']> }> {
-  const requestQuery = transaction
-    .selectFrom('listingRequests')
-    .selectAll()
-    .where('id', '=', requestId)
-    .where(`${role}MembershipId`, '=', actor.membershipId);
-  const { listingId } = await requestQuery.executeTakeFirstOrThrow(
-    () => new ApiError('NOT_FOUND', { requestId }),
-  );
+  { id, listingId }: Pick<RequestRow, 'id' | 'listingId'>,
+): Promise<LockedRequest> {
   const listing = await transaction
     .selectFrom('listings')
     .selectAll()
     .where('id', '=', listingId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
-  return { request: await requestQuery.executeTakeFirstOrThrow(), listing };
+  const request = await transaction
+    .selectFrom('listingRequests')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return { request, listing };
+}
+
+export async function getRequestForUpdate(
+  transaction: Transaction,
+  actor: MemberActor,
+  requestId: string,
+  role: 'owner' | 'requester',
+): Promise<LockedRequest> {
+  const request = await transaction
+    .selectFrom('listingRequests')
+    .select(['id', 'listingId'])
+    .where('id', '=', requestId)
+    .where(`${role}MembershipId`, '=', actor.membershipId)
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { requestId }));
+  return lockRequest(transaction, request);
 }
 
 export async function publishRequestChange(
@@ -89,19 +108,20 @@ export async function updateRequest(
 export async function declinePendingRequests(
   transaction: Transaction,
   dependencies: Dependencies,
-  listing: Pick<ListingRow, 'id' | 'associationId' | 'ownerMembershipId' | 'title'>,
+  listing: Pick<ListingRow, 'id' | 'associationId' | 'title'>,
   event: 'requestDeclined' | 'givenToAnother',
 ): Promise<void> {
   const requests = await transaction
-    .updateTable('listingRequests')
-    .set({ status: 'declined' })
+    .selectFrom('listingRequests')
+    .selectAll()
     .where('listingId', '=', listing.id)
     .where('status', '=', 'pending')
-    .returning('requesterMembershipId')
     .execute();
+  for (const request of requests) {
+    await updateRequest(transaction, request, { status: 'declined' });
+  }
   const requesterIds = requests.map(({ requesterMembershipId }) => requesterMembershipId);
   await sendNotifications(transaction, dependencies, [
     createListingNotification(listing, event, requesterIds),
   ]);
-  await publishRequestChange(transaction, [listing.ownerMembershipId, ...requesterIds]);
 }

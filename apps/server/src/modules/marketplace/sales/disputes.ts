@@ -9,11 +9,14 @@ import { sql, type RawBuilder } from 'kysely';
 import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
 import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../../dependencies.ts';
+import { addMilliseconds, DAY_MS } from '../../../infrastructure/clock.ts';
 import { fetchPage } from '../../../infrastructure/database/pagination.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { createDisputeNotification, createSaleNotification } from '../notifications.ts';
 import { getOwnSale, selectSales, type SaleResult } from './read-sales.ts';
 import { getSaleForUpdate, payOutSeller, refundBuyer, updateSale } from './sale-status.ts';
+
+const DECISION_PERIOD_MS = 30 * DAY_MS;
 
 export async function reportSaleProblem(
   dependencies: Dependencies,
@@ -27,10 +30,12 @@ export async function reportSaleProblem(
       return;
     }
 
+    const now = dependencies.clock.now();
     await updateSale(transaction, sale, {
       status: 'disputed',
       problemDescription,
-      disputedAt: dependencies.clock.now(),
+      disputedAt: now,
+      refundDueAt: addMilliseconds(now, DECISION_PERIOD_MS),
     });
     await sendNotifications(transaction, dependencies, [
       createSaleNotification(sale, 'problemReported', [sale.sellerMembershipId]),

@@ -25,19 +25,26 @@ export async function refundSale(
   });
 }
 
-export async function payOutDueSales(dependencies: Dependencies): Promise<void> {
+/** Pays out the sales whose buyer has not answered, and refunds the disputes that nobody has resolved. */
+export async function endOverdueSales(dependencies: Dependencies): Promise<void> {
   const { database, clock } = dependencies;
+  const now = clock.now();
   const dueSales = await database
     .selectFrom('sales')
-    .select('invoiceId')
-    .where('status', '=', 'paid')
-    .where('payoutDueAt', '<=', clock.now())
+    .select(['invoiceId', 'status'])
+    .where((builder) =>
+      builder.or([
+        builder('status', '=', 'paid').and('payoutDueAt', '<=', now),
+        builder('status', '=', 'disputed').and('refundDueAt', '<=', now),
+      ]),
+    )
     .execute();
-  for (const { invoiceId } of dueSales) {
+  for (const { invoiceId, status } of dueSales) {
     await database.transaction().execute(async (transaction) => {
       const sale = await getSaleForUpdate(transaction, invoiceId);
-      if (sale.status === 'paid') {
-        await payOutSeller(transaction, dependencies, sale);
+      if (sale.status === status) {
+        const endSale = status === 'paid' ? payOutSeller : refundBuyer;
+        await endSale(transaction, dependencies, sale);
       }
     });
   }

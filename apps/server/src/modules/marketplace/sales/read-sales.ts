@@ -5,6 +5,10 @@ import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { selectMemberName } from '../../../core/accounts/member-name.ts';
+import {
+  selectInvoiceRefunds,
+  type InvoiceRefunds,
+} from '../../../core/billing/invoices/invoice-refunds.ts';
 import { findProceeds } from '../../../core/billing/proceeds.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
@@ -13,7 +17,12 @@ import type { DB } from '../../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 
 export type SaleRow = Selectable<DB['sales']>;
-export type SaleResult = SaleRow & { sellerName: string; buyerName: string };
+export type SaleResult = SaleRow & {
+  sellerName: string;
+  buyerName: string;
+  payoutStatus: InvoiceRefunds[number]['status'] | null;
+  refunds: InvoiceRefunds;
+};
 type SalesQuery = SelectQueryBuilder<DB, 'sales', SaleResult>;
 
 /** Selects from all sales of the actor's association. The caller adds the access filter. */
@@ -21,9 +30,19 @@ export function selectSales(database: Database, actor: MemberActor): SalesQuery 
   return database
     .selectFrom('sales')
     .selectAll('sales')
-    .select([
+    .select((builder) => [
       selectMemberName('sales.sellerMembershipId').as('sellerName'),
       selectMemberName('sales.buyerMembershipId').as('buyerName'),
+      selectInvoiceRefunds('sales.invoiceId').as('refunds'),
+      builder
+        .selectFrom('transfers')
+        .innerJoin('payments', 'payments.id', 'transfers.paymentId')
+        .select('transfers.status')
+        .whereRef('payments.invoiceId', '=', 'sales.invoiceId')
+        .where('transfers.kind', '=', 'payout')
+        .orderBy('transfers.createdAt', 'desc')
+        .limit(1)
+        .as('payoutStatus'),
     ])
     .where('associationId', '=', actor.associationId);
 }

@@ -46,6 +46,7 @@ export async function updateSale(
     payoutDueAt?: Date;
     problemDescription?: string;
     disputedAt?: Date;
+    refundDueAt?: Date;
   },
 ): Promise<void> {
   if (!NEXT_STATUSES[sale.status].includes(changes.status)) {
