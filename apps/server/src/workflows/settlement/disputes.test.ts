@@ -9,6 +9,7 @@ import { recordTestPayment } from '../../../test/factories/accounting.ts';
 import {
   completeTestPayment,
   getTestInvoice,
+  listTestInvoices,
   listTestLedgerEntries,
   onboardTestAssociation,
   sendTestChargeEvent,
@@ -18,6 +19,12 @@ import { getTestAccount, sumTestAccounts } from '../../../test/factories/ledger.
 import { createTestPaidSale } from '../../../test/factories/marketplace.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
+import {
+  createServiceCustomer,
+  createTestServiceOrder,
+  getTestServiceOrder,
+  invoiceTestOrder,
+} from '../../../test/factories/service-orders.ts';
 import { createTestPaidFee } from '../../../test/factories/settlement.ts';
 import { callBilling } from '../../../test/scenarios/billing-operations.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
@@ -30,6 +37,16 @@ const provider = server.fakes.paymentProvider;
 async function loseAndWinDispute(url: string) {
   await sendTestChargeEvent(url, 'disputeLost');
   await sendTestChargeEvent(url, 'disputeWon');
+}
+
+async function createPaidBooking() {
+  const resident = await createTestResident();
+  const { association } = resident;
+  await onboardTestAssociation(association);
+  const resource = await createTestResource(association, { priceOre: 10_000 });
+  const { invoiceId } = await createTestBooking(resident, resource);
+  const url = await completeTestPayment(resident, String(invoiceId));
+  return { association, url };
 }
 
 describe('an opened dispute', () => {
@@ -123,18 +140,35 @@ describe('a lost dispute that is later won', () => {
   });
 
   test('restores the revenue of a booking that has taken place', async () => {
-    const resident = await createTestResident();
-    const { association } = resident;
-    await onboardTestAssociation(association);
-    const resource = await createTestResource(association, { priceOre: 10_000 });
-    const { invoiceId } = await createTestBooking(resident, resource);
-    const url = await completeTestPayment(resident, String(invoiceId));
+    const { association, url } = await createPaidBooking();
     await setServerTime('2027-02-03T08:00:00Z');
 
     await loseAndWinDispute(url);
 
     expect(await sumTestAccounts(association.admin)).toMatchObject({ 3990: -10_000, 2890: 0 });
     expect(await listLedgerViolations(server.dependencies.database)).toEqual([]);
+  });
+
+  test('refunds a booking that the chargeback has cancelled', async () => {
+    const { url } = await createPaidBooking();
+
+    await loseAndWinDispute(url);
+
+    expect(await listTestLedgerEntries(url)).toContainEqual({ type: 'refund', amountOre: 10_000 });
+    expect(await listLedgerViolations(server.dependencies.database)).toEqual([]);
+  });
+
+  test('pays a service order again', async () => {
+    const customer = await createServiceCustomer();
+    const order = await createTestServiceOrder(customer, { preferredDate: '2027-02-01' });
+    await invoiceTestOrder(customer.supplier, order.id);
+    const [invoice] = await listTestInvoices(customer.resident);
+
+    await loseAndWinDispute(await completeTestPayment(customer.resident, invoice.id));
+
+    expect(await getTestServiceOrder(customer.resident, order.id)).toMatchObject({
+      status: 'paid',
+    });
   });
 
   test('pays the seller of a completed sale again, less the fee', async () => {
