@@ -1,4 +1,5 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { disableBookings } from './admin/disable-bookings.ts';
 import { cancelHouseholdBookings, cancelLastMemberBookings } from './cancel-booking.ts';
 import { listBookingsCalendarEntries } from './household-calendar.ts';
 import { registerBookingsJobs } from './jobs.ts';
@@ -23,6 +24,6 @@ export const bookingsModule: ModuleDefinition = {
     await deleteMemberPin(transaction, membership.id);
     await cancelLastMemberBookings(transaction, dependencies, membership);
   },
-  disableModule: null,
+  disableModule: disableBookings,
   personalDataRules: bookingsPersonalDataRules,
 };

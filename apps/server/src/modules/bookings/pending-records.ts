@@ -1,12 +1,16 @@
 import type { PendingRecords, PendingScope } from '../../core/features/pending-records.ts';
 import { getInstant } from '../../infrastructure/calendar.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
+import { listOpenBookings } from './admin/disable-bookings.ts';
 import { selectHouseholdBookings } from './bookings.ts';
 
 export function listPendingBookingsRecords(
   database: Database,
   scope: PendingScope,
 ): PendingRecords[] {
+  if (scope.subject === 'association') {
+    return listOpenBookings(database, scope.now, scope.associationId);
+  }
   if (scope.subject !== 'household') {
     return [];
   }
