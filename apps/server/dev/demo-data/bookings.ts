@@ -7,6 +7,10 @@ import { createBlock } from '../../src/modules/bookings/admin/blocks.ts';
 import { createBooking } from '../../src/modules/bookings/create-booking.ts';
 import { createResource } from '../../src/modules/bookings/resources.ts';
 import { computeSlots } from '../../src/modules/bookings/slots/schedule.ts';
+import {
+  createWallScreen,
+  pairWallScreen,
+} from '../../src/modules/bookings/wall-screen/wall-screens.ts';
 import { payDemoInvoice } from './billing.ts';
 import type { DemoContext } from './demo-context.ts';
 
@@ -68,6 +72,12 @@ export async function seedBookings(context: DemoContext): Promise<void> {
       }
     }
   }
+
+  const { code } = await createWallScreen(dependencies, admin, {
+    name: 'Källaren',
+    resourceIds: [laundry.id, secondLaundry.id, sauna.id],
+  });
+  await pairWallScreen(dependencies, code, '127.0.0.1');
 
   const blockDate = addDays(admin.today, 3);
   for (const { id: resourceId } of [laundry, secondLaundry]) {

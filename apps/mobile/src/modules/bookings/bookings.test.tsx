@@ -4,6 +4,7 @@ import { RESOURCE_PRESETS } from '@brf/contract/modules/bookings/presets';
 import { addDays } from '@brf/contract/values/dates';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  ALL_DAY_SCHEDULE,
   createResidentAndResource,
   createTestBooking,
   createTestResource,
@@ -159,4 +160,16 @@ test('a booking that the board has cancelled shows the reason and no deadline', 
 
   expect(await screen.findByText(/cancelled the booking. Heater repair/)).toBeOnTheScreen();
   expect(screen.queryByText('Cancel by')).toBeNull();
+});
+
+test('finishing a booking in progress frees the limit', async () => {
+  const { resident, resource } = await createResidentAndResource({ schedule: ALL_DAY_SCHEDULE });
+  await renderApp(resident, `resources/${resource.id}`);
+  await pressButton(/^Today.*Free/);
+  await pressButton('Book');
+  await pressButton(/Mine/);
+
+  await pressButton('Finish now');
+
+  expect(await screen.findByText('You have 0 of 2 bookings')).toBeOnTheScreen();
 });

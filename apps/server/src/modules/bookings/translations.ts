@@ -21,6 +21,8 @@ const en = {
   },
   statuses: { free: 'Free', own: 'Yours', taken: 'Booked', blocked: 'Closed' },
   formatFreeCount: (count: number): string => `${count} free`,
+  formatClosure: (name: string, time: string, reason: string): string =>
+    `${name} is closed ${time}: ${reason}`,
   formatWeekNumber: (weekNumber: number): string => `Week ${weekNumber}`,
   formatSheetHint: (time: string): string =>
     `Printed ${time}. Writing on this sheet does not book a slot. Book in the app, on the screen if there is one, or through the board.`,
@@ -45,6 +47,7 @@ const sv: typeof en = {
   },
   statuses: { free: 'Ledig', own: 'Er tid', taken: 'Bokad', blocked: 'Stängt' },
   formatFreeCount: (count) => `${count} lediga`,
+  formatClosure: (name, time, reason) => `${name} har stängt ${time}: ${reason}`,
   formatWeekNumber: (weekNumber) => `Vecka ${weekNumber}`,
   formatSheetHint: (time) =>
     `Utskrivet ${time}. Det går inte att boka genom att skriva på bladet. Boka i appen, på skärmen om det finns en, eller genom styrelsen.`,

@@ -40,6 +40,9 @@ function WeekSheetRows({ resource }: { resource: Resource }): ReactNode {
   const { t } = useTranslation();
   const today = useFormatters().getToday();
   const openSheet = useOpenFile(downloadWeekSheetEndpoint);
+  if (resource.isArchived || resource.schedule.type === 'nights') {
+    return null;
+  }
   const weeks = [
     { title: t('bookings.admin.printThisWeek'), date: today },
     { title: t('bookings.admin.printNextWeek'), date: addDays(today, DAYS_PER_WEEK) },
@@ -175,7 +178,7 @@ export function AdminResourceScreen(): ReactNode {
         header={
           <>
             <ResourceActions resourceId={resourceId} />
-            {resource && !resource.isArchived && <WeekSheetRows resource={resource} />}
+            {resource && <WeekSheetRows resource={resource} />}
             <BlockList resourceId={resourceId} />
             <Section title={t('bookings.admin.upcomingBookings')} />
           </>

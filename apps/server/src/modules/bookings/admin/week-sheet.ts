@@ -1,3 +1,4 @@
+import { ApiError } from '@brf/contract/errors';
 import type { downloadWeekSheetEndpoint } from '@brf/contract/modules/bookings/admin';
 import { shortenHours } from '@brf/contract/modules/bookings/week-table';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
@@ -46,6 +47,11 @@ export async function renderWeekSheet(
 
   const blocks: Block[] = [];
   for (const room of await listRooms(database, actor, resourceId)) {
+    if (room.schedule.type === 'nights') {
+      throw new ApiError('INVALID_INPUT', {
+        issues: ['resourceId: A schedule of nights has no week sheet'],
+      });
+    }
     const week = await loadWeek(dependencies, viewer, [room], monday);
     blocks.push(
       { type: 'subheading', text: room.name },

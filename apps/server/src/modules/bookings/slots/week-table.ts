@@ -1,3 +1,4 @@
+import type { Resource } from '@brf/contract/modules/bookings';
 import {
   buildWeekTable,
   DAYS_PER_WEEK,
@@ -11,8 +12,10 @@ import { getLocalDate } from '../../../infrastructure/calendar.ts';
 import { bookingsTranslations, formatClockTime, formatInterval } from '../translations.ts';
 import { listSlots, type SlotRow, type SlotViewer } from './slots.ts';
 
+type Room = Pick<Resource, 'id' | 'name'>;
+
 export interface Week extends WeekTable<SlotRow> {
-  /** One sentence per block reason. */
+  /** One sentence per room and block reason. */
   closureTexts: string[];
 }
 
@@ -20,7 +23,7 @@ export interface Week extends WeekTable<SlotRow> {
 export async function loadWeek(
   dependencies: Dependencies,
   viewer: SlotViewer & { language: Language },
-  rooms: [{ id: string }, ...{ id: string }[]],
+  rooms: [Room, ...Room[]],
   firstDate: string,
 ): Promise<Week> {
   const { timeZone, language } = viewer;
@@ -34,9 +37,14 @@ export async function loadWeek(
     date: getLocalDate(startsAt, timeZone),
     hours: `${formatClockTime(startsAt, timeZone)}–${formatClockTime(endsAt, timeZone)}`,
   }));
-  const closureTexts = listClosures(roomSlots).map(
-    (closure) =>
-      `${bookingsTranslations[language].statuses.blocked} ${formatInterval(closure, timeZone, language)}: ${closure.reason}`,
+  const closureTexts = rooms.flatMap(({ id, name }) =>
+    listClosures(slots.filter(({ resourceId }) => resourceId === id)).map((closure) =>
+      bookingsTranslations[language].formatClosure(
+        name,
+        formatInterval(closure, timeZone, language),
+        closure.reason,
+      ),
+    ),
   );
   return { ...table, closureTexts };
 }
@@ -48,12 +56,13 @@ export function formatCell({ slot, freeCount }: WeekCell<SlotRow>, language: Lan
     : texts.statuses[slot.status];
 }
 
-/** Returns `Mon 1 Feb` for `2027-02-01`. */
-export function formatDay(date: string, language: Language): string {
-  return new Date(date).toLocaleDateString(language === 'sv' ? 'sv-SE' : 'en-GB', {
+/** Returns `Mon 1` for `2027-02-01`, or `Mon 1 Feb` with `month`. */
+export function formatDay(date: string, language: Language, month?: 'short'): string {
+  const text = new Date(date).toLocaleDateString(language === 'sv' ? 'sv-SE' : 'en-GB', {
     weekday: 'short',
     day: 'numeric',
-    month: 'short',
+    month,
     timeZone: 'UTC',
   });
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -167,6 +167,7 @@ async function renderSignIn(
     message,
     heading: slotText ?? texts.ownBookings,
     submitLabel: slotText === undefined ? texts.continue : texts.book,
+    apartmentNumber,
     hasLettersInNumbers: apartmentWithLetters !== undefined,
     fields: {
       action: slotText === undefined ? 'listBookings' : 'book',

@@ -110,7 +110,7 @@ export async function renderWeek(context: PageContext, message?: Message): Promi
     ),
     hours: week.hours.map(shortenHours),
     days: week.days.map(({ date, cells }) => ({
-      label: date === screen.today ? texts.today : formatDay(date, language),
+      label: date === screen.today ? texts.today : formatDay(date, language, 'short'),
       cells: cells.map((cell) => cell && { ...cell.slot, label: formatCell(cell, language) }),
     })),
     closureTexts: week.closureTexts,
@@ -125,6 +125,8 @@ interface Step {
   /** The hidden fields of the step's form. */
   fields?: Partial<PageRequest>;
   submitLabel?: string;
+  /** Kept after a wrong PIN. */
+  apartmentNumber?: string;
   hasLettersInNumbers?: boolean;
   bookings?: object[];
 }

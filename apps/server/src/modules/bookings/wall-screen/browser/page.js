@@ -24,7 +24,7 @@ function getViewData() {
 function showHtml(html) {
   shownHtml = html;
   main.innerHTML = html;
-  main.querySelector('input:not([type=hidden])')?.focus();
+  main.querySelector('input:invalid')?.focus();
 }
 
 async function fetchView(query, sessionToken) {
@@ -95,7 +95,12 @@ async function pollView() {
 
 function pressKey(key) {
   if (key === 'next') {
-    main.querySelector('[name=pin]').focus();
+    const emptyInput = main.querySelector('input:invalid');
+    if (emptyInput === null) {
+      activeInput.form.requestSubmit();
+    } else {
+      emptyInput.focus();
+    }
     return;
   }
   const { value, maxLength } = activeInput;
