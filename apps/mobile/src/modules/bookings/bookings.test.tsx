@@ -165,7 +165,7 @@ test('a booking that the board has cancelled shows the reason and no deadline', 
 test('finishing a booking in progress frees the limit', async () => {
   const { resident, resource } = await createResidentAndResource({ schedule: ALL_DAY_SCHEDULE });
   await renderApp(resident, `resources/${resource.id}`);
-  await pressButton(/^Today.*Free/);
+  await pressButton(/00:00.*Free/);
   await pressButton('Book');
   await pressButton(/Mine/);
 
