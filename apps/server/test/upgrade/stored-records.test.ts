@@ -1,5 +1,6 @@
 import { getSessionEndpoint } from '@brf/contract/core/accounts';
 import { downloadDocumentEndpoint, listDocumentsEndpoint } from '@brf/contract/modules/documents';
+import { listSaleDisputesEndpoint } from '@brf/contract/modules/marketplace/sales';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { startPayeeOnboarding } from '../../src/core/billing/payee-accounts.ts';
@@ -102,4 +103,10 @@ test('a stored notification about a post has that post as its source', async () 
 
   expect(notifications).not.toEqual([]);
   expect(notifications.filter(({ path, sourceId }) => path !== `posts/${sourceId}`)).toEqual([]);
+});
+
+test('a stored dispute gets a refund deadline', async () => {
+  const { items } = await getUser('demoAdmin').apiClient.callEndpoint(listSaleDisputesEndpoint, {});
+
+  expect(items).toMatchObject([{ status: 'disputed', refundDueAt: expect.any(String) }]);
 });

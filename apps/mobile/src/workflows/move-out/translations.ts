@@ -25,7 +25,7 @@ const en = {
   cancelledNotice:
     'The board of {{associationName}} has cancelled your move-in. Contact them if that is wrong.',
   formerNotice:
-    'You no longer live in {{associationName}}. Your invoices, receipts and payouts remain here.',
+    'You no longer live in {{associationName}}. Your invoices, receipts, orders and payouts remain here.',
   payouts: 'Payouts',
   noPayouts: 'No payouts',
   noPayoutsHint: 'Money from things you have sold to neighbours appears here.',
@@ -74,7 +74,7 @@ const sv: typeof en = {
   cancelledNotice:
     'Styrelsen i {{associationName}} har ställt in din inflyttning. Kontakta dem om det är fel.',
   formerNotice:
-    'Du bor inte längre i {{associationName}}. Dina fakturor, kvitton och utbetalningar finns kvar här.',
+    'Du bor inte längre i {{associationName}}. Dina fakturor, kvitton, beställningar och utbetalningar finns kvar här.',
   payouts: 'Utbetalningar',
   noPayouts: 'Inga utbetalningar',
   noPayoutsHint: 'Här visas pengar för sådant du har sålt till grannar.',
