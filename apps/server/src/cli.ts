@@ -5,6 +5,7 @@ import { registerSuppliersCommands } from './core/suppliers/commands.ts';
 import { runCommand } from './infrastructure/cli/run-command.ts';
 import { exitWithError } from './infrastructure/exit-with-error.ts';
 import { registerJobsCommands } from './infrastructure/jobs/commands.ts';
+import { registerApplicationsCommands } from './modules/applications/commands.ts';
 import { registerConsumptionCommands } from './modules/consumption/commands.ts';
 import { registerGroceriesCommands } from './modules/groceries/commands.ts';
 import { registerLocksCommands } from './modules/locks/commands.ts';
@@ -22,6 +23,7 @@ program
 registerJobsCommands(program);
 registerAssociationsCommands(program);
 registerHouseholdsCommands(program);
+registerApplicationsCommands(program);
 registerLocksCommands(program);
 registerConsumptionCommands(program);
 registerAccountingCommands(program);

@@ -7,6 +7,7 @@ import { createApp } from './infrastructure/http/create-app.ts';
 import { createOpenApiDocument } from './infrastructure/http/openapi.ts';
 import { Router } from './infrastructure/http/router.ts';
 import { attachSocketServer } from './infrastructure/realtime/socket-server.ts';
+import { registerApplicationWorkflowRoutes } from './workflows/applications/routes.ts';
 import { registerBoardJobs } from './workflows/board/jobs.ts';
 import { registerBoardRoutes } from './workflows/board/routes.ts';
 import { registerCalendarRoutes } from './workflows/calendar/routes.ts';
@@ -26,6 +27,7 @@ function registerRoutes(router: Router, dependencies: Dependencies): void {
     feature.registerRoutes?.(router, dependencies);
   }
   // These workflows combine the features.
+  registerApplicationWorkflowRoutes(router, dependencies);
   registerBoardRoutes(router, dependencies);
   registerCalendarRoutes(router, dependencies);
   registerHomeRoutes(router, dependencies);

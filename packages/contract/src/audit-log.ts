@@ -5,6 +5,7 @@ import { deliveryAuditActions } from './core/delivery.ts';
 import { householdsAuditActions } from './core/households.ts';
 import { registersAuditActions } from './core/registers.ts';
 import { suppliersAuditActions } from './core/suppliers.ts';
+import { applicationsAuditActions } from './modules/applications.ts';
 import { bookingsAuditActions } from './modules/bookings.ts';
 import { consumptionAuditActions } from './modules/consumption.ts';
 import { contactsAuditActions } from './modules/contacts.ts';
@@ -18,6 +19,7 @@ import { gymAuditActions } from './modules/gym.ts';
 import { locksAuditActions } from './modules/locks.ts';
 import { marketplaceAuditActions } from './modules/marketplace.ts';
 import { serviceOrdersAuditActions } from './modules/service-orders.ts';
+import { spacesAuditActions } from './modules/spaces.ts';
 import { defineEndpoint } from './protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from './protocol/pagination.ts';
 import { allowUnknown } from './protocol/unknown-values.ts';
@@ -50,6 +52,8 @@ export const auditActionSchema = z.enum([
   ...groceriesAuditActions,
   ...moveOutAuditActions,
   ...subletsAuditActions,
+  ...applicationsAuditActions,
+  ...spacesAuditActions,
   ...moderationAuditActions,
 ]);
 export type AuditAction = z.infer<typeof auditActionSchema>;

@@ -9,6 +9,7 @@ import { notificationsErrors } from './core/notifications.ts';
 import { registersErrors } from './core/registers.ts';
 import { spreadsheetsErrors } from './core/spreadsheets.ts';
 import { suppliersErrors } from './core/suppliers.ts';
+import { applicationsErrors } from './modules/applications.ts';
 import { bookingsErrors } from './modules/bookings.ts';
 import { consumptionErrors } from './modules/consumption.ts';
 import { contactsErrors } from './modules/contacts.ts';
@@ -23,6 +24,7 @@ import { locksErrors } from './modules/locks.ts';
 import { marketplaceErrors } from './modules/marketplace.ts';
 import { messagesErrors } from './modules/messages.ts';
 import { serviceOrdersErrors } from './modules/service-orders.ts';
+import { spacesErrors } from './modules/spaces.ts';
 import { accountingErrors } from './workflows/accounting.ts';
 import { moderationErrors } from './workflows/moderation.ts';
 import { moduleSettingsErrors } from './workflows/module-settings.ts';
@@ -80,6 +82,8 @@ const errorDefinitions = {
   ...moduleSettingsErrors,
   ...moveOutErrors,
   ...subletsErrors,
+  ...applicationsErrors,
+  ...spacesErrors,
   ...personalDataErrors,
   ...moderationErrors,
 } as const satisfies Record<string, readonly [status: number, message: string]>;

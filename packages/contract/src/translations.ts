@@ -10,6 +10,20 @@ const en = {
     pests: 'Pests',
     other: 'Other',
   },
+  spaceTypes: {
+    garage: 'Garage',
+    outdoor: 'Parking',
+    charging: 'Charging space',
+    storage: 'Storage',
+  },
+  workTypes: {
+    load_bearing: 'Load-bearing walls or floors',
+    pipes: 'Pipes for water, drains, heating or gas',
+    ventilation: 'Ventilation, including a kitchen fan',
+    fire_safety: 'A fireplace, a flue or fire protection',
+    heritage: 'Details of historical value',
+    other_substantial: 'Another substantial change',
+  },
   invoiceKinds: {
     fee: 'Monthly fee',
     gym: 'Gym membership',
@@ -55,6 +69,20 @@ const sv: typeof en = {
     lift: 'Hiss',
     pests: 'Skadedjur',
     other: 'Övrigt',
+  },
+  spaceTypes: {
+    garage: 'Garageplats',
+    outdoor: 'P-plats',
+    charging: 'Laddplats',
+    storage: 'Förråd',
+  },
+  workTypes: {
+    load_bearing: 'Bärande väggar eller bjälklag',
+    pipes: 'Ledningar för vatten, avlopp, värme eller gas',
+    ventilation: 'Ventilation, även köksfläkt',
+    fire_safety: 'Eldstad, rökkanal eller brandskydd',
+    heritage: 'Kulturhistoriskt värdefulla detaljer',
+    other_substantial: 'Annan väsentlig förändring',
   },
   invoiceKinds: {
     fee: 'Månadsavgift',

@@ -15,6 +15,10 @@ import { suppliersScreens, type SuppliersParamList } from '../core/suppliers/scr
 import { termsOfUseScreens, type TermsOfUseParamList } from '../core/terms-of-use/screens.ts';
 import { userBlocksScreens, type UserBlocksParamList } from '../core/user-blocks/screens.ts';
 import {
+  applicationsScreens,
+  type ApplicationsParamList,
+} from '../modules/applications/screens.ts';
+import {
   bookingsScreens,
   bookingsTab,
   type BookingsParamList,
@@ -35,6 +39,7 @@ import {
   serviceOrdersScreens,
   type ServiceOrdersParamList,
 } from '../modules/service-orders/screens.ts';
+import { spacesScreens, type SpacesParamList } from '../modules/spaces/screens.ts';
 import type { ScreenDefinitions } from '../navigation/screen-definition.ts';
 import { accountingScreens, type AccountingParamList } from '../workflows/accounting/screens.ts';
 import { boardScreens, boardTab, type BoardParamList } from '../workflows/board/screens.ts';
@@ -73,6 +78,8 @@ type StackParamList = AccountsParamList &
   LocksParamList &
   BillingParamList &
   MessagesParamList &
+  ApplicationsParamList &
+  SpacesParamList &
   EventsParamList &
   CalendarParamList &
   FaultsParamList &
@@ -110,6 +117,8 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...locksScreens,
   ...billingScreens,
   ...messagesScreens,
+  ...applicationsScreens,
+  ...spacesScreens,
   ...eventsScreens,
   ...calendarScreens,
   ...faultsScreens,

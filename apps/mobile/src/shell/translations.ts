@@ -16,6 +16,8 @@ import { termsOfUseTranslations } from '../core/terms-of-use/translations.ts';
 import { timelinesTranslations } from '../core/timelines/translations.ts';
 import { userBlocksTranslations } from '../core/user-blocks/translations.ts';
 import { commonTranslations } from '../i18n/common-translations.ts';
+import { apartmentTransfersTranslations } from '../modules/applications/apartment-transfers/translations.ts';
+import { applicationsTranslations } from '../modules/applications/translations.ts';
 import { bookingsTranslations } from '../modules/bookings/translations.ts';
 import { consumptionTranslations } from '../modules/consumption/translations.ts';
 import { contactsTranslations } from '../modules/contacts/translations.ts';
@@ -30,6 +32,7 @@ import { locksTranslations } from '../modules/locks/translations.ts';
 import { marketplaceTranslations } from '../modules/marketplace/translations.ts';
 import { messagesTranslations } from '../modules/messages/translations.ts';
 import { serviceOrdersTranslations } from '../modules/service-orders/translations.ts';
+import { spacesTranslations } from '../modules/spaces/translations.ts';
 import { accountingTranslations } from '../workflows/accounting/translations.ts';
 import { boardTranslations } from '../workflows/board/translations.ts';
 import { calendarTranslations } from '../workflows/calendar/translations.ts';
@@ -58,6 +61,9 @@ function getFeatureTexts(language: Language) {
     documents: documentsTranslations[language],
     timelines: timelinesTranslations[language],
     messages: messagesTranslations[language],
+    applications: applicationsTranslations[language],
+    apartmentTransfers: apartmentTransfersTranslations[language],
+    spaces: spacesTranslations[language],
     events: eventsTranslations[language],
     calendarEntries: calendarEntriesTranslations[language],
     calendar: calendarTranslations[language],

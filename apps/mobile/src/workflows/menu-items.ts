@@ -5,6 +5,7 @@ import { deliveryMenuItems } from '../core/delivery/menu-items.ts';
 import { householdsMenuItems } from '../core/households/menu-items.ts';
 import { registersMenuItems } from '../core/registers/menu-items.ts';
 import { suppliersMenuItems } from '../core/suppliers/menu-items.ts';
+import { applicationsMenuItems } from '../modules/applications/menu-items.ts';
 import { bookingsMenuItems } from '../modules/bookings/menu-items.ts';
 import { consumptionMenuItems } from '../modules/consumption/menu-items.ts';
 import { contactsMenuItems } from '../modules/contacts/menu-items.ts';
@@ -19,6 +20,7 @@ import { locksMenuItems } from '../modules/locks/menu-items.ts';
 import { marketplaceMenuItems } from '../modules/marketplace/menu-items.ts';
 import { messagesMenuItems } from '../modules/messages/menu-items.ts';
 import { serviceOrdersMenuItems } from '../modules/service-orders/menu-items.ts';
+import { spacesMenuItems } from '../modules/spaces/menu-items.ts';
 import type { GroupedMenuItem, MenuItem } from '../navigation/screen-definition.ts';
 import { accountingMenuItems } from './accounting/menu-items.ts';
 import { calendarMenuItems } from './calendar/menu-items.ts';
@@ -43,6 +45,8 @@ const menuItems: GroupedMenuItem[] = [
   ...faultsMenuItems,
   ...messagesMenuItems,
   ...documentsMenuItems,
+  ...applicationsMenuItems,
+  ...spacesMenuItems,
   ...consumptionMenuItems,
   ...contactsMenuItems,
   ...gymMenuItems,

@@ -10,6 +10,7 @@ import {
   DEMO_CARETAKER_EMAIL,
   DEMO_RESIDENT_EMAIL,
 } from './accounts.ts';
+import { seedApplications } from './applications.ts';
 import { seedBilling } from './billing.ts';
 import { seedBookings } from './bookings.ts';
 import { seedConsumption } from './consumption.ts';
@@ -29,6 +30,7 @@ import { seedMessages } from './messages.ts';
 import { seedModeration } from './moderation.ts';
 import { seedRegisters } from './registers.ts';
 import { seedServiceOrders } from './service-orders.ts';
+import { seedSpaces } from './spaces.ts';
 import { seedSublets } from './sublets.ts';
 import { seedSuppliers } from './suppliers.ts';
 
@@ -62,6 +64,8 @@ export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fak
   await seedGroceries(context);
   await seedModeration(context);
   await seedSublets(context);
+  await seedApplications(context);
+  await seedSpaces(context);
 }
 
 /** Only hashes of codes are stored, so each start issues another invite. */

@@ -15,6 +15,7 @@ import { suppliersFeature } from '../core/suppliers/feature.ts';
 import { timelinesFeature } from '../core/timelines/feature.ts';
 import { userBlocksFeature } from '../core/user-blocks/feature.ts';
 import type { MemberActor } from '../infrastructure/http/actor.ts';
+import { applicationsModule } from '../modules/applications/module.ts';
 import { bookingsModule } from '../modules/bookings/module.ts';
 import { consumptionModule } from '../modules/consumption/module.ts';
 import { contactsModule } from '../modules/contacts/module.ts';
@@ -30,6 +31,7 @@ import { locksModule } from '../modules/locks/module.ts';
 import { marketplaceModule } from '../modules/marketplace/module.ts';
 import { messagesModule } from '../modules/messages/module.ts';
 import { serviceOrdersModule } from '../modules/service-orders/module.ts';
+import { spacesModule } from '../modules/spaces/module.ts';
 import { accountingFeature } from './accounting/feature.ts';
 import { moderationFeature } from './moderation/feature.ts';
 import { settlementFeature } from './settlement/feature.ts';
@@ -40,6 +42,8 @@ export const modules: Record<ModuleName, ModuleDefinition> = {
   documents: documentsModule,
   contacts: contactsModule,
   messages: messagesModule,
+  applications: applicationsModule,
+  spaces: spacesModule,
   events: eventsModule,
   faults: faultsModule,
   bookings: bookingsModule,

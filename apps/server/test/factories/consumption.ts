@@ -1,10 +1,15 @@
 import type { ImportMode } from '@brf/contract/core/spreadsheets';
-import { importMeterReadingsEndpoint } from '@brf/contract/modules/consumption';
+import {
+  importMeterReadingsEndpoint,
+  updateTariffsEndpoint,
+} from '@brf/contract/modules/consumption';
 import { addMonths } from '@brf/contract/values/dates';
+import { createTestFeePayer, setTestFee } from './fees.ts';
 import {
   createTestApartment,
   createTestAssociation,
   createTestResident,
+  setTestModuleEnabled,
   type TestResident,
 } from './members.ts';
 
@@ -45,4 +50,33 @@ export function importTestReadings(
 export function getPreviousMonth() {
   const today = new Date().toLocaleDateString('sv-SE', { timeZone: 'Europe/Stockholm' });
   return addMonths(today.slice(0, 7), -1);
+}
+
+/** The fee is 4,200 kr, and electricity is billed at 2,10 kr from January. */
+export async function createTestMeteredPayer() {
+  const resident = await createTestFeePayer();
+  const { admin } = resident.association;
+  await setTestModuleEnabled(admin, 'consumption', true);
+  await setTestFee(resident);
+  await admin.apiClient.callEndpoint(updateTariffsEndpoint, {
+    waterPriceOre: 4000,
+    hotWaterPriceOre: 9000,
+    electricityPriceOre: 210,
+    startMonth: '2027-01',
+    isBilled: true,
+    version: 0,
+  });
+  return resident;
+}
+
+export function importTestMeterRows({ association, apartment }: TestResident, ...rows: string[]) {
+  const lines = [
+    'Lägenhetsnummer;Typ;Månad;Värde',
+    ...rows.map((row) => `${apartment.apartmentNumber};${row}`),
+  ];
+  return association.admin.apiClient.uploadFile(
+    importMeterReadingsEndpoint,
+    { mode: 'save' },
+    lines.join('\n'),
+  );
 }

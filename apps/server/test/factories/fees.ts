@@ -106,3 +106,9 @@ export async function createTestOneOffInvoice(
   const { ocr } = await getTestInvoice(resident, charge.id);
   return { ...charge, ocr: String(ocr) };
 }
+
+/** Issues the pending notices, and returns the resident's latest open invoice. */
+export async function issueTestNotice(resident: TestResident) {
+  await resident.association.admin.apiClient.callEndpoint(issueFeeInvoicesEndpoint, {});
+  return (await listTestInvoices(resident)).slice(-1)[0];
+}

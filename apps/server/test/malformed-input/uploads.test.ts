@@ -51,6 +51,11 @@ const validFiles = [
     name: 'importBankFileEndpoint',
     content: 'Bokföringsdag;Text;Belopp\n2027-01-29;Avgift;4200,00',
   },
+  {
+    name: 'importSpacesEndpoint',
+    content: 'Plats;Typ;Hyra;Lägenhet;Från\n14;Garage;650;1;2020-01-01',
+  },
+  { name: 'importSpaceQueueEndpoint', content: 'Lägenhet;Typ;Ködatum\n1;Förråd;2020-01-01' },
   { name: 'importFeesEndpoint', content: 'apartmentNumber;monthlyFee;startMonth\n1;4200;2027-04' },
   {
     name: 'importMeterReadingsEndpoint',

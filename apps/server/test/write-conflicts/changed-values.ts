@@ -3,6 +3,7 @@ import { ledgerAccountSchema } from '@brf/contract/core/ledger';
 import { getDoorEndpoint } from '@brf/contract/modules/locks';
 import { z } from 'zod';
 import type { AuthorisationCase } from '../authorisation/authorisation-case.ts';
+import { createOwnerInput } from '../factories/applications.ts';
 import { NIGHTS_SCHEDULE } from '../factories/bookings.ts';
 import { createTestOneOffInvoice } from '../factories/fees.ts';
 import { uploadTestDocument, uploadTestPhoto } from '../factories/files.ts';
@@ -63,6 +64,9 @@ const valueFactories: Record<string, (fixture: Fixture) => unknown> = {
     return (await createTestSublet({ association, apartment }, period)).id;
   },
   audience: () => ({ type: 'owners', ids: [] }),
+  owners: () => [createOwnerInput('Other Owner')],
+  replacedItemId: () => randomUUID(),
+  workTypes: () => ['heritage'],
   period: () => TEST_PERIOD,
   publicationTime: () => TEST_PERIOD.start,
   items: () => [{ sku: 'other', quantity: 1, priceOre: 1000 }],

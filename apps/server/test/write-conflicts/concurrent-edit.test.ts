@@ -46,6 +46,12 @@ const UNVERSIONED_PATHS = {
     '/v1/accounting/households/:householdId/reminders-paused',
     '/v1/apartments/:apartmentId/meter-readings/:month/:kind',
     '/v1/sublets/:subletId/end',
+    '/v1/applications/:applicationId/sublet-end',
+    '/v1/household/noise-notice',
+    '/v1/household/space-queues/:type',
+    '/v1/household/space-contracts/:contractId/notice',
+    '/v1/space-contracts/:contractId/end',
+    '/v1/space-queues/:type/:apartmentId',
     '/v1/register-entries/:entryId/account',
     '/v1/apartments/:apartmentId/move-out/date',
     '/v1/members/:membershipId/role',
@@ -60,6 +66,8 @@ const UNVERSIONED_PATHS = {
 /** For the endpoints whose authorisation case has no input. */
 const INPUT_FIELDS: Record<string, object> = {
   'PUT /v1/association': { timeZone: 'Europe/Stockholm', version: 1 },
+  'PUT /v1/application-settings': { version: 0 },
+  'PUT /v1/space-settings': { version: 0 },
   'PUT /v1/billing-settings': { version: 0 },
   'PUT /v1/consumption/tariffs': { version: 0 },
   'PUT /v1/accounting/account-numbers': { version: 0 },

@@ -16,6 +16,7 @@ export const notificationCategorySchema = z.enum([
   'replies',
   'posts',
   'messages',
+  'applications',
   'events',
   'faults',
   'payments',

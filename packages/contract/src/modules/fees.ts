@@ -27,6 +27,7 @@ export const feesErrors = {
   FEE_OUT_OF_RANGE: [400, 'The adjusted fee is not from 3 to 1,000,000 kr'],
   NO_WAY_TO_PAY: [409, 'The association has no bankgiro number and takes no fees in the app'],
   PARTICIPATION_SHARE_MISSING: [409, 'An apartment has no participation share'],
+  FEE_EXTRA_HAS_CONTRACT: [409, "The household's space is already billed through its contract"],
   TOO_MANY_FEE_EXTRAS: [409, 'The household has the maximum number of extras'],
 } as const;
 

@@ -1,6 +1,7 @@
 export type Topic =
   | 'accounting'
   | 'apartments'
+  | 'applications'
   | 'approved-devices'
   | 'billing'
   | 'bookings'
@@ -27,6 +28,7 @@ export type Topic =
   | 'members'
   | 'messages'
   | 'news'
+  | 'noiseNotices'
   | 'notificationPreferences'
   | 'notifications'
   | 'payees'
@@ -38,6 +40,7 @@ export type Topic =
   | 'service-orders'
   | 'session'
   | 'slots'
+  | 'spaces'
   | 'suppliers'
   | 'tariffs'
   | 'userBlocks';

@@ -5,6 +5,8 @@ export const moduleNameSchema = z.enum([
   'documents',
   'contacts',
   'messages',
+  'applications',
+  'spaces',
   'events',
   'faults',
   'bookings',

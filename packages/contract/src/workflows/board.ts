@@ -29,6 +29,7 @@ export const listBoardTasksEndpoint = defineEndpoint({
     'session',
     'accounting',
     'apartments',
+    'applications',
     'billing',
     'contentReports',
     'deliveries',
@@ -38,6 +39,7 @@ export const listBoardTasksEndpoint = defineEndpoint({
     'members',
     'messages',
     'sales',
+    'spaces',
   ],
   input: z.object({}),
   output: z.object({

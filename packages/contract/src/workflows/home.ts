@@ -45,6 +45,8 @@ export const getHomeEndpoint = defineEndpoint({
     'news',
     'apartments',
     'invites',
+    'applications',
+    'spaces',
     'notifications',
     'faults',
     'billing',

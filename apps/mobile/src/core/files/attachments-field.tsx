@@ -15,7 +15,10 @@ import type { DraftFile } from './use-file-uploader.ts';
 export function AttachmentsField<Input extends FieldValues, Output>({
   control,
   name,
-}: Pick<FieldProps<Input, Output, DraftFile[]>, 'control' | 'name'>): ReactNode {
+  maxCount = MAX_ATTACHMENT_COUNT,
+}: Pick<FieldProps<Input, Output, DraftFile[]>, 'control' | 'name'> & {
+  maxCount?: number;
+}): ReactNode {
   const { t } = useTranslation();
   const { pickers } = useDeviceServices();
   const { field } = useController({ control, name });
@@ -46,7 +49,7 @@ export function AttachmentsField<Input extends FieldValues, Output>({
           />
         ))}
       </ListGroup>
-      {files.length < MAX_ATTACHMENT_COUNT && (
+      {files.length < maxCount && (
         <Button
           variant="secondary"
           icon={Paperclip}

@@ -5,6 +5,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -29,6 +30,7 @@ export const categoryDefinitions: Record<InboxNotification['category'], Category
   replies: { icon: MessageCircle, modules: ['forum'] },
   posts: { icon: MessagesSquare, modules: ['forum'] },
   messages: { icon: MessageSquare, modules: ['messages'] },
+  applications: { icon: FilePen, modules: ['applications', 'spaces'] },
   events: { icon: CalendarRange, modules: ['events'] },
   faults: { icon: Wrench, modules: ['faults'] },
   payments: { icon: Wallet },

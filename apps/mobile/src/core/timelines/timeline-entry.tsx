@@ -86,7 +86,7 @@ function TextEntry({ entry, getFileUrl, onOpenAttachment, onRemove }: EntryProps
           </Column>
         )}
       </Row>
-      <Text selectable>{entry.body}</Text>
+      {entry.body !== '' && <Text selectable>{entry.body}</Text>}
       <PhotoGrid photos={entry.photos} getUrl={getFileUrl} />
       {entry.attachments.map((attachment) => (
         <Button

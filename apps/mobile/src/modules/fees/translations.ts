@@ -78,6 +78,8 @@ const en = {
     NO_WAY_TO_PAY:
       'Nothing is invoiced until there is a way to pay. Enter the bankgiro number under Payment settings.',
     PARTICIPATION_SHARE_MISSING: 'Apartment {{apartmentNumber}} has no participation share.',
+    FEE_EXTRA_HAS_CONTRACT:
+      'The space of apartment {{apartmentNumber}} is already billed under Parking and storage. Empty that cell, or remove the column.',
     TOO_MANY_FEE_EXTRAS: 'An apartment can have at most {{maxCount}} extras.',
   },
 };
@@ -162,6 +164,8 @@ const sv: typeof en = {
     NO_WAY_TO_PAY:
       'Inget faktureras förrän det går att betala. Ange bankgironumret i betalinställningarna.',
     PARTICIPATION_SHARE_MISSING: 'Lägenhet {{apartmentNumber}} saknar andelstal.',
+    FEE_EXTRA_HAS_CONTRACT:
+      'Platsen för lägenhet {{apartmentNumber}} aviseras redan under Parkering och förråd. Töm cellen eller ta bort kolumnen.',
     TOO_MANY_FEE_EXTRAS: 'En lägenhet kan ha högst {{maxCount}} tillägg.',
   },
 };

@@ -15,9 +15,11 @@ import { HouseholdSections } from '../../core/households/household-sections.tsx'
 import { InviteButton } from '../../core/households/invite-button.tsx';
 import { ApartmentPersonsSections } from '../../core/registers/apartment-persons.tsx';
 import { registersApartmentItems } from '../../core/registers/menu-items.ts';
+import { applicationsApartmentItems } from '../../modules/applications/menu-items.ts';
 import { documentsApartmentItems } from '../../modules/documents/menu-items.ts';
 import { faultsApartmentItems } from '../../modules/faults/menu-items.ts';
 import { messagesApartmentItems } from '../../modules/messages/menu-items.ts';
+import { spacesApartmentItems } from '../../modules/spaces/menu-items.ts';
 import { Menu } from '../../navigation/menu.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
@@ -32,6 +34,8 @@ import { ApartmentSubletsSection } from '../sublets/sublet-sections.tsx';
 const apartmentItems = [
   ...accountingApartmentItems,
   ...messagesApartmentItems,
+  ...applicationsApartmentItems,
+  ...spacesApartmentItems,
   ...faultsApartmentItems,
   ...documentsApartmentItems,
   ...registersApartmentItems,

@@ -58,15 +58,17 @@ export interface ComputedItem {
   account: LedgerAccount;
   description: string;
   amountOre: number;
+  /** The first notice that can have the item. The default is the next one. */
+  startMonth?: string;
 }
 
-export const COMPUTED_SOURCES = ['meter', 'interest'] as const;
+type ComputedSource = 'meter' | 'interest' | 'sublet' | 'apartment_transfer';
 
 /** Replaces the unbilled items of `source` with what `expectedItems` add to the billed ones, so nothing is billed twice. */
 export async function syncComputedItems(
   transaction: Transaction,
   { associationId, today }: { associationId: string; today: string },
-  source: (typeof COMPUTED_SOURCES)[number],
+  source: ComputedSource,
   expectedItems: ComputedItem[],
 ): Promise<void> {
   await transaction
@@ -90,6 +92,7 @@ export async function syncComputedItems(
     billedItems,
     ({ householdId, sourceKey }) => `${householdId} ${sourceKey}`,
   );
+  const currentMonth = today.slice(0, 7);
   const items = expectedItems.map((item) => {
     const billed = billedByKey.get(`${item.householdId} ${item.sourceKey}`) ?? [];
     return {
@@ -98,7 +101,7 @@ export async function syncComputedItems(
       associationId,
       source,
       isRecurring: false,
-      startMonth: today.slice(0, 7),
+      startMonth: billed.length === 0 ? (item.startMonth ?? currentMonth) : currentMonth,
       amountOre: item.amountOre - sumAmounts(billed),
       description:
         billed.length === 0

@@ -50,3 +50,13 @@ export function serialiseContent({
 export function selectStoredContent(): RawBuilder<StoredContent> {
   return sql`deliveries.content`;
 }
+
+/** For a notice whose letter has the same title and text as its notification. */
+export function createPlainContent(getText: NoticeContent['getText']): NoticeContent {
+  const { title, body } = getText('sv');
+  return {
+    getText,
+    letter: { heading: title, blocks: [{ type: 'paragraph', text: body }] },
+    attachmentIds: [],
+  };
+}

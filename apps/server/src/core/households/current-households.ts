@@ -14,7 +14,7 @@ import { matchSearch } from '../../infrastructure/database/search.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { getApartmentRow } from './apartments.ts';
 import { lockHousehold, selectMemberCount } from './household.ts';
-import { hasAccessOn } from './occupancy.ts';
+import { hasAccessOn, hasNotMovedOutBy } from './occupancy.ts';
 
 /** True if the enclosing query's `households` row has a member with an account. */
 export function selectHasApp(): RawBuilder<boolean> {
@@ -74,4 +74,21 @@ export async function lockCurrentHousehold(
   await selectCurrentHouseholds(transaction, actor)
     .where('households.id', '=', householdId)
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { householdId }));
+}
+
+/** Returns the owner's household that has the apartment today, or the next one while it is vacant. */
+export function getOwnerHousehold(
+  database: Database,
+  { associationId, today }: Pick<MemberActor, 'associationId' | 'today'>,
+  apartmentId: string,
+): Promise<{ id: string; startsOn: string; endsOn: string | null; apartmentNumber: string }> {
+  return database
+    .selectFrom('households')
+    .innerJoin('apartments', 'apartments.id', 'households.apartmentId')
+    .select(['households.id', 'startsOn', 'endsOn', 'apartmentNumber'])
+    .where('households.associationId', '=', associationId)
+    .where('apartmentId', '=', apartmentId)
+    .where(hasNotMovedOutBy(today))
+    .orderBy('startsOn')
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { apartmentId }));
 }

@@ -9,6 +9,7 @@ import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import { formatDate, getLocalDate } from '../../infrastructure/calendar.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
@@ -60,12 +61,47 @@ export async function createPersonalInvite(
   });
 }
 
+export async function queueInviteMails(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  actor: MemberActor,
+  persons: { householdId: string; personId: string }[],
+): Promise<void> {
+  const { associationId } = actor;
+  const invites = persons.map(
+    ({ householdId, personId }) =>
+      generateInvite(dependencies, actor, {
+        id: randomUUID(),
+        householdId,
+        personId,
+        issuer: 'admin',
+        channel: 'mail',
+      }).values,
+  );
+  for (const batch of splitIntoBatches(invites)) {
+    await transaction.insertInto('invites').values(batch).execute();
+  }
+  await dependencies.jobQueue.enqueueJobs(
+    transaction,
+    sendInviteMailJob,
+    invites.map(({ id }) => ({ associationId, inviteId: id })),
+  );
+  await recordAuditEvent(
+    transaction,
+    dependencies.clock,
+    actor,
+    'invite_mails_queued',
+    String(invites.length),
+  );
+  await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'invites' });
+}
+
 /** Skips an owner whose e-mail invite is less than a day old, so a repeated request sends nothing. */
 export async function sendInviteMails(
   dependencies: Dependencies,
   actor: MemberActor,
 ): Promise<{ mailCount: number }> {
-  const { database, clock, jobQueue } = dependencies;
+  const { database, clock } = dependencies;
   const { associationId } = actor;
   await recordAttempt(dependencies, MAILINGS_PER_ASSOCIATION, associationId);
   return database.transaction().execute(async (transaction) => {
@@ -79,40 +115,11 @@ export async function sendInviteMails(
       .where('createdAt', '>', addMilliseconds(clock.now(), -DAY_MS))
       .execute();
     const invitedPersonIds = new Set(recentInvites.map(({ personId }) => personId));
-    const invites = (await listInviteRecipients(transaction, actor))
-      .flatMap(({ owner, channel }) =>
-        channel === 'mail' && owner !== null && !invitedPersonIds.has(owner.personId)
-          ? [owner]
-          : [],
-      )
-      .map(
-        ({ householdId, personId }) =>
-          generateInvite(dependencies, actor, {
-            id: randomUUID(),
-            householdId,
-            personId,
-            issuer: 'admin',
-            channel: 'mail',
-          }).values,
-      );
-
-    for (const batch of splitIntoBatches(invites)) {
-      await transaction.insertInto('invites').values(batch).execute();
-    }
-    await jobQueue.enqueueJobs(
-      transaction,
-      sendInviteMailJob,
-      invites.map(({ id }) => ({ associationId, inviteId: id })),
+    const owners = (await listInviteRecipients(transaction, actor)).flatMap(({ owner, channel }) =>
+      channel === 'mail' && owner !== null && !invitedPersonIds.has(owner.personId) ? [owner] : [],
     );
-    await recordAuditEvent(
-      transaction,
-      clock,
-      actor,
-      'invite_mails_queued',
-      String(invites.length),
-    );
-    await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'invites' });
-    return { mailCount: invites.length };
+    await queueInviteMails(transaction, dependencies, actor, owners);
+    return { mailCount: owners.length };
   });
 }
 

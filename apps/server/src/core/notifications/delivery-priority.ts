@@ -17,6 +17,7 @@ const PRIORITIES: Record<NotificationCategory, number> = {
   orders: URGENT,
   replies: URGENT,
   messages: URGENT,
+  applications: BROADCAST,
   events: BROADCAST,
   news: BROADCAST,
   posts: BROADCAST,

@@ -83,11 +83,11 @@ function createPledgesBlock(pledges: PledgeRow[], language: Language): Block {
 }
 
 /** An extract has today's owners and pledges, and so nothing about an earlier household. */
-async function renderExtracts(
+export async function createExtracts(
   database: Database,
   actor: MemberActor,
   apartments: ApartmentRow[],
-): Promise<FileResponse> {
+): Promise<Report[]> {
   const { associationId, language, today } = actor;
   const texts = registersTranslations[language];
   const apartmentIds = sql<string>`any(${apartments.map(({ id }) => id)})`;
@@ -103,7 +103,7 @@ async function renderExtracts(
   const ownersByApartmentId = Map.groupBy(owners, ({ apartmentId }) => apartmentId);
   const pledgesByApartmentId = Map.groupBy(pledges, ({ apartmentId }) => apartmentId);
 
-  const extracts = apartments.map((apartment): Report => ({
+  return apartments.map((apartment): Report => ({
     language,
     sender,
     heading: texts.formatExtract(apartment.apartmentNumber),
@@ -116,7 +116,15 @@ async function renderExtracts(
       createPledgesBlock(pledgesByApartmentId.get(apartment.id) ?? [], language),
     ],
   }));
-  return renderPdf(texts.apartmentRegister, extracts);
+}
+
+async function renderExtracts(
+  database: Database,
+  actor: MemberActor,
+  apartments: ApartmentRow[],
+): Promise<FileResponse> {
+  const title = registersTranslations[actor.language].apartmentRegister;
+  return renderPdf(title, await createExtracts(database, actor, apartments));
 }
 
 export async function downloadApartmentRegister(

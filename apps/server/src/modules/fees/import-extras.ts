@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ImportMode } from '@brf/contract/core/spreadsheets';
+import { ApiError } from '@brf/contract/errors';
 import { addMonths } from '@brf/contract/values/dates';
 import { sql } from 'kysely';
 import { sumAmounts } from '../../core/billing/amounts.ts';
@@ -48,6 +49,11 @@ export async function importExtras(
       storedItems,
       ({ householdId, description }) => `${householdId} ${description}`,
     );
+    const contractKeys = new Set(
+      storedItems
+        .filter(({ source }) => source === 'space')
+        .map(({ householdId, account }) => `${householdId} ${account}`),
+    );
 
     const changes = monthRates.flatMap(({ apartment, extras }) =>
       extras.flatMap(({ name, amountOre }) => {
@@ -57,6 +63,12 @@ export async function importExtras(
         if (householdId === undefined || sumAmounts(replacedItems) === amountOre) {
           return [];
         }
+        const account = name === 'parking' || name === 'garage' ? 'parking' : 'extras';
+        const isSpace = account === 'parking' || name === 'storage';
+        if (isSpace && amountOre > 0 && contractKeys.has(`${householdId} ${account}`)) {
+          const { apartmentNumber } = apartment;
+          throw new ApiError('FEE_EXTRA_HAS_CONTRACT', { apartmentNumber });
+        }
         assertMonthNotInvoiced(apartment, startMonth);
         const item: NewBillingItem = {
           id: randomUUID(),
@@ -65,7 +77,7 @@ export async function importExtras(
           description,
           amountOre,
           startMonth,
-          account: name === 'parking' || name === 'garage' ? 'parking' : 'extras',
+          account,
         };
         return [{ item, replacedItems }];
       }),

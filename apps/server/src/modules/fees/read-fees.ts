@@ -6,7 +6,7 @@ import type {
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { COMPUTED_SOURCES, isItemDue } from '../../core/billing/billing-items.ts';
+import { isItemDue } from '../../core/billing/billing-items.ts';
 import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
@@ -107,7 +107,7 @@ export async function getApartmentFees(
   const extras = await database
     .selectFrom('billingItems')
     .selectAll()
-    .select(sql<boolean>`coalesce(source = any(${COMPUTED_SOURCES}), false)`.as('isComputed'))
+    .select(sql<boolean>`source is not null`.as('isComputed'))
     .where(isItemDue(sql<string>`greatest(start_month, ${firstUninvoicedMonth})`))
     .where('householdId', 'in', selectHouseholdsFrom(database, apartmentId, actor.today))
     .orderBy('description')

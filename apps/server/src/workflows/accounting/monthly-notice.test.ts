@@ -1,8 +1,4 @@
-import {
-  getConsumptionEndpoint,
-  importMeterReadingsEndpoint,
-  updateTariffsEndpoint,
-} from '@brf/contract/modules/consumption';
+import { getConsumptionEndpoint } from '@brf/contract/modules/consumption';
 import {
   distributeFeesEndpoint,
   getApartmentFeesEndpoint,
@@ -20,9 +16,14 @@ import {
 } from '../../../test/clients/control-client.ts';
 import { listTestInvoices, startTestPayment } from '../../../test/factories/billing.ts';
 import {
+  createTestMeteredPayer,
+  importTestMeterRows,
+} from '../../../test/factories/consumption.ts';
+import {
   createTestFeeExtra,
   createTestFeeInvoice,
   createTestFeePayer,
+  issueTestNotice,
   setTestBankgiro,
   setTestBillingSettings,
   setTestFee,
@@ -36,8 +37,6 @@ import {
   createTestApartment,
   createTestAssociation,
   createTestEmail,
-  setTestModuleEnabled,
-  type TestResident,
 } from '../../../test/factories/members.ts';
 import { sellTestApartment } from '../../../test/factories/move-out.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
@@ -51,57 +50,23 @@ import { billMeterReadingsJob } from '../../modules/consumption/meter-billing.ts
 
 await setUpTestServer();
 
-async function issueNotice({ association, ...resident }: TestResident) {
-  await association.admin.apiClient.callEndpoint(issueFeeInvoicesEndpoint, {});
-  return (await listTestInvoices(resident)).slice(-1)[0];
-}
-
-/** The fee is 4,200 kr, and electricity is billed at 2,10 kr from January. */
-async function createMeteredResident() {
-  const resident = await createTestFeePayer();
-  const { admin } = resident.association;
-  await setTestModuleEnabled(admin, 'consumption', true);
-  await setTestFee(resident);
-  await admin.apiClient.callEndpoint(updateTariffsEndpoint, {
-    waterPriceOre: 4000,
-    hotWaterPriceOre: 9000,
-    electricityPriceOre: 210,
-    startMonth: '2027-01',
-    isBilled: true,
-    version: 0,
-  });
-  return resident;
-}
-
-function importReadings({ association, apartment }: TestResident, ...rows: string[]) {
-  const lines = [
-    'Lägenhetsnummer;Typ;Månad;Värde',
-    ...rows.map((row) => `${apartment.apartmentNumber};${row}`),
-  ];
-  return association.admin.apiClient.uploadFile(
-    importMeterReadingsEndpoint,
-    { mode: 'save' },
-    lines.join('\n'),
-  );
-}
-
 describe('metered use', () => {
   test('is a line with its period, quantity and unit price, from the first billed month', async () => {
-    const resident = await createMeteredResident();
+    const resident = await createTestMeteredPayer();
 
-    await importReadings(resident, 'el;2026-12;99', 'el;2027-01;150,5');
+    await importTestMeterRows(resident, 'el;2026-12;99', 'el;2027-01;150,5');
 
-    expect((await issueNotice(resident)).lines.slice(1)).toMatchObject([
+    expect((await issueTestNotice(resident)).lines.slice(1)).toMatchObject([
       { description: 'El januari 2027: 150,5 kWh à 2,10\u00A0kr', amountOre: 31_605, vatOre: 0 },
     ]);
   });
 
   test('has separate prices for hot and cold water, and one total in the chart', async () => {
-    const resident = await createMeteredResident();
+    const resident = await createTestMeteredPayer();
 
-    await importReadings(resident, 'Kallvatten;2027-01;3,5', 'Varmvatten;2027-01;1,25');
+    await importTestMeterRows(resident, 'Kallvatten;2027-01;3,5', 'Varmvatten;2027-01;1,25');
 
-    expect((await issueNotice(resident)).lines.slice(1)).toMatchObject([
+    expect((await issueTestNotice(resident)).lines.slice(1)).toMatchObject([
       { amountOre: 11_250 },
       { amountOre: 14_000 },
     ]);
@@ -117,41 +82,41 @@ describe('metered use', () => {
       lines: [{ description: expect.stringMatching(/^Justering: El januari/), amountOre: -2100 }],
     },
   ])('of 100 kWh is adjusted only by the difference to $value', async ({ value, lines }) => {
-    const resident = await createMeteredResident();
-    await importReadings(resident, 'el;2027-01;100');
-    await issueNotice(resident);
+    const resident = await createTestMeteredPayer();
+    await importTestMeterRows(resident, 'el;2027-01;100');
+    await issueTestNotice(resident);
 
-    await importReadings(resident, `el;2027-01;${value}`);
+    await importTestMeterRows(resident, `el;2027-01;${value}`);
     await setServerTime('2027-03-01T08:00:00Z');
     await runScheduledJob(billMeterReadingsJob);
 
-    expect((await issueNotice(resident)).lines.slice(1)).toMatchObject(lines);
+    expect((await issueTestNotice(resident)).lines.slice(1)).toMatchObject(lines);
   });
 
   test('in the month of a move is split by days, with a final invoice for the seller', async () => {
-    const seller = await createMeteredResident();
+    const seller = await createTestMeteredPayer();
     const buyer = await sellTestApartment(seller, '2027-01-11');
 
-    await importReadings(seller, 'el;2027-01;310');
+    await importTestMeterRows(seller, 'el;2027-01;310');
 
-    expect((await issueNotice(buyer)).lines[1]).toMatchObject({ amountOre: 210 * 210 });
+    expect((await issueTestNotice(buyer)).lines[1]).toMatchObject({ amountOre: 210 * 210 });
     expect(await listTestInvoices(seller)).toMatchObject([
       { description: 'Slutfaktura', amountOre: 100 * 210 },
     ]);
   });
 
   test("that is corrected downwards after the final invoice becomes the seller's credit, with its VAT", async () => {
-    const seller = await createMeteredResident();
+    const seller = await createTestMeteredPayer();
     const { admin } = seller.association;
     await setTestBillingSettings(admin, { vatRegisteredFrom: '2027-01-01' });
     await sellTestApartment(seller, '2027-02-01');
-    await importReadings(seller, 'el;2027-01;300');
-    await issueNotice(seller);
+    await importTestMeterRows(seller, 'el;2027-01;300');
+    await issueTestNotice(seller);
     await recordTestHouseholdPayment(seller, 300 * 210);
 
-    await importReadings(seller, 'el;2027-01;200');
-    await issueNotice(seller);
-    await issueNotice(seller);
+    await importTestMeterRows(seller, 'el;2027-01;200');
+    await issueTestNotice(seller);
+    await issueTestNotice(seller);
 
     expect(await getTestAccount(seller)).toMatchObject({ balanceOre: -100 * 210 });
     expect(await sumTestAccounts(admin)).toMatchObject({ 2611: -200 * 42, 3022: -200 * 168 });
@@ -159,12 +124,12 @@ describe('metered use', () => {
 });
 
 test('VAT is rounded per line and posted to its own account', async () => {
-  const resident = await createMeteredResident();
+  const resident = await createTestMeteredPayer();
   const { admin } = resident.association;
   await setTestBillingSettings(admin, { vatRegisteredFrom: '2027-01-01' });
-  await importReadings(resident, 'el;2027-01;100,3');
+  await importTestMeterRows(resident, 'el;2027-01;100,3');
 
-  expect((await issueNotice(resident)).lines).toMatchObject([
+  expect((await issueTestNotice(resident)).lines).toMatchObject([
     { vatOre: 0 },
     { amountOre: 21_063, vatPercent: 25, vatOre: 4213 },
   ]);
@@ -193,23 +158,23 @@ test.each([
       'Lägenhetsnummer;Månadsavgift;Parkering\n7;4200;500',
     );
 
-    expect((await issueNotice(resident)).lines.slice(1)).toMatchObject([
+    expect((await issueTestNotice(resident)).lines.slice(1)).toMatchObject([
       { description: 'Parkering', amountOre: 50_000, vatOre },
     ]);
   },
 );
 
 test('nothing is issued while there is no way to pay', async () => {
-  const resident = await createMeteredResident();
+  const resident = await createTestMeteredPayer();
   await setTestBankgiro(resident.association.admin, '');
 
-  await expect(issueNotice(resident)).rejects.toMatchObject({ code: 'NO_WAY_TO_PAY' });
+  await expect(issueTestNotice(resident)).rejects.toMatchObject({ code: 'NO_WAY_TO_PAY' });
 });
 
 test('a notice is due at least 10 days after it is issued', async () => {
   await setServerTime('2027-02-25T08:00:00Z');
 
-  expect(await issueNotice(await createMeteredResident())).toMatchObject({
+  expect(await issueTestNotice(await createTestMeteredPayer())).toMatchObject({
     month: '2027-03',
     dueDate: '2027-03-07',
   });
@@ -234,9 +199,9 @@ test('an owner without the app gets the notice as a PDF by e-mail', async () => 
 });
 
 test('the preview compares each type with the month before', async () => {
-  const resident = await createMeteredResident();
-  await issueNotice(resident);
-  await importReadings(resident, 'el;2027-01;100');
+  const resident = await createTestMeteredPayer();
+  await issueTestNotice(resident);
+  await importTestMeterRows(resident, 'el;2027-01;100');
 
   expect(
     await resident.association.admin.apiClient.callEndpoint(previewFeeRunEndpoint, {}),

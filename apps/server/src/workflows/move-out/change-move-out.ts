@@ -96,47 +96,56 @@ export async function changeMoveOutDate(
   });
 }
 
-export async function undoMoveOut(
+export async function revertMoveOut(
+  transaction: Transaction,
   dependencies: Dependencies,
   actor: MemberActor,
   apartmentId: string,
 ): Promise<void> {
   const { associationId, today } = actor;
-  await dependencies.database.transaction().execute(async (transaction) => {
-    const { sellerId, buyerId, apartmentNumber, date } = await lockScheduledMoveOut(
-      transaction,
-      actor,
-      apartmentId,
-    );
-    await notifyHousehold(
-      transaction,
-      dependencies,
-      { associationId, householdId: sellerId },
-      { getText: (language) => moveOutTranslations[language].undone },
-    );
-    await notifyHousehold(
-      transaction,
-      dependencies,
-      { associationId, householdId: buyerId },
-      { getText: (language) => moveOutTranslations[language].moveInCancelled },
-    );
+  const { sellerId, buyerId, apartmentNumber, date } = await lockScheduledMoveOut(
+    transaction,
+    actor,
+    apartmentId,
+  );
+  await notifyHousehold(
+    transaction,
+    dependencies,
+    { associationId, householdId: sellerId },
+    { getText: (language) => moveOutTranslations[language].undone },
+  );
+  await notifyHousehold(
+    transaction,
+    dependencies,
+    { associationId, householdId: buyerId },
+    { getText: (language) => moveOutTranslations[language].moveInCancelled },
+  );
 
-    await cancelSuccessor(transaction, sellerId, buyerId);
-    await endHousehold(transaction, dependencies, {
-      id: buyerId,
-      associationId,
-      successorId: sellerId,
-      endsOn: date,
-      today,
-    });
-
-    await recordAuditEvent(
-      transaction,
-      dependencies.clock,
-      actor,
-      'move_out_undone',
-      apartmentNumber,
-    );
-    await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'apartments' });
+  await cancelSuccessor(transaction, sellerId, buyerId);
+  await endHousehold(transaction, dependencies, {
+    id: buyerId,
+    associationId,
+    successorId: sellerId,
+    endsOn: date,
+    today,
   });
+
+  await recordAuditEvent(
+    transaction,
+    dependencies.clock,
+    actor,
+    'move_out_undone',
+    apartmentNumber,
+  );
+  await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'apartments' });
+}
+
+export function undoMoveOut(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  apartmentId: string,
+): Promise<void> {
+  return dependencies.database
+    .transaction()
+    .execute((transaction) => revertMoveOut(transaction, dependencies, actor, apartmentId));
 }

@@ -92,7 +92,8 @@ export async function previewMoveOut(
   };
 }
 
-async function replaceHousehold(
+/** The caller has blocked member writes and locked the apartments. */
+export async function replaceHousehold(
   transaction: Transaction,
   dependencies: Dependencies,
   actor: MemberActor,

@@ -21,6 +21,7 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
+import { syncSubletFees } from '../../modules/applications/requests/sublet-fees.ts';
 import { endHousehold } from '../move-out/complete-move-out.ts';
 import { subletsTranslations } from './translations.ts';
 
@@ -64,80 +65,97 @@ async function announceSubletPeriod(
   await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'members' });
 }
 
-export async function createSublet(
+/** The caller has locked the apartments. */
+export async function recordSublet(
+  transaction: Transaction,
   dependencies: Dependencies,
   actor: MemberActor,
   input: ParsedInput<typeof createSubletEndpoint>,
 ): Promise<void> {
   const { associationId, today } = actor;
   const { id, apartmentId, startsOn, endsOn } = input;
-  await dependencies.database.transaction().execute(async (transaction) => {
-    await blockMemberWrites(transaction, associationId);
-    await lockApartments(transaction, associationId);
-    const { apartmentNumber } = await getApartmentRow(transaction, actor, apartmentId);
-    const storedSublet = await selectOpenSublets(transaction, associationId)
-      .where('households.id', '=', id)
-      .executeTakeFirst();
-    if (storedSublet !== undefined) {
-      assertSameContent(storedSublet, input);
-      return;
-    }
-    if (endsOn <= startsOn || endsOn <= today) {
-      throw new ApiError('SUBLET_PERIOD_INVALID', { startsOn, endsOn });
-    }
+  const { apartmentNumber } = await getApartmentRow(transaction, actor, apartmentId);
+  const storedSublet = await selectOpenSublets(transaction, associationId)
+    .where('households.id', '=', id)
+    .executeTakeFirst();
+  if (storedSublet !== undefined) {
+    assertSameContent(storedSublet, input);
+    return;
+  }
+  if (endsOn <= startsOn || endsOn <= today) {
+    throw new ApiError('SUBLET_PERIOD_INVALID', { startsOn, endsOn });
+  }
 
-    const sublet = {
-      ...input,
-      associationId,
-      sublessorId: await getSublessorId(transaction, input),
-    };
-    await insertSublet(transaction, sublet);
-    await recordAuditEvent(
-      transaction,
-      dependencies.clock,
-      actor,
-      'sublet_recorded',
-      apartmentNumber,
-    );
-    await announceSubletPeriod(transaction, dependencies, sublet);
+  const sublet = { ...input, associationId, sublessorId: await getSublessorId(transaction, input) };
+  await insertSublet(transaction, sublet);
+  await recordAuditEvent(
+    transaction,
+    dependencies.clock,
+    actor,
+    'sublet_recorded',
+    apartmentNumber,
+  );
+  await announceSubletPeriod(transaction, dependencies, sublet);
+}
+
+export async function createSublet(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  input: ParsedInput<typeof createSubletEndpoint>,
+): Promise<void> {
+  await dependencies.database.transaction().execute(async (transaction) => {
+    await blockMemberWrites(transaction, actor.associationId);
+    await lockApartments(transaction, actor.associationId);
+    await recordSublet(transaction, dependencies, actor, input);
   });
 }
 
-export async function setSubletEnd(
+/** The caller has locked the apartments, and has blocked member writes if the sublet can end at once. */
+export async function changeSubletEnd(
+  transaction: Transaction,
   dependencies: Dependencies,
   actor: MemberActor,
   { subletId, endsOn }: ParsedInput<typeof setSubletEndEndpoint>,
 ): Promise<void> {
   const { associationId, today } = actor;
-  await dependencies.database.transaction().execute(async (transaction) => {
-    await blockMemberWrites(transaction, associationId);
-    await lockApartments(transaction, associationId);
-    const storedSublet = await selectOpenSublets(transaction, associationId)
-      .where('households.id', '=', subletId)
-      .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { subletId }));
-    if (storedSublet.endsOn === endsOn) {
-      return;
-    }
+  const storedSublet = await selectOpenSublets(transaction, associationId)
+    .where('households.id', '=', subletId)
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { subletId }));
+  if (storedSublet.endsOn === endsOn) {
+    return;
+  }
 
-    const sublet = { ...storedSublet, endsOn };
-    await announceSubletPeriod(transaction, dependencies, sublet);
-    if (endsOn <= today || endsOn <= sublet.startsOn) {
-      await endHousehold(
-        transaction,
-        dependencies,
-        await markSubletEnded(transaction, sublet, today),
-      );
-    } else {
-      await getSublessorId(transaction, sublet);
-      await saveSubletEnd(transaction, sublet, endsOn);
-    }
-    const { apartmentNumber } = await getApartmentRow(transaction, actor, sublet.apartmentId);
-    await recordAuditEvent(
+  const sublet = { ...storedSublet, endsOn };
+  await announceSubletPeriod(transaction, dependencies, sublet);
+  if (endsOn <= today || endsOn <= sublet.startsOn) {
+    await endHousehold(
       transaction,
-      dependencies.clock,
-      actor,
-      'sublet_end_changed',
-      apartmentNumber,
+      dependencies,
+      await markSubletEnded(transaction, sublet, today),
     );
+  } else {
+    await getSublessorId(transaction, sublet);
+    await saveSubletEnd(transaction, sublet, endsOn);
+    await syncSubletFees(transaction, actor);
+  }
+  const { apartmentNumber } = await getApartmentRow(transaction, actor, sublet.apartmentId);
+  await recordAuditEvent(
+    transaction,
+    dependencies.clock,
+    actor,
+    'sublet_end_changed',
+    apartmentNumber,
+  );
+}
+
+export async function setSubletEnd(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  input: ParsedInput<typeof setSubletEndEndpoint>,
+): Promise<void> {
+  await dependencies.database.transaction().execute(async (transaction) => {
+    await blockMemberWrites(transaction, actor.associationId);
+    await lockApartments(transaction, actor.associationId);
+    await changeSubletEnd(transaction, dependencies, actor, input);
   });
 }

@@ -1,0 +1,256 @@
+import { sharedTranslations } from '@brf/contract/translations';
+
+const en = {
+  title: 'Applications',
+  application: 'Application',
+  new: 'New application',
+  enterPaper: 'Enter a paper application',
+  onPaper: 'On paper',
+  undecided: 'Not decided',
+  empty: 'No applications',
+  emptyHint: 'You need the board’s permission to sublet, and for some renovations.',
+  emptyQueueHint:
+    'You are notified when an owner applies. Your own household’s applications are not shown here.',
+  apartment: 'Apartment',
+  period: 'Period',
+  send: 'Send the application',
+  kinds: {
+    sublet: 'Sublet',
+    renovation: 'Renovation',
+  },
+  apply: {
+    sublet: 'Apply to sublet',
+    renovation: 'Plan a renovation',
+  },
+  descriptions: {
+    sublet: 'Why do you want to sublet?',
+    renovation: 'What will be done?',
+  },
+  parties: {
+    sublet: 'Subtenant',
+    renovation: 'Contractor',
+  },
+  fileHints: {
+    sublet: 'Attach what supports the reason, such as a certificate of study or work.',
+    renovation: 'Attach drawings, and the contractor’s certificates.',
+  },
+  workQuestion: 'Does the work affect any of these?',
+  workTypes: sharedTranslations.en.workTypes,
+  needsPermission: 'You need the board’s permission before the work starts.',
+  needsNoPermission:
+    'If none applies, you need no permission. Painting, new flooring and cupboards are up to you, unless the bylaws say otherwise.',
+  subletFee: 'The association charges {{amount}} for each started calendar month.',
+  statuses: {
+    submitted: 'With the board',
+    needs_information: 'Needs information',
+    approved: 'Approved',
+    refused: 'Refused',
+    withdrawn: 'Withdrawn',
+  },
+  statusEvents: {
+    submitted: 'Waiting for the board’s decision',
+    needs_information: 'The board asked for more information',
+    approved: 'The board approved the application',
+    refused: 'The board refused the application',
+    withdrawn: 'The application was withdrawn',
+  },
+  answerBelow: 'The board needs more information. Answer below.',
+  askForMore: 'Ask for more information',
+  whatIsMissing: 'What is missing?',
+  withdraw: 'Withdraw the application',
+  withdrawQuestion: 'Withdraw the application?',
+  withdrawForQuestion: 'Has the household asked to withdraw the application?',
+  decision: 'Decision',
+  decisionPdf: 'The decision as a PDF',
+  recordDecision: 'Record the decision',
+  decisions: {
+    approved: 'Approve',
+    refused: 'Refuse',
+  },
+  conditions: 'Conditions',
+  conditionsHint: 'Optional. They are printed in the decision.',
+  reason: 'Reason',
+  reasonHint: 'A refusal needs a reason. It is printed in the decision.',
+  approvalHints: {
+    sublet:
+      'The owner can then invite the subtenant for the period. Any sublet fee goes on the monthly notice.',
+    renovation: 'The decision is filed in the apartment’s binder, where later owners can read it.',
+  },
+  revoke: 'Revoke the decision',
+  revokeQuestion: 'Revoke the decision?',
+  revokeHint: 'The household is notified, and the application needs a new decision.',
+  revokeSubletHint:
+    'The approved period is cancelled, with the subtenant’s access and the fee. The application needs a new decision.',
+  extend: 'Apply for an extension',
+  endEarly: 'End the sublet early',
+  endEarlyHint:
+    'The subtenant’s access ends after this day, and later months are not charged. A later date needs a new application.',
+  subletEnds: 'The sublet’s last day is {{date}}',
+  addCertificate: 'Add a certificate',
+  certificateHint: 'A PDF that stays in the apartment’s binder',
+  certificateFiled: '{{name}} was filed in the apartment’s binder',
+  noise: {
+    title: 'Noisy work in the entrance',
+    announce: 'Tell the neighbours about noise',
+    hint: 'The households in your entrance get the days and your apartment number.',
+    empty: 'No noisy work is announced',
+    remove: 'Remove my notice',
+    removeQuestion: 'Remove your notice?',
+  },
+  settings: {
+    title: 'Sublet and transfer fees',
+    feesHint:
+      'Each fee needs support in the bylaws. The price base amount for {{year}} is {{amount}}.',
+    needsFees:
+      'These fees go on the monthly notice. They are not charged while Fees is turned off.',
+    subletFee: 'Sublet fee per year (%)',
+    subletFeeHint: 'At most 10 percent of the price base amount. 0 means no fee.',
+    transferFee: 'Transfer fee (%)',
+    transferFeeHint: 'Often 2.5 or 3.5 percent of the price base amount. 0 means no fee.',
+    sellerPays: 'The seller pays the transfer fee',
+    netDebt: 'The association’s net debt (kr)',
+    netDebtHint: 'Loans less interest-bearing assets, from the latest annual report.',
+    facts: 'Facts for brokers',
+    factsHint: 'What the fee includes, planned work, and whether the association owns the land.',
+  },
+  errors: {
+    APPLICATION_STATUS_CONFLICT: 'The application has changed, so this can no longer be done.',
+    APPLICATION_PERIOD_INVALID:
+      'Check the dates. The last day cannot be before the first or in the past, and a period is at most five years.',
+    APPLICANT_NOT_OWNER: 'An owner of the apartment must apply.',
+    CASE_IS_OWN: 'This concerns your own household, so another board member must handle it.',
+  },
+  auditActions: {
+    application_decided: 'Decided on an application',
+    application_reopened: 'Revoked a decision on an application',
+    application_settings_saved: 'Changed the sublet and transfer settings',
+  },
+};
+
+const sv: typeof en = {
+  title: 'Ansökningar',
+  application: 'Ansökan',
+  new: 'Ny ansökan',
+  enterPaper: 'Registrera pappersansökan',
+  onPaper: 'På papper',
+  undecided: 'Ej beslutade',
+  empty: 'Inga ansökningar',
+  emptyHint:
+    'Du behöver styrelsens tillstånd för att hyra ut i andra hand och för vissa renoveringar.',
+  emptyQueueHint:
+    'Du får en avisering när en ägare ansöker. Ditt eget hushålls ansökningar visas inte här.',
+  apartment: 'Lägenhet',
+  period: 'Period',
+  send: 'Skicka ansökan',
+  kinds: {
+    sublet: 'Andrahandsuthyrning',
+    renovation: 'Renovering',
+  },
+  apply: {
+    sublet: 'Ansök om att hyra ut',
+    renovation: 'Planera en renovering',
+  },
+  descriptions: {
+    sublet: 'Varför vill du hyra ut?',
+    renovation: 'Vad ska göras?',
+  },
+  parties: {
+    sublet: 'Hyresgäst',
+    renovation: 'Entreprenör',
+  },
+  fileHints: {
+    sublet: 'Bifoga det som styrker skälet, till exempel intyg om studier eller arbete.',
+    renovation: 'Bifoga ritningar och entreprenörens behörighetsintyg.',
+  },
+  workQuestion: 'Påverkar arbetet något av detta?',
+  workTypes: sharedTranslations.sv.workTypes,
+  needsPermission: 'Du behöver styrelsens tillstånd innan arbetet börjar.',
+  needsNoPermission:
+    'Om inget av detta gäller behövs inget tillstånd. Målning, golv och skåp bestämmer du själv över, om inte stadgarna säger något annat.',
+  subletFee: 'Föreningen tar ut {{amount}} per påbörjad kalendermånad.',
+  statuses: {
+    submitted: 'Hos styrelsen',
+    needs_information: 'Behöver kompletteras',
+    approved: 'Beviljad',
+    refused: 'Avslagen',
+    withdrawn: 'Återkallad',
+  },
+  statusEvents: {
+    submitted: 'Väntar på styrelsens beslut',
+    needs_information: 'Styrelsen bad om fler uppgifter',
+    approved: 'Styrelsen beviljade ansökan',
+    refused: 'Styrelsen avslog ansökan',
+    withdrawn: 'Ansökan återkallades',
+  },
+  answerBelow: 'Styrelsen behöver fler uppgifter. Svara nedan.',
+  askForMore: 'Be om fler uppgifter',
+  whatIsMissing: 'Vad saknas?',
+  withdraw: 'Återkalla ansökan',
+  withdrawQuestion: 'Återkalla ansökan?',
+  withdrawForQuestion: 'Har hushållet bett att få återkalla ansökan?',
+  decision: 'Beslut',
+  decisionPdf: 'Beslutet som PDF',
+  recordDecision: 'Registrera beslutet',
+  decisions: {
+    approved: 'Bevilja',
+    refused: 'Avslå',
+  },
+  conditions: 'Villkor',
+  conditionsHint: 'Frivilligt. De står i beslutet.',
+  reason: 'Skäl',
+  reasonHint: 'Ett avslag behöver ett skäl. Det står i beslutet.',
+  approvalHints: {
+    sublet:
+      'Ägaren kan sedan bjuda in hyresgästen för perioden. Eventuell andrahandsavgift hamnar på månadsavin.',
+    renovation: 'Beslutet läggs i lägenhetens pärm, där senare ägare kan läsa det.',
+  },
+  revoke: 'Upphäv beslutet',
+  revokeQuestion: 'Upphäva beslutet?',
+  revokeHint: 'Hushållet får besked, och ansökan behöver ett nytt beslut.',
+  revokeSubletHint:
+    'Den beviljade perioden upphör, liksom hyresgästens åtkomst och avgiften. Ansökan behöver ett nytt beslut.',
+  extend: 'Ansök om förlängning',
+  endEarly: 'Avsluta uthyrningen i förtid',
+  endEarlyHint:
+    'Hyresgästens åtkomst upphör efter den här dagen, och senare månader debiteras inte. Ett senare datum kräver en ny ansökan.',
+  subletEnds: 'Uthyrningens sista dag är {{date}}',
+  addCertificate: 'Lägg till ett intyg',
+  certificateHint: 'En PDF som stannar i lägenhetens pärm',
+  certificateFiled: '{{name}} lades i lägenhetens pärm',
+  noise: {
+    title: 'Bullrande arbete i uppgången',
+    announce: 'Meddela grannarna om buller',
+    hint: 'Hushållen i din uppgång får veta dagarna och ditt lägenhetsnummer.',
+    empty: 'Inget bullrande arbete är aviserat',
+    remove: 'Ta bort mitt meddelande',
+    removeQuestion: 'Ta bort ditt meddelande?',
+  },
+  settings: {
+    title: 'Avgifter för andrahand och överlåtelse',
+    feesHint: 'Varje avgift kräver stöd i stadgarna. Prisbasbeloppet för {{year}} är {{amount}}.',
+    needsFees: 'Avgifterna hamnar på månadsavin. De tas inte ut medan Avgifter är avstängt.',
+    subletFee: 'Andrahandsavgift per år (%)',
+    subletFeeHint: 'Högst 10 procent av prisbasbeloppet. 0 betyder ingen avgift.',
+    transferFee: 'Överlåtelseavgift (%)',
+    transferFeeHint: 'Ofta 2,5 eller 3,5 procent av prisbasbeloppet. 0 betyder ingen avgift.',
+    sellerPays: 'Säljaren betalar överlåtelseavgiften',
+    netDebt: 'Föreningens nettoskuld (kr)',
+    netDebtHint: 'Lån minus räntebärande tillgångar, enligt senaste årsredovisningen.',
+    facts: 'Fakta till mäklare',
+    factsHint: 'Vad som ingår i avgiften, planerade arbeten och om föreningen äger marken.',
+  },
+  errors: {
+    APPLICATION_STATUS_CONFLICT: 'Ansökan har ändrats, så det här går inte längre.',
+    APPLICATION_PERIOD_INVALID:
+      'Kontrollera datumen. Sista dagen kan inte vara före den första eller ha passerat, och en period är högst fem år.',
+    APPLICANT_NOT_OWNER: 'En ägare till lägenheten måste ansöka.',
+    CASE_IS_OWN: 'Det här gäller ditt eget hushåll, så en annan styrelseledamot måste hantera det.',
+  },
+  auditActions: {
+    application_decided: 'Beslutade om en ansökan',
+    application_reopened: 'Upphävde ett beslut om en ansökan',
+    application_settings_saved: 'Ändrade inställningarna för andrahand och överlåtelse',
+  },
+};
+
+export const applicationsTranslations = { en, sv };
