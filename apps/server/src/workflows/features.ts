@@ -10,6 +10,7 @@ import type { FeatureDefinition, ModuleDefinition } from '../core/features/featu
 import { filesFeature } from '../core/files/feature.ts';
 import { householdsFeature } from '../core/households/feature.ts';
 import { notificationsFeature } from '../core/notifications/feature.ts';
+import { pageLinksFeature } from '../core/page-links/feature.ts';
 import { registersFeature } from '../core/registers/feature.ts';
 import { suppliersFeature } from '../core/suppliers/feature.ts';
 import { timelinesFeature } from '../core/timelines/feature.ts';
@@ -67,6 +68,7 @@ export const features: FeatureDefinition[] = [
   notificationsFeature,
   deliveryFeature,
   timelinesFeature,
+  pageLinksFeature,
   billingFeature,
 
   suppliersFeature,

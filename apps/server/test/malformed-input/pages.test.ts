@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { supplierLinkPaths } from '../../src/core/suppliers/links.ts';
+import { pageLinkPaths } from '../../src/core/page-links/page-links.ts';
 import { SUPPLIER_UPDATES_PATH } from '../../src/core/suppliers/webhooks.ts';
 import { PAYMENT_WEBHOOK_PATH } from '../../src/integrations/payment-provider/payment-provider.ts';
 import { setUpTestServer } from '../server/set-up-test-server.ts';
@@ -19,7 +19,7 @@ async function getStatusClass(path: string, options?: RequestInit) {
   return `${Math.floor(response.status / 100)}xx`;
 }
 
-test.each(['/guest', '/join', ...Object.values(supplierLinkPaths)])(
+test.each(['/guest', '/join', ...Object.values(pageLinkPaths)])(
   'the page %s refuses a malformed link',
   async (path) => {
     const statuses = await Promise.all(

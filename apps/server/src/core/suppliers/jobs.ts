@@ -1,6 +1,5 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
-import { deleteExpiredSupplierLinks } from './links.ts';
 import {
   refreshStartedOnboardings,
   sendOnboardingMail,
@@ -14,8 +13,7 @@ export async function registerSuppliersJobs(dependencies: Dependencies): Promise
   await jobQueue.registerJob(sendOnboardingMailJob, ({ supplierId }) =>
     sendOnboardingMail(dependencies, supplierId),
   );
-  await jobQueue.registerScheduledJob(refreshSupplierLinksJob, async () => {
-    await deleteExpiredSupplierLinks(dependencies);
-    await refreshStartedOnboardings(dependencies);
-  });
+  await jobQueue.registerScheduledJob(refreshSupplierLinksJob, () =>
+    refreshStartedOnboardings(dependencies),
+  );
 }

@@ -9,9 +9,9 @@ import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
 import { processConcurrently } from '../../infrastructure/jobs/process-concurrently.ts';
 import { startPayeeOnboarding } from '../billing/payee-accounts.ts';
 import { refreshOnboardingStatus } from '../billing/payee-status.ts';
+import { registerLinkPage } from '../page-links/link-page.ts';
+import { createPageLink } from '../page-links/page-links.ts';
 import { publishSupplierChange } from './edit-supplier.ts';
-import { registerLinkPage } from './link-page.ts';
-import { createSupplierLink } from './links.ts';
 import { getAssociationSupplier, getSupplier, type SupplierRow } from './read-suppliers.ts';
 import { SUPPLIER_MAIL_LANGUAGE, suppliersTranslations } from './translations.ts';
 
@@ -43,8 +43,8 @@ export async function sendOnboardingMail(
   if (isOnboarded || association === undefined) {
     return;
   }
-  const url = await createSupplierLink(dependencies, {
-    supplierId,
+  const url = await createPageLink(dependencies, {
+    ownerId: supplierId,
     kind: 'onboarding',
     targetId: payeeId,
   });
@@ -88,11 +88,11 @@ export async function refreshSupplierOnboarding(
 export async function refreshStartedOnboardings(dependencies: Dependencies): Promise<void> {
   const { database } = dependencies;
   const links = await database
-    .selectFrom('supplierLinks')
-    .innerJoin('payees', 'payees.id', 'supplierLinks.targetId')
-    .select('supplierId')
+    .selectFrom('pageLinks')
+    .innerJoin('payees', 'payees.id', 'pageLinks.targetId')
+    .select('ownerId as supplierId')
     .distinct()
-    .where('supplierLinks.kind', '=', 'onboarding')
+    .where('pageLinks.kind', '=', 'onboarding')
     .where('providerAccountId', 'is not', null)
     .where('isOnboarded', '=', false)
     .execute();
@@ -105,7 +105,7 @@ export function registerOnboardingPage(app: FastifyInstance, dependencies: Depen
   registerLinkPage(app, dependencies, 'onboarding', async ({ link, language, request, reply }) => {
     const supplier = await refreshSupplierOnboarding(
       dependencies,
-      await getSupplier(dependencies.database, link.supplierId),
+      await getSupplier(dependencies.database, link.ownerId),
     );
     const pageUrl = `${dependencies.publicUrl}${request.url}`;
     const onboarding =

@@ -2,7 +2,7 @@ import { idSchema, type Language } from '@brf/contract/values/fields';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
-import { createSupplierLink } from './links.ts';
+import { createPageLink } from '../page-links/page-links.ts';
 import { getSupplier } from './read-suppliers.ts';
 import { SUPPLIER_MAIL_LANGUAGE, suppliersTranslations } from './translations.ts';
 import { findSupplierWebhook } from './webhooks.ts';
@@ -57,8 +57,8 @@ export async function sendOrderToSupplier(
     return;
   }
 
-  const link = { supplierId, kind: type, targetId: orderId };
-  const url = await createSupplierLink(dependencies, link, dueAt);
+  const link = { ownerId: supplierId, kind: type, targetId: orderId };
+  const url = await createPageLink(dependencies, link, dueAt);
   // The address is read after the link is stored, so that a concurrent change of address deletes the link.
   const { email } = await getSupplier(dependencies.database, supplierId);
   const { title, instruction, facts } = describeOrder(SUPPLIER_MAIL_LANGUAGE);

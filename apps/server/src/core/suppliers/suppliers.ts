@@ -9,13 +9,13 @@ import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
 import { assertSameContent, assertVersion } from '../../infrastructure/write-conflicts.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 import { createPayee, renamePayee } from '../billing/payees.ts';
+import { deletePageLinks } from '../page-links/page-links.ts';
 import {
   editSupplier,
   lockSupplier,
   publishSupplierChange,
   type SupplierEditor,
 } from './edit-supplier.ts';
-import { deleteSupplierLinks } from './links.ts';
 import { sendOnboardingMailJob } from './onboarding.ts';
 import { getAssociationSupplier, getSupplier, type SupplierRow } from './read-suppliers.ts';
 import { resendOpenOrdersJob } from './send-order.ts';
@@ -89,7 +89,7 @@ export async function updateSupplier(
     await renamePayee(transaction, supplier.payeeId, fields.name);
     if (fields.email !== supplier.email) {
       // A link that was sent to the previous address must not show a customer, invoice or register a bank account.
-      await deleteSupplierLinks(transaction, supplierId);
+      await deletePageLinks(transaction, supplierId);
       await dependencies.jobQueue.enqueueJob(transaction, sendOnboardingMailJob, { supplierId });
       await dependencies.jobQueue.enqueueJob(transaction, resendOpenOrdersJob, { supplierId });
     }

@@ -7,8 +7,8 @@ import {
   sendNotifications,
   type NewNotification,
 } from '../../core/notifications/send-notifications.ts';
+import { createPageLink } from '../../core/page-links/page-links.ts';
 import { publishSupplierChange } from '../../core/suppliers/edit-supplier.ts';
-import { createSupplierLink } from '../../core/suppliers/links.ts';
 import { SUPPLIER_MAIL_LANGUAGE } from '../../core/suppliers/translations.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
@@ -126,9 +126,9 @@ const notifySupplier: Notifier = async (dependencies, { payeeId, type }, getText
     return;
   }
   const { title, body } = getText(SUPPLIER_MAIL_LANGUAGE);
-  const link = { supplierId: supplier.id, kind: 'onboarding', targetId: payeeId } as const;
+  const link = { ownerId: supplier.id, kind: 'onboarding', targetId: payeeId } as const;
   const text =
-    type === 'restricted' ? `${body}\n\n${await createSupplierLink(dependencies, link)}` : body;
+    type === 'restricted' ? `${body}\n\n${await createPageLink(dependencies, link)}` : body;
   await mailer.sendMail({ to: supplier.email, subject: title, text });
 };
 

@@ -8,8 +8,8 @@ import {
 } from '@brf/contract/workflows/supplier-updates';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { registerLinkPage, type LinkPageContext } from '../../core/page-links/link-page.ts';
 import { getCustomer } from '../../core/suppliers/customer.ts';
-import { registerLinkPage, type LinkPageContext } from '../../core/suppliers/link-page.ts';
 import { listOrderMessages } from '../../core/suppliers/order-messages.ts';
 import type { OrderDescription } from '../../core/suppliers/send-order.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -121,7 +121,7 @@ async function handleServiceOrderPage(
   context: LinkPageContext,
 ): Promise<FastifyReply> {
   const { database } = dependencies;
-  const { supplierId, targetId: orderId } = context.link;
+  const { ownerId: supplierId, targetId: orderId } = context.link;
   const submission = await handleSubmission(context, (fields) =>
     applyServiceOrderUpdate(dependencies, supplierId, parseServiceForm(orderId, fields)),
   );
@@ -147,7 +147,7 @@ async function handleGroceryOrderPage(
   context: LinkPageContext,
 ): Promise<FastifyReply> {
   const { database } = dependencies;
-  const { supplierId, targetId: orderId } = context.link;
+  const { ownerId: supplierId, targetId: orderId } = context.link;
   const submission = await handleSubmission(context, (fields) =>
     applyGroceryOrderUpdate(dependencies, supplierId, parseGroceryForm(orderId, fields)),
   );

@@ -2,15 +2,15 @@ import { hasErrorCode } from '@brf/contract/errors';
 import type { Language } from '@brf/contract/values/fields';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Dependencies } from '../../dependencies.ts';
-import type { SupplierLinkKind } from '../../infrastructure/database/schema.generated.ts';
+import type { PageLinkKind } from '../../infrastructure/database/schema.generated.ts';
 import { getPageLanguage, loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';
-import { getSupplierLink, supplierLinkPaths, type SupplierLink } from './links.ts';
-import { suppliersTranslations } from './translations.ts';
+import { getPageLink, pageLinkPaths, type PageLink } from './page-links.ts';
+import { pageLinksTranslations } from './translations.ts';
 
 const renderErrorPage = loadTemplate(new URL('link-error-page.eta', import.meta.url));
 
 export interface LinkPageContext {
-  link: SupplierLink;
+  link: PageLink;
   language: Language;
   request: FastifyRequest;
   reply: FastifyReply;
@@ -18,7 +18,7 @@ export interface LinkPageContext {
 
 function handlePageError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const language = getPageLanguage(request);
-  const { linkInvalid, providerUnavailable } = suppliersTranslations[language];
+  const { linkInvalid, providerUnavailable } = pageLinksTranslations[language];
   function sendErrorPage(status: number, texts: typeof linkInvalid): void {
     sendPage(reply.code(status), {
       language,
@@ -43,14 +43,14 @@ function handlePageError(error: FastifyError, request: FastifyRequest, reply: Fa
 export function registerLinkPage(
   app: FastifyInstance,
   dependencies: Dependencies,
-  kind: SupplierLinkKind,
+  kind: PageLinkKind,
   sendResponse: (context: LinkPageContext) => Promise<FastifyReply>,
 ): void {
   app.route<{ Params: { token: string } }>({
     method: ['GET', 'POST'],
-    url: `${supplierLinkPaths[kind]}/:token`,
+    url: `${pageLinkPaths[kind]}/:token`,
     handler: async (request, reply) => {
-      const link = await getSupplierLink(dependencies, kind, request.params.token);
+      const link = await getPageLink(dependencies, kind, request.params.token);
       return sendResponse({ link, language: getPageLanguage(request), request, reply });
     },
     errorHandler: handlePageError,
