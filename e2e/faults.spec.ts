@@ -1,5 +1,9 @@
 import { expect, test } from '@playwright/test';
-import { createTestCaretaker } from '../apps/server/test/factories/faults.ts';
+import {
+  createTestCaretaker,
+  createTestFault,
+  createTestFaultMessage,
+} from '../apps/server/test/factories/faults.ts';
 import { TEST_IMAGE } from '../apps/server/test/factories/files.ts';
 import { createTestResident } from '../apps/server/test/factories/members.ts';
 import { chooseFiles, chooseOption, fillField, openPreview, pressButton } from './preview.ts';
@@ -32,4 +36,18 @@ test('a resident reports a fault, an admin assigns it and a caretaker fixes it',
 
   await expect(page.getByText('Resolved').last()).toBeVisible();
   await expect(page.getByText('I have bled the radiator')).toBeVisible();
+});
+
+test("a message's notification opens at the message", async ({ page }) => {
+  const resident = await createTestResident();
+  const fault = await createTestFault(resident);
+  for (let index = 0; index < 12; index++) {
+    await createTestFaultMessage(resident, fault);
+  }
+  await createTestFaultMessage(resident.association.admin, fault, { body: 'We come on Monday' });
+  await openPreview(page, resident.email, 'notifications');
+
+  await pressButton(page, /New message about a fault report/);
+
+  await expect(page.getByText('We come on Monday')).toBeInViewport();
 });

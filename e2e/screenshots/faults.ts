@@ -29,5 +29,11 @@ captureScreen('faults-status', {
     await pressButton(page, t('faults.changeStatus'));
   },
 });
+captureScreen('faults-staff-report', { email: DEMO_CARETAKER_EMAIL, path: 'admin/faults/new' });
+captureScreen('faults-contractor', {
+  email: DEMO_ADMIN_EMAIL,
+  path: 'admin/faults',
+  prepareScreen: (page) => pressButton(page, /Port 2/),
+});
 captureScreen('faults-caretakers', { email: DEMO_ADMIN_EMAIL, path: 'admin/caretakers' });
 captureScreen('faults-new-caretaker', { email: DEMO_ADMIN_EMAIL, path: 'admin/caretakers/new' });

@@ -3,9 +3,10 @@ import { updateName } from '../../src/core/accounts/users.ts';
 import { DAY_MS, HOUR_MS } from '../../src/infrastructure/clock.ts';
 import type { MemberActor } from '../../src/infrastructure/http/actor.ts';
 import { inviteCaretaker } from '../../src/modules/faults/caretakers.ts';
-import { createFaultMessage } from '../../src/modules/faults/fault-events.ts';
-import { assignFault, setFaultStatus } from '../../src/modules/faults/handle-faults.ts';
-import { createFault } from '../../src/modules/faults/report-faults.ts';
+import { forwardFault } from '../../src/modules/faults/contractors/forwarding.ts';
+import { assignFault, setFaultStatus } from '../../src/modules/faults/handling/handle-faults.ts';
+import { createFault } from '../../src/modules/faults/reports/report-faults.ts';
+import { createFaultEntry } from '../../src/modules/faults/timeline/fault-entries.ts';
 import { DEMO_CARETAKER_EMAIL } from './accounts.ts';
 import { rewindClock, type DemoContext } from './demo-context.ts';
 import { uploadDemoPhoto } from './files.ts';
@@ -34,6 +35,7 @@ async function seedApartmentFault(
     description: 'Kranen droppar även när den är helt stängd.',
     isUrgent: false,
     allowsServiceKey: true,
+    contactPhone: '+46701740605',
     photoIds: [await uploadDemoPhoto(dependencies, resident, 'tap')],
   });
   await assignFault(rewindClock(dependencies, 28 * HOUR_MS), admin, {
@@ -44,15 +46,31 @@ async function seedApartmentFault(
     faultId,
     status: 'in_progress',
   });
-  await createFaultMessage(rewindClock(dependencies, 25 * HOUR_MS), caretaker, {
+  await createFaultEntry(rewindClock(dependencies, 25 * HOUR_MS), caretaker, {
     id: randomUUID(),
     faultId,
+    kind: 'message',
     body: 'Jag har beställt en ny packning och kommer på torsdag förmiddag.',
+    photoIds: [],
+    attachmentIds: [],
+  });
+  await createFaultEntry(rewindClock(dependencies, 24 * HOUR_MS), caretaker, {
+    id: randomUUID(),
+    faultId,
+    kind: 'note',
+    body: 'Blandaren är från 1998. Byt hela om packningen inte räcker.',
+    photoIds: [],
+    attachmentIds: [],
   });
 }
 
-async function seedCommonFaults({ dependencies, neighbours }: DemoContext): Promise<void> {
-  const commonFields = { location: 'common' as const, allowsServiceKey: false, photoIds: [] };
+async function seedCommonFaults({ dependencies, admin, neighbours }: DemoContext): Promise<void> {
+  const commonFields = {
+    location: 'common' as const,
+    allowsServiceKey: false,
+    contactPhone: '',
+    photoIds: [],
+  };
   await createFault(rewindClock(dependencies, 5 * HOUR_MS), neighbours.nils, {
     ...commonFields,
     id: randomUUID(),
@@ -61,13 +79,18 @@ async function seedCommonFaults({ dependencies, neighbours }: DemoContext): Prom
     description: 'Lampan innanför dörren blinkar.',
     isUrgent: false,
   });
-  await createFault(rewindClock(dependencies, HOUR_MS), neighbours.gunnel, {
+  const lift = await createFault(rewindClock(dependencies, HOUR_MS), neighbours.gunnel, {
     ...commonFields,
     id: randomUUID(),
     locationDetail: 'Port 2',
     category: 'lift',
     description: 'Hissen står stilla på bottenvåningen med öppen dörr.',
     isUrgent: true,
+  });
+  await forwardFault(dependencies, admin, {
+    faultId: lift.id,
+    name: 'Söders Hisservice',
+    email: 'jour@hisservice.example',
   });
 }
 

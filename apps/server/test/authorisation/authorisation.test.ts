@@ -71,6 +71,7 @@ const allowedCallers: Record<Access, CallerName[]> = {
   owner_household: owners,
   handle_faults: [...board, 'caretaker'],
   open_board_area: [...board, ...auditors],
+  list_households: [...board, ...auditors, 'caretaker'],
   read_registers: [...board, ...auditors],
   read_board_documents: [...board, ...auditors],
   read_audit_log: [...board, ...auditors],

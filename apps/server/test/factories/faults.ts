@@ -2,11 +2,16 @@ import { randomUUID } from 'node:crypto';
 import {
   assignFaultEndpoint,
   createFaultEndpoint,
-  createFaultMessageEndpoint,
+  createStaffFaultEndpoint,
+  getFaultEndpoint,
   setFaultStatusEndpoint,
   type FaultStatus,
 } from '@brf/contract/modules/faults';
 import { inviteCaretakerEndpoint } from '@brf/contract/modules/faults/caretakers';
+import {
+  createFaultEntryEndpoint,
+  listFaultEntriesEndpoint,
+} from '@brf/contract/modules/faults/timeline';
 import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import { createTestEmail, createTestUser, type TestAssociation, type TestUser } from './members.ts';
 
@@ -46,16 +51,53 @@ export async function assignTestFault(
   });
 }
 
+/** Returns the entry's id. */
 export async function createTestFaultMessage(
   author: TestUser,
   fault: { id: string },
-  id = randomUUID(),
+  fields: Partial<EndpointInput<typeof createFaultEntryEndpoint>> = {},
 ) {
-  await author.apiClient.callEndpoint(createFaultMessageEndpoint, {
+  const { id = randomUUID() } = fields;
+  await author.apiClient.callEndpoint(createFaultEntryEndpoint, {
     id,
     faultId: fault.id,
+    kind: 'message',
     body: 'A message',
+    photoIds: [],
+    attachmentIds: [],
+    ...fields,
   });
+  return id;
+}
+
+export function createTestStaffFault(
+  staff: TestUser,
+  fields: Partial<EndpointInput<typeof createStaffFaultEndpoint>> = {},
+) {
+  return staff.apiClient.callEndpoint(createStaffFaultEndpoint, {
+    id: randomUUID(),
+    householdId: null,
+    callerName: '',
+    locationDetail: '',
+    category: 'heating',
+    description: 'The radiator is cold',
+    isUrgent: false,
+    allowsServiceKey: false,
+    photoIds: [],
+    ...fields,
+  });
+}
+
+export function getTestFault(reader: TestUser, fault: { id: string }) {
+  return reader.apiClient.callEndpoint(getFaultEndpoint, { faultId: fault.id });
+}
+
+/** Newest first. */
+export async function listTestFaultEntries(reader: TestUser, fault: { id: string }) {
+  const { items } = await reader.apiClient.callEndpoint(listFaultEntriesEndpoint, {
+    faultId: fault.id,
+  });
+  return items;
 }
 
 export function inviteTestCaretaker({ admin }: TestAssociation, email = createTestEmail()) {

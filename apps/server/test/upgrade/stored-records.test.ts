@@ -41,6 +41,22 @@ function acceptMigratedValue(this: { path?: string }, key: string, value: unknow
     const { refundedOre, ...order } = z.looseObject({ refundedOre: z.int() }).parse(value);
     return { ...order, refunds: [{ amountOre: refundedOre }] };
   }
+  // A fault's timeline entries replace its events.
+  if (key === 'path' && typeof value === 'string') {
+    return value.replace(/^(\/v1\/faults\/.+)\/events$/, '$1/entries');
+  }
+  if (key === 'body' && this.path?.match(/^\/v1\/faults\/.+\/entries$/)) {
+    const { items } = z
+      .object({ items: z.array(z.looseObject({ status: z.string().nullable() })) })
+      .parse(value);
+    return {
+      items: items.map(({ status, ...entry }) => ({
+        ...entry,
+        kind: status === null ? 'message' : 'event',
+        eventValue: status,
+      })),
+    };
+  }
   // The board tasks replace this field of Home.
   if (key === 'newFaultCount') {
     return undefined;

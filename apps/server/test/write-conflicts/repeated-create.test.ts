@@ -23,6 +23,7 @@ const UNCOMPARED_FIELDS: Record<string, string[]> = {
   'POST /v1/board/documents': ['staysWithApartment'],
   // The id of another thread's entry is NOT_FOUND, because the caller may have lost access to it.
   'POST /v1/message-threads/:threadId/entries': ['threadId'],
+  'POST /v1/faults/:faultId/entries': ['faultId'],
   'POST /v1/applications/:applicationId/entries': ['applicationId'],
   'POST /v1/applications/:applicationId/information-requests': ['applicationId'],
   // An association has one store.

@@ -16,7 +16,7 @@ export type CurrentHousehold = z.infer<typeof currentHouseholdSchema>;
 export const listCurrentHouseholdsEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/current-households',
-  access: 'read_registers',
+  access: 'list_households',
   topics: ['apartments', 'members'],
   input: z.object({ apartmentId: idSchema.optional(), search: searchSchema, cursor: cursorSchema }),
   output: createPageSchema(currentHouseholdSchema),

@@ -18,7 +18,7 @@ export type TimelineTextKind = z.infer<typeof timelineTextKindSchema>;
 export const timelineEntrySchema = z.object({
   id: idSchema,
   kind: allowUnknown(z.enum([...timelineTextKindSchema.options, 'event'])),
-  /** Null for an event that no member caused. */
+  /** A member, or an author without an account. Null for an event that nobody caused. */
   authorName: z.string().nullable(),
   isFromBoard: z.boolean(),
   isOwn: z.boolean(),

@@ -18,6 +18,8 @@ export type Permission =
   | 'handle_faults'
   | 'handle_messages'
   | 'open_board_area'
+  // Apartment numbers and addresses, without names.
+  | 'list_households'
   | 'read_registers'
   | 'read_board_documents'
   | 'read_audit_log'
@@ -35,6 +37,7 @@ export type Permission =
 
 const readerPermissions: Permission[] = [
   'open_board_area',
+  'list_households',
   'read_registers',
   'read_board_documents',
   'read_audit_log',
@@ -55,7 +58,7 @@ const permissionsByRole: Record<Role, Permission[]> = {
   treasurer: treasurerPermissions,
   board_member: boardPermissions,
   auditor: [...readerPermissions, 'read_finance'],
-  caretaker: ['handle_faults'],
+  caretaker: ['handle_faults', 'list_households'],
   resident: [],
   subtenant: [],
   former_resident: [],

@@ -16,6 +16,9 @@ import { Card, Column, Row } from '../../ui/layout.tsx';
 import { spacing, useColours } from '../../ui/theme.ts';
 import { PhotoGrid } from '../files/photo-grid.tsx';
 
+/** Who handles the record: the board, or the board and the caretakers. */
+export type TimelineTeam = 'board' | 'staff';
+
 /** What the feature that owns a timeline provides for its entries. */
 export interface TimelineEntryHandlers {
   /** Returns undefined for an event that this version of the app does not know. */
@@ -25,40 +28,39 @@ export interface TimelineEntryHandlers {
   onRemove: (entryId: string) => Promise<unknown>;
 }
 
-type EntryProps = TimelineEntryHandlers & { entry: TimelineEntry };
-
-function Byline({
-  entry: { authorName, isFromBoard, createdAt },
-}: {
+interface BylineProps {
   entry: TimelineEntry;
-}): ReactNode {
+  team: TimelineTeam;
+}
+
+type EntryProps = TimelineEntryHandlers & BylineProps;
+
+function Byline({ entry: { authorName, isFromBoard, createdAt }, team }: BylineProps): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const author =
     authorName !== null &&
-    joinDetails(isFromBoard && t('common.board'), translateName(t, authorName));
+    joinDetails(isFromBoard && t(`timelines.teams.${team}.name`), translateName(t, authorName));
   return <Caption>{joinDetails(author, formatDayAndTime(createdAt))}</Caption>;
 }
 
 function EventEntry({
   entry,
+  team,
   description,
-}: {
-  entry: TimelineEntry;
-  description: string;
-}): ReactNode {
+}: BylineProps & { description: string }): ReactNode {
   return (
     <Row gap="md" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.xs }}>
       <Icon icon={CircleDot} colour="primary" size={20} />
       <Column isFlexible>
         <Text variant="label">{description}</Text>
-        <Byline entry={entry} />
+        <Byline entry={entry} team={team} />
       </Column>
     </Row>
   );
 }
 
-function TextEntry({ entry, getFileUrl, onOpenAttachment, onRemove }: EntryProps): ReactNode {
+function TextEntry({ entry, team, getFileUrl, onOpenAttachment, onRemove }: EntryProps): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
   const isNote = entry.kind === 'note';
@@ -78,7 +80,7 @@ function TextEntry({ entry, getFileUrl, onOpenAttachment, onRemove }: EntryProps
               {t('timelines.kinds.note')}
             </Text>
           )}
-          <Byline entry={entry} />
+          <Byline entry={entry} team={team} />
         </Column>
         {entry.isOwn && (
           <Column style={{ margin: -spacing.md, marginLeft: 0 }}>
@@ -106,11 +108,11 @@ export function TimelineEntryView(props: EntryProps): ReactNode {
   const { entry, describeEvent } = props;
   if (entry.kind === 'event' || entry.kind === 'unknown') {
     return (
-      <EventEntry entry={entry} description={describeEvent(entry) ?? t('common.unknownRecord')} />
+      <EventEntry {...props} description={describeEvent(entry) ?? t('common.unknownRecord')} />
     );
   }
   return entry.isRemoved ? (
-    <EventEntry entry={entry} description={t(`timelines.removed.${entry.kind}`)} />
+    <EventEntry {...props} description={t(`timelines.removed.${entry.kind}`)} />
   ) : (
     <TextEntry {...props} />
   );

@@ -4,9 +4,10 @@ const en = {
     message: 'Message',
     note: 'Internal note',
   },
-  write: {
-    message: 'Write a message',
-    note: 'Only the board sees this',
+  writeMessage: 'Write a message',
+  teams: {
+    board: { name: 'Board', writeNote: 'Only the board sees this' },
+    staff: { name: 'Staff', writeNote: 'Only the staff see this' },
   },
   removed: {
     message: 'A message was removed',
@@ -27,9 +28,10 @@ const sv: typeof en = {
     message: 'Meddelande',
     note: 'Intern anteckning',
   },
-  write: {
-    message: 'Skriv ett meddelande',
-    note: 'Bara styrelsen ser detta',
+  writeMessage: 'Skriv ett meddelande',
+  teams: {
+    board: { name: 'Styrelsen', writeNote: 'Bara styrelsen ser detta' },
+    staff: { name: 'Förvaltningen', writeNote: 'Bara förvaltningen ser detta' },
   },
   removed: {
     message: 'Ett meddelande togs bort',

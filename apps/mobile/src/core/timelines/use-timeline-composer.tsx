@@ -25,18 +25,23 @@ import { spacing } from '../../ui/theme.ts';
 import { PhotoPermissionNotice } from '../files/photo-permission-notice.tsx';
 import { useFileUploader } from '../files/use-file-uploader.ts';
 import { usePhotoPicker } from '../files/use-photo-picker.ts';
+import type { TimelineTeam } from './timeline-entry.tsx';
 
 export interface TimelineComposerOptions {
   /** What the user may write. The first kind is the default. With none, there is no composer. */
   kinds: TimelineTextKind[];
+  /** Why the record accepts no message. Notes are not affected. */
+  closedReason?: string;
   onSend: (text: TimelineText) => Promise<unknown>;
 }
 
 /** Adds attachments and the choice between a message and a note to the message composer. */
 export function useTimelineComposer({
   kinds,
+  closedReason,
+  team,
   onSend,
-}: TimelineComposerOptions): MessageComposerProps | undefined {
+}: TimelineComposerOptions & { team: TimelineTeam }): MessageComposerProps | undefined {
   const { t } = useTranslation();
   const { pickers } = useDeviceServices();
   const [chosenKind, setChosenKind] = useState<TimelineTextKind>();
@@ -82,7 +87,8 @@ export function useTimelineComposer({
   );
 
   return {
-    label: t(`timelines.write.${kind}`),
+    label: t(kind === 'note' ? `timelines.teams.${team}.writeNote` : 'timelines.writeMessage'),
+    closedReason: kind === 'message' ? closedReason : undefined,
     maxLength: MAX_TIMELINE_TEXT_LENGTH,
     leading: <ActionMenu icon={Paperclip} title={t('timelines.attach')} actions={attachActions} />,
     header: (

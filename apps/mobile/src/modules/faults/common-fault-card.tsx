@@ -1,4 +1,8 @@
-import { setFaultFollowedEndpoint, type CommonFault } from '@brf/contract/modules/faults';
+import {
+  isFaultOpen,
+  setFaultFollowedEndpoint,
+  type CommonFault,
+} from '@brf/contract/modules/faults';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -27,13 +31,14 @@ export function CommonFaultCard({ fault }: { fault: CommonFault }): ReactNode {
         </Column>
         <FaultStatusBadge status={status} />
       </Row>
-      {isOwn ? (
+      {isOwn && (
         <Button
           variant="secondary"
           label={t('faults.openOwnReport')}
           onPress={() => navigation.navigate('Fault', { faultId })}
         />
-      ) : (
+      )}
+      {!isOwn && isFaultOpen(fault) && (
         <Button
           variant="secondary"
           icon={isFollowed ? BellOff : Bell}

@@ -1,52 +1,59 @@
-import {
-  downloadFaultPhotoEndpoint,
-  setServiceKeyPermissionEndpoint,
-  type Fault,
-} from '@brf/contract/modules/faults';
+import { downloadFaultPhotoEndpoint, type Fault } from '@brf/contract/modules/faults';
 import { hasAccess } from '@brf/contract/protocol/access';
-import KeyRound from 'lucide-react-native/icons/key-round';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEndpointMutation } from '../../api/mutations.ts';
 import { useMembership } from '../../api/session-context.ts';
 import { PhotoGrid } from '../../core/files/photo-grid.tsx';
 import { useFileUrl } from '../../core/files/use-file-url.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { getLabelKey } from '../../i18n/label-key.ts';
 import { translateName } from '../../i18n/translate-name.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Badge } from '../../ui/content/badge.tsx';
+import { PhoneLink } from '../../ui/content/contact-links.tsx';
 import { Caption, Text } from '../../ui/content/text.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
-import { SwitchRow } from '../../ui/inputs/switch-row.tsx';
 import { Card, Column, Row } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
-import { ListGroup } from '../../ui/lists/list-row.tsx';
-import { FaultHandling } from './fault-handling.tsx';
 import { FaultStatusBadge, formatLocation } from './fault-row.tsx';
+import { FaultHandling } from './handling/fault-handling.tsx';
+import { ServiceKeyPermission } from './service-key-permission.tsx';
 
-/** The household can change its permission. The staff only read it. */
-function ServiceKeyPermission({ fault }: { fault: Fault }): ReactNode {
+function MergeNotice({ keptFault }: Pick<Fault, 'keptFault'>): ReactNode {
   const { t } = useTranslation();
-  const { householdId } = useMembership();
-  const setPermission = useEndpointMutation(setServiceKeyPermissionEndpoint);
-  if (fault.householdId !== householdId) {
-    return (
-      <Notice
-        icon={KeyRound}
-        tone={fault.allowsServiceKey ? 'primary' : 'warning'}
-        message={t(
-          fault.allowsServiceKey ? 'faults.serviceKeyAllowed' : 'faults.serviceKeyRefused',
-        )}
-      />
-    );
-  }
-  return (
-    <ListGroup>
-      <SwitchRow
-        title={t('faults.allowServiceKey')}
-        value={fault.allowsServiceKey}
-        onChange={(allowsServiceKey) => setPermission({ faultId: fault.id, allowsServiceKey })}
-      />
-    </ListGroup>
+  const navigation = useNavigation();
+  const action = keptFault && {
+    label: t('faults.openKeptFault'),
+    onPress: () =>
+      navigation.navigate(keptFault.isReadable ? 'Fault' : 'CommonFault', {
+        faultId: keptFault.id,
+      }),
+  };
+  return <Notice message={t('faults.mergedHint')} action={action ?? undefined} />;
+}
+
+function FaultFacts({ fault, isStaff }: { fault: Fault; isStaff: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { streetAddress, floor, contractor } = fault;
+  const address = joinDetails(streetAddress, floor !== null && t('faults.floor', { floor }));
+  const facts = [
+    { label: t('faults.address'), value: isStaff && address },
+    {
+      label: t('faults.reporter'),
+      value: (isStaff || fault.isStaffReport) && translateName(t, fault.reporterName),
+    },
+    { label: t('faults.caller'), value: fault.callerName },
+    { label: t('faults.assignee'), value: !isStaff && fault.assigneeName },
+    { label: t('faults.contractor'), value: !isStaff && contractor?.name },
+    {
+      label: t('faults.plannedVisit'),
+      value: contractor?.visitDate && formatDate(contractor.visitDate),
+    },
+  ];
+  return facts.map(({ label, value }) =>
+    value ? <DetailRow key={label} label={label} value={value} /> : null,
   );
 }
 
@@ -56,6 +63,7 @@ export function FaultDetails({ fault }: { fault: Fault }): ReactNode {
   const getPhotoUrl = useFileUrl(downloadFaultPhotoEndpoint);
   return (
     <>
+      {fault.isMerged && <MergeNotice keptFault={fault.keptFault} />}
       <Card>
         <Row canWrap gap="sm">
           <FaultStatusBadge status={fault.status} />
@@ -70,16 +78,13 @@ export function FaultDetails({ fault }: { fault: Fault }): ReactNode {
           photos={fault.photos}
           getUrl={(fileId, variant) => getPhotoUrl({ faultId: fault.id, fileId, variant })}
         />
-        {isStaff && (
-          <DetailRow label={t('faults.reporter')} value={translateName(t, fault.reporterName)} />
-        )}
-        {!isStaff && fault.assigneeName !== null && (
-          <DetailRow label={t('faults.assignee')} value={fault.assigneeName} />
-        )}
+        <FaultFacts fault={fault} isStaff={isStaff} />
+        {fault.contactPhone !== '' && <PhoneLink phone={fault.contactPhone} />}
       </Card>
       {fault.householdId !== null && fault.status !== 'closed' && (
         <ServiceKeyPermission fault={fault} />
       )}
+      {fault.hasApp === false && <Notice message={t('faults.withoutAppHint')} />}
       {isStaff && <FaultHandling fault={fault} />}
     </>
   );

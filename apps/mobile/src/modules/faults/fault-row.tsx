@@ -72,7 +72,7 @@ export function FaultRow({ fault }: { fault: Fault }): ReactNode {
       details={joinDetails(
         formatLocation(t, fault),
         formatAge(fault.updatedAt),
-        fault.assigneeName,
+        fault.contractor?.name ?? fault.assigneeName,
       )}
       badge={<FaultStatusBadge status={fault.status} />}
       onPress={() => navigation.navigate('Fault', { faultId: fault.id })}

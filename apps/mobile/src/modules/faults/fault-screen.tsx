@@ -1,80 +1,67 @@
+import { getFaultEndpoint, type Fault } from '@brf/contract/modules/faults';
 import {
-  createFaultMessageEndpoint,
-  getFaultEndpoint,
-  listFaultEventsEndpoint,
-  MAX_FAULT_TEXT_LENGTH,
-  type FaultEvent,
-} from '@brf/contract/modules/faults';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+  createFaultEntryEndpoint,
+  downloadFaultEntryFileEndpoint,
+  listFaultEntriesEndpoint,
+  removeFaultEntryEndpoint,
+} from '@brf/contract/modules/faults/timeline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery, useRecordQuery } from '../../api/queries.ts';
-import { joinDetails } from '../../i18n/join-details.ts';
-import { getLabelKey } from '../../i18n/label-key.ts';
-import { translateName } from '../../i18n/translate-name.ts';
+import { useFileUrl } from '../../core/files/use-file-url.ts';
+import { useOpenAttachment } from '../../core/files/use-open-file.ts';
+import { TimelineScreen } from '../../core/timelines/timeline-screen.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
-import { Icon } from '../../ui/content/icon.tsx';
-import { Caption, Text } from '../../ui/content/text.tsx';
-import { Card, Column, Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/content/text.tsx';
+import { Notice } from '../../ui/feedback/notice.tsx';
 import { ScreenLoader } from '../../ui/screens/scroll-screen.tsx';
-import { ThreadScreen } from '../../ui/screens/thread-screen.tsx';
-import { spacing } from '../../ui/theme.ts';
+import { describeFaultEvent } from './describe-fault-event.ts';
 import { FaultDetails } from './fault-details.tsx';
 
-function TimelineEntry({ event }: { event: FaultEvent }): ReactNode {
+function FaultHeader({ fault }: { fault: Fault }): ReactNode {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
-  const byline = joinDetails(
-    event.authorName && translateName(t, event.authorName),
-    formatDayAndTime(event.createdAt),
-  );
-  if (event.status === null) {
-    return (
-      <Card gap="xs">
-        <Caption>{byline}</Caption>
-        <Text selectable>{event.body}</Text>
-      </Card>
-    );
-  }
   return (
-    <Row gap="md" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.xs }}>
-      <Icon icon={CircleDot} colour="primary" size={20} />
-      <Column isFlexible>
-        <Text variant="label">{t(getLabelKey(`faults.statusEvents.${event.status}`))}</Text>
-        <Caption>{byline}</Caption>
-      </Column>
-    </Row>
+    <>
+      <FaultDetails fault={fault} />
+      {fault.status === 'resolved' && !fault.isStaffView && (
+        <Notice message={t('faults.reopenHint')} />
+      )}
+      <Text variant="heading">{t('faults.timeline')}</Text>
+    </>
   );
 }
 
 export function FaultScreen(): ReactNode {
   const { t } = useTranslation();
-  const { faultId } = useRouteParams<'Fault'>();
+  const { formatDate } = useFormatters();
+  const { faultId, entryId } = useRouteParams<'Fault'>();
   const faultQuery = useRecordQuery(getFaultEndpoint, { faultId }, faultId);
-  const eventsQuery = usePagedQuery(listFaultEventsEndpoint, { faultId });
-  const createMessage = useEndpointMutation(createFaultMessageEndpoint);
-  const composer = {
-    label: t('faults.writeMessage'),
-    maxLength: MAX_FAULT_TEXT_LENGTH,
-    onSend: (message: { id: string; body: string }) => createMessage({ faultId, ...message }),
-  };
+  const entriesQuery = usePagedQuery(listFaultEntriesEndpoint, { faultId });
+  const createEntry = useEndpointMutation(createFaultEntryEndpoint);
+  const removeEntry = useEndpointMutation(removeFaultEntryEndpoint);
+  const getFileUrl = useFileUrl(downloadFaultEntryFileEndpoint);
+  const openAttachment = useOpenAttachment(downloadFaultEntryFileEndpoint);
+
   return (
     <ScreenLoader query={faultQuery}>
       {(fault) => (
-        <ThreadScreen
+        <TimelineScreen
           key={faultId}
-          query={eventsQuery}
-          header={
-            <>
-              <FaultDetails fault={fault} />
-              <Text variant="heading">{t('faults.timeline')}</Text>
-            </>
+          query={entriesQuery}
+          header={<FaultHeader fault={fault} />}
+          focusedEntryId={entryId}
+          team="staff"
+          kinds={fault.isStaffView ? ['message', 'note'] : ['message']}
+          closedReason={fault.status === 'closed' ? t('faults.errors.FAULT_CLOSED') : undefined}
+          describeEvent={(entry) => describeFaultEvent(t, formatDate, entry)}
+          getFileUrl={(fileId, variant) => getFileUrl({ faultId, fileId, variant })}
+          onOpenAttachment={(file) =>
+            openAttachment({ faultId, fileId: file.id, variant: 'full' }, file)
           }
-          renderItem={(event) => <TimelineEntry event={event} />}
-          emptyMessage={t('faults.noEvents')}
-          composer={fault.status === 'closed' ? undefined : composer}
+          onSend={(text) => createEntry({ ...text, faultId })}
+          onRemove={(id) => removeEntry({ faultId, entryId: id })}
         />
       )}
     </ScreenLoader>

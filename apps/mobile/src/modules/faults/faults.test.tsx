@@ -5,6 +5,7 @@ import {
   createTestCaretaker,
   createTestFault,
   inviteTestCaretaker,
+  setTestFaultStatus,
 } from '../../../../server/test/factories/faults.ts';
 import {
   createTestAssociation,
@@ -70,6 +71,58 @@ test('a household withdraws its permission to use the service key', async () => 
       allowsServiceKey: false,
     }),
   );
+});
+
+test('closing a report keeps a half-written message', async () => {
+  const resident = await createTestResident();
+  const fault = await createTestFault(resident);
+  await renderApp(resident, `faults/${fault.id}`);
+  await fillField('Write a message', 'It still dr');
+
+  await setTestFaultStatus(resident.association, fault, 'closed');
+
+  await screen.findByText(/The report is closed/);
+  expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('It still dr');
+});
+
+test('a caretaker reports a fault for a household that phoned', async () => {
+  const resident = await createTestResident(undefined, { apartmentNumber: '1102' });
+  await renderApp(await createTestCaretaker(resident.association), 'admin/faults/new');
+  await chooseOption('An apartment');
+  await pressButton(/^Apartment/);
+  await pressButton(/1102/);
+  await chooseOption('Heating');
+  await fillField('Description', 'The radiator is cold');
+  await fillField('Phone number (optional)', '0701740605');
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('070-174 06 05')).toBeOnTheScreen();
+});
+
+test('an admin sends a report to a contractor', async () => {
+  const resident = await createTestResident();
+  const fault = await createTestFault(resident);
+  await renderApp(resident.association.admin, `faults/${fault.id}`);
+  await pressButton('Send to a contractor');
+  await fillField('Contractor', 'Rör AB');
+  await fillField('E-mail address', createTestEmail());
+
+  await pressButton('Send the link');
+
+  expect(await screen.findByText('Sent to Rör AB')).toBeOnTheScreen();
+});
+
+test('an admin merges a duplicate', async () => {
+  const resident = await createTestResident();
+  const duplicate = await createTestFault(resident);
+  await createTestFault(resident, { location: 'common', locationDetail: 'Attic' });
+  await renderApp(resident.association.admin, `faults/${duplicate.id}`);
+  await pressButton('Merge as a duplicate');
+
+  await pressButton(/Attic/);
+
+  expect(await screen.findByText('Undo the merge')).toBeOnTheScreen();
 });
 
 test("a caretaker's Home offers only faults and contacts", async () => {

@@ -38,6 +38,7 @@ const draftSchema = formSchema.extend({
   category: faultCategorySchema.optional(),
   locationDetail: z.string(),
   description: z.string(),
+  contactPhone: z.string().default(''),
 });
 
 function SimilarFaults({ category }: { category: FaultCategory }): ReactNode {
@@ -68,6 +69,7 @@ function FaultForm({ draft }: { draft: Draft<z.infer<typeof draftSchema>> }): Re
     location: hasHousehold ? 'apartment' : 'common',
     locationDetail: '',
     description: '',
+    contactPhone: '',
     isUrgent: false,
     allowsServiceKey: false,
     photos: [],
@@ -146,6 +148,15 @@ function FaultForm({ draft }: { draft: Draft<z.infer<typeof draftSchema>> }): Re
         multiline
       />
       <PhotosField control={control} name="photos" />
+      <TextField
+        control={control}
+        name="contactPhone"
+        label={t('faults.contactPhone')}
+        hint={t('faults.contactPhoneHint')}
+        invalidMessage={t('faults.contactPhoneInvalid')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
       <SwitchField
         control={control}
         name="isUrgent"

@@ -1,16 +1,27 @@
-import { faultLink, faultQueueLink, faultsLink } from '@brf/contract/modules/faults';
+import {
+  commonFaultLink,
+  faultLink,
+  faultQueueLink,
+  faultsLink,
+} from '@brf/contract/modules/faults';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { ApartmentFaultsScreen } from './apartment-faults-screen.tsx';
 import { CaretakersScreen, InviteCaretakerScreen } from './caretaker-screens.tsx';
-import { FaultQueueScreen } from './fault-queue-screen.tsx';
+import { CommonFaultScreen } from './common-fault-screen.tsx';
 import { FaultScreen } from './fault-screen.tsx';
 import { FaultsScreen } from './faults-screen.tsx';
+import { FaultQueueScreen } from './handling/fault-queue-screen.tsx';
+import { ForwardFaultScreen } from './handling/forward-fault-screen.tsx';
+import { NewStaffFaultScreen } from './handling/new-staff-fault-screen.tsx';
 import { NewFaultScreen } from './new-fault-screen.tsx';
 
 export type FaultsParamList = {
   Faults: { view?: 'own' | 'common' } | undefined;
   NewFault: undefined;
-  Fault: { faultId: string };
+  Fault: { faultId: string; entryId?: string };
+  CommonFault: { faultId: string };
+  NewStaffFault: undefined;
+  ForwardFault: { faultId: string };
   FaultQueue: undefined;
   ApartmentFaults: { apartmentId: string };
   Caretakers: undefined;
@@ -37,6 +48,26 @@ export const faultsScreens: ScreenDefinitions<FaultsParamList> = {
     titleKey: 'faults.fault',
     path: faultLink.pattern,
     access: 'member',
+    module: 'faults',
+  },
+  CommonFault: {
+    component: CommonFaultScreen,
+    titleKey: 'faults.fault',
+    path: commonFaultLink.pattern,
+    access: 'member',
+    module: 'faults',
+  },
+  NewStaffFault: {
+    component: NewStaffFaultScreen,
+    titleKey: 'faults.report',
+    path: 'admin/faults/new',
+    access: 'handle_faults',
+    module: 'faults',
+  },
+  ForwardFault: {
+    component: ForwardFaultScreen,
+    titleKey: 'faults.forward',
+    access: 'handle_faults',
     module: 'faults',
   },
   FaultQueue: {

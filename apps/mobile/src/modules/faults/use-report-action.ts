@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { LabelledAction } from '../../ui/buttons/text-button.tsx';
 import type { IconSource } from '../../ui/content/icon.tsx';
 
-export function useReportAction(): LabelledAction & { icon: IconSource } {
+export function useReportAction(
+  screen: 'NewFault' | 'NewStaffFault' = 'NewFault',
+): LabelledAction & { icon: IconSource } {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return { label: t('faults.report'), icon: Plus, onPress: () => navigation.navigate('NewFault') };
+  return { label: t('faults.report'), icon: Plus, onPress: () => navigation.navigate(screen) };
 }

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useIsOffline } from '../../api/api-context.tsx';
 import { Button } from '../buttons/button.tsx';
 import { IconButton } from '../buttons/icon-button.tsx';
+import { Notice } from '../feedback/notice.tsx';
 import { FirstAttemptNotice } from '../form/first-attempt-notice.tsx';
 import { useDiscardGuard } from '../form/use-discard-guard.ts';
 import { useNewRecord } from '../form/use-new-record.ts';
@@ -21,6 +22,8 @@ export interface MessageComposerProps {
   header?: ReactNode;
   /** A button before the input. */
   leading?: ReactNode;
+  /** Why nothing can be sent. Text that is already typed stays, so that it can be copied. */
+  closedReason?: string;
   onSend: (message: { id: string; body: string }) => Promise<unknown>;
   /** Replaces the text of a message whose first attempt went through. */
   onEdit?: (message: { id: string; body: string }) => Promise<unknown>;
@@ -32,6 +35,7 @@ export function MessageComposer({
   maxLength,
   header,
   leading,
+  closedReason,
   onSend,
   onEdit,
 }: MessageComposerProps): ReactNode {
@@ -44,7 +48,8 @@ export function MessageComposer({
   });
   const [body, setBody] = useState('');
   const hasText = body.trim() !== '';
-  const canSend = !useIsOffline() && hasText && firstAttempt === undefined;
+  const canSend =
+    !useIsOffline() && hasText && firstAttempt === undefined && closedReason === undefined;
   useDiscardGuard(hasText);
 
   async function sendMessage(): Promise<void> {
@@ -73,25 +78,28 @@ export function MessageComposer({
         style={{ padding: spacing.sm, borderTopWidth: 1, borderTopColor: colours.border }}
       >
         {header}
-        <Row gap="xs" style={{ paddingLeft: leading ? 0 : spacing.sm }}>
-          {leading}
-          <TextInput
-            label={label}
-            placeholder={label}
-            value={body}
-            onChangeText={setBody}
-            maxLength={maxLength}
-            multiline
-            style={{ flex: 1, maxHeight: 140 }}
-          />
-          <IconButton
-            icon={SendHorizontal}
-            label={t('common.send')}
-            colour={canSend ? 'primary' : 'textMuted'}
-            isDisabled={!canSend}
-            onPress={sendMessage}
-          />
-        </Row>
+        {closedReason !== undefined && <Notice message={closedReason} />}
+        {(closedReason === undefined || hasText) && (
+          <Row gap="xs" style={{ paddingLeft: leading ? 0 : spacing.sm }}>
+            {leading}
+            <TextInput
+              label={label}
+              placeholder={label}
+              value={body}
+              onChangeText={setBody}
+              maxLength={maxLength}
+              multiline
+              style={{ flex: 1, maxHeight: 140 }}
+            />
+            <IconButton
+              icon={SendHorizontal}
+              label={t('common.send')}
+              colour={canSend ? 'primary' : 'textMuted'}
+              isDisabled={!canSend}
+              onPress={sendMessage}
+            />
+          </Row>
+        )}
       </Column>
     </>
   );

@@ -1,5 +1,5 @@
 import { type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getVisibleData } from '../../api/visible-data.ts';
@@ -20,6 +20,8 @@ interface ThreadScreenProps<Item> {
   header: ReactNode;
   renderItem: (item: Item) => ReactElement;
   emptyMessage: string;
+  /** The list scrolls to this item once it is loaded. */
+  focusedItemId?: string;
   /** Undefined if the thread is closed. */
   composer: MessageComposerProps | undefined;
 }
@@ -30,6 +32,7 @@ export function ThreadScreen<Item extends { id: string }>({
   header,
   renderItem,
   emptyMessage,
+  focusedItemId,
   composer,
 }: ThreadScreenProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -37,6 +40,16 @@ export function ThreadScreen<Item extends { id: string }>({
   const refresh = useAction(query.refetch);
   const items = [...(getVisibleData(query) ?? [])];
   items.reverse();
+
+  const [hasLayout, setHasLayout] = useState(false);
+  const scrolledItemIdRef = useRef<string>(undefined);
+  const focusedIndex = items.findIndex(({ id }) => id === focusedItemId);
+  useEffect(() => {
+    if (hasLayout && focusedIndex !== -1 && scrolledItemIdRef.current !== focusedItemId) {
+      scrolledItemIdRef.current = focusedItemId;
+      void listRef.current?.scrollToIndex({ index: focusedIndex });
+    }
+  }, [hasLayout, focusedIndex, focusedItemId]);
 
   async function sendMessage(message: { id: string; body: string }): Promise<void> {
     await composer?.onSend(message);
@@ -71,6 +84,7 @@ export function ThreadScreen<Item extends { id: string }>({
             {() => <Text colour="textMuted">{emptyMessage}</Text>}
           </QueryView>
         }
+        onLoad={() => setHasLayout(true)}
         refreshing={refresh.isPending}
         onRefresh={refresh.runAction}
         keyboardShouldPersistTaps="handled"

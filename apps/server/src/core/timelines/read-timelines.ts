@@ -17,8 +17,8 @@ import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
-import { selectMemberName } from '../accounts/member-name.ts';
 import { openFile } from '../files/files.ts';
+import { selectParticipantName } from './participant-name.ts';
 
 const PAGE_SIZE = 50;
 const PREVIEW_LENGTH = 200;
@@ -30,12 +30,15 @@ export interface TimelineAccess {
   includesNotes: boolean;
 }
 
+/** `membershipId` is null for a reader without an account. */
+type TimelineReader = { membershipId: string | null };
+
 export type TimelineEntryRow = Omit<Known<TimelineEntry>, 'createdAt'> & { createdAt: Date };
 
 /** Every read of an entry or of its files starts here, so that one filter hides the notes. */
 export function selectTimelineEntries(
   database: Database,
-  actor: MemberActor,
+  reader: TimelineReader,
   { timelineId, includesNotes }: TimelineAccess,
 ): SelectQueryBuilder<DB, 'timelineEntries', TimelineEntryRow> {
   const files = expressionBuilder<DB, 'timelineEntries'>()
@@ -43,6 +46,8 @@ export function selectTimelineEntries(
     .innerJoin('files', 'files.id', 'timelineFiles.fileId')
     .whereRef('timelineFiles.entryId', '=', 'timelineEntries.id')
     .orderBy('sortIndex');
+  const authorName = selectParticipantName('timelineEntries.authorMembershipId');
+  const subjectName = selectParticipantName('timelineEntries.subjectMembershipId');
 
   return database
     .selectFrom('timelineEntries')
@@ -53,10 +58,10 @@ export function selectTimelineEntries(
       'body',
       'isRemoved',
       'eventType',
-      'eventValue',
       'createdAt',
-      selectMemberName('timelineEntries.authorMembershipId').as('authorName'),
-      sql<boolean>`author_membership_id is not distinct from ${actor.membershipId}`.as('isOwn'),
+      sql<string | null>`coalesce(event_value, ${subjectName})`.as('eventValue'),
+      sql<string | null>`coalesce(external_author_name, ${authorName})`.as('authorName'),
+      sql<boolean>`coalesce(author_membership_id = ${reader.membershipId}, false)`.as('isOwn'),
       jsonArrayFrom(
         files.select(['files.id', 'width', 'height']).where('files.kind', '=', 'photo'),
       ).as('photos'),
@@ -107,11 +112,11 @@ export function getFirstTimelineEntry(
 /** Newest first. */
 export function listTimelineEntries(
   database: Database,
-  actor: MemberActor,
+  reader: TimelineReader,
   access: TimelineAccess,
   cursor: string | undefined,
 ): Promise<Page<TimelineEntryRow>> {
-  return fetchPage(selectTimelineEntries(database, actor, access), {
+  return fetchPage(selectTimelineEntries(database, reader, access), {
     orderBy: ['sequenceNumber'],
     direction: 'desc',
     cursor,
@@ -121,12 +126,12 @@ export function listTimelineEntries(
 
 export async function openTimelineFile(
   dependencies: Dependencies,
-  actor: MemberActor,
+  reader: TimelineReader,
   access: TimelineAccess,
   { fileId, variant }: { fileId: string; variant: FileVariant },
 ): Promise<FileResponse> {
   const { database } = dependencies;
-  await selectTimelineEntries(database, actor, access)
+  await selectTimelineEntries(database, reader, access)
     .where(
       'id',
       '=',

@@ -1,4 +1,4 @@
-import { faultLink, faultQueueLink } from '@brf/contract/modules/faults';
+import { faultLink, faultQueueLink, OPEN_FAULT_STATUSES } from '@brf/contract/modules/faults';
 import { hasAccess } from '@brf/contract/protocol/access';
 import { sql } from 'kysely';
 import {
@@ -8,8 +8,8 @@ import {
   type BoardTaskContext,
 } from '../../core/features/board-tasks.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
-import { describeFault } from './notifications.ts';
-import { OPEN_STATUSES, selectFaults } from './read-faults.ts';
+import { describeFault } from './describe-fault.ts';
+import { selectFaults } from './read-faults.ts';
 import { faultsTranslations } from './translations.ts';
 
 /** Further urgent faults are counted with the others. */
@@ -23,7 +23,7 @@ export async function listFaultsBoardTasks(
     return [];
   }
   const urgentFaults = await selectFaults(database, context)
-    .where('status', 'in', OPEN_STATUSES)
+    .where('status', 'in', OPEN_FAULT_STATUSES)
     .where('isUrgent', '=', true)
     .orderBy('createdAt', 'desc')
     .limit(MAX_NAMED_FAULT_COUNT)
@@ -32,7 +32,7 @@ export async function listFaultsBoardTasks(
     createBoardTask({
       kind: 'fault',
       getTitle: (language) => describeFault(fault, language),
-      waitingSince: new Date(fault.createdAt),
+      waitingSince: fault.createdAt,
       isUrgent: true,
       path: faultLink.buildPath({ faultId: fault.id }),
     }),

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import {
   getFaultEndpoint,
   listCommonFaultsEndpoint,
-  listFaultEventsEndpoint,
   listFaultQueueEndpoint,
   listOwnFaultsEndpoint,
   setFaultFollowedEndpoint,
@@ -16,6 +15,7 @@ import {
   createTestCaretaker,
   createTestFault,
   createTestFaultMessage,
+  listTestFaultEntries,
   setTestFaultStatus,
 } from '../../../test/factories/faults.ts';
 import { uploadTestPhoto } from '../../../test/factories/files.ts';
@@ -47,12 +47,15 @@ test('a caretaker reads an apartment fault in full', async () => {
   const { id } = await createTestFault(resident, {
     isUrgent: true,
     allowsServiceKey: true,
+    contactPhone: '070-174 06 05',
     photoIds: [photo.id],
   });
 
   expect(await caretaker.apiClient.callEndpoint(getFaultEndpoint, { faultId: id })).toMatchObject({
     status: 'new',
     apartmentNumber: resident.apartment.apartmentNumber,
+    streetAddress: resident.apartment.streetAddress,
+    contactPhone: '+46701740605',
     reporterName: resident.name,
     isUrgent: true,
     allowsServiceKey: true,
@@ -134,7 +137,7 @@ test("an admin cannot allow the service key for a neighbour's apartment", async 
 
   await expect(
     apiClient.callEndpoint(setServiceKeyPermissionEndpoint, { faultId, allowsServiceKey: true }),
-  ).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  ).rejects.toMatchObject({ code: 'FORBIDDEN' });
 });
 
 test('the timeline has the status changes and messages, newest first', async () => {
@@ -143,14 +146,10 @@ test('the timeline has the status changes and messages, newest first', async () 
   await setTestFaultStatus(resident.association, fault, 'in_progress');
   await createTestFaultMessage(resident, fault);
 
-  const { items } = await resident.apiClient.callEndpoint(listFaultEventsEndpoint, {
-    faultId: fault.id,
-  });
-
-  expect(items).toMatchObject([
-    { status: null, body: 'A message', authorName: resident.name },
-    { status: 'in_progress', authorName: resident.association.admin.name },
-    { status: 'new', authorName: resident.name },
+  expect(await listTestFaultEntries(resident, fault)).toMatchObject([
+    { kind: 'message', body: 'A message', authorName: resident.name },
+    { eventType: 'status', eventValue: 'in_progress', authorName: resident.association.admin.name },
+    { eventType: 'reported', authorName: resident.name },
   ]);
 });
 
@@ -171,16 +170,37 @@ test.each([
   { filters: { assignee: 'unassigned' }, expected: ['Urgent'] },
   { filters: { search: 'urg' }, expected: ['Urgent'] },
   { filters: { search: '1102' }, expected: ['Assigned'] },
+  { filters: { search: '1102 assig' }, expected: ['Assigned'] },
+  { filters: { search: 'lift' }, expected: ['Urgent'] },
+  { filters: { search: 'hiss' }, expected: ['Urgent'] },
 ] as const)('the queue with $filters lists $expected', async ({ filters, expected }) => {
   const resident = await createTestResident(undefined, { apartmentNumber: '1102' });
   const { association } = resident;
-  await createTestFault(resident, { description: 'Urgent', isUrgent: true, location: 'common' });
+  await createTestFault(resident, {
+    description: 'Urgent',
+    isUrgent: true,
+    location: 'common',
+    category: 'lift',
+  });
   const assignedFault = await createTestFault(resident, { description: 'Assigned' });
   await assignTestFault(association, assignedFault, association.admin);
   const resolvedFault = await createTestFault(resident, { description: 'Resolved' });
   await setTestFaultStatus(association, resolvedFault, 'resolved');
 
   expect(await listQueueDescriptions(association, filters)).toEqual(expected);
+});
+
+test("the queue's search finds a reporter", async () => {
+  const resident = await createTestResident();
+  await createTestFault(resident);
+  await createTestFault(await createTestCaretaker(resident.association), {
+    location: 'common',
+    description: 'The lamp flickers',
+  });
+
+  expect(await listQueueDescriptions(resident.association, { search: 'falk' })).toEqual([
+    'The lamp flickers',
+  ]);
 });
 
 test('a resident cannot be the assignee', async () => {

@@ -1,19 +1,20 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
 import { listFaultsBoardTasks } from './board-tasks.ts';
-import { unassignOpenFaults, withdrawServiceKeyPermissions } from './end-membership.ts';
+import { registerContractorMailJob } from './contractors/contractor-mail.ts';
+import { endAllForwardings, endHouseholdConsents, releaseMemberFaults } from './end-steps.ts';
 import { faultsPersonalDataRules } from './personal-data.ts';
 import { registerFaultsRoutes } from './routes.ts';
 
 export const faultsModule: ModuleDefinition = {
   requiredService: null,
   registerRoutes: registerFaultsRoutes,
-  registerJobs: null,
+  registerJobs: registerContractorMailJob,
   listCalendarEntries: null,
   listHomeTasks: null,
   listPendingRecords: null,
   listBoardTasks: listFaultsBoardTasks,
-  endHousehold: withdrawServiceKeyPermissions,
-  endMembership: unassignOpenFaults,
-  disableModule: null,
+  endHousehold: endHouseholdConsents,
+  endMembership: releaseMemberFaults,
+  disableModule: endAllForwardings,
   personalDataRules: faultsPersonalDataRules,
 };

@@ -72,7 +72,11 @@ test('a follower is notified of a status change but not of a message', async () 
   await setTestFaultStatus(association, fault, 'resolved');
 
   expect(await listTestNotifications(follower)).toMatchObject([
-    { title: 'The fault has been fixed', body: 'Water and drains · Attic' },
+    {
+      title: 'The fault has been fixed',
+      body: 'Water and drains · Attic',
+      path: `common-faults/${fault.id}`,
+    },
   ]);
 });
 
@@ -98,8 +102,8 @@ test('a repeated message from the board notifies the household once', async () =
   const fault = await createTestFault(resident);
   const messageId = randomUUID();
 
-  await createTestFaultMessage(resident.association.admin, fault, messageId);
-  await createTestFaultMessage(resident.association.admin, fault, messageId);
+  await createTestFaultMessage(resident.association.admin, fault, { id: messageId });
+  await createTestFaultMessage(resident.association.admin, fault, { id: messageId });
 
   expect(await listTitles(resident)).toEqual([MESSAGE_TITLE]);
 });
@@ -114,4 +118,41 @@ test("the reporter's message notifies only the assignee", async () => {
 
   expect(await listTitles(caretaker)).toContain(MESSAGE_TITLE);
   expect(await listTitles(resident.association.admin)).not.toContain(MESSAGE_TITLE);
+});
+
+test("the board's message on an assigned fault notifies the caretaker", async () => {
+  const resident = await createTestResident();
+  const caretaker = await createTestCaretaker(resident.association);
+  const fault = await createTestFault(resident);
+  await assignTestFault(resident.association, fault, caretaker);
+
+  const entryId = await createTestFaultMessage(resident.association.admin, fault);
+
+  expect(await listTestNotifications(caretaker)).toContainEqual(
+    expect.objectContaining({
+      title: MESSAGE_TITLE,
+      path: `faults/${fault.id}?entryId=${entryId}`,
+    }),
+  );
+});
+
+test("the resident's answer notifies the board member who wrote", async () => {
+  const resident = await createTestResident();
+  const { association } = resident;
+  const fault = await createTestFault(resident);
+  await assignTestFault(association, fault, await createTestCaretaker(association));
+  await createTestFaultMessage(association.admin, fault);
+
+  await createTestFaultMessage(resident, fault);
+
+  expect(await listTitles(association.admin)).toContain(MESSAGE_TITLE);
+});
+
+test('an assignment notifies the household', async () => {
+  const resident = await createTestResident();
+  const fault = await createTestFault(resident);
+
+  await assignTestFault(resident.association, fault, resident.association.admin);
+
+  expect(await listTitles(resident)).toEqual(['The fault report has been assigned']);
 });

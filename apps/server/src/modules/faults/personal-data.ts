@@ -9,6 +9,7 @@ import { selectOwnFiles } from '../../core/files/personal-data.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 
+/** A staff report is about other people and belongs to the association. */
 function selectOwnFaultIds(
   database: Database,
   user: DataSubject,
@@ -16,9 +17,11 @@ function selectOwnFaultIds(
   return database
     .selectFrom('faults')
     .select('id')
-    .where('reporterMembershipId', 'in', user.membershipIds);
+    .where('reporterMembershipId', 'in', user.membershipIds)
+    .where('isStaffReport', '=', false);
 }
 
+/** `core/timelines` exports and erases the messages. */
 export const faultsPersonalDataRules: PersonalDataRules = {
   selectExportedRows: (database, user) => ({
     caretakers: database
@@ -28,7 +31,7 @@ export const faultsPersonalDataRules: PersonalDataRules = {
     faults: database
       .selectFrom('faults')
       .selectAll()
-      .where('reporterMembershipId', 'in', user.membershipIds),
+      .where('id', 'in', selectOwnFaultIds(database, user)),
     faultPhotos: database
       .selectFrom('faultPhotos')
       .selectAll()
@@ -38,10 +41,6 @@ export const faultsPersonalDataRules: PersonalDataRules = {
       user,
       database.selectFrom('faultPhotos').select('fileId').$asScalar(),
     ),
-    faultEvents: database
-      .selectFrom('faultEvents')
-      .selectAll()
-      .where('authorMembershipId', 'in', user.membershipIds),
     faultFollowers: database
       .selectFrom('faultFollowers')
       .selectAll()
@@ -52,11 +51,10 @@ export const faultsPersonalDataRules: PersonalDataRules = {
       .deleteFrom('faultFollowers')
       .where('membershipId', 'in', user.membershipIds)
       .execute();
-    // An event without a status is a message.
     await transaction
-      .deleteFrom('faultEvents')
-      .where('authorMembershipId', 'in', user.membershipIds)
-      .where('status', 'is', null)
+      .updateTable('faults')
+      .set({ contactPhone: '' })
+      .where('id', 'in', selectOwnFaultIds(transaction, user))
       .execute();
     const photos = await transaction
       .deleteFrom('faultPhotos')

@@ -1,13 +1,13 @@
 import {
   assignFaultEndpoint,
   createFaultEndpoint,
-  createFaultMessageEndpoint,
+  createStaffFaultEndpoint,
   downloadFaultPhotoEndpoint,
+  getCommonFaultEndpoint,
   getFaultEndpoint,
   listApartmentFaultsEndpoint,
   listCommonFaultsEndpoint,
   listFaultAssigneesEndpoint,
-  listFaultEventsEndpoint,
   listFaultQueueEndpoint,
   listOwnFaultsEndpoint,
   setFaultFollowedEndpoint,
@@ -19,21 +19,38 @@ import {
   inviteCaretakerEndpoint,
   listCaretakersEndpoint,
 } from '@brf/contract/modules/faults/caretakers';
+import {
+  endFaultForwardingEndpoint,
+  forwardFaultEndpoint,
+  mergeFaultEndpoint,
+  undoFaultMergeEndpoint,
+} from '@brf/contract/modules/faults/handling';
+import {
+  createFaultEntryEndpoint,
+  downloadFaultEntryFileEndpoint,
+  listFaultEntriesEndpoint,
+  removeFaultEntryEndpoint,
+} from '@brf/contract/modules/faults/timeline';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { listAssignees } from './assignees.ts';
 import { inviteCaretaker, listCaretakers } from './caretakers.ts';
-import { listCommonFaults, setFaultFollowed } from './common-faults.ts';
-import { createFaultMessage, listFaultEvents } from './fault-events.ts';
-import { assignFault, setFaultStatus } from './handle-faults.ts';
+import { registerContractorPage } from './contractors/contractor-page.ts';
+import { endFaultForwarding, forwardFault } from './contractors/forwarding.ts';
+import { listAssignees } from './handling/assignees.ts';
+import { listFaultQueue } from './handling/fault-queue.ts';
+import { assignFault, setFaultStatus } from './handling/handle-faults.ts';
+import { mergeFault, undoFaultMerge } from './handling/merge-faults.ts';
+import { downloadFaultPhoto, getFault, listApartmentFaults, listOwnFaults } from './read-faults.ts';
+import { getCommonFault, listCommonFaults, setFaultFollowed } from './reports/common-faults.ts';
+import { createFault, withdrawFault } from './reports/report-faults.ts';
+import { setServiceKeyPermission } from './reports/service-key.ts';
+import { createStaffFault } from './reports/staff-reports.ts';
 import {
-  downloadFaultPhoto,
-  getFault,
-  listApartmentFaults,
-  listFaultQueue,
-  listOwnFaults,
-} from './read-faults.ts';
-import { createFault, setServiceKeyPermission, withdrawFault } from './report-faults.ts';
+  createFaultEntry,
+  downloadFaultEntryFile,
+  listFaultEntries,
+  removeFaultEntry,
+} from './timeline/fault-entries.ts';
 
 export function registerFaultsRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(listOwnFaultsEndpoint, ({ actor, input }) =>
@@ -57,11 +74,20 @@ export function registerFaultsRoutes(router: Router, dependencies: Dependencies)
   router.registerRoute(withdrawFaultEndpoint, ({ actor, input }) =>
     withdrawFault(dependencies, actor, input.faultId),
   );
-  router.registerRoute(listFaultEventsEndpoint, ({ actor, input }) =>
-    listFaultEvents(dependencies, actor, input),
+  router.registerRoute(listFaultEntriesEndpoint, ({ actor, input }) =>
+    listFaultEntries(dependencies, actor, input),
   );
-  router.registerRoute(createFaultMessageEndpoint, ({ actor, input }) =>
-    createFaultMessage(dependencies, actor, input),
+  router.registerRoute(createFaultEntryEndpoint, ({ actor, input }) =>
+    createFaultEntry(dependencies, actor, input),
+  );
+  router.registerRoute(removeFaultEntryEndpoint, ({ actor, input }) =>
+    removeFaultEntry(dependencies, actor, input),
+  );
+  router.registerStoredFileRoute(downloadFaultEntryFileEndpoint, ({ actor, input }) =>
+    downloadFaultEntryFile(dependencies, actor, input),
+  );
+  router.registerRoute(getCommonFaultEndpoint, ({ actor, input }) =>
+    getCommonFault(dependencies.database, actor, input.faultId),
   );
   router.registerRoute(listCommonFaultsEndpoint, ({ actor, input }) =>
     listCommonFaults(dependencies, actor, input),
@@ -82,6 +108,22 @@ export function registerFaultsRoutes(router: Router, dependencies: Dependencies)
   router.registerRoute(assignFaultEndpoint, ({ actor, input }) =>
     assignFault(dependencies, actor, input),
   );
+  router.registerRoute(createStaffFaultEndpoint, ({ actor, input }) =>
+    createStaffFault(dependencies, actor, input),
+  );
+  router.registerRoute(mergeFaultEndpoint, ({ actor, input }) =>
+    mergeFault(dependencies, actor, input),
+  );
+  router.registerRoute(undoFaultMergeEndpoint, ({ actor, input }) =>
+    undoFaultMerge(dependencies, actor, input.faultId),
+  );
+  router.registerRoute(forwardFaultEndpoint, ({ actor, input }) =>
+    forwardFault(dependencies, actor, input),
+  );
+  router.registerRoute(endFaultForwardingEndpoint, ({ actor, input }) =>
+    endFaultForwarding(dependencies, actor, input.faultId),
+  );
+  registerContractorPage(router.app, dependencies);
 
   router.registerRoute(listCaretakersEndpoint, ({ actor, input }) =>
     listCaretakers(dependencies, actor, input.cursor),

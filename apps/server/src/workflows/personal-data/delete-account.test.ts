@@ -143,12 +143,12 @@ test('keeps the news that an admin wrote', async () => {
 test('keeps a fault report and deletes the messages in it', async () => {
   const resident = await createTestResident();
   const fault = await createTestFault(resident, { description: 'The radiator is cold' });
-  await createTestFaultMessage(resident, fault);
+  const messageId = await createTestFaultMessage(resident, fault);
 
   await deleteTestAccount(resident);
 
   expect(await listMatchingTables(database, 'The radiator is cold')).toContain('faults');
-  expect(await listMatchingTables(database, `${fault.id}.*A message`)).toEqual([]);
+  expect(await listMatchingTables(database, `${messageId}.*A message`)).toEqual([]);
 });
 
 test('keeps an invoice and its payment', async () => {

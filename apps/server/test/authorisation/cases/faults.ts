@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import * as faults from '@brf/contract/modules/faults';
 import * as caretakers from '@brf/contract/modules/faults/caretakers';
-import { createTestFault, inviteTestCaretaker } from '../../factories/faults.ts';
+import * as handling from '@brf/contract/modules/faults/handling';
+import * as timeline from '@brf/contract/modules/faults/timeline';
+import {
+  createTestFault,
+  createTestFaultMessage,
+  inviteTestCaretaker,
+} from '../../factories/faults.ts';
 import { uploadTestPhoto } from '../../factories/files.ts';
 import type { TestResident } from '../../factories/members.ts';
 import { defineCase } from '../authorisation-case.ts';
@@ -10,21 +16,50 @@ async function createInput(owner: TestResident) {
   const photo = await uploadTestPhoto(owner);
   const fault = await createTestFault(owner, { photoIds: [photo.id] });
   return {
-    id: randomUUID(),
     faultId: fault.id,
     fileId: photo.id,
     variant: 'full',
-    body: 'Text',
     status: 'resolved',
     allowsServiceKey: true,
     assigneeMembershipId: owner.membershipId,
   } as const;
 }
 
+async function createEntryInput(owner: TestResident) {
+  const photo = await uploadTestPhoto(owner);
+  const fault = await createTestFault(owner);
+  return {
+    id: randomUUID(),
+    faultId: fault.id,
+    entryId: await createTestFaultMessage(owner, fault, { photoIds: [photo.id] }),
+    fileId: photo.id,
+    variant: 'full' as const,
+    kind: 'message' as const,
+    body: 'Text',
+    photoIds: [],
+    attachmentIds: [],
+  };
+}
+
+async function createHandlingInput(owner: TestResident) {
+  return {
+    faultId: (await createTestFault(owner)).id,
+    keptFaultId: (await createTestFault(owner)).id,
+    name: 'Rör AB',
+    email: 'jour@example.com',
+  };
+}
+
 const member = { access: 'member', module: 'faults' } as const;
 const staff = { module: 'faults' } as const;
 const admin = { module: 'faults' } as const;
 const privateFault = { ...member, isPrivate: true, createInput };
+const privateEntry = { ...privateFault, createInput: createEntryInput };
+const handledFault = {
+  ...staff,
+  access: 'handle_faults',
+  createInput: createHandlingInput,
+} as const;
 
 export const cases = [
   defineCase(faults.listApartmentFaultsEndpoint, {
@@ -38,10 +73,12 @@ export const cases = [
   defineCase(faults.listOwnFaultsEndpoint, { access: 'resident', module: 'faults' }),
   defineCase(faults.getFaultEndpoint, privateFault),
   defineCase(faults.downloadFaultPhotoEndpoint, privateFault),
-  defineCase(faults.listFaultEventsEndpoint, privateFault),
   defineCase(faults.withdrawFaultEndpoint, privateFault),
-  defineCase(faults.createFaultMessageEndpoint, privateFault),
-  defineCase(faults.setServiceKeyPermissionEndpoint, { ...privateFault, access: 'household' }),
+  defineCase(timeline.listFaultEntriesEndpoint, privateEntry),
+  defineCase(timeline.createFaultEntryEndpoint, privateEntry),
+  defineCase(timeline.removeFaultEntryEndpoint, privateEntry),
+  defineCase(timeline.downloadFaultEntryFileEndpoint, privateEntry),
+  defineCase(faults.setServiceKeyPermissionEndpoint, privateFault),
   defineCase(faults.createFaultEndpoint, {
     ...privateFault,
     createInput: async (owner) => ({
@@ -58,6 +95,32 @@ export const cases = [
       isFollowed: true,
     }),
   }),
+  defineCase(faults.getCommonFaultEndpoint, {
+    ...member,
+    createInput: async (owner) => ({
+      faultId: (await createTestFault(owner, { location: 'common' })).id,
+    }),
+  }),
+  defineCase(faults.createStaffFaultEndpoint, {
+    ...staff,
+    access: 'handle_faults',
+    createInput: async ({ householdId }) => ({
+      id: randomUUID(),
+      householdId,
+      callerName: '',
+      contactPhone: '',
+      locationDetail: '',
+      category: 'heating' as const,
+      description: 'Text',
+      isUrgent: false,
+      allowsServiceKey: false,
+      photoIds: [],
+    }),
+  }),
+  defineCase(handling.mergeFaultEndpoint, handledFault),
+  defineCase(handling.undoFaultMergeEndpoint, handledFault),
+  defineCase(handling.forwardFaultEndpoint, handledFault),
+  defineCase(handling.endFaultForwardingEndpoint, handledFault),
   defineCase(faults.listFaultQueueEndpoint, { ...staff, access: 'handle_faults' }),
   defineCase(faults.listFaultAssigneesEndpoint, { ...staff, access: 'handle_faults' }),
   defineCase(faults.setFaultStatusEndpoint, { ...staff, access: 'handle_faults', createInput }),

@@ -65,7 +65,7 @@ export const cases = [
     createInput: createOwnInvite,
   }),
   defineCase(listCurrentHouseholdsEndpoint, {
-    access: 'read_registers',
+    access: 'list_households',
     createInput: async ({ apartment }) => ({ apartmentId: apartment.id }),
   }),
   defineCase(households.revokeInviteEndpoint, {

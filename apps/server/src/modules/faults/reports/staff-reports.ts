@@ -1,13 +1,17 @@
-import type { FaultCategory } from '@brf/contract/modules/faults';
+import { ApiError } from '@brf/contract/errors';
+import type { createStaffFaultEndpoint, FaultCategory } from '@brf/contract/modules/faults';
+import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import { attachFiles } from '../../../core/files/files.ts';
 import { lockCurrentHousehold } from '../../../core/households/current-households.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
-import { insertStatusEvent, publishFaultChange } from '../fault-changes.ts';
-import { notifyOfReport } from '../notifications.ts';
-import { getFault, type FaultRow } from '../read-faults.ts';
+import type { FaultRow } from '../read-faults.ts';
+import { createMemberChange } from '../timeline/fault-changes.ts';
+import { getRepeatedFault, insertFault } from './insert-fault.ts';
+import { changeServiceKeyPermission } from './service-key.ts';
 
-export interface StaffReport {
+interface StaffReport {
   id: string;
   /** Null for a common area. */
   householdId: string | null;
@@ -24,34 +28,49 @@ export async function reportFaultAsStaff(
   transaction: Transaction,
   dependencies: Dependencies,
   actor: MemberActor,
-  { photoIds, ...fields }: StaffReport,
+  report: StaffReport,
 ): Promise<FaultRow> {
-  const { associationId } = actor;
-  const faultId = fields.id;
-  const now = dependencies.clock.now();
-  if (fields.householdId !== null) {
-    await lockCurrentHousehold(transaction, actor, fields.householdId);
+  if (report.householdId !== null) {
+    await lockCurrentHousehold(transaction, actor, report.householdId);
   }
-  await transaction
-    .insertInto('faults')
-    .values({
-      ...fields,
-      associationId,
-      reporterMembershipId: actor.membershipId,
-      allowsServiceKey: false,
-      createdAt: now,
-      updatedAt: now,
-    })
-    .execute();
-  if (photoIds.length > 0) {
-    await transaction
-      .insertInto('faultPhotos')
-      .values(photoIds.map((fileId, sortIndex) => ({ associationId, faultId, fileId, sortIndex })))
-      .execute();
+  const fault = await insertFault(transaction, dependencies, actor, {
+    ...report,
+    isStaffReport: true,
+    allowsServiceKey: false,
+    callerName: '',
+    contactPhone: '',
+  });
+  if (fault === undefined) {
+    throw new ApiError('NOT_FOUND', { faultId: report.id });
   }
-  await insertStatusEvent(transaction, dependencies.clock, actor, { faultId, status: 'new' });
-  const fault = await getFault(transaction, actor, faultId);
-  await notifyOfReport(transaction, dependencies, actor, fault);
-  await publishFaultChange(transaction, fault);
   return fault;
+}
+
+export function createStaffFault(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  input: ParsedInput<typeof createStaffFaultEndpoint>,
+): Promise<FaultRow> {
+  const { householdId, photoIds } = input;
+  const fields = { ...input, allowsServiceKey: householdId !== null && input.allowsServiceKey };
+  return dependencies.database.transaction().execute(async (transaction) => {
+    if (householdId !== null) {
+      await lockCurrentHousehold(transaction, actor, householdId);
+    }
+    const fault = await insertFault(
+      transaction,
+      dependencies,
+      actor,
+      { ...fields, isStaffReport: true },
+      () => attachFiles(transaction, actor, 'photo', photoIds),
+    );
+    if (fault === undefined) {
+      return getRepeatedFault(transaction, actor, fields);
+    }
+    if (fault.allowsServiceKey) {
+      const change = createMemberChange(transaction, dependencies, actor, fault);
+      await changeServiceKeyPermission(change, true);
+    }
+    return fault;
+  });
 }

@@ -1,22 +1,22 @@
 import { ApiError } from '@brf/contract/errors';
-import type {
-  CommonFault,
-  listCommonFaultsEndpoint,
-  setFaultFollowedEndpoint,
+import {
+  OPEN_FAULT_STATUSES,
+  type CommonFault,
+  type listCommonFaultsEndpoint,
+  type setFaultFollowedEndpoint,
 } from '@brf/contract/modules/faults';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Dependencies } from '../../dependencies.ts';
-import type { Database } from '../../infrastructure/database/database.ts';
-import { fetchPage } from '../../infrastructure/database/pagination.ts';
-import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { OPEN_STATUSES } from './read-faults.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import type { Database } from '../../../infrastructure/database/database.ts';
+import { fetchPage } from '../../../infrastructure/database/pagination.ts';
+import type { DB } from '../../../infrastructure/database/schema.generated.ts';
+import type { MemberActor } from '../../../infrastructure/http/actor.ts';
+import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 
-function selectOpenCommonFaults(
+function selectCommonFaults(
   database: Database,
   { associationId, membershipId }: MemberActor,
 ): SelectQueryBuilder<DB, 'faults', Known<CommonFault>> {
@@ -27,14 +27,23 @@ function selectOpenCommonFaults(
       'category',
       'locationDetail',
       'status',
-      sql<boolean>`reporter_membership_id = ${membershipId}`.as('isOwn'),
+      sql<boolean>`reporter_membership_id = ${membershipId} and not is_staff_report`.as('isOwn'),
       sql<boolean>`(select true from fault_followers where fault_id = faults.id and membership_id = ${membershipId}) is not null`.as(
         'isFollowed',
       ),
     ])
     .where('associationId', '=', associationId)
-    .where('householdId', 'is', null)
-    .where('status', 'in', OPEN_STATUSES);
+    .where('householdId', 'is', null);
+}
+
+export function getCommonFault(
+  database: Database,
+  actor: MemberActor,
+  faultId: string,
+): Promise<Known<CommonFault>> {
+  return selectCommonFaults(database, actor)
+    .where('id', '=', faultId)
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { faultId }));
 }
 
 export async function listCommonFaults(
@@ -42,7 +51,7 @@ export async function listCommonFaults(
   actor: MemberActor,
   { category, cursor }: ParsedInput<typeof listCommonFaultsEndpoint>,
 ): Promise<Page<Known<CommonFault>>> {
-  const query = selectOpenCommonFaults(database, actor);
+  const query = selectCommonFaults(database, actor).where('status', 'in', OPEN_FAULT_STATUSES);
   return fetchPage(category === undefined ? query : query.where('category', '=', category), {
     orderBy: ['createdAt', 'id'],
     direction: 'desc',
@@ -57,9 +66,7 @@ export async function setFaultFollowed(
 ): Promise<void> {
   const { associationId, membershipId } = actor;
   await database.transaction().execute(async (transaction) => {
-    await selectOpenCommonFaults(transaction, actor)
-      .where('id', '=', faultId)
-      .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { faultId }));
+    await getCommonFault(transaction, actor, faultId);
 
     if (isFollowed) {
       await transaction

@@ -1,19 +1,9 @@
 import { hasAccess } from '@brf/contract/protocol/access';
-import { sql, type RawBuilder } from 'kysely';
-import { selectMemberName } from '../../core/accounts/member-name.ts';
-import { selectRole } from '../../core/accounts/roles/read-roles.ts';
-import type { Database } from '../../infrastructure/database/database.ts';
-import type { MemberActor } from '../../infrastructure/http/actor.ts';
-
-/** The name under which a caretaker was invited, or an admin's own name. */
-export function selectAssigneeName(
-  membershipIdColumn: 'faults.assigneeMembershipId' | 'memberships.id',
-): RawBuilder<string> {
-  return sql`coalesce(
-    (select name from caretakers where membership_id = ${sql.ref(membershipIdColumn)}),
-    ${selectMemberName(membershipIdColumn)}
-  )`;
-}
+import { sql } from 'kysely';
+import { selectRole } from '../../../core/accounts/roles/read-roles.ts';
+import { selectParticipantName } from '../../../core/timelines/participant-name.ts';
+import type { Database } from '../../../infrastructure/database/database.ts';
+import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 
 /** Lists one membership for each user who handles faults. */
 export async function listAssignees(
@@ -27,7 +17,7 @@ export async function listAssignees(
       'userId',
       'householdId',
       selectRole(sql.val(today)).as('role'),
-      selectAssigneeName('memberships.id').as('name'),
+      selectParticipantName('memberships.id').as('name'),
     ])
     .where('associationId', '=', associationId)
     .where(

@@ -1,15 +1,17 @@
 import { ApiError } from '@brf/contract/errors';
 import type { assignFaultEndpoint, setFaultStatusEndpoint } from '@brf/contract/modules/faults';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
-import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import type { Dependencies } from '../../dependencies.ts';
-import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import type { MemberActor } from '../../../infrastructure/http/actor.ts';
+import { endForwarding } from '../contractors/forwarding.ts';
+import { describeFault } from '../describe-fault.ts';
+import { notifyOfAssignment } from '../notifications.ts';
+import { getFaultForUpdate } from '../read-faults.ts';
+import { addFaultEvent, createMemberChange, updateFault } from '../timeline/fault-changes.ts';
 import { listAssignees } from './assignees.ts';
-import { insertStatusEvent, updateFault } from './fault-changes.ts';
-import { describeFault, notifyOfAssignment, notifyOfStatus } from './notifications.ts';
-import { getFaultForUpdate } from './read-faults.ts';
+import { changeFaultStatus } from './fault-status.ts';
 
-/** Every transition is allowed, so that a mistake can be undone and a report reopened. */
 export async function setFaultStatus(
   dependencies: Dependencies,
   actor: MemberActor,
@@ -21,12 +23,13 @@ export async function setFaultStatus(
     if (fault.status === status) {
       return;
     }
+    if (fault.isMerged) {
+      throw new ApiError('FAULT_MERGED', { faultId });
+    }
 
-    await updateFault(transaction, clock, fault, { status });
-    await insertStatusEvent(transaction, clock, actor, { faultId, status });
+    await changeFaultStatus(createMemberChange(transaction, dependencies, actor, fault), status);
     const subject = describeFault(fault, actor.language);
     await recordAuditEvent(transaction, clock, actor, 'fault_status_changed', subject);
-    await notifyOfStatus(transaction, dependencies, actor, { ...fault, status });
   });
 }
 
@@ -46,14 +49,16 @@ export async function assignFault(
       throw new ApiError('NOT_FOUND', { assigneeMembershipId });
     }
 
-    await updateFault(transaction, clock, fault, { assigneeMembershipId });
+    const change = createMemberChange(transaction, dependencies, actor, fault);
+    await updateFault(change, { assigneeMembershipId });
+    await endForwarding(change);
+    if (assigneeMembershipId === null) {
+      await addFaultEvent(change, 'unassigned');
+    } else {
+      await addFaultEvent(change, 'assigned', { subjectMembershipId: assigneeMembershipId });
+      await notifyOfAssignment(change, assigneeMembershipId);
+    }
     const subject = describeFault(fault, actor.language);
     await recordAuditEvent(transaction, clock, actor, 'fault_assigned', subject);
-    if (assigneeMembershipId !== null) {
-      await notifyOfAssignment(transaction, dependencies, actor, {
-        ...fault,
-        assigneeMembershipId,
-      });
-    }
   });
 }

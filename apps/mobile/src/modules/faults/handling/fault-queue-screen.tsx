@@ -8,14 +8,14 @@ import {
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePagedQuery } from '../../api/queries.ts';
-import { FilterChips } from '../../ui/inputs/chips.tsx';
-import { SearchInput } from '../../ui/inputs/search-input.tsx';
-import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
-import { PagedList } from '../../ui/lists/paged-list.tsx';
-import { Screen } from '../../ui/screens/screen.tsx';
-import { FaultRow } from './fault-row.tsx';
-import { useReportAction } from './use-report-action.ts';
+import { usePagedQuery } from '../../../api/queries.ts';
+import { FilterChips } from '../../../ui/inputs/chips.tsx';
+import { SearchInput } from '../../../ui/inputs/search-input.tsx';
+import { SegmentedControl } from '../../../ui/inputs/segmented-control.tsx';
+import { PagedList } from '../../../ui/lists/paged-list.tsx';
+import { Screen } from '../../../ui/screens/screen.tsx';
+import { FaultRow } from '../fault-row.tsx';
+import { useReportAction } from '../use-report-action.ts';
 
 export function FaultQueueScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function FaultQueueScreen(): ReactNode {
   const [assignee, setAssignee] = useState<FaultAssigneeFilter>('all');
   const [search, setSearch] = useState('');
   const query = usePagedQuery(listFaultQueueEndpoint, { status, assignee, search });
-  const reportAction = useReportAction();
+  const reportAction = useReportAction('NewStaffFault');
 
   const header = (
     <>
