@@ -6,7 +6,7 @@ const en = {
   },
   writeMessage: 'Write a message',
   teams: {
-    board: { name: 'Board', writeNote: 'Only the board sees this' },
+    board: { name: 'The board', writeNote: 'Only the board sees this' },
     staff: { name: 'Staff', writeNote: 'Only the staff see this' },
   },
   removed: {

@@ -93,7 +93,7 @@ test('a caretaker reports a fault for a household that phoned', async () => {
   await pressButton(/1102/);
   await chooseOption('Heating');
   await fillField('Description', 'The radiator is cold');
-  await fillField('Phone number (optional)', '0701740605');
+  await fillField('Phone number', '0701740605');
 
   await pressButton('Send report');
 

@@ -13,6 +13,7 @@ import { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useMembership } from '../../api/session-context.ts';
+import { PhoneField } from '../../core/accounts/phone-field.tsx';
 import { DraftLoader, useDraftAutosave, type Draft } from '../../core/files/form-draft.tsx';
 import { PhotosField } from '../../core/files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../../core/files/use-file-uploader.ts';
@@ -38,7 +39,7 @@ const draftSchema = formSchema.extend({
   category: faultCategorySchema.optional(),
   locationDetail: z.string(),
   description: z.string(),
-  contactPhone: z.string().default(''),
+  contactPhone: z.string().optional(),
 });
 
 function SimilarFaults({ category }: { category: FaultCategory }): ReactNode {
@@ -148,13 +149,10 @@ function FaultForm({ draft }: { draft: Draft<z.infer<typeof draftSchema>> }): Re
         multiline
       />
       <PhotosField control={control} name="photos" />
-      <TextField
+      <PhoneField
         control={control}
         name="contactPhone"
-        label={t('faults.contactPhone')}
         hint={t('faults.contactPhoneHint')}
-        invalidMessage={t('faults.contactPhoneInvalid')}
-        inputMode="tel"
         autoComplete="tel"
       />
       <SwitchField

@@ -5,6 +5,15 @@ import type { DataSubject, PersonalDataRules } from '../features/personal-data-r
 import { selectOwnFiles } from '../files/personal-data.ts';
 import { eraseTimelineTexts } from './write-timelines.ts';
 
+const EXPORTED_COLUMNS = [
+  'id',
+  'timelineId',
+  'body',
+  'isRemoved',
+  'eventType',
+  'createdAt',
+] as const;
+
 /** What the user wrote for the board, notes included, is about other people and belongs to the association. */
 export function selectPersonalMessages(
   database: Database,
@@ -19,13 +28,14 @@ export function selectPersonalMessages(
 
 export const timelinesPersonalDataRules: PersonalDataRules = {
   selectExportedRows: (database, user) => ({
-    timelineEntries: selectPersonalMessages(database, user).select([
-      'id',
-      'timelineId',
-      'body',
-      'isRemoved',
-      'createdAt',
-    ]),
+    timelineEntries: selectPersonalMessages(database, user)
+      .select(EXPORTED_COLUMNS)
+      .unionAll(
+        database
+          .selectFrom('timelineEntries')
+          .select(EXPORTED_COLUMNS)
+          .where('subjectMembershipId', 'in', user.membershipIds),
+      ),
     files: selectOwnFiles(
       database,
       user,

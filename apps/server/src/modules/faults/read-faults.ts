@@ -11,7 +11,9 @@ import type { Known } from '@brf/contract/protocol/unknown-values';
 import {
   expressionBuilder,
   sql,
+  type AliasedExpression,
   type Expression,
+  type RawBuilder,
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
@@ -62,10 +64,13 @@ export function isOwnFault({ householdId, membershipId }: FaultReader): Expressi
   ]);
 }
 
-/** It has no access filter. */
-export function selectFaultRecords(
-  database: Database,
-): SelectQueryBuilder<DB, 'faults', FaultRecord> {
+/** The fields of `FaultRecord` that are not columns of `faults`. */
+type DerivedField = Exclude<keyof FaultRecord, keyof DB['faults']>;
+type DerivedColumn = {
+  [Field in DerivedField]: AliasedExpression<FaultRecord[Field], Field>;
+}[DerivedField];
+
+export function listDerivedColumns(): DerivedColumn[] {
   const builder = expressionBuilder<DB, 'faults'>();
   const home = builder
     .selectFrom('households')
@@ -82,20 +87,31 @@ export function selectFaultRecords(
     .select(['faultContractors.id', 'name', 'email', 'visitDate'])
     .whereRef('faultContractors.faultId', '=', 'faults.id')
     .where('endedAt', 'is', null);
-  return database
-    .selectFrom('faults')
-    .selectAll()
-    .select([
-      home.select('apartmentNumber').as('apartmentNumber'),
-      home.select('streetAddress').as('streetAddress'),
-      home.select('floor').as('floor'),
-      home.select(selectHasApp().as('hasApp')).as('hasApp'),
-      selectParticipantName('faults.reporterMembershipId').as('reporterName'),
-      selectParticipantName('faults.assigneeMembershipId').as('assigneeName'),
-      sql<boolean>`faults.merged_into_id is not null`.as('isMerged'),
-      jsonArrayFrom(photos).as('photos'),
-      jsonObjectFrom(contractor).as('contractor'),
-    ]);
+  return [
+    home.select('apartmentNumber').$asScalar().as('apartmentNumber'),
+    home.select('streetAddress').$asScalar().as('streetAddress'),
+    home.select('floor').$asScalar().as('floor'),
+    home.select(selectHasApp().as('hasApp')).$asScalar().as('hasApp'),
+    selectParticipantName('faults.reporterMembershipId').as('reporterName'),
+    selectParticipantName('faults.assigneeMembershipId').as('assigneeName'),
+    sql<boolean>`faults.merged_into_id is not null`.as('isMerged'),
+    jsonArrayFrom(photos).as('photos'),
+    jsonObjectFrom(contractor).as('contractor'),
+  ];
+}
+
+/** It has no access filter. */
+export function selectFaultRecords(
+  database: Database,
+): SelectQueryBuilder<DB, 'faults', FaultRecord> {
+  return database.selectFrom('faults').selectAll().select(listDerivedColumns());
+}
+
+export function isStaffView(reader: FaultReader): RawBuilder<boolean> {
+  const isImpartial = isImpartialHandler(reader, 'handle_faults', sql.ref('faults.householdId'));
+  return hasAccess('handle_faults', reader)
+    ? sql`(faults.household_id is null or ${isImpartial})`
+    : sql`false`;
 }
 
 /** The faults that `reader` may read in full. */
@@ -104,7 +120,6 @@ export function selectFaults(
   reader: FaultReader,
 ): SelectQueryBuilder<DB, 'faults', FaultRow> {
   const isStaff = hasAccess('handle_faults', reader);
-  const isImpartial = isImpartialHandler(reader, 'handle_faults', sql.ref('faults.householdId'));
   // The subquery's `faults` is the kept fault, which `isOwnFault` then refers to.
   const isReadable = isStaff ? sql`true` : sql`coalesce(${isOwnFault(reader)}, false)`;
   const keptFault = sql<Fault['keptFault']>`(
@@ -114,9 +129,7 @@ export function selectFaults(
   )`;
   return selectFaultRecords(database)
     .select([
-      sql<boolean>`${sql.lit(isStaff)} and (faults.household_id is null or ${isImpartial})`.as(
-        'isStaffView',
-      ),
+      isStaffView(reader).as('isStaffView'),
       keptFault.as('keptFault'),
       sql<string[]>`to_json(array(
         select id from faults duplicates

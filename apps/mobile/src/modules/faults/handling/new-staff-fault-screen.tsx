@@ -9,6 +9,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useEndpointMutation } from '../../../api/mutations.ts';
+import { PhoneField } from '../../../core/accounts/phone-field.tsx';
 import { PhotosField } from '../../../core/files/photos-field.tsx';
 import { draftFilesSchema, useFileUploader } from '../../../core/files/use-file-uploader.ts';
 import {
@@ -115,13 +116,7 @@ export function NewStaffFaultScreen(): ReactNode {
         label={t('faults.callerName')}
         autoCapitalize="words"
       />
-      <TextField
-        control={control}
-        name="contactPhone"
-        label={t('faults.contactPhone')}
-        invalidMessage={t('faults.contactPhoneInvalid')}
-        inputMode="tel"
-      />
+      <PhoneField control={control} name="contactPhone" hint={t('faults.callerPhoneHint')} />
       <SwitchField control={control} name="isUrgent" label={t('faults.urgent')} />
       {selectedLocation === 'apartment' && (
         <SwitchField

@@ -9,3 +9,4 @@ alter table timeline_entries
     num_nonnulls(author_membership_id, external_author_name) = 1
     or (kind = 'event' and external_author_name is null)
   );
+create index on timeline_entries (subject_membership_id) where subject_membership_id is not null;

@@ -9,7 +9,7 @@ import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { assertSameContent } from '../../../infrastructure/write-conflicts.ts';
 import { notifyOfReport } from '../notifications.ts';
-import { getFault, type FaultRow } from '../read-faults.ts';
+import { getFault, isStaffView, listDerivedColumns, type FaultRow } from '../read-faults.ts';
 import { createMemberChange, getWritableTimeline } from '../timeline/fault-changes.ts';
 
 type NewFault = ParsedInput<typeof createStaffFaultEndpoint> & { isStaffReport: boolean };
@@ -25,7 +25,7 @@ export async function insertFault(
   const { associationId, membershipId } = actor;
   const faultId = fields.id;
   const now = dependencies.clock.now();
-  const { numInsertedOrUpdatedRows } = await transaction
+  const insertedFault = await transaction
     .insertInto('faults')
     .values({
       ...fields,
@@ -36,19 +36,23 @@ export async function insertFault(
       updatedAt: now,
     })
     .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  if (numInsertedOrUpdatedRows === 0n) {
+    .returningAll()
+    .returning(listDerivedColumns())
+    .returning(isStaffView(actor).as('isStaffView'))
+    .executeTakeFirst();
+  if (insertedFault === undefined) {
     return undefined;
   }
-  await attachPhotos?.();
+  let fault: FaultRow = { ...insertedFault, keptFault: null, duplicateIds: [] };
   if (photoIds.length > 0) {
+    await attachPhotos?.();
     await transaction
       .insertInto('faultPhotos')
       .values(photoIds.map((fileId, sortIndex) => ({ associationId, faultId, fileId, sortIndex })))
       .execute();
+    fault = await getFault(transaction, actor, faultId);
   }
 
-  const fault = await getFault(transaction, actor, faultId);
   const change = createMemberChange(transaction, dependencies, actor, fault);
   await createTimelineWithEvent(transaction, now, getWritableTimeline(change), {
     authorMembershipId: membershipId,
