@@ -25,7 +25,14 @@ export function describeFaultEvent(
     case 'forwarded':
     case 'forwarding_ended':
       return t(`faults.events.${type}`, { name: translateName(t, value) });
-    default:
+    case 'reported':
+    case 'reopened':
+    case 'unassigned':
+    case 'service_key_allowed':
+    case 'service_key_withdrawn':
+    case 'merged':
+    case 'duplicate_added':
+    case 'duplicate_removed':
       return t(`faults.events.${type}`);
   }
 }

@@ -121,7 +121,11 @@ export const cases = [
   defineCase(handling.undoFaultMergeEndpoint, handledFault),
   defineCase(handling.forwardFaultEndpoint, handledFault),
   defineCase(handling.endFaultForwardingEndpoint, handledFault),
-  defineCase(faults.listFaultQueueEndpoint, { ...staff, access: 'handle_faults' }),
+  defineCase(faults.listFaultQueueEndpoint, {
+    ...staff,
+    access: 'handle_faults',
+    createInput: async (owner) => ({ excludedFaultId: (await createTestFault(owner)).id }),
+  }),
   defineCase(faults.listFaultAssigneesEndpoint, { ...staff, access: 'handle_faults' }),
   defineCase(faults.setFaultStatusEndpoint, { ...staff, access: 'handle_faults', createInput }),
   defineCase(faults.assignFaultEndpoint, { ...staff, access: 'handle_faults', createInput }),

@@ -10,7 +10,7 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { fetchPage } from '../../../infrastructure/database/pagination.ts';
 import { matchSearch } from '../../../infrastructure/database/search.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
-import { selectFaults, type FaultRow } from '../read-faults.ts';
+import { getFault, selectFaults, type FaultRow } from '../read-faults.ts';
 import { faultsTranslations } from '../translations.ts';
 
 /** Each category's name in both languages. */
@@ -23,11 +23,14 @@ const CATEGORY_NAMES_JSON = JSON.stringify(
   ),
 );
 
-export function listFaultQueue(
+export async function listFaultQueue(
   { database }: Dependencies,
   actor: MemberActor,
   { status, assignee, search, excludedFaultId, cursor }: ParsedInput<typeof listFaultQueueEndpoint>,
 ): Promise<Page<FaultRow>> {
+  if (excludedFaultId !== undefined) {
+    await getFault(database, actor, excludedFaultId);
+  }
   const faults = selectFaults(database, actor)
     .select(sql<string>`${CATEGORY_NAMES_JSON}::jsonb ->> category::text`.as('categoryNames'))
     .where('status', 'in', status === 'open' ? OPEN_FAULT_STATUSES : [status])
