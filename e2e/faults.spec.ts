@@ -1,11 +1,13 @@
+import { forwardFaultEndpoint } from '@brf/contract/modules/faults/handling';
 import { expect, test } from '@playwright/test';
 import {
   createTestCaretaker,
   createTestFault,
   createTestFaultMessage,
 } from '../apps/server/test/factories/faults.ts';
-import { TEST_IMAGE } from '../apps/server/test/factories/files.ts';
-import { createTestResident } from '../apps/server/test/factories/members.ts';
+import { TEST_IMAGE, uploadTestPhoto } from '../apps/server/test/factories/files.ts';
+import { createTestEmail, createTestResident } from '../apps/server/test/factories/members.ts';
+import { getSupplierPageUrl } from '../apps/server/test/factories/suppliers.ts';
 import { chooseFiles, chooseOption, fillField, openPreview, pressButton } from './preview.ts';
 
 test('a resident reports a fault, an admin assigns it and a caretaker fixes it', async ({
@@ -50,4 +52,25 @@ test("a message's notification opens at the message", async ({ page }) => {
   await pressButton(page, /New message about a fault report/);
 
   await expect(page.getByText('We come on Monday')).toBeInViewport();
+});
+
+test('a contractor marks a fault as fixed without JavaScript', async ({ browser }) => {
+  const resident = await createTestResident();
+  const photo = await uploadTestPhoto(resident);
+  const { id: faultId } = await createTestFault(resident, {
+    photoIds: [photo.id],
+    contactPhone: '0701740605',
+  });
+  const contractor = { name: 'Rör AB', email: createTestEmail() };
+  await resident.association.admin.apiClient.callEndpoint(forwardFaultEndpoint, {
+    faultId,
+    ...contractor,
+  });
+  const page = await browser.newPage({ javaScriptEnabled: false, locale: 'en-GB' });
+  await page.goto(await getSupplierPageUrl(contractor, '/contractor/fault/'));
+  await page.getByLabel('Message to the reporter').fill('I changed the washer');
+
+  await page.getByRole('button', { name: 'Mark as fixed' }).click();
+
+  await expect(page.getByText('The fault is marked as fixed.')).toBeVisible();
 });

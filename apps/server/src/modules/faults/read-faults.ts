@@ -54,13 +54,16 @@ type FaultReader = Pick<
 >;
 
 /** Matches the household's apartment faults and the member's own common-area reports. */
-export function isOwnFault({ householdId, membershipId }: FaultReader): Expression<SqlBool> {
-  const builder = expressionBuilder<DB, 'faults'>();
+export function isOwnFault(
+  { householdId, membershipId }: FaultReader,
+  table: 'faults' | 'kept' = 'faults',
+): Expression<SqlBool> {
+  const builder = expressionBuilder<DB & { kept: DB['faults'] }, 'faults' | 'kept'>();
   return builder.or([
-    builder('faults.householdId', '=', householdId),
-    builder('faults.householdId', 'is', null)
-      .and('faults.reporterMembershipId', '=', membershipId)
-      .and('faults.isStaffReport', '=', false),
+    builder(`${table}.householdId`, '=', householdId),
+    builder(`${table}.householdId`, 'is', null)
+      .and(`${table}.reporterMembershipId`, '=', membershipId)
+      .and(`${table}.isStaffReport`, '=', false),
   ]);
 }
 
@@ -120,12 +123,11 @@ export function selectFaults(
   reader: FaultReader,
 ): SelectQueryBuilder<DB, 'faults', FaultRow> {
   const isStaff = hasAccess('handle_faults', reader);
-  // The subquery's `faults` is the kept fault, which `isOwnFault` then refers to.
-  const isReadable = isStaff ? sql`true` : sql`coalesce(${isOwnFault(reader)}, false)`;
+  const isReadable = isStaff ? sql`true` : sql`coalesce(${isOwnFault(reader, 'kept')}, false)`;
   const keptFault = sql<Fault['keptFault']>`(
-    select json_build_object('id', faults.id, 'is_readable', ${isReadable})
-    from (select faults.merged_into_id as id) pointer join faults using (id)
-    where faults.household_id is null or ${isReadable}
+    select json_build_object('id', kept.id, 'is_readable', ${isReadable})
+    from faults kept
+    where kept.id = faults.merged_into_id and (kept.household_id is null or ${isReadable})
   )`;
   return selectFaultRecords(database)
     .select([
