@@ -13,6 +13,7 @@ import { registerBoardRoutes } from './workflows/board/routes.ts';
 import { registerCalendarRoutes } from './workflows/calendar/routes.ts';
 import { features } from './workflows/features.ts';
 import { registerHomeRoutes } from './workflows/home/routes.ts';
+import { registerInspectionFaultsRoutes } from './workflows/inspection-faults/routes.ts';
 import { registerMembershipsJobs } from './workflows/memberships/jobs.ts';
 import { registerMembershipsRoutes } from './workflows/memberships/routes.ts';
 import { registerModuleSettingsRoutes } from './workflows/module-settings/routes.ts';
@@ -36,6 +37,7 @@ function registerRoutes(router: Router, dependencies: Dependencies): void {
   registerMoveOutRoutes(router, dependencies);
   registerPersonalDataRoutes(router, dependencies);
   registerSubletsRoutes(router, dependencies);
+  registerInspectionFaultsRoutes(router, dependencies);
 }
 
 async function registerJobs(dependencies: Dependencies): Promise<void> {

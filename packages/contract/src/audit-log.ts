@@ -10,12 +10,14 @@ import { bookingsAuditActions } from './modules/bookings.ts';
 import { consumptionAuditActions } from './modules/consumption.ts';
 import { contactsAuditActions } from './modules/contacts.ts';
 import { documentsAuditActions } from './modules/documents.ts';
+import { dutiesAuditActions } from './modules/duties.ts';
 import { eventsAuditActions } from './modules/events.ts';
 import { faultsAuditActions } from './modules/faults.ts';
 import { feesAuditActions } from './modules/fees.ts';
 import { forumAuditActions } from './modules/forum.ts';
 import { groceriesAuditActions } from './modules/groceries.ts';
 import { gymAuditActions } from './modules/gym.ts';
+import { inspectionsAuditActions } from './modules/inspections.ts';
 import { locksAuditActions } from './modules/locks.ts';
 import { marketplaceAuditActions } from './modules/marketplace.ts';
 import { serviceOrdersAuditActions } from './modules/service-orders.ts';
@@ -54,6 +56,8 @@ export const auditActionSchema = z.enum([
   ...subletsAuditActions,
   ...applicationsAuditActions,
   ...spacesAuditActions,
+  ...inspectionsAuditActions,
+  ...dutiesAuditActions,
   ...moderationAuditActions,
 ]);
 export type AuditAction = z.infer<typeof auditActionSchema>;

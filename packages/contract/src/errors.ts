@@ -14,12 +14,14 @@ import { bookingsErrors } from './modules/bookings.ts';
 import { consumptionErrors } from './modules/consumption.ts';
 import { contactsErrors } from './modules/contacts.ts';
 import { documentsErrors } from './modules/documents.ts';
+import { dutiesErrors } from './modules/duties.ts';
 import { eventsErrors } from './modules/events.ts';
 import { faultsErrors } from './modules/faults.ts';
 import { feesErrors } from './modules/fees.ts';
 import { forumErrors } from './modules/forum.ts';
 import { groceriesErrors } from './modules/groceries.ts';
 import { gymErrors } from './modules/gym.ts';
+import { inspectionsErrors } from './modules/inspections.ts';
 import { locksErrors } from './modules/locks.ts';
 import { marketplaceErrors } from './modules/marketplace.ts';
 import { messagesErrors } from './modules/messages.ts';
@@ -84,6 +86,8 @@ const errorDefinitions = {
   ...subletsErrors,
   ...applicationsErrors,
   ...spacesErrors,
+  ...inspectionsErrors,
+  ...dutiesErrors,
   ...personalDataErrors,
   ...moderationErrors,
 } as const satisfies Record<string, readonly [status: number, message: string]>;

@@ -26,12 +26,14 @@ import {
 import { consumptionScreens, type ConsumptionParamList } from '../modules/consumption/screens.ts';
 import { contactsScreens, type ContactsParamList } from '../modules/contacts/screens.ts';
 import { documentsScreens, type DocumentsParamList } from '../modules/documents/screens.ts';
+import { dutiesScreens, type DutiesParamList } from '../modules/duties/screens.ts';
 import { eventsScreens, type EventsParamList } from '../modules/events/screens.ts';
 import { faultsScreens, type FaultsParamList } from '../modules/faults/screens.ts';
 import { feesScreens, type FeesParamList } from '../modules/fees/screens.ts';
 import { forumScreens, forumTab, type ForumParamList } from '../modules/forum/screens.ts';
 import { groceriesScreens, type GroceriesParamList } from '../modules/groceries/screens.ts';
 import { gymScreens, type GymParamList } from '../modules/gym/screens.ts';
+import { inspectionsScreens, type InspectionsParamList } from '../modules/inspections/screens.ts';
 import { locksScreens, type LocksParamList } from '../modules/locks/screens.ts';
 import { marketplaceScreens, type MarketplaceParamList } from '../modules/marketplace/screens.ts';
 import { messagesScreens, type MessagesParamList } from '../modules/messages/screens.ts';
@@ -45,6 +47,7 @@ import { accountingScreens, type AccountingParamList } from '../workflows/accoun
 import { boardScreens, boardTab, type BoardParamList } from '../workflows/board/screens.ts';
 import { calendarScreens, type CalendarParamList } from '../workflows/calendar/screens.ts';
 import { homeTab } from '../workflows/home/screens.ts';
+import { inspectionFaultsScreens, type InspectionFaultsParamList } from '../workflows/inspection-faults/screens.ts';
 import { meTab } from '../workflows/me/screens.ts';
 import { membershipsScreens, type MembershipsParamList } from '../workflows/memberships/screens.ts';
 import { moderationScreens, type ModerationParamList } from '../workflows/moderation/screens.ts';
@@ -80,6 +83,9 @@ type StackParamList = AccountsParamList &
   MessagesParamList &
   ApplicationsParamList &
   SpacesParamList &
+  InspectionFaultsParamList &
+  InspectionsParamList &
+  DutiesParamList &
   EventsParamList &
   CalendarParamList &
   FaultsParamList &
@@ -119,6 +125,9 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...messagesScreens,
   ...applicationsScreens,
   ...spacesScreens,
+  ...inspectionFaultsScreens,
+  ...inspectionsScreens,
+  ...dutiesScreens,
   ...eventsScreens,
   ...calendarScreens,
   ...faultsScreens,

@@ -22,12 +22,14 @@ import { bookingsTranslations } from '../modules/bookings/translations.ts';
 import { consumptionTranslations } from '../modules/consumption/translations.ts';
 import { contactsTranslations } from '../modules/contacts/translations.ts';
 import { documentsTranslations } from '../modules/documents/translations.ts';
+import { dutiesTranslations } from '../modules/duties/translations.ts';
 import { eventsTranslations } from '../modules/events/translations.ts';
 import { faultsTranslations } from '../modules/faults/translations.ts';
 import { feesTranslations } from '../modules/fees/translations.ts';
 import { forumTranslations } from '../modules/forum/translations.ts';
 import { groceriesTranslations } from '../modules/groceries/translations.ts';
 import { gymTranslations } from '../modules/gym/translations.ts';
+import { inspectionsTranslations } from '../modules/inspections/translations.ts';
 import { locksTranslations } from '../modules/locks/translations.ts';
 import { marketplaceTranslations } from '../modules/marketplace/translations.ts';
 import { messagesTranslations } from '../modules/messages/translations.ts';
@@ -64,6 +66,8 @@ function getFeatureTexts(language: Language) {
     applications: applicationsTranslations[language],
     apartmentTransfers: apartmentTransfersTranslations[language],
     spaces: spacesTranslations[language],
+    inspections: inspectionsTranslations[language],
+    duties: dutiesTranslations[language],
     events: eventsTranslations[language],
     calendarEntries: calendarEntriesTranslations[language],
     calendar: calendarTranslations[language],

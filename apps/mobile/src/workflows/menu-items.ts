@@ -10,12 +10,14 @@ import { bookingsMenuItems } from '../modules/bookings/menu-items.ts';
 import { consumptionMenuItems } from '../modules/consumption/menu-items.ts';
 import { contactsMenuItems } from '../modules/contacts/menu-items.ts';
 import { documentsMenuItems } from '../modules/documents/menu-items.ts';
+import { dutiesMenuItems } from '../modules/duties/menu-items.ts';
 import { eventsMenuItems } from '../modules/events/menu-items.ts';
 import { faultsMenuItems } from '../modules/faults/menu-items.ts';
 import { feesMenuItems } from '../modules/fees/menu-items.ts';
 import { forumMenuItems } from '../modules/forum/menu-items.ts';
 import { groceriesMenuItems } from '../modules/groceries/menu-items.ts';
 import { gymMenuItems } from '../modules/gym/menu-items.ts';
+import { inspectionsMenuItems } from '../modules/inspections/menu-items.ts';
 import { locksMenuItems } from '../modules/locks/menu-items.ts';
 import { marketplaceMenuItems } from '../modules/marketplace/menu-items.ts';
 import { messagesMenuItems } from '../modules/messages/menu-items.ts';
@@ -43,6 +45,8 @@ const menuItems: GroupedMenuItem[] = [
   ...locksMenuItems,
   ...bookingsMenuItems,
   ...faultsMenuItems,
+  ...inspectionsMenuItems,
+  ...dutiesMenuItems,
   ...messagesMenuItems,
   ...documentsMenuItems,
   ...applicationsMenuItems,

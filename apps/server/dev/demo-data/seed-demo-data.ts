@@ -17,6 +17,7 @@ import { seedConsumption } from './consumption.ts';
 import { seedContacts } from './contacts.ts';
 import type { DemoContext } from './demo-context.ts';
 import { seedDocuments } from './documents.ts';
+import { seedDuties } from './duties.ts';
 import { seedEvents } from './events.ts';
 import { seedFaults } from './faults.ts';
 import { seedFees } from './fees.ts';
@@ -24,6 +25,7 @@ import { seedForum } from './forum.ts';
 import { seedGroceries } from './groceries.ts';
 import { seedGym } from './gym.ts';
 import { seedHouseholds, signInDemoUser } from './households.ts';
+import { seedInspections } from './inspections.ts';
 import { issueDemoDoorCode, seedLocks } from './locks.ts';
 import { seedMarketplace } from './marketplace.ts';
 import { seedMessages } from './messages.ts';
@@ -65,6 +67,8 @@ export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fak
   await seedModeration(context);
   await seedSublets(context);
   await seedApplications(context);
+  await seedDuties(context);
+  await seedInspections(context);
   await seedSpaces(context);
 }
 

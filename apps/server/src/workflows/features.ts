@@ -21,6 +21,7 @@ import { bookingsModule } from '../modules/bookings/module.ts';
 import { consumptionModule } from '../modules/consumption/module.ts';
 import { contactsModule } from '../modules/contacts/module.ts';
 import { documentsModule } from '../modules/documents/module.ts';
+import { dutiesModule } from '../modules/duties/module.ts';
 import { eventsModule } from '../modules/events/module.ts';
 import { faultsModule } from '../modules/faults/module.ts';
 import { feesModule } from '../modules/fees/module.ts';
@@ -28,6 +29,7 @@ import { forumModule } from '../modules/forum/module.ts';
 import { newsFeature } from '../modules/forum/news/feature.ts';
 import { groceriesModule } from '../modules/groceries/module.ts';
 import { gymModule } from '../modules/gym/module.ts';
+import { inspectionsModule } from '../modules/inspections/module.ts';
 import { locksModule } from '../modules/locks/module.ts';
 import { marketplaceModule } from '../modules/marketplace/module.ts';
 import { messagesModule } from '../modules/messages/module.ts';
@@ -47,6 +49,8 @@ export const modules: Record<ModuleName, ModuleDefinition> = {
   spaces: spacesModule,
   events: eventsModule,
   faults: faultsModule,
+  inspections: inspectionsModule,
+  duties: dutiesModule,
   bookings: bookingsModule,
   fees: feesModule,
   gym: gymModule,

@@ -8,6 +8,7 @@ import { NIGHTS_SCHEDULE } from '../factories/bookings.ts';
 import { createTestOneOffInvoice } from '../factories/fees.ts';
 import { uploadTestDocument, uploadTestPhoto } from '../factories/files.ts';
 import { TEST_PERIOD } from '../factories/forum.ts';
+import { createTestRound, VISIT_PERIOD } from '../factories/inspections.ts';
 import {
   createTestApartment,
   createTestAssociation,
@@ -66,6 +67,9 @@ const valueFactories: Record<string, (fixture: Fixture) => unknown> = {
   audience: () => ({ type: 'owners', ids: [] }),
   owners: () => [createOwnerInput('Other Owner')],
   replacedItemId: () => randomUUID(),
+  responsibleId: ({ caller }) => caller.membershipId,
+  previousRoundId: async ({ caller }) => (await createTestRound(caller.association)).roundId,
+  windows: () => [{ entranceId: randomUUID(), ...VISIT_PERIOD }],
   workTypes: () => ['heritage'],
   period: () => TEST_PERIOD,
   publicationTime: () => TEST_PERIOD.start,

@@ -19,6 +19,7 @@ export const notificationCategorySchema = z.enum([
   'applications',
   'events',
   'faults',
+  'inspections',
   'payments',
   'bookings',
   'locks',

@@ -9,6 +9,8 @@ export const moduleNameSchema = z.enum([
   'spaces',
   'events',
   'faults',
+  'inspections',
+  'duties',
   'bookings',
   'fees',
   'gym',

@@ -12,6 +12,14 @@ export function addMonths(month: string, monthCount: number): string {
   return firstDay.toISOString().slice(0, 7);
 }
 
+/** A day that the resulting month lacks becomes its last day. */
+export function addMonthsToDate(date: string, monthCount: number): string {
+  const month = addMonths(date.slice(0, 7), monthCount);
+  const lastDate = addDays(`${addMonths(month, 1)}-01`, -1);
+  const sameDayDate = `${month}${date.slice(7)}`;
+  return sameDayDate < lastDate ? sameDayDate : lastDate;
+}
+
 export function listMonthDates(month: string): string[] {
   return Array.from({ length: 31 }, (_value, index) => addDays(`${month}-01`, index)).filter(
     (date) => date.startsWith(month),

@@ -49,6 +49,7 @@ export const getHomeEndpoint = defineEndpoint({
     'spaces',
     'notifications',
     'faults',
+    'inspections',
     'billing',
     'bookings',
   ],

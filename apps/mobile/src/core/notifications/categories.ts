@@ -16,6 +16,7 @@ import Package from 'lucide-react-native/icons/package';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
+import Wind from 'lucide-react-native/icons/wind';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { IconSource } from '../../ui/content/icon.tsx';
 
@@ -33,6 +34,7 @@ export const categoryDefinitions: Record<InboxNotification['category'], Category
   applications: { icon: FilePen, modules: ['applications', 'spaces'] },
   events: { icon: CalendarRange, modules: ['events'] },
   faults: { icon: Wrench, modules: ['faults'] },
+  inspections: { icon: Wind, modules: ['inspections'] },
   payments: { icon: Wallet },
   bookings: { icon: CalendarDays, modules: ['bookings'] },
   locks: { icon: KeyRound, modules: ['locks'] },

@@ -4,6 +4,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
@@ -24,6 +25,7 @@ const kindIcons: Record<AgendaEntry['kind'], IconSource> = {
   event: UsersRound,
   news: Megaphone,
   booking: CalendarDays,
+  inspection: Wind,
   unknown: CalendarRange,
 };
 

@@ -4,7 +4,6 @@ import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { FileKind } from '../../infrastructure/database/schema.generated.ts';
-import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
 import type { Uploader } from './uploader.ts';
 
@@ -58,14 +57,14 @@ export async function detachFiles(transaction: Transaction, fileIds: string[]): 
 /** Attaches the files that a record gains and detaches those that it loses. The caller stores the references. */
 export async function replaceAttachedFiles(
   transaction: Transaction,
-  actor: MemberActor,
+  uploader: Uploader,
   previousIds: string[],
   { photoIds, attachmentIds = [] }: AttachedFileIds,
 ): Promise<void> {
   const isAdded = (id: string): boolean => !previousIds.includes(id);
   const isRemoved = (id: string): boolean => !photoIds.includes(id) && !attachmentIds.includes(id);
-  await attachFiles(transaction, actor, 'photo', photoIds.filter(isAdded));
-  await attachFiles(transaction, actor, 'document', attachmentIds.filter(isAdded));
+  await attachFiles(transaction, uploader, 'photo', photoIds.filter(isAdded));
+  await attachFiles(transaction, uploader, 'document', attachmentIds.filter(isAdded));
   await detachFiles(transaction, previousIds.filter(isRemoved));
 }
 

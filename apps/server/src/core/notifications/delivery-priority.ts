@@ -19,6 +19,7 @@ const PRIORITIES: Record<NotificationCategory, number> = {
   messages: URGENT,
   applications: BROADCAST,
   events: BROADCAST,
+  inspections: BROADCAST,
   news: BROADCAST,
   posts: BROADCAST,
   payments: BULK,
