@@ -47,7 +47,10 @@ import { accountingScreens, type AccountingParamList } from '../workflows/accoun
 import { boardScreens, boardTab, type BoardParamList } from '../workflows/board/screens.ts';
 import { calendarScreens, type CalendarParamList } from '../workflows/calendar/screens.ts';
 import { homeTab } from '../workflows/home/screens.ts';
-import { inspectionFaultsScreens, type InspectionFaultsParamList } from '../workflows/inspection-faults/screens.ts';
+import {
+  inspectionFaultsScreens,
+  type InspectionFaultsParamList,
+} from '../workflows/inspection-faults/screens.ts';
 import { meTab } from '../workflows/me/screens.ts';
 import { membershipsScreens, type MembershipsParamList } from '../workflows/memberships/screens.ts';
 import { moderationScreens, type ModerationParamList } from '../workflows/moderation/screens.ts';

@@ -5,8 +5,18 @@ import type { DemoContext } from './demo-context.ts';
 
 const DUTIES = [
   { title: 'Hissbesiktning', intervalMonthCount: 12, hasFixedDate: false, remainingDayCount: 40 },
-  { title: 'Säga upp avtalet om snöröjning', intervalMonthCount: 12, hasFixedDate: true, remainingDayCount: 140 },
-  { title: 'Energideklaration', intervalMonthCount: 120, hasFixedDate: false, remainingDayCount: 900 },
+  {
+    title: 'Säga upp avtalet om snöröjning',
+    intervalMonthCount: 12,
+    hasFixedDate: true,
+    remainingDayCount: 140,
+  },
+  {
+    title: 'Energideklaration',
+    intervalMonthCount: 120,
+    hasFixedDate: false,
+    remainingDayCount: 900,
+  },
 ];
 
 export async function seedDuties({ dependencies, admin }: DemoContext): Promise<void> {

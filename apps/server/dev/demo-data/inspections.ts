@@ -4,7 +4,10 @@ import { getApartmentRow } from '../../src/core/households/apartments.ts';
 import { listEntrances } from '../../src/core/households/entrances.ts';
 import { answerOwnVisit } from '../../src/modules/inspections/answers.ts';
 import { createRound } from '../../src/modules/inspections/edit-rounds.ts';
-import { recordResult, selectRoundVisits } from '../../src/modules/inspections/inspector/visit-actions.ts';
+import {
+  recordResult,
+  selectRoundVisits,
+} from '../../src/modules/inspections/inspector/visit-actions.ts';
 import { sortInWalkingOrder } from '../../src/modules/inspections/visits.ts';
 import { DEMO_INSPECTOR_EMAIL } from './accounts.ts';
 import type { DemoContext } from './demo-context.ts';
@@ -12,7 +15,12 @@ import type { DemoContext } from './demo-context.ts';
 const REMARK = 'Frånluftsventilen i köket är övermålad och går inte att justera.';
 
 /** The demo resident's entrance is asked about next week, and the inspector is in the other one today. */
-export async function seedInspections({ dependencies, admin, resident, neighbours }: DemoContext): Promise<void> {
+export async function seedInspections({
+  dependencies,
+  admin,
+  resident,
+  neighbours,
+}: DemoContext): Promise<void> {
   const { database } = dependencies;
   const { associationId, today } = admin;
   const { streetAddress } = await getApartmentRow(database, admin, resident.apartmentId);
@@ -21,7 +29,8 @@ export async function seedInspections({ dependencies, admin, resident, neighbour
   await createRound(dependencies, admin, {
     id: roundId,
     title: 'Ventilationskontroll',
-    instructions: 'Det tar ungefär tio minuter. Se till att ventilerna i kök och badrum går att komma åt.',
+    instructions:
+      'Det tar ungefär tio minuter. Se till att ventilerna i kök och badrum går att komma åt.',
     inspectorEmail: DEMO_INSPECTOR_EMAIL,
     previousRoundId: null,
     windows: entrances.map((entrance) => ({
@@ -37,14 +46,23 @@ export async function seedInspections({ dependencies, admin, resident, neighbour
   for (const [index, neighbour] of Object.values(neighbours).entries()) {
     for (const visit of visits.filter(({ householdId }) => householdId === neighbour.householdId)) {
       const answer = index % 2 === 0 ? 'service_key' : 'at_home';
-      await answerOwnVisit(dependencies, neighbour, { ...visit, visitId: visit.id, answer, note: index === 0 ? 'Släpp inte ut katten.' : '' });
+      await answerOwnVisit(dependencies, neighbour, {
+        ...visit,
+        visitId: visit.id,
+        answer,
+        note: index === 0 ? 'Släpp inte ut katten.' : '',
+      });
     }
   }
   const results = ['done', 'remark', 'no_access'] as const;
   for (const [index, result] of results.entries()) {
     const visit = visits[index];
     if (visit?.date === today) {
-      await recordResult(dependencies, day, visit.id, { result, remark: result === 'remark' ? REMARK : '', photoId: null });
+      await recordResult(dependencies, day, visit.id, {
+        result,
+        remark: result === 'remark' ? REMARK : '',
+        photoId: null,
+      });
     }
   }
 }

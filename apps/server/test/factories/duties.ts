@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { uploadBoardFileEndpoint } from '@brf/contract/core/files';
-import { completeDutyEndpoint, createDutyEndpoint, type DutyFields } from '@brf/contract/modules/duties';
+import {
+  completeDutyEndpoint,
+  createDutyEndpoint,
+  type DutyFields,
+} from '@brf/contract/modules/duties';
 import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import { TEST_PDF } from './files.ts';
 import type { TestAssociation, TestUser } from './members.ts';
@@ -22,12 +26,23 @@ export async function createTestDuty({ admin }: TestAssociation, fields: Partial
   return { ...duty, dutyId: duty.id, version: FIRST_VERSION };
 }
 
-export async function createCompletionInput({ apiClient }: TestUser, { dutyId, dueOn }: { dutyId: string; dueOn: string }) {
-  const file = await apiClient.uploadFile(uploadBoardFileEndpoint, { name: 'Protocol.pdf' }, TEST_PDF);
+export async function createCompletionInput(
+  { apiClient }: TestUser,
+  { dutyId, dueOn }: { dutyId: string; dueOn: string },
+) {
+  const file = await apiClient.uploadFile(
+    uploadBoardFileEndpoint,
+    { name: 'Protocol.pdf' },
+    TEST_PDF,
+  );
   return { id: randomUUID(), dutyId, dueOn, doneOn: '2027-01-31', fileId: file.id };
 }
 
-export async function completeTestDuty(officer: TestUser, duty: { dutyId: string; dueOn: string }, fields: object = {}) {
+export async function completeTestDuty(
+  officer: TestUser,
+  duty: { dutyId: string; dueOn: string },
+  fields: object = {},
+) {
   const input = { ...(await createCompletionInput(officer, duty)), ...fields };
   await officer.apiClient.callEndpoint(completeDutyEndpoint, input);
   return { completionId: input.id };

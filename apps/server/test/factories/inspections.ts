@@ -1,12 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import { listEntrancesEndpoint } from '@brf/contract/core/entrances';
-import { answerOwnVisitEndpoint, createRoundEndpoint, getRoundEndpoint, listOwnVisitsEndpoint, listRoundVisitsEndpoint, recordAnswerEndpoint, setRoundFinishedEndpoint, updateRoundEndpoint, type RoundFields, type RoundVisit, type VisitFilter, type VisitPeriod } from '@brf/contract/modules/inspections';
+import {
+  answerOwnVisitEndpoint,
+  createRoundEndpoint,
+  getRoundEndpoint,
+  listOwnVisitsEndpoint,
+  listRoundVisitsEndpoint,
+  recordAnswerEndpoint,
+  setRoundFinishedEndpoint,
+  updateRoundEndpoint,
+  type RoundFields,
+  type RoundVisit,
+  type VisitFilter,
+  type VisitPeriod,
+} from '@brf/contract/modules/inspections';
 import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import type { InspectionAnswer } from '../../src/infrastructure/database/schema.generated.ts';
 import { listMails, runJobs } from '../clients/control-client.ts';
 import { TEST_IMAGE } from './files.ts';
-import { createTestAssociation, createTestEmail, createTestResident, type TestAssociation, type TestResident } from './members.ts';
+import {
+  createTestAssociation,
+  createTestEmail,
+  createTestResident,
+  type TestAssociation,
+  type TestResident,
+} from './members.ts';
 
 /** A week after the tests' start time. */
 export const VISIT_PERIOD = { date: '2027-02-08', startTime: '08:00', endTime: '12:00' };
@@ -32,7 +51,11 @@ export async function createTestRound(
     ...fields,
   };
   await admin.apiClient.callEndpoint(createRoundEndpoint, input);
-  return { input: { ...input, roundId: input.id, version: FIRST_VERSION }, roundId: input.id, admin };
+  return {
+    input: { ...input, roundId: input.id, version: FIRST_VERSION },
+    roundId: input.id,
+    admin,
+  };
 }
 
 /** Creates an association with one resident, who has been asked about a visit. */
@@ -48,7 +71,9 @@ export function updateTestRound({ admin, input }: TestRound, fields: Partial<Rou
 }
 
 export function moveTestRound(round: TestRound, period: Partial<VisitPeriod>) {
-  return updateTestRound(round, { windows: round.input.windows.map((window) => ({ ...window, ...period })) });
+  return updateTestRound(round, {
+    windows: round.input.windows.map((window) => ({ ...window, ...period })),
+  });
 }
 
 export function finishTestRound({ admin, roundId }: TestRound, isFinished = true) {
@@ -64,7 +89,11 @@ export async function listTestVisits({ admin, roundId }: TestRound, filter: Visi
   const visits: RoundVisit[] = [];
   let cursor: string | undefined;
   do {
-    const page = await admin.apiClient.callEndpoint(listRoundVisitsEndpoint, { roundId, filter, cursor });
+    const page = await admin.apiClient.callEndpoint(listRoundVisitsEndpoint, {
+      roundId,
+      filter,
+      cursor,
+    });
     visits.push(...page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor !== undefined);
@@ -83,7 +112,14 @@ export async function listOwnTestVisits({ apiClient }: TestResident) {
 /** Answers the household's latest visit. */
 export async function answerTestVisit(resident: TestResident, answer: InspectionAnswer, note = '') {
   const [{ id: visitId, date, startTime, endTime }] = await listOwnTestVisits(resident);
-  await resident.apiClient.callEndpoint(answerOwnVisitEndpoint, { visitId, date, startTime, endTime, answer, note });
+  await resident.apiClient.callEndpoint(answerOwnVisitEndpoint, {
+    visitId,
+    date,
+    startTime,
+    endTime,
+    answer,
+    note,
+  });
 }
 
 export async function recordTestAnswer(
@@ -112,14 +148,21 @@ export async function fetchInspectorPage(url: string, request: RequestInit = {})
 }
 
 export function submitInspectorAction(url: string, visitId: string, action: string) {
-  return fetchInspectorPage(`${url}?visitId=${visitId}`, { method: 'POST', body: new URLSearchParams({ action }) });
+  return fetchInspectorPage(`${url}?visitId=${visitId}`, {
+    method: 'POST',
+    body: new URLSearchParams({ action }),
+  });
 }
 
 /** With a null `photo`, it sends the empty part that a browser sends. */
 export function submitInspectorRemark(
   url: string,
   visitId: string,
-  { remark = 'The kitchen vent is blocked', photo = TEST_IMAGE as Buffer | null, keepsPhoto = false } = {},
+  {
+    remark = 'The kitchen vent is blocked',
+    photo = TEST_IMAGE as Buffer | null,
+    keepsPhoto = false,
+  } = {},
 ) {
   const body = new FormData();
   body.set('action', 'remark');
@@ -127,13 +170,21 @@ export function submitInspectorRemark(
   if (keepsPhoto) {
     body.set('keepsPhoto', 'on');
   }
-  body.set('photo', new Blob(photo === null ? [] : [new Uint8Array(photo)]), photo === null ? '' : 'vent.png');
+  body.set(
+    'photo',
+    new Blob(photo === null ? [] : [new Uint8Array(photo)]),
+    photo === null ? '' : 'vent.png',
+  );
   return fetchInspectorPage(`${url}?visitId=${visitId}`, { method: 'POST', body });
 }
 
 /** Creates a round on the tests' first day, in which the resident's apartment has a remark with a photo. */
 export async function createTestRemark(resident: TestResident) {
-  const round = await createTestRound(resident.association, {}, { ...VISIT_PERIOD, date: '2027-02-01' });
+  const round = await createTestRound(
+    resident.association,
+    {},
+    { ...VISIT_PERIOD, date: '2027-02-01' },
+  );
   const { id: visitId } = await getTestVisit(round, resident);
   const url = await getInspectorUrl(round);
   await submitInspectorRemark(url, visitId);

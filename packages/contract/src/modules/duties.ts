@@ -5,7 +5,12 @@ import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { versionSchema } from '../protocol/record-version.ts';
 import { addMonthsToDate } from '../values/dates.ts';
-import { createOptionalTextSchema, createTextSchema, dateSchema, idSchema } from '../values/fields.ts';
+import {
+  createOptionalTextSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+} from '../values/fields.ts';
 
 export const dutyLink = defineLink('admin/duties/:dutyId');
 
@@ -15,7 +20,12 @@ export const dutiesErrors = {
   DUTY_COMPLETED_AGAIN: [409, "Only a duty's latest completion can be undone"],
 } as const;
 
-export const dutiesAuditActions = ['duty_saved', 'duty_deleted', 'duty_completed', 'duty_completion_undone'] as const;
+export const dutiesAuditActions = [
+  'duty_saved',
+  'duty_deleted',
+  'duty_completed',
+  'duty_completion_undone',
+] as const;
 
 const scheduleSchema = z.object({
   intervalMonthCount: z.int().min(1).max(240),

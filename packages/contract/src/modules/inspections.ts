@@ -5,7 +5,14 @@ import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { versionSchema } from '../protocol/record-version.ts';
 import { allowUnknown } from '../protocol/unknown-values.ts';
-import { createOptionalTextSchema, createTextSchema, dateSchema, emailSchema, idSchema, timeSchema } from '../values/fields.ts';
+import {
+  createOptionalTextSchema,
+  createTextSchema,
+  dateSchema,
+  emailSchema,
+  idSchema,
+  timeSchema,
+} from '../values/fields.ts';
 import { createIssueParams } from '../values/issue-causes.ts';
 
 export const ownVisitLink = defineLink('inspections/:visitId');
@@ -34,7 +41,12 @@ export const inspectionsAuditActions = [
   'inspection_key_consent_recorded',
 ] as const;
 
-export const inspectionAnswerSchema = z.enum(['at_home', 'phone_unlock', 'service_key', 'unavailable']);
+export const inspectionAnswerSchema = z.enum([
+  'at_home',
+  'phone_unlock',
+  'service_key',
+  'unavailable',
+]);
 export type InspectionAnswer = z.infer<typeof inspectionAnswerSchema>;
 
 export const inspectionResultSchema = z.enum(['done', 'remark', 'no_access']);
@@ -62,7 +74,9 @@ export const roundFieldsSchema = z.object({
     .array(windowFieldsSchema)
     .min(1)
     .max(MAX_WINDOW_COUNT)
-    .refine((windows) => new Set(windows.map(({ entranceId }) => entranceId)).size === windows.length),
+    .refine(
+      (windows) => new Set(windows.map(({ entranceId }) => entranceId)).size === windows.length,
+    ),
 });
 export type RoundFields = z.infer<typeof roundFieldsSchema>;
 
@@ -276,7 +290,10 @@ export const listRoundVisitsEndpoint = defineEndpoint({
   access: 'handle_faults',
   module: 'inspections',
   topics: readTopics,
-  input: roundInputSchema.extend({ filter: visitFilterSchema.default('all'), cursor: cursorSchema }),
+  input: roundInputSchema.extend({
+    filter: visitFilterSchema.default('all'),
+    cursor: cursorSchema,
+  }),
   output: createPageSchema(roundVisitSchema),
 });
 

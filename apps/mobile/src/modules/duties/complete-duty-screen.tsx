@@ -1,4 +1,10 @@
-import { completeDutyEndpoint, getDutyEndpoint, getNextDueDate, undoDutyCompletionEndpoint, type Duty } from '@brf/contract/modules/duties';
+import {
+  completeDutyEndpoint,
+  getDutyEndpoint,
+  getNextDueDate,
+  undoDutyCompletionEndpoint,
+  type Duty,
+} from '@brf/contract/modules/duties';
 import { dateSchema } from '@brf/contract/values/fields';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -40,7 +46,9 @@ function CompletionForm({ initialDuty }: { initialDuty: Duty }): ReactNode {
     },
     cancelRecord: (completionId) => undoCompletion({ completionId }),
     describeRecord: (storedFields) =>
-      t('duties.doneOnDate', { date: formatDate(completeDutyEndpoint.input.parse(storedFields).doneOn) }),
+      t('duties.doneOnDate', {
+        date: formatDate(completeDutyEndpoint.input.parse(storedFields).doneOn),
+      }),
   });
   return (
     <FormScreen

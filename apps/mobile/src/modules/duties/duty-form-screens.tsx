@@ -1,4 +1,13 @@
-import { createDutyEndpoint, dutyFieldsSchema, dutyTemplates, getDutyEndpoint, listDutyHandlersEndpoint, updateDutyEndpoint, type DutyFields, type DutyTemplateName } from '@brf/contract/modules/duties';
+import {
+  createDutyEndpoint,
+  dutyFieldsSchema,
+  dutyTemplates,
+  getDutyEndpoint,
+  listDutyHandlersEndpoint,
+  updateDutyEndpoint,
+  type DutyFields,
+  type DutyTemplateName,
+} from '@brf/contract/modules/duties';
 import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import { addMonthsToDate } from '@brf/contract/values/dates';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -40,7 +49,10 @@ function DutyForm({ duty, onSave, firstAttempt }: DutyFormProps): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave();
   const handlersQuery = useEndpointQuery(listDutyHandlersEndpoint, {});
-  const form = useZodForm(formSchema, { ...duty, intervalMonthCount: String(duty.intervalMonthCount) });
+  const form = useZodForm(formSchema, {
+    ...duty,
+    intervalMonthCount: String(duty.intervalMonthCount),
+  });
   const { control } = form;
 
   // The next date follows the last one and the interval, and can then be set by itself.
@@ -50,9 +62,18 @@ function DutyForm({ duty, onSave, firstAttempt }: DutyFormProps): ReactNode {
         name: ['lastDoneOn', 'intervalMonthCount'],
         formState: { values: true },
         callback({ values, name }) {
-          const monthCount = formSchema.shape.intervalMonthCount.safeParse(values.intervalMonthCount).data;
-          if (name !== undefined && !values.hasFixedDate && values.lastDoneOn !== null && monthCount !== undefined) {
-            form.setValue('dueOn', addMonthsToDate(values.lastDoneOn, monthCount), { shouldDirty: true });
+          const monthCount = formSchema.shape.intervalMonthCount.safeParse(
+            values.intervalMonthCount,
+          ).data;
+          if (
+            name !== undefined &&
+            !values.hasFixedDate &&
+            values.lastDoneOn !== null &&
+            monthCount !== undefined
+          ) {
+            form.setValue('dueOn', addMonthsToDate(values.lastDoneOn, monthCount), {
+              shouldDirty: true,
+            });
           }
         },
       }),
@@ -60,19 +81,41 @@ function DutyForm({ duty, onSave, firstAttempt }: DutyFormProps): ReactNode {
   );
 
   return (
-    <FormScreen form={form} firstAttempt={firstAttempt} submitLabel={t('common.save')} onSubmit={(values) => closeAfterSave(onSave(values))}>
+    <FormScreen
+      form={form}
+      firstAttempt={firstAttempt}
+      submitLabel={t('common.save')}
+      onSubmit={(values) => closeAfterSave(onSave(values))}
+    >
       <TextField control={control} name="title" label={t('duties.dutyTitle')} />
-      <IntegerField control={control} name="intervalMonthCount" label={t('duties.intervalMonthCount')} />
-      <OptionalDateField control={control} name="lastDoneOn" switchLabel={t('duties.hasBeenDone')} label={t('duties.lastDoneOn')} />
+      <IntegerField
+        control={control}
+        name="intervalMonthCount"
+        label={t('duties.intervalMonthCount')}
+      />
+      <OptionalDateField
+        control={control}
+        name="lastDoneOn"
+        switchLabel={t('duties.hasBeenDone')}
+        label={t('duties.lastDoneOn')}
+      />
       <DateTimeField control={control} name="dueOn" mode="date" label={t('duties.dueOn')} />
-      <SwitchField control={control} name="hasFixedDate" label={t('duties.hasFixedDate')} hint={t('duties.hasFixedDateHint')} />
+      <SwitchField
+        control={control}
+        name="hasFixedDate"
+        label={t('duties.hasFixedDate')}
+        hint={t('duties.hasFixedDateHint')}
+      />
       <QueryView query={handlersQuery}>
         {(handlers) => (
           <ChoiceField
             control={control}
             name="responsibleId"
             label={t('duties.responsible')}
-            options={[{ value: null, label: t('duties.nobody') }, ...handlers.map(({ id, name }) => ({ value: id, label: name }))]}
+            options={[
+              { value: null, label: t('duties.nobody') },
+              ...handlers.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
           />
         )}
       </QueryView>
@@ -84,16 +127,27 @@ function DutyForm({ duty, onSave, firstAttempt }: DutyFormProps): ReactNode {
 export function DutyTemplatesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openForm = (templateName?: DutyTemplateName): void => navigation.dispatch(StackActions.replace('NewDuty', { templateName }));
+  const openForm = (templateName?: DutyTemplateName): void =>
+    navigation.dispatch(StackActions.replace('NewDuty', { templateName }));
   return (
     <ScrollScreen>
       <ListGroup>
-        <ListRow icon={Plus} title={t('duties.ownDuty')} subtitle={t('duties.ownDutyHint')} onPress={() => openForm()} />
+        <ListRow
+          icon={Plus}
+          title={t('duties.ownDuty')}
+          subtitle={t('duties.ownDutyHint')}
+          onPress={() => openForm()}
+        />
       </ListGroup>
       <Section title={t('duties.commonDuties')}>
         <ListGroup>
           {dutyTemplates.map(({ name, intervalMonthCount }) => (
-            <ListRow key={name} title={t(`duties.templates.${name}`)} subtitle={formatInterval(t, intervalMonthCount)} onPress={() => openForm(name)} />
+            <ListRow
+              key={name}
+              title={t(`duties.templates.${name}`)}
+              subtitle={formatInterval(t, intervalMonthCount)}
+              onPress={() => openForm(name)}
+            />
           ))}
         </ListGroup>
       </Section>

@@ -1,4 +1,13 @@
-import { deleteDutyEndpoint, downloadDutyProtocolEndpoint, getDutyEndpoint, listDutiesEndpoint, listDutyCompletionsEndpoint, undoDutyCompletionEndpoint, type Duty, type DutyCompletion } from '@brf/contract/modules/duties';
+import {
+  deleteDutyEndpoint,
+  downloadDutyProtocolEndpoint,
+  getDutyEndpoint,
+  listDutiesEndpoint,
+  listDutyCompletionsEndpoint,
+  undoDutyCompletionEndpoint,
+  type Duty,
+  type DutyCompletion,
+} from '@brf/contract/modules/duties';
 import { useNavigation } from '@react-navigation/native';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Check from 'lucide-react-native/icons/check';
@@ -41,13 +50,22 @@ export function DutiesScreen(): ReactNode {
           <ListRow
             icon={CalendarSync}
             title={title}
-            subtitle={joinDetails(t('duties.by', { date: formatDate(dueOn) }), responsibleName ?? t('duties.nobodyResponsible'))}
-            trailing={dueOn < getToday() ? <Badge label={t('duties.overdue')} tone="warning" /> : undefined}
+            subtitle={joinDetails(
+              t('duties.by', { date: formatDate(dueOn) }),
+              responsibleName ?? t('duties.nobodyResponsible'),
+            )}
+            trailing={
+              dueOn < getToday() ? <Badge label={t('duties.overdue')} tone="warning" /> : undefined
+            }
             onPress={() => navigation.navigate('Duty', { dutyId: id })}
           />
         )}
         empty={{ icon: CalendarSync, title: t('duties.empty'), message: t('duties.emptyHint') }}
-        floatingAction={{ icon: Plus, label: t('duties.add'), onPress: () => navigation.navigate('DutyTemplates') }}
+        floatingAction={{
+          icon: Plus,
+          label: t('duties.add'),
+          onPress: () => navigation.navigate('DutyTemplates'),
+        }}
       />
     </Screen>
   );
@@ -61,8 +79,17 @@ function DutyCard({ duty }: { duty: Duty }): ReactNode {
   const deleteDuty = useEndpointMutation(deleteDutyEndpoint);
   const { id: dutyId, title, dueOn, lastDoneOn } = duty;
   const actions: MenuAction[] = [
-    { icon: Pencil, label: t('common.edit'), onPress: () => navigation.navigate('EditDuty', { dutyId }) },
-    { icon: Trash, label: t('common.delete'), confirmation: t('duties.deleteQuestion'), onPress: () => closeAfterSave(deleteDuty({ dutyId })) },
+    {
+      icon: Pencil,
+      label: t('common.edit'),
+      onPress: () => navigation.navigate('EditDuty', { dutyId }),
+    },
+    {
+      icon: Trash,
+      label: t('common.delete'),
+      confirmation: t('duties.deleteQuestion'),
+      onPress: () => closeAfterSave(deleteDuty({ dutyId })),
+    },
   ];
   return (
     <Card>
@@ -72,16 +99,30 @@ function DutyCard({ duty }: { duty: Duty }): ReactNode {
         </Column>
         <ActionMenu title={title} actions={actions} />
       </Row>
-      <DetailRow label={t('duties.dueOn')} value={joinDetails(formatDate(dueOn), dueOn < getToday() && t('duties.overdue'))} />
-      {lastDoneOn !== null && <DetailRow label={t('duties.lastDoneOn')} value={formatDate(lastDoneOn)} />}
+      <DetailRow
+        label={t('duties.dueOn')}
+        value={joinDetails(formatDate(dueOn), dueOn < getToday() && t('duties.overdue'))}
+      />
+      {lastDoneOn !== null && (
+        <DetailRow label={t('duties.lastDoneOn')} value={formatDate(lastDoneOn)} />
+      )}
       <DetailRow label={t('duties.interval')} value={formatInterval(t, duty.intervalMonthCount)} />
-      <DetailRow label={t('duties.responsible')} value={duty.responsibleName ?? t('duties.nobody')} />
+      <DetailRow
+        label={t('duties.responsible')}
+        value={duty.responsibleName ?? t('duties.nobody')}
+      />
       {duty.note !== '' && <Text selectable>{duty.note}</Text>}
     </Card>
   );
 }
 
-function CompletionRow({ completion, isLatest }: { completion: DutyCompletion; isLatest: boolean }): ReactNode {
+function CompletionRow({
+  completion,
+  isLatest,
+}: {
+  completion: DutyCompletion;
+  isLatest: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const openProtocol = useOpenAttachment(downloadDutyProtocolEndpoint);
@@ -89,8 +130,17 @@ function CompletionRow({ completion, isLatest }: { completion: DutyCompletion; i
   const { id: completionId, protocol } = completion;
   const title = t('duties.doneOnDate', { date: formatDate(completion.doneOn) });
   const actions: (MenuAction | false)[] = [
-    protocol !== null && { icon: FileText, label: t('duties.openProtocol'), onPress: () => openProtocol({ completionId }, protocol) },
-    isLatest && { icon: Undo2, label: t('duties.undo'), confirmation: t('duties.undoQuestion'), onPress: () => undoCompletion({ completionId }) },
+    protocol !== null && {
+      icon: FileText,
+      label: t('duties.openProtocol'),
+      onPress: () => openProtocol({ completionId }, protocol),
+    },
+    isLatest && {
+      icon: Undo2,
+      label: t('duties.undo'),
+      confirmation: t('duties.undoQuestion'),
+      onPress: () => undoCompletion({ completionId }),
+    },
   ];
   const availableActions = actions.filter((action) => action !== false);
   return (
@@ -98,7 +148,11 @@ function CompletionRow({ completion, isLatest }: { completion: DutyCompletion; i
       icon={protocol === null ? Check : FileText}
       title={title}
       subtitle={protocol?.name}
-      trailing={availableActions.length > 0 ? <ActionMenu title={title} actions={availableActions} /> : undefined}
+      trailing={
+        availableActions.length > 0 ? (
+          <ActionMenu title={title} actions={availableActions} />
+        ) : undefined
+      }
     />
   );
 }
@@ -117,9 +171,22 @@ export function DutyScreen(): ReactNode {
             query={completionsQuery}
             layout="rows"
             header={<DutyCard duty={duty} />}
-            renderItem={(completion) => <CompletionRow completion={completion} isLatest={completion.id === completionsQuery.data?.[0]?.id} />}
-            empty={{ icon: FileText, title: t('duties.noCompletions'), message: t('duties.noCompletionsHint') }}
-            floatingAction={{ icon: Check, label: t('duties.complete'), onPress: () => navigation.navigate('CompleteDuty', { dutyId }) }}
+            renderItem={(completion) => (
+              <CompletionRow
+                completion={completion}
+                isLatest={completion.id === completionsQuery.data?.[0]?.id}
+              />
+            )}
+            empty={{
+              icon: FileText,
+              title: t('duties.noCompletions'),
+              message: t('duties.noCompletionsHint'),
+            }}
+            floatingAction={{
+              icon: Check,
+              label: t('duties.complete'),
+              onPress: () => navigation.navigate('CompleteDuty', { dutyId }),
+            }}
           />
         </Screen>
       )}

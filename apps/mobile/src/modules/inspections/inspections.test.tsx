@@ -1,7 +1,14 @@
 import { addDays } from '@brf/contract/values/dates';
 import { screen } from '@testing-library/react-native';
-import { createTestVisit, getTestVisit, VISIT_PERIOD } from '../../../../server/test/factories/inspections.ts';
-import { createTestApartment, createTestAssociation } from '../../../../server/test/factories/members.ts';
+import {
+  createTestVisit,
+  getTestVisit,
+  VISIT_PERIOD,
+} from '../../../../server/test/factories/inspections.ts';
+import {
+  createTestApartment,
+  createTestAssociation,
+} from '../../../../server/test/factories/members.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp } from '../../../test/test-phone.tsx';
 import { chooseOption, fillField, openTab, pressButton } from '../../../test/user-actions.ts';

@@ -1,4 +1,12 @@
-import { answerFieldsSchema, answerOwnVisitEndpoint, downloadOwnVisitPhotoEndpoint, getOwnVisitEndpoint, inspectionAnswerSchema, listOwnVisitsEndpoint, type OwnVisit } from '@brf/contract/modules/inspections';
+import {
+  answerFieldsSchema,
+  answerOwnVisitEndpoint,
+  downloadOwnVisitPhotoEndpoint,
+  getOwnVisitEndpoint,
+  inspectionAnswerSchema,
+  listOwnVisitsEndpoint,
+  type OwnVisit,
+} from '@brf/contract/modules/inspections';
 import { useNavigation } from '@react-navigation/native';
 import Wind from 'lucide-react-native/icons/wind';
 import { useEffect, type ReactNode } from 'react';
@@ -18,7 +26,13 @@ import { ListRow } from '../../ui/lists/list-row.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
 import { Screen } from '../../ui/screens/screen.tsx';
 import { ScreenLoader, ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
-import { createAnswerOption, ResultBadge, useFormatPeriod, VisitCard, VisitOutcome } from './visit-parts.tsx';
+import {
+  createAnswerOption,
+  ResultBadge,
+  useFormatPeriod,
+  VisitCard,
+  VisitOutcome,
+} from './visit-parts.tsx';
 
 export function OwnVisitsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +47,9 @@ export function OwnVisitsScreen(): ReactNode {
     if (roundStatus === 'cancelled') {
       return <Badge label={t('inspections.statuses.cancelled')} tone="neutral" />;
     }
-    return canAnswer && answer === null ? <Badge label={t('inspections.answer')} tone="warning" /> : undefined;
+    return canAnswer && answer === null ? (
+      <Badge label={t('inspections.answer')} tone="warning" />
+    ) : undefined;
   }
 
   return (
@@ -50,7 +66,11 @@ export function OwnVisitsScreen(): ReactNode {
             onPress={() => navigation.navigate('OwnVisit', { visitId: visit.id })}
           />
         )}
-        empty={{ icon: Wind, title: t('inspections.empty'), message: t('inspections.emptyOwnHint') }}
+        empty={{
+          icon: Wind,
+          title: t('inspections.empty'),
+          message: t('inspections.emptyOwnHint'),
+        }}
       />
     </Screen>
   );
@@ -68,17 +88,29 @@ function AnswerForm({ visit }: { visit: OwnVisit }): ReactNode {
   useEffect(() => form.reset({ answer, note }, { keepDirtyValues: true }), [form, answer, note]);
   const options = inspectionAnswerSchema.options
     .filter((option) => option !== 'phone_unlock' || visit.hasUsableLock)
-    .map((option) => ({ ...createAnswerOption(t, option), hint: t(`inspections.answerHints.${option}`) }));
+    .map((option) => ({
+      ...createAnswerOption(t, option),
+      hint: t(`inspections.answerHints.${option}`),
+    }));
   return (
     <FormScreen
       form={form}
       submitLabel={t(visit.answer === null ? 'inspections.sendAnswer' : 'inspections.changeAnswer')}
-      onSubmit={(values) => closeAfterSave(answerVisit({ ...values, visitId, date, startTime, endTime }))}
+      onSubmit={(values) =>
+        closeAfterSave(answerVisit({ ...values, visitId, date, startTime, endTime }))
+      }
     >
-      <VisitCard visit={visit}>{visit.instructions !== '' && <Text>{visit.instructions}</Text>}</VisitCard>
+      <VisitCard visit={visit}>
+        {visit.instructions !== '' && <Text>{visit.instructions}</Text>}
+      </VisitCard>
       <VisitOutcome visit={visit} photoEndpoint={downloadOwnVisitPhotoEndpoint} />
       {visit.isRecordedByBoard && <Notice message={t('inspections.recordedNotice')} />}
-      <RadioField control={form.control} name="answer" label={t('inspections.question')} options={options} />
+      <RadioField
+        control={form.control}
+        name="answer"
+        label={t('inspections.question')}
+        options={options}
+      />
       <TextField control={form.control} name="note" label={t('inspections.note')} multiline />
     </FormScreen>
   );

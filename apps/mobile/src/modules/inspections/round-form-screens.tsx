@@ -1,5 +1,13 @@
 import { listEntrancesEndpoint } from '@brf/contract/core/entrances';
-import { createRoundEndpoint, getRoundEndpoint, roundFieldsSchema, updateRoundEndpoint, type Round, type RoundFields, type VisitPeriod } from '@brf/contract/modules/inspections';
+import {
+  createRoundEndpoint,
+  getRoundEndpoint,
+  roundFieldsSchema,
+  updateRoundEndpoint,
+  type Round,
+  type RoundFields,
+  type VisitPeriod,
+} from '@brf/contract/modules/inspections';
 import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import { addDays } from '@brf/contract/values/dates';
 import type { ReactNode } from 'react';
@@ -33,7 +41,8 @@ function NewRoundForm({ entrances, previousRound }: NewRoundFormProps): ReactNod
   const createRound = useEndpointMutation(createRoundEndpoint);
   const updateRound = useEndpointMutation(updateRoundEndpoint);
   const { submitRecord, firstAttempt } = useNewRecord<RoundFields>({
-    createRecord: (fields, id) => createRound({ ...fields, id, previousRoundId: previousRound?.id ?? null }),
+    createRecord: (fields, id) =>
+      createRound({ ...fields, id, previousRoundId: previousRound?.id ?? null }),
     editRecord: (fields, roundId) => updateRound({ ...fields, roundId, version: FIRST_VERSION }),
     describeRecord: (storedFields) => roundFieldsSchema.parse(storedFields).title,
   });
@@ -53,11 +62,17 @@ function NewRoundForm({ entrances, previousRound }: NewRoundFormProps): ReactNod
   );
 }
 
-function EntrancesLoader({ children }: { children: (entrances: Entrance[]) => ReactNode }): ReactNode {
+function EntrancesLoader({
+  children,
+}: {
+  children: (entrances: Entrance[]) => ReactNode;
+}): ReactNode {
   const query = useEndpointQuery(listEntrancesEndpoint, {});
   return (
     <FormLoader query={query}>
-      {(entrances) => children(entrances.map(({ id, streetAddress }) => ({ entranceId: id, streetAddress })))}
+      {(entrances) =>
+        children(entrances.map(({ id, streetAddress }) => ({ entranceId: id, streetAddress })))
+      }
     </FormLoader>
   );
 }
@@ -71,7 +86,12 @@ export function RevisitScreen(): ReactNode {
   const query = useEndpointQuery(getRoundEndpoint, { roundId });
   return (
     <FormLoader query={query}>
-      {(round) => <NewRoundForm previousRound={round} entrances={round.windows.filter(({ missedCount }) => missedCount > 0)} />}
+      {(round) => (
+        <NewRoundForm
+          previousRound={round}
+          entrances={round.windows.filter(({ missedCount }) => missedCount > 0)}
+        />
+      )}
     </FormLoader>
   );
 }
@@ -81,7 +101,9 @@ function EditRoundForm({ round, entrances }: { round: Round; entrances: Entrance
   const period = useDefaultPeriod();
   const updateRound = useEndpointMutation(updateRoundEndpoint);
   const { id: roundId, title, instructions, inspectorEmail, windows, version } = round;
-  const otherEntrances = entrances.filter(({ entranceId }) => windows.every((window) => window.entranceId !== entranceId));
+  const otherEntrances = entrances.filter(({ entranceId }) =>
+    windows.every((window) => window.entranceId !== entranceId),
+  );
   return (
     <RoundForm
       initialValues={{
@@ -89,7 +111,10 @@ function EditRoundForm({ round, entrances }: { round: Round; entrances: Entrance
         instructions,
         inspectorEmail,
         entrances: [
-          ...windows.map(({ missedCount: _missedCount, ...window }) => ({ ...window, isIncluded: true })),
+          ...windows.map(({ missedCount: _missedCount, ...window }) => ({
+            ...window,
+            isIncluded: true,
+          })),
           ...otherEntrances.map((entrance) => ({ ...entrance, ...period, isIncluded: false })),
         ],
       }}
@@ -106,7 +131,9 @@ export function EditRoundScreen(): ReactNode {
   return (
     <EntrancesLoader>
       {(entrances) => (
-        <VersionedFormLoader query={query}>{(round) => <EditRoundForm round={round} entrances={entrances} />}</VersionedFormLoader>
+        <VersionedFormLoader query={query}>
+          {(round) => <EditRoundForm round={round} entrances={entrances} />}
+        </VersionedFormLoader>
       )}
     </EntrancesLoader>
   );

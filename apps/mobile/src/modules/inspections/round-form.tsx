@@ -1,4 +1,8 @@
-import { roundFieldsSchema, windowFieldsSchema, type RoundFields } from '@brf/contract/modules/inspections';
+import {
+  roundFieldsSchema,
+  windowFieldsSchema,
+  type RoundFields,
+} from '@brf/contract/modules/inspections';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +19,15 @@ import type { FirstAttempt } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { Column } from '../../ui/layout.tsx';
 
-const entranceSchema = windowFieldsSchema.safeExtend({ streetAddress: z.string(), isIncluded: z.boolean() });
+const entranceSchema = windowFieldsSchema.safeExtend({
+  streetAddress: z.string(),
+  isIncluded: z.boolean(),
+});
 export type EntranceValues = z.input<typeof entranceSchema>;
 
-const formSchema = roundFieldsSchema.omit({ windows: true }).extend({ entrances: z.array(entranceSchema) });
+const formSchema = roundFieldsSchema
+  .omit({ windows: true })
+  .extend({ entrances: z.array(entranceSchema) });
 type FormValues = z.input<typeof formSchema>;
 
 interface RoundFormProps {
@@ -30,7 +39,13 @@ interface RoundFormProps {
   firstAttempt?: FirstAttempt;
 }
 
-export function RoundForm({ initialValues, submitLabel, hint, onSave, firstAttempt }: RoundFormProps): ReactNode {
+export function RoundForm({
+  initialValues,
+  submitLabel,
+  hint,
+  onSave,
+  firstAttempt,
+}: RoundFormProps): ReactNode {
   const { t } = useTranslation();
   const today = useFormatters().getToday();
   const closeAfterSave = useCloseAfterSave();
@@ -40,7 +55,11 @@ export function RoundForm({ initialValues, submitLabel, hint, onSave, firstAttem
   const [firstEntrance, ...otherEntrances] = entrances.filter(({ isIncluded }) => isIncluded);
 
   function copyPeriod({ date, startTime, endTime }: EntranceValues): void {
-    form.setValue('entrances', entrances.map((entrance) => ({ ...entrance, date, startTime, endTime })), { shouldDirty: true });
+    form.setValue(
+      'entrances',
+      entrances.map((entrance) => ({ ...entrance, date, startTime, endTime })),
+      { shouldDirty: true },
+    );
   }
 
   return (
@@ -49,13 +68,27 @@ export function RoundForm({ initialValues, submitLabel, hint, onSave, firstAttem
       firstAttempt={firstAttempt}
       submitLabel={submitLabel}
       isSubmitDisabled={firstEntrance === undefined}
-      footerNote={<Caption>{firstEntrance === undefined ? t('inspections.chooseEntrance') : hint}</Caption>}
+      footerNote={
+        <Caption>{firstEntrance === undefined ? t('inspections.chooseEntrance') : hint}</Caption>
+      }
       onSubmit={({ entrances: values, ...fields }) =>
-        closeAfterSave(onSave({ ...fields, windows: values.filter(({ isIncluded }) => isIncluded) }))
+        closeAfterSave(
+          onSave({ ...fields, windows: values.filter(({ isIncluded }) => isIncluded) }),
+        )
       }
     >
-      <TextField control={control} name="title" label={t('inspections.roundTitle')} placeholder={t('inspections.titleExample')} />
-      <TextField control={control} name="instructions" label={t('inspections.instructions')} multiline />
+      <TextField
+        control={control}
+        name="title"
+        label={t('inspections.roundTitle')}
+        placeholder={t('inspections.titleExample')}
+      />
+      <TextField
+        control={control}
+        name="instructions"
+        label={t('inspections.instructions')}
+        multiline
+      />
       <TextField
         control={control}
         name="inspectorEmail"
@@ -67,12 +100,32 @@ export function RoundForm({ initialValues, submitLabel, hint, onSave, firstAttem
       />
       {entrances.map((entrance, index) => (
         <Column key={entrance.entranceId} gap="md">
-          <SwitchField control={control} name={`entrances.${index}.isIncluded`} label={entrance.streetAddress || t('inspections.noAddress')} />
+          <SwitchField
+            control={control}
+            name={`entrances.${index}.isIncluded`}
+            label={entrance.streetAddress || t('inspections.noAddress')}
+          />
           {entrance.isIncluded && (
             <>
-              <DateTimeField control={control} name={`entrances.${index}.date`} mode="date" minDate={today} label={t('inspections.date')} />
-              <DateTimeField control={control} name={`entrances.${index}.startTime`} mode="time" label={t('inspections.startTime')} />
-              <DateTimeField control={control} name={`entrances.${index}.endTime`} mode="time" label={t('inspections.endTime')} />
+              <DateTimeField
+                control={control}
+                name={`entrances.${index}.date`}
+                mode="date"
+                minDate={today}
+                label={t('inspections.date')}
+              />
+              <DateTimeField
+                control={control}
+                name={`entrances.${index}.startTime`}
+                mode="time"
+                label={t('inspections.startTime')}
+              />
+              <DateTimeField
+                control={control}
+                name={`entrances.${index}.endTime`}
+                mode="time"
+                label={t('inspections.endTime')}
+              />
             </>
           )}
           {entrance === firstEntrance && otherEntrances.length > 0 && (

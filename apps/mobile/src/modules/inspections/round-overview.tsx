@@ -1,4 +1,10 @@
-import { cancelRoundEndpoint, downloadRoundReportEndpoint, resendInspectorLinkEndpoint, setRoundFinishedEndpoint, type Round } from '@brf/contract/modules/inspections';
+import {
+  cancelRoundEndpoint,
+  downloadRoundReportEndpoint,
+  resendInspectorLinkEndpoint,
+  setRoundFinishedEndpoint,
+  type Round,
+} from '@brf/contract/modules/inspections';
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -35,16 +41,35 @@ function RoundMenu({ round }: { round: Round }): ReactNode {
   const { id: roundId, title, status } = round;
   const isOpen = status === 'open';
   const actions: (MenuAction | false)[] = [
-    { icon: FileText, label: t('inspections.report'), onPress: () => openReport({ roundId }, `${title}.pdf`) },
-    isOpen && canManage && { icon: Pencil, label: t('common.edit'), onPress: () => navigation.navigate('EditRound', { roundId }) },
-    isOpen && round.inspectorEmail !== '' && { icon: Mail, label: t('inspections.resendLink'), onPress: () => resendLink({ roundId }) },
-    status === 'finished' && { icon: RotateCcw, label: t('inspections.reopen'), onPress: () => setFinished({ roundId, isFinished: false }) },
-    isOpen && canManage && {
-      icon: CalendarX,
-      label: t('inspections.cancel'),
-      confirmation: t('inspections.cancelQuestion'),
-      onPress: () => cancelRound({ roundId }),
+    {
+      icon: FileText,
+      label: t('inspections.report'),
+      onPress: () => openReport({ roundId }, `${title}.pdf`),
     },
+    isOpen &&
+      canManage && {
+        icon: Pencil,
+        label: t('common.edit'),
+        onPress: () => navigation.navigate('EditRound', { roundId }),
+      },
+    isOpen &&
+      round.inspectorEmail !== '' && {
+        icon: Mail,
+        label: t('inspections.resendLink'),
+        onPress: () => resendLink({ roundId }),
+      },
+    status === 'finished' && {
+      icon: RotateCcw,
+      label: t('inspections.reopen'),
+      onPress: () => setFinished({ roundId, isFinished: false }),
+    },
+    isOpen &&
+      canManage && {
+        icon: CalendarX,
+        label: t('inspections.cancel'),
+        confirmation: t('inspections.cancelQuestion'),
+        onPress: () => cancelRound({ roundId }),
+      },
   ];
   return <ActionMenu title={title} actions={actions.filter((action) => action !== false)} />;
 }
@@ -60,16 +85,25 @@ function RoundProgress({ round, hasStarted }: { round: Round; hasStarted: boolea
       <Row gap="sm">
         <Column isFlexible>
           <Caption>
-            {joinDetails(round.isRevisit && t('inspections.revisit'), t(getLabelKey(`inspections.statuses.${round.status}`)))}
+            {joinDetails(
+              round.isRevisit && t('inspections.revisit'),
+              t(getLabelKey(`inspections.statuses.${round.status}`)),
+            )}
           </Caption>
           <Text variant="heading">{round.title}</Text>
         </Column>
         <RoundMenu round={round} />
       </Row>
       <ProgressBar label={label} fraction={count / round.visitCount} />
-      {hasStarted && <Caption>{joinDetails(answered, t('inspections.remarkCount', { count: round.remarkCount }))}</Caption>}
+      {hasStarted && (
+        <Caption>
+          {joinDetails(answered, t('inspections.remarkCount', { count: round.remarkCount }))}
+        </Caption>
+      )}
       {round.windows.map((window) => (
-        <Caption key={window.entranceId}>{joinDetails(window.streetAddress, formatPeriod(window))}</Caption>
+        <Caption key={window.entranceId}>
+          {joinDetails(window.streetAddress, formatPeriod(window))}
+        </Caption>
       ))}
     </Card>
   );
@@ -91,7 +125,9 @@ export function RoundOverview({ round }: { round: Round }): ReactNode {
         <Notice
           icon={Mail}
           tone={linkStatus === 'none' || linkStatus === 'refused' ? 'warning' : 'neutral'}
-          message={t(getLabelKey(`inspections.linkStatuses.${linkStatus}`), { email: round.inspectorEmail })}
+          message={t(getLabelKey(`inspections.linkStatuses.${linkStatus}`), {
+            email: round.inspectorEmail,
+          })}
         />
       )}
       {canManage && waitingLetterCount > 0 && (

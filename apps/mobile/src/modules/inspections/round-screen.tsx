@@ -1,4 +1,9 @@
-import { getRoundEndpoint, listRoundVisitsEndpoint, visitFilterSchema, type VisitFilter } from '@brf/contract/modules/inspections';
+import {
+  getRoundEndpoint,
+  listRoundVisitsEndpoint,
+  visitFilterSchema,
+  type VisitFilter,
+} from '@brf/contract/modules/inspections';
 import { useNavigation } from '@react-navigation/native';
 import Wind from 'lucide-react-native/icons/wind';
 import { useState, type ReactNode } from 'react';
@@ -22,8 +27,12 @@ export function RoundScreen(): ReactNode {
   const [filter, setFilter] = useState<VisitFilter>('all');
   const roundQuery = useEndpointQuery(getRoundEndpoint, { roundId });
   const visitsQuery = usePagedQuery(listRoundVisitsEndpoint, { roundId, filter });
-  const refetch = (): Promise<unknown> => Promise.all([roundQuery.refetch(), visitsQuery.refetch()]);
-  const filterOptions = visitFilterSchema.options.map((value) => ({ value, label: t(`inspections.filters.${value}`) }));
+  const refetch = (): Promise<unknown> =>
+    Promise.all([roundQuery.refetch(), visitsQuery.refetch()]);
+  const filterOptions = visitFilterSchema.options.map((value) => ({
+    value,
+    label: t(`inspections.filters.${value}`),
+  }));
   return (
     <ScreenLoader query={roundQuery}>
       {(round) => (
@@ -41,12 +50,19 @@ export function RoundScreen(): ReactNode {
             renderItem={(visit) => (
               <ListRow
                 title={t('common.apartment', visit)}
-                subtitle={joinDetails(visit.streetAddress, t(getLabelKey(`inspections.answerLabels.${visit.answer ?? 'none'}`)))}
+                subtitle={joinDetails(
+                  visit.streetAddress,
+                  t(getLabelKey(`inspections.answerLabels.${visit.answer ?? 'none'}`)),
+                )}
                 trailing={visit.result === null ? undefined : <ResultBadge result={visit.result} />}
                 onPress={() => navigation.navigate('RoundVisit', { visitId: visit.id })}
               />
             )}
-            empty={{ icon: Wind, title: t('inspections.empty'), message: t('inspections.emptyHint') }}
+            empty={{
+              icon: Wind,
+              title: t('inspections.empty'),
+              message: t('inspections.emptyHint'),
+            }}
           />
         </Screen>
       )}

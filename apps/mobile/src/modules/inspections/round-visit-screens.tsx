@@ -1,4 +1,10 @@
-import { downloadVisitPhotoEndpoint, getRoundVisitEndpoint, recordAnswerEndpoint, recordedAnswerSchema, type RoundVisit } from '@brf/contract/modules/inspections';
+import {
+  downloadVisitPhotoEndpoint,
+  getRoundVisitEndpoint,
+  recordAnswerEndpoint,
+  recordedAnswerSchema,
+  type RoundVisit,
+} from '@brf/contract/modules/inspections';
 import { useNavigation } from '@react-navigation/native';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -22,7 +28,11 @@ import { Card } from '../../ui/layout.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
 import { createAnswerOption, VisitCard, VisitOutcome } from './visit-parts.tsx';
 
-function FaultButton({ visit: { id: visitId, faultId, result } }: { visit: RoundVisit }): ReactNode {
+function FaultButton({
+  visit: { id: visitId, faultId, result },
+}: {
+  visit: RoundVisit;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!useIsModuleEnabled('faults') || (faultId === null && result !== 'remark')) {
@@ -33,7 +43,11 @@ function FaultButton({ visit: { id: visitId, faultId, result } }: { visit: Round
       variant="secondary"
       icon={Wrench}
       label={t(faultId === null ? 'inspections.reportFault' : 'inspections.openFault')}
-      onPress={() => (faultId === null ? navigation.navigate('ReportRemark', { visitId }) : navigation.navigate('Fault', { faultId }))}
+      onPress={() =>
+        faultId === null
+          ? navigation.navigate('ReportRemark', { visitId })
+          : navigation.navigate('Fault', { faultId })
+      }
     />
   );
 }
@@ -47,8 +61,12 @@ export function RoundVisitScreen(): ReactNode {
     <QueryScreen
       query={query}
       renderFooter={({ canAnswer, householdId }) =>
-        canAnswer && householdId !== null && (
-          <Button label={t('inspections.recordAnswer')} onPress={() => navigation.navigate('RecordAnswer', { visitId, householdId })} />
+        canAnswer &&
+        householdId !== null && (
+          <Button
+            label={t('inspections.recordAnswer')}
+            onPress={() => navigation.navigate('RecordAnswer', { visitId, householdId })}
+          />
         )
       }
     >
@@ -58,10 +76,18 @@ export function RoundVisitScreen(): ReactNode {
           <VisitCard visit={visit} />
           <Section title={t('inspections.question')}>
             <Card>
-              <Text variant="label">{t(getLabelKey(`inspections.answerLabels.${visit.answer ?? 'none'}`))}</Text>
+              <Text variant="label">
+                {t(getLabelKey(`inspections.answerLabels.${visit.answer ?? 'none'}`))}
+              </Text>
               {visit.note !== '' && <Text>{visit.note}</Text>}
               {visit.answer !== null && (
-                <Caption>{t(visit.isRecordedByBoard ? 'inspections.recordedByBoard' : 'inspections.answeredInApp')}</Caption>
+                <Caption>
+                  {t(
+                    visit.isRecordedByBoard
+                      ? 'inspections.recordedByBoard'
+                      : 'inspections.answeredInApp',
+                  )}
+                </Caption>
               )}
               {visit.householdId === null && <Caption>{t('inspections.vacant')}</Caption>}
             </Card>
@@ -76,21 +102,33 @@ export function RoundVisitScreen(): ReactNode {
 
 const recordFormSchema = recordAnswerEndpoint.input.pick({ answer: true, note: true });
 
-function RecordAnswerForm({ visit, householdId }: { visit: RoundVisit; householdId: string }): ReactNode {
+function RecordAnswerForm({
+  visit,
+  householdId,
+}: {
+  visit: RoundVisit;
+  householdId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave();
   const recordAnswer = useEndpointMutation(recordAnswerEndpoint);
   const { id: visitId, date, startTime, endTime, hasAnsweredInApp } = visit;
-  const form = useZodForm(recordFormSchema, { answer: recordedAnswerSchema.safeParse(visit.answer).data, note: visit.note });
+  const form = useZodForm(recordFormSchema, {
+    answer: recordedAnswerSchema.safeParse(visit.answer).data,
+    note: visit.note,
+  });
   const options = recordedAnswerSchema.options
     .filter((answer) => answer !== 'service_key' || !hasAnsweredInApp)
     .map((answer) => createAnswerOption(t, answer));
-  const removalOptions = visit.answer === null ? [] : [{ value: null, label: t('inspections.removeAnswer') }];
+  const removalOptions =
+    visit.answer === null ? [] : [{ value: null, label: t('inspections.removeAnswer') }];
   return (
     <FormScreen
       form={form}
       submitLabel={t('common.save')}
-      onSubmit={(values) => closeAfterSave(recordAnswer({ ...values, visitId, householdId, date, startTime, endTime }))}
+      onSubmit={(values) =>
+        closeAfterSave(recordAnswer({ ...values, visitId, householdId, date, startTime, endTime }))
+      }
     >
       <VisitCard visit={visit}>
         <Text>{t('common.apartment', visit)}</Text>
@@ -110,5 +148,9 @@ function RecordAnswerForm({ visit, householdId }: { visit: RoundVisit; household
 export function RecordAnswerScreen(): ReactNode {
   const { visitId, householdId } = useRouteParams<'RecordAnswer'>();
   const query = useEndpointQuery(getRoundVisitEndpoint, { visitId });
-  return <FormLoader query={query}>{(visit) => <RecordAnswerForm visit={visit} householdId={householdId} />}</FormLoader>;
+  return (
+    <FormLoader query={query}>
+      {(visit) => <RecordAnswerForm visit={visit} householdId={householdId} />}
+    </FormLoader>
+  );
 }

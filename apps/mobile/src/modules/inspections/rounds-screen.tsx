@@ -20,7 +20,11 @@ export function RoundsScreen(): ReactNode {
   const { formatDate } = useFormatters();
   const canManage = useHasAccess('manage_facilities');
   const query = usePagedQuery(listRoundsEndpoint, {});
-  const createAction = { icon: Plus, label: t('inspections.newRound'), onPress: () => navigation.navigate('NewRound') };
+  const createAction = {
+    icon: Plus,
+    label: t('inspections.newRound'),
+    onPress: () => navigation.navigate('NewRound'),
+  };
   return (
     <Screen>
       <PagedList
@@ -34,7 +38,12 @@ export function RoundsScreen(): ReactNode {
               isRevisit && t('inspections.revisit'),
               [...new Set([firstDate, lastDate])].map(formatDate).join(' – '),
             )}
-            trailing={<Badge label={t(getLabelKey(`inspections.statuses.${status}`))} tone={status === 'open' ? 'primary' : 'neutral'} />}
+            trailing={
+              <Badge
+                label={t(getLabelKey(`inspections.statuses.${status}`))}
+                tone={status === 'open' ? 'primary' : 'neutral'}
+              />
+            }
             onPress={() => navigation.navigate('Round', { roundId: id })}
           />
         )}

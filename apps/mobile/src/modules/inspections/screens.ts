@@ -23,11 +23,31 @@ const staff = { access: 'handle_faults', module: 'inspections' } as const;
 const board = { access: 'manage_facilities', module: 'inspections' } as const;
 
 export const inspectionsScreens: ScreenDefinitions<InspectionsParamList> = {
-  OwnVisits: { ...household, component: OwnVisitsScreen, titleKey: 'inspections.title', path: ownVisitsLink.pattern },
-  OwnVisit: { ...household, component: OwnVisitScreen, titleKey: 'inspections.inspection', path: ownVisitLink.pattern },
-  Rounds: { ...staff, component: RoundsScreen, titleKey: 'inspections.rounds', path: 'admin/inspections' },
+  OwnVisits: {
+    ...household,
+    component: OwnVisitsScreen,
+    titleKey: 'inspections.title',
+    path: ownVisitsLink.pattern,
+  },
+  OwnVisit: {
+    ...household,
+    component: OwnVisitScreen,
+    titleKey: 'inspections.inspection',
+    path: ownVisitLink.pattern,
+  },
+  Rounds: {
+    ...staff,
+    component: RoundsScreen,
+    titleKey: 'inspections.rounds',
+    path: 'admin/inspections',
+  },
   NewRound: { ...board, component: NewRoundScreen, titleKey: 'inspections.newRound' },
-  Round: { ...staff, component: RoundScreen, titleKey: 'inspections.round', path: roundLink.pattern },
+  Round: {
+    ...staff,
+    component: RoundScreen,
+    titleKey: 'inspections.round',
+    path: roundLink.pattern,
+  },
   EditRound: { ...board, component: EditRoundScreen, titleKey: 'inspections.round' },
   Revisit: { ...board, component: RevisitScreen, titleKey: 'inspections.revisit' },
   RoundVisit: { ...staff, component: RoundVisitScreen, titleKey: 'inspections.inspection' },

@@ -1,4 +1,10 @@
-import { downloadOwnVisitPhotoEndpoint, downloadVisitPhotoEndpoint, type InspectionAnswer, type Visit, type VisitPeriod } from '@brf/contract/modules/inspections';
+import {
+  downloadOwnVisitPhotoEndpoint,
+  downloadVisitPhotoEndpoint,
+  type InspectionAnswer,
+  type Visit,
+  type VisitPeriod,
+} from '@brf/contract/modules/inspections';
 import type { TFunction } from 'i18next';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import House from 'lucide-react-native/icons/house';
@@ -26,7 +32,10 @@ const answerIcons: Record<InspectionAnswer, IconSource> = {
   unavailable: CalendarX,
 };
 
-export function createAnswerOption(t: TFunction, answer: InspectionAnswer): RadioOption<InspectionAnswer> {
+export function createAnswerOption(
+  t: TFunction,
+  answer: InspectionAnswer,
+): RadioOption<InspectionAnswer> {
   return { value: answer, label: t(`inspections.answers.${answer}`), icon: answerIcons[answer] };
 }
 
@@ -37,7 +46,12 @@ export function useFormatPeriod(): (period: VisitPeriod) => string {
 
 export function ResultBadge({ result }: { result: NonNullable<Visit['result']> }): ReactNode {
   const { t } = useTranslation();
-  return <Badge label={t(getLabelKey(`inspections.results.${result}`))} tone={result === 'done' ? 'primary' : 'warning'} />;
+  return (
+    <Badge
+      label={t(getLabelKey(`inspections.results.${result}`))}
+      tone={result === 'done' ? 'primary' : 'warning'}
+    />
+  );
 }
 
 export function VisitCard({ visit, children }: { visit: Visit; children?: ReactNode }): ReactNode {
@@ -74,7 +88,12 @@ export function VisitOutcome({ visit, photoEndpoint }: VisitOutcomeProps): React
           <Caption>{formatDate(resultOn)}</Caption>
         </Row>
         {remark !== '' && <Text selectable>{remark}</Text>}
-        {photo && <PhotoGrid photos={[photo]} getUrl={(fileId, variant) => getFileUrl({ visitId, fileId, variant })} />}
+        {photo && (
+          <PhotoGrid
+            photos={[photo]}
+            getUrl={(fileId, variant) => getFileUrl({ visitId, fileId, variant })}
+          />
+        )}
       </Card>
     </Section>
   );

@@ -49,8 +49,15 @@ export function RadioList<Value>({ options, value, onChange }: RadioListProps<Va
             >
               <Row gap="md" style={{ padding: spacing.lg }}>
                 {option.icon && <IconTile icon={option.icon} />}
-<Column isFlexible><Text variant="label">{option.label}</Text>{option.hint !== undefined && <Caption>{option.hint}</Caption>}</Column>
-{option.value === value ? <Icon icon={CircleCheck} colour="primary" /> : <Icon icon={Circle} />}
+                <Column isFlexible>
+                  <Text variant="label">{option.label}</Text>
+                  {option.hint !== undefined && <Caption>{option.hint}</Caption>}
+                </Column>
+                {option.value === value ? (
+                  <Icon icon={CircleCheck} colour="primary" />
+                ) : (
+                  <Icon icon={Circle} />
+                )}
               </Row>
             </Touchable>
           </Fragment>

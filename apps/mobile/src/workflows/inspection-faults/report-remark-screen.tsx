@@ -19,13 +19,20 @@ export function ReportRemarkScreen(): ReactNode {
   const reportRemark = useEndpointMutation(reportRemarkEndpoint);
   const form = useZodForm(formSchema, { category: 'ventilation' });
   return (
-    <FormScreen form={form} submitLabel={t('inspections.reportFault')} onSubmit={(values) => closeAfterSave(reportRemark({ ...values, visitId }))}>
+    <FormScreen
+      form={form}
+      submitLabel={t('inspections.reportFault')}
+      onSubmit={(values) => closeAfterSave(reportRemark({ ...values, visitId }))}
+    >
       <Text>{t('inspections.reportFaultHint')}</Text>
       <ChoiceField
         control={form.control}
         name="category"
         label={t('faults.category')}
-        options={faultCategorySchema.options.map((value) => ({ value, label: t(`faults.categories.${value}`) }))}
+        options={faultCategorySchema.options.map((value) => ({
+          value,
+          label: t(`faults.categories.${value}`),
+        }))}
       />
     </FormScreen>
   );

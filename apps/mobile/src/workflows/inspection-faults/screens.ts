@@ -6,5 +6,10 @@ export type InspectionFaultsParamList = {
 };
 
 export const inspectionFaultsScreens: ScreenDefinitions<InspectionFaultsParamList> = {
-  ReportRemark: { component: ReportRemarkScreen, titleKey: 'inspections.reportFault', access: 'handle_faults', module: 'inspections' },
+  ReportRemark: {
+    component: ReportRemarkScreen,
+    titleKey: 'inspections.reportFault',
+    access: 'handle_faults',
+    module: 'inspections',
+  },
 };

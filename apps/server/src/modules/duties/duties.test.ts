@@ -1,10 +1,20 @@
 import { listDocumentsEndpoint } from '@brf/contract/modules/documents';
-import { deleteDutyEndpoint, getDutyEndpoint, undoDutyCompletionEndpoint, updateDutyEndpoint, type DutyFields } from '@brf/contract/modules/duties';
+import {
+  deleteDutyEndpoint,
+  getDutyEndpoint,
+  undoDutyCompletionEndpoint,
+  updateDutyEndpoint,
+  type DutyFields,
+} from '@brf/contract/modules/duties';
 import { listBoardTasksEndpoint } from '@brf/contract/workflows/board';
 import { expect, test } from 'vitest';
 import { setServerTime } from '../../../test/clients/control-client.ts';
 import { completeTestDuty, createTestDuty } from '../../../test/factories/duties.ts';
-import { createTestAssociation, createTestOfficer, createTestResident } from '../../../test/factories/members.ts';
+import {
+  createTestAssociation,
+  createTestOfficer,
+  createTestResident,
+} from '../../../test/factories/members.ts';
 import { countResults } from '../../../test/results.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
@@ -20,7 +30,13 @@ async function createDutyFixture(fields: Partial<DutyFields> = {}) {
     duty,
     getDuty: () => admin.apiClient.callEndpoint(getDutyEndpoint, duty),
     listTasks: () => admin.apiClient.callEndpoint(listBoardTasksEndpoint, {}),
-    listDocuments: async () => (await admin.apiClient.callEndpoint(listDocumentsEndpoint, { scope: 'board', search: 'Lift' })).items,
+    listDocuments: async () =>
+      (
+        await admin.apiClient.callEndpoint(listDocumentsEndpoint, {
+          scope: 'board',
+          search: 'Lift',
+        })
+      ).items,
   };
 }
 
@@ -59,7 +75,10 @@ test("completing files the protocol in the board's binder", async () => {
 test('concurrent completions complete one occurrence', async () => {
   const { admin, duty } = await createDutyFixture({ hasFixedDate: true });
 
-  const results = await countResults([completeTestDuty(admin, duty), completeTestDuty(admin, duty)]);
+  const results = await countResults([
+    completeTestDuty(admin, duty),
+    completeTestDuty(admin, duty),
+  ]);
 
   expect(results).toEqual({ OK: 1, DUTY_DATE_CHANGED: 1 });
 });
@@ -67,7 +86,9 @@ test('concurrent completions complete one occurrence', async () => {
 test('refuses a completion in the future', async () => {
   const { admin, duty } = await createDutyFixture();
 
-  await expect(completeTestDuty(admin, duty, { doneOn: '2027-02-02' })).rejects.toMatchObject({ code: 'DUTY_DATE_IN_FUTURE' });
+  await expect(completeTestDuty(admin, duty, { doneOn: '2027-02-02' })).rejects.toMatchObject({
+    code: 'DUTY_DATE_IN_FUTURE',
+  });
 });
 
 test('an undo restores the dates and removes the protocol', async () => {
@@ -85,7 +106,9 @@ test('refuses to undo a completion that is not the latest', async () => {
   const completion = await completeTestDuty(admin, duty);
   await completeTestDuty(admin, { ...duty, dueOn: '2028-01-31' });
 
-  await expect(admin.apiClient.callEndpoint(undoDutyCompletionEndpoint, completion)).rejects.toMatchObject({ code: 'DUTY_COMPLETED_AGAIN' });
+  await expect(
+    admin.apiClient.callEndpoint(undoDutyCompletionEndpoint, completion),
+  ).rejects.toMatchObject({ code: 'DUTY_COMPLETED_AGAIN' });
 });
 
 test('deleting a duty keeps its protocols', async () => {
@@ -102,11 +125,14 @@ test.each([
   { intervalMonthCount: 12, dueOn: '2027-04-27', taskCount: 0 },
   { intervalMonthCount: 72, dueOn: '2027-07-31', taskCount: 1 },
   { intervalMonthCount: 72, dueOn: '2027-08-01', taskCount: 0 },
-])('an interval of $intervalMonthCount months and the date $dueOn give $taskCount upcoming tasks', async ({ taskCount, ...fields }) => {
-  const { listTasks } = await createDutyFixture(fields);
+])(
+  'an interval of $intervalMonthCount months and the date $dueOn give $taskCount upcoming tasks',
+  async ({ taskCount, ...fields }) => {
+    const { listTasks } = await createDutyFixture(fields);
 
-  expect((await listTasks()).upcomingTasks).toHaveLength(taskCount);
-});
+    expect((await listTasks()).upcomingTasks).toHaveLength(taskCount);
+  },
+);
 
 test('an overdue duty is a waiting task', async () => {
   const { listTasks } = await createDutyFixture({ dueOn: '2027-01-31' });
@@ -117,7 +143,10 @@ test('an overdue duty is a waiting task', async () => {
 test('the responsible person counts only while they hold office', async () => {
   const { association, admin, duty, getDuty } = await createDutyFixture();
   const officer = await createTestOfficer(association, 'board_member', '2027-02-10');
-  await admin.apiClient.callEndpoint(updateDutyEndpoint, { ...duty, responsibleId: officer.membershipId });
+  await admin.apiClient.callEndpoint(updateDutyEndpoint, {
+    ...duty,
+    responsibleId: officer.membershipId,
+  });
   expect(await getDuty()).toMatchObject({ responsibleName: 'Eva Nord' });
 
   await setServerTime('2027-02-11T08:00:00Z');
@@ -129,5 +158,7 @@ test('refuses a responsible person without office', async () => {
   const { association } = await createDutyFixture();
   const { membershipId } = await createTestResident(association);
 
-  await expect(createTestDuty(association, { responsibleId: membershipId })).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  await expect(createTestDuty(association, { responsibleId: membershipId })).rejects.toMatchObject({
+    code: 'NOT_FOUND',
+  });
 });

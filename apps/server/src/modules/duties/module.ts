@@ -15,7 +15,10 @@ export const dutiesModule: ModuleDefinition = {
   disableModule: null,
   personalDataRules: {
     selectExportedRows: (database, user) => ({
-      duties: database.selectFrom('duties').select(['id', 'title', 'dueOn']).where('responsibleId', 'in', user.membershipIds),
+      duties: database
+        .selectFrom('duties')
+        .select(['id', 'title', 'dueOn'])
+        .where('responsibleId', 'in', user.membershipIds),
     }),
     eraseRows: null,
     erasedTopics: [],

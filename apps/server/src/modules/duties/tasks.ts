@@ -1,7 +1,11 @@
 import { dutyLink } from '@brf/contract/modules/duties';
 import { hasAccess } from '@brf/contract/protocol/access';
 import { addDays } from '@brf/contract/values/dates';
-import { createBoardTask, type BoardTask, type BoardTaskContext } from '../../core/features/board-tasks.ts';
+import {
+  createBoardTask,
+  type BoardTask,
+  type BoardTaskContext,
+} from '../../core/features/board-tasks.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { selectDuties } from './read-duties.ts';
 
@@ -13,7 +17,10 @@ function getLeadDayCount(intervalMonthCount: number): number {
   return Math.min(intervalMonthCount * LEAD_DAYS_PER_MONTH, MAX_LEAD_DAY_COUNT);
 }
 
-export async function listDutiesBoardTasks(database: Database, context: BoardTaskContext): Promise<BoardTask[]> {
+export async function listDutiesBoardTasks(
+  database: Database,
+  context: BoardTaskContext,
+): Promise<BoardTask[]> {
   if (!hasAccess('manage_facilities', context)) {
     return [];
   }
@@ -21,7 +28,10 @@ export async function listDutiesBoardTasks(database: Database, context: BoardTas
     .where('dueOn', '<=', addDays(context.today, MAX_LEAD_DAY_COUNT))
     .execute();
   return duties
-    .filter(({ dueOn, intervalMonthCount }) => dueOn <= addDays(context.today, getLeadDayCount(intervalMonthCount)))
+    .filter(
+      ({ dueOn, intervalMonthCount }) =>
+        dueOn <= addDays(context.today, getLeadDayCount(intervalMonthCount)),
+    )
     .map(({ id, title, dueOn, responsibleName }) =>
       createBoardTask({
         kind: 'other',

@@ -1,13 +1,36 @@
-import { answerOwnVisitEndpoint, cancelRoundEndpoint, recordAnswerEndpoint } from '@brf/contract/modules/inspections';
+import {
+  answerOwnVisitEndpoint,
+  cancelRoundEndpoint,
+  recordAnswerEndpoint,
+} from '@brf/contract/modules/inspections';
 import { getAgendaEndpoint } from '@brf/contract/workflows/calendar';
 import { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { leaveHouseholdEndpoint, undoMoveOutEndpoint } from '@brf/contract/workflows/move-out';
 import { describe, expect, test } from 'vitest';
 import { runJobs, runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
 import { printTestLetters } from '../../../test/factories/delivery.ts';
-import { answerTestVisit, createTestRound, createTestVisit, getInspectorUrl, getTestVisit, listOwnTestVisits, moveTestRound, recordTestAnswer, submitInspectorAction, updateTestRound, VISIT_PERIOD, VISIT_TIME } from '../../../test/factories/inspections.ts';
+import {
+  answerTestVisit,
+  createTestRound,
+  createTestVisit,
+  getInspectorUrl,
+  getTestVisit,
+  listOwnTestVisits,
+  moveTestRound,
+  recordTestAnswer,
+  submitInspectorAction,
+  updateTestRound,
+  VISIT_PERIOD,
+  VISIT_TIME,
+} from '../../../test/factories/inspections.ts';
 import { addTestDoor } from '../../../test/factories/locks.ts';
-import { createTestApartment, createTestAssociation, createTestHouseholdMember, setTestModuleEnabled, type TestResident } from '../../../test/factories/members.ts';
+import {
+  createTestApartment,
+  createTestAssociation,
+  createTestHouseholdMember,
+  setTestModuleEnabled,
+  type TestResident,
+} from '../../../test/factories/members.ts';
 import { scheduleTestMoveOut } from '../../../test/factories/move-out.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { createTestSublet, createTestSubtenant } from '../../../test/factories/sublets.ts';
@@ -19,7 +42,9 @@ await setUpTestServer();
 
 async function listTitles(member: TestResident) {
   const notifications = await listTestNotifications(member);
-  return notifications.filter(({ category }) => category === 'inspections').map(({ title }) => title);
+  return notifications
+    .filter(({ category }) => category === 'inspections')
+    .map(({ title }) => title);
 }
 
 async function runRoundJob(job: { name: string }) {
@@ -60,7 +85,10 @@ describe('asking', () => {
       await runRoundJob(remindHouseholdsJob);
     }
 
-    expect(await listTitles(resident)).toEqual(['Reminder: Ventilation inspection', QUESTION_TITLE]);
+    expect(await listTitles(resident)).toEqual([
+      'Reminder: Ventilation inspection',
+      QUESTION_TITLE,
+    ]);
   });
 
   test('does not remind a household that has answered', async () => {
@@ -78,7 +106,9 @@ describe('answering in the app', () => {
   test('refuses phone_unlock without a usable lock', async () => {
     const { resident } = await createTestVisit();
 
-    await expect(answerTestVisit(resident, 'phone_unlock')).rejects.toMatchObject({ code: 'INSPECTION_LOCK_UNAVAILABLE' });
+    await expect(answerTestVisit(resident, 'phone_unlock')).rejects.toMatchObject({
+      code: 'INSPECTION_LOCK_UNAVAILABLE',
+    });
   });
 
   test('phone_unlock stops counting when the locks module is disabled', async () => {
@@ -96,7 +126,12 @@ describe('answering in the app', () => {
     await moveTestRound(round, { date: '2027-02-09' });
 
     await expect(
-      resident.apiClient.callEndpoint(answerOwnVisitEndpoint, { visitId, ...VISIT_PERIOD, answer: 'service_key', note: '' }),
+      resident.apiClient.callEndpoint(answerOwnVisitEndpoint, {
+        visitId,
+        ...VISIT_PERIOD,
+        answer: 'service_key',
+        note: '',
+      }),
     ).rejects.toMatchObject({ code: 'INSPECTION_VISIT_CHANGED' });
   });
 
@@ -105,7 +140,9 @@ describe('answering in the app', () => {
     await setServerTime(VISIT_TIME);
     await submitInspectorAction(await getInspectorUrl(round), visitId, 'done');
 
-    await expect(answerTestVisit(resident, 'at_home')).rejects.toMatchObject({ code: 'INSPECTION_VISIT_CLOSED' });
+    await expect(answerTestVisit(resident, 'at_home')).rejects.toMatchObject({
+      code: 'INSPECTION_VISIT_CLOSED',
+    });
   });
 });
 
@@ -124,13 +161,21 @@ describe('recording an answer', () => {
     await answerTestVisit(resident, 'unavailable');
     await recordTestAnswer(round, resident, null);
 
-    await expect(recordTestAnswer(round, resident, 'service_key')).rejects.toMatchObject({ code: 'INSPECTION_ANSWERED_IN_APP' });
+    await expect(recordTestAnswer(round, resident, 'service_key')).rejects.toMatchObject({
+      code: 'INSPECTION_ANSWERED_IN_APP',
+    });
   });
 
   test('refuses phone_unlock', async () => {
     const { resident, round, visitId } = await createTestVisit();
     await addTestDoor(resident);
-    const input = { ...VISIT_PERIOD, visitId, householdId: resident.householdId, answer: 'phone_unlock', note: '' };
+    const input = {
+      ...VISIT_PERIOD,
+      visitId,
+      householdId: resident.householdId,
+      answer: 'phone_unlock',
+      note: '',
+    };
 
     const response = await round.admin.apiClient.sendRequest(recordAnswerEndpoint, input);
 
@@ -142,7 +187,9 @@ describe('recording an answer', () => {
     await scheduleTestMoveOut(resident, '2027-02-05');
     const input = { ...VISIT_PERIOD, visitId, householdId: String(resident.householdId), note: '' };
 
-    await expect(round.admin.apiClient.callEndpoint(recordAnswerEndpoint, { ...input, answer: 'service_key' })).rejects.toMatchObject({
+    await expect(
+      round.admin.apiClient.callEndpoint(recordAnswerEndpoint, { ...input, answer: 'service_key' }),
+    ).rejects.toMatchObject({
       code: 'INSPECTION_VISIT_CHANGED',
     });
   });
@@ -172,17 +219,26 @@ describe('a consent', () => {
     expect(await getTestVisit(round, resident)).toMatchObject({ answer: 'service_key' });
   });
 
-  test("of a buyer ends when the move-out is undone, and the seller is asked again", async () => {
+  test('of a buyer ends when the move-out is undone, and the seller is asked again', async () => {
     const { resident, round } = await createConsent();
     await scheduleTestMoveOut(resident, '2027-02-05');
     await runRoundJob(askHouseholdsJob);
     await recordTestAnswer(round, resident, 'service_key');
 
-    await round.admin.apiClient.callEndpoint(undoMoveOutEndpoint, { apartmentId: resident.apartment.id });
+    await round.admin.apiClient.callEndpoint(undoMoveOutEndpoint, {
+      apartmentId: resident.apartment.id,
+    });
 
-    expect(await getTestVisit(round, resident)).toMatchObject({ answer: null, householdId: resident.householdId });
+    expect(await getTestVisit(round, resident)).toMatchObject({
+      answer: null,
+      householdId: resident.householdId,
+    });
     await runRoundJob(askHouseholdsJob);
-    expect(await listTitles(resident)).toEqual([QUESTION_TITLE, 'Cancelled: Ventilation inspection', QUESTION_TITLE]);
+    expect(await listTitles(resident)).toEqual([
+      QUESTION_TITLE,
+      'Cancelled: Ventilation inspection',
+      QUESTION_TITLE,
+    ]);
   });
 
   test('ends when the whole apartment is sublet, and the subtenant is asked', async () => {
@@ -190,18 +246,24 @@ describe('a consent', () => {
 
     const subtenant = await createTestSubtenant(resident);
 
-    expect(await getTestVisit(round, resident)).toMatchObject({ answer: null, householdId: subtenant.householdId });
+    expect(await getTestVisit(round, resident)).toMatchObject({
+      answer: null,
+      householdId: subtenant.householdId,
+    });
     await runRoundJob(askHouseholdsJob);
     expect(await listTitles(subtenant)).toEqual([QUESTION_TITLE]);
   });
 
-  test.each([{ isWholeApartment: false }, { endsOn: '2027-02-08' }])('stays with a sublet that has %o', async (fields) => {
-    const { resident, round } = await createConsent();
+  test.each([{ isWholeApartment: false }, { endsOn: '2027-02-08' }])(
+    'stays with a sublet that has %o',
+    async (fields) => {
+      const { resident, round } = await createConsent();
 
-    await createTestSublet(resident, fields);
+      await createTestSublet(resident, fields);
 
-    expect(await getTestVisit(round, resident)).toMatchObject({ answer: 'service_key' });
-  });
+      expect(await getTestVisit(round, resident)).toMatchObject({ answer: 'service_key' });
+    },
+  );
 
   test('ends with the membership of the person who gave it, and the others are asked again', async () => {
     const { resident, round } = await createConsent();
@@ -218,14 +280,20 @@ describe('a consent', () => {
     { period: { date: '2027-02-09' }, answer: null },
     { period: { endTime: '13:00' }, answer: null },
     { period: { endTime: '11:00' }, answer: 'service_key' },
-  ])('becomes $answer when the window changes to $period, and the household is notified', async ({ period, answer }) => {
-    const { resident, round } = await createConsent();
+  ])(
+    'becomes $answer when the window changes to $period, and the household is notified',
+    async ({ period, answer }) => {
+      const { resident, round } = await createConsent();
 
-    await moveTestRound(round, period);
+      await moveTestRound(round, period);
 
-    expect(await getTestVisit(round, resident)).toMatchObject({ answer });
-    expect(await listTitles(resident)).toEqual(['New time: Ventilation inspection', QUESTION_TITLE]);
-  });
+      expect(await getTestVisit(round, resident)).toMatchObject({ answer });
+      expect(await listTitles(resident)).toEqual([
+        'New time: Ventilation inspection',
+        QUESTION_TITLE,
+      ]);
+    },
+  );
 
   test('ends when the round is cancelled, and the household is notified', async () => {
     const { resident, round } = await createConsent();
@@ -233,6 +301,9 @@ describe('a consent', () => {
     await round.admin.apiClient.callEndpoint(cancelRoundEndpoint, { roundId: round.roundId });
 
     expect(await getTestVisit(round, resident)).toMatchObject({ answer: null });
-    expect(await listTitles(resident)).toEqual(['Cancelled: Ventilation inspection', QUESTION_TITLE]);
+    expect(await listTitles(resident)).toEqual([
+      'Cancelled: Ventilation inspection',
+      QUESTION_TITLE,
+    ]);
   });
 });

@@ -1,5 +1,9 @@
 import { ApiError } from '@brf/contract/errors';
-import { answerOwnVisitEndpoint, recordAnswerEndpoint, type VisitPeriod } from '@brf/contract/modules/inspections';
+import {
+  answerOwnVisitEndpoint,
+  recordAnswerEndpoint,
+  type VisitPeriod,
+} from '@brf/contract/modules/inspections';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Insertable } from 'kysely';
 import type { MembershipRow } from '../../core/accounts/memberships.ts';
@@ -59,7 +63,14 @@ export function answerOwnVisit(
     if (answer === 'phone_unlock' && !visit.hasUsableLock) {
       throw new ApiError('INSPECTION_LOCK_UNAVAILABLE', { visitId });
     }
-    await saveAnswer(transaction, actor, { visitId, householdId, answer, note, membershipId, isRecordedByBoard: false });
+    await saveAnswer(transaction, actor, {
+      visitId,
+      householdId,
+      answer,
+      note,
+      membershipId,
+      isRecordedByBoard: false,
+    });
     await publishVisitChange(transaction, visit);
   });
 }
@@ -80,7 +91,13 @@ export function recordAnswer(
       throw new ApiError('INSPECTION_ANSWERED_IN_APP', { visitId });
     }
 
-    const requestId = await saveAnswer(transaction, actor, { visitId, householdId, answer, note, isRecordedByBoard: answer !== null });
+    const requestId = await saveAnswer(transaction, actor, {
+      visitId,
+      householdId,
+      answer,
+      note,
+      isRecordedByBoard: answer !== null,
+    });
     await replaceNotices(transaction, dependencies, actor.associationId, [
       createRecordedAnswerNotice({ ...visit, requestId, householdId, answer }),
     ]);

@@ -9,7 +9,13 @@ import type { Database, Transaction } from '../../infrastructure/database/databa
 import { matchAnyId } from '../../infrastructure/database/match-any-id.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { createCancelledNotice, createQuestionNotice, isAsked, replaceNotices, type AskedVisit } from './notices.ts';
+import {
+  createCancelledNotice,
+  createQuestionNotice,
+  isAsked,
+  replaceNotices,
+  type AskedVisit,
+} from './notices.ts';
 import type { RoundDay } from './rounds.ts';
 import { selectVisits, type VisitRow } from './visits.ts';
 
@@ -18,7 +24,10 @@ const REMINDER_DAY_COUNT = 2;
 export const NO_ANSWER = { answer: null, note: '', isRecordedByBoard: false, membershipId: null };
 
 export function listExpectedVisits(database: Database, day: RoundDay): Promise<VisitRow[]> {
-  return selectVisits(database, day).where('roundId', '=', day.roundId).where('canAnswer', '=', true).execute();
+  return selectVisits(database, day)
+    .where('roundId', '=', day.roundId)
+    .where('canAnswer', '=', true)
+    .execute();
 }
 
 export async function updateRequests(
@@ -51,7 +60,11 @@ export async function withdrawRequests(
   if (requests.length === 0) {
     return;
   }
-  await deleteDeliveriesOfSources(transaction, associationId, requests.map(({ id }) => id));
+  await deleteDeliveriesOfSources(
+    transaction,
+    associationId,
+    requests.map(({ id }) => id),
+  );
   const residentRequests = Map.groupBy(
     requests.filter((request) => !request.hasMovedOut),
     ({ visitId }) => visitId,
@@ -63,7 +76,11 @@ export async function withdrawRequests(
 }
 
 /** Asks each household that lives there on its visit's day and has not been asked. The caller has locked the round. */
-export async function askHouseholds(transaction: Transaction, dependencies: Dependencies, day: RoundDay): Promise<void> {
+export async function askHouseholds(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  day: RoundDay,
+): Promise<void> {
   const { associationId, today } = day;
   const visits = await listExpectedVisits(transaction, day);
   const currentRequestIds = visits.filter(isAsked).map(({ requestId }) => requestId);
@@ -89,7 +106,11 @@ export async function askHouseholds(transaction: Transaction, dependencies: Depe
 }
 
 /** Reminds once, but not on the day that the household was asked. The caller has locked the round. */
-export async function remindHouseholds(transaction: Transaction, dependencies: Dependencies, day: RoundDay): Promise<void> {
+export async function remindHouseholds(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  day: RoundDay,
+): Promise<void> {
   const visits = await selectVisits(transaction, day)
     .where((builder) => builder.and({ roundId: day.roundId, canAnswer: true, isReminded: false }))
     .where('answer', 'is', null)

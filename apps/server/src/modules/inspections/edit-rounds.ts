@@ -1,6 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@brf/contract/errors';
-import { createRoundEndpoint, updateRoundEndpoint, type WindowFields } from '@brf/contract/modules/inspections';
+import {
+  createRoundEndpoint,
+  updateRoundEndpoint,
+  type WindowFields,
+} from '@brf/contract/modules/inspections';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { reviseDeliveries } from '../../core/delivery/deliver-notices.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -10,7 +14,13 @@ import { assertSameContent, assertVersion } from '../../infrastructure/write-con
 import { endInspectorLinks, enqueueInspectorMail } from './inspector/links.ts';
 import { createQuestionNotice, isAsked } from './notices.ts';
 import { getRoundSummary, listWindows } from './read-rounds.ts';
-import { assertRoundOpen, lockRound, recordRoundChange, type RoundDay, type RoundRow } from './rounds.ts';
+import {
+  assertRoundOpen,
+  lockRound,
+  recordRoundChange,
+  type RoundDay,
+  type RoundRow,
+} from './rounds.ts';
 import { selectVisits } from './visits.ts';
 import { saveWindows } from './windows.ts';
 
@@ -56,7 +66,12 @@ export function createRound(
       assertSameContent(storedRound, { ...fields, windows: normaliseWindows(windows) });
       return;
     }
-    await saveWindows(transaction, dependencies, { associationId, today, roundId: round.id }, input);
+    await saveWindows(
+      transaction,
+      dependencies,
+      { associationId, today, roundId: round.id },
+      input,
+    );
     await enqueueInspectorMail(transaction, dependencies, round);
     await recordRoundChange(transaction, clock, actor, 'inspection_round_saved', round.title);
   });
@@ -67,7 +82,9 @@ async function reviseWaitingQuestions(transaction: Transaction, day: RoundDay): 
   const visits = await selectVisits(transaction, day)
     .where((builder) => builder.and({ roundId: day.roundId, canAnswer: true }))
     .where('answer', 'is', null)
-    .where('requestId', 'in',
+    .where(
+      'requestId',
+      'in',
       transaction
         .selectFrom('deliveries')
         .select('sourceId')
@@ -105,9 +122,16 @@ export function updateRound(
     if (hasNewInspector) {
       await endInspectorLinks(transaction, roundId);
     }
-    if (hasNewInspector || !isDeepStrictEqual(windows, round.windows)) {
+    const hasNewWindows = !isDeepStrictEqual(windows, round.windows);
+    if (hasNewInspector || hasNewWindows || round.linkStatus === 'pending') {
       await enqueueInspectorMail(transaction, dependencies, { ...round, ...fields });
     }
-    await recordRoundChange(transaction, dependencies.clock, actor, 'inspection_round_saved', fields.title);
+    await recordRoundChange(
+      transaction,
+      dependencies.clock,
+      actor,
+      'inspection_round_saved',
+      fields.title,
+    );
   });
 }

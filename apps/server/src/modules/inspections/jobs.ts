@@ -18,7 +18,10 @@ const notifyRoundJob = defineJob(
   { getGroupId: ({ associationId }) => associationId },
 );
 
-async function enqueueRoundJobs({ database, clock, jobQueue }: Dependencies, sendsReminders: boolean): Promise<void> {
+async function enqueueRoundJobs(
+  { database, clock, jobQueue }: Dependencies,
+  sendsReminders: boolean,
+): Promise<void> {
   const rounds = await selectActiveRounds(database, clock.now())
     .where(
       sql<string>`(select max(date) from inspection_windows where round_id = inspection_rounds.id)`,
@@ -26,19 +29,31 @@ async function enqueueRoundJobs({ database, clock, jobQueue }: Dependencies, sen
       selectLocalDate(clock.now()),
     )
     .execute();
-  const payloads = rounds.map(({ associationId, roundId }) => ({ associationId, roundId, sendsReminders }));
+  const payloads = rounds.map(({ associationId, roundId }) => ({
+    associationId,
+    roundId,
+    sendsReminders,
+  }));
   await jobQueue.enqueueJobs(database, notifyRoundJob, payloads);
 }
 
 export async function registerInspectionsJobs(dependencies: Dependencies): Promise<void> {
   const { database, clock, jobQueue } = dependencies;
-  await jobQueue.registerScheduledJob(askHouseholdsJob, () => enqueueRoundJobs(dependencies, false));
-  await jobQueue.registerScheduledJob(remindHouseholdsJob, () => enqueueRoundJobs(dependencies, true));
-  await jobQueue.registerJob(sendInspectorMailJob, (payload) => sendInspectorMail(dependencies, payload));
+  await jobQueue.registerScheduledJob(askHouseholdsJob, () =>
+    enqueueRoundJobs(dependencies, false),
+  );
+  await jobQueue.registerScheduledJob(remindHouseholdsJob, () =>
+    enqueueRoundJobs(dependencies, true),
+  );
+  await jobQueue.registerJob(sendInspectorMailJob, (payload) =>
+    sendInspectorMail(dependencies, payload),
+  );
   await jobQueue.registerJob(notifyRoundJob, ({ associationId, roundId, sendsReminders }) =>
     database.transaction().execute(async (transaction) => {
       await lockRound(transaction, associationId, roundId);
-      const day = await selectActiveRounds(transaction, clock.now()).where('inspectionRounds.id', '=', roundId).executeTakeFirst();
+      const day = await selectActiveRounds(transaction, clock.now())
+        .where('inspectionRounds.id', '=', roundId)
+        .executeTakeFirst();
       if (day === undefined) {
         return;
       }

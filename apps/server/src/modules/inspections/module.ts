@@ -4,7 +4,11 @@ import { endAllInspectorLinks } from './inspector/links.ts';
 import { registerInspectionsJobs } from './jobs.ts';
 import { inspectionsPersonalDataRules } from './personal-data.ts';
 import { registerInspectionsRoutes } from './routes.ts';
-import { listInspectionsBoardTasks, listInspectionsCalendarEntries, listInspectionsHomeTasks } from './tasks.ts';
+import {
+  listInspectionsBoardTasks,
+  listInspectionsCalendarEntries,
+  listInspectionsHomeTasks,
+} from './tasks.ts';
 
 export const inspectionsModule: ModuleDefinition = {
   requiredService: null,

@@ -1,4 +1,9 @@
-import { ownVisitLink, ownVisitsLink, recordedAnswerSchema, type VisitPeriod } from '@brf/contract/modules/inspections';
+import {
+  ownVisitLink,
+  ownVisitsLink,
+  recordedAnswerSchema,
+  type VisitPeriod,
+} from '@brf/contract/modules/inspections';
 import { deleteDeliveriesOfSources, deliverNotices } from '../../core/delivery/deliver-notices.ts';
 import { createPlainContent, type Notice } from '../../core/delivery/notice.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -18,7 +23,10 @@ export function isAsked(visit: VisitRow): visit is AskedVisit {
   return visit.requestId !== null && visit.householdId !== null;
 }
 
-export function formatPeriod({ date, startTime, endTime }: VisitPeriod, language: Language): string {
+export function formatPeriod(
+  { date, startTime, endTime }: VisitPeriod,
+  language: Language,
+): string {
   return `${formatDate(date, language)}, ${startTime}–${endTime}`;
 }
 
@@ -28,7 +36,9 @@ function createNotice(
   getText: (texts: Texts, period: string) => NoticeText,
 ): Notice {
   return {
-    ...createPlainContent((language) => getText(inspectionsTranslations[language], formatPeriod(visit, language))),
+    ...createPlainContent((language) =>
+      getText(inspectionsTranslations[language], formatPeriod(visit, language)),
+    ),
     associationId: visit.associationId,
     sourceId,
     addressees: { householdIds: [householdId], to: 'residents' },
@@ -38,12 +48,22 @@ function createNotice(
   };
 }
 
-function createRequestNotice(visit: AskedVisit, getText: (texts: Texts, period: string) => NoticeText): Notice {
-  return createNotice(visit, { sourceId: visit.requestId, householdId: visit.householdId }, getText);
+function createRequestNotice(
+  visit: AskedVisit,
+  getText: (texts: Texts, period: string) => NoticeText,
+): Notice {
+  return createNotice(
+    visit,
+    { sourceId: visit.requestId, householdId: visit.householdId },
+    getText,
+  );
 }
 
 /** The letter is also the form on which a household without the app answers. */
-export function createQuestionNotice(visit: AskedVisit, reason: keyof Texts['questionTitles']): Notice {
+export function createQuestionNotice(
+  visit: AskedVisit,
+  reason: keyof Texts['questionTitles'],
+): Notice {
   const notice = createRequestNotice(visit, (texts, period) => ({
     title: texts.questionTitles[reason](visit.title),
     body: texts.formatQuestion(period),
@@ -54,7 +74,10 @@ export function createQuestionNotice(visit: AskedVisit, reason: keyof Texts['que
     attachesLetter: true,
     letter: {
       heading: questionTitles[reason](visit.title),
-      action: { text: letterTexts.action, fields: [{ label: letterTexts.time, value: formatPeriod(visit, 'sv') }] },
+      action: {
+        text: letterTexts.action,
+        fields: [{ label: letterTexts.time, value: formatPeriod(visit, 'sv') }],
+      },
       blocks: [
         { type: 'paragraph', text: visit.instructions },
         { type: 'subheading', text: letterTexts.formatSlipHeading(visit.apartmentNumber) },
@@ -89,19 +112,32 @@ export function createRecordedAnswerNotice(visit: AskedVisit): Notice {
 }
 
 /** The visit is cancelled, or has passed to another household. */
-export function createCancelledNotice(visit: VisitRow, request: { id: string; householdId: string }): Notice {
-  const notice = createNotice(visit, { sourceId: request.id, householdId: request.householdId }, (texts) => ({
-    title: texts.formatCancelledTitle(visit.title),
-    body: texts.cancelled,
-  }));
+export function createCancelledNotice(
+  visit: VisitRow,
+  request: { id: string; householdId: string },
+): Notice {
+  const notice = createNotice(
+    visit,
+    { sourceId: request.id, householdId: request.householdId },
+    (texts) => ({
+      title: texts.formatCancelledTitle(visit.title),
+      body: texts.cancelled,
+    }),
+  );
   return { ...notice, path: ownVisitsLink.buildPath({}) };
 }
 
-export function createResultNotice(visit: VisitRow & { result: InspectionResult; resultHouseholdId: string }): Notice {
-  return createNotice(visit, { sourceId: visit.id, householdId: visit.resultHouseholdId }, (texts) => ({
-    title: texts.formatResultTitle(visit.title),
-    body: [texts.resultMessages[visit.result], visit.remark].filter(Boolean).join(' '),
-  }));
+export function createResultNotice(
+  visit: VisitRow & { result: InspectionResult; resultHouseholdId: string },
+): Notice {
+  return createNotice(
+    visit,
+    { sourceId: visit.id, householdId: visit.resultHouseholdId },
+    (texts) => ({
+      title: texts.formatResultTitle(visit.title),
+      body: [texts.resultMessages[visit.result], visit.remark].filter(Boolean).join(' '),
+    }),
+  );
 }
 
 /** Withdraws the unsent e-mail and the waiting letters that `notices` make outdated. */
@@ -112,7 +148,11 @@ export async function replaceNotices(
   notices: Notice[],
 ): Promise<void> {
   if (notices.length > 0) {
-    await deleteDeliveriesOfSources(transaction, associationId, notices.map(({ sourceId }) => sourceId));
+    await deleteDeliveriesOfSources(
+      transaction,
+      associationId,
+      notices.map(({ sourceId }) => sourceId),
+    );
     await deliverNotices(transaction, dependencies, notices);
   }
 }

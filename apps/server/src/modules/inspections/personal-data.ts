@@ -28,7 +28,11 @@ export const inspectionsPersonalDataRules: PersonalDataRules = {
     };
   },
   async eraseRows(transaction, user) {
-    await transaction.updateTable('inspectionRequests').set({ note: '' }).where('membershipId', 'in', user.membershipIds).execute();
+    await transaction
+      .updateTable('inspectionRequests')
+      .set({ note: '' })
+      .where('membershipId', 'in', user.membershipIds)
+      .execute();
   },
   erasedTopics: ['inspections'],
   async deleteExpiredRows(database, now) {

@@ -1,5 +1,10 @@
 import { ApiError } from '@brf/contract/errors';
-import { listRoundVisitsEndpoint, type Round, type VisitFilter, type WindowFields } from '@brf/contract/modules/inspections';
+import {
+  listRoundVisitsEndpoint,
+  type Round,
+  type VisitFilter,
+  type WindowFields,
+} from '@brf/contract/modules/inspections';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
@@ -15,23 +20,42 @@ import { selectVisits, WALKING_ORDER, type VisitRow } from './visits.ts';
 
 type RoundSummary = RoundRow & { isRevisit: boolean; firstDate: string; lastDate: string };
 
-export function selectRounds(database: Database, associationId: string): SelectQueryBuilder<DB, 'inspectionRounds', RoundSummary> {
+export function selectRounds(
+  database: Database,
+  associationId: string,
+): SelectQueryBuilder<DB, 'inspectionRounds', RoundSummary> {
   return database
     .selectFrom('inspectionRounds')
     .selectAll()
     .select([
       sql<boolean>`previous_round_id is not null`.as('isRevisit'),
-      sql<string>`(select min(date) from inspection_windows where round_id = inspection_rounds.id)`.as('firstDate'),
-      sql<string>`(select max(date) from inspection_windows where round_id = inspection_rounds.id)`.as('lastDate'),
+      sql<string>`(select min(date) from inspection_windows where round_id = inspection_rounds.id)`.as(
+        'firstDate',
+      ),
+      sql<string>`(select max(date) from inspection_windows where round_id = inspection_rounds.id)`.as(
+        'lastDate',
+      ),
     ])
     .where('associationId', '=', associationId);
 }
 
-export function listRounds(database: Database, actor: MemberActor, cursor: string | undefined): Promise<Page<RoundSummary>> {
-  return fetchPage(selectRounds(database, actor.associationId), { orderBy: ['createdAt', 'id'], direction: 'desc', cursor });
+export function listRounds(
+  database: Database,
+  actor: MemberActor,
+  cursor: string | undefined,
+): Promise<Page<RoundSummary>> {
+  return fetchPage(selectRounds(database, actor.associationId), {
+    orderBy: ['createdAt', 'id'],
+    direction: 'desc',
+    cursor,
+  });
 }
 
-export function getRoundSummary(database: Database, associationId: string, roundId: string): Promise<RoundSummary> {
+export function getRoundSummary(
+  database: Database,
+  associationId: string,
+  roundId: string,
+): Promise<RoundSummary> {
   return selectRounds(database, associationId)
     .where('id', '=', roundId)
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { roundId }));
@@ -52,7 +76,11 @@ export function listWindows(database: Database, roundId: string): Promise<Window
     .execute();
 }
 
-async function countWaitingLetters(database: Database, associationId: string, sourceIds: string[]): Promise<number> {
+async function countWaitingLetters(
+  database: Database,
+  associationId: string,
+  sourceIds: string[],
+): Promise<number> {
   const { letterCount } = await database
     .selectFrom('deliveries')
     .select(({ fn }) => fn.countAll<number>().as('letterCount'))
@@ -62,12 +90,25 @@ async function countWaitingLetters(database: Database, associationId: string, so
   return letterCount;
 }
 
-export async function getRound(database: Database, day: AssociationDay, roundId: string): Promise<Known<Round>> {
+export async function getRound(
+  database: Database,
+  day: AssociationDay,
+  roundId: string,
+): Promise<Known<Round>> {
   const round = await getRoundSummary(database, day.associationId, roundId);
   const windows = await listWindows(database, roundId);
   const visits = await selectVisits(database, day)
     .clearSelect()
-    .select(['id', 'windowId', 'requestId', 'answer', 'result', 'isInspected', 'isMissed', 'isInRevisit'])
+    .select([
+      'id',
+      'windowId',
+      'requestId',
+      'answer',
+      'result',
+      'isInspected',
+      'isMissed',
+      'isInRevisit',
+    ])
     .where('roundId', '=', roundId)
     .execute();
   const missedVisits = Map.groupBy(
@@ -77,7 +118,10 @@ export async function getRound(database: Database, day: AssociationDay, roundId:
   const sourceIds = visits.flatMap(({ id, requestId }) => [id, requestId ?? id]);
   return {
     ...round,
-    windows: windows.map((window) => ({ ...window, missedCount: missedVisits.get(window.id)?.length ?? 0 })),
+    windows: windows.map((window) => ({
+      ...window,
+      missedCount: missedVisits.get(window.id)?.length ?? 0,
+    })),
     visitCount: visits.length,
     answeredCount: visits.filter(({ answer }) => answer !== null).length,
     inspectedCount: visits.filter(({ isInspected }) => isInspected).length,
@@ -100,6 +144,8 @@ export async function listRoundVisits(
   { roundId, filter, cursor }: ParsedInput<typeof listRoundVisitsEndpoint>,
 ): Promise<Page<VisitRow>> {
   await getRoundSummary(database, actor.associationId, roundId);
-  const query = selectVisits(database, actor).where('roundId', '=', roundId).where(VISIT_CONDITIONS[filter]);
+  const query = selectVisits(database, actor)
+    .where('roundId', '=', roundId)
+    .where(VISIT_CONDITIONS[filter]);
   return fetchPage(query, { orderBy: WALKING_ORDER, direction: 'asc', cursor });
 }

@@ -14,7 +14,10 @@ import { selectVisits, sortInWalkingOrder, type VisitRow } from './visits.ts';
 function createWindowBlocks(window: WindowRow, visits: VisitRow[], language: Language): Block[] {
   const { report, answers, results } = inspectionsTranslations[language];
   return [
-    { type: 'subheading', text: [window.streetAddress, formatPeriod(window, language)].filter(Boolean).join(', ') },
+    {
+      type: 'subheading',
+      text: [window.streetAddress, formatPeriod(window, language)].filter(Boolean).join(', '),
+    },
     {
       type: 'table',
       columns: [
@@ -33,14 +36,21 @@ function createWindowBlocks(window: WindowRow, visits: VisitRow[], language: Lan
   ];
 }
 
-export async function renderRoundReport(database: Database, actor: MemberActor, roundId: string): Promise<FileResponse> {
+export async function renderRoundReport(
+  database: Database,
+  actor: MemberActor,
+  roundId: string,
+): Promise<FileResponse> {
   const { associationId, language, today } = actor;
   const texts = inspectionsTranslations[language].report;
   const round = await getRoundSummary(database, associationId, roundId);
   const windows = await listWindows(database, roundId);
-  const visits = await sortInWalkingOrder(selectVisits(database, actor)).where('roundId', '=', roundId).execute();
+  const visits = await sortInWalkingOrder(selectVisits(database, actor))
+    .where('roundId', '=', roundId)
+    .execute();
   const visitsByWindowId = Map.groupBy(visits, ({ windowId }) => windowId);
-  const formatCount = (isCounted: (visit: VisitRow) => boolean): string => String(visits.filter(isCounted).length);
+  const formatCount = (isCounted: (visit: VisitRow) => boolean): string =>
+    String(visits.filter(isCounted).length);
 
   return renderPdf(round.title, [
     {
@@ -58,7 +68,9 @@ export async function renderRoundReport(database: Database, actor: MemberActor, 
             { label: texts.missedCount, value: formatCount(({ isMissed }) => isMissed) },
           ],
         },
-        ...windows.flatMap((window) => createWindowBlocks(window, visitsByWindowId.get(window.id) ?? [], language)),
+        ...windows.flatMap((window) =>
+          createWindowBlocks(window, visitsByWindowId.get(window.id) ?? [], language),
+        ),
       ],
     },
   ]);

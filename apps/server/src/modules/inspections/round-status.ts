@@ -9,26 +9,57 @@ import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { listExpectedVisits, withdrawRequests } from './ask-households.ts';
 import { endInspectorLinks, enqueueInspectorMail } from './inspector/links.ts';
 import { createResultNotice, isAsked, replaceNotices } from './notices.ts';
-import { assertRoundOpen, lockRound, recordRoundChange, type RoundDay, type RoundRow } from './rounds.ts';
+import {
+  assertRoundOpen,
+  lockRound,
+  recordRoundChange,
+  type RoundDay,
+  type RoundRow,
+} from './rounds.ts';
 import { selectVisits } from './visits.ts';
 
-async function saveStatus(transaction: Transaction, roundId: string, status: RoundRow['status']): Promise<void> {
-  await transaction.updateTable('inspectionRounds').set({ status }).where('id', '=', roundId).execute();
+async function saveStatus(
+  transaction: Transaction,
+  roundId: string,
+  status: RoundRow['status'],
+): Promise<void> {
+  await transaction
+    .updateTable('inspectionRounds')
+    .set({ status })
+    .where('id', '=', roundId)
+    .execute();
 }
 
 /** Sends the results that are new or have changed since the round was last finished. */
-async function sendResults(transaction: Transaction, dependencies: Dependencies, day: RoundDay): Promise<void> {
+async function sendResults(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  day: RoundDay,
+): Promise<void> {
   const visits = await selectVisits(transaction, day)
     .where((builder) => builder.and({ roundId: day.roundId, isResultSent: false }))
     .where('result', 'is not', null)
     .where('resultHouseholdId', 'is not', null)
     .$narrowType<{ result: NotNull; resultHouseholdId: NotNull }>()
     .execute();
-  await replaceNotices(transaction, dependencies, day.associationId, visits.map(createResultNotice));
-  await transaction.updateTable('inspectionVisits').set({ isResultSent: true }).where('roundId', '=', day.roundId).execute();
+  await replaceNotices(
+    transaction,
+    dependencies,
+    day.associationId,
+    visits.map(createResultNotice),
+  );
+  await transaction
+    .updateTable('inspectionVisits')
+    .set({ isResultSent: true })
+    .where('roundId', '=', day.roundId)
+    .execute();
 }
 
-async function finishRound(transaction: Transaction, dependencies: Dependencies, day: RoundDay): Promise<void> {
+async function finishRound(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  day: RoundDay,
+): Promise<void> {
   const visits = await selectVisits(transaction, day).where('roundId', '=', day.roundId).execute();
   if (visits.some(({ canAnswer, date }) => canAnswer && date > day.today)) {
     throw new ApiError('INSPECTION_VISITS_REMAIN', { roundId: day.roundId });
@@ -37,7 +68,11 @@ async function finishRound(transaction: Transaction, dependencies: Dependencies,
   await endInspectorLinks(transaction, day.roundId);
   // A question that was never delivered is outdated. The notice of a recorded answer is not.
   const unansweredVisits = visits.filter(isAsked).filter(({ answer }) => answer === null);
-  await deleteDeliveriesOfSources(transaction, day.associationId, unansweredVisits.map(({ requestId }) => requestId));
+  await deleteDeliveriesOfSources(
+    transaction,
+    day.associationId,
+    unansweredVisits.map(({ requestId }) => requestId),
+  );
   await sendResults(transaction, dependencies, day);
 }
 
@@ -66,7 +101,11 @@ export function setRoundFinished(
   });
 }
 
-export function cancelRound(dependencies: Dependencies, actor: MemberActor, roundId: string): Promise<void> {
+export function cancelRound(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  roundId: string,
+): Promise<void> {
   const day = { associationId: actor.associationId, today: actor.today, roundId };
   return dependencies.database.transaction().execute(async (transaction) => {
     const round = await lockRound(transaction, actor.associationId, roundId);
@@ -74,11 +113,22 @@ export function cancelRound(dependencies: Dependencies, actor: MemberActor, roun
       return;
     }
     assertRoundOpen(round.status);
-    await withdrawRequests(transaction, dependencies, day, await listExpectedVisits(transaction, day));
+    await withdrawRequests(
+      transaction,
+      dependencies,
+      day,
+      await listExpectedVisits(transaction, day),
+    );
     await sendResults(transaction, dependencies, day);
     await saveStatus(transaction, roundId, 'cancelled');
     await enqueueInspectorMail(transaction, dependencies, round);
     await endInspectorLinks(transaction, roundId);
-    await recordRoundChange(transaction, dependencies.clock, actor, 'inspection_round_cancelled', round.title);
+    await recordRoundChange(
+      transaction,
+      dependencies.clock,
+      actor,
+      'inspection_round_cancelled',
+      round.title,
+    );
   });
 }

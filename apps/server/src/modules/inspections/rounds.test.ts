@@ -4,8 +4,23 @@ import { expect, test } from 'vitest';
 import { setServerTime } from '../../../test/clients/control-client.ts';
 import { listTestLetters } from '../../../test/factories/delivery.ts';
 import { createTestCaretaker } from '../../../test/factories/faults.ts';
-import { answerTestVisit, createTestRemark, createTestRound, createTestVisit, finishTestRound, listOwnTestVisits, listTestVisits, moveTestRound, updateTestRound, VISIT_PERIOD } from '../../../test/factories/inspections.ts';
-import { createTestApartment, createTestAssociation, createTestResident } from '../../../test/factories/members.ts';
+import {
+  answerTestVisit,
+  createTestRemark,
+  createTestRound,
+  createTestVisit,
+  finishTestRound,
+  listOwnTestVisits,
+  listTestVisits,
+  moveTestRound,
+  updateTestRound,
+  VISIT_PERIOD,
+} from '../../../test/factories/inspections.ts';
+import {
+  createTestApartment,
+  createTestAssociation,
+  createTestResident,
+} from '../../../test/factories/members.ts';
 import { sellTestApartment } from '../../../test/factories/move-out.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { countResults } from '../../../test/results.ts';
@@ -14,7 +29,9 @@ import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 await setUpTestServer();
 
 test('refuses a window in the past', async () => {
-  await expect(createTestVisit({ ...VISIT_PERIOD, date: '2027-01-31' })).rejects.toMatchObject({ code: 'INSPECTION_DATE_PASSED' });
+  await expect(createTestVisit({ ...VISIT_PERIOD, date: '2027-01-31' })).rejects.toMatchObject({
+    code: 'INSPECTION_DATE_PASSED',
+  });
 });
 
 test('removing an entrance withdraws its visits and waiting letters', async () => {
@@ -26,16 +43,22 @@ test('removing an entrance withdraws its visits and waiting letters', async () =
   await updateTestRound(round, { windows: round.input.windows.slice(0, 1) });
 
   expect(await listTestVisits(round)).toMatchObject([{ streetAddress: 'Lindvägen 12A' }]);
-  expect(await listTestLetters(association)).toMatchObject([{ heading: 'Inställt: Ventilation inspection' }]);
+  expect(await listTestLetters(association)).toMatchObject([
+    { heading: 'Inställt: Ventilation inspection' },
+  ]);
 });
 
 test('moving a window keeps the result of an inspected apartment', async () => {
-  const resident = await createTestResident(await createTestAssociation({ modules: ['inspections'] }));
+  const resident = await createTestResident(
+    await createTestAssociation({ modules: ['inspections'] }),
+  );
   const { round } = await createTestRemark(resident);
 
   await moveTestRound(round, VISIT_PERIOD);
 
-  expect(await listOwnTestVisits(resident)).toMatchObject([{ result: 'remark', resultOn: '2027-02-01', canAnswer: false }]);
+  expect(await listOwnTestVisits(resident)).toMatchObject([
+    { result: 'remark', resultOn: '2027-02-01', canAnswer: false },
+  ]);
 });
 
 test('refuses to finish a round with visits on a later day', async () => {
@@ -45,7 +68,9 @@ test('refuses to finish a round with visits on a later day', async () => {
 });
 
 test('finishing sends each result once', async () => {
-  const resident = await createTestResident(await createTestAssociation({ modules: ['inspections'] }));
+  const resident = await createTestResident(
+    await createTestAssociation({ modules: ['inspections'] }),
+  );
   const { round } = await createTestRemark(resident);
 
   await finishTestRound(round);
@@ -53,11 +78,15 @@ test('finishing sends each result once', async () => {
   await finishTestRound(round);
 
   const notifications = await listTestNotifications(resident);
-  expect(notifications.filter(({ body }) => body.includes('The kitchen vent is blocked'))).toHaveLength(1);
+  expect(
+    notifications.filter(({ body }) => body.includes('The kitchen vent is blocked')),
+  ).toHaveLength(1);
 });
 
 test("a buyer does not see the seller's result", async () => {
-  const seller = await createTestResident(await createTestAssociation({ modules: ['inspections'] }));
+  const seller = await createTestResident(
+    await createTestAssociation({ modules: ['inspections'] }),
+  );
   await createTestRemark(seller);
 
   const buyer = await sellTestApartment(seller);
@@ -80,7 +109,9 @@ test('a caretaker has the open rounds on Home', async () => {
 
   const { tasks } = await caretaker.apiClient.callEndpoint(getHomeEndpoint, {});
 
-  expect(tasks).toContainEqual(expect.objectContaining({ path: `admin/inspections/${round.roundId}` }));
+  expect(tasks).toContainEqual(
+    expect.objectContaining({ path: `admin/inspections/${round.roundId}` }),
+  );
 });
 
 test('a missed apartment goes into one revisit', async () => {
@@ -88,5 +119,8 @@ test('a missed apartment goes into one revisit', async () => {
   await answerTestVisit(resident, 'unavailable');
   const createRevisit = () => createTestRound(association, { previousRoundId: round.roundId });
 
-  expect(await countResults([createRevisit(), createRevisit()])).toEqual({ OK: 1, INSPECTION_NO_APARTMENTS: 1 });
+  expect(await countResults([createRevisit(), createRevisit()])).toEqual({
+    OK: 1,
+    INSPECTION_NO_APARTMENTS: 1,
+  });
 });

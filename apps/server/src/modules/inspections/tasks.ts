@@ -2,7 +2,11 @@ import { ownVisitLink, roundLink } from '@brf/contract/modules/inspections';
 import { hasAccess } from '@brf/contract/protocol/access';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import type { HomeTask } from '@brf/contract/workflows/home';
-import { createBoardTask, type BoardTask, type BoardTaskContext } from '../../core/features/board-tasks.ts';
+import {
+  createBoardTask,
+  type BoardTask,
+  type BoardTaskContext,
+} from '../../core/features/board-tasks.ts';
 import type { CalendarEntry, CalendarRange } from '../../core/features/calendar-entries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatDate, getInstant } from '../../infrastructure/calendar.ts';
@@ -14,15 +18,22 @@ import { inspectionsTranslations } from './translations.ts';
 import type { VisitRow } from './visits.ts';
 
 async function listOwnExpectedVisits(database: Database, actor: MemberActor): Promise<VisitRow[]> {
-  return actor.householdId === null ? [] : selectOwnVisits(database, actor).where('canAnswer', '=', true).execute();
+  return actor.householdId === null
+    ? []
+    : selectOwnVisits(database, actor).where('canAnswer', '=', true).execute();
 }
 
 /** A caretaker has no Board tab, and reaches the open rounds from Home. */
-async function listCaretakerTasks(database: Database, actor: MemberActor): Promise<Known<HomeTask>[]> {
+async function listCaretakerTasks(
+  database: Database,
+  actor: MemberActor,
+): Promise<Known<HomeTask>[]> {
   if (!hasAccess('handle_faults', actor) || hasAccess('open_board_area', actor)) {
     return [];
   }
-  const rounds = await selectRounds(database, actor.associationId).where('status', '=', 'open').execute();
+  const rounds = await selectRounds(database, actor.associationId)
+    .where('status', '=', 'open')
+    .execute();
   return rounds.map(({ id, title, firstDate }) => ({
     id,
     kind: 'inspection',
@@ -34,7 +45,10 @@ async function listCaretakerTasks(database: Database, actor: MemberActor): Promi
   }));
 }
 
-export async function listInspectionsHomeTasks(database: Database, actor: MemberActor): Promise<Known<HomeTask>[]> {
+export async function listInspectionsHomeTasks(
+  database: Database,
+  actor: MemberActor,
+): Promise<Known<HomeTask>[]> {
   const { tasks, answers } = inspectionsTranslations[actor.language];
   const visits = await listOwnExpectedVisits(database, actor);
   const visitTasks = visits.map(({ id, title, answer, date }): Known<HomeTask> => ({
@@ -49,11 +63,16 @@ export async function listInspectionsHomeTasks(database: Database, actor: Member
   return [...visitTasks, ...(await listCaretakerTasks(database, actor))];
 }
 
-export async function listInspectionsBoardTasks(database: Database, context: BoardTaskContext): Promise<BoardTask[]> {
+export async function listInspectionsBoardTasks(
+  database: Database,
+  context: BoardTaskContext,
+): Promise<BoardTask[]> {
   if (!hasAccess('handle_faults', context)) {
     return [];
   }
-  const rounds = await selectRounds(database, context.associationId).where('status', '=', 'open').execute();
+  const rounds = await selectRounds(database, context.associationId)
+    .where('status', '=', 'open')
+    .execute();
   return rounds.map(({ id, title, firstDate, lastDate, linkStatus }) => {
     const task = createBoardTask({
       kind: 'inspection',
@@ -62,10 +81,16 @@ export async function listInspectionsBoardTasks(database: Database, context: Boa
       path: roundLink.buildPath({ roundId: id }),
     });
     if (lastDate < context.today) {
-      return { ...task, getTitle: (language) => inspectionsTranslations[language].tasks.formatFinish(title) };
+      return {
+        ...task,
+        getTitle: (language) => inspectionsTranslations[language].tasks.formatFinish(title),
+      };
     }
     if (linkStatus === 'none' || linkStatus === 'refused') {
-      return { ...task, getTitle: (language) => inspectionsTranslations[language].tasks.formatLinkMissing(title) };
+      return {
+        ...task,
+        getTitle: (language) => inspectionsTranslations[language].tasks.formatLinkMissing(title),
+      };
     }
     return task;
   });

@@ -65,13 +65,15 @@ const sv: typeof en = {
     reminder: (title) => `Påminnelse: ${title}`,
     moved: (title) => `Ny tid: ${title}`,
   },
-  formatQuestion: (period) => `Vi behöver komma in i din lägenhet den ${period}. Meddela styrelsen hur.`,
+  formatQuestion: (period) =>
+    `Vi behöver komma in i din lägenhet den ${period}. Meddela styrelsen hur.`,
   formatNarrowed: (period) => `Besöket är den ${period}. Ditt svar gäller fortfarande.`,
   formatRecordedTitle: (title) => `${title}: styrelsen har registrerat ditt svar`,
   formatRecorded: (period, answer) =>
     `Registrerat för den ${period}: ${answer}. Om det är fel, ändra i appen eller kontakta styrelsen.`,
   formatCancelledTitle: (title) => `Inställt: ${title}`,
-  cancelled: 'Ditt hushåll har inte längre det här besöket. Har du svarat gäller svaret inte längre.',
+  cancelled:
+    'Ditt hushåll har inte längre det här besöket. Har du svarat gäller svaret inte längre.',
   formatResultTitle: (title) => `Resultat: ${title}`,
   resultMessages: {
     done: 'Din lägenhet kontrollerades utan anmärkning.',
@@ -108,7 +110,8 @@ export const inspectionsTranslations = { en, sv };
 // A recipient without an account has no language setting, so these two are only in Swedish.
 
 export const letterTexts = {
-  action: 'Vi behöver komma in i din lägenhet. Kryssa för ett svar nedan och lämna det till styrelsen före besöket.',
+  action:
+    'Vi behöver komma in i din lägenhet. Kryssa för ett svar nedan och lämna det till styrelsen före besöket.',
   time: 'Tid',
   formatSlipHeading: (apartmentNumber: string) => `Svar från lägenhet ${apartmentNumber}`,
   answer: 'Hur kommer vi in?',
@@ -125,5 +128,6 @@ export const inspectorMailTexts = {
       `Aktuella tider:\n${schedule}`,
       'Svaren kan ändras fram till besöket, så använd sidan och inte en utskrift. Skicka inte länken vidare.',
     ].join('\n\n'),
-  cancelled: 'Styrelsen har ställt in rundan. Länken till listan fungerar inte längre, och de boendes svar gäller inte.',
+  cancelled:
+    'Styrelsen har ställt in rundan. Länken till listan fungerar inte längre, och de boendes svar gäller inte.',
 };

@@ -37,7 +37,10 @@ export const WALKING_ORDER = ['date', 'startTime', 'streetAddress', 'walkingKey'
  * The one place that decides whose answer counts. It derives the household from the dates on every
  * read, so a move or a sublet ends a consent without waiting for a job.
  */
-export function selectVisits(database: Database, { associationId, today }: AssociationDay): VisitQuery {
+export function selectVisits(
+  database: Database,
+  { associationId, today }: AssociationDay,
+): VisitQuery {
   const visits = sql<VisitRow>`(
     select
       visit.id, visit.association_id, visit.round_id, visit.window_id, visit.apartment_id,
@@ -77,10 +80,7 @@ export function selectVisits(database: Database, { associationId, today }: Assoc
     left join inspection_requests request on request.visit_id = visit.id and request.household_id = household.id
     where visit.association_id = ${associationId} and round.association_id = ${associationId}
   )`;
-  return database
-    .withTables<{ visits: VisitRow }>()
-    .selectFrom(visits.as('visits'))
-    .selectAll();
+  return database.withTables<{ visits: VisitRow }>().selectFrom(visits.as('visits')).selectAll();
 }
 
 /** Without a floor in the register, the national number gives it: 1001 is on the ground floor. */
@@ -93,7 +93,10 @@ function selectWalkingKey(): RawBuilder<string> {
 }
 
 /** The subtenant if the whole apartment is sublet on `date`, and otherwise the owner's household. */
-function selectOccupant(apartmentId: Expression<string>, date: Expression<string>): RawBuilder<unknown> {
+function selectOccupant(
+  apartmentId: Expression<string>,
+  date: Expression<string>,
+): RawBuilder<unknown> {
   return sql`(
     select households.id,
       'locks' = any(associations.enabled_modules)
@@ -114,11 +117,17 @@ export function sortInWalkingOrder(query: VisitQuery): VisitQuery {
 }
 
 export function getVisit(query: VisitQuery, visitId: string): Promise<VisitRow> {
-  return query.where('id', '=', visitId).executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { visitId }));
+  return query
+    .where('id', '=', visitId)
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { visitId }));
 }
 
 /** Locks the visit's round, and then reads the visit. */
-export async function lockVisit(transaction: Transaction, query: VisitQuery, visitId: string): Promise<VisitRow> {
+export async function lockVisit(
+  transaction: Transaction,
+  query: VisitQuery,
+  visitId: string,
+): Promise<VisitRow> {
   const visit = await getVisit(query, visitId);
   await lockRound(transaction, visit.associationId, visit.roundId);
   return getVisit(query, visitId);
@@ -128,12 +137,23 @@ export function publishVisitChange(transaction: Transaction, visit: VisitRow): P
   const householdIds = [visit.householdId, visit.resultHouseholdId].filter((id) => id !== null);
   return publishChangeToAudiences(
     transaction,
-    [{ staffOfAssociationId: visit.associationId }, ...householdIds.map((householdId) => ({ householdId }))],
+    [
+      { staffOfAssociationId: visit.associationId },
+      ...householdIds.map((householdId) => ({ householdId })),
+    ],
     { topic: 'inspections', recordId: visit.id },
   );
 }
 
-export async function saveVisitFault(transaction: Transaction, visit: VisitRow, faultId: string): Promise<void> {
-  await transaction.updateTable('inspectionVisits').set({ faultId }).where('id', '=', visit.id).execute();
+export async function saveVisitFault(
+  transaction: Transaction,
+  visit: VisitRow,
+  faultId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('inspectionVisits')
+    .set({ faultId })
+    .where('id', '=', visit.id)
+    .execute();
   await publishVisitChange(transaction, visit);
 }

@@ -12,11 +12,19 @@ import { lockRound, type RoundDay } from './rounds.ts';
 import { selectVisits } from './visits.ts';
 
 export function isSamePeriod(first: VisitPeriod, second: VisitPeriod): boolean {
-  return first.date === second.date && first.startTime === second.startTime && first.endTime === second.endTime;
+  return (
+    first.date === second.date &&
+    first.startTime === second.startTime &&
+    first.endTime === second.endTime
+  );
 }
 
 function isWithinPeriod(inner: VisitPeriod, outer: VisitPeriod): boolean {
-  return inner.date === outer.date && inner.startTime >= outer.startTime && inner.endTime <= outer.endTime;
+  return (
+    inner.date === outer.date &&
+    inner.startTime >= outer.startTime &&
+    inner.endTime <= outer.endTime
+  );
 }
 
 function assertNotPast({ date }: VisitPeriod, today: string): void {
@@ -36,7 +44,9 @@ async function listEligibleApartmentIds(
   }
   await lockRound(transaction, day.associationId, previousRoundId);
   const visits = await selectVisits(transaction, day)
-    .where((builder) => builder.and({ roundId: previousRoundId, isMissed: true, isInRevisit: false }))
+    .where((builder) =>
+      builder.and({ roundId: previousRoundId, isMissed: true, isInRevisit: false }),
+    )
     .execute();
   return visits.map(({ apartmentId }) => apartmentId);
 }
@@ -56,7 +66,9 @@ async function addWindow(
     throw new ApiError('NOT_FOUND', { entranceId });
   }
   assertNotPast(window, today);
-  const apartmentIds = apartments.map(({ id }) => id).filter((id) => eligibleIds?.includes(id) ?? true);
+  const apartmentIds = apartments
+    .map(({ id }) => id)
+    .filter((id) => eligibleIds?.includes(id) ?? true);
   if (apartmentIds.length === 0) {
     throw new ApiError('INSPECTION_NO_APARTMENTS', { entranceId });
   }
@@ -76,7 +88,12 @@ async function addWindow(
   }
 }
 
-async function removeWindow(transaction: Transaction, dependencies: Dependencies, day: RoundDay, window: WindowRow): Promise<void> {
+async function removeWindow(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  day: RoundDay,
+  window: WindowRow,
+): Promise<void> {
   const visits = await selectVisits(transaction, day).where('windowId', '=', window.id).execute();
   if (visits.some(({ result, faultId }) => result !== null || faultId !== null)) {
     throw new ApiError('INSPECTION_ENTRANCE_HAS_RESULTS', { streetAddress: window.streetAddress });
@@ -95,7 +112,11 @@ async function moveWindow(
   period: VisitPeriod,
 ): Promise<void> {
   assertNotPast(period, day.today);
-  await transaction.updateTable('inspectionWindows').set(period).where('id', '=', window.id).execute();
+  await transaction
+    .updateTable('inspectionWindows')
+    .set(period)
+    .where('id', '=', window.id)
+    .execute();
   const visits = await selectVisits(transaction, day)
     .where((builder) => builder.and({ windowId: window.id, isInspected: false }))
     .execute();
@@ -103,7 +124,11 @@ async function moveWindow(
 
   const keepsAnswers = isWithinPeriod(period, window);
   if (!keepsAnswers) {
-    await updateRequests(transaction, askedVisits, { ...NO_ANSWER, notifiedOn: day.today, isReminded: false });
+    await updateRequests(transaction, askedVisits, {
+      ...NO_ANSWER,
+      notifiedOn: day.today,
+      isReminded: false,
+    });
     await transaction
       .updateTable('inspectionVisits')
       .set({ result: null, resultOn: null, resultHouseholdId: null })
@@ -111,7 +136,9 @@ async function moveWindow(
       .execute();
   }
   const notices = askedVisits.map((visit) =>
-    keepsAnswers && visit.answer !== null ? createNarrowedNotice(visit) : createQuestionNotice(visit, 'moved'),
+    keepsAnswers && visit.answer !== null
+      ? createNarrowedNotice(visit)
+      : createQuestionNotice(visit, 'moved'),
   );
   await replaceNotices(transaction, dependencies, day.associationId, notices);
 }

@@ -2,7 +2,11 @@ import { getFaultEndpoint } from '@brf/contract/modules/faults';
 import { reportRemarkEndpoint } from '@brf/contract/workflows/inspection-faults';
 import { expect, test } from 'vitest';
 import { createTestRemark, submitInspectorAction } from '../../../test/factories/inspections.ts';
-import { createTestAssociation, createTestResident, setTestModuleEnabled } from '../../../test/factories/members.ts';
+import {
+  createTestAssociation,
+  createTestResident,
+  setTestModuleEnabled,
+} from '../../../test/factories/members.ts';
 import { sellTestApartment } from '../../../test/factories/move-out.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
@@ -12,7 +16,11 @@ async function createRemarkFixture() {
   const association = await createTestAssociation({ modules: ['inspections'] });
   const resident = await createTestResident(association);
   const { url, visitId } = await createTestRemark(resident);
-  const reportRemark = () => association.admin.apiClient.callEndpoint(reportRemarkEndpoint, { visitId, category: 'ventilation' });
+  const reportRemark = () =>
+    association.admin.apiClient.callEndpoint(reportRemarkEndpoint, {
+      visitId,
+      category: 'ventilation',
+    });
   return { association, resident, url, visitId, reportRemark };
 }
 
@@ -23,7 +31,10 @@ test("a remark becomes the household's fault report, with a photo of its own", a
   await submitInspectorAction(url, visitId, 'done');
 
   const fault = await resident.apiClient.callEndpoint(getFaultEndpoint, { faultId });
-  expect(fault).toMatchObject({ description: 'Ventilation inspection: The kitchen vent is blocked', photos: [{ width: 4 }] });
+  expect(fault).toMatchObject({
+    description: 'Ventilation inspection: The kitchen vent is blocked',
+    photos: [{ width: 4 }],
+  });
 });
 
 test('concurrent requests create one fault report', async () => {

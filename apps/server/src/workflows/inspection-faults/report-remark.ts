@@ -5,16 +5,29 @@ import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { reportRemarkEndpoint } from '@brf/contract/workflows/inspection-faults';
 import { attachFiles, getStorageKey } from '../../core/files/files.ts';
 import { uploadPhoto } from '../../core/files/upload-files.ts';
-import { getOwnerHousehold, lockCurrentHousehold } from '../../core/households/current-households.ts';
+import {
+  getOwnerHousehold,
+  lockCurrentHousehold,
+} from '../../core/households/current-households.ts';
 import { hasAccessOn } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { assertModuleEnabled, type MemberActor } from '../../infrastructure/http/actor.ts';
 import { reportFaultAsStaff } from '../../modules/faults/reports/staff-reports.ts';
-import { getVisit, lockVisit, saveVisitFault, selectVisits, type VisitRow } from '../../modules/inspections/visits.ts';
+import {
+  getVisit,
+  lockVisit,
+  saveVisitFault,
+  selectVisits,
+  type VisitRow,
+} from '../../modules/inspections/visits.ts';
 
 /** The fault report gets a copy, so that either record can lose its photo. */
-async function copyPhoto(dependencies: Dependencies, actor: MemberActor, photoId: string): Promise<string> {
+async function copyPhoto(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  photoId: string,
+): Promise<string> {
   const content = await dependencies.fileStorage.openFile(getStorageKey(photoId, 'full'));
   return (await uploadPhoto(dependencies, actor, content)).id;
 }

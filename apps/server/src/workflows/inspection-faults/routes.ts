@@ -4,5 +4,7 @@ import { Router } from '../../infrastructure/http/router.ts';
 import { reportRemark } from './report-remark.ts';
 
 export function registerInspectionFaultsRoutes(router: Router, dependencies: Dependencies): void {
-  router.registerRoute(reportRemarkEndpoint, ({ actor, input }) => reportRemark(dependencies, actor, input));
+  router.registerRoute(reportRemarkEndpoint, ({ actor, input }) =>
+    reportRemark(dependencies, actor, input),
+  );
 }

@@ -1,6 +1,11 @@
 import * as inspections from '@brf/contract/modules/inspections';
 import { reportRemarkEndpoint } from '@brf/contract/workflows/inspection-faults';
-import { createTestRemark, createTestRound, getTestVisit, VISIT_PERIOD } from '../../factories/inspections.ts';
+import {
+  createTestRemark,
+  createTestRound,
+  getTestVisit,
+  VISIT_PERIOD,
+} from '../../factories/inspections.ts';
 import type { TestResident } from '../../factories/members.ts';
 import { defineCase } from '../authorisation-case.ts';
 
@@ -10,7 +15,13 @@ async function createRoundInput({ association }: TestResident) {
 
 async function createVisitInput(owner: TestResident) {
   const visit = await getTestVisit(await createTestRound(owner.association), owner);
-  return { ...VISIT_PERIOD, visitId: visit.id, householdId: String(visit.householdId), answer: 'at_home' as const, note: '' };
+  return {
+    ...VISIT_PERIOD,
+    visitId: visit.id,
+    householdId: String(visit.householdId),
+    answer: 'at_home' as const,
+    note: '',
+  };
 }
 
 async function createRemarkInput(owner: TestResident) {
@@ -24,9 +35,21 @@ const board = { access: 'manage_facilities', module: 'inspections' } as const;
 
 export const cases = [
   defineCase(inspections.listOwnVisitsEndpoint, household),
-  defineCase(inspections.getOwnVisitEndpoint, { ...household, isPrivate: true, createInput: createVisitInput }),
-  defineCase(inspections.answerOwnVisitEndpoint, { ...household, isPrivate: true, createInput: createVisitInput }),
-  defineCase(inspections.downloadOwnVisitPhotoEndpoint, { ...household, isPrivate: true, createInput: createRemarkInput }),
+  defineCase(inspections.getOwnVisitEndpoint, {
+    ...household,
+    isPrivate: true,
+    createInput: createVisitInput,
+  }),
+  defineCase(inspections.answerOwnVisitEndpoint, {
+    ...household,
+    isPrivate: true,
+    createInput: createVisitInput,
+  }),
+  defineCase(inspections.downloadOwnVisitPhotoEndpoint, {
+    ...household,
+    isPrivate: true,
+    createInput: createRemarkInput,
+  }),
   defineCase(inspections.listRoundsEndpoint, staff),
   defineCase(inspections.getRoundEndpoint, { ...staff, createInput: createRoundInput }),
   defineCase(inspections.createRoundEndpoint, { ...board, createInput: createRoundInput }),

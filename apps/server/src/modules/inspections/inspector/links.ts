@@ -23,8 +23,16 @@ export const sendInspectorMailJob = defineJob(
   { getGroupId: ({ associationId }) => associationId },
 );
 
-async function saveLinkStatus(transaction: Transaction, roundId: string, linkStatus: RoundRow['linkStatus']): Promise<void> {
-  await transaction.updateTable('inspectionRounds').set({ linkStatus }).where('id', '=', roundId).execute();
+async function saveLinkStatus(
+  transaction: Transaction,
+  roundId: string,
+  linkStatus: RoundRow['linkStatus'],
+): Promise<void> {
+  await transaction
+    .updateTable('inspectionRounds')
+    .set({ linkStatus })
+    .where('id', '=', roundId)
+    .execute();
 }
 
 export async function enqueueInspectorMail(
@@ -43,14 +51,24 @@ export async function endInspectorLinks(transaction: Transaction, roundId: strin
   await deletePageLinks(transaction, roundId);
 }
 
-export async function endAllInspectorLinks(transaction: Transaction, _dependencies: Dependencies, associationId: string): Promise<void> {
-  const rounds = await selectRounds(transaction, associationId).where('status', '=', 'open').execute();
+export async function endAllInspectorLinks(
+  transaction: Transaction,
+  _dependencies: Dependencies,
+  associationId: string,
+): Promise<void> {
+  const rounds = await selectRounds(transaction, associationId)
+    .where('status', '=', 'open')
+    .execute();
   for (const round of rounds) {
     await endInspectorLinks(transaction, round.id);
   }
 }
 
-export async function resendInspectorLink(dependencies: Dependencies, { associationId }: MemberActor, roundId: string): Promise<void> {
+export async function resendInspectorLink(
+  dependencies: Dependencies,
+  { associationId }: MemberActor,
+  roundId: string,
+): Promise<void> {
   await getRoundSummary(dependencies.database, associationId, roundId);
   await recordAttempt(dependencies, RESENDS_PER_ROUND, roundId);
   await dependencies.database.transaction().execute(async (transaction) => {
@@ -80,24 +98,38 @@ export async function sendInspectorMail(
   const { database } = dependencies;
   const texts = inspectionsTranslations.sv;
   const { name } = await getLetterSender(database, associationId);
-  const { title, status, linkStatus, lastDate, inspectorEmail } = await getRoundSummary(database, associationId, roundId);
+  const { title, status, linkStatus, lastDate, inspectorEmail } = await getRoundSummary(
+    database,
+    associationId,
+    roundId,
+  );
   const subject = `${title}, ${name}`;
   if (status === 'cancelled' && inspectorEmail !== '') {
-    await sendMail(dependencies, { to: inspectorEmail, subject: texts.formatCancelledTitle(subject), text: inspectorMailTexts.cancelled });
+    await sendMail(dependencies, {
+      to: inspectorEmail,
+      subject: texts.formatCancelledTitle(subject),
+      text: inspectorMailTexts.cancelled,
+    });
     return;
   }
   if (linkStatus !== 'pending') {
     return;
   }
 
-  const url = await createPageLink(dependencies, { ownerId: roundId, kind: 'inspection', targetId: roundId }, new Date(lastDate));
+  const url = await createPageLink(
+    dependencies,
+    { ownerId: roundId, kind: 'inspection', targetId: roundId },
+    new Date(lastDate),
+  );
   // The round is read again after the link is stored, so that a concurrent change of address deletes the link.
   const round = await getRoundSummary(database, associationId, roundId);
   if (round.linkStatus !== 'pending') {
     return;
   }
   const windows = await listWindows(database, roundId);
-  const schedule = windows.map((window) => `${window.streetAddress} ${formatPeriod(window, 'sv')}`.trim());
+  const schedule = windows.map((window) =>
+    `${window.streetAddress} ${formatPeriod(window, 'sv')}`.trim(),
+  );
   const newLinkStatus = await sendMail(dependencies, {
     to: round.inspectorEmail,
     subject,
@@ -105,11 +137,13 @@ export async function sendInspectorMail(
   });
 
   await database.transaction().execute(async (transaction) => {
-    // After a concurrent change of address, the status stays pending for the new job.
+    // After a concurrent edit, the status stays pending for that edit's job.
     await transaction
       .updateTable('inspectionRounds')
       .set({ linkStatus: newLinkStatus })
-      .where((builder) => builder.and({ id: roundId, linkStatus: 'pending', inspectorEmail: round.inspectorEmail }))
+      .where((builder) =>
+        builder.and({ id: roundId, linkStatus: 'pending', version: round.version }),
+      )
       .execute();
     await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'inspections' });
   });

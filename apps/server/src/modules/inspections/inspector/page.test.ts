@@ -4,10 +4,32 @@ import { describe, expect, test } from 'vitest';
 import { runJobs, setServerTime } from '../../../../test/clients/control-client.ts';
 import { REFUSED_EMAIL } from '../../../../test/factories/delivery.ts';
 import { TEST_PDF } from '../../../../test/factories/files.ts';
-import { answerTestVisit, createTestRound, createTestVisit, fetchInspectorPage, finishTestRound, getInspectorUrl, getTestRound, getTestVisit, listOwnTestVisits, submitInspectorAction, submitInspectorRemark, updateTestRound, VISIT_PERIOD } from '../../../../test/factories/inspections.ts';
+import {
+  answerTestVisit,
+  createTestRound,
+  createTestVisit,
+  fetchInspectorPage,
+  finishTestRound,
+  getInspectorUrl,
+  getTestRound,
+  getTestVisit,
+  listOwnTestVisits,
+  submitInspectorAction,
+  submitInspectorRemark,
+  updateTestRound,
+  VISIT_PERIOD,
+} from '../../../../test/factories/inspections.ts';
 import { addTestDoor } from '../../../../test/factories/locks.ts';
-import { createTestEmail, setTestModuleEnabled, type TestResident } from '../../../../test/factories/members.ts';
-import { deliverTestPushes, listTestNotifications, registerTestPushToken } from '../../../../test/factories/notifications.ts';
+import {
+  createTestEmail,
+  setTestModuleEnabled,
+  type TestResident,
+} from '../../../../test/factories/members.ts';
+import {
+  deliverTestPushes,
+  listTestNotifications,
+  registerTestPushToken,
+} from '../../../../test/factories/notifications.ts';
 import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
@@ -21,16 +43,29 @@ type Fixture = Awaited<ReturnType<typeof createVisitToday>>;
 
 describe('the link', () => {
   test.each<[string, (fixture: Fixture) => Promise<unknown>]>([
-    ['the address changes', ({ round }) => updateTestRound(round, { inspectorEmail: createTestEmail() })],
-    ['the round is finished and reopened', async ({ round }) => {
-      await finishTestRound(round);
-      await finishTestRound(round, false);
-    }],
-    ['the round is cancelled', ({ round: { admin, roundId } }) => admin.apiClient.callEndpoint(cancelRoundEndpoint, { roundId })],
-    ['the module is disabled and enabled', async ({ round }) => {
-      await setTestModuleEnabled(round.admin, 'inspections', false);
-      await setTestModuleEnabled(round.admin, 'inspections', true);
-    }],
+    [
+      'the address changes',
+      ({ round }) => updateTestRound(round, { inspectorEmail: createTestEmail() }),
+    ],
+    [
+      'the round is finished and reopened',
+      async ({ round }) => {
+        await finishTestRound(round);
+        await finishTestRound(round, false);
+      },
+    ],
+    [
+      'the round is cancelled',
+      ({ round: { admin, roundId } }) =>
+        admin.apiClient.callEndpoint(cancelRoundEndpoint, { roundId }),
+    ],
+    [
+      'the module is disabled and enabled',
+      async ({ round }) => {
+        await setTestModuleEnabled(round.admin, 'inspections', false);
+        await setTestModuleEnabled(round.admin, 'inspections', true);
+      },
+    ],
   ])('ends when %s', async (_title, endLink) => {
     const fixture = await createVisitToday();
 
@@ -45,7 +80,9 @@ describe('the link', () => {
 
     await updateTestRound(round, { inspectorEmail });
 
-    expect(await fetchInspectorPage(await getInspectorUrl(round, inspectorEmail))).toMatchObject({ status: 200 });
+    expect(await fetchInspectorPage(await getInspectorUrl(round, inspectorEmail))).toMatchObject({
+      status: 200,
+    });
     expect(await getTestRound(round)).toMatchObject({ linkStatus: 'sent' });
   });
 
@@ -90,28 +127,41 @@ describe('a result', () => {
   test("is refused before the visit's day", async () => {
     const { round, visitId } = await createTestVisit();
 
-    expect(await submitInspectorAction(await getInspectorUrl(round), visitId, 'done')).toMatchObject({ status: 409 });
+    expect(
+      await submitInspectorAction(await getInspectorUrl(round), visitId, 'done'),
+    ).toMatchObject({ status: 409 });
   });
 
   test.each([
     { action: 'done', result: 'done' },
     { action: 'clear', result: null },
-  ])('changes from a remark to $result, without the text and the photo', async ({ action, result }) => {
-    const { resident, url, visitId } = await createVisitToday();
-    await submitInspectorRemark(url, visitId);
+  ])(
+    'changes from a remark to $result, without the text and the photo',
+    async ({ action, result }) => {
+      const { resident, url, visitId } = await createVisitToday();
+      await submitInspectorRemark(url, visitId);
 
-    await submitInspectorAction(url, visitId, action);
+      await submitInspectorAction(url, visitId, action);
 
-    expect(await listOwnTestVisits(resident)).toMatchObject([{ result, remark: '', photo: null }]);
-  });
+      expect(await listOwnTestVisits(resident)).toMatchObject([
+        { result, remark: '', photo: null },
+      ]);
+    },
+  );
 
   test('keeps its photo when the remark is corrected', async () => {
     const { resident, url, visitId } = await createVisitToday();
     await submitInspectorRemark(url, visitId);
 
-    await submitInspectorRemark(url, visitId, { remark: 'Bathroom vent', photo: null, keepsPhoto: true });
+    await submitInspectorRemark(url, visitId, {
+      remark: 'Bathroom vent',
+      photo: null,
+      keepsPhoto: true,
+    });
 
-    expect(await listOwnTestVisits(resident)).toMatchObject([{ remark: 'Bathroom vent', photo: { width: 4 } }]);
+    expect(await listOwnTestVisits(resident)).toMatchObject([
+      { remark: 'Bathroom vent', photo: { width: 4 } },
+    ]);
   });
 
   test('with an invalid photo is refused, and the form keeps its text', async () => {
@@ -145,8 +195,13 @@ describe('At the door', () => {
 
     await submitInspectorAction(url, visitId, 'arrive');
 
-    expect(await deliverTestPushes(pushToken)).toMatchObject([{ title: 'The inspector is at your door' }]);
-    expect((await listTestNotifications(resident))[0]).toMatchObject({ category: 'locks', path: 'door' });
+    expect(await deliverTestPushes(pushToken)).toMatchObject([
+      { title: 'The inspector is at your door' },
+    ]);
+    expect((await listTestNotifications(resident))[0]).toMatchObject({
+      category: 'locks',
+      path: 'door',
+    });
   });
 
   test('is refused for another answer', async () => {
@@ -161,15 +216,21 @@ describe('At the door', () => {
     const { resident, round, visitId } = await createTestVisit();
     await choosePhoneUnlock(resident);
 
-    expect(await submitInspectorAction(await getInspectorUrl(round), visitId, 'arrive')).toMatchObject({ status: 409 });
+    expect(
+      await submitInspectorAction(await getInspectorUrl(round), visitId, 'arrive'),
+    ).toMatchObject({ status: 409 });
   });
 
   test('is limited to three times an hour', async () => {
     const { resident, url, visitId } = await createVisitToday();
     await choosePhoneUnlock(resident);
 
-    const pages = await Promise.all([1, 2, 3, 4].map(() => submitInspectorAction(url, visitId, 'arrive')));
+    const pages = await Promise.all(
+      [1, 2, 3, 4].map(() => submitInspectorAction(url, visitId, 'arrive')),
+    );
 
-    expect(pages.map(({ status }) => status).toSorted((first, second) => first - second)).toEqual([200, 200, 200, 429]);
+    expect(pages.map(({ status }) => status).toSorted((first, second) => first - second)).toEqual([
+      200, 200, 200, 429,
+    ]);
   });
 });

@@ -54,14 +54,24 @@ async function handleAction(
     }
     reply.code(error.status);
     const remark = z.string().safeParse(form.fields.remark).data;
-    return { ...ids, language, remark, outcome: OUTCOMES_BY_ERROR[error.code] ?? 'failed', isEditing: remark !== undefined };
+    return {
+      ...ids,
+      language,
+      remark,
+      outcome: OUTCOMES_BY_ERROR[error.code] ?? 'failed',
+      isEditing: remark !== undefined,
+    };
   } finally {
     // A browser shows the response only after it has sent the whole body.
     form.photo?.resume();
   }
 }
 
-async function handlePageRequest(dependencies: Dependencies, router: Router, context: LinkPageContext): Promise<FastifyReply> {
+async function handlePageRequest(
+  dependencies: Dependencies,
+  router: Router,
+  context: LinkPageContext,
+): Promise<FastifyReply> {
   const { database, clock } = dependencies;
   const { request, reply, language, link } = context;
   const day = await selectActiveRounds(database, clock.now())
@@ -74,15 +84,21 @@ async function handlePageRequest(dependencies: Dependencies, router: Router, con
     const visit = await getVisit(selectRoundVisits(database, day), state.visitId);
     state = await handleAction(dependencies, router, context, day, visit);
   }
-  return state === null ? reply : sendPage(reply, { language, ...(await renderInspectorPage(database, day, state)) });
+  return state === null
+    ? reply
+    : sendPage(reply, { language, ...(await renderInspectorPage(database, day, state)) });
 }
 
 export function registerInspectorPage(router: Router, dependencies: Dependencies): void {
   // The plugin limits the multipart parser to these routes.
   router.app.register(async (app) => {
     // `readChunks` applies the size limit.
-    await app.register(multipart, { limits: { files: 1, fields: 3, fieldSize: 8 * MAX_REMARK_LENGTH, fileSize: Infinity } });
+    await app.register(multipart, {
+      limits: { files: 1, fields: 3, fieldSize: 8 * MAX_REMARK_LENGTH, fileSize: Infinity },
+    });
     app.get(SCRIPT_PATH, (_request, reply) => reply.type('text/javascript').send(pageScript));
-    registerLinkPage(app, dependencies, 'inspection', (context) => handlePageRequest(dependencies, router, context));
+    registerLinkPage(app, dependencies, 'inspection', (context) =>
+      handlePageRequest(dependencies, router, context),
+    );
   });
 }

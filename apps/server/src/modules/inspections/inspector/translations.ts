@@ -57,7 +57,8 @@ const sv: typeof en = {
   dayPassed: 'Dagen har passerat. Använd inte nyckel.',
   otherDay: 'Den här porten är inte i dag. Svaren gäller bara tiden ovan.',
   otherEntrances: 'Andra portar',
-  stale: 'Ingen anslutning. Hur du kommer in visas inte förrän listan är aktuell. Använd inte nyckel.',
+  stale:
+    'Ingen anslutning. Hur du kommer in visas inte förrän listan är aktuell. Använd inte nyckel.',
   arrive: 'Vid dörren',
   done: 'Klar',
   noAccess: 'Kom inte in',
@@ -79,7 +80,8 @@ const sv: typeof en = {
     tooManyAttempts: 'För många försök. Försök igen senare.',
     photoInvalid: 'Inte sparat. Fotot måste vara en JPEG-, PNG- eller WebP-bild.',
     photoTooLarge: 'Inte sparat. Fotot är för stort.',
-    storageFull: 'Inte sparat. Det finns inte plats för fler foton, så spara anmärkningen utan foto.',
+    storageFull:
+      'Inte sparat. Det finns inte plats för fler foton, så spara anmärkningen utan foto.',
     failed: 'Inte sparat. Försök igen.',
   },
 };

@@ -40,7 +40,11 @@ function describeEntry(visit: VisitRow, today: string, language: Language): stri
   return visit.householdId === null ? vacant : entries[visit.answer ?? 'none'];
 }
 
-function renderVisitCard(visit: VisitRow, today: string, { language, visitId, outcome, isEditing }: PageState): string {
+function renderVisitCard(
+  visit: VisitRow,
+  today: string,
+  { language, visitId, outcome, isEditing }: PageState,
+): string {
   return renderVisit({
     texts: inspectorPageTranslations[language],
     visit,
@@ -61,9 +65,17 @@ export async function renderInspectorPage(
   const { language, visitId, isEditing } = state;
   const texts = inspectorPageTranslations[language];
   const { title } = await getRoundSummary(database, day.associationId, day.roundId);
-  const windows = (await listWindows(database, day.roundId)).map((window) => ({ ...window, period: formatPeriod(window, language) }));
-  const window = windows.find(({ id }) => id === state.windowId) ?? windows.find(({ date }) => date >= day.today) ?? windows[0];
-  const visits = await sortInWalkingOrder(selectRoundVisits(database, day)).where('windowId', '=', window?.id ?? null).execute();
+  const windows = (await listWindows(database, day.roundId)).map((window) => ({
+    ...window,
+    period: formatPeriod(window, language),
+  }));
+  const window =
+    windows.find(({ id }) => id === state.windowId) ??
+    windows.find(({ date }) => date >= day.today) ??
+    windows[0];
+  const visits = await sortInWalkingOrder(selectRoundVisits(database, day))
+    .where('windowId', '=', window?.id ?? null)
+    .execute();
   const editedVisit = isEditing ? visits.find(({ id }) => id === visitId) : undefined;
   const shownVisits = editedVisit === undefined ? visits : [editedVisit];
 
@@ -72,11 +84,19 @@ export async function renderInspectorPage(
     window,
     otherWindows: windows.filter((otherWindow) => otherWindow !== window),
     isToday: window?.date === day.today,
-    progress: texts.formatProgress(visits.filter(({ result }) => result !== null).length, visits.length),
+    progress: texts.formatProgress(
+      visits.filter(({ result }) => result !== null).length,
+      visits.length,
+    ),
     visitsHtml: shownVisits.map((visit) => renderVisitCard(visit, day.today, state)).join(''),
     remarkFormHtml:
       editedVisit &&
-      renderRemarkForm({ texts, visit: editedVisit, remark: state.remark ?? editedVisit.remark, maxLength: MAX_REMARK_LENGTH }),
+      renderRemarkForm({
+        texts,
+        visit: editedVisit,
+        remark: state.remark ?? editedVisit.remark,
+        maxLength: MAX_REMARK_LENGTH,
+      }),
     scriptPath: SCRIPT_PATH,
   });
   return { title, bodyHtml };

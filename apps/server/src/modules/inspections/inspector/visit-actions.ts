@@ -10,7 +10,14 @@ import type { Database } from '../../../infrastructure/database/database.ts';
 import type { InspectionResult } from '../../../infrastructure/database/schema.generated.ts';
 import { assertRoundOpen, type RoundDay } from '../rounds.ts';
 import { inspectionsTranslations } from '../translations.ts';
-import { getVisit, lockVisit, publishVisitChange, selectVisits, type VisitQuery, type VisitRow } from '../visits.ts';
+import {
+  getVisit,
+  lockVisit,
+  publishVisitChange,
+  selectVisits,
+  type VisitQuery,
+  type VisitRow,
+} from '../visits.ts';
 
 const ARRIVALS_PER_VISIT = { name: 'inspection-arrivals', maxCountPerHour: 3 };
 
@@ -70,7 +77,11 @@ export function recordResult(
 }
 
 /** Only sends a notification. The household opens its door itself, from an approved phone. */
-export async function announceArrival(dependencies: Dependencies, day: RoundDay, visitId: string): Promise<void> {
+export async function announceArrival(
+  dependencies: Dependencies,
+  day: RoundDay,
+  visitId: string,
+): Promise<void> {
   const { database } = dependencies;
   const visit = await getVisit(selectRoundVisits(database, day), visitId);
   const { householdId, title } = visit;

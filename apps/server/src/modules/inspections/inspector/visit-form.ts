@@ -28,7 +28,9 @@ const formSchema = z
   })
   .refine(({ action, remark }) => action !== 'remark' || remark !== '');
 
-const filePartSchema = z.object({ fields: z.record(z.string(), z.object({ value: z.string().optional() })) });
+const filePartSchema = z.object({
+  fields: z.record(z.string(), z.object({ value: z.string().optional() })),
+});
 
 export interface VisitForm {
   /** Not validated, so that the page can show them again after an error. */
@@ -39,7 +41,10 @@ export interface VisitForm {
 /** The remark form is multipart, with its photo after the other fields. The other forms are URL-encoded. */
 export async function readVisitForm(request: FastifyRequest): Promise<VisitForm> {
   if (!request.isMultipart()) {
-    return { fields: z.record(z.string(), z.string()).safeParse(request.body).data ?? {}, photo: null };
+    return {
+      fields: z.record(z.string(), z.string()).safeParse(request.body).data ?? {},
+      photo: null,
+    };
   }
   const part = await request.file().catch((cause: unknown) => {
     throw new ApiError('INVALID_INPUT', { issues: ['body: Invalid multipart data'] }, { cause });
@@ -59,7 +64,12 @@ export async function readVisitForm(request: FastifyRequest): Promise<VisitForm>
 }
 
 /** Like an upload route, it receives the file before it takes a slot, so a slow client holds none. */
-async function storePhoto(dependencies: Dependencies, router: Router, { associationId }: RoundDay, content: Readable): Promise<Photo> {
+async function storePhoto(
+  dependencies: Dependencies,
+  router: Router,
+  { associationId }: RoundDay,
+  content: Readable,
+): Promise<Photo> {
   await using upload = await spoolToFile(readChunks(content, uploadPhotoEndpoint.maxUploadBytes));
   return await router.heavyRequestLimiter.runRequest(associationId, () =>
     uploadPhoto(dependencies, { associationId, membershipId: null }, upload),
@@ -80,8 +90,13 @@ export async function applyVisitForm(
   }
   if (action === 'remark') {
     const keptPhoto = keepsPhoto === undefined ? null : visit.photo;
-    const photo = form.photo === null ? keptPhoto : await storePhoto(dependencies, router, day, form.photo);
-    await recordResult(dependencies, day, visit.id, { result: action, remark, photoId: photo?.id ?? null });
+    const photo =
+      form.photo === null ? keptPhoto : await storePhoto(dependencies, router, day, form.photo);
+    await recordResult(dependencies, day, visit.id, {
+      result: action,
+      remark,
+      photoId: photo?.id ?? null,
+    });
   } else {
     const result = action === 'clear' ? null : action;
     await recordResult(dependencies, day, visit.id, { result, remark: '', photoId: null });
