@@ -1,6 +1,6 @@
 import {
-  downloadOwnVisitPhotoEndpoint,
-  downloadVisitPhotoEndpoint,
+  type downloadOwnVisitPhotoEndpoint,
+  type downloadVisitPhotoEndpoint,
   type InspectionAnswer,
   type Visit,
   type VisitPeriod,

@@ -1,9 +1,9 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  completeDutyEndpoint,
   getNextDueDate,
-  listDutyCompletionsEndpoint,
+  type completeDutyEndpoint,
   type DutyCompletion,
+  type listDutyCompletionsEndpoint,
 } from '@brf/contract/modules/duties';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';

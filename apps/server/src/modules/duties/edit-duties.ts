@@ -1,10 +1,10 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  createDutyEndpoint,
-  dutiesAuditActions,
-  updateDutyEndpoint,
+  type createDutyEndpoint,
+  type dutiesAuditActions,
   type Duty,
   type DutyFields,
+  type updateDutyEndpoint,
 } from '@brf/contract/modules/duties';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';

@@ -11,7 +11,7 @@ import {
   updateDutyEndpoint,
 } from '@brf/contract/modules/duties';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { completeDuty, listCompletions, openProtocol, undoCompletion } from './completions.ts';
 import { createDuty, deleteDuty, updateDuty } from './edit-duties.ts';
 import { getDuty, listDuties, listDutyHandlers } from './read-duties.ts';

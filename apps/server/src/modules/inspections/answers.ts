@@ -1,7 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  answerOwnVisitEndpoint,
-  recordAnswerEndpoint,
+  type answerOwnVisitEndpoint,
+  type recordAnswerEndpoint,
   type VisitPeriod,
 } from '@brf/contract/modules/inspections';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';

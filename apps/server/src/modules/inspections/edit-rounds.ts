@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@brf/contract/errors';
 import {
-  createRoundEndpoint,
-  updateRoundEndpoint,
+  type createRoundEndpoint,
+  type updateRoundEndpoint,
   type WindowFields,
 } from '@brf/contract/modules/inspections';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';

@@ -1,6 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  listRoundVisitsEndpoint,
+  type listRoundVisitsEndpoint,
   type Round,
   type VisitFilter,
   type WindowFields,

@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { setRoundFinishedEndpoint } from '@brf/contract/modules/inspections';
+import type { setRoundFinishedEndpoint } from '@brf/contract/modules/inspections';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { NotNull } from 'kysely';
 import { deleteDeliveriesOfSources } from '../../core/delivery/deliver-notices.ts';

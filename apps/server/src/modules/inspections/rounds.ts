@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { inspectionsAuditActions } from '@brf/contract/modules/inspections';
+import type { inspectionsAuditActions } from '@brf/contract/modules/inspections';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { selectLocalDate } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';

@@ -20,7 +20,7 @@ import {
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { openFile } from '../../core/files/files.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router, type FileResponse } from '../../infrastructure/http/router.ts';
+import { type FileResponse, type Router } from '../../infrastructure/http/router.ts';
 import { answerOwnVisit, recordAnswer } from './answers.ts';
 import { createRound, updateRound } from './edit-rounds.ts';
 import { resendInspectorLink } from './inspector/links.ts';

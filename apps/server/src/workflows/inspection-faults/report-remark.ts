@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Photo } from '@brf/contract/core/files';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
-import { reportRemarkEndpoint } from '@brf/contract/workflows/inspection-faults';
+import type { reportRemarkEndpoint } from '@brf/contract/workflows/inspection-faults';
 import { attachFiles, getStorageKey } from '../../core/files/files.ts';
 import { uploadPhoto } from '../../core/files/upload-files.ts';
 import {

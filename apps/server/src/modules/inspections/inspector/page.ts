@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { registerLinkPage, type LinkPageContext } from '../../../core/page-links/link-page.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { sendPage } from '../../../infrastructure/http/pages.ts';
-import { Router } from '../../../infrastructure/http/router.ts';
+import type { Router } from '../../../infrastructure/http/router.ts';
 import { selectActiveRounds, type RoundDay } from '../rounds.ts';
 import { getVisit, type VisitRow } from '../visits.ts';
 import { renderInspectorPage, SCRIPT_PATH, type Outcome, type PageState } from './views.ts';

@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { uploadPhotoEndpoint, type Photo } from '@brf/contract/core/files';
 import { ApiError } from '@brf/contract/errors';
 import { inspectionResultSchema } from '@brf/contract/modules/inspections';
@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { uploadPhoto } from '../../../core/files/upload-files.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { parseInput } from '../../../infrastructure/http/parse-input.ts';
-import { Router } from '../../../infrastructure/http/router.ts';
+import type { Router } from '../../../infrastructure/http/router.ts';
 import { spoolToFile } from '../../../infrastructure/http/spool-to-file.ts';
 import { readChunks } from '../../../infrastructure/http/upload.ts';
 import type { RoundDay } from '../rounds.ts';
