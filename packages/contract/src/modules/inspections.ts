@@ -85,7 +85,6 @@ export const answerFieldsSchema = z.object({
   /** The inspector and the board read it. */
   note: createOptionalTextSchema(300),
 });
-export type AnswerFields = z.infer<typeof answerFieldsSchema>;
 
 const visitSchema = periodSchema.extend({
   id: idSchema,
