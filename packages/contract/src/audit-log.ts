@@ -20,6 +20,7 @@ import { gymAuditActions } from './modules/gym.ts';
 import { inspectionsAuditActions } from './modules/inspections.ts';
 import { locksAuditActions } from './modules/locks.ts';
 import { marketplaceAuditActions } from './modules/marketplace.ts';
+import { meetingsAuditActions } from './modules/meetings.ts';
 import { serviceOrdersAuditActions } from './modules/service-orders.ts';
 import { spacesAuditActions } from './modules/spaces.ts';
 import { defineEndpoint } from './protocol/endpoint.ts';
@@ -38,6 +39,7 @@ export const auditActionSchema = z.enum([
   ...deliveryAuditActions,
   ...forumAuditActions,
   ...eventsAuditActions,
+  ...meetingsAuditActions,
   ...faultsAuditActions,
   ...documentsAuditActions,
   ...contactsAuditActions,

@@ -24,6 +24,7 @@ import { gymErrors } from './modules/gym.ts';
 import { inspectionsErrors } from './modules/inspections.ts';
 import { locksErrors } from './modules/locks.ts';
 import { marketplaceErrors } from './modules/marketplace.ts';
+import { meetingsErrors } from './modules/meetings.ts';
 import { messagesErrors } from './modules/messages.ts';
 import { serviceOrdersErrors } from './modules/service-orders.ts';
 import { spacesErrors } from './modules/spaces.ts';
@@ -67,6 +68,7 @@ const errorDefinitions = {
   ...deliveryErrors,
   ...messagesErrors,
   ...eventsErrors,
+  ...meetingsErrors,
   ...faultsErrors,
   ...documentsErrors,
   ...contactsErrors,

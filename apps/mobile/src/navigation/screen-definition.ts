@@ -38,7 +38,7 @@ export interface MenuItem<Params = undefined> {
 /** `everyday` is the row of large actions, which has space for four. */
 type HomeGroup = 'everyday' | 'myHome' | 'neighbourhood';
 export type BoardArea =
-  'apartments' | 'finance' | 'information' | 'property' | 'moderation' | 'settings';
+  'apartments' | 'finance' | 'information' | 'property' | 'meetings' | 'moderation' | 'settings';
 
 /** An item on Home or under the Board tab. */
 export interface GroupedMenuItem extends MenuItem {

@@ -36,6 +36,7 @@ import { gymScreens, type GymParamList } from '../modules/gym/screens.ts';
 import { inspectionsScreens, type InspectionsParamList } from '../modules/inspections/screens.ts';
 import { locksScreens, type LocksParamList } from '../modules/locks/screens.ts';
 import { marketplaceScreens, type MarketplaceParamList } from '../modules/marketplace/screens.ts';
+import { meetingsScreens, type MeetingsParamList } from '../modules/meetings/screens.ts';
 import { messagesScreens, type MessagesParamList } from '../modules/messages/screens.ts';
 import {
   serviceOrdersScreens,
@@ -85,6 +86,7 @@ type StackParamList = AccountsParamList &
   BillingParamList &
   MessagesParamList &
   ApplicationsParamList &
+  MeetingsParamList &
   SpacesParamList &
   InspectionFaultsParamList &
   InspectionsParamList &
@@ -127,6 +129,7 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...billingScreens,
   ...messagesScreens,
   ...applicationsScreens,
+  ...meetingsScreens,
   ...spacesScreens,
   ...inspectionFaultsScreens,
   ...inspectionsScreens,

@@ -32,6 +32,7 @@ import { gymTranslations } from '../modules/gym/translations.ts';
 import { inspectionsTranslations } from '../modules/inspections/translations.ts';
 import { locksTranslations } from '../modules/locks/translations.ts';
 import { marketplaceTranslations } from '../modules/marketplace/translations.ts';
+import { meetingsTranslations } from '../modules/meetings/translations.ts';
 import { messagesTranslations } from '../modules/messages/translations.ts';
 import { serviceOrdersTranslations } from '../modules/service-orders/translations.ts';
 import { spacesTranslations } from '../modules/spaces/translations.ts';
@@ -64,6 +65,7 @@ function getFeatureTexts(language: Language) {
     timelines: timelinesTranslations[language],
     messages: messagesTranslations[language],
     applications: applicationsTranslations[language],
+    meetings: meetingsTranslations[language],
     apartmentTransfers: apartmentTransfersTranslations[language],
     spaces: spacesTranslations[language],
     inspections: inspectionsTranslations[language],

@@ -20,6 +20,7 @@ import { gymMenuItems } from '../modules/gym/menu-items.ts';
 import { inspectionsMenuItems } from '../modules/inspections/menu-items.ts';
 import { locksMenuItems } from '../modules/locks/menu-items.ts';
 import { marketplaceMenuItems } from '../modules/marketplace/menu-items.ts';
+import { meetingsMenuItems } from '../modules/meetings/menu-items.ts';
 import { messagesMenuItems } from '../modules/messages/menu-items.ts';
 import { serviceOrdersMenuItems } from '../modules/service-orders/menu-items.ts';
 import { spacesMenuItems } from '../modules/spaces/menu-items.ts';
@@ -41,6 +42,7 @@ const menuItems: GroupedMenuItem[] = [
   ...forumMenuItems,
   ...calendarMenuItems,
   ...eventsMenuItems,
+  ...meetingsMenuItems,
   ...deliveryMenuItems,
   ...locksMenuItems,
   ...bookingsMenuItems,

@@ -28,6 +28,7 @@ import { seedHouseholds, signInDemoUser } from './households.ts';
 import { seedInspections } from './inspections.ts';
 import { issueDemoDoorCode, seedLocks } from './locks.ts';
 import { seedMarketplace } from './marketplace.ts';
+import { seedMeetings } from './meetings.ts';
 import { seedMessages } from './messages.ts';
 import { seedModeration } from './moderation.ts';
 import { seedRegisters } from './registers.ts';
@@ -51,6 +52,7 @@ export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fak
   await seedBilling(context);
   await seedMessages(context);
   await seedEvents(context);
+  await seedMeetings(context);
   await seedFaults(context);
   await seedDocuments(context);
   await seedContacts(context);

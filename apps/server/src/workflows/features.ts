@@ -32,6 +32,7 @@ import { gymModule } from '../modules/gym/module.ts';
 import { inspectionsModule } from '../modules/inspections/module.ts';
 import { locksModule } from '../modules/locks/module.ts';
 import { marketplaceModule } from '../modules/marketplace/module.ts';
+import { meetingsModule } from '../modules/meetings/module.ts';
 import { messagesModule } from '../modules/messages/module.ts';
 import { serviceOrdersModule } from '../modules/service-orders/module.ts';
 import { spacesModule } from '../modules/spaces/module.ts';
@@ -46,6 +47,7 @@ export const modules: Record<ModuleName, ModuleDefinition> = {
   contacts: contactsModule,
   messages: messagesModule,
   applications: applicationsModule,
+  meetings: meetingsModule,
   spaces: spacesModule,
   events: eventsModule,
   faults: faultsModule,

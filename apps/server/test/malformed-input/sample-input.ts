@@ -11,7 +11,7 @@ const SAMPLE_VALUES = [
     'alva@example.com',
   ],
   ['123456', '00000000-0000-4000-8000-000000000000', 'ExponentPushToken[a]', ''],
-  [10_000, 10, 1, 2027, true, null],
+  [10_000, 10, 1, 2027, true, null, 4],
 ].flat();
 
 /** Returns a value that `schema` accepts, so that a request is invalid only where a test changes it. */

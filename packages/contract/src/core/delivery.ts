@@ -41,7 +41,7 @@ const waitingLetterSchema = z.object({
   /** Null if the letter is addressed to the apartment. */
   recipientName: z.string().nullable(),
   hasPostalAddress: z.boolean(),
-  reason: allowUnknown(z.enum(['prefers_paper', 'no_email', 'mail_refused'])),
+  reason: allowUnknown(z.enum(['prefers_paper', 'no_email', 'no_consent', 'mail_refused'])),
   isPrinted: z.boolean(),
 });
 export type WaitingLetter = z.infer<typeof waitingLetterSchema>;

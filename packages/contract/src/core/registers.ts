@@ -28,6 +28,7 @@ export const registersAuditActions = [
   'register_entry_deleted',
   'persons_merged',
   'account_linked',
+  'notice_consent_recorded',
   'pledge_saved',
   'pledge_deleted',
 ] as const;
@@ -70,6 +71,8 @@ const registerEntrySchema = registerEntryFieldsSchema.extend({
   exitDate: dateSchema.nullable(),
   /** The linked account's membership in the household. */
   membershipId: idSchema.nullable(),
+  /** The day of the consent to electronic notices of general meetings. */
+  noticeConsentOn: dateSchema.nullable(),
 });
 export type RegisterEntry = z.infer<typeof registerEntrySchema>;
 
@@ -172,6 +175,35 @@ export const createPersonalInviteEndpoint = defineEndpoint({
   topics: ['invites'],
   input: entryInputSchema.extend({ id: idSchema }),
   output: createApartmentInviteEndpoint.output,
+});
+
+const consentInputSchema = z.object({ hasConsented: z.boolean() });
+
+export const getOwnNoticeConsentEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/me/notice-consent',
+  access: 'owner_household',
+  topics: ['registers', 'members'],
+  input: z.object({}),
+  output: z.object({ isOwner: z.boolean(), noticeConsentOn: dateSchema.nullable() }),
+});
+
+export const setOwnNoticeConsentEndpoint = defineEndpoint({
+  method: 'PUT',
+  path: '/v1/me/notice-consent',
+  access: 'owner_household',
+  topics: ['registers'],
+  input: consentInputSchema,
+  output: z.void(),
+});
+
+export const recordNoticeConsentEndpoint = defineEndpoint({
+  method: 'PUT',
+  path: '/v1/register-entries/:entryId/notice-consent',
+  access: 'manage_registers',
+  topics: ['registers'],
+  input: entryInputSchema.extend(consentInputSchema.shape),
+  output: z.void(),
 });
 
 /** The association's current members, by name. */

@@ -27,6 +27,8 @@ export type Topic =
   | 'listingThreads'
   | 'listings'
   | 'locks'
+  | 'meetings'
+  | 'meetingVotes'
   | 'members'
   | 'messages'
   | 'news'

@@ -6,6 +6,7 @@ export const moduleNameSchema = z.enum([
   'contacts',
   'messages',
   'applications',
+  'meetings',
   'spaces',
   'events',
   'faults',

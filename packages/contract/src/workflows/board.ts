@@ -30,6 +30,7 @@ export const listBoardTasksEndpoint = defineEndpoint({
     'accounting',
     'apartments',
     'applications',
+    'meetings',
     'billing',
     'contentReports',
     'deliveries',

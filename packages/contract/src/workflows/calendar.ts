@@ -22,7 +22,7 @@ export const getAgendaEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/calendar',
   access: 'resident',
-  topics: ['events', 'news', 'bookings', 'inspections', 'session'],
+  topics: ['events', 'meetings', 'news', 'bookings', 'inspections', 'session'],
   input: z.object({}),
   output: z.array(agendaEntrySchema),
 });

@@ -46,6 +46,7 @@ export const getHomeEndpoint = defineEndpoint({
     'apartments',
     'invites',
     'applications',
+    'meetings',
     'spaces',
     'notifications',
     'faults',

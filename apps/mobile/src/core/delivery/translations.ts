@@ -18,6 +18,7 @@ const en = {
   reasons: {
     prefers_paper: 'Prefers paper',
     no_email: 'No e-mail address',
+    no_consent: 'No agreement on electronic notices',
     mail_refused: 'The e-mail was refused',
   },
   byPost: 'Send by post',
@@ -59,6 +60,7 @@ const sv: typeof en = {
   reasons: {
     prefers_paper: 'Vill ha papper',
     no_email: 'Saknar e-postadress',
+    no_consent: 'Digital kallelse är inte avtalad',
     mail_refused: 'Mejlet avvisades',
   },
   byPost: 'Skickas med post',

@@ -25,6 +25,7 @@ import { Card } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
 import { InviteButton } from '../households/invite-button.tsx';
+import { EntryNoticeConsent } from './notice-consent.tsx';
 
 type EntryDetails = EndpointOutput<typeof getRegisterEntryEndpoint>;
 
@@ -95,6 +96,7 @@ export function RegisterEntryScreen(): ReactNode {
             />
           </Card>
           {(entry.exitDate === null || entry.exitDate > today) && <AccountSection {...entry} />}
+          <EntryNoticeConsent entry={entry} />
           <ConfirmationButton
             variant="danger"
             label={t('common.delete')}

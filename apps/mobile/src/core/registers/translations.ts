@@ -75,6 +75,10 @@ const en = {
   deletePledgeQuestion: 'Delete the pledge?',
   deletePledgeHint:
     'Only do this for a mistake. Give a pledge that has ended a release date instead.',
+  noticeConsent: 'Meeting notices by app or e-mail',
+  consentedOn: 'Consent given {{date}}. Turn off for letters.',
+  ownConsentHint: 'Turn on to consent. Otherwise you get a letter.',
+  paperConsentHint: 'Turn on when you have the owner’s consent on paper.',
   errors: {
     SHARES_EXCEED_WHOLE: 'The owners’ shares would exceed 100 %. Lower another share first.',
     ROW_SHARES_INVALID:
@@ -91,6 +95,7 @@ const en = {
     register_entry_deleted: 'Deleted a person from the register',
     persons_merged: 'Merged two persons',
     account_linked: 'Changed a person’s linked account',
+    notice_consent_recorded: 'Changed a consent to electronic notices',
     pledge_saved: 'Saved a pledge',
     pledge_deleted: 'Deleted a pledge',
   },
@@ -173,6 +178,10 @@ const sv: typeof en = {
   deletePledgeQuestion: 'Vill du ta bort pantsättningen?',
   deletePledgeHint:
     'Gör det bara om den är ett misstag. En pant som har upphört avnoteras i stället.',
+  noticeConsent: 'Kallelse till stämma i appen eller med e-post',
+  consentedOn: 'Samtycke lämnat {{date}}. Stäng av för att få brev.',
+  ownConsentHint: 'Slå på för att samtycka. Annars får du brev.',
+  paperConsentHint: 'Slå på när ni har medlemmens samtycke på papper.',
   errors: {
     SHARES_EXCEED_WHOLE: 'Ägarandelarna skulle bli mer än 100 %. Sänk en annan andel först.',
     ROW_SHARES_INVALID: 'Rad {{rowNumber}}: lägenhetens ägarandelar blir inte 100 % tillsammans.',
@@ -188,6 +197,7 @@ const sv: typeof en = {
     register_entry_deleted: 'Tog bort en person ur förteckningen',
     persons_merged: 'Slog ihop två personer',
     account_linked: 'Ändrade en persons kopplade konto',
+    notice_consent_recorded: 'Ändrade ett samtycke till digital kallelse',
     pledge_saved: 'Sparade en pantsättning',
     pledge_deleted: 'Tog bort en pantsättning',
   },

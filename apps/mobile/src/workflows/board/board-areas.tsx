@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import Flag from 'lucide-react-native/icons/flag';
+import Gavel from 'lucide-react-native/icons/gavel';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Settings from 'lucide-react-native/icons/settings';
@@ -21,6 +22,7 @@ const areas: { area: BoardArea; icon: IconSource }[] = [
   { area: 'finance', icon: Landmark },
   { area: 'information', icon: Megaphone },
   { area: 'property', icon: Wrench },
+  { area: 'meetings', icon: Gavel },
   { area: 'moderation', icon: Flag },
   { area: 'settings', icon: Settings },
 ];

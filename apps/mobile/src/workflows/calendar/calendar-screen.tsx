@@ -2,6 +2,7 @@ import { getAgendaEndpoint, type AgendaEntry } from '@brf/contract/workflows/cal
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Gavel from 'lucide-react-native/icons/gavel';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Wind from 'lucide-react-native/icons/wind';
@@ -23,6 +24,7 @@ import { spacing } from '../../ui/theme.ts';
 
 const kindIcons: Record<AgendaEntry['kind'], IconSource> = {
   event: UsersRound,
+  meeting: Gavel,
   news: Megaphone,
   booking: CalendarDays,
   inspection: Wind,

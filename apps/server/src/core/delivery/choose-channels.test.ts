@@ -9,6 +9,7 @@ function createPerson(personId: string, fields: Partial<PersonContact> = {}): Pe
     postalAddress: '',
     prefersPaper: false,
     membershipId: null,
+    noticeConsentOn: null,
     ...fields,
   };
 }
@@ -96,7 +97,10 @@ test.each([
     expected: [['app', null]],
   },
 ] as const)('$title', ({ to, membershipIds, persons, expected }) => {
-  const choices = chooseChannels({ membershipIds: [...membershipIds], persons: [...persons] }, to);
+  const choices = chooseChannels(
+    { membershipIds: [...membershipIds], persons: [...persons] },
+    { to },
+  );
 
   expect(choices.map(({ channel, personId }) => [channel, personId])).toEqual(expected);
 });

@@ -7,7 +7,13 @@ import type { Addressees } from './notice.ts';
 
 export type PersonContact = Pick<
   EntryRow,
-  'personId' | 'relation' | 'email' | 'postalAddress' | 'prefersPaper' | 'membershipId'
+  | 'personId'
+  | 'relation'
+  | 'email'
+  | 'postalAddress'
+  | 'prefersPaper'
+  | 'membershipId'
+  | 'noticeConsentOn'
 >;
 
 interface HouseholdContacts {
@@ -22,7 +28,7 @@ export interface ChannelChoice {
   /** True if reaching someone else in the household is not enough. */
   isPersonal: boolean;
   letterReason: LetterReason | null;
-  /** The recipients of an `app` delivery. */
+  /** The recipients of an `app` delivery, or of the inbox copy of a formal letter. */
   membershipIds: string[];
 }
 
@@ -64,13 +70,28 @@ function chooseForContacts(contacts: HouseholdContacts): ChannelChoice[] {
   return [...chooseFirstChannel(contacts), ...chooseRequestedLetters(contacts.persons)];
 }
 
+/** Returns exactly one choice. */
+function chooseFormalChannel(
+  owner: PersonContact,
+  membershipIds: string[],
+  allowsElectronic: boolean,
+): ChannelChoice[] {
+  if (owner.prefersPaper) {
+    return [createChoice('letter', { letterReason: 'prefers_paper', membershipIds })];
+  }
+  if (!allowsElectronic || owner.noticeConsentOn === null) {
+    return [createChoice('letter', { letterReason: 'no_consent', membershipIds })];
+  }
+  return chooseFirstChannel({ membershipIds, persons: [owner] });
+}
+
 /**
  * Chooses the app, else e-mail, else a letter, for a household or for each of its owners. A person
  * who prefers paper always gets a letter. A household with no owner on record is reached as a whole.
  */
 export function chooseChannels(
   household: HouseholdContacts,
-  to: Addressees['to'],
+  { to, formal }: Omit<Addressees, 'householdIds'>,
 ): ChannelChoice[] {
   const owners = household.persons.filter(({ relation }) => relation === 'owner');
   if (to === 'residents' || owners.length === 0) {
@@ -78,7 +99,9 @@ export function chooseChannels(
   }
   return owners.flatMap((owner) => {
     const membershipIds = household.membershipIds.filter((id) => id === owner.membershipId);
-    const choices = chooseForContacts({ membershipIds, persons: [owner] });
+    const choices = formal
+      ? chooseFormalChannel(owner, membershipIds, formal.allowsElectronic)
+      : chooseForContacts({ membershipIds, persons: [owner] });
     return choices.map((choice) => ({ ...choice, personId: owner.personId, isPersonal: true }));
   });
 }

@@ -9,6 +9,11 @@ export interface Addressees {
   householdIds: string[];
   /** `residents` reaches each household once. `owners` reaches each of its owners. */
   to: 'residents' | 'owners';
+  /**
+   * With `owners`, makes it a formal notice. Each person is then reached once, and by letter unless
+   * they have consented and the association `allowsElectronic`.
+   */
+  formal?: { allowsElectronic: boolean };
 }
 
 /** In Swedish, since a recipient without an account has no language setting. */

@@ -71,16 +71,25 @@ export async function loadContactIndex(
   };
 }
 
+/** For the owner of several apartments, prefers the household in which they use the app. */
+function keepOnePerPerson(deliveries: PlannedDelivery[]): PlannedDelivery[] {
+  const groups = Map.groupBy(deliveries, ({ personId, householdId }) => personId ?? householdId);
+  return [...groups.values()].flatMap(
+    (group) => group.find(({ membershipIds }) => membershipIds.length > 0) ?? group.slice(0, 1),
+  );
+}
+
 export function planDeliveries(
   index: ContactIndex,
   { addressees }: AddressedNotice,
 ): PlannedDelivery[] {
-  return addressees.householdIds.flatMap((householdId) => {
+  const deliveries = addressees.householdIds.flatMap((householdId) => {
     const members = index.membersByHouseholdId.get(householdId) ?? [];
     const contacts = {
       membershipIds: members.map(({ membershipId }) => membershipId),
       persons: index.personsByHouseholdId.get(householdId) ?? [],
     };
-    return chooseChannels(contacts, addressees.to).map((choice) => ({ ...choice, householdId }));
+    return chooseChannels(contacts, addressees).map((choice) => ({ ...choice, householdId }));
   });
+  return addressees.formal ? keepOnePerPerson(deliveries) : deliveries;
 }

@@ -173,6 +173,7 @@ export function mergePersons(
         phone: person.phone || duplicate.phone,
         prefersPaper: person.prefersPaper || duplicate.prefersPaper,
         isProtected: person.isProtected || duplicate.isProtected,
+        noticeConsentOn: person.noticeConsentOn ?? duplicate.noticeConsentOn,
         version: person.version + 1,
       })
       .where('id', '=', personId)

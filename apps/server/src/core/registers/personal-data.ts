@@ -19,7 +19,7 @@ export function selectLinkedPersonIds(
     .where('endedAt', 'is', null);
 }
 
-/** The registers are statutory, so an account deletion keeps them. */
+/** The registers are statutory, so an account deletion keeps them. It withdraws the consent to electronic notices. */
 export const registersPersonalDataRules: PersonalDataRules = {
   selectExportedRows(database, user) {
     const personIds = selectLinkedPersonIds(database, user);
@@ -31,7 +31,13 @@ export const registersPersonalDataRules: PersonalDataRules = {
         .where('personId', 'in', personIds),
     };
   },
-  eraseRows: null,
+  async eraseRows(transaction, user) {
+    await transaction
+      .updateTable('persons')
+      .set({ noticeConsentOn: null })
+      .where('id', 'in', user.membershipIds.clearSelect().select('personId'))
+      .execute();
+  },
   erasedTopics: [],
   async deleteExpiredRows(database, now) {
     const exitDate = sql<Date>`least(household_persons.ends_on, households.ends_on)`;

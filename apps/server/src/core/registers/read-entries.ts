@@ -27,6 +27,7 @@ export interface EntryRow extends Omit<RegisterEntryFields, 'relation'> {
   entryDate: string;
   exitDate: string | null;
   membershipId: string | null;
+  noticeConsentOn: string | null;
 }
 
 type EntriesQuery = SelectQueryBuilder<DB & { entries: EntryRow }, 'entries', EntryRow>;
@@ -59,6 +60,7 @@ export function selectEntries(database: Database, associationId: string): Entrie
       'phone',
       'prefersPaper',
       'isProtected',
+      'noticeConsentOn',
       'persons.version',
     ])
     .select(['relation', 'ownershipShare', 'householdPersons.startsOn', 'householdPersons.endsOn'])

@@ -9,12 +9,15 @@ import {
   downloadMemberRegisterEndpoint,
   downloadOwnExtractEndpoint,
   getApartmentRegisterEndpoint,
+  getOwnNoticeConsentEndpoint,
   getPledgeEndpoint,
   getRegisterEntryEndpoint,
   getRegisterSummaryEndpoint,
   linkAccountEndpoint,
   listOwnersEndpoint,
   mergePersonsEndpoint,
+  recordNoticeConsentEndpoint,
+  setOwnNoticeConsentEndpoint,
   updatePledgeEndpoint,
   updateRegisterEntryEndpoint,
 } from '@brf/contract/core/registers';
@@ -35,6 +38,7 @@ import {
 } from './extract-pdf.ts';
 import { getRegisterSummary, listOwners } from './list-owners.ts';
 import { downloadMemberRegister } from './member-register-pdf.ts';
+import { getOwnNoticeConsent, recordNoticeConsent, setOwnNoticeConsent } from './notice-consent.ts';
 import { createPledge, deletePledge, getPledge, updatePledge } from './pledges.ts';
 import { getApartmentRegister, getRegisterEntry } from './read-entries.ts';
 
@@ -53,6 +57,15 @@ export function registerRegistersRoutes(router: Router, dependencies: Dependenci
   );
   router.registerRoute(linkAccountEndpoint, ({ actor, input }) =>
     linkAccount(dependencies, actor, input),
+  );
+  router.registerRoute(getOwnNoticeConsentEndpoint, ({ actor }) =>
+    getOwnNoticeConsent(dependencies.database, actor),
+  );
+  router.registerRoute(setOwnNoticeConsentEndpoint, ({ actor, input }) =>
+    setOwnNoticeConsent(dependencies, actor, input.hasConsented),
+  );
+  router.registerRoute(recordNoticeConsentEndpoint, ({ actor, input }) =>
+    recordNoticeConsent(dependencies, actor, input),
   );
   router.registerRoute(createPersonalInviteEndpoint, ({ actor, input }) =>
     createPersonalInvite(dependencies, actor, input),

@@ -32,6 +32,12 @@ export const cases = [
       membershipId: owner.membershipId,
     }),
   }),
+  defineCase(registers.getOwnNoticeConsentEndpoint, { access: 'owner_household' }),
+  defineCase(registers.setOwnNoticeConsentEndpoint, { access: 'owner_household' }),
+  defineCase(registers.recordNoticeConsentEndpoint, {
+    access: 'manage_registers',
+    createInput: async (owner) => ({ ...(await createTestEntry(owner)), hasConsented: true }),
+  }),
   defineCase(registers.createPersonalInviteEndpoint, entryCase),
   defineCase(registers.listOwnersEndpoint, { access: 'read_registers' }),
   defineCase(registers.mergePersonsEndpoint, {

@@ -1,0 +1,90 @@
+import type {
+  getOwnNoticeConsentEndpoint,
+  recordNoticeConsentEndpoint,
+} from '@brf/contract/core/registers';
+import { ApiError } from '@brf/contract/errors';
+import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { publishChangeToAudiences } from '../../infrastructure/realtime/publish.ts';
+import { changeRegister } from './change-register.ts';
+import { getEditableEntry, selectOwners, type EntryRow } from './read-entries.ts';
+
+/** Returns the register entry of the actor's linked person, if that person owns the actor's apartment today. */
+export async function findOwnEntry(
+  database: Database,
+  { associationId, membershipId, today }: MemberActor,
+): Promise<EntryRow | undefined> {
+  return selectOwners(database, associationId, today)
+    .where('personId', '=', (builder) =>
+      builder
+        .selectFrom('memberships')
+        .select('memberships.personId')
+        .where('memberships.id', '=', membershipId),
+    )
+    .where('membershipId', '=', membershipId)
+    .executeTakeFirst();
+}
+
+export async function getOwnEntry(database: Database, actor: MemberActor): Promise<EntryRow> {
+  const entry = await findOwnEntry(database, actor);
+  if (entry === undefined) {
+    throw new ApiError('NOT_REGISTERED_OWNER');
+  }
+  return entry;
+}
+
+export async function getOwnNoticeConsent(
+  database: Database,
+  actor: MemberActor,
+): Promise<EndpointResult<typeof getOwnNoticeConsentEndpoint>> {
+  const entry = await findOwnEntry(database, actor);
+  return { isOwner: entry !== undefined, noticeConsentOn: entry?.noticeConsentOn ?? null };
+}
+
+async function saveNoticeConsent(
+  transaction: Transaction,
+  { associationId, today }: MemberActor,
+  entry: EntryRow,
+  hasConsented: boolean,
+): Promise<void> {
+  await transaction
+    .updateTable('persons')
+    .set({ noticeConsentOn: hasConsented ? (entry.noticeConsentOn ?? today) : null })
+    .where('id', '=', entry.personId)
+    .execute();
+  await publishChangeToAudiences(
+    transaction,
+    [{ staffOfAssociationId: associationId }, { householdId: entry.householdId }],
+    { topic: 'registers' },
+  );
+}
+
+export function setOwnNoticeConsent(
+  { database }: Dependencies,
+  actor: MemberActor,
+  hasConsented: boolean,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await saveNoticeConsent(
+      transaction,
+      actor,
+      await getOwnEntry(transaction, actor),
+      hasConsented,
+    );
+  });
+}
+
+/** For a consent or a withdrawal that the board has received on paper. */
+export function recordNoticeConsent(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  { entryId, hasConsented }: ParsedInput<typeof recordNoticeConsentEndpoint>,
+): Promise<void> {
+  return changeRegister(dependencies, actor, 'notice_consent_recorded', async (transaction) => {
+    const entry = await getEditableEntry(transaction, actor.associationId, entryId);
+    await saveNoticeConsent(transaction, actor, entry, hasConsented);
+    return entry.apartmentNumber;
+  });
+}
