@@ -166,6 +166,16 @@ describe('recording an answer', () => {
     });
   });
 
+  test('refuses service_key after a changed window has cleared an answer in the app', async () => {
+    const { resident, round } = await createTestVisit();
+    await answerTestVisit(resident, 'unavailable');
+    await moveTestRound(round, { endTime: '12:01' });
+
+    await expect(recordTestAnswer(round, resident, 'service_key')).rejects.toMatchObject({
+      code: 'INSPECTION_ANSWERED_IN_APP',
+    });
+  });
+
   test('refuses phone_unlock', async () => {
     const { resident, round, visitId } = await createTestVisit();
     await addTestDoor(resident);

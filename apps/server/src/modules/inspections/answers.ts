@@ -120,7 +120,7 @@ export async function endMemberConsents(
 ): Promise<void> {
   const { numUpdatedRows } = await transaction
     .updateTable('inspectionRequests')
-    .set({ ...NO_ANSWER, notifiedOn: null })
+    .set({ ...NO_ANSWER, membershipId: null, notifiedOn: null })
     .where('membershipId', '=', id)
     .where('answer', 'in', CONSENT_ANSWERS)
     .where((builder) =>

@@ -21,7 +21,8 @@ import { selectVisits, type VisitRow } from './visits.ts';
 
 const REMINDER_DAY_COUNT = 2;
 
-export const NO_ANSWER = { answer: null, note: '', isRecordedByBoard: false, membershipId: null };
+/** It keeps `membershipId`, so that the board cannot record a consent by first changing the window. */
+export const NO_ANSWER = { answer: null, note: '', isRecordedByBoard: false };
 
 export function listExpectedVisits(database: Database, day: RoundDay): Promise<VisitRow[]> {
   return selectVisits(database, day)

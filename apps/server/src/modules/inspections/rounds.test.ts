@@ -10,6 +10,7 @@ import {
   createTestRound,
   createTestVisit,
   finishTestRound,
+  getTestVisit,
   listOwnTestVisits,
   listTestVisits,
   moveTestRound,
@@ -25,8 +26,9 @@ import { sellTestApartment } from '../../../test/factories/move-out.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { countResults } from '../../../test/results.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+import { inspectionsPersonalDataRules } from './personal-data.ts';
 
-await setUpTestServer();
+const { dependencies } = await setUpTestServer();
 
 test('refuses a window in the past', async () => {
   await expect(createTestVisit({ ...VISIT_PERIOD, date: '2027-01-31' })).rejects.toMatchObject({
@@ -123,4 +125,16 @@ test('a missed apartment goes into one revisit', async () => {
     OK: 1,
     INSPECTION_NO_APARTMENTS: 1,
   });
+});
+
+test.each([
+  { time: '2028-02-08T08:00:00Z', answer: 'at_home' },
+  { time: '2028-02-09T08:00:00Z', answer: null },
+])('retention leaves the answer $answer at $time', async ({ time, answer }) => {
+  const { resident, round } = await createTestVisit();
+  await answerTestVisit(resident, 'at_home');
+
+  await inspectionsPersonalDataRules.deleteExpiredRows?.(dependencies.database, new Date(time));
+
+  expect(await getTestVisit(round, resident)).toMatchObject({ answer });
 });
