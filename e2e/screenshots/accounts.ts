@@ -1,4 +1,6 @@
+import { updateBankgiroEndpoint } from '@brf/contract/core/billing';
 import { DEMO_RESIDENT_EMAIL } from '../../apps/server/dev/demo-data/accounts.ts';
+import { createTestFeePayer } from '../../apps/server/test/factories/fees.ts';
 import {
   createTestAssociation,
   createTestEmail,
@@ -30,6 +32,14 @@ captureScreen('accounts-me', { email: DEMO_RESIDENT_EMAIL, path: 'me' });
 captureScreen('accounts-profile', { email: DEMO_RESIDENT_EMAIL, path: 'me/profile' });
 captureScreen('accounts-language', { email: DEMO_RESIDENT_EMAIL, path: 'me/language' });
 captureScreen('accounts-devices', { email: DEMO_RESIDENT_EMAIL, path: 'me/devices' });
+captureScreen('accounts-bank-id', { email: DEMO_RESIDENT_EMAIL, path: 'me/bank-id' });
+captureScreen('payee-changes', {
+  async prepareScreen(page) {
+    const { admin } = (await createTestFeePayer()).association;
+    await admin.apiClient.callEndpoint(updateBankgiroEndpoint, { bankgiro: '999-9996' });
+    await openPreview(page, admin.email, 'admin/payee-changes');
+  },
+});
 captureScreen('accounts-memberships', { email: DEMO_RESIDENT_EMAIL, path: 'memberships' });
 captureScreen('home', { email: DEMO_RESIDENT_EMAIL });
 captureScreen('home-checklist', {

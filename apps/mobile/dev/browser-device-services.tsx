@@ -35,6 +35,14 @@ export const browserDeviceServices: DeviceServices = {
     openUrl: async (url) => open(url),
 
     openBrowser: openWindowUntilClosed,
+    // A browser tab cannot receive an app link, so this submits the fake's page and reads the link from the response.
+    async openAuthSession(url, resultUrl) {
+      const personalIdNumber = prompt('Fake BankID: personal ID number', '198001019879');
+      const response = await fetch(
+        `${url}&personalIdNumber=${personalIdNumber}&outcome=${personalIdNumber === null ? 'cancel' : 'bankId'}`,
+      );
+      return new RegExp(`${resultUrl}[^"]*`).exec(await response.text())?.[0] ?? null;
+    },
     openDeviceSettings: async () => alert('A phone opens its settings here.'),
     openScreenLockSettings: null,
   },

@@ -15,6 +15,7 @@ import { createDiskFileStorage } from '../src/integrations/file-storage/disk-fil
 import { createHttpLockGateway } from '../src/integrations/lock-gateway/http-lock-gateway.ts';
 import { createHttpSupplierWebhook } from '../src/integrations/supplier-webhook/http-supplier-webhook.ts';
 import { createControlServer } from './fakes/control-server.ts';
+import { FakeIdentityProvider } from './fakes/fake-identity-provider.ts';
 import { FakeLockGateway } from './fakes/fake-lock-gateway.ts';
 import { FakeMailer } from './fakes/fake-mailer.ts';
 import { FakePaymentProvider } from './fakes/fake-payment-provider.ts';
@@ -30,6 +31,7 @@ export type Fakes = {
   pushSender: FakePushSender;
   paymentProvider: FakePaymentProvider;
   lockGateway: FakeLockGateway;
+  identityProvider: FakeIdentityProvider;
   supplier: FakeSupplier;
   mailer: FakeMailer;
 };
@@ -66,6 +68,7 @@ export async function createDevelopmentServer({
     pushSender: new FakePushSender(),
     paymentProvider: new FakePaymentProvider(publicUrl, clock),
     lockGateway: new FakeLockGateway(),
+    identityProvider: new FakeIdentityProvider(publicUrl),
     supplier: new FakeSupplier(publicUrl),
     mailer: new FakeMailer(),
   };
@@ -78,6 +81,7 @@ export async function createDevelopmentServer({
     pushSender: fakes.pushSender,
     paymentProvider: fakes.paymentProvider,
     lockGateway: createHttpLockGateway(await fakes.lockGateway.startServer()),
+    identityProvider: fakes.identityProvider,
     supplierWebhook: createHttpSupplierWebhook(),
     taxDeductionPeriods: DEFAULT_TAX_DEDUCTION_PERIODS,
     fileStorage: createDiskFileStorage(fileDirectory),
@@ -95,6 +99,7 @@ export async function createDevelopmentServer({
   // The browser preview has its own origin. Phones need no CORS.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
   fakes.paymentProvider.registerPages(app);
+  fakes.identityProvider.registerPages(app);
   const controlApp = await createControlServer(fakes);
   app.addHook('onClose', async () => {
     await fakes.lockGateway.stopServer();

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { registerAssociationsCommands } from './core/associations/commands.ts';
+import { registerBankIdCommands } from './core/bank-id/commands.ts';
 import { registerHouseholdsCommands } from './core/households/commands.ts';
 import { registerSuppliersCommands } from './core/suppliers/commands.ts';
 import { runCommand } from './infrastructure/cli/run-command.ts';
@@ -22,6 +23,7 @@ program
   .action(() => runCommand(program, async ({ appliedMigrations }) => ({ appliedMigrations })));
 registerJobsCommands(program);
 registerAssociationsCommands(program);
+registerBankIdCommands(program);
 registerHouseholdsCommands(program);
 registerApplicationsCommands(program);
 registerLocksCommands(program);

@@ -6,6 +6,7 @@ import {
   taxDeductionPeriodsSchema,
 } from '@brf/contract/values/tax-deduction';
 import { z } from 'zod';
+import { brokerNameSchema } from './integrations/identity-provider/oidc-identity-provider.ts';
 
 const ENVIRONMENT_FILE_PATH = path.join(import.meta.dirname, '../../../.env');
 
@@ -45,6 +46,7 @@ const proxyListSchema = z
 const VARIABLE_GROUPS = [
   ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET'],
   ['LOCK_GATEWAY_URL', 'LOCK_GATEWAY_TOKEN'],
+  ['BANK_ID_BROKER', 'BANK_ID_ISSUER_URL', 'BANK_ID_CLIENT_ID', 'BANK_ID_CLIENT_SECRET'],
 ];
 
 function checkVariableGroups(variables: Record<string, unknown>, context: z.RefinementCtx): void {
@@ -77,6 +79,10 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema
     STRIPE_WEBHOOK_SECRET: z.string().optional(),
     LOCK_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
     LOCK_GATEWAY_TOKEN: z.string().optional(),
+    BANK_ID_BROKER: brokerNameSchema.optional(),
+    BANK_ID_ISSUER_URL: z.url({ protocol: /^https$/ }).optional(),
+    BANK_ID_CLIENT_ID: z.string().optional(),
+    BANK_ID_CLIENT_SECRET: z.string().optional(),
     TAX_DEDUCTION_PERIODS: jsonTextSchema
       .pipe(taxDeductionPeriodsSchema)
       .default(DEFAULT_TAX_DEDUCTION_PERIODS),

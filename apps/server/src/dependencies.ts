@@ -4,6 +4,7 @@ import type { Clock } from './infrastructure/clock.ts';
 import type { Database } from './infrastructure/database/database.ts';
 import type { JobQueue } from './infrastructure/jobs/job-queue.ts';
 import type { FileStorage } from './integrations/file-storage/file-storage.ts';
+import type { IdentityProvider } from './integrations/identity-provider/identity-provider.ts';
 import type { LockGateway } from './integrations/lock-gateway/lock-gateway.ts';
 import type { Mailer } from './integrations/mail/mailer.ts';
 import type { PaymentProvider } from './integrations/payment-provider/payment-provider.ts';
@@ -22,6 +23,8 @@ export interface Dependencies {
   paymentProvider: PaymentProvider | null;
   /** Null if the operator has configured none. */
   lockGateway: LockGateway | null;
+  /** Null if the operator has configured none. */
+  identityProvider: IdentityProvider | null;
   supplierWebhook: SupplierWebhook;
   fileStorage: FileStorage;
   taxDeductionPeriods: TaxDeductionPeriods;

@@ -15,6 +15,7 @@ import {
   createDiskFileStorage,
   prepareFileDirectory,
 } from './integrations/file-storage/disk-file-storage.ts';
+import { createOidcIdentityProvider } from './integrations/identity-provider/oidc-identity-provider.ts';
 import { createHttpLockGateway } from './integrations/lock-gateway/http-lock-gateway.ts';
 import { createSmtpMailer } from './integrations/mail/smtp-mailer.ts';
 import type { Monitoring } from './integrations/monitoring/monitoring.ts';
@@ -45,6 +46,8 @@ async function main(): Promise<void> {
 
   const { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: webhookSecret } = environment;
   const { LOCK_GATEWAY_URL: url, LOCK_GATEWAY_TOKEN: token } = environment;
+  const { BANK_ID_BROKER: brokerName, BANK_ID_ISSUER_URL: issuerUrl } = environment;
+  const { BANK_ID_CLIENT_ID: clientId, BANK_ID_CLIENT_SECRET: clientSecret } = environment;
   const server = await createServer({
     database,
     jobQueue,
@@ -61,6 +64,16 @@ async function main(): Promise<void> {
         ? createStripePaymentProvider({ secretKey, webhookSecrets: webhookSecret.split(/\s*,\s*/) })
         : null,
     lockGateway: url && token ? createHttpLockGateway({ url, token }) : null,
+    identityProvider:
+      brokerName && issuerUrl && clientId && clientSecret
+        ? createOidcIdentityProvider({
+            brokerName,
+            issuerUrl,
+            clientId,
+            clientSecret,
+            publicUrl: environment.PUBLIC_URL,
+          })
+        : null,
     supplierWebhook: createHttpSupplierWebhook(),
     taxDeductionPeriods: environment.TAX_DEDUCTION_PERIODS,
     fileStorage: createDiskFileStorage(environment.FILE_DIRECTORY),

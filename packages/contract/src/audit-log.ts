@@ -3,6 +3,7 @@ import { associationsAuditActions } from './core/associations.ts';
 import { billingAuditActions } from './core/billing.ts';
 import { deliveryAuditActions } from './core/delivery.ts';
 import { householdsAuditActions } from './core/households.ts';
+import { payeeChangesAuditActions } from './core/payee-changes.ts';
 import { registersAuditActions } from './core/registers.ts';
 import { suppliersAuditActions } from './core/suppliers.ts';
 import { applicationsAuditActions } from './modules/applications.ts';
@@ -44,6 +45,7 @@ export const auditActionSchema = z.enum([
   ...documentsAuditActions,
   ...contactsAuditActions,
   ...billingAuditActions,
+  ...payeeChangesAuditActions,
   ...feesAuditActions,
   ...gymAuditActions,
   ...accountingAuditActions,

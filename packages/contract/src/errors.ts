@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { accountsErrors } from './core/accounts.ts';
 import { associationsErrors } from './core/associations.ts';
+import { bankIdErrors } from './core/bank-id.ts';
 import { billingErrors } from './core/billing.ts';
 import { deliveryErrors } from './core/delivery.ts';
 import { filesErrors } from './core/files.ts';
 import { householdsErrors } from './core/households.ts';
 import { notificationsErrors } from './core/notifications.ts';
+import { payeeChangesErrors } from './core/payee-changes.ts';
 import { registersErrors } from './core/registers.ts';
 import { spreadsheetsErrors } from './core/spreadsheets.ts';
 import { suppliersErrors } from './core/suppliers.ts';
@@ -73,6 +75,8 @@ const errorDefinitions = {
   ...documentsErrors,
   ...contactsErrors,
   ...billingErrors,
+  ...payeeChangesErrors,
+  ...bankIdErrors,
   ...feesErrors,
   ...gymErrors,
   ...accountingErrors,

@@ -10,6 +10,8 @@ export interface Links {
   openUrl: (url: string) => Promise<unknown>;
   /** Shows a web page over the app. Resolves when the user closes it or it redirects to an app link. */
   openBrowser: (url: string) => Promise<unknown>;
+  /** Like `openBrowser`, but returns the app link that starts with `resultUrl`, or null if the page was closed. */
+  openAuthSession: (url: string, resultUrl: string) => Promise<string | null>;
 
   /** Opens the app's own page, with its permissions. */
   openDeviceSettings: () => Promise<void>;
@@ -33,6 +35,14 @@ export const expoLinks: Links = {
   openUrl: Linking.openURL,
   // An ephemeral session avoids the iOS prompt about signing in.
   openBrowser: (url) => openAuthSessionAsync(url, APP_URL_PREFIX, { preferEphemeralSession: true }),
+  async openAuthSession(url, resultUrl) {
+    // Without a task of its own, the browser is still on top when the BankID app returns on Android.
+    const result = await openAuthSessionAsync(url, resultUrl, {
+      preferEphemeralSession: true,
+      createTask: false,
+    });
+    return result.type === 'success' ? result.url : null;
+  },
 
   openDeviceSettings: Linking.openSettings,
   openScreenLockSettings:

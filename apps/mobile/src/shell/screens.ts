@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import { accountsScreens, type AccountsParamList } from '../core/accounts/screens.ts';
 import { associationsScreens, type AssociationsParamList } from '../core/associations/screens.ts';
 import { auditLogScreens, type AuditLogParamList } from '../core/audit-log/screens.ts';
+import { bankIdScreens, type BankIdParamList } from '../core/bank-id/screens.ts';
 import { billingScreens, type BillingParamList } from '../core/billing/screens.ts';
 import { deliveryScreens, type DeliveryParamList } from '../core/delivery/screens.ts';
 import { filesScreens, type FilesParamList } from '../core/files/screens.ts';
@@ -10,6 +11,7 @@ import {
   notificationsScreens,
   type NotificationsParamList,
 } from '../core/notifications/screens.ts';
+import { payeeChangesScreens, type PayeeChangesParamList } from '../core/payee-changes/screens.ts';
 import { registersScreens, type RegistersParamList } from '../core/registers/screens.ts';
 import { suppliersScreens, type SuppliersParamList } from '../core/suppliers/screens.ts';
 import { termsOfUseScreens, type TermsOfUseParamList } from '../core/terms-of-use/screens.ts';
@@ -84,6 +86,8 @@ type StackParamList = AccountsParamList &
   NotificationsParamList &
   LocksParamList &
   BillingParamList &
+  BankIdParamList &
+  PayeeChangesParamList &
   MessagesParamList &
   ApplicationsParamList &
   MeetingsParamList &
@@ -127,6 +131,8 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...notificationsScreens,
   ...locksScreens,
   ...billingScreens,
+  ...bankIdScreens,
+  ...payeeChangesScreens,
   ...messagesScreens,
   ...applicationsScreens,
   ...meetingsScreens,

@@ -1,3 +1,4 @@
+import { BANK_ID_URL_PREFIX } from '@brf/contract/core/bank-id';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ApiProvider } from '../api/api-context.tsx';
 import { QueryCacheProvider } from '../api/query-cache.tsx';
@@ -14,7 +15,15 @@ export function SignInGate({ serverUrl }: { serverUrl: string }): ReactNode {
   const { links, push } = useDeviceServices();
   const { credentials, saveCredentials, eraseCredentials } = useCredentials();
   const [linkQueue] = useState(() => new LinkQueue());
-  useEffect(() => links.subscribeToUrls((url) => linkQueue.pushUrl(url)), [links, linkQueue]);
+  useEffect(
+    () =>
+      links.subscribeToUrls((url) => {
+        if (!url.startsWith(BANK_ID_URL_PREFIX)) {
+          linkQueue.pushUrl(url);
+        }
+      }),
+    [links, linkQueue],
+  );
   const tappedPush = useTappedPush();
   const queueRevocation = useSessionRevocation(serverUrl);
 

@@ -2,6 +2,7 @@ import type { Language } from '@brf/contract/values/fields';
 import { accountsTranslations } from '../core/accounts/translations.ts';
 import { associationsTranslations } from '../core/associations/translations.ts';
 import { auditLogTranslations } from '../core/audit-log/translations.ts';
+import { bankIdTranslations } from '../core/bank-id/translations.ts';
 import { billingTranslations } from '../core/billing/translations.ts';
 import { calendarEntriesTranslations } from '../core/calendar-entries/translations.ts';
 import { computerTransfersTranslations } from '../core/computer-transfers/translations.ts';
@@ -9,6 +10,7 @@ import { deliveryTranslations } from '../core/delivery/translations.ts';
 import { filesTranslations } from '../core/files/translations.ts';
 import { householdsTranslations } from '../core/households/translations.ts';
 import { notificationsTranslations } from '../core/notifications/translations.ts';
+import { payeeChangesTranslations } from '../core/payee-changes/translations.ts';
 import { registersTranslations } from '../core/registers/translations.ts';
 import { spreadsheetsTranslations } from '../core/spreadsheets/translations.ts';
 import { suppliersTranslations } from '../core/suppliers/translations.ts';
@@ -56,6 +58,8 @@ function getFeatureTexts(language: Language) {
     associations: associationsTranslations[language],
     auditLog: auditLogTranslations[language],
     billing: billingTranslations[language],
+    bankId: bankIdTranslations[language],
+    payeeChanges: payeeChangesTranslations[language],
     board: boardTranslations[language],
     bookings: bookingsTranslations[language],
     computerTransfers: computerTransfersTranslations[language],

@@ -30,18 +30,21 @@ export class FakeLinks implements Links {
   hasOpenedScreenLockSettings = false;
 
   readonly openedUrls: string[] = [];
-  onUrl?: (url: string) => void;
+  readonly #listeners = new Set<(url: string) => void>();
+
+  receiveUrl = (url: string) => this.#listeners.forEach((listener) => listener(url));
 
   subscribeToUrls = (onUrl: (url: string) => void) => {
-    this.onUrl = onUrl;
+    this.#listeners.add(onUrl);
     if (this.initialUrl !== null) {
       onUrl(this.initialUrl);
     }
-    return () => {};
+    return () => void this.#listeners.delete(onUrl);
   };
   openUrl = async (url: string) => this.openedUrls.push(url);
   /** A test replaces this to simulate the user's actions on the page. */
   openBrowser: Links['openBrowser'] = this.openUrl;
+  openAuthSession: Links['openAuthSession'] = async () => null;
 
   openDeviceSettings = async () => {
     this.hasOpenedSettings = true;

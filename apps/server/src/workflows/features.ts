@@ -2,7 +2,9 @@ import { moduleNameSchema, type ModuleName } from '@brf/contract/protocol/module
 import { accountsFeature } from '../core/accounts/feature.ts';
 import { associationsFeature } from '../core/associations/feature.ts';
 import { auditLogFeature } from '../core/audit-log/feature.ts';
+import { bankIdFeature } from '../core/bank-id/feature.ts';
 import { billingFeature } from '../core/billing/feature.ts';
+import { payeeChangesFeature } from '../core/billing/payee-changes/feature.ts';
 import { computerTransfersFeature } from '../core/computer-transfers/feature.ts';
 import { contentReportsFeature } from '../core/content-reports/feature.ts';
 import { deliveryFeature } from '../core/delivery/feature.ts';
@@ -66,6 +68,7 @@ export const modules: Record<ModuleName, ModuleDefinition> = {
 /** Every feature except the workflows that read this list. A feature follows those that it depends on. */
 export const features: FeatureDefinition[] = [
   accountsFeature,
+  bankIdFeature,
   associationsFeature,
   householdsFeature,
   registersFeature,
@@ -76,6 +79,7 @@ export const features: FeatureDefinition[] = [
   timelinesFeature,
   pageLinksFeature,
   billingFeature,
+  payeeChangesFeature,
 
   suppliersFeature,
   auditLogFeature,

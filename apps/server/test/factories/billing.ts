@@ -1,3 +1,4 @@
+import { getSessionEndpoint } from '@brf/contract/core/accounts';
 import {
   confirmPaymentEndpoint,
   getInvoiceEndpoint,
@@ -35,8 +36,25 @@ export async function completeTestOnboarding(onboardingUrl: string) {
   await submitProviderForm(onboardingUrl, {});
 }
 
+/** Skips the waiting period. */
+export async function applyTestPayeeChange({ apiClient }: Payer, kind: string, bankgiro = '') {
+  const { user, membership } = await apiClient.callEndpoint(getSessionEndpoint, {});
+  await callControlRoute('/payee-changes', {
+    associationId: membership?.association.id,
+    requesterUserId: user.id,
+    kind,
+    bankgiro,
+  });
+}
+
 export async function onboardTestAssociation({ admin: { apiClient } }: { admin: Payer }) {
-  const { onboardingStatus } = await apiClient.callEndpoint(getPaymentSettingsEndpoint, {});
+  const { onboardingStatus, canStartOnboarding } = await apiClient.callEndpoint(
+    getPaymentSettingsEndpoint,
+    {},
+  );
+  if (!canStartOnboarding) {
+    await applyTestPayeeChange({ apiClient }, 'payout_account');
+  }
   if (onboardingStatus !== 'completed') {
     const { onboardingUrl } = await apiClient.callEndpoint(startAssociationOnboardingEndpoint, {});
     await completeTestOnboarding(onboardingUrl);

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { updateBankgiroEndpoint } from '@brf/contract/core/billing';
 import {
   billingSettingsSchema,
   getBillingSettingsEndpoint,
@@ -14,7 +13,12 @@ import {
   setApartmentFeeEndpoint,
 } from '@brf/contract/modules/fees';
 import { addMonths } from '@brf/contract/values/dates';
-import { getTestInvoice, listTestInvoices, onboardTestAssociation } from './billing.ts';
+import {
+  applyTestPayeeChange,
+  getTestInvoice,
+  listTestInvoices,
+  onboardTestAssociation,
+} from './billing.ts';
 import {
   createTestAssociation,
   createTestResident,
@@ -32,7 +36,7 @@ export async function createTestFeePayer(fields?: Parameters<typeof createTestRe
 }
 
 export async function setTestBankgiro(admin: TestUser, bankgiro = '5555-5551') {
-  await admin.apiClient.callEndpoint(updateBankgiroEndpoint, { bankgiro });
+  await applyTestPayeeChange(admin, 'bankgiro', bankgiro);
 }
 
 export async function setTestBillingSettings(

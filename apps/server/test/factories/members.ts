@@ -31,7 +31,7 @@ export function createTestEmail() {
 
 export async function getSignInCode(email: string) {
   const mails = await listMails(email);
-  return mails.flatMap(({ subject }) => subject.match(/^\d{6}/) ?? []).at(-1) ?? '';
+  return mails.flatMap(({ subject }) => subject.match(/^\d[\d ]{4,}\d/) ?? []).at(-1) ?? '';
 }
 
 /** Signs in with an e-mail code, on a phone whose language is English. */

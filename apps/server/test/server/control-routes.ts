@@ -1,13 +1,15 @@
 // The client side of these routes is control-client.ts.
 import type { ApiError } from '@brf/contract/errors';
-import { sql } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { DevelopmentServer } from '../../dev/create-development-server.ts';
 import { applyDeviceLanguage } from '../../src/core/accounts/language.ts';
 import { createSession } from '../../src/core/accounts/sessions.ts';
 import { findOrCreateUser } from '../../src/core/accounts/users.ts';
 import { createAssociation } from '../../src/core/associations/create-association.ts';
 import { getOperatorActor } from '../../src/core/associations/operator.ts';
+import { getAssociationPayeeId, saveBankgiro } from '../../src/core/billing/payees.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
+import type { DB } from '../../src/infrastructure/database/schema.generated.ts';
 import { defineScheduledJob } from '../../src/infrastructure/jobs/job-queue.ts';
 import { importLocks } from '../../src/modules/locks/import-locks.ts';
 
@@ -76,6 +78,31 @@ export function registerControlRoutes(
   controlApp.post<{ Body: { email: string; name?: string } }>('/sessions', ({ body }) =>
     createTestSession(dependencies, body),
   );
+  // Has the effect of a payee change whose wait has ended, without its notifications.
+  controlApp.post<{ Body: Insertable<DB['payeeChanges']> }>('/payee-changes', ({ body }) =>
+    dependencies.database.transaction().execute(async (transaction) => {
+      const now = dependencies.clock.now();
+      await transaction
+        .insertInto('payeeChanges')
+        .values({ ...body, status: 'applied', createdAt: now, dueAt: now })
+        .execute();
+      if (body.kind === 'bankgiro') {
+        await saveBankgiro(
+          transaction,
+          await getAssociationPayeeId(transaction, body.associationId),
+          body.bankgiro,
+        );
+      }
+    }),
+  );
+  // For tests that share a clock, and so cannot advance it by a week.
+  controlApp.post<{ Body: { associationId: string } }>('/established-offices', async ({ body }) => {
+    await dependencies.database
+      .updateTable('roleAssignments')
+      .set({ createdAt: new Date('2020-01-01') })
+      .where('associationId', '=', body.associationId)
+      .execute();
+  });
   controlApp.post<{ Body: { email: string } }>('/mails', ({ body }) =>
     fakes.mailer.requests.filter(({ to }) => to === body.email),
   );

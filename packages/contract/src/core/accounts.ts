@@ -17,9 +17,14 @@ import { associationSchema } from './associations.ts';
 
 export const membersLink = defineLink('admin/members');
 export const meLink = defineLink('me');
+export const newDeviceLink = defineLink('me/devices/:sessionId');
 
 export const accountsErrors = {
   SIGN_IN_CODE_INVALID: [400, 'The sign-in code is incorrect, expired or used'],
+  TOO_MANY_EMAIL_CODES: [
+    429,
+    'The address has received 10 codes. The latest is valid until another can be sent',
+  ],
   MAIL_UNAVAILABLE: [503, 'The SMTP server did not accept the message'],
 } as const;
 
@@ -27,6 +32,8 @@ export const accountsErrors = {
 export const DELETED_USER_NAME = 'Raderat konto';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+/** For an address with many recent requests or wrong guesses. */
+export const LONG_SIGN_IN_CODE_LENGTH = 16;
 
 const activeMembershipSchema = z.object({
   id: idSchema,
@@ -34,6 +41,8 @@ const activeMembershipSchema = z.object({
   householdId: idSchema.nullable(),
   apartmentNumber: z.string().nullable(),
   isPostingSuspended: z.boolean(),
+  /** True if the user has an office that this session gets only after identifying with BankID. */
+  needsBankId: z.boolean(),
   association: associationSchema,
 });
 export type ActiveMembership = z.infer<typeof activeMembershipSchema>;
@@ -86,7 +95,8 @@ export const signInEndpoint = defineEndpoint({
     code: z
       .string()
       .overwrite((text) => text.replace(/\s/g, ''))
-      .length(SIGN_IN_CODE_LENGTH),
+      .min(SIGN_IN_CODE_LENGTH)
+      .max(LONG_SIGN_IN_CODE_LENGTH),
     language: languageSchema,
     deviceName: createTextSchema(100),
   }),
@@ -173,6 +183,15 @@ export const listDevicesEndpoint = defineEndpoint({
   topics: ['session'],
   input: z.object({ cursor: cursorSchema }),
   output: createPageSchema(deviceSchema),
+});
+
+export const getDeviceEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/sessions/:sessionId',
+  access: 'user',
+  topics: ['session'],
+  input: z.object({ sessionId: idSchema }),
+  output: deviceSchema,
 });
 
 export const signOutDeviceEndpoint = defineEndpoint({

@@ -27,7 +27,6 @@ export const billingAuditActions = [
   'bankgiro_updated',
   'payee_onboarding_started',
   'payout_account_opened',
-  'payout_account_replaced',
   'billing_settings_updated',
 ] as const;
 
@@ -238,6 +237,8 @@ export const getPaymentSettingsEndpoint = defineEndpoint({
   output: z.object({
     bankgiro: z.string(),
     hasPayoutAccount: z.boolean(),
+    /** False if the caller must first request a payout account, and wait for that to take effect. */
+    canStartOnboarding: z.boolean(),
     onboardingStatus: allowUnknown(onboardingStatusSchema),
   }),
 });
@@ -252,13 +253,14 @@ const bankgiroSchema = z
       text === '' || (/^\d{3,4}-\d{4}$/.test(text) && hasValidLuhnDigit(text.replace('-', ''))),
   );
 
+/** Only an association's first way to be paid takes effect at once. Any other becomes a pending change. */
 export const updateBankgiroEndpoint = defineEndpoint({
   method: 'PUT',
   path: '/v1/payment-settings/bankgiro',
   access: 'manage_finance',
   topics: ['payees'],
   input: z.object({ bankgiro: bankgiroSchema }),
-  output: z.void(),
+  output: z.object({ isPending: z.boolean() }),
 });
 
 export const startAssociationOnboardingEndpoint = defineEndpoint({
@@ -279,7 +281,7 @@ export const openPayoutAccountEndpoint = defineEndpoint({
   output: z.object({ dashboardUrl: z.url() }),
 });
 
-/** Stops payments in the app until a new onboarding is completed. */
+/** Requests a new account. Once that takes effect, payments in the app stop until the caller has completed its onboarding. */
 export const replacePayoutAccountEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/payment-settings/payout-account/replacement',

@@ -41,6 +41,7 @@ export const listBoardTasksEndpoint = defineEndpoint({
     'inspections',
     'members',
     'messages',
+    'payees',
     'sales',
     'spaces',
   ],

@@ -8,6 +8,7 @@ import {
   createTestInvite,
   createTestResident,
   createTestUser,
+  signInWithCode,
 } from '../../../../server/test/factories/members.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import {
@@ -150,4 +151,15 @@ test('the back button returns from the code to the e-mail address', async () => 
   await pressBackButton();
 
   expect(await screen.findByDisplayValue(email)).toBeOnTheScreen();
+});
+
+test("a new device's notification signs it out with one tap", async () => {
+  const resident = await createTestResident();
+  await signInWithCode(resident.email);
+  await renderApp(resident, 'notifications');
+  await pressButton(/A new device has signed in/);
+
+  await pressButton('Sign out that device');
+
+  expect(await screen.findByText('That device is signed out')).toBeOnTheScreen();
 });

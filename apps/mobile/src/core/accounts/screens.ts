@@ -1,5 +1,6 @@
+import { newDeviceLink } from '@brf/contract/core/accounts';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
-import { DevicesScreen } from './devices-screen.tsx';
+import { DevicesScreen, NewDeviceScreen } from './devices-screen.tsx';
 import { LanguageScreen } from './language-screen.tsx';
 import { MembershipsScreen } from './memberships-screen.tsx';
 import { ProfileScreen } from './profile-screen.tsx';
@@ -9,6 +10,7 @@ export type AccountsParamList = {
   Profile: undefined;
   Language: undefined;
   Devices: undefined;
+  NewDevice: { sessionId: string };
 };
 
 export const accountsScreens: ScreenDefinitions<AccountsParamList> = {
@@ -28,6 +30,12 @@ export const accountsScreens: ScreenDefinitions<AccountsParamList> = {
     component: LanguageScreen,
     titleKey: 'accounts.language',
     path: 'me/language',
+    access: 'user',
+  },
+  NewDevice: {
+    component: NewDeviceScreen,
+    titleKey: 'accounts.newDevice',
+    path: newDeviceLink.pattern,
     access: 'user',
   },
   Devices: {

@@ -1,4 +1,5 @@
 import { signInEndpoint } from '@brf/contract/core/accounts';
+import { hasErrorCode } from '@brf/contract/errors';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import AtSign from 'lucide-react-native/icons/at-sign';
@@ -13,6 +14,7 @@ import { Text } from '../../ui/content/text.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
+import { BankIdSignInButton } from '../bank-id/bank-id-sign-in-button.tsx';
 import { CodeField } from './code-field.tsx';
 import { EmailField } from './email-field.tsx';
 import { useSignInRequests } from './queries.ts';
@@ -32,10 +34,20 @@ interface SignInScreenProps {
   onSignedIn: (credentials: Credentials) => Promise<void>;
 }
 
-function WelcomeStep({ onStart }: { onStart: () => void }): ReactNode {
+function WelcomeStep({
+  onStart,
+  onSignedIn,
+}: SignInScreenProps & { onStart: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScrollScreen footer={<Button label={t('accounts.signIn')} onPress={onStart} />}>
+    <ScrollScreen
+      footer={
+        <>
+          <Button label={t('accounts.signIn')} onPress={onStart} />
+          <BankIdSignInButton onSignedIn={onSignedIn} />
+        </>
+      }
+    >
       <WelcomeIllustration />
       <Text variant="title" align="center">
         {t('accounts.appName')}
@@ -49,10 +61,17 @@ function WelcomeStep({ onStart }: { onStart: () => void }): ReactNode {
 
 function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
   const { t } = useTranslation();
+  const { showError } = useFeedback();
   const { requestCode } = useSignInRequests();
   const form = useZodForm(emailFormSchema, { email: '' });
   const submitForm = form.handleSubmit(async ({ email }) => {
-    await requestCode(email);
+    await requestCode(email).catch((error: unknown) => {
+      // The latest code that the address has received is still valid.
+      if (!hasErrorCode(error, 'TOO_MANY_EMAIL_CODES')) {
+        throw error;
+      }
+      showError(error);
+    });
     onCodeSent(email);
   });
   return (
@@ -107,7 +126,9 @@ export function SignInScreen({ onSignedIn }: SignInScreenProps): ReactNode {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ ...headerOptions, title: t('accounts.signIn') }}>
         <Stack.Screen name="Welcome" options={{ headerShown: false }}>
-          {({ navigation }) => <WelcomeStep onStart={() => navigation.navigate('Email')} />}
+          {({ navigation }) => (
+            <WelcomeStep onSignedIn={onSignedIn} onStart={() => navigation.navigate('Email')} />
+          )}
         </Stack.Screen>
         <Stack.Screen name="Email">
           {({ navigation }) => (

@@ -28,6 +28,10 @@ const en = {
   languageHint: 'Also applies to notifications and e-mail.',
   devices: 'Signed-in devices',
   devicesHint: 'Sign out any device that you have lost or do not recognise.',
+  newDevice: 'New sign-in',
+  newDeviceHint: 'If this was not you, sign it out and change the password of your e-mail account.',
+  signOutDevice: 'Sign out that device',
+  deviceSignedOut: 'That device is signed out',
   thisDevice: 'This device',
   lastUsed: 'Last used {{date}}',
   signOutDeviceQuestion: 'Sign out {{deviceName}}?',
@@ -39,6 +43,7 @@ const en = {
   signOutMessage: 'Drafts and downloads are erased from this phone.',
   errors: {
     SIGN_IN_CODE_INVALID: 'The code is wrong or has expired. Try again or ask for a new one.',
+    TOO_MANY_EMAIL_CODES: 'No new code was sent. Use the one in the latest e-mail.',
     MAIL_UNAVAILABLE: 'The e-mail could not be sent. Check the address and try again.',
   },
 };
@@ -73,6 +78,10 @@ const sv: typeof en = {
   languageHint: 'Gäller även notiser och e-post.',
   devices: 'Inloggade enheter',
   devicesHint: 'Logga ut enheter som du har tappat bort eller inte känner igen.',
+  newDevice: 'Ny inloggning',
+  newDeviceHint: 'Om det inte var du, logga ut den och byt lösenord till ditt e-postkonto.',
+  signOutDevice: 'Logga ut den enheten',
+  deviceSignedOut: 'Den enheten är utloggad',
   thisDevice: 'Den här enheten',
   lastUsed: 'Senast använd {{date}}',
   signOutDeviceQuestion: 'Vill du logga ut {{deviceName}}?',
@@ -84,6 +93,7 @@ const sv: typeof en = {
   signOutMessage: 'Utkast och nedladdningar raderas från telefonen.',
   errors: {
     SIGN_IN_CODE_INVALID: 'Koden är fel eller har gått ut. Försök igen eller be om en ny.',
+    TOO_MANY_EMAIL_CODES: 'Ingen ny kod skickades. Använd den i det senaste mejlet.',
     MAIL_UNAVAILABLE: 'Mejlet kunde inte skickas. Kontrollera adressen och försök igen.',
   },
 };

@@ -1,4 +1,4 @@
-import { updateBankgiroEndpoint } from '@brf/contract/core/billing';
+import { paymentSettingsLink } from '@brf/contract/core/billing';
 import { APP_URL_PREFIX } from '@brf/contract/protocol/links';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setFakeBehaviour } from '../../../../server/test/clients/control-client.ts';
@@ -9,7 +9,11 @@ import {
   startTestPayment,
   submitTestCard,
 } from '../../../../server/test/factories/billing.ts';
-import { createTestFeeInvoice } from '../../../../server/test/factories/fees.ts';
+import {
+  createTestFeeInvoice,
+  createTestFeePayer,
+  setTestBankgiro,
+} from '../../../../server/test/factories/fees.ts';
 import {
   createTestGymResident,
   startTestGymSubscription,
@@ -17,13 +21,13 @@ import {
 import { createTestAssociation } from '../../../../server/test/factories/members.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp, restartApp, waitUntilStored } from '../../../test/test-phone.tsx';
-import { pressButton } from '../../../test/user-actions.ts';
+import { fillField, pressButton } from '../../../test/user-actions.ts';
 
 setUpServer();
 
 async function openFeeInvoice() {
   const fee = await createTestFeeInvoice();
-  await fee.admin.apiClient.callEndpoint(updateBankgiroEndpoint, { bankgiro: '999-9996' });
+  await setTestBankgiro(fee.admin, '999-9996');
   return { ...fee, phone: await renderApp(fee.resident, `payments/${fee.invoiceId}`) };
 }
 
@@ -136,11 +140,23 @@ test('the return link, which Android also delivers to the app, leaves the invoic
   const { phone } = await openFeeInvoice();
   phone.links.openBrowser = async (url) => {
     await submitTestCard(url);
-    phone.links.onUrl?.(APP_URL_PREFIX);
+    phone.links.receiveUrl(APP_URL_PREFIX);
   };
 
   await pressButton(/^Pay /);
   await screen.findByText('Thank you, the invoice is paid');
 
   expect(await screen.findByRole('button', { name: 'Show receipt' })).toBeOnTheScreen();
+});
+
+test('a new bankgiro number waits, and can be cancelled', async () => {
+  const { association } = await createTestFeePayer();
+  await renderApp(association.admin, paymentSettingsLink.buildPath({}));
+  await fillField('Bankgiro', '999-9996');
+  await pressButton('Save');
+  await screen.findByText('New bankgiro number: 999-9996');
+
+  await pressButton('Cancel the change');
+
+  expect(await screen.findByText('No change is waiting')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import {
   getPaymentSettingsEndpoint,
+  replacePayoutAccountEndpoint,
   startAssociationOnboardingEndpoint,
   updateBankgiroEndpoint,
   type OnboardingStatus,
@@ -10,6 +11,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { useScreenExit } from '../../navigation/use-screen-exit.ts';
+import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { Section } from '../../ui/content/section.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
@@ -17,22 +20,27 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import { PendingPayeeChanges } from '../payee-changes/payee-changes-screen.tsx';
 import { OnboardingButton } from './onboarding-button.tsx';
 import { PayoutAccountActions } from './payout-account-actions.tsx';
 
 interface OnboardingSectionProps {
   status: OnboardingStatus;
   hasPayoutAccount: boolean;
+  canStartOnboarding: boolean;
   refetchStatus: () => Promise<unknown>;
 }
 
 function OnboardingSection({
   status,
   hasPayoutAccount,
+  canStartOnboarding,
   refetchStatus,
 }: OnboardingSectionProps): ReactNode {
   const { t } = useTranslation();
   const startOnboarding = useEndpointMutation(startAssociationOnboardingEndpoint);
+  const requestAccount = useEndpointMutation(replacePayoutAccountEndpoint);
+  const needsOnboarding = status !== 'completed' && status !== 'providerMissing';
 
   return (
     <Section title={t('billing.settings.inApp')}>
@@ -44,7 +52,16 @@ function OnboardingSection({
           subtitle={t(`billing.settings.hints.${status}`)}
         />
       </ListGroup>
-      {status !== 'completed' && status !== 'providerMissing' && (
+      {needsOnboarding && !canStartOnboarding && (
+        <ConfirmationButton
+          variant="secondary"
+          label={t('payeeChanges.requestAccount')}
+          question={t('payeeChanges.requestAccountQuestion')}
+          message={t('payeeChanges.waitHint')}
+          onConfirm={() => requestAccount({})}
+        />
+      )}
+      {needsOnboarding && canStartOnboarding && (
         <OnboardingButton
           label={t('billing.settings.activate')}
           startOnboarding={() => startOnboarding({})}
@@ -64,15 +81,22 @@ function BankgiroForm({
   children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
+  const { replaceScreen } = useScreenExit();
   const closeAfterSave = useCloseAfterSave();
   const updateBankgiro = useEndpointMutation(updateBankgiroEndpoint);
   const form = useZodForm(updateBankgiroEndpoint.input, { bankgiro });
+
+  async function saveBankgiro(values: { bankgiro: string }): Promise<void> {
+    const request = updateBankgiro(values);
+    if ((await request).isPending) {
+      replaceScreen('PayeeChanges', undefined);
+    } else {
+      await closeAfterSave(request);
+    }
+  }
+
   return (
-    <FormScreen
-      form={form}
-      submitLabel={t('common.save')}
-      onSubmit={(values) => closeAfterSave(updateBankgiro(values))}
-    >
+    <FormScreen form={form} submitLabel={t('common.save')} onSubmit={saveBankgiro}>
       {children}
       <Section title={t('billing.settings.byBank')}>
         <TextField
@@ -92,12 +116,13 @@ export function PaymentSettingsScreen(): ReactNode {
   const query = useEndpointQuery(getPaymentSettingsEndpoint, {});
   return (
     <FormLoader query={query}>
-      {({ bankgiro, hasPayoutAccount, onboardingStatus }) => (
+      {({ bankgiro, onboardingStatus, ...account }) => (
         <BankgiroForm bankgiro={bankgiro}>
+          <PendingPayeeChanges />
           {onboardingStatus !== 'unknown' && (
             <OnboardingSection
               status={onboardingStatus}
-              hasPayoutAccount={hasPayoutAccount}
+              {...account}
               refetchStatus={query.refetch}
             />
           )}

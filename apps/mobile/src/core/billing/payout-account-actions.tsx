@@ -32,7 +32,7 @@ export function PayoutAccountActions(): ReactNode {
         variant="danger"
         label={t('billing.settings.replaceAccount')}
         question={t('billing.settings.replaceQuestion')}
-        message={t('billing.settings.replaceHint')}
+        message={`${t('payeeChanges.waitHint')} ${t('billing.settings.replaceHint')}`}
         onConfirm={() => replaceAccount({})}
       />
     </>

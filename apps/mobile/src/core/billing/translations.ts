@@ -157,7 +157,6 @@ const en = {
     billing_settings_updated: 'Changed reminders, VAT or cards',
     bankgiro_updated: 'Changed the bankgiro number',
     payout_account_opened: 'Opened the payout account',
-    payout_account_replaced: 'Replaced the payout account',
     payee_onboarding_started: 'Opened the payment service’s registration',
   },
   errors: {
@@ -332,7 +331,6 @@ const sv: typeof en = {
     billing_settings_updated: 'Ändrade påminnelser, moms eller kort',
     bankgiro_updated: 'Ändrade bankgironumret',
     payout_account_opened: 'Öppnade utbetalningskontot',
-    payout_account_replaced: 'Bytte utbetalningskonto',
     payee_onboarding_started: 'Öppnade registreringen hos betaltjänsten',
   },
   errors: {

@@ -203,7 +203,7 @@ test('a link to another post keeps the comment that is being typed', async () =>
   const phone = await renderApp(resident, `posts/${firstPost.id}`);
   await fillField('Write a comment', 'Unsent comment');
 
-  await act(() => phone.links.onUrl?.(`minbrf://posts/${secondPost.id}`));
+  await act(() => phone.links.receiveUrl(`minbrf://posts/${secondPost.id}`));
   await screen.findByText('Second post');
   await pressBackButton();
 

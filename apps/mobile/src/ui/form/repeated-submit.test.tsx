@@ -162,7 +162,7 @@ test('a draft that is published again during its upload creates one post', async
 
 test('an upload that finishes after Back closes no other screen', async () => {
   const { phone, finishUpload } = await leaveDuringUpload();
-  await act(() => phone.links.onUrl?.('minbrf://faults/new'));
+  await act(() => phone.links.receiveUrl('minbrf://faults/new'));
   await screen.findByLabelText('Description');
 
   finishUpload();

@@ -7,6 +7,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession, useSignOut } from '../../api/session-context.ts';
+import { useBankIdSettingsItems } from '../../core/bank-id/bank-id-screen.tsx';
 import { LeaderboardNameSwitch } from '../../modules/consumption/leaderboard-name-switch.tsx';
 import { contactsSettingsItems } from '../../modules/contacts/menu-items.ts';
 import { Menu } from '../../navigation/menu.tsx';
@@ -41,6 +42,7 @@ export function MeScreen(): ReactNode {
   const { confirmAction } = useFeedback();
   const { user } = useSession();
   const signOut = useSignOut();
+  const bankIdItems = useBankIdSettingsItems();
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -66,7 +68,7 @@ export function MeScreen(): ReactNode {
       </ListGroup>
       <FormerResidentSection />
       <Menu items={menuItems} />
-      <Menu title={t('accounts.settings')} items={settingsItems} />
+      <Menu title={t('accounts.settings')} items={[...bankIdItems, ...settingsItems]} />
       <ListGroup>
         <LeaderboardNameSwitch />
       </ListGroup>

@@ -6,7 +6,10 @@ import { selectLocalDate } from '../associations/local-date.ts';
 import { hasAccessOn, hasMovedOut } from '../households/occupancy.ts';
 import { selectAssignedRole, selectRemainingAdmins, selectRole } from './roles/read-roles.ts';
 
-type ActiveMembershipRow = Omit<MemberActor, 'sessionId' | 'language' | 'formerHousehold'>;
+type ActiveMembershipRow = Omit<
+  MemberActor,
+  'sessionId' | 'language' | 'formerHousehold' | 'needsBankId'
+>;
 
 /**
  * The memberships that give access at `now`, as a subquery named `activeMemberships`.

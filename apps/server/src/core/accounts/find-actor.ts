@@ -1,3 +1,4 @@
+import { hasAccess } from '@brf/contract/protocol/access';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Dependencies } from '../../dependencies.ts';
@@ -28,6 +29,9 @@ const loadSession = createBatchQuery(
           'sessions.membershipId',
           'sessions.expiresAt',
           'users.language',
+          sql<boolean>`not is_bank_id_verified and (select true from bank_id_links where user_id = users.id) is not null`.as(
+            'lacksBankId',
+          ),
           sql<Omit<MemberActor, keyof UserActor> | null>`to_json(active_memberships)`.as(
             'membership',
           ),
@@ -39,7 +43,7 @@ const loadSession = createBatchQuery(
 
 /** Loads the session's user and membership in one query, and extends the session at most once a day. */
 export async function findActorByTokenHash(
-  { database, clock }: Dependencies,
+  { database, clock, identityProvider }: Dependencies,
   tokenHash: Buffer,
 ): Promise<Actor | null> {
   const now = clock.now();
@@ -51,7 +55,7 @@ export async function findActorByTokenHash(
     return null;
   }
 
-  const { expiresAt, membershipId, membership, ...user } = session;
+  const { expiresAt, membershipId, membership, lacksBankId, ...user } = session;
   if (new Date(expiresAt) < addMilliseconds(now, SESSION_LIFETIME_MS - DAY_MS)) {
     await database
       .updateTable('sessions')
@@ -62,6 +66,10 @@ export async function findActorByTokenHash(
   if (membership === null && membershipId !== null) {
     const formerMemberships = await listFormerMemberships(database, now, user.userId);
     return { ...user, ...formerMemberships.find((former) => former.membershipId === membershipId) };
+  }
+  // Without a broker, nobody could regain their office.
+  if (lacksBankId && identityProvider !== null && hasAccess('open_board_area', membership)) {
+    return { ...user, ...membership, role: 'resident', needsBankId: true };
   }
   return { ...user, ...membership };
 }

@@ -1,5 +1,6 @@
 import { DELETED_USER_NAME } from '@brf/contract/core/accounts';
 import { type PersonalDataRules } from '../features/personal-data-rules.ts';
+import { deleteExpiredFormerOfficers } from './roles/recent-officers.ts';
 
 export const accountsPersonalDataRules: PersonalDataRules = {
   selectExportedRows(database, user) {
@@ -9,6 +10,10 @@ export const accountsPersonalDataRules: PersonalDataRules = {
       memberships: database.selectFrom('memberships').selectAll().where('userId', '=', user.userId),
       roleAssignments: database
         .selectFrom('roleAssignments')
+        .selectAll()
+        .where('userId', '=', user.userId),
+      formerOfficers: database
+        .selectFrom('formerOfficers')
         .selectAll()
         .where('userId', '=', user.userId),
       sessions: database
@@ -24,6 +29,7 @@ export const accountsPersonalDataRules: PersonalDataRules = {
   async eraseRows(transaction, user) {
     const email = transaction.selectFrom('users').select('email').where('id', '=', user.userId);
     await transaction.deleteFrom('signInCodes').where('email', '=', email).execute();
+    await transaction.deleteFrom('formerOfficers').where('userId', '=', user.userId).execute();
     await transaction.deleteFrom('sessions').where('userId', '=', user.userId).execute();
     await transaction
       .updateTable('memberships')
@@ -46,7 +52,8 @@ export const accountsPersonalDataRules: PersonalDataRules = {
   },
   erasedTopics: [],
   async deleteExpiredRows(database, now) {
-    await database.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
+    await deleteExpiredFormerOfficers(database, now);
+    await database.deleteFrom('signInCodes').where('countedUntil', '<=', now).execute();
     await database.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
   },
 };

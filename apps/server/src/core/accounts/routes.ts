@@ -1,5 +1,6 @@
 import {
   chooseLanguageEndpoint,
+  getDeviceEndpoint,
   getSessionEndpoint,
   listDevicesEndpoint,
   reportDeviceLanguageEndpoint,
@@ -13,7 +14,7 @@ import {
 } from '@brf/contract/core/accounts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { listDevices, signOutDevice } from './devices.ts';
+import { getDevice, listDevices, signOutDevice } from './devices.ts';
 import { applyDeviceLanguage, chooseLanguage } from './language.ts';
 import { getSession, switchMembership } from './sessions.ts';
 import { requestSignInCode, signIn } from './sign-in.ts';
@@ -45,6 +46,9 @@ export function registerAccountsRoutes(router: Router, dependencies: Dependencie
   );
   router.registerRoute(listDevicesEndpoint, ({ actor, input }) =>
     listDevices(dependencies, actor, input.cursor),
+  );
+  router.registerRoute(getDeviceEndpoint, ({ actor, input }) =>
+    getDevice(dependencies, actor, input.sessionId),
   );
   router.registerRoute(signOutDeviceEndpoint, ({ actor, input }) =>
     signOutDevice(dependencies, actor, input.sessionId),

@@ -18,6 +18,7 @@ import { selectRole } from './roles/read-roles.ts';
 export const SESSION_LIFETIME_MS = 180 * DAY_MS;
 
 export interface NewSession {
+  sessionId: string;
   token: string;
   membershipId: string | null;
 }
@@ -63,24 +64,24 @@ async function markMembershipOpened(
 export async function createSession(
   transaction: Transaction,
   clock: Clock,
-  { userId, deviceName }: { userId: string; deviceName: string },
+  session: { userId: string; deviceName: string; isBankIdVerified?: boolean },
 ): Promise<NewSession> {
   const now = clock.now();
-  const [membershipId = null] = await listSelectableMembershipIds(transaction, now, userId);
+  const [membershipId = null] = await listSelectableMembershipIds(transaction, now, session.userId);
   const token = generateToken();
-  await transaction
+  const { sessionId } = await transaction
     .insertInto('sessions')
     .values({
-      userId,
+      ...session,
       membershipId,
-      deviceName,
       tokenHash: hashToken(token),
       createdAt: now,
       expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
     })
-    .execute();
+    .returning('id as sessionId')
+    .executeTakeFirstOrThrow();
   await markMembershipOpened(transaction, membershipId);
-  return { token, membershipId };
+  return { sessionId, token, membershipId };
 }
 
 /** Call it before inserting a row that references the session, which a concurrent sign-out can delete. */
@@ -160,6 +161,7 @@ export async function getSession(
       householdId: actor.householdId,
       apartmentNumber,
       isPostingSuspended: actor.isPostingSuspended,
+      needsBankId: actor.needsBankId ?? false,
       association,
     },
   };

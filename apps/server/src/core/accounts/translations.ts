@@ -15,8 +15,14 @@ const en = {
         `Enter ${code} on the web page to delete your Min BRF account permanently.`,
     },
   },
+  newDeviceTitle: 'A new device has signed in to your account',
+  formatNewDevice: (deviceName: string): string =>
+    `${deviceName}. If this was not you, sign it out.`,
+  codeValidity: 'The code is valid for 10 minutes.',
+  longCodeValidity:
+    'The code is valid for an hour. It is longer than usual because of many attempts with this address.',
   codeFooter:
-    'The code is valid for 10 minutes.\n\nNever give the code to anyone else. If you did not ask for it, you can ignore this message.',
+    'Never give the code to anyone else. If you did not ask for it, you can ignore this message.',
 };
 
 const sv: typeof en = {
@@ -36,8 +42,13 @@ const sv: typeof en = {
         `Ange ${code} på webbsidan för att radera ditt konto i Min BRF permanent.`,
     },
   },
+  newDeviceTitle: 'En ny enhet har loggat in på ditt konto',
+  formatNewDevice: (deviceName) => `${deviceName}. Logga ut den om det inte var du.`,
+  codeValidity: 'Koden gäller i 10 minuter.',
+  longCodeValidity:
+    'Koden gäller i en timme. Den är längre än vanligt eftersom många försök har gjorts med den här adressen.',
   codeFooter:
-    'Koden gäller i 10 minuter.\n\nLämna aldrig ut koden till någon annan. Om du inte har bett om den kan du bortse från det här meddelandet.',
+    'Lämna aldrig ut koden till någon annan. Om du inte har bett om den kan du bortse från det här meddelandet.',
 };
 
 export const accountsTranslations = { en, sv };

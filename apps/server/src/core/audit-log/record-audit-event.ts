@@ -10,7 +10,7 @@ import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
 export async function recordAuditEvent(
   transaction: Transaction,
   clock: Clock,
-  actor: AdminOrOperator,
+  actor: Pick<AdminOrOperator, 'associationId' | 'membershipId'>,
   action: AuditAction,
   subject: string | { membershipId: string; name: string },
 ): Promise<void> {

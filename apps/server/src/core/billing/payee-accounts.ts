@@ -141,13 +141,13 @@ export async function createDashboardUrl(
 
 /**
  * The only function that replaces a payout account. Payments stop until the next onboarding has
- * created a new one, and completed payments stay on the old one. Returns false if the payee has none.
+ * created a new one, and completed payments stay on the old one.
  */
 export async function replacePayoutAccount(
   transaction: Transaction,
   dependencies: DatabaseDependencies,
   payeeId: string,
-): Promise<boolean> {
+): Promise<void> {
   const pendingInvoices = await transaction
     .selectFrom('payments')
     .innerJoin('invoices', 'invoices.id', 'payments.invoiceId')
@@ -160,7 +160,7 @@ export async function replacePayoutAccount(
     dependencies,
     pendingInvoices.map(({ id }) => id),
   );
-  const { numUpdatedRows } = await transaction
+  await transaction
     .updateTable('payees')
     .set({
       providerAccountId: null,
@@ -169,8 +169,7 @@ export async function replacePayoutAccount(
     })
     .where('id', '=', payeeId)
     .where('providerAccountId', 'is not', null)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+    .execute();
 }
 
 export async function saveAccountCursor(

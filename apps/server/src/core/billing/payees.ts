@@ -4,6 +4,7 @@ import type { Selectable } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB, PayeeStatus } from '../../infrastructure/database/schema.generated.ts';
+import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import type { PaymentProvider } from '../../integrations/payment-provider/payment-provider.ts';
 
 const onboardingStatuses: Record<PayeeStatus, OnboardingStatus> = {
@@ -40,6 +41,20 @@ export async function createPayee(
   payee: { kind: 'seller' | 'supplier'; name: string },
 ): Promise<{ id: string }> {
   return transaction.insertInto('payees').values(payee).returning('id').executeTakeFirstOrThrow();
+}
+
+/** The association's payee has the association's id. */
+export async function saveBankgiro(
+  transaction: Transaction,
+  associationId: string,
+  bankgiro: string,
+): Promise<void> {
+  await transaction
+    .updateTable('payees')
+    .set({ bankgiro })
+    .where('id', '=', associationId)
+    .execute();
+  await publishChange(transaction, { associationId, topic: 'payees' });
 }
 
 export async function renamePayee(

@@ -1,19 +1,16 @@
-import { accountingLink, type getPaymentSettingsEndpoint } from '@brf/contract/core/billing';
+import { type getPaymentSettingsEndpoint } from '@brf/contract/core/billing';
+import { ApiError } from '@brf/contract/errors';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
-import { sendNotifications } from '../notifications/send-notifications.ts';
-import {
-  createDashboardUrl,
-  replacePayoutAccount,
-  startPayeeOnboarding,
-} from './payee-accounts.ts';
+import { lockLedger } from './ledger/journal.ts';
+import { createDashboardUrl, startPayeeOnboarding } from './payee-accounts.ts';
+import { requestPayeeChange } from './payee-changes/payee-changes.ts';
+import { canStartOnboarding, hasHadWayToBePaid } from './payee-changes/read-payee-changes.ts';
 import { refreshOnboardingStatus } from './payee-status.ts';
-import { getAssociationPayeeId, getPayee } from './payees.ts';
+import { getAssociationPayeeId, getPayee, saveBankgiro } from './payees.ts';
 import { getReturnUrl } from './return-page.ts';
-import { billingTranslations } from './translations.ts';
 
 export async function getPaymentSettings(
   dependencies: Dependencies,
@@ -24,21 +21,37 @@ export async function getPaymentSettings(
   return {
     bankgiro,
     hasPayoutAccount: dependencies.paymentProvider !== null && providerAccountId !== null,
+    canStartOnboarding: await canStartOnboarding(dependencies.database, actor),
     onboardingStatus: await refreshOnboardingStatus(dependencies, payeeId),
   };
 }
 
 export async function updateBankgiro(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   actor: MemberActor,
   bankgiro: string,
-): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const payeeId = await getAssociationPayeeId(transaction, actor.associationId);
-    await transaction.updateTable('payees').set({ bankgiro }).where('id', '=', payeeId).execute();
-    await recordAuditEvent(transaction, clock, actor, 'bankgiro_updated', bankgiro);
-    await publishChange(transaction, { associationId: actor.associationId, topic: 'payees' });
+): Promise<{ isPending: boolean }> {
+  const { associationId } = actor;
+  const isPending = await dependencies.database.transaction().execute(async (transaction) => {
+    await lockLedger(transaction, associationId);
+    const payee = await getPayee(
+      transaction,
+      await getAssociationPayeeId(transaction, associationId),
+    );
+    if (payee.bankgiro === bankgiro) {
+      return false;
+    }
+    if (await hasHadWayToBePaid(transaction, associationId)) {
+      return true;
+    }
+    await saveBankgiro(transaction, associationId, bankgiro);
+    await recordAuditEvent(transaction, dependencies.clock, actor, 'bankgiro_updated', bankgiro);
+    return false;
   });
+  if (isPending) {
+    await requestPayeeChange(dependencies, actor, { kind: 'bankgiro', bankgiro });
+  }
+  return { isPending };
 }
 
 export async function startAssociationOnboarding(
@@ -47,6 +60,9 @@ export async function startAssociationOnboarding(
 ): Promise<{ onboardingUrl: string }> {
   const { database, clock } = dependencies;
   const payeeId = await getAssociationPayeeId(database, actor.associationId);
+  if (!(await canStartOnboarding(database, actor))) {
+    throw new ApiError('PAYOUT_ACCOUNT_NOT_APPROVED');
+  }
   const { email } = await database
     .selectFrom('users')
     .select('email')
@@ -79,29 +95,4 @@ export async function openAssociationPayoutAccount(
       recordAuditEvent(transaction, clock, actor, 'payout_account_opened', ''),
     );
   return { dashboardUrl };
-}
-
-export async function replaceAssociationPayoutAccount(
-  dependencies: Dependencies,
-  actor: MemberActor,
-): Promise<void> {
-  const { associationId } = actor;
-  await dependencies.database.transaction().execute(async (transaction) => {
-    const payeeId = await getAssociationPayeeId(transaction, associationId);
-    if (!(await replacePayoutAccount(transaction, dependencies, payeeId))) {
-      return;
-    }
-    await recordAuditEvent(transaction, dependencies.clock, actor, 'payout_account_replaced', '');
-    await sendNotifications(transaction, dependencies, [
-      {
-        associationId,
-        recipients: { access: 'read_finance' },
-        category: 'payments',
-        path: accountingLink.buildPath({}),
-        getText: (language) => billingTranslations[language].payoutAccountReplaced,
-        sendsMail: true,
-      },
-    ]);
-    await publishChange(transaction, { associationId, topic: 'payees' });
-  });
 }

@@ -28,10 +28,10 @@ import {
   getOwnStatementScope,
   listStatement,
 } from './ledger/statement.ts';
+import { requestPayeeChange } from './payee-changes/payee-changes.ts';
 import {
   getPaymentSettings,
   openAssociationPayoutAccount,
-  replaceAssociationPayoutAccount,
   startAssociationOnboarding,
   updateBankgiro,
 } from './payment-settings.ts';
@@ -76,7 +76,7 @@ export function registerBillingRoutes(router: Router, dependencies: Dependencies
     openAssociationPayoutAccount(dependencies, actor),
   );
   router.registerRoute(replacePayoutAccountEndpoint, ({ actor }) =>
-    replaceAssociationPayoutAccount(dependencies, actor),
+    requestPayeeChange(dependencies, actor, { kind: 'payout_account', bankgiro: '' }),
   );
   registerReturnPage(router.app);
 }

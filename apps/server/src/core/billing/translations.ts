@@ -1,9 +1,4 @@
 const en = {
-  returnPage: {
-    title: 'Continue in the app',
-    body: 'You can close this page. The app shows the result.',
-    openApp: 'Open the app',
-  },
   issuedTitle: 'You have a new invoice',
   overdueTitle: 'A reminder about an invoice',
   reopenedTitle: 'Your bank reversed a payment, so an invoice is unpaid',
@@ -16,10 +11,6 @@ const en = {
   transferFailed: {
     title: 'A refund or payout failed',
     body: 'The payment service did not complete it. Open the list to try again.',
-  },
-  payoutAccountReplaced: {
-    title: 'The payout account is being replaced',
-    body: 'Payments in the app are stopped until a new account is activated. The audit log shows who replaced it.',
   },
   returnedChargebackTitle: 'Your bank has changed its decision on a payment',
   formatReturnedChargeback: (title: string, amount: string): string =>
@@ -69,11 +60,6 @@ const en = {
 };
 
 const sv: typeof en = {
-  returnPage: {
-    title: 'Fortsätt i appen',
-    body: 'Du kan stänga den här sidan. Resultatet visas i appen.',
-    openApp: 'Öppna appen',
-  },
   issuedTitle: 'Du har en ny faktura',
   overdueTitle: 'Påminnelse om en faktura',
   reopenedTitle: 'Din bank har återfört en betalning, så en faktura är obetald',
@@ -85,10 +71,6 @@ const sv: typeof en = {
   transferFailed: {
     title: 'En återbetalning eller utbetalning misslyckades',
     body: 'Betaltjänsten genomförde den inte. Öppna listan för att försöka igen.',
-  },
-  payoutAccountReplaced: {
-    title: 'Utbetalningskontot byts ut',
-    body: 'Betalningar i appen är stoppade tills ett nytt konto har aktiverats. Händelseloggen visar vem som bytte det.',
   },
   returnedChargebackTitle: 'Din bank har ändrat sitt beslut om en betalning',
   formatReturnedChargeback: (title, amount) =>

@@ -12,6 +12,7 @@ export const pageLinkPaths: Record<PageLinkKind, string> = {
   service_order: '/supplier/service-order',
   grocery_order: '/supplier/grocery-order',
   fault: '/contractor/fault',
+  payee_change: '/board/payee-change',
   inspection: '/inspector/round',
 };
 

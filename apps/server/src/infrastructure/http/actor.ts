@@ -22,6 +22,8 @@ export interface MemberActor extends UserActor {
   /** Null unless the household occupies its apartment today. */
   householdId: string | null;
   apartmentId: string | null;
+  /** Set if the user has an office that `role` omits until the session identifies with BankID. */
+  needsBankId?: boolean;
   /** Set for a former resident. `leftAt` is null if the whole household moved out. */
   formerHousehold?: { id: string; leftAt: Date | null };
 }

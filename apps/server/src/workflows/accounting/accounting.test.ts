@@ -1,4 +1,3 @@
-import { updateBankgiroEndpoint } from '@brf/contract/core/billing';
 import {
   downloadNoticesEndpoint,
   getAssociationInvoiceEndpoint,
@@ -20,7 +19,11 @@ import {
   payTestInvoice,
   sendTestChargeEvent,
 } from '../../../test/factories/billing.ts';
-import { createTestFeeInvoice, createTestFeePayer } from '../../../test/factories/fees.ts';
+import {
+  createTestFeeInvoice,
+  createTestFeePayer,
+  setTestBankgiro,
+} from '../../../test/factories/fees.ts';
 import { createTestGymResident, startTestGymSubscription } from '../../../test/factories/gym.ts';
 import { createTestReservation } from '../../../test/factories/marketplace.ts';
 import { createTestResident, type TestUser } from '../../../test/factories/members.ts';
@@ -135,7 +138,7 @@ test('a manual payment and a void are recorded in the audit log', async () => {
 test('the notices have a page per unpaid invoice, with bankgiro and OCR reference', async () => {
   const { resident, admin, ocr } = await createTestFeeInvoice();
   await createTestFeeInvoice(await createTestResident(resident.association));
-  await admin.apiClient.callEndpoint(updateBankgiroEndpoint, { bankgiro: '9999996' });
+  await setTestBankgiro(admin, '999-9996');
 
   const { content } = await admin.apiClient.downloadFile(downloadNoticesEndpoint, {
     month: '2027-03',

@@ -12,14 +12,16 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { publishChange, publishDisconnect } from '../../infrastructure/realtime/publish.ts';
 import { features } from '../features.ts';
+import { announceRoleChange } from './announce-role-change.ts';
 
 /** An office ends with its holder's last membership. The last admin gets one without a household instead. */
 async function endRoles(
   transaction: Transaction,
-  now: Date,
+  dependencies: Dependencies,
   membership: MembershipRow,
 ): Promise<void> {
-  const { associationId, householdId } = membership;
+  const { id: membershipId, associationId, householdId } = membership;
+  const now = dependencies.clock.now();
   await lockOffices(transaction, associationId);
   if (householdId === null) {
     await deleteCaretakerRole(transaction, membership);
@@ -28,9 +30,20 @@ async function endRoles(
     return;
   }
 
-  const office = await deleteOffice(transaction, membership);
+  const office = await deleteOffice(transaction, now, membership);
   if (office === 'admin' && !(await hasRemainingAdmin(transaction, now, associationId))) {
     await assignOffice(transaction, now, membership, { role: 'admin', endsOn: null });
+  } else if (office !== undefined) {
+    const { name } = await transaction
+      .selectFrom('users')
+      .select('name')
+      .where('id', '=', membership.userId)
+      .executeTakeFirstOrThrow();
+    await announceRoleChange(transaction, dependencies, associationId, {
+      membershipId,
+      name,
+      role: 'resident',
+    });
   }
 }
 
@@ -47,7 +60,7 @@ export async function endMembership(
   }
 
   const { associationId, householdId, userId } = membership;
-  await endRoles(transaction, now, membership);
+  await endRoles(transaction, dependencies, membership);
   await openRemainingMembership(transaction, now, membership);
   for (const feature of features) {
     await feature.endMembership?.(transaction, dependencies, membership);

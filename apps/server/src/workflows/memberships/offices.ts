@@ -21,6 +21,7 @@ import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange, publishDisconnect } from '../../infrastructure/realtime/publish.ts';
+import { announceRoleChange } from './announce-role-change.ts';
 import { endMembership } from './end-membership.ts';
 import { membershipsTranslations } from './translations.ts';
 
@@ -57,7 +58,7 @@ async function endOffice(
   holder: RoleHolder,
   today: string,
 ): Promise<void> {
-  await deleteOffice(transaction, holder);
+  await deleteOffice(transaction, dependencies.clock.now(), holder);
   const externalMembership = await transaction
     .selectFrom('memberships')
     .select('id')
@@ -92,6 +93,12 @@ export async function changeRole(
       .where('endedAt', 'is', null)
       .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { membershipId }));
 
+    const name = member.isPending || member.name === '' ? member.email : member.name;
+    await announceRoleChange(transaction, dependencies, associationId, {
+      membershipId,
+      name,
+      role,
+    });
     if (role === 'resident') {
       await endOffice(transaction, dependencies, member, today);
     } else {
@@ -100,7 +107,6 @@ export async function changeRole(
     await assertRemainingAdmin(transaction, clock.now(), associationId);
 
     const action = role === 'resident' ? 'role_revoked' : (`${role}_role_granted` as const);
-    const name = member.isPending || member.name === '' ? member.email : member.name;
     await recordAuditEvent(transaction, clock, actor, action, { membershipId, name });
     await publishOfficeChange(transaction, member);
   });
@@ -135,6 +141,11 @@ export async function appointOfficer(
         getText: (language) => membershipsTranslations[language].formatAppointment(email),
       },
     ]);
+    await announceRoleChange(transaction, dependencies, associationId, {
+      membershipId,
+      name: email,
+      role: term.role,
+    });
     await recordAuditEvent(transaction, clock, actor, `${term.role}_role_granted`, {
       membershipId,
       name: email,

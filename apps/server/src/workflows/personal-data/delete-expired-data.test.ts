@@ -34,7 +34,7 @@ async function runJobAt(time: string) {
 }
 
 test.each([
-  ['signInCodes', '2027-02-01T08:09:00Z', '2027-02-01T08:11:00Z'],
+  ['signInCodes', '2027-02-01T08:59:00Z', '2027-02-01T09:01:00Z'],
   ['attempts', '2027-02-01T08:59:00Z', '2027-02-01T09:01:00Z'],
   ['waitlistEntries', '2027-02-01T17:59:00Z', '2027-02-01T18:01:00Z'],
   ['sessions', '2027-07-31T07:59:00Z', '2027-07-31T08:01:00Z'],

@@ -11,14 +11,16 @@ export const cases = [
   defineCase(accounts.chooseLanguageEndpoint, { access: 'user' }),
   defineCase(accounts.reportDeviceLanguageEndpoint, { access: 'user' }),
   defineCase(accounts.listDevicesEndpoint, { access: 'user' }),
-  defineCase(accounts.signOutDeviceEndpoint, {
-    access: 'user',
-    isPrivate: true,
-    async createInput({ apiClient }) {
-      const { items } = await apiClient.callEndpoint(accounts.listDevicesEndpoint, {});
-      return { sessionId: String(items[0]?.id) };
-    },
-  }),
+  ...[accounts.getDeviceEndpoint, accounts.signOutDeviceEndpoint].map((endpoint) =>
+    defineCase(endpoint, {
+      access: 'user',
+      isPrivate: true,
+      async createInput({ apiClient }) {
+        const { items } = await apiClient.callEndpoint(accounts.listDevicesEndpoint, {});
+        return { sessionId: String(items[0]?.id) };
+      },
+    }),
+  ),
   defineCase(accounts.switchMembershipEndpoint, {
     access: 'user',
     isPrivate: true,

@@ -53,7 +53,12 @@ export async function saveOffice(
       conflict
         .columns(['associationId', 'userId'])
         .where('role', '<>', sql.lit('caretaker'))
-        .doUpdateSet({ role, endsOn }),
+        // The time as auditor does not count as time on the board.
+        .doUpdateSet({
+          role,
+          endsOn,
+          createdAt: sql`case when role_assignments.role = 'auditor' then ${now} else role_assignments.created_at end`,
+        }),
     )
     .execute();
 }
@@ -61,6 +66,7 @@ export async function saveOffice(
 /** Returns the office that the holder had, if any. */
 export async function deleteOffice(
   transaction: Transaction,
+  now: Date,
   { associationId, userId }: RoleHolder,
 ): Promise<AssignedRole | undefined> {
   const assignment = await transaction
@@ -70,6 +76,15 @@ export async function deleteOffice(
     .where('role', '<>', 'caretaker')
     .returning('role')
     .executeTakeFirst();
+  if (assignment !== undefined) {
+    await transaction
+      .insertInto('formerOfficers')
+      .values({ associationId, userId, endedAt: now })
+      .onConflict((conflict) =>
+        conflict.columns(['associationId', 'userId']).doUpdateSet({ endedAt: now }),
+      )
+      .execute();
+  }
   return assignment?.role;
 }
 

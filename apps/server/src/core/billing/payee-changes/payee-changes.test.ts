@@ -1,0 +1,194 @@
+import { changeRoleEndpoint } from '@brf/contract/core/associations';
+import {
+  getPaymentSettingsEndpoint,
+  replacePayoutAccountEndpoint,
+  startAssociationOnboardingEndpoint,
+  updateBankgiroEndpoint,
+} from '@brf/contract/core/billing';
+import {
+  approvePayeeChangeEndpoint,
+  cancelPayeeChangeEndpoint,
+  listPayeeChangesEndpoint,
+} from '@brf/contract/core/payee-changes';
+import { expect, test } from 'vitest';
+import {
+  listMails,
+  runJobs,
+  runScheduledJob,
+  setServerTime,
+} from '../../../../test/clients/control-client.ts';
+import { onboardTestAssociation } from '../../../../test/factories/billing.ts';
+import {
+  createTestAssociation,
+  createTestOfficer,
+  createTestResidentOfficer,
+  type TestAssociation,
+  type TestUser,
+} from '../../../../test/factories/members.ts';
+import { listTestNotifications } from '../../../../test/factories/notifications.ts';
+import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
+import { applyPayeeChangesJob } from './feature.ts';
+
+await setUpTestServer();
+
+const OLD_NUMBER = '5555-5551';
+const NEW_NUMBER = '999-9996';
+
+function updateBankgiro({ apiClient }: TestUser, bankgiro: string) {
+  return apiClient.callEndpoint(updateBankgiroEndpoint, { bankgiro });
+}
+
+async function getBankgiro({ admin }: TestAssociation) {
+  return (await admin.apiClient.callEndpoint(getPaymentSettingsEndpoint, {})).bankgiro;
+}
+
+/** The board member has held office for eight days when this returns. */
+async function createBoard() {
+  const association = await createTestAssociation();
+  await updateBankgiro(association.admin, OLD_NUMBER);
+  const boardMember = await createTestOfficer(association, 'board_member');
+  await setServerTime('2027-02-09T08:00:00Z');
+  return { association, admin: association.admin, boardMember };
+}
+
+async function requestChange(admin: TestUser) {
+  await updateBankgiro(admin, NEW_NUMBER);
+  const [{ id }] = await admin.apiClient.callEndpoint(listPayeeChangesEndpoint, {});
+  return { changeId: id };
+}
+
+async function runJobAt(time: string) {
+  await setServerTime(time);
+  await runScheduledJob(applyPayeeChangesJob);
+}
+
+test("an association's first bankgiro number takes effect at once", async () => {
+  const association = await createTestAssociation();
+
+  await updateBankgiro(association.admin, OLD_NUMBER);
+
+  expect(await getBankgiro(association)).toBe(OLD_NUMBER);
+});
+
+test.each([
+  { time: '2027-02-12T07:59:00Z', expected: OLD_NUMBER },
+  { time: '2027-02-12T08:01:00Z', expected: NEW_NUMBER },
+])('a replacement waits 72 hours: at $time the number is $expected', async ({ time, expected }) => {
+  const { association, admin } = await createBoard();
+  await requestChange(admin);
+
+  await runJobAt(time);
+
+  expect(await getBankgiro(association)).toBe(expected);
+});
+
+test('a number that follows a removed one also waits', async () => {
+  const { admin } = await createBoard();
+  await updateBankgiro(admin, '');
+  await runJobAt('2027-02-13T08:00:00Z');
+
+  expect(await updateBankgiro(admin, NEW_NUMBER)).toEqual({ isPending: true });
+});
+
+test('a first number waits if the association has a payout account', async () => {
+  const association = await createTestAssociation();
+  await onboardTestAssociation(association);
+
+  expect(await updateBankgiro(association.admin, NEW_NUMBER)).toEqual({ isPending: true });
+});
+
+test("an established board member's approval takes effect at once", async () => {
+  const { association, admin, boardMember } = await createBoard();
+
+  await boardMember.apiClient.callEndpoint(approvePayeeChangeEndpoint, await requestChange(admin));
+
+  expect(await getBankgiro(association)).toBe(NEW_NUMBER);
+});
+
+test.each([
+  { title: 'the requester', createApprover: async ({ admin }: TestAssociation) => admin },
+  {
+    title: 'a new board member',
+    createApprover: (association: TestAssociation) => createTestOfficer(association, 'admin'),
+  },
+  {
+    title: 'an auditor who has just joined the board',
+    async createApprover(association: TestAssociation) {
+      const auditor = await createTestResidentOfficer(association, 'auditor');
+      await setServerTime('2027-02-20T08:00:00Z');
+      await association.admin.apiClient.callEndpoint(changeRoleEndpoint, {
+        membershipId: auditor.membershipId,
+        role: 'board_member',
+      });
+      return auditor;
+    },
+  },
+])('$title cannot approve', async ({ createApprover }) => {
+  const { association, admin } = await createBoard();
+  const approver = await createApprover(association);
+
+  const request = approver.apiClient.callEndpoint(
+    approvePayeeChangeEndpoint,
+    await requestChange(admin),
+  );
+
+  await expect(request).rejects.toMatchObject({ code: 'PAYEE_CHANGE_APPROVER_INVALID' });
+});
+
+test('a board member who was just removed can cancel from the e-mail', async () => {
+  const { association, admin, boardMember } = await createBoard();
+  await admin.apiClient.callEndpoint(changeRoleEndpoint, {
+    membershipId: String(boardMember.membershipId),
+    role: 'resident',
+  });
+  await requestChange(admin);
+  await runJobs();
+  const [url] = (await listMails(boardMember.email)).flatMap(
+    ({ text }) => text.match(/http\S+payee-change\S+/) ?? [],
+  );
+
+  await fetch(url, { method: 'POST' });
+
+  await runJobAt('2027-02-13T08:00:00Z');
+  expect(await getBankgiro(association)).toBe(OLD_NUMBER);
+});
+
+test('a cancelled change cannot be approved', async () => {
+  const { admin, boardMember } = await createBoard();
+  const change = await requestChange(admin);
+  await admin.apiClient.callEndpoint(cancelPayeeChangeEndpoint, change);
+
+  await expect(
+    boardMember.apiClient.callEndpoint(approvePayeeChangeEndpoint, change),
+  ).rejects.toMatchObject({
+    code: 'PAYEE_CHANGE_CLOSED',
+  });
+});
+
+test('a payout account beside a bankgiro number can be created only by its requester, after the wait', async () => {
+  const { association, admin } = await createBoard();
+  const treasurer = await createTestOfficer(association, 'treasurer');
+  const startOnboarding = ({ apiClient }: TestUser) =>
+    apiClient.callEndpoint(startAssociationOnboardingEndpoint, {});
+  await admin.apiClient.callEndpoint(replacePayoutAccountEndpoint, {});
+  await expect(startOnboarding(admin)).rejects.toMatchObject({
+    code: 'PAYOUT_ACCOUNT_NOT_APPROVED',
+  });
+
+  await runJobAt('2027-02-13T08:00:00Z');
+
+  await expect(startOnboarding(treasurer)).rejects.toMatchObject({
+    code: 'PAYOUT_ACCOUNT_NOT_APPROVED',
+  });
+  await expect(startOnboarding(admin)).resolves.toHaveProperty('onboardingUrl');
+});
+
+test('a role change notifies the whole board', async () => {
+  const { association, boardMember } = await createBoard();
+
+  await createTestResidentOfficer(association, 'treasurer');
+
+  expect((await listTestNotifications(boardMember))[0]).toMatchObject({
+    body: 'Bo Ek is now treasurer.',
+  });
+});

@@ -1,0 +1,29 @@
+import { meLink } from '@brf/contract/core/accounts';
+import type { Office } from '@brf/contract/protocol/access';
+import { sendNotifications } from '../../core/notifications/send-notifications.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
+import { membershipsTranslations } from './translations.ts';
+
+/** It reaches the current officers, so call it before ending an office. */
+export async function announceRoleChange(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  associationId: string,
+  { membershipId, name, role }: { membershipId: string; name: string; role: Office | 'resident' },
+): Promise<void> {
+  await sendNotifications(transaction, dependencies, [
+    {
+      associationId,
+      recipients: { access: 'open_board_area' },
+      category: 'account',
+      path: meLink.buildPath({}),
+      subjectMembershipId: membershipId,
+      sendsMail: true,
+      getText: (language) => ({
+        title: membershipsTranslations[language].roleChangeTitle,
+        body: `${name} ${membershipsTranslations[language].roleChanges[role]}`,
+      }),
+    },
+  ]);
+}
