@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Provider } from 'oidc-provider';
 import { IDENTITY_CALLBACK_PATH } from '../../src/integrations/identity-provider/identity-provider.ts';
 import type { TestIdentity } from '../factories/bank-id.ts';

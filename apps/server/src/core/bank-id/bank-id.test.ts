@@ -26,7 +26,7 @@ import {
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
-await setUpTestServer();
+const server = await setUpTestServer();
 
 const visitor = { apiClient: createTestApiClient() };
 
@@ -209,5 +209,7 @@ test("reports the broker's failure", async () => {
 test('stores no personal ID number', async () => {
   const { identity } = await createLinkedAdmin();
 
-  expect(await listMatchingTables(identity.personalIdNumber.slice(2))).toEqual([]);
+  expect(
+    await listMatchingTables(server.dependencies.database, identity.personalIdNumber.slice(2)),
+  ).toEqual([]);
 });

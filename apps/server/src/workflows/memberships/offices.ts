@@ -145,6 +145,7 @@ export async function appointOfficer(
       membershipId,
       name: email,
       role: term.role,
+      excludedUserId: holder.userId,
     });
     await recordAuditEvent(transaction, clock, actor, `${term.role}_role_granted`, {
       membershipId,

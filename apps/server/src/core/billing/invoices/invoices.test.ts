@@ -9,6 +9,7 @@ import { deleteAccountEndpoint } from '@brf/contract/workflows/personal-data';
 import { expect, test } from 'vitest';
 import { runScheduledJob, setServerTime } from '../../../../test/clients/control-client.ts';
 import {
+  applyTestPayeeChange,
   completeTestOnboarding,
   getTestInvoice,
   listTestInvoices,
@@ -168,6 +169,7 @@ test('opening the onboarding page does not complete the onboarding', async () =>
 test('a job detects an onboarding that the provider approves later', async () => {
   const resident = await createTestFeePayer();
   const { admin, invoiceId } = await createTestFeeInvoice(resident, { isOnboarded: false });
+  await applyTestPayeeChange(admin, 'payout_account');
   const onboarding = await admin.apiClient.callEndpoint(startAssociationOnboardingEndpoint, {});
   await completeTestOnboarding(onboarding.onboardingUrl);
 
