@@ -26,7 +26,7 @@ export default defineConfig({
           name: 'server',
           include: ['apps/server/{src,test}/**/*.test.ts'],
           exclude: [
-            'apps/server/test/{development,production,resilience,stripe-test-mode}/**',
+            'apps/server/test/{development,production,resilience,object-storage,stripe-test-mode}/**',
             ...isolatedFiles,
           ],
           isolate: false,
@@ -63,6 +63,13 @@ export default defineConfig({
           // The operator completes Stripe's pages in a browser.
           testTimeout: 20 * 60_000,
           hookTimeout: 40 * 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'object-storage',
+          include: ['apps/server/test/object-storage/*.test.ts'],
+          ...serverTimeouts,
         },
       },
       {

@@ -1,3 +1,4 @@
+import { INVITE_PATH_PREFIX } from '@brf/contract/protocol/links';
 import type { ExpoConfig } from 'expo/config';
 import { parseServerUrl } from './src/server-url.ts';
 
@@ -24,6 +25,10 @@ if (process.env.EAS_BUILD === 'true' && process.env.EAS_BUILD_PROFILE !== 'devel
   parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL, { isRelease: true });
 }
 
+// Invite links open the app only for a public server, whose association files the system can fetch.
+const serverUrl = URL.parse(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+const linkHosts = serverUrl?.protocol === 'https:' ? [serverUrl.hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Min BRF',
   slug: 'min-brf',
@@ -36,6 +41,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     appStoreUrl: process.env.APP_STORE_URL,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
@@ -45,6 +51,12 @@ const config: ExpoConfig = {
     package: APP_IDENTIFIER,
     playStoreUrl: `https://play.google.com/store/apps/details?id=${APP_IDENTIFIER}`,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: INVITE_PATH_PREFIX }],
+    })),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -1,5 +1,5 @@
 import { updateBankgiroEndpoint } from '@brf/contract/core/billing';
-import { DEMO_RESIDENT_EMAIL } from '../../apps/server/dev/demo-data/accounts.ts';
+import { DEMO_ADMIN_EMAIL, DEMO_RESIDENT_EMAIL } from '../../apps/server/dev/demo-data/accounts.ts';
 import { createTestFeePayer } from '../../apps/server/test/factories/fees.ts';
 import {
   createTestAssociation,
@@ -40,6 +40,7 @@ captureScreen('payee-changes', {
     await openPreview(page, admin.email, 'admin/payee-changes');
   },
 });
+captureScreen('association-export', { email: DEMO_ADMIN_EMAIL, path: 'admin/export' });
 captureScreen('accounts-memberships', { email: DEMO_RESIDENT_EMAIL, path: 'memberships' });
 captureScreen('home', { email: DEMO_RESIDENT_EMAIL });
 captureScreen('home-checklist', {

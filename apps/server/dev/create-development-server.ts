@@ -85,6 +85,7 @@ export async function createDevelopmentServer({
     supplierWebhook: createHttpSupplierWebhook(),
     taxDeductionPeriods: DEFAULT_TAX_DEDUCTION_PERIODS,
     fileStorage: createDiskFileStorage(fileDirectory),
+    publishedApps: {},
     databaseUrl,
     publicUrl,
     secretKey: DEVELOPMENT_SECRET_KEY,

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { registerAssociationsCommands } from './core/associations/commands.ts';
 import { registerBankIdCommands } from './core/bank-id/commands.ts';
+import { registerFilesCommands } from './core/files/commands.ts';
 import { registerHouseholdsCommands } from './core/households/commands.ts';
 import { registerSuppliersCommands } from './core/suppliers/commands.ts';
 import { runCommand } from './infrastructure/cli/run-command.ts';
@@ -11,6 +12,7 @@ import { registerConsumptionCommands } from './modules/consumption/commands.ts';
 import { registerGroceriesCommands } from './modules/groceries/commands.ts';
 import { registerLocksCommands } from './modules/locks/commands.ts';
 import { registerAccountingCommands } from './workflows/accounting/commands.ts';
+import { registerAssociationDataCommands } from './workflows/association-data/commands.ts';
 
 const program = new Command('npm run cli --')
   .description('Operator commands. They read DATABASE_URL from the environment or .env.')
@@ -23,6 +25,8 @@ program
   .action(() => runCommand(program, async ({ appliedMigrations }) => ({ appliedMigrations })));
 registerJobsCommands(program);
 registerAssociationsCommands(program);
+registerAssociationDataCommands(program);
+registerFilesCommands(program);
 registerBankIdCommands(program);
 registerHouseholdsCommands(program);
 registerApplicationsCommands(program);

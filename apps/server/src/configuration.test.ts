@@ -19,7 +19,7 @@ function parseVariables(variables: Record<string, string>) {
 test('one error names every required variable', () => {
   expect(() => parseEnvironment(serverEnvironmentSchema, {})).toThrow(
     new Error(
-      'Invalid environment variables: DATABASE_URL (Missing), PUBLIC_URL (Missing), SECRET_KEY (Missing), FILE_DIRECTORY (Missing), SMTP_URL (Missing)',
+      'Invalid environment variables: DATABASE_URL (Missing), PUBLIC_URL (Missing), SECRET_KEY (Missing), SMTP_URL (Missing), FILE_DIRECTORY (Required without S3_BUCKET)',
     ),
   );
 });

@@ -45,11 +45,20 @@ const proxyListSchema = z
 /** A service is configured with all of its variables or with none. */
 const VARIABLE_GROUPS = [
   ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET'],
+  ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  ['ANDROID_PACKAGE', 'ANDROID_CERTIFICATE_FINGERPRINTS'],
   ['LOCK_GATEWAY_URL', 'LOCK_GATEWAY_TOKEN'],
   ['BANK_ID_BROKER', 'BANK_ID_ISSUER_URL', 'BANK_ID_CLIENT_ID', 'BANK_ID_CLIENT_SECRET'],
 ];
 
 function checkVariableGroups(variables: Record<string, unknown>, context: z.RefinementCtx): void {
+  if (variables.FILE_DIRECTORY === undefined && variables.S3_BUCKET === undefined) {
+    context.addIssue({
+      code: 'custom',
+      path: ['FILE_DIRECTORY'],
+      message: 'Required without S3_BUCKET',
+    });
+  }
   for (const names of VARIABLE_GROUPS) {
     const setName = names.find((name) => variables[name] !== undefined);
     const missingName = names.find((name) => variables[name] === undefined);
@@ -67,11 +76,24 @@ export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
 });
 
+const storageShape = {
+  FILE_DIRECTORY: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  S3_REGION: z.string().default('eu-north-1'),
+};
+
+export const storageEnvironmentSchema = z
+  .object(storageShape)
+  .superRefine(checkVariableGroups, { when: () => true });
+
 export const serverEnvironmentSchema = databaseEnvironmentSchema
   .extend({
     PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
     SECRET_KEY: z.string().min(32),
-    FILE_DIRECTORY: z.string(),
+    ...storageShape,
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string().optional(),
     EXPO_ACCESS_TOKEN: z.string().optional(),
@@ -89,6 +111,25 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema
     SENTRY_DSN: z
       .url({ protocol: /^https?$/ })
       .regex(/\/\/\w+@.+\/\d+$/, 'Expected a Sentry DSN')
+      .optional(),
+    SENTRY_RELEASE: z.string().optional(),
+    APPLE_APP_ID: z
+      .string()
+      .regex(/^\w{10}\.[\w.-]+$/, 'Expected TEAM_ID.BUNDLE_ID')
+      .optional(),
+    APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+    ANDROID_PACKAGE: z
+      .string()
+      .regex(/^[\w.]+$/)
+      .optional(),
+    ANDROID_CERTIFICATE_FINGERPRINTS: z
+      .string()
+      .transform((text) => text.toUpperCase().split(/\s*,\s*/))
+      .pipe(
+        z.array(
+          z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'Expected a SHA-256 fingerprint'),
+        ),
+      )
       .optional(),
     MIN_APP_VERSION: appVersionSchema.optional(),
     TRUSTED_PROXIES: proxyListSchema.default([]),

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { findActor } from './core/accounts/find-actor.ts';
 import { guardMemberWrite } from './core/accounts/member-writes.ts';
+import { registerStorePages } from './core/store-pages/routes.ts';
 import type { Dependencies } from './dependencies.ts';
 import type { FindActor } from './infrastructure/http/actor.ts';
 import { createApp } from './infrastructure/http/create-app.ts';
@@ -8,6 +9,7 @@ import { createOpenApiDocument } from './infrastructure/http/openapi.ts';
 import { Router } from './infrastructure/http/router.ts';
 import { attachSocketServer } from './infrastructure/realtime/socket-server.ts';
 import { registerApplicationWorkflowRoutes } from './workflows/applications/routes.ts';
+import { registerAssociationDataRoutes } from './workflows/association-data/routes.ts';
 import { registerBoardJobs } from './workflows/board/jobs.ts';
 import { registerBoardRoutes } from './workflows/board/routes.ts';
 import { registerCalendarRoutes } from './workflows/calendar/routes.ts';
@@ -27,8 +29,10 @@ function registerRoutes(router: Router, dependencies: Dependencies): void {
   for (const feature of features) {
     feature.registerRoutes?.(router, dependencies);
   }
+  registerStorePages(router, dependencies);
   // These workflows combine the features.
   registerApplicationWorkflowRoutes(router, dependencies);
+  registerAssociationDataRoutes(router, dependencies);
   registerBoardRoutes(router, dependencies);
   registerCalendarRoutes(router, dependencies);
   registerHomeRoutes(router, dependencies);

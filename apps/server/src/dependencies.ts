@@ -11,6 +11,16 @@ import type { PaymentProvider } from './integrations/payment-provider/payment-pr
 import type { PushSender } from './integrations/push/push-sender.ts';
 import type { SupplierWebhook } from './integrations/supplier-webhook/supplier-webhook.ts';
 
+/** The phone apps in the stores. The operator sets each field when it is known. */
+export interface PublishedApps {
+  /** The team id and the bundle identifier, joined by a dot. */
+  appleAppId?: string;
+  appStoreUrl?: string;
+  androidPackage?: string;
+  /** The SHA-256 fingerprints of the signing certificates. */
+  androidFingerprints?: string[];
+}
+
 /** Everything external that use cases need. An entry point creates it. */
 export interface Dependencies {
   database: Database;
@@ -28,6 +38,7 @@ export interface Dependencies {
   supplierWebhook: SupplierWebhook;
   fileStorage: FileStorage;
   taxDeductionPeriods: TaxDeductionPeriods;
+  publishedApps: PublishedApps;
   databaseUrl: string;
   /** The origin at which phones and browsers reach the server, without a trailing slash. */
   publicUrl: string;

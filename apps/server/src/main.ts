@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import serverPackage from '../package.json' with { type: 'json' };
 import { loadEnvironment, parseEnvironment, serverEnvironmentSchema } from './configuration.ts';
 import { createServer } from './create-server.ts';
 import { systemClock } from './infrastructure/clock.ts';
@@ -11,10 +12,6 @@ import { assertClocksAgree } from './infrastructure/jobs/assert-clocks-agree.ts'
 import { JobQueue } from './infrastructure/jobs/job-queue.ts';
 import { startSchedulerMonitor } from './infrastructure/jobs/scheduler-monitor.ts';
 import { createLogger } from './infrastructure/logger.ts';
-import {
-  createDiskFileStorage,
-  prepareFileDirectory,
-} from './integrations/file-storage/disk-file-storage.ts';
 import { createOidcIdentityProvider } from './integrations/identity-provider/oidc-identity-provider.ts';
 import { createHttpLockGateway } from './integrations/lock-gateway/http-lock-gateway.ts';
 import { createSmtpMailer } from './integrations/mail/smtp-mailer.ts';
@@ -22,22 +19,28 @@ import type { Monitoring } from './integrations/monitoring/monitoring.ts';
 import { createStripePaymentProvider } from './integrations/payment-provider/stripe-payment-provider.ts';
 import { createExpoPushSender } from './integrations/push/expo-push-sender.ts';
 import { createHttpSupplierWebhook } from './integrations/supplier-webhook/http-supplier-webhook.ts';
+import { openFileStorage } from './open-file-storage.ts';
 
 // Longer than the 30 seconds that the job queue waits for running jobs.
 const SHUTDOWN_TIMEOUT_MS = 45_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Sentry's SDK is large, so a server without a DSN does not load it. */
-async function loadMonitoring(dsn: string): Promise<Monitoring> {
+async function loadMonitoring(
+  dsn: string,
+  release = `brf-server@${serverPackage.version}`,
+): Promise<Monitoring> {
   const { createSentryMonitoring } = await import('./integrations/monitoring/sentry-monitoring.ts');
-  return createSentryMonitoring(dsn);
+  return createSentryMonitoring(dsn, release);
 }
 
 async function main(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema, loadEnvironment());
-  const monitoring = environment.SENTRY_DSN ? await loadMonitoring(environment.SENTRY_DSN) : null;
+  const monitoring = environment.SENTRY_DSN
+    ? await loadMonitoring(environment.SENTRY_DSN, environment.SENTRY_RELEASE)
+    : null;
   const logger = createLogger({ level: environment.LOG_LEVEL, monitoring });
-  await prepareFileDirectory(environment.FILE_DIRECTORY);
+  const fileStorage = await openFileStorage(environment);
   const database = await connectDatabase(environment.DATABASE_URL, logger);
   await migrateDatabase(database);
 
@@ -76,7 +79,13 @@ async function main(): Promise<void> {
         : null,
     supplierWebhook: createHttpSupplierWebhook(),
     taxDeductionPeriods: environment.TAX_DEDUCTION_PERIODS,
-    fileStorage: createDiskFileStorage(environment.FILE_DIRECTORY),
+    fileStorage,
+    publishedApps: {
+      appleAppId: environment.APPLE_APP_ID,
+      appStoreUrl: environment.APP_STORE_URL,
+      androidPackage: environment.ANDROID_PACKAGE,
+      androidFingerprints: environment.ANDROID_CERTIFICATE_FINGERPRINTS,
+    },
     databaseUrl: environment.DATABASE_URL,
     publicUrl: environment.PUBLIC_URL,
     secretKey: environment.SECRET_KEY,

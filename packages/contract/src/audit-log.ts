@@ -29,12 +29,14 @@ import { createPageSchema, cursorSchema } from './protocol/pagination.ts';
 import { allowUnknown } from './protocol/unknown-values.ts';
 import { idSchema, timestampSchema } from './values/fields.ts';
 import { accountingAuditActions } from './workflows/accounting.ts';
+import { associationDataAuditActions } from './workflows/association-data.ts';
 import { moderationAuditActions } from './workflows/moderation.ts';
 import { moveOutAuditActions } from './workflows/move-out.ts';
 import { subletsAuditActions } from './workflows/sublets.ts';
 
 export const auditActionSchema = z.enum([
   ...associationsAuditActions,
+  ...associationDataAuditActions,
   ...householdsAuditActions,
   ...registersAuditActions,
   ...deliveryAuditActions,

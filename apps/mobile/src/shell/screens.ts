@@ -47,6 +47,10 @@ import {
 import { spacesScreens, type SpacesParamList } from '../modules/spaces/screens.ts';
 import type { ScreenDefinitions } from '../navigation/screen-definition.ts';
 import { accountingScreens, type AccountingParamList } from '../workflows/accounting/screens.ts';
+import {
+  associationDataScreens,
+  type AssociationDataParamList,
+} from '../workflows/association-data/screens.ts';
 import { boardScreens, boardTab, type BoardParamList } from '../workflows/board/screens.ts';
 import { calendarScreens, type CalendarParamList } from '../workflows/calendar/screens.ts';
 import { homeTab } from '../workflows/home/screens.ts';
@@ -87,6 +91,7 @@ type StackParamList = AccountsParamList &
   LocksParamList &
   BillingParamList &
   BankIdParamList &
+  AssociationDataParamList &
   PayeeChangesParamList &
   MessagesParamList &
   ApplicationsParamList &
@@ -132,6 +137,7 @@ export const stackScreens: ScreenDefinitions<StackParamList> = {
   ...locksScreens,
   ...billingScreens,
   ...bankIdScreens,
+  ...associationDataScreens,
   ...payeeChangesScreens,
   ...messagesScreens,
   ...applicationsScreens,

@@ -1,4 +1,6 @@
 import { BANK_ID_URL_PREFIX } from '@brf/contract/core/bank-id';
+import { joinLink } from '@brf/contract/core/households';
+import { APP_URL_PREFIX, INVITE_PATH_PREFIX } from '@brf/contract/protocol/links';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ApiProvider } from '../api/api-context.tsx';
 import { QueryCacheProvider } from '../api/query-cache.tsx';
@@ -18,11 +20,15 @@ export function SignInGate({ serverUrl }: { serverUrl: string }): ReactNode {
   useEffect(
     () =>
       links.subscribeToUrls((url) => {
-        if (!url.startsWith(BANK_ID_URL_PREFIX)) {
+        const inviteUrlPrefix = serverUrl + INVITE_PATH_PREFIX;
+        if (url.startsWith(inviteUrlPrefix)) {
+          const [code = ''] = url.slice(inviteUrlPrefix.length).split(/[/?#]/);
+          linkQueue.pushUrl(APP_URL_PREFIX + joinLink.buildPath({ code }));
+        } else if (!url.startsWith(BANK_ID_URL_PREFIX)) {
           linkQueue.pushUrl(url);
         }
       }),
-    [links, linkQueue],
+    [links, linkQueue, serverUrl],
   );
   const tappedPush = useTappedPush();
   const queueRevocation = useSessionRevocation(serverUrl);

@@ -1,3 +1,4 @@
+import { termsOfUseTexts } from '@brf/contract/legal/terms-of-use';
 import type { Language } from '@brf/contract/values/fields';
 import { accountsTranslations } from '../core/accounts/translations.ts';
 import { associationsTranslations } from '../core/associations/translations.ts';
@@ -14,7 +15,6 @@ import { payeeChangesTranslations } from '../core/payee-changes/translations.ts'
 import { registersTranslations } from '../core/registers/translations.ts';
 import { spreadsheetsTranslations } from '../core/spreadsheets/translations.ts';
 import { suppliersTranslations } from '../core/suppliers/translations.ts';
-import { termsOfUseTranslations } from '../core/terms-of-use/translations.ts';
 import { timelinesTranslations } from '../core/timelines/translations.ts';
 import { userBlocksTranslations } from '../core/user-blocks/translations.ts';
 import { commonTranslations } from '../i18n/common-translations.ts';
@@ -39,6 +39,7 @@ import { messagesTranslations } from '../modules/messages/translations.ts';
 import { serviceOrdersTranslations } from '../modules/service-orders/translations.ts';
 import { spacesTranslations } from '../modules/spaces/translations.ts';
 import { accountingTranslations } from '../workflows/accounting/translations.ts';
+import { associationDataTranslations } from '../workflows/association-data/translations.ts';
 import { boardTranslations } from '../workflows/board/translations.ts';
 import { calendarTranslations } from '../workflows/calendar/translations.ts';
 import { homeTranslations } from '../workflows/home/translations.ts';
@@ -58,6 +59,7 @@ function getFeatureTexts(language: Language) {
     associations: associationsTranslations[language],
     auditLog: auditLogTranslations[language],
     billing: billingTranslations[language],
+    associationData: associationDataTranslations[language],
     bankId: bankIdTranslations[language],
     payeeChanges: payeeChangesTranslations[language],
     board: boardTranslations[language],
@@ -99,7 +101,7 @@ function getFeatureTexts(language: Language) {
     spreadsheets: spreadsheetsTranslations[language],
     sublets: subletsTranslations[language],
     suppliers: suppliersTranslations[language],
-    termsOfUse: termsOfUseTranslations[language],
+    termsOfUse: termsOfUseTexts[language],
     userBlocks: userBlocksTranslations[language],
   };
 }

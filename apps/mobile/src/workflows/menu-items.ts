@@ -26,6 +26,7 @@ import { serviceOrdersMenuItems } from '../modules/service-orders/menu-items.ts'
 import { spacesMenuItems } from '../modules/spaces/menu-items.ts';
 import type { GroupedMenuItem, MenuItem } from '../navigation/screen-definition.ts';
 import { accountingMenuItems } from './accounting/menu-items.ts';
+import { associationDataMenuItems } from './association-data/menu-items.ts';
 import { calendarMenuItems } from './calendar/menu-items.ts';
 import { membershipsMenuItems } from './memberships/menu-items.ts';
 import { moderationMenuItems } from './moderation/menu-items.ts';
@@ -65,6 +66,7 @@ const menuItems: GroupedMenuItem[] = [
   ...associationsMenuItems,
   ...moduleSettingsMenuItems,
   ...auditLogMenuItems,
+  ...associationDataMenuItems,
 ];
 
 export function listMenuItems(group: GroupedMenuItem['group']): MenuItem[] {

@@ -22,8 +22,11 @@ export async function submitTestIdentity(
   url: string,
   { personalIdNumber, outcome = 'bankId' }: TestIdentity,
 ) {
-  const response = await fetch(`${url}&personalIdNumber=${personalIdNumber}&outcome=${outcome}`);
-  return String(response.headers.get('refresh')).replace('0; url=', '');
+  const redirect = await fetch(`${url}&personalIdNumber=${personalIdNumber}&outcome=${outcome}`, {
+    redirect: 'manual',
+  });
+  const page = await (await fetch(String(redirect.headers.get('location')))).text();
+  return String(/minbrf:[^"]+/.exec(page));
 }
 
 export async function identifyWithTestBankId(

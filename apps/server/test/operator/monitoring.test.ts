@@ -14,7 +14,7 @@ import { setUpTestServer } from '../server/set-up-test-server.ts';
 
 const sentryServer = await startSentryServer();
 afterAll(sentryServer.stopServer);
-const monitoring = createSentryMonitoring(sentryServer.dsn);
+const monitoring = createSentryMonitoring(sentryServer.dsn, 'brf-server@2.0.0');
 const logLines: string[] = [];
 const destination = { write: (line: string) => void logLines.push(line) };
 const server = await setUpTestServer({
@@ -54,12 +54,13 @@ async function sendFailingOrder() {
   return { secretPattern, response, durationMs, report: sentryServer.state.envelopes[0] };
 }
 
-test('the report names the error, the route and the request id', async () => {
+test('the report names the error, the release, the route and the request id', async () => {
   const { report, response } = await sendFailingOrder();
 
   const [, , eventJson] = report.split('\n');
   expect(JSON.parse(eventJson)).toMatchObject({
     exception: { values: [{ value: expect.stringContaining('Forced failure') }] },
+    release: 'brf-server@2.0.0',
     tags: { route: createServiceOrderEndpoint.path, reqId: response.headers.get('x-request-id') },
   });
 });

@@ -33,3 +33,6 @@ export function defineLink<Pattern extends string, QueryName extends string = ne
   }
   return { pattern, buildPath };
 }
+
+/** The server's page for an invite code. The installed app opens these URLs instead. */
+export const INVITE_PATH_PREFIX = '/join/';

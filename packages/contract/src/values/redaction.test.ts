@@ -7,6 +7,7 @@ test.each([
   ['a sign-in code', '012345'],
   ['an invite code', 'K7QM-2345-67XZ'],
   ['an invite code as typed', 'k7qm234567xz'],
+  ['a lower-case code without digits', 'kqmx-abcd-efgh'],
   ['a short personal ID number', '850101-2382'],
   ['a long personal ID number', '198501012382'],
 ])('redacts %s', (_kind, secret) => {
@@ -16,6 +17,8 @@ test.each([
 test.each([
   'Payment 12345678-1234-4234-8234-123456789012 has no payout',
   'duplicate key value violates unique constraint "payments_one_pending"',
+  'timeout exceeded when trying to connect',
+  'that was the same text 5 times',
   'connect ECONNREFUSED 127.0.0.1:5432',
 ])('keeps "%s"', (message) => {
   expect(redactSecrets(message)).toBe(message);

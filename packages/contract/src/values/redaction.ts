@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 const UUID_PATTERN = /\b([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\b/;
 
 // It also matches the credentials in a URL.
@@ -6,8 +8,10 @@ const EMAIL_PATTERN = /[^\s<>"(=/@]{1,256}@[\p{L}\d.-]+/gu;
 const SECRET_PATTERNS = [
   // A token or an API key. Lower-case identifiers, such as constraint names, are kept.
   /(?=[\w-]{0,64}[A-Z\d])[\w-]{20,}/g,
-  // An invite, activation or guest code, with or without its dashes.
-  /\b[\dA-HJKMNP-TV-Z]{4}(?:[ -]?[\dA-HJKMNP-TV-Z]{4}){2}\b/gi,
+  // An invite, activation or guest code as it is issued, with or without its dashes.
+  /\b[\dA-HJKMNP-TV-Z]{4}(?:[ -]?[\dA-HJKMNP-TV-Z]{4}){2}\b/g,
+  // The same in lower case. Ordinary words can have a code's letters, but not its digits or its two dashes.
+  /\b(?=(?:[a-z][ -]?){0,11}\d|[a-z]{4}-[a-z]{4}-)[\da-hjkmnp-tv-z]{4}(?:[ -]?[\da-hjkmnp-tv-z]{4}){2}\b/gi,
   // A personal ID number, a phone number or a sign-in code.
   /\d(?:[ +–-]?\d){5,}/g,
 ];

@@ -1,6 +1,7 @@
 import { getSessionEndpoint, signOutEndpoint } from '@brf/contract/core/accounts';
 import { redeemInviteEndpoint } from '@brf/contract/core/households';
 import { screen, waitFor } from '@testing-library/react-native';
+import { testServerUrls } from '../../../../server/test/clients/control-client.ts';
 import { createTestNews } from '../../../../server/test/factories/forum.ts';
 import {
   createTestAssociation,
@@ -162,4 +163,13 @@ test("a new device's notification signs it out with one tap", async () => {
   await pressButton('Sign out that device');
 
   expect(await screen.findByText('That device is signed out')).toBeOnTheScreen();
+});
+
+test("an invite's web link fills in the code", async () => {
+  const phone = await renderApp(await createTestUser());
+  await screen.findByRole('button', { name: 'Join' });
+
+  await act(() => phone.links.receiveUrl(`${testServerUrls.serverUrl}/join/ABCD-EFGH-JKMN`));
+
+  expect(await screen.findByDisplayValue('ABCD-EFGH-JKMN')).toBeOnTheScreen();
 });

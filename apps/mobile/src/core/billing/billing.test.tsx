@@ -107,14 +107,14 @@ test('an admin activates payments through the provider’s onboarding', async ()
   expect(await screen.findByText('Activated')).toBeOnTheScreen();
 });
 
-test('an admin replaces the payout account', async () => {
+test('an admin requests a new payout account', async () => {
   const association = await createTestAssociation();
   await onboardTestAssociation(association);
   await renderApp(association.admin, 'admin/payment-settings');
 
   await pressButton('Replace the payout account');
 
-  expect(await screen.findByText('Not activated')).toBeOnTheScreen();
+  expect(await screen.findByText('New payout account')).toBeOnTheScreen();
 });
 
 test('joining the gym requires confirmation and leads to the invoice', async () => {

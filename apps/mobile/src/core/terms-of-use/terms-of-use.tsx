@@ -1,3 +1,4 @@
+import { TERMS_SECTIONS } from '@brf/contract/legal/terms-of-use';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
@@ -6,13 +7,11 @@ import { Card, Column } from '../../ui/layout.tsx';
 import { ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
 import { Sheet } from '../../ui/screens/sheet.tsx';
 
-const SECTIONS = ['account', 'content', 'enforcement', 'trade', 'door'] as const;
-
 function TermsOfUse(): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="lg">
-      {SECTIONS.map((section) => (
+      {TERMS_SECTIONS.map((section) => (
         <TextSection
           key={section}
           title={t(`termsOfUse.${section}.title`)}

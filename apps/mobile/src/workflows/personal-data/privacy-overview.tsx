@@ -1,4 +1,5 @@
 import { describeFileRequest } from '@brf/contract/core/computer-transfers';
+import { PRIVACY_SECTIONS } from '@brf/contract/legal/privacy';
 import { exportPersonalDataEndpoint } from '@brf/contract/workflows/personal-data';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,8 +12,6 @@ import { Button } from '../../ui/buttons/button.tsx';
 import { TextSection } from '../../ui/content/text-section.tsx';
 import { Text } from '../../ui/content/text.tsx';
 import { Card } from '../../ui/layout.tsx';
-
-const SECTIONS = ['controller', 'data', 'recipients', 'retention', 'rights'] as const;
 
 export function PrivacyOverview({ onDeleteAccount }: { onDeleteAccount: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +42,7 @@ export function PrivacyOverview({ onDeleteAccount }: { onDeleteAccount: () => vo
         />
       </Card>
       <Card gap="lg">
-        {SECTIONS.map((section) => (
+        {PRIVACY_SECTIONS.map((section) => (
           <TextSection
             key={section}
             title={t(`personalData.privacy.${section}.title`)}

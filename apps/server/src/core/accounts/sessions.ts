@@ -226,3 +226,19 @@ export async function openFirstMembership(
     .execute();
   await publishDisconnect(transaction, { userId });
 }
+
+/** The sessions stay signed in, without a membership. */
+export async function closeAssociationMemberships(
+  transaction: Transaction,
+  associationId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('sessions')
+    .set({ membershipId: null })
+    .where(
+      'membershipId',
+      'in',
+      transaction.selectFrom('memberships').select('id').where('associationId', '=', associationId),
+    )
+    .execute();
+}

@@ -37,17 +37,4 @@ export function registerAssociationsCommands(program: Command): void {
         grantAdminRole(dependencies, options.association, options.email),
       ),
     );
-
-  program
-    .command('list-associations')
-    .description('list the id and name of each association')
-    .action(() =>
-      runCommand(program, async ({ database }) => ({
-        associations: await database
-          .selectFrom('associations')
-          .select(['id', 'name'])
-          .orderBy('name')
-          .execute(),
-      })),
-    );
 }

@@ -5,6 +5,7 @@ import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { FileKind } from '../../infrastructure/database/schema.generated.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
+import type { FileStorage } from '../../integrations/file-storage/file-storage.ts';
 import type { Uploader } from './uploader.ts';
 
 const UNATTACHED_LIFETIME_MS = DAY_MS;
@@ -84,13 +85,17 @@ export async function openFile(
   return { name, contentType, content: await fileStorage.openFile(getStorageKey(fileId, variant)) };
 }
 
+export async function deleteStoredFile(fileStorage: FileStorage, fileId: string): Promise<void> {
+  await fileStorage.deleteFile(getStorageKey(fileId, 'full'));
+  await fileStorage.deleteFile(getStorageKey(fileId, 'thumbnail'));
+}
+
 /** The row is deleted last, so that a crash never leaves stored bytes without one. */
 export async function deleteFile(
   { database, fileStorage }: Dependencies,
   fileId: string,
 ): Promise<void> {
-  await fileStorage.deleteFile(getStorageKey(fileId, 'full'));
-  await fileStorage.deleteFile(getStorageKey(fileId, 'thumbnail'));
+  await deleteStoredFile(fileStorage, fileId);
   await database.deleteFrom('files').where('id', '=', fileId).execute();
 }
 

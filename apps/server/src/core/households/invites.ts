@@ -2,6 +2,7 @@ import type { createApartmentInviteEndpoint } from '@brf/contract/core/household
 import { ApiError } from '@brf/contract/errors';
 import { hasAccess } from '@brf/contract/protocol/access';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
+import { INVITE_PATH_PREFIX } from '@brf/contract/protocol/links';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
@@ -48,7 +49,7 @@ export interface GeneratedInvite {
 }
 
 export function getInviteUrl(publicUrl: string, code: string): string {
-  return `${publicUrl}/join/${code}`;
+  return publicUrl + INVITE_PATH_PREFIX + code;
 }
 
 /** Generates a code and the row that stores its hash. */

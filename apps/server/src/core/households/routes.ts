@@ -97,5 +97,5 @@ export function registerHouseholdsRoutes(router: Router, dependencies: Dependenc
   router.registerRoute(answerJoinRequestEndpoint, ({ actor, input }) =>
     answerJoinRequest(dependencies, actor, input),
   );
-  registerJoinPage(router.app);
+  registerJoinPage(router.app, dependencies.publishedApps);
 }

@@ -10,10 +10,11 @@ import type { Monitoring } from './monitoring.ts';
 
 const FLUSH_TIMEOUT_MS = 2000;
 
-export function createSentryMonitoring(dsn: string): Monitoring {
+export function createSentryMonitoring(dsn: string, release: string): Monitoring {
   // Sentry's default integrations would instrument every request and collect its data.
   const client = new NodeClient({
     dsn,
+    release,
     transport: makeNodeTransport,
     stackParser: defaultStackParser,
     integrations: [linkedErrorsIntegration()],

@@ -1,19 +1,17 @@
-import { Readable } from 'node:stream';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { createDataSubject } from '../../core/features/personal-data-rules.ts';
-import { getStorageKey } from '../../core/files/files.ts';
+import { createFileEntry } from '../../core/files/archive-entry.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { Actor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
+import { createTextEntry, createZipArchive } from '../../infrastructure/zip-archive.ts';
 import { personalDataRules } from './personal-data-rules.ts';
 import { personalDataTranslations } from './translations.ts';
-import { generateZipArchive, type ArchiveEntry } from './zip-archive.ts';
 
 const EXPORTS_PER_USER = { name: 'personal-data-exports', maxCountPerHour: 5 };
-const MAX_FILE_NAME_LENGTH = 60;
 
 const exportedFilesSchema = z.array(z.object({ id: z.string(), name: z.string() }));
 
@@ -31,16 +29,6 @@ async function readTables(database: Database, userId: string): Promise<Record<st
   return rowsByTable;
 }
 
-/** The uploader chose `name`, so it must not be able to add a path segment. */
-function getFilePath({ id, name }: { id: string; name: string }): string {
-  const safeName = name.slice(-MAX_FILE_NAME_LENGTH).replace(/[^\p{L}\p{N} .-]/gu, '_');
-  return `files/${id}-${safeName}`;
-}
-
-function createTextEntry(path: string, text: string): ArchiveEntry {
-  return { path, openContent: () => Promise.resolve([Buffer.from(text)]) };
-}
-
 export async function exportPersonalData(
   dependencies: Dependencies,
   { userId, language }: Actor,
@@ -53,14 +41,11 @@ export async function exportPersonalData(
   const entries = [
     createTextEntry('README.txt', personalDataTranslations[language].exportReadme),
     createTextEntry('data.json', JSON.stringify(rowsByTable, null, 2)),
-    ...files.map((file) => ({
-      path: getFilePath(file),
-      openContent: () => fileStorage.openFile(getStorageKey(file.id, 'full')),
-    })),
+    ...files.map((file) => createFileEntry(fileStorage, file)),
   ];
   return {
     name: 'min-brf.zip',
     contentType: 'application/zip',
-    content: Readable.from(generateZipArchive(entries), { objectMode: false }),
+    content: createZipArchive(entries),
   };
 }

@@ -1,17 +1,12 @@
 import type { EntryType } from '@brf/contract/core/ledger';
 import { formatPlainAmount } from '@brf/contract/values/money';
-import Papa from 'papaparse';
 import { ledgerTranslations } from '../../../core/billing/ledger/translations.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../../infrastructure/http/router.ts';
+import { BYTE_ORDER_MARK, encodeCsvRows } from '../../../infrastructure/spreadsheets/encode-csv.ts';
 import { accountingTranslations } from '../translations.ts';
 import { readJournal, type ExportedEntry, type Period } from './read-journal.ts';
-
-/** Without it, Excel does not read the file as UTF-8. */
-const BYTE_ORDER_MARK = '\uFEFF';
-/** Text that Excel would evaluate. A negative amount must stay a number. */
-const FORMULA_PATTERN = /^(?!-\d+,\d\d$)[=+\-@\t\r]/;
 
 /** These entries move an amount between the association's own accounts. */
 const INTERNAL_TYPES = new Set<EntryType>(['allocation', 'accrual']);
@@ -31,11 +26,6 @@ function createRow({ invoice, ...entry }: ExportedEntry, { language }: MemberAct
   ];
 }
 
-function encodeRows(rows: unknown[][]): Buffer {
-  const text = Papa.unparse(rows, { delimiter: ';', escapeFormulae: FORMULA_PATTERN });
-  return Buffer.from(`${text}\r\n`);
-}
-
 export async function exportAccounts(
   { database }: Dependencies,
   actor: MemberActor,
@@ -44,14 +34,14 @@ export async function exportAccounts(
   const { startDate, endDate } = period;
 
   const texts = accountingTranslations[actor.language];
-  const chunks = [Buffer.from(BYTE_ORDER_MARK), encodeRows([texts.columns])];
+  const chunks = [Buffer.from(BYTE_ORDER_MARK), encodeCsvRows([texts.columns])];
   await database.transaction().execute(async (transaction) => {
     for await (const entries of readJournal(transaction, actor.associationId, period)) {
       const rows = entries
         .filter(({ type }) => !INTERNAL_TYPES.has(type))
         .map((entry) => createRow(entry, actor));
       if (rows.length > 0) {
-        chunks.push(encodeRows(rows));
+        chunks.push(encodeCsvRows(rows));
       }
     }
   });

@@ -1,3 +1,5 @@
+export const TERMS_SECTIONS = ['account', 'content', 'enforcement', 'trade', 'door'] as const;
+
 const en = {
   title: 'Terms of use',
   account: {
@@ -46,4 +48,4 @@ const sv: typeof en = {
   },
 };
 
-export const termsOfUseTranslations = { en, sv };
+export const termsOfUseTexts = { en, sv };
