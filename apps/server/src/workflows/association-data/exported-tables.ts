@@ -23,6 +23,8 @@ const WHOLE_TABLES = [
   'events',
   'eventSignUps',
   'faults',
+  'faultContractors',
+  'faultPhotos',
   'feeRates',
   'gymPrices',
   'gymSubscriptions',
@@ -84,6 +86,7 @@ export function selectExportedFiles(
   associationId: string,
 ): SelectQueryBuilder<DB, 'files', { id: string; name: string }> {
   const fileIdQueries = [
+    database.selectFrom('faultPhotos').select('fileId').where('associationId', '=', associationId),
     selectOwnDocuments(database, associationId).select('fileId'),
     database
       .selectFrom('postFiles')

@@ -1,6 +1,6 @@
 import * as accounting from '@brf/contract/workflows/accounting';
-import { failTestTransfers, recordTestPayment } from '../../factories/accounting.ts';
-import { payTestInvoice } from '../../factories/billing.ts';
+import { listTestFailedTransfers, recordTestPayment } from '../../factories/accounting.ts';
+import { completeTestPayment, sendTestChargeEvent } from '../../factories/billing.ts';
 import { creditTestInvoice } from '../../factories/ledger.ts';
 import { defineCase } from '../authorisation-case.ts';
 import { createInvoiceInput } from './billing.ts';
@@ -32,8 +32,10 @@ export const cases = [
   defineCase(accounting.retryTransferEndpoint, {
     access: 'manage_finance',
     async createInput(owner) {
-      await payTestInvoice(owner, (await createInvoiceInput(owner)).invoiceId);
-      const [transfer] = await failTestTransfers(owner);
+      const url = await completeTestPayment(owner, (await createInvoiceInput(owner)).invoiceId);
+      await sendTestChargeEvent(url, 'refund');
+      await sendTestChargeEvent(url, 'refundFailed');
+      const [transfer] = await listTestFailedTransfers(owner);
       return { transferId: String(transfer?.id) };
     },
   }),
