@@ -311,7 +311,7 @@ export const getSubletFeeEndpoint = defineEndpoint({
 });
 
 /** The statutory cap on a year's sublet fee, as a percentage of the price base amount (BRL 7:14). */
-export const MAX_SUBLET_FEE_PERCENT = 10;
+const MAX_SUBLET_FEE_PERCENT = 10;
 
 export const largeAmountOreSchema = z.int().min(0).max(1_000_000_000_000);
 

@@ -57,6 +57,8 @@ const OMITTED_TABLES = [
   'listingThreads',
   'lockEvents',
   'locks',
+  'inspectionRequests',
+  'meetingAnswers',
   'meterMedians',
   'noiseNotices',
   'notificationPreferences',

@@ -19,6 +19,8 @@ const WHOLE_TABLES = [
   'closedPeriods',
   'consumptionTariffs',
   'contacts',
+  'duties',
+  'dutyCompletions',
   'entrances',
   'events',
   'eventSignUps',
@@ -31,9 +33,21 @@ const WHOLE_TABLES = [
   'householdCollections',
   'householdPersons',
   'households',
+  'inspectionRounds',
+  'inspectionVisits',
+  'inspectionWindows',
   'journalEntries',
   'journalLines',
   'ledgerSettings',
+  'meetingAttendances',
+  'meetingDocuments',
+  'meetingItems',
+  'meetingNoticeRecipients',
+  'meetingNotices',
+  'meetingProxies',
+  'meetingRulings',
+  'meetings',
+  'meetingSettings',
   'messageThreads',
   'meterReadings',
   'payeeChanges',
@@ -86,6 +100,10 @@ export function selectExportedFiles(
   associationId: string,
 ): SelectQueryBuilder<DB, 'files', { id: string; name: string }> {
   const fileIdQueries = [
+    database
+      .selectFrom('meetingDocuments')
+      .select('fileId')
+      .where('associationId', '=', associationId),
     database.selectFrom('faultPhotos').select('fileId').where('associationId', '=', associationId),
     selectOwnDocuments(database, associationId).select('fileId'),
     database

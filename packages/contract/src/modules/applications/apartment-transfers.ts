@@ -13,7 +13,7 @@ import { decisionSchema, largeAmountOreSchema } from '../applications.ts';
 export const apartmentTransferLink = defineLink('admin/apartment-transfers/:transferId');
 
 /** A `share` changes the owners within a household, and moves nobody out. */
-export const apartmentTransferKindSchema = z.enum(['sale', 'share']);
+const apartmentTransferKindSchema = z.enum(['sale', 'share']);
 const apartmentTransferStatusSchema = z.enum(['pending', 'approved', 'refused', 'cancelled']);
 export type ApartmentTransferStatus = z.infer<typeof apartmentTransferStatusSchema>;
 
