@@ -18,7 +18,7 @@ import { hasAccessOn, hasNotMovedOutBy } from './occupancy.ts';
 
 /** True if the enclosing query's `households` row has a member with an account. */
 export function selectHasApp(): RawBuilder<boolean> {
-  return sql`${selectMemberCount()} > 0`;
+  return sql`(${selectMemberCount()} > 0)`;
 }
 
 /** True if the enclosing query's `households` row is a sublet. */

@@ -1,4 +1,5 @@
 import { changeRoleEndpoint } from '@brf/contract/core/associations';
+import { moduleNameSchema } from '@brf/contract/protocol/module-names';
 import { listBoardTasksEndpoint } from '@brf/contract/workflows/board';
 import { leaveHouseholdEndpoint } from '@brf/contract/workflows/move-out';
 import { expect, test } from 'vitest';
@@ -185,4 +186,12 @@ test('lists takeovers and the ends of sublets and offices by date', async () => 
     { title: 'Terms of office end', dueOn: '2027-05-18', count: 2 },
     { title: 'The sublet of apt 1101 ends', dueOn: '2027-06-30' },
   ]);
+});
+
+test('asks a new association with every module only for a bankgiro number', async () => {
+  const { admin } = await createTestAssociation({ modules: moduleNameSchema.options });
+
+  const { waitingTasks } = await listTasks(admin);
+
+  expect(waitingTasks).toMatchObject([{ path: 'admin/payment-settings' }]);
 });
