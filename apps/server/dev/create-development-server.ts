@@ -36,7 +36,7 @@ export type Fakes = {
   mailer: FakeMailer;
 };
 
-interface DevelopmentServerOptions {
+export interface DevelopmentServerOptions {
   databaseUrl: string;
   publicUrl: string;
   fileDirectory: string;
@@ -99,6 +99,8 @@ export async function createDevelopmentServer({
   requireAppVersion(app, MIN_APP_VERSION);
   // The browser preview has its own origin. Phones need no CORS.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
+  // The browser preview sets its clock from this.
+  app.get('/development/time', () => ({ timeMs: clock.now().getTime() }));
   fakes.paymentProvider.registerPages(app);
   fakes.identityProvider.registerPages(app);
   const controlApp = await createControlServer(fakes);

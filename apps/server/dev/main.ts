@@ -3,16 +3,16 @@ import closeWithGrace from 'close-with-grace';
 import { loadEnvironment } from '../src/configuration.ts';
 import { exitWithError } from '../src/infrastructure/exit-with-error.ts';
 import { CONTROL_PORT, LAN_ADDRESS, METRO_PORT, PREVIEW_PORT, SERVER_PORT } from './addresses.ts';
-import { createDevelopmentServer } from './create-development-server.ts';
 import { getDevelopmentDatabaseUrl } from './databases.ts';
 import { describeDemoAccess, seedDemoDataIfEmpty } from './demo-data/seed-demo-data.ts';
 import { reconnectDemoSuppliers } from './demo-data/suppliers.ts';
+import { createSimulationServer } from './simulation/create-simulation-server.ts';
 
 const DEFAULT_FILE_DIRECTORY = path.join(import.meta.dirname, '../../../.data/files');
 
 async function main(): Promise<void> {
   const publicUrl = `http://${LAN_ADDRESS}:${SERVER_PORT}`;
-  const { app, controlApp, dependencies, fakes } = await createDevelopmentServer({
+  const { app, controlApp, dependencies, fakes } = await createSimulationServer({
     databaseUrl: getDevelopmentDatabaseUrl(),
     publicUrl,
     fileDirectory: loadEnvironment().FILE_DIRECTORY || DEFAULT_FILE_DIRECTORY,
@@ -29,6 +29,7 @@ async function main(): Promise<void> {
     'Metro for a phone': `http://${LAN_ADDRESS}:${METRO_PORT}`,
     Server: publicUrl,
     'Mail and fakes': `http://127.0.0.1:${CONTROL_PORT}`,
+    'Clock and demo size': `http://127.0.0.1:${CONTROL_PORT}/simulation`,
     ...(await describeDemoAccess(dependencies)),
   };
   for (const [label, value] of Object.entries(summary)) {

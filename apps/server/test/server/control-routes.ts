@@ -1,7 +1,8 @@
 // The client side of these routes is control-client.ts.
 import type { ApiError } from '@brf/contract/errors';
-import { sql, type Insertable } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { DevelopmentServer } from '../../dev/create-development-server.ts';
+import { runDueJobs } from '../../dev/simulation/run-due-jobs.ts';
 import { applyDeviceLanguage } from '../../src/core/accounts/language.ts';
 import { createSession } from '../../src/core/accounts/sessions.ts';
 import { findOrCreateUser } from '../../src/core/accounts/users.ts';
@@ -17,22 +18,6 @@ interface TestControls {
   setTime: (time: string) => Promise<void>;
   jobClock: { now: () => number };
   logLines: string[];
-}
-
-/** Drains only the queues that have a due job, because a drain of all queues polls each after every job. */
-async function runDueJobs({ database, jobQueue }: Dependencies, jobClock: { now: () => number }) {
-  let jobCount;
-  do {
-    const { rows } = await sql<{ name: string; state: string }>`
-      select distinct name, state from pgboss.job
-      where state < 'completed' and start_after <= ${new Date(jobClock.now())}
-    `.execute(database);
-    // A running job can enqueue another and complete before its queue is drained.
-    jobCount = rows.filter(({ state }) => state === 'active').length;
-    for (const { name } of rows) {
-      jobCount += await jobQueue.drainJobs({ name });
-    }
-  } while (jobCount > 0);
 }
 
 /** Has the effect of a sign-in, without the e-mail code and its attempt limits. */

@@ -86,7 +86,7 @@ export interface JobQueueOptions extends ConstructorOptions {
   assertCanRunJobs?: () => Promise<void>;
 }
 
-interface EnqueueOptions {
+export interface EnqueueOptions {
   startAfter?: Date;
   /** Among a queue's due jobs, a higher priority runs first. The default is 0. */
   priority?: number;
