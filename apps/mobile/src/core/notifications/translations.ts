@@ -25,7 +25,7 @@ const en = {
     marketplace: 'Marketplace',
     orders: 'Orders',
     account: 'Account and household',
-    board_summary: 'Weekly e-mail to the board',
+    board_summary: 'Weekly e-mail and reminders to the board',
   },
   errors: { NOTIFICATION_CATEGORY_REQUIRED: 'Security notifications cannot be turned off.' },
 };
@@ -57,7 +57,7 @@ const sv: typeof en = {
     marketplace: 'Köp & låna',
     orders: 'Beställningar',
     account: 'Konto och hushåll',
-    board_summary: 'Veckomejl till styrelsen',
+    board_summary: 'Veckomejl och påminnelser till styrelsen',
   },
   errors: { NOTIFICATION_CATEGORY_REQUIRED: 'Säkerhetsnotiser går inte att stänga av.' },
 };

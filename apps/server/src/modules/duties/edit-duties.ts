@@ -73,9 +73,11 @@ export async function saveDutyFields(
   duty: Duty,
   fields: Partial<DutyFields>,
 ): Promise<void> {
+  const isReassigned =
+    fields.responsibleId !== undefined && fields.responsibleId !== duty.responsibleId;
   await transaction
     .updateTable('duties')
-    .set({ ...fields, version: duty.version + 1 })
+    .set({ ...fields, ...(isReassigned && { remindedDueOn: null }), version: duty.version + 1 })
     .where('id', '=', duty.id)
     .execute();
 }

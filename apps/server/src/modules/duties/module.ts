@@ -1,11 +1,12 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { registerDutiesJobs } from './jobs.ts';
 import { registerDutiesRoutes } from './routes.ts';
 import { listDutiesBoardTasks } from './tasks.ts';
 
 export const dutiesModule: ModuleDefinition = {
   requiredService: null,
   registerRoutes: registerDutiesRoutes,
-  registerJobs: null,
+  registerJobs: registerDutiesJobs,
   listCalendarEntries: null,
   listHomeTasks: null,
   listPendingRecords: null,

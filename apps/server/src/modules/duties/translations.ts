@@ -1,0 +1,11 @@
+const en = {
+  reminderTitle: 'A duty of yours is due soon',
+  formatReminder: (title: string, date: string): string => `${title} is due on ${date}.`,
+};
+
+const sv: typeof en = {
+  reminderTitle: 'En uppgift som du ansvarar för ska snart göras',
+  formatReminder: (title, date) => `${title} ska vara klart senast ${date}.`,
+};
+
+export const dutiesTranslations = { en, sv };
