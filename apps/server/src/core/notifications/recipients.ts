@@ -10,11 +10,15 @@ import { selectLocalDate } from '../associations/local-date.ts';
 
 export interface RecipientFilter {
   associationId: string;
-  /** `futureHouseholdId` selects the members of a household that has not moved in. */
+  /**
+   * `futureHouseholdId` selects the members of a household that has not moved in.
+   * `partyMembershipIds` selects the parties to an order or a sale, also after they have left.
+   */
   recipients:
     | { householdId: string }
     | { futureHouseholdId: string }
     | { membershipIds: string[] }
+    | { partyMembershipIds: string[] }
     | { access: Access };
   /** Usually the user who caused the notification. */
   excludedUserId?: string;
@@ -34,9 +38,16 @@ export interface Recipient {
 
 interface RecipientIndex {
   byMembershipId: Map<string, Recipient[]>;
+  byPartyMembershipId: Map<string, Recipient[]>;
   byHouseholdId: Map<string | null, Recipient[]>;
   byFutureHouseholdId: Map<string | null, Recipient[]>;
   byAssociationId: Map<string, Recipient[]>;
+}
+
+function listPartyMembershipIds(filters: RecipientFilter[]): string[] {
+  return filters.flatMap(({ recipients }) =>
+    'partyMembershipIds' in recipients ? recipients.partyMembershipIds : [],
+  );
 }
 
 async function listActiveRecipients(
@@ -44,9 +55,9 @@ async function listActiveRecipients(
   now: Date,
   filters: RecipientFilter[],
 ): Promise<Recipient[]> {
-  const membershipIds = filters.flatMap(({ recipients }) =>
-    'membershipIds' in recipients ? recipients.membershipIds : [],
-  );
+  const membershipIds = filters
+    .flatMap(({ recipients }) => ('membershipIds' in recipients ? recipients.membershipIds : []))
+    .concat(listPartyMembershipIds(filters));
   const householdIds = filters.flatMap(({ recipients }) =>
     'householdId' in recipients ? [recipients.householdId] : [],
   );
@@ -127,6 +138,33 @@ async function listFutureRecipients(
   }));
 }
 
+async function listFormerRecipients(
+  transaction: Transaction,
+  filters: RecipientFilter[],
+  activeRecipients: Recipient[],
+): Promise<Recipient[]> {
+  const activeIds = new Set(activeRecipients.map(({ membershipId }) => membershipId));
+  const formerIds = listPartyMembershipIds(filters).filter((id) => !activeIds.has(id));
+  if (formerIds.length === 0) {
+    return [];
+  }
+  const members = await transaction
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['memberships.id as membershipId', 'userId', 'associationId', 'language'])
+    .where('memberships.id', 'in', formerIds)
+    // A deleted account has no address.
+    .where('email', 'like', '%@%')
+    .execute();
+  return members.map((member) => ({
+    ...member,
+    householdId: null,
+    role: 'former_resident',
+    preferences: [],
+    sessionCount: 0,
+  }));
+}
+
 /** Loads the memberships that `filters` can match. */
 export async function loadRecipientIndex(
   transaction: Transaction,
@@ -135,7 +173,12 @@ export async function loadRecipientIndex(
 ): Promise<RecipientIndex> {
   const recipients = await listActiveRecipients(transaction, now, filters);
   const futureRecipients = await listFutureRecipients(transaction, now, filters);
+  const formerRecipients = await listFormerRecipients(transaction, filters, recipients);
   return {
+    byPartyMembershipId: Map.groupBy(
+      [...recipients, ...formerRecipients],
+      ({ membershipId }) => membershipId,
+    ),
     byFutureHouseholdId: Map.groupBy(futureRecipients, ({ householdId }) => householdId),
     byMembershipId: Map.groupBy(recipients, ({ membershipId }) => membershipId),
     byHouseholdId: Map.groupBy(recipients, ({ householdId }) => householdId),
@@ -155,6 +198,9 @@ function listCandidates(
   }
   if ('membershipIds' in recipients) {
     return recipients.membershipIds.flatMap((id) => index.byMembershipId.get(id) ?? []);
+  }
+  if ('partyMembershipIds' in recipients) {
+    return recipients.partyMembershipIds.flatMap((id) => index.byPartyMembershipId.get(id) ?? []);
   }
   const members = index.byAssociationId.get(associationId) ?? [];
   return members.filter((member) => hasAccess(recipients.access, member));

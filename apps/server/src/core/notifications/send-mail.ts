@@ -4,6 +4,9 @@ import type { Dependencies } from '../../dependencies.ts';
 import { defineJob, groupIdSchema } from '../../infrastructure/jobs/job-queue.ts';
 import { notificationsTranslations } from './translations.ts';
 
+/** The notice of an immediate move-out, and news of open orders, sales and their payments. */
+const FORMER_MEMBER_CATEGORIES = ['account', 'orders', 'marketplace', 'payments'] as const;
+
 export const sendNotificationMailJob = defineJob(
   'send-notification-mail',
   z.object({ notificationId: idSchema, associationId: groupIdSchema }),
@@ -21,8 +24,9 @@ export async function sendNotificationMail(
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select(['title', 'body', 'email', 'language', 'associations.name as associationName'])
     .where('notifications.id', '=', notificationId)
-    // The notice of an immediate move-out is sent after the membership has ended.
-    .where((builder) => builder('memberships.endedAt', 'is', null).or('category', '=', 'account'))
+    .where((builder) =>
+      builder('memberships.endedAt', 'is', null).or('category', 'in', FORMER_MEMBER_CATEGORIES),
+    )
     .executeTakeFirst();
   if (notification === undefined) {
     return;

@@ -50,7 +50,10 @@ function createRows(
   const pushRecipients = pickOneRecipientPerUser(
     recipients.filter(({ preferences }) => isCategoryEnabled(preferences, category)),
   );
-  const mailRecipients = pickOneRecipientPerUser(notification.sendsMail ? recipients : []);
+  // A former resident has no inbox.
+  const mailRecipients = pickOneRecipientPerUser(
+    recipients.filter(({ role }) => notification.sendsMail || role === 'former_resident'),
+  );
   return recipients.map((recipient) => {
     const { title, body } = notification.getText(recipient.language);
     return {

@@ -50,7 +50,7 @@ export function createSaleNotification(
   return createNotification(
     sale,
     event,
-    { membershipIds },
+    { partyMembershipIds: membershipIds },
     saleLink.buildPath({ saleId: sale.id }),
   );
 }

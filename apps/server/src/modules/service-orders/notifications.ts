@@ -17,7 +17,7 @@ export async function notifyResident(
   await sendNotifications(transaction, dependencies, [
     {
       associationId: order.associationId,
-      recipients: { membershipIds: [order.membershipId] },
+      recipients: { partyMembershipIds: [order.membershipId] },
       category: 'orders',
       path: serviceOrderLink.buildPath({ orderId: order.id }),
       getText: (language) => ({

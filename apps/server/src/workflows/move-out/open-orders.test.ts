@@ -1,6 +1,7 @@
 import { confirmSaleDeliveryEndpoint } from '@brf/contract/modules/marketplace/sales';
 import { previewMoveOutEndpoint } from '@brf/contract/workflows/move-out';
 import { expect, test } from 'vitest';
+import { listMails, runJobs } from '../../../test/clients/control-client.ts';
 import {
   createAdvancedGroceryOrder,
   getTestGroceryOrder,
@@ -67,4 +68,19 @@ test('a former resident can complete a paid purchase', async () => {
   await neighbour.apiClient.callEndpoint(confirmSaleDeliveryEndpoint, { saleId });
 
   expect(await getTestSale(neighbour, saleId)).toMatchObject({ status: 'completed' });
+});
+
+test('a former resident is e-mailed when the buyer completes their sale', async () => {
+  const { owner, neighbour, saleId } = await createTestPaidSale();
+  await scheduleTestMoveOut(owner);
+  await runJobs();
+  const earlierMails = await listMails(owner.email);
+
+  await neighbour.apiClient.callEndpoint(confirmSaleDeliveryEndpoint, { saleId });
+  await runJobs();
+
+  const mails = await listMails(owner.email);
+  expect(mails.slice(earlierMails.length)).toMatchObject([
+    { text: expect.stringContaining('Bookcase') },
+  ]);
 });

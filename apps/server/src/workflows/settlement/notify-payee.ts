@@ -102,7 +102,7 @@ const notifySeller: Notifier = async (dependencies, notice, getText) => {
     dependencies,
     {
       associationId: seller.associationId,
-      recipients: { membershipIds: [seller.membershipId] },
+      recipients: { partyMembershipIds: [seller.membershipId] },
       path: sale === undefined ? sellerAccountLink.buildPath({}) : saleLink.buildPath(sale),
     },
     getText,

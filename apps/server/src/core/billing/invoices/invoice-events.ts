@@ -43,11 +43,11 @@ function createPayerNotification(
   { id, associationId, householdId, buyerMembershipId }: InvoiceRow,
   getText: NewNotification['getText'],
 ): NewNotification {
-  const membershipIds = buyerMembershipId === null ? [] : [buyerMembershipId];
+  const partyMembershipIds = buyerMembershipId === null ? [] : [buyerMembershipId];
   return {
     associationId,
     recipients:
-      buyerMembershipId === null && householdId !== null ? { householdId } : { membershipIds },
+      buyerMembershipId === null && householdId !== null ? { householdId } : { partyMembershipIds },
     category: 'payments',
     path: invoiceLink.buildPath({ invoiceId: id }),
     getText,
