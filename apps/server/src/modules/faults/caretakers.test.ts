@@ -1,3 +1,4 @@
+import { listAuditEventsEndpoint } from '@brf/contract/audit-log';
 import { getFaultEndpoint, listFaultQueueEndpoint } from '@brf/contract/modules/faults';
 import {
   listCaretakersEndpoint,
@@ -12,8 +13,13 @@ import {
   createTestCaretaker,
   createTestFault,
   inviteTestCaretaker,
+  setTestFaultStatus,
 } from '../../../test/factories/faults.ts';
-import { createTestAssociation, createTestUser } from '../../../test/factories/members.ts';
+import {
+  createTestAssociation,
+  createTestResident,
+  createTestUser,
+} from '../../../test/factories/members.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
@@ -38,6 +44,19 @@ test("an invite does not reveal the name of the address's account", async () => 
 
   const { items } = await association.admin.apiClient.callEndpoint(listCaretakersEndpoint, {});
   expect(items).toMatchObject([{ name: 'Jonas Falk', email }]);
+});
+
+test('the audit log has the name in the invite', async () => {
+  const resident = await createTestResident();
+  const { association } = resident;
+  const { id: membershipId, email } = await inviteTestCaretaker(association);
+  const caretaker = { ...(await createTestUser({ email, name: 'Private Person' })), membershipId };
+  const fault = await createTestFault(resident);
+
+  await setTestFaultStatus({ ...association, admin: caretaker }, fault, 'resolved');
+
+  const { items } = await association.admin.apiClient.callEndpoint(listAuditEventsEndpoint, {});
+  expect(items[0]).toMatchObject({ action: 'fault_status_changed', actorName: 'Jonas Falk' });
 });
 
 test('an invite does not demote an admin', async () => {
