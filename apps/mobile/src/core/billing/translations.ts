@@ -78,7 +78,7 @@ const en = {
     title: 'Reminders, VAT and cards',
     cards: 'Fees can be paid by card in the app',
     cardsHint:
-      'It costs the association about 90 kr on a fee of 6,000 kr. Bookings and the gym are not affected.',
+      'It costs the association about 90 kr on a fee of 6\u00A0000 kr. Bookings and the gym are not affected.',
     reminders: 'Late payments',
     graceDays: 'Days before a reminder',
     reminderFee: 'Reminder fee',
@@ -166,7 +166,7 @@ const en = {
     PAYMENT_TOO_SMALL: 'An amount under 3 kr can only be paid through the bank.',
     INVOICE_NOT_OPEN: 'The invoice is already paid or cancelled.',
     INVOICE_EXPIRED: 'The time to pay has run out. A late payment is refunded automatically.',
-    INVOICE_AMOUNT_INVALID: 'The total must be between 3 kr and 1,000,000 kr.',
+    INVOICE_AMOUNT_INVALID: 'The total must be between 3 kr and 1\u00A0000\u00A0000 kr.',
   },
 };
 
@@ -250,7 +250,7 @@ const sv: typeof en = {
   reminded: 'Påminnelse skickad',
   member: 'Medlem',
   rules: {
-    title: 'Påminnelser, moms och kort',
+    title: 'Påminnelse, moms, kort',
     cards: 'Avgifter kan betalas med kort i appen',
     cardsHint:
       'Det kostar föreningen ungefär 90 kr på en avgift om 6 000 kr. Bokningar och gym påverkas inte.',

@@ -3,6 +3,7 @@ import {
   getApartmentRegisterEndpoint,
   type RegisterEntry,
 } from '@brf/contract/core/registers';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,6 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Section } from '../../ui/content/section.tsx';
 import { Caption } from '../../ui/content/text.tsx';
 import { QueryView } from '../../ui/feedback/query-view.tsx';
-import { formatDecimal } from '../../ui/form/number-fields.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 
 export function EntryRow({ entry }: { entry: RegisterEntry }): ReactNode {
@@ -33,9 +33,7 @@ export function EntryRow({ entry }: { entry: RegisterEntry }): ReactNode {
       title={name}
       subtitle={joinDetails(
         t(getLabelKey(`registers.relations.${relation}`)),
-        effectiveShare === null
-          ? undefined
-          : `${formatDecimal(Math.round(effectiveShare * 100) / 100)}\u00A0%`,
+        effectiveShare === null ? undefined : `${formatNumber(effectiveShare, 2)}\u00A0%`,
         period,
         entry.isProtected ? t('registers.protectedIdentity') : undefined,
       )}

@@ -90,8 +90,8 @@ const en = {
   certificateHint: 'A PDF that stays in the apartment’s binder',
   certificateFiled: '{{name}} was filed in the apartment’s binder',
   noise: {
-    title: 'Noisy work in the entrance',
-    announce: 'Tell the neighbours about noise',
+    title: 'Noisy work',
+    announce: 'Announce noisy work',
     hint: 'The households in your entrance get the days and your apartment number.',
     empty: 'No noisy work is announced',
     remove: 'Remove my notice',
@@ -131,7 +131,7 @@ const sv: typeof en = {
   title: 'Ansökningar',
   application: 'Ansökan',
   new: 'Ny ansökan',
-  enterPaper: 'Registrera pappersansökan',
+  enterPaper: 'Ny pappersansökan',
   onPaper: 'På papper',
   undecided: 'Ej beslutade',
   empty: 'Inga ansökningar',
@@ -210,7 +210,7 @@ const sv: typeof en = {
   revokeSubletHint:
     'Den beviljade perioden upphör, liksom hyresgästens åtkomst och avgiften. Ansökan behöver ett nytt beslut.',
   extend: 'Ansök om förlängning',
-  endEarly: 'Avsluta uthyrningen i förtid',
+  endEarly: 'Avsluta i förtid',
   endEarlyHint:
     'Hyresgästens åtkomst upphör efter den här dagen, och senare månader debiteras inte. Ett senare datum kräver en ny ansökan.',
   subletEnds: 'Uthyrningens sista dag är {{date}}',
@@ -218,15 +218,15 @@ const sv: typeof en = {
   certificateHint: 'En PDF som stannar i lägenhetens pärm',
   certificateFiled: '{{name}} lades i lägenhetens pärm',
   noise: {
-    title: 'Bullrande arbete i uppgången',
-    announce: 'Meddela grannarna om buller',
+    title: 'Bullrande arbete',
+    announce: 'Meddela om buller',
     hint: 'Hushållen i din uppgång får veta dagarna och ditt lägenhetsnummer.',
     empty: 'Inget bullrande arbete är aviserat',
     remove: 'Ta bort mitt meddelande',
     removeQuestion: 'Ta bort ditt meddelande?',
   },
   settings: {
-    title: 'Avgifter för andrahand och överlåtelse',
+    title: 'Andrahand, överlåtelse',
     feesHint: 'Varje avgift kräver stöd i stadgarna. Prisbasbeloppet för {{year}} är {{amount}}.',
     needsFees: 'Avgifterna hamnar på månadsavin. De tas inte ut medan Avgifter är avstängt.',
     subletFee: 'Andrahandsavgift per år (%)',

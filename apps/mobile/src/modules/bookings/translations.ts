@@ -66,7 +66,7 @@ const en = {
     credited: '{{amount}} is credited on the next monthly notice.',
   },
   pin: {
-    title: 'PIN for the booking screen',
+    title: 'Booking screen PIN',
     intro:
       'Anyone in your household can book on the screen with the apartment number and a PIN, without a phone.',
     create: 'Create a PIN',
@@ -277,7 +277,7 @@ const sv: typeof en = {
     credited: '{{amount}} dras av på nästa månadsavi.',
   },
   pin: {
-    title: 'Pinkod till bokningsskärmen',
+    title: 'Pinkod till skärmen',
     intro: 'Alla i hushållet kan boka på skärmen med lägenhetsnumret och en pinkod, utan telefon.',
     create: 'Skapa pinkod',
     createQuestion: 'Vill du skapa en pinkod?',

@@ -5,6 +5,7 @@ import {
 } from '@brf/contract/modules/consumption';
 import { addMonths } from '@brf/contract/values/dates';
 import { formatAmount } from '@brf/contract/values/money';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -31,7 +32,6 @@ const monthSteps = [
 
 function MedianBadge({ value, median }: ConsumptionMonth): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useConsumptionFormatters();
   if (value === null || median === null || median === 0) {
     return null;
   }
@@ -39,7 +39,7 @@ function MedianBadge({ value, median }: ConsumptionMonth): ReactNode {
   if (difference === 0) {
     return <Badge tone="neutral" label={t('consumption.nearMedian')} />;
   }
-  const percent = formatNumber(difference);
+  const percent = formatNumber(difference, 2);
   return value < median ? (
     <Badge label={t('consumption.percentBelow', { percent })} />
   ) : (

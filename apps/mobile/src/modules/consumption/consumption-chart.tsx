@@ -1,4 +1,5 @@
 import type { MeterKind } from '@brf/contract/modules/consumption';
+import { formatNumber } from '@brf/contract/values/numbers';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Minus from 'lucide-react-native/icons/minus';
 import Square from 'lucide-react-native/icons/square';
@@ -39,7 +40,7 @@ export function ConsumptionChart({
   ...data
 }: ChartData & { onSelectMonth: (month: string) => void }): ReactNode {
   const { formatDateWith } = useFormatters();
-  const { formatMonth, formatNumber, formatReading } = useConsumptionFormatters();
+  const { formatMonth, formatReading } = useConsumptionFormatters();
   const { kind, months, selectedMonth } = data;
   const axisMaximum = getAxisMaximum(
     months.map(({ value, median }) => Math.max(value ?? 0, median ?? 0)),
@@ -50,7 +51,7 @@ export function ConsumptionChart({
         <Column aria-hidden style={styles.axis}>
           {[axisMaximum, axisMaximum / 2, 0].map((value) => (
             <Caption key={value} align="right" allowFontScaling={false}>
-              {formatNumber(value)}
+              {formatNumber(value, 2)}
             </Caption>
           ))}
         </Column>

@@ -74,11 +74,11 @@ test('tapping a bar shows its value, the median and the same month last year', a
     ...createMonthRows(addMonths(month, -13), [4.2]),
   ]);
 
-  await chooseOption(/5\.5\sm³/);
+  await chooseOption(/5,5\sm³/);
 
-  expect(await screen.findByText('5.5 m³')).toBeOnTheScreen();
+  expect(await screen.findByText('5,5 m³')).toBeOnTheScreen();
   expect(screen.getByText('7 m³')).toBeOnTheScreen();
-  expect(screen.getByText('4.2 m³')).toBeOnTheScreen();
+  expect(screen.getByText('4,2 m³')).toBeOnTheScreen();
 });
 
 test.each([

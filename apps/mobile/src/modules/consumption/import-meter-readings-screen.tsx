@@ -1,4 +1,5 @@
 import { importMeterReadingsEndpoint, type MeterImport } from '@brf/contract/modules/consumption';
+import { formatNumber } from '@brf/contract/values/numbers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointUpload } from '../../api/mutations.ts';
@@ -15,7 +16,7 @@ const WARNING_NAMES = ['skippedApartments', 'apartmentsWithHiddenMonths'] as con
 
 function ImportPreview({ preview }: { preview: MeterImport }): ReactNode {
   const { t } = useTranslation();
-  const { formatMonth, formatNumber, formatReading } = useConsumptionFormatters();
+  const { formatMonth, formatReading } = useConsumptionFormatters();
 
   function formatApartments(apartmentNumbers: string[]): string {
     const list = apartmentNumbers.slice(0, MAX_LISTED_APARTMENT_COUNT).join(', ');

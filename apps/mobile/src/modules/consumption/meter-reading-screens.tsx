@@ -5,6 +5,7 @@ import {
   setMeterReadingEndpoint,
 } from '@brf/contract/modules/consumption';
 import { addMonths } from '@brf/contract/values/dates';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState, type ReactNode } from 'react';
@@ -77,7 +78,7 @@ export function MeterReadingsScreen(): ReactNode {
               ...meters.map(
                 ({ name, kind }) =>
                   readings[name] !== null &&
-                  `${formatDecimal(readings[name])}\u00A0${METER_UNITS[kind]}`,
+                  `${formatNumber(readings[name])}\u00A0${METER_UNITS[kind]}`,
               ),
             )}
             trailing={

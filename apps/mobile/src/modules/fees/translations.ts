@@ -32,7 +32,7 @@ const en = {
     changes: 'Largest changes',
     withoutFee: 'These apartments have no fee: {{numbers}}.',
   },
-  distribute: 'Set fees from a yearly total',
+  distribute: 'Split a yearly total',
   yearlyTotal: 'All fees for a year',
   yearlyTotalHint: 'It is split by the participation shares.',
   replaced: 'Fees scheduled for later months that this replaces: {{replacedCount}}.',
@@ -74,7 +74,7 @@ const en = {
       'Apartment {{apartmentNumber}} is already invoiced for {{lastInvoicedMonth}}. Choose a later month.',
     FEE_APARTMENT_UNKNOWN: 'Row {{rowNumber}}: there is no apartment {{apartmentNumber}}.',
     FEE_OUT_OF_RANGE:
-      'The fee of apartment {{apartmentNumber}} would be under 3 kr or over 1,000,000 kr.',
+      'The fee of apartment {{apartmentNumber}} would be under 3 kr or over 1\u00A0000\u00A0000 kr.',
     NO_WAY_TO_PAY:
       'Nothing is invoiced until there is a way to pay. Enter the bankgiro number under Payment settings.',
     PARTICIPATION_SHARE_MISSING: 'Apartment {{apartmentNumber}} has no participation share.',
@@ -118,7 +118,7 @@ const sv: typeof en = {
     changes: 'Största ändringarna',
     withoutFee: 'De här lägenheterna saknar avgift: {{numbers}}.',
   },
-  distribute: 'Sätt avgifter från ett årsbelopp',
+  distribute: 'Fördela ett årsbelopp',
   yearlyTotal: 'Alla avgifter under ett år',
   yearlyTotalHint: 'Det fördelas efter andelstalen.',
   replaced: 'Avgifter för senare månader som detta ersätter: {{replacedCount}}.',

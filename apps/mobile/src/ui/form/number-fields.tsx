@@ -46,7 +46,7 @@ export function createDecimalFieldSchema(
     .pipe(schema);
 }
 
-/** Returns `62,5`, or an empty string for null. */
+/** Returns `62,5` for a form field, or an empty string for null. */
 export function formatDecimal(value: number | null): string {
   return value === null ? '' : String(value).replace('.', ',');
 }

@@ -11,6 +11,16 @@ import { radii, spacing, useColours, type Tone } from '../theme.ts';
 /** At font scale 1. The trailing element wraps to the next line if the title would be narrower than this. */
 const MIN_TITLE_WIDTH = 72;
 const MAX_TITLE_WIDTH_SCALE = 2;
+/** The average of the `label` text variant at font scale 1. */
+const CHARACTER_WIDTH = 9;
+/** What remains beside an icon on a screen that is 320 points wide. */
+const MAX_WORD_WIDTH = 196;
+
+/** Swedish compounds are long, and a title that is narrower than one breaks inside the word. */
+function estimateLongestWordWidth(title: string): number {
+  const characterCount = Math.max(...title.split(/[ -]/).map((word) => word.length));
+  return Math.min(characterCount * CHARACTER_WIDTH, MAX_WORD_WIDTH);
+}
 
 export interface ListRowProps {
   title: string;
@@ -36,7 +46,10 @@ export function ListRow({
   const style = [styles.row, { borderTopColor: useColours().border }];
   const { runAction, isPending } = useAction(() => onPress?.());
   const { fontScale } = useWindowDimensions();
-  const minWidth = MIN_TITLE_WIDTH * Math.min(fontScale, MAX_TITLE_WIDTH_SCALE);
+  const minWidth = Math.max(
+    MIN_TITLE_WIDTH * Math.min(fontScale, MAX_TITLE_WIDTH_SCALE),
+    trailing ? estimateLongestWordWidth(title) : 0,
+  );
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}

@@ -1,6 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import type { Language } from '@brf/contract/values/fields';
 import { formatAmount } from '@brf/contract/values/money';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatDate } from '../../infrastructure/calendar.ts';
@@ -16,8 +17,8 @@ import { selectPledges, type PledgeRow } from './pledges.ts';
 import { selectOwners, type EntryRow } from './read-entries.ts';
 import { registersTranslations } from './translations.ts';
 
-function formatNumber(value: number | null, unit = '', maximumFractionDigits = 8): string {
-  return value === null ? '–' : `${value.toLocaleString('sv', { maximumFractionDigits })}${unit}`;
+function formatQuantity(value: number | null, unit = '', maximumFractionDigits?: number): string {
+  return value === null ? '–' : `${formatNumber(value, maximumFractionDigits)}${unit}`;
 }
 
 function createDetailsBlock(apartment: ApartmentRow, language: Language): Block {
@@ -28,10 +29,10 @@ function createDetailsBlock(apartment: ApartmentRow, language: Language): Block 
     fields: [
       { label: texts.streetAddress, value: apartment.streetAddress || '–' },
       { label: texts.nationalNumber, value: apartment.nationalApartmentNumber || '–' },
-      { label: texts.floor, value: formatNumber(apartment.floor) },
-      { label: texts.roomCount, value: formatNumber(apartment.roomCount) },
-      { label: texts.area, value: formatNumber(apartment.areaSquareMetres, ' m²') },
-      { label: texts.participationShare, value: formatNumber(apartment.participationShare) },
+      { label: texts.floor, value: formatQuantity(apartment.floor) },
+      { label: texts.roomCount, value: formatQuantity(apartment.roomCount) },
+      { label: texts.area, value: formatQuantity(apartment.areaSquareMetres, ' m²') },
+      { label: texts.participationShare, value: formatQuantity(apartment.participationShare) },
       {
         label: texts.contribution,
         value: contributionOre === null ? '–' : formatAmount(contributionOre),
@@ -55,7 +56,7 @@ function createOwnersBlock(owners: EntryRow[], { language, today }: MemberActor)
     rows: owners.map((owner) => [
       owner.name,
       owner.entryDate,
-      formatNumber(computeEffectiveShare(owner, owners, today), ' %', 2),
+      formatQuantity(computeEffectiveShare(owner, owners, today), ' %', 2),
     ]),
   };
 }

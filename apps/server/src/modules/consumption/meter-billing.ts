@@ -1,6 +1,7 @@
 import { METER_UNITS, type ReadingKind } from '@brf/contract/modules/consumption';
 import { addMonths } from '@brf/contract/values/dates';
 import { formatAmount } from '@brf/contract/values/money';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { sql } from 'kysely';
 import { selectLocalDate } from '../../core/associations/local-date.ts';
 import { syncComputedItems, type ComputedItem } from '../../core/billing/billing-items.ts';
@@ -65,7 +66,7 @@ function createItem(
     sourceKey: `${month} ${kind}`,
     account: kind === 'electricity' ? kind : 'water',
     amountOre: Math.round((quantity * priceOre) / THOUSANDTHS_PER_UNIT),
-    description: `${texts.kinds[kind]} ${period}: ${String(quantity / THOUSANDTHS_PER_UNIT).replace('.', ',')} ${METER_UNITS[kind]} à ${formatAmount(priceOre)}`,
+    description: `${texts.kinds[kind]} ${period}: ${formatNumber(quantity / THOUSANDTHS_PER_UNIT)} ${METER_UNITS[kind]} à ${formatAmount(priceOre)}`,
   };
 }
 

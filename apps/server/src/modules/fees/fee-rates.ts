@@ -9,6 +9,7 @@ import {
 } from '@brf/contract/modules/fees';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { formatAmount, priceOreSchema } from '@brf/contract/values/money';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { sql } from 'kysely';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { DatabaseDependencies, Dependencies } from '../../dependencies.ts';
@@ -163,7 +164,7 @@ export async function adjustFees(
         clock,
         actor,
         'fees_adjusted',
-        `${percent.toLocaleString(actor.language)} %, ${formatMonth(startMonth, actor.language)}`,
+        `${formatNumber(percent)} %, ${formatMonth(startMonth, actor.language)}`,
       );
     }
     return result;

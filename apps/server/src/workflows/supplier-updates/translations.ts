@@ -15,7 +15,8 @@ const en = {
   outcomes: {
     saved: 'Saved. The customer sees it in the app.',
     statusChanged: 'Not saved: the order has changed. What you can do now is shown below.',
-    quoteInvalid: 'Enter a price from 30 to 1,000,000 kr. The labour cannot exceed the price.',
+    quoteInvalid:
+      'Enter a price from 30 to 1\u00A0000\u00A0000 kr. The labour cannot exceed the price.',
     confirmationMissing: 'Not invoiced. Confirm that the work has been carried out.',
     reasonMissing: 'Not saved. Tell the customer why you uphold the invoice.',
     inputInvalid: 'Not saved. Check what you entered.',

@@ -5,6 +5,7 @@ import {
   type ApartmentTransfer,
 } from '@brf/contract/modules/applications/apartment-transfers';
 import { formatAmount } from '@brf/contract/values/money';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,6 @@ import { Button } from '../../../ui/buttons/button.tsx';
 import { ConfirmationButton } from '../../../ui/buttons/confirmation-button.tsx';
 import { Caption, Text } from '../../../ui/content/text.tsx';
 import { Notice } from '../../../ui/feedback/notice.tsx';
-import { formatDecimal } from '../../../ui/form/number-fields.tsx';
 import { Card } from '../../../ui/layout.tsx';
 import { QueryScreen } from '../../../ui/screens/scroll-screen.tsx';
 import { DecisionForm } from '../decision-form.tsx';
@@ -30,7 +30,7 @@ function TransferSummary({ transfer }: { transfer: ApartmentTransfer }): ReactNo
   const { formatDate } = useFormatters();
   const { owners, sellerNames, priceOre } = transfer;
   const shares = owners.flatMap(({ ownershipShare }) =>
-    ownershipShare === null ? [] : `${formatDecimal(ownershipShare)}\u00a0%`,
+    ownershipShare === null ? [] : `${formatNumber(ownershipShare)}\u00a0%`,
   );
   return (
     <Card gap="xs">

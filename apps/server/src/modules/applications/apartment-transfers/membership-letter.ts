@@ -1,6 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import type { Language } from '@brf/contract/values/fields';
 import { formatAmount } from '@brf/contract/values/money';
+import { formatNumber } from '@brf/contract/values/numbers';
 import type { LetterContent } from '../../../core/delivery/notice.ts';
 import { formatDate } from '../../../infrastructure/calendar.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
@@ -21,7 +22,7 @@ export function createMembershipLetter(
   const texts = applicationsTranslations[language];
   const isApproved = status === 'approved';
   const ownerNames = owners.map(({ name, ownershipShare }) =>
-    ownershipShare === null ? name : `${name} (${ownershipShare.toLocaleString('sv')} %)`,
+    ownershipShare === null ? name : `${name} (${formatNumber(ownershipShare)} %)`,
   );
   return {
     heading: texts.membership,

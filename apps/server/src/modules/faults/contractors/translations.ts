@@ -2,7 +2,7 @@ const en = {
   outcomes: {
     saved: 'Saved. The association can see it now.',
     dateInvalid: 'Choose today or a later date.',
-    messageInvalid: 'Write a message of at most 4,000 characters.',
+    messageInvalid: 'Write a message of at most 4\u00A0000 characters.',
     alreadyResolved: 'The fault is already marked as fixed, so the date was not saved.',
     tooManyUpdates: 'Too many changes. Nothing was saved. Try again in an hour.',
   },
