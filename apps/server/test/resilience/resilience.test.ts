@@ -5,10 +5,12 @@ import { MINUTE_MS } from '../../src/infrastructure/clock.ts';
 import { setServerTime, setTestServerUrls } from '../clients/control-client.ts';
 import { connectTestSocket } from '../clients/socket-client.ts';
 import { holdPayeePayments } from '../databases/held-payments.ts';
+import { listLedgerViolations } from '../databases/ledger-violations.ts';
 import { onboardTestAssociation } from '../factories/billing.ts';
 import { createTestResource } from '../factories/bookings.ts';
 import { createTestPost } from '../factories/forum.ts';
 import { createTestStore } from '../factories/groceries.ts';
+import { getTestAccount } from '../factories/ledger.ts';
 import { createTestAssociation, createTestResident } from '../factories/members.ts';
 import { startTestServer } from '../server/start-test-server.ts';
 import { injectFailures, terminateConnections, waitUntilJobsFinish } from './failures.ts';
@@ -35,7 +37,7 @@ await setServerTime(new Date(Date.now() + MINUTE_MS).toISOString());
 const { database } = setupServer.dependencies;
 const { paymentProvider: provider, mailer } = setupServer.fakes;
 
-const association = await createTestAssociation({ modules: ['groceries'] });
+const association = await createTestAssociation({ modules: ['groceries', 'fees'] });
 await onboardTestAssociation(association);
 // The bookings then have payouts and reversals, and the store has direct charges.
 await holdPayeePayments(setupServer.dependencies.database, association.id);
@@ -115,12 +117,26 @@ test('every acknowledged payment exists once', async () => {
     .selectFrom('payments')
     .select('invoiceId')
     .where('status', '=', 'succeeded')
+    .where('method', '=', 'provider')
     .execute();
 
   expect(payments.map(({ invoiceId }) => String(invoiceId)).toSorted()).toEqual(
     workload.paidInvoiceIds.toSorted(),
   );
 });
+
+test('the ledger keeps its invariants', async () => {
+  expect(await listLedgerViolations(database)).toEqual([]);
+});
+
+test.each(residents.map((resident, index) => ({ resident, index })))(
+  "household $index's balance equals its acknowledged charges minus its payments",
+  async ({ resident }) => {
+    const account = await getTestAccount(resident);
+
+    expect(account.balanceOre).toBe(workload.balancesOre.get(resident.householdId));
+  },
+);
 
 test('no bookings overlap', async () => {
   const { rows } = await sql`select first.id from bookings first join bookings second
@@ -142,6 +158,7 @@ test("the provider's charges equal the database's", async () => {
     .selectFrom('payments')
     .select(['id', 'amountOre'])
     .where('status', '=', 'succeeded')
+    .where('method', '=', 'provider')
     .orderBy('id')
     .execute();
 

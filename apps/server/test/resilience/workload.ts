@@ -3,6 +3,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { confirmPaymentEndpoint } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import { cancelBookingEndpoint, type Booking } from '@brf/contract/modules/bookings';
+import { createOneOffInvoiceEndpoint } from '@brf/contract/modules/fees';
+import { addDays } from '@brf/contract/values/dates';
+import { recordHouseholdPaymentEndpoint } from '@brf/contract/workflows/accounting/household-accounts';
 import { getProviderReference, TEST_CARDS } from '../../dev/fakes/fake-payment-provider-cards.ts';
 import type { FakePaymentProvider } from '../../dev/fakes/fake-payment-provider.ts';
 import { DAY_MS, HOUR_MS } from '../../src/infrastructure/clock.ts';
@@ -12,13 +15,14 @@ import { startTestPayment } from '../factories/billing.ts';
 import { createTestBooking } from '../factories/bookings.ts';
 import { createTestPost } from '../factories/forum.ts';
 import { createTestGroceryOrder } from '../factories/groceries.ts';
-import type { TestResident } from '../factories/members.ts';
+import type { TestResident, TestUser } from '../factories/members.ts';
 
 const RETRY_DELAY_MS = 50;
 const RETRY_TIMEOUT_MS = 30_000;
 // Keeps a resident below the hourly posting limit.
 const ROUND_DELAY_MS = 3000;
 const SLOT_COUNT = 16;
+const MAX_AMOUNT_KRONOR = 500;
 const EXPECTED_REFUSAL_CODES = ['SLOT_TAKEN', 'BOOKING_LIMIT_REACHED'];
 
 interface WorkloadOptions {
@@ -28,12 +32,13 @@ interface WorkloadOptions {
   store: { id: string };
 }
 
-/** Residents who post, book, cancel, order and pay, with a record of what the servers acknowledged. */
+/** Residents who post, book, cancel, order and pay, and their treasurer, with a record of what the servers acknowledged. */
 export class Workload {
   readonly postBodies: string[] = [];
   readonly bookingStatuses = new Map<string, Booking['status']>();
   readonly paidInvoiceIds: string[] = [];
   readonly paidOrderIds: string[] = [];
+  readonly balancesOre = new Map<string, number>();
   readonly refusalCodes = new Set<string>();
   retryCount = 0;
   readonly #options: WorkloadOptions;
@@ -50,6 +55,7 @@ export class Workload {
         this.#createPost(resident),
         this.#bookSlot(resident, bookingIds),
         this.#orderGroceries(resident),
+        this.#chargeAndRecordPayment(resident),
       ]);
       await sleep(ROUND_DELAY_MS / 2 + randomInt(ROUND_DELAY_MS));
     }
@@ -60,10 +66,7 @@ export class Workload {
   }
 
   /** Retries a request after no response or a 5xx status. */
-  createRetryingClient(
-    { token, apiClient }: TestResident,
-    serverUrl?: string,
-  ): TestResident['apiClient'] {
+  createRetryingClient({ token, apiClient }: TestUser, serverUrl?: string): TestUser['apiClient'] {
     return {
       ...apiClient,
       callEndpoint: async (endpoint, input) => {
@@ -118,6 +121,32 @@ export class Workload {
     const order = await createTestGroceryOrder({ resident, store: this.#options.store });
     await this.#payInvoice(resident, order.invoiceId);
     this.paidOrderIds.push(order.id);
+  }
+
+  /** The amounts differ, so the household alternates between debt and credit. */
+  async #chargeAndRecordPayment({ association, apartment, householdId }: TestResident) {
+    const apiClient = this.createRetryingClient(association.admin);
+    const today = new Date().toISOString().slice(0, 10);
+    const chargedOre = randomInt(1, MAX_AMOUNT_KRONOR) * 100;
+    const paidOre = randomInt(1, MAX_AMOUNT_KRONOR) * 100;
+    await Promise.all([
+      apiClient.callEndpoint(createOneOffInvoiceEndpoint, {
+        id: randomUUID(),
+        apartmentId: apartment.id,
+        description: 'Extra key',
+        amountOre: chargedOre,
+        dueDate: addDays(today, 30),
+      }),
+      apiClient.callEndpoint(recordHouseholdPaymentEndpoint, {
+        id: randomUUID(),
+        householdId,
+        amountOre: paidOre,
+        paidOn: today,
+        isRepayment: false,
+      }),
+    ]);
+    const previousOre = this.balancesOre.get(householdId) ?? 0;
+    this.balancesOre.set(householdId, previousOre + chargedOre - paidOre);
   }
 
   async #payInvoice(resident: TestResident, invoiceId: string) {
