@@ -105,6 +105,10 @@ export function selectExportedFiles(
       .select('fileId')
       .where('associationId', '=', associationId),
     database.selectFrom('faultPhotos').select('fileId').where('associationId', '=', associationId),
+    database
+      .selectFrom('inspectionVisits')
+      .select('photoId')
+      .where('associationId', '=', associationId),
     selectOwnDocuments(database, associationId).select('fileId'),
     database
       .selectFrom('postFiles')
