@@ -69,7 +69,7 @@ export async function startOidcServer() {
   await once(server.listen(Number(new URL(issuerUrl).port), '127.0.0.1'), 'listening');
 
   /** Follows the provider's redirects as a browser does, and returns the callback URL without requesting it. */
-  async function identify(authorisationUrl: string, identity: TestIdentity) {
+  async function submitIdentity(authorisationUrl: string, identity: TestIdentity) {
     state.identity = identity;
     const cookies: string[] = [];
     let url = new URL(authorisationUrl);
@@ -89,5 +89,5 @@ export async function startOidcServer() {
     server.close();
   }
 
-  return { issuerUrl, state, identify, stopServer };
+  return { issuerUrl, state, submitIdentity, stopServer };
 }

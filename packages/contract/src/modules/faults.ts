@@ -122,7 +122,7 @@ const faultSchema = faultSummarySchema.extend({
     .nullable(),
   isMerged: z.boolean(),
   /** The fault that replaces this duplicate. Null if the reader may not know it. */
-  keptFault: z.object({ id: idSchema, isReadable: z.boolean() }).nullable(),
+  targetFault: z.object({ id: idSchema, isReadable: z.boolean() }).nullable(),
   /** The reports that are merged into this one. Empty for a resident. */
   duplicateIds: z.array(idSchema),
   assigneeMembershipId: idSchema.nullable(),

@@ -1,6 +1,6 @@
 import { getSessionEndpoint, signOutEndpoint } from '@brf/contract/core/accounts';
 import { redeemInviteEndpoint } from '@brf/contract/core/households';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { testServerUrls } from '../../../../server/test/clients/control-client.ts';
 import { createTestNews } from '../../../../server/test/factories/forum.ts';
 import {

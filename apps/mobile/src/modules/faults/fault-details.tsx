@@ -20,14 +20,14 @@ import { FaultStatusBadge, formatLocation } from './fault-row.tsx';
 import { FaultHandling } from './handling/fault-handling.tsx';
 import { ServiceKeyPermission } from './service-key-permission.tsx';
 
-function MergeNotice({ keptFault }: Pick<Fault, 'keptFault'>): ReactNode {
+function MergeNotice({ targetFault }: Pick<Fault, 'targetFault'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const action = keptFault && {
-    label: t('faults.openKeptFault'),
+  const action = targetFault && {
+    label: t('faults.openTargetFault'),
     onPress: () =>
-      navigation.navigate(keptFault.isReadable ? 'Fault' : 'CommonFault', {
-        faultId: keptFault.id,
+      navigation.navigate(targetFault.isReadable ? 'Fault' : 'CommonFault', {
+        faultId: targetFault.id,
       }),
   };
   return <Notice message={t('faults.mergedHint')} action={action ?? undefined} />;
@@ -63,7 +63,7 @@ export function FaultDetails({ fault }: { fault: Fault }): ReactNode {
   const getPhotoUrl = useFileUrl(downloadFaultPhotoEndpoint);
   return (
     <>
-      {fault.isMerged && <MergeNotice keptFault={fault.keptFault} />}
+      {fault.isMerged && <MergeNotice targetFault={fault.targetFault} />}
       <Card>
         <Row canWrap gap="sm">
           <FaultStatusBadge status={fault.status} />

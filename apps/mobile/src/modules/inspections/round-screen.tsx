@@ -27,7 +27,7 @@ export function RoundScreen(): ReactNode {
   const [filter, setFilter] = useState<VisitFilter>('all');
   const roundQuery = useEndpointQuery(getRoundEndpoint, { roundId });
   const visitsQuery = usePagedQuery(listRoundVisitsEndpoint, { roundId, filter });
-  const refetch = (): Promise<unknown> =>
+  const refetchQueries = (): Promise<unknown> =>
     Promise.all([roundQuery.refetch(), visitsQuery.refetch()]);
   const filterOptions = visitFilterSchema.options.map((value) => ({
     value,
@@ -38,7 +38,7 @@ export function RoundScreen(): ReactNode {
       {(round) => (
         <Screen>
           <PagedList
-            query={{ ...visitsQuery, refetch }}
+            query={{ ...visitsQuery, refetch: refetchQueries }}
             layout="rows"
             header={
               <>

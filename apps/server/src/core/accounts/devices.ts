@@ -75,16 +75,16 @@ export async function notifyOtherDevices(
   }
 }
 
-/** Ends the sessions that BankID has verified, except `keptSessionId`, which loses its verification. */
+/** Ends the sessions that BankID has verified, except `excludedSessionId`, which loses its verification. */
 export async function endBankIdSessions(
   transaction: Transaction,
   userId: string,
-  keptSessionId: string | null,
+  excludedSessionId: string | null,
 ): Promise<void> {
   await transaction
     .updateTable('sessions')
     .set({ isBankIdVerified: false })
-    .where('id', '=', keptSessionId)
+    .where('id', '=', excludedSessionId)
     .execute();
   await transaction
     .deleteFrom('sessions')

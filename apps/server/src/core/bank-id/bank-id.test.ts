@@ -43,7 +43,7 @@ async function getMembership({ apiClient }: Pick<TestUser, 'apiClient'>) {
   return (await apiClient.callEndpoint(getSessionEndpoint, {})).membership;
 }
 
-function unlink({ apiClient }: Pick<TestUser, 'apiClient'>) {
+function unlinkTestBankId({ apiClient }: Pick<TestUser, 'apiClient'>) {
   return apiClient.callEndpoint(unlinkBankIdEndpoint, {});
 }
 
@@ -91,7 +91,7 @@ test('another identity neither verifies a session nor replaces the link', async 
 test("an e-mail code alone does not remove an officer's link", async () => {
   const { admin } = await createLinkedAdmin();
 
-  await expect(unlink(await signInWithCode(admin.email))).rejects.toMatchObject({
+  await expect(unlinkTestBankId(await signInWithCode(admin.email))).rejects.toMatchObject({
     code: 'BANK_ID_REQUIRED',
   });
 });
@@ -132,7 +132,7 @@ describe("after an intruder's link", () => {
     const { owner, intruder } = await linkAsIntruder();
     await setServerTime('2027-02-08T07:00:00Z');
 
-    await unlink(owner);
+    await unlinkTestBankId(owner);
 
     expect(await getMembership(owner)).toMatchObject({ role: 'admin' });
     await expect(getMembership(intruder)).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
@@ -142,7 +142,7 @@ describe("after an intruder's link", () => {
     const { owner } = await linkAsIntruder();
     await setServerTime('2027-02-08T09:00:00Z');
 
-    await expect(unlink(owner)).rejects.toMatchObject({ code: 'BANK_ID_REQUIRED' });
+    await expect(unlinkTestBankId(owner)).rejects.toMatchObject({ code: 'BANK_ID_REQUIRED' });
   });
 
   test('the operator can reset it', async () => {

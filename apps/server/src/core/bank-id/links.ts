@@ -127,10 +127,10 @@ export async function getBankIdLink(
 export async function deleteBankIdLink(
   transaction: Transaction,
   userId: string,
-  keptSessionId: string | null,
+  excludedSessionId: string | null,
 ): Promise<void> {
   await transaction.deleteFrom('bankIdLinks').where('userId', '=', userId).execute();
-  await endBankIdSessions(transaction, userId, keptSessionId);
+  await endBankIdSessions(transaction, userId, excludedSessionId);
 }
 
 export async function unlinkBankId(dependencies: Dependencies, actor: Actor): Promise<void> {

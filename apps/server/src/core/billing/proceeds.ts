@@ -9,10 +9,10 @@ export async function findProceeds(
   invoiceId: string,
 ): Promise<Proceeds | null> {
   const [payment] = await listAcceptedProviderPayments(database, invoiceId);
-  const keptOre = payment === undefined ? 0 : await getRefundableOre(database, payment);
-  if (payment === undefined || keptOre === 0) {
+  const retainedOre = payment === undefined ? 0 : await getRefundableOre(database, payment);
+  if (payment === undefined || retainedOre === 0) {
     return null;
   }
   const feeOre = payment.feeOre ?? estimatePaymentFeeOre(payment.amountOre);
-  return { feeOre, netOre: getNetOre(keptOre, feeOre), isEstimate: payment.feeOre === null };
+  return { feeOre, netOre: getNetOre(retainedOre, feeOre), isEstimate: payment.feeOre === null };
 }

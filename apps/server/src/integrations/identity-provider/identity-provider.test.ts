@@ -9,7 +9,7 @@ import { createOidcIdentityProvider } from './oidc-identity-provider.ts';
 const personalIdNumber = '198001019879';
 
 async function startAdapter(brokerName: 'idura' | 'signicat') {
-  const { issuerUrl, state, identify, stopServer } = await startOidcServer();
+  const { issuerUrl, state, submitIdentity, stopServer } = await startOidcServer();
   onTestFinished(stopServer);
   const provider = createOidcIdentityProvider({
     ...OIDC_CLIENT,
@@ -17,29 +17,29 @@ async function startAdapter(brokerName: 'idura' | 'signicat') {
     issuerUrl,
     timeoutSeconds: 3,
   });
-  return { provider, identify, service: state };
+  return { provider, submitIdentity, service: state };
 }
 
 async function startFake() {
   const provider = new FakeIdentityProvider(OIDC_CLIENT.publicUrl);
   const app = Fastify();
   provider.registerPages(app);
-  async function identify(url: string, identity: TestIdentity) {
+  async function submitIdentity(url: string, identity: TestIdentity) {
     const response = await app.inject(
       `${url}&personalIdNumber=${identity.personalIdNumber}&outcome=${identity.outcome ?? 'bankId'}`,
     );
     return new URL(String(response.headers.location));
   }
-  return { provider, identify, service: provider };
+  return { provider, submitIdentity, service: provider };
 }
 
 async function identifyAs(
-  { provider, identify }: Awaited<ReturnType<typeof startAdapter>>,
+  { provider, submitIdentity }: Awaited<ReturnType<typeof startAdapter>>,
   outcome?: TestIdentity['outcome'],
 ) {
   const checks = { state: generateToken(), nonce: generateToken(), codeVerifier: generateToken() };
   const url = await provider.createAuthorisationUrl({ ...checks, platform: 'ios' });
-  return { checks, callbackUrl: await identify(url, { personalIdNumber, outcome }) };
+  return { checks, callbackUrl: await submitIdentity(url, { personalIdNumber, outcome }) };
 }
 
 describe.each([

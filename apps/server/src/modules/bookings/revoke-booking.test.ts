@@ -84,7 +84,7 @@ test('a block preview has the kept nights and the amount', async () => {
 
   expect(
     await admin.apiClient.callEndpoint(previewBlockEndpoint, createDayBlock('2027-02-09')),
-  ).toMatchObject([{ keptNightCount: 3, repayableOre: 70_000 }]);
+  ).toMatchObject([{ chargedNightCount: 3, repayableOre: 70_000 }]);
 });
 
 test('a block during a stay shortens it and refunds the lost nights', async () => {

@@ -14,9 +14,9 @@ import { formatClockTime } from './translations.ts';
 const NIGHT_END_TIME = '06:00';
 
 interface RevocationPlan {
-  keptNightCount: number;
+  chargedNightCount: number;
   /** The end of the kept nights. */
-  keptUntil: Date;
+  chargedUntil: Date;
   repayableOre: number;
 }
 
@@ -24,23 +24,23 @@ interface RevocationPlan {
 export function planRevocation(booking: BookingRow, cutoff: Date): RevocationPlan {
   const { status, nightCount, priceOre, timeZone } = booking;
   const firstDate = getLocalDate(booking.startsAt, timeZone);
-  const keptNightCount = Array.from(
+  const chargedNightCount = Array.from(
     { length: status === 'confirmed' ? (nightCount ?? 0) : 0 },
     (_value, nightIndex) =>
       getInstant(addDays(firstDate, nightIndex + 1), NIGHT_END_TIME, timeZone),
   ).filter((nightEnd) => nightEnd <= cutoff).length;
   const checkOut = getInstant(
-    addDays(firstDate, keptNightCount),
+    addDays(firstDate, chargedNightCount),
     formatClockTime(booking.endsAt, timeZone),
     timeZone,
   );
   const isBilled =
     status === 'confirmed' && (booking.invoiceId !== null || booking.isBilledOnNotice);
-  const keptOre = (priceOre / (nightCount ?? 1)) * keptNightCount;
+  const retainedOre = (priceOre / (nightCount ?? 1)) * chargedNightCount;
   return {
-    keptNightCount,
-    keptUntil: checkOut < cutoff ? checkOut : cutoff,
-    repayableOre: isBilled ? priceOre - keptOre : 0,
+    chargedNightCount,
+    chargedUntil: checkOut < cutoff ? checkOut : cutoff,
+    repayableOre: isBilled ? priceOre - retainedOre : 0,
   };
 }
 
@@ -58,17 +58,17 @@ export async function revokeBooking(
   if (booking.status === 'cancelled' || booking.endsAt <= dependencies.clock.now()) {
     return false;
   }
-  const { keptNightCount, keptUntil, repayableOre } = planRevocation(booking, cutoff);
-  if (keptNightCount === 0) {
+  const { chargedNightCount, chargedUntil, repayableOre } = planRevocation(booking, cutoff);
+  if (chargedNightCount === 0) {
     const cancelledBooking = await releaseBooking(transaction, dependencies, booking, reason);
     await deliverBookingNotice(transaction, dependencies, cancelledBooking, 'cancelledTitle');
     return true;
   }
   const shortenedBooking = await saveRelease(transaction, dependencies, booking, {
     ...(await repayBooking(transaction, dependencies, booking, repayableOre)),
-    endsAt: keptUntil,
-    nightCount: keptNightCount,
-    priceOre: (booking.priceOre / (booking.nightCount ?? 1)) * keptNightCount,
+    endsAt: chargedUntil,
+    nightCount: chargedNightCount,
+    priceOre: (booking.priceOre / (booking.nightCount ?? 1)) * chargedNightCount,
     revocationReason: reason,
   });
   await deliverBookingNotice(transaction, dependencies, shortenedBooking, 'shortenedTitle');

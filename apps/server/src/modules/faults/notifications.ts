@@ -41,7 +41,7 @@ function createNotification(
   };
 }
 
-function notify(
+function sendFaultNotification(
   { transaction, dependencies }: FaultChange,
   notification: FaultNotification,
   ...recipientGroups: Recipients[]
@@ -62,7 +62,7 @@ async function deliverToReporters(
   const { transaction, dependencies, fault } = change;
   const { associationId, householdId } = fault;
   if (householdId === null || fault.hasApp === true) {
-    await notify(change, notification, getReporters(fault));
+    await sendFaultNotification(change, notification, getReporters(fault));
     return;
   }
   const { hasEnded } = await transaction
@@ -87,9 +87,17 @@ async function deliverToReporters(
 export async function notifyOfReport(change: FaultChange): Promise<void> {
   const { isUrgent, isStaffReport } = change.fault;
   const notification = createNotification(change, isUrgent ? 'urgentReport' : 'report');
-  await notify(change, { ...notification, sendsMail: isUrgent }, { access: 'handle_faults' });
+  await sendFaultNotification(
+    change,
+    { ...notification, sendsMail: isUrgent },
+    { access: 'handle_faults' },
+  );
   if (isStaffReport) {
-    await notify(change, createNotification(change, 'staffReport'), getReporters(change.fault));
+    await sendFaultNotification(
+      change,
+      createNotification(change, 'staffReport'),
+      getReporters(change.fault),
+    );
   }
 }
 
@@ -103,14 +111,14 @@ export async function notifyOfStatus(
   if (titleKey === 'resolved') {
     await deliverToReporters(change, notification, fault.id);
   } else {
-    await notify(change, notification, getReporters(fault));
+    await sendFaultNotification(change, notification, getReporters(fault));
   }
   // A follower cannot open the report.
   const path = commonFaultLink.buildPath({ faultId: fault.id });
-  await notify(change, { ...notification, path }, await getFollowers(change));
+  await sendFaultNotification(change, { ...notification, path }, await getFollowers(change));
   // Staff need no notification of a colleague's routine change, unless the fault is assigned.
   if (!author.isStaff || fault.assigneeMembershipId !== null) {
-    await notify(change, notification, await getHandlers(change));
+    await sendFaultNotification(change, notification, await getHandlers(change));
   }
 }
 
@@ -118,15 +126,24 @@ export async function notifyOfAssignment(
   change: FaultChange,
   assigneeMembershipId: string,
 ): Promise<void> {
-  await notify(change, createNotification(change, 'assignment'), {
+  await sendFaultNotification(change, createNotification(change, 'assignment'), {
     membershipIds: [assigneeMembershipId],
   });
-  await notify(change, createNotification(change, 'assigned'), getReporters(change.fault));
+  await sendFaultNotification(
+    change,
+    createNotification(change, 'assigned'),
+    getReporters(change.fault),
+  );
 }
 
 export async function notifyOfForwarding(change: FaultChange): Promise<void> {
   const notification = createNotification(change, 'forwarded');
-  await notify(change, notification, getReporters(change.fault), await getHandlers(change));
+  await sendFaultNotification(
+    change,
+    notification,
+    getReporters(change.fault),
+    await getHandlers(change),
+  );
 }
 
 export async function notifyOfVisit(
@@ -138,7 +155,7 @@ export async function notifyOfVisit(
     faultsTranslations[language].formatVisit(contractor.name, formatDate(visitDate, language)),
   );
   await deliverToReporters(change, notification, contractor.id);
-  await notify(change, notification, await getHandlers(change));
+  await sendFaultNotification(change, notification, await getHandlers(change));
 }
 
 function createEntryNotification(
@@ -155,11 +172,20 @@ function createEntryNotification(
 
 export async function notifyOfMessage(change: FaultChange, entryId: string): Promise<void> {
   const notification = createEntryNotification(change, 'message', entryId);
-  await notify(change, notification, getReporters(change.fault), await getHandlers(change));
+  await sendFaultNotification(
+    change,
+    notification,
+    getReporters(change.fault),
+    await getHandlers(change),
+  );
 }
 
 export async function notifyOfNote(change: FaultChange, entryId: string): Promise<void> {
-  await notify(change, createEntryNotification(change, 'note', entryId), await getHandlers(change));
+  await sendFaultNotification(
+    change,
+    createEntryNotification(change, 'note', entryId),
+    await getHandlers(change),
+  );
 }
 
 /** Any of the staff can hold the key, so a withdrawal reaches all of them, also by e-mail. */
@@ -167,10 +193,10 @@ export async function notifyOfServiceKey(change: FaultChange, isAllowed: boolean
   const titleKey = isAllowed ? 'serviceKeyAllowed' : 'serviceKeyWithdrawn';
   const notification = createNotification(change, titleKey);
   if (isAllowed) {
-    await notify(change, notification, await getHandlers(change));
+    await sendFaultNotification(change, notification, await getHandlers(change));
   } else {
     const membershipIds = await listStaffIds(change);
-    await notify(change, { ...notification, sendsMail: true }, { membershipIds });
+    await sendFaultNotification(change, { ...notification, sendsMail: true }, { membershipIds });
   }
 
   const isRecordedByStaff = isAllowed && change.author.isStaff;

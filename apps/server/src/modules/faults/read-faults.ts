@@ -30,7 +30,7 @@ import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
 
-type ReaderFields = 'isStaffView' | 'keptFault' | 'duplicateIds';
+type ReaderFields = 'isStaffView' | 'targetFault' | 'duplicateIds';
 
 /** A fault, without the fields that depend on its reader. */
 export type FaultRecord = Omit<
@@ -124,7 +124,7 @@ export function selectFaults(
 ): SelectQueryBuilder<DB, 'faults', FaultRow> {
   const isStaff = hasAccess('handle_faults', reader);
   const isReadable = isStaff ? sql`true` : sql`coalesce(${isOwnFault(reader, 'kept')}, false)`;
-  const keptFault = sql<Fault['keptFault']>`(
+  const targetFault = sql<Fault['targetFault']>`(
     select json_build_object('id', kept.id, 'is_readable', ${isReadable})
     from faults kept
     where kept.id = faults.merged_into_id and (kept.household_id is null or ${isReadable})
@@ -132,7 +132,7 @@ export function selectFaults(
   return selectFaultRecords(database)
     .select([
       isStaffView(reader).as('isStaffView'),
-      keptFault.as('keptFault'),
+      targetFault.as('targetFault'),
       sql<string[]>`to_json(array(
         select id from faults duplicates
         where duplicates.merged_into_id = faults.id and ${sql.lit(isStaff)}

@@ -49,12 +49,12 @@ export async function withdrawRequests(
   dependencies: Dependencies,
   { associationId, today }: AssociationDay,
   visits: VisitRow[],
-  keptRequestIds: string[] = [],
+  retainedRequestIds: string[] = [],
 ): Promise<void> {
   const requests = await transaction
     .deleteFrom('inspectionRequests')
     .where('visitId', '=', matchAnyId(visits.map(({ id }) => id)))
-    .where((builder) => builder.not(builder('id', '=', matchAnyId(keptRequestIds))))
+    .where((builder) => builder.not(builder('id', '=', matchAnyId(retainedRequestIds))))
     .returning(['id', 'visitId', 'householdId'])
     .returning(hasMovedOut(sql.ref('inspectionRequests.householdId'), today).as('hasMovedOut'))
     .execute();

@@ -150,7 +150,7 @@ async function runScenario({ resident, admin }: Parties, steps: Action[][]) {
 }
 
 /** Returns what the provider has kept of each succeeded payment, and the payment's fee. */
-async function listKeptAmounts({ urls }: Scenario) {
+async function listRetainedAmounts({ urls }: Scenario) {
   const ledgers = await Promise.all([...urls].map(listTestLedgerEntries));
   return ledgers.map((ledger) => {
     const sumEntries = (...types: string[]) =>
@@ -203,11 +203,11 @@ test.each([
       );
       const manualOre = sumAmounts(payments.filter(({ method }) => method === 'manual'));
       const recordedOre = paidOre - manualOre - refundedOre;
-      const keptAmounts = await listKeptAmounts(scenario);
-      const netAmounts = keptAmounts.map((kept) => ({
+      const retainedAmounts = await listRetainedAmounts(scenario);
+      const netAmounts = retainedAmounts.map((kept) => ({
         amountOre: getNetOre(kept.amountOre, kept.feeOre),
       }));
-      expect(sumAmounts(keptAmounts)).toBe(recordedOre);
+      expect(sumAmounts(retainedAmounts)).toBe(recordedOre);
       expect(getBalanceOre(heldPayee) - earlierHeldOre).toBe(isHeld ? sumAmounts(netAmounts) : 0);
       expect(await getClearingOre(directPayee)).toBe(getBalanceOre(directPayee));
       expect(await listLedgerViolations(server.dependencies.database)).toEqual([]);

@@ -44,7 +44,7 @@ async function createEntryInput(owner: TestResident) {
 async function createHandlingInput(owner: TestResident) {
   return {
     faultId: (await createTestFault(owner)).id,
-    keptFaultId: (await createTestFault(owner)).id,
+    targetFaultId: (await createTestFault(owner)).id,
     name: 'Rör AB',
     email: 'jour@example.com',
   };

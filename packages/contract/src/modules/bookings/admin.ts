@@ -31,7 +31,7 @@ export type AffectedBooking = z.infer<typeof affectedBookingSchema>;
 
 const previewedBookingSchema = affectedBookingSchema.extend({
   /** The nights of a stay that remain booked and paid. */
-  keptNightCount: z.int(),
+  chargedNightCount: z.int(),
   repayableOre: z.int(),
 });
 export type PreviewedBooking = z.infer<typeof previewedBookingSchema>;

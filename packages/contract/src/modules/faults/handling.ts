@@ -9,7 +9,7 @@ export const mergeFaultEndpoint = defineEndpoint({
   access: 'handle_faults',
   module: 'faults',
   topics: ['faults'],
-  input: z.object({ faultId: idSchema, keptFaultId: idSchema }),
+  input: z.object({ faultId: idSchema, targetFaultId: idSchema }),
   output: z.void(),
 });
 

@@ -48,7 +48,7 @@ export function RevocationResultSheet({
           <Text>{formatRange(booking)}</Text>
           <Text>
             {booking.status === 'confirmed' && booking.revocationReason !== null
-              ? t('bookings.admin.keptNights', { count: booking.nightCount ?? 0 })
+              ? t('bookings.admin.chargedNights', { count: booking.nightCount ?? 0 })
               : t(getLabelKey(`bookings.statuses.${booking.status}`))}
           </Text>
           {booking.priceOre > 0 && (

@@ -23,10 +23,10 @@ interface PreviewRowProps {
 function PreviewRow({ booking, isIncluded, onChange }: PreviewRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatRange } = useBookingFormatters();
-  const { apartmentNumber, keptNightCount, repayableOre, priceOre } = booking;
+  const { apartmentNumber, chargedNightCount, repayableOre, priceOre } = booking;
   const effectText = joinDetails(
-    keptNightCount > 0
-      ? t('bookings.admin.keptNights', { count: keptNightCount })
+    chargedNightCount > 0
+      ? t('bookings.admin.chargedNights', { count: chargedNightCount })
       : t('bookings.admin.willBeCancelled'),
     priceOre > 0 && t('bookings.admin.repayable', { amount: formatAmount(repayableOre) }),
   );

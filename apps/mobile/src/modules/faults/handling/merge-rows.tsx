@@ -18,20 +18,20 @@ import { formatLocation } from '../fault-row.tsx';
 
 const PREVIEW_LENGTH = 100;
 
-interface KeptFaultSheetProps {
+interface TargetFaultSheetProps {
   duplicateId: string;
-  onChoose: (keptFault: Fault) => void;
+  onChoose: (targetFault: Fault) => void;
   onClose: () => void;
 }
 
-function KeptFaultSheet({ duplicateId, ...props }: KeptFaultSheetProps): ReactNode {
+function TargetFaultSheet({ duplicateId, ...props }: TargetFaultSheetProps): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const query = usePagedQuery(listFaultQueueEndpoint, { search, excludedFaultId: duplicateId });
   return (
     <SearchSheet
       {...props}
-      title={t('faults.chooseKeptFault')}
+      title={t('faults.chooseTargetFault')}
       query={query}
       onSearch={setSearch}
       describeItem={(fault) => ({
@@ -52,14 +52,14 @@ export function MergeRows({ fault }: { fault: Fault }): ReactNode {
   const [isChoosing, setIsChoosing] = useState(false);
   const mergeFault = useEndpointMutation(mergeFaultEndpoint);
   const undoMerge = useEndpointMutation(undoFaultMergeEndpoint);
-  const merge = useAction(async (keptFault: Fault) => {
+  const merge = useAction(async (targetFault: Fault) => {
     const isConfirmed = await confirmAction({
       title: t('faults.merge'),
-      message: t('faults.mergeQuestion', { location: formatLocation(t, keptFault) }),
+      message: t('faults.mergeQuestion', { location: formatLocation(t, targetFault) }),
       confirmLabel: t('faults.confirmMerge'),
     });
     if (isConfirmed) {
-      await mergeFault({ faultId: fault.id, keptFaultId: keptFault.id });
+      await mergeFault({ faultId: fault.id, targetFaultId: targetFault.id });
     }
   });
   if (!isFaultOpen(fault) && !fault.isMerged && fault.duplicateIds.length === 0) {
@@ -87,7 +87,7 @@ export function MergeRows({ fault }: { fault: Fault }): ReactNode {
         />
       ))}
       {isChoosing && (
-        <KeptFaultSheet
+        <TargetFaultSheet
           duplicateId={fault.id}
           onChoose={merge.runAction}
           onClose={() => setIsChoosing(false)}

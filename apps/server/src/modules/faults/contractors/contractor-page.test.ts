@@ -146,7 +146,7 @@ test.each<[string, (fixture: Fixture) => Promise<unknown>]>([
     async ({ admin, resident, fault }) =>
       admin.apiClient.callEndpoint(mergeFaultEndpoint, {
         faultId: fault.id,
-        keptFaultId: (await createTestFault(resident)).id,
+        targetFaultId: (await createTestFault(resident)).id,
       }),
   ],
 ])('%s ends the link and notifies the contractor', async (_title, endForwarding) => {

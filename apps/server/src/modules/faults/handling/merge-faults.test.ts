@@ -13,70 +13,70 @@ import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
 await setUpTestServer();
 
 /** Merges a resident's urgent apartment fault into a neighbour's report. */
-async function createMergedFaults(keptLocation: 'apartment' | 'common') {
+async function createMergedFaults(targetLocation: 'apartment' | 'common') {
   const resident = await createTestResident();
   const { association } = resident;
   const neighbour = await createTestResident(association);
   const duplicate = await createTestFault(resident, { isUrgent: true });
-  const keptFault = await createTestFault(neighbour, { location: keptLocation });
+  const targetFault = await createTestFault(neighbour, { location: targetLocation });
   await association.admin.apiClient.callEndpoint(mergeFaultEndpoint, {
     faultId: duplicate.id,
-    keptFaultId: keptFault.id,
+    targetFaultId: targetFault.id,
   });
-  return { association, resident, neighbour, duplicate, keptFault };
+  return { association, resident, neighbour, duplicate, targetFault };
 }
 
 test('the duplicate is closed with a pointer to a common fault', async () => {
-  const { resident, duplicate, keptFault } = await createMergedFaults('common');
+  const { resident, duplicate, targetFault } = await createMergedFaults('common');
 
   expect(await getTestFault(resident, duplicate)).toMatchObject({
     status: 'closed',
-    keptFault: { id: keptFault.id, isReadable: false },
+    targetFault: { id: targetFault.id, isReadable: false },
   });
 });
 
 test("the duplicate's reporter is notified when the common fault is fixed", async () => {
-  const { association, resident, keptFault } = await createMergedFaults('common');
+  const { association, resident, targetFault } = await createMergedFaults('common');
 
-  await setTestFaultStatus(association, keptFault, 'resolved');
+  await setTestFaultStatus(association, targetFault, 'resolved');
 
   expect(await listTestNotifications(resident)).toContainEqual(
     expect.objectContaining({
       title: 'The fault has been fixed',
-      path: `common-faults/${keptFault.id}`,
+      path: `common-faults/${targetFault.id}`,
     }),
   );
 });
 
 test("neither household gets access to the other's report", async () => {
-  const { resident, neighbour, duplicate, keptFault } = await createMergedFaults('apartment');
+  const { resident, neighbour, duplicate, targetFault } = await createMergedFaults('apartment');
 
   expect(await getTestFault(resident, duplicate)).toMatchObject({
     isMerged: true,
-    keptFault: null,
+    targetFault: null,
   });
-  expect(await getTestFault(neighbour, keptFault)).toMatchObject({ duplicateIds: [] });
-  await expect(getTestFault(resident, keptFault)).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  expect(await getTestFault(neighbour, targetFault)).toMatchObject({ duplicateIds: [] });
+  await expect(getTestFault(resident, targetFault)).rejects.toMatchObject({ code: 'NOT_FOUND' });
   await expect(getTestFault(neighbour, duplicate)).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });
 
 test('the kept fault lists the duplicate for staff, and takes over its urgency', async () => {
-  const { association, duplicate, keptFault } = await createMergedFaults('common');
+  const { association, duplicate, targetFault } = await createMergedFaults('common');
 
-  expect(await getTestFault(association.admin, keptFault)).toMatchObject({
+  expect(await getTestFault(association.admin, targetFault)).toMatchObject({
     duplicateIds: [duplicate.id],
     isUrgent: true,
   });
 });
 
 test('undoing a merge reopens the duplicate and removes its follower', async () => {
-  const { association, resident, duplicate, keptFault } = await createMergedFaults('common');
+  const { association, resident, duplicate, targetFault } = await createMergedFaults('common');
 
   await association.admin.apiClient.callEndpoint(undoFaultMergeEndpoint, { faultId: duplicate.id });
 
   expect(await getTestFault(resident, duplicate)).toMatchObject({ status: 'new', isMerged: false });
   expect(
-    await resident.apiClient.callEndpoint(getCommonFaultEndpoint, { faultId: keptFault.id }),
+    await resident.apiClient.callEndpoint(getCommonFaultEndpoint, { faultId: targetFault.id }),
   ).toMatchObject({ isFollowed: false });
 });
 
@@ -89,12 +89,12 @@ test('a change of status does not reopen a duplicate', async () => {
 });
 
 test('two faults cannot be merged into each other', async () => {
-  const { association, duplicate, keptFault } = await createMergedFaults('common');
+  const { association, duplicate, targetFault } = await createMergedFaults('common');
 
   await expect(
     association.admin.apiClient.callEndpoint(mergeFaultEndpoint, {
-      faultId: keptFault.id,
-      keptFaultId: duplicate.id,
+      faultId: targetFault.id,
+      targetFaultId: duplicate.id,
     }),
   ).rejects.toMatchObject({ code: 'FAULT_NOT_OPEN' });
 });

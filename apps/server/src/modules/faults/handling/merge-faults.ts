@@ -15,7 +15,7 @@ import { changeFaultStatus } from './fault-status.ts';
 async function addFollowers(
   transaction: Transaction,
   duplicate: FaultRecord,
-  keptFaultId: string,
+  targetFaultId: string,
 ): Promise<void> {
   const followerIds = transaction
     .selectFrom('faultFollowers')
@@ -42,7 +42,7 @@ async function addFollowers(
     .values(
       members.map(({ id }) => ({
         associationId: duplicate.associationId,
-        faultId: keptFaultId,
+        faultId: targetFaultId,
         membershipId: id,
         mergedFromId: duplicate.id,
       })),
@@ -55,30 +55,30 @@ async function addFollowers(
 export async function mergeFault(
   dependencies: Dependencies,
   actor: MemberActor,
-  { faultId, keptFaultId }: ParsedInput<typeof mergeFaultEndpoint>,
+  { faultId, targetFaultId }: ParsedInput<typeof mergeFaultEndpoint>,
 ): Promise<void> {
   const { database, clock } = dependencies;
   await database.transaction().execute(async (transaction) => {
-    await lockFaults(transaction, actor.associationId, [faultId, keptFaultId]);
+    await lockFaults(transaction, actor.associationId, [faultId, targetFaultId]);
     const duplicate = await getFault(transaction, actor, faultId);
-    const keptFault = await getFault(transaction, actor, keptFaultId);
-    if (faultId === keptFaultId) {
-      throw new ApiError('INVALID_INPUT', { issues: ['keptFaultId: Must differ from faultId'] });
+    const targetFault = await getFault(transaction, actor, targetFaultId);
+    if (faultId === targetFaultId) {
+      throw new ApiError('INVALID_INPUT', { issues: ['targetFaultId: Must differ from faultId'] });
     }
-    if (duplicate.mergedIntoId === keptFaultId) {
+    if (duplicate.mergedIntoId === targetFaultId) {
       return;
     }
-    if (!isFaultOpen(duplicate) || !isFaultOpen(keptFault)) {
-      throw new ApiError('FAULT_NOT_OPEN', { faultId, keptFaultId });
+    if (!isFaultOpen(duplicate) || !isFaultOpen(targetFault)) {
+      throw new ApiError('FAULT_NOT_OPEN', { faultId, targetFaultId });
     }
 
     const duplicateChange = createMemberChange(transaction, dependencies, actor, duplicate);
-    await changeFaultStatus(duplicateChange, 'closed', keptFaultId);
-    const keptChange = createMemberChange(transaction, dependencies, actor, keptFault);
-    await updateFault(keptChange, { isUrgent: keptFault.isUrgent || duplicate.isUrgent });
-    await addFaultEvent(keptChange, 'duplicate_added');
-    if (keptFault.householdId === null) {
-      await addFollowers(transaction, duplicate, keptFaultId);
+    await changeFaultStatus(duplicateChange, 'closed', targetFaultId);
+    const targetChange = createMemberChange(transaction, dependencies, actor, targetFault);
+    await updateFault(targetChange, { isUrgent: targetFault.isUrgent || duplicate.isUrgent });
+    await addFaultEvent(targetChange, 'duplicate_added');
+    if (targetFault.householdId === null) {
+      await addFollowers(transaction, duplicate, targetFaultId);
     }
     const subject = describeFault(duplicate, actor.language);
     await recordAuditEvent(transaction, clock, actor, 'fault_merged', subject);
@@ -92,24 +92,24 @@ export async function undoFaultMerge(
 ): Promise<void> {
   const { database, clock } = dependencies;
   await database.transaction().execute(async (transaction) => {
-    const { mergedIntoId: keptFaultId } = await getFault(transaction, actor, faultId);
-    if (keptFaultId === null) {
+    const { mergedIntoId: targetFaultId } = await getFault(transaction, actor, faultId);
+    if (targetFaultId === null) {
       return;
     }
-    await lockFaults(transaction, actor.associationId, [faultId, keptFaultId]);
+    await lockFaults(transaction, actor.associationId, [faultId, targetFaultId]);
     const duplicate = await getFault(transaction, actor, faultId);
     // A concurrent request undid the merge before the lock was taken.
-    if (duplicate.mergedIntoId !== keptFaultId) {
+    if (duplicate.mergedIntoId !== targetFaultId) {
       return;
     }
 
     await changeFaultStatus(createMemberChange(transaction, dependencies, actor, duplicate), 'new');
-    const keptFault = await getFault(transaction, actor, keptFaultId);
-    const keptChange = createMemberChange(transaction, dependencies, actor, keptFault);
-    await addFaultEvent(keptChange, 'duplicate_removed');
+    const targetFault = await getFault(transaction, actor, targetFaultId);
+    const targetChange = createMemberChange(transaction, dependencies, actor, targetFault);
+    await addFaultEvent(targetChange, 'duplicate_removed');
     await transaction
       .deleteFrom('faultFollowers')
-      .where('faultId', '=', keptFaultId)
+      .where('faultId', '=', targetFaultId)
       .where('mergedFromId', '=', faultId)
       .execute();
     const subject = describeFault(duplicate, actor.language);

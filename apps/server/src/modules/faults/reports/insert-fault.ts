@@ -43,7 +43,7 @@ export async function insertFault(
   if (insertedFault === undefined) {
     return undefined;
   }
-  let fault: FaultRow = { ...insertedFault, keptFault: null, duplicateIds: [] };
+  let fault: FaultRow = { ...insertedFault, targetFault: null, duplicateIds: [] };
   if (photoIds.length > 0) {
     await attachPhotos?.();
     await transaction

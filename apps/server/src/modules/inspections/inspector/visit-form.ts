@@ -89,9 +89,9 @@ export async function applyVisitForm(
     return 'announced';
   }
   if (action === 'remark') {
-    const keptPhoto = keepsPhoto === undefined ? null : visit.photo;
+    const existingPhoto = keepsPhoto === undefined ? null : visit.photo;
     const photo =
-      form.photo === null ? keptPhoto : await storePhoto(dependencies, router, day, form.photo);
+      form.photo === null ? existingPhoto : await storePhoto(dependencies, router, day, form.photo);
     await recordResult(dependencies, day, visit.id, {
       result: action,
       remark,
