@@ -13,12 +13,19 @@ async function fetchOffsetMs(serverUrl: string): Promise<number | null> {
 }
 
 function shiftGlobalDate(offsetMs: number): void {
-  const getNowMs = () => SystemDate.now() + offsetMs;
+  const getNowMs = (): number => SystemDate.now() + offsetMs;
   globalThis.Date = new Proxy(SystemDate, {
     construct: (target, values) =>
       Reflect.construct(target, values.length === 0 ? [getNowMs()] : values),
     get: (target, key) => (key === 'now' ? getNowMs : Reflect.get(target, key)),
   });
+}
+
+async function reloadIfAdvanced(serverUrl: string, offsetMs: number): Promise<void> {
+  const currentOffsetMs = await fetchOffsetMs(serverUrl);
+  if (currentOffsetMs !== null && currentOffsetMs !== offsetMs) {
+    location.reload();
+  }
 }
 
 /** Gives the tab the development server's date, and reloads it on focus if that has advanced. */
@@ -27,10 +34,5 @@ export async function followServerClock(serverUrl: string): Promise<void> {
   if (offsetMs !== 0) {
     shiftGlobalDate(offsetMs);
   }
-  addEventListener('focus', async () => {
-    const currentOffsetMs = await fetchOffsetMs(serverUrl);
-    if (currentOffsetMs !== null && currentOffsetMs !== offsetMs) {
-      location.reload();
-    }
-  });
+  addEventListener('focus', () => void reloadIfAdvanced(serverUrl, offsetMs));
 }

@@ -1,5 +1,5 @@
-import { z } from 'zod';
-import { storageEnvironmentSchema } from './configuration.ts';
+import type { z } from 'zod';
+import type { storageEnvironmentSchema } from './configuration.ts';
 import {
   createDiskFileStorage,
   prepareFileDirectory,

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Provider } from 'oidc-provider';
 import { IDENTITY_CALLBACK_PATH } from '../../src/integrations/identity-provider/identity-provider.ts';
@@ -49,7 +49,7 @@ export async function startOidcServer() {
     }),
   });
 
-  server.on('request', async (request, response) => {
+  async function handleRequest(request: IncomingMessage, response: ServerResponse) {
     await sleep(state.behaviour.delayMs);
     if (state.behaviour.isFailing) {
       response.writeHead(503).end();
@@ -65,7 +65,8 @@ export async function startOidcServer() {
         consent: { grantId: await grant.save() },
       });
     }
-  });
+  }
+  server.on('request', (request, response) => void handleRequest(request, response));
   await once(server.listen(Number(new URL(issuerUrl).port), '127.0.0.1'), 'listening');
 
   /** Follows the provider's redirects as a browser does, and returns the callback URL without requesting it. */

@@ -25,15 +25,15 @@ async function startSeaweedFs() {
   const seaweedFs = spawn(
     'weed',
     [
-      ...[
-        'server',
-        '-s3',
-        `-dir=${directory}`,
-        '-ip=127.0.0.1',
-        '-ip.bind=127.0.0.1',
-        '-master.telemetry=false',
-      ],
-      ...['-s3.port.iceberg=0', '-master.volumeSizeLimitMB=64', '-volume.max=0'],
+      'server',
+      '-s3',
+      `-dir=${directory}`,
+      '-ip=127.0.0.1',
+      '-ip.bind=127.0.0.1',
+      '-master.telemetry=false',
+      '-s3.port.iceberg=0',
+      '-master.volumeSizeLimitMB=64',
+      '-volume.max=0',
       ...Object.entries(ports).map(([name, port]) => `-${name}=${port}`),
     ],
     {
@@ -65,7 +65,7 @@ async function startSeaweedFs() {
 async function connectToStub(handleRequest: RequestListener) {
   const port = await findFreePort();
   const server = createServer(handleRequest).listen(port, '127.0.0.1');
-  onTestFinished(() => void server.close().closeAllConnections());
+  onTestFinished(() => server.close().closeAllConnections());
   return createS3FileStorage({ ...options, endpoint: `http://127.0.0.1:${port}`, timeoutMs: 200 });
 }
 

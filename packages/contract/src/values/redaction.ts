@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 const UUID_PATTERN = /\b([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\b/;
 
 // It also matches the credentials in a URL.

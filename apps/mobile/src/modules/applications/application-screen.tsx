@@ -33,7 +33,7 @@ function useEventDescriber(): (entry: TimelineEntry) => string | undefined {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   return ({ eventType, eventValue }) => {
-    switch (eventType) {
+    switch (eventType ?? '') {
       case 'status' satisfies ApplicationEventType: {
         const status = applicationStatusSchema.safeParse(eventValue).data;
         return status && t(`applications.statusEvents.${status}`);

@@ -3,7 +3,7 @@ import { dateSchema } from '@brf/contract/values/fields';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';

@@ -13,7 +13,7 @@ import { formatAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { AttachmentsField } from '../../core/files/attachments-field.tsx';

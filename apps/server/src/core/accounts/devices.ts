@@ -1,4 +1,4 @@
-import { getDeviceEndpoint } from '@brf/contract/core/accounts';
+import type { getDeviceEndpoint } from '@brf/contract/core/accounts';
 import { ApiError } from '@brf/contract/errors';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';

@@ -1,8 +1,8 @@
 import {
   bankIdLink,
-  getBankIdLinkEndpoint,
-  signInWithBankIdEndpoint,
   type BankIdResult,
+  type getBankIdLinkEndpoint,
+  type signInWithBankIdEndpoint,
 } from '@brf/contract/core/bank-id';
 import { ApiError } from '@brf/contract/errors';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';

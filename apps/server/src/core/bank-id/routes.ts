@@ -9,7 +9,7 @@ import {
 } from '@brf/contract/core/bank-id';
 import type { Dependencies } from '../../dependencies.ts';
 import { sendReturnPage } from '../../infrastructure/http/return-page.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { IDENTITY_CALLBACK_PATH } from '../../integrations/identity-provider/identity-provider.ts';
 import { recordCallback, startBankId } from './attempts.ts';
 import { getBankIdLink, linkBankId, signInWithBankId, unlinkBankId } from './links.ts';

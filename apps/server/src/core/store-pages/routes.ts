@@ -5,7 +5,7 @@ import type { Language } from '@brf/contract/values/fields';
 import type { FastifyInstance } from 'fastify';
 import type { Dependencies } from '../../dependencies.ts';
 import { getPageLanguage, loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 
 const renderLegalPage = loadTemplate(new URL('legal-page.eta', import.meta.url));
 

@@ -1,4 +1,3 @@
-import { writeFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import {
   DeleteObjectCommand,
@@ -8,7 +7,6 @@ import {
   S3Client,
 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
-import { deleteFile, openFile } from '../../core/files/files.ts';
 import type { FileStorage } from './file-storage.ts';
 
 export interface S3Options {

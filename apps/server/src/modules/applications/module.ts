@@ -1,5 +1,4 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
-import { endHousehold } from '../../workflows/move-out/complete-move-out.ts';
 import { cancelHouseholdTransfers } from './apartment-transfers/transfer-status.ts';
 import { registerApplicationsJobs } from './jobs.ts';
 import { deleteHouseholdNoiseNotice } from './noise-notices.ts';

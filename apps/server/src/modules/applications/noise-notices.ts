@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import {
-  listNoiseNoticesEndpoint,
   noiseNoticesLink,
-  setNoiseNoticeEndpoint,
+  type listNoiseNoticesEndpoint,
+  type setNoiseNoticeEndpoint,
 } from '@brf/contract/modules/applications';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import { sql, type SelectQueryBuilder } from 'kysely';

@@ -8,7 +8,7 @@ import {
 } from '@brf/contract/modules/applications';
 import { downloadBrokerStatementEndpoint } from '@brf/contract/modules/applications/apartment-transfers';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { registerApartmentTransferRoutes } from './apartment-transfers/routes.ts';
 import { downloadBrokerStatement } from './broker-statement.ts';
 import { deleteHouseholdNoiseNotice, listNoiseNotices, setNoiseNotice } from './noise-notices.ts';

@@ -1,6 +1,6 @@
 import {
-  getApplicationSettingsEndpoint,
   type ApplicationSettings,
+  type getApplicationSettingsEndpoint,
 } from '@brf/contract/modules/applications';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';

@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import {
+import type {
   answerOwnOfferEndpoint,
   setOwnQueueEntryEndpoint,
   setQueueEntryEndpoint,

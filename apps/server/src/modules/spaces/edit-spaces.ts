@@ -1,8 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  createSpaceEndpoint,
-  updateSpaceEndpoint,
+  type createSpaceEndpoint,
   type SpaceFields,
+  type updateSpaceEndpoint,
 } from '@brf/contract/modules/spaces';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { formatAmount } from '@brf/contract/values/money';

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { MAX_LISTED_ROW_COUNT } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
 import {
-  importSpaceQueueEndpoint,
-  importSpacesEndpoint,
   spaceFieldsSchema,
+  type importSpaceQueueEndpoint,
+  type importSpacesEndpoint,
 } from '@brf/contract/modules/spaces';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { addDays } from '@brf/contract/values/dates';
@@ -27,8 +27,8 @@ import { closeOffers, selectOffers } from './offers.ts';
 import { saveQueueEntries, selectQueuePositions, type QueueMember } from './queue-entries.ts';
 import {
   getSpaceKey,
-  readQueueFile,
-  readSpaceFile,
+  type readQueueFile,
+  type readSpaceFile,
   type SpaceFileRow,
 } from './read-space-files.ts';
 import { findSpaceType, isExtraForSpace } from './space-words.ts';

@@ -1,7 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  listSpaceQueueEndpoint,
-  listSpacesEndpoint,
+  type listSpaceQueueEndpoint,
+  type listSpacesEndpoint,
   type OwnSpaces,
   type Space,
 } from '@brf/contract/modules/spaces';

@@ -21,7 +21,7 @@ import {
   updateSpaceSettingsEndpoint,
 } from '@brf/contract/modules/spaces';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { assignSpace, setContractEnd, setOwnNotice } from './edit-contracts.ts';
 import { answerOffer, setOwnQueueEntry, setQueueEntry } from './edit-queues.ts';
 import { createSpace, deleteSpace, updateSpace } from './edit-spaces.ts';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { householdLink } from '@brf/contract/core/households';
 import { ApiError } from '@brf/contract/errors';
 import { hasRequiredReason } from '@brf/contract/modules/applications';
-import { decideApartmentTransferEndpoint } from '@brf/contract/modules/applications/apartment-transfers';
+import type { decideApartmentTransferEndpoint } from '@brf/contract/modules/applications/apartment-transfers';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';

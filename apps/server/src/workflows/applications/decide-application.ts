@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { ApiError } from '@brf/contract/errors';
-import { decideApplicationEndpoint, hasRequiredReason } from '@brf/contract/modules/applications';
+import {
+  hasRequiredReason,
+  type decideApplicationEndpoint,
+} from '@brf/contract/modules/applications';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { addDays } from '@brf/contract/values/dates';
 import { blockMemberWrites } from '../../core/accounts/member-writes.ts';

@@ -8,7 +8,7 @@ import {
   decideApartmentTransferEndpoint,
 } from '@brf/contract/modules/applications/apartment-transfers';
 import type { Dependencies } from '../../dependencies.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { cancelApartmentTransfer, decideApartmentTransfer } from './decide-apartment-transfer.ts';
 import { decideApplication, reopenApplication } from './decide-application.ts';
 import { shortenSublet } from './shorten-sublet.ts';

@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { shortenSubletEndpoint } from '@brf/contract/modules/applications';
+import type { shortenSubletEndpoint } from '@brf/contract/modules/applications';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { addDays } from '@brf/contract/values/dates';
 import { lockApartments } from '../../core/households/save-apartments.ts';

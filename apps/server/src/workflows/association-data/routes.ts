@@ -1,7 +1,7 @@
 import { exportAssociationEndpoint } from '@brf/contract/workflows/association-data';
 import type { Dependencies } from '../../dependencies.ts';
 import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
-import { Router } from '../../infrastructure/http/router.ts';
+import type { Router } from '../../infrastructure/http/router.ts';
 import { exportAssociation } from './export-association.ts';
 
 const EXPORTS_PER_ASSOCIATION = { name: 'association-exports', maxCountPerHour: 5 };

@@ -1,4 +1,4 @@
-import { listPayeeChangesEndpoint, payeeChangesLink } from '@brf/contract/core/payee-changes';
+import { payeeChangesLink, type listPayeeChangesEndpoint } from '@brf/contract/core/payee-changes';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Dependencies } from '../../../dependencies.ts';

@@ -1,8 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  createApartmentTransferEndpoint,
-  updateApartmentTransferEndpoint,
   type ApartmentTransferFields,
+  type createApartmentTransferEndpoint,
+  type updateApartmentTransferEndpoint,
 } from '@brf/contract/modules/applications/apartment-transfers';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Insertable } from 'kysely';

@@ -1,6 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  listApartmentTransfersEndpoint,
+  type listApartmentTransfersEndpoint,
   type NewOwner,
 } from '@brf/contract/modules/applications/apartment-transfers';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';

@@ -8,7 +8,7 @@ import {
   updateApartmentTransferEndpoint,
 } from '@brf/contract/modules/applications/apartment-transfers';
 import type { Dependencies } from '../../../dependencies.ts';
-import { Router } from '../../../infrastructure/http/router.ts';
+import type { Router } from '../../../infrastructure/http/router.ts';
 import { createApartmentTransfer, updateApartmentTransfer } from './edit-transfers.ts';
 import { downloadMembershipDecision } from './membership-letter.ts';
 import { downloadTransferAgreement, listApartmentTransfers } from './read-transfers.ts';

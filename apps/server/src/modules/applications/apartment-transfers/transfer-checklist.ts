@@ -1,6 +1,6 @@
 import {
-  getApartmentTransferEndpoint,
   type ApartmentTransfer,
+  type getApartmentTransferEndpoint,
 } from '@brf/contract/modules/applications/apartment-transfers';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import type { Known } from '@brf/contract/protocol/unknown-values';

@@ -1,6 +1,6 @@
 import type { TimelineText } from '@brf/contract/core/timelines';
 import { ApiError } from '@brf/contract/errors';
-import {
+import type {
   createApplicationEntryEndpoint,
   downloadApplicationFileEndpoint,
   listApplicationEntriesEndpoint,

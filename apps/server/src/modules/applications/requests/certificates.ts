@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { addCertificateEndpoint } from '@brf/contract/modules/applications';
+import type { addCertificateEndpoint } from '@brf/contract/modules/applications';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { fileDocument } from '../../../core/binder/save-documents.ts';
 import type { Dependencies } from '../../../dependencies.ts';

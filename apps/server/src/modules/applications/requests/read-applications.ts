@@ -1,8 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
 import {
-  listApplicationQueueEndpoint,
   type Application,
   type ApplicationStatus,
+  type listApplicationQueueEndpoint,
 } from '@brf/contract/modules/applications';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';

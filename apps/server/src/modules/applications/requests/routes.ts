@@ -14,7 +14,7 @@ import {
   withdrawApplicationEndpoint,
 } from '@brf/contract/modules/applications';
 import type { Dependencies } from '../../../dependencies.ts';
-import { Router } from '../../../infrastructure/http/router.ts';
+import type { Router } from '../../../infrastructure/http/router.ts';
 import {
   createApplicationEntry,
   downloadApplicationFile,

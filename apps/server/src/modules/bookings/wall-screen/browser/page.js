@@ -90,7 +90,7 @@ async function pollView() {
   if (poll !== undefined && !isActionPending) {
     await loadView(poll, { isPoll: true });
   }
-  setTimeout(pollView, POLL_INTERVAL_MS);
+  setTimeout(() => void pollView(), POLL_INTERVAL_MS);
 }
 
 function pressKey(key) {

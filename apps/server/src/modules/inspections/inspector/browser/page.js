@@ -10,7 +10,7 @@ const pageUrl = new URL(location.href);
 pageUrl.searchParams.set('windowId', document.querySelector('[data-window-id]').dataset.windowId);
 
 /** The error of a failed action is not in a later response, and must not disappear with it. */
-function keepAlerts(newList) {
+function copyAlerts(newList) {
   for (const alert of list.querySelectorAll('.error[role=alert]')) {
     const visitId = CSS.escape(alert.parentElement.id);
     newList.querySelector(`#${visitId} .actions`)?.before(alert.cloneNode(true));
@@ -32,7 +32,7 @@ async function fetchList() {
 async function refreshList() {
   try {
     const newList = await fetchList();
-    keepAlerts(newList);
+    copyAlerts(newList);
     if (newList.innerHTML !== list.innerHTML) {
       list.replaceChildren(...newList.childNodes);
     }
@@ -47,8 +47,8 @@ async function pollList() {
   if (!document.hidden) {
     await refreshList();
   }
-  setTimeout(pollList, REFRESH_INTERVAL_MS);
+  setTimeout(() => void pollList(), REFRESH_INTERVAL_MS);
 }
 
-document.addEventListener('visibilitychange', refreshList);
-setTimeout(pollList, REFRESH_INTERVAL_MS);
+document.addEventListener('visibilitychange', () => void refreshList());
+setTimeout(() => void pollList(), REFRESH_INTERVAL_MS);
