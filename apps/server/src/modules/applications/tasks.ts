@@ -33,11 +33,16 @@ export async function listApplicationsBoardTasks(
       path: applicationQueueLink.buildPath({}),
     },
   );
+  // An approved sale has a move-out, which `listHouseholdsBoardTasks` lists.
   const transfers = await selectApartmentTransfers(database, context)
     .where((builder) =>
       builder
         .and({ status: 'pending', canDecide: true })
-        .or(builder('status', '=', 'approved').and('takeoverDate', '>=', context.today)),
+        .or(
+          builder('status', '=', 'approved')
+            .and('kind', '<>', 'sale')
+            .and('takeoverDate', '>=', context.today),
+        ),
     )
     .execute();
   return [

@@ -8,6 +8,7 @@ import {
   updateApartmentTransferEndpoint,
 } from '@brf/contract/modules/applications/apartment-transfers';
 import { issueFeeInvoicesEndpoint } from '@brf/contract/modules/fees';
+import { listBoardTasksEndpoint } from '@brf/contract/workflows/board';
 import { undoMoveOutEndpoint } from '@brf/contract/workflows/move-out';
 import { describe, expect, test } from 'vitest';
 import {
@@ -202,6 +203,16 @@ describe.each([
 
     expect(await listTestLetters(seller.association)).toEqual([]);
   });
+});
+
+test('the Board tab lists the takeover of an approved sale once', async () => {
+  const seller = await createTestApplicant();
+  await approveTransfer(seller);
+
+  const { admin } = seller.association;
+  const { upcomingTasks } = await admin.apiClient.callEndpoint(listBoardTasksEndpoint, {});
+
+  expect(upcomingTasks.filter(({ title }) => title.startsWith('Takeover'))).toHaveLength(1);
 });
 
 test('undoing the move-out cancels the sale', async () => {
