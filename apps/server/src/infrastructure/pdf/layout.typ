@@ -54,6 +54,10 @@
   image(bytes(item.svg), format: "svg", width: 100%),
 ))
 
+#let render-blank-lines(item) = for label in item.labels {
+  block(width: 100%, height: 15mm, stroke: (bottom: rule), breakable: false, strong(label))
+}
+
 #let block-renderers = (
   paragraph: render-paragraph,
   subheading: item => heading(level: 2, item.text),
@@ -62,6 +66,7 @@
     set text(weight: "bold") if item.at("isBold", default: false)
     render-fields(item.fields)
   }),
+  blankLines: render-blank-lines,
   table: render-table,
   qrCode: render-qr-code,
 )

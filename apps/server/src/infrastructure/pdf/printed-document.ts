@@ -23,6 +23,8 @@ export type Block =
   /** An empty line in `text` starts a new paragraph. */
   | { type: 'paragraph'; text: string }
   | { type: 'subheading'; text: string }
+  /** A labelled line to fill in by hand for each of `labels`. */
+  | { type: 'blankLines'; labels: string[] }
   | { type: 'steps'; steps: string[] }
   | { type: 'fields'; fields: Field[]; isBold?: boolean }
   /** The header repeats on each page. Every row has one cell per column. */

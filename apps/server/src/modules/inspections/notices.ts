@@ -89,8 +89,7 @@ export function createQuestionNotice(
           ],
           rows: recordedAnswerSchema.options.map((answer) => [answers[answer], '[    ]']),
         },
-        { type: 'paragraph', text: letterTexts.note },
-        { type: 'paragraph', text: letterTexts.signature },
+        { type: 'blankLines', labels: [letterTexts.note, letterTexts.signature] },
       ],
     },
   };

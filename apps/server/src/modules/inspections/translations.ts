@@ -116,8 +116,8 @@ export const letterTexts = {
   formatSlipHeading: (apartmentNumber: string) => `Svar från lägenhet ${apartmentNumber}`,
   answer: 'Hur kommer vi in?',
   tick: 'Kryssa',
-  note: 'Meddelande till kontrollanten: ______________________________________',
-  signature: 'Underskrift: ______________________________________',
+  note: 'Meddelande till kontrollanten',
+  signature: 'Underskrift',
 };
 
 export const inspectorMailTexts = {

@@ -6,7 +6,6 @@ import type { FileResponse } from '../../../infrastructure/http/router.ts';
 import type { Block } from '../../../infrastructure/pdf/printed-document.ts';
 import { createVotingListBlocks } from '../attendance/voting-list-pdf.ts';
 import { getVotingList } from '../attendance/voting-list.ts';
-import { createBlankLines } from '../blank-lines.ts';
 import { renderMeetingReport } from '../describe-meeting.ts';
 import { getMeetingRow, listAgendaItems, type ItemRow } from '../read-meetings.ts';
 import { meetingsTranslations } from '../translations.ts';
@@ -50,7 +49,7 @@ export async function downloadDraftMinutes(
     heading: meeting.status === 'finished' ? texts.minutes : texts.draftMinutes,
     blocks: [
       ...items.flatMap((item, index) => createItemBlocks(item, index, actor.language)),
-      ...createBlankLines(texts.signatories),
+      { type: 'blankLines', labels: texts.signatories },
       { type: 'subheading', text: texts.votingListAppendix },
       ...createVotingListBlocks(await getVotingList(database, meeting), actor),
     ],

@@ -4,7 +4,6 @@ import type { Database } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../../infrastructure/http/router.ts';
 import { loadVotingRights } from '../attendance/voting-list.ts';
-import { createBlankLines } from '../blank-lines.ts';
 import { formatPersonName, renderMeetingReport } from '../describe-meeting.ts';
 import { getMeetingRow } from '../read-meetings.ts';
 import { getMeetingSettings } from '../settings.ts';
@@ -39,12 +38,15 @@ export async function downloadProxyForm(
         ],
       },
       { type: 'paragraph', text: texts.authorisation },
-      ...createBlankLines([
-        texts.proxyName,
-        texts.proxyRelation,
-        texts.signingDate,
-        ...ownerNames.map(texts.formatSignature),
-      ]),
+      {
+        type: 'blankLines',
+        labels: [
+          texts.proxyName,
+          texts.proxyRelation,
+          texts.signingDate,
+          ...ownerNames.map(texts.formatSignature),
+        ],
+      },
       {
         type: 'paragraph',
         text: `${texts.proxyRules[proxyEligibility]} ${texts.formatProxyLimit(maxProxyCount)}`,
