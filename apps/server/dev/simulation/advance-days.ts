@@ -1,7 +1,7 @@
 import { CronExpressionParser } from 'cron-parser';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../src/dependencies.ts';
-import { DAY_MS } from '../../src/infrastructure/clock.ts';
+import { DAY_MS, HOUR_MS } from '../../src/infrastructure/clock.ts';
 import type { ScheduledJob } from '../../src/infrastructure/jobs/job-queue.ts';
 import type { OffsetClock } from './offset-clock.ts';
 import type { OffsetJobQueue } from './offset-job-queue.ts';
@@ -62,14 +62,17 @@ export async function advanceDays(
   const durationMs = dayCount * DAY_MS;
   const finalOffsetMs = clock.offsetMs + durationMs;
   const startMs = clock.now().getTime();
+  const runs = listJobRuns(jobQueue.scheduledJobs, startMs, startMs + durationMs);
+  const runsByHour = Map.groupBy(runs, ({ timeMs }) => Math.floor(timeMs / HOUR_MS));
 
-  for (const { job, timeMs } of listJobRuns(
-    jobQueue.scheduledJobs,
-    startMs,
-    startMs + durationMs,
-  )) {
-    await increaseOffset(dependencies, timeMs - Date.now());
-    await jobQueue.enqueueJob(database, job, {});
+  for (const hourRuns of runsByHour.values()) {
+    const lastRunMs = Math.max(...hourRuns.map(({ timeMs }) => timeMs));
+    await increaseOffset(dependencies, lastRunMs - Date.now());
+    await database.transaction().execute(async (transaction) => {
+      for (const { job } of hourRuns) {
+        await jobQueue.enqueueJob(transaction, job, {});
+      }
+    });
     await runDueJobs(dependencies, Date);
   }
   await increaseOffset(dependencies, finalOffsetMs);
