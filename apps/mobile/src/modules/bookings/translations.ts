@@ -253,7 +253,7 @@ const sv: typeof en = {
   cancelQuestion: 'Vill du avboka tiden?',
   refundHint: 'Det ni har betalat får ni tillbaka, och inget mer debiteras.',
   anyRoom: 'Alla rum',
-  freeCount: '{{count}} lediga',
+  freeCount: '{{count}} kvar',
   previousWeek: 'Föregående vecka',
   nextWeek: 'Nästa vecka',
   closed: 'Stängt: {{reason}}',
