@@ -162,6 +162,7 @@ export const reportDeviceLanguageEndpoint = defineEndpoint({
   method: 'PUT',
   path: '/v1/me/device-language',
   access: 'user',
+  topics: ['session'],
   input: z.object({ language: languageSchema }),
   output: z.void(),
 });

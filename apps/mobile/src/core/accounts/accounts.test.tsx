@@ -4,6 +4,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { testServerUrls } from '../../../../server/test/clients/control-client.ts';
 import { createTestNews } from '../../../../server/test/factories/forum.ts';
 import {
+  createTestMeeting,
+  createTestMeetingOwner,
+} from '../../../../server/test/factories/meetings.ts';
+import {
   createTestAssociation,
   createTestEmail,
   createTestInvite,
@@ -129,6 +133,17 @@ test('sends a changed device language to the server', async () => {
       user: { language: 'sv' },
     }),
   );
+});
+
+test("Home shows the server's texts in a changed device language", async () => {
+  const owner = await createTestMeetingOwner();
+  await createTestMeeting(owner.association);
+  const phone = await createTestPhone(owner);
+  phone.system.languageCodes = ['sv'];
+
+  await startApp(phone);
+
+  expect(await screen.findByText('Ordinarie föreningsstämma')).toBeOnTheScreen();
 });
 
 test('a resident signs out another device', async () => {
