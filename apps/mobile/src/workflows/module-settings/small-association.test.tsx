@@ -5,6 +5,7 @@ import {
   createTestResidentAdmin,
   setTestModuleEnabled,
 } from '../../../../server/test/factories/members.ts';
+import { scheduleTestMoveOut } from '../../../../server/test/factories/move-out.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp } from '../../../test/test-phone.tsx';
 import { openTab, pressBackButton, pressButton } from '../../../test/user-actions.ts';
@@ -67,6 +68,16 @@ test('Me has no row of a disabled module', async () => {
     'Sign out',
     ...RESIDENT_TABS,
   ]);
+});
+
+test('a former resident has no payouts without the marketplace', async () => {
+  const resident = await createTestResident(await createForumAndBookingsAssociation());
+  await scheduleTestMoveOut(resident);
+
+  await renderApp(resident);
+
+  expect(await screen.findByText('Payments')).toBeOnTheScreen();
+  expect(screen.queryByText('Payouts')).toBeNull();
 });
 
 test('the notification settings have no category of a disabled module', async () => {

@@ -11,12 +11,8 @@ import { Menu } from '../../navigation/menu.tsx';
 import type { MenuItem } from '../../navigation/screen-definition.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
 
-const menuItems: MenuItem[] = [
-  ...billingMenuItems,
-  { screen: 'Payouts', titleKey: 'moveOut.payouts', icon: HandCoins },
-];
-
 const orderMenuItems: (MenuItem & { module: ModuleName })[] = [
+  { module: 'marketplace', screen: 'Payouts', titleKey: 'moveOut.payouts', icon: HandCoins },
   {
     module: 'marketplace',
     screen: 'PaidTrades',
@@ -56,7 +52,7 @@ export function FormerResidentSection(): ReactNode {
       />
       <Menu
         items={[
-          ...menuItems,
+          ...billingMenuItems,
           ...orderMenuItems.filter(({ module }) => association.enabledModules.includes(module)),
         ]}
       />
