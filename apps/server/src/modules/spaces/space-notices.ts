@@ -17,11 +17,14 @@ export function createSpaceNotice(
   record: SpaceLabel & { id: string; associationId: string; householdId: string },
   getBody: (texts: (typeof spacesTranslations)['en'], language: Language) => string,
 ): Notice {
+  const content = createPlainContent((language) => ({
+    title: formatSpaceName(record, language),
+    body: getBody(spacesTranslations[language], language),
+  }));
+  const { title, body } = content.getText('sv');
   return {
-    ...createPlainContent((language) => ({
-      title: formatSpaceName(record, language),
-      body: getBody(spacesTranslations[language], language),
-    })),
+    ...content,
+    letter: { heading: title, action: { text: body }, blocks: [] },
     associationId: record.associationId,
     sourceId: record.id,
     addressees: { householdIds: [record.householdId], to: 'residents' },
