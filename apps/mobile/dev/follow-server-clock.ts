@@ -1,12 +1,13 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+/** A smaller difference between two offsets is latency. */
+const TOLERANCE_MS = 60_000;
 const SystemDate = Date;
 
-/** Returns null if the server is unreachable. Rounding to whole days removes the latency. */
+/** Returns null if the server is unreachable. */
 async function fetchOffsetMs(serverUrl: string): Promise<number | null> {
   try {
     const response = await fetch(`${serverUrl}/development/time`);
     const { timeMs }: { timeMs: number } = await response.json();
-    return Math.round((timeMs - SystemDate.now()) / DAY_MS) * DAY_MS;
+    return timeMs - SystemDate.now();
   } catch {
     return null;
   }
@@ -23,7 +24,7 @@ function shiftGlobalDate(offsetMs: number): void {
 
 async function reloadIfAdvanced(serverUrl: string, offsetMs: number): Promise<void> {
   const currentOffsetMs = await fetchOffsetMs(serverUrl);
-  if (currentOffsetMs !== null && currentOffsetMs !== offsetMs) {
+  if (currentOffsetMs !== null && Math.abs(currentOffsetMs - offsetMs) > TOLERANCE_MS) {
     location.reload();
   }
 }
@@ -31,7 +32,7 @@ async function reloadIfAdvanced(serverUrl: string, offsetMs: number): Promise<vo
 /** Gives the tab the development server's date, and reloads it on focus if that has advanced. */
 export async function followServerClock(serverUrl: string): Promise<void> {
   const offsetMs = (await fetchOffsetMs(serverUrl)) ?? 0;
-  if (offsetMs !== 0) {
+  if (offsetMs > TOLERANCE_MS) {
     shiftGlobalDate(offsetMs);
   }
   addEventListener('focus', () => void reloadIfAdvanced(serverUrl, offsetMs));
