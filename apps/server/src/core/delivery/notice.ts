@@ -17,7 +17,8 @@ export interface Addressees {
 }
 
 /** In Swedish, since a recipient without an account has no language setting. */
-export type LetterContent = Pick<Letter, 'heading' | 'subtitle' | 'action' | 'blocks'>;
+export type LetterContent = Pick<Letter, 'heading' | 'subtitle' | 'action' | 'blocks'> &
+  Partial<Pick<Letter, 'sender'>>;
 
 export interface NoticeContent extends Pick<NewNotification, 'getText'> {
   letter: LetterContent;

@@ -52,7 +52,7 @@ async function composeMail(
   );
   if (content.attachesLetter) {
     const file = await renderPdf(content.letter.heading, [
-      { ...content.letter, language: 'sv', sender: { name: associationName, lines: [] } },
+      { language: 'sv', sender: { name: associationName, lines: [] }, ...content.letter },
     ]);
     attachments.push({ filename: file.name, contentType: file.contentType, content: file.content });
   }

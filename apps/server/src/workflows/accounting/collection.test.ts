@@ -1,4 +1,6 @@
+import { updateAssociationEndpoint } from '@brf/contract/core/associations';
 import { issueFeeInvoicesEndpoint } from '@brf/contract/modules/fees';
+import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import {
   downloadPledgeNoticesEndpoint,
   sendReminderEndpoint,
@@ -10,13 +12,15 @@ import { createBankFile } from '../../../dev/fakes/bank-file.ts';
 import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
 import { importTestBankFile } from '../../../test/factories/accounting.ts';
 import { getTestInvoice, listTestInvoices } from '../../../test/factories/billing.ts';
+import { createTestHousehold, printTestLetters } from '../../../test/factories/delivery.ts';
 import {
   createTestFeeExtra,
   createTestFeeInvoice,
   createTestFeePayer,
   setTestBillingSettings,
+  setTestFee,
 } from '../../../test/factories/fees.ts';
-import type { TestUser } from '../../../test/factories/members.ts';
+import type { TestAssociation, TestUser } from '../../../test/factories/members.ts';
 import { createTestPledge } from '../../../test/factories/registers.ts';
 import { readPdfPages } from '../../../test/read-pdf.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
@@ -48,6 +52,39 @@ test.each([
   await runReminders(admin, date);
 
   expect((await getTestInvoice(resident, invoiceId)).remindedAt !== null).toBe(isReminded);
+});
+
+async function createPaperInvoice() {
+  const { association } = await createTestFeePayer();
+  const { apiClient } = association.admin;
+  await apiClient.callEndpoint(updateAssociationEndpoint, {
+    name: association.name,
+    organisationNumber: '769999-0003',
+    timeZone: 'Europe/Stockholm',
+    version: FIRST_VERSION,
+  });
+  await setTestFee(await createTestHousehold(association, [{ prefersPaper: true }]));
+  await apiClient.callEndpoint(issueFeeInvoicesEndpoint, {});
+  return association;
+}
+
+async function readLetters(association: TestAssociation) {
+  const content = await printTestLetters(association);
+  return (await readPdfPages(content)).join();
+}
+
+test('an invoice on paper has the organisation number', async () => {
+  const association = await createPaperInvoice();
+
+  expect(await readLetters(association)).toContain('769999-0003');
+});
+
+test('a reminder on paper asks for payment now', async () => {
+  const association = await createPaperInvoice();
+
+  await runReminders(association.admin, '2027-03-06');
+
+  expect(await readLetters(association)).toContain('förföll den 28 februari 2027');
 });
 
 test('without a bank file past the due date, the treasurer gets a task instead', async () => {

@@ -44,7 +44,7 @@ export async function deliverInvoices(
     .$narrowType<{ householdId: NotNull }>()
     .execute();
   const notices = printedInvoices.map((invoice): Notice => {
-    const { heading, subtitle, action, blocks } = createInvoiceLetter(invoice, {
+    const { sender, heading, subtitle, action, blocks } = createInvoiceLetter(invoice, {
       language: 'sv',
       timeZone,
     });
@@ -57,6 +57,7 @@ export async function deliverInvoices(
       attachmentIds: [],
       attachesLetter: true,
       letter: {
+        sender,
         heading: isReminder ? billingTranslations.sv.pdf.reminder : heading,
         subtitle,
         action,

@@ -135,7 +135,9 @@ function createPaymentAction(invoice: InvoiceResult, language: Language): Letter
           { label: texts.ocr, value: invoice.ocr },
         ];
   return {
-    text: texts.formatPayBy(formatDate(invoice.dueDate, language)),
+    text: texts[invoice.isOverdue ? 'formatOverdue' : 'formatPayBy'](
+      formatDate(invoice.dueDate, language),
+    ),
     fields: [
       { label: texts.amountDue, value: formatAmount(getRemainingOre(invoice)) },
       ...bankFields.filter(({ value }) => value !== ''),
