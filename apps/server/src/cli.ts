@@ -10,7 +10,7 @@ import { registerJobsCommands } from './infrastructure/jobs/commands.ts';
 import { registerApplicationsCommands } from './modules/applications/commands.ts';
 import { registerConsumptionCommands } from './modules/consumption/commands.ts';
 import { registerGroceriesCommands } from './modules/groceries/commands.ts';
-import { registerLocksCommands } from './modules/locks/commands.ts';
+import { registerLocksCommands } from './modules/locks/operator/commands.ts';
 import { registerAccountingCommands } from './workflows/accounting/commands.ts';
 import { registerAssociationDataCommands } from './workflows/association-data/commands.ts';
 

@@ -6,12 +6,12 @@ import type { Dependencies } from '../../src/dependencies.ts';
 import { MINUTE_MS } from '../../src/infrastructure/clock.ts';
 import type { HouseholdActor } from '../../src/infrastructure/http/actor.ts';
 import { generateCode } from '../../src/infrastructure/secrets.ts';
-import { saveActivationCodes } from '../../src/modules/locks/activation-codes.ts';
-import { approveDevice } from '../../src/modules/locks/approved-devices.ts';
-import { createGuestAccess } from '../../src/modules/locks/guest-accesses.ts';
-import { importLocks } from '../../src/modules/locks/import-locks.ts';
-import { getDoor } from '../../src/modules/locks/locks.ts';
-import { sendLockCommand } from '../../src/modules/locks/operate-lock.ts';
+import { saveActivationCodes } from '../../src/modules/locks/access/activation-codes.ts';
+import { approveDevice } from '../../src/modules/locks/access/approved-devices.ts';
+import { createGuestAccess } from '../../src/modules/locks/guests/guest-accesses.ts';
+import { importLocks } from '../../src/modules/locks/operator/import-locks.ts';
+import { getDoor } from '../../src/modules/locks/operation/locks.ts';
+import { sendLockCommand } from '../../src/modules/locks/operation/operate-lock.ts';
 import { DEMO_RESIDENT_EMAIL } from './accounts.ts';
 import { rewindClock, type DemoContext } from './demo-context.ts';
 

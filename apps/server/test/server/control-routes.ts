@@ -12,7 +12,7 @@ import { getAssociationPayeeId, saveBankgiro } from '../../src/core/billing/paye
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { DB } from '../../src/infrastructure/database/schema.generated.ts';
 import { defineScheduledJob } from '../../src/infrastructure/jobs/job-queue.ts';
-import { importLocks } from '../../src/modules/locks/import-locks.ts';
+import { importLocks } from '../../src/modules/locks/operator/import-locks.ts';
 
 interface TestControls {
   setTime: (time: string) => Promise<void>;

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
-import { deleteExpiredGuestAccesses } from './guest-accesses.ts';
-import { deleteOldLockEvents } from './lock-events.ts';
+import { deleteExpiredGuestAccesses } from './guests/guest-accesses.ts';
+import { deleteOldLockEvents } from './operation/lock-events.ts';
 
 export const deleteOldLockDataJob = defineScheduledJob('delete-old-lock-data', '20 * * * *');
 

@@ -1,8 +1,8 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
-import { revokeAllGuestAccesses } from './guest-accesses.ts';
+import { revokeAllGuestAccesses } from './guests/guest-accesses.ts';
 import { registerLocksJobs } from './jobs.ts';
 import { locksPersonalDataRules } from './personal-data.ts';
-import { revokeActivationCode, revokeMemberDoorAccess } from './revoke-door-access.ts';
+import { revokeActivationCode, revokeMemberDoorAccess } from './access/revoke-door-access.ts';
 import { registerLocksRoutes } from './routes.ts';
 
 export const locksModule: ModuleDefinition = {

@@ -13,14 +13,14 @@ import {
 } from '@brf/contract/modules/locks';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { replaceActivationCode } from './activation-codes.ts';
-import { approveDevice, listApprovedDevices, removeApprovedDevice } from './approved-devices.ts';
-import { createGuestAccess, listGuestAccesses, revokeGuestAccess } from './guest-accesses.ts';
-import { registerGuestPage } from './guest-page.ts';
-import { listLockEvents } from './lock-events.ts';
-import { getDoor } from './locks.ts';
-import { sendLockCommand } from './operate-lock.ts';
-import { issueSubletActivationCode } from './sublet-access.ts';
+import { replaceActivationCode } from './access/activation-codes.ts';
+import { approveDevice, listApprovedDevices, removeApprovedDevice } from './access/approved-devices.ts';
+import { createGuestAccess, listGuestAccesses, revokeGuestAccess } from './guests/guest-accesses.ts';
+import { registerGuestPage } from './guests/guest-page.ts';
+import { listLockEvents } from './operation/lock-events.ts';
+import { getDoor } from './operation/locks.ts';
+import { sendLockCommand } from './operation/operate-lock.ts';
+import { issueSubletActivationCode } from './access/sublet-access.ts';
 
 export function registerLocksRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(getDoorEndpoint, ({ actor }) => getDoor(dependencies, actor));

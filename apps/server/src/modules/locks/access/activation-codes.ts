@@ -1,15 +1,15 @@
 import { ApiError } from '@brf/contract/errors';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
-import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
-import type { Dependencies } from '../../dependencies.ts';
-import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
-import type { Database, Transaction } from '../../infrastructure/database/database.ts';
-import type { DB } from '../../infrastructure/database/schema.generated.ts';
-import type { AdminOrOperator, HouseholdActor } from '../../infrastructure/http/actor.ts';
-import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { generateCode, hashCode } from '../../infrastructure/secrets.ts';
+import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
+import { normaliseApartmentNumber } from '../../../core/households/apartment-number.ts';
+import { hasNotMovedOutBy } from '../../../core/households/occupancy.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
+import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
+import type { DB } from '../../../infrastructure/database/schema.generated.ts';
+import type { AdminOrOperator, HouseholdActor } from '../../../infrastructure/http/actor.ts';
+import { publishChange } from '../../../infrastructure/realtime/publish.ts';
+import { generateCode, hashCode } from '../../../infrastructure/secrets.ts';
 import { assertDeviceApproved } from './approved-devices.ts';
 
 export type CodeDependencies = Pick<Dependencies, 'database' | 'clock' | 'secretKey'>;

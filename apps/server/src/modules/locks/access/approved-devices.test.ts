@@ -1,23 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import * as locks from '@brf/contract/modules/locks';
 import { expect, test } from 'vitest';
-import { listMails } from '../../../test/clients/control-client.ts';
+import { listMails } from '../../../../test/clients/control-client.ts';
 import {
   approveTestDevice,
   createTestDoor,
   createTestGuestAccess,
   sendTestCommand,
   type TestDoor,
-} from '../../../test/factories/locks.ts';
+} from '../../../../test/factories/locks.ts';
 import {
   addTestHome,
   createTestHouseholdMember,
   createTestUser,
-} from '../../../test/factories/members.ts';
-import { deliverTestPushes, registerTestPushToken } from '../../../test/factories/notifications.ts';
-import { countResults } from '../../../test/results.ts';
-import { callDuringSignOut } from '../../../test/scenarios/call-during-sign-out.ts';
-import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+} from '../../../../test/factories/members.ts';
+import { deliverTestPushes, registerTestPushToken } from '../../../../test/factories/notifications.ts';
+import { countResults } from '../../../../test/results.ts';
+import { callDuringSignOut } from '../../../../test/scenarios/call-during-sign-out.ts';
+import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
 
 const { dependencies } = await setUpTestServer();
 

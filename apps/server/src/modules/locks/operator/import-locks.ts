@@ -1,23 +1,23 @@
 import { ApiError } from '@brf/contract/errors';
-import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
+import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
+import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
 import {
   acquireTransactionLock,
   type Transaction,
-} from '../../infrastructure/database/database.ts';
-import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
-import { publishChange } from '../../infrastructure/realtime/publish.ts';
+} from '../../../infrastructure/database/database.ts';
+import type { AdminOrOperator } from '../../../infrastructure/http/actor.ts';
+import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import type {
   SpreadsheetImport,
   SpreadsheetReport,
-} from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
-import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
+} from '../../../infrastructure/spreadsheets/read-spreadsheet.ts';
+import { defineWorkerTask } from '../../../infrastructure/workers/worker-pool.ts';
 import {
   resetDoorAccess,
   selectHouseholdsWithLocks,
   type CodeDependencies,
   type IssuedActivationCode,
-} from './activation-codes.ts';
+} from '../access/activation-codes.ts';
 import type { LockFileRow, readLockFile } from './read-lock-file.ts';
 
 const readLockFileInWorker = defineWorkerTask<typeof readLockFile>(

@@ -1,15 +1,15 @@
 import { ApiError } from '@brf/contract/errors';
 import { doorLink, type listApprovedDevicesEndpoint } from '@brf/contract/modules/locks';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
-import { lockSession } from '../../core/accounts/sessions.ts';
-import { sendNotifications } from '../../core/notifications/send-notifications.ts';
-import type { Dependencies } from '../../dependencies.ts';
-import { limitFailures } from '../../infrastructure/attempt-limits.ts';
-import type { Database, Transaction } from '../../infrastructure/database/database.ts';
-import type { HouseholdActor } from '../../infrastructure/http/actor.ts';
-import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { hashCode } from '../../infrastructure/secrets.ts';
-import { locksTranslations } from './translations.ts';
+import { lockSession } from '../../../core/accounts/sessions.ts';
+import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import { limitFailures } from '../../../infrastructure/attempt-limits.ts';
+import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
+import type { HouseholdActor } from '../../../infrastructure/http/actor.ts';
+import { publishChange } from '../../../infrastructure/realtime/publish.ts';
+import { hashCode } from '../../../infrastructure/secrets.ts';
+import { locksTranslations } from '../translations.ts';
 
 const FAILURES_PER_HOUSEHOLD = { name: 'door-code-failures-per-household', maxCountPerHour: 10 };
 

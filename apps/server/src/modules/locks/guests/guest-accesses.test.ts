@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { listLockEventsEndpoint, revokeGuestAccessEndpoint } from '@brf/contract/modules/locks';
 import { expect, test } from 'vitest';
-import { setServerTime } from '../../../test/clients/control-client.ts';
+import { setServerTime } from '../../../../test/clients/control-client.ts';
 import {
   createTestDoor,
   createTestGuestAccess,
   listGatewayCommands,
   unlockWithGuestCode,
-} from '../../../test/factories/locks.ts';
-import { setTestModuleEnabled } from '../../../test/factories/members.ts';
-import { listTestNotifications } from '../../../test/factories/notifications.ts';
-import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+} from '../../../../test/factories/locks.ts';
+import { setTestModuleEnabled } from '../../../../test/factories/members.ts';
+import { listTestNotifications } from '../../../../test/factories/notifications.ts';
+import { countResults } from '../../../../test/results.ts';
+import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
 
 const { database } = (await setUpTestServer()).dependencies;
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { redeemInviteEndpoint } from '@brf/contract/core/households';
 import { getDoorEndpoint } from '@brf/contract/modules/locks';
 import { expect, test } from 'vitest';
-import { runCli } from '../../../test/clients/run-cli.ts';
+import { runCli } from '../../../../test/clients/run-cli.ts';
 import {
   approveTestDevice,
   createLockFile,
@@ -12,9 +12,9 @@ import {
   LOCK_CLI_ENVIRONMENT,
   sendTestCommand,
   type TestDoor,
-} from '../../../test/factories/locks.ts';
-import { createTestAssociation, createTestInvite } from '../../../test/factories/members.ts';
-import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+} from '../../../../test/factories/locks.ts';
+import { createTestAssociation, createTestInvite } from '../../../../test/factories/members.ts';
+import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
 

@@ -1,8 +1,8 @@
-import type { MembershipRow } from '../../core/accounts/memberships.ts';
-import type { EndedHousehold } from '../../core/households/household-succession.ts';
-import type { Dependencies } from '../../dependencies.ts';
-import type { Transaction } from '../../infrastructure/database/database.ts';
-import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import type { MembershipRow } from '../../../core/accounts/memberships.ts';
+import type { EndedHousehold } from '../../../core/households/household-succession.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 
 export async function revokeMemberDoorAccess(
   transaction: Transaction,

@@ -2,20 +2,20 @@ import { apartmentNumberSchema } from '@brf/contract/core/households';
 import { dateSchema } from '@brf/contract/values/fields';
 import type { Command } from 'commander';
 import { z } from 'zod';
-import { loadEnvironment, parseEnvironment, serverEnvironmentSchema } from '../../configuration.ts';
-import { getOperatorActor } from '../../core/associations/operator.ts';
-import type { DatabaseDependencies } from '../../dependencies.ts';
+import { loadEnvironment, parseEnvironment, serverEnvironmentSchema } from '../../../configuration.ts';
+import { getOperatorActor } from '../../../core/associations/operator.ts';
+import type { DatabaseDependencies } from '../../../dependencies.ts';
 import {
   createAssociationOption,
   createColumnOption,
   createRequiredOption,
   readSpreadsheetArguments,
   type SpreadsheetOptions,
-} from '../../infrastructure/cli/arguments.ts';
-import { runCommand } from '../../infrastructure/cli/run-command.ts';
-import { issueActivationCode, type CodeDependencies } from './activation-codes.ts';
+} from '../../../infrastructure/cli/arguments.ts';
+import { runCommand } from '../../../infrastructure/cli/run-command.ts';
+import { issueActivationCode, type CodeDependencies } from '../access/activation-codes.ts';
 import { importLocks } from './import-locks.ts';
-import { removeLock } from './locks.ts';
+import { removeLock } from '../operation/locks.ts';
 
 const environmentSchema = z.object({ SECRET_KEY: serverEnvironmentSchema.shape.SECRET_KEY });
 

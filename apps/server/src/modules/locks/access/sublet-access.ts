@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { getOwnSublet, hasSubletWholeApartment } from '../../core/households/sublets.ts';
-import type { Dependencies } from '../../dependencies.ts';
-import type { Database } from '../../infrastructure/database/database.ts';
-import type { HouseholdActor } from '../../infrastructure/http/actor.ts';
-import { generateCode } from '../../infrastructure/secrets.ts';
+import { getOwnSublet, hasSubletWholeApartment } from '../../../core/households/sublets.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import type { Database } from '../../../infrastructure/database/database.ts';
+import type { HouseholdActor } from '../../../infrastructure/http/actor.ts';
+import { generateCode } from '../../../infrastructure/secrets.ts';
 import { saveActivationCodes } from './activation-codes.ts';
 import { assertDeviceApproved } from './approved-devices.ts';
 

@@ -1,6 +1,6 @@
-import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
-import { hasSubletWholeApartment } from '../../core/households/sublets.ts';
-import type { Database } from '../../infrastructure/database/database.ts';
+import { selectActiveMemberships } from '../../../core/accounts/active-memberships.ts';
+import { hasSubletWholeApartment } from '../../../core/households/sublets.ts';
+import type { Database } from '../../../infrastructure/database/database.ts';
 
 export interface OpenGuestAccess {
   id: string;

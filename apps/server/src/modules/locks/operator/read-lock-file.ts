@@ -1,14 +1,14 @@
 import { apartmentNumberSchema } from '@brf/contract/core/households';
 import { createTextSchema } from '@brf/contract/values/fields';
-import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
-import { APARTMENT_NUMBER_COLUMN } from '../../core/households/read-apartment-file.ts';
-import { parseCell } from '../../infrastructure/spreadsheets/cells.ts';
-import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';
+import { normaliseApartmentNumber } from '../../../core/households/apartment-number.ts';
+import { APARTMENT_NUMBER_COLUMN } from '../../../core/households/read-apartment-file.ts';
+import { parseCell } from '../../../infrastructure/spreadsheets/cells.ts';
+import { removeDuplicateRows } from '../../../infrastructure/spreadsheets/duplicate-rows.ts';
 import {
   readSpreadsheet,
   type SpreadsheetFile,
   type SpreadsheetReport,
-} from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
+} from '../../../infrastructure/spreadsheets/read-spreadsheet.ts';
 
 const lockIdSchema = createTextSchema(100);
 const lockNameSchema = createTextSchema(60);

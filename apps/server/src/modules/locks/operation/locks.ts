@@ -1,14 +1,14 @@
 import { ApiError } from '@brf/contract/errors';
 import { getTargetState, type getDoorEndpoint } from '@brf/contract/modules/locks';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
-import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import type { DatabaseDependencies, Dependencies } from '../../dependencies.ts';
-import type { Database } from '../../infrastructure/database/database.ts';
-import type { AdminOrOperator, HouseholdActor } from '../../infrastructure/http/actor.ts';
-import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { assertDeviceApproved, isDeviceApproved } from './approved-devices.ts';
+import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
+import type { DatabaseDependencies, Dependencies } from '../../../dependencies.ts';
+import type { Database } from '../../../infrastructure/database/database.ts';
+import type { AdminOrOperator, HouseholdActor } from '../../../infrastructure/http/actor.ts';
+import { publishChange } from '../../../infrastructure/realtime/publish.ts';
+import { assertDeviceApproved, isDeviceApproved } from '../access/approved-devices.ts';
 import { selectCommandResult } from './lock-events.ts';
-import { isDoorSublet } from './sublet-access.ts';
+import { isDoorSublet } from '../access/sublet-access.ts';
 
 type DoorResult = EndpointResult<typeof getDoorEndpoint>;
 

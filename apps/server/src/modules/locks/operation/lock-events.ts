@@ -1,12 +1,12 @@
 import type { CommandResult, listLockEventsEndpoint } from '@brf/contract/modules/locks';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { sql, type RawBuilder } from 'kysely';
-import { selectMemberName } from '../../core/accounts/member-name.ts';
-import type { Dependencies } from '../../dependencies.ts';
-import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
-import { fetchPage } from '../../infrastructure/database/pagination.ts';
-import type { HouseholdActor } from '../../infrastructure/http/actor.ts';
-import { assertDeviceApproved } from './approved-devices.ts';
+import { selectMemberName } from '../../../core/accounts/member-name.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import { addMilliseconds, DAY_MS } from '../../../infrastructure/clock.ts';
+import { fetchPage } from '../../../infrastructure/database/pagination.ts';
+import type { HouseholdActor } from '../../../infrastructure/http/actor.ts';
+import { assertDeviceApproved } from '../access/approved-devices.ts';
 
 const RETENTION_MS = 30 * DAY_MS;
 

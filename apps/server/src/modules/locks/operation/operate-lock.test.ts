@@ -5,18 +5,18 @@ import {
   runScheduledJob,
   setFakeBehaviour,
   setServerTime,
-} from '../../../test/clients/control-client.ts';
+} from '../../../../test/clients/control-client.ts';
 import {
   createTestDoor,
   getTestLock,
   listGatewayCommands,
   sendTestCommand,
   type TestDoor,
-} from '../../../test/factories/locks.ts';
-import { countResults } from '../../../test/results.ts';
-import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
-import type { LockGateway } from '../../integrations/lock-gateway/lock-gateway.ts';
-import { deleteOldLockDataJob } from './jobs.ts';
+} from '../../../../test/factories/locks.ts';
+import { countResults } from '../../../../test/results.ts';
+import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
+import type { LockGateway } from '../../../integrations/lock-gateway/lock-gateway.ts';
+import { deleteOldLockDataJob } from '../jobs.ts';
 import { operateLock } from './operate-lock.ts';
 
 const server = await setUpTestServer();

@@ -8,18 +8,18 @@ import {
   type sendLockCommandEndpoint,
 } from '@brf/contract/modules/locks';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
-import { sendNotifications } from '../../core/notifications/send-notifications.ts';
-import type { Dependencies } from '../../dependencies.ts';
-import { addMilliseconds } from '../../infrastructure/clock.ts';
-import type { Transaction } from '../../infrastructure/database/database.ts';
-import type { LockResult } from '../../infrastructure/database/schema.generated.ts';
-import type { HouseholdActor } from '../../infrastructure/http/actor.ts';
-import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
-import type { GatewayCommand } from '../../integrations/lock-gateway/lock-gateway.ts';
+import { sendNotifications } from '../../../core/notifications/send-notifications.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import { addMilliseconds } from '../../../infrastructure/clock.ts';
+import type { Transaction } from '../../../infrastructure/database/database.ts';
+import type { LockResult } from '../../../infrastructure/database/schema.generated.ts';
+import type { HouseholdActor } from '../../../infrastructure/http/actor.ts';
+import { publishChange } from '../../../infrastructure/realtime/publish.ts';
+import { assertSameContent } from '../../../infrastructure/write-conflicts.ts';
+import type { GatewayCommand } from '../../../integrations/lock-gateway/lock-gateway.ts';
 import { selectCommandResult } from './lock-events.ts';
 import { assertCanOperateLock } from './locks.ts';
-import { locksTranslations } from './translations.ts';
+import { locksTranslations } from '../translations.ts';
 
 /** The gateway timeout, plus time to commit the event and to save the result. */
 const MAX_PENDING_MS = LOCK_COMMAND_TIMEOUT_MS + 2000;

@@ -4,15 +4,15 @@ import { getTargetState, lockActionSchema, type LockAction } from '@brf/contract
 import { idSchema } from '@brf/contract/values/fields';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Dependencies } from '../../dependencies.ts';
-import { limitFailures } from '../../infrastructure/attempt-limits.ts';
-import { formatLocalTime } from '../../infrastructure/calendar.ts';
-import { getPageLanguage, loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';
-import { parseInput } from '../../infrastructure/http/parse-input.ts';
-import { hashCode, hashToken } from '../../infrastructure/secrets.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import { limitFailures } from '../../../infrastructure/attempt-limits.ts';
+import { formatLocalTime } from '../../../infrastructure/calendar.ts';
+import { getPageLanguage, loadTemplate, sendPage } from '../../../infrastructure/http/pages.ts';
+import { parseInput } from '../../../infrastructure/http/parse-input.ts';
+import { hashCode, hashToken } from '../../../infrastructure/secrets.ts';
 import { findOpenGuestAccesses, type OpenGuestAccess } from './open-guest-accesses.ts';
-import { operateLock } from './operate-lock.ts';
-import { locksTranslations } from './translations.ts';
+import { operateLock } from '../operation/operate-lock.ts';
+import { locksTranslations } from '../translations.ts';
 
 // A wrong code identifies no account or lock, so the address is the only subject to limit.
 const FAILURES_PER_ADDRESS = { name: 'guest-code-failures-per-address', maxCountPerHour: 60 };
