@@ -1,6 +1,12 @@
+import { revokeGuestAccessEndpoint } from '@brf/contract/modules/locks';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { DEMO_RESIDENT_EMAIL } from '../../apps/server/dev/demo-data/accounts.ts';
+import {
+  changeTestLock,
+  createDoorResident,
+  createTestConnection,
+} from '../../apps/server/test/factories/lock-connections.ts';
 import {
   createTestDoor,
   createTestGuestAccess,
@@ -22,6 +28,21 @@ async function openApprovedDoor(page: Page, t: TFunction) {
   await page.getByText(t('locks.recentEvents')).waitFor();
 }
 
+async function openConnectedDoor(page: Page, t: TFunction) {
+  const connection = await createTestConnection();
+  const { resident } = connection;
+  await createTestGuestAccess(connection, { guestName: 'Maja', hasKeypadCode: true });
+  const { id } = await createTestGuestAccess(connection, { hasKeypadCode: true });
+  for (const change of ['keypad', 'lock', 'lowBattery', 'offline'] as const) {
+    await changeTestLock(connection, change);
+  }
+  await resident.apiClient.callEndpoint(revokeGuestAccessEndpoint, { guestAccessId: id });
+  await openPreview(page, resident.email, 'door');
+  await fillField(page, t('locks.activationCode'), connection.activationCode);
+  await pressButton(page, t('locks.approve'));
+  await page.getByText(t('locks.recentEvents')).waitFor();
+}
+
 function captureApprovedScreen(
   name: string,
   prepareScreen: (page: Page, t: TFunction) => Promise<void>,
@@ -36,6 +57,25 @@ function captureApprovedScreen(
 
 captureScreen('locks-activation', { email: DEMO_RESIDENT_EMAIL, path: 'door' });
 captureScreen('locks-door', { prepareScreen: openApprovedDoor });
+captureScreen('locks-connect', {
+  prepareScreen: async (page) => openPreview(page, (await createDoorResident()).email, 'door'),
+});
+captureScreen('locks-connected', { prepareScreen: openConnectedDoor });
+captureScreen('locks-lock-accounts', {
+  async prepareScreen(page, t) {
+    await openConnectedDoor(page, t);
+    await page.getByText(t('locks.connect')).scrollIntoViewIfNeeded();
+  },
+});
+captureScreen('locks-keypad-code', {
+  async prepareScreen(page, t) {
+    await openConnectedDoor(page, t);
+    await pressButton(page, t('locks.newGuest'));
+    await fillField(page, t('locks.guestName'), 'Bo');
+    await chooseOption(page, t('locks.linkAndKeypad'));
+    await pressButton(page, t('locks.createAccess'));
+  },
+});
 captureApprovedScreen('locks-no-response', async (page, t) => {
   await page.route('**/v1/**', (route) => route.abort());
   await pressButton(page, t('locks.actions.unlock'));
@@ -45,7 +85,7 @@ captureApprovedScreen('locks-devices', (page, t) => pressButton(page, t('locks.a
 captureApprovedScreen('locks-guest', (page) => pressButton(page, /Plumber/));
 captureApprovedScreen('locks-new-guest', async (page, t) => {
   await pressButton(page, t('locks.newGuest'));
-  await chooseOption(page, t('locks.later'));
+  await chooseOption(page, t('locks.chooseEnd'));
 });
 captureApprovedScreen('locks-share', async (page, t) => {
   await pressButton(page, t('locks.newGuest'));

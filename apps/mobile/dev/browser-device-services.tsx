@@ -1,3 +1,4 @@
+import { LOCK_ACCOUNT_RESULT_URL } from '@brf/contract/modules/locks';
 import type { DeviceServices } from '../src/device/device-services.ts';
 import type { KeyValueStorage } from '../src/device/storage.ts';
 import { browserDeviceAuthentication } from './browser-device-authentication.ts';
@@ -19,6 +20,15 @@ async function openWindowUntilClosed(url: string): Promise<void> {
   }
 }
 
+function promptForIdentity(): string {
+  const personalIdNumber = prompt('Fake BankID: personal ID number', '198001019879');
+  return `personalIdNumber=${personalIdNumber}&outcome=${personalIdNumber === null ? 'cancel' : 'bankId'}`;
+}
+
+function promptForLockAccount(): string {
+  return `accountId=${encodeURIComponent(prompt('Fake lock vendor: account name', 'alva') ?? '')}`;
+}
+
 export const browserDeviceServices: DeviceServices = {
   secureStorage: browserStorage,
   keyValueStorage: browserStorage,
@@ -37,10 +47,9 @@ export const browserDeviceServices: DeviceServices = {
     openBrowser: openWindowUntilClosed,
     // A browser tab cannot receive an app link, so this submits the fake's page and reads the link from the response.
     async openAuthSession(url, resultUrl) {
-      const personalIdNumber = prompt('Fake BankID: personal ID number', '198001019879');
-      const response = await fetch(
-        `${url}&personalIdNumber=${personalIdNumber}&outcome=${personalIdNumber === null ? 'cancel' : 'bankId'}`,
-      );
+      const query =
+        resultUrl === LOCK_ACCOUNT_RESULT_URL ? promptForLockAccount() : promptForIdentity();
+      const response = await fetch(`${url}&${query}`);
       return new RegExp(`${resultUrl}[^"]*`).exec(await response.text())?.[0] ?? null;
     },
     openDeviceSettings: async () => alert('A phone opens its settings here.'),

@@ -17,6 +17,7 @@ import { createHttpSupplierWebhook } from '../src/integrations/supplier-webhook/
 import { createControlServer } from './fakes/control-server.ts';
 import { FakeIdentityProvider } from './fakes/fake-identity-provider.ts';
 import { FakeLockGateway } from './fakes/fake-lock-gateway.ts';
+import { FakeLockVendor } from './fakes/fake-lock-vendor.ts';
 import { FakeMailer } from './fakes/fake-mailer.ts';
 import { FakePaymentProvider } from './fakes/fake-payment-provider.ts';
 import { FakePushSender } from './fakes/fake-push-sender.ts';
@@ -31,6 +32,7 @@ export type Fakes = {
   pushSender: FakePushSender;
   paymentProvider: FakePaymentProvider;
   lockGateway: FakeLockGateway;
+  lockVendor: FakeLockVendor;
   identityProvider: FakeIdentityProvider;
   supplier: FakeSupplier;
   mailer: FakeMailer;
@@ -68,6 +70,7 @@ export async function createDevelopmentServer({
     pushSender: new FakePushSender(),
     paymentProvider: new FakePaymentProvider(publicUrl, clock),
     lockGateway: new FakeLockGateway(),
+    lockVendor: new FakeLockVendor(publicUrl, clock),
     identityProvider: new FakeIdentityProvider(publicUrl),
     supplier: new FakeSupplier(publicUrl),
     mailer: new FakeMailer(),
@@ -81,6 +84,7 @@ export async function createDevelopmentServer({
     pushSender: fakes.pushSender,
     paymentProvider: fakes.paymentProvider,
     lockGateway: createHttpLockGateway(await fakes.lockGateway.startServer()),
+    lockVendor: fakes.lockVendor,
     identityProvider: fakes.identityProvider,
     supplierWebhook: createHttpSupplierWebhook(),
     taxDeductionPeriods: DEFAULT_TAX_DEDUCTION_PERIODS,
@@ -102,6 +106,7 @@ export async function createDevelopmentServer({
   // The browser preview sets its clock from this.
   app.get('/development/time', () => ({ timeMs: clock.now().getTime() }));
   fakes.paymentProvider.registerPages(app);
+  fakes.lockVendor.registerPages(app);
   fakes.identityProvider.registerPages(app);
   const controlApp = await createControlServer(fakes);
   app.addHook('onClose', async () => {

@@ -47,6 +47,7 @@ const VARIABLE_GROUPS = [
   ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET'],
   ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
   ['ANDROID_PACKAGE', 'ANDROID_CERTIFICATE_FINGERPRINTS'],
+  ['SEAM_API_KEY', 'SEAM_WEBHOOK_SECRET'],
   ['LOCK_GATEWAY_URL', 'LOCK_GATEWAY_TOKEN'],
   ['BANK_ID_BROKER', 'BANK_ID_ISSUER_URL', 'BANK_ID_CLIENT_ID', 'BANK_ID_CLIENT_SECRET'],
 ];
@@ -99,6 +100,8 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema
     EXPO_ACCESS_TOKEN: z.string().optional(),
     STRIPE_SECRET_KEY: z.string().optional(),
     STRIPE_WEBHOOK_SECRET: z.string().optional(),
+    SEAM_API_KEY: z.string().startsWith('seam_').optional(),
+    SEAM_WEBHOOK_SECRET: z.string().optional(),
     LOCK_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
     LOCK_GATEWAY_TOKEN: z.string().optional(),
     BANK_ID_BROKER: brokerNameSchema.optional(),

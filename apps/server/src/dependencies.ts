@@ -6,6 +6,7 @@ import type { JobQueue } from './infrastructure/jobs/job-queue.ts';
 import type { FileStorage } from './integrations/file-storage/file-storage.ts';
 import type { IdentityProvider } from './integrations/identity-provider/identity-provider.ts';
 import type { LockGateway } from './integrations/lock-gateway/lock-gateway.ts';
+import type { LockVendor } from './integrations/lock-vendor/lock-vendor.ts';
 import type { Mailer } from './integrations/mail/mailer.ts';
 import type { PaymentProvider } from './integrations/payment-provider/payment-provider.ts';
 import type { PushSender } from './integrations/push/push-sender.ts';
@@ -33,6 +34,8 @@ export interface Dependencies {
   paymentProvider: PaymentProvider | null;
   /** Null if the operator has configured none. */
   lockGateway: LockGateway | null;
+  /** Null if the operator has configured none. */
+  lockVendor: LockVendor | null;
   /** Null if the operator has configured none. */
   identityProvider: IdentityProvider | null;
   supplierWebhook: SupplierWebhook;

@@ -14,6 +14,7 @@ import { startSchedulerMonitor } from './infrastructure/jobs/scheduler-monitor.t
 import { createLogger } from './infrastructure/logger.ts';
 import { createOidcIdentityProvider } from './integrations/identity-provider/oidc-identity-provider.ts';
 import { createHttpLockGateway } from './integrations/lock-gateway/http-lock-gateway.ts';
+import type { LockVendor } from './integrations/lock-vendor/lock-vendor.ts';
 import { createSmtpMailer } from './integrations/mail/smtp-mailer.ts';
 import type { Monitoring } from './integrations/monitoring/monitoring.ts';
 import { createStripePaymentProvider } from './integrations/payment-provider/stripe-payment-provider.ts';
@@ -34,6 +35,12 @@ async function loadMonitoring(
   return createSentryMonitoring(dsn, release);
 }
 
+/** A server without a Seam key does not load Seam's SDK. */
+async function loadLockVendor(apiKey: string, webhookSecret: string): Promise<LockVendor> {
+  const { createSeamLockVendor } = await import('./integrations/lock-vendor/seam-lock-vendor.ts');
+  return createSeamLockVendor({ apiKey, webhookSecret });
+}
+
 async function main(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema, loadEnvironment());
   const monitoring = environment.SENTRY_DSN
@@ -48,6 +55,7 @@ async function main(): Promise<void> {
   const jobQueue = new JobQueue(environment.DATABASE_URL, logger, { assertCanRunJobs });
 
   const { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: webhookSecret } = environment;
+  const { SEAM_API_KEY: seamKey, SEAM_WEBHOOK_SECRET: seamSecret } = environment;
   const { LOCK_GATEWAY_URL: url, LOCK_GATEWAY_TOKEN: token } = environment;
   const { BANK_ID_BROKER: brokerName, BANK_ID_ISSUER_URL: issuerUrl } = environment;
   const { BANK_ID_CLIENT_ID: clientId, BANK_ID_CLIENT_SECRET: clientSecret } = environment;
@@ -67,6 +75,7 @@ async function main(): Promise<void> {
         ? createStripePaymentProvider({ secretKey, webhookSecrets: webhookSecret.split(/\s*,\s*/) })
         : null,
     lockGateway: url && token ? createHttpLockGateway({ url, token }) : null,
+    lockVendor: seamKey && seamSecret ? await loadLockVendor(seamKey, seamSecret) : null,
     identityProvider:
       brokerName && issuerUrl && clientId && clientSecret
         ? createOidcIdentityProvider({

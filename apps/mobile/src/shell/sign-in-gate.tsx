@@ -1,5 +1,6 @@
 import { BANK_ID_URL_PREFIX } from '@brf/contract/core/bank-id';
 import { joinLink } from '@brf/contract/core/households';
+import { LOCK_ACCOUNT_RESULT_URL } from '@brf/contract/modules/locks';
 import { APP_URL_PREFIX, INVITE_PATH_PREFIX } from '@brf/contract/protocol/links';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ApiProvider } from '../api/api-context.tsx';
@@ -24,7 +25,9 @@ export function SignInGate({ serverUrl }: { serverUrl: string }): ReactNode {
         if (url.startsWith(inviteUrlPrefix)) {
           const [code = ''] = url.slice(inviteUrlPrefix.length).split(/[/?#]/);
           linkQueue.pushUrl(APP_URL_PREFIX + joinLink.buildPath({ code }));
-        } else if (!url.startsWith(BANK_ID_URL_PREFIX)) {
+        } else if (
+          ![BANK_ID_URL_PREFIX, LOCK_ACCOUNT_RESULT_URL].some((prefix) => url.startsWith(prefix))
+        ) {
           linkQueue.pushUrl(url);
         }
       }),

@@ -8,10 +8,10 @@ import type { HouseholdActor } from '../../src/infrastructure/http/actor.ts';
 import { generateCode } from '../../src/infrastructure/secrets.ts';
 import { saveActivationCodes } from '../../src/modules/locks/access/activation-codes.ts';
 import { approveDevice } from '../../src/modules/locks/access/approved-devices.ts';
+import { getDoor } from '../../src/modules/locks/door.ts';
 import { createGuestAccess } from '../../src/modules/locks/guests/guest-accesses.ts';
-import { importLocks } from '../../src/modules/locks/operator/import-locks.ts';
-import { getDoor } from '../../src/modules/locks/operation/locks.ts';
 import { sendLockCommand } from '../../src/modules/locks/operation/operate-lock.ts';
+import { importLocks } from '../../src/modules/locks/operator/import-locks.ts';
 import { DEMO_RESIDENT_EMAIL } from './accounts.ts';
 import { rewindClock, type DemoContext } from './demo-context.ts';
 
@@ -35,7 +35,7 @@ export async function issueDemoDoorCode({ database, secretKey }: Dependencies): 
     return 'none: the demo resident has no household';
   }
   const code = generateCode();
-  await saveActivationCodes(database, secretKey, [{ ...household, code }]);
+  await saveActivationCodes(database, secretKey, [{ ...household, connectionId: null, code }]);
   return code;
 }
 
@@ -53,7 +53,8 @@ async function seedLockActivity(
     lockId,
     guestName: 'Rörmokaren',
     start: { date: addDays(resident.today, 1), time: '13:00' },
-    durationHours: 2,
+    end: { durationHours: 2 },
+    hasKeypadCode: false,
   });
 }
 

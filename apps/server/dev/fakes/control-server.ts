@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { loadTemplate, sendPage } from '../../src/infrastructure/http/pages.ts';
 import { accountEventSchema } from './fake-accounts.ts';
 import { chargeEventSchema } from './fake-charge.ts';
+import { lockChangeSchema, type FakeLockVendor } from './fake-lock-vendor.ts';
 import type { FakePaymentProvider } from './fake-payment-provider.ts';
 import type { FakeService } from './fake-service.ts';
 
@@ -16,7 +17,10 @@ const behaviourSchema = z.object({
 
 /** Shows what the fakes have received and sets their behaviour. It reveals sign-in codes: listen on loopback only. */
 export async function createControlServer(
-  fakes: Record<string, FakeService<unknown>> & { paymentProvider: FakePaymentProvider },
+  fakes: Record<string, FakeService<unknown>> & {
+    paymentProvider: FakePaymentProvider;
+    lockVendor: FakeLockVendor;
+  },
 ): Promise<FastifyInstance> {
   const app = Fastify({ forceCloseConnections: true });
   await app.register(formBody);
@@ -40,6 +44,10 @@ export async function createControlServer(
   });
   app.post('/account-events', async (request, reply) => {
     await fakes.paymentProvider.applyAccountEvent(accountEventSchema.parse(request.body));
+    return reply.code(204).send();
+  });
+  app.post('/lock-changes', async (request, reply) => {
+    await fakes.lockVendor.applyLockChange(lockChangeSchema.parse(request.body));
     return reply.code(204).send();
   });
   return app;

@@ -59,7 +59,7 @@ export async function createTestDoor() {
 }
 
 export function sendTestCommand(
-  { resident, lockId }: TestDoor,
+  { resident, lockId }: Pick<TestDoor, 'resident' | 'lockId'>,
   action: LockAction,
   id = randomUUID(),
 ) {
@@ -67,7 +67,7 @@ export function sendTestCommand(
 }
 
 export function createTestGuestAccess(
-  { resident, lockId }: TestDoor,
+  { resident, lockId }: Pick<TestDoor, 'resident' | 'lockId'>,
   fields: Partial<EndpointInput<typeof createGuestAccessEndpoint>> = {},
 ) {
   return resident.apiClient.callEndpoint(createGuestAccessEndpoint, {
@@ -75,18 +75,21 @@ export function createTestGuestAccess(
     lockId,
     guestName: 'Plumber',
     start: null,
-    durationHours: 2,
+    end: { durationHours: 2 },
     ...fields,
   });
 }
 
 /** Submits the guest page's Unlock form with a code. */
 export async function unlockWithGuestCode(code: string) {
-  const response = await fetch(`${testServerUrls.serverUrl}/guest`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/x-www-form-urlencoded', 'accept-language': 'en' },
-    body: `code=${encodeURIComponent(code)}&action=unlock&commandId=${randomUUID()}`,
-  });
+  const response = await fetch(
+    `${testServerUrls.serverUrl}/guest?code=${encodeURIComponent(code)}`,
+    {
+      method: 'POST',
+      headers: { 'content-type': 'application/x-www-form-urlencoded', 'accept-language': 'en' },
+      body: `action=unlock&commandId=${randomUUID()}`,
+    },
+  );
   return { status: response.status, html: await response.text() };
 }
 

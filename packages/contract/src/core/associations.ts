@@ -16,7 +16,7 @@ import { organisationNumberSchema } from '../values/organisation-number.ts';
 
 export const associationsErrors = {
   PAYMENT_PROVIDER_MISSING: [409, 'The server has no payment provider'],
-  LOCK_GATEWAY_MISSING: [409, 'The server has no lock gateway'],
+  LOCK_GATEWAY_MISSING: [409, 'The server has neither a lock gateway nor a lock vendor'],
   OFFICE_END_INVALID: [400, 'endsOn is not after the current date'],
   LAST_ADMIN: [409, 'The association must keep at least one admin without an end date'],
 } as const;

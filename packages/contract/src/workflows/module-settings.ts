@@ -13,6 +13,8 @@ export const openRecordKindSchema = z.enum([
   'service_order',
   'service_series',
   'service_order_in_progress',
+  'lock_connection',
+  'guest_access',
   'grocery_order',
   'grocery_order_in_progress',
 ]);
@@ -25,6 +27,8 @@ export const openRecordRules: Record<OpenRecordKind, { isBlocking: boolean }> = 
   service_order: { isBlocking: false },
   service_series: { isBlocking: false },
   service_order_in_progress: { isBlocking: true },
+  lock_connection: { isBlocking: false },
+  guest_access: { isBlocking: false },
   grocery_order: { isBlocking: false },
   grocery_order_in_progress: { isBlocking: true },
 };

@@ -13,14 +13,17 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery, usePagedQuery } from '../../api/queries.ts';
 import { useHasAccess } from '../../api/session-context.ts';
+import { joinDetails } from '../../i18n/join-details.ts';
 import { Menu } from '../../navigation/menu.tsx';
 import type { MenuItem } from '../../navigation/screen-definition.ts';
 import { EmptyState } from '../../ui/feedback/empty-state.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
-import { ActivationCodeButton } from './activation-code-button.tsx';
-import { ActivationForm } from './activation-form.tsx';
-import { GuestsSection } from './guests-section.tsx';
+import { ActivationCodeButton } from './access/activation-code-button.tsx';
+import { ActivationForm } from './access/activation-form.tsx';
+import { getScopeLabel } from './access/scope-label.ts';
+import { ConnectionsSection } from './connections/connections-section.tsx';
+import { GuestsSection } from './guests/guests-section.tsx';
 import { LockCard } from './lock-card.tsx';
 import { RecentEventsSection } from './lock-events.tsx';
 
@@ -31,29 +34,42 @@ const menuItems: MenuItem[] = [
   { screen: 'ApprovedDevices', titleKey: 'locks.approvedDevices', icon: Smartphone },
 ];
 
-function SubletCodeButtons({ sublets }: { sublets: Sublet[] }): ReactNode {
+function SubletCodeButtons({ door, sublets }: { door: Door; sublets: Sublet[] }): ReactNode {
   const { t } = useTranslation();
   const issueCode = useEndpointMutation(issueSubletActivationCodeEndpoint);
-  return sublets.map(({ id, subtenantName: name }) => (
-    <ActivationCodeButton
-      key={id}
-      label={t('locks.subletCode', { name })}
-      hint={t('locks.subletCodeHint')}
-      issueCode={() => issueCode({ subletId: id })}
-    />
-  ));
+  const scopes = door.approvedScopes;
+  return sublets.flatMap(({ id, subtenantName: name }) =>
+    scopes.map(({ connectionId }) => (
+      <ActivationCodeButton
+        key={`${id}:${connectionId}`}
+        label={joinDetails(t('locks.subletCode', { name }), getScopeLabel(scopes, connectionId))}
+        hint={t('locks.subletCodeHint')}
+        issueCode={() => issueCode({ subletId: id, connectionId })}
+      />
+    )),
+  );
+}
+
+interface DoorContentProps {
+  door: Door;
+  canConnect: boolean;
+  children: ReactNode;
 }
 
 /** Renders `children` below the locks, once the phone is approved. */
-function DoorContent({ door, children }: { door: Door; children: ReactNode }): ReactNode {
+function DoorContent({ door, canConnect, children }: DoorContentProps): ReactNode {
   const { t } = useTranslation();
   if (!door.hasLocks) {
     return (
-      <EmptyState icon={KeyRound} title={t('locks.noLocks')} message={t('locks.noLocksHint')} />
+      <EmptyState
+        icon={KeyRound}
+        title={t('locks.noLocks')}
+        message={t(canConnect ? 'locks.noLocksConnectHint' : 'locks.noLocksHint')}
+      />
     );
   }
   if (!door.isDeviceApproved) {
-    return <ActivationForm />;
+    return <ActivationForm hint={t('locks.approvePhoneHint')} />;
   }
   return (
     <>
@@ -61,23 +77,21 @@ function DoorContent({ door, children }: { door: Door; children: ReactNode }): R
         <LockCard key={lock.id} lock={lock} />
       ))}
       {children}
+      {door.hasUnapprovedLocks && <ActivationForm hint={t('locks.otherLocksHint')} />}
     </>
   );
 }
 
 export function DoorScreen(): ReactNode {
   const { t } = useTranslation();
+  const isOwner = useHasAccess('owner_household');
   const query = useEndpointQuery(getDoorEndpoint, {});
   const guestsQuery = useEndpointQuery(
     listGuestAccessesEndpoint,
     {},
     { refetchInterval: GUESTS_REFETCH_INTERVAL_MS },
   );
-  const subletsQuery = useEndpointQuery(
-    listOwnSubletsEndpoint,
-    {},
-    { enabled: useHasAccess('owner_household') },
-  );
+  const subletsQuery = useEndpointQuery(listOwnSubletsEndpoint, {}, { enabled: isOwner });
   const eventsQuery = usePagedQuery(listLockEventsEndpoint, {});
   return (
     <QueryScreen
@@ -85,16 +99,19 @@ export function DoorScreen(): ReactNode {
       onRefresh={() => Promise.all([guestsQuery.refetch(), eventsQuery.refetch()])}
     >
       {(door) => (
-        <DoorContent door={door}>
-          {door.isSublet ? (
-            <Notice message={t('errors.DOOR_SUBLET')} />
-          ) : (
-            <GuestsSection query={guestsQuery} />
-          )}
-          <SubletCodeButtons sublets={subletsQuery.data ?? []} />
-          <RecentEventsSection query={eventsQuery} />
-          <Menu items={menuItems} />
-        </DoorContent>
+        <>
+          <DoorContent door={door} canConnect={isOwner && door.hasLockVendor}>
+            {door.isSublet ? (
+              <Notice message={t('errors.DOOR_SUBLET')} />
+            ) : (
+              <GuestsSection query={guestsQuery} revokedCodes={door.revokedKeypadCodes} />
+            )}
+            <SubletCodeButtons door={door} sublets={subletsQuery.data ?? []} />
+            <RecentEventsSection query={eventsQuery} />
+            <Menu items={menuItems} />
+          </DoorContent>
+          {isOwner && door.hasLockVendor && <ConnectionsSection door={door} />}
+        </>
       )}
     </QueryScreen>
   );

@@ -1,4 +1,5 @@
 import { getDoorEndpoint, type Lock } from '@brf/contract/modules/locks';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
@@ -19,6 +20,7 @@ import { Card, Column, Row } from '../../ui/layout.tsx';
 import { useLockCommand } from './use-lock-command.ts';
 
 const POLL_INTERVAL_MS = 2000;
+const LOW_BATTERY_PERCENT = 20;
 const MIN_BUTTON_WIDTH = 120;
 
 const appearances = {
@@ -45,6 +47,15 @@ function LockStatus({ lock }: { lock: Lock }): ReactNode {
       <Text align="center">{lock.name}</Text>
       <Caption align="center">{confirmation}</Caption>
     </Column>
+  );
+}
+
+function BatteryStatus({ percent }: { percent: number }): ReactNode {
+  const { t } = useTranslation();
+  return percent <= LOW_BATTERY_PERCENT ? (
+    <Notice tone="warning" icon={BatteryLow} message={t('locks.lowBattery', { percent })} />
+  ) : (
+    <Caption align="center">{t('locks.battery', { percent })}</Caption>
   );
 }
 
@@ -100,6 +111,7 @@ export function LockCard({ lock }: { lock: Lock }): ReactNode {
           />
         </Column>
       </Row>
+      {lock.batteryPercent !== null && <BatteryStatus percent={lock.batteryPercent} />}
       {isOffline && <Caption align="center">{t('common.requiresConnection')}</Caption>}
     </Card>
   );

@@ -22,14 +22,22 @@ const RECENT_EVENT_COUNT = 3;
 function LockEventRow({ event }: { event: LockEvent }): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
-  const { action, result, requesterName } = event;
+  const { action, method, result, requesterName } = event;
   const name = event.isGuest ? t('locks.namedGuest', { name: requesterName }) : requesterName;
-  const details = joinDetails(formatDayAndTime(event.createdAt), event.lockName);
+  const details = joinDetails(
+    formatDayAndTime(event.createdAt),
+    event.lockName,
+    method && t(getLabelKey(`locks.methods.${method}`)),
+  );
   if (result === 'ok') {
     return (
       <ListRow
         icon={action === 'lock' ? LockKeyhole : LockKeyholeOpen}
-        title={t(getLabelKey(`locks.completedActions.${action}`), { name })}
+        title={
+          method === null || event.isGuest
+            ? t(getLabelKey(`locks.completedActions.${action}`), { name })
+            : t(getLabelKey(`locks.reportedActions.${action}`))
+        }
         subtitle={details}
       />
     );

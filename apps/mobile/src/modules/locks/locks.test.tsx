@@ -1,9 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setFakeBehaviour } from '../../../../server/test/clients/control-client.ts';
 import {
+  changeTestLock,
+  createDoorResident,
+  createTestConnection,
+  submitTestAccount,
+} from '../../../../server/test/factories/lock-connections.ts';
+import {
   approveTestDevice,
+  createLockFile,
   createTestDoor,
   createTestGuestAccess,
+  importTestLocks,
   listGatewayCommands,
   sendTestCommand,
   unlockWithGuestCode,
@@ -11,7 +19,12 @@ import {
 import { createTestHouseholdMember } from '../../../../server/test/factories/members.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp } from '../../../test/test-phone.tsx';
-import { fillField, pressButton, waitUntilHidden } from '../../../test/user-actions.ts';
+import {
+  chooseOption,
+  fillField,
+  pressButton,
+  waitUntilHidden,
+} from '../../../test/user-actions.ts';
 
 setUpServer();
 
@@ -147,4 +160,51 @@ test('a phone that cannot open its screen lock settings shows instructions witho
 
   await waitFor(() => expect(phone.system.alertTitles).toEqual(['Set a screen lock first']));
   expect(phone.system.confirmations).toEqual([]);
+});
+
+test('a resident connects a lock account and gets its activation code', async () => {
+  const phone = await renderApp(await createDoorResident(), 'door');
+  phone.links.openAuthSession = (url) => submitTestAccount(url);
+
+  await pressButton('Connect a lock account');
+
+  expect(await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).toBeOnTheScreen();
+});
+
+test('a guest gets a keypad code until a chosen end time', async () => {
+  const phone = await renderApp((await createTestConnection()).resident, 'door/guests/new');
+
+  await fillField('Guest’s name', 'Plumber');
+  await chooseOption('Choose end time');
+  await chooseOption('Link and keypad code');
+  await pressButton('Create guest access');
+  await pressButton('Share');
+
+  expect(phone.system.sharedTexts[0]).toMatch(/12:00:.*enter \d{6} on the lock’s keypad/s);
+});
+
+test('the revocation of a keypad code is pending while the lock is offline', async () => {
+  const connection = await createTestConnection();
+  await createTestGuestAccess(connection, { hasKeypadCode: true });
+  await changeTestLock(connection, 'offline');
+  await renderApp(connection.resident, 'door');
+
+  await pressButton(/Plumber/);
+  await pressButton('Revoke access');
+
+  expect(await screen.findByText(/Revocation pending/)).toBeOnTheScreen();
+});
+
+test('guest access defaults to the front door', async () => {
+  const resident = await createDoorResident();
+  const { apartmentNumber, id } = resident.apartment;
+  const { activationCodes } = await importTestLocks(
+    resident.association.id,
+    createLockFile(`${apartmentNumber};${id}-1;Förråd`, `${apartmentNumber};${id}-2;Ytterdörr`),
+  );
+  await approveTestDevice(resident, activationCodes[0].code);
+
+  await renderApp(resident, 'door/guests/new');
+
+  expect(await screen.findByRole('radio', { name: 'Ytterdörr', checked: true })).toBeOnTheScreen();
 });

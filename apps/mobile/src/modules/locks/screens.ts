@@ -1,9 +1,9 @@
 import { doorLink } from '@brf/contract/modules/locks';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
-import { ApprovedDevicesScreen } from './approved-devices-screen.tsx';
+import { ApprovedDevicesScreen } from './access/approved-devices-screen.tsx';
 import { DoorScreen } from './door-screen.tsx';
+import { NewGuestScreen } from './guests/new-guest-screen.tsx';
 import { LockEventsScreen } from './lock-events.tsx';
-import { NewGuestScreen } from './new-guest-screen.tsx';
 
 export type LocksParamList = {
   Door: undefined;

@@ -24,9 +24,6 @@ export function ModulesScreen(): ReactNode {
 
   async function confirmDisabling(module: ModuleName): Promise<boolean> {
     const confirmLabel = t('moduleSettings.turnOff');
-    if (module === 'locks') {
-      return confirmAction({ title: t('moduleSettings.disableLocksQuestion'), confirmLabel });
-    }
     const records = await apiClient.callEndpoint(listOpenRecordsEndpoint, { module });
     const blockingRecords = records.filter(({ isBlocking }) => isBlocking);
     const recordList = (blockingRecords.length > 0 ? blockingRecords : records)

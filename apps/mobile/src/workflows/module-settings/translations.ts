@@ -1,6 +1,5 @@
 const en = {
   modules: 'Features',
-  disableLocksQuestion: 'Turning Door off ends all guest access for good. Continue?',
   modulesHint: 'Residents see only the features that are on. Turning one off keeps its history.',
   turnOff: 'Turn off',
   disableQuestion: 'Turn off {{name}}?',
@@ -14,6 +13,8 @@ const en = {
     service_order: 'Orders and quotes',
     service_series: 'Recurring orders',
     service_order_in_progress: 'Work in progress or disputed',
+    lock_connection: 'Households’ connected lock accounts',
+    guest_access: 'Guest access and keypad codes',
     grocery_order: 'Grocery orders',
     grocery_order_in_progress: 'Grocery orders that are packed or on their way',
   },
@@ -43,7 +44,6 @@ const en = {
 
 const sv: typeof en = {
   modules: 'Funktioner',
-  disableLocksQuestion: 'Om du stänger av Dörr slutar alla gästkoder att gälla. Vill du fortsätta?',
   modulesHint:
     'De boende ser bara påslagna funktioner. Historiken finns kvar när du stänger av en funktion.',
   turnOff: 'Stäng av',
@@ -58,6 +58,8 @@ const sv: typeof en = {
     service_order: 'Beställningar och offerter',
     service_series: 'Återkommande beställningar',
     service_order_in_progress: 'Pågående eller bestridda arbeten',
+    lock_connection: 'Hushållens anslutna låskonton',
+    guest_access: 'Gästnycklar och knappsatskoder',
     grocery_order: 'Matbeställningar',
     grocery_order_in_progress: 'Matbeställningar som är packade eller på väg',
   },

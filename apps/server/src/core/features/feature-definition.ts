@@ -42,7 +42,7 @@ export interface FeatureDefinition {
 }
 
 /** The external services that an operator can leave unconfigured. */
-export type OptionalService = 'lockGateway' | 'paymentProvider';
+export type OptionalService = 'lockService' | 'paymentProvider';
 
 /** A feature that an association can enable. Its steps also run while it is disabled. */
 export interface ModuleDefinition extends FeatureDefinition {

@@ -1,20 +1,24 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
-import { revokeAllGuestAccesses } from './guests/guest-accesses.ts';
+import {
+  revokeAssociationDoorAccess,
+  revokeHouseholdDoorAccess,
+  revokeMemberDoorAccess,
+} from './access/revoke-door-access.ts';
 import { registerLocksJobs } from './jobs.ts';
+import { listPendingDoorRecords } from './pending-records.ts';
 import { locksPersonalDataRules } from './personal-data.ts';
-import { revokeActivationCode, revokeMemberDoorAccess } from './access/revoke-door-access.ts';
 import { registerLocksRoutes } from './routes.ts';
 
 export const locksModule: ModuleDefinition = {
-  requiredService: 'lockGateway',
+  requiredService: 'lockService',
   registerRoutes: registerLocksRoutes,
   registerJobs: registerLocksJobs,
   listCalendarEntries: null,
   listHomeTasks: null,
-  listPendingRecords: null,
+  listPendingRecords: listPendingDoorRecords,
   listBoardTasks: null,
-  endHousehold: revokeActivationCode,
+  endHousehold: revokeHouseholdDoorAccess,
   endMembership: revokeMemberDoorAccess,
-  disableModule: revokeAllGuestAccesses,
+  disableModule: revokeAssociationDoorAccess,
   personalDataRules: locksPersonalDataRules,
 };

@@ -19,6 +19,10 @@ export const locksPersonalDataRules: PersonalDataRules = {
         'validTo',
       ])
       .where('creatorMembershipId', 'in', user.membershipIds),
+    lockConnections: database
+      .selectFrom('lockConnections')
+      .select(['id', 'associationId', 'householdId', 'membershipId', 'connectedAt', 'endedAt'])
+      .where('membershipId', 'in', user.membershipIds),
     lockEvents: database
       .selectFrom('lockEvents')
       .selectAll()

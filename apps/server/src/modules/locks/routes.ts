@@ -14,13 +14,22 @@ import {
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { replaceActivationCode } from './access/activation-codes.ts';
-import { approveDevice, listApprovedDevices, removeApprovedDevice } from './access/approved-devices.ts';
-import { createGuestAccess, listGuestAccesses, revokeGuestAccess } from './guests/guest-accesses.ts';
+import {
+  approveDevice,
+  listApprovedDevices,
+  removeApprovedDevice,
+} from './access/approved-devices.ts';
+import { issueSubletActivationCode } from './access/sublet-access.ts';
+import { registerConnectionRoutes } from './connections/routes.ts';
+import { getDoor } from './door.ts';
+import {
+  createGuestAccess,
+  listGuestAccesses,
+  revokeGuestAccess,
+} from './guests/guest-accesses.ts';
 import { registerGuestPage } from './guests/guest-page.ts';
 import { listLockEvents } from './operation/lock-events.ts';
-import { getDoor } from './operation/locks.ts';
 import { sendLockCommand } from './operation/operate-lock.ts';
-import { issueSubletActivationCode } from './access/sublet-access.ts';
 
 export function registerLocksRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(getDoorEndpoint, ({ actor }) => getDoor(dependencies, actor));
@@ -40,12 +49,12 @@ export function registerLocksRoutes(router: Router, dependencies: Dependencies):
   router.registerRoute(removeApprovedDeviceEndpoint, ({ actor, input }) =>
     removeApprovedDevice(dependencies, actor, input.deviceId),
   );
-  router.registerRoute(replaceActivationCodeEndpoint, ({ actor }) =>
-    replaceActivationCode(dependencies, actor),
+  router.registerRoute(replaceActivationCodeEndpoint, ({ actor, input }) =>
+    replaceActivationCode(dependencies, actor, input.connectionId),
   );
 
   router.registerRoute(issueSubletActivationCodeEndpoint, ({ actor, input }) =>
-    issueSubletActivationCode(dependencies, actor, input.subletId),
+    issueSubletActivationCode(dependencies, actor, input),
   );
   router.registerRoute(listGuestAccessesEndpoint, ({ actor }) =>
     listGuestAccesses(dependencies, actor),
@@ -57,4 +66,5 @@ export function registerLocksRoutes(router: Router, dependencies: Dependencies):
     revokeGuestAccess(dependencies, actor, input.guestAccessId),
   );
   registerGuestPage(router.app, dependencies);
+  registerConnectionRoutes(router, dependencies);
 }

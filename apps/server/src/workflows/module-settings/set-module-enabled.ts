@@ -13,9 +13,20 @@ import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { modules } from '../features.ts';
 import { listOpenRecords } from './open-records.ts';
 
-const MISSING_SERVICE_ERRORS: Record<OptionalService, ErrorCode> = {
-  lockGateway: 'LOCK_GATEWAY_MISSING',
-  paymentProvider: 'PAYMENT_PROVIDER_MISSING',
+interface ServiceRule {
+  isConfigured: (dependencies: Dependencies) => boolean;
+  errorCode: ErrorCode;
+}
+
+const SERVICE_RULES: Record<OptionalService, ServiceRule> = {
+  lockService: {
+    isConfigured: ({ lockGateway, lockVendor }) => lockGateway !== null || lockVendor !== null,
+    errorCode: 'LOCK_GATEWAY_MISSING',
+  },
+  paymentProvider: {
+    isConfigured: ({ paymentProvider }) => paymentProvider !== null,
+    errorCode: 'PAYMENT_PROVIDER_MISSING',
+  },
 };
 
 async function endOpenRecords(
@@ -45,8 +56,9 @@ export async function setModuleEnabled(
 ): Promise<void> {
   const { database, clock } = dependencies;
   const { requiredService } = modules[module];
-  if (isEnabled && requiredService !== null && dependencies[requiredService] === null) {
-    throw new ApiError(MISSING_SERVICE_ERRORS[requiredService], { module });
+  const serviceRule = requiredService && SERVICE_RULES[requiredService];
+  if (isEnabled && serviceRule !== null && !serviceRule.isConfigured(dependencies)) {
+    throw new ApiError(serviceRule.errorCode, { module });
   }
   await database.transaction().execute(async (transaction) => {
     if (!isEnabled) {

@@ -154,7 +154,7 @@ test("the seller's unused invite stops working without the job", async () => {
 
 test("the seller's guest code stops working without the job", async () => {
   const door = await createTestDoor();
-  const { code } = await createTestGuestAccess(door, { durationHours: 72 });
+  const { code } = await createTestGuestAccess(door, { end: { durationHours: 72 } });
   await scheduleTestMoveOut(door.resident, '2027-02-02');
   await setServerTime('2027-02-02T09:00:00Z');
 

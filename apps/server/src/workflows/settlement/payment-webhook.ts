@@ -1,27 +1,15 @@
-import { ApiError } from '@brf/contract/errors';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { checkAccountJob } from '../../core/billing/payee-status.ts';
 import { getPaymentProvider } from '../../core/billing/payees.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { registerWebhook } from '../../infrastructure/http/webhooks.ts';
 import {
   PAYMENT_WEBHOOK_PATH,
-  type PaymentProvider,
   type ProviderEvent,
 } from '../../integrations/payment-provider/payment-provider.ts';
 import { reconcileAccountJob } from './reconcile-charges.ts';
 import { settleChargeJob } from './settle-charge.ts';
 import { settlePayment } from './settle-payment.ts';
-
-function readEvent(
-  provider: PaymentProvider,
-  { body, headers }: FastifyRequest<{ Body: Buffer }>,
-): ProviderEvent | null {
-  try {
-    return provider.verifyWebhook(body, headers);
-  } catch (cause) {
-    throw new ApiError('INVALID_INPUT', { issues: ['signature: Invalid'] }, { cause });
-  }
-}
 
 async function handleEvent(dependencies: Dependencies, event: ProviderEvent): Promise<void> {
   const { database, jobQueue } = dependencies;
@@ -45,18 +33,8 @@ async function handleEvent(dependencies: Dependencies, event: ProviderEvent): Pr
 
 /** A webhook only names a payment, a charge or an account. Its status and amounts are then read from the provider. */
 export function registerPaymentWebhook(app: FastifyInstance, dependencies: Dependencies): void {
-  app.register(async (scope) => {
-    // The signature covers the exact bytes of the body.
-    scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
-      done(null, body),
-    );
-    scope.post<{ Body: Buffer }>(PAYMENT_WEBHOOK_PATH, async (request, reply) => {
-      const event = readEvent(getPaymentProvider(dependencies), request);
-      if (event !== null) {
-        await handleEvent(dependencies, event);
-      }
-      return reply.code(204).send();
-    });
+  registerWebhook(app, PAYMENT_WEBHOOK_PATH, {
+    getVerifier: () => getPaymentProvider(dependencies),
+    handleEvent: (event) => handleEvent(dependencies, event),
   });
 }

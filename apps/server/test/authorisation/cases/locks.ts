@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as locks from '@brf/contract/modules/locks';
+import { connectTestAccount } from '../../factories/lock-connections.ts';
 import { addTestDoor, createTestGuestAccess } from '../../factories/locks.ts';
 import type { TestResident } from '../../factories/members.ts';
 import { defineCase } from '../authorisation-case.ts';
@@ -9,6 +10,7 @@ function addDoor(resident: TestResident) {
 }
 
 const household = { access: 'household', module: 'locks' } as const;
+const ownerHousehold = { access: 'owner_household', module: 'locks' } as const;
 const privateRecord = { ...household, isPrivate: true, prepareCaller: addDoor };
 
 export const cases = [
@@ -18,6 +20,15 @@ export const cases = [
   defineCase(locks.listApprovedDevicesEndpoint, household),
   defineCase(locks.replaceActivationCodeEndpoint, household),
   defineCase(locks.listGuestAccessesEndpoint, household),
+  defineCase(locks.startLockConnectionEndpoint, ownerHousehold),
+  defineCase(locks.completeLockConnectionEndpoint, ownerHousehold),
+  defineCase(locks.disconnectLockAccountEndpoint, {
+    ...ownerHousehold,
+    isPrivate: true,
+    createInput: async (owner) => ({
+      connectionId: (await connectTestAccount(owner)).connectionId,
+    }),
+  }),
   defineCase(locks.sendLockCommandEndpoint, {
     ...privateRecord,
     createInput: async (owner) => ({
@@ -40,7 +51,7 @@ export const cases = [
       lockId: (await addDoor(owner)).lockId,
       guestName: 'Plumber',
       start: null,
-      durationHours: 2,
+      end: { durationHours: 2 },
     }),
   }),
   defineCase(locks.revokeGuestAccessEndpoint, {

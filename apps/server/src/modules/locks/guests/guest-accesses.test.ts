@@ -6,6 +6,7 @@ import {
   createTestDoor,
   createTestGuestAccess,
   listGatewayCommands,
+  sendTestCommand,
   unlockWithGuestCode,
 } from '../../../../test/factories/locks.ts';
 import { setTestModuleEnabled } from '../../../../test/factories/members.ts';
@@ -51,11 +52,32 @@ test.each([
 );
 
 test.each([
-  [{ durationHours: 7 * 24 + 1 }, 'INVALID_INPUT'],
+  [{ end: { durationHours: 7 * 24 + 1 } }, 'INVALID_INPUT'],
+  [{ end: { date: '2027-02-01', time: '08:59' } }, 'GUEST_END_INVALID'],
+  [{ end: { date: '2027-02-08', time: '09:01' } }, 'GUEST_END_INVALID'],
   [{ start: { date: '2027-01-31', time: '09:00' } }, 'GUEST_WINDOW_INVALID'],
   [{ start: { date: '2027-06-01', time: '09:00' } }, 'GUEST_WINDOW_INVALID'],
 ])('refuses the window %j', async (fields, code) => {
   await expect(createGuest(fields)).rejects.toMatchObject({ code });
+});
+
+test("an end time is in the association's time zone", async () => {
+  const { access } = await createGuest({ end: { date: '2027-02-03', time: '17:30' } });
+
+  expect(access.validTo).toBe('2027-02-03T16:30:00.000Z');
+});
+
+test('a command redirects to a page that shows the current state', async () => {
+  const { door, access } = await createGuest();
+  const body = new URLSearchParams({ action: 'lock', commandId: randomUUID() });
+  const response = await fetch(access.url, { method: 'POST', body });
+  await setServerTime('2027-02-01T08:05:00Z');
+  await sendTestCommand(door, 'unlock');
+
+  const reload = await fetch(response.url, { headers: { 'accept-language': 'en' } });
+
+  expect(response.redirected).toBe(true);
+  expect(await reload.text()).toContain('The door is unlocked.');
 });
 
 test('a household has at most 20 open accesses', async () => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, hasErrorCode } from '@brf/contract/errors';
-import { getTargetState, lockActionSchema, type LockAction } from '@brf/contract/modules/locks';
+import { lockActionSchema, type LockAction } from '@brf/contract/modules/locks';
 import { idSchema } from '@brf/contract/values/fields';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Dependencies } from '../../../dependencies.ts';
 import { limitFailures } from '../../../infrastructure/attempt-limits.ts';
@@ -10,9 +11,10 @@ import { formatLocalTime } from '../../../infrastructure/calendar.ts';
 import { getPageLanguage, loadTemplate, sendPage } from '../../../infrastructure/http/pages.ts';
 import { parseInput } from '../../../infrastructure/http/parse-input.ts';
 import { hashCode, hashToken } from '../../../infrastructure/secrets.ts';
-import { findOpenGuestAccesses, type OpenGuestAccess } from './open-guest-accesses.ts';
+import { listLocksWithState, type LockState } from '../operation/lock-states.ts';
 import { operateLock } from '../operation/operate-lock.ts';
 import { locksTranslations } from '../translations.ts';
+import { selectOpenGuestAccesses, type OpenGuestAccess } from './open-guest-accesses.ts';
 
 // A wrong code identifies no account or lock, so the address is the only subject to limit.
 const FAILURES_PER_ADDRESS = { name: 'guest-code-failures-per-address', maxCountPerHour: 60 };
@@ -21,33 +23,26 @@ const renderCodePage = loadTemplate(new URL('guest-code-page.eta', import.meta.u
 const renderDoorPage = loadTemplate(new URL('guest-door-page.eta', import.meta.url));
 
 const parametersSchema = z.object({ token: z.string().default('') });
-const formSchema = z.object({
-  code: z.string().max(40).default(''),
-  commandId: idSchema.optional(),
-  action: lockActionSchema.optional(),
-});
-
-type Outcome = keyof typeof locksTranslations.en.outcomes;
+const querySchema = z.object({ code: z.string().max(40).default('') });
+const formSchema = z.object({ commandId: idSchema, action: lockActionSchema });
 
 async function getGuestAccess(
   { database, clock }: Dependencies,
   column: 'codeHash' | 'tokenHash',
   hash: Buffer,
 ): Promise<OpenGuestAccess> {
-  const [access] = await findOpenGuestAccesses(database, clock.now(), column, hash);
-  if (access === undefined) {
-    throw new ApiError('NOT_FOUND');
-  }
-  return access;
+  return selectOpenGuestAccesses(database, clock.now())
+    .where(column, '=', hash)
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND'));
 }
 
 async function sendGuestCommand(
   dependencies: Dependencies,
   { id, associationId, householdId, lockId, guestName }: OpenGuestAccess,
   command: { id: string; action: LockAction },
-): Promise<Outcome> {
+): Promise<void> {
   try {
-    const { result } = await operateLock(dependencies, {
+    await operateLock(dependencies, {
       ...command,
       associationId,
       householdId,
@@ -55,12 +50,11 @@ async function sendGuestCommand(
       requester: { guestName },
       requestedBy: `guest:${id}`,
     });
-    return result === 'ok' ? getTargetState(command.action) : result;
   } catch (error) {
-    if (hasErrorCode(error, 'LOCK_BUSY')) {
-      return 'busy';
+    // The page then shows that another command is pending.
+    if (!hasErrorCode(error, 'LOCK_BUSY')) {
+      throw error;
     }
-    throw error;
   }
 }
 
@@ -74,19 +68,18 @@ function sendCodePage(reply: FastifyReply, errorMessage?: string): FastifyReply 
 function sendDoorPage(
   reply: FastifyReply,
   access: OpenGuestAccess,
-  code: string,
-  outcome?: Outcome,
+  { state, latestResult, confirmedAt }: LockState,
 ): FastifyReply {
   const language = getPageLanguage(reply.request);
   const texts = locksTranslations[language];
   const bodyHtml = renderDoorPage({
     texts,
     access,
-    code,
-    outcome,
-    isSuccess: outcome === 'locked' || outcome === 'unlocked',
+    status: latestResult === null || latestResult === 'ok' ? state : latestResult,
+    isConfirmed: state !== 'unknown',
+    confirmedTime: confirmedAt && formatLocalTime(confirmedAt, access.timeZone, language),
     endTime: formatLocalTime(access.validTo, access.timeZone, language),
-    // Each form has its own command id, so reloading the result page does not repeat the command.
+    // Each form has its own command id, so a double tap sends one command.
     commands: ['unlock', 'lock'].map((action) => ({ action, id: randomUUID() })),
   });
   return sendPage(reply, { language, title: texts.pageTitle, bodyHtml });
@@ -98,11 +91,7 @@ async function handleGuestRequest(
   reply: FastifyReply,
 ): Promise<FastifyReply> {
   const { token } = parseInput(parametersSchema, request.params);
-  // Link previews send GET and HEAD, which therefore never carry a command.
-  const { code, commandId, action } = parseInput(
-    formSchema,
-    request.method === 'POST' ? request.body : {},
-  );
+  const { code } = parseInput(querySchema, request.query);
   if (token === '' && code === '') {
     return sendCodePage(reply);
   }
@@ -118,11 +107,24 @@ async function handleGuestRequest(
     const startTime = formatLocalTime(access.validFrom, access.timeZone, language);
     return sendCodePage(reply.code(403), locksTranslations[language].formatStart(startTime));
   }
-  if (commandId === undefined || action === undefined) {
-    return sendDoorPage(reply, access, code);
+  // Link previews send GET and HEAD, which therefore never carry a command.
+  if (request.method === 'POST') {
+    const { commandId, action } = parseInput(formSchema, request.body);
+    await sendGuestCommand(dependencies, access, { id: commandId, action });
+    // The browser's history then holds only GET requests, and each shows the current state.
+    const path = token === '' ? `/guest?code=${encodeURIComponent(code)}` : `/guest/${token}`;
+    return reply.redirect(path, 303);
   }
-  const outcome = await sendGuestCommand(dependencies, access, { id: commandId, action });
-  return sendDoorPage(reply, access, code, outcome);
+  const [lock] = await listLocksWithState(
+    dependencies.database,
+    dependencies.clock.now(),
+    access.householdId,
+    sql<boolean>`locks.id = ${access.lockId}`,
+  );
+  if (lock === undefined) {
+    throw new ApiError('NOT_FOUND');
+  }
+  return sendDoorPage(reply, access, lock);
 }
 
 function handleGuestError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {

@@ -1,6 +1,8 @@
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { selectActiveMemberships } from '../../../core/accounts/active-memberships.ts';
 import { hasSubletWholeApartment } from '../../../core/households/sublets.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
+import type { DB, KeypadCodeStatus } from '../../../infrastructure/database/schema.generated.ts';
 
 export interface OpenGuestAccess {
   id: string;
@@ -14,21 +16,21 @@ export interface OpenGuestAccess {
   validTo: Date;
   /** False before `validFrom`. */
   isActive: boolean;
+  keypadCodeStatus: KeypadCodeStatus | null;
 }
 
 /**
- * Returns the accesses where `column` equals `value`. An access is open until its window ends,
- * and only while its creator is a member of a household that occupies the apartment and has not sublet it.
+ * An access is open until its window ends, and only while its lock is connected and its creator is
+ * a member of a household that occupies the apartment and has not sublet it.
  */
-export function findOpenGuestAccesses(
+export function selectOpenGuestAccesses(
   database: Database,
   now: Date,
-  column: 'householdId' | 'codeHash' | 'tokenHash',
-  value: string | Buffer,
-): Promise<OpenGuestAccess[]> {
+): SelectQueryBuilder<DB, 'guestAccesses' | 'locks', OpenGuestAccess> {
   return database
     .selectFrom('guestAccesses')
     .innerJoin('locks', 'locks.id', 'guestAccesses.lockId')
+    .leftJoin('lockConnections', 'lockConnections.id', 'locks.connectionId')
     .innerJoin(selectActiveMemberships(database, now), (join) =>
       join
         .onRef('activeMemberships.membershipId', '=', 'guestAccesses.creatorMembershipId')
@@ -45,9 +47,14 @@ export function findOpenGuestAccesses(
       'validFrom',
       'validTo',
       builder('validFrom', '<=', now).$castTo<boolean>().as('isActive'),
+      builder
+        .selectFrom('keypadCodes')
+        .select('status')
+        .whereRef('guestAccessId', '=', 'guestAccesses.id')
+        .as('keypadCodeStatus'),
     ])
-    .where(`guestAccesses.${column}`, '=', value)
-    .where('validTo', '>', now)
+    .where('guestAccesses.validTo', '>', now)
+    .where('lockConnections.endedAt', 'is', null)
     .where((builder) =>
       builder.not(
         hasSubletWholeApartment(
@@ -56,6 +63,15 @@ export function findOpenGuestAccesses(
         ),
       ),
     )
-    .orderBy('validFrom')
-    .execute();
+    .orderBy('validFrom');
+}
+
+/** True if the guest access of the enclosing query's `keypadCodes` row is open. */
+export function hasOpenGuestAccess(database: Database, now: Date): RawBuilder<boolean> {
+  const access = selectOpenGuestAccesses(database, now).where(
+    'guestAccesses.id',
+    '=',
+    sql.ref<string>('keypadCodes.guestAccessId'),
+  );
+  return sql`exists ${access}`;
 }

@@ -2,7 +2,11 @@ import { apartmentNumberSchema } from '@brf/contract/core/households';
 import { dateSchema } from '@brf/contract/values/fields';
 import type { Command } from 'commander';
 import { z } from 'zod';
-import { loadEnvironment, parseEnvironment, serverEnvironmentSchema } from '../../../configuration.ts';
+import {
+  loadEnvironment,
+  parseEnvironment,
+  serverEnvironmentSchema,
+} from '../../../configuration.ts';
 import { getOperatorActor } from '../../../core/associations/operator.ts';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import {
@@ -15,7 +19,7 @@ import {
 import { runCommand } from '../../../infrastructure/cli/run-command.ts';
 import { issueActivationCode, type CodeDependencies } from '../access/activation-codes.ts';
 import { importLocks } from './import-locks.ts';
-import { removeLock } from '../operation/locks.ts';
+import { removeLock } from './remove-lock.ts';
 
 const environmentSchema = z.object({ SECRET_KEY: serverEnvironmentSchema.shape.SECRET_KEY });
 

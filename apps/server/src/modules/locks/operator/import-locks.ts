@@ -1,4 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
+import type { NotNull } from 'kysely';
 import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
 import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
 import {
@@ -61,6 +62,8 @@ async function planImport(
     .where((builder) =>
       builder('gatewayLockId', 'in', gatewayLockIds).or('associationId', '=', associationId),
     )
+    .where('gatewayLockId', 'is not', null)
+    .$narrowType<{ gatewayLockId: NotNull }>()
     .execute();
   const apartmentIdsByNumber = new Map(apartments.map((row) => [row.normalisedNumber, row.id]));
   const storedLocksById = new Map(storedLocks.map((lock) => [lock.gatewayLockId, lock]));

@@ -2,15 +2,15 @@ import { approveDeviceEndpoint } from '@brf/contract/modules/locks';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEndpointMutation } from '../../api/mutations.ts';
-import { Button } from '../../ui/buttons/button.tsx';
-import { IconTile } from '../../ui/content/icon.tsx';
-import { Caption, Text } from '../../ui/content/text.tsx';
-import { TextField } from '../../ui/form/text-field.tsx';
-import { useZodForm } from '../../ui/form/use-zod-form.ts';
-import { Card, Row } from '../../ui/layout.tsx';
+import { useEndpointMutation } from '../../../api/mutations.ts';
+import { Button } from '../../../ui/buttons/button.tsx';
+import { IconTile } from '../../../ui/content/icon.tsx';
+import { Caption, Text } from '../../../ui/content/text.tsx';
+import { TextField } from '../../../ui/form/text-field.tsx';
+import { useZodForm } from '../../../ui/form/use-zod-form.ts';
+import { Card, Row } from '../../../ui/layout.tsx';
 
-export function ActivationForm(): ReactNode {
+export function ActivationForm({ hint }: { hint: string }): ReactNode {
   const { t } = useTranslation();
   const approveDevice = useEndpointMutation(approveDeviceEndpoint);
   const form = useZodForm(approveDeviceEndpoint.input, { code: '' });
@@ -20,7 +20,7 @@ export function ActivationForm(): ReactNode {
         <IconTile icon={ShieldCheck} />
         <Text variant="heading">{t('locks.approvePhone')}</Text>
       </Row>
-      <Text colour="textMuted">{t('locks.approvePhoneHint')}</Text>
+      <Text colour="textMuted">{hint}</Text>
       <TextField
         control={form.control}
         name="code"

@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeviceServices } from '../../device/device-services.ts';
-import { useFormatters } from '../../i18n/use-formatters.ts';
-import { Button } from '../../ui/buttons/button.tsx';
-import { Caption, Text } from '../../ui/content/text.tsx';
-import { Notice } from '../../ui/feedback/notice.tsx';
-import { Card, Divider } from '../../ui/layout.tsx';
-import { DetailRow } from '../../ui/lists/detail-row.tsx';
-import { ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
+import { useDeviceServices } from '../../../device/device-services.ts';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { Button } from '../../../ui/buttons/button.tsx';
+import { Caption, Text } from '../../../ui/content/text.tsx';
+import { Notice } from '../../../ui/feedback/notice.tsx';
+import { Card, Divider } from '../../../ui/layout.tsx';
+import { DetailRow } from '../../../ui/lists/detail-row.tsx';
+import { ScrollScreen } from '../../../ui/screens/scroll-screen.tsx';
 
 export function ShareGuestScreen({ access }: { access: IssuedGuestAccess }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +25,12 @@ export function ShareGuestScreen({ access }: { access: IssuedGuestAccess }): Rea
 
   const start = formatDateAndTime(access.validFrom);
   const end = formatDateAndTime(access.validTo);
-  const message = t('locks.guestMessage', { ...access, start, end });
+  const { keypadCode } = access;
+  const linkMessage = t('locks.guestMessage', { ...access, start, end });
+  const message =
+    keypadCode === null
+      ? linkMessage
+      : `${linkMessage}\n\n${t('locks.keypadMessage', { keypadCode })}`;
   return (
     <ScrollScreen
       footer={
@@ -39,6 +44,15 @@ export function ShareGuestScreen({ access }: { access: IssuedGuestAccess }): Rea
         </>
       }
     >
+      {keypadCode !== null && (
+        <Card>
+          <Caption align="center">{t('locks.keypadCode')}</Caption>
+          <Text variant="code" align="center" selectable>
+            {keypadCode}
+          </Text>
+          <Caption align="center">{t('locks.keypadCodeHint')}</Caption>
+        </Card>
+      )}
       <Card>
         <Caption align="center">{t('locks.guestCode', { name: access.guestName })}</Caption>
         <Text variant="code" align="center" selectable>

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/buttons/button.tsx';
-import { Text } from '../../ui/content/text.tsx';
-import { useFeedback } from '../../ui/feedback/use-feedback.ts';
-import { Sheet } from '../../ui/screens/sheet.tsx';
-import { useDeviceAuthentication } from './use-device-authentication.ts';
+import { Button } from '../../../ui/buttons/button.tsx';
+import { useFeedback } from '../../../ui/feedback/use-feedback.ts';
+import { useDeviceAuthentication } from '../use-device-authentication.ts';
+import { ActivationCodeSheet } from './activation-code-sheet.tsx';
 
 interface ActivationCodeButtonProps {
   label: string;
@@ -39,14 +38,7 @@ export function ActivationCodeButton({
     <>
       <Button variant="secondary" label={label} onPress={confirmAndIssue} requiresConnection />
       {code !== null && (
-        <Sheet title={t('locks.activationCode')} onClose={() => setCode(null)}>
-          <Text variant="code" align="center" selectable>
-            {code}
-          </Text>
-          <Text colour="textMuted" align="center">
-            {hint}
-          </Text>
-        </Sheet>
+        <ActivationCodeSheet code={code} hint={hint} onClose={() => setCode(null)} />
       )}
     </>
   );

@@ -1,19 +1,26 @@
-import { revokeGuestAccessEndpoint, type GuestAccess } from '@brf/contract/modules/locks';
+import {
+  revokeGuestAccessEndpoint,
+  type Door,
+  type GuestAccess,
+} from '@brf/contract/modules/locks';
 import { useNavigation } from '@react-navigation/native';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEndpointMutation } from '../../api/mutations.ts';
-import { useFormatters } from '../../i18n/use-formatters.ts';
-import { Button } from '../../ui/buttons/button.tsx';
-import { Badge } from '../../ui/content/badge.tsx';
-import { Section } from '../../ui/content/section.tsx';
-import { Caption } from '../../ui/content/text.tsx';
-import { QueryView, type QueryState } from '../../ui/feedback/query-view.tsx';
-import { useFeedback } from '../../ui/feedback/use-feedback.ts';
-import { DetailRow } from '../../ui/lists/detail-row.tsx';
-import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
-import { Sheet } from '../../ui/screens/sheet.tsx';
+import { useEndpointMutation } from '../../../api/mutations.ts';
+import { joinDetails } from '../../../i18n/join-details.ts';
+import { getLabelKey } from '../../../i18n/label-key.ts';
+import { useFormatters } from '../../../i18n/use-formatters.ts';
+import { Button } from '../../../ui/buttons/button.tsx';
+import { Badge } from '../../../ui/content/badge.tsx';
+import { Section } from '../../../ui/content/section.tsx';
+import { Caption } from '../../../ui/content/text.tsx';
+import { QueryView, type QueryState } from '../../../ui/feedback/query-view.tsx';
+import { useFeedback } from '../../../ui/feedback/use-feedback.ts';
+import { DetailRow } from '../../../ui/lists/detail-row.tsx';
+import { ListGroup, ListRow } from '../../../ui/lists/list-row.tsx';
+import { Sheet } from '../../../ui/screens/sheet.tsx';
 
 function GuestRow({ access }: { access: GuestAccess }): ReactNode {
   const { t } = useTranslation();
@@ -21,13 +28,14 @@ function GuestRow({ access }: { access: GuestAccess }): ReactNode {
   const { showSuccess } = useFeedback();
   const revokeGuestAccess = useEndpointMutation(revokeGuestAccessEndpoint);
   const [isOpen, setIsOpen] = useState(false);
-  const { guestName, validFrom, validTo } = access;
+  const { guestName, validFrom, validTo, keypadCodeStatus } = access;
+  const keypadText = keypadCodeStatus && t(getLabelKey(`locks.keypadStatuses.${keypadCodeStatus}`));
   const formatEnd =
     getLocalDate(validFrom) === getLocalDate(validTo) ? formatTime : formatDayAndTime;
 
   async function revokeAccess(): Promise<void> {
     await revokeGuestAccess({ guestAccessId: access.id });
-    showSuccess(t('locks.revoked'));
+    showSuccess(t(keypadText === null ? 'locks.revoked' : 'locks.linkRevoked'));
   }
 
   return (
@@ -35,7 +43,7 @@ function GuestRow({ access }: { access: GuestAccess }): ReactNode {
       <ListRow
         icon={UserRound}
         title={guestName}
-        subtitle={`${formatDayAndTime(validFrom)}–${formatEnd(validTo)}`}
+        subtitle={joinDetails(`${formatDayAndTime(validFrom)}–${formatEnd(validTo)}`, keypadText)}
         trailing={<Badge label={t(access.isActive ? 'locks.active' : 'locks.upcoming')} />}
         onPress={() => setIsOpen(true)}
       />
@@ -44,7 +52,9 @@ function GuestRow({ access }: { access: GuestAccess }): ReactNode {
           <DetailRow label={t('locks.title')} value={access.lockName} />
           <DetailRow label={t('locks.starts')} value={formatDayAndTime(validFrom)} />
           <DetailRow label={t('locks.ends')} value={formatDayAndTime(validTo)} />
-          <Caption>{t('locks.revokeHint')}</Caption>
+          <Caption>
+            {t(keypadText === null ? 'locks.revokeHint' : 'locks.revokeKeypadHint')}
+          </Caption>
           <Button
             variant="danger"
             label={t('locks.revoke')}
@@ -57,7 +67,12 @@ function GuestRow({ access }: { access: GuestAccess }): ReactNode {
   );
 }
 
-export function GuestsSection({ query }: { query: QueryState<GuestAccess[]> }): ReactNode {
+interface GuestsSectionProps {
+  query: QueryState<GuestAccess[]>;
+  revokedCodes: Door['revokedKeypadCodes'];
+}
+
+export function GuestsSection({ query, revokedCodes }: GuestsSectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -68,12 +83,21 @@ export function GuestsSection({ query }: { query: QueryState<GuestAccess[]> }): 
     >
       <QueryView query={query}>
         {(accesses) =>
-          accesses.length === 0 ? (
+          accesses.length + revokedCodes.length === 0 ? (
             <Caption>{t('locks.noGuests')}</Caption>
           ) : (
             <ListGroup>
               {accesses.map((access) => (
                 <GuestRow key={access.id} access={access} />
+              ))}
+              {revokedCodes.map(({ id, guestName, lockName, status }) => (
+                <ListRow
+                  key={id}
+                  icon={Grid3x3}
+                  tone={status === 'revoked' ? 'neutral' : 'warning'}
+                  title={guestName}
+                  subtitle={joinDetails(lockName, t(getLabelKey(`locks.keypadStatuses.${status}`)))}
+                />
               ))}
             </ListGroup>
           )
