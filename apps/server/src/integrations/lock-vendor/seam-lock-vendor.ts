@@ -115,8 +115,11 @@ export function createSeamLockVendor({
       return webview?.status === 'authorized' ? webview.connected_account_id : null;
     },
 
-    deleteConnectPage: (pageId) =>
-      deleteResource('/connect_webviews/delete', { connect_webview_id: pageId }),
+    async deleteConnectPage(pageId) {
+      await createClient()
+        .connectWebviews.delete({ connect_webview_id: pageId })
+        .catch(ignoreNotFound);
+    },
 
     async listLocks(accountId) {
       const devices = await createClient().locks.list({ connected_account_id: accountId });

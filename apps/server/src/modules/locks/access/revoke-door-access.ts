@@ -6,7 +6,7 @@ import type { Dependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import { endConnections } from '../connections/end-connections.ts';
-import { enqueueKeypadCodeRemoval } from '../connections/sync-job.ts';
+import { enqueueKeypadCodeSync } from '../connections/sync-job.ts';
 import { selectOpenGuestAccesses } from '../guests/open-guest-accesses.ts';
 import { locksTranslations } from '../translations.ts';
 
@@ -25,7 +25,7 @@ export async function revokeMemberDoorAccess(
     .where('membershipId', '=', membershipId)
     .execute();
   if (householdId !== null) {
-    await enqueueKeypadCodeRemoval(transaction, dependencies, householdId);
+    await enqueueKeypadCodeSync(transaction, dependencies, householdId);
     await publishChange(transaction, { householdId, topic: 'guest-accesses' });
   }
 }

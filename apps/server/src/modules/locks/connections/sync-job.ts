@@ -9,8 +9,8 @@ export const syncConnectionJob = defineJob(
   { getGroupId: ({ connectionId }) => connectionId },
 );
 
-/** Call it after deleting guest accesses, so that their keypad codes are removed without delay. */
-export async function enqueueKeypadCodeRemoval(
+/** Call it after creating a keypad code or deleting a guest access, so that neither waits for the scheduled job. */
+export async function enqueueKeypadCodeSync(
   transaction: Database,
   { jobQueue }: DatabaseDependencies,
   householdId: string,
@@ -22,7 +22,7 @@ export async function enqueueKeypadCodeRemoval(
     .select('lockConnections.id as connectionId')
     .distinct()
     .where('keypadCodes.householdId', '=', householdId)
-    .where('guestAccessId', 'is', null)
+    .where((builder) => builder('guestAccessId', 'is', null).or('status', '=', 'setting'))
     .where('status', '<>', 'revoked')
     .execute();
   await jobQueue.enqueueJobs(transaction, syncConnectionJob, payloads);

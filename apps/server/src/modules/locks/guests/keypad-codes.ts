@@ -9,6 +9,7 @@ import type { HouseholdActor } from '../../../infrastructure/http/actor.ts';
 import type { KeypadCodeRequest } from '../../../integrations/lock-vendor/lock-vendor.ts';
 import { isApprovedFor } from '../access/approvals.ts';
 import { callLockVendor } from '../connections/call-lock-vendor.ts';
+import { enqueueKeypadCodeSync } from '../connections/sync-job.ts';
 import { hasOpenGuestAccess, type OpenGuestAccess } from './open-guest-accesses.ts';
 
 /** The vendor can act on a request after the server has stopped waiting for it. */
@@ -66,11 +67,16 @@ export async function createVendorCode(
   const { id: vendorCodeId, digits } = await callLockVendor(dependencies, (vendor) =>
     vendor.createKeypadCode(request),
   );
-  await dependencies.database
-    .updateTable('keypadCodes')
-    .set({ vendorCodeId, creatingUntil: null })
-    .where('id', '=', request.reference)
-    .execute();
+  await dependencies.database.transaction().execute(async (transaction) => {
+    const { householdId } = await transaction
+      .updateTable('keypadCodes')
+      .set({ vendorCodeId, creatingUntil: null })
+      .where('id', '=', request.reference)
+      .returning('householdId')
+      .executeTakeFirstOrThrow();
+    // `syncKeypadCodes` has skipped this code for any event that arrived before the response.
+    await enqueueKeypadCodeSync(transaction, dependencies, householdId);
+  });
   return digits;
 }
 
