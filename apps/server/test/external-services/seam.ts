@@ -62,7 +62,7 @@ export async function startFakeSeam(timeoutMs: number) {
     },
 
     /** The fake delivers no webhooks, so this signs `event` as Seam's sender does. */
-    signEvent(event: object, sentAt = new Date()) {
+    signEvent: (event: object, sentAt = new Date()) => {
       const body = JSON.stringify(event);
       const id = randomUUID();
       const headers = {
