@@ -24,7 +24,7 @@ export async function startTestConnection({ apiClient }: TestUser) {
 }
 
 /** Opens `url` like a browser, and returns the app link on the page that it ends at. */
-export async function fetchResultUrl(url: string) {
+async function fetchResultUrl(url: string) {
   const html = await (await fetch(url)).text();
   return String(new RegExp(`${LOCK_ACCOUNT_RESULT_URL}[^"]*`).exec(html)?.[0]);
 }

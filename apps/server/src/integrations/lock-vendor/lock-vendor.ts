@@ -41,7 +41,7 @@ export interface TurnEvent extends BaseEvent {
   keypadCodeId: string | null;
 }
 
-export interface BatteryEvent extends BaseEvent {
+interface BatteryEvent extends BaseEvent {
   subject: 'battery';
   batteryPercent: number;
 }

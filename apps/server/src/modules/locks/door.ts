@@ -5,10 +5,9 @@ import { selectMemberName } from '../../core/accounts/member-name.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { HouseholdActor } from '../../infrastructure/http/actor.ts';
-import { listApprovedScopes } from './access/approvals.ts';
+import { isHouseholdLock, listApprovedScopes } from './access/approvals.ts';
 import { isDoorSublet } from './access/sublet-access.ts';
 import { listRevokedKeypadCodes } from './guests/keypad-codes.ts';
-import { isHouseholdLock } from './operation/lock-access.ts';
 import { listLocksWithState } from './operation/lock-states.ts';
 
 type DoorResult = EndpointResult<typeof getDoorEndpoint>;

@@ -9,6 +9,10 @@ function addDoor(resident: TestResident) {
   return addTestDoor(resident);
 }
 
+async function createConnectionIdInput(owner: TestResident) {
+  return { connectionId: (await connectTestAccount(owner)).connectionId };
+}
+
 const household = { access: 'household', module: 'locks' } as const;
 const ownerHousehold = { access: 'owner_household', module: 'locks' } as const;
 const privateRecord = { ...household, isPrivate: true, prepareCaller: addDoor };
@@ -18,16 +22,18 @@ export const cases = [
   defineCase(locks.listLockEventsEndpoint, household),
   defineCase(locks.approveDeviceEndpoint, household),
   defineCase(locks.listApprovedDevicesEndpoint, household),
-  defineCase(locks.replaceActivationCodeEndpoint, household),
+  defineCase(locks.replaceActivationCodeEndpoint, {
+    ...household,
+    isPrivate: true,
+    createInput: createConnectionIdInput,
+  }),
   defineCase(locks.listGuestAccessesEndpoint, household),
   defineCase(locks.startLockConnectionEndpoint, ownerHousehold),
   defineCase(locks.completeLockConnectionEndpoint, ownerHousehold),
   defineCase(locks.disconnectLockAccountEndpoint, {
     ...ownerHousehold,
     isPrivate: true,
-    createInput: async (owner) => ({
-      connectionId: (await connectTestAccount(owner)).connectionId,
-    }),
+    createInput: createConnectionIdInput,
   }),
   defineCase(locks.sendLockCommandEndpoint, {
     ...privateRecord,
