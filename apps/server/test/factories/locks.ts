@@ -9,6 +9,7 @@ import {
 import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import type { ReceivedCommand } from '../../dev/fakes/fake-lock-gateway.ts';
 import { callControlRoute, listFakeRequests, testServerUrls } from '../clients/control-client.ts';
+import { fetchPage } from '../clients/fetch-page.ts';
 import {
   createTestAssociation,
   createTestResident,
@@ -82,7 +83,7 @@ export function createTestGuestAccess(
 
 /** Submits the guest page's Unlock form with a code. */
 export async function unlockWithGuestCode(code: string) {
-  const response = await fetch(
+  const response = await fetchPage(
     `${testServerUrls.serverUrl}/guest?code=${encodeURIComponent(code)}`,
     {
       method: 'POST',
