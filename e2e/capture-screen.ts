@@ -70,11 +70,14 @@ async function switchToDarkScheme(page: Page) {
 export function captureScreen(name: string, { email, path, prepareScreen }: ScreenCapture) {
   test(name, async ({ page, locale }) => {
     const isNetworkIdle = observeNetwork(page);
+    const failedUrls: string[] = [];
+    page.on('response', (response) => response.status() >= 500 && failedUrls.push(response.url()));
     await openPreview(page, email, path);
     await prepareScreen?.(page, createI18n(selectLanguage([locale ?? ''])).t);
     await expect(page.getByRole('heading').first()).toBeVisible();
     await expect.poll(isNetworkIdle, { intervals: [50] }).toBe(true);
     await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
+    expect(failedUrls).toEqual([]);
 
     await captureViewports(page, `light-${locale}`, name);
     await switchToDarkScheme(page);

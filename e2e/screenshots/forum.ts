@@ -114,8 +114,10 @@ captureScreen('forum-edit-conflict', {
     await pressButton(page, t('forum.postOptions'));
     await pressButton(page, t('common.edit'));
     await page.getByLabel(t('forum.newsTitle')).fill('Årsstämma på tisdag');
-    await page.route('**/v1/news/*', (route) => route.fulfill(createConflict('EDIT_CONFLICT')));
-    await page.route('**/v1/posts/*', async (route) => {
+    await page.route('**/v1/news/*', async (route) => {
+      if (route.request().method() === 'PUT') {
+        return route.fulfill(createConflict('EDIT_CONFLICT'));
+      }
       const response = await route.fetch();
       return route.fulfill({
         response,
