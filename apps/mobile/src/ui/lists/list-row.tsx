@@ -18,7 +18,7 @@ const MAX_WORD_WIDTH = 196;
 
 /** Swedish compounds are long, and a title that is narrower than one breaks inside the word. */
 function estimateLongestWordWidth(title: string): number {
-  const characterCount = Math.max(...title.split(/[ -]/).map((word) => word.length));
+  const characterCount = Math.max(...title.split(/[ ,-]/).map((word) => word.length));
   return Math.min(characterCount * CHARACTER_WIDTH, MAX_WORD_WIDTH);
 }
 
