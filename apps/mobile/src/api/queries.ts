@@ -56,14 +56,29 @@ export async function refetchQueries(
   await queryClient.invalidateQueries(filters);
 }
 
+function isAffected({ meta }: Query, changes: Change[]): boolean {
+  return (
+    meta !== undefined &&
+    changes.some(
+      ({ topic, id }) =>
+        meta.topics.includes(topic) && (id === undefined || meta.inputValues.includes(id)),
+    )
+  );
+}
+
+function hasSeveralPages({ state: { data } }: Query): boolean {
+  return (
+    data instanceof Object && 'pages' in data && Array.isArray(data.pages) && data.pages.length > 1
+  );
+}
+
+/** Does not wait for a list with several loaded pages, because they are refetched in sequence. */
 export function refetchChanges(queryClient: QueryClient, changes: Change[]): Promise<void> {
+  void refetchQueries(queryClient, {
+    predicate: (query) => isAffected(query, changes) && hasSeveralPages(query),
+  });
   return refetchQueries(queryClient, {
-    predicate: ({ meta }) =>
-      meta !== undefined &&
-      changes.some(
-        ({ topic, id }) =>
-          meta.topics.includes(topic) && (id === undefined || meta.inputValues.includes(id)),
-      ),
+    predicate: (query) => isAffected(query, changes) && !hasSeveralPages(query),
   });
 }
 
