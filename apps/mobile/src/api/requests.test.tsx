@@ -7,6 +7,7 @@ import {
 import {
   getPostEndpoint,
   listCommentsEndpoint,
+  listPostsEndpoint,
   setHeartEndpoint,
 } from '@brf/contract/modules/forum';
 import { getGroceryOrderEndpoint } from '@brf/contract/modules/groceries';
@@ -21,6 +22,15 @@ import {
   listGuestAccessesEndpoint,
   listLockEventsEndpoint,
 } from '@brf/contract/modules/locks';
+import { getRegisterSummaryEndpoint, listOwnersEndpoint } from '@brf/contract/core/registers';
+import { getApplicationEndpoint, listApplicationEntriesEndpoint } from '@brf/contract/modules/applications';
+import { getDutyEndpoint, listDutyCompletionsEndpoint } from '@brf/contract/modules/duties';
+import { getEventEndpoint, listSignUpsEndpoint } from '@brf/contract/modules/events';
+import { getRoundEndpoint, listRoundVisitsEndpoint } from '@brf/contract/modules/inspections';
+import { getMeetingEndpoint } from '@brf/contract/modules/meetings';
+import { getVotingListEndpoint } from '@brf/contract/modules/meetings/attendance';
+import { getMessageThreadEndpoint, listThreadEntriesEndpoint } from '@brf/contract/modules/messages';
+import { getOwnSpacesEndpoint } from '@brf/contract/modules/spaces';
 import type { BaseEndpoint } from '@brf/contract/protocol/endpoint';
 import { moduleNameSchema } from '@brf/contract/protocol/module-names';
 import { listBoardTasksEndpoint } from '@brf/contract/workflows/board';
@@ -40,7 +50,7 @@ import {
 } from '../../../server/test/factories/members.ts';
 import { setUpServer } from '../../test/set-up-server.ts';
 import { renderApp, restartApp, waitUntilStored } from '../../test/test-phone.tsx';
-import { pressButton } from '../../test/user-actions.ts';
+import { fillField, pressButton } from '../../test/user-actions.ts';
 import * as forumQueries from '../modules/forum/queries.ts';
 import { ApiClient } from './api-client.ts';
 import { serialiseCache } from './serialise-cache.ts';
@@ -52,8 +62,8 @@ function isScreenRequest({ method, path }: BaseEndpoint) {
   return method === 'GET' && path !== getSessionEndpoint.path;
 }
 
-/** Leaves every later request pending. Returns the requested paths. */
-function withholdResponses() {
+/** Leaves the matching later requests pending. Returns the requested paths. */
+function withholdResponses(isWithheld = isScreenRequest) {
   const requestedPaths = new Set<string>();
   const callEndpoint = Reflect.get(ApiClient.prototype, 'callEndpoint');
   jest.spyOn(ApiClient.prototype, 'callEndpoint').mockImplementation(function (
@@ -61,7 +71,7 @@ function withholdResponses() {
     endpoint,
     input,
   ) {
-    if (!isScreenRequest(endpoint)) {
+    if (!isWithheld(endpoint)) {
       return callEndpoint.call(this, endpoint, input);
     }
     requestedPaths.add(endpoint.path);
@@ -140,6 +150,15 @@ test.each([
   ['groceries', [getStoreEndpoint, listProductsEndpoint]],
   ['grocery-orders/1', [getGroceryOrderEndpoint, getStoreEndpoint]],
   ['admin/grocery-store', [getStoreEndpoint, getStoreSupplierEndpoint]],
+  ['messages/1', [getMessageThreadEndpoint, listThreadEntriesEndpoint]],
+  ['applications/1', [getApplicationEndpoint, listApplicationEntriesEndpoint]],
+  ['spaces', [getOwnSpacesEndpoint]],
+  ['meetings/1', [getMeetingEndpoint]],
+  ['admin/meetings/1/check-in', [getMeetingEndpoint, getVotingListEndpoint]],
+  ['admin/events/1/participants', [getEventEndpoint, listSignUpsEndpoint]],
+  ['admin/inspections/1', [getRoundEndpoint, listRoundVisitsEndpoint]],
+  ['admin/duties/1', [getDutyEndpoint, listDutyCompletionsEndpoint]],
+  ['admin/registers', [getRegisterSummaryEndpoint, listOwnersEndpoint]],
 ])('the screen at %s sends all its requests before any response', async (path, endpoints) => {
   const association = await createTestAssociation({ modules: moduleNameSchema.options });
   const admin = await createTestResidentAdmin(association);
@@ -186,6 +205,22 @@ test("a neighbour's heart refetches one post and not the feed", async () => {
 
   const endpoints = callEndpoint.mock.calls.map(([endpoint]) => endpoint).filter(isScreenRequest);
   expect(endpoints.map(({ path }) => path)).toEqual([getPostEndpoint.path]);
+});
+
+test('Publish does not wait for the refetch of a feed with several pages', async () => {
+  const resident = await createTestResident();
+  await createTestPost(resident, { body: 'Oldest post' });
+  await Promise.all(Array.from({ length: 20 }, () => createTestPost(resident, { body: 'Post' })));
+  await renderApp(resident, 'forum');
+  await fireEvent((await screen.findAllByText('Post'))[0], 'endReached');
+  await screen.findByText('Oldest post');
+  await pressButton('Write');
+  await fillField('Text', 'New post');
+  withholdResponses((endpoint) => endpoint === listPostsEndpoint);
+
+  await pressButton('Publish');
+
+  await waitFor(() => expect(screen.queryByLabelText('Text')).toBeNull());
 });
 
 test('the feed loads a photo only as a thumbnail', async () => {

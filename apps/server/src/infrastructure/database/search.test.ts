@@ -24,3 +24,18 @@ test.each([
     expect(await query.execute()).toEqual([{ id }]);
   });
 });
+
+test.each(['.*', '%', '(', '\\', '[a-z]'])('matches %s literally', async (search) => {
+  const resident = await createTestResident();
+  const { id } = await createTestPost(resident, { body: `Before${search}after` });
+  await createTestPost(resident, { body: 'Another post' });
+
+  const posts = await database
+    .selectFrom('posts')
+    .select('id')
+    .where('associationId', '=', resident.association.id)
+    .where((builder) => matchSearch(builder, ['body'], search))
+    .execute();
+
+  expect(posts).toEqual([{ id }]);
+});

@@ -6,20 +6,23 @@ import {
   type StringReference,
 } from 'kysely';
 
+export function splitSearchWords(search: string | undefined): string[] {
+  return search?.match(/\S+/g) ?? [];
+}
+
 /** Matches rows in which each word of `search` occurs in one of `columns`. Empty text matches every row. */
 export function matchSearch<Tables, Table extends keyof Tables>(
   builder: ExpressionBuilder<Tables, Table>,
   columns: StringReference<Tables, Table>[],
   search: string | undefined,
 ): Expression<SqlBool> {
-  const words = search?.match(/\S+/g) ?? [];
+  // The prefix ***= makes the word a literal. ILIKE would convert the case of every row, which is slower.
+  // The explicit collation folds Å, Ä and Ö in a database of any locale.
   return builder.and(
-    words.map((word) => {
-      const pattern = `%${word.replace(/[\\%_]/g, String.raw`\$&`)}%`;
-      // The explicit collation folds Å, Ä and Ö in a database of any locale.
-      return builder.or(
-        columns.map((column) => sql<SqlBool>`${sql.ref(column)} ilike ${pattern} collate swedish`),
-      );
-    }),
+    splitSearchWords(search).map((word) =>
+      builder.or(
+        columns.map((column) => sql<SqlBool>`${sql.ref(column)} ~* ${`***=${word}`} collate swedish`),
+      ),
+    ),
   );
 }

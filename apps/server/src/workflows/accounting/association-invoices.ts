@@ -5,7 +5,7 @@ import type {
   listAssociationInvoicesEndpoint,
   MonthOverview,
 } from '@brf/contract/workflows/accounting';
-import { sql, type RawBuilder } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool, type RawBuilder } from 'kysely';
 import {
   createInvoiceLetter,
   selectPrintedInvoices,
@@ -18,7 +18,9 @@ import {
 } from '../../core/billing/invoices/read-invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
-import { matchSearch } from '../../infrastructure/database/search.ts';
+import type { Database } from '../../infrastructure/database/database.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
+import { matchSearch, splitSearchWords } from '../../infrastructure/database/search.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../infrastructure/http/router.ts';
 import { renderPdf } from '../../infrastructure/pdf/render-pdf.ts';
@@ -67,6 +69,41 @@ export async function getMonthOverview(
     .executeTakeFirstOrThrow();
 }
 
+/**
+ * Every alternative compares a column of `invoices` with constants, so that PostgreSQL can estimate
+ * its row count and combine the indexes.
+ */
+async function matchInvoiceSearch(
+  database: Database,
+  associationId: string,
+  search: string,
+): Promise<Expression<SqlBool>> {
+  const builder = expressionBuilder<DB, 'invoices'>();
+  const wordMatches: Expression<SqlBool>[] = [];
+  for (const word of splitSearchWords(search)) {
+    const households = await database
+      .selectFrom('households')
+      .innerJoin('apartments', 'apartments.id', 'households.apartmentId')
+      .select('households.id')
+      .where('apartments.associationId', '=', associationId)
+      .where((apartment) => matchSearch(apartment, ['apartmentNumber'], word))
+      .execute();
+    wordMatches.push(
+      builder.or([
+        matchSearch(builder, ['description'], word),
+        sql<SqlBool>`invoices.household_id = any(${households.map(({ id }) => id)})`,
+      ]),
+    );
+  }
+  const invoiceNumber = /^\d{1,9}$/.test(search) ? Number(search) : null;
+  return builder.or([
+    builder.and(wordMatches),
+    builder('ocr', '=', search),
+    sql<SqlBool>`invoice_number = ${invoiceNumber}`,
+    sql<SqlBool>`amount_ore = ${parseAmount(search)}::bigint`,
+  ]);
+}
+
 export async function listAssociationInvoices(
   { database }: Dependencies,
   actor: MemberActor,
@@ -84,14 +121,10 @@ export async function listAssociationInvoices(
         .on('apartments.associationId', '=', actor.associationId),
     )
     .select('apartmentNumber')
-    .where(matchAssociationInvoices(actor))
-    .where((builder) =>
-      builder.or([
-        matchSearch(builder, ['apartmentNumber', 'description'], search),
-        sql<boolean>`${search ?? ''} in (ocr, invoice_number::text)`,
-        sql<boolean>`amount_ore = ${parseAmount(search ?? '')}::bigint`,
-      ]),
-    );
+    .where(matchAssociationInvoices(actor));
+  if (search) {
+    query = query.where(await matchInvoiceSearch(database, actor.associationId, search));
+  }
   if (month !== undefined) {
     query = query.where('month', '=', month);
   }
