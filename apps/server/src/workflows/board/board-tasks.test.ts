@@ -41,6 +41,15 @@ test('a new association has no tasks', async () => {
   expect(await listTasks(association.admin)).toEqual({ waitingTasks: [], upcomingTasks: [] });
 });
 
+test('lists the tasks when every module is enabled', async () => {
+  const association = await createTestAssociation({ modules: moduleNameSchema.options });
+  await createTestFault(await createTestResident(association));
+
+  expect(await listWaitingTasks(association.admin)).toContainEqual(
+    expect.objectContaining({ kind: 'fault' }),
+  );
+});
+
 test('names an urgent fault first, and counts the other new ones with the oldest time', async () => {
   const resident = await createTestResident();
   await createTestFault(resident);
