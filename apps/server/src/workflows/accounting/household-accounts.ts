@@ -34,7 +34,6 @@ export type AccountRow = Known<HouseholdAccount> & {
 export function selectHouseholdAccounts(
   database: Database,
   associationId: string,
-  date?: string,
 ): SelectQueryBuilder<DB, 'households' | 'apartments', AccountRow> {
   const names = sql<string[]>`array(
     select name collate swedish from household_persons join persons on persons.id = person_id
@@ -56,11 +55,34 @@ export function selectHouseholdAccounts(
       'startsOn',
       'endsOn',
       names.as('names'),
-      selectBalanceOre(date).as('balanceOre'),
+      selectBalanceOre().as('balanceOre'),
     ])
     .where('households.associationId', '=', associationId)
     .where('apartments.associationId', '=', associationId)
     .where('sublessorId', 'is', null);
+}
+
+/**
+ * Each household's total that is posted after `date`, and no rows without `date`. Subtracting it
+ * from the current balance reads only the recent journal entries.
+ */
+function selectLaterAmounts(
+  database: Database,
+  associationId: string,
+  date: string | undefined,
+): SelectQueryBuilder<
+  DB,
+  'journalEntries' | 'journalLines',
+  { householdId: string | null; laterOre: number }
+> {
+  return database
+    .selectFrom('journalEntries')
+    .innerJoin('journalLines', 'journalLines.entryId', 'journalEntries.id')
+    .select(['householdId', sql<number>`sum(journal_lines.amount_ore)::bigint`.as('laterOre')])
+    .where('journalEntries.associationId', '=', associationId)
+    .where('journalLines.associationId', '=', associationId)
+    .where(date === undefined ? sql<boolean>`false` : sql<boolean>`posted_on > ${date}`)
+    .groupBy('householdId');
 }
 
 export async function listHouseholdAccounts(
@@ -68,18 +90,32 @@ export async function listHouseholdAccounts(
   actor: MemberActor,
   { apartmentId, date, filter, search, cursor }: ParsedInput<typeof listHouseholdAccountsEndpoint>,
 ): Promise<Page<AccountRow>> {
-  const accounts = selectHouseholdAccounts(database, actor.associationId, date).where((builder) =>
-    builder('isCancelled', '=', false).or(selectBalanceOre(date), '<>', 0),
-  );
-  let query = database
+  const accounts = database
     .selectFrom(
-      database
-        .selectFrom(accounts.as('accounts'))
-        .selectAll()
-        .select(sql<string>`array_to_string(names, ' ')`.as('nameText'))
-        .as('namedAccounts'),
+      selectHouseholdAccounts(database, actor.associationId).select('isCancelled').as('accounts'),
     )
+    .leftJoin(
+      selectLaterAmounts(database, actor.associationId, date).as('laterAmounts'),
+      'laterAmounts.householdId',
+      'accounts.id',
+    )
+    .select([
+      'id',
+      'apartmentId',
+      'apartmentNumber',
+      'normalisedNumber',
+      'nationalApartmentNumber',
+      'startsOn',
+      'endsOn',
+      'isCancelled',
+      'names',
+      sql<string>`array_to_string(names, ' ')`.as('nameText'),
+      sql<number>`balance_ore - coalesce(later_ore, 0)`.as('balanceOre'),
+    ]);
+  let query = database
+    .selectFrom(accounts.as('datedAccounts'))
     .selectAll()
+    .where((builder) => builder('isCancelled', '=', false).or('balanceOre', '<>', 0))
     .where((builder) => matchSearch(builder, ['apartmentNumber', 'nameText'], search));
   if (apartmentId !== undefined) {
     await getApartmentRow(database, actor, apartmentId);

@@ -49,6 +49,8 @@ export function getReceivables(
       sql<number>`-${sumAccount('unallocated')}`.as('unallocatedOre'),
     ])
     .where('journalEntries.associationId', '=', associationId)
+    .where('journalLines.associationId', '=', associationId)
+    .where('account', 'in', ['receivables', 'unallocated'])
     .where('postedOn', '<=', date)
     .executeTakeFirstOrThrow();
 }

@@ -8,12 +8,11 @@ import { sendNotifications } from '../../notifications/send-notifications.ts';
 import { publishBulkInvoiceChange } from '../invoices/invoice-events.ts';
 import { ledgerTranslations } from './translations.ts';
 
-/** What the enclosing query's `households` row owes, now or at the end of `date`. */
-export function selectBalanceOre(date?: string): RawBuilder<number> {
+/** What the enclosing query's `households` row owes. */
+export function selectBalanceOre(): RawBuilder<number> {
   return sql`(
     select coalesce(sum(amount_ore), 0)::bigint from journal_lines
     where household_id = households.id
-      ${date === undefined ? sql`` : sql`and (select posted_on from journal_entries where id = entry_id) <= ${date}`}
   )`;
 }
 

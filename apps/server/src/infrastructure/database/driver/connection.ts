@@ -29,13 +29,15 @@ export class Connection implements DatabaseConnection {
   readonly #pools: ConnectionPools;
   readonly #client: PoolClient;
   readonly #statementTimeoutMs: number;
+  readonly #preparesStatements: boolean;
   #transactionState: 'none' | 'requested' | 'open' = 'none';
   #deferredPayloads: string[] = [];
 
-  constructor(pools: ConnectionPools, { client, statementTimeoutMs }: AcquiredClient) {
+  constructor(pools: ConnectionPools, { client, statementTimeoutMs, preparesStatements }: AcquiredClient) {
     this.#pools = pools;
     this.#client = client;
     this.#statementTimeoutMs = statementTimeoutMs;
+    this.#preparesStatements = preparesStatements;
   }
 
   async executeQuery<Row>(query: CompiledQuery | DeferredNotifyQuery): Promise<QueryResult<Row>> {
@@ -85,7 +87,8 @@ export class Connection implements DatabaseConnection {
   }
 
   async #executeStatement(text: string, values: unknown[]): Promise<ClientResult> {
-    const query = { name: getStatementName(text, values.length), text, values };
+    const name = this.#preparesStatements ? getStatementName(text, values.length) : undefined;
+    const query = { name, text, values };
     try {
       return await (this.#transactionState === 'requested'
         ? this.#sendWithBegin(query)
