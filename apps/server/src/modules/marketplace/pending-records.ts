@@ -23,13 +23,14 @@ export function listPendingMarketplaceRecords(
       .selectFrom('memberships')
       .select('id')
       .where('householdId', '=', scope.householdId);
-    const paidSales = database
+    const sales = database
       .selectFrom('sales')
       .select('id')
-      .where((builder) =>
-        builder('buyerMembershipId', 'in', memberIds).or('sellerMembershipId', 'in', memberIds),
-      )
       .where('status', 'in', ['paid', 'disputed']);
+    // With OR instead of UNION, PostgreSQL reads every association's sales.
+    const paidSales = sales
+      .where('buyerMembershipId', 'in', memberIds)
+      .union(sales.where('sellerMembershipId', 'in', memberIds));
     return [
       { kind: 'listing', query },
       { kind: 'paid_sale', query: paidSales },

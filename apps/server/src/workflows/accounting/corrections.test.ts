@@ -2,6 +2,7 @@ import { downloadOwnStatementEndpoint, listOwnStatementEndpoint } from '@brf/con
 import {
   getArrearsEndpoint,
   getReceivablesEndpoint,
+  listHouseholdAccountsEndpoint,
 } from '@brf/contract/workflows/accounting/household-accounts';
 import {
   getPaymentEndpoint,
@@ -256,4 +257,23 @@ test('receivables at an earlier date ignore a later payment', async () => {
   );
 
   expect(totals).toMatchObject([{ receivablesOre: 420_000 }, { receivablesOre: 0 }]);
+});
+
+test('the debtors at an earlier date include a household that paid later', async () => {
+  const { admin, ocr } = await createTestFeeInvoice();
+  await setServerTime('2027-02-20T08:00:00Z');
+  await importTestBankFile(
+    admin,
+    createBankFile([
+      { bookedOn: '2027-02-15', transactions: [{ amountOre: 420_000, references: ocr }] },
+    ]),
+  );
+
+  const pages = await Promise.all(
+    ['2027-02-14', '2027-02-15', undefined].map((date) =>
+      admin.apiClient.callEndpoint(listHouseholdAccountsEndpoint, { date, filter: 'debt' }),
+    ),
+  );
+
+  expect(pages.map(({ items }) => items)).toMatchObject([[{ balanceOre: 420_000 }], [], []]);
 });

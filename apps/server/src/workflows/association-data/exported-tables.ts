@@ -113,6 +113,7 @@ export function selectExportedFiles(
     database
       .selectFrom('postFiles')
       .select('fileId')
+      .where('associationId', '=', associationId)
       .where('postId', 'in', selectPublishedPosts(database, associationId).select('id')),
     database
       .selectFrom('timelineFiles')
@@ -205,6 +206,7 @@ export function selectExportedRows(
     postFiles: database
       .selectFrom('postFiles')
       .selectAll()
+      .where('associationId', '=', associationId)
       .where('postId', 'in', posts.select('id')),
     comments: database
       .selectFrom('comments')
