@@ -4,6 +4,7 @@ import {
   setHouseholdSignUpEndpoint,
   type AssociationEvent,
 } from '@brf/contract/modules/events';
+import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
@@ -20,15 +21,19 @@ import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Caption, Text } from '../../ui/content/text.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/lists/list-row.tsx';
-import { PagedList } from '../../ui/lists/paged-list.tsx';
+import { PagedList, type PagedQueryState } from '../../ui/lists/paged-list.tsx';
 import { Screen } from '../../ui/screens/screen.tsx';
 import { ScreenLoader } from '../../ui/screens/scroll-screen.tsx';
 import { formatParticipants, isEventOpen, SignUpSheet } from './sign-up-sheet.tsx';
 
-function ParticipantList({ event }: { event: AssociationEvent }): ReactNode {
+interface ParticipantListProps {
+  event: AssociationEvent;
+  query: PagedQueryState<EndpointOutput<typeof listSignUpsEndpoint>['items'][number]>;
+}
+
+function ParticipantList({ event, query }: ParticipantListProps): ReactNode {
   const { t } = useTranslation();
   const eventId = event.id;
-  const query = usePagedQuery(listSignUpsEndpoint, { eventId });
   const setSignUp = useEndpointMutation(setHouseholdSignUpEndpoint);
   const [isChoosing, setIsChoosing] = useState(false);
   const [household, setHousehold] = useState<HouseholdChoice | null>(null);
@@ -88,5 +93,10 @@ function ParticipantList({ event }: { event: AssociationEvent }): ReactNode {
 export function EventParticipantsScreen(): ReactNode {
   const { eventId } = useRouteParams<'EventParticipants'>();
   const query = useRecordQuery(getEventEndpoint, { eventId }, eventId);
-  return <ScreenLoader query={query}>{(event) => <ParticipantList event={event} />}</ScreenLoader>;
+  const signUpsQuery = usePagedQuery(listSignUpsEndpoint, { eventId });
+  return (
+    <ScreenLoader query={query}>
+      {(event) => <ParticipantList event={event} query={signUpsQuery} />}
+    </ScreenLoader>
+  );
 }

@@ -21,7 +21,9 @@ export function matchSearch<Tables, Table extends keyof Tables>(
   return builder.and(
     splitSearchWords(search).map((word) =>
       builder.or(
-        columns.map((column) => sql<SqlBool>`${sql.ref(column)} ~* ${`***=${word}`} collate swedish`),
+        columns.map(
+          (column) => sql<SqlBool>`${sql.ref(column)} ~* ${`***=${word}`} collate swedish`,
+        ),
       ),
     ),
   );

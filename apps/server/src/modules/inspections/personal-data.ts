@@ -9,18 +9,19 @@ const ANSWER_RETENTION_MS = 365 * DAY_MS;
 export const inspectionsPersonalDataRules: PersonalDataRules = {
   selectExportedRows(database, user) {
     // A member who has left the household does not get its later results.
-    const visits = database.selectFrom('inspectionVisits')
+    const visits = database
+      .selectFrom('inspectionVisits')
       // Only for speed: an array makes PostgreSQL use the index.
       .where('resultHouseholdId', '=', sql<string>`any(array${user.householdIds})`)
       .where((builder) =>
-      builder.exists(
-        builder
-          .selectFrom('memberships')
-          .where('userId', '=', user.userId)
-          .whereRef('householdId', '=', 'resultHouseholdId')
-          .where(sql<boolean>`(ended_at is null or ended_at > result_on)`),
-      ),
-    );
+        builder.exists(
+          builder
+            .selectFrom('memberships')
+            .where('userId', '=', user.userId)
+            .whereRef('householdId', '=', 'resultHouseholdId')
+            .where(sql<boolean>`(ended_at is null or ended_at > result_on)`),
+        ),
+      );
     return {
       inspectionRequests: database
         .selectFrom('inspectionRequests')

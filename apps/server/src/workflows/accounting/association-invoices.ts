@@ -5,7 +5,7 @@ import type {
   listAssociationInvoicesEndpoint,
   MonthOverview,
 } from '@brf/contract/workflows/accounting';
-import { expressionBuilder, sql, type Expression, type SqlBool, type RawBuilder } from 'kysely';
+import { expressionBuilder, sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import {
   createInvoiceLetter,
   selectPrintedInvoices,
@@ -17,8 +17,8 @@ import {
   type InvoiceResult,
 } from '../../core/billing/invoices/read-invoices.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
+import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { matchSearch, splitSearchWords } from '../../infrastructure/database/search.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

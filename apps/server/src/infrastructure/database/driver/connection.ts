@@ -33,7 +33,10 @@ export class Connection implements DatabaseConnection {
   #transactionState: 'none' | 'requested' | 'open' = 'none';
   #deferredPayloads: string[] = [];
 
-  constructor(pools: ConnectionPools, { client, statementTimeoutMs, preparesStatements }: AcquiredClient) {
+  constructor(
+    pools: ConnectionPools,
+    { client, statementTimeoutMs, preparesStatements }: AcquiredClient,
+  ) {
     this.#pools = pools;
     this.#client = client;
     this.#statementTimeoutMs = statementTimeoutMs;

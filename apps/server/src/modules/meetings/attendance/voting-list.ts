@@ -9,7 +9,7 @@ import type { MeetingRow } from '../read-meetings.ts';
 import { countVotes, listVotingRights, type Voter, type VotingRight } from '../rules/votes.ts';
 
 interface AttendanceRecords {
-  attendances: Selectable<DB['meetingAttendances']>[];
+  attendancesByEntryId: Map<string, Selectable<DB['meetingAttendances']>[]>;
   proxies: Selectable<DB['meetingProxies']>[];
   rulings: Selectable<DB['meetingRulings']>[];
 }
@@ -25,13 +25,13 @@ export async function loadAttendanceRecords(
   database: Database,
   meetingId: string,
 ): Promise<AttendanceRecords> {
+  const attendances = await database
+    .selectFrom('meetingAttendances')
+    .selectAll()
+    .where('meetingId', '=', meetingId)
+    .execute();
   return {
-    attendances: await database
-      .selectFrom('meetingAttendances')
-      .selectAll()
-      .where('meetingId', '=', meetingId)
-      .orderBy('arrivedAt')
-      .execute(),
+    attendancesByEntryId: Map.groupBy(attendances, ({ entryId }) => entryId),
     proxies: await database
       .selectFrom('meetingProxies')
       .selectAll()
@@ -61,7 +61,9 @@ export function getVoter(
 export function createVote(right: VotingRight, records: AttendanceRecords): Vote {
   const belongsToVote = ({ entryId }: { entryId: string }): boolean =>
     right.entryIds.includes(entryId);
-  const attendances = records.attendances.filter(belongsToVote);
+  const attendances = right.entryIds
+    .flatMap((entryId) => records.attendancesByEntryId.get(entryId) ?? [])
+    .toSorted((first, second) => first.arrivedAt.getTime() - second.arrivedAt.getTime());
   const openAttendances = attendances.filter(({ leftAt }) => leftAt === null);
   const proxy = records.proxies.find(belongsToVote);
   return {
