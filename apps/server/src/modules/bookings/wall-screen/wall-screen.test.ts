@@ -182,6 +182,16 @@ test('a session books nothing after the sign-out', async () => {
   expect(await getTestSlot(resident, resource)).toMatchObject({ status: 'free' });
 });
 
+test('a session books nothing after three idle minutes', async () => {
+  const { resident, resource, loadView, signIn } = await createPairedScreen();
+  const sessionToken = await signIn();
+
+  await setServerTime('2027-02-01T08:03:00Z');
+  await loadView({ ...BOOK_SLOT, sessionToken });
+
+  expect(await getTestSlot(resident, resource)).toMatchObject({ status: 'free' });
+});
+
 test('the PIN ends with the household', async () => {
   const { resident, credentials, loadView } = await createPairedScreen();
 
@@ -195,6 +205,14 @@ test('a start code books nothing until a PIN is chosen', async () => {
 
   expect(await loadView({ ...BOOK_SLOT, ...startCredentials })).toContain('Choose four digits');
   expect(await getTestSlot(resident, resource)).toMatchObject({ status: 'free' });
+});
+
+test('a start code expires after 60 days', async () => {
+  const { startCredentials, loadView } = await createScreenAndLetter();
+
+  await setServerTime('2027-04-03T08:00:00Z');
+
+  expect(await loadView({ action: 'listBookings', ...startCredentials })).toContain(WRONG_PIN_TEXT);
 });
 
 test('the chosen PIN replaces the start code and its stored letter', async () => {
