@@ -91,6 +91,18 @@ test('the invoice list finds an invoice by its OCR reference', async () => {
   expect(items).toMatchObject([{ id: invoiceId }]);
 });
 
+test("the invoice list finds an invoice by its apartment's number and its text", async () => {
+  const { resident, admin, invoiceId } = await createTestFeeInvoice();
+  await createTestFeeInvoice(await createTestResident(resident.association));
+
+  const { items } = await admin.apiClient.callEndpoint(listAssociationInvoicesEndpoint, {
+    filter: 'all',
+    search: `${resident.apartment.apartmentNumber} MÅNADSAVGIFT`,
+  });
+
+  expect(items).toMatchObject([{ id: invoiceId }]);
+});
+
 test('a repeated manual payment is recorded once', async () => {
   const { resident, admin, invoiceId } = await createTestFeeInvoice();
   const payment = await recordTestPayment(admin, invoiceId, 20_000);
