@@ -12,7 +12,7 @@ captureScreen('moderation-report', {
   async prepareScreen(page, t) {
     await pressButton(page, /barncykel/);
     await pressButton(page, t('forum.postOptions'));
-    await pressButton(page, t('moderation.report.title'));
+    await pressButton(page, t('userBlocks.report'));
   },
 });
 captureScreen('moderation-blocks', {
