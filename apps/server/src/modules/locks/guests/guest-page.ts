@@ -92,7 +92,7 @@ async function handleGuestRequest(
 ): Promise<FastifyReply> {
   const { token } = parseInput(parametersSchema, request.params);
   const { code } = parseInput(querySchema, request.query);
-  if (token === '' && code === '') {
+  if (token === '' && code === '' && request.method !== 'POST') {
     return sendCodePage(reply);
   }
 
