@@ -22,7 +22,8 @@ const RETRY_TIMEOUT_MS = 30_000;
 // Keeps a resident below the hourly posting limit.
 const ROUND_DELAY_MS = 3000;
 const SLOT_COUNT = 16;
-const MAX_AMOUNT_KRONOR = 500;
+const MIN_AMOUNT_ORE = 1000;
+const MAX_AMOUNT_ORE = 50_000;
 const EXPECTED_REFUSAL_CODES = ['SLOT_TAKEN', 'BOOKING_LIMIT_REACHED'];
 
 interface WorkloadOptions {
@@ -127,8 +128,8 @@ export class Workload {
   async #chargeAndRecordPayment({ association, apartment, householdId }: TestResident) {
     const apiClient = this.createRetryingClient(association.admin);
     const today = new Date().toISOString().slice(0, 10);
-    const chargedOre = randomInt(1, MAX_AMOUNT_KRONOR) * 100;
-    const paidOre = randomInt(1, MAX_AMOUNT_KRONOR) * 100;
+    const chargedOre = randomInt(MIN_AMOUNT_ORE, MAX_AMOUNT_ORE);
+    const paidOre = randomInt(MIN_AMOUNT_ORE, MAX_AMOUNT_ORE);
     await Promise.all([
       apiClient.callEndpoint(createOneOffInvoiceEndpoint, {
         id: randomUUID(),

@@ -67,13 +67,13 @@ test('an invite does not demote an admin', async () => {
   });
 });
 
-test('a caretaker has access to no module except faults and contacts', () => {
+test('a caretaker has access to no module except faults, contacts and inspections', () => {
   const modules = contractEndpoints
     .filter(({ endpoint }) => endpoint.access !== 'public')
     .filter(({ endpoint }) => hasAccess(endpoint.access, { role: 'caretaker', householdId: null }))
     .flatMap(({ endpoint }) => endpoint.module ?? []);
 
-  expect(new Set(modules)).toEqual(new Set(['faults', 'contacts']));
+  expect(new Set(modules)).toEqual(new Set(['faults', 'contacts', 'inspections']));
 });
 
 test('a removed caretaker loses access', async () => {
