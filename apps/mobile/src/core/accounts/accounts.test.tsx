@@ -1,7 +1,6 @@
 import { getSessionEndpoint, signOutEndpoint } from '@brf/contract/core/accounts';
 import { redeemInviteEndpoint } from '@brf/contract/core/households';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { testServerUrls } from '../../../../server/test/clients/control-client.ts';
 import { createTestNews } from '../../../../server/test/factories/forum.ts';
 import {
   createTestMeeting,
@@ -184,7 +183,7 @@ test("an invite's web link fills in the code", async () => {
   const phone = await renderApp(await createTestUser());
   await screen.findByRole('button', { name: 'Join' });
 
-  await act(() => phone.links.receiveUrl(`${testServerUrls.serverUrl}/join/ABCD-EFGH-JKMN`));
+  await act(() => phone.links.receiveUrl(`${phone.network.serverUrl}/join/ABCD-EFGH-JKMN`));
 
   expect(await screen.findByDisplayValue('ABCD-EFGH-JKMN')).toBeOnTheScreen();
 });
