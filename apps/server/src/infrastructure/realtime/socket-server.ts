@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { hasAccess } from '@brf/contract/protocol/access';
 import type { ServerEvents } from '@brf/contract/protocol/changes';
 import type { FastifyInstance } from 'fastify';
@@ -6,6 +7,8 @@ import { Server, type Socket } from 'socket.io';
 import { isMemberActor, type Actor, type FindActor } from '../http/actor.ts';
 import { startListener } from './listener.ts';
 import { getRoomName, type Audience } from './publish.ts';
+
+const POOL_RECOVERY_DELAY_MS = 250;
 
 interface SocketServerOptions {
   databaseUrl: string;
@@ -62,6 +65,8 @@ export async function attachSocketServer(
 
   /** Replaces the disconnect messages that were published while the LISTEN connection was down. */
   async function disconnectOutdatedSockets(): Promise<void> {
+    // The pools can still hold connections that the same failure has closed, and a failed lookup disconnects.
+    await sleep(POOL_RECOVERY_DELAY_MS);
     for (const socket of io.sockets.sockets.values()) {
       const actor = await findActor(String(socket.handshake.auth.token)).catch(() => null);
       const rooms = actor === null ? [] : listAudiences(actor).map(getRoomName);
