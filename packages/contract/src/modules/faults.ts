@@ -113,7 +113,7 @@ const faultSchema = faultSummarySchema.extend({
   reporterName: z.string(),
   contactPhone: z.string(),
   isStaffReport: z.boolean(),
-  /** Who told the staff about the fault, or empty. */
+  /** The name of the person who reported the fault to the staff, or empty. */
   callerName: z.string(),
   /** True for staff outside the fault's household. Only they read and write notes. */
   isStaffView: z.boolean(),

@@ -35,7 +35,7 @@ export async function deleteHouseholdPin(
   }
 }
 
-/** A member who leaves still knows the PIN that they created. */
+/** Invalidates the PIN that `membershipId` created, because the former member could still enter it. */
 export async function deleteMemberPin(
   transaction: Transaction,
   membershipId: string,
