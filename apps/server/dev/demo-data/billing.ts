@@ -1,6 +1,6 @@
-import { startPayeeOnboarding } from '../../src/core/billing/payee-accounts.ts';
-import { refreshOnboardingStatus } from '../../src/core/billing/payee-status.ts';
-import { getAssociationPayeeId } from '../../src/core/billing/payees.ts';
+import { startPayeeOnboarding } from '../../src/core/billing/payees/payee-accounts.ts';
+import { refreshOnboardingStatus } from '../../src/core/billing/payees/payee-status.ts';
+import { getAssociationPayeeId } from '../../src/core/billing/payees/payees.ts';
 import { updateBankgiro } from '../../src/core/billing/payment-settings.ts';
 import { listAcceptedProviderPayments } from '../../src/core/billing/payments.ts';
 import type { MemberActor } from '../../src/infrastructure/http/actor.ts';

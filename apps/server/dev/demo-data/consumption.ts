@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
 import { addMonths } from '@brf/contract/values/dates';
-import { selectApartments } from '../../src/core/households/apartments.ts';
+import { selectApartments } from '../../src/core/households/apartments/apartments.ts';
 import { importMeterReadings } from '../../src/modules/consumption/import-meter-readings.ts';
 import { setLeaderboardName } from '../../src/modules/consumption/leaderboard.ts';
 import { updateTariffs } from '../../src/modules/consumption/update-tariffs.ts';

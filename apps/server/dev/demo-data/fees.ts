@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addMonths } from '@brf/contract/values/dates';
-import { selectApartments } from '../../src/core/households/apartments.ts';
+import { selectApartments } from '../../src/core/households/apartments/apartments.ts';
 import { createFeeExtra } from '../../src/modules/fees/fee-extras.ts';
 import { executeFeeRun } from '../../src/modules/fees/fee-run.ts';
 import { importFees } from '../../src/modules/fees/import-fees.ts';

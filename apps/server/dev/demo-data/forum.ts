@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@brf/contract/values/dates';
-import { listEntrances } from '../../src/core/households/entrances.ts';
+import { listEntrances } from '../../src/core/households/apartments/entrances.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/infrastructure/clock.ts';
 import { createComment } from '../../src/modules/forum/comments.ts';
 import { createNews } from '../../src/modules/forum/news/edit-news.ts';

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
-import { applyGroceryOrderUpdate } from '../../src/modules/groceries/apply-store-update.ts';
-import { importCatalogue } from '../../src/modules/groceries/catalogue.ts';
-import { createGroceryOrder } from '../../src/modules/groceries/create-order.ts';
-import { listAvailableProducts } from '../../src/modules/groceries/products.ts';
-import { updateStoreSettings } from '../../src/modules/groceries/store.ts';
-import { listOpenWindows } from '../../src/modules/groceries/windows.ts';
+import { importCatalogue } from '../../src/modules/groceries/catalogue/catalogue.ts';
+import { listAvailableProducts } from '../../src/modules/groceries/catalogue/products.ts';
+import { createGroceryOrder } from '../../src/modules/groceries/orders/create-order.ts';
+import { applyGroceryOrderUpdate } from '../../src/modules/groceries/store/apply-store-update.ts';
+import { updateStoreSettings } from '../../src/modules/groceries/store/store.ts';
+import { listOpenWindows } from '../../src/modules/groceries/store/windows.ts';
 import { payDemoInvoice } from './billing.ts';
 import type { DemoContext } from './demo-context.ts';
 import { createDemoSupplier } from './suppliers.ts';

@@ -8,10 +8,10 @@ import { createSession } from '../../src/core/accounts/sessions.ts';
 import { findOrCreateUser, updateName } from '../../src/core/accounts/users.ts';
 import { createAssociation } from '../../src/core/associations/create-association.ts';
 import { updateAssociation } from '../../src/core/associations/settings.ts';
-import { selectApartments } from '../../src/core/households/apartments.ts';
-import { importApartments } from '../../src/core/households/import-apartments.ts';
-import { createApartmentInvite } from '../../src/core/households/invites.ts';
-import { redeemInvite } from '../../src/core/households/redeem-invite.ts';
+import { selectApartments } from '../../src/core/households/apartments/apartments.ts';
+import { importApartments } from '../../src/core/households/apartments/import-apartments.ts';
+import { createApartmentInvite } from '../../src/core/households/invites/invites.ts';
+import { redeemInvite } from '../../src/core/households/invites/redeem-invite.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import {
   assertAccess,

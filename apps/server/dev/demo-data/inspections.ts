@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@brf/contract/values/dates';
-import { getApartmentRow } from '../../src/core/households/apartments.ts';
-import { listEntrances } from '../../src/core/households/entrances.ts';
+import { getApartmentRow } from '../../src/core/households/apartments/apartments.ts';
+import { listEntrances } from '../../src/core/households/apartments/entrances.ts';
 import { answerOwnVisit } from '../../src/modules/inspections/answers.ts';
 import { createRound } from '../../src/modules/inspections/edit-rounds.ts';
 import {

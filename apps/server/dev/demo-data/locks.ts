@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@brf/contract/values/dates';
 import { getOperatorActor } from '../../src/core/associations/operator.ts';
-import { selectApartments } from '../../src/core/households/apartments.ts';
+import { selectApartments } from '../../src/core/households/apartments/apartments.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { MINUTE_MS } from '../../src/infrastructure/clock.ts';
 import type { HouseholdActor } from '../../src/infrastructure/http/actor.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { importApartments } from '../../src/core/households/import-apartments.ts';
+import { importApartments } from '../../src/core/households/apartments/import-apartments.ts';
 import { linkAccount } from '../../src/core/registers/edit-entries.ts';
 import { createPledge } from '../../src/core/registers/pledges.ts';
 import { selectEntries } from '../../src/core/registers/read-entries.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { listApartments } from '../../src/core/households/apartments.ts';
-import { generateInvite } from '../../src/core/households/invites.ts';
+import { listApartments } from '../../src/core/households/apartments/apartments.ts';
+import { generateInvite } from '../../src/core/households/invites/invites.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { Fakes } from '../create-development-server.ts';
 import { seedAccounting } from './accounting.ts';

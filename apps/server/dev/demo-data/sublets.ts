@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@brf/contract/values/dates';
 import { updateName } from '../../src/core/accounts/users.ts';
-import { redeemInvite } from '../../src/core/households/redeem-invite.ts';
+import { redeemInvite } from '../../src/core/households/invites/redeem-invite.ts';
 import { createSublet } from '../../src/workflows/sublets/record-sublets.ts';
 import { createOwnSubletInvite } from '../../src/workflows/sublets/sublet-invites.ts';
 import type { DemoContext } from './demo-context.ts';

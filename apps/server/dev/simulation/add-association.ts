@@ -1,6 +1,6 @@
 import { moduleNameSchema } from '@brf/contract/protocol/module-names';
 import { createAssociation } from '../../src/core/associations/create-association.ts';
-import { importApartments } from '../../src/core/households/import-apartments.ts';
+import { importApartments } from '../../src/core/households/apartments/import-apartments.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { importFees } from '../../src/modules/fees/import-fees.ts';
 import { setModuleEnabled } from '../../src/workflows/module-settings/set-module-enabled.ts';

@@ -1,8 +1,8 @@
 import { createInvoice } from '../../src/core/billing/invoices/invoices.ts';
 import type { InvoiceDraft } from '../../src/core/billing/invoices/issue-invoices.ts';
-import { startPayeeOnboarding } from '../../src/core/billing/payee-accounts.ts';
-import { refreshOnboardingStatus } from '../../src/core/billing/payee-status.ts';
-import { createPayee } from '../../src/core/billing/payees.ts';
+import { startPayeeOnboarding } from '../../src/core/billing/payees/payee-accounts.ts';
+import { refreshOnboardingStatus } from '../../src/core/billing/payees/payee-status.ts';
+import { createPayee } from '../../src/core/billing/payees/payees.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { Transaction } from '../../src/infrastructure/database/database.ts';
 import { completeTestOnboarding } from '../factories/billing.ts';

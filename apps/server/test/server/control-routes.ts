@@ -8,7 +8,7 @@ import { createSession } from '../../src/core/accounts/sessions.ts';
 import { findOrCreateUser } from '../../src/core/accounts/users.ts';
 import { createAssociation } from '../../src/core/associations/create-association.ts';
 import { getOperatorActor } from '../../src/core/associations/operator.ts';
-import { getAssociationPayeeId, saveBankgiro } from '../../src/core/billing/payees.ts';
+import { getAssociationPayeeId, saveBankgiro } from '../../src/core/billing/payees/payees.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import type { DB } from '../../src/infrastructure/database/schema.generated.ts';
 import { defineScheduledJob } from '../../src/infrastructure/jobs/job-queue.ts';

@@ -3,8 +3,8 @@ import { downloadDocumentEndpoint, listDocumentsEndpoint } from '@brf/contract/m
 import { listSaleDisputesEndpoint } from '@brf/contract/modules/marketplace/sales';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
-import { startPayeeOnboarding } from '../../src/core/billing/payee-accounts.ts';
-import { refreshOnboardingStatus } from '../../src/core/billing/payee-status.ts';
+import { startPayeeOnboarding } from '../../src/core/billing/payees/payee-accounts.ts';
+import { refreshOnboardingStatus } from '../../src/core/billing/payees/payee-status.ts';
 import { completeTestOnboarding } from '../factories/billing.ts';
 import { setUpUpgradedServer } from './set-up-upgraded-server.ts';
 

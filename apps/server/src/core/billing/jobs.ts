@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
 import { sendOverdueReminders } from './invoices/send-reminders.ts';
-import { checkAccount, checkAccountJob, refreshPayeeStatuses } from './payee-status.ts';
+import { checkAccount, checkAccountJob, refreshPayeeStatuses } from './payees/payee-status.ts';
 import { executeTransfer } from './transfers/execute-transfer.ts';
 import { executeTransferJob } from './transfers/transfers.ts';
 

@@ -5,11 +5,11 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 import { lockLedger } from './ledger/journal.ts';
-import { createDashboardUrl, startPayeeOnboarding } from './payee-accounts.ts';
 import { requestPayeeChange } from './payee-changes/payee-changes.ts';
 import { canStartOnboarding, hasHadWayToBePaid } from './payee-changes/read-payee-changes.ts';
-import { refreshOnboardingStatus } from './payee-status.ts';
-import { getAssociationPayeeId, getPayee, saveBankgiro } from './payees.ts';
+import { createDashboardUrl, startPayeeOnboarding } from './payees/payee-accounts.ts';
+import { refreshOnboardingStatus } from './payees/payee-status.ts';
+import { getAssociationPayeeId, getPayee, saveBankgiro } from './payees/payees.ts';
 import { getReturnUrl } from './return-page.ts';
 
 export async function getPaymentSettings(

@@ -12,8 +12,8 @@ import {
 } from './invoices/invoice-events.ts';
 import { getInvoiceForUpdate } from './invoices/invoices.ts';
 import { acceptsCard } from './invoices/read-invoices.ts';
-import { getChargedAccountId } from './payee-accounts.ts';
-import { assertPayeeCanBePaid } from './payees.ts';
+import { getChargedAccountId } from './payees/payee-accounts.ts';
+import { assertPayeeCanBePaid } from './payees/payees.ts';
 import { findPendingPayment, type PaymentRow } from './payments.ts';
 import { requestTransfer } from './transfers/transfers.ts';
 

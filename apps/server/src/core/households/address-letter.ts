@@ -1,6 +1,6 @@
 import type { Letter } from '../../infrastructure/pdf/printed-document.ts';
 import type { EntryRow } from '../registers/read-entries.ts';
-import type { ApartmentRow } from './apartments.ts';
+import type { ApartmentRow } from './apartments/apartments.ts';
 import { householdsTranslations } from './translations.ts';
 
 export type LetterApartment = ApartmentRow & { associationName: string };

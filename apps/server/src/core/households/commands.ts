@@ -8,7 +8,7 @@ import {
 } from '../../infrastructure/cli/arguments.ts';
 import { runCommand } from '../../infrastructure/cli/run-command.ts';
 import { getOperatorActor } from '../associations/operator.ts';
-import { importApartments } from './import-apartments.ts';
+import { importApartments } from './apartments/import-apartments.ts';
 
 export function registerHouseholdsCommands(program: Command): void {
   program

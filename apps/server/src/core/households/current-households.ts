@@ -12,7 +12,7 @@ import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { matchSearch } from '../../infrastructure/database/search.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { getApartmentRow } from './apartments.ts';
+import { getApartmentRow } from './apartments/apartments.ts';
 import { lockHousehold, selectMemberCount } from './household.ts';
 import { hasAccessOn, hasNotMovedOutBy } from './occupancy.ts';
 

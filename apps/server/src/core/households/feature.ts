@@ -1,9 +1,9 @@
 import type { FeatureDefinition } from '../features/feature-definition.ts';
 import { listHouseholdsBoardTasks } from './board-tasks.ts';
+import { revokeHouseholdInvites, revokeMemberInvites } from './invites/revoke-invites.ts';
 import { registerHouseholdsJobs } from './jobs.ts';
 import { recordLastMember } from './last-member.ts';
 import { householdsPersonalDataRules } from './personal-data.ts';
-import { revokeHouseholdInvites, revokeMemberInvites } from './revoke-invites.ts';
 import { registerHouseholdsRoutes } from './routes.ts';
 
 export const householdsFeature: FeatureDefinition = {

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../dependencies.ts';
-import { sendInviteMail, sendInviteMailJob } from './personal-invites.ts';
+import { sendInviteMail, sendInviteMailJob } from './invites/personal-invites.ts';
 
 export async function registerHouseholdsJobs(dependencies: Dependencies): Promise<void> {
   await dependencies.jobQueue.registerJob(sendInviteMailJob, ({ inviteId }) =>

@@ -22,23 +22,27 @@ import {
 } from '@brf/contract/core/households';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { getApartment, listApartments } from './apartments.ts';
-import { listCurrentHouseholds } from './current-households.ts';
+import { getApartment, listApartments } from './apartments/apartments.ts';
 import {
   createApartment,
   deleteApartment,
   updateApartment,
   updateApartmentDetails,
-} from './edit-apartments.ts';
-import { listEntrances } from './entrances.ts';
+} from './apartments/edit-apartments.ts';
+import { listEntrances } from './apartments/entrances.ts';
+import { importApartments } from './apartments/import-apartments.ts';
+import { listCurrentHouseholds } from './current-households.ts';
 import { getHousehold } from './household.ts';
-import { importApartments } from './import-apartments.ts';
-import { createInviteLetters } from './invite-letters.ts';
-import { createApartmentInvite, createHouseholdInvite, revokeInvite } from './invites.ts';
-import { registerJoinPage } from './join-page.ts';
-import { answerJoinRequest, listJoinRequests, listOwnJoinRequests } from './join-requests.ts';
-import { sendInviteMails } from './personal-invites.ts';
-import { redeemInvite } from './redeem-invite.ts';
+import { createInviteLetters } from './invites/invite-letters.ts';
+import { createApartmentInvite, createHouseholdInvite, revokeInvite } from './invites/invites.ts';
+import { registerJoinPage } from './invites/join-page.ts';
+import {
+  answerJoinRequest,
+  listJoinRequests,
+  listOwnJoinRequests,
+} from './invites/join-requests.ts';
+import { sendInviteMails } from './invites/personal-invites.ts';
+import { redeemInvite } from './invites/redeem-invite.ts';
 
 export function registerHouseholdsRoutes(router: Router, dependencies: Dependencies): void {
   router.registerRoute(listCurrentHouseholdsEndpoint, ({ actor, input }) =>

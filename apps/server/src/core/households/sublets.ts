@@ -14,7 +14,7 @@ import type { QueryValue } from '../../infrastructure/database/precompile-query.
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { HouseholdActor, MemberActor } from '../../infrastructure/http/actor.ts';
 import { insertEntry } from '../registers/save-entries.ts';
-import { getApartmentRow } from './apartments.ts';
+import { getApartmentRow } from './apartments/apartments.ts';
 import type { EndedHousehold } from './household-succession.ts';
 import { selectMemberCount } from './household.ts';
 import { hasAccessOn } from './occupancy.ts';

@@ -4,7 +4,7 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
-import { lockApartments } from '../households/save-apartments.ts';
+import { lockApartments } from '../households/apartments/save-apartments.ts';
 
 /**
  * Runs `applyChange` under the association's apartment lock. It returns the number of the apartment

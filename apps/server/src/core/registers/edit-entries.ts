@@ -13,7 +13,7 @@ import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { assertSameContent, assertVersion } from '../../infrastructure/write-conflicts.ts';
 import { updateMembership } from '../accounts/memberships.ts';
 import { getHousehold } from '../households/household.ts';
-import { revokePersonalInvites } from '../households/revoke-invites.ts';
+import { revokePersonalInvites } from '../households/invites/revoke-invites.ts';
 import { changeRegister } from './change-register.ts';
 import { assertSharesWithinWhole } from './ownership-shares.ts';
 import { getEditableEntry, selectEntries } from './read-entries.ts';

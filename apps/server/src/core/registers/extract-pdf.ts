@@ -11,7 +11,11 @@ import type { FileResponse } from '../../infrastructure/http/router.ts';
 import type { Block, Report } from '../../infrastructure/pdf/printed-document.ts';
 import { renderPdf } from '../../infrastructure/pdf/render-pdf.ts';
 import { getLetterSender } from '../associations/letter-sender.ts';
-import { getApartmentRow, selectApartments, type ApartmentRow } from '../households/apartments.ts';
+import {
+  getApartmentRow,
+  selectApartments,
+  type ApartmentRow,
+} from '../households/apartments/apartments.ts';
 import { computeEffectiveShare } from './ownership-shares.ts';
 import { selectPledges, type PledgeRow } from './pledges.ts';
 import { selectOwners, type EntryRow } from './read-entries.ts';

@@ -4,9 +4,9 @@ import { MAX_PREVIEW_CHANGE_COUNT, type ApartmentImport } from '@brf/contract/co
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { PersonKind } from '../../infrastructure/database/schema.generated.ts';
-import { normaliseApartmentNumber } from '../households/apartment-number.ts';
-import { selectApartments } from '../households/apartments.ts';
-import { revokePersonalInvites } from '../households/revoke-invites.ts';
+import { normaliseApartmentNumber } from '../households/apartments/apartment-number.ts';
+import { selectApartments } from '../households/apartments/apartments.ts';
+import { revokePersonalInvites } from '../households/invites/revoke-invites.ts';
 import type { EntryRow } from './read-entries.ts';
 
 export interface ImportedOwner {

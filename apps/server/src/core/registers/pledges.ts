@@ -11,7 +11,7 @@ import type { Database } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { assertSameContent, assertVersion } from '../../infrastructure/write-conflicts.ts';
-import { getApartmentRow } from '../households/apartments.ts';
+import { getApartmentRow } from '../households/apartments/apartments.ts';
 import { changeRegister } from './change-register.ts';
 
 export type PledgeRow = Selectable<DB['pledges']>;

@@ -10,7 +10,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { DB, HouseholdRelation } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { getApartmentRow } from '../households/apartments.ts';
+import { getApartmentRow } from '../households/apartments/apartments.ts';
 import { getHousehold } from '../households/household.ts';
 import { hasNotMovedOutBy } from '../households/occupancy.ts';
 import { computeEffectiveShare } from './ownership-shares.ts';

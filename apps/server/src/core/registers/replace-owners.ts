@@ -3,7 +3,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { matchAnyId } from '../../infrastructure/database/match-any-id.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
-import { revokePersonalInvites } from '../households/revoke-invites.ts';
+import { revokePersonalInvites } from '../households/invites/revoke-invites.ts';
 import { selectEntries, type EntryRow } from './read-entries.ts';
 import { deleteEntries, insertEntry, type NewEntry } from './save-entries.ts';
 

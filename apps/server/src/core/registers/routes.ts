@@ -23,7 +23,7 @@ import {
 } from '@brf/contract/core/registers';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { createPersonalInvite } from '../households/personal-invites.ts';
+import { createPersonalInvite } from '../households/invites/personal-invites.ts';
 import {
   createRegisterEntry,
   deleteRegisterEntry,

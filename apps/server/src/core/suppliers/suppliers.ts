@@ -8,7 +8,7 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
 import { assertSameContent, assertVersion } from '../../infrastructure/write-conflicts.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
-import { createPayee, renamePayee } from '../billing/payees.ts';
+import { createPayee, renamePayee } from '../billing/payees/payees.ts';
 import { deletePageLinks } from '../page-links/page-links.ts';
 import {
   editSupplier,

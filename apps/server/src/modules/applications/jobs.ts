@@ -2,7 +2,7 @@ import { dateSchema, idSchema } from '@brf/contract/values/fields';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { selectLocalDate } from '../../core/associations/local-date.ts';
-import { lockApartments } from '../../core/households/save-apartments.ts';
+import { lockApartments } from '../../core/households/apartments/save-apartments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { defineJob, defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
 import { syncSubletFees } from './requests/sublet-fees.ts';

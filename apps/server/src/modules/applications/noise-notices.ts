@@ -8,7 +8,7 @@ import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoin
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { deleteDeliveries, deliverNotices } from '../../core/delivery/deliver-notices.ts';
 import { createPlainContent } from '../../core/delivery/notice.ts';
-import { getApartmentRow } from '../../core/households/apartments.ts';
+import { getApartmentRow } from '../../core/households/apartments/apartments.ts';
 import { lockHousehold } from '../../core/households/household.ts';
 import { hasAccessOn } from '../../core/households/occupancy.ts';
 import { deleteNotifications } from '../../core/notifications/notification-sources.ts';

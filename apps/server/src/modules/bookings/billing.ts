@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { addBillingItems } from '../../core/billing/billing-items.ts';
-import { cancelBillingItem } from '../../core/billing/cancel-billing-item.ts';
 import {
   createInvoice,
   getInvoiceForUpdate,
   refundInvoice,
   voidInvoice,
 } from '../../core/billing/invoices/invoices.ts';
-import { assertPayeeCanBePaid, getAssociationPayeeId } from '../../core/billing/payees.ts';
+import { addBillingItems } from '../../core/billing/items/billing-items.ts';
+import { cancelBillingItem } from '../../core/billing/items/cancel-billing-item.ts';
+import { assertPayeeCanBePaid, getAssociationPayeeId } from '../../core/billing/payees/payees.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';

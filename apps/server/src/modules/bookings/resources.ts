@@ -10,7 +10,7 @@ import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { assertPayeeCanBePaid, getAssociationPayeeId } from '../../core/billing/payees.ts';
+import { assertPayeeCanBePaid, getAssociationPayeeId } from '../../core/billing/payees/payees.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {
   acquireTransactionLock,

@@ -9,7 +9,7 @@ import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { getApartmentRow } from '../../core/households/apartments.ts';
+import { getApartmentRow } from '../../core/households/apartments/apartments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatMonth } from '../../infrastructure/calendar.ts';
 import { acquireTransactionLock, type Database } from '../../infrastructure/database/database.ts';

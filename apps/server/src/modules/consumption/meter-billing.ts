@@ -4,7 +4,7 @@ import { formatAmount } from '@brf/contract/values/money';
 import { formatNumber } from '@brf/contract/values/numbers';
 import { sql } from 'kysely';
 import { selectLocalDate } from '../../core/associations/local-date.ts';
-import { syncComputedItems, type ComputedItem } from '../../core/billing/billing-items.ts';
+import { syncComputedItems, type ComputedItem } from '../../core/billing/items/billing-items.ts';
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatMonth } from '../../infrastructure/calendar.ts';

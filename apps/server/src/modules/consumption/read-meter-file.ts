@@ -1,8 +1,8 @@
 import { METER_UNITS, type ReadingKind } from '@brf/contract/modules/consumption';
 import { addMonths } from '@brf/contract/values/dates';
 import { createTextSchema } from '@brf/contract/values/fields';
-import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
-import { APARTMENT_NUMBER_COLUMN } from '../../core/households/read-apartment-file.ts';
+import { normaliseApartmentNumber } from '../../core/households/apartments/apartment-number.ts';
+import { APARTMENT_NUMBER_COLUMN } from '../../core/households/apartments/read-apartment-file.ts';
 import {
   createCellError,
   createValueError,

@@ -13,7 +13,7 @@ import {
   saveDocumentFields,
 } from '../../core/binder/save-documents.ts';
 import { attachFiles } from '../../core/files/files.ts';
-import { getApartmentRow } from '../../core/households/apartments.ts';
+import { getApartmentRow } from '../../core/households/apartments/apartments.ts';
 import { getOwnerHousehold } from '../../core/households/current-households.ts';
 import { deleteNotifications } from '../../core/notifications/notification-sources.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';

@@ -11,7 +11,7 @@ import type { Page } from '@brf/contract/protocol/pagination';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { openFile } from '../../core/files/files.ts';
-import { getApartmentRow } from '../../core/households/apartments.ts';
+import { getApartmentRow } from '../../core/households/apartments/apartments.ts';
 import { hasMovedOut } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';

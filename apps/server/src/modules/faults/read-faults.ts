@@ -19,7 +19,7 @@ import {
 } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { openFile } from '../../core/files/files.ts';
-import { getApartmentRow } from '../../core/households/apartments.ts';
+import { getApartmentRow } from '../../core/households/apartments/apartments.ts';
 import { selectHasApp } from '../../core/households/current-households.ts';
 import { isImpartialHandler } from '../../core/timelines/case-handlers.ts';
 import { selectParticipantName } from '../../core/timelines/participant-name.ts';

@@ -4,7 +4,11 @@ import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { addMonths } from '@brf/contract/values/dates';
 import { formatAmount } from '@brf/contract/values/money';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { addBillingItems, endBillingItems, isItemDue } from '../../core/billing/billing-items.ts';
+import {
+  addBillingItems,
+  endBillingItems,
+  isItemDue,
+} from '../../core/billing/items/billing-items.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';

@@ -1,8 +1,8 @@
 import type { LedgerAccount } from '@brf/contract/core/ledger';
 import { sql } from 'kysely';
 import { sumAmounts, takeAmounts } from '../../core/billing/amounts.ts';
-import { isItemDue, markItemsBilled } from '../../core/billing/billing-items.ts';
 import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
+import { isItemDue, markItemsBilled } from '../../core/billing/items/billing-items.ts';
 import { announceCorrection } from '../../core/billing/ledger/balance-notifications.ts';
 import { creditInvoice, getCreditableOre } from '../../core/billing/ledger/credit-notes.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -9,7 +9,7 @@ import {
   endBillingItems,
   isItemDue,
   type NewBillingItem,
-} from '../../core/billing/billing-items.ts';
+} from '../../core/billing/items/billing-items.ts';
 import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { assertMonthNotInvoiced, type NewFeeRate } from './fee-rates.ts';

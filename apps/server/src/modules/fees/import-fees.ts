@@ -2,7 +2,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { importFeesEndpoint } from '@brf/contract/modules/fees';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
+import { normaliseApartmentNumber } from '../../core/households/apartments/apartment-number.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { SpreadsheetImport } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';

@@ -6,7 +6,7 @@ import type {
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { isItemDue } from '../../core/billing/billing-items.ts';
+import { isItemDue } from '../../core/billing/items/billing-items.ts';
 import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

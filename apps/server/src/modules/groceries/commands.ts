@@ -11,8 +11,8 @@ import {
   type SpreadsheetOptions,
 } from '../../infrastructure/cli/arguments.ts';
 import { runCommand } from '../../infrastructure/cli/run-command.ts';
-import { importCatalogue } from './catalogue.ts';
-import { getStoreSettings, updateStoreSettings } from './store.ts';
+import { importCatalogue } from './catalogue/catalogue.ts';
+import { getStoreSettings, updateStoreSettings } from './store/store.ts';
 
 export function registerGroceriesCommands(program: Command): void {
   addSupplierCommand(program, 'import-catalogue', "replace a store's products")

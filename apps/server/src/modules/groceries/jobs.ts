@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
-import { cancelOverdueOrders } from './overdue-orders.ts';
-import { sendGroceryOrder, sendGroceryOrderJob } from './store-messages.ts';
+import { cancelOverdueOrders } from './orders/overdue-orders.ts';
+import { sendGroceryOrder, sendGroceryOrderJob } from './store/store-messages.ts';
 
 export const cancelOverdueOrdersJob = defineScheduledJob(
   'cancel-overdue-grocery-orders',

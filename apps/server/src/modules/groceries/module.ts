@@ -1,6 +1,6 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
-import { cancelAssociationOrders, cancelMemberOrders } from './cancel-order.ts';
 import { registerGroceriesJobs } from './jobs.ts';
+import { cancelAssociationOrders, cancelMemberOrders } from './orders/cancel-order.ts';
 import { listPendingGroceriesRecords } from './pending-records.ts';
 import { groceriesPersonalDataRules } from './personal-data.ts';
 import { registerGroceriesRoutes } from './routes.ts';

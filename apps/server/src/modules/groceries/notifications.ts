@@ -3,7 +3,7 @@ import { sendNotifications } from '../../core/notifications/send-notifications.t
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { formatLocalTime } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
-import type { GroceryOrderRow } from './orders.ts';
+import type { GroceryOrderRow } from './orders/orders.ts';
 import { groceriesTranslations } from './translations.ts';
 
 export async function notifyResident(

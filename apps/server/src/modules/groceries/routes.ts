@@ -18,15 +18,15 @@ import {
 import { refreshSupplierOnboarding } from '../../core/suppliers/onboarding.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { cancelGroceryOrder } from './cancel-order.ts';
-import { importCatalogue } from './catalogue.ts';
-import { createGroceryOrder } from './create-order.ts';
-import { disputeGroceryOrder } from './dispute-order.ts';
-import { getGroceryOrder, listGroceryOrders } from './orders.ts';
-import { listAvailableProducts, listProducts } from './products.ts';
-import { createOrderResult } from './read-order.ts';
-import { findStore, getAssociationStore, getStoreId, updateStoreSettings } from './store.ts';
-import { listOpenWindows } from './windows.ts';
+import { importCatalogue } from './catalogue/catalogue.ts';
+import { listAvailableProducts, listProducts } from './catalogue/products.ts';
+import { cancelGroceryOrder } from './orders/cancel-order.ts';
+import { createGroceryOrder } from './orders/create-order.ts';
+import { disputeGroceryOrder } from './orders/dispute-order.ts';
+import { getGroceryOrder, listGroceryOrders } from './orders/orders.ts';
+import { createOrderResult } from './orders/read-order.ts';
+import { findStore, getAssociationStore, getStoreId, updateStoreSettings } from './store/store.ts';
+import { listOpenWindows } from './store/windows.ts';
 
 export function registerGroceriesRoutes(router: Router, dependencies: Dependencies): void {
   const { database, clock } = dependencies;

@@ -1,6 +1,6 @@
 import { ApiError } from '@brf/contract/errors';
 import type { VisitPeriod, WindowFields } from '@brf/contract/modules/inspections';
-import { selectEntranceApartments } from '../../core/households/entrances.ts';
+import { selectEntranceApartments } from '../../core/households/apartments/entrances.ts';
 import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';

@@ -1,6 +1,6 @@
 import { DELETED_USER_NAME } from '@brf/contract/core/accounts';
 import type { SelectQueryBuilder } from 'kysely';
-import { renamePayee } from '../../core/billing/payees.ts';
+import { renamePayee } from '../../core/billing/payees/payees.ts';
 import type { TransferRow } from '../../core/billing/transfers/transfers.ts';
 import {
   type DataSubject,

@@ -15,7 +15,7 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
-import { getApartmentRow } from '../../core/households/apartments.ts';
+import { getApartmentRow } from '../../core/households/apartments/apartments.ts';
 import { selectHasApp, selectIsSublet } from '../../core/households/current-households.ts';
 import { hasMovedOut } from '../../core/households/occupancy.ts';
 import { isImpartialHandler, selectHandlers } from '../../core/timelines/case-handlers.ts';

@@ -5,7 +5,7 @@ import { getLocalDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { cancelLockedOrder } from './order-status.ts';
 import { canResidentCancel, lockServiceOrder, selectServiceOrders } from './orders.ts';
-import { endSeries } from './series.ts';
+import { endSeries } from './series/series.ts';
 
 /** Ends the series and cancels the orders whose `column` is `id`, except work that may have been carried out. */
 async function cancelOpenOrders(

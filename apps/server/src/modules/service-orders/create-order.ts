@@ -8,7 +8,7 @@ import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { addDays } from '@brf/contract/values/dates';
 import { computeLabourOre, hasDeductionAge } from '@brf/contract/values/tax-deduction';
-import { assertPayeeCanBePaid } from '../../core/billing/payees.ts';
+import { assertPayeeCanBePaid } from '../../core/billing/payees/payees.ts';
 import { getCustomer } from '../../core/suppliers/customer.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
@@ -16,10 +16,10 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { HouseholdActor } from '../../infrastructure/http/actor.ts';
 import { hashCode } from '../../infrastructure/secrets.ts';
 import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
+import { priceWork } from './billing/pricing.ts';
 import { getServiceOrderRow, lockUserOrders, type ServiceOrderRow } from './orders.ts';
-import { priceWork } from './pricing.ts';
 import { getOfferedService, getServiceOrder, type ServiceOrderResult } from './read-orders.ts';
-import { scheduleUnsentOrderCheck, sendNewOrder } from './send-new-order.ts';
+import { scheduleUnsentOrderCheck, sendNewOrder } from './supplier/send-new-order.ts';
 
 const ORDERS_PER_USER = { name: 'service-orders-per-user', maxCountPerHour: 30 };
 

@@ -1,9 +1,9 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
 import { endOverdueServiceOrders } from './overdue-orders.ts';
-import { withdrawUnsentOrder, withdrawUnsentOrderJob } from './send-new-order.ts';
-import { sendQueuedServiceOrder, sendServiceOrderJob } from './supplier-messages.ts';
-import { orderAllDueVisits } from './visits.ts';
+import { orderAllDueVisits } from './series/visits.ts';
+import { withdrawUnsentOrder, withdrawUnsentOrderJob } from './supplier/send-new-order.ts';
+import { sendQueuedServiceOrder, sendServiceOrderJob } from './supplier/supplier-messages.ts';
 
 export const orderDueVisitsJob = defineScheduledJob('order-due-visits', '10 7 * * *');
 export const endOverdueServiceOrdersJob = defineScheduledJob(

@@ -8,7 +8,7 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { DB, ServiceCancelReason } from '../../infrastructure/database/schema.generated.ts';
 import { notifyResident, type ResidentEvent } from './notifications.ts';
 import { publishServiceOrderChange, type ServiceOrderRow } from './orders.ts';
-import { enqueueSupplierMessage } from './supplier-messages.ts';
+import { enqueueSupplierMessage } from './supplier/supplier-messages.ts';
 
 /** A revision keeps an order `quoted`, and a chargeback makes a `paid` one `done` again. */
 const NEXT_STATUSES: Record<ServiceOrderStatus, ServiceOrderStatus[]> = {

@@ -6,7 +6,7 @@ import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { cancelLockedOrder, updateServiceOrder } from './order-status.ts';
 import { getAnswerDueAt, lockServiceOrder, type ServiceOrderRow } from './orders.ts';
-import { enqueueSupplierMessage } from './supplier-messages.ts';
+import { enqueueSupplierMessage } from './supplier/supplier-messages.ts';
 
 /** Counted from the date of the work, or from the invoice's due date. */
 const REMINDER_DELAY_DAYS = 30;

@@ -11,6 +11,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { getStoredPrice, repriceOrder } from './billing/pricing.ts';
 import {
   canResidentCancel,
   canResidentDispute,
@@ -19,8 +20,7 @@ import {
   selectServiceOrders,
   type ServiceOrderRow,
 } from './orders.ts';
-import { getStoredPrice, repriceOrder } from './pricing.ts';
-import { findSeries } from './series.ts';
+import { findSeries } from './series/series.ts';
 
 export type ServiceOrderResult = EndpointResult<typeof getServiceOrderEndpoint>;
 

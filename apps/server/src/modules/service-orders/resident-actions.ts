@@ -3,11 +3,11 @@ import { DISPUTES_PER_USER, saveOrderMessage } from '../../core/suppliers/order-
 import type { Dependencies } from '../../dependencies.ts';
 import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { repriceOrder } from './billing/pricing.ts';
 import { cancelLockedOrder, updateServiceOrder } from './order-status.ts';
 import { canResidentCancel, canResidentDispute, lockServiceOrder } from './orders.ts';
-import { repriceOrder } from './pricing.ts';
-import { cancelSeries } from './series.ts';
-import { enqueueSupplierMessage } from './supplier-messages.ts';
+import { cancelSeries } from './series/series.ts';
+import { enqueueSupplierMessage } from './supplier/supplier-messages.ts';
 
 export async function acceptQuote(
   dependencies: Dependencies,

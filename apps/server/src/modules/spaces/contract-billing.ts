@@ -1,13 +1,13 @@
 import { addDays, addMonths } from '@brf/contract/values/dates';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
-import { isItemDue } from '../../core/billing/billing-items.ts';
+import { isItemDue } from '../../core/billing/items/billing-items.ts';
 import {
   endRecurringItems,
   loadFirstUninvoicedMonths,
   replaceFeeExtra,
   startRecurringItems,
   type RecurringItem,
-} from '../../core/billing/recurring-items.ts';
+} from '../../core/billing/items/recurring-items.ts';
 import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
 import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';

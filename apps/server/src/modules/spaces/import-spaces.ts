@@ -10,7 +10,7 @@ import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { addDays } from '@brf/contract/values/dates';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
-import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
+import { normaliseApartmentNumber } from '../../core/households/apartments/apartment-number.ts';
 import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';

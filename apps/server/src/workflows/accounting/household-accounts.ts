@@ -16,7 +16,7 @@ import { selectInvoiceSummaries } from '../../core/billing/invoices/read-invoice
 import { selectBalanceOre } from '../../core/billing/ledger/balance-notifications.ts';
 import { getDebtorHouseholdId } from '../../core/billing/ledger/revenue-entries.ts';
 import { getBankgiro, listStatement } from '../../core/billing/ledger/statement.ts';
-import { getApartmentRow } from '../../core/households/apartments.ts';
+import { getApartmentRow } from '../../core/households/apartments/apartments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';

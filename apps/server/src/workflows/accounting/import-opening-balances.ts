@@ -15,7 +15,7 @@ import { selectRetainedOre } from '../../core/billing/ledger/correct-payments.ts
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import { recordPayments, type NewPayment } from '../../core/billing/ledger/received-payments.ts';
 import { ledgerTranslations } from '../../core/billing/ledger/translations.ts';
-import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
+import { normaliseApartmentNumber } from '../../core/households/apartments/apartment-number.ts';
 import { isOccupyingOn } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';

@@ -1,7 +1,7 @@
 import { apartmentFieldsSchema } from '@brf/contract/core/households';
 import { formatAmount, MAX_AMOUNT_ORE } from '@brf/contract/values/money';
-import { normaliseApartmentNumber } from '../../core/households/apartment-number.ts';
-import { APARTMENT_NUMBER_COLUMN } from '../../core/households/read-apartment-file.ts';
+import { normaliseApartmentNumber } from '../../core/households/apartments/apartment-number.ts';
+import { APARTMENT_NUMBER_COLUMN } from '../../core/households/apartments/read-apartment-file.ts';
 import {
   createCellError,
   createValueError,

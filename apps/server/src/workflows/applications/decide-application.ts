@@ -12,7 +12,7 @@ import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { fileDocument, withdrawDocument } from '../../core/binder/save-documents.ts';
 import { deleteDeliveries, deliverNotices } from '../../core/delivery/deliver-notices.ts';
 import { uploadDocumentFile } from '../../core/files/upload-files.ts';
-import { lockApartments } from '../../core/households/save-apartments.ts';
+import { lockApartments } from '../../core/households/apartments/save-apartments.ts';
 import { selectOpenSublets } from '../../core/households/sublets.ts';
 import { deleteNotifications } from '../../core/notifications/notification-sources.ts';
 import type { Dependencies } from '../../dependencies.ts';

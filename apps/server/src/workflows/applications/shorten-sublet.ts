@@ -2,7 +2,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { shortenSubletEndpoint } from '@brf/contract/modules/applications';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { addDays } from '@brf/contract/values/dates';
-import { lockApartments } from '../../core/households/save-apartments.ts';
+import { lockApartments } from '../../core/households/apartments/save-apartments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { addApplicationEvent } from '../../modules/applications/requests/application-status.ts';

@@ -1,11 +1,11 @@
 import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { selectLocalDate } from '../../core/associations/local-date.ts';
+import { lockApartments } from '../../core/households/apartments/save-apartments.ts';
 import {
   markMoveOutCompleted,
   type EndedHousehold,
 } from '../../core/households/household-succession.ts';
 import { getHousehold } from '../../core/households/household.ts';
-import { lockApartments } from '../../core/households/save-apartments.ts';
 import { markSubletEnded, selectOpenSublets } from '../../core/households/sublets.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';

@@ -7,12 +7,12 @@ import type {
 import type { NotNull } from 'kysely';
 import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { getApartmentRow, type ApartmentRow } from '../../core/households/apartments.ts';
+import { getApartmentRow, type ApartmentRow } from '../../core/households/apartments/apartments.ts';
+import { lockApartments } from '../../core/households/apartments/save-apartments.ts';
 import { createSuccessor } from '../../core/households/household-succession.ts';
 import { getHousehold } from '../../core/households/household.ts';
-import { issueInvite } from '../../core/households/invites.ts';
+import { issueInvite } from '../../core/households/invites/invites.ts';
 import { notifyHousehold } from '../../core/households/notify-household.ts';
-import { lockApartments } from '../../core/households/save-apartments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';

@@ -5,9 +5,9 @@ import { revertBooking } from '../../modules/bookings/revoke-booking.ts';
 import {
   fulfilGroceryOrder,
   revertGroceryOrder,
-} from '../../modules/groceries/fulfil-grocery-order.ts';
+} from '../../modules/groceries/orders/fulfil-grocery-order.ts';
 import { fulfilSale, revertSale } from '../../modules/marketplace/sales/fulfil-sale.ts';
-import { serviceOrderFulfilment } from '../../modules/service-orders/fulfil-service-order.ts';
+import { serviceOrderFulfilment } from '../../modules/service-orders/billing/fulfil-service-order.ts';
 
 export const fulfilments: Record<InvoiceKind, Fulfilment> = {
   fee: { fulfilInvoice: null, revertFulfilment: null },

@@ -1,4 +1,4 @@
-import { notifyPayeeJob } from '../../core/billing/payee-notices.ts';
+import { notifyPayeeJob } from '../../core/billing/payees/payee-notices.ts';
 import { cancelPaymentJob } from '../../core/billing/payments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';

@@ -1,8 +1,8 @@
 import { associationInvoiceLink, paymentSettingsLink } from '@brf/contract/core/billing';
 import { saleLink, sellerAccountLink } from '@brf/contract/modules/marketplace/sales';
 import { formatAmount } from '@brf/contract/values/money';
-import type { PayeeNotice } from '../../core/billing/payee-notices.ts';
-import { getPayee } from '../../core/billing/payees.ts';
+import type { PayeeNotice } from '../../core/billing/payees/payee-notices.ts';
+import { getPayee } from '../../core/billing/payees/payees.ts';
 import {
   sendNotifications,
   type NewNotification,

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
-import { checkAccountJob } from '../../core/billing/payee-status.ts';
-import { getPaymentProvider } from '../../core/billing/payees.ts';
+import { checkAccountJob } from '../../core/billing/payees/payee-status.ts';
+import { getPaymentProvider } from '../../core/billing/payees/payees.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { registerWebhook } from '../../infrastructure/http/webhooks.ts';
 import {

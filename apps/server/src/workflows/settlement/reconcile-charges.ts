@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { recordBankPayout } from '../../core/billing/ledger/bank-payouts.ts';
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
-import { saveAccountCursor } from '../../core/billing/payee-accounts.ts';
-import { callProvider } from '../../core/billing/payees.ts';
+import { saveAccountCursor } from '../../core/billing/payees/payee-accounts.ts';
+import { callProvider } from '../../core/billing/payees/payees.ts';
 import { executeTransferJob } from '../../core/billing/transfers/transfers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../infrastructure/clock.ts';

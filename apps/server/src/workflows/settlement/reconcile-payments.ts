@@ -1,5 +1,5 @@
 import type { NotNull } from 'kysely';
-import { callProvider } from '../../core/billing/payees.ts';
+import { callProvider } from '../../core/billing/payees/payees.ts';
 import { recordFailure } from '../../core/billing/provider-payments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../infrastructure/clock.ts';

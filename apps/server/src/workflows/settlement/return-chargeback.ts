@@ -7,7 +7,7 @@ import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
 import { saveAllocations } from '../../core/billing/ledger/allocations.ts';
 import { revertRefundNote } from '../../core/billing/ledger/credit-notes.ts';
 import { coverRefunds } from '../../core/billing/ledger/provider-entries.ts';
-import { notifyPayeeJob } from '../../core/billing/payee-notices.ts';
+import { notifyPayeeJob } from '../../core/billing/payees/payee-notices.ts';
 import type { PaymentRow } from '../../core/billing/payments.ts';
 import { markChargebacksReturned } from '../../core/billing/transfers/external-refunds.ts';
 import { requestTransfer, restorePayout } from '../../core/billing/transfers/transfers.ts';

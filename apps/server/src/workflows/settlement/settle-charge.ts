@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { sumAmounts } from '../../core/billing/amounts.ts';
 import { publishInvoiceChange } from '../../core/billing/invoices/invoice-events.ts';
 import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
-import { callProvider } from '../../core/billing/payees.ts';
+import { callProvider } from '../../core/billing/payees/payees.ts';
 import { findProviderPayment, type PaymentRow } from '../../core/billing/payments.ts';
 import { findChargedBackOre, saveDispute } from '../../core/billing/transfers/disputes.ts';
 import { recordExternalRefund } from '../../core/billing/transfers/external-refunds.ts';

@@ -10,7 +10,7 @@ import {
 } from '../../core/billing/invoices/invoices.ts';
 import { saveAllocations } from '../../core/billing/ledger/allocations.ts';
 import { postProviderPayment } from '../../core/billing/ledger/provider-entries.ts';
-import { callProvider } from '../../core/billing/payees.ts';
+import { callProvider } from '../../core/billing/payees/payees.ts';
 import { findProviderPayment, type PaymentRow } from '../../core/billing/payments.ts';
 import { recordPaymentFee } from '../../core/billing/provider-fees.ts';
 import {

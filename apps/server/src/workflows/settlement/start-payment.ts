@@ -2,8 +2,8 @@ import { getRemainingOre } from '@brf/contract/core/billing';
 import { ApiError, hasErrorCode } from '@brf/contract/errors';
 import type { InvoiceRow } from '../../core/billing/invoices/invoice-events.ts';
 import { getInvoice, type InvoiceResult } from '../../core/billing/invoices/read-invoices.ts';
-import { checkAccountJob } from '../../core/billing/payee-status.ts';
-import { callProvider } from '../../core/billing/payees.ts';
+import { checkAccountJob } from '../../core/billing/payees/payee-status.ts';
+import { callProvider } from '../../core/billing/payees/payees.ts';
 import { findPendingPayment, type PaymentRow } from '../../core/billing/payments.ts';
 import {
   findOrCreatePendingPayment,

@@ -4,10 +4,10 @@ import { addDays } from '@brf/contract/values/dates';
 import type { createSubletEndpoint, setSubletEndEndpoint } from '@brf/contract/workflows/sublets';
 import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { getApartmentRow } from '../../core/households/apartments.ts';
+import { getApartmentRow } from '../../core/households/apartments/apartments.ts';
+import { lockApartments } from '../../core/households/apartments/save-apartments.ts';
 import { notifyHousehold } from '../../core/households/notify-household.ts';
 import { isOccupyingOn } from '../../core/households/occupancy.ts';
-import { lockApartments } from '../../core/households/save-apartments.ts';
 import {
   insertSublet,
   markSubletEnded,

@@ -1,8 +1,8 @@
 import { getSupplier } from '../../core/suppliers/read-suppliers.ts';
 import { resendOpenOrdersJob } from '../../core/suppliers/send-order.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { resendGroceryOrders } from '../../modules/groceries/store-messages.ts';
-import { resendServiceOrders } from '../../modules/service-orders/supplier-messages.ts';
+import { resendGroceryOrders } from '../../modules/groceries/store/store-messages.ts';
+import { resendServiceOrders } from '../../modules/service-orders/supplier/supplier-messages.ts';
 
 export async function registerSupplierUpdatesJobs(dependencies: Dependencies): Promise<void> {
   await dependencies.jobQueue.registerJob(resendOpenOrdersJob, ({ supplierId }) =>

@@ -15,22 +15,22 @@ import type { OrderDescription } from '../../core/suppliers/send-order.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';
 import { parseInput } from '../../infrastructure/http/parse-input.ts';
+import { getGroceryOrder } from '../../modules/groceries/orders/orders.ts';
 import {
   applyGroceryOrderUpdate,
   listStoreTransitions,
-} from '../../modules/groceries/apply-store-update.ts';
-import { getGroceryOrder } from '../../modules/groceries/orders.ts';
-import { describeGroceryOrder } from '../../modules/groceries/store-messages.ts';
+} from '../../modules/groceries/store/apply-store-update.ts';
+import { describeGroceryOrder } from '../../modules/groceries/store/store-messages.ts';
+import { getServiceOrderRow } from '../../modules/service-orders/orders.ts';
+import { findSeries } from '../../modules/service-orders/series/series.ts';
 import {
   applyServiceOrderUpdate,
   listSupplierActions,
-} from '../../modules/service-orders/apply-supplier-update.ts';
+} from '../../modules/service-orders/supplier/apply-supplier-update.ts';
 import {
   describeServiceOrder,
   loadOrderDetails,
-} from '../../modules/service-orders/describe-order.ts';
-import { getServiceOrderRow } from '../../modules/service-orders/orders.ts';
-import { findSeries } from '../../modules/service-orders/series.ts';
+} from '../../modules/service-orders/supplier/describe-order.ts';
 import { supplierUpdatesTranslations } from './translations.ts';
 
 const MISSING_FIELD_PREFIX = 'missing:';

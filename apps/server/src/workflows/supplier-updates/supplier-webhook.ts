@@ -10,9 +10,9 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { HeavyRequestLimiter } from '../../infrastructure/http/heavy-request-limiter.ts';
 import { parseInput } from '../../infrastructure/http/parse-input.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
-import { applyGroceryOrderUpdate } from '../../modules/groceries/apply-store-update.ts';
-import { applyCatalogueUpdate } from '../../modules/groceries/catalogue.ts';
-import { applyServiceOrderUpdate } from '../../modules/service-orders/apply-supplier-update.ts';
+import { applyCatalogueUpdate } from '../../modules/groceries/catalogue/catalogue.ts';
+import { applyGroceryOrderUpdate } from '../../modules/groceries/store/apply-store-update.ts';
+import { applyServiceOrderUpdate } from '../../modules/service-orders/supplier/apply-supplier-update.ts';
 
 type WebhookRequest = FastifyRequest<{ Body: Buffer | undefined }>;
 

@@ -2,8 +2,8 @@ import { addDays } from '@brf/contract/values/dates';
 import { sql, type NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
-import { syncComputedItems, type ComputedItem } from '../billing-items.ts';
 import { getBillingSettings } from '../billing-settings.ts';
+import { syncComputedItems, type ComputedItem } from '../items/billing-items.ts';
 import { billingTranslations } from '../translations.ts';
 
 const STATUTORY_MARGIN_PERCENT = 8;

@@ -16,7 +16,7 @@ import {
   isAssociationInvoice,
 } from '../ledger/revenue-entries.ts';
 import { settleBalances } from '../ledger/settle-balances.ts';
-import { getAssociationPayeeId } from '../payees.ts';
+import { getAssociationPayeeId } from '../payees/payees.ts';
 import { deliverInvoices } from './deliver-invoices.ts';
 import { publishBulkInvoiceChange, type InvoiceRow } from './invoice-events.ts';
 import { createInvoiceOcr } from './ocr.ts';

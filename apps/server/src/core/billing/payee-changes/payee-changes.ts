@@ -6,8 +6,8 @@ import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { AdminOrOperator, MemberActor } from '../../../infrastructure/http/actor.ts';
 import { recordAuditEvent } from '../../audit-log/record-audit-event.ts';
 import { lockLedger } from '../ledger/journal.ts';
-import { replacePayoutAccount } from '../payee-accounts.ts';
-import { saveBankgiro } from '../payees.ts';
+import { replacePayoutAccount } from '../payees/payee-accounts.ts';
+import { saveBankgiro } from '../payees/payees.ts';
 import { announcePayeeChange } from './announce-payee-change.ts';
 import { canApproveChange, selectPayeeChanges, type PayeeChangeRow } from './read-payee-changes.ts';
 

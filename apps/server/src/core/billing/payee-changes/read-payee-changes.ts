@@ -11,7 +11,7 @@ import {
   type BoardTask,
   type BoardTaskContext,
 } from '../../features/board-tasks.ts';
-import { getAssociationPayeeId, getPayee } from '../payees.ts';
+import { getAssociationPayeeId, getPayee } from '../payees/payees.ts';
 import { payeeChangesTranslations } from './translations.ts';
 
 export type PayeeChangeRow = Selectable<DB['payeeChanges']> & { requesterName: string };

@@ -3,7 +3,7 @@ import type { Database, Transaction } from '../../../infrastructure/database/dat
 import type { ProviderDispute } from '../../../integrations/payment-provider/payment-provider.ts';
 import type { InvoiceRow } from '../invoices/invoice-events.ts';
 import { postFee } from '../ledger/provider-entries.ts';
-import { notifyPayeeJob } from '../payee-notices.ts';
+import { notifyPayeeJob } from '../payees/payee-notices.ts';
 import type { PaymentRow } from '../payments.ts';
 
 const STATUS_ORDER: ProviderDispute['status'][] = ['open', 'lost', 'won'];

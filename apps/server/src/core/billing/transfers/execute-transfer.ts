@@ -9,8 +9,8 @@ import {
 import { publishInvoiceChange } from '../invoices/invoice-events.ts';
 import { getInvoiceForUpdate } from '../invoices/invoices.ts';
 import { postRefund } from '../ledger/provider-entries.ts';
-import { getHeldAccountId } from '../payee-accounts.ts';
-import { getPaymentProvider } from '../payees.ts';
+import { getHeldAccountId } from '../payees/payee-accounts.ts';
+import { getPaymentProvider } from '../payees/payees.ts';
 import { recordFailedRefund } from './refund-results.ts';
 import { adjustSentPayout, reportFailedTransfer } from './transfers.ts';
 

@@ -8,7 +8,7 @@ import type { Page } from '@brf/contract/protocol/pagination';
 import { addDays } from '@brf/contract/values/dates';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { openFile } from '../../../core/files/files.ts';
-import { getApartmentRow } from '../../../core/households/apartments.ts';
+import { getApartmentRow } from '../../../core/households/apartments/apartments.ts';
 import { isImpartialHandler } from '../../../core/timelines/case-handlers.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';

@@ -1,5 +1,5 @@
 import type { NotNull } from 'kysely';
-import { syncComputedItems } from '../../../core/billing/billing-items.ts';
+import { syncComputedItems } from '../../../core/billing/items/billing-items.ts';
 import { lockLedger } from '../../../core/billing/ledger/journal.ts';
 import type { AssociationDay } from '../../../core/timelines/case-handlers.ts';
 import type { Database, Transaction } from '../../../infrastructure/database/database.ts';

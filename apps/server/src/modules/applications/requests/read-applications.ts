@@ -9,7 +9,7 @@ import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { getApartmentRow } from '../../../core/households/apartments.ts';
+import { getApartmentRow } from '../../../core/households/apartments/apartments.ts';
 import { selectHasApp } from '../../../core/households/current-households.ts';
 import { hasMovedOut } from '../../../core/households/occupancy.ts';
 import { isImpartialHandler } from '../../../core/timelines/case-handlers.ts';

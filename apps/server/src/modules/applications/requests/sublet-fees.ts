@@ -1,6 +1,6 @@
 import { addMonths } from '@brf/contract/values/dates';
 import { sql, type NotNull } from 'kysely';
-import { syncComputedItems, type ComputedItem } from '../../../core/billing/billing-items.ts';
+import { syncComputedItems, type ComputedItem } from '../../../core/billing/items/billing-items.ts';
 import { lockLedger } from '../../../core/billing/ledger/journal.ts';
 import type { AssociationDay } from '../../../core/timelines/case-handlers.ts';
 import { formatMonth } from '../../../infrastructure/calendar.ts';

@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { normaliseApartmentNumber } from '../../../core/households/apartment-number.ts';
+import { normaliseApartmentNumber } from '../../../core/households/apartments/apartment-number.ts';
 import { lockHousehold } from '../../../core/households/household.ts';
 import { hasAccessOn } from '../../../core/households/occupancy.ts';
 import type { Dependencies } from '../../../dependencies.ts';

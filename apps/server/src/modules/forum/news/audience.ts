@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { selectLocalDate } from '../../../core/associations/local-date.ts';
 import { previewDelivery } from '../../../core/delivery/delivery-report.ts';
 import type { Addressees } from '../../../core/delivery/notice.ts';
-import { selectEntranceApartments } from '../../../core/households/entrances.ts';
+import { selectEntranceApartments } from '../../../core/households/apartments/entrances.ts';
 import { hasAccessOn } from '../../../core/households/occupancy.ts';
 import { selectOwners } from '../../../core/registers/read-entries.ts';
 import type { Dependencies } from '../../../dependencies.ts';

@@ -1,7 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
-import { normaliseApartmentNumber } from '../../../core/households/apartment-number.ts';
+import { normaliseApartmentNumber } from '../../../core/households/apartments/apartment-number.ts';
 import { hasNotMovedOutBy } from '../../../core/households/occupancy.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';

@@ -1,7 +1,7 @@
 import { apartmentNumberSchema } from '@brf/contract/core/households';
 import { createTextSchema } from '@brf/contract/values/fields';
-import { normaliseApartmentNumber } from '../../../core/households/apartment-number.ts';
-import { APARTMENT_NUMBER_COLUMN } from '../../../core/households/read-apartment-file.ts';
+import { normaliseApartmentNumber } from '../../../core/households/apartments/apartment-number.ts';
+import { APARTMENT_NUMBER_COLUMN } from '../../../core/households/apartments/read-apartment-file.ts';
 import { parseCell } from '../../../infrastructure/spreadsheets/cells.ts';
 import { removeDuplicateRows } from '../../../infrastructure/spreadsheets/duplicate-rows.ts';
 import {

@@ -1,9 +1,9 @@
 import type { OnboardingStatus } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import { selectMemberName } from '../../../core/accounts/member-name.ts';
-import { startPayeeOnboarding } from '../../../core/billing/payee-accounts.ts';
-import { refreshOnboardingStatus } from '../../../core/billing/payee-status.ts';
-import { createPayee, getOnboardingStatus } from '../../../core/billing/payees.ts';
+import { startPayeeOnboarding } from '../../../core/billing/payees/payee-accounts.ts';
+import { refreshOnboardingStatus } from '../../../core/billing/payees/payee-status.ts';
+import { createPayee, getOnboardingStatus } from '../../../core/billing/payees/payees.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';

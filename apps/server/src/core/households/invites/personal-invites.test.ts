@@ -1,0 +1,81 @@
+import { getSessionEndpoint } from '@brf/contract/core/accounts';
+import { answerJoinRequestEndpoint, sendInviteMailsEndpoint } from '@brf/contract/core/households';
+import { expect, test } from 'vitest';
+import { listMails, runJobs } from '../../../../test/clients/control-client.ts';
+import {
+  createTestAssociation,
+  createTestEmail,
+  createTestResident,
+  createTestUser,
+  redeemTestInvite,
+  type TestUser,
+} from '../../../../test/factories/members.ts';
+import {
+  createTestJoinRequest,
+  getTestRegister,
+  importTestRegister,
+} from '../../../../test/factories/registers.ts';
+import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
+
+await setUpTestServer();
+
+async function inviteOwnerByMail() {
+  const association = await createTestAssociation();
+  const email = createTestEmail();
+  await importTestRegister(association, ['Lägenhetsnummer;Namn;E-post', `7;Anna Ek;${email}`]);
+  await association.admin.apiClient.callEndpoint(sendInviteMailsEndpoint, {});
+  await runJobs();
+  const [mail] = await listMails(email);
+  return {
+    association,
+    invite: { code: String(mail.text.match(/\w{4}-\w{4}-\w{4}/)), apartmentNumber: '7' },
+  };
+}
+
+async function getHouseholdId({ apiClient }: TestUser) {
+  return (await apiClient.callEndpoint(getSessionEndpoint, {})).membership?.householdId;
+}
+
+test('an e-mailed invite links the account to the owner', async () => {
+  const { association, invite } = await inviteOwnerByMail();
+
+  const { membershipId } = await redeemTestInvite(await createTestUser(), invite);
+
+  expect((await getTestRegister(association, '7')).entries).toMatchObject([{ membershipId }]);
+});
+
+test('a repeated request sends no second e-mail', async () => {
+  const { association } = await inviteOwnerByMail();
+
+  expect(await association.admin.apiClient.callEndpoint(sendInviteMailsEndpoint, {})).toEqual({
+    mailCount: 0,
+  });
+});
+
+test("correcting an owner's address revokes the invite that went to the wrong one", async () => {
+  const { association, invite } = await inviteOwnerByMail();
+
+  await importTestRegister(association, [
+    'Lägenhetsnummer;Namn;E-post',
+    '7;Anna Ek;anna@example.com',
+  ]);
+
+  await expect(redeemTestInvite(await createTestUser(), invite)).rejects.toMatchObject({
+    code: 'INVITE_INVALID',
+  });
+});
+
+test('a newcomer whom the board invited has no access before approval', async () => {
+  const { newcomer } = await createTestJoinRequest(await createTestResident());
+
+  expect(await getHouseholdId(newcomer)).toBeUndefined();
+});
+
+test.each([true, false])('a newcomer joins only if isApproved, here %s', async (isApproved) => {
+  const resident = await createTestResident();
+  const { newcomer, requestId } = await createTestJoinRequest(resident);
+
+  await resident.apiClient.callEndpoint(answerJoinRequestEndpoint, { requestId, isApproved });
+
+  expect(await getHouseholdId(newcomer)).toBe(isApproved ? resident.householdId : undefined);
+});
