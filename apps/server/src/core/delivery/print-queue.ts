@@ -25,6 +25,7 @@ export interface LetterFilter {
 }
 
 interface LetterRow extends Known<WaitingLetter> {
+  sourceId: string;
   batchId: string | null;
   printedAt: Date | null;
   createdAt: Date;
@@ -76,7 +77,10 @@ export async function assertFilterExists(
   }
 }
 
-/** Excludes the letters to a household that has moved out, because someone else now has its door. */
+/**
+ * Excludes the letters that would reach someone else's door: those to a household that has moved out,
+ * and those without a postal address to one that has not moved in yet.
+ */
 export function selectWaitingLetters(
   database: Database,
   actor: Officer,
@@ -91,6 +95,7 @@ export function selectWaitingLetters(
     .select([
       'deliveries.id',
       'deliveries.createdAt',
+      'sourceId',
       'batchId',
       'printedAt',
       'apartmentNumber',
@@ -106,7 +111,8 @@ export function selectWaitingLetters(
     ])
     .where('channel', '=', 'letter')
     .where('status', '=', sql.lit('pending'))
-    .where((builder) => builder.not(hasMovedOut(builder.ref('households.id'), actor.today)));
+    .where((builder) => builder.not(hasMovedOut(builder.ref('households.id'), actor.today)))
+    .where((builder) => builder('startsOn', '<=', actor.today).or('postalAddress', '<>', ''));
   return database.selectFrom(letters.$castTo<LetterRow>().as('letters'));
 }
 
