@@ -1,8 +1,10 @@
 import { addDays } from '@brf/contract/values/dates';
 import { screen } from '@testing-library/react-native';
 import {
+  answerTestVisit,
   createTestVisit,
   getTestVisit,
+  listOwnTestVisits,
   VISIT_PERIOD,
 } from '../../../../server/test/factories/inspections.ts';
 import {
@@ -16,6 +18,12 @@ import { chooseOption, fillField, openTab, pressButton } from '../../../test/use
 setUpServer();
 
 const PERIOD = { ...VISIT_PERIOD, date: addDays(new Date().toISOString().slice(0, 10), 60) };
+
+async function openRounds() {
+  await openTab(/Board/);
+  await pressButton('Property');
+  await pressButton('Inspection rounds');
+}
 
 test('a resident answers from Home in three taps', async () => {
   const { resident, round } = await createTestVisit(PERIOD);
@@ -33,9 +41,7 @@ test('the board creates a round and records a paper answer', async () => {
   const association = await createTestAssociation({ modules: ['inspections'] });
   await createTestApartment(association);
   await renderApp(association.admin);
-  await openTab(/Board/);
-  await pressButton('Property');
-  await pressButton('Inspection rounds');
+  await openRounds();
 
   await pressButton('New round');
   await fillField('What is inspected', 'Radon');
@@ -47,4 +53,20 @@ test('the board creates a round and records a paper answer', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Recorded by the board')).toBeOnTheScreen();
+});
+
+test('one tap puts the missed apartments into a revisit', async () => {
+  const { association, resident } = await createTestVisit(PERIOD);
+  await answerTestVisit(resident, 'unavailable');
+  await renderApp(association.admin);
+  await openRounds();
+  await pressButton(/^Ventilation inspection/);
+
+  await pressButton('Book the revisit');
+
+  expect(await screen.findByText(/Revisit booked/)).toBeOnTheScreen();
+  expect(await listOwnTestVisits(resident)).toMatchObject([
+    { date: addDays(PERIOD.date, 7), answer: null },
+    { date: PERIOD.date, answer: 'unavailable' },
+  ]);
 });

@@ -21,13 +21,13 @@ import { joinDetails } from '../../i18n/join-details.ts';
 import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ActionMenu, type MenuAction } from '../../ui/buttons/action-menu.tsx';
-import { Button } from '../../ui/buttons/button.tsx';
 import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { Caption, Text } from '../../ui/content/text.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { ProgressBar } from '../../ui/feedback/progress-bar.tsx';
 import { Card, Column, Row } from '../../ui/layout.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import { RevisitCard } from './revisit-card.tsx';
 import { useFormatPeriod } from './visit-parts.tsx';
 
 function RoundMenu({ round }: { round: Round }): ReactNode {
@@ -116,7 +116,7 @@ export function RoundOverview({ round }: { round: Round }): ReactNode {
   const canManage = useHasAccess('manage_facilities');
   const setFinished = useEndpointMutation(setRoundFinishedEndpoint);
   const { id: roundId, status, linkStatus, waitingLetterCount } = round;
-  const missedCount = round.windows.reduce((sum, window) => sum + window.missedCount, 0);
+  const missedWindow = round.windows.find(({ missedCount }) => missedCount > 0);
   const hasStarted = round.firstDate <= today;
   return (
     <>
@@ -140,13 +140,7 @@ export function RoundOverview({ round }: { round: Round }): ReactNode {
           />
         </ListGroup>
       )}
-      {canManage && missedCount > 0 && (
-        <Button
-          variant="secondary"
-          label={t('inspections.planRevisit', { count: missedCount })}
-          onPress={() => navigation.navigate('Revisit', { roundId })}
-        />
-      )}
+      {canManage && missedWindow && <RevisitCard round={round} missedPeriod={missedWindow} />}
       {status === 'open' && round.lastDate <= today && (
         <ConfirmationButton
           variant="primary"

@@ -8,12 +8,13 @@ import { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { leaveHouseholdEndpoint, undoMoveOutEndpoint } from '@brf/contract/workflows/move-out';
 import { describe, expect, test } from 'vitest';
 import { runJobs, runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
-import { printTestLetters } from '../../../test/factories/delivery.ts';
+import { listTestLetters, printTestLetters } from '../../../test/factories/delivery.ts';
 import {
   answerTestVisit,
   createTestRound,
   createTestVisit,
   getInspectorUrl,
+  getTestRound,
   getTestVisit,
   listOwnTestVisits,
   moveTestRound,
@@ -28,6 +29,7 @@ import {
   createTestApartment,
   createTestAssociation,
   createTestHouseholdMember,
+  createTestResident,
   setTestModuleEnabled,
   type TestResident,
 } from '../../../test/factories/members.ts';
@@ -53,6 +55,44 @@ async function runRoundJob(job: { name: string }) {
 }
 
 const QUESTION_TITLE = 'Ventilation inspection: how do we get in?';
+
+describe('an apartment that is added to the register', () => {
+  test('joins the round, and its household is asked', async () => {
+    const { association } = await createTestVisit();
+    const neighbour = await createTestResident(association);
+
+    await runRoundJob(askHouseholdsJob);
+
+    expect(await listTitles(neighbour)).toEqual([QUESTION_TITLE]);
+  });
+
+  test('does not join a revisit', async () => {
+    const { association, resident, round } = await createTestVisit();
+    await answerTestVisit(resident, 'unavailable');
+    const revisit = await createTestRound(association, { previousRoundId: round.roundId });
+    await createTestResident(association);
+
+    await runRoundJob(askHouseholdsJob);
+
+    expect(await getTestRound(revisit)).toMatchObject({ visitCount: 1 });
+  });
+});
+
+describe('the letter to a subtenant who moves in on 4 February', () => {
+  test.each([
+    { time: '2027-02-03T08:00:00Z', letterCount: 0 },
+    { time: '2027-02-04T08:00:00Z', letterCount: 1 },
+  ])('has count $letterCount in the print queue at $time', async ({ time, letterCount }) => {
+    const association = await createTestAssociation({ modules: ['inspections'] });
+    await createTestSublet(await createTestResident(association), { startsOn: '2027-02-04' });
+    const round = await createTestRound(association);
+
+    await setServerTime(time);
+
+    expect(await listTestLetters(association)).toHaveLength(letterCount);
+    expect(await getTestRound(round)).toMatchObject({ waitingLetterCount: letterCount });
+  });
+});
 
 describe('asking', () => {
   test('a household with the app gets a notification, a Home task and a calendar entry', async () => {

@@ -7,16 +7,20 @@ import { defineJob, defineScheduledJob } from '../../infrastructure/jobs/job-que
 import { askHouseholds, remindHouseholds } from './ask-households.ts';
 import { sendInspectorMail, sendInspectorMailJob } from './inspector/links.ts';
 import { lockRound, selectActiveRounds } from './rounds.ts';
+import { addNewApartments } from './windows.ts';
 
-/** Asks the households that a move, a sublet or a lapsed consent has left without a question. */
+/** Asks the households that have no question after a move, a sublet, an ended consent or a new apartment. */
 export const askHouseholdsJob = defineScheduledJob('ask-inspection-households', '*/10 * * * *');
 export const remindHouseholdsJob = defineScheduledJob('remind-inspection-households', '0 9 * * *');
 
-const notifyRoundJob = defineJob(
-  'notify-inspection-round',
-  z.object({ associationId: idSchema, roundId: idSchema, sendsReminders: z.boolean() }),
-  { getGroupId: ({ associationId }) => associationId },
-);
+const roundPayloadSchema = z.object({
+  associationId: idSchema,
+  roundId: idSchema,
+  sendsReminders: z.boolean(),
+});
+const notifyRoundJob = defineJob('notify-inspection-round', roundPayloadSchema, {
+  getGroupId: ({ associationId }) => associationId,
+});
 
 async function enqueueRoundJobs(
   { database, clock, jobQueue }: Dependencies,
@@ -37,8 +41,30 @@ async function enqueueRoundJobs(
   await jobQueue.enqueueJobs(database, notifyRoundJob, payloads);
 }
 
+function notifyRound(
+  dependencies: Dependencies,
+  { associationId, roundId, sendsReminders }: z.infer<typeof roundPayloadSchema>,
+): Promise<void> {
+  return dependencies.database.transaction().execute(async (transaction) => {
+    const round = await lockRound(transaction, associationId, roundId);
+    const day = await selectActiveRounds(transaction, dependencies.clock.now())
+      .where('inspectionRounds.id', '=', roundId)
+      .executeTakeFirst();
+    if (day === undefined) {
+      return;
+    }
+    if (round.previousRoundId === null) {
+      await addNewApartments(transaction, day);
+    }
+    await askHouseholds(transaction, dependencies, day);
+    if (sendsReminders) {
+      await remindHouseholds(transaction, dependencies, day);
+    }
+  });
+}
+
 export async function registerInspectionsJobs(dependencies: Dependencies): Promise<void> {
-  const { database, clock, jobQueue } = dependencies;
+  const { jobQueue } = dependencies;
   await jobQueue.registerScheduledJob(askHouseholdsJob, () =>
     enqueueRoundJobs(dependencies, false),
   );
@@ -48,19 +74,5 @@ export async function registerInspectionsJobs(dependencies: Dependencies): Promi
   await jobQueue.registerJob(sendInspectorMailJob, (payload) =>
     sendInspectorMail(dependencies, payload),
   );
-  await jobQueue.registerJob(notifyRoundJob, ({ associationId, roundId, sendsReminders }) =>
-    database.transaction().execute(async (transaction) => {
-      await lockRound(transaction, associationId, roundId);
-      const day = await selectActiveRounds(transaction, clock.now())
-        .where('inspectionRounds.id', '=', roundId)
-        .executeTakeFirst();
-      if (day === undefined) {
-        return;
-      }
-      await askHouseholds(transaction, dependencies, day);
-      if (sendsReminders) {
-        await remindHouseholds(transaction, dependencies, day);
-      }
-    }),
-  );
+  await jobQueue.registerJob(notifyRoundJob, (payload) => notifyRound(dependencies, payload));
 }

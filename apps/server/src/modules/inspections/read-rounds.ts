@@ -5,11 +5,12 @@ import {
   type VisitFilter,
   type WindowFields,
 } from '@brf/contract/modules/inspections';
+import { hasAccess } from '@brf/contract/protocol/access';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
+import { selectWaitingLetters } from '../../core/delivery/print-queue.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { matchAnyId } from '../../infrastructure/database/match-any-id.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
@@ -76,15 +77,16 @@ export function listWindows(database: Database, roundId: string): Promise<Window
     .execute();
 }
 
-async function countWaitingLetters(
+async function countRoundLetters(
   database: Database,
-  associationId: string,
+  actor: MemberActor,
   sourceIds: string[],
 ): Promise<number> {
-  const { letterCount } = await database
-    .selectFrom('deliveries')
+  if (!hasAccess('manage_content', actor)) {
+    return 0;
+  }
+  const { letterCount } = await selectWaitingLetters(database, actor, {})
     .select(({ fn }) => fn.countAll<number>().as('letterCount'))
-    .where((builder) => builder.and({ associationId, channel: 'letter', status: 'pending' }))
     .where('sourceId', '=', matchAnyId(sourceIds))
     .executeTakeFirstOrThrow();
   return letterCount;
@@ -92,12 +94,12 @@ async function countWaitingLetters(
 
 export async function getRound(
   database: Database,
-  day: AssociationDay,
+  actor: MemberActor,
   roundId: string,
 ): Promise<Known<Round>> {
-  const round = await getRoundSummary(database, day.associationId, roundId);
+  const round = await getRoundSummary(database, actor.associationId, roundId);
   const windows = await listWindows(database, roundId);
-  const visits = await selectVisits(database, day)
+  const visits = await selectVisits(database, actor)
     .clearSelect()
     .select([
       'id',
@@ -126,7 +128,7 @@ export async function getRound(
     answeredCount: visits.filter(({ answer }) => answer !== null).length,
     inspectedCount: visits.filter(({ isInspected }) => isInspected).length,
     remarkCount: visits.filter(({ result }) => result === 'remark').length,
-    waitingLetterCount: await countWaitingLetters(database, day.associationId, sourceIds),
+    waitingLetterCount: await countRoundLetters(database, actor, sourceIds),
   };
 }
 
