@@ -87,3 +87,14 @@ export function formatDate(date: string, language: Language): string {
 export function formatMonth(month: string, language: Language): string {
   return monthFormats[language].format(new Date(`${month}-01`));
 }
+
+const clockFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** Returns `HH:mm`. */
+export function formatClockTime(time: Date, timeZone: string): string {
+  const format =
+    clockFormatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('sv-SE', { timeStyle: 'short', timeZone });
+  clockFormatsByTimeZone.set(timeZone, format);
+  return format.format(time);
+}

@@ -1,7 +1,8 @@
-import { sql, type NotNull, type Selectable } from 'kysely';
+import type { NotNull, Selectable, SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import { matchAnyId } from '../../infrastructure/database/match-any-id.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { defineJob, groupIdSchema } from '../../infrastructure/jobs/job-queue.ts';
 
@@ -15,14 +16,18 @@ export const cancelPaymentJob = defineJob(
   { getGroupId: ({ associationId }) => associationId },
 );
 
+/** The caller adds a filter that only provider payments match. */
+export function selectProviderPayments(
+  database: Database,
+): SelectQueryBuilder<DB, 'payments', PaymentRow> {
+  return database.selectFrom('payments').selectAll().$narrowType<{ invoiceId: NotNull }>();
+}
+
 export function findPendingPayment(
   database: Database,
   invoiceId: string,
 ): Promise<PaymentRow | undefined> {
-  return database
-    .selectFrom('payments')
-    .selectAll()
-    .$narrowType<{ invoiceId: NotNull }>()
+  return selectProviderPayments(database)
     .where('invoiceId', '=', invoiceId)
     .where('status', '=', 'pending')
     .executeTakeFirst();
@@ -32,10 +37,7 @@ export function findProviderPayment(
   database: Database,
   providerReference: string,
 ): Promise<PaymentRow | undefined> {
-  return database
-    .selectFrom('payments')
-    .selectAll()
-    .$narrowType<{ invoiceId: NotNull }>()
+  return selectProviderPayments(database)
     .where('providerReference', '=', providerReference)
     .executeTakeFirst();
 }
@@ -45,10 +47,7 @@ export function listAcceptedProviderPayments(
   database: Database,
   invoiceId: string,
 ): Promise<PaymentRow[]> {
-  return database
-    .selectFrom('payments')
-    .selectAll()
-    .$narrowType<{ invoiceId: NotNull }>()
+  return selectProviderPayments(database)
     .where('invoiceId', '=', invoiceId)
     .where('method', '=', 'provider')
     .where('status', '=', 'succeeded')
@@ -67,7 +66,7 @@ export async function cancelPendingPayments(
   const payments = await transaction
     .selectFrom('payments')
     .select(['id as paymentId', 'associationId'])
-    .where('invoiceId', '=', sql<string>`any(${invoiceIds})`)
+    .where('invoiceId', '=', matchAnyId(invoiceIds))
     .where('status', '=', 'pending')
     .execute();
   for (const payment of payments) {

@@ -1,6 +1,6 @@
-import {
-  type CurrentHousehold,
-  type listCurrentHouseholdsEndpoint,
+import type {
+  CurrentHousehold,
+  listCurrentHouseholdsEndpoint,
 } from '@brf/contract/core/current-households';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
@@ -12,6 +12,7 @@ import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { matchSearch } from '../../infrastructure/database/search.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import type { AssociationDay } from '../associations/local-date.ts';
 import { getApartmentRow } from './apartments/apartments.ts';
 import { lockHousehold, selectMemberCount } from './household.ts';
 import { hasAccessOn, hasNotMovedOutBy } from './occupancy.ts';
@@ -79,7 +80,7 @@ export async function lockCurrentHousehold(
 /** Returns the owner's household that has the apartment today, or the next one while it is vacant. */
 export function getOwnerHousehold(
   database: Database,
-  { associationId, today }: Pick<MemberActor, 'associationId' | 'today'>,
+  { associationId, today }: AssociationDay,
   apartmentId: string,
 ): Promise<{ id: string; startsOn: string; endsOn: string | null; apartmentNumber: string }> {
   return database

@@ -1,11 +1,11 @@
-import {
-  type getApartmentRegisterEndpoint,
-  type getRegisterEntryEndpoint,
-  type RegisterEntryFields,
+import type {
+  getApartmentRegisterEndpoint,
+  getRegisterEntryEndpoint,
+  RegisterEntryFields,
 } from '@brf/contract/core/registers';
 import { ApiError } from '@brf/contract/errors';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { DB, HouseholdRelation } from '../../infrastructure/database/schema.generated.ts';
@@ -81,6 +81,11 @@ export function selectEntries(database: Database, associationId: string): Entrie
   return database.selectFrom(entries.$castTo<EntryRow>().as('entries')).selectAll('entries');
 }
 
+/** True if the enclosing query's register entry lasts beyond `date`. */
+export function hasNotExitedBy(date: string): RawBuilder<boolean> {
+  return sql`(exit_date is null or exit_date > ${date})`;
+}
+
 /** Selects the owners on `date` and those who take over later. */
 export function selectCurrentAndFutureOwners(
   database: Database,
@@ -89,7 +94,7 @@ export function selectCurrentAndFutureOwners(
 ): EntriesQuery {
   return selectEntries(database, associationId)
     .where('relation', '=', 'owner')
-    .where((builder) => builder('exitDate', 'is', null).or('exitDate', '>', date));
+    .where(hasNotExitedBy(date));
 }
 
 /** Selects the association's legal members on `date`, one row per apartment that they own. */

@@ -1,7 +1,7 @@
 import type { RegisterEntryFields } from '@brf/contract/core/registers';
 import { ApiError } from '@brf/contract/errors';
-import { sql } from 'kysely';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import { matchAnyId } from '../../infrastructure/database/match-any-id.ts';
 import type { HouseholdRelation } from '../../infrastructure/database/schema.generated.ts';
 
 export interface NewEntry extends Partial<Omit<RegisterEntryFields, 'relation'>> {
@@ -45,12 +45,12 @@ export async function insertEntry(
 export async function deleteEntries(database: Database, entryIds: string[]): Promise<void> {
   const entries = await database
     .deleteFrom('householdPersons')
-    .where('id', '=', sql<string>`any(${entryIds})`)
+    .where('id', '=', matchAnyId(entryIds))
     .returning('personId')
     .execute();
   await database
     .deleteFrom('persons')
-    .where('id', '=', sql<string>`any(${entries.map(({ personId }) => personId)})`)
+    .where('id', '=', matchAnyId(entries.map(({ personId }) => personId)))
     .where((builder) =>
       builder.not(
         builder.exists(

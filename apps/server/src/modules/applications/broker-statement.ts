@@ -3,6 +3,7 @@ import { sharedTranslations } from '@brf/contract/translations';
 import { addMonths } from '@brf/contract/values/dates';
 import { formatAmount } from '@brf/contract/values/money';
 import { sql } from 'kysely';
+import { matchOverdueInvoices } from '../../core/billing/invoices/read-invoices.ts';
 import { isItemDue } from '../../core/billing/items/billing-items.ts';
 import { getApartmentRow, type ApartmentRow } from '../../core/households/apartments/apartments.ts';
 import { getOwnerHousehold } from '../../core/households/current-households.ts';
@@ -51,8 +52,7 @@ async function listFeeFields(
     .selectAll()
     .where('householdId', '=', householdId)
     .where('kind', '=', 'fee')
-    .where('status', '=', 'open')
-    .where('dueDate', '<', today)
+    .where(matchOverdueInvoices(today))
     .execute();
   const currentRate = rates.findLast(({ startMonth }) => startMonth <= month);
   const arrearsOre = overdueInvoices.reduce(

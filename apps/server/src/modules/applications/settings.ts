@@ -1,11 +1,11 @@
-import {
-  type ApplicationSettings,
-  type getApplicationSettingsEndpoint,
+import type {
+  ApplicationSettings,
+  getApplicationSettingsEndpoint,
 } from '@brf/contract/modules/applications';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { acquireTransactionLock, type Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

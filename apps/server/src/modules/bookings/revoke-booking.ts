@@ -2,13 +2,12 @@ import { addDays } from '@brf/contract/values/dates';
 import type { InvoiceRow } from '../../core/billing/invoices/invoice-events.ts';
 import { getCreditableOre } from '../../core/billing/ledger/credit-notes.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getInstant, getLocalDate } from '../../infrastructure/calendar.ts';
+import { formatClockTime, getInstant, getLocalDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { repayBooking } from './billing.ts';
 import { isBookingActive, selectBookings, type BookingRow } from './bookings.ts';
 import { lockBooking, releaseBooking, saveRelease } from './cancel-booking.ts';
 import { deliverBookingNotice } from './notifications.ts';
-import { formatClockTime } from './translations.ts';
 
 /** A night counts as used if the guest can stay until this time on its morning. */
 const NIGHT_END_TIME = '06:00';

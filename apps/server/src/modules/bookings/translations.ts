@@ -1,5 +1,5 @@
 import type { Language } from '@brf/contract/values/fields';
-import { formatLocalTime, getLocalDate } from '../../infrastructure/calendar.ts';
+import { formatClockTime, formatLocalTime, getLocalDate } from '../../infrastructure/calendar.ts';
 import type { Interval } from './slots/schedule.ts';
 
 const en = {
@@ -54,17 +54,6 @@ const sv: typeof en = {
 };
 
 export const bookingsTranslations = { en, sv };
-
-const clockFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
-
-/** Returns `HH:mm`. */
-export function formatClockTime(time: Date, timeZone: string): string {
-  const format =
-    clockFormatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('sv-SE', { timeStyle: 'short', timeZone });
-  clockFormatsByTimeZone.set(timeZone, format);
-  return format.format(time);
-}
 
 /** Returns `Mon 1 Feb, 18:00–19:00`, or both days if they differ. */
 export function formatInterval(

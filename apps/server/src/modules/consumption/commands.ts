@@ -1,6 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import type { Command } from 'commander';
 import { getOperatorActor } from '../../core/associations/operator.ts';
+import { getAssociation } from '../../core/associations/read-association.ts';
 import { deliverNotificationsJob } from '../../core/notifications/send-notifications.ts';
 import {
   createAssociationOption,
@@ -14,11 +15,7 @@ import { importMeterReadings } from './import-meter-readings.ts';
 
 /** An import can send leak alerts, which link to a screen that only an enabled module has. */
 async function assertConsumptionEnabled(database: Database, associationId: string): Promise<void> {
-  const { enabledModules } = await database
-    .selectFrom('associations')
-    .select('enabledModules')
-    .where('id', '=', associationId)
-    .executeTakeFirstOrThrow();
+  const { enabledModules } = await getAssociation(database, associationId);
   if (!enabledModules.includes('consumption')) {
     throw new ApiError('MODULE_DISABLED', { module: 'consumption' });
   }

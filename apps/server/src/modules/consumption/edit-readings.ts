@@ -1,9 +1,9 @@
 import { ApiError } from '@brf/contract/errors';
-import {
-  type ApartmentReadings,
-  type listMeterReadingsEndpoint,
-  type ReadingKind,
-  type setMeterReadingEndpoint,
+import type {
+  ApartmentReadings,
+  listMeterReadingsEndpoint,
+  ReadingKind,
+  setMeterReadingEndpoint,
 } from '@brf/contract/modules/consumption';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
@@ -12,13 +12,13 @@ import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { getApartmentRow } from '../../core/households/apartments/apartments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatMonth } from '../../infrastructure/calendar.ts';
-import { acquireTransactionLock, type Database } from '../../infrastructure/database/database.ts';
+import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { syncMeterItems } from './meter-billing.ts';
-import { saveReadings, THOUSANDTHS_PER_UNIT } from './readings.ts';
+import { lockReadings, saveReadings, THOUSANDTHS_PER_UNIT } from './readings.ts';
 
 type ReadingsRow = ApartmentReadings & { normalisedNumber: string };
 
@@ -65,7 +65,7 @@ export async function setMeterReading(
     throw new ApiError('INVALID_INPUT', { month: reading.month, today });
   }
   await database.transaction().execute(async (transaction) => {
-    await acquireTransactionLock(transaction, `meter-import:${associationId}`);
+    await lockReadings(transaction, associationId);
     const { apartmentNumber } = await getApartmentRow(transaction, actor, reading.apartmentId);
     await saveReadings(transaction, associationId, [
       {

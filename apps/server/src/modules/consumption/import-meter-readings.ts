@@ -8,10 +8,7 @@ import {
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
-import {
-  acquireTransactionLock,
-  type Transaction,
-} from '../../infrastructure/database/database.ts';
+import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { AdminOrOperator } from '../../infrastructure/http/actor.ts';
 import { iterateWithoutBlocking } from '../../infrastructure/iterate-without-blocking.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
@@ -21,7 +18,7 @@ import { includesMonth, listCurrentPeriods, type HouseholdPeriod } from './house
 import { sendLeakAlerts } from './leaks.ts';
 import { syncMeterItems } from './meter-billing.ts';
 import type { FileReading, readMeterFile } from './read-meter-file.ts';
-import { saveReadings, THOUSANDTHS_PER_UNIT, type Reading } from './readings.ts';
+import { lockReadings, saveReadings, THOUSANDTHS_PER_UNIT, type Reading } from './readings.ts';
 
 const readMeterFileInWorker = defineWorkerTask<typeof readMeterFile>(
   new URL('read-meter-file.ts', import.meta.url),
@@ -145,7 +142,7 @@ export async function importMeterReadings(
   const { created, replaced, removed, unchanged } = await database
     .transaction()
     .execute(async (transaction) => {
-      await acquireTransactionLock(transaction, `meter-import:${associationId}`);
+      await lockReadings(transaction, associationId);
       const plan = await planImport(transaction, associationId, file.readings);
       const changes = [...plan.created, ...plan.replaced, ...plan.removed];
       if (mode === 'save' && changes.length > 0) {

@@ -3,7 +3,7 @@ import { addMonths } from '@brf/contract/values/dates';
 import { formatAmount } from '@brf/contract/values/money';
 import { formatNumber } from '@brf/contract/values/numbers';
 import { sql } from 'kysely';
-import { selectLocalDate } from '../../core/associations/local-date.ts';
+import { selectLocalDate, type AssociationDay } from '../../core/associations/local-date.ts';
 import { syncComputedItems, type ComputedItem } from '../../core/billing/items/billing-items.ts';
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -16,11 +16,6 @@ import { consumptionTranslations } from './translations.ts';
 
 /** Earlier months are no longer billed or adjusted. */
 const BILLED_MONTH_COUNT = 24;
-
-interface BillingContext {
-  associationId: string;
-  today: string;
-}
 
 interface HouseholdUse {
   householdId: string;
@@ -80,7 +75,7 @@ function listBilledMonths(tariffs: Tariff[], today: string): string[] {
 /** Makes the billing items match the readings, the tariffs and the households' dates. */
 export async function syncMeterItems(
   transaction: Transaction,
-  context: BillingContext,
+  context: AssociationDay,
 ): Promise<void> {
   await lockLedger(transaction, context.associationId);
   const tariffs = await listTariffs(transaction, context.associationId);

@@ -1,7 +1,10 @@
 import type { ReadingKind } from '@brf/contract/modules/consumption';
 import { sql, type RawBuilder } from 'kysely';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
-import type { Transaction } from '../../infrastructure/database/database.ts';
+import {
+  acquireTransactionLock,
+  type Transaction,
+} from '../../infrastructure/database/database.ts';
 
 export const THOUSANDTHS_PER_UNIT = 1000;
 
@@ -11,6 +14,11 @@ export interface Reading {
   month: string;
   /** Null means no data. */
   valueThousandths: number | null;
+}
+
+/** Serialises changes to an association's readings. */
+export async function lockReadings(transaction: Transaction, associationId: string): Promise<void> {
+  await acquireTransactionLock(transaction, `meter-import:${associationId}`);
 }
 
 async function updateMedians(

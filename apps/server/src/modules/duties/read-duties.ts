@@ -2,9 +2,10 @@ import { ApiError } from '@brf/contract/errors';
 import type { Duty } from '@brf/contract/modules/duties';
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { SelectQueryBuilder } from 'kysely';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import {
+  deduplicateHandlers,
   selectHandlers,
-  type AssociationDay,
   type CaseHandler,
 } from '../../core/timelines/case-handlers.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
@@ -64,7 +65,6 @@ export function lockDuty(
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { dutyId }));
 }
 
-/** An officer with two homes has two memberships, and is listed once. */
 export async function listDutyHandlers(
   database: Database,
   actor: MemberActor,
@@ -73,5 +73,5 @@ export async function listDutyHandlers(
     .orderBy('users.name')
     .orderBy('memberships.createdAt')
     .execute();
-  return [...new Map(handlers.map((handler) => [handler.userId, handler])).values()];
+  return deduplicateHandlers(handlers);
 }

@@ -1,5 +1,6 @@
 import { eventLink } from '@brf/contract/modules/events';
 import { deleteDeliveries, deliverNotices } from '../../core/delivery/deliver-notices.ts';
+import { createPlainContent } from '../../core/delivery/notice.ts';
 import { selectHasApp } from '../../core/households/current-households.ts';
 import {
   deleteNotifications,
@@ -79,14 +80,12 @@ export async function announceEventChange(
     .where('eventId', '=', event.id)
     .where((builder) => builder.not(selectHasApp()))
     .execute();
-  const { title, body } = notification.getText('sv');
   await deliverNotices(transaction, dependencies, [
     {
       ...notification,
+      ...createPlainContent(notification.getText),
       addressees: { householdIds: households.map(({ id }) => id), to: 'residents' },
       permission: 'manage_content',
-      letter: { heading: title, blocks: [{ type: 'paragraph', text: body }] },
-      attachmentIds: [],
     },
   ]);
 }

@@ -1,19 +1,13 @@
+import { getAssociationDate } from '../../core/associations/read-association.ts';
 import type { NewNotification } from '../../core/notifications/send-notifications.ts';
 import { selectHandlers } from '../../core/timelines/case-handlers.ts';
-import { getLocalDate } from '../../infrastructure/calendar.ts';
 import type { FaultRecord } from './read-faults.ts';
 import type { FaultChange } from './timeline/fault-changes.ts';
 
 export type Recipients = NewNotification['recipients'];
 
-/** Returns the current date in the time zone of the fault's association. */
-export async function getToday({ transaction, dependencies, fault }: FaultChange): Promise<string> {
-  const { timeZone } = await transaction
-    .selectFrom('associations')
-    .select('timeZone')
-    .where('id', '=', fault.associationId)
-    .executeTakeFirstOrThrow();
-  return getLocalDate(dependencies.clock.now(), timeZone);
+export function getToday({ transaction, dependencies, fault }: FaultChange): Promise<string> {
+  return getAssociationDate(transaction, dependencies.clock, fault.associationId);
 }
 
 /** The household, or the resident who reported a common-area fault. */

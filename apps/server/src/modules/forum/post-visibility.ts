@@ -1,8 +1,9 @@
 import type { AudienceType } from '@brf/contract/modules/forum/news-fields';
-import { hasAccess, roleSchema } from '@brf/contract/protocol/access';
+import { hasAccess } from '@brf/contract/protocol/access';
 import type { Change } from '@brf/contract/protocol/changes';
 import { sql, type RawBuilder } from 'kysely';
 import { selectActiveMemberships } from '../../core/accounts/active-memberships.ts';
+import { listRolesWith } from '../../core/accounts/roles/read-roles.ts';
 import { selectLocalDate } from '../../core/associations/local-date.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
@@ -68,9 +69,7 @@ export async function listReaderIds(
   now: Date,
   post: PostScope,
 ): Promise<string[]> {
-  const managerRoles = roleSchema.options.filter((role) =>
-    hasAccess('manage_content', { role, householdId: null }),
-  );
+  const managerRoles = listRolesWith('manage_content');
   const members = await database
     .selectFrom(['posts', selectActiveMemberships(database, now)])
     .select(['membershipId', 'role', 'householdId'])

@@ -1,14 +1,14 @@
 import { ApiError } from '@brf/contract/errors';
-import {
-  type answerOwnVisitEndpoint,
-  type recordAnswerEndpoint,
-  type VisitPeriod,
+import type {
+  answerOwnVisitEndpoint,
+  recordAnswerEndpoint,
+  VisitPeriod,
 } from '@brf/contract/modules/inspections';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Insertable } from 'kysely';
 import type { MembershipRow } from '../../core/accounts/memberships.ts';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { DB, InspectionAnswer } from '../../infrastructure/database/schema.generated.ts';

@@ -1,8 +1,8 @@
 import { addDays } from '@brf/contract/values/dates';
 import { sql, type Updateable } from 'kysely';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { deleteDeliveriesOfSources, deliverNotices } from '../../core/delivery/deliver-notices.ts';
 import { hasMovedOut } from '../../core/households/occupancy.ts';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';

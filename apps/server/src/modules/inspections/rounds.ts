@@ -1,9 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
 import type { inspectionsAuditActions } from '@brf/contract/modules/inspections';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import { selectLocalDate } from '../../core/associations/local-date.ts';
+import { selectLocalDate, type AssociationDay } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';

@@ -1,8 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
 import type { VisitPeriod, WindowFields } from '@brf/contract/modules/inspections';
 import type { Expression, SelectQueryBuilder } from 'kysely';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { selectEntranceApartments } from '../../core/households/apartments/entrances.ts';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { matchAnyId } from '../../infrastructure/database/match-any-id.ts';

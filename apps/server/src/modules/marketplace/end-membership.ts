@@ -5,11 +5,10 @@ import { sendNotifications } from '../../core/notifications/send-notifications.t
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { OPEN_LISTING_STATUSES } from './listings/read-listings.ts';
 import { createListingNotification } from './notifications.ts';
 import { cancelLockedLoan, withdrawLockedRequest } from './requests/handle-requests.ts';
 import { declinePendingRequests, lockRequest } from './requests/request-status.ts';
-
-export const OPEN_LISTING_STATUSES = ['active', 'reserved', 'lent'] as const;
 
 /** Withdraws the member's requests, and cancels the loans from them that have not started. */
 async function endUnstartedRequests(

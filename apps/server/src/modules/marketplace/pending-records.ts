@@ -1,7 +1,7 @@
 import { selectLocalDate } from '../../core/associations/local-date.ts';
 import type { PendingRecords, PendingScope } from '../../core/features/pending-records.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
-import { OPEN_LISTING_STATUSES } from './end-membership.ts';
+import { OPEN_LISTING_STATUSES } from './listings/read-listings.ts';
 import { selectOwnPayouts } from './personal-data.ts';
 
 export function listPendingMarketplaceRecords(

@@ -1,4 +1,5 @@
 import type { Language } from '@brf/contract/values/fields';
+import { getAssociation } from '../../core/associations/read-association.ts';
 import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
@@ -31,11 +32,7 @@ export async function renderMeetingReport(
   meeting: MeetingRow,
   content: Pick<Report, 'heading' | 'action' | 'blocks'>,
 ): Promise<FileResponse> {
-  const { name } = await database
-    .selectFrom('associations')
-    .select('name')
-    .where('id', '=', associationId)
-    .executeTakeFirstOrThrow();
+  const { name } = await getAssociation(database, associationId);
   const kindLabel = meetingsTranslations[language].kinds[meeting.kind];
   const subtitle = `${kindLabel}, ${formatTimeAndLocation(meeting, language)}`;
   return renderPdf(content.heading, [

@@ -1,13 +1,17 @@
 import { ApiError } from '@brf/contract/errors';
-import {
-  type assignThreadEndpoint,
-  type setThreadStatusEndpoint,
-  type ThreadEventType,
+import type {
+  assignThreadEndpoint,
+  setThreadStatusEndpoint,
+  ThreadEventType,
 } from '@brf/contract/modules/messages';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { EndedHousehold } from '../../core/households/household-succession.ts';
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
-import { listImpartialHandlers, type CaseHandler } from '../../core/timelines/case-handlers.ts';
+import {
+  deduplicateHandlers,
+  listImpartialHandlers,
+  type CaseHandler,
+} from '../../core/timelines/case-handlers.ts';
 import { addTimelineEvent } from '../../core/timelines/write-timelines.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
@@ -46,7 +50,6 @@ export async function setThreadStatus(
   });
 }
 
-/** Lists one membership for each user. */
 export async function listThreadAssignees(
   { database }: Dependencies,
   actor: MemberActor,
@@ -59,7 +62,7 @@ export async function listThreadAssignees(
     'handle_messages',
     thread.householdId,
   );
-  return [...new Map(handlers.map((handler) => [handler.userId, handler])).values()];
+  return deduplicateHandlers(handlers);
 }
 
 export async function assignThread(

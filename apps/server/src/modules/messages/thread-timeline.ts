@@ -1,6 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import type { ThreadEventType, ThreadStatus } from '@brf/contract/modules/messages';
-import { listImpartialHandlers, type AssociationDay } from '../../core/timelines/case-handlers.ts';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
+import { getCaseAudiences } from '../../core/timelines/case-handlers.ts';
 import type { TimelineAccess } from '../../core/timelines/read-timelines.ts';
 import { addTimelineEvent, type WritableTimeline } from '../../core/timelines/write-timelines.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
@@ -13,24 +14,16 @@ export function getTimelineAccess({ timelineId, isBoardView }: ThreadReference):
   return { timelineId, includesNotes: isBoardView };
 }
 
-/** The staff's room is no audience, because it can include a member of the household. */
 export async function getWritableTimeline(
   database: Database,
   day: AssociationDay,
   thread: ThreadReference,
 ): Promise<WritableTimeline> {
-  const handlers = await listImpartialHandlers(
-    database,
-    day,
-    'handle_messages',
-    thread.householdId,
-  );
   return {
     ...getTimelineAccess(thread),
+    ...(await getCaseAudiences(database, day, 'handle_messages', thread.householdId)),
     associationId: day.associationId,
     topic: 'messages',
-    boardAudiences: handlers.map(({ id }) => ({ membershipId: id })),
-    residentAudiences: [{ householdId: thread.householdId }],
   };
 }
 

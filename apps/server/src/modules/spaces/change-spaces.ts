@@ -1,5 +1,5 @@
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import { advanceOffers } from './offers.ts';

@@ -1,5 +1,6 @@
 import { addDays, addMonths } from '@brf/contract/values/dates';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { isItemDue } from '../../core/billing/items/billing-items.ts';
 import {
   endRecurringItems,
@@ -9,7 +10,6 @@ import {
   type RecurringItem,
 } from '../../core/billing/items/recurring-items.ts';
 import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { formatSpaceName, type SpaceLabel } from './space-notices.ts';

@@ -1,8 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
 import { formatAmount } from '@brf/contract/values/money';
 import type { Insertable } from 'kysely';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { deliverNotices } from '../../core/delivery/deliver-notices.ts';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatDate } from '../../infrastructure/calendar.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';

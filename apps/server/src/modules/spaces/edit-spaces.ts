@@ -1,15 +1,15 @@
 import { ApiError } from '@brf/contract/errors';
-import {
-  type createSpaceEndpoint,
-  type SpaceFields,
-  type updateSpaceEndpoint,
+import type {
+  createSpaceEndpoint,
+  SpaceFields,
+  updateSpaceEndpoint,
 } from '@brf/contract/modules/spaces';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { formatAmount } from '@brf/contract/values/money';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import { deliverNotices } from '../../core/delivery/deliver-notices.ts';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatMonth } from '../../infrastructure/calendar.ts';
 import { isConstraintViolation } from '../../infrastructure/database/constraints.ts';

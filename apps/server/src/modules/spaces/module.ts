@@ -1,4 +1,5 @@
-import { getLedgerDates, lockLedger } from '../../core/billing/ledger/journal.ts';
+import { getAssociationDate } from '../../core/associations/read-association.ts';
+import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
@@ -15,7 +16,7 @@ async function withdrawAllOffers(
   associationId: string,
 ): Promise<void> {
   await lockLedger(transaction, associationId);
-  const { today } = await getLedgerDates(transaction, dependencies.clock, associationId);
+  const today = await getAssociationDate(transaction, dependencies.clock, associationId);
   const offers = await selectOffers(transaction, { associationId, today })
     .where('status', '=', 'pending')
     .execute();

@@ -1,6 +1,6 @@
 import type { SpaceType } from '@brf/contract/core/space-types';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';

@@ -1,17 +1,17 @@
 import { ApiError } from '@brf/contract/errors';
-import {
-  type listSpaceQueueEndpoint,
-  type listSpacesEndpoint,
-  type OwnSpaces,
-  type Space,
+import type {
+  listSpaceQueueEndpoint,
+  listSpacesEndpoint,
+  OwnSpaces,
+  Space,
 } from '@brf/contract/modules/spaces';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { getOwnerHousehold } from '../../core/households/current-households.ts';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';

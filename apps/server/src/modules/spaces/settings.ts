@@ -1,8 +1,8 @@
 import type { SpaceSettings } from '@brf/contract/modules/spaces';
 import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
 import { addMonths } from '@brf/contract/values/dates';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import type { AssociationDay } from '../../core/timelines/case-handlers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { acquireTransactionLock, type Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

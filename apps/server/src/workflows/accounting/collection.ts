@@ -10,8 +10,8 @@ import {
 } from '@brf/contract/workflows/accounting/collection';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { getLetterSender } from '../../core/associations/letter-sender.ts';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import type { InvoiceContext } from '../../core/billing/invoices/read-invoices.ts';
 import {
   isAwaitingBankImport,
   isReminderDue,
@@ -52,7 +52,7 @@ interface PledgeArrears {
 
 function selectPledgeArrears(
   database: Database,
-  { associationId, today }: InvoiceContext,
+  { associationId, today }: AssociationDay,
 ): SelectQueryBuilder<DB & { arrears: PledgeArrears }, 'arrears', PledgeArrears> {
   const arrears = sql<PledgeArrears>`(
     select household_id, apartment_id, apartment_number, arrears_ore, oldest_due_date,

@@ -1,5 +1,5 @@
-import type { NotNull } from 'kysely';
 import { callProvider } from '../../core/billing/payees/payees.ts';
+import { selectProviderPayments } from '../../core/billing/payments.ts';
 import { recordFailure } from '../../core/billing/provider-payments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../infrastructure/clock.ts';
@@ -13,10 +13,7 @@ const FEE_PERIOD_MS = 30 * DAY_MS;
 
 /** If the provider can no longer cancel the payment, it is settled. */
 export async function cancelPayment(dependencies: Dependencies, paymentId: string): Promise<void> {
-  const payment = await dependencies.database
-    .selectFrom('payments')
-    .selectAll()
-    .$narrowType<{ invoiceId: NotNull }>()
+  const payment = await selectProviderPayments(dependencies.database)
     .where('id', '=', paymentId)
     .executeTakeFirstOrThrow();
   const { providerReference, providerAccountId: accountId } = payment;

@@ -1,4 +1,5 @@
 import { getRemainingOre, invoiceKindRules } from '@brf/contract/core/billing';
+import { getAssociationDate } from '../../core/associations/read-association.ts';
 import {
   publishInvoiceChange,
   type InvoiceRow,
@@ -19,7 +20,6 @@ import {
   refundSurplusPayment,
 } from '../../core/billing/provider-payments.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getLocalDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { ProviderPayment } from '../../integrations/payment-provider/payment-provider.ts';
 import { fulfilments } from './fulfilments.ts';
@@ -59,12 +59,7 @@ async function recordSuccess(
 ): Promise<void> {
   await dependencies.database.transaction().execute(async (transaction) => {
     const invoice = await getInvoiceForUpdate(transaction, payment.invoiceId);
-    const { timeZone } = await transaction
-      .selectFrom('associations')
-      .select('timeZone')
-      .where('id', '=', invoice.associationId)
-      .executeTakeFirstOrThrow();
-    const paidOn = getLocalDate(dependencies.clock.now(), timeZone);
+    const paidOn = await getAssociationDate(transaction, dependencies.clock, invoice.associationId);
     if (await markPaymentSucceeded(transaction, payment.id, paidOn)) {
       await applyPayment(transaction, dependencies, invoice, payment);
       await publishInvoiceChange(transaction, invoice);

@@ -1,4 +1,4 @@
-import type { Role } from '@brf/contract/protocol/access';
+import { hasAccess, roleSchema, type Permission, type Role } from '@brf/contract/protocol/access';
 import { sql, type AliasedExpression, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from '../../../infrastructure/database/database.ts';
 import type { QueryValue } from '../../../infrastructure/database/precompile-query.ts';
@@ -57,4 +57,8 @@ export function selectRemainingAdmins(
     .where(selectAssignedRole(today), '=', sql.lit('admin'))
     .where((builder) => builder.not(hasMovedOut(builder.ref('memberships.householdId'), today)))
     .as('remainingAdmins');
+}
+
+export function listRolesWith(permission: Permission): Role[] {
+  return roleSchema.options.filter((role) => hasAccess(permission, { role, householdId: null }));
 }

@@ -2,6 +2,7 @@ import { addDays } from '@brf/contract/values/dates';
 import { sql, type NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
+import type { AssociationDay } from '../../associations/local-date.ts';
 import { getBillingSettings } from '../billing-settings.ts';
 import { syncComputedItems, type ComputedItem } from '../items/billing-items.ts';
 import { billingTranslations } from '../translations.ts';
@@ -30,7 +31,7 @@ export function computeInterestOre(amountOre: number, dueDate: string, paidOn: s
 /** Bills interest on each monthly notice once it is paid. The caller has locked the ledger. */
 export async function syncInterestItems(
   transaction: Transaction,
-  context: { associationId: string; today: string },
+  context: AssociationDay,
 ): Promise<void> {
   const { interestFrom } = await getBillingSettings(transaction, context.associationId);
   const invoices =

@@ -1,6 +1,7 @@
-import { sql, type NotNull } from 'kysely';
+import type { NotNull } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { matchAnyId } from '../../../infrastructure/database/match-any-id.ts';
 import { deleteDeliveriesOfSources, deliverNotices } from '../../delivery/deliver-notices.ts';
 import type { Notice } from '../../delivery/notice.ts';
 import { sendNotifications } from '../../notifications/send-notifications.ts';
@@ -40,7 +41,7 @@ export async function deliverInvoices(
   const invoiceIds = shared.map(({ id }) => id);
   const { today, timeZone } = await getLedgerDates(transaction, dependencies.clock, associationId);
   const printedInvoices = await selectPrintedInvoices(transaction, { associationId, today })
-    .where('id', '=', sql<string>`any(${invoiceIds})`)
+    .where('id', '=', matchAnyId(invoiceIds))
     .$narrowType<{ householdId: NotNull }>()
     .execute();
   const notices = printedInvoices.map((invoice): Notice => {

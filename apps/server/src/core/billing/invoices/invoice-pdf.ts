@@ -11,17 +11,13 @@ import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../../infrastructure/http/router.ts';
 import type { Block, Field, Letter } from '../../../infrastructure/pdf/printed-document.ts';
 import { renderPdf } from '../../../infrastructure/pdf/render-pdf.ts';
+import type { AssociationDay } from '../../associations/local-date.ts';
 import { selectBalanceOre } from '../ledger/balance-notifications.ts';
 import { getDebtorHouseholdId } from '../ledger/revenue-entries.ts';
 import { ledgerTranslations } from '../ledger/translations.ts';
 import { billingTranslations } from '../translations.ts';
 import { formatInvoiceTitle } from './invoice-title.ts';
-import {
-  matchVisibleInvoices,
-  selectInvoices,
-  type InvoiceContext,
-  type InvoiceResult,
-} from './read-invoices.ts';
+import { matchVisibleInvoices, selectInvoices, type InvoiceResult } from './read-invoices.ts';
 
 type PrintedInvoice = InvoiceResult & {
   ownerNames: string[];
@@ -32,7 +28,7 @@ type PrintedInvoice = InvoiceResult & {
 /** The caller adds the access filter. */
 export function selectPrintedInvoices(
   database: Database,
-  context: InvoiceContext,
+  context: AssociationDay,
 ): SelectQueryBuilder<DB, 'invoices', PrintedInvoice> {
   return selectInvoices({ database, paymentProvider: null }, context).select([
     sql<string[]>`array(

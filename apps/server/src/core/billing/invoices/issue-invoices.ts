@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { invoiceKindRules, type InvoiceKind, type InvoiceLine } from '@brf/contract/core/billing';
 import type { LedgerAccount } from '@brf/contract/core/ledger';
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Clock } from '../../../infrastructure/clock.ts';
 import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { matchAnyId } from '../../../infrastructure/database/match-any-id.ts';
 import type { DB } from '../../../infrastructure/database/schema.generated.ts';
 import { sumAmounts } from '../amounts.ts';
 import { getBillingSettings } from '../billing-settings.ts';
@@ -169,7 +170,7 @@ export async function issueAssociationInvoices(
   const openInvoices = await transaction
     .selectFrom('invoices')
     .selectAll()
-    .where('id', '=', sql<string>`any(${invoices.map(({ id }) => id)})`)
+    .where('id', '=', matchAnyId(invoices.map(({ id }) => id)))
     .where('status', '=', 'open')
     .execute();
   await deliverInvoices(transaction, dependencies, openInvoices, 'issuedTitle');

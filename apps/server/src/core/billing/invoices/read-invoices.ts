@@ -11,6 +11,7 @@ import { fetchPage } from '../../../infrastructure/database/pagination.ts';
 import type { DB } from '../../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { selectMemberName } from '../../accounts/member-name.ts';
+import type { AssociationDay } from '../../associations/local-date.ts';
 import type { InvoiceRow } from './invoice-events.ts';
 import { selectInvoiceRefunds } from './invoice-refunds.ts';
 
@@ -19,8 +20,6 @@ export type InvoiceResult = InvoiceRow &
     organisationNumber: string | null;
     streetAddress: string | null;
   };
-
-export type InvoiceContext = Pick<MemberActor, 'associationId' | 'today'>;
 
 /** False for a fee, if the association takes those through the bank only. */
 export function acceptsCard(): RawBuilder<boolean> {
@@ -59,7 +58,7 @@ function selectApartmentColumn(
 
 export function selectInvoiceSummaries(
   database: Database,
-  actor: InvoiceContext,
+  actor: AssociationDay,
 ): SelectQueryBuilder<DB, 'invoices', InvoiceRow & { isOverdue: boolean }> {
   return database
     .selectFrom('invoices')
@@ -87,7 +86,7 @@ function selectInvoicePayments(): RawBuilder<Known<Invoice>['payments'][number]>
 /** Selects from all invoices of the actor's association. The caller adds the access filter. */
 export function selectInvoices(
   { database, paymentProvider }: Pick<Dependencies, 'database' | 'paymentProvider'>,
-  actor: InvoiceContext,
+  actor: AssociationDay,
 ): SelectQueryBuilder<DB, 'invoices', InvoiceResult> {
   return selectInvoiceSummaries(database, actor).select((builder) => {
     const payee = builder.selectFrom('payees').whereRef('payees.id', '=', 'invoices.payeeId');

@@ -4,6 +4,7 @@ import type { DatabaseDependencies, Dependencies } from '../../../dependencies.t
 import { getLocalDate } from '../../../infrastructure/calendar.ts';
 import { BATCH_SIZE } from '../../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { matchAnyId } from '../../../infrastructure/database/match-any-id.ts';
 import type { QueryValue } from '../../../infrastructure/database/precompile-query.ts';
 import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import { selectLocalDate } from '../../associations/local-date.ts';
@@ -82,7 +83,7 @@ export async function sendReminders(
   await transaction
     .updateTable('invoices')
     .set({ remindedAt: dependencies.clock.now() })
-    .where('id', '=', sql<string>`any(${invoices.map(({ id }) => id)})`)
+    .where('id', '=', matchAnyId(invoices.map(({ id }) => id)))
     .execute();
   for (const [associationId, group] of Map.groupBy(invoices, (invoice) => invoice.associationId)) {
     await addReminderFees(transaction, associationId, group);

@@ -3,9 +3,11 @@ import type { LedgerAccount } from '@brf/contract/core/ledger';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
 import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { matchAnyId } from '../../../infrastructure/database/match-any-id.ts';
 import type { QueryValue } from '../../../infrastructure/database/precompile-query.ts';
 import type { DB } from '../../../infrastructure/database/schema.generated.ts';
 import { publishChange } from '../../../infrastructure/realtime/publish.ts';
+import type { AssociationDay } from '../../associations/local-date.ts';
 import { sumAmounts } from '../amounts.ts';
 import { billingTranslations } from '../translations.ts';
 
@@ -34,7 +36,7 @@ export async function endBillingItems(
   await transaction
     .updateTable('billingItems')
     .set({ endMonth })
-    .where('id', '=', sql<string>`any(${itemIds})`)
+    .where('id', '=', matchAnyId(itemIds))
     .execute();
 }
 
@@ -67,7 +69,7 @@ type ComputedSource = 'meter' | 'interest' | 'sublet' | 'apartment_transfer';
 /** Replaces the unbilled items of `source` with what `expectedItems` add to the billed ones, so nothing is billed twice. */
 export async function syncComputedItems(
   transaction: Transaction,
-  { associationId, today }: { associationId: string; today: string },
+  { associationId, today }: AssociationDay,
   source: ComputedSource,
   expectedItems: ComputedItem[],
 ): Promise<void> {

@@ -4,7 +4,8 @@ import { hasAccess } from '@brf/contract/protocol/access';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import { INVITE_PATH_PREFIX } from '@brf/contract/protocol/links';
 import type { Dependencies } from '../../../dependencies.ts';
-import { addMilliseconds, DAY_MS } from '../../../infrastructure/clock.ts';
+import { addMilliseconds, DAY_MS, type Clock } from '../../../infrastructure/clock.ts';
+import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type {
   InviteChannel,
@@ -210,4 +211,19 @@ export async function revokeInvite(
     }
     await publishInviteChange(transaction, actor.associationId, invite.householdId);
   });
+}
+
+/** Stores the invites of one mailing, and audits their count as `action`. */
+export async function insertInvites(
+  transaction: Transaction,
+  clock: Clock,
+  actor: MemberActor,
+  invites: GeneratedInvite[],
+  action: 'invite_letters_created' | 'invite_mails_queued',
+): Promise<void> {
+  for (const batch of splitIntoBatches(invites.map(({ values }) => values))) {
+    await transaction.insertInto('invites').values(batch).execute();
+  }
+  await recordAuditEvent(transaction, clock, actor, action, String(invites.length));
+  await publishChange(transaction, { staffOfAssociationId: actor.associationId, topic: 'invites' });
 }

@@ -8,19 +8,17 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { recordAttempt } from '../../../infrastructure/attempt-limits.ts';
 import { formatDate, getLocalDate } from '../../../infrastructure/calendar.ts';
 import { addMilliseconds, DAY_MS } from '../../../infrastructure/clock.ts';
-import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { defineJob } from '../../../infrastructure/jobs/job-queue.ts';
-import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import { generateCode, hashCode } from '../../../infrastructure/secrets.ts';
 import { recordAuditEvent } from '../../audit-log/record-audit-event.ts';
-import { selectEntries } from '../../registers/read-entries.ts';
+import { hasNotExitedBy, selectEntries } from '../../registers/read-entries.ts';
 import { lockApartments } from '../apartments/save-apartments.ts';
 import { isInviteOpen } from '../household.ts';
 import { householdsTranslations } from '../translations.ts';
 import { listInviteRecipients } from './invite-recipients.ts';
-import { generateInvite, getInviteUrl, issueInvite } from './invites.ts';
+import { generateInvite, getInviteUrl, insertInvites, issueInvite } from './invites.ts';
 
 const MAILINGS_PER_ASSOCIATION = { name: 'invite-mailings', maxCountPerHour: 5 };
 
@@ -42,7 +40,7 @@ export async function createPersonalInvite(
     )
       .where('id', '=', entryId)
       .where('relation', '<>', 'subtenant')
-      .where((builder) => builder('exitDate', 'is', null).or('exitDate', '>', actor.today))
+      .where(hasNotExitedBy(actor.today))
       .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { entryId }));
     const invite = await issueInvite(transaction, dependencies, actor, {
       id,
@@ -68,32 +66,21 @@ export async function queueInviteMails(
   persons: { householdId: string; personId: string }[],
 ): Promise<void> {
   const { associationId } = actor;
-  const invites = persons.map(
-    ({ householdId, personId }) =>
-      generateInvite(dependencies, actor, {
-        id: randomUUID(),
-        householdId,
-        personId,
-        issuer: 'admin',
-        channel: 'mail',
-      }).values,
+  const invites = persons.map(({ householdId, personId }) =>
+    generateInvite(dependencies, actor, {
+      id: randomUUID(),
+      householdId,
+      personId,
+      issuer: 'admin',
+      channel: 'mail',
+    }),
   );
-  for (const batch of splitIntoBatches(invites)) {
-    await transaction.insertInto('invites').values(batch).execute();
-  }
+  await insertInvites(transaction, dependencies.clock, actor, invites, 'invite_mails_queued');
   await dependencies.jobQueue.enqueueJobs(
     transaction,
     sendInviteMailJob,
-    invites.map(({ id }) => ({ associationId, inviteId: id })),
+    invites.map(({ values }) => ({ associationId, inviteId: values.id })),
   );
-  await recordAuditEvent(
-    transaction,
-    dependencies.clock,
-    actor,
-    'invite_mails_queued',
-    String(invites.length),
-  );
-  await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'invites' });
 }
 
 /** Skips an owner whose e-mail invite is less than a day old, so a repeated request sends nothing. */

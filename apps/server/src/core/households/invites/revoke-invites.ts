@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { matchAnyId } from '../../../infrastructure/database/match-any-id.ts';
 import type { MembershipRow } from '../../accounts/memberships.ts';
 import type { EndedHousehold } from '../household-succession.ts';
 
@@ -42,7 +42,7 @@ export async function revokePersonalInvites(
   await transaction
     .updateTable('invites')
     .set({ revokedAt: now })
-    .where('personId', '=', sql<string>`any(${personIds})`)
+    .where('personId', '=', matchAnyId(personIds))
     .where('usedAt', 'is', null)
     .execute();
 }

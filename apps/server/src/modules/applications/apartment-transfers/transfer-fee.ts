@@ -1,7 +1,7 @@
 import type { NotNull } from 'kysely';
+import type { AssociationDay } from '../../../core/associations/local-date.ts';
 import { syncComputedItems } from '../../../core/billing/items/billing-items.ts';
 import { lockLedger } from '../../../core/billing/ledger/journal.ts';
-import type { AssociationDay } from '../../../core/timelines/case-handlers.ts';
 import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { computeTransferFee } from '../price-base-amounts.ts';

@@ -1,10 +1,10 @@
 import { ApiError } from '@brf/contract/errors';
 import type { ApartmentTransferStatus } from '@brf/contract/modules/applications/apartment-transfers';
 import type { Updateable } from 'kysely';
+import type { AssociationDay } from '../../../core/associations/local-date.ts';
 import { deleteDeliveries } from '../../../core/delivery/deliver-notices.ts';
 import type { EndedHousehold } from '../../../core/households/household-succession.ts';
 import { restoreOwners, type OwnerChange } from '../../../core/registers/replace-owners.ts';
-import type { AssociationDay } from '../../../core/timelines/case-handlers.ts';
 import type { Clock } from '../../../infrastructure/clock.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { DB } from '../../../infrastructure/database/schema.generated.ts';

@@ -1,10 +1,8 @@
 import { ApiError } from '@brf/contract/errors';
 import type { ApplicationEventType, ApplicationStatus } from '@brf/contract/modules/applications';
 import type { Updateable } from 'kysely';
-import {
-  listImpartialHandlers,
-  type AssociationDay,
-} from '../../../core/timelines/case-handlers.ts';
+import type { AssociationDay } from '../../../core/associations/local-date.ts';
+import { getCaseAudiences } from '../../../core/timelines/case-handlers.ts';
 import type { TimelineAccess } from '../../../core/timelines/read-timelines.ts';
 import {
   addTimelineEvent,
@@ -39,20 +37,16 @@ export function getApplicationAccess({
   return { timelineId, includesNotes: isBoardView };
 }
 
-/** The staff's room is no audience, because it can include a member of the household. */
 export async function getApplicationTimeline(
   database: Database,
   day: AssociationDay,
   application: ApplicationReference,
 ): Promise<WritableTimeline> {
-  const { associationId, householdId } = application;
-  const handlers = await listImpartialHandlers(database, day, 'manage_registers', householdId);
   return {
     ...getApplicationAccess(application),
-    associationId,
+    ...(await getCaseAudiences(database, day, 'manage_registers', application.householdId)),
+    associationId: application.associationId,
     topic: 'applications',
-    boardAudiences: handlers.map(({ id }) => ({ membershipId: id })),
-    residentAudiences: [{ householdId }],
   };
 }
 

@@ -6,7 +6,7 @@ import {
   getOwnerHousehold,
   lockCurrentHousehold,
 } from '../../../core/households/current-households.ts';
-import { selectEntries } from '../../../core/registers/read-entries.ts';
+import { hasNotExitedBy, selectEntries } from '../../../core/registers/read-entries.ts';
 import {
   getTimelineContent,
   selectTimelineEntries,
@@ -66,7 +66,7 @@ async function isRepeatedApplication(
 async function assertNotCoResident(transaction: Transaction, actor: MemberActor): Promise<void> {
   const entries = await selectEntries(transaction, actor.associationId)
     .where('membershipId', '=', actor.membershipId)
-    .where((builder) => builder('exitDate', 'is', null).or('exitDate', '>', actor.today))
+    .where(hasNotExitedBy(actor.today))
     .execute();
   if (entries.length > 0 && entries.every(({ relation }) => relation !== 'owner')) {
     throw new ApiError('APPLICANT_NOT_OWNER');

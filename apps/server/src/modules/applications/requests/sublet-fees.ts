@@ -1,8 +1,8 @@
 import { addMonths } from '@brf/contract/values/dates';
 import { sql, type NotNull } from 'kysely';
+import type { AssociationDay } from '../../../core/associations/local-date.ts';
 import { syncComputedItems, type ComputedItem } from '../../../core/billing/items/billing-items.ts';
 import { lockLedger } from '../../../core/billing/ledger/journal.ts';
-import type { AssociationDay } from '../../../core/timelines/case-handlers.ts';
 import { formatMonth } from '../../../infrastructure/calendar.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import {

@@ -1,5 +1,5 @@
 import type { AffectedBooking } from '@brf/contract/modules/bookings/admin';
-import { selectEntries } from '../../../core/registers/read-entries.ts';
+import { hasNotExitedBy, selectEntries } from '../../../core/registers/read-entries.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
 import { matchAnyId } from '../../../infrastructure/database/match-any-id.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
@@ -21,7 +21,7 @@ export async function addContacts<Row extends { householdId: string }>(
     .execute();
   const persons = await selectEntries(database, associationId)
     .where('householdId', '=', matchAnyId(householdIds))
-    .where((builder) => builder('exitDate', 'is', null).or('exitDate', '>', today))
+    .where(hasNotExitedBy(today))
     .where('isProtected', '=', false)
     .where('phone', '<>', '')
     .orderBy('name')

@@ -5,6 +5,7 @@ import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { addDays, getWeekday } from '@brf/contract/values/dates';
 import type { Language } from '@brf/contract/values/fields';
 import { Temporal } from 'temporal-polyfill';
+import { getAssociation } from '../../../core/associations/read-association.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { formatDate, formatLocalTime } from '../../../infrastructure/calendar.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
@@ -59,11 +60,7 @@ export async function renderWeekSheet(
       ...week.closureTexts.map((text): Block => ({ type: 'paragraph', text })),
     );
   }
-  const { name } = await database
-    .selectFrom('associations')
-    .select('name')
-    .where('id', '=', actor.associationId)
-    .executeTakeFirstOrThrow();
+  const { name } = await getAssociation(database, actor.associationId);
   const report: Report = {
     language,
     sender: { name, lines: [] },

@@ -8,8 +8,8 @@ import {
 } from '@brf/contract/modules/bookings/week-table';
 import type { Language } from '@brf/contract/values/fields';
 import type { Dependencies } from '../../../dependencies.ts';
-import { getLocalDate } from '../../../infrastructure/calendar.ts';
-import { bookingsTranslations, formatClockTime, formatInterval } from '../translations.ts';
+import { formatClockTime, getLocalDate } from '../../../infrastructure/calendar.ts';
+import { bookingsTranslations, formatInterval } from '../translations.ts';
 import { listSlots, type SlotRow, type SlotViewer } from './slots.ts';
 
 type Room = Pick<Resource, 'id' | 'name'>;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '@brf/contract/errors';
+import { ApiError, hasErrorCode } from '@brf/contract/errors';
 import { getViewName } from '@brf/contract/modules/bookings/week-table';
 import { getLocalDate } from '../../../infrastructure/calendar.ts';
 import type { Booker } from '../bookings.ts';
@@ -138,7 +138,7 @@ async function runSignedInAction(context: SignedInContext): Promise<string> {
     return await (action === 'book' ? bookSlot(context) : renderBookings(context));
   } catch (error) {
     const message = describeError(error, language);
-    const isAtLimit = error instanceof ApiError && error.code === 'BOOKING_LIMIT_REACHED';
+    const isAtLimit = hasErrorCode(error, 'BOOKING_LIMIT_REACHED');
     return action === 'book' && !isAtLimit
       ? renderWeek(context, message)
       : renderBookings(context, message);

@@ -4,6 +4,7 @@ import { idSchema } from '@brf/contract/values/fields';
 import { formatPhone } from '@brf/contract/values/phone';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { getAssociation } from '../../../core/associations/read-association.ts';
 import { openFile } from '../../../core/files/files.ts';
 import { registerLinkPage, type LinkPageContext } from '../../../core/page-links/link-page.ts';
 import {
@@ -81,11 +82,7 @@ async function sendFaultPage(
   { outcome, fields = {} }: Submission,
 ): Promise<FastifyReply> {
   const fault = await getForwardedFault(database, link);
-  const { name, timeZone } = await database
-    .selectFrom('associations')
-    .select(['name', 'timeZone'])
-    .where('id', '=', fault.associationId)
-    .executeTakeFirstOrThrow();
+  const { name, timeZone } = await getAssociation(database, fault.associationId);
   const messages = await selectTimelineEntries(database, READER, getTimelineAccess(fault))
     .where('kind', '=', 'message')
     .where('isRemoved', '=', false)

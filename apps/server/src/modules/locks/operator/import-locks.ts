@@ -6,6 +6,7 @@ import {
   acquireTransactionLock,
   type Transaction,
 } from '../../../infrastructure/database/database.ts';
+import { matchAnyId } from '../../../infrastructure/database/match-any-id.ts';
 import type { AdminOrOperator } from '../../../infrastructure/http/actor.ts';
 import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import type {
@@ -138,7 +139,7 @@ export async function importLocks(
     // An admin can renumber apartments, so an earlier approval must never extend to a new lock.
     const apartmentIds = created.map((lock) => lock.apartmentId);
     const households = await selectHouseholdsWithLocks(transaction, associationId, today)
-      .where((builder) => builder('apartments.id', '=', builder.fn.any(builder.val(apartmentIds))))
+      .where('apartments.id', '=', matchAnyId(apartmentIds))
       .execute();
     return {
       ...summary,

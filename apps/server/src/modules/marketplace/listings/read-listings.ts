@@ -24,6 +24,8 @@ import { listOpenRequests } from '../requests/read-requests.ts';
 import { selectOwnSales } from '../sales/read-sales.ts';
 import { selectListingPhotos } from './listing-photos.ts';
 
+export const OPEN_LISTING_STATUSES = ['active', 'reserved', 'lent'] as const;
+
 export type ListingResult = EndpointResult<typeof getListingEndpoint>;
 export type ListingRow = Omit<ListingResult, 'saleId' | 'openRequests'> & { associationId: string };
 type ListingsQuery = SelectQueryBuilder<DB, 'listings', ListingRow>;
@@ -61,7 +63,7 @@ export function selectListingsOnOffer(
     .select('membershipId')
     .where('activeMemberships.associationId', '=', actor.associationId);
   return selectListings(database, actor)
-    .where('status', 'in', ['active', 'reserved', 'lent'])
+    .where('status', 'in', OPEN_LISTING_STATUSES)
     .where((builder) => builder('lendUntil', 'is', null).or('lendUntil', '>=', actor.today))
     .where('ownerMembershipId', 'in', activeMembershipIds);
 }

@@ -15,6 +15,7 @@ import {
   createRequestConflictError,
   declinePendingRequests,
   getRequestForUpdate,
+  notifyRequester,
   updateRequest,
   type LockedRequest,
 } from './request-status.ts';
@@ -46,9 +47,7 @@ export async function approveListingRequest(
     if (!isLoan) {
       await declinePendingRequests(transaction, dependencies, listing, 'givenToAnother');
     }
-    await sendNotifications(transaction, dependencies, [
-      createListingNotification(listing, 'requestApproved', [request.requesterMembershipId]),
-    ]);
+    await notifyRequester(transaction, dependencies, { request, listing }, 'requestApproved');
   });
 }
 
@@ -64,9 +63,7 @@ export async function declineListingRequest(
     }
 
     await updateRequest(transaction, request, { status: 'declined' });
-    await sendNotifications(transaction, dependencies, [
-      createListingNotification(listing, 'requestDeclined', [request.requesterMembershipId]),
-    ]);
+    await notifyRequester(transaction, dependencies, { request, listing }, 'requestDeclined');
   });
 }
 
@@ -115,9 +112,7 @@ export async function cancelLockedLoan(
 ): Promise<void> {
   await updateRequest(transaction, request, { status: 'cancelled' });
   await changeListingStatus(transaction, listing.id, { from: 'lent', to: 'active' });
-  await sendNotifications(transaction, dependencies, [
-    createListingNotification(listing, 'loanCancelled', [request.requesterMembershipId]),
-  ]);
+  await notifyRequester(transaction, dependencies, { request, listing }, 'loanCancelled');
 }
 
 export async function cancelLoan(
@@ -153,8 +148,6 @@ export async function markLoanReturned(
 
     await updateRequest(transaction, request, { status: 'returned' });
     await changeListingStatus(transaction, listing.id, { from: 'lent', to: 'active' });
-    await sendNotifications(transaction, dependencies, [
-      createListingNotification(listing, 'loanReturned', [request.requesterMembershipId]),
-    ]);
+    await notifyRequester(transaction, dependencies, { request, listing }, 'loanReturned');
   });
 }

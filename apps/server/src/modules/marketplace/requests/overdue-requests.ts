@@ -9,6 +9,7 @@ import { createListingNotification } from '../notifications.ts';
 import {
   declinePendingRequests,
   lockRequest,
+  notifyRequester,
   updateRequest,
   type LockedRequest,
 } from './request-status.ts';
@@ -23,9 +24,7 @@ async function expireRequest(
   { request, listing }: LockedRequest,
 ): Promise<void> {
   await updateRequest(transaction, request, { status: 'expired' });
-  await sendNotifications(transaction, dependencies, [
-    createListingNotification(listing, 'requestExpired', [request.requesterMembershipId]),
-  ]);
+  await notifyRequester(transaction, dependencies, { request, listing }, 'requestExpired');
 }
 
 /** The item may be missing, so the listing stays closed until its owner publishes it again. */

@@ -12,6 +12,7 @@ import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import type { ListingRow } from '../listings/read-listings.ts';
 import { createListingNotification } from '../notifications.ts';
+import type { MarketplaceEvent } from '../translations.ts';
 
 type RequestRow = Selectable<DB['listingRequests']>;
 
@@ -123,5 +124,16 @@ export async function declinePendingRequests(
   const requesterIds = requests.map(({ requesterMembershipId }) => requesterMembershipId);
   await sendNotifications(transaction, dependencies, [
     createListingNotification(listing, event, requesterIds),
+  ]);
+}
+
+export async function notifyRequester(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  { request, listing }: LockedRequest,
+  event: MarketplaceEvent,
+): Promise<void> {
+  await sendNotifications(transaction, dependencies, [
+    createListingNotification(listing, event, [request.requesterMembershipId]),
   ]);
 }

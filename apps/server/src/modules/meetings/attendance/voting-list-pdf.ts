@@ -1,5 +1,6 @@
 import type { Vote, VotingList } from '@brf/contract/modules/meetings/attendance';
 import type { Language } from '@brf/contract/values/fields';
+import { formatClockTime } from '../../../infrastructure/calendar.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../../infrastructure/http/router.ts';
@@ -26,8 +27,7 @@ export function createVotingListBlocks(
   { language, timeZone }: MemberActor,
 ): Block[] {
   const texts = meetingsTranslations[language];
-  const timeFormat = new Intl.DateTimeFormat('sv-SE', { timeStyle: 'short', timeZone });
-  const formatClockTime = (timestamp: string): string => timeFormat.format(new Date(timestamp));
+  const formatTime = (timestamp: string): string => formatClockTime(new Date(timestamp), timeZone);
 
   function describeAttendance({
     name,
@@ -36,7 +36,7 @@ export function createVotingListBlocks(
     leftAt,
   }: Vote['attendances'][number]): string {
     const attendee = formatPersonName(name, language);
-    const period = `${formatClockTime(arrivedAt)}–${leftAt === null ? '' : formatClockTime(leftAt)}`;
+    const period = `${formatTime(arrivedAt)}–${leftAt === null ? '' : formatTime(leftAt)}`;
     return `${isProxy ? texts.formatProxy(attendee) : attendee} ${period}`;
   }
 
