@@ -1,10 +1,11 @@
-import type { DocumentFile, FileVariant } from '@brf/contract/core/files';
 import type { TimelineEntry } from '@brf/contract/core/timelines';
+import type { DownloadEndpoint, JsonEndpoint } from '@brf/contract/protocol/endpoint';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import FileText from 'lucide-react-native/icons/file-text';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { translateName } from '../../i18n/translate-name.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
@@ -15,17 +16,19 @@ import { Caption, Text } from '../../ui/content/text.tsx';
 import { Card, Column, Row } from '../../ui/layout.tsx';
 import { spacing, useColours } from '../../ui/theme.ts';
 import { PhotoGrid } from '../files/photo-grid.tsx';
+import { useFileUrl } from '../files/use-file-url.ts';
+import { useOpenAttachment } from '../files/use-open-file.ts';
 
 /** Who handles the record: the board, or the board and the caretakers. */
 export type TimelineTeam = 'board' | 'staff';
 
-/** What the feature that owns a timeline provides for its entries. */
-export interface TimelineEntryHandlers {
-  /** Returns undefined for an event that this version of the app does not know. */
-  describeEvent: (entry: TimelineEntry) => string | undefined;
-  getFileUrl: (fileId: string, variant: FileVariant) => string;
-  onOpenAttachment: (attachment: DocumentFile) => Promise<unknown>;
-  onRemove: (entryId: string) => Promise<unknown>;
+/** The endpoints of the feature that owns a timeline. */
+export interface TimelineSource {
+  /** The path parameter that identifies the record, such as `{ faultId }`. */
+  recordInput: Record<string, string>;
+  createEntryEndpoint: JsonEndpoint;
+  removeEntryEndpoint: JsonEndpoint;
+  downloadFileEndpoint: DownloadEndpoint;
 }
 
 interface BylineProps {
@@ -33,7 +36,14 @@ interface BylineProps {
   team: TimelineTeam;
 }
 
-type EntryProps = TimelineEntryHandlers & BylineProps;
+interface TextEntryProps extends BylineProps {
+  source: TimelineSource;
+}
+
+interface TimelineEntryViewProps extends TextEntryProps {
+  /** Undefined for an event that this version of the app does not know. */
+  eventDescription: string | undefined;
+}
 
 function Byline({ entry: { authorName, isFromBoard, createdAt }, team }: BylineProps): ReactNode {
   const { t } = useTranslation();
@@ -60,15 +70,19 @@ function EventEntry({
   );
 }
 
-function TextEntry({ entry, team, getFileUrl, onOpenAttachment, onRemove }: EntryProps): ReactNode {
+function TextEntry({ entry, team, source }: TextEntryProps): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
+  const { recordInput } = source;
+  const removeEntry = useEndpointMutation(source.removeEntryEndpoint);
+  const getFileUrl = useFileUrl(source.downloadFileEndpoint);
+  const openAttachment = useOpenAttachment(source.downloadFileEndpoint);
   const isNote = entry.kind === 'note';
   const removeAction: MenuAction = {
     label: t('timelines.remove'),
     icon: Trash,
     confirmation: t('timelines.removeQuestion'),
-    onPress: () => onRemove(entry.id),
+    onPress: () => removeEntry({ ...recordInput, entryId: entry.id }),
   };
 
   return (
@@ -89,27 +103,33 @@ function TextEntry({ entry, team, getFileUrl, onOpenAttachment, onRemove }: Entr
         )}
       </Row>
       {entry.body !== '' && <Text selectable>{entry.body}</Text>}
-      <PhotoGrid photos={entry.photos} getUrl={getFileUrl} />
+      <PhotoGrid
+        photos={entry.photos}
+        getUrl={(fileId, variant) => getFileUrl({ ...recordInput, fileId, variant })}
+      />
       {entry.attachments.map((attachment) => (
         <Button
           key={attachment.id}
           variant="secondary"
           icon={FileText}
           label={attachment.name}
-          onPress={() => onOpenAttachment(attachment)}
+          onPress={() =>
+            openAttachment({ ...recordInput, fileId: attachment.id, variant: 'full' }, attachment)
+          }
         />
       ))}
     </Card>
   );
 }
 
-export function TimelineEntryView(props: EntryProps): ReactNode {
+export function TimelineEntryView({
+  eventDescription,
+  ...props
+}: TimelineEntryViewProps): ReactNode {
   const { t } = useTranslation();
-  const { entry, describeEvent } = props;
+  const { entry } = props;
   if (entry.kind === 'event' || entry.kind === 'unknown') {
-    return (
-      <EventEntry {...props} description={describeEvent(entry) ?? t('common.unknownRecord')} />
-    );
+    return <EventEntry {...props} description={eventDescription ?? t('common.unknownRecord')} />;
   }
   return entry.isRemoved ? (
     <EventEntry {...props} description={t(`timelines.removed.${entry.kind}`)} />

@@ -1,17 +1,17 @@
 import type { TimelineEntry } from '@brf/contract/core/timelines';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '../../api/mutations.ts';
 import type { PagedQueryState } from '../../ui/lists/paged-list.tsx';
 import { ThreadScreen } from '../../ui/screens/thread-screen.tsx';
-import {
-  TimelineEntryView,
-  type TimelineEntryHandlers,
-  type TimelineTeam,
-} from './timeline-entry.tsx';
+import { TimelineEntryView, type TimelineSource, type TimelineTeam } from './timeline-entry.tsx';
 import { useTimelineComposer, type TimelineComposerOptions } from './use-timeline-composer.tsx';
 
-interface TimelineScreenProps extends TimelineEntryHandlers, TimelineComposerOptions {
+interface TimelineScreenProps extends Omit<TimelineComposerOptions, 'onSend'> {
   query: PagedQueryState<TimelineEntry>;
+  source: TimelineSource;
+  /** Returns undefined for an entry that is not an event of a known type. */
+  describeEvent: (entry: TimelineEntry) => string | undefined;
   /** Describes the record that owns the timeline. */
   header: ReactNode;
   team?: TimelineTeam;
@@ -27,17 +27,30 @@ export function TimelineScreen({
   focusedEntryId,
   kinds,
   closedReason,
-  onSend,
-  ...handlers
+  source,
+  describeEvent,
 }: TimelineScreenProps): ReactNode {
   const { t } = useTranslation();
-  const composer = useTimelineComposer({ kinds, closedReason, team, onSend });
+  const createEntry = useEndpointMutation(source.createEntryEndpoint);
+  const composer = useTimelineComposer({
+    kinds,
+    closedReason,
+    team,
+    onSend: (text) => createEntry({ ...text, ...source.recordInput }),
+  });
   return (
     <ThreadScreen
       query={query}
       header={header}
       focusedItemId={focusedEntryId}
-      renderItem={(entry) => <TimelineEntryView entry={entry} team={team} {...handlers} />}
+      renderItem={(entry) => (
+        <TimelineEntryView
+          entry={entry}
+          team={team}
+          source={source}
+          eventDescription={describeEvent(entry)}
+        />
+      )}
       emptyMessage={t('timelines.empty')}
       composer={composer}
     />

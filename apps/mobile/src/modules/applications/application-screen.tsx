@@ -11,10 +11,8 @@ import {
 } from '@brf/contract/modules/applications';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery, useRecordQuery } from '../../api/queries.ts';
-import { useFileUrl } from '../../core/files/use-file-url.ts';
-import { useOpenAttachment } from '../../core/files/use-open-file.ts';
+import type { TimelineSource } from '../../core/timelines/timeline-entry.tsx';
 import { TimelineScreen } from '../../core/timelines/timeline-screen.tsx';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { getLabelKey } from '../../i18n/label-key.ts';
@@ -104,10 +102,12 @@ export function ApplicationScreen(): ReactNode {
   const { applicationId } = useRouteParams<'Application'>();
   const applicationQuery = useRecordQuery(getApplicationEndpoint, { applicationId }, applicationId);
   const entriesQuery = usePagedQuery(listApplicationEntriesEndpoint, { applicationId });
-  const createEntry = useEndpointMutation(createApplicationEntryEndpoint);
-  const removeEntry = useEndpointMutation(removeApplicationEntryEndpoint);
-  const getFileUrl = useFileUrl(downloadApplicationFileEndpoint);
-  const openAttachment = useOpenAttachment(downloadApplicationFileEndpoint);
+  const source: TimelineSource = {
+    recordInput: { applicationId },
+    createEntryEndpoint: createApplicationEntryEndpoint,
+    removeEntryEndpoint: removeApplicationEntryEndpoint,
+    downloadFileEndpoint: downloadApplicationFileEndpoint,
+  };
   const describeEvent = useEventDescriber();
 
   return (
@@ -123,12 +123,7 @@ export function ApplicationScreen(): ReactNode {
           }
           kinds={listWritableKinds(application)}
           describeEvent={describeEvent}
-          getFileUrl={(fileId, variant) => getFileUrl({ applicationId, fileId, variant })}
-          onOpenAttachment={(file) =>
-            openAttachment({ applicationId, fileId: file.id, variant: 'full' }, file)
-          }
-          onSend={(text) => createEntry({ ...text, applicationId })}
-          onRemove={(entryId) => removeEntry({ applicationId, entryId })}
+          source={source}
         />
       )}
     </ScreenLoader>

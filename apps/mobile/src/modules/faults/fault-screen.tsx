@@ -7,10 +7,8 @@ import {
 } from '@brf/contract/modules/faults/timeline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery, useRecordQuery } from '../../api/queries.ts';
-import { useFileUrl } from '../../core/files/use-file-url.ts';
-import { useOpenAttachment } from '../../core/files/use-open-file.ts';
+import type { TimelineSource } from '../../core/timelines/timeline-entry.tsx';
 import { TimelineScreen } from '../../core/timelines/timeline-screen.tsx';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
@@ -39,10 +37,12 @@ export function FaultScreen(): ReactNode {
   const { faultId, entryId } = useRouteParams<'Fault'>();
   const faultQuery = useRecordQuery(getFaultEndpoint, { faultId }, faultId);
   const entriesQuery = usePagedQuery(listFaultEntriesEndpoint, { faultId });
-  const createEntry = useEndpointMutation(createFaultEntryEndpoint);
-  const removeEntry = useEndpointMutation(removeFaultEntryEndpoint);
-  const getFileUrl = useFileUrl(downloadFaultEntryFileEndpoint);
-  const openAttachment = useOpenAttachment(downloadFaultEntryFileEndpoint);
+  const source: TimelineSource = {
+    recordInput: { faultId },
+    createEntryEndpoint: createFaultEntryEndpoint,
+    removeEntryEndpoint: removeFaultEntryEndpoint,
+    downloadFileEndpoint: downloadFaultEntryFileEndpoint,
+  };
 
   return (
     <ScreenLoader query={faultQuery}>
@@ -56,12 +56,7 @@ export function FaultScreen(): ReactNode {
           kinds={fault.isStaffView ? ['message', 'note'] : ['message']}
           closedReason={fault.status === 'closed' ? t('faults.errors.FAULT_CLOSED') : undefined}
           describeEvent={(entry) => describeFaultEvent(t, formatDate, entry)}
-          getFileUrl={(fileId, variant) => getFileUrl({ faultId, fileId, variant })}
-          onOpenAttachment={(file) =>
-            openAttachment({ faultId, fileId: file.id, variant: 'full' }, file)
-          }
-          onSend={(text) => createEntry({ ...text, faultId })}
-          onRemove={(id) => removeEntry({ faultId, entryId: id })}
+          source={source}
         />
       )}
     </ScreenLoader>

@@ -1,12 +1,12 @@
 import type { Post } from '@brf/contract/modules/forum';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Touchable } from '../../ui/buttons/touchable.tsx';
 import { Card } from '../../ui/layout.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { PostByline, PostPhotos, PostReactionBar, PostText } from './post-parts.tsx';
 
-export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactNode {
+export function PostCard({ post }: { post: Post }): ReactNode {
   const navigation = useNavigation();
   return (
     <Card>
@@ -21,4 +21,4 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactN
       <PostReactionBar post={post} />
     </Card>
   );
-});
+}

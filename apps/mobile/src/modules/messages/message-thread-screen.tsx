@@ -12,11 +12,9 @@ import {
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEndpointMutation } from '../../api/mutations.ts';
 import { usePagedQuery, useRecordQuery } from '../../api/queries.ts';
-import { useFileUrl } from '../../core/files/use-file-url.ts';
-import { useOpenAttachment } from '../../core/files/use-open-file.ts';
 import { formatHousehold } from '../../core/households/household-field.tsx';
+import type { TimelineSource } from '../../core/timelines/timeline-entry.tsx';
 import { TimelineScreen } from '../../core/timelines/timeline-screen.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Caption, Text } from '../../ui/content/text.tsx';
@@ -69,10 +67,12 @@ export function MessageThreadScreen(): ReactNode {
   const { threadId } = useRouteParams<'MessageThread'>();
   const threadQuery = useRecordQuery(getMessageThreadEndpoint, { threadId }, threadId);
   const entriesQuery = usePagedQuery(listThreadEntriesEndpoint, { threadId });
-  const createEntry = useEndpointMutation(createThreadEntryEndpoint);
-  const removeEntry = useEndpointMutation(removeThreadEntryEndpoint);
-  const getFileUrl = useFileUrl(downloadThreadFileEndpoint);
-  const openAttachment = useOpenAttachment(downloadThreadFileEndpoint);
+  const source: TimelineSource = {
+    recordInput: { threadId },
+    createEntryEndpoint: createThreadEntryEndpoint,
+    removeEntryEndpoint: removeThreadEntryEndpoint,
+    downloadFileEndpoint: downloadThreadFileEndpoint,
+  };
 
   return (
     <ScreenLoader query={threadQuery}>
@@ -83,12 +83,7 @@ export function MessageThreadScreen(): ReactNode {
           header={<ThreadHeader thread={thread} />}
           kinds={listWritableKinds(thread)}
           describeEvent={(entry) => describeEvent(t, entry)}
-          getFileUrl={(fileId, variant) => getFileUrl({ threadId, fileId, variant })}
-          onOpenAttachment={(file) =>
-            openAttachment({ threadId, fileId: file.id, variant: 'full' }, file)
-          }
-          onSend={(text) => createEntry({ ...text, threadId })}
-          onRemove={(entryId) => removeEntry({ threadId, entryId })}
+          source={source}
         />
       )}
     </ScreenLoader>

@@ -12,6 +12,7 @@ import { QueryView, type QueryState } from '../feedback/query-view.tsx';
 import { Column } from '../layout.tsx';
 import { spacing } from '../theme.ts';
 import { ListGroup } from './list-row.tsx';
+import { MemoisedItem } from './memoised-item.tsx';
 import { VirtualList } from './virtual-list.tsx';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
@@ -66,14 +67,14 @@ export function PagedList<Item extends { id: string }>({
     if (layout !== 'rows') {
       return (
         <View key={key} style={{ paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md }}>
-          {renderItem(item)}
+          <MemoisedItem>{renderItem(item)}</MemoisedItem>
         </View>
       );
     }
     return (
       <View key={key} style={{ paddingHorizontal: CELL_PADDING }}>
         <ListGroup isStart={index === 0} isEnd={index === items.length - 1}>
-          {renderItem(item)}
+          <MemoisedItem>{renderItem(item)}</MemoisedItem>
         </ListGroup>
       </View>
     );

@@ -1,4 +1,4 @@
-import { type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import { Text } from '../content/text.tsx';
 import { QueryView } from '../feedback/query-view.tsx';
 import { MessageComposer, type MessageComposerProps } from '../inputs/message-composer.tsx';
 import { Column } from '../layout.tsx';
+import { MemoisedItem } from '../lists/memoised-item.tsx';
 import type { PagedQueryState } from '../lists/paged-list.tsx';
 import { VirtualList } from '../lists/virtual-list.tsx';
 import { spacing } from '../theme.ts';
@@ -65,7 +66,7 @@ export function ThreadScreen<Item extends { id: string }>({
         renderItem={({ item }) => (
           // The key resets the state of a recycled cell, such as an open menu.
           <View key={item.id} style={{ paddingBottom: spacing.sm }}>
-            {renderItem(item)}
+            <MemoisedItem>{renderItem(item)}</MemoisedItem>
           </View>
         )}
         ListHeaderComponent={

@@ -9,8 +9,12 @@ import { useInvoiceTexts } from '../../core/billing/use-invoice-texts.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { ListRow } from '../../ui/lists/list-row.tsx';
 
+export type AssociationInvoiceSummary = EndpointOutput<
+  typeof listAssociationInvoicesEndpoint
+>['items'][number];
+
 interface AssociationInvoiceRowProps {
-  invoice: EndpointOutput<typeof listAssociationInvoicesEndpoint>['items'][number];
+  invoice: AssociationInvoiceSummary;
   onPress?: () => void;
 }
 

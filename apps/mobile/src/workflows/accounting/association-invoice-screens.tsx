@@ -28,7 +28,20 @@ import { DetailRow } from '../../ui/lists/detail-row.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
 import { Screen } from '../../ui/screens/screen.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
-import { AssociationInvoiceRow } from './association-invoice-row.tsx';
+import {
+  AssociationInvoiceRow,
+  type AssociationInvoiceSummary,
+} from './association-invoice-row.tsx';
+
+function InvoiceListRow({ invoice }: { invoice: AssociationInvoiceSummary }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <AssociationInvoiceRow
+      invoice={invoice}
+      onPress={() => navigation.navigate('AssociationInvoice', { invoiceId: invoice.id })}
+    />
+  );
+}
 
 function InvoiceList({
   month,
@@ -38,7 +51,6 @@ function InvoiceList({
   filter: InvoiceFilter;
 }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatMonth } = useInvoiceTexts();
 
   const [filter, setFilter] = useState(initialFilter);
@@ -60,12 +72,7 @@ function InvoiceList({
             <FilterChips options={options} value={filter} onChange={setFilter} />
           </>
         }
-        renderItem={(invoice) => (
-          <AssociationInvoiceRow
-            invoice={invoice}
-            onPress={() => navigation.navigate('AssociationInvoice', { invoiceId: invoice.id })}
-          />
-        )}
+        renderItem={(invoice) => <InvoiceListRow invoice={invoice} />}
         isFiltered={filter !== 'all' || search !== ''}
         empty={{
           icon: ReceiptText,

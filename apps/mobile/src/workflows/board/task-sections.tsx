@@ -10,6 +10,7 @@ import { useOpenPath } from '../../navigation/path-guard.ts';
 import { Badge } from '../../ui/content/badge.tsx';
 import { Section } from '../../ui/content/section.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
+import { MemoisedItem } from '../../ui/lists/memoised-item.tsx';
 import type { Tone } from '../../ui/theme.ts';
 import { taskIcons } from './task-icons.ts';
 
@@ -64,7 +65,9 @@ export function WaitingSection({ tasks }: { tasks: TranslatedBoardTask[] }): Rea
           />
         )}
         {tasks.map((task) => (
-          <TaskRow key={getTaskKey(task)} task={task} />
+          <MemoisedItem key={getTaskKey(task)}>
+            <TaskRow task={task} />
+          </MemoisedItem>
         ))}
       </ListGroup>
     </Section>
@@ -86,7 +89,9 @@ export function UpcomingSection({ tasks }: { tasks: TranslatedBoardTask[] }): Re
     >
       <ListGroup>
         {visibleTasks.map((task) => (
-          <TaskRow key={getTaskKey(task)} task={task} />
+          <MemoisedItem key={getTaskKey(task)}>
+            <TaskRow task={task} />
+          </MemoisedItem>
         ))}
       </ListGroup>
     </Section>

@@ -50,7 +50,7 @@ function getVoteState({ owners, proxy, attendances, isEntitled }: Vote): {
   return { state: attendances.length > 0 ? 'left' : 'absent', tone: 'neutral' };
 }
 
-function VoteRow({ vote, onPress }: { vote: Vote; onPress: () => void }): ReactNode {
+function VoteRow({ vote, onOpen }: { vote: Vote; onOpen: (voteId: string) => void }): ReactNode {
   const { t } = useTranslation();
   const { owners, apartmentNumbers, proxy } = vote;
   const { state, tone } = getVoteState(vote);
@@ -63,7 +63,7 @@ function VoteRow({ vote, onPress }: { vote: Vote; onPress: () => void }): ReactN
         proxy && t('meetings.proxy.holder', { name: formatMemberName(t, proxy.name) }),
       )}
       trailing={<Badge tone={tone} label={t(`meetings.checkIn.states.${state}`)} />}
-      onPress={onPress}
+      onPress={() => onOpen(vote.id)}
     />
   );
 }
@@ -107,7 +107,7 @@ export function CheckInScreen(): ReactNode {
     ),
   );
   return (
-    <Screen avoidsKeyboard>
+    <Screen>
       <PagedList
         query={createUnpagedQuery(query, votes)}
         layout="rows"
@@ -124,7 +124,7 @@ export function CheckInScreen(): ReactNode {
             <SearchInput onSearch={setSearch} />
           </>
         }
-        renderItem={(vote) => <VoteRow vote={vote} onPress={() => setOpenVoteId(vote.id)} />}
+        renderItem={(vote) => <VoteRow vote={vote} onOpen={setOpenVoteId} />}
         empty={{
           icon: UsersRound,
           title: t('meetings.checkIn.empty'),
