@@ -23,3 +23,10 @@ test.each([
 ])('the age of %s is %s', (timestamp, expected) => {
   expect(formatters.formatAge(timestamp)).toBe(expected);
 });
+
+test.each([
+  ['2027-01-08T23:00:00Z', 'I\u00a0dag 17:00–00:00'],
+  ['2027-01-09T09:00:00Z', 'I\u00a0dag 17:00 – I\u00a0morgon 10:00'],
+])('shows a period that ends at %s as %s', (endTimestamp, expected) => {
+  expect(formatters.formatPeriod('2027-01-08T16:00:00Z', endTimestamp)).toBe(expected);
+});

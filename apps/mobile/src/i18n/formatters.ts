@@ -14,6 +14,8 @@ export interface Formatters {
   getLocalDate: (timestamp: string) => string;
   /** `9 Jan`, with the year unless it is the current one. It stays on one line. */
   formatDate: (date: string) => string;
+  /** `9 Jan – 12 Jan`, or one date if both are the same. */
+  formatDateRange: (firstDate: string, lastDate: string) => string;
   /** `formatDate` for the day of a timestamp. */
   formatLocalDate: (timestamp: string) => string;
   /** `December 2026` for `2026-12`. */
@@ -127,7 +129,9 @@ export function createFormatters(t: TFunction, language: string, timeZone: strin
 
   function formatPeriod(startTimestamp: string, endTimestamp: string): string {
     const start = formatDayAndTime(startTimestamp);
-    return getLocalDate(startTimestamp) === getLocalDate(endTimestamp)
+    // A period that ends at midnight belongs to one day.
+    const lastInstant = new Date(Date.parse(endTimestamp) - 1).toISOString();
+    return getLocalDate(startTimestamp) === getLocalDate(lastInstant)
       ? `${start}–${formatTime(endTimestamp)}`
       : `${start} – ${formatDayAndTime(endTimestamp)}`;
   }
@@ -143,6 +147,8 @@ export function createFormatters(t: TFunction, language: string, timeZone: strin
     getCurrentTime: () => formatTime(new Date().toISOString()),
     getLocalDate,
     formatDate,
+    formatDateRange: (firstDate, lastDate) =>
+      [...new Set([firstDate, lastDate])].map(formatDate).join(' – '),
     formatLocalDate: (timestamp) => formatDate(getLocalDate(timestamp)),
     formatMonthAndYear: (month) =>
       capitaliseText(formatDateWith(`${month}-01`, { month: 'long', year: 'numeric' })),

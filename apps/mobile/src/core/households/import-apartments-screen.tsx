@@ -1,4 +1,5 @@
 import { importApartmentsEndpoint, type ApartmentImport } from '@brf/contract/core/households';
+import { formatNumber } from '@brf/contract/values/numbers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointUpload } from '../../api/mutations.ts';
@@ -22,17 +23,20 @@ function ImportPreview({ preview }: { preview: ApartmentImport }): ReactNode {
       <Card>
         <DetailRow
           label={t('households.importCounts.created')}
-          value={String(preview.createdCount)}
+          value={formatNumber(preview.createdCount)}
         />
         <DetailRow
           label={t('households.importCounts.updated')}
-          value={String(preview.updatedCount)}
+          value={formatNumber(preview.updatedCount)}
         />
         <DetailRow
           label={t('households.importCounts.unchanged')}
-          value={String(preview.unchangedCount)}
+          value={formatNumber(preview.unchangedCount)}
         />
-        <DetailRow label={t('households.importCounts.owners')} value={String(preview.ownerCount)} />
+        <DetailRow
+          label={t('households.importCounts.owners')}
+          value={formatNumber(preview.ownerCount)}
+        />
       </Card>
       {preview.ownerConflicts.length > 0 && (
         <Notice

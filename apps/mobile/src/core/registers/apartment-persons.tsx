@@ -20,14 +20,14 @@ import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 export function EntryRow({ entry }: { entry: RegisterEntry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatDateRange } = useFormatters();
   const canManage = useHasAccess('manage_registers');
   const { id: entryId, name, relation, effectiveShare, entryDate, exitDate } = entry;
   const isEditable = canManage && editableRelationSchema.safeParse(relation).success;
   const period =
     exitDate === null
       ? t('registers.from', { date: formatDate(entryDate) })
-      : `${formatDate(entryDate)} – ${formatDate(exitDate)}`;
+      : formatDateRange(entryDate, exitDate);
   return (
     <ListRow
       title={name}

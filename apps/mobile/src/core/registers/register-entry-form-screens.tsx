@@ -8,6 +8,7 @@ import {
   type RegisterEntryFields,
 } from '@brf/contract/core/registers';
 import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
+import { formatPhone } from '@brf/contract/values/phone';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -61,6 +62,7 @@ function EntryForm({ entry, onSave, firstAttempt }: EntryFormProps): ReactNode {
   const closeAfterSave = useCloseAfterSave();
   const form = useZodForm(entryFormSchema, {
     ...entry,
+    phone: formatPhone(entry.phone),
     ownershipShare: formatDecimal(entry.ownershipShare),
   });
   const { control } = form;

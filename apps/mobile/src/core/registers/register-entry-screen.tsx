@@ -5,6 +5,7 @@ import {
   linkAccountEndpoint,
 } from '@brf/contract/core/registers';
 import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
+import { formatPhone } from '@brf/contract/values/phone';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -88,7 +89,7 @@ export function RegisterEntryScreen(): ReactNode {
               value={entry.postalAddress || t('registers.sameAsApartment')}
             />
             <DetailRow label={t('accounts.email')} value={entry.email || '–'} />
-            <DetailRow label={t('accounts.phone')} value={entry.phone || '–'} />
+            <DetailRow label={t('accounts.phone')} value={formatPhone(entry.phone) || '–'} />
             <Button
               variant="secondary"
               label={t('common.edit')}

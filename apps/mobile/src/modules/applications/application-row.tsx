@@ -38,13 +38,13 @@ export function ApplicationBadge({ status }: Pick<Application, 'status'>): React
 export function ApplicationRow({ application }: { application: Application }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatAge } = useFormatters();
+  const { formatDateRange, formatAge } = useFormatters();
   const { id, kind, partyName, firstDay, lastDay, apartmentNumber } = application;
   return (
     <SummaryRow
       leading={<IconTile icon={kindIcons[kind]} />}
       title={t(getLabelKey(`applications.kinds.${kind}`))}
-      body={joinDetails(partyName, `${formatDate(firstDay)} – ${formatDate(lastDay)}`)}
+      body={joinDetails(partyName, formatDateRange(firstDay, lastDay))}
       details={joinDetails(
         application.isBoardView && t('common.apartment', { apartmentNumber }),
         formatAge(application.createdAt),

@@ -55,7 +55,7 @@ function listWritableKinds({ isBoardView, hasHouseholdEnded }: Application): Tim
 
 function ApplicationSummary({ application }: { application: Application }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDateRange } = useFormatters();
   const { kind, status, firstDay, lastDay, apartmentNumber, workTypes, decisionText } = application;
   const scope =
     kind === 'sublet'
@@ -78,10 +78,7 @@ function ApplicationSummary({ application }: { application: Application }): Reac
           label={t(getLabelKey(`applications.parties.${kind}`))}
           value={application.partyName}
         />
-        <DetailRow
-          label={t('applications.period')}
-          value={`${formatDate(firstDay)} – ${formatDate(lastDay)}`}
-        />
+        <DetailRow label={t('applications.period')} value={formatDateRange(firstDay, lastDay)} />
         <Caption>{scope}</Caption>
         <Text selectable>{application.description}</Text>
       </Card>

@@ -105,7 +105,7 @@ interface ApplicationFormProps {
 
 function ApplicationForm({ channel, initialValues, onCreate }: ApplicationFormProps): ReactNode {
   const { t } = useTranslation();
-  const { getToday, formatDate } = useFormatters();
+  const { getToday, formatDateRange } = useFormatters();
   const { replaceScreen } = useScreenExit();
   const { uploadPhotos, uploadDocuments, uploadProgress } = useFileUploader();
   const withdrawApplication = useEndpointMutation(withdrawApplicationEndpoint);
@@ -139,10 +139,7 @@ function ApplicationForm({ channel, initialValues, onCreate }: ApplicationFormPr
     cancelRecord: (applicationId) => withdrawApplication({ applicationId }),
     describeRecord(storedFields) {
       const stored = applicationFieldsSchema.parse(storedFields);
-      return joinDetails(
-        stored.partyName,
-        `${formatDate(stored.firstDay)} – ${formatDate(stored.lastDay)}`,
-      );
+      return joinDetails(stored.partyName, formatDateRange(stored.firstDay, stored.lastDay));
     },
   });
 

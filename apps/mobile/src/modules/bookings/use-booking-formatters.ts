@@ -16,7 +16,7 @@ interface BookingFormatters {
 
 export function useBookingFormatters(): BookingFormatters {
   const { t } = useTranslation();
-  const { formatDay, formatDayAndTime, getLocalDate, formatTimeRange } = useFormatters();
+  const { formatPeriod, formatTimeRange } = useFormatters();
 
   function formatHours({ startsAt, endsAt }: TimeRange): string {
     return formatTimeRange(startsAt, endsAt);
@@ -24,14 +24,7 @@ export function useBookingFormatters(): BookingFormatters {
 
   return {
     formatHours,
-    formatRange(range) {
-      const date = getLocalDate(range.startsAt);
-      // A slot that ends at midnight belongs to one day.
-      const lastDate = getLocalDate(new Date(Date.parse(range.endsAt) - 1).toISOString());
-      return date === lastDate
-        ? `${formatDay(date)} ${formatHours(range)}`
-        : `${formatDayAndTime(range.startsAt)} – ${formatDayAndTime(range.endsAt)}`;
-    },
+    formatRange: ({ startsAt, endsAt }) => formatPeriod(startsAt, endsAt),
     formatRepayment({ repaymentKind, repaidOre }) {
       return repaymentKind === null
         ? null

@@ -13,6 +13,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasAccess } from '../../api/session-context.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { IconButton } from '../../ui/buttons/icon-button.tsx';
 import { Badge } from '../../ui/content/badge.tsx';
 import { Caption, Text } from '../../ui/content/text.tsx';
@@ -22,7 +23,7 @@ import { Card, Column, Divider, Row } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { ConsumptionChart } from './consumption-chart.tsx';
-import { useConsumptionFormatters } from './use-consumption-formatters.ts';
+import { useReadingFormatter } from './use-reading-formatter.ts';
 
 /** The chart's columns are narrower than the minimum touch target, so these buttons also select. */
 const monthSteps = [
@@ -49,7 +50,7 @@ function MedianBadge({ value, median }: ConsumptionMonth): ReactNode {
 
 function MonthDetails({ kind, entry }: { kind: MeterKind; entry: ConsumptionMonth }): ReactNode {
   const { t } = useTranslation();
-  const { formatReading } = useConsumptionFormatters();
+  const formatReading = useReadingFormatter();
   if (!entry.isVisible) {
     return <Notice message={t('consumption.hiddenMonth')} />;
   }
@@ -102,7 +103,8 @@ export function ConsumptionCard({
   months: ConsumptionMonth[];
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatMonth, formatReading } = useConsumptionFormatters();
+  const { formatMonthAndYear } = useFormatters();
+  const formatReading = useReadingFormatter();
   const [selectedMonth, setSelectedMonth] = useState<string>();
   const latestEntry = months.filter(({ value }) => value !== null).at(-1);
   if (latestEntry === undefined) {
@@ -114,7 +116,7 @@ export function ConsumptionCard({
     <Card style={{ paddingTop: spacing.xs }}>
       <Column>
         <Row style={{ marginRight: -spacing.md }}>
-          <Caption style={{ flexGrow: 1 }}>{formatMonth(entry.month)}</Caption>
+          <Caption style={{ flexGrow: 1 }}>{formatMonthAndYear(entry.month)}</Caption>
           {monthSteps.map(({ monthCount, icon, labelKey }) => {
             const targetMonth = addMonths(entry.month, monthCount);
             const isDisabled = !months.some(({ month }) => month === targetMonth);

@@ -14,7 +14,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { getAxisMaximum } from './chart-axis.ts';
 import { ChartPlot, PLOT_HEIGHT, type ChartData } from './chart-plot.tsx';
-import { useConsumptionFormatters } from './use-consumption-formatters.ts';
+import { useReadingFormatter } from './use-reading-formatter.ts';
 
 function Legend({ kind }: { kind: MeterKind }): ReactNode {
   const { t } = useTranslation();
@@ -39,8 +39,8 @@ export function ConsumptionChart({
   onSelectMonth,
   ...data
 }: ChartData & { onSelectMonth: (month: string) => void }): ReactNode {
-  const { formatDateWith } = useFormatters();
-  const { formatMonth, formatReading } = useConsumptionFormatters();
+  const { formatDateWith, formatMonthAndYear } = useFormatters();
+  const formatReading = useReadingFormatter();
   const { kind, months, selectedMonth } = data;
   const axisMaximum = getAxisMaximum(
     months.map(({ value, median }) => Math.max(value ?? 0, median ?? 0)),
@@ -65,7 +65,7 @@ export function ConsumptionChart({
                   key={month}
                   role="radio"
                   aria-checked={isSelected}
-                  aria-label={`${formatMonth(month)}, ${formatReading(value, kind)}`}
+                  aria-label={`${formatMonthAndYear(month)}, ${formatReading(value, kind)}`}
                   onPress={() => onSelectMonth(month)}
                   style={styles.column}
                 >

@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useIsModuleEnabled } from '../../api/session-context.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { TextButton } from '../../ui/buttons/text-button.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { QueryView } from '../../ui/feedback/query-view.tsx';
@@ -17,12 +18,11 @@ import { Row } from '../../ui/layout.tsx';
 import { ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
 import { ConsumptionCard } from './consumption-card.tsx';
 import { LeaderboardSection } from './leaderboard-section.tsx';
-import { useConsumptionFormatters } from './use-consumption-formatters.ts';
 
 function LeakNotice({ month }: { month: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMonth } = useConsumptionFormatters();
+  const { formatMonthAndYear } = useFormatters();
   const canReportFault = useIsModuleEnabled('faults');
   const reportAction = {
     label: t('consumption.reportFault'),
@@ -32,7 +32,7 @@ function LeakNotice({ month }: { month: string }): ReactNode {
     <Notice
       tone="warning"
       icon={Droplets}
-      message={t('consumption.possibleLeak', { month: formatMonth(month) })}
+      message={t('consumption.possibleLeak', { month: formatMonthAndYear(month) })}
       action={canReportFault ? reportAction : undefined}
     />
   );

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointUpload } from '../../api/mutations.ts';
 import { ImportScreen } from '../../core/spreadsheets/import-screen.tsx';
 import { getLabelKey } from '../../i18n/label-key.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { Card } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
-import { useConsumptionFormatters } from './use-consumption-formatters.ts';
+import { useReadingFormatter } from './use-reading-formatter.ts';
 
 const MAX_LISTED_APARTMENT_COUNT = 20;
 const COUNT_NAMES = ['createdCount', 'replacedCount', 'removedCount', 'unchangedCount'] as const;
@@ -16,7 +17,8 @@ const WARNING_NAMES = ['skippedApartments', 'apartmentsWithHiddenMonths'] as con
 
 function ImportPreview({ preview }: { preview: MeterImport }): ReactNode {
   const { t } = useTranslation();
-  const { formatMonth, formatReading } = useConsumptionFormatters();
+  const { formatMonthAndYear } = useFormatters();
+  const formatReading = useReadingFormatter();
 
   function formatApartments(apartmentNumbers: string[]): string {
     const list = apartmentNumbers.slice(0, MAX_LISTED_APARTMENT_COUNT).join(', ');
@@ -44,7 +46,7 @@ function ImportPreview({ preview }: { preview: MeterImport }): ReactNode {
           />
           <DetailRow
             label={t('consumption.period')}
-            value={[...new Set([firstMonth, lastMonth])].map(formatMonth).join(' – ')}
+            value={[...new Set([firstMonth, lastMonth])].map(formatMonthAndYear).join(' – ')}
           />
           <DetailRow label={t('households.apartments')} value={formatNumber(apartmentCount)} />
         </Card>

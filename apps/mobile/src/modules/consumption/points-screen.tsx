@@ -10,13 +10,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { getLabelKey } from '../../i18n/label-key.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Section } from '../../ui/content/section.tsx';
 import { Text } from '../../ui/content/text.tsx';
 import { EmptyState } from '../../ui/feedback/empty-state.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
-import { useConsumptionFormatters } from './use-consumption-formatters.ts';
 
 function PointsEntryRow({ kind, points, reason }: PointsEntry): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ function PointsEntryRow({ kind, points, reason }: PointsEntry): ReactNode {
 
 function PointsEntries({ entries }: { entries: PointsEntry[] }): ReactNode {
   const { t } = useTranslation();
-  const { formatMonth } = useConsumptionFormatters();
+  const { formatMonthAndYear } = useFormatters();
   const rule = t('consumption.pointsRule', { points: POINTS_BELOW_MEDIAN });
   if (entries.length === 0) {
     return <EmptyState icon={Leaf} title={t('consumption.noPoints')} message={rule} />;
@@ -43,7 +43,7 @@ function PointsEntries({ entries }: { entries: PointsEntry[] }): ReactNode {
     <>
       <Text colour="textMuted">{rule}</Text>
       {months.map((month) => (
-        <Section key={month} title={formatMonth(month)}>
+        <Section key={month} title={formatMonthAndYear(month)}>
           <ListGroup>
             {entries
               .filter((entry) => entry.month === month)

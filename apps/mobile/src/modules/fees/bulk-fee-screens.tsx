@@ -8,6 +8,7 @@ import {
   type FeeChanges,
 } from '@brf/contract/modules/fees';
 import { formatAmount } from '@brf/contract/values/money';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -57,8 +58,8 @@ function FeeChangesPreview({
   return (
     <>
       <Card>
-        <DetailRow label={t('fees.changedCount')} value={String(changedCount)} />
-        <DetailRow label={t('fees.unchangedCount')} value={String(unchangedCount)} />
+        <DetailRow label={t('fees.changedCount')} value={formatNumber(changedCount)} />
+        <DetailRow label={t('fees.unchangedCount')} value={formatNumber(unchangedCount)} />
         <DetailRow label={t('fees.difference')} value={formatAmount(differenceOre)} />
       </Card>
       {replacedCount > 0 && (
@@ -96,7 +97,7 @@ export function ImportFeesScreen(): ReactNode {
             <Card>
               <DetailRow
                 label={t('fees.changedExtras')}
-                value={String(preview.changedExtraCount)}
+                value={formatNumber(preview.changedExtraCount)}
               />
             </Card>
           )}

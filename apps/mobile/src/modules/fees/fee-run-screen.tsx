@@ -1,5 +1,6 @@
 import { previewFeeRunEndpoint } from '@brf/contract/modules/fees';
 import { formatAmount } from '@brf/contract/values/money';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,7 @@ export function FeeRunScreen(): ReactNode {
           <Card>
             <DetailRow
               label={t('fees.run.noticesFor', { month: formatMonth(month) })}
-              value={String(invoiceCount)}
+              value={formatNumber(invoiceCount)}
             />
             <DetailRow label={t('fees.run.issuedOn')} value={formatDate(issuedOn)} />
             <DetailRow

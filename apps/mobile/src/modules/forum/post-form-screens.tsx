@@ -5,7 +5,8 @@ import {
   postFieldsSchema,
   updatePostEndpoint,
 } from '@brf/contract/modules/forum';
-import { type ReactNode } from 'react';
+import { formatNumber } from '@brf/contract/values/numbers';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -85,7 +86,7 @@ function PostForm({
         control={form.control}
         name="body"
         label={t('forum.body')}
-        hint={`${body.length} / ${MAX_POST_LENGTH}`}
+        hint={`${formatNumber(body.length)} / ${formatNumber(MAX_POST_LENGTH)}`}
         multiline
         autoFocus
       />

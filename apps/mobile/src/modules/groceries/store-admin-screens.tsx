@@ -3,6 +3,7 @@ import {
   importCatalogueEndpoint,
   type Store,
 } from '@brf/contract/modules/groceries/store';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -67,7 +68,7 @@ export function ImportCatalogueScreen(): ReactNode {
             <DetailRow
               key={name}
               label={t(`groceries.admin.${name}`)}
-              value={String(changes[name])}
+              value={formatNumber(changes[name])}
             />
           ))}
         </Card>

@@ -1,5 +1,6 @@
 import { importSpaceQueueEndpoint, importSpacesEndpoint } from '@brf/contract/modules/spaces';
 import { formatAmount } from '@brf/contract/values/money';
+import { formatNumber } from '@brf/contract/values/numbers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointUpload } from '../../api/mutations.ts';
@@ -31,7 +32,7 @@ export function ImportSpacesScreen(): ReactNode {
               <DetailRow
                 key={name}
                 label={t(`spaces.import.${name}`)}
-                value={String(counts[name])}
+                value={formatNumber(counts[name])}
               />
             ))}
           </Card>
@@ -65,7 +66,7 @@ export function ImportSpaceQueueScreen(): ReactNode {
       importFile={importQueue}
       renderPreview={({ changeCount }) => (
         <Card>
-          <DetailRow label={t('spaces.import.entryCount')} value={String(changeCount)} />
+          <DetailRow label={t('spaces.import.entryCount')} value={formatNumber(changeCount)} />
         </Card>
       )}
     />

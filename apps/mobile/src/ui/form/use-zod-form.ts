@@ -1,4 +1,5 @@
 import { issueCauseSchema } from '@brf/contract/values/issue-causes';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
@@ -20,12 +21,12 @@ function translateIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
   }
   if (issue.code === 'too_big') {
     return t(issue.origin === 'string' ? 'validation.maxLength' : 'validation.maximum', {
-      limit: issue.maximum,
+      limit: formatNumber(Number(issue.maximum)),
     });
   }
   if (issue.code === 'too_small') {
     return t(issue.origin === 'string' ? 'validation.minLength' : 'validation.minimum', {
-      limit: issue.minimum,
+      limit: formatNumber(Number(issue.minimum)),
     });
   }
   return t(Number.isNaN(issue.input) ? 'validation.number' : 'validation.invalid');

@@ -1,4 +1,5 @@
 import { formatAmount } from '@brf/contract/values/money';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { importBankFileEndpoint } from '@brf/contract/workflows/accounting';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,7 @@ export function ImportBankFileScreen(): ReactNode {
               <DetailRow
                 key={name}
                 label={t(`accounting.bankImport.${name}`)}
-                value={String(preview[name])}
+                value={formatNumber(preview[name])}
               />
             ))}
             <Divider />

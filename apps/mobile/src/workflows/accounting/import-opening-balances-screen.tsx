@@ -1,4 +1,5 @@
 import { formatAmount } from '@brf/contract/values/money';
+import { formatNumber } from '@brf/contract/values/numbers';
 import { importOpeningBalancesEndpoint } from '@brf/contract/workflows/accounting/household-accounts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ export function ImportOpeningBalancesScreen(): ReactNode {
       importFile={importBalances}
       renderPreview={({ changeCount, debtOre, creditOre }) => (
         <Card>
-          <DetailRow label={t('accounting.opening.count')} value={String(changeCount)} />
+          <DetailRow label={t('accounting.opening.count')} value={formatNumber(changeCount)} />
           <DetailRow label={t('accounting.opening.debts')} value={formatAmount(debtOre)} />
           <DetailRow label={t('accounting.opening.credits')} value={formatAmount(creditOre)} />
         </Card>

@@ -1,5 +1,6 @@
 import type { IssuedInvite } from '@brf/contract/core/households';
 import { addDays } from '@brf/contract/values/dates';
+import { formatNumber } from '@brf/contract/values/numbers';
 import {
   previewMoveOutEndpoint,
   scheduleMoveOutEndpoint,
@@ -46,7 +47,11 @@ function MoveOutPreview(input: { apartmentId: string; moveOutDate: string }): Re
           <Card>
             <DetailRow label={t('moveOut.members')} value={preview.memberNames.join(', ') || '–'} />
             {COUNT_NAMES.map((name) => (
-              <DetailRow key={name} label={t(`moveOut.${name}`)} value={String(preview[name])} />
+              <DetailRow
+                key={name}
+                label={t(`moveOut.${name}`)}
+                value={formatNumber(preview[name])}
+              />
             ))}
             <Caption>{t('moveOut.privacyNote')}</Caption>
           </Card>

@@ -26,7 +26,7 @@ const subletFormSchema = createSubletEndpoint.input
 
 export function NewSubletScreen(): ReactNode {
   const { t } = useTranslation();
-  const { getToday, formatDate } = useFormatters();
+  const { getToday, formatDateRange } = useFormatters();
   const today = getToday();
   const { apartmentId } = useRouteParams<'NewSublet'>();
 
@@ -39,10 +39,7 @@ export function NewSubletScreen(): ReactNode {
     cancelRecord: (subletId) => setSubletEnd({ subletId, endsOn: today }),
     describeRecord(storedFields) {
       const { subtenantName, startsOn, endsOn } = createSubletEndpoint.input.parse(storedFields);
-      return joinDetails(
-        subtenantName,
-        `${formatDate(startsOn)} – ${formatDate(addDays(endsOn, -1))}`,
-      );
+      return joinDetails(subtenantName, formatDateRange(startsOn, addDays(endsOn, -1)));
     },
   });
   const form = useZodForm(subletFormSchema, {

@@ -22,14 +22,14 @@ import { DetailRow } from '../../ui/lists/detail-row.tsx';
 
 function SubletCard({ sublet, children }: { sublet: Sublet; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDateRange } = useFormatters();
   const { subtenantName, startsOn, endsOn, isWholeApartment, memberCount } = sublet;
   return (
     <Card>
       <Text variant="heading">{subtenantName}</Text>
       <DetailRow
         label={t(isWholeApartment ? 'sublets.wholeApartment' : 'sublets.partOfApartment')}
-        value={`${formatDate(startsOn)} – ${formatDate(addDays(endsOn, -1))}`}
+        value={formatDateRange(startsOn, addDays(endsOn, -1))}
       />
       <Caption>{t(memberCount > 0 ? 'sublets.joined' : 'sublets.notJoined')}</Caption>
       {children}

@@ -6,6 +6,7 @@ import {
   newOwnerSchema,
   type ApartmentTransfer,
 } from '@brf/contract/modules/applications/apartment-transfers';
+import { formatPhone } from '@brf/contract/values/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
@@ -31,7 +32,7 @@ import {
 } from '../../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../../ui/form/switch-field.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
-import { type FirstAttempt } from '../../../ui/form/use-new-record.ts';
+import type { FirstAttempt } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
 
 const formSchema = apartmentTransferFieldsSchema.omit({ attachmentIds: true }).extend({
@@ -65,6 +66,7 @@ export function getOwnerInput(
   return {
     ...owner,
     kind: personKindSchema.catch('individual').parse(owner.kind),
+    phone: formatPhone(owner.phone),
     ownershipShare: formatDecimal(owner.ownershipShare),
   };
 }

@@ -36,14 +36,14 @@ export function useMaxColumnCount(): number {
 /** `date` is the first of the seven days. */
 export function WeekSelector({ date, maxAdvanceDays, onChange }: DateSelectorProps): ReactNode {
   const { t } = useTranslation();
-  const { getToday, formatDate } = useFormatters();
+  const { getToday, formatDateRange } = useFormatters();
   const nextDate = addDays(date, DAYS_PER_WEEK);
   const hasPrevious = date > getToday();
   const hasNext = nextDate <= addDays(getToday(), maxAdvanceDays);
   return (
     <Row>
       <Text variant="label" aria-live="polite" style={{ flex: 1 }}>
-        {`${formatDate(date)} – ${formatDate(addDays(nextDate, -1))}`}
+        {formatDateRange(date, addDays(nextDate, -1))}
       </Text>
       <IconButton
         icon={ChevronLeft}

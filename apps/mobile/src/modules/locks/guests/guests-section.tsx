@@ -24,14 +24,12 @@ import { Sheet } from '../../../ui/screens/sheet.tsx';
 
 function GuestRow({ access }: { access: GuestAccess }): ReactNode {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatTime, getLocalDate } = useFormatters();
+  const { formatDayAndTime, formatPeriod } = useFormatters();
   const { showSuccess } = useFeedback();
   const revokeGuestAccess = useEndpointMutation(revokeGuestAccessEndpoint);
   const [isOpen, setIsOpen] = useState(false);
   const { guestName, validFrom, validTo, keypadCodeStatus } = access;
   const keypadText = keypadCodeStatus && t(getLabelKey(`locks.keypadStatuses.${keypadCodeStatus}`));
-  const formatEnd =
-    getLocalDate(validFrom) === getLocalDate(validTo) ? formatTime : formatDayAndTime;
 
   async function revokeAccess(): Promise<void> {
     await revokeGuestAccess({ guestAccessId: access.id });
@@ -43,7 +41,7 @@ function GuestRow({ access }: { access: GuestAccess }): ReactNode {
       <ListRow
         icon={UserRound}
         title={guestName}
-        subtitle={joinDetails(`${formatDayAndTime(validFrom)}–${formatEnd(validTo)}`, keypadText)}
+        subtitle={joinDetails(formatPeriod(validFrom, validTo), keypadText)}
         trailing={<Badge label={t(access.isActive ? 'locks.active' : 'locks.upcoming')} />}
         onPress={() => setIsOpen(true)}
       />

@@ -25,7 +25,7 @@ import { useListingTerms } from '../listings/use-listing-terms.ts';
 function LoanRequestForm({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave(t('marketplace.requests.sent'));
-  const { getToday, formatDate } = useFormatters();
+  const { getToday, formatDateRange } = useFormatters();
   const today = getToday();
   const terms = useListingTerms(listing);
 
@@ -37,7 +37,7 @@ function LoanRequestForm({ listing }: { listing: Listing }): ReactNode {
     cancelRecord: (requestId) => withdrawRequest({ requestId }),
     describeRecord(storedFields) {
       const { startsOn, endsOn } = loanPeriodSchema.parse(storedFields);
-      return `${formatDate(startsOn)} – ${formatDate(endsOn)}`;
+      return formatDateRange(startsOn, endsOn);
     },
   });
 

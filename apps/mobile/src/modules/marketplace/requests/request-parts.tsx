@@ -45,10 +45,8 @@ const statusTones: Record<ListingRequest['status'], Tone> = {
 
 /** Returns text such as `3 Feb – 5 Feb`, or null for a gift. */
 function useLoanPeriod({ startsOn, endsOn }: ListingRequest): string | null {
-  const { formatDate } = useFormatters();
-  return startsOn === null || endsOn === null
-    ? null
-    : `${formatDate(startsOn)} – ${formatDate(endsOn)}`;
+  const { formatDateRange } = useFormatters();
+  return startsOn === null || endsOn === null ? null : formatDateRange(startsOn, endsOn);
 }
 
 function RequestBadge({ request: { status } }: RequestProps): ReactNode {

@@ -19,6 +19,7 @@ import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery } from '../../../api/queries.ts';
 import { useIsModuleEnabled, useMembership } from '../../../api/session-context.ts';
 import { ProceedsCard } from '../../../core/billing/proceeds-card.tsx';
+import { translateName } from '../../../i18n/translate-name.ts';
 import { ScreenHeader } from '../../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { Button } from '../../../ui/buttons/button.tsx';
@@ -69,7 +70,7 @@ function PaidSaleActions({ sale }: { sale: Sale }): ReactNode {
         label={t('marketplace.sales.refund')}
         question={t('marketplace.sales.refundQuestion', {
           price: formatAmount(sale.priceOre),
-          name: sale.buyerName,
+          name: translateName(t, sale.buyerName),
         })}
         onConfirm={() => refundSale({ saleId })}
       />
