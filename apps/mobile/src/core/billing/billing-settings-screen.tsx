@@ -16,7 +16,6 @@ import { useEndpointQuery } from '../../api/queries.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { Section } from '../../ui/content/section.tsx';
 import { Caption } from '../../ui/content/text.tsx';
-import { Notice } from '../../ui/feedback/notice.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { DateTimeField, OptionalDateField } from '../../ui/form/date-time-field.tsx';
 import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
@@ -31,7 +30,7 @@ import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
-import { ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
+import { UnknownRecordScreen } from '../../ui/screens/unknown-record-screen.tsx';
 
 const { shape } = billingSettingsSchema;
 const settingsFormSchema = billingSettingsSchema.omit({ version: true }).extend({
@@ -137,20 +136,13 @@ function SettingsForm({ version, ...settings }: BillingSettings): ReactNode {
 }
 
 export function BillingSettingsScreen(): ReactNode {
-  const { t } = useTranslation();
   const query = useEndpointQuery(getBillingSettingsEndpoint, {});
   return (
     <VersionedFormLoader query={query}>
       {(storedSettings) => {
         // Saving would drop a rate whose account this app version cannot decode.
         const { data: settings } = billingSettingsSchema.safeParse(storedSettings);
-        return settings ? (
-          <SettingsForm {...settings} />
-        ) : (
-          <ScrollScreen>
-            <Notice message={t('common.updateTitle')} />
-          </ScrollScreen>
-        );
+        return settings ? <SettingsForm {...settings} /> : <UnknownRecordScreen />;
       }}
     </VersionedFormLoader>
   );

@@ -4,7 +4,6 @@ import {
   updateApartmentDetailsEndpoint,
 } from '@brf/contract/core/households';
 import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
-import { formatPlainAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -19,6 +18,7 @@ import {
   createOptionalAmountFieldSchema,
   DecimalField,
   formatDecimal,
+  formatOptionalAmount,
 } from '../../ui/form/number-fields.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
@@ -46,8 +46,7 @@ function DetailsForm({
     roomCount: formatDecimal(details.roomCount),
     areaSquareMetres: formatDecimal(details.areaSquareMetres),
     participationShare: formatDecimal(details.participationShare),
-    contributionOre:
-      details.contributionOre === null ? '' : formatPlainAmount(details.contributionOre),
+    contributionOre: formatOptionalAmount(details.contributionOre),
   });
   const { control } = form;
   return (

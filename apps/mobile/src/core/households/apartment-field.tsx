@@ -1,12 +1,12 @@
 import { listApartmentsEndpoint } from '@brf/contract/core/households';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { usePagedQuery } from '../../api/queries.ts';
-import { FieldFrame, type FieldProps } from '../../ui/form/field.tsx';
-import { PickerButton } from '../../ui/form/picker-button.tsx';
+import type { FieldProps } from '../../ui/form/field.tsx';
+import { SheetField } from '../../ui/form/sheet-field.tsx';
 import { SearchSheet } from '../../ui/screens/search-sheet.tsx';
 
 /** The form schema of an `ApartmentField`. Leave the field out of the default values to start with no choice. */
@@ -39,31 +39,17 @@ export function ApartmentSheet({ onChoose, onClose }: ApartmentSheetProps): Reac
   );
 }
 
-export function ApartmentField<Input extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
-}: FieldProps<Input, Output, ApartmentChoice | undefined>): ReactNode {
+export function ApartmentField<Input extends FieldValues, Output>(
+  props: FieldProps<Input, Output, ApartmentChoice | undefined>,
+): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
-  const [isOpen, setIsOpen] = useState(false);
-  const apartmentNumber: string | undefined = field.value?.apartmentNumber;
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <PickerButton
-        icon={DoorClosed}
-        label={label}
-        valueText={
-          apartmentNumber === undefined
-            ? t('households.chooseApartment')
-            : t('common.apartment', { apartmentNumber })
-        }
-        hasError={fieldState.invalid}
-        isOpen={isOpen}
-        onOpenChange={setIsOpen}
-      />
-      {isOpen && <ApartmentSheet onChoose={field.onChange} onClose={() => setIsOpen(false)} />}
-    </FieldFrame>
+    <SheetField<Input, Output, ApartmentChoice>
+      {...props}
+      icon={DoorClosed}
+      placeholder={t('households.chooseApartment')}
+      formatValue={({ apartmentNumber }) => t('common.apartment', { apartmentNumber })}
+      renderSheet={(sheetProps) => <ApartmentSheet {...sheetProps} />}
+    />
   );
 }

@@ -2,13 +2,13 @@ import { listCurrentHouseholdsEndpoint } from '@brf/contract/core/current-househ
 import type { TFunction } from 'i18next';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { usePagedQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
-import { FieldFrame, type FieldProps } from '../../ui/form/field.tsx';
-import { PickerButton } from '../../ui/form/picker-button.tsx';
+import type { FieldProps } from '../../ui/form/field.tsx';
+import { SheetField } from '../../ui/form/sheet-field.tsx';
 import { SearchSheet } from '../../ui/screens/search-sheet.tsx';
 
 /** The form schema of a `HouseholdField`. Leave the field out of the default values to start with no choice. */
@@ -59,32 +59,17 @@ export function HouseholdSheet({ apartmentId, ...props }: HouseholdSheetProps): 
 }
 
 export function HouseholdField<Input extends FieldValues, Output>({
-  control,
-  name,
-  label,
   apartmentId,
+  ...props
 }: FieldProps<Input, Output, HouseholdChoice | undefined> & { apartmentId?: string }): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
-  const [isOpen, setIsOpen] = useState(false);
-  const household: HouseholdChoice | undefined = field.value;
   return (
-    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
-      <PickerButton
-        icon={DoorClosed}
-        label={label}
-        valueText={household ? formatHousehold(t, household) : t('households.chooseApartment')}
-        hasError={fieldState.invalid}
-        isOpen={isOpen}
-        onOpenChange={setIsOpen}
-      />
-      {isOpen && (
-        <HouseholdSheet
-          apartmentId={apartmentId}
-          onChoose={field.onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </FieldFrame>
+    <SheetField<Input, Output, HouseholdChoice>
+      {...props}
+      icon={DoorClosed}
+      placeholder={t('households.chooseApartment')}
+      formatValue={(household) => formatHousehold(t, household)}
+      renderSheet={(sheetProps) => <HouseholdSheet {...sheetProps} apartmentId={apartmentId} />}
+    />
   );
 }

@@ -8,12 +8,10 @@ import {
   type Supplier,
 } from '@brf/contract/core/suppliers';
 import { UNSAVED_VERSION } from '@brf/contract/protocol/record-version';
-import { formatPlainAmount } from '@brf/contract/values/money';
 import { deductionTypeSchema, grossOreSchema } from '@brf/contract/values/tax-deduction';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
@@ -25,8 +23,9 @@ import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import {
   AmountField,
-  createAmountFieldSchema,
   createIntegerFieldSchema,
+  createOptionalAmountFieldSchema,
+  formatOptionalAmount,
   IntegerField,
 } from '../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
@@ -35,7 +34,7 @@ import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 
 const formSchema = serviceFieldsSchema.extend({
-  priceOre: z.union([z.literal('').transform(() => null), createAmountFieldSchema(grossOreSchema)]),
+  priceOre: createOptionalAmountFieldSchema(grossOreSchema.nullable()),
   labourPercent: createIntegerFieldSchema(serviceSchema.shape.labourPercent),
 });
 
@@ -79,7 +78,7 @@ function ServiceForm({ service }: { service: Service }): ReactNode {
   const form = useZodForm(formSchema, {
     ...service,
     deductionType: service.deductionType === 'unknown' ? undefined : service.deductionType,
-    priceOre: service.priceOre === null ? '' : formatPlainAmount(service.priceOre),
+    priceOre: formatOptionalAmount(service.priceOre),
     labourPercent: String(service.labourPercent),
   });
   const { control } = form;

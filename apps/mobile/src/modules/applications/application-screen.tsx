@@ -1,4 +1,4 @@
-import type { TimelineEntry, TimelineTextKind } from '@brf/contract/core/timelines';
+import type { TimelineEntry } from '@brf/contract/core/timelines';
 import {
   applicationStatusSchema,
   createApplicationEntryEndpoint,
@@ -12,6 +12,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery, useRecordQuery } from '../../api/queries.ts';
+import { listWritableKinds } from '../../core/timelines/list-writable-kinds.ts';
 import type { TimelineSource } from '../../core/timelines/timeline-entry.tsx';
 import { TimelineScreen } from '../../core/timelines/timeline-screen.tsx';
 import { joinDetails } from '../../i18n/join-details.ts';
@@ -44,13 +45,6 @@ function useEventDescriber(): (entry: TimelineEntry) => string | undefined {
         return undefined;
     }
   };
-}
-
-function listWritableKinds({ isBoardView, hasHouseholdEnded }: Application): TimelineTextKind[] {
-  if (!isBoardView) {
-    return ['message'];
-  }
-  return hasHouseholdEnded ? ['note'] : ['message', 'note'];
 }
 
 function ApplicationSummary({ application }: { application: Application }): ReactNode {

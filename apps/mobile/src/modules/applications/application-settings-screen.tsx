@@ -4,7 +4,7 @@ import {
   updateApplicationSettingsEndpoint,
 } from '@brf/contract/modules/applications';
 import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
-import { formatAmount, formatPlainAmount } from '@brf/contract/values/money';
+import { formatAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
@@ -20,6 +20,7 @@ import {
   createOptionalAmountFieldSchema,
   DecimalField,
   formatDecimal,
+  formatOptionalAmount,
 } from '../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
@@ -47,7 +48,7 @@ function SettingsForm({
     ...settings,
     subletFeePercent: formatDecimal(settings.subletFeePercent),
     transferFeePercent: formatDecimal(settings.transferFeePercent),
-    netDebtOre: netDebtOre === null ? '' : formatPlainAmount(netDebtOre),
+    netDebtOre: formatOptionalAmount(netDebtOre),
   });
   const { control } = form;
   return (

@@ -23,7 +23,7 @@ import { QueryView } from '../../ui/feedback/query-view.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
 import { spacing } from '../../ui/theme.ts';
-import { BookingRows } from './booking-rows.tsx';
+import { BookingRow } from './booking-row.tsx';
 import { BookingSheet } from './booking-sheet.tsx';
 import { resourceIcons } from './resource-icons.ts';
 import { useBookingFormatters } from './use-booking-formatters.ts';
@@ -120,7 +120,9 @@ export function BookingsScreen(): ReactNode {
             {bookings.length > 0 && (
               <Section title={t('bookings.ownBookings')}>
                 <ListGroup>
-                  <BookingRows bookings={bookings} />
+                  {bookings.map((booking) => (
+                    <BookingRow key={booking.id} booking={booking} />
+                  ))}
                 </ListGroup>
               </Section>
             )}

@@ -6,7 +6,6 @@ import {
 } from '@brf/contract/modules/consumption';
 import { addMonths } from '@brf/contract/values/dates';
 import { monthSchema } from '@brf/contract/values/fields';
-import { formatPlainAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,17 +18,17 @@ import { Text } from '../../ui/content/text.tsx';
 import { FieldFrame } from '../../ui/form/field.tsx';
 import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
-import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
+import {
+  AmountField,
+  createOptionalAmountFieldSchema,
+  formatOptionalAmount,
+} from '../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { MonthStepper } from '../../ui/inputs/month-stepper.tsx';
 
-const priceFieldSchema = z
-  .string()
-  .trim()
-  .transform((text) => text || null)
-  .pipe(createAmountFieldSchema(unitPriceOreSchema).nullable());
+const priceFieldSchema = createOptionalAmountFieldSchema(unitPriceOreSchema.nullable());
 const formSchema = z.object({
   waterPriceOre: priceFieldSchema,
   hotWaterPriceOre: priceFieldSchema,
@@ -38,10 +37,6 @@ const formSchema = z.object({
   isBilled: z.boolean(),
 });
 
-function formatPrice(priceOre: number | null): string {
-  return priceOre === null ? '' : formatPlainAmount(priceOre);
-}
-
 function TariffsForm({ tariffs }: { tariffs: Tariffs }): ReactNode {
   const { t } = useTranslation();
   const closeAfterSave = useCloseAfterSave();
@@ -49,15 +44,15 @@ function TariffsForm({ tariffs }: { tariffs: Tariffs }): ReactNode {
   const updateTariffs = useEndpointMutation(updateTariffsEndpoint);
   const currentMonth = useFormatters().getToday().slice(0, 7);
   const form = useZodForm(formSchema, {
-    hotWaterPriceOre: formatPrice(tariffs.hotWaterPriceOre),
+    hotWaterPriceOre: formatOptionalAmount(tariffs.hotWaterPriceOre),
     isBilled: tariffs.isBilled,
     // A change must not reprice earlier months by default.
     startMonth:
       tariffs.startMonth !== null && tariffs.startMonth > currentMonth
         ? tariffs.startMonth
         : currentMonth,
-    waterPriceOre: formatPrice(tariffs.waterPriceOre),
-    electricityPriceOre: formatPrice(tariffs.electricityPriceOre),
+    waterPriceOre: formatOptionalAmount(tariffs.waterPriceOre),
+    electricityPriceOre: formatOptionalAmount(tariffs.electricityPriceOre),
   });
 
   const { field: monthField } = useController({ control: form.control, name: 'startMonth' });

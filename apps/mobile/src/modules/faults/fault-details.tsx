@@ -1,9 +1,8 @@
 import { downloadFaultPhotoEndpoint, type Fault } from '@brf/contract/modules/faults';
-import { hasAccess } from '@brf/contract/protocol/access';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMembership } from '../../api/session-context.ts';
+import { useHasAccess } from '../../api/session-context.ts';
 import { PhotoGrid } from '../../core/files/photo-grid.tsx';
 import { useFileUrl } from '../../core/files/use-file-url.ts';
 import { joinDetails } from '../../i18n/join-details.ts';
@@ -59,7 +58,7 @@ function FaultFacts({ fault, isStaff }: { fault: Fault; isStaff: boolean }): Rea
 
 export function FaultDetails({ fault }: { fault: Fault }): ReactNode {
   const { t } = useTranslation();
-  const isStaff = hasAccess('handle_faults', useMembership());
+  const isStaff = useHasAccess('handle_faults');
   const getPhotoUrl = useFileUrl(downloadFaultPhotoEndpoint);
   return (
     <>

@@ -22,8 +22,11 @@ import { Notice } from '../../ui/feedback/notice.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
-import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
-import { TextField } from '../../ui/form/text-field.tsx';
+import {
+  AmountField,
+  createAmountFieldSchema,
+  DecimalField,
+} from '../../ui/form/number-fields.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { Card } from '../../ui/layout.tsx';
@@ -194,12 +197,11 @@ function AdjustFeesForm({ minMonth }: { minMonth: string }): ReactNode {
           { value: -1, label: t('fees.decrease') },
         ]}
       />
-      <TextField
+      <DecimalField
         control={form.control}
         name="percent"
         label={t('fees.percent')}
         hint={t('fees.percentHint')}
-        inputMode="decimal"
       />
       <MonthField control={form.control} name="startMonth" minMonth={minMonth} />
     </PreviewedForm>

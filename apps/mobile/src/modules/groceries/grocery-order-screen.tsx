@@ -5,7 +5,6 @@ import {
   type GroceryOrder,
 } from '@brf/contract/modules/groceries';
 import { getStoreEndpoint } from '@brf/contract/modules/groceries/store';
-import { hasAccess } from '@brf/contract/protocol/access';
 import { formatAmount } from '@brf/contract/values/money';
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -13,7 +12,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useIsModuleEnabled, useMembership } from '../../api/session-context.ts';
+import { useHasAccess, useIsModuleEnabled } from '../../api/session-context.ts';
 import { OrderContact } from '../../core/suppliers/order-contact.tsx';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
@@ -70,7 +69,7 @@ export function GroceryOrderScreen(): ReactNode {
   const { orderId } = useRouteParams<'GroceryOrder'>();
   const query = useEndpointQuery(getGroceryOrderEndpoint, { orderId });
   const isModuleEnabled = useIsModuleEnabled('groceries');
-  const canOrder = hasAccess('household', useMembership()) && isModuleEnabled;
+  const canOrder = useHasAccess('household') && isModuleEnabled;
   const store = useEndpointQuery(getStoreEndpoint, {}, { enabled: canOrder }).data?.store;
   const cancelOrder = useEndpointMutation(cancelGroceryOrderEndpoint);
 

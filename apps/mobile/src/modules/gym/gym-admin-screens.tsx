@@ -4,7 +4,7 @@ import {
   listGymSubscribersEndpoint,
   setGymPriceEndpoint,
 } from '@brf/contract/modules/gym';
-import { formatAmount, formatPlainAmount, priceOreSchema } from '@brf/contract/values/money';
+import { formatAmount, priceOreSchema } from '@brf/contract/values/money';
 import { useNavigation } from '@react-navigation/native';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -22,7 +22,11 @@ import { Avatar } from '../../ui/content/avatar.tsx';
 import { Section } from '../../ui/content/section.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
-import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
+import {
+  AmountField,
+  createAmountFieldSchema,
+  formatOptionalAmount,
+} from '../../ui/form/number-fields.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
@@ -97,7 +101,7 @@ function GymPriceForm({ priceOre }: { priceOre: number | null }): ReactNode {
   const closeAfterSave = useCloseAfterSave();
   const setPrice = useEndpointMutation(setGymPriceEndpoint);
   const form = useZodForm(priceFormSchema, {
-    priceOre: priceOre === null ? '' : formatPlainAmount(priceOre),
+    priceOre: formatOptionalAmount(priceOre),
   });
   return (
     <FormScreen

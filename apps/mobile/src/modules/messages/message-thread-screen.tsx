@@ -1,4 +1,4 @@
-import type { TimelineEntry, TimelineTextKind } from '@brf/contract/core/timelines';
+import type { TimelineEntry } from '@brf/contract/core/timelines';
 import {
   createThreadEntryEndpoint,
   downloadThreadFileEndpoint,
@@ -14,6 +14,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery, useRecordQuery } from '../../api/queries.ts';
 import { formatHousehold } from '../../core/households/household-field.tsx';
+import { listWritableKinds } from '../../core/timelines/list-writable-kinds.ts';
 import type { TimelineSource } from '../../core/timelines/timeline-entry.tsx';
 import { TimelineScreen } from '../../core/timelines/timeline-screen.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
@@ -32,13 +33,6 @@ function describeEvent(t: TFunction, { eventType, eventValue }: TimelineEntry): 
   return eventType === ('status' satisfies ThreadEventType) && status !== undefined
     ? t(`messages.statusEvents.${status}`)
     : undefined;
-}
-
-function listWritableKinds({ isBoardView, hasHouseholdEnded }: MessageThread): TimelineTextKind[] {
-  if (!isBoardView) {
-    return ['message'];
-  }
-  return hasHouseholdEnded ? ['note'] : ['message', 'note'];
 }
 
 function ThreadHeader({ thread }: { thread: MessageThread }): ReactNode {

@@ -12,9 +12,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
+import { AssigneeList } from '../../core/timelines/assignee-list.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
-import { QueryView } from '../../ui/feedback/query-view.tsx';
-import { RadioList } from '../../ui/inputs/radio-list.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { Sheet } from '../../ui/screens/sheet.tsx';
 
@@ -31,20 +30,14 @@ function AssigneeSheet({
   const assignThread = useEndpointMutation(assignThreadEndpoint);
   return (
     <Sheet title={t('messages.assignee')} onClose={onClose}>
-      <QueryView query={query}>
-        {(assignees) => (
-          <RadioList
-            options={[
-              { value: null, label: t('messages.noAssignee') },
-              ...assignees.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-            value={thread.assigneeMembershipId}
-            onChange={(assigneeMembershipId) =>
-              assignThread({ threadId, assigneeMembershipId }).then(onClose)
-            }
-          />
-        )}
-      </QueryView>
+      <AssigneeList
+        query={query}
+        noneLabel={t('messages.noAssignee')}
+        value={thread.assigneeMembershipId}
+        onChange={(assigneeMembershipId) =>
+          assignThread({ threadId, assigneeMembershipId }).then(onClose)
+        }
+      />
     </Sheet>
   );
 }

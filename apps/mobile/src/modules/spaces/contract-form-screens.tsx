@@ -9,7 +9,7 @@ import { addDays } from '@brf/contract/values/dates';
 import { dateSchema } from '@brf/contract/values/fields';
 import { formatAmount } from '@brf/contract/values/money';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
@@ -20,14 +20,13 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { DateTimeField, OptionalDateField } from '../../ui/form/date-time-field.tsx';
-import { FieldFrame } from '../../ui/form/field.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { RadioField } from '../../ui/form/radio-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
-import { RadioList } from '../../ui/inputs/radio-list.tsx';
 import { formatSpaceName } from './space-parts.tsx';
 
 const assignmentSchema = assignSpaceEndpoint.input
@@ -44,25 +43,24 @@ function ReplacedExtraField({
   apartmentId: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: 'replacedItemId' });
   const { data: extras = [] } = useEndpointQuery(listConvertibleExtrasEndpoint, { apartmentId });
   if (extras.length === 0) {
     return null;
   }
   return (
-    <FieldFrame label={t('spaces.replacedExtra')} hint={t('spaces.replacedExtraHint')}>
-      <RadioList
-        options={[
-          { value: null, label: t('spaces.noExtra') },
-          ...extras.map(({ id, description, amountOre }) => ({
-            value: id,
-            label: joinDetails(description, formatAmount(amountOre)),
-          })),
-        ]}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </FieldFrame>
+    <RadioField
+      control={control}
+      name="replacedItemId"
+      label={t('spaces.replacedExtra')}
+      hint={t('spaces.replacedExtraHint')}
+      options={[
+        { value: null, label: t('spaces.noExtra') },
+        ...extras.map(({ id, description, amountOre }) => ({
+          value: id,
+          label: joinDetails(description, formatAmount(amountOre)),
+        })),
+      ]}
+    />
   );
 }
 

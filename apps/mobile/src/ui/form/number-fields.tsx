@@ -1,4 +1,4 @@
-import { parseAmount } from '@brf/contract/values/money';
+import { formatPlainAmount, parseAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -44,6 +44,11 @@ export function createDecimalFieldSchema(
     .trim()
     .transform((text) => (text === '' ? null : Number(text.replace(',', '.'))))
     .pipe(schema);
+}
+
+/** Returns `4200,00` for a form field, or an empty string for null. */
+export function formatOptionalAmount(amountOre: number | null): string {
+  return amountOre === null ? '' : formatPlainAmount(amountOre);
 }
 
 /** Returns `62,5` for a form field, or an empty string for null. */

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { TextButton } from '../buttons/text-button.tsx';
 import { QueryView } from '../feedback/query-view.tsx';
 import { SearchInput } from '../inputs/search-input.tsx';
-import { ListGroup, ListRow } from '../lists/list-row.tsx';
+import { ListGroup, ListRow, type ListRowProps } from '../lists/list-row.tsx';
 import type { PagedQueryState } from '../lists/paged-list.tsx';
 import { Sheet } from './sheet.tsx';
 
 interface SearchSheetProps<Item> {
   title: string;
   query: PagedQueryState<Item>;
-  describeItem: (item: Item) => { title: string; subtitle: string };
+  describeItem: (item: Item) => Omit<ListRowProps, 'onPress'>;
   onSearch: (search: string) => void;
   onChoose: (item: NoInfer<Item>) => void;
   onClose: () => void;

@@ -6,8 +6,8 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasAccess } from '../../api/session-context.ts';
-import { InvoicesHomeRows } from '../../core/billing/home-rows.tsx';
-import { BookingRows } from '../../modules/bookings/booking-rows.tsx';
+import { HomeInvoiceRow } from '../../core/billing/home-invoice-row.tsx';
+import { BookingRow } from '../../modules/bookings/booking-row.tsx';
 import { FaultsHomeRows } from '../../modules/faults/home-rows.tsx';
 import { useOpenPath } from '../../navigation/path-guard.ts';
 import { Badge } from '../../ui/content/badge.tsx';
@@ -46,11 +46,11 @@ function listDatedRows({ invoices, bookings, tasks }: Home): DatedRow[] {
     })),
     ...invoices.map((invoice) => ({
       deadline: invoice.dueDate,
-      row: <InvoicesHomeRows key={invoice.id} invoices={[invoice]} />,
+      row: <HomeInvoiceRow key={invoice.id} invoice={invoice} />,
     })),
     ...bookings.map((booking) => ({
       deadline: (booking.status === 'held' && booking.holdExpiresAt) || booking.startsAt,
-      row: <BookingRows key={booking.id} bookings={[booking]} />,
+      row: <BookingRow key={booking.id} booking={booking} />,
     })),
   ].sort((first, second) => first.deadline.localeCompare(second.deadline));
 }

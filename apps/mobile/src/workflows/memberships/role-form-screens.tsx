@@ -13,32 +13,31 @@ import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Avatar } from '../../ui/content/avatar.tsx';
 import { Text } from '../../ui/content/text.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
-import { DateTimeField } from '../../ui/form/date-time-field.tsx';
+import { OptionalDateField } from '../../ui/form/date-time-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
-import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 
 const termSchema = z.object({
   role: changeRoleEndpoint.input.shape.role,
-  hasEndDate: z.boolean(),
-  endDate: dateSchema,
+  endsOn: dateSchema.nullable(),
 });
 const appointmentSchema = termSchema.extend({ email: emailSchema, role: officeSchema });
 type Term = z.infer<typeof termSchema>;
 
 const DEFAULT_TERM_DAYS = 365;
 
-function getEndsOn({ role, hasEndDate, endDate }: Term): string | null {
-  return role !== 'resident' && hasEndDate ? endDate : null;
+function getEndsOn({ role, endsOn }: Term): string | null {
+  return role === 'resident' ? null : endsOn;
 }
 
 /** It requires a `FormProvider`. */
 function TermFields({ roles }: { roles: Term['role'][] }): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<Term>();
-  const [role, hasEndDate] = useWatch({ control, name: ['role', 'hasEndDate'] });
+  const { getToday } = useFormatters();
+  const role = useWatch({ control, name: 'role' });
   return (
     <>
       <ChoiceField
@@ -53,14 +52,12 @@ function TermFields({ roles }: { roles: Term['role'][] }): ReactNode {
         }))}
       />
       {role !== 'resident' && (
-        <SwitchField control={control} name="hasEndDate" label={t('memberships.hasEndDate')} />
-      )}
-      {role !== 'resident' && hasEndDate && (
-        <DateTimeField
+        <OptionalDateField
           control={control}
-          name="endDate"
-          mode="date"
+          name="endsOn"
+          switchLabel={t('memberships.hasEndDate')}
           label={t('memberships.endDate')}
+          initialDate={addDays(getToday(), DEFAULT_TERM_DAYS)}
         />
       )}
     </>
@@ -69,7 +66,6 @@ function TermFields({ roles }: { roles: Term['role'][] }): ReactNode {
 
 export function ChangeRoleScreen(): ReactNode {
   const { t } = useTranslation();
-  const { getToday } = useFormatters();
   const {
     id: membershipId,
     name,
@@ -82,8 +78,7 @@ export function ChangeRoleScreen(): ReactNode {
   const changeRole = useEndpointMutation(changeRoleEndpoint);
   const form = useZodForm(termSchema, {
     role: officeSchema.safeParse(role).data ?? 'resident',
-    hasEndDate: roleEndsOn !== null,
-    endDate: roleEndsOn ?? addDays(getToday(), DEFAULT_TERM_DAYS),
+    endsOn: roleEndsOn,
   });
   return (
     <FormScreen
@@ -113,14 +108,12 @@ export function ChangeRoleScreen(): ReactNode {
 
 export function AppointOfficerScreen(): ReactNode {
   const { t } = useTranslation();
-  const { getToday } = useFormatters();
   const closeAfterSave = useCloseAfterSave();
   const appointOfficer = useEndpointMutation(appointOfficerEndpoint);
   const form = useZodForm(appointmentSchema, {
     email: '',
     role: 'auditor',
-    hasEndDate: false,
-    endDate: addDays(getToday(), DEFAULT_TERM_DAYS),
+    endsOn: null,
   });
   return (
     <FormScreen

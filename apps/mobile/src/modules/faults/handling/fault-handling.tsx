@@ -13,8 +13,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery } from '../../../api/queries.ts';
+import { AssigneeList } from '../../../core/timelines/assignee-list.tsx';
 import { Notice } from '../../../ui/feedback/notice.tsx';
-import { QueryView } from '../../../ui/feedback/query-view.tsx';
 import { RadioList } from '../../../ui/inputs/radio-list.tsx';
 import { ListGroup, ListRow } from '../../../ui/lists/list-row.tsx';
 import { Sheet } from '../../../ui/screens/sheet.tsx';
@@ -61,20 +61,14 @@ function AssigneeSheet({ fault, onClose }: FaultSheetProps): ReactNode {
           message={t('faults.reassignHint', { name: fault.contractor.name })}
         />
       )}
-      <QueryView query={query}>
-        {(assignees) => (
-          <RadioList
-            options={[
-              { value: null, label: t('faults.noAssignee') },
-              ...assignees.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-            value={fault.assigneeMembershipId}
-            onChange={(assigneeMembershipId) =>
-              assignFault({ faultId: fault.id, assigneeMembershipId }).then(onClose)
-            }
-          />
-        )}
-      </QueryView>
+      <AssigneeList
+        query={query}
+        noneLabel={t('faults.noAssignee')}
+        value={fault.assigneeMembershipId}
+        onChange={(assigneeMembershipId) =>
+          assignFault({ faultId: fault.id, assigneeMembershipId }).then(onClose)
+        }
+      />
     </Sheet>
   );
 }

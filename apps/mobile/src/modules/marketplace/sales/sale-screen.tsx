@@ -7,7 +7,6 @@ import {
   type Sale,
   type SaleRole,
 } from '@brf/contract/modules/marketplace/sales';
-import { hasAccess } from '@brf/contract/protocol/access';
 import { formatAmount } from '@brf/contract/values/money';
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -17,7 +16,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery } from '../../../api/queries.ts';
-import { useIsModuleEnabled, useMembership } from '../../../api/session-context.ts';
+import { useHasAccess, useIsModuleEnabled, useMembership } from '../../../api/session-context.ts';
 import { ProceedsCard } from '../../../core/billing/proceeds-card.tsx';
 import { translateName } from '../../../i18n/translate-name.ts';
 import { ScreenHeader } from '../../../navigation/screen-header.tsx';
@@ -106,7 +105,7 @@ function SaleDetails({ sale }: { sale: Sale & { proceeds: Proceeds | null } }): 
   const navigation = useNavigation();
   const role = useSaleRole(sale);
   const isMarketplaceEnabled = useIsModuleEnabled('marketplace');
-  const isResident = hasAccess('resident', useMembership());
+  const isResident = useHasAccess('resident');
   const openThread = useOpenThread(sale.listingId, sale.buyerMembershipId);
   return (
     <>

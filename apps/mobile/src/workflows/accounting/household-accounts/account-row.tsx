@@ -6,7 +6,25 @@ import { joinDetails } from '../../../i18n/join-details.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import type { Action } from '../../../ui/buttons/use-action.ts';
 import { Text } from '../../../ui/content/text.tsx';
-import { ListRow } from '../../../ui/lists/list-row.tsx';
+import { ListRow, type ListRowProps } from '../../../ui/lists/list-row.tsx';
+
+export function useDescribeAccount(): (account: HouseholdAccount) => ListRowProps {
+  const { t } = useTranslation();
+  const { formatDate, getToday } = useFormatters();
+  return ({ apartmentNumber, names, startsOn, endsOn, balanceOre }) => ({
+    title: t('common.apartment', { apartmentNumber }),
+    subtitle: joinDetails(
+      names.join(', '),
+      startsOn > getToday() && t('accounting.accounts.from', { date: formatDate(startsOn) }),
+      endsOn && t('accounting.accounts.until', { date: formatDate(endsOn) }),
+    ),
+    trailing: (
+      <Text variant="label" colour={balanceOre < 0 ? 'primary' : 'text'}>
+        {formatAmount(balanceOre)}
+      </Text>
+    ),
+  });
+}
 
 export function AccountRow({
   account,
@@ -15,23 +33,6 @@ export function AccountRow({
   account: HouseholdAccount;
   onPress?: Action;
 }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate, getToday } = useFormatters();
-  const { apartmentNumber, names, startsOn, endsOn, balanceOre } = account;
-  return (
-    <ListRow
-      title={t('common.apartment', { apartmentNumber })}
-      onPress={onPress}
-      subtitle={joinDetails(
-        names.join(', '),
-        startsOn > getToday() && t('accounting.accounts.from', { date: formatDate(startsOn) }),
-        endsOn && t('accounting.accounts.until', { date: formatDate(endsOn) }),
-      )}
-      trailing={
-        <Text variant="label" colour={balanceOre < 0 ? 'primary' : 'text'}>
-          {formatAmount(balanceOre)}
-        </Text>
-      }
-    />
-  );
+  const describeAccount = useDescribeAccount();
+  return <ListRow {...describeAccount(account)} onPress={onPress} />;
 }

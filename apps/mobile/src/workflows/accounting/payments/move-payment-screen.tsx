@@ -24,7 +24,7 @@ import { AmountField, createAmountFieldSchema } from '../../../ui/form/number-fi
 import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
 import { useNewRecord } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
-import { HouseholdField } from '../household-accounts/household-field.tsx';
+import { AccountField } from '../household-accounts/account-field.tsx';
 
 const moveFormSchema = z.object({
   amountOre: createAmountFieldSchema(movePaymentEndpoint.input.shape.amountOre),
@@ -108,11 +108,7 @@ export function MovePaymentScreen(): ReactNode {
         hint={t('accounting.payments.splitHint')}
         invalidMessage={t('accounting.amountInvalid')}
       />
-      <HouseholdField
-        control={control}
-        name="household"
-        label={t('accounting.accounts.household')}
-      />
+      <AccountField control={control} name="household" label={t('accounting.accounts.household')} />
       {householdId !== undefined && <InvoiceChoice control={control} householdId={householdId} />}
       {!isInReview && (
         <Button

@@ -7,13 +7,12 @@ import { ListRow } from '../../ui/lists/list-row.tsx';
 import { resourceIcons } from './resource-icons.ts';
 import { useBookingFormatters } from './use-booking-formatters.ts';
 
-export function BookingRows({ bookings }: { bookings: HomeBookings }): ReactNode {
+export function BookingRow({ booking }: { booking: HomeBookings[number] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRange } = useBookingFormatters();
-  return bookings.map((booking) => (
+  return (
     <ListRow
-      key={booking.id}
       icon={resourceIcons[booking.resourceKind]}
       title={booking.resourceName}
       subtitle={formatRange(booking)}
@@ -24,5 +23,5 @@ export function BookingRows({ bookings }: { bookings: HomeBookings }): ReactNode
       }
       onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
     />
-  ));
+  );
 }

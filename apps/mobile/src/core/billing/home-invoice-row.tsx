@@ -9,13 +9,12 @@ import { Badge } from '../../ui/content/badge.tsx';
 import { ListRow } from '../../ui/lists/list-row.tsx';
 import { useInvoiceTexts } from './use-invoice-texts.ts';
 
-export function InvoicesHomeRows({ invoices }: { invoices: HomeInvoices }): ReactNode {
+export function HomeInvoiceRow({ invoice }: { invoice: HomeInvoices[number] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTitle, formatDue } = useInvoiceTexts();
-  return invoices.map((invoice) => (
+  return (
     <ListRow
-      key={invoice.id}
       icon={ReceiptText}
       tone={invoice.isOverdue ? 'danger' : 'primary'}
       title={formatAmount(getRemainingOre(invoice))}
@@ -23,5 +22,5 @@ export function InvoicesHomeRows({ invoices }: { invoices: HomeInvoices }): Reac
       trailing={<Badge label={t('billing.pay')} tone={invoice.isOverdue ? 'danger' : 'primary'} />}
       onPress={() => navigation.navigate('Payment', { invoiceId: invoice.id })}
     />
-  ));
+  );
 }
