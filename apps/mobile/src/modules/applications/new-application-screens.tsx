@@ -33,6 +33,7 @@ import { FieldFrame } from '../../ui/form/field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { useFollowingEndDate } from '../../ui/form/use-following-end-date.ts';
 import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { CheckboxList } from '../../ui/inputs/checkbox-list.tsx';
@@ -126,6 +127,7 @@ function ApplicationForm({ channel, initialValues, onCreate }: ApplicationFormPr
     },
   );
   const { control } = form;
+  useFollowingEndDate(form, 'firstDay', 'lastDay');
   const [kind, workTypes] = useWatch({ control, name: ['kind', 'workTypes'] });
   const needsApplication = kind === 'sublet' || workTypes.length > 0;
 

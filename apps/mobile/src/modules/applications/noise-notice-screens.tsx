@@ -19,6 +19,7 @@ import { Notice } from '../../ui/feedback/notice.tsx';
 import { DateTimeField } from '../../ui/form/date-time-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useFollowingEndDate } from '../../ui/form/use-following-end-date.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
@@ -85,6 +86,7 @@ export function NewNoiseNoticeScreen(): ReactNode {
     lastDay: addDays(today, 7),
   });
   const { control } = form;
+  useFollowingEndDate(form, 'firstDay', 'lastDay');
   return (
     <FormScreen
       form={form}

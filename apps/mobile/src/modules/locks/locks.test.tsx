@@ -22,6 +22,7 @@ import { renderApp } from '../../../test/test-phone.tsx';
 import {
   chooseOption,
   fillField,
+  pressBackButton,
   pressButton,
   waitUntilHidden,
 } from '../../../test/user-actions.ts';
@@ -65,6 +66,20 @@ test('rejected device authentication creates no guest access', async () => {
   expect(
     await screen.findByRole('button', { name: 'Create guest access', busy: false }),
   ).toBeOnTheScreen();
+});
+
+test('leaving the guest form after rejected device authentication requires confirmation', async () => {
+  const { resident } = await createTestDoor();
+  const phone = await renderApp(resident, 'door/guests/new');
+  phone.deviceAuthentication.result = 'rejected';
+  await fillField('Guest’s name', 'Plumber');
+  await pressButton('Create guest access');
+  await waitFor(() => expect(phone.deviceAuthentication.reasons).toHaveLength(1));
+  await screen.findByRole('button', { name: 'Create guest access', busy: false });
+
+  await pressBackButton();
+
+  expect(phone.system.confirmations).toMatchObject([{ title: 'Discard your changes?' }]);
 });
 
 test('an unlock that loses the connection is not sent after reconnecting', async () => {

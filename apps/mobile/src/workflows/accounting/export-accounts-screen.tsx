@@ -20,6 +20,7 @@ import { DateTimeField } from '../../ui/form/date-time-field.tsx';
 import { FormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
+import { useFollowingEndDate } from '../../ui/form/use-following-end-date.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 
 const exportFormSchema = exportAccountsEndpoint.input.extend({
@@ -47,6 +48,7 @@ function ExportForm({ closedThrough }: { closedThrough: string | null }): ReactN
     closesPeriod: false,
   });
   const { control } = form;
+  useFollowingEndDate(form, 'startDate', 'endDate');
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
   const canClose =
     canManage && startDate <= endDate && endDate < today && endDate > (closedThrough ?? '');

@@ -16,6 +16,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { useFollowingEndDate } from '../../ui/form/use-following-end-date.ts';
 import { useNewRecord } from '../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
 
@@ -49,6 +50,7 @@ export function NewSubletScreen(): ReactNode {
     isWholeApartment: true,
   });
   const { control } = form;
+  useFollowingEndDate(form, 'startsOn', 'lastDay');
   return (
     <FormScreen
       form={form}

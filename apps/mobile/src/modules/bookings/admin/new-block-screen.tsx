@@ -7,7 +7,7 @@ import {
   type AffectedBooking,
   type PreviewedBooking,
 } from '@brf/contract/modules/bookings/admin';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -18,6 +18,7 @@ import { useScreenExit } from '../../../navigation/use-screen-exit.ts';
 import { DateTimeField } from '../../../ui/form/date-time-field.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
+import { useFollowingEndDate } from '../../../ui/form/use-following-end-date.ts';
 import { useNewRecord } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
 import { useBookingFormatters } from '../use-booking-formatters.ts';
@@ -63,11 +64,7 @@ export function NewBlockScreen(): ReactNode {
     endTime: '23:59',
   });
   const startDate = useWatch({ control: form.control, name: 'startDate' });
-  useEffect(() => {
-    if (form.getValues('endDate') < startDate) {
-      form.setValue('endDate', startDate, { shouldValidate: true });
-    }
-  }, [form, startDate]);
+  useFollowingEndDate(form, 'startDate', 'endDate');
 
   return (
     <FormScreen

@@ -1,8 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../ui/form/date-time-field.tsx';
 import { SwitchField } from '../../../ui/form/switch-field.tsx';
+import { useFollowingEndDate } from '../../../ui/form/use-following-end-date.ts';
 import type { NewsFormValues } from './news-form-values.ts';
 
 interface TimeFieldProps {
@@ -25,16 +26,10 @@ function LocalTimeFields({ control, name, dateLabel, timeLabel }: LocalTimeField
 }
 
 export function PeriodField({ form }: { form: UseFormReturn<NewsFormValues> }): ReactNode {
-  const { control, getValues, setValue } = form;
+  const { control } = form;
   const { t } = useTranslation();
-  const [hasPeriod, startDate] = useWatch({ control, name: ['hasPeriod', 'period.start.date'] });
-
-  // Most periods are one day, so the end date follows a later start date.
-  useEffect(() => {
-    if (getValues('period.end.date') < startDate) {
-      setValue('period.end.date', startDate);
-    }
-  }, [startDate, getValues, setValue]);
+  const hasPeriod = useWatch({ control, name: 'hasPeriod' });
+  useFollowingEndDate(form, 'period.start.date', 'period.end.date');
 
   return (
     <>

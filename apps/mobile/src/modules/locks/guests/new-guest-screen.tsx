@@ -14,6 +14,7 @@ import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { ChoiceField } from '../../../ui/form/choice-field.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
+import { useFollowingEndDate } from '../../../ui/form/use-following-end-date.ts';
 import { useNewRecord } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
 import { DoorScreen } from '../door-screen.tsx';
@@ -51,6 +52,7 @@ function GuestForm({ locks, onCreated }: GuestFormProps): ReactNode {
     hasKeypadCode: false,
   });
   const { control } = form;
+  useFollowingEndDate(form, 'date', 'endDate');
   const lockId = useWatch({ control, name: 'lockId' });
   const hasKeypad = locks.some((lock) => lock.id === lockId && lock.hasKeypad);
 
@@ -79,7 +81,12 @@ function GuestForm({ locks, onCreated }: GuestFormProps): ReactNode {
   }
 
   return (
-    <FormScreen form={form} submitLabel={t('locks.createAccess')} onSubmit={authenticateAndSubmit}>
+    <FormScreen
+      form={form}
+      submitLabel={t('locks.createAccess')}
+      onSubmit={authenticateAndSubmit}
+      canLeave={false}
+    >
       <TextField
         control={control}
         name="guestName"

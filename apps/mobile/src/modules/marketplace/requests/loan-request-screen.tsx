@@ -5,7 +5,7 @@ import {
   withdrawListingRequestEndpoint,
   type LoanPeriod,
 } from '@brf/contract/modules/marketplace/requests';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../../api/mutations.ts';
@@ -15,6 +15,7 @@ import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { DateTimeField } from '../../../ui/form/date-time-field.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
 import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
+import { useFollowingEndDate } from '../../../ui/form/use-following-end-date.ts';
 import { useNewRecord } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
 import { ListGroup, ListRow } from '../../../ui/lists/list-row.tsx';
@@ -44,11 +45,7 @@ function LoanRequestForm({ listing }: { listing: Listing }): ReactNode {
   const form = useZodForm(loanPeriodSchema, { startsOn: today, endsOn: today });
   const startsOn = useWatch({ control: form.control, name: 'startsOn' });
   const maxDate = listing.lendUntil ?? undefined;
-  useEffect(() => {
-    if (form.getValues('endsOn') < startsOn) {
-      form.setValue('endsOn', startsOn);
-    }
-  }, [form, startsOn]);
+  useFollowingEndDate(form, 'startsOn', 'endsOn');
 
   return (
     <FormScreen
