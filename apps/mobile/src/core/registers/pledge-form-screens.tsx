@@ -13,8 +13,8 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
-import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { DateTimeField, OptionalDateField } from '../../ui/form/date-time-field.tsx';
+import { DeleteButton } from '../../ui/form/delete-button.tsx';
 import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
@@ -66,12 +66,10 @@ function PledgeForm({ pledge, onSave, onDelete, firstAttempt }: PledgeFormProps)
         label={t('registers.releasedOn')}
       />
       {onDelete && (
-        <ConfirmationButton
-          variant="danger"
-          label={t('common.delete')}
+        <DeleteButton
           question={t('registers.deletePledgeQuestion')}
           message={t('registers.deletePledgeHint')}
-          onConfirm={() => closeAfterSave(onDelete())}
+          onDelete={onDelete}
         />
       )}
     </FormScreen>

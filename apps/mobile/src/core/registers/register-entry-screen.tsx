@@ -15,12 +15,11 @@ import { getLabelKey } from '../../i18n/label-key.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
-import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { Section } from '../../ui/content/section.tsx';
 import { Caption } from '../../ui/content/text.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
-import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { DeleteButton } from '../../ui/form/delete-button.tsx';
 import { Chips } from '../../ui/inputs/chips.tsx';
 import { Card } from '../../ui/layout.tsx';
 import { DetailRow } from '../../ui/lists/detail-row.tsx';
@@ -69,7 +68,6 @@ function AccountSection({ id: entryId, members, membershipId }: EntryDetails): R
 export function RegisterEntryScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const closeAfterSave = useCloseAfterSave();
   const today = useFormatters().getToday();
   const { entryId } = useRouteParams<'RegisterEntry'>();
   const query = useEndpointQuery(getRegisterEntryEndpoint, { entryId });
@@ -98,12 +96,10 @@ export function RegisterEntryScreen(): ReactNode {
           </Card>
           {(entry.exitDate === null || entry.exitDate > today) && <AccountSection {...entry} />}
           <EntryNoticeConsent entry={entry} />
-          <ConfirmationButton
-            variant="danger"
-            label={t('common.delete')}
+          <DeleteButton
             question={t('registers.deleteEntryQuestion')}
             message={t('registers.deleteEntryHint')}
-            onConfirm={() => closeAfterSave(deleteEntry({ entryId }))}
+            onDelete={() => deleteEntry({ entryId })}
           />
         </>
       )}

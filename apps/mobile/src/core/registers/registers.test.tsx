@@ -3,6 +3,7 @@ import { createTestResident } from '../../../../server/test/factories/members.ts
 import {
   createTestEntry,
   createTestJoinRequest,
+  createTestPledge,
 } from '../../../../server/test/factories/registers.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp } from '../../../test/test-phone.tsx';
@@ -32,6 +33,16 @@ test('the board records a pledge', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Sparbanken Syd')).toBeOnTheScreen();
+});
+
+test('deleting a pledge shows "Deleted"', async () => {
+  const resident = await createTestResident();
+  const { id } = await createTestPledge(resident);
+  await renderApp(resident.association.admin, `admin/pledges/${id}`);
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Deleted')).toBeOnTheScreen();
 });
 
 test('the board is warned before it prints a member register with a protected identity', async () => {

@@ -16,9 +16,8 @@ import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useDeviceServices } from '../../device/device-services.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
-import { useScreenExit } from '../../navigation/use-screen-exit.ts';
-import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
+import { DeleteButton } from '../../ui/form/delete-button.tsx';
 import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import {
@@ -50,31 +49,12 @@ function createEmptyService(id: string, category: Supplier['category']): Service
   };
 }
 
-function DeleteServiceButton(input: { supplierId: string; id: string }): ReactNode {
-  const { t } = useTranslation();
-  const { closeScreen } = useScreenExit();
-  const deleteService = useEndpointMutation(deleteServiceEndpoint);
-
-  async function deleteAndLeave(): Promise<void> {
-    await deleteService(input);
-    closeScreen();
-  }
-
-  return (
-    <ConfirmationButton
-      variant="danger"
-      label={t('suppliers.deleteService')}
-      question={t('suppliers.deleteServiceQuestion')}
-      onConfirm={deleteAndLeave}
-    />
-  );
-}
-
 function ServiceForm({ service }: { service: Service }): ReactNode {
   const { t } = useTranslation();
   const { supplierId, serviceId } = useRouteParams<'EditService'>();
   const closeAfterSave = useCloseAfterSave();
   const saveService = useEndpointMutation(saveServiceEndpoint);
+  const deleteService = useEndpointMutation(deleteServiceEndpoint);
   const form = useZodForm(formSchema, {
     ...service,
     deductionType: service.deductionType === 'unknown' ? undefined : service.deductionType,
@@ -121,7 +101,13 @@ function ServiceForm({ service }: { service: Service }): ReactNode {
           label={t('suppliers.allowsRecurrence')}
         />
       )}
-      {serviceId !== undefined && <DeleteServiceButton supplierId={supplierId} id={serviceId} />}
+      {serviceId !== undefined && (
+        <DeleteButton
+          label={t('suppliers.deleteService')}
+          question={t('suppliers.deleteServiceQuestion')}
+          onDelete={() => deleteService({ supplierId, id: serviceId })}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -10,13 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
-import { useScreenExit } from '../../navigation/use-screen-exit.ts';
-import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { Section } from '../../ui/content/section.tsx';
 import { Caption } from '../../ui/content/text.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import type { QueryState } from '../../ui/feedback/query-view.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
+import { DeleteButton } from '../../ui/form/delete-button.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
 import { categoryIcons } from './category-icons.ts';
@@ -32,7 +31,6 @@ interface SupplierOverviewProps {
 export function SupplierOverview({ query, children }: SupplierOverviewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { closeScreen } = useScreenExit();
   const { showSuccess } = useFeedback();
   const sendOnboarding = useEndpointMutation(sendSupplierOnboardingEndpoint);
   const removeSupplier = useEndpointMutation(removeSupplierEndpoint);
@@ -40,11 +38,6 @@ export function SupplierOverview({ query, children }: SupplierOverviewProps): Re
   async function resendOnboarding(supplierId: string): Promise<void> {
     await sendOnboarding({ supplierId });
     showSuccess(t('suppliers.onboardingSent'));
-  }
-
-  async function removeAndLeave(supplierId: string): Promise<void> {
-    await removeSupplier({ supplierId });
-    closeScreen();
   }
 
   return (
@@ -83,12 +76,11 @@ export function SupplierOverview({ query, children }: SupplierOverviewProps): Re
           )}
           {supplier.isShared && <Notice message={t('suppliers.sharedHint')} />}
           {children(supplier)}
-          <ConfirmationButton
-            variant="danger"
+          <DeleteButton
             label={t('suppliers.remove')}
             question={t('suppliers.removeQuestion', { name: supplier.name })}
             message={t('suppliers.removeHint')}
-            onConfirm={() => removeAndLeave(supplier.id)}
+            onDelete={() => removeSupplier({ supplierId: supplier.id })}
           />
         </>
       )}

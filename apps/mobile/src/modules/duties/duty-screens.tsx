@@ -75,7 +75,7 @@ function DutyCard({ duty }: { duty: Duty }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, getToday } = useFormatters();
-  const closeAfterSave = useCloseAfterSave();
+  const closeAfterDelete = useCloseAfterSave(t('common.deleted'));
   const deleteDuty = useEndpointMutation(deleteDutyEndpoint);
   const { id: dutyId, title, dueOn, lastDoneOn } = duty;
   const actions: MenuAction[] = [
@@ -88,7 +88,7 @@ function DutyCard({ duty }: { duty: Duty }): ReactNode {
       icon: Trash,
       label: t('common.delete'),
       confirmation: t('duties.deleteQuestion'),
-      onPress: () => closeAfterSave(deleteDuty({ dutyId })),
+      onPress: () => closeAfterDelete(deleteDuty({ dutyId })),
     },
   ];
   return (

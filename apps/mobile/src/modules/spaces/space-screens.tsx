@@ -25,10 +25,9 @@ import type { MenuItem } from '../../navigation/screen-definition.ts';
 import { ScreenHeader } from '../../navigation/screen-header.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
-import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { Badge } from '../../ui/content/badge.tsx';
 import { Caption, Text } from '../../ui/content/text.tsx';
-import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { DeleteButton } from '../../ui/form/delete-button.tsx';
 import { SearchInput } from '../../ui/inputs/search-input.tsx';
 import { Card } from '../../ui/layout.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
@@ -104,7 +103,6 @@ export function SpaceScreen(): ReactNode {
   const navigation = useNavigation();
   const { spaceId } = useRouteParams<'Space'>();
   const query = useRecordQuery(getSpaceEndpoint, { spaceId }, spaceId);
-  const closeAfterSave = useCloseAfterSave();
   const deleteSpace = useEndpointMutation(deleteSpaceEndpoint);
   const recordAnswer = useEndpointMutation(recordOfferAnswerEndpoint);
   return (
@@ -156,11 +154,9 @@ export function SpaceScreen(): ReactNode {
             />
           )}
           {contracts.length === 0 && (
-            <ConfirmationButton
-              variant="danger"
-              label={t('common.delete')}
+            <DeleteButton
               question={t('spaces.deleteQuestion')}
-              onConfirm={() => closeAfterSave(deleteSpace({ spaceId }))}
+              onDelete={() => deleteSpace({ spaceId })}
             />
           )}
         </>

@@ -23,9 +23,8 @@ import { spacesApartmentItems } from '../../modules/spaces/menu-items.ts';
 import { Menu } from '../../navigation/menu.tsx';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Button } from '../../ui/buttons/button.tsx';
-import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
-import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
+import { DeleteButton } from '../../ui/form/delete-button.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
 import { accountingApartmentItems } from '../accounting/menu-items.ts';
 import { ScheduledMoveOutNotice } from '../move-out/scheduled-move-out-notice.tsx';
@@ -45,7 +44,6 @@ export function ApartmentScreen(): ReactNode {
   const { t } = useTranslation();
   const canManage = useHasAccess('manage_registers');
   const navigation = useNavigation();
-  const closeAfterSave = useCloseAfterSave();
   const { apartmentId } = useRouteParams<'Apartment'>();
   const query = useEndpointQuery(getApartmentEndpoint, { apartmentId });
   const moveOutDate = useEndpointQuery(getMoveOutEndpoint, { apartmentId }).data?.scheduledDate;
@@ -88,11 +86,10 @@ export function ApartmentScreen(): ReactNode {
             moveOutDate === null &&
             apartment.memberCount === 0 &&
             !apartment.household.isAbandoned && (
-              <ConfirmationButton
-                variant="danger"
+              <DeleteButton
                 label={t('households.deleteApartment')}
                 question={t('households.deleteQuestion')}
-                onConfirm={() => closeAfterSave(deleteApartment({ apartmentId }))}
+                onDelete={() => deleteApartment({ apartmentId })}
               />
             )}
         </>

@@ -19,7 +19,7 @@ import { Button } from '../../../ui/buttons/button.tsx';
 import { ConfirmationButton } from '../../../ui/buttons/confirmation-button.tsx';
 import { TextSection } from '../../../ui/content/text-section.tsx';
 import { Caption, Text } from '../../../ui/content/text.tsx';
-import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
+import { DeleteButton } from '../../../ui/form/delete-button.tsx';
 import { Card, Row } from '../../../ui/layout.tsx';
 import { ScreenLoader, ScrollScreen } from '../../../ui/screens/scroll-screen.tsx';
 import { MeetingFiles } from '../meeting-files.tsx';
@@ -87,14 +87,12 @@ function MoveButtons({ meeting: { id: meetingId, items }, item }: ItemProps): Re
 
 function DeleteItemButton({ meeting, item }: ItemProps): ReactNode {
   const { t } = useTranslation();
-  const closeAfterSave = useCloseAfterSave(t('meetings.itemRemoved'));
   const deleteItem = useEndpointMutation(deleteAgendaItemEndpoint);
   return (
-    <ConfirmationButton
-      variant="danger"
+    <DeleteButton
       label={t(item.isOwn ? 'meetings.withdrawMotion' : 'common.delete')}
       question={t('meetings.deleteItemQuestion')}
-      onConfirm={() => closeAfterSave(deleteItem({ meetingId: meeting.id, itemId: item.id }))}
+      onDelete={() => deleteItem({ meetingId: meeting.id, itemId: item.id })}
     />
   );
 }
