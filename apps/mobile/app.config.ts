@@ -86,7 +86,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    // Only iOS 16 asks for the permission.
+    // Only iOS 16 requires the permission.
     [
       'expo-calendar',
       {

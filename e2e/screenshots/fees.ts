@@ -3,7 +3,11 @@ import { captureScreen } from '../capture-screen.ts';
 import { fillField, pressButton } from '../preview.ts';
 
 const path = 'admin/fees';
-const formButtons = { set: 'fees.setFee', extra: 'common.add', charge: 'fees.charge' } as const;
+const formButtons = {
+  set: 'fees.setFee',
+  extra: 'common.add',
+  invoice: 'fees.oneOffInvoice',
+} as const;
 
 captureScreen('fees-list', { email, path });
 captureScreen('fees-apartment', {

@@ -3,20 +3,16 @@ import {
   linkBankIdEndpoint,
   unlinkBankIdEndpoint,
 } from '@brf/contract/core/bank-id';
-import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
-import { useMembership } from '../../api/session-context.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';
-import type { MenuItem } from '../../navigation/screen-definition.ts';
 import { Button } from '../../ui/buttons/button.tsx';
 import { ConfirmationButton } from '../../ui/buttons/confirmation-button.tsx';
 import { Caption } from '../../ui/content/text.tsx';
 import { EmptyState } from '../../ui/feedback/empty-state.tsx';
-import { Notice } from '../../ui/feedback/notice.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
 import { useBankId } from './use-bank-id.ts';
 
@@ -65,26 +61,4 @@ export function BankIdScreen(): ReactNode {
       )}
     </QueryScreen>
   );
-}
-
-/** For an officer whose session has only an e-mail code. */
-export function BankIdNotice(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    useMembership().needsBankId && (
-      <Notice
-        tone="warning"
-        message={t('bankId.neededForOffice')}
-        action={{ label: t('bankId.identify'), onPress: () => navigation.navigate('BankId') }}
-      />
-    )
-  );
-}
-
-export function useBankIdSettingsItems(): MenuItem[] {
-  const link = useEndpointQuery(getBankIdLinkEndpoint, {}).data;
-  return link?.isAvailable || link?.linkedAt
-    ? [{ screen: 'BankId', titleKey: 'bankId.title', icon: ShieldCheck }]
-    : [];
 }

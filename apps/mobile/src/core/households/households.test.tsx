@@ -34,7 +34,7 @@ test('an admin previews and imports a file', async () => {
   expect(await screen.findByRole('button', { name: /Apt 2/ })).toBeOnTheScreen();
 });
 
-test('an admin assigns a required column by hand', async () => {
+test('an admin assigns a required column manually', async () => {
   const { admin } = await createTestAssociation();
   const phone = await renderApp(admin, 'admin/apartments');
   phone.pickers.file = phone.files.createFile('register.csv', 'Objekt;Yta\n7;54');

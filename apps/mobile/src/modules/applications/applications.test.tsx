@@ -26,7 +26,7 @@ test('an owner applies to sublet, and can invite the subtenant after the approva
   expect(await screen.findByText('Invite code')).toBeOnTheScreen();
 });
 
-test('the checklist says when a renovation needs permission', async () => {
+test('selecting a work type shows that the renovation requires permission', async () => {
   await renderApp(await createTestApplicant(), 'applications/new/renovation');
   await screen.findByText(/you need no permission/);
 

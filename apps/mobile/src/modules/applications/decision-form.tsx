@@ -19,7 +19,7 @@ type FormValues = z.infer<typeof formSchema>;
 interface DecisionFormProps {
   /** The period that an approval can shorten. */
   period?: { firstDay: string; lastDay: string };
-  /** Says what an approval does. */
+  /** Describes the effect of an approval. */
   approvalHint: string;
   onDecide: (values: FormValues) => Promise<unknown>;
 }

@@ -10,14 +10,12 @@ import {
   type ApartmentTransfer,
 } from '@brf/contract/modules/applications/apartment-transfers';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
+import { MembershipDecisionScreen } from './apartment-transfers/membership-decision-screen.tsx';
 import {
   EditApartmentTransferScreen,
   NewApartmentTransferScreen,
 } from './apartment-transfers/transfer-form-screens.tsx';
-import {
-  ApartmentTransferScreen,
-  MembershipDecisionScreen,
-} from './apartment-transfers/transfer-screen.tsx';
+import { ApartmentTransferScreen } from './apartment-transfers/transfer-screen.tsx';
 import { ApartmentTransfersScreen } from './apartment-transfers/transfers-screen.tsx';
 import {
   ApplicationDecisionScreen,

@@ -55,7 +55,7 @@ function DutyForm({ duty, onSave, firstAttempt }: DutyFormProps): ReactNode {
   });
   const { control } = form;
 
-  // The next date follows the last one and the interval, and can then be set by itself.
+  // A change of `lastDoneOn` or `intervalMonthCount` recomputes `dueOn`, which stays editable.
   useEffect(
     () =>
       form.subscribe({

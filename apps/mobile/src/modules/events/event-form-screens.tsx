@@ -48,7 +48,7 @@ const storedEventSchema = z.object({ title: z.string(), startsAt: z.string() });
 
 interface EventFormProps {
   defaultValues: FormValues;
-  /** Says who is notified of the save. */
+  /** Describes who is notified of the save. */
   hint: string;
   firstAttempt?: FirstAttempt;
   onSave: (fields: EventFields) => Promise<unknown>;

@@ -24,7 +24,8 @@ import { ListRow } from '../../ui/lists/list-row.tsx';
 import { PagedList, type PagedQueryState } from '../../ui/lists/paged-list.tsx';
 import { Screen } from '../../ui/screens/screen.tsx';
 import { ScreenLoader } from '../../ui/screens/scroll-screen.tsx';
-import { formatParticipants, isEventOpen, SignUpSheet } from './sign-up-sheet.tsx';
+import { formatParticipants, isEventOpen } from './event-status.ts';
+import { SignUpSheet } from './sign-up-sheet.tsx';
 
 interface ParticipantListProps {
   event: AssociationEvent;

@@ -26,7 +26,8 @@ import { Text } from '../../ui/content/text.tsx';
 import { Notice } from '../../ui/feedback/notice.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { QueryScreen } from '../../ui/screens/scroll-screen.tsx';
-import { formatParticipants, isEventOpen, SignUpSheet } from './sign-up-sheet.tsx';
+import { formatParticipants, isEventOpen } from './event-status.ts';
+import { SignUpSheet } from './sign-up-sheet.tsx';
 
 function OwnSignUpButton({ event }: { event: AssociationEvent }): ReactNode {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import { SegmentedControl } from '../../ui/inputs/segmented-control.tsx';
 import { ListRow } from '../../ui/lists/list-row.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
 import { Screen } from '../../ui/screens/screen.tsx';
-import { formatParticipants } from './sign-up-sheet.tsx';
+import { formatParticipants } from './event-status.ts';
 
 function EventListRow({ event }: { event: AssociationEvent }): ReactNode {
   const { t } = useTranslation();

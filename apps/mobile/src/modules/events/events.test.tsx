@@ -35,7 +35,7 @@ test("a calendar entry opens in the phone's calendar", async () => {
   expect(phone.calendar.entries).toEqual([{ title, location, startsAt, endsAt }]);
 });
 
-test('a denied calendar permission is explained', async () => {
+test('a denied calendar permission shows an alert', async () => {
   const { resident, eventId } = await createResidentAndEvent(NEXT_WEEK);
   const phone = await renderApp(resident, `events/${eventId}`);
   phone.calendar.result = 'permission-denied';

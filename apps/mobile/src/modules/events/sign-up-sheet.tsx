@@ -1,5 +1,4 @@
-import { MAX_SIGN_UP_PERSON_COUNT, type AssociationEvent } from '@brf/contract/modules/events';
-import type { TFunction } from 'i18next';
+import { MAX_SIGN_UP_PERSON_COUNT } from '@brf/contract/modules/events';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/buttons/button.tsx';
@@ -9,19 +8,6 @@ import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { Stepper } from '../../ui/inputs/stepper.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Sheet } from '../../ui/screens/sheet.tsx';
-
-export function formatParticipants(
-  t: TFunction,
-  { participantCount, capacity }: AssociationEvent,
-): string {
-  return capacity === null
-    ? t('events.signedUpCount', { count: participantCount })
-    : t('events.takenCount', { participantCount, capacity });
-}
-
-export function isEventOpen({ isCancelled, hasEnded }: AssociationEvent): boolean {
-  return !isCancelled && !hasEnded;
-}
 
 interface SignUpSheetProps {
   title: string;

@@ -140,7 +140,7 @@ export function ApartmentFeesScreen(): ReactNode {
           <RequiresAccess access="manage_finance">
             <Button
               variant="secondary"
-              label={t('fees.charge')}
+              label={t('fees.oneOffInvoice')}
               onPress={() =>
                 navigation.navigate('NewOneOffInvoice', { apartmentId, apartmentNumber })
               }

@@ -62,7 +62,7 @@ export const feesScreens: ScreenDefinitions<FeesParamList> = {
   },
   NewOneOffInvoice: {
     component: NewOneOffInvoiceScreen,
-    titleKey: 'fees.charge',
+    titleKey: 'fees.oneOffInvoice',
     access: 'manage_finance',
     module: 'fees',
   },

@@ -56,7 +56,7 @@ const en = {
   endExtraQuestion: 'Stop charging for {{description}}?',
   description: 'Description',
   amountPerMonth: 'Amount per month',
-  charge: 'One-off charge',
+  oneOffInvoice: 'One-off charge',
   replacedReason: 'Replaced by a corrected invoice',
   sendInvoice: 'Send invoice',
   auditActions: {
@@ -142,7 +142,7 @@ const sv: typeof en = {
   endExtraQuestion: 'Sluta debitera {{description}}?',
   description: 'Beskrivning',
   amountPerMonth: 'Belopp per månad',
-  charge: 'Engångsdebitering',
+  oneOffInvoice: 'Engångsdebitering',
   replacedReason: 'Ersatt av en rättad faktura',
   sendInvoice: 'Skicka faktura',
   auditActions: {

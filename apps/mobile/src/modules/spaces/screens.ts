@@ -5,8 +5,9 @@ import { AssignSpaceScreen, ContractEndScreen } from './contract-form-screens.ts
 import { ImportSpaceQueueScreen, ImportSpacesScreen } from './import-screens.tsx';
 import { OwnSpacesScreen } from './own-spaces-screen.tsx';
 import { QueueEntryScreen, SpaceQueuesScreen } from './queue-screens.tsx';
-import { EditSpaceScreen, NewSpaceScreen, SpaceSettingsScreen } from './space-form-screens.tsx';
+import { EditSpaceScreen, NewSpaceScreen } from './space-form-screens.tsx';
 import { SpaceScreen, SpacesScreen } from './space-screens.tsx';
+import { SpaceSettingsScreen } from './space-settings-screen.tsx';
 
 export type SpacesParamList = {
   OwnSpaces: undefined;

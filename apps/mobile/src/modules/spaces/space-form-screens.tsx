@@ -1,31 +1,22 @@
 import {
   createSpaceEndpoint,
   getSpaceEndpoint,
-  getSpaceSettingsEndpoint,
   spaceFieldsSchema,
-  spaceSettingsSchema,
   updateSpaceEndpoint,
-  updateSpaceSettingsEndpoint,
   type SpaceFields,
-  type SpaceSettings,
 } from '@brf/contract/modules/spaces';
 import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import { formatPlainAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { useEndpointMutation } from '../../api/mutations.ts';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
-import {
-  AmountField,
-  createAmountFieldSchema,
-  createIntegerFieldSchema,
-  IntegerField,
-} from '../../ui/form/number-fields.tsx';
+import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
@@ -118,51 +109,6 @@ export function EditSpaceScreen(): ReactNode {
           />
         )
       }
-    </VersionedFormLoader>
-  );
-}
-
-const settingsSchema = z.object({
-  offerDayCount: createIntegerFieldSchema(spaceSettingsSchema.shape.offerDayCount),
-  noticeMonthCount: createIntegerFieldSchema(spaceSettingsSchema.shape.noticeMonthCount),
-});
-
-function SettingsForm({ offerDayCount, noticeMonthCount, version }: SpaceSettings): ReactNode {
-  const { t } = useTranslation();
-  const closeAfterSave = useCloseAfterSave();
-  const updateSettings = useEndpointMutation(updateSpaceSettingsEndpoint);
-  const form = useZodForm(settingsSchema, {
-    offerDayCount: String(offerDayCount),
-    noticeMonthCount: String(noticeMonthCount),
-  });
-  const { control } = form;
-  return (
-    <FormScreen
-      form={form}
-      submitLabel={t('common.save')}
-      onSubmit={(values) => closeAfterSave(updateSettings({ ...values, version }))}
-    >
-      <IntegerField
-        control={control}
-        name="offerDayCount"
-        label={t('spaces.offerDayCount')}
-        hint={t('spaces.offerDayCountHint')}
-      />
-      <IntegerField
-        control={control}
-        name="noticeMonthCount"
-        label={t('spaces.noticeMonthCount')}
-        hint={t('spaces.noticeMonthCountHint')}
-      />
-    </FormScreen>
-  );
-}
-
-export function SpaceSettingsScreen(): ReactNode {
-  const query = useEndpointQuery(getSpaceSettingsEndpoint, {});
-  return (
-    <VersionedFormLoader query={query}>
-      {(settings) => <SettingsForm {...settings} />}
     </VersionedFormLoader>
   );
 }

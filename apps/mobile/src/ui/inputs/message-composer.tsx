@@ -25,7 +25,7 @@ export interface MessageComposerProps {
   /** Why nothing can be sent. Text that is already typed stays, so that it can be copied. */
   closedReason?: string;
   onSend: (message: { id: string; body: string }) => Promise<unknown>;
-  /** Replaces the text of a message whose first attempt went through. */
+  /** Replaces the text of a message that an earlier request stored. */
   onEdit?: (message: { id: string; body: string }) => Promise<unknown>;
 }
 

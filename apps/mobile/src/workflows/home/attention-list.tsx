@@ -55,7 +55,7 @@ function listDatedRows({ invoices, bookings, tasks }: Home): DatedRow[] {
   ].sort((first, second) => first.deadline.localeCompare(second.deadline));
 }
 
-/** What needs the member: urgent faults, then everything with a deadline, then the other faults. */
+/** The member's open items: urgent faults, then everything with a deadline, then the other faults. */
 export function AttentionList({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

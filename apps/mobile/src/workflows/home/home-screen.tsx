@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointQuery } from '../../api/queries.ts';
 import { useHasAccess, useMembership, useSession } from '../../api/session-context.ts';
-import { BankIdNotice } from '../../core/bank-id/bank-id-screen.tsx';
+import { BankIdNotice } from '../../core/bank-id/bank-id-notice.tsx';
 import { InboxButton } from '../../core/notifications/inbox-button.tsx';
 import { joinDetails } from '../../i18n/join-details.ts';
 import { useFormatters } from '../../i18n/use-formatters.ts';

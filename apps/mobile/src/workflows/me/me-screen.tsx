@@ -7,7 +7,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession, useSignOut } from '../../api/session-context.ts';
-import { useBankIdSettingsItems } from '../../core/bank-id/bank-id-screen.tsx';
+import { useBankIdSettingsItems } from '../../core/bank-id/menu-items.ts';
 import { LeaderboardNameSwitch } from '../../modules/consumption/leaderboard-name-switch.tsx';
 import { contactsSettingsItems } from '../../modules/contacts/menu-items.ts';
 import { Menu } from '../../navigation/menu.tsx';

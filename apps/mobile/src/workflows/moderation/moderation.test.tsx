@@ -171,7 +171,7 @@ test('every audit action has a label', () => {
   expect(auditActionSchema.options.filter((action) => !(action in labels))).toEqual([]);
 });
 
-test('a report about the only moderator says that nobody can review it', async () => {
+test('a report about the only moderator shows an alert that it has no reviewer', async () => {
   const { reader, admin } = await createAuthorAndReader();
   const post = await createTestPost(admin);
   const phone = await renderApp(reader, `posts/${post.id}`);

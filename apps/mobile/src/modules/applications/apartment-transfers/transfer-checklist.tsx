@@ -1,8 +1,6 @@
-import { createPersonalInviteEndpoint } from '@brf/contract/core/registers';
 import {
   downloadMembershipDecisionEndpoint,
   downloadTransferAgreementEndpoint,
-  inviteBuyersEndpoint,
   type ApartmentTransfer,
 } from '@brf/contract/modules/applications/apartment-transfers';
 import { formatAmount } from '@brf/contract/values/money';
@@ -13,16 +11,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useOpenAttachment, useOpenFile } from '../../../core/files/use-open-file.ts';
-import { InviteButton } from '../../../core/households/invite-button.tsx';
 import { joinDetails } from '../../../i18n/join-details.ts';
 import { getLabelKey } from '../../../i18n/label-key.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
-import { Button } from '../../../ui/buttons/button.tsx';
 import type { IconSource } from '../../../ui/content/icon.tsx';
-import { Section } from '../../../ui/content/section.tsx';
-import { Caption } from '../../../ui/content/text.tsx';
 import { ListGroup, ListRow } from '../../../ui/lists/list-row.tsx';
 import type { Tone } from '../../../ui/theme.ts';
 
@@ -133,42 +126,5 @@ export function TransferChecklist({ transfer }: { transfer: ApartmentTransfer })
         <ListRow key={step.title + step.subtitle} {...stepStyles[state]} {...step} />
       ))}
     </ListGroup>
-  );
-}
-
-/** Renders nothing once every buyer has an account. */
-export function BuyerInvites({ transfer }: { transfer: ApartmentTransfer }): ReactNode {
-  const { t } = useTranslation();
-  const inviteBuyers = useEndpointMutation(inviteBuyersEndpoint);
-  const createInvite = useEndpointMutation(createPersonalInviteEndpoint);
-  const buyers = transfer.buyers.filter(({ hasAccount }) => !hasAccount);
-  if (buyers.length === 0) {
-    return null;
-  }
-  return (
-    <Section title={t('apartmentTransfers.steps.welcome')}>
-      {buyers.some(({ hasEmail, isInvited }) => hasEmail && !isInvited) && (
-        <Button
-          label={t('apartmentTransfers.inviteByMail')}
-          onPress={() => inviteBuyers({ transferId: transfer.id })}
-          requiresConnection
-        />
-      )}
-      {buyers.map(({ entryId, name, hasEmail, isInvited }) =>
-        hasEmail ? (
-          <Caption key={entryId}>
-            {t(isInvited ? 'apartmentTransfers.invited' : 'apartmentTransfers.notInvited', {
-              name,
-            })}
-          </Caption>
-        ) : (
-          <InviteButton
-            key={entryId}
-            label={t('apartmentTransfers.inviteByCode', { name })}
-            createInvite={(id) => createInvite({ id, entryId })}
-          />
-        ),
-      )}
-    </Section>
   );
 }

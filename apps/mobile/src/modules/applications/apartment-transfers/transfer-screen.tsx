@@ -1,6 +1,5 @@
 import {
   cancelApartmentTransferEndpoint,
-  decideApartmentTransferEndpoint,
   getApartmentTransferEndpoint,
   type ApartmentTransfer,
 } from '@brf/contract/modules/applications/apartment-transfers';
@@ -22,8 +21,8 @@ import { Caption, Text } from '../../../ui/content/text.tsx';
 import { Notice } from '../../../ui/feedback/notice.tsx';
 import { Card } from '../../../ui/layout.tsx';
 import { QueryScreen } from '../../../ui/screens/scroll-screen.tsx';
-import { DecisionForm } from '../decision-form.tsx';
-import { BuyerInvites, TransferChecklist } from './transfer-checklist.tsx';
+import { BuyerInvites } from './buyer-invites.tsx';
+import { TransferChecklist } from './transfer-checklist.tsx';
 
 function TransferSummary({ transfer }: { transfer: ApartmentTransfer }): ReactNode {
   const { t } = useTranslation();
@@ -118,30 +117,5 @@ export function ApartmentTransferScreen(): ReactNode {
         </>
       )}
     </QueryScreen>
-  );
-}
-
-export function MembershipDecisionScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { getToday, formatDate } = useFormatters();
-  const {
-    id: transferId,
-    version,
-    kind,
-    takeoverDate,
-  } = useRouteParams<'MembershipDecision'>().transfer;
-  const decideTransfer = useEndpointMutation(decideApartmentTransferEndpoint);
-  const hint = t(getLabelKey(`apartmentTransfers.approvalHints.${kind}`), {
-    date: formatDate(takeoverDate),
-  });
-  return (
-    <DecisionForm
-      approvalHint={
-        takeoverDate <= getToday() ? `${hint} ${t('apartmentTransfers.takesEffectNow')}` : hint
-      }
-      onDecide={({ status, decisionText }) =>
-        decideTransfer({ transferId, version, status, decisionText })
-      }
-    />
   );
 }

@@ -24,7 +24,7 @@ import { Screen } from '../../../ui/screens/screen.tsx';
 
 type TransferAction = 'sale' | 'share' | 'statement';
 
-/** Without `apartmentId`, each action first asks for the apartment. */
+/** Without `apartmentId`, each action first opens `ApartmentSheet`. */
 function TransferActions({ apartmentId }: { apartmentId: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

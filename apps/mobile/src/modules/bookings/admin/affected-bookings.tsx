@@ -9,7 +9,7 @@ import { Column } from '../../../ui/layout.tsx';
 import { Sheet } from '../../../ui/screens/sheet.tsx';
 import { useBookingFormatters } from '../use-booking-formatters.ts';
 
-/** Whom to phone, for a household without the app. */
+/** The phone numbers of a household without the app. */
 export function HouseholdContacts({ booking }: { booking: AffectedBooking }): ReactNode {
   const { t } = useTranslation();
   const { hasApp, contacts } = booking;
