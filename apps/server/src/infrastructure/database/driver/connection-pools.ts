@@ -11,6 +11,9 @@ const POOL_OPTIONS = {
   interactive: {
     max: 10,
     statement_timeout: 8000,
+    // A new connection plans each statement six times, which takes far longer than executing it.
+    idleTimeoutMillis: 0,
+    maxLifetimeSeconds: 3600,
     // PostgreSQL overestimates the cost of a batch query, and would compile it on every execution.
     options: '-c jit=off',
   },

@@ -90,7 +90,9 @@ export class Connection implements DatabaseConnection {
   }
 
   async #executeStatement(text: string, values: unknown[]): Promise<ClientResult> {
-    const name = this.#preparesStatements ? getStatementName(text, values.length) : undefined;
+    const name = this.#preparesStatements
+      ? getStatementName(this.#client, text, values.length)
+      : undefined;
     const query = { name, text, values };
     try {
       return await (this.#transactionState === 'requested'

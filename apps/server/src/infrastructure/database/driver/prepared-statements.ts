@@ -1,20 +1,27 @@
-import { DatabaseError } from 'pg';
+import { DatabaseError, type PoolClient } from 'pg';
 
-const MAX_STATEMENT_COUNT = 1000;
-const MAX_PARAMETER_COUNT = 24;
+/** Per connection. It bounds the memory of PostgreSQL's plans, and the pool replaces a connection every hour. */
+const MAX_STATEMENT_COUNT = 500;
+const MAX_PARAMETER_COUNT = 50;
 
-const namesByText = new Map<string, string>();
+let namesByClient = new WeakMap<PoolClient, Map<string, string>>();
 let nameCount = 0;
 
 /**
- * Names a statement, so that each connection parses and plans it once. Returns undefined if it is
- * not worth preparing.
+ * Names a statement, so that `client` parses and plans it once. Returns undefined if it is not worth
+ * preparing.
  */
-export function getStatementName(text: string, parameterCount: number): string | undefined {
+export function getStatementName(
+  client: PoolClient,
+  text: string,
+  parameterCount: number,
+): string | undefined {
   // Bulk statements differ by row count, so they would only fill the cache.
   if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT) {
     return undefined;
   }
+  const namesByText = namesByClient.get(client) ?? new Map<string, string>();
+  namesByClient.set(client, namesByText);
   let name = namesByText.get(text);
   if (name === undefined && namesByText.size < MAX_STATEMENT_COUNT) {
     nameCount += 1;
@@ -31,5 +38,5 @@ export function isOutdatedStatementError(error: unknown): boolean {
 
 /** Every statement gets a new name on its next use, so every connection prepares it again. */
 export function discardStatementNames(): void {
-  namesByText.clear();
+  namesByClient = new WeakMap();
 }
