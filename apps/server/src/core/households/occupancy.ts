@@ -39,6 +39,9 @@ export function isSublet(householdId: Expression<string | null>): RawBuilder<boo
   return sql`((select subject.sublessor_id from households subject where subject.id = ${householdId}) is not null)`;
 }
 
+/** PostgreSQL expects `daterange @>` to match 0.5% of the rows, and then joins them in quadratic time. */
 function isWithinPeriod(date: QueryValue<string>): RawBuilder<boolean> {
-  return sql`daterange(households.starts_on, households.ends_on) @> ${date}::date`;
+  return sql`(
+    households.starts_on <= ${date} and (households.ends_on is null or households.ends_on > ${date})
+  )`;
 }

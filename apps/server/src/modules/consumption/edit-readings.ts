@@ -35,7 +35,8 @@ export function selectApartmentReadings(
       count(kind) < (
         select greatest(count(distinct kind), 1) from meter_readings where association_id = ${associationId} and month = ${month}
       ) as is_missing
-    from apartments left join meter_readings on apartment_id = id and month = ${month}
+    from apartments left join meter_readings
+      on apartment_id = id and meter_readings.association_id = ${associationId} and month = ${month}
     where apartments.association_id = ${associationId}
     group by id
   )`;

@@ -15,6 +15,7 @@ import {
 } from '../../core/features/board-tasks.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { listCollectionTasks } from './collection.ts';
+import { matchReviewItems } from './read-payments.ts';
 import { getArrears } from './receivables.ts';
 import { accountingTranslations } from './translations.ts';
 
@@ -37,7 +38,7 @@ export async function listAccountingTasks(
       sql<number>`count(*)`.as('count'),
       sql<Date | null>`min(created_at)`.as('waitingSince'),
     ])
-    .where('needsReview', 'is', true)
+    .where(matchReviewItems())
     .executeTakeFirstOrThrow();
   const repayments = await payments
     .innerJoin('households', 'households.id', 'payments.householdId')

@@ -35,6 +35,11 @@ export function matchAssociationPayments({ associationId }: MemberActor): RawBui
   return sql`(payments.association_id = ${associationId} and (is_posted or method <> 'provider'))`;
 }
 
+/** The condition of the partial index. PostgreSQL does not match it with `is true` or with a parameter. */
+export function matchReviewItems(): RawBuilder<boolean> {
+  return sql`needs_review`;
+}
+
 function selectPayments(
   database: Database,
   actor: MemberActor,
@@ -87,9 +92,7 @@ export async function listPayments(
       ]),
     );
   const page = await fetchPage(
-    filter === 'review'
-      ? query.where('needsReview', 'is', true)
-      : query.where('retainedOre', '<>', 0),
+    filter === 'review' ? query.where(matchReviewItems()) : query.where('retainedOre', '<>', 0),
     { orderBy: ['paidOn', 'id'], direction: filter === 'review' ? 'asc' : 'desc', cursor },
   );
   return { ...page, items: page.items.map(convertToSummary) };

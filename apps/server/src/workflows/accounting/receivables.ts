@@ -32,25 +32,29 @@ export function getArrears(
     .executeTakeFirstOrThrow();
 }
 
+/** Subtracts what is posted after `date` from each account's total, so it joins only the recent entries. */
 export function getReceivables(
   database: Database,
   { associationId }: MemberActor,
   date: string,
 ): Promise<EndpointResult<typeof getReceivablesEndpoint>> {
-  function sumAccount(account: LedgerAccount): RawBuilder<number> {
-    return sql`coalesce(sum(journal_lines.amount_ore) filter (where account = ${account}), 0)::bigint`;
+  function selectAccountBalance(account: LedgerAccount): RawBuilder<number> {
+    const total = database
+      .selectFrom('journalLines')
+      .select(sql<number>`coalesce(sum(journal_lines.amount_ore), 0)::bigint`.as('totalOre'))
+      .where('journalLines.associationId', '=', associationId)
+      .where('account', '=', account);
+    const laterTotal = total
+      .innerJoin('journalEntries', 'journalEntries.id', 'journalLines.entryId')
+      .where('journalEntries.associationId', '=', associationId)
+      .where('postedOn', '>', date);
+    return sql`(${total} - ${laterTotal})`;
   }
 
   return database
-    .selectFrom('journalEntries')
-    .innerJoin('journalLines', 'journalLines.entryId', 'journalEntries.id')
-    .select([
-      sumAccount('receivables').as('receivablesOre'),
-      sql<number>`-${sumAccount('unallocated')}`.as('unallocatedOre'),
+    .selectNoFrom([
+      selectAccountBalance('receivables').as('receivablesOre'),
+      sql<number>`-${selectAccountBalance('unallocated')}`.as('unallocatedOre'),
     ])
-    .where('journalEntries.associationId', '=', associationId)
-    .where('journalLines.associationId', '=', associationId)
-    .where('account', 'in', ['receivables', 'unallocated'])
-    .where('postedOn', '<=', date)
     .executeTakeFirstOrThrow();
 }

@@ -3,6 +3,7 @@ import { announceCorrection } from '../../../core/billing/ledger/balance-notific
 import { withdrawPayment } from '../../../core/billing/ledger/correct-payments.ts';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { matchReviewItems } from '../read-payments.ts';
 import { haveSamePayer } from './match-reports.ts';
 
 /** A reversal is matched with a payment of at most this age. */
@@ -20,7 +21,7 @@ export async function applyReversals(
     .selectAll('bankTransactions')
     .select('payments.id as reversalId')
     .where('payments.associationId', '=', associationId)
-    .where('needsReview', '=', true)
+    .where(matchReviewItems())
     .where('bankTransactions.amountOre', '<', 0)
     .whereRef('unallocatedOre', '=', 'bankTransactions.amountOre')
     .orderBy('bookedOn')

@@ -7,6 +7,7 @@ import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
 import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
 import type { BankFileFormat, DB } from '../../../infrastructure/database/schema.generated.ts';
 import { iterateWithoutBlocking } from '../../../infrastructure/iterate-without-blocking.ts';
+import { matchReviewItems } from '../read-payments.ts';
 import type { BankFile, BankPayment, PaymentShare } from './bank-file.ts';
 import { matchReports, type TransactionReport } from './match-reports.ts';
 
@@ -58,7 +59,7 @@ function listStoredTransactions(
         .select('id')
         .whereRef('bankTransactionId', '=', 'bankTransactions.id')
         .whereRef('unallocatedOre', '=', 'bankTransactions.amountOre')
-        .where('needsReview', '=', true)
+        .where(matchReviewItems())
         .where('isPosted', '=', true)
         .limit(1)
         .as('unallocatedPaymentId'),
