@@ -16,7 +16,8 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { getDevice, listDevices, signOutDevice } from './devices.ts';
 import { applyDeviceLanguage, chooseLanguage } from './language.ts';
-import { getSession, switchMembership } from './sessions.ts';
+import { getSession } from './read-session.ts';
+import { switchMembership } from './sessions.ts';
 import { requestSignInCode, signIn } from './sign-in.ts';
 import { updateName, updateUser } from './users.ts';
 

@@ -1,4 +1,5 @@
 import type { FeatureDefinition } from '../features/feature-definition.ts';
+import { bankIdPersonalDataRules } from './personal-data.ts';
 import { registerBankIdRoutes } from './routes.ts';
 
 export const bankIdFeature: FeatureDefinition = {
@@ -9,19 +10,5 @@ export const bankIdFeature: FeatureDefinition = {
   listBoardTasks: null,
   endHousehold: null,
   endMembership: null,
-  personalDataRules: {
-    selectExportedRows: (database, user) => ({
-      bankIdLinks: database
-        .selectFrom('bankIdLinks')
-        .select('linkedAt')
-        .where('userId', '=', user.userId),
-    }),
-    async eraseRows(transaction, user) {
-      await transaction.deleteFrom('bankIdLinks').where('userId', '=', user.userId).execute();
-    },
-    erasedTopics: [],
-    async deleteExpiredRows(database, now) {
-      await database.deleteFrom('bankIdAttempts').where('expiresAt', '<=', now).execute();
-    },
-  },
+  personalDataRules: bankIdPersonalDataRules,
 };

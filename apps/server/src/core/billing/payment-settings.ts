@@ -6,7 +6,7 @@ import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { recordAuditEvent } from '../audit-log/record-audit-event.ts';
 import { lockLedger } from './ledger/journal.ts';
 import { requestPayeeChange } from './payee-changes/payee-changes.ts';
-import { canStartOnboarding, hasHadWayToBePaid } from './payee-changes/read-payee-changes.ts';
+import { canStartOnboarding, hasHadPaymentDetails } from './payee-changes/read-payee-changes.ts';
 import { createDashboardUrl, startPayeeOnboarding } from './payees/payee-accounts.ts';
 import { refreshOnboardingStatus } from './payees/payee-status.ts';
 import { getAssociationPayeeId, getPayee, saveBankgiro } from './payees/payees.ts';
@@ -41,7 +41,7 @@ export async function updateBankgiro(
     if (payee.bankgiro === bankgiro) {
       return false;
     }
-    if (await hasHadWayToBePaid(transaction, associationId)) {
+    if (await hasHadPaymentDetails(transaction, associationId)) {
       return true;
     }
     await saveBankgiro(transaction, associationId, bankgiro);

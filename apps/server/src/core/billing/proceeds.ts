@@ -3,7 +3,7 @@ import type { Database } from '../../infrastructure/database/database.ts';
 import { listAcceptedProviderPayments } from './payments.ts';
 import { getRefundableOre } from './transfers/transfers.ts';
 
-/** Returns what a purchase leaves its payee after refunds and the fee, or null if nothing is paid or all is refunded. */
+/** Returns the payee's net amount after refunds and the fee, or null if nothing is paid or all is refunded. */
 export async function findProceeds(
   database: Database,
   invoiceId: string,

@@ -5,11 +5,8 @@ import type { NotNull } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import { sendNotifications } from '../notifications/send-notifications.ts';
-import {
-  createSurplusNotification,
-  publishInvoiceChange,
-  type InvoiceRow,
-} from './invoices/invoice-events.ts';
+import { publishInvoiceChange, type InvoiceRow } from './invoices/invoice-events.ts';
+import { createSurplusNotification } from './invoices/invoice-notifications.ts';
 import { getInvoiceForUpdate } from './invoices/invoices.ts';
 import { acceptsCard } from './invoices/read-invoices.ts';
 import { getChargedAccountId } from './payees/payee-accounts.ts';
@@ -100,7 +97,7 @@ export async function markPaymentSucceeded(
 }
 
 /** Marks `payment` failed, unless it was settled or received a provider reference after it was read. */
-export async function recordFailure(
+export async function recordPaymentFailure(
   { database }: Dependencies,
   payment: PaymentRow,
 ): Promise<void> {

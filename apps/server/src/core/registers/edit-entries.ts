@@ -1,9 +1,8 @@
-import {
-  type createRegisterEntryEndpoint,
-  type linkAccountEndpoint,
-  type mergePersonsEndpoint,
-  type RegisterEntryFields,
-  type updateRegisterEntryEndpoint,
+import type {
+  createRegisterEntryEndpoint,
+  linkAccountEndpoint,
+  RegisterEntryFields,
+  updateRegisterEntryEndpoint,
 } from '@brf/contract/core/registers';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
@@ -15,7 +14,7 @@ import { updateMembership } from '../accounts/memberships.ts';
 import { getHousehold } from '../households/household.ts';
 import { revokePersonalInvites } from '../households/invites/revoke-invites.ts';
 import { changeRegister } from './change-register.ts';
-import { assertSharesWithinWhole } from './ownership-shares.ts';
+import { assertValidShareTotals } from './ownership-shares.ts';
 import { getEditableEntry, selectEntries } from './read-entries.ts';
 import { deleteEntries, insertEntry } from './save-entries.ts';
 
@@ -33,7 +32,7 @@ async function assertValidHousehold(
   const entries = await selectEntries(transaction, associationId)
     .where('householdId', '=', householdId)
     .execute();
-  assertSharesWithinWhole(entries);
+  assertValidShareTotals(entries);
 }
 
 export function createRegisterEntry(
@@ -138,57 +137,5 @@ export function linkAccount(
       await updateMembership(transaction, membershipId, { personId: entry.personId });
     }
     return entry.apartmentNumber;
-  });
-}
-
-export function mergePersons(
-  dependencies: Dependencies,
-  actor: MemberActor,
-  { personId, duplicateId }: ParsedInput<typeof mergePersonsEndpoint>,
-): Promise<void> {
-  return changeRegister(dependencies, actor, 'persons_merged', async (transaction) => {
-    const entries = await selectEntries(transaction, actor.associationId)
-      .where('personId', 'in', [personId, duplicateId])
-      .execute();
-    const ownEntries = entries.filter((entry) => entry.personId === personId);
-    const duplicateEntries = entries.filter((entry) => entry.personId !== personId);
-    const [person] = ownEntries;
-    const [duplicate] = duplicateEntries;
-    if (person === undefined || duplicate === undefined) {
-      throw new ApiError('NOT_FOUND', { personId, duplicateId });
-    }
-    if (
-      ownEntries.some(({ householdId }) =>
-        duplicateEntries.some((entry) => entry.householdId === householdId),
-      )
-    ) {
-      throw new ApiError('PERSONS_SHARE_HOUSEHOLD');
-    }
-
-    await transaction
-      .updateTable('persons')
-      .set({
-        postalAddress: person.postalAddress || duplicate.postalAddress,
-        email: person.email || duplicate.email,
-        phone: person.phone || duplicate.phone,
-        prefersPaper: person.prefersPaper || duplicate.prefersPaper,
-        isProtected: person.isProtected || duplicate.isProtected,
-        noticeConsentOn: person.noticeConsentOn ?? duplicate.noticeConsentOn,
-        version: person.version + 1,
-      })
-      .where('id', '=', personId)
-      .execute();
-    await transaction
-      .updateTable('householdPersons')
-      .set({ personId })
-      .where('personId', '=', duplicateId)
-      .execute();
-    for (const { membershipId } of duplicateEntries) {
-      if (membershipId !== null) {
-        await updateMembership(transaction, membershipId, { personId });
-      }
-    }
-    await transaction.deleteFrom('persons').where('id', '=', duplicateId).execute();
-    return entries.map(({ apartmentNumber }) => apartmentNumber).join(', ');
   });
 }

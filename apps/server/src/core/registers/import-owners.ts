@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { MAX_PREVIEW_CHANGE_COUNT, type ApartmentImport } from '@brf/contract/core/households';
-import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
-import type { Transaction } from '../../infrastructure/database/database.ts';
-import type { PersonKind } from '../../infrastructure/database/schema.generated.ts';
 import { normaliseApartmentNumber } from '../households/apartments/apartment-number.ts';
-import { selectApartments } from '../households/apartments/apartments.ts';
-import { revokePersonalInvites } from '../households/invites/revoke-invites.ts';
 import type { EntryRow } from './read-entries.ts';
 
 export interface ImportedOwner {
@@ -58,165 +53,140 @@ function convertToPerson({ personId: id, name, email, phone, postalAddress }: En
   return { id, name, email, phone, postalAddress };
 }
 
+function getApartmentKey({ apartmentNumber }: EntryRow): string {
+  return normaliseApartmentNumber(apartmentNumber);
+}
+
+function getRowKey(row: OwnerRow): string {
+  return `${row.apartmentKey} ${getNameKey(row)}`;
+}
+
+/** A change of owner needs a date, and usually a move-out, which a file cannot express. */
+function listConflictingEntries(rows: OwnerRow[], entriesByKey: Map<string, EntryRow>): EntryRow[] {
+  const rowKeys = new Set(rows.map(getRowKey));
+  const apartmentKeys = new Set(rows.map(({ apartmentKey }) => apartmentKey));
+  return [...entriesByKey]
+    .filter(([key, entry]) => !rowKeys.has(key) || entry.exitDate !== null)
+    .map(([, entry]) => entry)
+    .filter((entry) => apartmentKeys.has(getApartmentKey(entry)));
+}
+
+interface OwnerMatch {
+  row: OwnerRow;
+  /** Undefined if the person is a new owner of the apartment. */
+  entry: EntryRow | undefined;
+  /** The matches of one person share this object. */
+  person: Person;
+}
+
 /**
- * `storedEntries` are the current and future owners. A row is a stored owner of
- * its apartment with the same name, or else anyone with the same name and e-mail or postal address.
+ * A row is a stored owner of its apartment with the same name, or else anyone with the same name and
+ * e-mail or postal address. Otherwise it is a new person, who is added to `personsByName`.
  */
+function matchRow(
+  row: OwnerRow,
+  entry: EntryRow | undefined,
+  personsByName: Map<string, Person[]>,
+): OwnerMatch {
+  const namesakes = personsByName.get(getNameKey(row)) ?? [];
+  const knownPerson = namesakes.find((namesake) =>
+    entry === undefined ? hasSameAddress(namesake, row) : namesake.id === entry.personId,
+  );
+  if (knownPerson !== undefined) {
+    return { row, entry, person: knownPerson };
+  }
+  const { name, email, phone, postalAddress } = row;
+  const person = { id: randomUUID(), name, email, phone, postalAddress };
+  personsByName.set(getNameKey(row), [...namesakes, person]);
+  return { row, entry, person };
+}
+
+/** An empty cell keeps the person's value. */
+function applyContactDetails({ row, person }: OwnerMatch): void {
+  person.email = row.email || person.email;
+  person.phone = row.phone || person.phone;
+  person.postalAddress = row.postalAddress || person.postalAddress;
+}
+
+function changesEntry({ row, entry }: OwnerMatch): boolean {
+  return (
+    entry === undefined ||
+    (row.ownershipShare !== null && row.ownershipShare !== entry.ownershipShare)
+  );
+}
+
+function isReaddressed(person: Person, storedPerson: Person | undefined): boolean {
+  return (
+    storedPerson !== undefined &&
+    (person.email !== storedPerson.email || person.postalAddress !== storedPerson.postalAddress)
+  );
+}
+
+/** A protected identity does not count, because the result would reveal it. */
+function listDuplicateNames(
+  matches: OwnerMatch[],
+  personsByName: Map<string, Person[]>,
+  storedEntries: EntryRow[],
+): string[] {
+  const protectedIds = new Set(
+    storedEntries.filter(({ isProtected }) => isProtected).map(({ personId }) => personId),
+  );
+  return matches
+    .filter(({ row }) => {
+      const namesakes = personsByName.get(getNameKey(row)) ?? [];
+      return namesakes.filter(({ id }) => !protectedIds.has(id)).length > 1;
+    })
+    .map(({ row }) => row.name);
+}
+
+function listPreviewValues(values: string[]): string[] {
+  return [...new Set(values)].slice(0, MAX_PREVIEW_CHANGE_COUNT);
+}
+
+/** `storedEntries` are the current and future owners. */
 export function planOwnerImport(rows: OwnerRow[], storedEntries: EntryRow[]): OwnerImportPlan {
-  const getApartmentKey = (entry: EntryRow): string =>
-    normaliseApartmentNumber(entry.apartmentNumber);
   const entriesByKey = new Map(
     storedEntries.map((entry) => [`${getApartmentKey(entry)} ${getNameKey(entry)}`, entry]),
   );
-  const rowsByKey = new Map(rows.map((row) => [`${row.apartmentKey} ${getNameKey(row)}`, row]));
-  const listedApartmentKeys = new Set(rows.map(({ apartmentKey }) => apartmentKey));
-  // A change of owner needs a date, and usually a move-out, which a file cannot express.
-  const conflicts = entriesByKey
-    .entries()
-    .filter(
-      ([key, entry]) =>
-        listedApartmentKeys.has(getApartmentKey(entry)) &&
-        (!rowsByKey.has(key) || entry.exitDate !== null),
-    )
-    .map(([, entry]) => entry)
-    .toArray();
-  const conflictKeys = new Set(conflicts.map(getApartmentKey));
-
+  const rowsByKey = new Map(rows.map((row) => [getRowKey(row), row]));
   const storedPersons = new Map(
     storedEntries.map((entry) => [entry.personId, convertToPerson(entry)]),
   );
   const personsByName = Map.groupBy(structuredClone([...storedPersons.values()]), getNameKey);
-  const matches = [];
-  for (const [key, row] of rowsByKey) {
-    const { name, email, phone, postalAddress } = row;
-    const entry = entriesByKey.get(key);
-    const namesakes = personsByName.get(getNameKey(row)) ?? [];
-    let person = namesakes.find((namesake) =>
-      entry === undefined ? hasSameAddress(namesake, row) : namesake.id === entry.personId,
-    );
-    if (person === undefined) {
-      person = { id: randomUUID(), name, email, phone, postalAddress };
-      personsByName.set(getNameKey(row), [...namesakes, person]);
-    }
-    matches.push({ row, entry, person });
-  }
+  const matches = [...rowsByKey].map(([key, row]) =>
+    matchRow(row, entriesByKey.get(key), personsByName),
+  );
 
+  const conflicts = listConflictingEntries(rows, entriesByKey);
+  const conflictKeys = new Set(conflicts.map(getApartmentKey));
   const importedMatches = matches.filter(({ row }) => !conflictKeys.has(row.apartmentKey));
-  for (const { row, person } of importedMatches) {
-    person.email = row.email || person.email;
-    person.phone = row.phone || person.phone;
-    person.postalAddress = row.postalAddress || person.postalAddress;
-  }
+  importedMatches.forEach(applyContactDetails);
+
   const personMatches = importedMatches.filter(
     ({ person }) => !isDeepStrictEqual(person, storedPersons.get(person.id)),
   );
-  const entryMatches = importedMatches.filter(
-    ({ row, entry }) =>
-      entry === undefined ||
-      (row.ownershipShare !== null && row.ownershipShare !== entry.ownershipShare),
-  );
+  const entryMatches = importedMatches.filter(changesEntry);
   const changedPersons = [...new Set(personMatches.map(({ person }) => person))];
-  const protectedIds = new Set(
-    storedEntries.filter(({ isProtected }) => isProtected).map(({ personId }) => personId),
-  );
-  const duplicateNames = importedMatches
-    .map(({ row }) => row.name)
-    .filter(
-      (name) =>
-        (personsByName.get(getNameKey({ name })) ?? []).filter(({ id }) => !protectedIds.has(id))
-          .length > 1,
-    );
   return {
     changedPersons,
-    changedEntries: entryMatches.map(
-      ({ row: { apartmentKey, ownershipShare }, entry, person }) => ({
-        id: entry?.id ?? randomUUID(),
-        personId: person.id,
-        apartmentKey,
-        ownershipShare,
-      }),
-    ),
+    changedEntries: entryMatches.map(({ row, entry, person }) => ({
+      id: entry?.id ?? randomUUID(),
+      personId: person.id,
+      apartmentKey: row.apartmentKey,
+      ownershipShare: row.ownershipShare,
+    })),
     readdressedPersonIds: changedPersons
-      .filter(
-        ({ id, email, postalAddress }) =>
-          storedPersons.has(id) &&
-          (email !== storedPersons.get(id)?.email ||
-            postalAddress !== storedPersons.get(id)?.postalAddress),
-      )
+      .filter((person) => isReaddressed(person, storedPersons.get(person.id)))
       .map(({ id }) => id),
     changedApartmentKeys: new Set(
       [...personMatches, ...entryMatches].map(({ row }) => row.apartmentKey),
     ),
     summary: {
       ownerCount: new Set(matches.map(({ person }) => person)).size,
-      duplicateNames: [...new Set(duplicateNames)].slice(0, MAX_PREVIEW_CHANGE_COUNT),
-      ownerConflicts: [...new Set(conflicts.map(({ apartmentNumber }) => apartmentNumber))].slice(
-        0,
-        MAX_PREVIEW_CHANGE_COUNT,
+      duplicateNames: listPreviewValues(
+        listDuplicateNames(importedMatches, personsByName, storedEntries),
       ),
+      ownerConflicts: listPreviewValues(conflicts.map(({ apartmentNumber }) => apartmentNumber)),
     },
   };
-}
-
-/** The caller has locked and saved the apartments. */
-export async function saveOwnerImport(
-  transaction: Transaction,
-  now: Date,
-  associationId: string,
-  plan: OwnerImportPlan,
-): Promise<void> {
-  const apartments = await selectApartments(transaction, associationId)
-    .select('normalisedNumber')
-    .execute();
-  const entriesByApartmentKey = Map.groupBy(
-    plan.changedEntries,
-    ({ apartmentKey }) => apartmentKey,
-  );
-  const entries = apartments.flatMap(({ normalisedNumber, householdId }) =>
-    (entriesByApartmentKey.get(normalisedNumber) ?? []).map(({ id, personId, ownershipShare }) => ({
-      id,
-      associationId,
-      householdId,
-      personId,
-      ownershipShare,
-      relation: 'owner' as const,
-    })),
-  );
-
-  for (const batch of splitIntoBatches(plan.changedPersons)) {
-    await transaction
-      .insertInto('persons')
-      .values(
-        batch.map((person) => ({ ...person, associationId, kind: inferPersonKind(person.name) })),
-      )
-      .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet((builder) => ({
-          email: builder.ref('excluded.email'),
-          phone: builder.ref('excluded.phone'),
-          postalAddress: builder.ref('excluded.postalAddress'),
-          version: builder('persons.version', '+', 1),
-        })),
-      )
-      .execute();
-  }
-  for (const batch of splitIntoBatches(entries)) {
-    await transaction
-      .insertInto('householdPersons')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict
-          .column('id')
-          .doUpdateSet((builder) => ({ ownershipShare: builder.ref('excluded.ownershipShare') })),
-      )
-      .execute();
-  }
-  await revokePersonalInvites(transaction, now, plan.readdressedPersonIds);
-}
-
-/** A Swedish company's name must state its form. The board can correct the result. */
-function inferPersonKind(name: string): PersonKind {
-  if (/(^| )(AB|HB|KB)( |$)|[Aa]ktiebolag/.test(name)) {
-    return 'company';
-  }
-  return /dödsbo/i.test(name) ? 'estate' : 'individual';
 }

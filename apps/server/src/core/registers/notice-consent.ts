@@ -2,38 +2,13 @@ import type {
   getOwnNoticeConsentEndpoint,
   recordNoticeConsentEndpoint,
 } from '@brf/contract/core/registers';
-import { ApiError } from '@brf/contract/errors';
 import type { EndpointResult, ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChangeToAudiences } from '../../infrastructure/realtime/publish.ts';
 import { changeRegister } from './change-register.ts';
-import { getEditableEntry, selectOwners, type EntryRow } from './read-entries.ts';
-
-/** Returns the register entry of the actor's linked person, if that person owns the actor's apartment today. */
-export async function findOwnEntry(
-  database: Database,
-  { associationId, membershipId, today }: MemberActor,
-): Promise<EntryRow | undefined> {
-  return selectOwners(database, associationId, today)
-    .where('personId', '=', (builder) =>
-      builder
-        .selectFrom('memberships')
-        .select('memberships.personId')
-        .where('memberships.id', '=', membershipId),
-    )
-    .where('membershipId', '=', membershipId)
-    .executeTakeFirst();
-}
-
-export async function getOwnEntry(database: Database, actor: MemberActor): Promise<EntryRow> {
-  const entry = await findOwnEntry(database, actor);
-  if (entry === undefined) {
-    throw new ApiError('NOT_REGISTERED_OWNER');
-  }
-  return entry;
-}
+import { findOwnEntry, getEditableEntry, getOwnEntry, type EntryRow } from './read-entries.ts';
 
 export async function getOwnNoticeConsent(
   database: Database,

@@ -51,7 +51,7 @@ export function computeEffectiveShare(
 }
 
 /** A total can increase only on an entry date, so those are the days to check. */
-export function assertSharesWithinWhole(holdings: Holding[]): void {
+export function assertValidShareTotals(holdings: Holding[]): void {
   for (const { householdId, entryDate } of holdings) {
     if (sumShares(listOwnersOn(holdings, householdId, entryDate)) > 100 + SHARE_TOLERANCE) {
       throw new ApiError('SHARES_EXCEED_WHOLE', { date: entryDate });

@@ -160,3 +160,27 @@ export async function getApartmentRegister(
       .execute(),
   };
 }
+
+/** Returns the register entry of the actor's linked person, if that person owns the actor's apartment today. */
+export async function findOwnEntry(
+  database: Database,
+  { associationId, membershipId, today }: MemberActor,
+): Promise<EntryRow | undefined> {
+  return selectOwners(database, associationId, today)
+    .where('personId', '=', (builder) =>
+      builder
+        .selectFrom('memberships')
+        .select('memberships.personId')
+        .where('memberships.id', '=', membershipId),
+    )
+    .where('membershipId', '=', membershipId)
+    .executeTakeFirst();
+}
+
+export async function getOwnEntry(database: Database, actor: MemberActor): Promise<EntryRow> {
+  const entry = await findOwnEntry(database, actor);
+  if (entry === undefined) {
+    throw new ApiError('NOT_REGISTERED_OWNER');
+  }
+  return entry;
+}

@@ -28,7 +28,6 @@ import {
   createRegisterEntry,
   deleteRegisterEntry,
   linkAccount,
-  mergePersons,
   updateRegisterEntry,
 } from './edit-entries.ts';
 import {
@@ -38,6 +37,7 @@ import {
 } from './extract-pdf.ts';
 import { getRegisterSummary, listOwners } from './list-owners.ts';
 import { downloadMemberRegister } from './member-register-pdf.ts';
+import { mergePersons } from './merge-persons.ts';
 import { getOwnNoticeConsent, recordNoticeConsent, setOwnNoticeConsent } from './notice-consent.ts';
 import { createPledge, deletePledge, getPledge, updatePledge } from './pledges.ts';
 import { getApartmentRegister, getRegisterEntry } from './read-entries.ts';

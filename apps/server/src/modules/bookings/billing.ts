@@ -44,7 +44,7 @@ async function invoiceBooking(
 }
 
 /** A subtenant gets no notice, so the price goes on the owner's. */
-async function addToNotice(
+async function addPriceToNotice(
   transaction: Transaction,
   { associationId, householdId, today }: Booker,
   booking: BookingRow,
@@ -82,14 +82,14 @@ export async function billBooking(
     return invoiceBooking(transaction, dependencies, booker, booking);
   }
   if (booking.isBilledOnNotice) {
-    await addToNotice(transaction, booker, booking);
+    await addPriceToNotice(transaction, booker, booking);
   }
   return booking;
 }
 
 type Repayment = Pick<BookingRow, 'repaymentKind' | 'repaidOre'>;
 
-/** Returns up to `maxAmountOre` of a locked booking, and the booking's total repayment after that. */
+/** Repays up to `maxAmountOre` of a locked booking. Returns the booking's total repayment. */
 export async function repayBooking(
   transaction: Transaction,
   dependencies: Dependencies,

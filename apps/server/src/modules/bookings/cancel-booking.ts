@@ -62,7 +62,7 @@ export async function saveRelease(
   return { ...booking, ...changes };
 }
 
-/** Cancels a locked booking and returns all of its price. */
+/** Cancels a locked booking and repays its whole price. */
 export async function releaseBooking(
   transaction: Transaction,
   dependencies: Dependencies,

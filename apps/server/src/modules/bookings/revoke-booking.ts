@@ -74,7 +74,7 @@ export async function revokeBooking(
   return true;
 }
 
-/** Cancels an active booking whose whole payment has gone back. A partial refund is a discount. */
+/** Cancels an active booking whose payment is fully refunded or charged back. A partial refund is a discount. */
 export async function revertBooking(
   transaction: Transaction,
   dependencies: Dependencies,

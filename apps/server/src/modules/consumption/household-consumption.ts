@@ -46,7 +46,7 @@ async function getHistory(database: Database, actor: HouseholdActor): Promise<Hi
   const period = await selectHouseholdPeriods(database, actor.associationId)
     .where('id', '=', actor.householdId)
     .executeTakeFirstOrThrow();
-  const reportedMonths = await database
+  const rows = await database
     .selectFrom('meterMedians as medians')
     .leftJoin('meterTotals as readings', (join) =>
       join
@@ -63,9 +63,9 @@ async function getHistory(database: Database, actor: HouseholdActor): Promise<Hi
     ])
     .where('medians.associationId', '=', actor.associationId)
     .where('medians.month', '>=', period.firstMonth)
-    .where('medians.month', '<', period.endMonth)
     .orderBy('medians.month')
     .execute();
+  const reportedMonths = rows.filter(({ month }) => includesMonth(period, month));
   const currentMonth = actor.today.slice(0, 7);
   const hasCurrentMonth = reportedMonths.at(-1)?.month === currentMonth;
   return { period, reportedMonths, lastMonth: addMonths(currentMonth, hasCurrentMonth ? 0 : -1) };

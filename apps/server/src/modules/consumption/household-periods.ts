@@ -8,8 +8,8 @@ export interface HouseholdPeriod {
   householdId: string;
   apartmentId: string;
   firstMonth: string;
-  /** Exclusive. */
-  endMonth: string;
+  /** Exclusive. Null while no move-out is registered. */
+  endMonth: string | null;
 }
 
 export function selectHouseholdPeriods(
@@ -22,7 +22,7 @@ export function selectHouseholdPeriods(
       'id as householdId',
       'apartmentId',
       sql<string>`to_char(starts_on - 1 + interval '1 month', 'YYYY-MM')`.as('firstMonth'),
-      sql<string>`coalesce(to_char(ends_on, 'YYYY-MM'), '9999-12')`.as('endMonth'),
+      sql<string | null>`to_char(ends_on, 'YYYY-MM')`.as('endMonth'),
     ])
     .where('sublessorId', 'is', null)
     .where('associationId', '=', associationId);
@@ -38,5 +38,5 @@ export function listCurrentPeriods(
 }
 
 export function includesMonth(period: HouseholdPeriod, month: string): boolean {
-  return month >= period.firstMonth && month < period.endMonth;
+  return month >= period.firstMonth && (period.endMonth === null || month < period.endMonth);
 }

@@ -9,7 +9,6 @@ import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatMonth } from '../../infrastructure/calendar.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
-import { defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
 import { THOUSANDTHS_PER_UNIT } from './readings.ts';
 import { findTariff, getUnitPriceOre, listTariffs, type Tariff } from './tariffs.ts';
 import { consumptionTranslations } from './translations.ts';
@@ -91,29 +90,17 @@ export async function syncMeterItems(
   await syncComputedItems(transaction, context, 'meter', items);
 }
 
-/** Bills a reading that was imported before its month had ended. It runs before the fee run. */
-export const billMeterReadingsJob = defineScheduledJob('bill-meter-readings', '0 6 1 * *');
-
-export async function registerConsumptionJobs({
-  database,
-  clock,
-  jobQueue,
-}: Dependencies): Promise<void> {
-  await jobQueue.registerScheduledJob(billMeterReadingsJob, async () => {
-    const contexts = await database
-      .selectFrom('associations')
-      .select(['id as associationId', selectLocalDate(clock.now()).as('today')])
-      .where(
-        'id',
-        'in',
-        database
-          .selectFrom('consumptionTariffs')
-          .select('associationId')
-          .where('isBilled', '=', true),
-      )
-      .execute();
-    for (const context of contexts) {
-      await database.transaction().execute((transaction) => syncMeterItems(transaction, context));
-    }
-  });
+export async function syncAllMeterItems({ database, clock }: Dependencies): Promise<void> {
+  const billingAssociationIds = database
+    .selectFrom('consumptionTariffs')
+    .select('associationId')
+    .where('isBilled', '=', true);
+  const days = await database
+    .selectFrom('associations')
+    .select(['id as associationId', selectLocalDate(clock.now()).as('today')])
+    .where('id', 'in', billingAssociationIds)
+    .execute();
+  for (const day of days) {
+    await database.transaction().execute((transaction) => syncMeterItems(transaction, day));
+  }
 }

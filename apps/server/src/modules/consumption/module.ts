@@ -1,6 +1,7 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
 import { listMissingReadingTasks } from './board-tasks.ts';
-import { registerConsumptionJobs, syncMeterItems } from './meter-billing.ts';
+import { registerConsumptionJobs } from './jobs.ts';
+import { syncMeterItems } from './meter-billing.ts';
 import { consumptionPersonalDataRules } from './personal-data.ts';
 import { registerConsumptionRoutes } from './routes.ts';
 

@@ -1,7 +1,8 @@
 import type { ModuleDefinition } from '../../core/features/feature-definition.ts';
+import { listDutiesBoardTasks } from './board-tasks.ts';
 import { registerDutiesJobs } from './jobs.ts';
+import { dutiesPersonalDataRules } from './personal-data.ts';
 import { registerDutiesRoutes } from './routes.ts';
-import { listDutiesBoardTasks } from './tasks.ts';
 
 export const dutiesModule: ModuleDefinition = {
   requiredService: null,
@@ -14,15 +15,5 @@ export const dutiesModule: ModuleDefinition = {
   endHousehold: null,
   endMembership: null,
   disableModule: null,
-  personalDataRules: {
-    selectExportedRows: (database, user) => ({
-      duties: database
-        .selectFrom('duties')
-        .select(['id', 'title', 'dueOn'])
-        .where('responsibleId', 'in', user.membershipIds),
-    }),
-    eraseRows: null,
-    erasedTopics: [],
-    deleteExpiredRows: null,
-  },
+  personalDataRules: dutiesPersonalDataRules,
 };

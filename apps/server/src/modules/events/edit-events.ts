@@ -46,10 +46,7 @@ function assertPeriod({ startsAt, endsAt }: EventValues, now: Date): void {
   }
 }
 
-function assertRoomForParticipants(
-  { hasSignUp, capacity }: EventValues,
-  participantCount: number,
-): void {
+function assertCapacity({ hasSignUp, capacity }: EventValues, participantCount: number): void {
   const maxCount = hasSignUp ? (capacity ?? Infinity) : 0;
   if (participantCount > maxCount) {
     throw new ApiError('EVENT_HAS_PARTICIPANTS', { participantCount });
@@ -125,7 +122,7 @@ export async function updateEvent(
     assertVersion(storedEvent, { ...values, version });
     assertEventOpen(storedEvent);
     assertPeriod(values, now);
-    assertRoomForParticipants(values, storedEvent.participantCount);
+    assertCapacity(values, storedEvent.participantCount);
 
     const hasChanged = (name: keyof EventValues): boolean =>
       !isDeepStrictEqual(values[name], storedEvent[name]);

@@ -17,12 +17,12 @@ import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import type { EventRow } from './read-events.ts';
 import { eventsTranslations } from './translations.ts';
 
-type Occasion = keyof typeof eventsTranslations.en.formatTitle;
+type NotificationType = keyof typeof eventsTranslations.en.formatTitle;
 
 export function createEventNotification(
   event: EventRow,
   timeZone: string,
-  occasion: Occasion,
+  type: NotificationType,
 ): Omit<NewNotification, 'recipients'> & { sourceId: string } {
   return {
     associationId: event.associationId,
@@ -34,7 +34,7 @@ export function createEventNotification(
         .map((time) => formatLocalTime(time, timeZone, language))
         .join(' – ');
       return {
-        title: eventsTranslations[language].formatTitle[occasion](event.title),
+        title: eventsTranslations[language].formatTitle[type](event.title),
         body: [period, event.location].filter(Boolean).join(' · '),
       };
     },
@@ -46,11 +46,11 @@ export async function announceEvent(
   dependencies: Dependencies,
   actor: MemberActor,
   event: EventRow,
-  occasion: Occasion = 'scheduled',
+  type: NotificationType = 'scheduled',
 ): Promise<void> {
   await sendNotifications(transaction, dependencies, [
     {
-      ...createEventNotification(event, actor.timeZone, occasion),
+      ...createEventNotification(event, actor.timeZone, type),
       recipients: { access: 'resident' },
       excludedUserId: actor.userId,
     },
@@ -66,12 +66,12 @@ export async function announceEventChange(
   dependencies: Dependencies,
   actor: MemberActor,
   event: EventRow,
-  occasion: 'moved' | 'cancelled',
+  type: 'moved' | 'cancelled',
 ): Promise<void> {
-  const notification = createEventNotification(event, actor.timeZone, occasion);
+  const notification = createEventNotification(event, actor.timeZone, type);
   await deleteNotifications(transaction, event.id);
   await deleteDeliveries(transaction, notification);
-  await announceEvent(transaction, dependencies, actor, event, occasion);
+  await announceEvent(transaction, dependencies, actor, event, type);
 
   const households = await transaction
     .selectFrom('eventSignUps')

@@ -56,9 +56,9 @@ type FaultReader = Pick<
 /** Matches the household's apartment faults and the member's own common-area reports. */
 export function isOwnFault(
   { householdId, membershipId }: FaultReader,
-  table: 'faults' | 'kept' = 'faults',
+  table: 'faults' | 'target' = 'faults',
 ): Expression<SqlBool> {
-  const builder = expressionBuilder<DB & { kept: DB['faults'] }, 'faults' | 'kept'>();
+  const builder = expressionBuilder<DB & { target: DB['faults'] }, 'faults' | 'target'>();
   return builder.or([
     builder(`${table}.householdId`, '=', householdId),
     builder(`${table}.householdId`, 'is', null)
@@ -123,11 +123,11 @@ export function selectFaults(
   reader: FaultReader,
 ): SelectQueryBuilder<DB, 'faults', FaultRow> {
   const isStaff = hasAccess('handle_faults', reader);
-  const isReadable = isStaff ? sql`true` : sql`coalesce(${isOwnFault(reader, 'kept')}, false)`;
+  const isReadable = isStaff ? sql`true` : sql`coalesce(${isOwnFault(reader, 'target')}, false)`;
   const targetFault = sql<Fault['targetFault']>`(
-    select json_build_object('id', kept.id, 'is_readable', ${isReadable})
-    from faults kept
-    where kept.id = faults.merged_into_id and (kept.household_id is null or ${isReadable})
+    select json_build_object('id', target.id, 'is_readable', ${isReadable})
+    from faults target
+    where target.id = faults.merged_into_id and (target.household_id is null or ${isReadable})
   )`;
   return selectFaultRecords(database)
     .select([

@@ -1,10 +1,10 @@
 import type { DocumentFile } from '@brf/contract/core/files';
 import { ApiError } from '@brf/contract/errors';
-import {
-  type AgendaItem,
-  type downloadMeetingFileEndpoint,
-  type Meeting,
-  type MeetingDeadlines,
+import type {
+  AgendaItem,
+  downloadMeetingFileEndpoint,
+  Meeting,
+  MeetingDeadlines,
 } from '@brf/contract/modules/meetings';
 import { hasAccess } from '@brf/contract/protocol/access';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
@@ -13,7 +13,7 @@ import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { openFile } from '../../core/files/files.ts';
-import { findOwnEntry } from '../../core/registers/notice-consent.ts';
+import { findOwnEntry } from '../../core/registers/read-entries.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';

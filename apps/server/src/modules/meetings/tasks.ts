@@ -12,7 +12,7 @@ import {
   type BoardTask,
   type BoardTaskContext,
 } from '../../core/features/board-tasks.ts';
-import { findOwnEntry } from '../../core/registers/notice-consent.ts';
+import { findOwnEntry } from '../../core/registers/read-entries.ts';
 import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';

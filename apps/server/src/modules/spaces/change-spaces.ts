@@ -2,7 +2,7 @@ import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
-import { advanceOffers } from './offers.ts';
+import { advanceOffers } from './advance-offers.ts';
 
 /**
  * Runs `applyChange` as the association's only change of spaces, queues and offers, and then makes

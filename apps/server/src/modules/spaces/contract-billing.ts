@@ -1,7 +1,5 @@
 import { addDays, addMonths } from '@brf/contract/values/dates';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
-import type { AssociationDay } from '../../core/associations/local-date.ts';
-import { isItemDue } from '../../core/billing/items/billing-items.ts';
 import {
   endRecurringItems,
   loadFirstUninvoicedMonths,
@@ -9,7 +7,6 @@ import {
   startRecurringItems,
   type RecurringItem,
 } from '../../core/billing/items/recurring-items.ts';
-import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { formatSpaceName, type SpaceLabel } from './space-notices.ts';
@@ -113,32 +110,4 @@ export async function renewContractBilling(
   await endRecurringItems(transaction, item, addMonths(item.startMonth, -1));
   await startRecurringItems(transaction, [item]);
   return item.startMonth;
-}
-
-export interface FeeExtra {
-  id: string;
-  householdId: string;
-  apartmentNumber: string;
-  description: string;
-  amountOre: number;
-}
-
-/** The treasurer's own recurring extras that are still billed. */
-export function selectFeeExtras(
-  database: Database,
-  { associationId, today }: AssociationDay,
-): SelectQueryBuilder<DB, 'billingItems' | 'households' | 'apartments', FeeExtra> {
-  return database
-    .selectFrom('billingItems')
-    .innerJoin('households', 'households.id', 'billingItems.householdId')
-    .innerJoin('apartments', 'apartments.id', 'households.apartmentId')
-    .select(['billingItems.id', 'householdId', 'apartmentNumber', 'description', 'amountOre'])
-    .where('billingItems.associationId', '=', associationId)
-    .where('source', 'is', null)
-    .where('isRecurring', '=', true)
-    .where('amountOre', '>', 0)
-    .where(isItemDue(sql<string>`greatest(start_month, ${addMonths(today.slice(0, 7), 1)})`))
-    .where(hasNotMovedOutBy(today))
-    .orderBy('normalisedNumber')
-    .orderBy('description');
 }

@@ -17,15 +17,12 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { HouseholdActor, MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
+import { selectEligibleEntries } from './advance-offers.ts';
 import { changeSpaces } from './change-spaces.ts';
-import {
-  isContractOpen,
-  selectContracts,
-  selectFeeExtras,
-  type ContractRow,
-} from './contract-billing.ts';
+import { isContractOpen, selectContracts, type ContractRow } from './contract-billing.ts';
 import { grantSpace, saveContractEnd } from './contracts.ts';
-import { selectEligibleEntries, withdrawSpaceOffer } from './offers.ts';
+import { selectFeeExtras } from './fee-extras.ts';
+import { withdrawSpaceOffer } from './offers.ts';
 import { removeQueueEntry } from './queue-entries.ts';
 import { getSpace } from './read-spaces.ts';
 import { getNoticeEndDate } from './settings.ts';

@@ -8,21 +8,25 @@ import {
 } from '@brf/contract/modules/spaces';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { addDays } from '@brf/contract/values/dates';
+import type { Insertable, Selectable } from 'kysely';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import { normaliseApartmentNumber } from '../../core/households/apartments/apartment-number.ts';
 import { hasNotMovedOutBy } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
-import type { Database } from '../../infrastructure/database/database.ts';
+import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import type { SpreadsheetImport } from '../../infrastructure/spreadsheets/read-spreadsheet.ts';
 import { defineWorkerTask } from '../../infrastructure/workers/worker-pool.ts';
 import { changeSpaces } from './change-spaces.ts';
-import { selectContracts, selectFeeExtras, type FeeExtra } from './contract-billing.ts';
+import { selectContracts } from './contract-billing.ts';
 import { insertContracts, type NewContract } from './contracts.ts';
 import { saveSpaceFields } from './edit-spaces.ts';
+import { selectFeeExtras, type FeeExtra } from './fee-extras.ts';
 import { closeOffers, selectOffers } from './offers.ts';
 import { saveQueueEntries, selectQueuePositions, type QueueMember } from './queue-entries.ts';
 import {
@@ -117,30 +121,31 @@ async function planContracts(
   });
 }
 
-/** It makes no offer at once, so that the board can import the queues first. */
-export async function importSpaces(
-  dependencies: Dependencies,
+interface ImportPlan {
+  newSpaces: Insertable<DB['spaces']>[];
+  priceChanges: { space: Selectable<DB['spaces']>; monthlyPriceOre: number }[];
+  contracts: NewContract[];
+}
+
+async function planImport(
+  database: Database,
   actor: MemberActor,
-  { mode, ...file }: SpreadsheetImport,
-): Promise<EndpointResult<typeof importSpacesEndpoint>> {
+  fileRows: SpaceFileRow[],
+  extras: FeeExtra[],
+): Promise<ImportPlan> {
   const { associationId } = actor;
-  const { rows: fileRows, report } = await readSpaceFileInWorker(file);
-  if (fileRows.length > MAX_SPACE_ROW_COUNT) {
-    throw new ApiError('SPREADSHEET_TOO_MANY_ROWS', { maxRowCount: MAX_SPACE_ROW_COUNT });
-  }
-  return dependencies.database.transaction().execute(async (transaction) => {
-    await lockLedger(transaction, associationId);
-    const storedSpaces = await transaction
-      .selectFrom('spaces')
-      .selectAll()
-      .where('associationId', '=', associationId)
-      .execute();
-    const spacesByKey = new Map(storedSpaces.map((space) => [getSpaceKey(space), space]));
-    const rows = fileRows.map((row) => {
-      const space = spacesByKey.get(getSpaceKey(row));
-      return { ...row, space, id: space?.id ?? randomUUID() };
-    });
-    const newSpaces = rows
+  const storedSpaces = await database
+    .selectFrom('spaces')
+    .selectAll()
+    .where('associationId', '=', associationId)
+    .execute();
+  const spacesByKey = new Map(storedSpaces.map((space) => [getSpaceKey(space), space]));
+  const rows = fileRows.map((row) => {
+    const space = spacesByKey.get(getSpaceKey(row));
+    return { ...row, space, id: space?.id ?? randomUUID() };
+  });
+  return {
+    newSpaces: rows
       .filter(({ space }) => space === undefined)
       .map(({ id, type, spaceNumber, monthlyPriceOre }) => ({
         id,
@@ -148,50 +153,62 @@ export async function importSpaces(
         type,
         spaceNumber,
         monthlyPriceOre,
-      }));
-    const priceChanges = rows.flatMap(({ space, monthlyPriceOre }) =>
+      })),
+    priceChanges: rows.flatMap(({ space, monthlyPriceOre }) =>
       space === undefined || space.monthlyPriceOre === monthlyPriceOre
         ? []
         : [{ space, monthlyPriceOre }],
-    );
-    const extras = await selectFeeExtras(transaction, actor).execute();
-    const contracts = await planContracts(transaction, actor, rows, extras);
-    const replacedIds = new Set(contracts.flatMap(({ replacedItemId }) => replacedItemId ?? []));
-    const changeCount = newSpaces.length + priceChanges.length + contracts.length;
+    ),
+    contracts: await planContracts(database, actor, rows, extras),
+  };
+}
 
+async function savePlan(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  day: AssociationDay,
+  { newSpaces, priceChanges, contracts }: ImportPlan,
+): Promise<void> {
+  for (const batch of splitIntoBatches(newSpaces)) {
+    await transaction.insertInto('spaces').values(batch).execute();
+  }
+  for (const { space, monthlyPriceOre } of priceChanges) {
+    const fields = spaceFieldsSchema.parse({ ...space, monthlyPriceOre });
+    await saveSpaceFields(transaction, dependencies, day, space, fields);
+  }
+  const heldSpaceIds = new Set(contracts.map(({ spaceId }) => spaceId));
+  const offers = await selectOffers(transaction, day).where('status', '=', 'pending').execute();
+  const obsoleteOffers = offers.filter(({ spaceId }) => heldSpaceIds.has(spaceId));
+  await closeOffers(transaction, dependencies, obsoleteOffers, 'withdrawn');
+  await insertContracts(transaction, day, contracts);
+}
+
+/** It makes no offer at once, so that the board can import the queues first. */
+export async function importSpaces(
+  dependencies: Dependencies,
+  actor: MemberActor,
+  { mode, ...file }: SpreadsheetImport,
+): Promise<EndpointResult<typeof importSpacesEndpoint>> {
+  const { database, clock } = dependencies;
+  const { associationId } = actor;
+  const { rows, report } = await readSpaceFileInWorker(file);
+  if (rows.length > MAX_SPACE_ROW_COUNT) {
+    throw new ApiError('SPREADSHEET_TOO_MANY_ROWS', { maxRowCount: MAX_SPACE_ROW_COUNT });
+  }
+
+  return database.transaction().execute(async (transaction) => {
+    await lockLedger(transaction, associationId);
+    const extras = await selectFeeExtras(transaction, actor).execute();
+    const plan = await planImport(transaction, actor, rows, extras);
+    const { newSpaces, priceChanges, contracts } = plan;
+    const changeCount = newSpaces.length + priceChanges.length + contracts.length;
     if (mode === 'save' && changeCount > 0) {
-      for (const batch of splitIntoBatches(newSpaces)) {
-        await transaction.insertInto('spaces').values(batch).execute();
-      }
-      for (const { space, monthlyPriceOre } of priceChanges) {
-        await saveSpaceFields(
-          transaction,
-          dependencies,
-          actor,
-          space,
-          spaceFieldsSchema.parse({ ...space, monthlyPriceOre }),
-        );
-      }
-      const heldSpaceIds = new Set(contracts.map(({ spaceId }) => spaceId));
-      const offers = await selectOffers(transaction, actor)
-        .where('status', '=', 'pending')
-        .execute();
-      await closeOffers(
-        transaction,
-        dependencies,
-        offers.filter(({ spaceId }) => heldSpaceIds.has(spaceId)),
-        'withdrawn',
-      );
-      await insertContracts(transaction, actor, contracts);
-      await recordAuditEvent(
-        transaction,
-        dependencies.clock,
-        actor,
-        'spaces_imported',
-        String(changeCount),
-      );
+      await savePlan(transaction, dependencies, actor, plan);
+      await recordAuditEvent(transaction, clock, actor, 'spaces_imported', String(changeCount));
       await publishChange(transaction, { associationId, topic: 'spaces' });
     }
+
+    const replacedIds = new Set(contracts.flatMap(({ replacedItemId }) => replacedItemId ?? []));
     return {
       ...report,
       changeCount,

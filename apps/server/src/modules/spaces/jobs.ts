@@ -5,7 +5,7 @@ import { selectLocalDate } from '../../core/associations/local-date.ts';
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { defineJob, defineScheduledJob } from '../../infrastructure/jobs/job-queue.ts';
-import { advanceOffers } from './offers.ts';
+import { advanceOffers } from './advance-offers.ts';
 
 export const advanceOffersJob = defineScheduledJob('advance-space-offers', '20 * * * *');
 

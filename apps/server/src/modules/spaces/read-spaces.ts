@@ -17,12 +17,8 @@ import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { matchSearch } from '../../infrastructure/database/search.ts';
 import type { HouseholdActor, MemberActor } from '../../infrastructure/http/actor.ts';
-import {
-  isContractOpen,
-  selectContracts,
-  selectFeeExtras,
-  type FeeExtra,
-} from './contract-billing.ts';
+import { isContractOpen, selectContracts } from './contract-billing.ts';
+import { selectFeeExtras, type FeeExtra } from './fee-extras.ts';
 import { selectFirstFreeDay, selectOffers, type OfferRow } from './offers.ts';
 import { selectQueuePositions } from './queue-entries.ts';
 import { getNoticeEndDate } from './settings.ts';

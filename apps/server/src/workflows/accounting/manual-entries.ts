@@ -2,18 +2,18 @@ import { getRemainingOre, invoiceKindRules } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { formatAmount } from '@brf/contract/values/money';
-import {
-  type creditInvoiceEndpoint,
-  type recordPaymentEndpoint,
-  type voidInvoiceEndpoint,
+import type {
+  creditInvoiceEndpoint,
+  recordPaymentEndpoint,
+  voidInvoiceEndpoint,
 } from '@brf/contract/workflows/accounting';
 import type { recordHouseholdPaymentEndpoint } from '@brf/contract/workflows/accounting/household-accounts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import {
-  createAmountDueNotification,
   publishInvoiceChange,
   type InvoiceRow,
 } from '../../core/billing/invoices/invoice-events.ts';
+import { createAmountDueNotification } from '../../core/billing/invoices/invoice-notifications.ts';
 import { getInvoiceForUpdate, voidInvoice } from '../../core/billing/invoices/invoices.ts';
 import type { LedgerPayment } from '../../core/billing/ledger/allocations.ts';
 import { announceCorrection } from '../../core/billing/ledger/balance-notifications.ts';

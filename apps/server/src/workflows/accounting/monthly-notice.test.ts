@@ -46,7 +46,7 @@ import {
   importTestRegister,
 } from '../../../test/factories/registers.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
-import { billMeterReadingsJob } from '../../modules/consumption/meter-billing.ts';
+import { billMeterReadingsJob } from '../../modules/consumption/jobs.ts';
 
 await setUpTestServer();
 

@@ -7,14 +7,12 @@ import {
 } from '@brf/contract/modules/applications';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { addDays } from '@brf/contract/values/dates';
-import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { fileDocument, withdrawDocument } from '../../core/binder/save-documents.ts';
-import { deleteDeliveries, deliverNotices } from '../../core/delivery/deliver-notices.ts';
+import { fileDocument } from '../../core/binder/save-documents.ts';
+import { deliverNotices } from '../../core/delivery/deliver-notices.ts';
 import { uploadDocumentFile } from '../../core/files/upload-files.ts';
 import { lockApartments } from '../../core/households/apartments/save-apartments.ts';
 import { selectOpenSublets } from '../../core/households/sublets.ts';
-import { deleteNotifications } from '../../core/notifications/notification-sources.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
@@ -29,7 +27,6 @@ import {
   assertBoardView,
   getApplication,
   getApplicationForUpdate,
-  OPEN_STATUSES,
   type ApplicationRow,
 } from '../../modules/applications/requests/read-applications.ts';
 import { syncSubletFees } from '../../modules/applications/requests/sublet-fees.ts';
@@ -38,6 +35,7 @@ import { applicationsTranslations } from '../../modules/applications/translation
 import { changeSubletEnd, recordSublet } from '../sublets/record-sublets.ts';
 
 type DecisionInput = ParsedInput<typeof decideApplicationEndpoint>;
+type Decision = Omit<DecisionInput, 'applicationId'>;
 
 /** Returns the id of a new sublet, or of the same subtenant's sublet that the period continues. */
 async function grantSublet(
@@ -93,26 +91,49 @@ async function uploadDecision(
   return file.id;
 }
 
+function assertValidDecision(application: ApplicationRow, decision: Decision): void {
+  const { decisionText, lastDay } = decision;
+  if (!hasRequiredReason(decision)) {
+    throw new ApiError('INVALID_INPUT', { decisionText });
+  }
+  if (lastDay < application.firstDay || lastDay > application.lastDay) {
+    throw new ApiError('APPLICATION_PERIOD_INVALID', { lastDay });
+  }
+}
+
+function isRepeatedDecision(application: ApplicationRow, decision: Decision): boolean {
+  return (
+    application.status === decision.status &&
+    application.decisionText === decision.decisionText &&
+    application.lastDay === decision.lastDay
+  );
+}
+
+async function deliverDecision(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  application: ApplicationRow,
+  { status }: Decision,
+): Promise<void> {
+  const notice = createApplicantNotice(application, 'decidedTitle', (language) => {
+    const texts = applicationsTranslations[language];
+    return `${texts.kinds[application.kind]}: ${texts[status]}`;
+  });
+  const letter = await createDecisionLetter(transaction, application, 'sv');
+  await deliverNotices(transaction, dependencies, [{ ...notice, letter, attachesLetter: true }]);
+}
+
 export async function decideApplication(
   dependencies: Dependencies,
   actor: MemberActor,
   { applicationId, ...input }: DecisionInput,
 ): Promise<void> {
   const { database, clock } = dependencies;
-  const { status, decisionText, lastDay } = input;
+  const { status, lastDay } = input;
   const unlockedApplication = await getApplication(database, actor, applicationId);
   assertBoardView(unlockedApplication);
-  if (!hasRequiredReason(input)) {
-    throw new ApiError('INVALID_INPUT', { decisionText });
-  }
-  const isRepeated = (application: ApplicationRow): boolean =>
-    application.status === status &&
-    application.decisionText === decisionText &&
-    application.lastDay === lastDay;
+  assertValidDecision(unlockedApplication, input);
   const isApproved = status === 'approved';
-  if (lastDay < unlockedApplication.firstDay || lastDay > unlockedApplication.lastDay) {
-    throw new ApiError('APPLICATION_PERIOD_INVALID', { lastDay });
-  }
   const decision = { ...input, decidedOn: actor.today };
   const fileId =
     isApproved && unlockedApplication.kind === 'renovation'
@@ -122,7 +143,7 @@ export async function decideApplication(
   await database.transaction().execute(async (transaction) => {
     await lockApartments(transaction, actor.associationId);
     const application = await getApplicationForUpdate(transaction, actor, applicationId);
-    if (isRepeated(application)) {
+    if (isRepeatedDecision(application, input)) {
       return;
     }
     assertNextStatus(application, status);
@@ -155,74 +176,7 @@ export async function decideApplication(
     await syncSubletFees(transaction, actor);
 
     const decidedApplication = await getApplication(transaction, actor, applicationId);
-    await deliverNotices(transaction, dependencies, [
-      {
-        ...createApplicantNotice(application, 'decidedTitle', (language) => {
-          const texts = applicationsTranslations[language];
-          return `${texts.kinds[kind]}: ${texts[status]}`;
-        }),
-        letter: await createDecisionLetter(transaction, decidedApplication, 'sv'),
-        attachesLetter: true,
-      },
-    ]);
+    await deliverDecision(transaction, dependencies, decidedApplication, input);
     await recordAuditEvent(transaction, clock, actor, 'application_decided', apartmentNumber);
-  });
-}
-
-export async function reopenApplication(
-  dependencies: Dependencies,
-  actor: MemberActor,
-  applicationId: string,
-): Promise<void> {
-  const { database, clock } = dependencies;
-  const { associationId } = actor;
-  await database.transaction().execute(async (transaction) => {
-    await blockMemberWrites(transaction, associationId);
-    await lockApartments(transaction, associationId);
-    const application = await getApplicationForUpdate(transaction, actor, applicationId);
-    const { status, sublet, firstDay, lastDay, decisionDocumentId } = application;
-    assertBoardView(application);
-    if (OPEN_STATUSES.includes(status)) {
-      return;
-    }
-    // A later extension depends on this approval, and must be revoked first.
-    const isExtended = sublet !== null && sublet.isOpen && sublet.endsOn > addDays(lastDay, 1);
-    if (application.hasHouseholdEnded || isExtended) {
-      throw new ApiError('APPLICATION_STATUS_CONFLICT', { applicationId, status });
-    }
-
-    await saveApplicationStatus(transaction, clock, actor, application, {
-      status: 'submitted',
-      decidedOn: null,
-      decisionText: '',
-      subletId: null,
-      subletFeePercent: 0,
-    });
-    if (sublet?.isOpen && sublet.endsOn > firstDay) {
-      await changeSubletEnd(transaction, dependencies, actor, {
-        subletId: sublet.id,
-        endsOn: firstDay,
-      });
-    }
-    await syncSubletFees(transaction, actor);
-    if (decisionDocumentId !== null) {
-      await withdrawDocument(transaction, associationId, decisionDocumentId);
-    }
-    await deleteNotifications(transaction, applicationId);
-    await deleteDeliveries(transaction, { associationId, sourceId: applicationId });
-    await deliverNotices(transaction, dependencies, [
-      createApplicantNotice(
-        application,
-        'reopenedTitle',
-        (language) => applicationsTranslations[language].reopened,
-      ),
-    ]);
-    await recordAuditEvent(
-      transaction,
-      clock,
-      actor,
-      'application_reopened',
-      application.apartmentNumber,
-    );
   });
 }

@@ -10,7 +10,8 @@ import {
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
 import { cancelApartmentTransfer, decideApartmentTransfer } from './decide-apartment-transfer.ts';
-import { decideApplication, reopenApplication } from './decide-application.ts';
+import { decideApplication } from './decide-application.ts';
+import { reopenApplication } from './reopen-application.ts';
 import { shortenSublet } from './shorten-sublet.ts';
 
 export function registerApplicationWorkflowRoutes(

@@ -9,7 +9,7 @@ import { processConcurrently } from '../../infrastructure/jobs/process-concurren
 import { publishDisconnect } from '../../infrastructure/realtime/publish.ts';
 import { countPendingRecords } from '../count-pending-records.ts';
 
-async function assertNothingIsOpen(
+async function assertNoOpenRecords(
   transaction: Transaction,
   now: Date,
   associationId: string,
@@ -108,7 +108,7 @@ export async function deleteAssociation(
         `--confirm-name must be the association's name, "${name}". Nothing was deleted`,
       );
     }
-    await assertNothingIsOpen(transaction, clock.now(), associationId);
+    await assertNoOpenRecords(transaction, clock.now(), associationId);
 
     const files = await transaction
       .selectFrom('files')

@@ -1,6 +1,6 @@
 import { callProvider } from '../../core/billing/payees/payees.ts';
 import { selectProviderPayments } from '../../core/billing/payments.ts';
-import { recordFailure } from '../../core/billing/provider-payments.ts';
+import { recordPaymentFailure } from '../../core/billing/provider-payments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../infrastructure/clock.ts';
 import { processConcurrently } from '../../infrastructure/jobs/process-concurrently.ts';
@@ -18,7 +18,7 @@ export async function cancelPayment(dependencies: Dependencies, paymentId: strin
     .executeTakeFirstOrThrow();
   const { providerReference, providerAccountId: accountId } = payment;
   if (providerReference === null) {
-    return recordFailure(dependencies, payment);
+    return recordPaymentFailure(dependencies, payment);
   }
   await callProvider(dependencies, (provider) =>
     provider.cancelPayment({ reference: providerReference, accountId }),

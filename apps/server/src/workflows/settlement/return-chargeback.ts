@@ -1,8 +1,6 @@
 import { getRemainingOre, invoiceKindRules } from '@brf/contract/core/billing';
-import {
-  createReturnedChargebackNotification,
-  type InvoiceRow,
-} from '../../core/billing/invoices/invoice-events.ts';
+import type { InvoiceRow } from '../../core/billing/invoices/invoice-events.ts';
+import { createReturnedChargebackNotification } from '../../core/billing/invoices/invoice-notifications.ts';
 import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
 import { saveAllocations } from '../../core/billing/ledger/allocations.ts';
 import { revertRefundNote } from '../../core/billing/ledger/credit-notes.ts';

@@ -16,7 +16,7 @@ import { findProviderPayment, type PaymentRow } from '../../core/billing/payment
 import { recordPaymentFee } from '../../core/billing/provider-fees.ts';
 import {
   markPaymentSucceeded,
-  recordFailure,
+  recordPaymentFailure,
   refundSurplusPayment,
 } from '../../core/billing/provider-payments.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -52,7 +52,7 @@ async function applyPayment(
   }
 }
 
-async function recordSuccess(
+async function recordPaymentSuccess(
   dependencies: Dependencies,
   payment: PaymentRow,
   feeOre: number | null,
@@ -93,9 +93,9 @@ export async function settlePayment(
     return null;
   }
   if (status === 'succeeded') {
-    await recordSuccess(dependencies, payment, feeOre);
+    await recordPaymentSuccess(dependencies, payment, feeOre);
   } else if (status === 'failed') {
-    await recordFailure(dependencies, payment);
+    await recordPaymentFailure(dependencies, payment);
   }
   return status;
 }

@@ -7,7 +7,7 @@ import { callProvider } from '../../core/billing/payees/payees.ts';
 import { findPendingPayment, type PaymentRow } from '../../core/billing/payments.ts';
 import {
   findOrCreatePendingPayment,
-  recordFailure,
+  recordPaymentFailure,
   saveAuthorisation,
 } from '../../core/billing/provider-payments.ts';
 import { getReturnUrl } from '../../core/billing/return-page.ts';
@@ -35,7 +35,7 @@ async function createAuthorisationUrl(
     provider.createPayment({ paymentId, accountId, amountOre, description, returnUrl }),
   ).catch(async (error: unknown) => {
     // A provider can replay its error for the same idempotency key, so a retry needs a new payment.
-    await recordFailure(dependencies, payment);
+    await recordPaymentFailure(dependencies, payment);
     // A refusal can be the first sign of a restricted account.
     if (
       accountId !== null &&

@@ -8,7 +8,8 @@ import { sendNotifications } from '../../notifications/send-notifications.ts';
 import { getLedgerDates } from '../ledger/journal.ts';
 import { getDebtorHouseholdId } from '../ledger/revenue-entries.ts';
 import { billingTranslations } from '../translations.ts';
-import { createAmountDueNotification, type InvoiceRow } from './invoice-events.ts';
+import type { InvoiceRow } from './invoice-events.ts';
+import { createAmountDueNotification } from './invoice-notifications.ts';
 import { createInvoiceLetter, selectPrintedInvoices } from './invoice-pdf.ts';
 
 /**

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { invoiceKindRules, type InvoiceKind, type InvoiceLine } from '@brf/contract/core/billing';
+import type { BillingSettings } from '@brf/contract/core/billing-settings';
 import type { LedgerAccount } from '@brf/contract/core/ledger';
 import type { Selectable } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
@@ -8,6 +9,7 @@ import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import { matchAnyId } from '../../../infrastructure/database/match-any-id.ts';
 import type { DB } from '../../../infrastructure/database/schema.generated.ts';
+import type { AssociationDay } from '../../associations/local-date.ts';
 import { sumAmounts } from '../amounts.ts';
 import { getBillingSettings } from '../billing-settings.ts';
 import { getLedgerDates, lockLedger, postEntries } from '../ledger/journal.ts';
@@ -60,6 +62,23 @@ export interface InvoiceDraft {
   expiresAt?: Date;
   /** The month that a recurring invoice covers. */
   recurringMonth?: string;
+}
+
+function createLineRows(
+  { id: invoiceId, kind, lines, recurringMonth }: InvoiceDraft & { id: string },
+  settings: BillingSettings,
+  { associationId, today }: AssociationDay,
+): Selectable<DB['invoiceLines']>[] {
+  const defaultSupplyDate = recurringMonth === undefined ? today : `${recurringMonth}-01`;
+  return lines.map((line, lineIndex) => {
+    const { description, amountOre, vatPercent, supplyDate = defaultSupplyDate } = line;
+    const account = line.account ?? defaultAccountsByKind[kind];
+    const vat =
+      vatPercent === undefined
+        ? computeVat(settings, { account, amountOre }, supplyDate)
+        : { vatPercent, vatOre: computeIncludedVat(amountOre, vatPercent) };
+    return { ...vat, associationId, invoiceId, lineIndex, account, description, amountOre };
+  });
 }
 
 async function postInvoices(
@@ -118,19 +137,8 @@ export async function insertInvoices(
   });
   const { today } = await getLedgerDates(transaction, clock, associationId);
   const settings = await getBillingSettings(transaction, associationId);
-  const lineValues = drafts.flatMap(({ id: invoiceId, kind, lines, recurringMonth }) =>
-    lines.map(({ description, amountOre, supplyDate, ...line }, lineIndex) => {
-      const account = line.account ?? defaultAccountsByKind[kind];
-      const vat =
-        line.vatPercent !== undefined
-          ? { vatPercent: line.vatPercent, vatOre: computeIncludedVat(amountOre, line.vatPercent) }
-          : computeVat(
-              settings,
-              { account, amountOre },
-              supplyDate ?? (recurringMonth === undefined ? today : `${recurringMonth}-01`),
-            );
-      return { ...vat, associationId, invoiceId, lineIndex, account, description, amountOre };
-    }),
+  const lineValues = drafts.flatMap((draft) =>
+    createLineRows(draft, settings, { associationId, today }),
   );
 
   const invoices: InvoiceRow[] = [];

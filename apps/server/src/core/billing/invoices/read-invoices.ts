@@ -67,7 +67,7 @@ export function selectInvoiceSummaries(
     .where('invoices.associationId', '=', actor.associationId);
 }
 
-/** A provider payment that was started for the invoice has its whole amount, because `refunds` lists what went back. */
+/** A provider payment that was started for the invoice has its whole amount, because `refunds` lists the refunded part. */
 function selectInvoicePayments(): RawBuilder<Known<Invoice>['payments'][number]> {
   return sql`(
     select id, method, parts.amount_ore, paid_on

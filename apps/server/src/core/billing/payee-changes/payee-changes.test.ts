@@ -27,7 +27,7 @@ import {
 } from '../../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../../test/factories/notifications.ts';
 import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
-import { applyPayeeChangesJob } from './feature.ts';
+import { applyPayeeChangesJob } from './jobs.ts';
 
 await setUpTestServer();
 

@@ -72,7 +72,7 @@ export async function listPayeeChangeTasks(
 }
 
 /** True if the association has ever had a bankgiro number or a payout account. */
-export async function hasHadWayToBePaid(
+export async function hasHadPaymentDetails(
   database: Database,
   associationId: string,
 ): Promise<boolean> {
@@ -93,7 +93,7 @@ export async function canStartOnboarding(
     database,
     await getAssociationPayeeId(database, associationId),
   );
-  if (providerAccountId !== null || !(await hasHadWayToBePaid(database, associationId))) {
+  if (providerAccountId !== null || !(await hasHadPaymentDetails(database, associationId))) {
     return true;
   }
   const latestChange = await selectPayeeChanges(database)

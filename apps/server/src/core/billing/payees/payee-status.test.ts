@@ -35,7 +35,7 @@ import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
 import { ProviderRefusalError } from '../../../integrations/payment-provider/payment-provider.ts';
 import { refundInvoice } from '../invoices/invoices.ts';
 import { refreshOnboardingsJob } from '../jobs.ts';
-import { applyPayeeChangesJob } from '../payee-changes/feature.ts';
+import { applyPayeeChangesJob } from '../payee-changes/jobs.ts';
 
 const server = await setUpTestServer({ logger: pino({ level: 'silent' }) });
 const { database } = server.dependencies;

@@ -6,7 +6,7 @@ import { sumAmounts } from '../amounts.ts';
 import {
   createAmountDueNotification,
   createExternalRefundNotification,
-} from '../invoices/invoice-events.ts';
+} from '../invoices/invoice-notifications.ts';
 import { getInvoiceForUpdate } from '../invoices/invoices.ts';
 import { coverRefunds, postRefund } from '../ledger/provider-entries.ts';
 import type { PaymentRow } from '../payments.ts';

@@ -16,14 +16,11 @@ import { iterateWithoutBlocking } from '../../../infrastructure/iterate-without-
 import type { SpreadsheetImport } from '../../../infrastructure/spreadsheets/read-spreadsheet.ts';
 import { defineWorkerTask } from '../../../infrastructure/workers/worker-pool.ts';
 import { recordAuditEvent } from '../../audit-log/record-audit-event.ts';
-import {
-  planOwnerImport,
-  saveOwnerImport,
-  type OwnerImportPlan,
-} from '../../registers/import-owners.ts';
+import { planOwnerImport, type OwnerImportPlan } from '../../registers/import-owners.ts';
 import { selectCurrentAndFutureOwners } from '../../registers/read-entries.ts';
+import { saveOwnerImport } from '../../registers/save-owner-import.ts';
 import { normaliseApartmentNumber } from './apartment-number.ts';
-import { type ApartmentRow } from './apartments.ts';
+import type { ApartmentRow } from './apartments.ts';
 import { requiresMoveOut, selectStoredApartments, type StoredApartment } from './move-in-date.ts';
 import type { ApartmentFileRow, readApartmentFile } from './read-apartment-file.ts';
 import {

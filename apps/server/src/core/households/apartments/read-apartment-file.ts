@@ -132,6 +132,7 @@ function mergeRows(first: ApartmentFileRow, row: ApartmentFileRow): ApartmentFil
   }
 
   const details = { ...first.details, ...row.details };
+  // The two orders of merging differ only if the rows state different values for a detail.
   mergeValues(details, { ...row.details, ...first.details });
   const ownersByName = new Map(first.owners.map((owner) => [owner.name.toLowerCase(), owner]));
   for (const owner of row.owners) {
@@ -191,7 +192,7 @@ export async function readApartmentFile(
     ),
     moveInDate: parseOptionalCell(getCell('moveInDate'), parseDateCell),
     details: readDetailCells(getCell),
-    owners: [readOwnerCells(rowNumber, getCell) ?? []].flat(),
+    owners: [readOwnerCells(rowNumber, getCell)].filter((owner) => owner !== null),
   }));
   const uniqueRows = Map.groupBy(apartments, (row) => normaliseApartmentNumber(row.apartmentNumber))
     .values()

@@ -6,7 +6,7 @@ import { addHouseholdMember, updateMembership } from '../../accounts/memberships
 import { sendNotifications } from '../../notifications/send-notifications.ts';
 import { householdsTranslations } from '../translations.ts';
 
-export interface Newcomer {
+export interface NewMember {
   associationId: string;
   householdId: string;
   userId: string;
@@ -17,7 +17,7 @@ export interface Newcomer {
 async function announceNewMember(
   transaction: Transaction,
   dependencies: Dependencies,
-  { associationId, householdId }: Newcomer,
+  { associationId, householdId }: NewMember,
   membershipId: string,
 ): Promise<void> {
   const { userId, name, email } = await transaction
@@ -47,9 +47,9 @@ async function announceNewMember(
 export async function admitMember(
   transaction: Transaction,
   dependencies: Dependencies,
-  newcomer: Newcomer,
+  newMember: NewMember,
 ): Promise<string> {
-  const { associationId, householdId, userId, personId } = newcomer;
+  const { associationId, householdId, userId, personId } = newMember;
   const linkedMember = await transaction
     .selectFrom('memberships')
     .select('id')
@@ -61,7 +61,7 @@ export async function admitMember(
     transaction,
     dependencies.clock.now(),
     userId,
-    newcomer,
+    newMember,
   );
   if (linkedMember === undefined) {
     await updateMembership(transaction, membershipId, { personId });
@@ -72,7 +72,7 @@ export async function admitMember(
     .where('userId', '=', userId)
     .execute();
 
-  await announceNewMember(transaction, dependencies, newcomer, membershipId);
+  await announceNewMember(transaction, dependencies, newMember, membershipId);
   await publishChange(
     transaction,
     { householdId, topic: 'members' },

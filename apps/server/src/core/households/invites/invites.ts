@@ -84,6 +84,25 @@ async function publishInviteChange(
   await publishChange(transaction, { staffOfAssociationId: associationId, topic: 'invites' });
 }
 
+async function assertWithinInviteLimit(
+  transaction: Transaction,
+  now: Date,
+  { id, householdId, issuer }: InviteTarget,
+): Promise<void> {
+  const openCodes = await transaction
+    .selectFrom('invites')
+    .select('id')
+    .where('householdId', '=', householdId)
+    .where('channel', '=', 'code')
+    .where('issuer', '=', issuer)
+    .where('id', '<>', id)
+    .where(isInviteOpen(now))
+    .execute();
+  if (openCodes.length >= MAX_OPEN_INVITE_COUNT) {
+    throw new ApiError('TOO_MANY_INVITES', { maxCount: MAX_OPEN_INVITE_COUNT });
+  }
+}
+
 /** A repeated request replaces the code, because the original cannot be recovered from its hash. */
 export async function issueInvite(
   transaction: Transaction,
@@ -113,18 +132,7 @@ export async function issueInvite(
   if (issuer !== 'household' && target.personId === undefined && members.length > 0) {
     throw new ApiError('HOUSEHOLD_HAS_MEMBERS');
   }
-  const openCodes = await transaction
-    .selectFrom('invites')
-    .select('id')
-    .where('householdId', '=', householdId)
-    .where('channel', '=', 'code')
-    .where('issuer', '=', issuer)
-    .where('id', '<>', id)
-    .where(isInviteOpen(dependencies.clock.now()))
-    .execute();
-  if (openCodes.length >= MAX_OPEN_INVITE_COUNT) {
-    throw new ApiError('TOO_MANY_INVITES', { maxCount: MAX_OPEN_INVITE_COUNT });
-  }
+  await assertWithinInviteLimit(transaction, dependencies.clock.now(), target);
 
   const { code, url, values } = generateInvite(dependencies, actor, target);
   const { expiresAt } = await transaction

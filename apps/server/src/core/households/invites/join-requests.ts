@@ -16,32 +16,32 @@ import { sendNotifications } from '../../notifications/send-notifications.ts';
 import { lockHousehold } from '../household.ts';
 import { notifyHousehold } from '../notify-household.ts';
 import { householdsTranslations } from '../translations.ts';
-import { admitMember, type Newcomer } from './admit-member.ts';
+import { admitMember, type NewMember } from './admit-member.ts';
 
 const REQUEST_LIFETIME_MS = 30 * DAY_MS;
 
 export async function createJoinRequest(
   transaction: Transaction,
   dependencies: Dependencies,
-  newcomer: Newcomer,
+  newMember: NewMember,
 ): Promise<void> {
   const expiresAt = addMilliseconds(dependencies.clock.now(), REQUEST_LIFETIME_MS);
   await transaction
     .insertInto('joinRequests')
-    .values({ ...newcomer, expiresAt })
+    .values({ ...newMember, expiresAt })
     .onConflict((conflict) =>
       conflict
         .columns(['householdId', 'userId'])
-        .doUpdateSet({ personId: newcomer.personId, expiresAt }),
+        .doUpdateSet({ personId: newMember.personId, expiresAt }),
     )
     .execute();
-  await notifyHousehold(transaction, dependencies, newcomer, {
+  await notifyHousehold(transaction, dependencies, newMember, {
     getText: (language) => ({
       title: householdsTranslations[language].joinRequestTitle,
       body: householdsTranslations[language].joinRequestBody,
     }),
   });
-  await publishChange(transaction, { householdId: newcomer.householdId, topic: 'members' });
+  await publishChange(transaction, { householdId: newMember.householdId, topic: 'members' });
 }
 
 export function listJoinRequests(
@@ -79,7 +79,7 @@ export async function answerJoinRequest(
 ): Promise<void> {
   await dependencies.database.transaction().execute(async (transaction) => {
     await lockHousehold(transaction, householdId);
-    const newcomer = await transaction
+    const newMember = await transaction
       .deleteFrom('joinRequests')
       .where('id', '=', requestId)
       .where('householdId', '=', householdId)
@@ -88,11 +88,11 @@ export async function answerJoinRequest(
       .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { requestId }));
 
     if (isApproved) {
-      const membershipId = await admitMember(transaction, dependencies, newcomer);
-      await openFirstMembership(transaction, newcomer.userId, membershipId);
+      const membershipId = await admitMember(transaction, dependencies, newMember);
+      await openFirstMembership(transaction, newMember.userId, membershipId);
       await sendNotifications(transaction, dependencies, [
         {
-          associationId: newcomer.associationId,
+          associationId: newMember.associationId,
           recipients: { membershipIds: [membershipId] },
           category: 'account',
           path: householdLink.buildPath({}),
@@ -104,7 +104,7 @@ export async function answerJoinRequest(
     await publishChange(
       transaction,
       { householdId, topic: 'members' },
-      { userId: newcomer.userId, topic: 'session' },
+      { userId: newMember.userId, topic: 'session' },
     );
   });
 }

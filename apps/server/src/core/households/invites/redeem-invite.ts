@@ -73,7 +73,7 @@ async function getOpenInviteForUpdate(
 }
 
 /** Returns true if a member must approve the user, and throws if the user cannot join at all. */
-async function checkNewcomer(
+async function checkAdmission(
   transaction: Transaction,
   { clock, secretKey }: Dependencies,
   { userId }: Actor,
@@ -121,7 +121,7 @@ async function joinHousehold(
   return dependencies.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, actor);
     const invite = await getOpenInviteForUpdate(transaction, now, codeHash, apartmentNumber);
-    const needsApproval = await checkNewcomer(transaction, dependencies, actor, invite);
+    const needsApproval = await checkAdmission(transaction, dependencies, actor, invite);
     await transaction
       .updateTable('invites')
       .set({ usedAt: now })
@@ -129,12 +129,12 @@ async function joinHousehold(
       .execute();
 
     const { associationId, householdId, personId } = invite;
-    const newcomer = { associationId, householdId, personId, userId: actor.userId };
+    const newMember = { associationId, householdId, personId, userId: actor.userId };
     if (needsApproval) {
-      await createJoinRequest(transaction, dependencies, newcomer);
+      await createJoinRequest(transaction, dependencies, newMember);
       return { membershipId: null, householdId };
     }
-    const membershipId = await admitMember(transaction, dependencies, newcomer);
+    const membershipId = await admitMember(transaction, dependencies, newMember);
     await setSessionMembership(transaction, actor, membershipId);
     return { membershipId, householdId };
   });

@@ -69,7 +69,7 @@ async function assertValidFields(
   }
 }
 
-function getColumns({
+function getColumnValues({
   owners,
   attachmentIds,
   ...fields
@@ -133,7 +133,7 @@ export async function createApartmentTransfer(
     await transaction
       .insertInto('apartmentTransfers')
       .values({
-        ...getColumns(fields),
+        ...getColumnValues(fields),
         id,
         associationId,
         householdId,
@@ -166,7 +166,7 @@ export async function updateApartmentTransfer(
     });
     await transaction
       .updateTable('apartmentTransfers')
-      .set({ ...getColumns(fields), version: transfer.version + 1 })
+      .set({ ...getColumnValues(fields), version: transfer.version + 1 })
       .where('id', '=', transferId)
       .execute();
     await recordTransferChange(transaction, clock, actor, transfer.apartmentNumber);

@@ -98,7 +98,7 @@ function listEndingSpaces(
     .execute();
 }
 
-/** Reads each step from the record that it concerns, so that no step is ticked by hand. */
+/** Derives each step's state from the record that it concerns, so that no state is stored twice. */
 export async function getApartmentTransfer(
   { database, clock }: Dependencies,
   actor: MemberActor,

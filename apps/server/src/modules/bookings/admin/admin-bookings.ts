@@ -52,7 +52,7 @@ export function selectActiveResourceBookings(
 
 export type AffectedBookingRow = AdminBookingRow & Contacts;
 
-/** Returns the bookings as they are recorded, with whom to phone. */
+/** Returns the stored bookings, with the contacts of each household without the app. */
 export async function listAffectedBookings(
   database: Database,
   actor: MemberActor,
@@ -125,7 +125,7 @@ export async function createApartmentBooking(
   });
 }
 
-export async function revokeAsAdmin(
+export async function revokeBookingAsAdmin(
   transaction: Transaction,
   dependencies: Dependencies,
   actor: MemberActor,
@@ -146,7 +146,7 @@ export async function cancelBookingAsAdmin(
   return dependencies.database.transaction().execute(async (transaction) => {
     const booking = await getAffectedBooking(transaction, actor, bookingId);
     const cutoff = dependencies.clock.now();
-    await revokeAsAdmin(transaction, dependencies, actor, booking, { cutoff, reason });
+    await revokeBookingAsAdmin(transaction, dependencies, actor, booking, { cutoff, reason });
     return getAffectedBooking(transaction, actor, bookingId);
   });
 }

@@ -7,7 +7,7 @@ import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { selectHouseholdBookings } from '../bookings.ts';
 import { selectResources } from '../resources.ts';
 import { hasPairedScreen } from '../wall-screen/wall-screens.ts';
-import { selectCalendarEntries } from './calendar-entries.ts';
+import { selectRoomEntries } from './room-entries.ts';
 import type { Interval, LocalTime } from './schedule.ts';
 import { listRoomSlots, type RoomCalendar, type SlotRow } from './slots.ts';
 import { listWaitlistEntries } from './waitlist.ts';
@@ -40,9 +40,7 @@ export async function getBookingOverview(
   const now = clock.now();
   const resources = await selectResources(database, actor)
     .select(
-      selectCalendarEntries({ ...actor, now, startsAt: now, endsAt: sql`'infinity'` }).as(
-        'entries',
-      ),
+      selectRoomEntries({ ...actor, now, startsAt: now, endsAt: sql`'infinity'` }).as('entries'),
     )
     .where('isArchived', '=', false)
     .orderBy(

@@ -10,7 +10,7 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { createBatchQuery } from '../../../infrastructure/database/batch-query.ts';
 import type { GetParameter } from '../../../infrastructure/database/precompile-query.ts';
 import { selectGroupIds, selectResources } from '../resources.ts';
-import { selectCalendarEntries, type CalendarEntry } from './calendar-entries.ts';
+import { selectRoomEntries, type RoomEntry } from './room-entries.ts';
 import { listOfferedSlots, type Interval, type LocalTime } from './schedule.ts';
 
 export interface SlotRow extends Interval, Omit<Known<Slot>, keyof Interval> {}
@@ -39,7 +39,7 @@ const loadGroupCalendar = createBatchQuery(
   (database, getParameter: GetParameter<ViewerIds & SlotsInput & { now: Date }>) => {
     // Wide enough for the days, or for the month of nights, in any time zone.
     const marginDays = sql`case when schedule ->> 'type' = 'nights' then 32 else 2 end`;
-    const entries = selectCalendarEntries({
+    const entries = selectRoomEntries({
       householdId: getParameter('householdId'),
       membershipId: getParameter('membershipId'),
       now: getParameter('now'),
@@ -55,13 +55,13 @@ const loadGroupCalendar = createBatchQuery(
   },
 );
 
-export type RoomCalendar = Known<Resource> & { entries: CalendarEntry[] };
+export type RoomCalendar = Known<Resource> & { entries: RoomEntry[] };
 
 function createSlot(room: RoomCalendar, { startsAt, endsAt }: Interval): SlotRow {
   const slotEntries = room.entries.filter(
     ({ startMs, endMs }) => startMs < endsAt.getTime() && startsAt.getTime() < endMs,
   );
-  const findEntry = (type: CalendarEntry['type']): CalendarEntry | undefined =>
+  const findEntry = (type: RoomEntry['type']): RoomEntry | undefined =>
     slotEntries.find((entry) => entry.type === type);
   const status = (['own', 'blocked', 'taken'] as const).find(findEntry) ?? 'free';
   return {

@@ -7,7 +7,7 @@ import { cancelBooking, finishBooking } from '../cancel-booking.ts';
 import { reserveSlot } from '../create-booking.ts';
 import { listSlots, type SlotRow } from '../slots/slots.ts';
 import { describeSlot } from '../translations.ts';
-import { lockSession, signIn, type WallSession } from './sessions.ts';
+import { lockWallSession, signIn, type WallSession } from './sessions.ts';
 import { describeError, wallScreenTranslations } from './translations.ts';
 import {
   findRooms,
@@ -83,7 +83,7 @@ async function bookSlot(context: SignedInContext): Promise<string> {
     return renderBookings(context, { tone: 'success', text: texts.alreadyBooked });
   }
   const booking = await dependencies.database.transaction().execute(async (transaction) => {
-    await lockSession(transaction, dependencies.clock.now(), screen, session);
+    await lockWallSession(transaction, dependencies.clock.now(), screen, session);
     const reservation = await reserveSlot(transaction, dependencies, getBooker(context), {
       id: randomUUID(),
       resourceId,

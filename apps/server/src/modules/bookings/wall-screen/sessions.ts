@@ -119,7 +119,7 @@ export async function resumeSession(
 }
 
 /** A move-out locks the household and deletes its PIN, so no booking is made after one. */
-export async function lockSession(
+export async function lockWallSession(
   transaction: Transaction,
   now: Date,
   screen: WallScreen,

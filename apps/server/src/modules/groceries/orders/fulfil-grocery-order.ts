@@ -33,7 +33,7 @@ export async function fulfilGroceryOrder(
   return true;
 }
 
-/** Cancels an uncompleted order whose whole payment has gone back, so that the store does not hand it over. */
+/** Cancels an uncompleted order whose payment is fully refunded or charged back, so that the store does not hand it over. */
 export async function revertGroceryOrder(
   transaction: Transaction,
   dependencies: Dependencies,

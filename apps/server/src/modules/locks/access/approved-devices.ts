@@ -10,7 +10,7 @@ import type { HouseholdActor } from '../../../infrastructure/http/actor.ts';
 import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import { hashCode } from '../../../infrastructure/secrets.ts';
 import { assertAnyApproval, isApprovedFor } from './approvals.ts';
-import { notifyHousehold } from './notify-household.ts';
+import { notifyOfAccessChange } from './notify-of-access-change.ts';
 
 const FAILURES_PER_HOUSEHOLD = { name: 'door-code-failures-per-household', maxCountPerHour: 10 };
 
@@ -50,7 +50,7 @@ export async function approveDevice(
         .executeTakeFirstOrThrow(() => new ApiError('ACTIVATION_CODE_INVALID'));
 
       if (await insertApprovedDevice(transaction, clock.now(), actor, connectionId)) {
-        await notifyHousehold(transaction, dependencies, actor, 'deviceApproved');
+        await notifyOfAccessChange(transaction, dependencies, actor, 'deviceApproved');
       }
     }),
   );

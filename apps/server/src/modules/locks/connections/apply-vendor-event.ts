@@ -18,7 +18,7 @@ interface ConnectedLock {
 
 /**
  * Returns the owner's household and its sublets that have access at `time`. The first is the one
- * that lives behind the door, so that an owner does not see when a subtenant comes and goes.
+ * that occupies the apartment, so that an owner does not see a subtenant's lock events.
  */
 async function listHouseholdIds(
   transaction: Transaction,

@@ -10,7 +10,7 @@ import { generateCode } from '../../../infrastructure/secrets.ts';
 import type { VendorLock } from '../../../integrations/lock-vendor/lock-vendor.ts';
 import { saveActivationCodes } from '../access/activation-codes.ts';
 import { insertApprovedDevice } from '../access/approved-devices.ts';
-import { notifyHousehold } from '../access/notify-household.ts';
+import { notifyOfAccessChange } from '../access/notify-of-access-change.ts';
 import { consumeResultCode } from './attempts.ts';
 import { callLockVendor } from './call-lock-vendor.ts';
 import { revokeConnectionAccess } from './end-connections.ts';
@@ -96,7 +96,7 @@ export async function completeConnection(
     await revokeConnectionAccess(transaction, dependencies, [connectionId]);
     await saveActivationCodes(transaction, secretKey, [{ ...actor, connectionId, code }]);
     await insertApprovedDevice(transaction, now, actor, connectionId);
-    await notifyHousehold(transaction, dependencies, actor, 'accountConnected');
+    await notifyOfAccessChange(transaction, dependencies, actor, 'accountConnected');
     await publishChange(transaction, { householdId: actor.householdId, topic: 'locks' });
   });
   return { code };

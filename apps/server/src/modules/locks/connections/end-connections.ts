@@ -3,7 +3,7 @@ import type { Dependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { HouseholdActor } from '../../../infrastructure/http/actor.ts';
 import { publishChange } from '../../../infrastructure/realtime/publish.ts';
-import { notifyHousehold } from '../access/notify-household.ts';
+import { notifyOfAccessChange } from '../access/notify-of-access-change.ts';
 import { syncConnectionJob } from './sync-job.ts';
 
 /** Removes the connections' activation codes, approved devices and guests, also those of subtenants. */
@@ -72,7 +72,7 @@ export async function disconnectAccount(
       .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', { connectionId }));
     if (endedAt === null) {
       await endConnections(transaction, dependencies, 'id', connectionId);
-      await notifyHousehold(transaction, dependencies, actor, 'accountDisconnected');
+      await notifyOfAccessChange(transaction, dependencies, actor, 'accountDisconnected');
     }
   });
 }

@@ -1,6 +1,6 @@
 import type { answerMeetingEndpoint } from '@brf/contract/modules/meetings';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
-import { getOwnEntry } from '../../../core/registers/notice-consent.ts';
+import { getOwnEntry } from '../../../core/registers/read-entries.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';

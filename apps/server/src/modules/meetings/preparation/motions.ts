@@ -1,7 +1,7 @@
 import { ApiError } from '@brf/contract/errors';
 import type { submitMotionEndpoint } from '@brf/contract/modules/meetings';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
-import { getOwnEntry } from '../../../core/registers/notice-consent.ts';
+import { getOwnEntry } from '../../../core/registers/read-entries.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import { assertSameContent } from '../../../infrastructure/write-conflicts.ts';

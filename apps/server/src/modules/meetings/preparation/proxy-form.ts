@@ -1,5 +1,5 @@
 import { ApiError } from '@brf/contract/errors';
-import { getOwnEntry } from '../../../core/registers/notice-consent.ts';
+import { getOwnEntry } from '../../../core/registers/read-entries.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../../infrastructure/http/router.ts';

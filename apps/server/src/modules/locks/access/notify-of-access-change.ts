@@ -7,7 +7,7 @@ import { publishChange } from '../../../infrastructure/realtime/publish.ts';
 import { locksTranslations } from '../translations.ts';
 
 /** Notifies the household, also by e-mail, that the actor has changed who can open its door. */
-export async function notifyHousehold(
+export async function notifyOfAccessChange(
   transaction: Transaction,
   dependencies: Dependencies,
   { associationId, householdId, membershipId, sessionId }: HouseholdActor,

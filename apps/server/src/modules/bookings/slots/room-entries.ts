@@ -3,7 +3,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { QueryValue } from '../../../infrastructure/database/precompile-query.ts';
 import { isBookingActive } from '../bookings.ts';
 
-export interface CalendarEntry {
+export interface RoomEntry {
   type: 'own' | 'taken' | 'blocked' | 'waitlisted';
   bookingId: string | null;
   blockReason: string | null;
@@ -23,16 +23,16 @@ interface CalendarFilter {
  * For the enclosing query's `resources` row: the bookings, blocks and the member's waitlist entries
  * in the interval, and all of the household's active bookings.
  */
-export function selectCalendarEntries({
+export function selectRoomEntries({
   householdId,
   membershipId,
   now,
   startsAt,
   endsAt,
-}: CalendarFilter): RawBuilder<CalendarEntry[]> {
+}: CalendarFilter): RawBuilder<RoomEntry[]> {
   const isInInterval = sql`starts_at < ${endsAt} and ends_at > ${startsAt}`;
   const isOwn = sql`household_id = ${householdId}`;
-  return jsonArrayFrom(sql<CalendarEntry>`(
+  return jsonArrayFrom(sql<RoomEntry>`(
     select type, booking_id, block_reason,
       date_part('epoch', starts_at) * 1000 as start_ms, date_part('epoch', ends_at) * 1000 as end_ms
     from (
