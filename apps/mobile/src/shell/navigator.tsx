@@ -12,7 +12,7 @@ import { useHeaderOptions, useNavigationTheme } from '../navigation/navigation-t
 import { PathGuardContext } from '../navigation/path-guard.ts';
 import { isScreenAvailable, type ScreenDefinition } from '../navigation/screen-definition.ts';
 import { Icon } from '../ui/content/icon.tsx';
-import { useColours } from '../ui/theme.ts';
+import { spacing, useColours } from '../ui/theme.ts';
 import { useBoardTasks } from '../workflows/board/use-board-tasks.ts';
 import { useLinkingOptions, usePathGuard } from './linking.ts';
 import { stackScreens, tabs } from './screens.ts';
@@ -50,6 +50,8 @@ function TabNavigator(): ReactNode {
         tabBarAllowFontScaling: false,
         tabBarBadgeStyle: { backgroundColor: colours.danger, color: colours.onPrimary },
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        // Offsets a tab's fixed padding, which truncates a label when five tabs share 320 points.
+        tabBarItemStyle: { marginHorizontal: -spacing.xs },
         tabBarStyle: hasTabBar ? { height: TAB_BAR_HEIGHT + insets.bottom } : { display: 'none' },
         sceneStyle: { paddingBottom: hasTabBar ? 0 : insets.bottom },
       }}

@@ -11,15 +11,20 @@ export const priceOreSchema = amountOreSchema.refine(
   (amountOre) => amountOre === 0 || amountOre >= MIN_PRICE_ORE,
 );
 
-/** Returns `4200,00`, for a form field or a spreadsheet cell. */
+/** Returns `4200,00`, for a spreadsheet cell or the clipboard. */
 export function formatPlainAmount(amountOre: number): string {
   return (amountOre / 100).toFixed(2).replace('.', ',');
 }
 
-/** Returns `4 200,00 kr`, with no-break spaces, in both languages. */
-export function formatAmount(amountOre: number): string {
+/** Returns `4 200,00`, with no-break spaces, in both languages. */
+export function formatKronor(amountOre: number): string {
   const digits = formatPlainAmount(Math.abs(amountOre)).replace(/\B(?=(\d{3})+,)/g, '\u00A0');
-  return `${amountOre < 0 ? '−' : ''}${digits}\u00A0kr`;
+  return `${amountOre < 0 ? '−' : ''}${digits}`;
+}
+
+/** Returns `4 200,00 kr`. */
+export function formatAmount(amountOre: number): string {
+  return `${formatKronor(amountOre)}\u00A0kr`;
 }
 
 /** Converts kronor as people type them, such as `4 200`, `4200,50` or `4200.50 kr`, to öre. Returns null for other text. */

@@ -6,7 +6,6 @@ import {
   VAT_PERCENTAGES,
   type BillingSettings,
 } from '@brf/contract/core/billing-settings';
-import { formatPlainAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +23,7 @@ import {
   AmountField,
   createAmountFieldSchema,
   createIntegerFieldSchema,
+  formatAmountInput,
   IntegerField,
 } from '../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
@@ -60,7 +60,7 @@ function VatRateFields({ control }: { control: SettingsControl }): ReactNode {
             control={control}
             name={`vatRates.${index}.percent`}
             label={t('billing.rules.percent')}
-            options={VAT_PERCENTAGES.map((value) => ({ value, label: `${value} %` }))}
+            options={VAT_PERCENTAGES.map((value) => ({ value, label: `${value}\u00A0%` }))}
           />
           <DateTimeField
             control={control}
@@ -92,7 +92,7 @@ function SettingsForm({ version, ...settings }: BillingSettings): ReactNode {
   const form = useZodForm(settingsFormSchema, {
     ...settings,
     graceDayCount: String(settings.graceDayCount),
-    reminderFeeOre: formatPlainAmount(settings.reminderFeeOre),
+    reminderFeeOre: formatAmountInput(settings.reminderFeeOre),
   });
   const { control } = form;
   const isRegistered = useWatch({ control, name: 'vatRegisteredFrom' }) !== null;

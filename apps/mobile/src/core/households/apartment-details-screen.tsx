@@ -17,8 +17,8 @@ import {
   createDecimalFieldSchema,
   createOptionalAmountFieldSchema,
   DecimalField,
+  formatAmountInput,
   formatDecimal,
-  formatOptionalAmount,
 } from '../../ui/form/number-fields.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
@@ -46,7 +46,7 @@ function DetailsForm({
     roomCount: formatDecimal(details.roomCount),
     areaSquareMetres: formatDecimal(details.areaSquareMetres),
     participationShare: formatDecimal(details.participationShare),
-    contributionOre: formatOptionalAmount(details.contributionOre),
+    contributionOre: formatAmountInput(details.contributionOre),
   });
   const { control } = form;
   return (

@@ -80,9 +80,9 @@ const en = {
   ownConsentHint: 'Turn on to consent. Otherwise you get a letter.',
   paperConsentHint: 'Turn on when you have the owner’s consent on paper.',
   errors: {
-    SHARES_EXCEED_WHOLE: 'The owners’ shares would exceed 100 %. Lower another share first.',
+    SHARES_EXCEED_WHOLE: 'The owners’ shares would exceed 100\u00A0%. Lower another share first.',
     ROW_SHARES_INVALID:
-      'Row {{rowNumber}}: the apartment’s ownership shares do not add up to 100 %.',
+      'Row {{rowNumber}}: the apartment’s ownership shares do not add up to 100\u00A0%.',
     ROW_OWNER_MISSING: 'Row {{rowNumber}} has details of an owner but no name.',
     REGISTER_PERIOD_INVALID: 'The end date is before the start date.',
     PERSONS_SHARE_HOUSEHOLD:
@@ -183,8 +183,9 @@ const sv: typeof en = {
   ownConsentHint: 'Slå på för att samtycka. Annars får du brev.',
   paperConsentHint: 'Slå på när ni har medlemmens samtycke på papper.',
   errors: {
-    SHARES_EXCEED_WHOLE: 'Ägarandelarna skulle bli mer än 100 %. Sänk en annan andel först.',
-    ROW_SHARES_INVALID: 'Rad {{rowNumber}}: lägenhetens ägarandelar blir inte 100 % tillsammans.',
+    SHARES_EXCEED_WHOLE: 'Ägarandelarna skulle bli mer än 100\u00A0%. Sänk en annan andel först.',
+    ROW_SHARES_INVALID:
+      'Rad {{rowNumber}}: lägenhetens ägarandelar blir inte 100\u00A0% tillsammans.',
     ROW_OWNER_MISSING: 'Rad {{rowNumber}} har uppgifter om en ägare men inget namn.',
     REGISTER_PERIOD_INVALID: 'Slutdatumet ligger före startdatumet.',
     PERSONS_SHARE_HOUSEHOLD:

@@ -24,7 +24,7 @@ import {
   AmountField,
   createIntegerFieldSchema,
   createOptionalAmountFieldSchema,
-  formatOptionalAmount,
+  formatAmountInput,
   IntegerField,
 } from '../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
@@ -58,7 +58,7 @@ function ServiceForm({ service }: { service: Service }): ReactNode {
   const form = useZodForm(formSchema, {
     ...service,
     deductionType: service.deductionType === 'unknown' ? undefined : service.deductionType,
-    priceOre: formatOptionalAmount(service.priceOre),
+    priceOre: formatAmountInput(service.priceOre),
     labourPercent: String(service.labourPercent),
   });
   const { control } = form;

@@ -19,8 +19,8 @@ import {
   createDecimalFieldSchema,
   createOptionalAmountFieldSchema,
   DecimalField,
+  formatAmountInput,
   formatDecimal,
-  formatOptionalAmount,
 } from '../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
@@ -48,7 +48,7 @@ function SettingsForm({
     ...settings,
     subletFeePercent: formatDecimal(settings.subletFeePercent),
     transferFeePercent: formatDecimal(settings.transferFeePercent),
-    netDebtOre: formatOptionalAmount(netDebtOre),
+    netDebtOre: formatAmountInput(netDebtOre),
   });
   const { control } = form;
   return (

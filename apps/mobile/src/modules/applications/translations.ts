@@ -106,7 +106,7 @@ const en = {
     subletFee: 'Sublet fee per year (%)',
     subletFeeHint: 'At most 10 percent of the price base amount. 0 means no fee.',
     transferFee: 'Transfer fee (%)',
-    transferFeeHint: 'Often 2.5 or 3.5 percent of the price base amount. 0 means no fee.',
+    transferFeeHint: 'Often 2,5 or 3,5 percent of the price base amount. 0 means no fee.',
     sellerPays: 'The seller pays the transfer fee',
     netDebt: 'The association’s net debt (kr)',
     netDebtHint: 'Loans less interest-bearing assets, from the latest annual report.',

@@ -43,7 +43,7 @@ test("an admin's import reaches the resident's chart", async () => {
 test('the latest month is compared with the median', async () => {
   await openConsumption(createMonthRows(month, [6, 7, 8, 9, 10]));
 
-  expect(await screen.findByText('25% below the median')).toBeOnTheScreen();
+  expect(await screen.findByText('25 % below the median')).toBeOnTheScreen();
 });
 
 test("the leaderboard shows points without the neighbours' names", async () => {

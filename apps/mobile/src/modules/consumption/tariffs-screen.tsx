@@ -21,7 +21,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import {
   AmountField,
   createOptionalAmountFieldSchema,
-  formatOptionalAmount,
+  formatAmountInput,
 } from '../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
@@ -44,15 +44,15 @@ function TariffsForm({ tariffs }: { tariffs: Tariffs }): ReactNode {
   const updateTariffs = useEndpointMutation(updateTariffsEndpoint);
   const currentMonth = useFormatters().getToday().slice(0, 7);
   const form = useZodForm(formSchema, {
-    hotWaterPriceOre: formatOptionalAmount(tariffs.hotWaterPriceOre),
+    hotWaterPriceOre: formatAmountInput(tariffs.hotWaterPriceOre),
     isBilled: tariffs.isBilled,
     // A change must not reprice earlier months by default.
     startMonth:
       tariffs.startMonth !== null && tariffs.startMonth > currentMonth
         ? tariffs.startMonth
         : currentMonth,
-    waterPriceOre: formatOptionalAmount(tariffs.waterPriceOre),
-    electricityPriceOre: formatOptionalAmount(tariffs.electricityPriceOre),
+    waterPriceOre: formatAmountInput(tariffs.waterPriceOre),
+    electricityPriceOre: formatAmountInput(tariffs.electricityPriceOre),
   });
 
   const { field: monthField } = useController({ control: form.control, name: 'startMonth' });

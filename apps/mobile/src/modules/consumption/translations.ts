@@ -9,8 +9,8 @@ const en = {
   median: 'Median',
   previousYear: 'Same month last year',
   estimatedCost: 'Estimated cost',
-  percentBelow: '{{percent}}% below the median',
-  percentAbove: '{{percent}}% above the median',
+  percentBelow: '{{percent}}\u00A0% below the median',
+  percentAbove: '{{percent}}\u00A0% above the median',
   nearMedian: 'Close to the median',
   medianWithheld:
     'The median is not shown, because fewer than {{minCount}} apartments reported and it could reveal a neighbour’s reading.',
@@ -102,8 +102,8 @@ const sv: typeof en = {
   median: 'Median',
   previousYear: 'Samma månad året innan',
   estimatedCost: 'Uppskattad kostnad',
-  percentBelow: '{{percent}} % under medianen',
-  percentAbove: '{{percent}} % över medianen',
+  percentBelow: '{{percent}}\u00A0% under medianen',
+  percentAbove: '{{percent}}\u00A0% över medianen',
   nearMedian: 'Nära medianen',
   medianWithheld:
     'Medianen visas inte, eftersom färre än {{minCount}} lägenheter har mätvärden och den kan avslöja en grannes förbrukning.',

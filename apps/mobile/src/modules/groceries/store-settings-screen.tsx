@@ -7,7 +7,6 @@ import {
   windowRuleSchema,
   type Store,
 } from '@brf/contract/modules/groceries/store';
-import { formatPlainAmount } from '@brf/contract/values/money';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormState, type Control } from 'react-hook-form';
@@ -26,6 +25,7 @@ import {
   AmountField,
   createAmountFieldSchema,
   createIntegerFieldSchema,
+  formatAmountInput,
   IntegerField,
 } from '../../ui/form/number-fields.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
@@ -102,7 +102,7 @@ function StoreSettingsForm({ supplierId, deliveryFeeOre, windowRules, version }:
   const closeAfterSave = useCloseAfterSave();
   const updateSettings = useEndpointMutation(updateStoreSettingsEndpoint);
   const form = useZodForm(formSchema, {
-    deliveryFeeOre: formatPlainAmount(deliveryFeeOre),
+    deliveryFeeOre: formatAmountInput(deliveryFeeOre),
     windowRules: windowRules.map((rule) => ({
       ...rule,
       mode: rule.mode === 'unknown' ? undefined : rule.mode,

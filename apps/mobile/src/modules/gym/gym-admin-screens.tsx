@@ -25,7 +25,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import {
   AmountField,
   createAmountFieldSchema,
-  formatOptionalAmount,
+  formatAmountInput,
 } from '../../ui/form/number-fields.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
 import { useZodForm } from '../../ui/form/use-zod-form.ts';
@@ -101,7 +101,7 @@ function GymPriceForm({ priceOre }: { priceOre: number | null }): ReactNode {
   const closeAfterSave = useCloseAfterSave();
   const setPrice = useEndpointMutation(setGymPriceEndpoint);
   const form = useZodForm(priceFormSchema, {
-    priceOre: formatOptionalAmount(priceOre),
+    priceOre: formatAmountInput(priceOre),
   });
   return (
     <FormScreen

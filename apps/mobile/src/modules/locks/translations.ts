@@ -16,8 +16,8 @@ const en = {
   disconnectHint:
     'Its guests, keypad codes, approved phones and log are removed. Your keys and the lock’s own app keep working.',
   disconnecting: 'Being disconnected. Guests’ keypad codes may work until this row is gone.',
-  battery: 'Battery: {{percent}}%',
-  lowBattery: 'The battery is at {{percent}}%. Change it soon, and bring your key.',
+  battery: 'Battery: {{percent}}\u00A0%',
+  lowBattery: 'The battery is at {{percent}}\u00A0%. Change it soon, and bring your key.',
   states: {
     locked: 'Locked',
     unlocked: 'Unlocked',
@@ -176,8 +176,8 @@ const sv: typeof en = {
   disconnectHint:
     'Gästnycklar, knappsatskoder, godkända telefoner och logg tas bort. Era nycklar och låsets egen app fungerar som vanligt.',
   disconnecting: 'Kopplas från. Gästernas knappsatskoder kan fungera tills raden är borta.',
-  battery: 'Batteri: {{percent}} %',
-  lowBattery: 'Batteriet har {{percent}} % kvar. Byt det snart och ta med nyckeln.',
+  battery: 'Batteri: {{percent}}\u00A0%',
+  lowBattery: 'Batteriet har {{percent}}\u00A0% kvar. Byt det snart och ta med nyckeln.',
   states: { locked: 'Låst', unlocked: 'Olåst', unknown: 'Okänt läge', pending: 'Väntar på dörren' },
   lastConfirmed: 'Senast bekräftat: {{time}}',
   notConfirmed: 'Lås eller lås upp för att bekräfta läget',

@@ -6,7 +6,6 @@ import {
   type SpaceFields,
 } from '@brf/contract/modules/spaces';
 import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
-import { formatPlainAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -16,7 +15,11 @@ import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { VersionedFormLoader } from '../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
-import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
+import {
+  AmountField,
+  createAmountFieldSchema,
+  formatAmountInput,
+} from '../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
@@ -103,7 +106,7 @@ export function EditSpaceScreen(): ReactNode {
               type,
               spaceNumber,
               isOffered,
-              monthlyPriceOre: formatPlainAmount(monthlyPriceOre),
+              monthlyPriceOre: formatAmountInput(monthlyPriceOre),
             }}
             onSave={(values) => updateSpace({ ...values, spaceId, version })}
           />

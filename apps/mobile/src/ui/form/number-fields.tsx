@@ -1,4 +1,4 @@
-import { formatPlainAmount, parseAmount } from '@brf/contract/values/money';
+import { formatKronor, parseAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -46,9 +46,9 @@ export function createDecimalFieldSchema(
     .pipe(schema);
 }
 
-/** Returns `4200,00` for a form field, or an empty string for null. */
-export function formatOptionalAmount(amountOre: number | null): string {
-  return amountOre === null ? '' : formatPlainAmount(amountOre);
+/** Returns `4 200,00` for a form field, or an empty string for null. */
+export function formatAmountInput(amountOre: number | null): string {
+  return amountOre === null ? '' : formatKronor(amountOre);
 }
 
 /** Returns `62,5` for a form field, or an empty string for null. */

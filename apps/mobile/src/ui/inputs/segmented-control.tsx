@@ -6,6 +6,8 @@ import { radii, spacing, useColours } from '../theme.ts';
 import type { ChoiceProps } from './chips.tsx';
 
 const INSET = 2;
+const regularVariants = { selected: 'label', unselected: 'body' } as const;
+const compactVariants = { selected: 'captionLabel', unselected: 'caption' } as const;
 
 /** Switches between two or three views of one screen. */
 export function SegmentedControl<Value>({
@@ -14,6 +16,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const colours = useColours();
+  const variants = options.length > 2 ? compactVariants : regularVariants;
   return (
     <Row
       role="radiogroup"
@@ -38,7 +41,7 @@ export function SegmentedControl<Value>({
             ]}
           >
             <Text
-              variant={isSelected ? 'label' : 'body'}
+              variant={isSelected ? variants.selected : variants.unselected}
               colour={isSelected ? 'primary' : 'text'}
               align="center"
             >

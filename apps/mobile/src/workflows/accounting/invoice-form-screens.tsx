@@ -1,4 +1,4 @@
-import { formatAmount, formatPlainAmount } from '@brf/contract/values/money';
+import { formatAmount } from '@brf/contract/values/money';
 import {
   creditInvoiceEndpoint,
   getAssociationInvoiceEndpoint,
@@ -13,7 +13,11 @@ import { useEndpointQuery } from '../../api/queries.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { QueryView } from '../../ui/feedback/query-view.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
-import { AmountField, createAmountFieldSchema } from '../../ui/form/number-fields.tsx';
+import {
+  AmountField,
+  createAmountFieldSchema,
+  formatAmountInput,
+} from '../../ui/form/number-fields.tsx';
 import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../ui/form/use-close-after-save.ts';
@@ -71,7 +75,7 @@ export function CreditInvoiceScreen(): ReactNode {
       formatAmount(creditFieldsSchema.parse(storedFields).amountOre),
   });
   const form = useZodForm(creditFormSchema, {
-    amountOre: remainingOre === 0 ? '' : formatPlainAmount(remainingOre),
+    amountOre: remainingOre === 0 ? '' : formatAmountInput(remainingOre),
     reason: '',
     isWriteOff: false,
   });

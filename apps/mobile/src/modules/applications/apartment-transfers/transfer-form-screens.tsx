@@ -9,7 +9,6 @@ import {
 import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
 import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import { addMonths } from '@brf/contract/values/dates';
-import { formatPlainAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/mutations.ts';
 import { useEndpointQuery } from '../../../api/queries.ts';
@@ -19,6 +18,7 @@ import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { useScreenExit } from '../../../navigation/use-screen-exit.ts';
 import { FormLoader, VersionedFormLoader } from '../../../ui/form/form-loader.tsx';
+import { formatAmountInput } from '../../../ui/form/number-fields.tsx';
 import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
 import { useNewRecord } from '../../../ui/form/use-new-record.ts';
 import { getOwnerInput, newOwner, TransferForm, type FormValues } from './transfer-form.tsx';
@@ -104,7 +104,7 @@ function EditTransferForm({ transfer }: { transfer: ApartmentTransfer }): ReactN
       residents={register ? listResidents(register, transfer.kind).map(getOwnerInput) : []}
       initialValues={{
         owners: transfer.owners.map(getOwnerInput),
-        priceOre: formatPlainAmount(transfer.priceOre),
+        priceOre: formatAmountInput(transfer.priceOre),
         contractDate,
         takeoverDate,
         attachments:

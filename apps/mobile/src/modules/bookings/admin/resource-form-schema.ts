@@ -6,12 +6,12 @@ import {
   nightsScheduleSchema,
   scheduleSchema,
 } from '@brf/contract/modules/bookings/schedules';
-import { formatPlainAmount } from '@brf/contract/values/money';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import {
   createAmountFieldSchema,
   createIntegerFieldSchema,
+  formatAmountInput,
 } from '../../../ui/form/number-fields.tsx';
 
 const fieldSchemas = resourceFieldsSchema.shape;
@@ -52,7 +52,7 @@ export function convertToFormValues(resource: ResourceFields): ResourceFormValue
   };
   return {
     ...resource,
-    priceOre: formatPlainAmount(resource.priceOre),
+    priceOre: formatAmountInput(resource.priceOre),
     maxActivePerHousehold: String(resource.maxActivePerHousehold),
     maxAdvanceDays: String(resource.maxAdvanceDays),
     cancelHours: String(resource.cancelHours),

@@ -13,7 +13,7 @@ import {
 } from '@brf/contract/modules/marketplace';
 import { getSellerOnboardingEndpoint } from '@brf/contract/modules/marketplace/sales';
 import { addDays } from '@brf/contract/values/dates';
-import { formatAmount, formatPlainAmount } from '@brf/contract/values/money';
+import { formatAmount } from '@brf/contract/values/money';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,11 @@ import { ChoiceField } from '../../../ui/form/choice-field.tsx';
 import { DateTimeField } from '../../../ui/form/date-time-field.tsx';
 import { FormLoader } from '../../../ui/form/form-loader.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
-import { AmountField, createAmountFieldSchema } from '../../../ui/form/number-fields.tsx';
+import {
+  AmountField,
+  createAmountFieldSchema,
+  formatAmountInput,
+} from '../../../ui/form/number-fields.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
 import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
 import { useNewRecord, type FirstAttempt } from '../../../ui/form/use-new-record.ts';
@@ -218,7 +222,7 @@ export function EditListingScreen(): ReactNode {
   function getFormValues(listing: Listing, type: ListingType): FormValues {
     const terms = {
       type,
-      priceOre: formatPlainAmount(listing.priceOre),
+      priceOre: formatAmountInput(listing.priceOre),
       lendUntil: listing.lendUntil ?? '',
     };
     const photos = listing.photos.map(({ id }) => ({

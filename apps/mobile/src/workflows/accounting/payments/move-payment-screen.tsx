@@ -1,6 +1,6 @@
 import type { EndpointInput } from '@brf/contract/protocol/endpoint';
 import { idSchema } from '@brf/contract/values/fields';
-import { formatAmount, formatPlainAmount } from '@brf/contract/values/money';
+import { formatAmount } from '@brf/contract/values/money';
 import {
   getHouseholdAccountEndpoint,
   householdAccountSchema,
@@ -20,7 +20,11 @@ import { useRouteParams } from '../../../navigation/use-route-params.ts';
 import { Button } from '../../../ui/buttons/button.tsx';
 import { ChoiceField } from '../../../ui/form/choice-field.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
-import { AmountField, createAmountFieldSchema } from '../../../ui/form/number-fields.tsx';
+import {
+  AmountField,
+  createAmountFieldSchema,
+  formatAmountInput,
+} from '../../../ui/form/number-fields.tsx';
 import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
 import { useNewRecord } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
@@ -82,7 +86,7 @@ export function MovePaymentScreen(): ReactNode {
       ),
   });
   const form = useZodForm(moveFormSchema, {
-    amountOre: formatPlainAmount(amountOre),
+    amountOre: formatAmountInput(amountOre),
     toInvoiceId: null,
   });
   const { control, setValue } = form;

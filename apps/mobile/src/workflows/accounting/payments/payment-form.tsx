@@ -1,4 +1,4 @@
-import { formatAmount, formatPlainAmount } from '@brf/contract/values/money';
+import { formatAmount } from '@brf/contract/values/money';
 import { recordPaymentEndpoint } from '@brf/contract/workflows/accounting';
 import { undoPaymentEndpoint } from '@brf/contract/workflows/accounting/payments';
 import type { ReactNode } from 'react';
@@ -9,7 +9,11 @@ import { joinDetails } from '../../../i18n/join-details.ts';
 import { useFormatters } from '../../../i18n/use-formatters.ts';
 import { DateTimeField } from '../../../ui/form/date-time-field.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
-import { AmountField, createAmountFieldSchema } from '../../../ui/form/number-fields.tsx';
+import {
+  AmountField,
+  createAmountFieldSchema,
+  formatAmountInput,
+} from '../../../ui/form/number-fields.tsx';
 import { useCloseAfterSave } from '../../../ui/form/use-close-after-save.ts';
 import { useNewRecord } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
@@ -48,7 +52,7 @@ export function PaymentForm({
     },
   });
   const form = useZodForm(paymentFormSchema, {
-    amountOre: defaultAmountOre === undefined ? '' : formatPlainAmount(defaultAmountOre),
+    amountOre: formatAmountInput(defaultAmountOre ?? null),
     paidOn: today,
   });
   return (
