@@ -29,7 +29,7 @@ import {
   formatOwnerNames,
   matchesSearch,
 } from '../member-texts.ts';
-import { createUnpagedQuery } from '../unpaged-query.ts';
+import { useLocalPages } from '../use-local-pages.ts';
 import { VoteSheet } from './vote-sheet.tsx';
 
 function getVoteState({ owners, proxy, attendances, isEntitled }: Vote): {
@@ -106,10 +106,11 @@ export function CheckInScreen(): ReactNode {
       search,
     ),
   );
+  const pagedQuery = useLocalPages(query, votes);
   return (
     <Screen>
       <PagedList
-        query={createUnpagedQuery(query, votes)}
+        query={pagedQuery}
         layout="rows"
         isFiltered={search !== ''}
         header={

@@ -29,7 +29,7 @@ import {
   formatOwnerNames,
   matchesSearch,
 } from '../member-texts.ts';
-import { createUnpagedQuery } from '../unpaged-query.ts';
+import { useLocalPages } from '../use-local-pages.ts';
 
 const formSchema = proxyFieldsSchema.extend({ hasSeenPaper: z.boolean() });
 
@@ -59,10 +59,11 @@ function MemberSheet({ meetingId, onChoose, onClose }: MemberSheetProps): ReactN
       })),
     )
     .filter(({ name, apartmentNumbers }) => matchesSearch([name, ...apartmentNumbers], search));
+  const pagedQuery = useLocalPages(query, members);
   return (
     <SearchSheet
       title={t('meetings.proxy.chooseMember')}
-      query={createUnpagedQuery(query, members)}
+      query={pagedQuery}
       describeItem={({ name, apartmentNumbers }) => ({
         title: name,
         subtitle: formatApartments(t, apartmentNumbers),

@@ -14,7 +14,7 @@ import { ListRow } from '../../../ui/lists/list-row.tsx';
 import { PagedList } from '../../../ui/lists/paged-list.tsx';
 import { Screen } from '../../../ui/screens/screen.tsx';
 import { formatApartments, formatMemberName } from '../member-texts.ts';
-import { createUnpagedQuery } from '../unpaged-query.ts';
+import { useLocalPages } from '../use-local-pages.ts';
 
 export function describeReach(t: TFunction, recipients: SentNotice['recipients']): string {
   const reachedCount = recipients.filter(({ deliveredAt }) => deliveredAt !== null).length;
@@ -27,10 +27,11 @@ export function NoticeRecordScreen(): ReactNode {
   const { meetingId, noticeId } = useRouteParams<'MeetingNoticeRecord'>();
   const query = useEndpointQuery(getMeetingNoticesEndpoint, { meetingId });
   const recipients = query.data?.notices.find(({ id }) => id === noticeId)?.recipients;
+  const pagedQuery = useLocalPages(query, recipients);
   return (
     <Screen>
       <PagedList
-        query={createUnpagedQuery(query, recipients)}
+        query={pagedQuery}
         layout="rows"
         header={recipients && <Text variant="heading">{describeReach(t, recipients)}</Text>}
         renderItem={({ name, apartmentNumbers, channel, deliveredAt }) => (
