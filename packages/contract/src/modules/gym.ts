@@ -30,7 +30,7 @@ export type Gym = z.infer<typeof gymSchema>;
 export const getGymEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/gym',
-  access: 'resident',
+  access: 'resident_or_auditor',
   module: 'gym',
   topics: ['gym'],
   input: z.object({}),
