@@ -22,7 +22,6 @@ import { inspectionsAuditActions } from './modules/inspections.ts';
 import { locksAuditActions } from './modules/locks.ts';
 import { marketplaceAuditActions } from './modules/marketplace.ts';
 import { meetingsAuditActions } from './modules/meetings.ts';
-import { serviceOrdersAuditActions } from './modules/service-orders.ts';
 import { spacesAuditActions } from './modules/spaces.ts';
 import { defineEndpoint } from './protocol/endpoint.ts';
 import { createPageSchema, cursorSchema } from './protocol/pagination.ts';
@@ -56,7 +55,6 @@ export const auditActionSchema = z.enum([
   ...consumptionAuditActions,
   ...marketplaceAuditActions,
   ...suppliersAuditActions,
-  ...serviceOrdersAuditActions,
   ...groceriesAuditActions,
   ...moveOutAuditActions,
   ...subletsAuditActions,

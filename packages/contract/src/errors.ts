@@ -15,7 +15,6 @@ import { applicationsErrors } from './modules/applications.ts';
 import { bookingsErrors } from './modules/bookings.ts';
 import { consumptionErrors } from './modules/consumption.ts';
 import { contactsErrors } from './modules/contacts.ts';
-import { documentsErrors } from './modules/documents.ts';
 import { dutiesErrors } from './modules/duties.ts';
 import { eventsErrors } from './modules/events.ts';
 import { faultsErrors } from './modules/faults.ts';
@@ -72,7 +71,6 @@ const errorDefinitions = {
   ...eventsErrors,
   ...meetingsErrors,
   ...faultsErrors,
-  ...documentsErrors,
   ...contactsErrors,
   ...billingErrors,
   ...payeeChangesErrors,

@@ -224,7 +224,7 @@ export const requestInformationEndpoint = defineEndpoint({
   output: z.void(),
 });
 
-/** The board withdraws an application on behalf of a household that has asked it to. */
+/** The board withdraws an application on a household's behalf too. */
 export const withdrawApplicationEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/applications/:applicationId/withdrawal',

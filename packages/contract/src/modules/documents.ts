@@ -12,8 +12,6 @@ import {
   timestampSchema,
 } from '../values/fields.ts';
 
-export const documentsErrors = {} as const;
-
 export const documentsAuditActions = [
   'document_created',
   'document_updated',

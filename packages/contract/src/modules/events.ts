@@ -19,7 +19,10 @@ export const eventsErrors = {
   EVENT_CLOSED: [409, 'The event has ended or is cancelled'],
   EVENT_HAS_NO_SIGN_UP: [409, 'The event has no sign-up'],
   EVENT_FULL: [409, 'personCount exceeds the free capacity of the event'],
-  EVENT_HAS_PARTICIPANTS: [409, 'The update leaves no room for the existing participants'],
+  EVENT_HAS_PARTICIPANTS: [
+    409,
+    'capacity is below participantCount, or hasSignUp is false for an event with participants',
+  ],
 } as const;
 
 export const eventsAuditActions = ['event_created', 'event_updated', 'event_cancelled'] as const;

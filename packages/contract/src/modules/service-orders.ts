@@ -42,8 +42,6 @@ export const serviceOrdersErrors = {
   ROT_OWNERSHIP_REQUIRED: [400, 'A ROT deduction requires an owner and isOwnershipConfirmed'],
 } as const;
 
-export const serviceOrdersAuditActions = [] as const;
-
 export const INTERVALS_WEEKS = [1, 2, 4] as const;
 
 export const serviceOrderStatusSchema = z.enum([

@@ -24,7 +24,7 @@ export type AdminBooking = z.infer<typeof adminBookingSchema>;
 const affectedBookingSchema = adminBookingSchema.extend({
   /** If false, the household gets e-mail or a letter, which can arrive too late. */
   hasApp: z.boolean(),
-  /** Whom to phone. Empty if the household has the app. */
+  /** The household's phone numbers. Empty if the household has the app. */
   contacts: z.array(z.object({ name: z.string(), phone: z.string() })),
 });
 export type AffectedBooking = z.infer<typeof affectedBookingSchema>;

@@ -16,7 +16,7 @@ const saleSchema = z.object({
   id: idSchema,
   listingId: idSchema,
   invoiceId: idSchema,
-  /** `expired` and `cancelled` sales were never paid. `payoutStatus` and `refunds` say whether the money has moved. */
+  /** `expired` and `cancelled` sales were never paid. `payoutStatus` and `refunds` hold the status of the transfers. */
   status: allowUnknown(
     z.enum(['reserved', 'expired', 'cancelled', 'paid', 'disputed', 'completed', 'refunded']),
   ),

@@ -39,7 +39,7 @@ const votingListSchema = z.object({
   votes: z.array(voteSchema),
   /** Every vote except those that a ruling has excluded. */
   totalCount: z.int(),
-  /** The entitled votes that are in the room. It includes `proxyCount`. */
+  /** The entitled votes that are present. It includes `proxyCount`. */
   presentCount: z.int(),
   proxyCount: z.int(),
   /** The flagged votes that have been represented and have no ruling. */
