@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { sql, type Insertable } from 'kysely';
+import { type Insertable } from 'kysely';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import { matchAnyId } from '../../infrastructure/database/match-any-id.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { getDeliveryPriority } from '../notifications/delivery-priority.ts';
 import { sendNotifications, type NewNotification } from '../notifications/send-notifications.ts';
@@ -110,7 +111,7 @@ export async function deleteDeliveriesOfSources(
   const { numDeletedRows } = await transaction
     .deleteFrom('deliveries')
     .where('associationId', '=', associationId)
-    .where('sourceId', '=', sql<string>`any(${sourceIds})`)
+    .where('sourceId', '=', matchAnyId(sourceIds))
     .executeTakeFirstOrThrow();
   if (numDeletedRows > 0) {
     await publishDeliveryChange(transaction, associationId);

@@ -18,14 +18,18 @@ export function parseNumberCell(cell: Cell): number {
   return Number(text.replaceAll(format.thousandsSeparator, '').replace(',', '.'));
 }
 
-/** Reads a price in kronor and returns öre. */
-export function parsePriceCell(cell: Cell): number {
+/** Reads a signed amount in kronor and returns öre. */
+export function parseKronorCell(cell: Cell): number {
   const value = cell.value.replace(/^(kr|sek) ?| ?(kr|sek|:-)$/i, '');
   // Kronor have at most two decimals, so the point in 4.200 can be a thousands separator.
-  if (/^\d{1,3}[.,]\d{3}$/.test(value)) {
+  if (/^\D?\d{1,3}[.,]\d{3}$/.test(value)) {
     throw createCellError('CELL_NUMBER_AMBIGUOUS', cell);
   }
-  const result = priceOreSchema.safeParse(Math.round(parseNumberCell({ ...cell, value }) * 100));
+  return Math.round(parseNumberCell({ ...cell, value }) * 100);
+}
+
+export function parsePriceCell(cell: Cell): number {
+  const result = priceOreSchema.safeParse(parseKronorCell(cell));
   if (!result.success) {
     throw createCellError('CELL_PRICE_INVALID', cell);
   }

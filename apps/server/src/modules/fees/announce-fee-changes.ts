@@ -1,7 +1,7 @@
 import { statementLink } from '@brf/contract/core/ledger';
 import { formatAmount } from '@brf/contract/values/money';
 import { deleteDeliveriesOfSources, deliverNotices } from '../../core/delivery/deliver-notices.ts';
-import type { Notice } from '../../core/delivery/notice.ts';
+import { createPlainContent, type Notice } from '../../core/delivery/notice.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { formatMonth } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
@@ -47,18 +47,13 @@ export async function announceFeeChanges(
         ),
       });
       return {
+        ...createPlainContent(getText),
         associationId,
         sourceId: apartment.id,
         permission: 'manage_finance',
         category: 'payments',
         path: statementLink.buildPath({}),
-        getText,
-        attachmentIds: [],
         addressees: { householdIds: occupants.map(({ id }) => id), to: 'residents' },
-        letter: {
-          heading: getText('sv').title,
-          blocks: [{ type: 'paragraph', text: getText('sv').body }],
-        },
       };
     });
   await deleteDeliveriesOfSources(

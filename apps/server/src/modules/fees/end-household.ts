@@ -1,4 +1,5 @@
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { sumAmounts } from '../../core/billing/amounts.ts';
 import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
 import { issueAssociationInvoices } from '../../core/billing/invoices/issue-invoices.ts';
@@ -15,7 +16,6 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { getFeeDueDate } from './fee-drafts.ts';
-import type { FeeContext } from './fee-schedule.ts';
 import { feesTranslations } from './translations.ts';
 
 /** The household's monthly fees for months that start on or after `firstDate`. */
@@ -38,7 +38,7 @@ export function selectLaterFees(
 export async function transferMonthlyFees(
   transaction: Transaction,
   dependencies: Dependencies,
-  context: FeeContext,
+  context: AssociationDay,
   householdId: string,
   firstDate: string,
 ): Promise<void> {

@@ -4,6 +4,7 @@ import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { addDays } from '@brf/contract/values/dates';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { sumAmounts } from '../../core/billing/amounts.ts';
 import { formatRecurringTitle } from '../../core/billing/invoices/invoice-title.ts';
 import type { InvoiceDraft } from '../../core/billing/invoices/issue-invoices.ts';
@@ -14,7 +15,7 @@ import type { Database } from '../../infrastructure/database/database.ts';
 import type { QueryValue } from '../../infrastructure/database/precompile-query.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { getFirstUninvoicedMonth, getNextMonth, type FeeContext } from './fee-schedule.ts';
+import { getFirstUninvoicedMonth, getNextMonth } from './fee-schedule.ts';
 import { feesTranslations } from './translations.ts';
 
 /** The fee for `month` of the enclosing query's `apartments` row. */
@@ -100,7 +101,7 @@ function collectItems(
 /** Returns the invoices for `month` that are not issued yet. */
 export async function listFeeDrafts(
   database: Database,
-  { associationId, today }: FeeContext,
+  { associationId, today }: AssociationDay,
   month: string,
 ): Promise<FeeDraft[]> {
   const households = await database
@@ -135,7 +136,7 @@ export async function listFeeDrafts(
 /** Returns an invoice for each household that has moved out and has unbilled one-off items. */
 export async function listFinalDrafts(
   database: Database,
-  { associationId, today }: FeeContext,
+  { associationId, today }: AssociationDay,
 ): Promise<FeeDraft[]> {
   const month = getNextMonth(today);
   const households = await database

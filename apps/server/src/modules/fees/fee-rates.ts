@@ -1,26 +1,23 @@
 import type { ImportMode } from '@brf/contract/core/spreadsheets';
 import { ApiError } from '@brf/contract/errors';
 import {
-  type adjustFeesEndpoint,
   type deleteApartmentFeeEndpoint,
-  type distributeFeesEndpoint,
   type FeeChanges,
   type setApartmentFeeEndpoint,
 } from '@brf/contract/modules/fees';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
-import { formatAmount, priceOreSchema } from '@brf/contract/values/money';
-import { formatNumber } from '@brf/contract/values/numbers';
-import { sql } from 'kysely';
+import { formatAmount } from '@brf/contract/values/money';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import type { DatabaseDependencies, Dependencies } from '../../dependencies.ts';
 import { formatMonth } from '../../infrastructure/calendar.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import { matchAnyId } from '../../infrastructure/database/match-any-id.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import { announceFeeChanges } from './announce-fee-changes.ts';
 import { lockFeeSchedule } from './fee-schedule.ts';
-import { getFeeApartment, selectFeeApartments, type FeeApartment } from './read-fees.ts';
+import { getFeeApartment, type FeeApartment } from './read-fees.ts';
 
 const MAX_PREVIEW_CHANGE_COUNT = 100;
 
@@ -71,11 +68,7 @@ export async function applyFeeRates(
     for (const [startMonth, monthRows] of Map.groupBy(rows, (row) => row.startMonth)) {
       await transaction
         .deleteFrom('feeRates')
-        .where(
-          'apartmentId',
-          '=',
-          sql<string>`any(${monthRows.map(({ apartmentId }) => apartmentId)})`,
-        )
+        .where('apartmentId', '=', matchAnyId(monthRows.map(({ apartmentId }) => apartmentId)))
         .where('startMonth', '>', startMonth)
         .execute();
     }
@@ -122,92 +115,6 @@ export async function setApartmentFee(
     );
     const subject = `${apartment.apartmentNumber}, ${formatAmount(rate.amountOre)}, ${formatMonth(rate.startMonth, actor.language)}`;
     await recordAuditEvent(transaction, clock, actor, 'fee_updated', subject);
-  });
-}
-
-/** The result is rounded to whole kronor. An apartment without an earlier fee gets no rate. */
-function computeAdjustedRate(
-  apartment: FeeApartment,
-  startMonth: string,
-  percent: number,
-): NewFeeRate | null {
-  const baseRate = apartment.rates.find((rate) => rate.startMonth < startMonth);
-  if (baseRate === undefined) {
-    return null;
-  }
-  const basisPoints = Math.round(percent * 100);
-  const amountOre = Math.round((baseRate.amountOre * (10_000 + basisPoints)) / 1_000_000) * 100;
-  if (!priceOreSchema.safeParse(amountOre).success) {
-    throw new ApiError('FEE_OUT_OF_RANGE', { apartmentNumber: apartment.apartmentNumber });
-  }
-  return { apartment, startMonth, amountOre };
-}
-
-export async function adjustFees(
-  dependencies: Dependencies,
-  actor: MemberActor,
-  { mode, percent, startMonth }: ParsedInput<typeof adjustFeesEndpoint>,
-): Promise<FeeChanges> {
-  const { database, clock } = dependencies;
-  return database.transaction().execute(async (transaction) => {
-    await lockFeeSchedule(transaction, actor);
-    const apartments = await selectFeeApartments(transaction, actor.associationId)
-      .orderBy('normalisedNumber')
-      .execute();
-    const rates = apartments.flatMap(
-      (apartment) => computeAdjustedRate(apartment, startMonth, percent) ?? [],
-    );
-    const result = await applyFeeRates(transaction, dependencies, actor.associationId, rates, mode);
-    if (mode === 'save' && result.changedCount > 0) {
-      await recordAuditEvent(
-        transaction,
-        clock,
-        actor,
-        'fees_adjusted',
-        `${formatNumber(percent)} %, ${formatMonth(startMonth, actor.language)}`,
-      );
-    }
-    return result;
-  });
-}
-
-export async function distributeFees(
-  dependencies: Dependencies,
-  actor: MemberActor,
-  { mode, yearlyTotalOre, startMonth }: ParsedInput<typeof distributeFeesEndpoint>,
-): Promise<FeeChanges> {
-  return dependencies.database.transaction().execute(async (transaction) => {
-    await lockFeeSchedule(transaction, actor);
-    const apartments = await selectFeeApartments(transaction, actor.associationId)
-      .orderBy('normalisedNumber')
-      .execute();
-    const shareTotal = apartments.reduce(
-      (total, { participationShare }) => total + (participationShare ?? 0),
-      0,
-    );
-    const rates = apartments.map((apartment) => {
-      const { apartmentNumber, participationShare } = apartment;
-      if (participationShare === null) {
-        throw new ApiError('PARTICIPATION_SHARE_MISSING', { apartmentNumber });
-      }
-      const amountOre =
-        Math.round((yearlyTotalOre * participationShare) / shareTotal / 12 / 100) * 100;
-      if (!priceOreSchema.safeParse(amountOre).success) {
-        throw new ApiError('FEE_OUT_OF_RANGE', { apartmentNumber });
-      }
-      return { apartment, startMonth, amountOre };
-    });
-    const result = await applyFeeRates(transaction, dependencies, actor.associationId, rates, mode);
-    if (mode === 'save' && result.changedCount > 0) {
-      await recordAuditEvent(
-        transaction,
-        dependencies.clock,
-        actor,
-        'fees_adjusted',
-        `${formatAmount(yearlyTotalOre)}, ${formatMonth(startMonth, actor.language)}`,
-      );
-    }
-    return result;
   });
 }
 

@@ -3,7 +3,7 @@ import { addMonths } from '@brf/contract/values/dates';
 import { idSchema } from '@brf/contract/values/fields';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { selectLocalDate } from '../../core/associations/local-date.ts';
+import { selectLocalDate, type AssociationDay } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { syncInterestItems } from '../../core/billing/collection/late-interest.ts';
 import { issueAssociationInvoices } from '../../core/billing/invoices/issue-invoices.ts';
@@ -20,7 +20,7 @@ import {
   listFinalDrafts,
   type FeeDraft,
 } from './fee-drafts.ts';
-import { getNextMonth, lockFeeSchedule, type FeeContext } from './fee-schedule.ts';
+import { getNextMonth, lockFeeSchedule } from './fee-schedule.ts';
 import { creditFormerHouseholds } from './final-credits.ts';
 import { hasWayToPay } from './preview-fee-run.ts';
 
@@ -32,7 +32,7 @@ export const executeFeeRunJob = defineJob(
 
 async function advanceFeeSchedule(
   transaction: Transaction,
-  { associationId, today }: FeeContext,
+  { associationId, today }: AssociationDay,
 ): Promise<void> {
   await transaction
     .updateTable('feeSchedules')
@@ -61,7 +61,7 @@ async function issueDrafts(
 async function issueDueInvoices(
   transaction: Transaction,
   dependencies: Dependencies,
-  context: FeeContext,
+  context: AssociationDay,
 ): Promise<number> {
   const { associationId, today } = context;
   const firstMonth = await lockFeeSchedule(transaction, context);

@@ -1,13 +1,8 @@
 import { addMonths } from '@brf/contract/values/dates';
 import { sql, type RawBuilder } from 'kysely';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
-
-/** An association and its local date. `MemberActor` satisfies it. */
-export interface FeeContext {
-  associationId: string;
-  today: string;
-}
 
 export function getNextMonth(today: string): string {
   return addMonths(today.slice(0, 7), 1);
@@ -16,7 +11,7 @@ export function getNextMonth(today: string): string {
 /** Creates the schedule on first use, and returns the first month that the next run invoices. */
 export async function lockFeeSchedule(
   transaction: Transaction,
-  { associationId, today }: FeeContext,
+  { associationId, today }: AssociationDay,
 ): Promise<string> {
   await lockLedger(transaction, associationId);
   await transaction
@@ -53,7 +48,7 @@ export function computeFirstUninvoicedMonth(
 /** Returns the first month that no apartment of the association is invoiced for. */
 export async function getFirstUninvoicedMonth(
   database: Database,
-  { associationId, today }: FeeContext,
+  { associationId, today }: AssociationDay,
 ): Promise<string> {
   const { month } = await database
     .selectFrom('apartments')

@@ -1,5 +1,6 @@
 import type { LedgerAccount } from '@brf/contract/core/ledger';
 import { sql } from 'kysely';
+import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { sumAmounts, takeAmounts } from '../../core/billing/amounts.ts';
 import { getInvoiceForUpdate } from '../../core/billing/invoices/invoices.ts';
 import { isItemDue, markItemsBilled } from '../../core/billing/items/billing-items.ts';
@@ -7,7 +8,7 @@ import { announceCorrection } from '../../core/billing/ledger/balance-notificati
 import { creditInvoice, getCreditableOre } from '../../core/billing/ledger/credit-notes.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
-import { getNextMonth, type FeeContext } from './fee-schedule.ts';
+import { getNextMonth } from './fee-schedule.ts';
 
 async function listCreditableInvoices(
   transaction: Transaction,
@@ -31,7 +32,7 @@ async function listCreditableInvoices(
 export async function creditFormerHouseholds(
   transaction: Transaction,
   dependencies: Dependencies,
-  { associationId, today }: FeeContext,
+  { associationId, today }: AssociationDay,
 ): Promise<void> {
   const items = await transaction
     .selectFrom('billingItems')

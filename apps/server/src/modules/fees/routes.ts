@@ -16,10 +16,11 @@ import {
 } from '@brf/contract/modules/fees';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Router } from '../../infrastructure/http/router.ts';
+import { adjustFees, distributeFees } from './adjust-fees.ts';
 import { createOneOffInvoice } from './create-one-off-invoice.ts';
 import { getFeeSchedule } from './fee-drafts.ts';
 import { createFeeExtra, deleteFeeExtra } from './fee-extras.ts';
-import { adjustFees, deleteApartmentFee, distributeFees, setApartmentFee } from './fee-rates.ts';
+import { deleteApartmentFee, setApartmentFee } from './fee-rates.ts';
 import { issueFeeInvoices } from './fee-run.ts';
 import { importFees } from './import-fees.ts';
 import { previewFeeRun } from './preview-fee-run.ts';

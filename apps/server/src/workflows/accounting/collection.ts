@@ -34,8 +34,8 @@ import type { FileResponse } from '../../infrastructure/http/router.ts';
 import type { Letter } from '../../infrastructure/pdf/printed-document.ts';
 import { renderPdf } from '../../infrastructure/pdf/render-pdf.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { getBankInvoiceForUpdate } from './entry-checks.ts';
 import { getHouseholdAccount } from './household-accounts.ts';
-import { getBankInvoiceForUpdate } from './manual-entries.ts';
 import { accountingTranslations } from './translations.ts';
 
 /** A lender must be notified of arrears that exceed one monthly fee and are more than this late. */

@@ -30,8 +30,9 @@ import type { Clock } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
+import { assertAvailable } from './entry-checks.ts';
 import { getHouseholdAccount } from './household-accounts.ts';
-import { assertAvailable, findStoredPayment } from './manual-entries.ts';
+import { findStoredPayment } from './manual-payments.ts';
 import { matchAssociationPayments } from './read-payments.ts';
 
 async function lockPayment(

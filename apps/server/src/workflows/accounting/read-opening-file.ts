@@ -2,15 +2,10 @@ import { apartmentFieldsSchema } from '@brf/contract/core/households';
 import { formatAmount, MAX_AMOUNT_ORE } from '@brf/contract/values/money';
 import { normaliseApartmentNumber } from '../../core/households/apartments/apartment-number.ts';
 import { APARTMENT_NUMBER_COLUMN } from '../../core/households/apartments/read-apartment-file.ts';
-import {
-  createCellError,
-  createValueError,
-  parseCell,
-  type Cell,
-} from '../../infrastructure/spreadsheets/cells.ts';
+import { createValueError, parseCell, type Cell } from '../../infrastructure/spreadsheets/cells.ts';
 import { parseDateCell } from '../../infrastructure/spreadsheets/date-cells.ts';
 import { removeDuplicateRows } from '../../infrastructure/spreadsheets/duplicate-rows.ts';
-import { parseNumberCell } from '../../infrastructure/spreadsheets/number-cells.ts';
+import { parseKronorCell } from '../../infrastructure/spreadsheets/number-cells.ts';
 import {
   readSpreadsheet,
   type SpreadsheetFile,
@@ -25,11 +20,7 @@ export interface OpeningRow {
 }
 
 function parseBalanceCell(cell: Cell): number {
-  const value = cell.value.replace(/ ?(kr|sek|:-)$/i, '');
-  if (/^\D?\d{1,3}[.,]\d{3}$/.test(value)) {
-    throw createCellError('CELL_NUMBER_AMBIGUOUS', cell);
-  }
-  const balanceOre = Math.round(parseNumberCell({ ...cell, value }) * 100);
+  const balanceOre = parseKronorCell(cell);
   if (Math.abs(balanceOre) > MAX_AMOUNT_ORE) {
     throw createValueError(cell, `±${formatAmount(MAX_AMOUNT_ORE)}`);
   }

@@ -72,12 +72,8 @@ import {
   listHouseholdStatement,
 } from './household-accounts.ts';
 import { importOpeningBalances } from './import-opening-balances.ts';
-import {
-  creditInvoiceManually,
-  recordHouseholdPayment,
-  recordManualPayment,
-  voidInvoiceManually,
-} from './manual-entries.ts';
+import { creditInvoiceManually, voidInvoiceManually } from './manual-credits.ts';
+import { recordHouseholdPayment, recordManualPayment } from './manual-payments.ts';
 import {
   movePayment,
   reopenPayment,

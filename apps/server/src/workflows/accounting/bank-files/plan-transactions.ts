@@ -5,6 +5,7 @@ import { withdrawPayment } from '../../../core/billing/ledger/correct-payments.t
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import { splitIntoBatches } from '../../../infrastructure/database/batches.ts';
 import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
+import { matchAnyId } from '../../../infrastructure/database/match-any-id.ts';
 import type { BankFileFormat, DB } from '../../../infrastructure/database/schema.generated.ts';
 import { iterateWithoutBlocking } from '../../../infrastructure/iterate-without-blocking.ts';
 import { matchReviewItems } from '../read-payments.ts';
@@ -170,7 +171,7 @@ export async function saveTransactions(
     await transaction
       .updateTable('bankTransactions')
       .set({ isNotified })
-      .where('id', '=', sql<string>`any(${plan.repeatedIds})`)
+      .where('id', '=', matchAnyId(plan.repeatedIds))
       .execute();
   }
   for (const { id, bankTransactionId, paidOn } of plan.replacedPayments) {

@@ -1,59 +1,22 @@
-import { getRemainingOre, invoiceKindRules } from '@brf/contract/core/billing';
+import { getRemainingOre } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { formatAmount } from '@brf/contract/values/money';
-import type {
-  creditInvoiceEndpoint,
-  recordPaymentEndpoint,
-  voidInvoiceEndpoint,
-} from '@brf/contract/workflows/accounting';
+import type { recordPaymentEndpoint } from '@brf/contract/workflows/accounting';
 import type { recordHouseholdPaymentEndpoint } from '@brf/contract/workflows/accounting/household-accounts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import {
-  publishInvoiceChange,
-  type InvoiceRow,
-} from '../../core/billing/invoices/invoice-events.ts';
-import { createAmountDueNotification } from '../../core/billing/invoices/invoice-notifications.ts';
-import { getInvoiceForUpdate, voidInvoice } from '../../core/billing/invoices/invoices.ts';
+import { publishInvoiceChange } from '../../core/billing/invoices/invoice-events.ts';
 import type { LedgerPayment } from '../../core/billing/ledger/allocations.ts';
 import { announceCorrection } from '../../core/billing/ledger/balance-notifications.ts';
-import { creditInvoice, getCreditableOre } from '../../core/billing/ledger/credit-notes.ts';
 import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import { recordPayments } from '../../core/billing/ledger/received-payments.ts';
 import { getDebtorHouseholdId } from '../../core/billing/ledger/revenue-entries.ts';
-import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
+import { assertAvailable, assertOpen, getBankInvoiceForUpdate } from './entry-checks.ts';
 import { getHouseholdAccount } from './household-accounts.ts';
-
-export async function getBankInvoiceForUpdate(
-  transaction: Transaction,
-  actor: MemberActor,
-  invoiceId: string,
-): Promise<InvoiceRow> {
-  const invoice = await getInvoiceForUpdate(transaction, invoiceId);
-  if (invoice.payeeId !== actor.associationId) {
-    throw new ApiError('NOT_FOUND', { invoiceId });
-  }
-  if (!invoiceKindRules[invoice.kind].isPayableByBank) {
-    throw new ApiError('INVOICE_NOT_PAYABLE_BY_BANK', { invoiceId, kind: invoice.kind });
-  }
-  return invoice;
-}
-
-function assertOpen({ id, status }: InvoiceRow): void {
-  if (status !== 'open') {
-    throw new ApiError('INVOICE_NOT_OPEN', { invoiceId: id, status });
-  }
-}
-
-export function assertAvailable(amountOre: number, availableOre: number): void {
-  if (amountOre > availableOre) {
-    throw new ApiError('AMOUNT_EXCEEDS_AVAILABLE', { maxAmount: formatAmount(availableOre) });
-  }
-}
 
 function assertNotFuture(paidOn: string, { today }: MemberActor): void {
   if (paidOn > today) {
@@ -162,71 +125,5 @@ export async function recordHouseholdPayment(
       [householdId],
       isRepayment ? 'repayment' : 'manual',
     );
-  });
-}
-
-export async function creditInvoiceManually(
-  dependencies: Dependencies,
-  actor: MemberActor,
-  input: ParsedInput<typeof creditInvoiceEndpoint>,
-): Promise<void> {
-  const { id, invoiceId, amountOre, reason, isWriteOff } = input;
-  await dependencies.database.transaction().execute(async (transaction) => {
-    const invoice = await getBankInvoiceForUpdate(transaction, actor, invoiceId);
-    const storedNote = await transaction
-      .selectFrom('creditNotes')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (storedNote?.associationId === actor.associationId) {
-      assertSameContent({ ...storedNote, isWriteOff: storedNote.kind === 'write_off' }, input);
-      return;
-    }
-    if (storedNote !== undefined) {
-      throw new ApiError('NOT_FOUND', { id });
-    }
-    const creditableOre = getCreditableOre(invoice);
-    assertAvailable(
-      amountOre,
-      isWriteOff ? Math.min(creditableOre, getRemainingOre(invoice)) : creditableOre,
-    );
-    const creditKind = amountOre === creditableOre ? 'void' : 'credit';
-    const kind = isWriteOff ? 'write_off' : creditKind;
-    await creditInvoice(transaction, dependencies, invoice, { id, kind, amountOre, reason });
-    await recordAuditEvent(
-      transaction,
-      dependencies.clock,
-      actor,
-      isWriteOff ? 'invoice_written_off' : 'invoice_credited',
-      `${invoice.invoiceNumber}, ${formatAmount(amountOre)}, ${reason}`,
-    );
-    await announceCorrection(
-      transaction,
-      dependencies,
-      actor.associationId,
-      [getDebtorHouseholdId(invoice)],
-      kind,
-    );
-  });
-}
-
-export async function voidInvoiceManually(
-  dependencies: Dependencies,
-  actor: MemberActor,
-  { invoiceId, reason }: ParsedInput<typeof voidInvoiceEndpoint>,
-): Promise<void> {
-  await dependencies.database.transaction().execute(async (transaction) => {
-    const invoice = await getBankInvoiceForUpdate(transaction, actor, invoiceId);
-    if (invoice.status === 'void') {
-      return;
-    }
-    assertOpen(invoice);
-
-    await voidInvoice(transaction, dependencies, invoiceId, reason);
-    await sendNotifications(transaction, dependencies, [
-      { ...createAmountDueNotification(invoice, 'voidedTitle'), sendsMail: true },
-    ]);
-    const subject = `${invoice.invoiceNumber}, ${reason}`;
-    await recordAuditEvent(transaction, dependencies.clock, actor, 'invoice_voided', subject);
   });
 }
