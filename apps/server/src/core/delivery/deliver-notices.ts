@@ -117,3 +117,20 @@ export async function deleteDeliveriesOfSources(
     await publishDeliveryChange(transaction, associationId);
   }
 }
+
+/** Like `deliverNotices`, but first withdraws the unsent e-mail and waiting letters of the same sources. */
+export async function replaceNotices(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  associationId: string,
+  notices: Notice[],
+): Promise<void> {
+  if (notices.length > 0) {
+    await deleteDeliveriesOfSources(
+      transaction,
+      associationId,
+      notices.map(({ sourceId }) => sourceId),
+    );
+    await deliverNotices(transaction, dependencies, notices);
+  }
+}

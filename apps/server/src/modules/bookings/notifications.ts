@@ -1,7 +1,7 @@
 import { bookingLink } from '@brf/contract/modules/bookings';
 import type { Language } from '@brf/contract/values/fields';
 import { formatAmount } from '@brf/contract/values/money';
-import { deleteDeliveries, deliverNotices } from '../../core/delivery/deliver-notices.ts';
+import { replaceNotices } from '../../core/delivery/deliver-notices.ts';
 import type { NewNotification } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
@@ -45,12 +45,10 @@ export async function deliverBookingNotice(
   booking: BookingRow,
   titleKey: TitleKey,
 ): Promise<void> {
-  const source = { associationId: booking.associationId, sourceId: booking.id };
-  await deleteDeliveries(transaction, source);
-  await deliverNotices(transaction, dependencies, [
+  await replaceNotices(transaction, dependencies, booking.associationId, [
     {
       ...createBookingNotification(booking, titleKey),
-      ...source,
+      sourceId: booking.id,
       addressees: { householdIds: [booking.householdId], to: 'residents' },
       permission: 'manage_content',
       attachmentIds: [],

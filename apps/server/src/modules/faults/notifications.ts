@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { commonFaultLink, faultEntryLink, faultLink } from '@brf/contract/modules/faults';
 import { sql } from 'kysely';
-import { deleteDeliveries, deliverNotices } from '../../core/delivery/deliver-notices.ts';
+import { replaceNotices } from '../../core/delivery/deliver-notices.ts';
 import { createPlainContent } from '../../core/delivery/notice.ts';
 import { hasMovedOut } from '../../core/households/occupancy.ts';
 import {
@@ -71,8 +71,7 @@ async function deliverToReporters(
   if (hasEnded) {
     return;
   }
-  await deleteDeliveries(transaction, { associationId, sourceId });
-  await deliverNotices(transaction, dependencies, [
+  await replaceNotices(transaction, dependencies, associationId, [
     {
       ...notification,
       ...createPlainContent(notification.getText),

@@ -1,6 +1,6 @@
 import { statementLink } from '@brf/contract/core/ledger';
 import { formatAmount } from '@brf/contract/values/money';
-import { deleteDeliveriesOfSources, deliverNotices } from '../../core/delivery/deliver-notices.ts';
+import { replaceNotices } from '../../core/delivery/deliver-notices.ts';
 import { createPlainContent, type Notice } from '../../core/delivery/notice.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { formatMonth } from '../../infrastructure/calendar.ts';
@@ -56,10 +56,5 @@ export async function announceFeeChanges(
         addressees: { householdIds: occupants.map(({ id }) => id), to: 'residents' },
       };
     });
-  await deleteDeliveriesOfSources(
-    transaction,
-    associationId,
-    notices.map(({ sourceId }) => sourceId),
-  );
-  await deliverNotices(transaction, dependencies, notices);
+  await replaceNotices(transaction, dependencies, associationId, notices);
 }

@@ -1,7 +1,11 @@
 import { addDays } from '@brf/contract/values/dates';
 import { sql, type Updateable } from 'kysely';
 import type { AssociationDay } from '../../core/associations/local-date.ts';
-import { deleteDeliveriesOfSources, deliverNotices } from '../../core/delivery/deliver-notices.ts';
+import {
+  deleteDeliveriesOfSources,
+  deliverNotices,
+  replaceNotices,
+} from '../../core/delivery/deliver-notices.ts';
 import { hasMovedOut } from '../../core/households/occupancy.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
@@ -13,7 +17,6 @@ import {
   createCancelledNotice,
   createQuestionNotice,
   isAsked,
-  replaceNotices,
   type AskedVisit,
 } from './notices.ts';
 import type { RoundDay } from './rounds.ts';

@@ -4,11 +4,8 @@ import {
   recordedAnswerSchema,
   type VisitPeriod,
 } from '@brf/contract/modules/inspections';
-import { deleteDeliveriesOfSources, deliverNotices } from '../../core/delivery/deliver-notices.ts';
 import { createPlainContent, type Notice } from '../../core/delivery/notice.ts';
-import type { Dependencies } from '../../dependencies.ts';
 import { formatDate } from '../../infrastructure/calendar.ts';
-import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { InspectionResult, Language } from '../../infrastructure/database/schema.generated.ts';
 import { inspectionsTranslations, letterTexts } from './translations.ts';
 import type { VisitRow } from './visits.ts';
@@ -137,21 +134,4 @@ export function createResultNotice(
       body: [texts.resultMessages[visit.result], visit.remark].filter(Boolean).join(' '),
     }),
   );
-}
-
-/** Withdraws the unsent e-mail and the waiting letters that `notices` make outdated. */
-export async function replaceNotices(
-  transaction: Transaction,
-  dependencies: Dependencies,
-  associationId: string,
-  notices: Notice[],
-): Promise<void> {
-  if (notices.length > 0) {
-    await deleteDeliveriesOfSources(
-      transaction,
-      associationId,
-      notices.map(({ sourceId }) => sourceId),
-    );
-    await deliverNotices(transaction, dependencies, notices);
-  }
 }

@@ -2,13 +2,13 @@ import { ApiError } from '@brf/contract/errors';
 import type { setRoundFinishedEndpoint } from '@brf/contract/modules/inspections';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import type { NotNull } from 'kysely';
-import { deleteDeliveriesOfSources } from '../../core/delivery/deliver-notices.ts';
+import { deleteDeliveriesOfSources, replaceNotices } from '../../core/delivery/deliver-notices.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { listExpectedVisits, withdrawRequests } from './ask-households.ts';
 import { endInspectorLinks, enqueueInspectorMail } from './inspector/links.ts';
-import { createResultNotice, isAsked, replaceNotices } from './notices.ts';
+import { createResultNotice, isAsked } from './notices.ts';
 import {
   assertRoundOpen,
   lockRound,

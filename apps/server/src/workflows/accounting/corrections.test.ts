@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { downloadOwnStatementEndpoint, listOwnStatementEndpoint } from '@brf/contract/core/ledger';
+import { createOneOffInvoiceEndpoint } from '@brf/contract/modules/fees';
 import {
   getArrearsEndpoint,
   getReceivablesEndpoint,
@@ -22,6 +24,11 @@ import {
   voidTestInvoice,
 } from '../../../test/factories/accounting.ts';
 import { getTestInvoice } from '../../../test/factories/billing.ts';
+import {
+  createTestHousehold,
+  listTestLetters,
+  printTestLetters,
+} from '../../../test/factories/delivery.ts';
 import { createTestFeeInvoice, createTestOneOffInvoice } from '../../../test/factories/fees.ts';
 import {
   creditTestInvoice,
@@ -30,7 +37,7 @@ import {
   recordTestHouseholdPayment,
   sumTestAccounts,
 } from '../../../test/factories/ledger.ts';
-import { createTestResident } from '../../../test/factories/members.ts';
+import { createTestAssociation, createTestResident } from '../../../test/factories/members.ts';
 import { sellTestApartment } from '../../../test/factories/move-out.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { readPdfPages } from '../../../test/read-pdf.ts';
@@ -120,6 +127,44 @@ test('a credit note on a paid invoice notifies the household of its credit', asy
   expect((await listTestNotifications(resident)).map(({ body }) => body)).toContain(
     'Credit note. In credit: 200,00\u00A0kr.',
   );
+});
+
+describe('a household without the app', () => {
+  async function createPaperInvoice() {
+    const association = await createTestAssociation({ modules: ['fees'] });
+    const { apartment } = await createTestHousehold(association, []);
+    const invoiceId = randomUUID();
+    await association.admin.apiClient.callEndpoint(createOneOffInvoiceEndpoint, {
+      id: invoiceId,
+      apartmentId: apartment.id,
+      description: 'Extra key',
+      amountOre: 25_000,
+      dueDate: '2027-03-15',
+    });
+    return { association, invoiceId };
+  }
+
+  test('gets one letter, with the balance after the latest correction', async () => {
+    const { association, invoiceId } = await createPaperInvoice();
+
+    await creditTestInvoice(association.admin, invoiceId, 5000);
+    await creditTestInvoice(association.admin, invoiceId, 2000);
+
+    const pages = await readPdfPages(await printTestLetters(association));
+    expect(pages.filter((page) => page.includes('Ditt saldo har ändrats'))).toEqual([
+      expect.stringMatching(/1 februari 2027.*180,00\skr/s),
+    ]);
+  });
+
+  test('gets a letter when its invoice is voided', async () => {
+    const { association, invoiceId } = await createPaperInvoice();
+
+    await voidTestInvoice(association.admin, invoiceId);
+
+    expect(await listTestLetters(association)).toMatchObject([
+      { heading: 'En faktura har makulerats' },
+    ]);
+  });
 });
 
 test('a write-off settles the invoice and posts a loss', async () => {

@@ -7,12 +7,11 @@ import {
   type voidInvoiceEndpoint,
 } from '@brf/contract/workflows/accounting';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
-import { createAmountDueNotification } from '../../core/billing/invoices/invoice-notifications.ts';
+import { announceVoidedInvoice } from '../../core/billing/invoices/deliver-invoices.ts';
 import { voidInvoice } from '../../core/billing/invoices/invoices.ts';
 import { announceCorrection } from '../../core/billing/ledger/balance-notifications.ts';
 import { creditInvoice, getCreditableOre } from '../../core/billing/ledger/credit-notes.ts';
 import { getDebtorHouseholdId } from '../../core/billing/ledger/revenue-entries.ts';
-import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { assertSameContent } from '../../infrastructure/write-conflicts.ts';
@@ -76,9 +75,7 @@ export async function voidInvoiceManually(
     assertOpen(invoice);
 
     await voidInvoice(transaction, dependencies, invoiceId, reason);
-    await sendNotifications(transaction, dependencies, [
-      { ...createAmountDueNotification(invoice, 'voidedTitle'), sendsMail: true },
-    ]);
+    await announceVoidedInvoice(transaction, dependencies, invoice);
     const subject = `${invoice.invoiceNumber}, ${reason}`;
     await recordAuditEvent(transaction, dependencies.clock, actor, 'invoice_voided', subject);
   });

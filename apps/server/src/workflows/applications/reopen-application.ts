@@ -3,7 +3,7 @@ import { addDays } from '@brf/contract/values/dates';
 import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { withdrawDocument } from '../../core/binder/save-documents.ts';
-import { deleteDeliveries, deliverNotices } from '../../core/delivery/deliver-notices.ts';
+import { replaceNotices } from '../../core/delivery/deliver-notices.ts';
 import { lockApartments } from '../../core/households/apartments/save-apartments.ts';
 import { deleteNotifications } from '../../core/notifications/notification-sources.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -59,8 +59,7 @@ export async function reopenApplication(
       await withdrawDocument(transaction, associationId, decisionDocumentId);
     }
     await deleteNotifications(transaction, applicationId);
-    await deleteDeliveries(transaction, { associationId, sourceId: applicationId });
-    await deliverNotices(transaction, dependencies, [
+    await replaceNotices(transaction, dependencies, associationId, [
       createApplicantNotice(
         application,
         'reopenedTitle',

@@ -2,8 +2,8 @@ import type { NotNull } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import { matchAnyId } from '../../../infrastructure/database/match-any-id.ts';
-import { deleteDeliveriesOfSources, deliverNotices } from '../../delivery/deliver-notices.ts';
-import type { Notice } from '../../delivery/notice.ts';
+import { replaceNotices } from '../../delivery/deliver-notices.ts';
+import { createPlainContent, type Notice } from '../../delivery/notice.ts';
 import { sendNotifications } from '../../notifications/send-notifications.ts';
 import { getLedgerDates } from '../ledger/journal.ts';
 import { getDebtorHouseholdId } from '../ledger/revenue-entries.ts';
@@ -67,6 +67,28 @@ export async function deliverInvoices(
       },
     };
   });
-  await deleteDeliveriesOfSources(transaction, associationId, invoiceIds);
-  await deliverNotices(transaction, dependencies, notices);
+  await replaceNotices(transaction, dependencies, associationId, notices);
+}
+
+/** It takes the same channels as the invoice, so that nobody pays a cancelled one from its letter. */
+export async function announceVoidedInvoice(
+  transaction: Transaction,
+  dependencies: DatabaseDependencies,
+  invoice: InvoiceRow,
+): Promise<void> {
+  const notification = { ...createAmountDueNotification(invoice, 'voidedTitle'), sendsMail: true };
+  const householdId = getDebtorHouseholdId(invoice);
+  if (householdId === null) {
+    await sendNotifications(transaction, dependencies, [notification]);
+    return;
+  }
+  await replaceNotices(transaction, dependencies, invoice.associationId, [
+    {
+      ...notification,
+      ...createPlainContent(notification.getText),
+      sourceId: invoice.id,
+      permission: 'manage_finance',
+      addressees: { householdIds: [householdId], to: 'residents' },
+    },
+  ]);
 }

@@ -3,8 +3,12 @@ import type { Language } from '@brf/contract/values/fields';
 import { formatAmount } from '@brf/contract/values/money';
 import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseDependencies } from '../../../dependencies.ts';
+import { formatDate } from '../../../infrastructure/calendar.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
-import { sendNotifications } from '../../notifications/send-notifications.ts';
+import { matchAnyId } from '../../../infrastructure/database/match-any-id.ts';
+import { getAssociationDate } from '../../associations/read-association.ts';
+import { replaceNotices } from '../../delivery/deliver-notices.ts';
+import { createPlainContent, type Notice } from '../../delivery/notice.ts';
 import { publishBulkInvoiceChange } from '../invoices/invoice-events.ts';
 import { ledgerTranslations } from './translations.ts';
 
@@ -34,21 +38,26 @@ export async function announceCorrection(
   const households = await transaction
     .selectFrom('households')
     .select(['id', selectBalanceOre().as('balanceOre')])
-    .where('id', '=', sql<string>`any(${householdIds})`)
+    .where('id', '=', matchAnyId(householdIds.filter((id) => id !== null)))
     .execute();
-  await sendNotifications(
-    transaction,
-    dependencies,
-    households.map(({ id: householdId, balanceOre }) => ({
+  const today = await getAssociationDate(transaction, dependencies.clock, associationId);
+  const notices = households.map(({ id: householdId, balanceOre }): Notice => {
+    const content = createPlainContent((language) => ({
+      title: ledgerTranslations[language].balanceChanged,
+      body: `${ledgerTranslations[language].entryTypes[type]}. ${formatBalance(balanceOre, language)}.`,
+    }));
+    return {
+      ...content,
+      // The balance can change before the letter is printed.
+      letter: { ...content.letter, subtitle: formatDate(today, 'sv') },
       associationId,
-      recipients: { householdId },
+      sourceId: householdId,
+      addressees: { householdIds: [householdId], to: 'residents' },
+      permission: 'manage_finance',
       category: 'payments',
       path: statementLink.buildPath({}),
-      getText: (language) => ({
-        title: ledgerTranslations[language].balanceChanged,
-        body: `${ledgerTranslations[language].entryTypes[type]}. ${formatBalance(balanceOre, language)}.`,
-      }),
-    })),
-  );
+    };
+  });
+  await replaceNotices(transaction, dependencies, associationId, notices);
   await publishBulkInvoiceChange(transaction, associationId);
 }
