@@ -1,6 +1,7 @@
 import { sendNotifications } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import { processSequentially } from '../../infrastructure/jobs/process-sequentially.ts';
 import { publishBookingChange, selectBookings, type BookingRow } from './bookings.ts';
 import { lockBooking, releaseBooking } from './cancel-booking.ts';
 import { createBookingNotification } from './notifications.ts';
@@ -37,13 +38,10 @@ export async function releaseExpiredHolds(
 
 export async function releaseAllExpiredHolds(dependencies: Dependencies): Promise<void> {
   const { database, clock } = dependencies;
-  for (const hold of await selectBookings(database)
-    .where('holdExpiresAt', '<=', clock.now())
-    .execute()) {
-    await database
-      .transaction()
-      .execute((transaction) => releaseHold(transaction, dependencies, hold));
-  }
+  const holds = await selectBookings(database).where('holdExpiresAt', '<=', clock.now()).execute();
+  await processSequentially(holds, (hold) =>
+    database.transaction().execute((transaction) => releaseHold(transaction, dependencies, hold)),
+  );
 }
 
 /** Called by settlement, which has locked the invoice. Returns false if the hold has been released. */

@@ -9,6 +9,7 @@ import { lockLedger } from '../../core/billing/ledger/journal.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatMonth } from '../../infrastructure/calendar.ts';
 import type { Database, Transaction } from '../../infrastructure/database/database.ts';
+import { processSequentially } from '../../infrastructure/jobs/process-sequentially.ts';
 import { THOUSANDTHS_PER_UNIT } from './readings.ts';
 import { findTariff, getUnitPriceOre, listTariffs, type Tariff } from './tariffs.ts';
 import { consumptionTranslations } from './translations.ts';
@@ -100,7 +101,7 @@ export async function syncAllMeterItems({ database, clock }: Dependencies): Prom
     .select(['id as associationId', selectLocalDate(clock.now()).as('today')])
     .where('id', 'in', billingAssociationIds)
     .execute();
-  for (const day of days) {
-    await database.transaction().execute((transaction) => syncMeterItems(transaction, day));
-  }
+  await processSequentially(days, (day) =>
+    database.transaction().execute((transaction) => syncMeterItems(transaction, day)),
+  );
 }

@@ -6,6 +6,7 @@ import { selectHandlers } from '../../core/timelines/case-handlers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import { processSequentially } from '../../infrastructure/jobs/process-sequentially.ts';
 import { dutiesTranslations } from './translations.ts';
 
 const REMINDER_DAY_COUNT = 14;
@@ -71,9 +72,9 @@ async function remindResponsibleMember(
 }
 
 export async function sendDutyReminders(dependencies: Dependencies): Promise<void> {
-  for (const duty of await listDueDuties(dependencies)) {
-    await dependencies.database
+  await processSequentially(await listDueDuties(dependencies), (duty) =>
+    dependencies.database
       .transaction()
-      .execute((transaction) => remindResponsibleMember(transaction, dependencies, duty));
-  }
+      .execute((transaction) => remindResponsibleMember(transaction, dependencies, duty)),
+  );
 }

@@ -4,6 +4,7 @@ import {
 } from '../../core/notifications/send-notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import { processSequentially } from '../../infrastructure/jobs/process-sequentially.ts';
 import { createEventNotification } from './notifications.ts';
 import type { EventRow } from './read-events.ts';
 
@@ -55,7 +56,5 @@ export async function sendEventReminders(dependencies: Dependencies): Promise<vo
     .select('id')
     .where('remindAt', '<=', dependencies.clock.now())
     .execute();
-  for (const { id } of dueEvents) {
-    await sendEventReminder(dependencies, id);
-  }
+  await processSequentially(dueEvents, ({ id }) => sendEventReminder(dependencies, id));
 }

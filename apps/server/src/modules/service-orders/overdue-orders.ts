@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { getLocalDate } from '../../infrastructure/calendar.ts';
 import { addMilliseconds, DAY_MS } from '../../infrastructure/clock.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import { processSequentially } from '../../infrastructure/jobs/process-sequentially.ts';
 import { cancelLockedOrder, updateServiceOrder } from './order-status.ts';
 import { getAnswerDueAt, lockServiceOrder, type ServiceOrderRow } from './orders.ts';
 import { enqueueSupplierMessage } from './supplier/supplier-messages.ts';
@@ -85,10 +86,10 @@ export async function endOverdueServiceOrders(dependencies: Dependencies): Promi
       ]),
     )
     .execute();
-  for (const { id, supplierId } of candidates) {
-    await database.transaction().execute(async (transaction) => {
+  await processSequentially(candidates, ({ id, supplierId }) =>
+    database.transaction().execute(async (transaction) => {
       const order = await lockServiceOrder(transaction, { supplierId }, id);
       await applyDeadline(transaction, dependencies, order);
-    });
-  }
+    }),
+  );
 }

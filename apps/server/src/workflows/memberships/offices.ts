@@ -20,6 +20,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
+import { processSequentially } from '../../infrastructure/jobs/process-sequentially.ts';
 import { publishChange, publishDisconnect } from '../../infrastructure/realtime/publish.ts';
 import { announceRoleChange } from './announce-role-change.ts';
 import { endMembership } from './end-membership.ts';
@@ -165,8 +166,8 @@ export async function endExpiredOffices(dependencies: Dependencies): Promise<voi
     .select(['associationId', 'userId', localDate.as('today')])
     .where('endsOn', '<=', localDate);
 
-  for (const { associationId } of await expiredOffices.execute()) {
-    await database.transaction().execute(async (transaction) => {
+  await processSequentially(await expiredOffices.execute(), ({ associationId }) =>
+    database.transaction().execute(async (transaction) => {
       await lockOffices(transaction, associationId);
       // An admin may have extended an office since the first read.
       const { rows: holders } = await transaction.executeQuery(
@@ -176,6 +177,6 @@ export async function endExpiredOffices(dependencies: Dependencies): Promise<voi
         await endOffice(transaction, dependencies, holder, holder.today);
         await publishOfficeChange(transaction, holder);
       }
-    });
-  }
+    }),
+  );
 }

@@ -9,6 +9,7 @@ import { getHousehold } from '../../core/households/household.ts';
 import { markSubletEnded, selectOpenSublets } from '../../core/households/sublets.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
+import { processSequentially } from '../../infrastructure/jobs/process-sequentially.ts';
 import { publishChange, publishDisconnect } from '../../infrastructure/realtime/publish.ts';
 import { features } from '../features.ts';
 import { endMembership } from '../memberships/end-membership.ts';
@@ -66,7 +67,7 @@ export async function completeMoveOut(
 
 /** Runs `completeMoveOut` for every due household. Access ends by date, also without this job. */
 export async function completeDueMoveOuts(dependencies: Dependencies): Promise<void> {
-  const { database, clock, logger } = dependencies;
+  const { database, clock } = dependencies;
   const localDate = selectLocalDate(clock.now());
   const households = await database
     .selectFrom('households')
@@ -75,16 +76,11 @@ export async function completeDueMoveOuts(dependencies: Dependencies): Promise<v
     .where('isMoveOutPending', 'is', true)
     .where('endsOn', '<=', localDate)
     .execute();
-  for (const { id, associationId, today } of households) {
-    try {
-      await database.transaction().execute(async (transaction) => {
-        await blockMemberWrites(transaction, associationId);
-        await lockApartments(transaction, associationId);
-        await completeMoveOut(transaction, dependencies, id, today);
-      });
-    } catch (error) {
-      // One failure must not block the other households. The next run retries it.
-      logger.error({ err: error, householdId: id }, 'Move-out failed');
-    }
-  }
+  await processSequentially(households, ({ id, associationId, today }) =>
+    database.transaction().execute(async (transaction) => {
+      await blockMemberWrites(transaction, associationId);
+      await lockApartments(transaction, associationId);
+      await completeMoveOut(transaction, dependencies, id, today);
+    }),
+  );
 }

@@ -4,6 +4,7 @@ import { recordAttempt } from '../../../infrastructure/attempt-limits.ts';
 import { addMilliseconds, HOUR_MS } from '../../../infrastructure/clock.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { AdminOrOperator, MemberActor } from '../../../infrastructure/http/actor.ts';
+import { processSequentially } from '../../../infrastructure/jobs/process-sequentially.ts';
 import { recordAuditEvent } from '../../audit-log/record-audit-event.ts';
 import { lockLedger } from '../ledger/journal.ts';
 import { replacePayoutAccount } from '../payees/payee-accounts.ts';
@@ -140,12 +141,12 @@ export async function applyDuePayeeChanges(dependencies: Dependencies): Promise<
     .where('status', '=', 'pending')
     .where('dueAt', '<=', clock.now())
     .execute();
-  for (const { id, associationId } of dueChanges) {
-    await database.transaction().execute(async (transaction) => {
+  await processSequentially(dueChanges, ({ id, associationId }) =>
+    database.transaction().execute(async (transaction) => {
       const change = await lockChange(transaction, associationId, id);
       if (change.status === 'pending') {
         await closeChange(transaction, dependencies, change, 'applied');
       }
-    });
-  }
+    }),
+  );
 }

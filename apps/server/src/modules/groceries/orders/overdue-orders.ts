@@ -1,6 +1,7 @@
 import type { DatabaseDependencies } from '../../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../../infrastructure/clock.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { processSequentially } from '../../../infrastructure/jobs/process-sequentially.ts';
 import { enqueueStoreMessage } from '../store/store-messages.ts';
 import { ANSWER_PERIOD_MS, cancelLockedOrder, updateGroceryOrder } from './order-status.ts';
 import { lockGroceryOrder, type GroceryOrderRow } from './orders.ts';
@@ -50,12 +51,12 @@ export async function cancelOverdueOrders(dependencies: DatabaseDependencies): P
       ]),
     )
     .execute();
-  for (const { id, membershipId, status } of overdueOrders) {
-    await database.transaction().execute(async (transaction) => {
+  await processSequentially(overdueOrders, ({ id, membershipId, status }) =>
+    database.transaction().execute(async (transaction) => {
       const order = await lockGroceryOrder(transaction, { membershipId }, id);
       if (order.status === status) {
         await endOverdueOrder(transaction, dependencies, order);
       }
-    });
-  }
+    }),
+  );
 }

@@ -4,6 +4,7 @@ import { sendNotifications } from '../../../core/notifications/send-notification
 import type { Dependencies } from '../../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../../infrastructure/clock.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { processSequentially } from '../../../infrastructure/jobs/process-sequentially.ts';
 import { changeListingStatus } from '../listings/listing-status.ts';
 import { createListingNotification } from '../notifications.ts';
 import {
@@ -67,14 +68,14 @@ export async function endOverdueRequests(dependencies: Dependencies): Promise<vo
       ]),
     )
     .execute();
-  for (const overdueRequest of overdueRequests) {
-    await database.transaction().execute(async (transaction) => {
+  await processSequentially(overdueRequests, (overdueRequest) =>
+    database.transaction().execute(async (transaction) => {
       const lockedRequest = await lockRequest(transaction, overdueRequest);
       if (lockedRequest.request.status === overdueRequest.status) {
         const endRequest =
           overdueRequest.status === 'pending' ? expireRequest : closeUnreturnedLoan;
         await endRequest(transaction, dependencies, lockedRequest);
       }
-    });
-  }
+    }),
+  );
 }

@@ -3,7 +3,8 @@ import {
   decideSaleDisputeEndpoint,
   refundSaleEndpoint,
 } from '@brf/contract/modules/marketplace/sales';
-import { expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
 import {
   runJobs,
   runScheduledJob,
@@ -27,8 +28,9 @@ import { listTestNotifications } from '../../../../test/factories/notifications.
 import { countResults } from '../../../../test/results.ts';
 import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
 import { payOutDueSalesJob } from '../jobs.ts';
+import { endOverdueSales } from './paid-sales.ts';
 
-await setUpTestServer();
+const { dependencies } = await setUpTestServer();
 
 const PAYOUT_TIME = '2027-02-15T08:00:01Z';
 
@@ -62,6 +64,21 @@ test.each([
   await runScheduledJob(payOutDueSalesJob);
 
   expect(await executeTestTransfers(paymentUrl)).toEqual(expected);
+});
+
+test("a sale that fails does not stop another association's payout", async () => {
+  const { database } = dependencies;
+  const failingSale = await createTestPaidSale();
+  const { paymentUrl } = await createTestPaidSale();
+  await sql`alter table sales add constraint failure check (id <> ${sql.lit(failingSale.saleId)}) not valid`.execute(
+    database,
+  );
+  onTestFinished(() => database.schema.alterTable('sales').dropConstraint('failure').execute());
+  await setServerTime(PAYOUT_TIME);
+
+  await expect(endOverdueSales(dependencies)).rejects.toThrow('violates check constraint');
+
+  expect(await executeTestTransfers(paymentUrl)).toEqual(['charge', 'payout']);
 });
 
 test('concurrent confirmations and the automatic payout give exactly one payout', async () => {

@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../../dependencies.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
+import { processSequentially } from '../../../infrastructure/jobs/process-sequentially.ts';
 import { getOwnSale } from './read-sales.ts';
 import { getSaleForUpdate, payOutSeller, refundBuyer } from './sale-status.ts';
 
@@ -39,13 +40,13 @@ export async function endOverdueSales(dependencies: Dependencies): Promise<void>
       ]),
     )
     .execute();
-  for (const { invoiceId, status } of dueSales) {
-    await database.transaction().execute(async (transaction) => {
+  await processSequentially(dueSales, ({ invoiceId, status }) =>
+    database.transaction().execute(async (transaction) => {
       const sale = await getSaleForUpdate(transaction, invoiceId);
       if (sale.status === status) {
         const endSale = status === 'paid' ? payOutSeller : refundBuyer;
         await endSale(transaction, dependencies, sale);
       }
-    });
-  }
+    }),
+  );
 }

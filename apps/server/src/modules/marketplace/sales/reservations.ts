@@ -3,6 +3,7 @@ import { sendNotifications } from '../../../core/notifications/send-notification
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
+import { processSequentially } from '../../../infrastructure/jobs/process-sequentially.ts';
 import { changeListingStatus } from '../listings/listing-status.ts';
 import { createSaleNotification } from '../notifications.ts';
 import { getOwnSale, type SaleRow } from './read-sales.ts';
@@ -30,14 +31,14 @@ async function releaseUnpaidReservations(
   reservations: { invoiceId: string }[],
   status: ReleasedStatus,
 ): Promise<void> {
-  for (const { invoiceId } of reservations) {
-    await dependencies.database.transaction().execute(async (transaction) => {
+  await processSequentially(reservations, ({ invoiceId }) =>
+    dependencies.database.transaction().execute(async (transaction) => {
       const sale = await getSaleForUpdate(transaction, invoiceId);
       if (sale.status === 'reserved') {
         await releaseReservation(transaction, dependencies, sale, status);
       }
-    });
-  }
+    }),
+  );
 }
 
 /** Covers every listing unless `listingId` is given. */

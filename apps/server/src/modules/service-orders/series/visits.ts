@@ -5,6 +5,7 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { getInstant, getLocalDate } from '../../../infrastructure/calendar.ts';
 import type { Clock } from '../../../infrastructure/clock.ts';
 import type { Transaction } from '../../../infrastructure/database/database.ts';
+import { processSequentially } from '../../../infrastructure/jobs/process-sequentially.ts';
 import { getRequiredPrice, repriceOrder } from '../billing/pricing.ts';
 import { notifyResident } from '../notifications.ts';
 import { lockServiceOrder, publishServiceOrderChange, type ServiceOrderRow } from '../orders.ts';
@@ -137,10 +138,10 @@ export async function orderAllDueVisits(dependencies: Dependencies): Promise<voi
     .select(['id', 'supplierId'])
     .where('nextVisitDate', '<=', getPlanningHorizon(clock))
     .execute();
-  for (const { id, supplierId } of firstOrders) {
-    await database.transaction().execute(async (transaction) => {
+  await processSequentially(firstOrders, ({ id, supplierId }) =>
+    database.transaction().execute(async (transaction) => {
       const firstOrder = await lockServiceOrder(transaction, { supplierId }, id);
       await orderDueVisits(transaction, dependencies, firstOrder);
-    });
-  }
+    }),
+  );
 }
