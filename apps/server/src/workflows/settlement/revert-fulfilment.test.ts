@@ -1,6 +1,6 @@
 import { confirmSaleDeliveryEndpoint } from '@brf/contract/modules/marketplace/sales';
 import { expect, test } from 'vitest';
-import { runJobs } from '../../../test/clients/control-client.ts';
+import { listMails, runJobs } from '../../../test/clients/control-client.ts';
 import {
   completeTestPayment,
   getTestInvoice,
@@ -9,6 +9,7 @@ import {
   sendTestChargeEvent,
 } from '../../../test/factories/billing.ts';
 import { createTestPaidSale, getTestSale } from '../../../test/factories/marketplace.ts';
+import { scheduleTestMoveOut } from '../../../test/factories/move-out.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import {
   createServiceCustomer,
@@ -67,6 +68,19 @@ test('the seller is notified of a chargeback after the sale is completed', async
 
   expect(await listTestNotifications(owner)).toContainEqual(
     expect.objectContaining({ title: 'A buyer has got money back' }),
+  );
+});
+
+test('a seller who has moved out is notified of a chargeback by e-mail', async () => {
+  const { owner, neighbour, saleId, paymentUrl } = await createTestPaidSale();
+  await neighbour.apiClient.callEndpoint(confirmSaleDeliveryEndpoint, { saleId });
+  await scheduleTestMoveOut(owner);
+
+  await sendTestChargeEvent(paymentUrl, 'disputeLost');
+  await runJobs();
+
+  expect(await listMails(owner.email)).toContainEqual(
+    expect.objectContaining({ subject: expect.stringContaining('A buyer has got money back') }),
   );
 });
 

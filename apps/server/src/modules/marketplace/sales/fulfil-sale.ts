@@ -54,7 +54,7 @@ export async function revertSale(
   await sendNotifications(transaction, dependencies, [
     {
       associationId: sale.associationId,
-      recipients: { membershipIds: [sale.sellerMembershipId] },
+      recipients: { partyMembershipIds: [sale.sellerMembershipId] },
       category: 'payments',
       path: saleLink.buildPath({ saleId: sale.id }),
       getText(language) {
