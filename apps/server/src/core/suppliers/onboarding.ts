@@ -30,10 +30,7 @@ export async function sendOnboardingMail(
   dependencies: Dependencies,
   supplierId: string,
 ): Promise<void> {
-  const { name, email, payeeId, isOnboarded } = await getSupplier(
-    dependencies.database,
-    supplierId,
-  );
+  const { name, payeeId, isOnboarded } = await getSupplier(dependencies.database, supplierId);
   const association = await dependencies.database
     .selectFrom('associationSuppliers')
     .innerJoin('associations', 'associations.id', 'associationSuppliers.associationId')
@@ -48,6 +45,8 @@ export async function sendOnboardingMail(
     kind: 'onboarding',
     targetId: payeeId,
   });
+  // The address is read after the link is stored, so that a concurrent change of address deletes the link.
+  const { email } = await getSupplier(dependencies.database, supplierId);
   const texts = suppliersTranslations[SUPPLIER_MAIL_LANGUAGE].onboarding;
   await dependencies.mailer.sendMail({
     to: email,

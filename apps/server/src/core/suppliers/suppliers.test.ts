@@ -6,6 +6,7 @@ import {
 } from '@brf/contract/core/suppliers';
 import { listContactsEndpoint } from '@brf/contract/modules/contacts';
 import { listServiceSuppliersEndpoint } from '@brf/contract/modules/service-orders';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { listMails, runJobs } from '../../../test/clients/control-client.ts';
 import { runCli, writeTemporaryFile } from '../../../test/clients/run-cli.ts';
@@ -25,8 +26,10 @@ import {
   getSupplierPageUrl,
   requestSupplierPage,
 } from '../../../test/factories/suppliers.ts';
+import { callDuringTransaction } from '../../../test/scenarios/call-during-transaction.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { getOperatorActor } from '../associations/operator.ts';
+import { sendOnboardingMail } from './onboarding.ts';
 import { shareSupplier } from './suppliers.ts';
 import { webhookUrlSchema } from './webhooks.ts';
 
@@ -86,6 +89,24 @@ test('a new e-mail address revokes the onboarding link of the old one', async ()
   });
 
   expect(await requestSupplierPage(oldUrl)).toMatchObject({ status: 404 });
+});
+
+test('an onboarding link that is stored after a change of address goes to the new one', async () => {
+  const { admin } = await createTestAssociation();
+  const { id } = await admin.apiClient.callEndpoint(createSupplierEndpoint, createSupplierInput());
+  await runJobs();
+  const email = createTestEmail();
+
+  await callDuringTransaction(
+    dependencies.database,
+    async (transaction) => {
+      await sql`lock table page_links`.execute(transaction);
+      await transaction.updateTable('suppliers').set({ email }).where('id', '=', id).execute();
+    },
+    () => sendOnboardingMail(dependencies, id),
+  );
+
+  expect(await listMails(email)).toMatchObject([{ text: expect.stringContaining('/onboarding/') }]);
 });
 
 test('an association links at most one store', async () => {

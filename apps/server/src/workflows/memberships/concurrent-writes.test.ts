@@ -1,11 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { updateNameEndpoint } from '@brf/contract/core/accounts';
+import { getSessionEndpoint, updateNameEndpoint } from '@brf/contract/core/accounts';
+import { changeRoleEndpoint } from '@brf/contract/core/associations';
 import { describe, expect, test } from 'vitest';
 import { createResidentAndResource, createTestBooking } from '../../../test/factories/bookings.ts';
-import { createTestResident, type TestResident } from '../../../test/factories/members.ts';
+import {
+  createTestAssociation,
+  createTestOfficer,
+  createTestResident,
+  type TestResident,
+} from '../../../test/factories/members.ts';
 import { scheduleTestMoveOut } from '../../../test/factories/move-out.ts';
 import { deleteTestAccount } from '../../../test/factories/personal-data.ts';
+import { callDuringTransaction } from '../../../test/scenarios/call-during-transaction.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
+import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 
 const { dependencies } = await setUpTestServer();
 
@@ -58,3 +66,21 @@ test.each(DELAYS_MS)(
     ).toEqual([]);
   },
 );
+
+test("removing an external officer waits for the members' transactions", async () => {
+  const association = await createTestAssociation();
+  const { membershipId, apiClient } = await createTestOfficer(association, 'board_member');
+
+  await callDuringTransaction(
+    dependencies.database,
+    (transaction) => blockMemberWrites(transaction, association.id),
+    () =>
+      association.admin.apiClient.callEndpoint(changeRoleEndpoint, {
+        membershipId,
+        role: 'resident',
+        endsOn: null,
+      }),
+  );
+
+  expect(await apiClient.callEndpoint(getSessionEndpoint, {})).toMatchObject({ memberships: [] });
+});

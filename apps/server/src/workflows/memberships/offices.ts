@@ -3,6 +3,7 @@ import type { appointOfficerEndpoint, changeRoleEndpoint } from '@brf/contract/c
 import { ApiError } from '@brf/contract/errors';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
 import { sql } from 'kysely';
+import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
 import {
   assignOffice,
   deleteOffice,
@@ -52,7 +53,7 @@ async function publishOfficeChange(
   await publishDisconnect(transaction, { userId });
 }
 
-/** Also ends the membership of a holder who was appointed from outside. */
+/** Also ends the membership of a holder who was appointed from outside. The caller has blocked member writes. */
 async function endOffice(
   transaction: Transaction,
   dependencies: Dependencies,
@@ -83,6 +84,7 @@ export async function changeRole(
   const { associationId, today } = actor;
   assertFutureEnd(endsOn, today);
   await database.transaction().execute(async (transaction) => {
+    await blockMemberWrites(transaction, associationId);
     await lockOffices(transaction, associationId);
     const member = await transaction
       .selectFrom('memberships')
@@ -168,6 +170,7 @@ export async function endExpiredOffices(dependencies: Dependencies): Promise<voi
 
   await processSequentially(await expiredOffices.execute(), ({ associationId }) =>
     database.transaction().execute(async (transaction) => {
+      await blockMemberWrites(transaction, associationId);
       await lockOffices(transaction, associationId);
       // An admin may have extended an office since the first read.
       const { rows: holders } = await transaction.executeQuery(
