@@ -7,7 +7,9 @@ import {
   type SpaceFields,
 } from '@brf/contract/modules/spaces';
 import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
-import type { TestAssociation, TestResident } from './members.ts';
+import { setServerTime } from '../clients/control-client.ts';
+import { createTestFeePayer, issueTestNotice, setTestFee } from './fees.ts';
+import { setTestModuleEnabled, type TestAssociation, type TestResident } from './members.ts';
 
 type ApartmentOwner = Pick<TestResident, 'association' | 'apartment'>;
 
@@ -62,4 +64,18 @@ export async function createTestOffer(resident: TestResident) {
   await joinTestQueue(resident);
   const { offers } = await getTestSpaces(resident);
   return { spaceId, offerId: offers[0].id, isAccepted: true };
+}
+
+export async function createTestSpaceResident() {
+  const resident = await createTestFeePayer();
+  await setTestModuleEnabled(resident.association.admin, 'spaces', true);
+  await setTestFee(resident);
+  return resident;
+}
+
+/** Returns the lines after the fee on the notice that is issued on the 1st of `month`. */
+export async function billTestMonth(resident: TestResident, month: string) {
+  await setServerTime(`${month}-01T08:00:00Z`);
+  const { lines } = await issueTestNotice(resident);
+  return lines.slice(1).map(({ description, amountOre }) => [description, amountOre]);
 }

@@ -53,7 +53,7 @@ async function readInspectorList(url: string) {
   );
 }
 
-test('a round of 28 apartments ends with the right list', { timeout: 120_000 }, async () => {
+test('a round of 28 apartments ends with the expected list', { timeout: 120_000 }, async () => {
   const association = await createTestAssociation({ modules: ['inspections', 'locks'] });
   // Seven floors with four apartments each, in walking order.
   const numbers = [16, 15, 14, 13, 12, 11, 10].flatMap((floor) =>

@@ -83,7 +83,7 @@ test('a new code does not reset the failure count', async () => {
   await expect(submitCode(credentials)).rejects.toMatchObject({ code: 'SIGN_IN_CODE_INVALID' });
 });
 
-test("a stranger's wrong guesses do not keep the owner from signing in", async () => {
+test("an attacker's failed attempts do not block the owner's sign-in", async () => {
   const { email } = await requestCode();
   await submitWrongCodes(email, 30);
   const credentials = await requestCode(email);

@@ -223,14 +223,15 @@ test.each([
   ).rejects.toMatchObject({ code });
 });
 
-test('a code lasts 10 minutes', async () => {
+test.each([
+  { time: '2027-02-01T08:09:59Z', expectedStatus: 200 },
+  { time: '2027-02-01T08:10:01Z', expectedStatus: 404 },
+])('a code lasts 10 minutes: $time gives $expectedStatus', async ({ time, expectedStatus }) => {
   const { code } = await createRegisterDownload();
 
-  await setServerTime('2027-02-01T08:09:59Z');
-  expect((await submitCode(code)).status).toBe(200);
+  await setServerTime(time);
 
-  await setServerTime('2027-02-01T08:10:01Z');
-  expect(await getDownloadStatus(code)).toBe(404);
+  expect(await getDownloadStatus(code)).toBe(expectedStatus);
 });
 
 test.each<[string, (officer: TestResident, transferId: string) => Promise<unknown>]>([

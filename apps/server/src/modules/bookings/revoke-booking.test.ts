@@ -161,7 +161,7 @@ test("a partial refund in the provider's dashboard keeps the booking", async () 
   expect(await getBooking()).toMatchObject({ status: 'confirmed' });
 });
 
-test('a cancellation for a household without the app queues a letter and returns whom to phone', async () => {
+test('a cancellation for a household without the app queues a letter and returns its contacts', async () => {
   const {
     resident: { association },
     resource,

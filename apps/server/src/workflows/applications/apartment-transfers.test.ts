@@ -116,33 +116,60 @@ async function startMonth(month: string, seller: TestResident, reading: string) 
 const listAmounts = async (payer: TestResident) =>
   (await listTestInvoices(payer)).map(({ lines }) => lines.map(({ amountOre }) => amountOre));
 
-test('a sale with two buyers, a pledge, a space, electricity and credit bills both households correctly', async () => {
-  const seller = await createSeller();
-  const waitingNeighbour = await createTestResident(seller.association);
-  await joinTestQueue(waitingNeighbour);
-  await createTestPledge(seller);
-  await startMonth('2027-02', seller, 'el;2027-01;100');
-  await recordTestHouseholdPayment(seller, 420_000 + 65_000 + 21_000 + 30_000);
+describe('a sale with two buyers, a pledge, a space, electricity and credit', () => {
+  async function completeSale() {
+    const seller = await createSeller();
+    const waitingNeighbour = await createTestResident(seller.association);
+    await joinTestQueue(waitingNeighbour);
+    await createTestPledge(seller);
+    await startMonth('2027-02', seller, 'el;2027-01;100');
+    await recordTestHouseholdPayment(seller, 420_000 + 65_000 + 21_000 + 30_000);
 
-  const transfer = await approveTransfer(seller);
-  const buyer = await joinAsBuyer(seller, transfer);
-  await startMonth('2027-03', seller, 'el;2027-02;150');
-  await startMonth('2027-04', seller, 'el;2027-03;120');
-  await runScheduledJob(advanceOffersJob);
+    const transfer = await approveTransfer(seller);
+    const buyer = await joinAsBuyer(seller, transfer);
+    await startMonth('2027-03', seller, 'el;2027-02;150');
+    await startMonth('2027-04', seller, 'el;2027-03;120');
+    await runScheduledJob(advanceOffersJob);
+    return { seller, buyer, waitingNeighbour, transfer };
+  }
 
-  expect(await listAmounts(buyer)).toEqual([[420_000, 149_000], [420_000]]);
-  expect(await listAmounts(seller)).toEqual([[31_500, 25_200]]);
-  expect(await getTestAccount(seller)).toMatchObject({ balanceOre: 31_500 + 25_200 - 30_000 });
-  expect(await listOwners(seller)).toEqual([
-    ['Ali Aziz', 50, '2027-04-01', null],
-    ['Maja Lind', 50, '2027-04-01', null],
-    ['Alva Sjöberg', 100, '2020-01-01', '2027-04-01'],
-  ]);
-  expect(await getTransfer(seller, transfer)).toMatchObject({
-    fee: { isBilled: true },
-    sellerPledges: [{ lender: 'Sparbanken Syd' }],
+  test('bills the buyers the monthly fee, and the transfer fee once', async () => {
+    const { buyer } = await completeSale();
+
+    expect(await listAmounts(buyer)).toEqual([[420_000, 149_000], [420_000]]);
   });
-  expect((await getTestSpaces(waitingNeighbour)).offers).toMatchObject([{ spaceNumber: '14' }]);
+
+  test("bills the seller the remaining electricity, less the seller's credit", async () => {
+    const { seller } = await completeSale();
+
+    expect(await listAmounts(seller)).toEqual([[31_500, 25_200]]);
+    expect(await getTestAccount(seller)).toMatchObject({ balanceOre: 31_500 + 25_200 - 30_000 });
+  });
+
+  test('changes the owners on the takeover date', async () => {
+    const { seller } = await completeSale();
+
+    expect(await listOwners(seller)).toEqual([
+      ['Ali Aziz', 50, '2027-04-01', null],
+      ['Maja Lind', 50, '2027-04-01', null],
+      ['Alva Sjöberg', 100, '2020-01-01', '2027-04-01'],
+    ]);
+  });
+
+  test("has the billed fee and the seller's pledge in its checklist", async () => {
+    const { seller, transfer } = await completeSale();
+
+    expect(await getTransfer(seller, transfer)).toMatchObject({
+      fee: { isBilled: true },
+      sellerPledges: [{ lender: 'Sparbanken Syd' }],
+    });
+  });
+
+  test('offers the space to the queue', async () => {
+    const { waitingNeighbour } = await completeSale();
+
+    expect((await getTestSpaces(waitingNeighbour)).offers).toMatchObject([{ spaceNumber: '14' }]);
+  });
 });
 
 test("a takeover in an invoiced month credits the seller's fee and parking", async () => {

@@ -197,15 +197,22 @@ describe('a deletion', () => {
     await expect(deleteByCommand(resident.association)).rejects.toThrow('1 pending payments');
   });
 
-  test('leaves a member signed in, and another association whole', async () => {
+  test('leaves a member signed in', async () => {
     const resident = await createTestResident();
-    const other = await createTestFeeInvoice();
 
     await deleteByCommand(resident.association);
 
     expect(await resident.apiClient.callEndpoint(getSessionEndpoint, {})).toMatchObject({
       memberships: [],
     });
+  });
+
+  test("keeps another association's records", async () => {
+    const { association } = await createTestResident();
+    const other = await createTestFeeInvoice();
+
+    await deleteByCommand(association);
+
     expect(await listTestInvoices(other.resident)).toHaveLength(1);
   });
 

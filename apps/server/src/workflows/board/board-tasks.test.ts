@@ -147,17 +147,23 @@ test('a dispute waits for every moderator who is not a party to it', async () =>
   expect(await listWaitingTasks(owner)).toEqual([]);
 });
 
-test('a household whose last member has left waits until its move-out is registered', async () => {
+test('a household whose last member has left is a waiting task', async () => {
   const resident = await createTestResident();
-  const { admin } = resident.association;
+
   await resident.apiClient.callEndpoint(leaveHouseholdEndpoint, {});
-  expect(await listWaitingTasks(admin)).toMatchObject([
+
+  expect(await listWaitingTasks(resident.association.admin)).toMatchObject([
     { kind: 'household', path: `admin/apartments/${resident.apartment.id}` },
   ]);
+});
+
+test('the task of an abandoned household ends when its move-out is registered', async () => {
+  const resident = await createTestResident();
+  await resident.apiClient.callEndpoint(leaveHouseholdEndpoint, {});
 
   await scheduleTestMoveOut(resident, '2027-03-01');
 
-  expect(await listWaitingTasks(admin)).toEqual([]);
+  expect(await listWaitingTasks(resident.association.admin)).toEqual([]);
 });
 
 test('the task of an abandoned household ends after 30 days', async () => {
@@ -197,7 +203,7 @@ test('lists takeovers and the ends of sublets and offices by date', async () => 
   ]);
 });
 
-test('asks a new association with every module only for a bankgiro number', async () => {
+test('the only task of a new association with every module is the bankgiro number', async () => {
   const { admin } = await createTestAssociation({ modules: moduleNameSchema.options });
 
   const { waitingTasks } = await listTasks(admin);

@@ -120,15 +120,18 @@ test('an officer with two homes gets one e-mail', async () => {
   expect(await listSummaries(officer)).toHaveLength(1);
 });
 
-test('a repeated job sends one e-mail per week', async () => {
-  const { admin } = await createAssociationWithFault();
-  await sendSummaries();
+test.each([
+  { time: '2027-02-07T08:00:00Z', mailCount: 1 },
+  { time: '2027-02-08T06:00:00Z', mailCount: 2 },
+])(
+  'sends one e-mail per week: a second job at $time gives $mailCount',
+  async ({ time, mailCount }) => {
+    const { admin } = await createAssociationWithFault();
+    await sendSummaries();
+    await setServerTime(time);
 
-  await setServerTime('2027-02-07T08:00:00Z');
-  await sendSummaries();
-  expect(await listSummaries(admin)).toHaveLength(1);
+    await sendSummaries();
 
-  await setServerTime('2027-02-08T06:00:00Z');
-  await sendSummaries();
-  expect(await listSummaries(admin)).toHaveLength(2);
-});
+    expect(await listSummaries(admin)).toHaveLength(mailCount);
+  },
+);

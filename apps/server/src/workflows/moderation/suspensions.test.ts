@@ -68,7 +68,7 @@ test('a suspended member can report a fault', async () => {
   await expect(createTestFault(author)).resolves.toMatchObject({ status: 'new' });
 });
 
-test('a member can post again after the suspension is lifted', async () => {
+test('a member can post again after the suspension is removed', async () => {
   const { author } = await createSuspendedAuthor();
 
   await setTestSuspended(author, false);
@@ -114,7 +114,7 @@ test('an admin lists the suspended members', async () => {
   expect(items).toMatchObject([{ name: 'Nils Berg', isSuspended: true }]);
 });
 
-test('an admin cannot lift their own suspension', async () => {
+test('an admin cannot remove their own suspension', async () => {
   const admin = await createTestResidentAdmin(await createTestAssociation());
   await setTestSuspended(admin);
 

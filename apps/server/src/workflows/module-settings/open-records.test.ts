@@ -43,7 +43,7 @@ test('disabling Services cancels an order and ends its series', async () => {
   });
 });
 
-test('work whose date has come blocks the change', async () => {
+test('accepted work blocks the change from its date', async () => {
   const customer = await createServiceCustomer();
   await createTestServiceOrder(customer, { preferredDate: '2027-02-01' });
 

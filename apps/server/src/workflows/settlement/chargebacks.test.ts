@@ -96,7 +96,7 @@ test('a reopened fee can be paid through the bank with the same OCR reference', 
   expect(await getInvoice()).toMatchObject({ status: 'paid', paidOre: 420_000 });
 });
 
-test('a second chargeback leaves a voided invoice void, and takes back its credit', async () => {
+test('a second chargeback leaves a voided invoice void, and reverses its credit', async () => {
   const { admin, invoiceId, url, getInvoice } = await createChargedBackFee(20_000);
   await voidTestInvoice(admin, invoiceId);
 

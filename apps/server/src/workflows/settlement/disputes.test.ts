@@ -139,7 +139,7 @@ describe('a lost dispute that is later won', () => {
     expect(await getInvoice()).toMatchObject({ status: 'paid' });
   });
 
-  test('restores the revenue of a booking that has taken place', async () => {
+  test('restores the revenue of a booking that has ended', async () => {
     const { association, url } = await createPaidBooking();
     await setServerTime('2027-02-03T08:00:00Z');
 

@@ -10,7 +10,7 @@ import {
   cancelPayeeChangeEndpoint,
   listPayeeChangesEndpoint,
 } from '@brf/contract/core/payee-changes';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   listMails,
   runJobs,
@@ -165,22 +165,41 @@ test('a cancelled change cannot be approved', async () => {
   });
 });
 
-test('a payout account beside a bankgiro number can be created only by its requester, after the wait', async () => {
-  const { association, admin } = await createBoard();
-  const treasurer = await createTestOfficer(association, 'treasurer');
-  const startOnboarding = ({ apiClient }: TestUser) =>
-    apiClient.callEndpoint(startAssociationOnboardingEndpoint, {});
-  await admin.apiClient.callEndpoint(replacePayoutAccountEndpoint, {});
-  await expect(startOnboarding(admin)).rejects.toMatchObject({
-    code: 'PAYOUT_ACCOUNT_NOT_APPROVED',
+describe('a payout account beside a bankgiro number', () => {
+  const NOT_APPROVED = { code: 'PAYOUT_ACCOUNT_NOT_APPROVED' };
+
+  async function requestPayoutAccount() {
+    const board = await createBoard();
+    await board.admin.apiClient.callEndpoint(replacePayoutAccountEndpoint, {});
+    return board;
+  }
+
+  function startOnboarding({ apiClient }: TestUser) {
+    return apiClient.callEndpoint(startAssociationOnboardingEndpoint, {});
+  }
+
+  test('cannot be created during the waiting period', async () => {
+    const { admin } = await requestPayoutAccount();
+
+    await expect(startOnboarding(admin)).rejects.toMatchObject(NOT_APPROVED);
   });
 
-  await runJobAt('2027-02-13T08:00:00Z');
+  test('can be created by its requester after the waiting period', async () => {
+    const { admin } = await requestPayoutAccount();
 
-  await expect(startOnboarding(treasurer)).rejects.toMatchObject({
-    code: 'PAYOUT_ACCOUNT_NOT_APPROVED',
+    await runJobAt('2027-02-13T08:00:00Z');
+
+    await expect(startOnboarding(admin)).resolves.toHaveProperty('onboardingUrl');
   });
-  await expect(startOnboarding(admin)).resolves.toHaveProperty('onboardingUrl');
+
+  test('cannot be created by another officer', async () => {
+    const { association } = await requestPayoutAccount();
+    const treasurer = await createTestOfficer(association, 'treasurer');
+
+    await runJobAt('2027-02-13T08:00:00Z');
+
+    await expect(startOnboarding(treasurer)).rejects.toMatchObject(NOT_APPROVED);
+  });
 });
 
 test('a role change notifies the whole board', async () => {

@@ -94,7 +94,7 @@ test('a refused payment detects a restriction whose event was lost', async () =>
   expect(await getInvoice()).toMatchObject({ isPayableInApp: false });
 });
 
-test('a lifted restriction allows payments again', async () => {
+test('a removed restriction allows payments again', async () => {
   const { payeeId, getInvoice } = await createRestrictedFee();
 
   await sendTestAccountEvent(payeeId, 'activated');

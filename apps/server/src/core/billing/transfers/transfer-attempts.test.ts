@@ -29,7 +29,7 @@ test('a direct charge has no payout', async () => {
   expect(await listLedgerAmounts('payout')).toEqual([]);
 });
 
-test('a refused refund succeeds at the first retry after the cause is gone', async () => {
+test('a refused refund succeeds at the first retry after the cause is resolved', async () => {
   const { invoiceId, url, getInvoice } = await createTestPaidFee();
   await sendTestChargeEvent(url, 'disputeOpened');
   await callBilling(server, refundInvoice, invoiceId, 20_000);

@@ -65,13 +65,13 @@ test("correcting an owner's address revokes the invite that went to the wrong on
   });
 });
 
-test('a newcomer whom the board invited has no access before approval', async () => {
+test('a new member whom the board invited has no access before approval', async () => {
   const { newcomer } = await createTestJoinRequest(await createTestResident());
 
   expect(await getHouseholdId(newcomer)).toBeUndefined();
 });
 
-test.each([true, false])('a newcomer joins only if isApproved, here %s', async (isApproved) => {
+test.each([true, false])('a new member joins only if isApproved, here %s', async (isApproved) => {
   const resident = await createTestResident();
   const { newcomer, requestId } = await createTestJoinRequest(resident);
 

@@ -60,7 +60,7 @@ test("neither household gets access to the other's report", async () => {
   await expect(getTestFault(neighbour, duplicate)).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });
 
-test('the kept fault lists the duplicate for staff, and takes over its urgency', async () => {
+test("the target fault has the duplicate's id and urgency", async () => {
   const { association, duplicate, targetFault } = await createMergedFaults('common');
 
   expect(await getTestFault(association.admin, targetFault)).toMatchObject({

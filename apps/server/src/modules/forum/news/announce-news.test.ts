@@ -57,7 +57,7 @@ test('a repeated correction request sends nothing', async () => {
   expect(await listMails(email)).toMatchObject([{ subject: 'Brf Test: Rättelse från styrelsen' }]);
 });
 
-test('a household that has got its letter needs another after a correction', async () => {
+test('a correction queues a new letter after the first was delivered', async () => {
   const { association } = await createTestHousehold(await createTestAssociation(), []);
   const news = await createTestNews(association, { isImportant });
   await association.admin.apiClient.callEndpoint(

@@ -50,7 +50,7 @@ test('a missing item is refunded once, however often it is reported', async () =
   expect(await listTransfers()).toEqual([MILK_REFUND]);
 });
 
-test('the store has the money already, so completion sends no payout', async () => {
+test('completing an order with a direct charge sends no payout', async () => {
   const { postStatus, listTransfers } = await createPlacedOrder();
   await postStatus('packed', ONE_MILK);
   await postStatus('out');

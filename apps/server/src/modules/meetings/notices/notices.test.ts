@@ -194,7 +194,7 @@ test('sends the notice once for concurrent requests', async () => {
   expect(await listTestLetters(association)).toHaveLength(1);
 });
 
-test('freezes the agenda', async () => {
+test('makes the agenda read-only', async () => {
   const { association } = await createTestMeetingOwner();
   const item = await getTestFirstItem(association, await createTestNotifiedMeeting(association));
 
