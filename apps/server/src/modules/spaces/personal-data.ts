@@ -1,5 +1,4 @@
 import type { PersonalDataRules } from '../../core/features/personal-data-rules.ts';
-import { selectExportedRows } from '../../workflows/association-data/exported-tables.ts';
 
 export const spacesPersonalDataRules: PersonalDataRules = {
   selectExportedRows: (database, user) => ({

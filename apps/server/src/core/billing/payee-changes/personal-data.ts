@@ -1,4 +1,3 @@
-import { selectExportedRows } from '../../../workflows/association-data/exported-tables.ts';
 import type { PersonalDataRules } from '../../features/personal-data-rules.ts';
 
 export const payeeChangesPersonalDataRules: PersonalDataRules = {
