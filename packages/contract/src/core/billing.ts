@@ -10,6 +10,7 @@ import { amountOreSchema, MIN_PRICE_ORE } from '../values/money.ts';
 export const invoiceLink = defineLink('payments/:invoiceId');
 export const associationInvoiceLink = defineLink('admin/invoices/:invoiceId');
 export const paymentSettingsLink = defineLink('admin/payment-settings');
+export const billingSettingsLink = defineLink('admin/billing-settings');
 export const accountingLink = defineLink('admin/accounting');
 export const failedTransfersLink = defineLink('admin/failed-transfers');
 

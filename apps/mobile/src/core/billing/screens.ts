@@ -1,4 +1,4 @@
-import { invoiceLink, paymentSettingsLink } from '@brf/contract/core/billing';
+import { billingSettingsLink, invoiceLink, paymentSettingsLink } from '@brf/contract/core/billing';
 import { statementLink } from '@brf/contract/core/ledger';
 import type { ScreenDefinitions } from '../../navigation/screen-definition.ts';
 import { BillingSettingsScreen } from './billing-settings-screen.tsx';
@@ -43,7 +43,7 @@ export const billingScreens: ScreenDefinitions<BillingParamList> = {
   BillingSettings: {
     component: BillingSettingsScreen,
     titleKey: 'billing.rules.title',
-    path: 'admin/billing-settings',
+    path: billingSettingsLink.pattern,
     access: 'manage_finance',
   },
 };

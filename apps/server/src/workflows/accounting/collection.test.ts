@@ -7,9 +7,10 @@ import {
   setRemindersPausedEndpoint,
 } from '@brf/contract/workflows/accounting/collection';
 import { listBoardTasksEndpoint } from '@brf/contract/workflows/board';
-import { expect, test } from 'vitest';
+import { afterEach, describe, expect, test } from 'vitest';
 import { createBankFile } from '../../../dev/fakes/bank-file.ts';
 import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
+import { runCli } from '../../../test/clients/run-cli.ts';
 import { importTestBankFile } from '../../../test/factories/accounting.ts';
 import { getTestInvoice, listTestInvoices } from '../../../test/factories/billing.ts';
 import { createTestHousehold, printTestLetters } from '../../../test/factories/delivery.ts';
@@ -27,7 +28,7 @@ import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { computeInterestOre } from '../../core/billing/collection/late-interest.ts';
 import { sendOverdueRemindersJob } from '../../core/billing/jobs.ts';
 
-await setUpTestServer();
+const { dependencies } = await setUpTestServer();
 
 /** The invoice is due on 28 February. */
 async function runReminders(admin: TestUser, date: string, bankDate = date) {
@@ -131,8 +132,65 @@ test('two reminders give one fee, which joins the interest on the next notice', 
 });
 
 test('interest follows the reference rate of each half-year', () => {
+  const rates = [
+    { startsOn: '2025-01-01', percent: 3 },
+    { startsOn: '2025-07-01', percent: 2 },
+  ];
+  const lateParts = [{ amountOre: 1_000_000, paidOn: '2025-07-10' }];
+
   // 10,000 kr at 11 percent for 10 days, and at 10 percent for 10 days.
-  expect(Math.round(computeInterestOre(1_000_000, '2025-06-20', '2025-07-10'))).toBe(5753);
+  expect(computeInterestOre(rates, { dueDate: '2025-06-20', lateParts })).toBe(5753);
+});
+
+/** The invoice is due on 28 February 2027. */
+async function createLatePaidInvoice(paidOn: string) {
+  const { admin, resident, ocr } = await createTestFeeInvoice();
+  await setTestBillingSettings(admin, { interestFrom: '2027-01-01' });
+  await setServerTime(`${paidOn}T09:00:00Z`);
+  await importTestBankFile(
+    admin,
+    createBankFile([{ bookedOn: paidOn, transactions: [{ amountOre: 420_000, references: ocr }] }]),
+  );
+  return { admin, resident };
+}
+
+async function billInterest(admin: TestUser, resident: TestUser) {
+  await admin.apiClient.callEndpoint(issueFeeInvoicesEndpoint, {});
+  const invoices = await listTestInvoices(resident);
+  return invoices
+    .flatMap(({ lines }) => lines)
+    .filter(({ description }) => description.includes('Dröjsmålsränta'));
+}
+
+describe('a half-year without a reference rate', () => {
+  afterEach(async () => {
+    await dependencies.database
+      .deleteFrom('referenceRates')
+      .where('startsOn', '=', '2027-07-01')
+      .execute();
+  });
+
+  test('defers the interest', async () => {
+    const { admin, resident } = await createLatePaidInvoice('2027-07-10');
+
+    expect(await billInterest(admin, resident)).toEqual([]);
+  });
+
+  test('creates a task for the treasurer', async () => {
+    const { admin } = await createLatePaidInvoice('2027-07-10');
+
+    expect(await listTaskTitles(admin)).toContain('reference rate');
+  });
+
+  test('is billed after set-reference-rate', async () => {
+    const { admin, resident } = await createLatePaidInvoice('2027-07-10');
+
+    await runCli(['set-reference-rate', '--from', '2027-07-01', '--percent', '2.5']);
+
+    // 4,200 kr at 10 percent for 122 days, and at 10.5 percent for 10 days.
+    expect(await billInterest(admin, resident)).toMatchObject([{ amountOre: 15_247 }]);
+    expect(await listTaskTitles(admin)).not.toContain('reference rate');
+  });
 });
 
 test('arrears above one fee for more than two weeks give a letter to the pledge holder', async () => {

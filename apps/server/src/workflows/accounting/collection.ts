@@ -1,4 +1,5 @@
 import type { AuditAction } from '@brf/contract/audit-log';
+import { billingSettingsLink } from '@brf/contract/core/billing';
 import { ApiError } from '@brf/contract/errors';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { addDays } from '@brf/contract/values/dates';
@@ -12,6 +13,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { getLetterSender } from '../../core/associations/letter-sender.ts';
 import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
+import { isAwaitingReferenceRate } from '../../core/billing/collection/late-interest.ts';
 import {
   isAwaitingBankImport,
   isReminderDue,
@@ -200,7 +202,13 @@ export async function listCollectionTasks(
     .where('isNotified', '=', false)
     .orderBy('apartmentNumber')
     .execute();
+  const referenceRateTask = createBoardTask({
+    kind: 'finance',
+    getTitle: (language) => accountingTranslations[language].tasks.referenceRate,
+    path: billingSettingsLink.buildPath({}),
+  });
   return [
+    ...((await isAwaitingReferenceRate(database, context)) ? [referenceRateTask] : []),
     ...(await summariseWaitingRecords(database, heldReminders, {
       kind: 'finance',
       getTitle: (language) => accountingTranslations[language].tasks.bankImport,

@@ -2,7 +2,13 @@ import { writeFile } from 'node:fs/promises';
 import { dateSchema } from '@brf/contract/values/fields';
 import { importBankFileEndpoint } from '@brf/contract/workflows/accounting';
 import type { Command } from 'commander';
+import { z } from 'zod';
 import { getOperatorActor } from '../../core/associations/operator.ts';
+import {
+  getHalfYearStart,
+  listReferenceRates,
+  saveReferenceRate,
+} from '../../core/billing/collection/reference-rates.ts';
 import { cancelPaymentJob } from '../../core/billing/payments.ts';
 import { deliverNotificationsJob } from '../../core/notifications/send-notifications.ts';
 import {
@@ -14,6 +20,15 @@ import {
 import { runCommand } from '../../infrastructure/cli/run-command.ts';
 import { importBankFile } from './bank-files/import-bank-file.ts';
 import { exportSie } from './exports/export-sie.ts';
+
+const halfYearStartSchema = dateSchema.refine(
+  (date) => date === getHalfYearStart(date),
+  'Expected 1 January or 1 July',
+);
+const percentSchema = z
+  .string()
+  .min(1)
+  .pipe(z.coerce.number<string>().min(-5).max(20).multipleOf(0.5));
 
 export function registerAccountingCommands(program: Command): void {
   program
@@ -48,6 +63,20 @@ export function registerAccountingCommands(program: Command): void {
         });
         await writeFile(resolveUserPath(filePath), content);
         return { voucherCount };
+      }),
+    );
+
+  program
+    .command('set-reference-rate')
+    .description("store a half-year's reference rate, from which late interest follows")
+    .addOption(
+      createRequiredOption('--from <date>', 'YYYY-01-01 or YYYY-07-01', halfYearStartSchema),
+    )
+    .addOption(createRequiredOption('--percent <rate>', 'such as 2 or 2.5', percentSchema))
+    .action(({ from, percent }: { from: string; percent: number }) =>
+      runCommand(program, async ({ database }) => {
+        await saveReferenceRate(database, { startsOn: from, percent });
+        return { referenceRates: await listReferenceRates(database) };
       }),
     );
 }

@@ -24,6 +24,8 @@ const en = {
   },
   tasks: {
     bankImport: 'Import the bank file, so that reminders can go out',
+    referenceRate:
+      'Ask the operator to add this half-year’s reference rate, so that interest can be billed',
     restricted: 'Payments in the app are stopped',
     disputes: 'Disputed card payments',
     review: 'Payments to review',
@@ -62,6 +64,7 @@ const sv: typeof en = {
   },
   tasks: {
     bankImport: 'Importera bankfilen, så att påminnelser kan skickas',
+    referenceRate: 'Be driftansvarig lägga in halvårets referensränta, så att ränta kan debiteras',
     restricted: 'Betalningar i appen är stoppade',
     disputes: 'Reklamerade kortbetalningar',
     review: 'Betalningar att granska',

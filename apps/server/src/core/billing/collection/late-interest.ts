@@ -1,82 +1,107 @@
 import { addDays } from '@brf/contract/values/dates';
 import { sql, type NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { Transaction } from '../../../infrastructure/database/database.ts';
+import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
 import type { AssociationDay } from '../../associations/local-date.ts';
 import { getBillingSettings } from '../billing-settings.ts';
 import { syncComputedItems, type ComputedItem } from '../items/billing-items.ts';
 import { billingTranslations } from '../translations.ts';
+import { findReferenceRate, listReferenceRates, type ReferenceRate } from './reference-rates.ts';
 
 const STATUTORY_MARGIN_PERCENT = 8;
-/** The Riksbank's reference rate per half-year. A missing one counts as 0, which undercharges. */
-const REFERENCE_PERCENTAGES: Record<string, number> = {
-  '2025-1': 3,
-  '2025-2': 2,
-  '2026-1': 2,
-  '2026-2': 2,
-  '2027-1': 2,
-};
 const RECOMPUTED_DAY_COUNT = 730;
 
-/** Returns the unrounded interest for the days after `dueDate` up to and including `paidOn`. */
-export function computeInterestOre(amountOre: number, dueDate: string, paidOn: string): number {
-  let percentDays = 0;
-  for (let date = addDays(dueDate, 1); date <= paidOn; date = addDays(date, 1)) {
-    const halfYear = `${date.slice(0, 4)}-${date.slice(5) < '07' ? 1 : 2}`;
-    percentDays += STATUTORY_MARGIN_PERCENT + (REFERENCE_PERCENTAGES[halfYear] ?? 0);
-  }
-  return (amountOre * percentDays) / (100 * 365);
+interface SettledNotice {
+  id: string;
+  householdId: string;
+  invoiceNumber: number;
+  dueDate: string;
+  lateParts: { amountOre: number; paidOn: string }[];
 }
 
-/** Bills interest on each monthly notice once it is paid. The caller has locked the ledger. */
+/** Counts the days after `dueDate` up to and including each `paidOn`. Returns null if `rates` lacks one of them. */
+export function computeInterestOre(
+  rates: ReferenceRate[],
+  { dueDate, lateParts }: Pick<SettledNotice, 'dueDate' | 'lateParts'>,
+): number | null {
+  let yearlyInterestSumOre = 0;
+  for (const { amountOre, paidOn } of lateParts) {
+    for (let date = addDays(dueDate, 1); date <= paidOn; date = addDays(date, 1)) {
+      const rate = findReferenceRate(rates, date);
+      if (rate === undefined) {
+        return null;
+      }
+      yearlyInterestSumOre += (amountOre * (STATUTORY_MARGIN_PERCENT + rate.percent)) / 100;
+    }
+  }
+  return Math.round(yearlyInterestSumOre / 365);
+}
+
+async function listLatePaidNotices(
+  database: Database,
+  { associationId, today }: AssociationDay,
+): Promise<SettledNotice[]> {
+  const { interestFrom } = await getBillingSettings(database, associationId);
+  if (interestFrom === null) {
+    return [];
+  }
+  const notices = await database
+    .selectFrom('invoices')
+    .select((builder) => [
+      'id',
+      'householdId',
+      'invoiceNumber',
+      'dueDate',
+      jsonArrayFrom(
+        builder
+          .selectFrom('paymentAllocations')
+          .innerJoin('payments', 'payments.id', 'paymentAllocations.paymentId')
+          .select(['paymentAllocations.amountOre', sql<string>`payments.paid_on`.as('paidOn')])
+          .whereRef('paymentAllocations.invoiceId', '=', 'invoices.id')
+          .whereRef('payments.paidOn', '>', 'invoices.dueDate'),
+      ).as('lateParts'),
+    ])
+    .where('payeeId', '=', associationId)
+    .where('kind', '=', 'fee')
+    .where('isRecurring', '=', true)
+    .where('status', '<>', 'open')
+    .where('dueDate', '>=', interestFrom)
+    .where('dueDate', '>=', addDays(today, -RECOMPUTED_DAY_COUNT))
+    .$narrowType<{ householdId: NotNull }>()
+    .execute();
+  return notices.filter(({ lateParts }) => lateParts.length > 0);
+}
+
+/** Bills interest on each monthly notice once it is paid and its reference rates are stored. The caller has locked the ledger. */
 export async function syncInterestItems(
   transaction: Transaction,
   context: AssociationDay,
 ): Promise<void> {
-  const { interestFrom } = await getBillingSettings(transaction, context.associationId);
-  const invoices =
-    interestFrom === null
-      ? []
-      : await transaction
-          .selectFrom('invoices')
-          .select((builder) => [
-            'id',
-            'householdId',
-            'invoiceNumber',
-            'dueDate',
-            jsonArrayFrom(
-              builder
-                .selectFrom('paymentAllocations')
-                .innerJoin('payments', 'payments.id', 'paymentAllocations.paymentId')
-                .select([
-                  'paymentAllocations.amountOre',
-                  sql<string>`payments.paid_on`.as('paidOn'),
-                ])
-                .whereRef('paymentAllocations.invoiceId', '=', 'invoices.id')
-                .whereRef('payments.paidOn', '>', 'invoices.dueDate'),
-            ).as('lateParts'),
-          ])
-          .where('payeeId', '=', context.associationId)
-          .where('kind', '=', 'fee')
-          .where('isRecurring', '=', true)
-          .where('status', '<>', 'open')
-          .where('dueDate', '>=', interestFrom)
-          .where('dueDate', '>=', addDays(context.today, -RECOMPUTED_DAY_COUNT))
-          .$narrowType<{ householdId: NotNull }>()
-          .execute();
-  const items = invoices
-    .filter(({ lateParts }) => lateParts.length > 0)
-    .map(({ id, householdId, invoiceNumber, dueDate, lateParts }): ComputedItem => ({
-      householdId,
-      sourceKey: id,
-      account: 'interest',
-      description: billingTranslations.sv.formatInterest(invoiceNumber),
-      amountOre: Math.round(
-        lateParts.reduce(
-          (total, { amountOre, paidOn }) => total + computeInterestOre(amountOre, dueDate, paidOn),
-          0,
-        ),
-      ),
-    }));
+  const rates = await listReferenceRates(transaction);
+  const items: ComputedItem[] = [];
+  for (const notice of await listLatePaidNotices(transaction, context)) {
+    const amountOre = computeInterestOre(rates, notice);
+    if (amountOre !== null) {
+      items.push({
+        householdId: notice.householdId,
+        sourceKey: notice.id,
+        account: 'interest',
+        description: billingTranslations.sv.formatInterest(notice.invoiceNumber),
+        amountOre,
+      });
+    }
+  }
   await syncComputedItems(transaction, context, 'interest', items);
+}
+
+/** True if the association charges interest and the current half-year has no reference rate. */
+export async function isAwaitingReferenceRate(
+  database: Database,
+  { associationId, today }: AssociationDay,
+): Promise<boolean> {
+  const { interestFrom } = await getBillingSettings(database, associationId);
+  return (
+    interestFrom !== null &&
+    findReferenceRate(await listReferenceRates(database), today) === undefined
+  );
 }
