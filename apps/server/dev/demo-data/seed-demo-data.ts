@@ -37,6 +37,13 @@ import { seedSpaces } from './spaces.ts';
 import { seedSublets } from './sublets.ts';
 import { seedSuppliers } from './suppliers.ts';
 
+const DEMO_EMAILS_BY_LABEL = {
+  'Demo admin': DEMO_ADMIN_EMAIL,
+  'Demo auditor': DEMO_AUDITOR_EMAIL,
+  'Demo caretaker': DEMO_CARETAKER_EMAIL,
+  'Demo resident': DEMO_RESIDENT_EMAIL,
+};
+
 export async function seedDemoDataIfEmpty(dependencies: Dependencies, fakes: Fakes): Promise<void> {
   const association = await dependencies.database
     .selectFrom('associations')
@@ -91,6 +98,19 @@ async function issueDemoInvite(dependencies: Dependencies): Promise<string> {
   return `${code} for apartment ${apartment.apartmentNumber}`;
 }
 
+/** Omits an account that was deleted, or that the release which seeded the database did not create. */
+async function describeDemoAccounts({ database }: Dependencies): Promise<Record<string, string>> {
+  const users = await database
+    .selectFrom('users')
+    .select('email')
+    .where('email', 'in', Object.values(DEMO_EMAILS_BY_LABEL))
+    .execute();
+  const storedEmails = users.map(({ email }) => email);
+  return Object.fromEntries(
+    Object.entries(DEMO_EMAILS_BY_LABEL).filter(([, email]) => storedEmails.includes(email)),
+  );
+}
+
 /** Returns labelled accounts and codes to print, or nothing if the database has no demo admin. */
 export async function describeDemoAccess(
   dependencies: Dependencies,
@@ -101,18 +121,14 @@ export async function describeDemoAccess(
     .select('associationId')
     .where('email', '=', DEMO_ADMIN_EMAIL)
     .where('role', '=', 'admin')
-
     .executeTakeFirst();
   if (demoAdmin === undefined) {
     return {};
   }
   return {
     'Demo association': demoAdmin.associationId,
-    'Demo resident': DEMO_RESIDENT_EMAIL,
+    ...(await describeDemoAccounts(dependencies)),
     'Demo door code': await issueDemoDoorCode(dependencies),
-    'Demo admin': DEMO_ADMIN_EMAIL,
-    'Demo auditor': DEMO_AUDITOR_EMAIL,
-    'Demo caretaker': DEMO_CARETAKER_EMAIL,
     'Unused invite': await issueDemoInvite(dependencies),
   };
 }
