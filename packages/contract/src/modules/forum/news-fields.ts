@@ -3,6 +3,8 @@ import { dateSchema, idSchema, timeSchema } from '../../values/fields.ts';
 
 /** The preview takes the ids in its query string. */
 export const MAX_AUDIENCE_ID_COUNT = 100;
+/** How long Home and the wall screens show news that is not pinned and has no period. */
+export const NEWS_LIFETIME_DAYS = 30;
 
 /** `owners` means the owners' households, without subtenants. */
 export const audienceTypeSchema = z.enum(['all', 'entrances', 'apartments', 'owners']);

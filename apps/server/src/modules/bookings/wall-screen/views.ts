@@ -5,6 +5,7 @@ import {
   groupByView,
   shortenHours,
 } from '@brf/contract/modules/bookings/week-table';
+import { NEWS_LIFETIME_DAYS } from '@brf/contract/modules/forum/news-fields';
 import { addDays } from '@brf/contract/values/dates';
 import type { Language } from '@brf/contract/values/fields';
 import type { Dependencies } from '../../../dependencies.ts';
@@ -21,7 +22,6 @@ import { wallScreenTranslations } from './translations.ts';
 import type { WallScreen } from './wall-screens.ts';
 
 const MAX_NEWS_COUNT = 3;
-const NEWS_LIFETIME_MS = 30 * DAY_MS;
 
 const renderWeekTemplate = loadTemplate(new URL('browser/week.eta', import.meta.url));
 const renderStepTemplate = loadTemplate(new URL('browser/step.eta', import.meta.url));
@@ -73,7 +73,7 @@ function listNews({
           builder('isPinned', '=', true).or(
             'createdAt',
             '>',
-            addMilliseconds(now, -NEWS_LIFETIME_MS),
+            addMilliseconds(now, -NEWS_LIFETIME_DAYS * DAY_MS),
           ),
         ),
       ]),

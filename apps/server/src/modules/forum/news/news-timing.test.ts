@@ -65,6 +65,21 @@ test('pinned news leaves Home when its period ends', async () => {
   expect(await listHomeTitles(resident)).toEqual([]);
 });
 
+test.each([
+  { time: '2027-03-02T08:00:00Z', expectedTitles: ['Welcome'] },
+  { time: '2027-03-04T08:00:00Z', expectedTitles: [] },
+])(
+  'at $time, Home lists $expectedTitles of the news from 1 February',
+  async ({ time, expectedTitles }) => {
+    const resident = await createTestResident();
+    await createTestNews(resident.association, { title: 'Welcome' });
+
+    await setServerTime(time);
+
+    expect(await listHomeTitles(resident)).toEqual(expectedTitles);
+  },
+);
+
 test('a period that ends before it starts is refused', async () => {
   const period = { start: TEST_PERIOD.end, end: TEST_PERIOD.start };
 

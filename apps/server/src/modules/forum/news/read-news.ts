@@ -1,5 +1,6 @@
 import { postLink } from '@brf/contract/modules/forum';
 import type { getNewsDetailsEndpoint } from '@brf/contract/modules/forum/news-delivery';
+import { NEWS_LIFETIME_DAYS } from '@brf/contract/modules/forum/news-fields';
 import { hasAccess } from '@brf/contract/protocol/access';
 import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import type { getHomeEndpoint } from '@brf/contract/workflows/home';
@@ -8,6 +9,7 @@ import { getDeliveryReport } from '../../../core/delivery/delivery-report.ts';
 import type { CalendarEntry, CalendarRange } from '../../../core/features/calendar-entries.ts';
 import { householdsTranslations } from '../../../core/households/translations.ts';
 import type { Dependencies } from '../../../dependencies.ts';
+import { addMilliseconds, DAY_MS } from '../../../infrastructure/clock.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
 import type { FileResponse } from '../../../infrastructure/http/router.ts';
@@ -29,7 +31,7 @@ function selectPublishedNews(database: Database, actor: MemberActor): PostsQuery
     .where('isScheduled', '=', false);
 }
 
-/** Returns the latest item, then those that are pinned or have a period. An item leaves when its period ends. */
+/** Returns the latest recent item, then those that are pinned or whose period has not ended. */
 export async function listHomeNews(
   { database, clock }: Dependencies,
   actor: MemberActor,
@@ -44,6 +46,7 @@ export async function listHomeNews(
   const pinnedQuery = undatedQuery.where('isPinned', '=', true);
   const latestQuery = undatedQuery
     .where('isPinned', '=', false)
+    .where('createdAt', '>', addMilliseconds(clock.now(), -NEWS_LIFETIME_DAYS * DAY_MS))
     .orderBy('createdAt', 'desc')
     .limit(sql.lit(1));
   const news = await database
