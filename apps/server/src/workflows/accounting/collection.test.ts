@@ -22,6 +22,7 @@ import {
   setTestFee,
 } from '../../../test/factories/fees.ts';
 import type { TestAssociation, TestUser } from '../../../test/factories/members.ts';
+import { scheduleTestMoveOut } from '../../../test/factories/move-out.ts';
 import { createTestPledge } from '../../../test/factories/registers.ts';
 import { readPdfPages } from '../../../test/read-pdf.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
@@ -206,4 +207,20 @@ test('arrears above one fee for more than two weeks give a letter to the pledge 
   });
   expect(await listTaskTitles(admin)).toContain('Notify the lender');
   expect((await readPdfPages(content))[0]).toMatch(/Sparbanken Syd.*LN-4711.*4\s650,00/s);
+});
+
+test("the buyer's lender gets no letter about the seller's arrears", async () => {
+  const seller = await createTestFeePayer();
+  await createTestFeeExtra(seller);
+  await createTestPledge(seller);
+  const { admin } = await createTestFeeInvoice(seller);
+  await scheduleTestMoveOut(seller, '2027-03-10');
+  await setServerTime('2027-03-15T08:00:00Z');
+  await createTestPledge(seller, { lender: 'Nya Banken', pledgedOn: '2027-03-10' });
+
+  const { content } = await admin.apiClient.downloadFile(downloadPledgeNoticesEndpoint, {
+    householdId: seller.householdId,
+  });
+
+  expect(await readPdfPages(content)).toEqual([expect.stringContaining('Sparbanken Syd')]);
 });

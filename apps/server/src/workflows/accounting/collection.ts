@@ -49,6 +49,8 @@ interface PledgeArrears {
   apartmentNumber: string;
   arrearsOre: number;
   oldestDueDate: string;
+  /** The household's move-out date. */
+  endsOn: string | null;
   isNotified: boolean;
 }
 
@@ -57,7 +59,7 @@ function selectPledgeArrears(
   { associationId, today }: AssociationDay,
 ): SelectQueryBuilder<DB & { arrears: PledgeArrears }, 'arrears', PledgeArrears> {
   const arrears = sql<PledgeArrears>`(
-    select household_id, apartment_id, apartment_number, arrears_ore, oldest_due_date,
+    select household_id, apartment_id, apartment_number, arrears_ore, oldest_due_date, ends_on,
       coalesce(pledge_notified_on > oldest_due_date, false) as is_notified
     from (
       select household_id, sum(amount_ore - credited_ore - paid_ore) as arrears_ore, min(due_date) as oldest_due_date
@@ -160,6 +162,8 @@ export async function downloadPledgeNotices(
   const pledges = await selectPledges(database, associationId)
     .where('apartmentId', '=', arrears.apartmentId)
     .where((builder) => builder('releasedOn', 'is', null).or('releasedOn', '>', today))
+    // The buyer's lender must not receive the seller's arrears.
+    .where('pledgedOn', '<', arrears.endsOn ?? addDays(today, 1))
     .execute();
   const sender = await getLetterSender(database, associationId);
   const texts = accountingTranslations.sv.pledgeNotice;
