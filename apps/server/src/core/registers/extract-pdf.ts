@@ -21,6 +21,10 @@ import { selectPledges, type PledgeRow } from './pledges.ts';
 import { selectOwners, type EntryRow } from './read-entries.ts';
 import { registersTranslations } from './translations.ts';
 
+interface ExtractOptions {
+  masksProtectedOwners: boolean;
+}
+
 function formatQuantity(value: number | null, unit = '', maximumFractionDigits?: number): string {
   return value === null ? '–' : `${formatNumber(value, maximumFractionDigits)}${unit}`;
 }
@@ -45,7 +49,11 @@ function createDetailsBlock(apartment: ApartmentRow, language: Language): Block 
   };
 }
 
-function createOwnersBlock(owners: EntryRow[], { language, today }: MemberActor): Block {
+function createOwnersBlock(
+  owners: EntryRow[],
+  { language, today }: MemberActor,
+  { masksProtectedOwners }: ExtractOptions,
+): Block {
   const texts = registersTranslations[language];
   if (owners.length === 0) {
     return { type: 'paragraph', text: texts.noOwners };
@@ -58,7 +66,7 @@ function createOwnersBlock(owners: EntryRow[], { language, today }: MemberActor)
       { header: texts.share, width: 1, isNumeric: true },
     ],
     rows: owners.map((owner) => [
-      owner.name,
+      owner.isProtected && masksProtectedOwners ? texts.protectedIdentity : owner.name,
       owner.entryDate,
       formatQuantity(computeEffectiveShare(owner, owners, today), ' %', 2),
     ]),
@@ -92,6 +100,7 @@ export async function createExtracts(
   database: Database,
   actor: MemberActor,
   apartments: ApartmentRow[],
+  options: ExtractOptions,
 ): Promise<Report[]> {
   const { associationId, language, today } = actor;
   const texts = registersTranslations[language];
@@ -116,7 +125,7 @@ export async function createExtracts(
     blocks: [
       createDetailsBlock(apartment, language),
       { type: 'subheading', text: texts.owners },
-      createOwnersBlock(ownersByApartmentId.get(apartment.id) ?? [], actor),
+      createOwnersBlock(ownersByApartmentId.get(apartment.id) ?? [], actor, options),
       { type: 'subheading', text: texts.pledges },
       createPledgesBlock(pledgesByApartmentId.get(apartment.id) ?? [], language),
     ],
@@ -129,7 +138,10 @@ async function renderExtracts(
   apartments: ApartmentRow[],
 ): Promise<FileResponse> {
   const title = registersTranslations[actor.language].apartmentRegister;
-  return renderPdf(title, await createExtracts(database, actor, apartments));
+  return renderPdf(
+    title,
+    await createExtracts(database, actor, apartments, { masksProtectedOwners: false }),
+  );
 }
 
 export async function downloadApartmentRegister(

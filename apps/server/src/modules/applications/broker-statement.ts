@@ -151,7 +151,9 @@ export async function downloadBrokerStatement(
     ]),
   ];
   const heading = texts.formatHeading(apartment.apartmentNumber);
-  const extracts = await createExtracts(database, actor, [apartment]);
+  const extracts = await createExtracts(database, actor, [apartment], {
+    masksProtectedOwners: true,
+  });
   return renderPdf(
     heading,
     extracts.map((extract) => ({ ...extract, heading, blocks: [...extract.blocks, ...blocks] })),

@@ -348,3 +348,17 @@ test("the broker's statement has the owners, pledges, fees, arrears and the boar
     /Alva Sjöberg.*Sparbanken Syd.*4 200.*July 2027 4 400.*unpaid 4 850.*Parking 14.*Heating is included/,
   );
 });
+
+test("the broker's statement masks an owner with a protected identity", async () => {
+  const owner = await createTestApplicant();
+  await registerTestOwner(owner, { isProtected: true });
+
+  const { content } = await owner.association.admin.apiClient.downloadFile(
+    downloadBrokerStatementEndpoint,
+    { apartmentId: owner.apartment.id },
+  );
+
+  const text = (await readPdfPages(content)).join(' ');
+  expect(text).toContain('Protected identity');
+  expect(text).not.toContain(owner.name);
+});
