@@ -96,7 +96,7 @@ const config: ExpoConfig = {
     ],
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: BRAND_COLOUR, defaultChannel: 'default' },
+      { icon: './assets/notification-icon.png', color: BRAND_COLOUR, defaultChannel: 'signed-out' },
     ],
     [
       'expo-splash-screen',

@@ -38,7 +38,7 @@ export function SignInGate({ serverUrl }: { serverUrl: string }): ReactNode {
 
   async function signOut(token: string): Promise<void> {
     await queueRevocation(token);
-    // On Android this needs a connection. The queued revocation covers a failure.
+    // Android needs a connection to unregister. The queued revocation covers a failure.
     void Promise.allSettled([push.stopPushes()]);
     await eraseCredentials();
   }

@@ -12,6 +12,7 @@ export class FakePush implements Push {
   onTap?: (target: PushTarget) => void;
 
   hasPermission = async () => this.isPermitted;
+  createChannels = async () => {};
   requestPermission = async () => {
     this.permissionRequestCount += 1;
     return this.isPermitted;

@@ -42,10 +42,16 @@ export function useIsPushPermitted(): boolean | undefined {
       return push.hasPermission();
     }
     await storage.setItem(PERMISSION_REQUESTED_KEY, 'true');
-    return push.requestPermission(t('notifications.title'));
+    return push.requestPermission();
   }
 
-  useForegroundTask(async () => setIsPermitted(await getPermission()));
+  useForegroundTask(async () => {
+    await push.createChannels({
+      signedIn: t('notifications.title'),
+      signedOut: t('notifications.signedOutChannel'),
+    });
+    setIsPermitted(await getPermission());
+  });
   return isPermitted;
 }
 

@@ -1,5 +1,6 @@
 const en = {
   title: 'Notifications',
+  signedOutChannel: 'After signing out',
   unread: 'New',
   markAllRead: 'Mark all as read',
   noNotifications: 'No notifications yet',
@@ -32,6 +33,7 @@ const en = {
 
 const sv: typeof en = {
   title: 'Notiser',
+  signedOutChannel: 'Efter utloggning',
   unread: 'Ny',
   markAllRead: 'Markera alla som lästa',
   noNotifications: 'Inga notiser än',
