@@ -54,11 +54,17 @@ test.each([
   });
 });
 
-test('another value determines whether 1,234 kWh has a decimal comma', async () => {
-  const { readings } = await readFile('901;el;2026-11;1,234\n901;el;2026-12;210,5');
+test.each([
+  { otherValue: '210,5', valueThousandths: 1234 },
+  { otherValue: '210.5', valueThousandths: 1_234_000 },
+])(
+  'beside $otherValue, 1,234 kWh is $valueThousandths Wh',
+  async ({ otherValue, valueThousandths }) => {
+    const { readings } = await readFile(`901;el;2026-11;1,234\n901;el;2026-12;${otherValue}`);
 
-  expect(readings[0]).toMatchObject({ valueThousandths: 1234 });
-});
+    expect(readings[0]).toMatchObject({ valueThousandths });
+  },
+);
 
 test('skips and lists other meters, whatever their rows hold', async () => {
   const file = await readFile(

@@ -26,6 +26,12 @@ const MAX_VALUE = 1_000_000;
 type ColumnName = 'apartmentNumber' | 'kind' | 'month' | 'value' | 'unit' | 'periodEnd';
 type Row = SpreadsheetRow<ColumnName>;
 
+interface KnownApartment {
+  id: string;
+  apartmentNumber: string;
+  normalisedNumber: string;
+}
+
 export interface FileReading extends Reading {
   rowNumber: number;
   apartmentNumber: string;
@@ -121,29 +127,40 @@ function parseValueThousandths(cell: Cell): number | null {
   return Math.round(value * THOUSANDTHS_PER_UNIT);
 }
 
-/** `1,234` kWh is plausible both as 1.234 and as 1234, unless another value shows the decimal separator. */
-function assertUnambiguousElectricity(rows: Row[]): void {
-  const ambiguousPattern = /^[1-9][.,]\d{3}$/;
-  const cells = rows
-    .filter(({ getCell }) => findKind(getCell('kind').value) === 'electricity')
-    .map(({ getCell }) => getCell('value'));
-  const decimalSeparators = new Set(
-    cells
-      .filter(({ value }) => !ambiguousPattern.test(value))
-      .map(({ value }) => /([.,])\d+$/.exec(value)?.[1]),
+function isElectricity({ getCell }: Row): boolean {
+  return findKind(getCell('kind').value) === 'electricity';
+}
+
+/** `1,234` kWh is plausible both as 1.234 and as 1234. */
+function hasAmbiguousValue(row: Row): boolean {
+  return isElectricity(row) && /^[1-9][.,]\d{3}$/.test(row.getCell('value').value);
+}
+
+function listDecimalSeparators(rows: Row[]): Set<string> {
+  return new Set(
+    rows
+      .filter((row) => isElectricity(row) && !hasAmbiguousValue(row))
+      .flatMap(({ getCell }) => /([.,])\d+$/.exec(getCell('value').value)?.[1] ?? []),
   );
-  const ambiguousCell = cells.find(
-    ({ value }) => ambiguousPattern.test(value) && !decimalSeparators.has(value[1]),
-  );
-  if (ambiguousCell !== undefined) {
-    throw createCellError('CELL_NUMBER_AMBIGUOUS', ambiguousCell);
+}
+
+/** Removes an ambiguous value's separator if the file's other values have another decimal separator. */
+function resolveValueCell(row: Row, decimalSeparators: Set<string>): Cell {
+  const cell = row.getCell('value');
+  const separator = cell.value.charAt(1);
+  if (!hasAmbiguousValue(row) || decimalSeparators.has(separator)) {
+    return cell;
   }
+  if (decimalSeparators.size === 0) {
+    throw createCellError('CELL_NUMBER_AMBIGUOUS', cell);
+  }
+  return { ...cell, value: cell.value.replace(separator, '') };
 }
 
 /** A worker task. Rows for other meters than those of `apartments` are skipped without validation. */
 export async function readMeterFile(
   file: SpreadsheetFile,
-  apartments: { id: string; apartmentNumber: string; normalisedNumber: string }[],
+  apartments: KnownApartment[],
   today: string,
 ): Promise<{ readings: FileReading[]; skippedApartments: string[]; report: SpreadsheetReport }> {
   const { rows, createReport } = await readSpreadsheet(file, COLUMNS, [
@@ -153,27 +170,26 @@ export async function readMeterFile(
   const apartmentsByNumber = new Map(
     apartments.map((apartment) => [apartment.normalisedNumber, apartment]),
   );
-  const apartmentRows: Row[] = [];
-  const readings: FileReading[] = [];
+  const apartmentRows: { row: Row; apartment: KnownApartment }[] = [];
   const skippedApartments = new Set<string>();
   for (const row of rows) {
     const meterName = parseCell(row.getCell('apartmentNumber'), meterNameSchema);
     const apartment = apartmentsByNumber.get(normaliseApartmentNumber(meterName));
     if (apartment === undefined) {
       skippedApartments.add(meterName);
-      continue;
+    } else {
+      apartmentRows.push({ row, apartment });
     }
-    apartmentRows.push(row);
-    readings.push({
-      rowNumber: row.rowNumber,
-      apartmentId: apartment.id,
-      apartmentNumber: apartment.apartmentNumber,
-      kind: parseKind(row),
-      month: parseMonth(row, today),
-      valueThousandths: parseValueThousandths(row.getCell('value')),
-    });
   }
-  assertUnambiguousElectricity(apartmentRows);
+  const decimalSeparators = listDecimalSeparators(apartmentRows.map(({ row }) => row));
+  const readings = apartmentRows.map(({ row, apartment }): FileReading => ({
+    rowNumber: row.rowNumber,
+    apartmentId: apartment.id,
+    apartmentNumber: apartment.apartmentNumber,
+    kind: parseKind(row),
+    month: parseMonth(row, today),
+    valueThousandths: parseValueThousandths(resolveValueCell(row, decimalSeparators)),
+  }));
   const uniqueReadings = removeDuplicateRows(
     readings,
     ({ apartmentNumber, kind, month }) =>
