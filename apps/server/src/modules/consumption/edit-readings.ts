@@ -17,6 +17,8 @@ import { fetchPage } from '../../infrastructure/database/pagination.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { publishChange } from '../../infrastructure/realtime/publish.ts';
+import { listCurrentPeriods } from './household-periods.ts';
+import { sendLeakAlerts } from './leaks.ts';
 import { syncMeterItems } from './meter-billing.ts';
 import { lockReadings, saveReadings, THOUSANDTHS_PER_UNIT } from './readings.ts';
 
@@ -57,10 +59,11 @@ export function listMeterReadings(
 }
 
 export async function setMeterReading(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   actor: MemberActor,
   { value, ...reading }: ParsedInput<typeof setMeterReadingEndpoint>,
 ): Promise<void> {
+  const { database, clock } = dependencies;
   const { associationId, today } = actor;
   if (reading.month > today.slice(0, 7)) {
     throw new ApiError('INVALID_INPUT', { month: reading.month, today });
@@ -68,13 +71,16 @@ export async function setMeterReading(
   await database.transaction().execute(async (transaction) => {
     await lockReadings(transaction, associationId);
     const { apartmentNumber } = await getApartmentRow(transaction, actor, reading.apartmentId);
-    await saveReadings(transaction, associationId, [
+    const changes = [
       {
         ...reading,
         valueThousandths: value === null ? null : Math.round(value * THOUSANDTHS_PER_UNIT),
       },
-    ]);
+    ];
+    await saveReadings(transaction, associationId, changes);
     await syncMeterItems(transaction, actor);
+    const periods = await listCurrentPeriods(transaction, associationId, today);
+    await sendLeakAlerts(transaction, dependencies, actor, periods, changes);
     await recordAuditEvent(
       transaction,
       clock,

@@ -1,3 +1,4 @@
+import { setMeterReadingEndpoint } from '@brf/contract/modules/consumption';
 import { expect, test } from 'vitest';
 import {
   createHistoryRows,
@@ -35,6 +36,20 @@ test.each([
   await importTestReadings(resident, createHistoryRows('2027-01', values));
 
   expect(await listAlerts(resident)).toHaveLength(alertCount);
+});
+
+test('a reading that the board enters in the app creates an alert', async () => {
+  const resident = await createTestMeteredResident();
+  await importTestReadings(resident, createHistoryRows('2026-12', [4, 4, 4]));
+
+  await resident.association.admin.apiClient.callEndpoint(setMeterReadingEndpoint, {
+    apartmentId: resident.apartment.id,
+    month: '2027-01',
+    kind: 'water',
+    value: 20,
+  });
+
+  expect(await listAlerts(resident)).toHaveLength(1);
 });
 
 test('a corrected reading does not alert again', async () => {
