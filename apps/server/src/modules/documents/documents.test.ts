@@ -189,6 +189,14 @@ test("a resident's own document is not in the audit log", async () => {
   expect(events).not.toContainEqual({ subject: 'Private title' });
 });
 
+test("the title of an apartment's document is not in the audit log", async () => {
+  await createTestApartmentDocument(await createTestResident(), { title: 'Second warning' });
+
+  const events = await dependencies.database.selectFrom('auditEvents').select('subject').execute();
+
+  expect(events).not.toContainEqual({ subject: 'Second warning' });
+});
+
 test('a buyer gets only the documents that stay with the apartment', async () => {
   const seller = await createTestResident();
   await createTestApartmentDocument(seller, { title: 'Floor plan', staysWithApartment: true });

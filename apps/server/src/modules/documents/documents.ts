@@ -32,11 +32,12 @@ async function recordDocumentChange(
   clock: Clock,
   actor: MemberActor,
   action: AuditAction,
-  { id: recordId, apartmentId, isFromBoard, isBoardOnly, title }: DocumentRow,
+  { id: recordId, apartmentId, apartmentNumber, isFromBoard, isBoardOnly, title }: DocumentRow,
 ): Promise<void> {
   const { associationId } = actor;
   if (isFromBoard) {
-    await recordAuditEvent(transaction, clock, actor, action, title);
+    // The auditor reads the log, and has no access to an apartment's documents.
+    await recordAuditEvent(transaction, clock, actor, action, apartmentNumber ?? title);
   }
   if (apartmentId === null) {
     const audience = isBoardOnly ? { staffOfAssociationId: associationId } : { associationId };
