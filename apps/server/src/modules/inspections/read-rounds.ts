@@ -11,7 +11,6 @@ import type { Page } from '@brf/contract/protocol/pagination';
 import type { Known } from '@brf/contract/protocol/unknown-values';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { selectWaitingLetters } from '../../core/delivery/print-queue.ts';
-import type { AssociationDay } from '../../core/associations/local-date.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import { matchAnyId } from '../../infrastructure/database/match-any-id.ts';
 import { fetchPage } from '../../infrastructure/database/pagination.ts';

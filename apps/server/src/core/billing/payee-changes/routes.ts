@@ -4,7 +4,7 @@ import {
   listPayeeChangesEndpoint,
 } from '@brf/contract/core/payee-changes';
 import type { Dependencies } from '../../../dependencies.ts';
-import { Router } from '../../../infrastructure/http/router.ts';
+import type { Router } from '../../../infrastructure/http/router.ts';
 import { registerPayeeChangePage } from './cancel-page.ts';
 import { approvePayeeChange, cancelPayeeChange } from './payee-changes.ts';
 import { listPayeeChanges } from './read-payee-changes.ts';
