@@ -50,12 +50,13 @@ export async function updateTestEvent(
   officer: TestUser,
   eventId: string,
   fields: Partial<EventFields>,
+  version = FIRST_VERSION,
 ) {
   await officer.apiClient.callEndpoint(updateEventEndpoint, {
     ...TEST_EVENT_FIELDS,
     ...fields,
     eventId,
-    version: FIRST_VERSION,
+    version,
   });
 }
 

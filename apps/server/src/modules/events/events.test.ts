@@ -1,4 +1,5 @@
 import { cancelEventEndpoint, setHouseholdSignUpEndpoint } from '@brf/contract/modules/events';
+import { FIRST_VERSION } from '@brf/contract/protocol/record-version';
 import { listBoardTasksEndpoint } from '@brf/contract/workflows/board';
 import { expect, test } from 'vitest';
 import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
@@ -113,7 +114,7 @@ test('a cancellation is announced and stops the reminder', async () => {
   expect(await listTitles(resident)).toEqual(['Cancelled: Cleaning day']);
 });
 
-test('a signed-up household without the app gets a letter about a cancellation', async () => {
+async function createEventWithPaperSignUp() {
   const { association, admin, eventId } = await createResidentAndEvent();
   const { householdId } = await createTestHousehold(association, [{ name: 'Gunnel Ek' }]);
   await admin.apiClient.callEndpoint(setHouseholdSignUpEndpoint, {
@@ -121,6 +122,27 @@ test('a signed-up household without the app gets a letter about a cancellation',
     householdId,
     personCount: 1,
   });
+  return { association, admin, eventId };
+}
+
+test('a corrected title changes a waiting letter about a new location', async () => {
+  const { association, admin, eventId } = await createEventWithPaperSignUp();
+  await updateTestEvent(admin, eventId, { location: 'The attic' });
+
+  await updateTestEvent(
+    admin,
+    eventId,
+    { location: 'The attic', title: 'Spring cleaning' },
+    FIRST_VERSION + 1,
+  );
+
+  expect(await listTestLetters(association)).toMatchObject([
+    { heading: expect.stringContaining('Spring cleaning') },
+  ]);
+});
+
+test('a signed-up household without the app gets a letter about a cancellation', async () => {
+  const { association, admin, eventId } = await createEventWithPaperSignUp();
 
   await admin.apiClient.callEndpoint(cancelEventEndpoint, { eventId });
 

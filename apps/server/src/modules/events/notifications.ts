@@ -1,5 +1,9 @@
 import { eventLink } from '@brf/contract/modules/events';
-import { deleteDeliveries, deliverNotices } from '../../core/delivery/deliver-notices.ts';
+import {
+  deleteDeliveries,
+  deliverNotices,
+  reviseDeliveries,
+} from '../../core/delivery/deliver-notices.ts';
 import { createPlainContent } from '../../core/delivery/notice.ts';
 import { selectHasApp } from '../../core/households/current-households.ts';
 import {
@@ -90,14 +94,17 @@ export async function announceEventChange(
   ]);
 }
 
-export function reviseEventNotifications(
+/** Applies a new title to the inboxes, and to the unsent e-mail and letters about a move. */
+export async function reviseEventNotifications(
   transaction: Transaction,
   event: EventRow,
   timeZone: string,
 ): Promise<void> {
-  return reviseNotifications(
+  await reviseNotifications(
     transaction,
     event.id,
     createEventNotification(event, timeZone, 'scheduled'),
   );
+  const notice = createEventNotification(event, timeZone, 'moved');
+  await reviseDeliveries(transaction, notice, createPlainContent(notice.getText));
 }
