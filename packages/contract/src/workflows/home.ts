@@ -6,7 +6,7 @@ import { homeFaultsSchema } from '../modules/faults.ts';
 import { postSchema } from '../modules/forum.ts';
 import { defineEndpoint } from '../protocol/endpoint.ts';
 import { allowUnknown } from '../protocol/unknown-values.ts';
-import { dateSchema, idSchema } from '../values/fields.ts';
+import { dateSchema, idSchema, timeSchema } from '../values/fields.ts';
 
 /** Includes the whole item, so that it opens offline. */
 const newsSummarySchema = postSchema.extend({ excerpt: z.string() });
@@ -32,6 +32,8 @@ const homeTaskSchema = z.object({
   actionLabel: z.string().nullable(),
   /** Orders the tasks among Home's other rows. */
   dueOn: dateSchema,
+  /** Set for an appointment on `dueOn`. The app shows the day and this time before `subtitle`. */
+  startTime: timeSchema.optional(),
   path: z.string(),
 });
 export type HomeTask = z.infer<typeof homeTaskSchema>;

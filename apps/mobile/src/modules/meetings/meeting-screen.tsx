@@ -30,7 +30,7 @@ function MeetingHeading({ meeting }: { meeting: Meeting }): ReactNode {
           t(getLabelKey(`meetings.statuses.${status}`)),
         )}
       </Caption>
-      <Text variant="heading">{`${formatDay(date)}, ${startTime}`}</Text>
+      <Text variant="heading">{`${formatDay(date)} ${startTime}`}</Text>
       <Text>{location}</Text>
     </Card>
   );

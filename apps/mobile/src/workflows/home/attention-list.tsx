@@ -7,6 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasAccess } from '../../api/session-context.ts';
 import { HomeInvoiceRow } from '../../core/billing/home-invoice-row.tsx';
+import { joinDetails } from '../../i18n/join-details.ts';
+import { useFormatters } from '../../i18n/use-formatters.ts';
 import { BookingRow } from '../../modules/bookings/booking-row.tsx';
 import { FaultsHomeRows } from '../../modules/faults/home-rows.tsx';
 import { useOpenPath } from '../../navigation/path-guard.ts';
@@ -25,13 +27,14 @@ interface DatedRow {
 
 function HomeTaskRow({ task }: { task: HomeTask }): ReactNode {
   const openPath = useOpenPath();
-  const { actionLabel } = task;
+  const { formatDay } = useFormatters();
+  const { actionLabel, startTime } = task;
   return (
     <ListRow
       icon={taskIcons[task.kind]}
       tone={actionLabel === null ? 'primary' : 'warning'}
       title={task.title}
-      subtitle={task.subtitle}
+      subtitle={joinDetails(startTime && `${formatDay(task.dueOn)} ${startTime}`, task.subtitle)}
       trailing={actionLabel === null ? undefined : <Badge label={actionLabel} tone="warning" />}
       onPress={() => openPath(task.path)}
     />

@@ -6,6 +6,10 @@ import {
 } from '../../../../server/test/factories/bookings.ts';
 import { createTestFault } from '../../../../server/test/factories/faults.ts';
 import { createTestOneOffInvoice } from '../../../../server/test/factories/fees.ts';
+import {
+  createTestMeeting,
+  createTestMeetingOwner,
+} from '../../../../server/test/factories/meetings.ts';
 import { setTestModuleEnabled } from '../../../../server/test/factories/members.ts';
 import { setUpServer } from '../../../test/set-up-server.ts';
 import { renderApp } from '../../../test/test-phone.tsx';
@@ -34,6 +38,19 @@ test('Home lists an urgent fault, then deadlines by date, then other faults', as
     expect.stringMatching(/^250,00/),
     'Heating',
   ]);
+});
+
+test("Home shows a meeting's time in the app's date format", async () => {
+  const owner = await createTestMeetingOwner();
+  await createTestMeeting(owner.association, {
+    date: '2099-05-12',
+    startTime: '18:30',
+    location: 'Hall',
+  });
+
+  await renderApp(owner);
+
+  expect(await screen.findByText('Tue 12 May 2099 18:30 · Hall')).toBeOnTheScreen();
 });
 
 test('the everyday action books a slot in three taps', async () => {

@@ -9,7 +9,7 @@ import {
 } from '../../core/features/board-tasks.ts';
 import type { CalendarEntry, CalendarRange } from '../../core/features/calendar-entries.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { formatDate, getInstant } from '../../infrastructure/calendar.ts';
+import { getInstant } from '../../infrastructure/calendar.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { selectOwnVisits } from './own-visits.ts';
@@ -51,10 +51,11 @@ export async function listInspectionsHomeTasks(
 ): Promise<Known<HomeTask>[]> {
   const { tasks, answers } = inspectionsTranslations[actor.language];
   const visits = await listOwnExpectedVisits(database, actor);
-  const visitTasks = visits.map(({ id, title, answer, date }): Known<HomeTask> => ({
+  const visitTasks = visits.map(({ id, title, answer, date, startTime }): Known<HomeTask> => ({
     id,
     kind: 'inspection',
-    title: `${title}, ${formatDate(date, actor.language)}`,
+    title,
+    startTime,
     subtitle: answer === null ? tasks.question : answers[answer],
     actionLabel: answer === null ? tasks.answer : null,
     dueOn: date,

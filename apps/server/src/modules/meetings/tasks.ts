@@ -16,7 +16,6 @@ import { findOwnEntry } from '../../core/registers/read-entries.ts';
 import { formatDate } from '../../infrastructure/calendar.ts';
 import type { Database } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
-import { formatTimeAndLocation } from './describe-meeting.ts';
 import {
   getMeetingDeadlines,
   listAgendaItems,
@@ -123,7 +122,8 @@ export async function listMeetingHomeTasks(
     id: meeting.id,
     kind: 'meeting',
     title: texts.kinds[meeting.kind],
-    subtitle: formatTimeAndLocation(meeting, actor.language),
+    subtitle: meeting.location,
+    startTime: meeting.startTime,
     actionLabel:
       isOwner && meeting.status === 'notice_sent' && !meeting.hasAnswered ? texts.answer : null,
     dueOn: meeting.date,
