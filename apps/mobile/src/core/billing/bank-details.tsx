@@ -1,5 +1,5 @@
 import { getRemainingOre, type Invoice } from '@brf/contract/core/billing';
-import { formatPlainAmount } from '@brf/contract/values/money';
+import { formatAmount, formatPlainAmount } from '@brf/contract/values/money';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,14 @@ import { Notice } from '../../ui/feedback/notice.tsx';
 import { useFeedback } from '../../ui/feedback/use-feedback.ts';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 
-export function CopyRow({ label, value }: { label: string; value: string }): ReactNode {
+interface CopyRowProps {
+  label: string;
+  value: string;
+  /** Shown instead of `value`. */
+  title?: string;
+}
+
+export function CopyRow({ label, value, title = value }: CopyRowProps): ReactNode {
   const { t } = useTranslation();
   const { system } = useDeviceServices();
   const { showSuccess } = useFeedback();
@@ -23,7 +30,7 @@ export function CopyRow({ label, value }: { label: string; value: string }): Rea
 
   return (
     <ListRow
-      title={value}
+      title={title}
       subtitle={label}
       trailing={
         <IconButton
@@ -47,7 +54,11 @@ export function BankDetails({ invoice }: { invoice: Invoice }): ReactNode {
       <ListGroup>
         <CopyRow label={t('billing.bankgiro')} value={invoice.bankgiro} />
         <CopyRow label={t('billing.ocr')} value={invoice.ocr} />
-        <CopyRow label={t('billing.amount')} value={formatPlainAmount(getRemainingOre(invoice))} />
+        <CopyRow
+          label={t('billing.amount')}
+          title={formatAmount(getRemainingOre(invoice))}
+          value={formatPlainAmount(getRemainingOre(invoice))}
+        />
       </ListGroup>
       <Caption>{t('billing.bankHint')}</Caption>
     </Section>

@@ -82,8 +82,7 @@ const en = {
     reminders: 'Late payments',
     graceDays: 'Days before a reminder',
     reminderFee: 'Reminder fee',
-    reminderFeeHint:
-      'At most 60 kr, and only if your statutes allow it. It goes on the next notice.',
+    reminderFeeHint: 'At most 60 kr, and only if your bylaws allow it. It goes on the next notice.',
     interest: 'Charge statutory interest',
     interestFrom: 'On fees that are due from',
     vat: 'VAT',

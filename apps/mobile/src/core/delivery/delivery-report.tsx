@@ -72,7 +72,11 @@ function ChannelBar({ report }: { report: DeliveryReport }): ReactNode {
   const colours = useColours();
   const segments = [
     { colour: colours.primary, count: report.appCount },
-    { colour: colours.water, count: report.mailSentCount + report.letterDeliveredCount },
+    {
+      colour: colours.primary,
+      opacity: 0.5,
+      count: report.mailSentCount + report.letterDeliveredCount,
+    },
     { colour: colours.sun, count: report.letterWaitingCount },
     { colour: colours.border, count: report.mailPendingCount + report.movedOutCount },
   ];
@@ -80,8 +84,11 @@ function ChannelBar({ report }: { report: DeliveryReport }): ReactNode {
     <Row aria-hidden style={{ gap: 2, borderRadius: radii.pill, overflow: 'hidden' }}>
       {segments
         .filter(({ count }) => count > 0)
-        .map(({ colour, count }) => (
-          <View key={colour} style={{ flex: count, height: spacing.md, backgroundColor: colour }} />
+        .map(({ colour, opacity, count }, index) => (
+          <View
+            key={index}
+            style={{ flex: count, height: spacing.md, backgroundColor: colour, opacity }}
+          />
         ))}
     </Row>
   );

@@ -125,7 +125,7 @@ export function ConsumptionCard({
                 key={labelKey}
                 icon={icon}
                 label={t(labelKey)}
-                colour={isDisabled ? 'border' : 'primary'}
+                colour="primary"
                 isDisabled={isDisabled}
                 onPress={() => setSelectedMonth(targetMonth)}
               />

@@ -7,7 +7,7 @@ const en = {
   scopes: { association: 'Association', apartment: 'Apartment' },
   noDocuments: 'No documents yet',
   emptyHints: {
-    association: 'The board keeps the statutes, annual reports and minutes here.',
+    association: 'The board keeps the bylaws, annual reports and minutes here.',
     apartment: 'Upload your floor plan, manuals and contracts to have them at hand.',
     board: 'Keep the board’s minutes, quotes and budgets here.',
     managed: 'Upload a floor plan or an inspection report to one apartment.',

@@ -115,7 +115,7 @@ const en = {
   caretakers: 'Caretakers',
   noCaretakers: 'No caretakers yet',
   caretakerHint:
-    'A caretaker signs in with their e-mail address, and can use only fault reports and contacts.',
+    'A caretaker signs in with their e-mail address, and can use only fault reports, contacts and any inspection rounds.',
   invite: 'Invite',
   newCaretaker: 'New caretaker',
   sendInvite: 'Send invite',
@@ -256,7 +256,7 @@ const sv: typeof en = {
   caretakers: 'Fastighetsskötare',
   noCaretakers: 'Inga fastighetsskötare än',
   caretakerHint:
-    'En fastighetsskötare loggar in med sin e-postadress och kommer bara åt felanmälningar och kontakter.',
+    'En fastighetsskötare loggar in med sin e-postadress och kommer bara åt felanmälningar, kontakter och eventuella besiktningsrundor.',
   invite: 'Bjud in',
   newCaretaker: 'Ny fastighetsskötare',
   sendInvite: 'Skicka inbjudan',

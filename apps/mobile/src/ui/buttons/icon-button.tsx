@@ -35,6 +35,7 @@ export function IconButton({
         alignItems: 'center',
         gap: spacing.xs,
         paddingHorizontal: spacing.md,
+        opacity: isDisabled ? 0.35 : 1,
       }}
     >
       <Icon icon={icon} colour={colour} isFilled={isFilled} />

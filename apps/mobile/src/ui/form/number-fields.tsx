@@ -71,7 +71,7 @@ export function AmountField<Input extends FieldValues, Output>(
       invalidMessage={t('validation.price')}
       {...props}
       inputMode="decimal"
-      placeholder="0,00 kr"
+      placeholder="kr"
     />
   );
 }

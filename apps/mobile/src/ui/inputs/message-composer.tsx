@@ -94,7 +94,7 @@ export function MessageComposer({
             <IconButton
               icon={SendHorizontal}
               label={t('common.send')}
-              colour={canSend ? 'primary' : 'textMuted'}
+              colour="primary"
               isDisabled={!canSend}
               onPress={sendMessage}
             />

@@ -31,7 +31,7 @@ export function MonthStepper({
         <IconButton
           icon={ChevronLeft}
           label={t('time.previousMonth')}
-          colour={hasPrevious ? 'primary' : 'border'}
+          colour="primary"
           isDisabled={!hasPrevious}
           onPress={() => onChange(addMonths(month, -1))}
         />
@@ -41,7 +41,7 @@ export function MonthStepper({
         <IconButton
           icon={ChevronRight}
           label={t('time.nextMonth')}
-          colour={hasNext ? 'primary' : 'border'}
+          colour="primary"
           isDisabled={!hasNext}
           onPress={() => onChange(addMonths(month, 1))}
         />

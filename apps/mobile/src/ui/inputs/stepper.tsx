@@ -24,7 +24,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
       <IconButton
         icon={Minus}
         label={t('common.decrease', { label })}
-        colour={value > min ? 'primary' : 'border'}
+        colour="primary"
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
@@ -34,7 +34,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
       <IconButton
         icon={Plus}
         label={t('common.increase', { label })}
-        colour={value < max ? 'primary' : 'border'}
+        colour="primary"
         isDisabled={value >= max}
         onPress={() => onChange(value + 1)}
       />

@@ -48,14 +48,14 @@ export function WeekSelector({ date, maxAdvanceDays, onChange }: DateSelectorPro
       <IconButton
         icon={ChevronLeft}
         label={t('bookings.previousWeek')}
-        colour={hasPrevious ? 'primary' : 'border'}
+        colour="primary"
         isDisabled={!hasPrevious}
         onPress={() => onChange(addDays(date, -DAYS_PER_WEEK))}
       />
       <IconButton
         icon={ChevronRight}
         label={t('bookings.nextWeek')}
-        colour={hasNext ? 'primary' : 'border'}
+        colour="primary"
         isDisabled={!hasNext}
         onPress={() => onChange(nextDate)}
       />

@@ -14,16 +14,20 @@ export function BookingPinScreen(): ReactNode {
   const createPin = useEndpointMutation(createBookingPinEndpoint);
   const [credentials, setCredentials] = useState<EndpointOutput<typeof createBookingPinEndpoint>>();
   return (
-    <ScrollScreen>
+    <ScrollScreen
+      footer={
+        credentials === undefined && (
+          <ConfirmationButton
+            label={t('bookings.pin.create')}
+            question={t('bookings.pin.createQuestion')}
+            message={t('bookings.pin.replaceHint')}
+            onConfirm={async () => setCredentials(await createPin({}))}
+          />
+        )
+      }
+    >
       <Text>{t('bookings.pin.intro')}</Text>
-      {credentials === undefined ? (
-        <ConfirmationButton
-          label={t('bookings.pin.create')}
-          question={t('bookings.pin.createQuestion')}
-          message={t('bookings.pin.replaceHint')}
-          onConfirm={async () => setCredentials(await createPin({}))}
-        />
-      ) : (
+      {credentials !== undefined && (
         <Card>
           <DetailRow
             label={t('bookings.pin.apartmentNumber')}
