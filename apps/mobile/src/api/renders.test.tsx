@@ -10,6 +10,11 @@ import {
 } from '../../../server/test/factories/fees.ts';
 import { createTestNews, createTestPost } from '../../../server/test/factories/forum.ts';
 import {
+  answerTestVisit,
+  createTestRound,
+  VISIT_PERIOD,
+} from '../../../server/test/factories/inspections.ts';
+import {
   checkInTestOwner,
   createTestMeetingOwner,
   createTestNotifiedMeeting,
@@ -31,6 +36,8 @@ import * as textModule from '../ui/content/text.tsx';
 
 setUpServer();
 
+const TODAY = new Date().toLocaleDateString('sv-SE', { timeZone: 'Europe/Stockholm' });
+
 beforeEach(() => void jest.spyOn(textModule, 'Text'));
 afterEach(() => jest.restoreAllMocks());
 
@@ -44,11 +51,10 @@ async function listRenderedTexts(pattern: RegExp, action: () => Promise<unknown>
 
 /** The voting list has the owners Alva Sjöberg and Nils Berg. */
 async function openCheckIn() {
-  const today = new Date().toLocaleDateString('sv-SE', { timeZone: 'Europe/Stockholm' });
-  await setServerTime(`${addDays(today, -35)}T12:00:00Z`);
+  await setServerTime(`${addDays(TODAY, -35)}T12:00:00Z`);
   const { association, entryId } = await createTestMeetingOwner();
   await registerTestOwner(await createTestResident(association, { name: 'Nils Berg' }));
-  const meeting = await createTestNotifiedMeeting(association, { date: today });
+  const meeting = await createTestNotifiedMeeting(association, { date: TODAY });
   await setServerTime(new Date().toISOString());
   await renderApp(association.admin, `admin/meetings/${meeting.meetingId}/check-in`);
   await screen.findByText('Nils Berg');
@@ -98,6 +104,26 @@ test('a check-in on another phone re-renders only its row', async () => {
   });
 
   expect(texts).toEqual(['Alva Sjöberg']);
+});
+
+test("a resident's answer re-renders only its row of the inspection round", async () => {
+  const association = await createTestAssociation({ modules: ['inspections'] });
+  const resident = await createTestResident(association, { apartmentNumber: '1' });
+  await createTestApartment(association, { apartmentNumber: '2' });
+  const { roundId } = await createTestRound(
+    association,
+    {},
+    { ...VISIT_PERIOD, date: addDays(TODAY, 60) },
+  );
+  await renderApp(association.admin, `admin/inspections/${roundId}`);
+  await screen.findByText(/^Apt\s2/);
+
+  const texts = await listRenderedTexts(/^Apt\s/, async () => {
+    await answerTestVisit(resident, 'service_key');
+    await screen.findByRole('button', { name: /^Apt\s1.*key/ });
+  });
+
+  expect(texts).toEqual([expect.stringMatching(/^Apt\s1/)]);
 });
 
 test('typing a message re-renders no timeline entry', async () => {

@@ -2,6 +2,7 @@ import {
   getRoundEndpoint,
   listRoundVisitsEndpoint,
   visitFilterSchema,
+  type RoundVisit,
   type VisitFilter,
 } from '@brf/contract/modules/inspections';
 import { useNavigation } from '@react-navigation/native';
@@ -20,9 +21,24 @@ import { ScreenLoader } from '../../ui/screens/scroll-screen.tsx';
 import { RoundOverview } from './round-overview.tsx';
 import { ResultBadge } from './visit-parts.tsx';
 
-export function RoundScreen(): ReactNode {
+function VisitRow({ visit }: { visit: RoundVisit }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  return (
+    <ListRow
+      title={t('common.apartment', visit)}
+      subtitle={joinDetails(
+        visit.streetAddress,
+        t(getLabelKey(`inspections.answerLabels.${visit.answer ?? 'none'}`)),
+      )}
+      trailing={visit.result === null ? undefined : <ResultBadge result={visit.result} />}
+      onPress={() => navigation.navigate('RoundVisit', { visitId: visit.id })}
+    />
+  );
+}
+
+export function RoundScreen(): ReactNode {
+  const { t } = useTranslation();
   const { roundId } = useRouteParams<'Round'>();
   const [filter, setFilter] = useState<VisitFilter>('all');
   const roundQuery = useEndpointQuery(getRoundEndpoint, { roundId });
@@ -47,17 +63,7 @@ export function RoundScreen(): ReactNode {
               </>
             }
             isFiltered={filter !== 'all'}
-            renderItem={(visit) => (
-              <ListRow
-                title={t('common.apartment', visit)}
-                subtitle={joinDetails(
-                  visit.streetAddress,
-                  t(getLabelKey(`inspections.answerLabels.${visit.answer ?? 'none'}`)),
-                )}
-                trailing={visit.result === null ? undefined : <ResultBadge result={visit.result} />}
-                onPress={() => navigation.navigate('RoundVisit', { visitId: visit.id })}
-              />
-            )}
+            renderItem={(visit) => <VisitRow visit={visit} />}
             empty={{
               icon: Wind,
               title: t('inspections.empty'),
