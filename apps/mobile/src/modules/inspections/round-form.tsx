@@ -33,7 +33,7 @@ type FormValues = z.input<typeof formSchema>;
 interface RoundFormProps {
   initialValues: FormValues;
   submitLabel: string;
-  /** Says who is notified. */
+  /** Describes who is notified. */
   hint: string;
   onSave: (fields: RoundFields) => Promise<unknown>;
   firstAttempt?: FirstAttempt;

@@ -17,7 +17,7 @@ import { Screen } from '../../ui/screens/screen.tsx';
 export function RoundsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
+  const { formatDateRange } = useFormatters();
   const canManage = useHasAccess('manage_facilities');
   const query = usePagedQuery(listRoundsEndpoint, {});
   const createAction = {
@@ -36,7 +36,7 @@ export function RoundsScreen(): ReactNode {
             title={title}
             subtitle={joinDetails(
               isRevisit && t('inspections.revisit'),
-              [...new Set([firstDate, lastDate])].map(formatDate).join(' – '),
+              formatDateRange(firstDate, lastDate),
             )}
             trailing={
               <Badge

@@ -41,7 +41,7 @@ export function createAnswerOption(
 
 export function useFormatPeriod(): (period: VisitPeriod) => string {
   const { formatDay } = useFormatters();
-  return ({ date, startTime, endTime }) => `${formatDay(date)}, ${startTime}–${endTime}`;
+  return ({ date, startTime, endTime }) => `${formatDay(date)} ${startTime}–${endTime}`;
 }
 
 export function ResultBadge({ result }: { result: NonNullable<Visit['result']> }): ReactNode {

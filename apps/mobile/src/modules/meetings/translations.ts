@@ -171,7 +171,7 @@ const en = {
   },
   settings: {
     title: 'Bylaws',
-    hint: 'The defaults follow the statute. Change them where your bylaws differ. No lawyer has reviewed the app’s rules.',
+    hint: 'The defaults follow the law. Change them where your bylaws differ. No lawyer has reviewed the app’s rules.',
     yearEnd: 'The financial year ends in',
     motionDeadline: 'Motion deadline, in days after the year’s end',
     motionDeadlineHint:
