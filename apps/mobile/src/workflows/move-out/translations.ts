@@ -20,7 +20,7 @@ const en = {
   scheduled: 'The current household moves out on {{date}}. The details below are for the next one.',
   undo: 'Undo the move-out',
   undoQuestion: 'Undo the move-out? The next household’s invite stops working.',
-  changeDate: 'Change the takeover date',
+  changeDate: 'Change takeover date',
   changeDateHint: 'Both households are told of the new date.',
   cancelledNotice:
     'The board of {{associationName}} has cancelled your move-in. Contact them if that is wrong.',
