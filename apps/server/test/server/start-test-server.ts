@@ -9,6 +9,7 @@ import {
 } from '../../dev/create-development-server.ts';
 import { createTemporaryDatabase } from '../../dev/databases.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
+import type { JobQueueOptions } from '../../src/infrastructure/jobs/job-queue.ts';
 import { registerControlRoutes } from './control-routes.ts';
 import { findFreePort } from './find-free-port.ts';
 
@@ -16,6 +17,7 @@ interface TestServerOptions {
   templateDatabaseName?: string;
   /** With `manual`, time moves only through `setTime`, and jobs run only through `runJobs`. */
   timeMode: 'manual' | 'real';
+  jobQueueOptions?: JobQueueOptions;
   overrides?: Partial<Dependencies>;
   addRoutes?: (server: DevelopmentServer) => Promise<void>;
 }
@@ -24,6 +26,7 @@ interface TestServerOptions {
 export async function startTestServer({
   templateDatabaseName,
   timeMode,
+  jobQueueOptions,
   overrides,
   addRoutes,
 }: TestServerOptions) {
@@ -57,6 +60,7 @@ export async function startTestServer({
       schedule: false,
       // With one connection, idle workers claim jobs in priority order instead of racing.
       max: 1,
+      ...jobQueueOptions,
     },
     // Table tests send thousands of requests as one account.
     overrides: { clock, logger, maxRequestsPerMinute: 1_000_000, ...overrides },

@@ -84,6 +84,8 @@ function getGroup<Payload extends object>(
 export interface JobQueueOptions extends ConstructorOptions {
   /** Runs before every job. If it throws, the attempt fails and is retried. */
   assertCanRunJobs?: () => Promise<void>;
+  /** For the jobs that have no `workerCount`. */
+  defaultWorkerCount?: number;
 }
 
 export interface EnqueueOptions {
@@ -99,13 +101,15 @@ export class JobQueue {
   readonly #boss: PgBoss;
   readonly #logger: Logger;
   readonly #assertCanRunJobs: JobQueueOptions['assertCanRunJobs'];
+  readonly #defaultWorkerCount: number;
 
   constructor(
     databaseUrl: string,
     logger: Logger,
-    { assertCanRunJobs, ...options }: JobQueueOptions,
+    { assertCanRunJobs, defaultWorkerCount = DEFAULT_WORKER_COUNT, ...options }: JobQueueOptions,
   ) {
     this.#assertCanRunJobs = assertCanRunJobs;
+    this.#defaultWorkerCount = defaultWorkerCount;
     this.#logger = logger;
     this.#boss = new PgBoss({
       connectionString: databaseUrl,
@@ -166,7 +170,7 @@ export class JobQueue {
       {
         includeMetadata: true,
         burstWhenBatchFull: true,
-        localConcurrency: job.workerCount ?? DEFAULT_WORKER_COUNT,
+        localConcurrency: job.workerCount ?? this.#defaultWorkerCount,
         localGroupConcurrency: 1,
       },
       async (attempts: JobWithMetadata<unknown>[]) => {
