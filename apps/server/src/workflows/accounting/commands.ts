@@ -10,6 +10,7 @@ import {
   saveReferenceRate,
 } from '../../core/billing/collection/reference-rates.ts';
 import { cancelPaymentJob } from '../../core/billing/payments.ts';
+import { sendNoticeMailJob } from '../../core/delivery/send-notice-mail.ts';
 import { deliverNotificationsJob } from '../../core/notifications/send-notifications.ts';
 import {
   createAssociationOption,
@@ -43,6 +44,7 @@ export function registerAccountingCommands(program: Command): void {
         const content = await readInputFile(filePath, importBankFileEndpoint.maxUploadBytes);
         await dependencies.jobQueue.createQueue(cancelPaymentJob);
         await dependencies.jobQueue.createQueue(deliverNotificationsJob);
+        await dependencies.jobQueue.createQueue(sendNoticeMailJob);
         return importBankFile(dependencies, actor, content, options.dryRun ? 'preview' : 'save');
       }),
     );
