@@ -59,7 +59,7 @@ function listIndirectDeletions(
   ];
 }
 
-/** It is one statement, so the foreign keys are checked only when every row is gone. */
+/** It is one statement, so the foreign keys are checked only when every row is deleted. */
 export async function deleteAssociationRows(
   transaction: Transaction,
   associationId: string,

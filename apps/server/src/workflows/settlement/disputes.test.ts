@@ -9,7 +9,6 @@ import { recordTestPayment } from '../../../test/factories/accounting.ts';
 import {
   completeTestPayment,
   getTestInvoice,
-  listTestInvoices,
   listTestLedgerEntries,
   onboardTestAssociation,
   sendTestChargeEvent,
@@ -20,10 +19,8 @@ import { createTestPaidSale } from '../../../test/factories/marketplace.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import {
-  createServiceCustomer,
-  createTestServiceOrder,
+  createInvoicedServiceOrder,
   getTestServiceOrder,
-  invoiceTestOrder,
 } from '../../../test/factories/service-orders.ts';
 import { createTestPaidFee } from '../../../test/factories/settlement.ts';
 import { callBilling } from '../../../test/scenarios/billing-operations.ts';
@@ -159,14 +156,11 @@ describe('a lost dispute that is later won', () => {
   });
 
   test('pays a service order again', async () => {
-    const customer = await createServiceCustomer();
-    const order = await createTestServiceOrder(customer, { preferredDate: '2027-02-01' });
-    await invoiceTestOrder(customer.supplier, order.id);
-    const [invoice] = await listTestInvoices(customer.resident);
+    const { resident, orderId, invoiceId } = await createInvoicedServiceOrder();
 
-    await loseAndWinDispute(await completeTestPayment(customer.resident, invoice.id));
+    await loseAndWinDispute(await completeTestPayment(resident, invoiceId));
 
-    expect(await getTestServiceOrder(customer.resident, order.id)).toMatchObject({
+    expect(await getTestServiceOrder(resident, orderId)).toMatchObject({
       status: 'paid',
     });
   });

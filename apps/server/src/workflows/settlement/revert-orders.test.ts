@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
-import { completeTestPayment, sendTestChargeEvent } from '../../../test/factories/billing.ts';
+import {
+  completeTestPayment,
+  listTestInvoices,
+  sendTestChargeEvent,
+} from '../../../test/factories/billing.ts';
 import {
   createAdvancedGroceryOrder,
   getTestGroceryOrder,
@@ -32,4 +36,14 @@ test('a service order that is refunded from the dashboard is cancelled', async (
   await sendTestChargeEvent(paymentUrl, 'refund');
 
   expect(await getTestServiceOrder(resident, orderId)).toMatchObject({ cancelReason: 'refunded' });
+});
+
+test('a charged-back service order is unpaid again', async () => {
+  const { resident, orderId, invoiceId } = await createInvoicedServiceOrder();
+  const paymentUrl = await completeTestPayment(resident, invoiceId);
+
+  await sendTestChargeEvent(paymentUrl, 'disputeLost');
+
+  expect(await getTestServiceOrder(resident, orderId)).toMatchObject({ status: 'done' });
+  expect(await listTestInvoices(resident)).toMatchObject([{ id: invoiceId }]);
 });

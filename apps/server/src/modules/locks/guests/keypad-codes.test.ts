@@ -81,9 +81,14 @@ test('a code that the vendor no longer has is shown as failed', async () => {
   expect(await listAccesses(guest)).toMatchObject([{ keypadCodeStatus: 'failed' }]);
 });
 
-test('a revocation is pending until the lock confirms it', async () => {
+test('a revocation is pending while the lock is offline', async () => {
   const guest = await createPendingRevocation();
+
   expect(await listRevokedCodes(guest)).toMatchObject([{ status: 'revocation_pending' }]);
+});
+
+test('a revocation is complete when the lock confirms it', async () => {
+  const guest = await createPendingRevocation();
 
   await changeTestLock(guest, 'online');
   await runJobs();

@@ -67,7 +67,7 @@ test.each([
   });
 });
 
-test('the log names who, what, when and the result', async () => {
+test('the log has the requester, the action, the time and the result', async () => {
   const door = await createTestDoor();
 
   await sendTestCommand(door, 'unlock');
