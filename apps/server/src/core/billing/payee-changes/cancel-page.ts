@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import type { Dependencies } from '../../../dependencies.ts';
+import { formatLocalTime } from '../../../infrastructure/calendar.ts';
 import { loadTemplate, sendPage } from '../../../infrastructure/http/pages.ts';
+import { getAssociation } from '../../associations/read-association.ts';
 import { registerLinkPage } from '../../page-links/link-page.ts';
 import { describePayeeChange } from './announce-payee-change.ts';
 import { cancelPayeeChange } from './payee-changes.ts';
@@ -31,10 +33,12 @@ export function registerPayeeChangePage(app: FastifyInstance, dependencies: Depe
 
       const change = await changes.executeTakeFirstOrThrow();
       const texts = payeeChangesTranslations[language];
-      const description = describePayeeChange(change, language);
+      const { name, timeZone } = await getAssociation(database, associationId);
       const bodyHtml = renderCancelPage({
         texts,
-        description,
+        associationName: name,
+        description: describePayeeChange(change, language),
+        dueTime: formatLocalTime(change.dueAt, timeZone, language),
         isPending: change.status === 'pending',
       });
       return sendPage(reply, { language, title: texts.titles[change.status], bodyHtml });

@@ -62,6 +62,14 @@ async function runJobAt(time: string) {
   await runScheduledJob(applyPayeeChangesJob);
 }
 
+async function getCancellationUrl(email: string) {
+  await runJobs();
+  const [url] = (await listMails(email)).flatMap(
+    ({ text }) => text.match(/http\S+payee-change\S+/) ?? [],
+  );
+  return url;
+}
+
 test("an association's first bankgiro number takes effect at once", async () => {
   const association = await createTestAssociation();
 
@@ -142,15 +150,26 @@ test('a board member who was just removed can cancel from the e-mail', async () 
     role: 'resident',
   });
   await requestChange(admin);
-  await runJobs();
-  const [url] = (await listMails(boardMember.email)).flatMap(
-    ({ text }) => text.match(/http\S+payee-change\S+/) ?? [],
-  );
+  const url = await getCancellationUrl(boardMember.email);
 
   await fetch(url, { method: 'POST' });
 
   await runJobAt('2027-02-13T08:00:00Z');
   expect(await getBankgiro(association)).toBe(OLD_NUMBER);
+});
+
+test('the cancellation page names the association and the time of the change', async () => {
+  const { admin, association, boardMember } = await createBoard();
+  await setServerTime('2027-02-09T08:00:00Z');
+  await requestChange(admin);
+
+  const response = await fetch(await getCancellationUrl(boardMember.email), {
+    headers: { 'accept-language': 'en' },
+  });
+
+  const html = await response.text();
+  expect(html).toContain(association.name);
+  expect(html).toContain('It takes effect on Fri 12 Feb, 09:00');
 });
 
 test('a cancelled change cannot be approved', async () => {
