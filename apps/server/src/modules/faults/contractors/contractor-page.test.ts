@@ -123,6 +123,15 @@ test('a withdrawn service key permission reaches the contractor by e-mail and on
   );
 });
 
+test('the page of a resolved fault has no service key permission', async () => {
+  const { url } = await createForwardedFault();
+
+  const { html } = await requestSupplierPage(url, { action: 'done', body: 'New washer' });
+
+  expect(html).toContain('New washer');
+  expect(html).not.toMatch(/service key|servicenyckel/);
+});
+
 test.each<[string, (fixture: Fixture) => Promise<unknown>]>([
   ['closing', ({ association, fault }) => setTestFaultStatus(association, fault, 'closed')],
   ['reassigning', ({ association, admin, fault }) => assignTestFault(association, fault, admin)],
