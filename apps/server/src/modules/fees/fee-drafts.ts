@@ -57,6 +57,7 @@ const MIN_PAYMENT_TERM_DAYS = 10;
 
 export interface FeeDraft extends InvoiceDraft {
   id: string;
+  householdId: string;
   apartmentId: string;
   itemIds: string[];
 }
@@ -81,7 +82,7 @@ export function getFeeDueDate(month: string, today: string): string {
   return dueDate > minDueDate ? dueDate : minDueDate;
 }
 
-/** An invoice must have a positive total, so credits wait for a notice that is large enough. */
+/** An invoice must have a positive total, so this leaves larger credits to `creditRemainingItems`. */
 function collectItems(
   items: DueItem[],
   feeOre: number,

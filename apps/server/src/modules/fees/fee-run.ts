@@ -21,8 +21,8 @@ import {
   type FeeDraft,
 } from './fee-drafts.ts';
 import { getNextMonth, lockFeeSchedule } from './fee-schedule.ts';
-import { creditFormerHouseholds } from './final-credits.ts';
 import { hasWayToPay } from './preview-fee-run.ts';
+import { creditRemainingItems } from './remaining-credits.ts';
 
 export const executeFeeRunJob = defineJob(
   'execute-fee-run',
@@ -66,16 +66,14 @@ async function issueDueInvoices(
   const { associationId, today } = context;
   const firstMonth = await lockFeeSchedule(transaction, context);
   await syncInterestItems(transaction, context);
+  const invoicedHouseholdIds: string[] = [];
   let invoiceCount = 0;
   for (let month = firstMonth; month <= getNextMonth(today); month = addMonths(month, 1)) {
-    invoiceCount += await issueDrafts(
-      transaction,
-      dependencies,
-      associationId,
-      await listFeeDrafts(transaction, context, month),
-    );
+    const drafts = await listFeeDrafts(transaction, context, month);
+    invoiceCount += await issueDrafts(transaction, dependencies, associationId, drafts);
+    invoicedHouseholdIds.push(...drafts.map(({ householdId }) => householdId));
   }
-  await creditFormerHouseholds(transaction, dependencies, context);
+  await creditRemainingItems(transaction, dependencies, context, invoicedHouseholdIds);
   invoiceCount += await issueDrafts(
     transaction,
     dependencies,

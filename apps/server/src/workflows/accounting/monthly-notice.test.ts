@@ -93,6 +93,19 @@ describe('metered use', () => {
     expect((await issueTestNotice(resident)).lines.slice(1)).toMatchObject(lines);
   });
 
+  test('that is corrected downwards by more than the next notice becomes credit', async () => {
+    const resident = await createTestMeteredPayer();
+    await importTestMeterRows(resident, 'el;2027-01;10000');
+    const notice = await issueTestNotice(resident);
+    await recordTestHouseholdPayment(resident, notice.amountOre);
+
+    await importTestMeterRows(resident, 'el;2027-01;100');
+    await setServerTime('2027-03-01T08:00:00Z');
+    await issueTestNotice(resident);
+
+    expect(await getTestAccount(resident)).toMatchObject({ balanceOre: 420_000 - 9900 * 210 });
+  });
+
   test('in the month of a move is split by days, with a final invoice for the seller', async () => {
     const seller = await createTestMeteredPayer();
     const buyer = await sellTestApartment(seller, '2027-01-11');

@@ -28,18 +28,28 @@ async function listCreditableInvoices(
   return invoices.map((invoice) => ({ id: invoice.id, amountOre: getCreditableOre(invoice) }));
 }
 
-/** A household that has moved out gets no further notice, so its negative items reduce its issued invoices. */
-export async function creditFormerHouseholds(
+/**
+ * Reduces issued invoices by the negative items that no notice takes: those of a household that has
+ * moved out, and those that exceeded the new notices of `invoicedHouseholdIds`.
+ */
+export async function creditRemainingItems(
   transaction: Transaction,
   dependencies: Dependencies,
   { associationId, today }: AssociationDay,
+  invoicedHouseholdIds: string[],
 ): Promise<void> {
   const items = await transaction
     .selectFrom('billingItems')
     .innerJoin('households', 'households.id', 'billingItems.householdId')
     .select(['billingItems.id', 'householdId', 'account', 'description', 'amountOre'])
     .where('billingItems.associationId', '=', associationId)
-    .where('endsOn', '<=', today)
+    .where((builder) =>
+      builder('endsOn', '<=', today).or(
+        'householdId',
+        '=',
+        sql<string>`any(${invoicedHouseholdIds})`,
+      ),
+    )
     .where('isRecurring', '=', false)
     .where('amountOre', '<', 0)
     .where(isItemDue(getNextMonth(today)))
@@ -48,7 +58,7 @@ export async function creditFormerHouseholds(
   for (const item of items) {
     const credits = takeAmounts(await listCreditableInvoices(transaction, item), -item.amountOre);
     const [firstCredit] = credits;
-    // An item that exceeds everything invoiced waits for a final invoice that is large enough.
+    // An item that exceeds everything invoiced waits for an invoice that is large enough.
     if (firstCredit === undefined || sumAmounts(credits) < -item.amountOre) {
       continue;
     }
