@@ -89,6 +89,27 @@ test('a reminder on paper asks for payment now', async () => {
   expect(await readLetters(association)).toContain('förföll den 28 februari 2027');
 });
 
+test.each([
+  { bankDate: '2027-02-28', hasBalance: false },
+  { bankDate: '2027-03-01', hasBalance: true },
+])(
+  'with a bank file from $bankDate, the next notice gives hasBalance $hasBalance',
+  async ({ bankDate, hasBalance }) => {
+    const association = await createPaperInvoice();
+    await setServerTime('2027-03-01T09:00:00Z');
+    await importTestBankFile(
+      association.admin,
+      createBankFile([{ bookedOn: bankDate, transactions: [{ amountOre: 100 }] }]),
+    );
+
+    await association.admin.apiClient.callEndpoint(issueFeeInvoicesEndpoint, {});
+
+    const pages = await readPdfPages(await printTestLetters(association));
+    const notice = pages.find((page) => page.includes('april 2027'));
+    expect(notice?.includes('Hushållets saldo')).toBe(hasBalance);
+  },
+);
+
 test('without a bank file past the due date, the treasurer gets a task instead', async () => {
   const { admin, resident, invoiceId } = await createTestFeeInvoice();
 

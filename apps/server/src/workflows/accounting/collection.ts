@@ -14,11 +14,8 @@ import { getLetterSender } from '../../core/associations/letter-sender.ts';
 import type { AssociationDay } from '../../core/associations/local-date.ts';
 import { recordAuditEvent } from '../../core/audit-log/record-audit-event.ts';
 import { isAwaitingReferenceRate } from '../../core/billing/collection/late-interest.ts';
-import {
-  isAwaitingBankImport,
-  isReminderDue,
-  sendReminders,
-} from '../../core/billing/invoices/send-reminders.ts';
+import { isAwaitingBankImport } from '../../core/billing/invoices/awaiting-bank-import.ts';
+import { isReminderDue, sendReminders } from '../../core/billing/invoices/send-reminders.ts';
 import { billingTranslations } from '../../core/billing/translations.ts';
 import {
   createBoardTask,
@@ -47,6 +44,7 @@ interface PledgeArrears {
   householdId: string;
   apartmentId: string;
   apartmentNumber: string;
+  streetAddress: string;
   arrearsOre: number;
   oldestDueDate: string;
   /** The household's move-out date. */
@@ -59,7 +57,7 @@ function selectPledgeArrears(
   { associationId, today }: AssociationDay,
 ): SelectQueryBuilder<DB & { arrears: PledgeArrears }, 'arrears', PledgeArrears> {
   const arrears = sql<PledgeArrears>`(
-    select household_id, apartment_id, apartment_number, arrears_ore, oldest_due_date, ends_on,
+    select household_id, apartment_id, apartment_number, street_address, arrears_ore, oldest_due_date, ends_on,
       coalesce(pledge_notified_on > oldest_due_date, false) as is_notified
     from (
       select household_id, sum(amount_ore - credited_ore - paid_ore) as arrears_ore, min(due_date) as oldest_due_date
@@ -182,10 +180,12 @@ export async function downloadPledgeNotices(
           type: 'fields',
           fields: [
             { label: texts.reference, value: reference },
-            { label: texts.apartment, value: [arrears.apartmentNumber, ...names].join(', ') },
+            { label: texts.apartment, value: arrears.apartmentNumber },
+            { label: texts.streetAddress, value: arrears.streetAddress },
+            { label: texts.household, value: names.join(', ') },
             { label: texts.arrears, value: formatAmount(arrears.arrearsOre) },
             { label: texts.oldestDueDate, value: formatDate(arrears.oldestDueDate, 'sv') },
-          ],
+          ].filter(({ value }) => value !== ''),
         },
       ],
     })),

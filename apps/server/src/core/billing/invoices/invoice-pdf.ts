@@ -16,12 +16,15 @@ import { selectBalanceOre } from '../ledger/balance-notifications.ts';
 import { getDebtorHouseholdId } from '../ledger/revenue-entries.ts';
 import { ledgerTranslations } from '../ledger/translations.ts';
 import { billingTranslations } from '../translations.ts';
+import { isAwaitingBankImport } from './awaiting-bank-import.ts';
 import { formatInvoiceTitle } from './invoice-title.ts';
 import { matchVisibleInvoices, selectInvoices, type InvoiceResult } from './read-invoices.ts';
 
 type PrintedInvoice = InvoiceResult & {
   ownerNames: string[];
   balanceOre: number | null;
+  /** False while no bank file covers the due date of one of the household's overdue invoices. */
+  isBalanceCurrent: boolean;
   supplierOrganisationNumber: string | null;
 };
 
@@ -42,6 +45,11 @@ export function selectPrintedInvoices(
     >`(select ${selectBalanceOre()} from households where id = invoices.household_id)`.as(
       'balanceOre',
     ),
+    sql<boolean>`invoices.household_id not in (
+      select household_id from invoices
+      where payee_id = ${context.associationId} and household_id is not null
+        and status = 'open' and due_date < ${context.today} and ${isAwaitingBankImport()}
+    )`.as('isBalanceCurrent'),
     sql<
       string | null
     >`(select organisation_number from suppliers where payee_id = invoices.payee_id)`.as(
@@ -156,7 +164,8 @@ export function createInvoiceLetter(
   }));
   const names =
     buyerName === null ? invoice.ownerNames.join(', ') : `${texts.customer}: ${buyerName}`;
-  const hasBalance = invoice.status === 'open' && getDebtorHouseholdId(invoice) !== null;
+  const hasBalance =
+    invoice.status === 'open' && invoice.isBalanceCurrent && getDebtorHouseholdId(invoice) !== null;
   const balanceFields = hasBalance
     ? [{ label: texts.balance, value: formatAmount(invoice.balanceOre ?? 0) }]
     : [];

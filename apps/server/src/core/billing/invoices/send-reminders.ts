@@ -12,6 +12,7 @@ import { DEFAULT_BILLING_SETTINGS, getBillingSettings } from '../billing-setting
 import { addBillingItems, type NewBillingItem } from '../items/billing-items.ts';
 import { getDebtorHouseholdId } from '../ledger/revenue-entries.ts';
 import { billingTranslations } from '../translations.ts';
+import { isAwaitingBankImport } from './awaiting-bank-import.ts';
 import { deliverInvoices } from './deliver-invoices.ts';
 import type { InvoiceRow } from './invoice-events.ts';
 
@@ -24,14 +25,6 @@ export function isReminderDue(today: QueryValue<string>): RawBuilder<boolean> {
     ) < ${today}
     and (select is_paused from household_collections where household_id = invoices.household_id) is not true
   )))`;
-}
-
-/** True if a payment of the enclosing query's invoice can be in a bank file that is not imported yet. */
-export function isAwaitingBankImport(): RawBuilder<boolean> {
-  return sql`(
-    ocr is not null and (select bankgiro from payees where id = payee_id) <> ''
-    and coalesce((select max(booked_on) from bank_transactions where association_id = payee_id) <= due_date, true)
-  )`;
 }
 
 /** A disputed invoice stays payable, but gets no reminder. The invoice is locked. */
