@@ -5,6 +5,9 @@ import type { Logger } from 'pino';
 const CONNECTION_TIMEOUT_MS = 10_000;
 // Releases the locks of a process that has stopped responding in a transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+// PostgreSQL overestimates the cost of a batch query. It would then compile the query or start
+// parallel workers on every execution, and either takes longer than the query.
+const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
 
 /** Each workload has its own pool, so it cannot take the connections of another. */
 const POOL_OPTIONS = {
@@ -14,14 +17,13 @@ const POOL_OPTIONS = {
     // A new connection plans each statement six times, which takes far longer than executing it.
     idleTimeoutMillis: 0,
     maxLifetimeSeconds: 3600,
-    // PostgreSQL overestimates the cost of a batch query, and would compile it on every execution.
-    options: '-c jit=off',
+    options: PLANNER_OPTIONS,
   },
   background: {
     max: 6,
     statement_timeout: 30_000,
     connectionTimeoutMillis: 30_000,
-    options: '-c jit=off -c max_parallel_workers_per_gather=0',
+    options: PLANNER_OPTIONS,
   },
   // A migration, or the wait for another process's migration, can take any time.
   migration: { max: 1, statement_timeout: 0 },

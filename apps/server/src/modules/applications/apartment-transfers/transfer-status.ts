@@ -82,7 +82,7 @@ export async function cancelHouseholdTransfers(
   clock: Clock,
   household: EndedHousehold,
 ): Promise<void> {
-  const cancelledHouseholdIds = transaction
+  const cancelledHouseholdId = transaction
     .selectFrom('households')
     .select('id')
     .where('id', '=', household.id)
@@ -93,7 +93,7 @@ export async function cancelHouseholdTransfers(
     .where((builder) =>
       builder.or([
         builder.and({ householdId: household.id, status: 'pending' }),
-        builder('buyerHouseholdId', 'in', cancelledHouseholdIds).and('status', '=', 'approved'),
+        builder('buyerHouseholdId', '=', cancelledHouseholdId).and('status', '=', 'approved'),
       ]),
     )
     .execute();
