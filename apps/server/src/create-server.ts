@@ -52,6 +52,7 @@ async function registerJobs(dependencies: Dependencies): Promise<void> {
   await registerMembershipsJobs(dependencies);
   await registerMoveOutJobs(dependencies);
   await registerPersonalDataJobs(dependencies);
+  await dependencies.jobQueue.deleteUnregisteredSchedules();
 }
 
 /** Creates the HTTP server and starts the job workers. Closing it also closes the queue and the database. */

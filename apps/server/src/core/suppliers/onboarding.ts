@@ -6,12 +6,10 @@ import { recordAttempt } from '../../infrastructure/attempt-limits.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { loadTemplate, sendPage } from '../../infrastructure/http/pages.ts';
 import { defineJob } from '../../infrastructure/jobs/job-queue.ts';
-import { processConcurrently } from '../../infrastructure/jobs/process-concurrently.ts';
 import { startPayeeOnboarding } from '../billing/payees/payee-accounts.ts';
 import { refreshOnboardingStatus } from '../billing/payees/payee-status.ts';
 import { registerLinkPage } from '../page-links/link-page.ts';
 import { createPageLink } from '../page-links/page-links.ts';
-import { publishSupplierChange } from './edit-supplier.ts';
 import { getAssociationSupplier, getSupplier, type SupplierRow } from './read-suppliers.ts';
 import { SUPPLIER_MAIL_LANGUAGE, suppliersTranslations } from './translations.ts';
 
@@ -71,33 +69,11 @@ export async function refreshSupplierOnboarding(
   dependencies: Dependencies,
   supplier: SupplierRow,
 ): Promise<SupplierRow> {
-  if (
-    supplier.isOnboarded ||
-    (await refreshOnboardingStatus(dependencies, supplier.payeeId)) !== 'completed'
-  ) {
+  if (supplier.isOnboarded) {
     return supplier;
   }
-  await dependencies.database
-    .transaction()
-    .execute((transaction) => publishSupplierChange(transaction, supplier.id));
-  return { ...supplier, isOnboarded: true };
-}
-
-/** The provider can approve an account long after the supplier has left its pages. */
-export async function refreshStartedOnboardings(dependencies: Dependencies): Promise<void> {
-  const { database } = dependencies;
-  const links = await database
-    .selectFrom('pageLinks')
-    .innerJoin('payees', 'payees.id', 'pageLinks.targetId')
-    .select('ownerId as supplierId')
-    .distinct()
-    .where('pageLinks.kind', '=', 'onboarding')
-    .where('providerAccountId', 'is not', null)
-    .where('isOnboarded', '=', false)
-    .execute();
-  await processConcurrently(links, async ({ supplierId }) =>
-    refreshSupplierOnboarding(dependencies, await getSupplier(database, supplierId)),
-  );
+  const status = await refreshOnboardingStatus(dependencies, supplier.payeeId);
+  return { ...supplier, isOnboarded: status === 'completed' };
 }
 
 export function registerOnboardingPage(app: FastifyInstance, dependencies: Dependencies): void {

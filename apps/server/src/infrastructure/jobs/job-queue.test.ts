@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { pino } from 'pino';
 import { afterAll, expect, inject, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
@@ -6,7 +7,7 @@ import { createTemporaryDatabase } from '../../../dev/databases.ts';
 import { DAY_MS } from '../clock.ts';
 import { connectDatabase } from '../database/database.ts';
 import { assertClocksAgree } from './assert-clocks-agree.ts';
-import { defineJob, JobQueue } from './job-queue.ts';
+import { defineJob, defineScheduledJob, JobQueue } from './job-queue.ts';
 
 const { url, dropDatabase } = await createTemporaryDatabase(inject('templateDatabaseName'));
 const database = await connectDatabase(url, pino());
@@ -48,6 +49,16 @@ async function startQueue({ clockOffsetMs }: { clockOffsetMs: number }) {
   return { enqueueJobs, startedGroupIds, logLines };
 }
 
+async function startAndStopRelease(scheduledJobNames: string[]) {
+  const jobQueue = new JobQueue(url, pino(), { schedule: false });
+  await jobQueue.start();
+  for (const name of scheduledJobNames) {
+    await jobQueue.registerScheduledJob(defineScheduledJob(name, '0 * * * *'), async () => {});
+  }
+  await jobQueue.deleteUnregisteredSchedules();
+  await jobQueue.stop();
+}
+
 test("a group's hanging jobs occupy one worker, and another group's job runs", async () => {
   const { enqueueJobs, startedGroupIds } = await startQueue({ clockOffsetMs: 0 });
   await enqueueJobs(Array(12).fill('hanging'));
@@ -69,3 +80,12 @@ test.each([365 * DAY_MS, -DAY_MS])(
     expect(startedGroupIds).toEqual([]);
   },
 );
+
+test('deletes the schedule of a job that is no longer registered', async () => {
+  await startAndStopRelease(['kept', 'removed']);
+
+  await startAndStopRelease(['kept']);
+
+  const { rows } = await sql`select name from pgboss.schedule`.execute(database);
+  expect(rows).toEqual([{ name: 'kept' }]);
+});

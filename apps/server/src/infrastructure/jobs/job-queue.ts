@@ -102,6 +102,7 @@ export class JobQueue {
   readonly #logger: Logger;
   readonly #assertCanRunJobs: JobQueueOptions['assertCanRunJobs'];
   readonly #defaultWorkerCount: number;
+  readonly #scheduledJobNames = new Set<string>();
 
   constructor(
     databaseUrl: string,
@@ -196,6 +197,16 @@ export class JobQueue {
   async registerScheduledJob(job: ScheduledJob, handleJob: () => Promise<void>): Promise<void> {
     await this.registerJob(job, handleJob);
     await this.#boss.schedule(job.name, job.cron, {});
+    this.#scheduledJobNames.add(job.name);
+  }
+
+  /** Schedules are stored in the database, so one outlives its job's code. Call it once all jobs are registered. */
+  async deleteUnregisteredSchedules(): Promise<void> {
+    for (const { name } of await this.#boss.getSchedules()) {
+      if (!this.#scheduledJobNames.has(name)) {
+        await this.#boss.deleteQueue(name);
+      }
+    }
   }
 
   /** Returns the id of the newest job of each schedule, whichever process created it. */
