@@ -12,13 +12,14 @@ import { defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { versionSchema } from '../protocol/record-version.ts';
 import { allowUnknown } from '../protocol/unknown-values.ts';
-import { createTextSchema, idSchema, searchSchema, timestampSchema } from '../values/fields.ts';
 import {
-  audienceSchema,
-  audienceTypeSchema,
+  createTextSchema,
+  idSchema,
   localTimeSchema,
-  periodSchema,
-} from './forum/news-fields.ts';
+  searchSchema,
+  timestampSchema,
+} from '../values/fields.ts';
+import { audienceSchema, audienceTypeSchema, periodSchema } from './forum/news-fields.ts';
 
 export const postLink = defineLink('posts/:postId');
 

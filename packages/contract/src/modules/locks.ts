@@ -3,13 +3,7 @@ import { defineEndpoint } from '../protocol/endpoint.ts';
 import { APP_URL_PREFIX, defineLink } from '../protocol/links.ts';
 import { createPageSchema, cursorSchema } from '../protocol/pagination.ts';
 import { allowUnknown } from '../protocol/unknown-values.ts';
-import {
-  createTextSchema,
-  dateSchema,
-  idSchema,
-  timeSchema,
-  timestampSchema,
-} from '../values/fields.ts';
+import { createTextSchema, idSchema, localTimeSchema, timestampSchema } from '../values/fields.ts';
 
 export const doorLink = defineLink('door');
 /** The browser opens this after the lock vendor's page, with `resultCode` in the query. It opens no screen. */
@@ -64,8 +58,6 @@ export type KeypadCodeStatus = z.infer<typeof keypadCodeStatusSchema>;
 const scopeSchema = idSchema.nullable();
 
 /** In the association's time zone. */
-const localTimeSchema = z.object({ date: dateSchema, time: timeSchema });
-
 const lockSchema = z.object({
   id: idSchema,
   name: z.string(),

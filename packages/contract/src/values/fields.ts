@@ -54,5 +54,9 @@ export const monthSchema = z
 /** A wall-clock time, `HH:mm`. */
 export const timeSchema = z.iso.time({ precision: -1 });
 
+/** A date and a wall-clock time in the association's time zone. */
+export const localTimeSchema = z.object({ date: dateSchema, time: timeSchema });
+export type LocalTime = z.infer<typeof localTimeSchema>;
+
 /** A UTC timestamp in a request. */
 export const timestampInputSchema = z.iso.datetime().max(30).refine(hasSupportedYear);

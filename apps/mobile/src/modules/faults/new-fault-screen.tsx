@@ -30,6 +30,7 @@ import { useZodForm } from '../../ui/form/use-zod-form.ts';
 import { Column } from '../../ui/layout.tsx';
 import { CommonFaultCard } from './common-fault-card.tsx';
 import { EmergencyNotice } from './emergency-notice.tsx';
+import { listCategoryOptions } from './list-category-options.ts';
 
 const formSchema = createFaultEndpoint.input
   .omit({ id: true, photoIds: true })
@@ -129,10 +130,7 @@ function FaultForm({ draft }: { draft: Draft<z.infer<typeof draftSchema>> }): Re
         control={control}
         name="category"
         label={t('faults.category')}
-        options={faultCategorySchema.options.map((value) => ({
-          value,
-          label: t(`faults.categories.${value}`),
-        }))}
+        options={listCategoryOptions(t)}
       />
       {location === 'common' && category !== undefined && <SimilarFaults category={category} />}
       <TextField

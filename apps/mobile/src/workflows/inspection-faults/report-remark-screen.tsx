@@ -1,8 +1,8 @@
-import { faultCategorySchema } from '@brf/contract/modules/faults';
 import { reportRemarkEndpoint } from '@brf/contract/workflows/inspection-faults';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpointMutation } from '../../api/mutations.ts';
+import { listCategoryOptions } from '../../modules/faults/list-category-options.ts';
 import { useRouteParams } from '../../navigation/use-route-params.ts';
 import { Text } from '../../ui/content/text.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
@@ -29,10 +29,7 @@ export function ReportRemarkScreen(): ReactNode {
         control={form.control}
         name="category"
         label={t('faults.category')}
-        options={faultCategorySchema.options.map((value) => ({
-          value,
-          label: t(`faults.categories.${value}`),
-        }))}
+        options={listCategoryOptions(t)}
       />
     </FormScreen>
   );

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, timeSchema } from '../../values/fields.ts';
+import { idSchema, localTimeSchema } from '../../values/fields.ts';
 
 /** The preview takes the ids in its query string. */
 export const MAX_AUDIENCE_ID_COUNT = 100;
@@ -19,10 +19,6 @@ export const audienceSchema = z
   .object({ type: audienceTypeSchema, ids: z.array(idSchema).max(MAX_AUDIENCE_ID_COUNT) })
   .refine(({ type, ids }) => hasAudienceIds(type) === ids.length > 0);
 export type NewsAudience = z.infer<typeof audienceSchema>;
-
-/** A wall-clock time in the association's time zone. */
-export const localTimeSchema = z.object({ date: dateSchema, time: timeSchema });
-export type LocalTime = z.infer<typeof localTimeSchema>;
 
 export const periodSchema = z
   .object({ start: localTimeSchema, end: localTimeSchema })

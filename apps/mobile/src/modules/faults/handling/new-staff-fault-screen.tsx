@@ -1,6 +1,5 @@
 import {
   createStaffFaultEndpoint,
-  faultCategorySchema,
   faultLocationSchema,
   withdrawFaultEndpoint,
 } from '@brf/contract/modules/faults';
@@ -23,6 +22,7 @@ import { SwitchField } from '../../../ui/form/switch-field.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
 import { useNewRecord } from '../../../ui/form/use-new-record.ts';
 import { useZodForm } from '../../../ui/form/use-zod-form.ts';
+import { listCategoryOptions } from '../list-category-options.ts';
 
 const formSchema = createStaffFaultEndpoint.input
   .omit({ id: true, householdId: true, photoIds: true })
@@ -97,10 +97,7 @@ export function NewStaffFaultScreen(): ReactNode {
         control={control}
         name="category"
         label={t('faults.category')}
-        options={faultCategorySchema.options.map((value) => ({
-          value,
-          label: t(`faults.categories.${value}`),
-        }))}
+        options={listCategoryOptions(t)}
       />
       <TextField
         control={control}

@@ -4,13 +4,12 @@ import {
   audienceSchema,
   audienceTypeSchema,
   hasAudienceIds,
-  localTimeSchema,
   MAX_AUDIENCE_ID_COUNT,
   periodSchema,
-  type LocalTime,
   type NewsAudience,
 } from '@brf/contract/modules/forum/news-fields';
 import { addDays } from '@brf/contract/values/dates';
+import { localTimeSchema, type LocalTime } from '@brf/contract/values/fields';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { draftFilesSchema } from '../../../core/files/use-file-uploader.ts';

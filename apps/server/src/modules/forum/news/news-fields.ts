@@ -1,6 +1,7 @@
 import type { createNewsEndpoint } from '@brf/contract/modules/forum';
-import type { LocalTime, NewsAudience } from '@brf/contract/modules/forum/news-fields';
+import type { NewsAudience } from '@brf/contract/modules/forum/news-fields';
 import type { ParsedInput } from '@brf/contract/protocol/endpoint';
+import type { LocalTime } from '@brf/contract/values/fields';
 import type { AttachedFileIds } from '../../../core/files/files.ts';
 import { getInstant } from '../../../infrastructure/calendar.ts';
 import { getPostFileIds } from '../post-files.ts';
