@@ -85,20 +85,21 @@ export function shortenHours(hours: string): string {
   return hours.replaceAll(':00', '');
 }
 
-/** Returns one entry per block reason, from the start of its first slot to the end of its last. */
+/** Merges consecutive slots that have the same block reason. `slots` are one room's, in order. */
 export function listClosures<Time extends string | Date>(
   slots: { startsAt: Time; endsAt: Time; blockReason?: string }[],
 ): { reason: string; startsAt: Time; endsAt: Time }[] {
-  const closures = new Map<string, { reason: string; startsAt: Time; endsAt: Time }>();
-  for (const { blockReason: reason, startsAt, endsAt } of slots) {
-    if (reason !== undefined) {
-      const closure = closures.get(reason) ?? { reason, startsAt, endsAt };
-      closures.set(reason, {
-        reason,
-        startsAt: startsAt < closure.startsAt ? startsAt : closure.startsAt,
-        endsAt: endsAt > closure.endsAt ? endsAt : closure.endsAt,
-      });
+  const closures: { reason: string; startsAt: Time; endsAt: Time }[] = [];
+  for (const [index, { blockReason: reason, startsAt, endsAt }] of slots.entries()) {
+    if (reason === undefined) {
+      continue;
+    }
+    const lastClosure = closures.at(-1);
+    if (lastClosure !== undefined && slots[index - 1]?.blockReason === reason) {
+      lastClosure.endsAt = endsAt;
+    } else {
+      closures.push({ reason, startsAt, endsAt });
     }
   }
-  return [...closures.values()];
+  return closures;
 }

@@ -41,7 +41,7 @@ function Closures({ rooms, slots }: Pick<SlotCalendarProps, 'rooms' | 'slots'>):
   return rooms.map(({ id, name }) =>
     listClosures(slots.filter(({ resourceId }) => resourceId === id)).map((closure) => (
       <Notice
-        key={closure.reason}
+        key={closure.startsAt}
         tone="warning"
         icon={Wrench}
         message={t('bookings.closure', {
