@@ -397,7 +397,7 @@ const sv: typeof en = {
   },
   settings: {
     title: 'Stadgar',
-    hint: 'Grundvalen följer lagen. Ändra dem där era stadgar säger något annat. Ingen jurist har granskat appens regler.',
+    hint: 'Förvalen följer lagen. Ändra dem där era stadgar säger något annat. Ingen jurist har granskat appens regler.',
     yearEnd: 'Räkenskapsåret slutar i',
     motionDeadline: 'Motionstid, i dagar efter årets slut',
     motionDeadlineHint:
