@@ -138,7 +138,7 @@ const sv: typeof en = {
   emptyHint:
     'Du behöver styrelsens tillstånd för att hyra ut i andra hand och för vissa renoveringar.',
   emptyQueueHint:
-    'Du får en avisering när en ägare ansöker. Ditt eget hushålls ansökningar visas inte här.',
+    'Du får en notis när en ägare ansöker. Ditt eget hushålls ansökningar visas inte här.',
   apartment: 'Lägenhet',
   period: 'Period',
   send: 'Skicka ansökan',

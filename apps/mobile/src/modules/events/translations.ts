@@ -107,9 +107,9 @@ const sv: typeof en = {
     day: 'En dag före',
     week: 'En vecka före',
   },
-  newHint: 'Alla som har appen får en avisering. Skriv en nyhet för att nå även de andra.',
+  newHint: 'Alla som har appen får en notis. Skriv en nyhet för att nå även de andra.',
   editHint:
-    'Om tid eller plats ändras får alla som har appen en avisering. Anmälda hushåll utan appen får e-post eller ett brev som ni skriver ut.',
+    'Om tid eller plats ändras får alla som har appen en notis. Anmälda hushåll utan appen får e-post eller ett brev som ni skriver ut.',
   cancel: 'Ställ in aktiviteten',
   cancelQuestion: 'Ställa in aktiviteten och meddela de boende?',
   cancelled: 'Inställd',

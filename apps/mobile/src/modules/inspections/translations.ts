@@ -139,7 +139,7 @@ const sv: typeof en = {
   round: 'Besiktningsrunda',
   empty: 'Inga besiktningar',
   emptyHint: 'Skapa en runda när någon behöver komma in i lägenheterna.',
-  emptyOwnHint: 'Du får en avisering när någon behöver komma in i din lägenhet.',
+  emptyOwnHint: 'Du får en notis när någon behöver komma in i din lägenhet.',
   question: 'Hur kommer vi in?',
   answer: 'Svara',
   answers: {
@@ -150,7 +150,7 @@ const sv: typeof en = {
   },
   answerHints: {
     at_home: 'Kontrollanten ringer på',
-    phone_unlock: 'Du aviseras vid ankomst',
+    phone_unlock: 'Notis vid ankomst',
     service_key: 'Bara för det här besöket',
     unavailable: 'Styrelsen kan planera ett återbesök',
   },

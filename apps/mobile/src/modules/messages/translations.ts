@@ -51,7 +51,7 @@ const sv: typeof en = {
   empty: 'Inga meddelanden',
   emptyHint: 'Ställ en fråga till styrelsen. Grannarna ser den inte.',
   emptyQueue: 'Inga öppna ärenden',
-  emptyQueueHint: 'Du får en avisering när ett hushåll skriver.',
+  emptyQueueHint: 'Du får en notis när ett hushåll skriver.',
   privacyHint: 'Bara ditt hushåll och styrelsen kan läsa det här.',
   participants: 'Ditt hushåll och styrelsen',
   withoutAppHint:
