@@ -1,6 +1,5 @@
 import { getSessionEndpoint } from '@brf/contract/core/accounts';
 import { hasAccess, type Access } from '@brf/contract/protocol/access';
-import type { Endpoint } from '@brf/contract/protocol/endpoint';
 import { moduleNameSchema } from '@brf/contract/protocol/module-names';
 import { leaveHouseholdEndpoint } from '@brf/contract/workflows/move-out';
 import { describe, expect, test } from 'vitest';
@@ -15,18 +14,15 @@ import {
   createTestResidentOfficer,
   createTestUser,
   setTestModuleEnabled,
-  type TestUser,
 } from '../factories/members.ts';
 import { createTestSubtenant } from '../factories/sublets.ts';
 import { setUpTestServer } from '../server/set-up-test-server.ts';
-import type { AuthorisationCase } from './authorisation-case.ts';
+import { authorisationCases } from './all-cases.ts';
+import { createCaller, getResultCode } from './case-fixture.ts';
 
 await setUpTestServer();
 
-const cases = Object.values<AuthorisationCase[]>(
-  import.meta.glob('./cases/*.ts', { eager: true, import: 'cases' }),
-).flat();
-const casesWithId = cases.filter(({ createInput }) => createInput !== undefined);
+const casesWithId = authorisationCases.filter(({ createInput }) => createInput !== undefined);
 
 const association = await createTestAssociation({ modules: moduleNameSchema.options });
 const foreignAssociation = await createTestAssociation({ modules: moduleNameSchema.options });
@@ -86,22 +82,8 @@ const allowedCallers: Record<Access, CallerName[]> = {
   manage_modules: ['external admin'],
 };
 
-async function getResultCode(
-  caller: Pick<TestUser, 'apiClient'>,
-  endpoint: Endpoint,
-  input: object = {},
-) {
-  const response = await caller.apiClient.sendRequest(endpoint, input);
-  const body = await response.text();
-  return response.ok ? 'OK' : JSON.parse(body).code;
-}
-
-async function createOwner({ module }: AuthorisationCase) {
-  return createTestResidentAdmin(await createTestAssociation({ modules: module ? [module] : [] }));
-}
-
 test('every endpoint in the contract has a case', () => {
-  const titles = new Set(cases.map(({ title }) => title));
+  const titles = new Set(authorisationCases.map(({ title }) => title));
 
   const uncovered = contractEndpoints.filter(
     ({ endpoint }) => !titles.has(`${endpoint.method} ${endpoint.path}`),
@@ -111,7 +93,7 @@ test('every endpoint in the contract has a case', () => {
 });
 
 test('every endpoint that takes an id has a case with a record', () => {
-  const uncovered = cases.filter(
+  const uncovered = authorisationCases.filter(
     ({ endpoint, createInput }) =>
       createInput === undefined &&
       Object.keys(endpoint.input.shape).some((name) => /^id$|Ids?$/.test(name)),
@@ -121,15 +103,18 @@ test('every endpoint that takes an id has a case with a record', () => {
 });
 
 describe('refuses a missing session', () => {
-  test.each(cases.filter(({ access }) => access !== 'public'))('$title', async ({ endpoint }) => {
-    expect(await getResultCode({ apiClient: createTestApiClient() }, endpoint)).toBe(
-      'UNAUTHENTICATED',
-    );
-  });
+  test.each(authorisationCases.filter(({ access }) => access !== 'public'))(
+    '$title',
+    async ({ endpoint }) => {
+      expect(await getResultCode({ apiClient: createTestApiClient() }, endpoint)).toBe(
+        'UNAUTHENTICATED',
+      );
+    },
+  );
 });
 
 describe('refuses a wrong role', () => {
-  test.each(cases.filter(({ access }) => allowedCallers[access] !== callerNames))(
+  test.each(authorisationCases.filter(({ access }) => allowedCallers[access] !== callerNames))(
     '$title',
     async ({ endpoint, access }) => {
       const names = callerNames.filter((name) => !allowedCallers[access].includes(name));
@@ -153,13 +138,15 @@ test.each(callerNames)('the %s has exactly the expected access', async (name) =>
 });
 
 test('every endpoint requires the expected access', () => {
-  const mismatches = cases.filter(({ endpoint, access }) => endpoint.access !== access);
+  const mismatches = authorisationCases.filter(
+    ({ endpoint, access }) => endpoint.access !== access,
+  );
 
   expect(mismatches.map(({ title }) => title)).toEqual([]);
 });
 
 describe('refuses a disabled module', () => {
-  test.each(cases.filter(({ module }) => module !== undefined))(
+  test.each(authorisationCases.filter(({ module }) => module !== undefined))(
     '$title',
     async ({ endpoint, module }) => {
       const response = await adminWithoutModules.apiClient.sendRequest(endpoint, {});
@@ -170,15 +157,16 @@ describe('refuses a disabled module', () => {
 });
 
 test('only the expected endpoints depend on a module', () => {
-  const mismatches = cases.filter(({ endpoint, module }) => endpoint.module !== module);
+  const mismatches = authorisationCases.filter(
+    ({ endpoint, module }) => endpoint.module !== module,
+  );
 
   expect(mismatches.map(({ title }) => title)).toEqual([]);
 });
 
 describe("accepts a record's id from its owner and not from another association", () => {
   test.each(casesWithId)('$title', async (testCase) => {
-    const owner = await createOwner(testCase);
-    await testCase.prepareCaller?.(owner);
+    const owner = await createCaller(testCase);
     await testCase.prepareCaller?.(foreignAdmin);
     const input = await testCase.createInput?.(owner);
 
@@ -189,9 +177,8 @@ describe("accepts a record's id from its owner and not from another association"
 
 describe("refuses a neighbour's private record", () => {
   test.each(casesWithId.filter(({ isPrivate }) => isPrivate))('$title', async (testCase) => {
-    const owner = await createOwner(testCase);
+    const owner = await createCaller(testCase);
     const neighbour = await createTestResident(owner.association);
-    await testCase.prepareCaller?.(owner);
     await testCase.prepareCaller?.(neighbour);
     const input = await testCase.createInput?.(owner);
 

@@ -9,9 +9,10 @@ import {
 import { UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
 import * as fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { authorisationCases } from '../authorisation/all-cases.ts';
 import type { AuthorisationCase } from '../authorisation/authorisation-case.ts';
+import { createCaller, createCompleteInput } from '../authorisation/case-fixture.ts';
 import { TEST_PDF } from '../factories/files.ts';
-import { createTestAssociation, createTestResidentAdmin } from '../factories/members.ts';
 import { setUpTestServer } from '../server/set-up-test-server.ts';
 import {
   MALFORMED_BODIES,
@@ -19,7 +20,7 @@ import {
   UNSTORABLE_URL_TEXTS,
   UNUSUAL_JSON_TEXTS,
 } from './malformed-values.ts';
-import { createSampleValue, listFieldPaths, replaceField } from './sample-input.ts';
+import { listFieldPaths, replaceField } from './sample-input.ts';
 
 const SEED = Number(process.env.MALFORMED_INPUT_SEED ?? 1);
 const RUNS_PER_FIELD = Number(process.env.MALFORMED_INPUT_RUNS_PER_FIELD ?? 8);
@@ -29,11 +30,6 @@ const REFUSAL_PATTERN = /^4\d\d [A-Z_]+$/;
 const SUCCESS_OR_REFUSAL_PATTERN = /^(2\d\d|4\d\d [A-Z_]+)$/;
 
 const server = await setUpTestServer();
-
-// The authorisation test fails if an endpoint has no case.
-const cases = Object.values<AuthorisationCase[]>(
-  import.meta.glob('../authorisation/cases/*.ts', { eager: true, import: 'cases' }),
-).flat();
 
 interface RawRequest {
   path: string;
@@ -58,13 +54,10 @@ async function sendRawRequest(
     : `${response.status} ${errorResponseSchema.parse(JSON.parse(text)).code}`;
 }
 
-/** Creates a caller who may use the endpoint, and input that refers to the caller's own records. */
-async function createFixture({ endpoint, module, prepareCaller, createInput }: AuthorisationCase) {
-  const caller = await createTestResidentAdmin(
-    await createTestAssociation({ modules: module ? [module] : [] }),
-  );
-  await prepareCaller?.(caller);
-  const input = Object.assign({}, createSampleValue(endpoint.input), await createInput?.(caller));
+async function createFixture(testCase: AuthorisationCase) {
+  const { endpoint } = testCase;
+  const caller = await createCaller(testCase);
+  const input = await createCompleteInput(testCase, caller);
   const fieldPaths = listFieldPaths(input).filter(([name]) => name in endpoint.input.shape);
   return { endpoint, token: caller.token, input, fieldPaths };
 }
@@ -135,39 +128,38 @@ async function checkFieldValues(
   );
 }
 
-describe.each(cases.filter(({ endpoint }) => Object.keys(endpoint.input.shape).length > 0))(
-  '$title',
-  (testCase) => {
-    let fixture: Fixture;
-    beforeAll(async () => {
-      fixture = await createFixture(testCase);
-    });
+describe.each(
+  authorisationCases.filter(({ endpoint }) => Object.keys(endpoint.input.shape).length > 0),
+)('$title', (testCase) => {
+  let fixture: Fixture;
+  beforeAll(async () => {
+    fixture = await createFixture(testCase);
+  });
 
-    test('the unchanged input is valid', () => {
-      expect(fixture.endpoint.input.safeParse(fixture.input).error?.issues).toBeUndefined();
-    });
+  test('the unchanged input is valid', () => {
+    expect(fixture.endpoint.input.safeParse(fixture.input).error?.issues).toBeUndefined();
+  });
 
-    test('refuses NUL, lone surrogates, huge values, impossible dates and deep nesting', async () => {
-      await checkFieldValues(
-        fixture,
-        { json: UNSTORABLE_JSON_TEXTS, url: UNSTORABLE_URL_TEXTS },
-        REFUSAL_PATTERN,
-      );
-    });
+  test('refuses NUL, lone surrogates, huge values, impossible dates and deep nesting', async () => {
+    await checkFieldValues(
+      fixture,
+      { json: UNSTORABLE_JSON_TEXTS, url: UNSTORABLE_URL_TEXTS },
+      REFUSAL_PATTERN,
+    );
+  });
 
-    test('never fails on wrong types and boundary values', async () => {
-      const urlTexts = UNUSUAL_JSON_TEXTS.map((text) => encodeURIComponent(JSON.parse(text)));
+  test('never fails on wrong types and boundary values', async () => {
+    const urlTexts = UNUSUAL_JSON_TEXTS.map((text) => encodeURIComponent(JSON.parse(text)));
 
-      await checkFieldValues(
-        fixture,
-        { json: UNUSUAL_JSON_TEXTS, url: urlTexts },
-        SUCCESS_OR_REFUSAL_PATTERN,
-      );
-    });
-  },
-);
+    await checkFieldValues(
+      fixture,
+      { json: UNUSUAL_JSON_TEXTS, url: urlTexts },
+      SUCCESS_OR_REFUSAL_PATTERN,
+    );
+  });
+});
 
-test.each(cases.filter(({ endpoint }) => hasJsonBody(endpoint)))(
+test.each(authorisationCases.filter(({ endpoint }) => hasJsonBody(endpoint)))(
   '$title refuses truncated, oversized and non-JSON bodies',
   async ({ endpoint }) => {
     const results = await Promise.all(

@@ -2,44 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { ledgerAccountSchema } from '@brf/contract/core/ledger';
 import { getDoorEndpoint } from '@brf/contract/modules/locks';
 import { z } from 'zod';
-import type { AuthorisationCase } from '../authorisation/authorisation-case.ts';
+import type { Fixture } from '../authorisation/case-fixture.ts';
 import { createOwnerInput } from '../factories/applications.ts';
 import { NIGHTS_SCHEDULE } from '../factories/bookings.ts';
 import { createTestOneOffInvoice } from '../factories/fees.ts';
 import { uploadTestDocument, uploadTestPhoto } from '../factories/files.ts';
 import { TEST_PERIOD } from '../factories/forum.ts';
 import { createTestRound, VISIT_PERIOD } from '../factories/inspections.ts';
-import {
-  createTestApartment,
-  createTestAssociation,
-  createTestResident,
-  createTestResidentAdmin,
-} from '../factories/members.ts';
+import { createTestApartment, createTestResident } from '../factories/members.ts';
 import { createTestSublet } from '../factories/sublets.ts';
 import { createTestService } from '../factories/suppliers.ts';
-import { createSampleValue } from '../malformed-input/sample-input.ts';
-
-/** Creates a caller, and input that the endpoint accepts from that caller. */
-export async function createFixture(testCase: AuthorisationCase, fields: object = {}) {
-  const { endpoint, module, prepareCaller, createInput } = testCase;
-  const caller = await createTestResidentAdmin(
-    await createTestAssociation({ modules: module ? [module] : [] }),
-  );
-  await prepareCaller?.(caller);
-  const input = endpoint.input.parse(
-    Object.assign({}, createSampleValue(endpoint.input), await createInput?.(caller), fields),
-  );
-
-  async function getResultCode(changes: object = {}) {
-    const response = await caller.apiClient.sendRequest(endpoint, { ...input, ...changes });
-    const body = await response.text();
-    return response.ok ? 'OK' : JSON.parse(body).code;
-  }
-
-  return { ...testCase, caller, input, getResultCode };
-}
-
-export type Fixture = Awaited<ReturnType<typeof createFixture>>;
 
 const valueFactories: Record<string, (fixture: Fixture) => unknown> = {
   account: () => 'parking',

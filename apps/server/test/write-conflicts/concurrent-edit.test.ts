@@ -1,15 +1,11 @@
 import { isPathParameter } from '@brf/contract/protocol/endpoint';
 import { beforeAll, describe, expect, test } from 'vitest';
-import type { AuthorisationCase } from '../authorisation/authorisation-case.ts';
+import { authorisationCases } from '../authorisation/all-cases.ts';
+import { createFixture, type Fixture } from '../authorisation/case-fixture.ts';
 import { setUpTestServer } from '../server/set-up-test-server.ts';
-import { createChangedValue, createFixture, type Fixture } from './changed-values.ts';
+import { createChangedValue } from './changed-values.ts';
 
 await setUpTestServer();
-
-// The authorisation test fails if an endpoint has no case.
-const cases = Object.values<AuthorisationCase[]>(
-  import.meta.glob('../authorisation/cases/*.ts', { eager: true, import: 'cases' }),
-).flat();
 
 /** The PUT endpoints that need no `version`, by reason. */
 const UNVERSIONED_PATHS = {
@@ -89,7 +85,7 @@ const INPUT_FIELDS: Record<string, object> = {
   'PUT /v1/accounting/account-numbers': { version: 0 },
 };
 
-const updateCases = cases.filter(({ endpoint }) => endpoint.method === 'PUT');
+const updateCases = authorisationCases.filter(({ endpoint }) => endpoint.method === 'PUT');
 
 test('every PUT endpoint has a version or a reason for having none', () => {
   const paths = updateCases

@@ -2,7 +2,12 @@ import { createHouseholdInviteEndpoint, revokeInviteEndpoint } from '@brf/contra
 import { cancelBookingEndpoint, createBookingEndpoint } from '@brf/contract/modules/bookings';
 import { cancelEventEndpoint, createEventEndpoint } from '@brf/contract/modules/events';
 import { createFaultEndpoint, withdrawFaultEndpoint } from '@brf/contract/modules/faults';
-import * as forum from '@brf/contract/modules/forum';
+import {
+  createCommentEndpoint,
+  createPostEndpoint,
+  removeCommentEndpoint,
+  removePostEndpoint,
+} from '@brf/contract/modules/forum';
 import {
   cancelGroceryOrderEndpoint,
   createGroceryOrderEndpoint,
@@ -21,28 +26,26 @@ import {
   createServiceOrderEndpoint,
 } from '@brf/contract/modules/service-orders';
 import { expect, test } from 'vitest';
-import type { AuthorisationCase } from '../authorisation/authorisation-case.ts';
+import { authorisationCases } from '../authorisation/all-cases.ts';
+import { createFixture } from '../authorisation/case-fixture.ts';
 import { setUpTestServer } from '../server/set-up-test-server.ts';
-import { createFixture } from './changed-values.ts';
 
 await setUpTestServer();
 
-// The authorisation test fails if an endpoint has no case.
-const cases = Object.values<AuthorisationCase[]>(
-  import.meta.glob('../authorisation/cases/*.ts', { eager: true, import: 'cases' }),
-).flat();
-const casesByEndpoint = new Map(cases.map((testCase) => [testCase.endpoint, testCase]));
+const casesByEndpoint = new Map(
+  authorisationCases.map((testCase) => [testCase.endpoint, testCase]),
+);
 
 test.each([
   ['bookingId', createBookingEndpoint, cancelBookingEndpoint],
-  ['commentId', forum.createCommentEndpoint, forum.removeCommentEndpoint],
+  ['commentId', createCommentEndpoint, removeCommentEndpoint],
   ['eventId', createEventEndpoint, cancelEventEndpoint],
   ['faultId', createFaultEndpoint, withdrawFaultEndpoint],
   ['inviteId', createHouseholdInviteEndpoint, revokeInviteEndpoint],
   ['listingId', createListingEndpoint, removeListingEndpoint],
   ['orderId', createGroceryOrderEndpoint, cancelGroceryOrderEndpoint],
   ['orderId', createServiceOrderEndpoint, cancelServiceOrderEndpoint],
-  ['postId', forum.createPostEndpoint, forum.removePostEndpoint],
+  ['postId', createPostEndpoint, removePostEndpoint],
   ['requestId', createListingRequestEndpoint, withdrawListingRequestEndpoint],
   ['saleId', reserveListingEndpoint, cancelReservationEndpoint],
 ])('refuses a repeated %s whose record has ended', async (idName, createEndpoint, endEndpoint) => {

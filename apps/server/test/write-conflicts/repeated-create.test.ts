@@ -1,14 +1,10 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import type { AuthorisationCase } from '../authorisation/authorisation-case.ts';
+import { authorisationCases } from '../authorisation/all-cases.ts';
+import { createFixture, type Fixture } from '../authorisation/case-fixture.ts';
 import { setUpTestServer } from '../server/set-up-test-server.ts';
-import { createChangedValue, createFixture, type Fixture } from './changed-values.ts';
+import { createChangedValue } from './changed-values.ts';
 
 await setUpTestServer();
-
-// The authorisation test fails if an endpoint has no case.
-const cases = Object.values<AuthorisationCase[]>(
-  import.meta.glob('../authorisation/cases/*.ts', { eager: true, import: 'cases' }),
-).flat();
 
 /** A repeat replaces the guest access, whose first code nobody has seen. */
 const REPLACING_TITLES = ['POST /v1/guest-accesses'];
@@ -30,7 +26,7 @@ const UNCOMPARED_FIELDS: Record<string, string[]> = {
   'POST /v1/grocery-orders': ['supplierId'],
 };
 
-const createCases = cases.filter(
+const createCases = authorisationCases.filter(
   ({ endpoint, title }) =>
     endpoint.method === 'POST' && 'id' in endpoint.input.shape && !REPLACING_TITLES.includes(title),
 );

@@ -42,9 +42,9 @@ async function createStartedBookingInput(owner: TestResident) {
 
 const resident = { access: 'resident', module: 'bookings' } as const;
 const household = { access: 'household', module: 'bookings' } as const;
-const admin = { module: 'bookings' } as const;
+const board = { access: 'manage_facilities', module: 'bookings' } as const;
 const ownBooking = { ...household, isPrivate: true, createInput: createBookingInput };
-const adminResource = { ...admin, createInput: createResourceInput };
+const boardResource = { ...board, createInput: createResourceInput };
 
 export const cases = [
   defineCase(bookings.getBookingOverviewEndpoint, resident),
@@ -60,53 +60,32 @@ export const cases = [
     createInput: createStartedBookingInput,
   }),
 
-  defineCase(bookingsAdmin.listResourcesEndpoint, { ...admin, access: 'manage_facilities' }),
-  defineCase(bookingsAdmin.createResourceEndpoint, {
-    ...adminResource,
-    access: 'manage_facilities',
-  }),
-  defineCase(bookingsAdmin.updateResourceEndpoint, {
-    ...adminResource,
-    access: 'manage_facilities',
-  }),
-  defineCase(bookingsAdmin.listResourceBookingsEndpoint, {
-    ...adminResource,
-    access: 'manage_facilities',
-  }),
-  defineCase(bookingsAdmin.createApartmentBookingEndpoint, {
-    ...adminResource,
-    access: 'manage_facilities',
-  }),
-  defineCase(bookingsAdmin.previewBlockEndpoint, { ...adminResource, access: 'manage_facilities' }),
-  defineCase(bookingsAdmin.createBlockEndpoint, { ...adminResource, access: 'manage_facilities' }),
-  defineCase(bookingsAdmin.listBlocksEndpoint, { ...adminResource, access: 'manage_facilities' }),
+  defineCase(bookingsAdmin.listResourcesEndpoint, board),
+  defineCase(bookingsAdmin.createResourceEndpoint, boardResource),
+  defineCase(bookingsAdmin.updateResourceEndpoint, boardResource),
+  defineCase(bookingsAdmin.listResourceBookingsEndpoint, boardResource),
+  defineCase(bookingsAdmin.createApartmentBookingEndpoint, boardResource),
+  defineCase(bookingsAdmin.previewBlockEndpoint, boardResource),
+  defineCase(bookingsAdmin.createBlockEndpoint, boardResource),
+  defineCase(bookingsAdmin.listBlocksEndpoint, boardResource),
   defineCase(bookingsAdmin.cancelBookingAsAdminEndpoint, {
-    ...admin,
-    access: 'manage_facilities',
+    ...board,
     createInput: createBookingInput,
   }),
   defineCase(bookingsAdmin.deleteBlockEndpoint, {
-    ...admin,
-    access: 'manage_facilities',
+    ...board,
     createInput: async ({ association }) => ({
       blockId: (await createTestBlock(association, await createTestResource(association))).id,
     }),
   }),
-  defineCase(bookingsAdmin.downloadWeekSheetEndpoint, {
-    ...adminResource,
-    access: 'manage_facilities',
-  }),
+  defineCase(bookingsAdmin.downloadWeekSheetEndpoint, boardResource),
 
   defineCase(wallScreens.createBookingPinEndpoint, household),
-  defineCase(wallScreens.listWallScreensEndpoint, { ...admin, access: 'manage_facilities' }),
-  defineCase(wallScreens.createWallScreenEndpoint, {
-    ...adminResource,
-    access: 'manage_facilities',
-  }),
-  defineCase(wallScreens.sendStartCodesEndpoint, { ...adminResource, access: 'manage_facilities' }),
+  defineCase(wallScreens.listWallScreensEndpoint, board),
+  defineCase(wallScreens.createWallScreenEndpoint, boardResource),
+  defineCase(wallScreens.sendStartCodesEndpoint, boardResource),
   defineCase(wallScreens.deleteWallScreenEndpoint, {
-    ...admin,
-    access: 'manage_facilities',
+    ...board,
     createInput: async ({ association }) =>
       createTestWallScreen(association, [await createTestResource(association)]),
   }),

@@ -9,15 +9,15 @@ async function createInput({ association }: TestResident) {
 }
 
 const resident = { access: 'resident', module: 'contacts' } as const;
-const admin = { module: 'contacts', createInput } as const;
+const board = { access: 'manage_content', module: 'contacts', createInput } as const;
 
 export const cases = [
   defineCase(contacts.listContactsEndpoint, { access: 'member', module: 'contacts' }),
   defineCase(contacts.listEmergencyContactsEndpoint, { access: 'member' }),
-  defineCase(contacts.getContactEndpoint, { ...admin, access: 'manage_content' }),
-  defineCase(contacts.createContactEndpoint, { ...admin, access: 'manage_content' }),
-  defineCase(contacts.updateContactEndpoint, { ...admin, access: 'manage_content' }),
-  defineCase(contacts.deleteContactEndpoint, { ...admin, access: 'manage_content' }),
+  defineCase(contacts.getContactEndpoint, board),
+  defineCase(contacts.createContactEndpoint, board),
+  defineCase(contacts.updateContactEndpoint, board),
+  defineCase(contacts.deleteContactEndpoint, board),
   defineCase(contacts.getVisibilityEndpoint, resident),
   defineCase(contacts.setVisibilityEndpoint, resident),
 ];

@@ -5,17 +5,13 @@ import { addTestDoor, createTestGuestAccess } from '../../factories/locks.ts';
 import type { TestResident } from '../../factories/members.ts';
 import { defineCase } from '../authorisation-case.ts';
 
-function addDoor(resident: TestResident) {
-  return addTestDoor(resident);
-}
-
 async function createConnectionIdInput(owner: TestResident) {
   return { connectionId: (await connectTestAccount(owner)).connectionId };
 }
 
 const household = { access: 'household', module: 'locks' } as const;
 const ownerHousehold = { access: 'owner_household', module: 'locks' } as const;
-const privateRecord = { ...household, isPrivate: true, prepareCaller: addDoor };
+const privateRecord = { ...household, isPrivate: true, prepareCaller: addTestDoor };
 
 export const cases = [
   defineCase(locks.getDoorEndpoint, household),
@@ -39,7 +35,7 @@ export const cases = [
     ...privateRecord,
     createInput: async (owner) => ({
       id: randomUUID(),
-      lockId: (await addDoor(owner)).lockId,
+      lockId: (await addTestDoor(owner)).lockId,
       action: 'unlock',
     }),
   }),
@@ -54,7 +50,7 @@ export const cases = [
     ...privateRecord,
     createInput: async (owner) => ({
       id: randomUUID(),
-      lockId: (await addDoor(owner)).lockId,
+      lockId: (await addTestDoor(owner)).lockId,
       guestName: 'Plumber',
       start: null,
       end: { durationHours: 2 },
@@ -63,7 +59,7 @@ export const cases = [
   defineCase(locks.revokeGuestAccessEndpoint, {
     ...privateRecord,
     createInput: async (owner) => ({
-      guestAccessId: (await createTestGuestAccess(await addDoor(owner))).id,
+      guestAccessId: (await createTestGuestAccess(await addTestDoor(owner))).id,
     }),
   }),
 ];

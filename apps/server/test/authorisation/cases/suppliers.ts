@@ -9,8 +9,9 @@ async function createInput(owner: TestResident) {
   return { ...input, supplierId: input.id, version: 1 };
 }
 
-const supplierCase = { createInput } as const;
+const supplierCase = { access: 'manage_facilities', createInput } as const;
 const serviceCase = {
+  access: 'manage_facilities',
   module: 'service-orders',
   createInput: async (owner: TestResident) =>
     createTestService(owner.association, (await createInput(owner)).id),
@@ -18,14 +19,11 @@ const serviceCase = {
 
 export const cases = [
   defineCase(suppliers.listSuppliersEndpoint, { access: 'manage_facilities' }),
-  defineCase(suppliers.getSupplierEndpoint, { ...supplierCase, access: 'manage_facilities' }),
-  defineCase(suppliers.createSupplierEndpoint, { ...supplierCase, access: 'manage_facilities' }),
-  defineCase(suppliers.updateSupplierEndpoint, { ...supplierCase, access: 'manage_facilities' }),
-  defineCase(suppliers.removeSupplierEndpoint, { ...supplierCase, access: 'manage_facilities' }),
-  defineCase(suppliers.sendSupplierOnboardingEndpoint, {
-    ...supplierCase,
-    access: 'manage_facilities',
-  }),
-  defineCase(suppliers.saveServiceEndpoint, { ...serviceCase, access: 'manage_facilities' }),
-  defineCase(suppliers.deleteServiceEndpoint, { ...serviceCase, access: 'manage_facilities' }),
+  defineCase(suppliers.getSupplierEndpoint, supplierCase),
+  defineCase(suppliers.createSupplierEndpoint, supplierCase),
+  defineCase(suppliers.updateSupplierEndpoint, supplierCase),
+  defineCase(suppliers.removeSupplierEndpoint, supplierCase),
+  defineCase(suppliers.sendSupplierOnboardingEndpoint, supplierCase),
+  defineCase(suppliers.saveServiceEndpoint, serviceCase),
+  defineCase(suppliers.deleteServiceEndpoint, serviceCase),
 ];

@@ -1,6 +1,6 @@
 import { globSync } from 'node:fs';
-import type { AuthorisationCase } from '../../apps/server/test/authorisation/authorisation-case.ts';
-import { getProjectPath } from '../../apps/server/test/project-path.ts';
+import { getProjectPath } from '../project-path.ts';
+import type { AuthorisationCase } from './authorisation-case.ts';
 
 const caseModules: { cases: AuthorisationCase[] }[] = await Promise.all(
   globSync(getProjectPath('apps/server/test/authorisation/cases/*.ts')).map((path) => import(path)),
