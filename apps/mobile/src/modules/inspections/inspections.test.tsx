@@ -1,5 +1,6 @@
 import { addDays } from '@brf/contract/values/dates';
 import { screen } from '@testing-library/react-native';
+import { createTestCaretaker } from '../../../../server/test/factories/faults.ts';
 import {
   answerTestVisit,
   createTestVisit,
@@ -35,6 +36,15 @@ test('a resident answers from Home in three taps', async () => {
 
   expect(await screen.findByText(/You can change your answer/)).toBeOnTheScreen();
   expect(await getTestVisit(round, resident)).toMatchObject({ answer: 'service_key' });
+});
+
+test('a caretaker opens a round from Home', async () => {
+  const { resident } = await createTestVisit(PERIOD);
+  await renderApp(await createTestCaretaker(resident.association));
+
+  await pressButton(/Answers and results/);
+
+  expect(await screen.findByRole('radio', { name: 'Remarks' })).toBeOnTheScreen();
 });
 
 test('the board creates a round and records a paper answer', async () => {

@@ -1,5 +1,5 @@
 import type { EndpointOutput } from '@brf/contract/protocol/endpoint';
-import type { getHomeEndpoint, HomeTask } from '@brf/contract/workflows/home';
+import type { getHomeEndpoint } from '@brf/contract/workflows/home';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -7,15 +7,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasAccess } from '../../api/session-context.ts';
 import { HomeInvoiceRow } from '../../core/billing/home-invoice-row.tsx';
-import { joinDetails } from '../../i18n/join-details.ts';
-import { useFormatters } from '../../i18n/use-formatters.ts';
 import { BookingRow } from '../../modules/bookings/booking-row.tsx';
 import { FaultsHomeRows } from '../../modules/faults/home-rows.tsx';
-import { useOpenPath } from '../../navigation/path-guard.ts';
-import { Badge } from '../../ui/content/badge.tsx';
 import { ListGroup, ListRow } from '../../ui/lists/list-row.tsx';
 import { isSetupComplete } from '../board/setup-checklist.tsx';
-import { taskIcons } from '../board/task-icons.ts';
+import { HomeTaskRow } from './home-tasks.tsx';
 
 type Home = EndpointOutput<typeof getHomeEndpoint>;
 
@@ -23,22 +19,6 @@ interface DatedRow {
   /** A date or a UTC timestamp. Both sort as text. */
   deadline: string;
   row: ReactNode;
-}
-
-function HomeTaskRow({ task }: { task: HomeTask }): ReactNode {
-  const openPath = useOpenPath();
-  const { formatDay } = useFormatters();
-  const { actionLabel, startTime } = task;
-  return (
-    <ListRow
-      icon={taskIcons[task.kind]}
-      tone={actionLabel === null ? 'primary' : 'warning'}
-      title={task.title}
-      subtitle={joinDetails(startTime && `${formatDay(task.dueOn)} ${startTime}`, task.subtitle)}
-      trailing={actionLabel === null ? undefined : <Badge label={actionLabel} tone="warning" />}
-      onPress={() => openPath(task.path)}
-    />
-  );
 }
 
 function listDatedRows({ invoices, bookings, tasks }: Home): DatedRow[] {

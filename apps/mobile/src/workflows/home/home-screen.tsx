@@ -17,6 +17,7 @@ import { ScrollScreen } from '../../ui/screens/scroll-screen.tsx';
 import { listMenuItems } from '../menu-items.ts';
 import { AttentionList } from './attention-list.tsx';
 import { HomeNews } from './home-news.tsx';
+import { HomeTasks } from './home-tasks.tsx';
 
 function getDayPeriod(localTime: string): 'morning' | 'day' | 'evening' {
   if (localTime >= '18:00') {
@@ -82,7 +83,10 @@ export function HomeScreen(): ReactNode {
           <>
             <HomeNews news={home.news} />
             {home.faults?.queue ? (
-              <HomeFaultQueue faults={home.faults.queue} />
+              <>
+                <HomeTasks tasks={home.tasks} />
+                <HomeFaultQueue faults={home.faults.queue} />
+              </>
             ) : (
               <AttentionList home={home} />
             )}
