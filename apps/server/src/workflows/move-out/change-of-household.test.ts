@@ -14,9 +14,11 @@ import {
 } from '@brf/contract/workflows/move-out';
 import { describe, expect, test } from 'vitest';
 import { listMails, runJobs, setServerTime } from '../../../test/clients/control-client.ts';
+import { createTestHousehold, listTestLetters } from '../../../test/factories/delivery.ts';
 import { createTestFault } from '../../../test/factories/faults.ts';
 import {
   createTestAssociation,
+  createTestEmail,
   createTestResident,
   createTestUser,
   redeemTestInvite,
@@ -140,6 +142,30 @@ describe('a takeover that is postponed from March to April', () => {
 
     expect(await listMailSubjects(seller)).toContain('The takeover date has changed');
     expect(await listMailSubjects(buyer)).toContain('The takeover date has changed');
+  });
+});
+
+describe('an owner without the app', () => {
+  test('gets an e-mail about a move-out', async () => {
+    const email = createTestEmail();
+    const household = await createTestHousehold(await createTestAssociation(), [{ email }]);
+
+    await scheduleTestMoveOut(household, '2027-03-01');
+    await runJobs();
+
+    expect(await listMails(email)).toMatchObject([
+      { subject: 'Brf Test: Styrelsen har registrerat en utflytt' },
+    ]);
+  });
+
+  test('gets a letter about a move-out if they have no e-mail address', async () => {
+    const household = await createTestHousehold(await createTestAssociation(), [{ email: '' }]);
+
+    await scheduleTestMoveOut(household, '2027-03-01');
+
+    expect(await listTestLetters(household.association)).toMatchObject([
+      { heading: 'Styrelsen har registrerat en utflytt' },
+    ]);
   });
 });
 
