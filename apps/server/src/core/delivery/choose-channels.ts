@@ -94,7 +94,7 @@ export function chooseChannels(
   { to, formal }: Omit<Addressees, 'householdIds'>,
 ): ChannelChoice[] {
   const owners = household.persons.filter(({ relation }) => relation === 'owner');
-  if (to === 'residents' || owners.length === 0) {
+  if (to !== 'owners' || owners.length === 0) {
     return chooseForContacts(household);
   }
   return owners.flatMap((owner) => {

@@ -35,10 +35,14 @@ function createRows(notice: Notice, deliveries: PlannedDelivery[], now: Date): D
 }
 
 function createNotification(notice: Notice, deliveries: PlannedDelivery[]): NewNotification {
-  const membershipIds = deliveries.flatMap((delivery) => delivery.membershipIds);
+  const membershipIds = [
+    ...deliveries.flatMap((delivery) => delivery.membershipIds),
+    ...(notice.copyMembershipIds ?? []),
+  ];
   return {
     ...notice,
-    recipients: { membershipIds: [...membershipIds, ...(notice.copyMembershipIds ?? [])] },
+    recipients:
+      notice.addressees.to === 'payers' ? { partyMembershipIds: membershipIds } : { membershipIds },
   };
 }
 

@@ -7,8 +7,11 @@ export const LETTER_PERMISSIONS = ['manage_content', 'manage_finance'] satisfies
 
 export interface Addressees {
   householdIds: string[];
-  /** `residents` reaches each household once. `owners` reaches each of its owners. */
-  to: 'residents' | 'owners';
+  /**
+   * `residents` reaches each household once, and `payers` does so also after it has moved out.
+   * `owners` reaches each of its owners.
+   */
+  to: 'residents' | 'payers' | 'owners';
   /**
    * With `owners`, makes it a formal notice. Each person is then reached once, and by letter unless
    * they have consented and the association `allowsElectronic`.

@@ -18,12 +18,20 @@ interface ContactIndex {
   personsByHouseholdId: Map<string, PersonContact[]>;
 }
 
-/** Lists each household's persons today, or on its first day if it has not moved in. */
+function listHouseholdIds(notices: AddressedNotice[]): string[] {
+  return notices.flatMap(({ addressees }) => addressees.householdIds);
+}
+
+function listPayerHouseholdIds(notices: AddressedNotice[]): string[] {
+  return listHouseholdIds(notices.filter(({ addressees }) => addressees.to === 'payers'));
+}
+
+/** Lists each household's persons today, on its first day if it has not moved in, or on a former payer's last day. */
 async function listPersons(
   database: Database,
   now: Date,
   associationId: string,
-  householdIds: string[],
+  notices: AddressedNotice[],
 ): Promise<EntryRow[]> {
   const { today } = await database
     .selectFrom('associations')
@@ -32,16 +40,45 @@ async function listPersons(
     .executeTakeFirstOrThrow();
   return selectEntries(database, associationId)
     .innerJoin('households', 'households.id', 'entries.householdId')
-    .where('householdId', '=', matchAnyId(householdIds))
+    .where('householdId', '=', matchAnyId(listHouseholdIds(notices)))
     .where('entryDate', '<=', sql<string>`greatest(${today}::date, households.starts_on)`)
-    .where((builder) => builder('exitDate', 'is', null).or('exitDate', '>', today))
+    .where((builder) =>
+      builder.or([
+        builder('exitDate', 'is', null),
+        builder('exitDate', '>', today),
+        builder('exitDate', '=', builder.ref('households.endsOn')).and(
+          'householdId',
+          '=',
+          matchAnyId(listPayerHouseholdIds(notices)),
+        ),
+      ]),
+    )
     .orderBy('relation')
     .orderBy('name')
     .execute();
 }
 
-function listHouseholdIds(notices: AddressedNotice[]): string[] {
-  return notices.flatMap(({ addressees }) => addressees.householdIds);
+/** Lists the members who stayed until their household moved out, and still have an account. */
+async function listFormerMembers(
+  database: Database,
+  now: Date,
+  householdIds: string[],
+): Promise<{ membershipId: string; householdId: string | null }[]> {
+  if (householdIds.length === 0) {
+    return [];
+  }
+  const movedOutAt = sql<Date>`ends_on::timestamp at time zone time_zone`;
+  return database
+    .selectFrom('memberships')
+    .innerJoin('households', 'households.id', 'memberships.householdId')
+    .innerJoin('associations', 'associations.id', 'memberships.associationId')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['memberships.id as membershipId', 'householdId'])
+    .where('householdId', '=', matchAnyId(householdIds))
+    .where(movedOutAt, '<=', now)
+    .where((builder) => builder('endedAt', 'is', null).or('endedAt', '>=', movedOutAt))
+    .where('email', 'like', '%@%')
+    .execute();
 }
 
 /** Loads the members and persons of every household that `notices` address. */
@@ -60,13 +97,17 @@ export async function loadContactIndex(
         .where('memberships.householdId', '=', matchAnyId(listHouseholdIds(notices))),
     )
     .execute();
+  const formerMembers = await listFormerMembers(database, now, listPayerHouseholdIds(notices));
 
   const persons: EntryRow[] = [];
   for (const [associationId, group] of Map.groupBy(notices, (notice) => notice.associationId)) {
-    persons.push(...(await listPersons(database, now, associationId, listHouseholdIds(group))));
+    persons.push(...(await listPersons(database, now, associationId, group)));
   }
   return {
-    membersByHouseholdId: Map.groupBy(members, ({ householdId }) => householdId),
+    membersByHouseholdId: Map.groupBy(
+      [...members, ...formerMembers],
+      ({ householdId }) => householdId,
+    ),
     personsByHouseholdId: Map.groupBy(persons, ({ householdId }) => householdId),
   };
 }

@@ -6,7 +6,11 @@ import {
   issueFeeInvoicesEndpoint,
   previewFeeRunEndpoint,
 } from '@brf/contract/modules/fees';
-import { changeMoveOutDateEndpoint, undoMoveOutEndpoint } from '@brf/contract/workflows/move-out';
+import {
+  changeMoveOutDateEndpoint,
+  leaveHouseholdEndpoint,
+  undoMoveOutEndpoint,
+} from '@brf/contract/workflows/move-out';
 import { describe, expect, test } from 'vitest';
 import {
   listMails,
@@ -37,6 +41,7 @@ import {
   createTestApartment,
   createTestAssociation,
   createTestEmail,
+  type TestResident,
 } from '../../../test/factories/members.ts';
 import { sellTestApartment } from '../../../test/factories/move-out.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
@@ -133,6 +138,47 @@ describe('metered use', () => {
 
     expect(await getTestAccount(seller)).toMatchObject({ balanceOre: -100 * 210 });
     expect(await sumTestAccounts(admin)).toMatchObject({ 2611: -200 * 42, 3022: -200 * 168 });
+  });
+});
+
+describe('a final invoice', () => {
+  async function issueFinalInvoice(seller: TestResident) {
+    await sellTestApartment(seller, '2027-02-02');
+    await setServerTime('2027-02-03T08:00:00Z');
+    await importTestMeterRows(seller, 'el;2027-01;300');
+    await seller.association.admin.apiClient.callEndpoint(issueFeeInvoicesEndpoint, {});
+    await runJobs();
+  }
+
+  async function listFinalInvoiceMails(email: string) {
+    return (await listMails(email)).filter(({ text }) => text.includes('Slutfaktura'));
+  }
+
+  test("is e-mailed to the seller's account", async () => {
+    const seller = await createTestMeteredPayer();
+
+    await issueFinalInvoice(seller);
+
+    expect(await listFinalInvoiceMails(seller.email)).toHaveLength(1);
+  });
+
+  test('is e-mailed to a seller without the app', async () => {
+    const seller = await createTestMeteredPayer();
+    const { email } = await createTestEntry(seller, { email: createTestEmail() });
+    await seller.apiClient.callEndpoint(leaveHouseholdEndpoint, {});
+
+    await issueFinalInvoice(seller);
+
+    expect(await listFinalInvoiceMails(email)).toHaveLength(1);
+  });
+
+  test('is not e-mailed to a member who left before the move-out', async () => {
+    const formerMember = await createTestMeteredPayer();
+    await formerMember.apiClient.callEndpoint(leaveHouseholdEndpoint, {});
+
+    await issueFinalInvoice(formerMember);
+
+    expect(await listFinalInvoiceMails(formerMember.email)).toEqual([]);
   });
 });
 

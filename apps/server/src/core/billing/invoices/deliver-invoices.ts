@@ -55,7 +55,7 @@ export async function deliverInvoices(
       sendsMail: isReminder,
       sourceId: invoice.id,
       permission: 'manage_finance',
-      addressees: { householdIds: [invoice.householdId], to: 'residents' },
+      addressees: { householdIds: [invoice.householdId], to: 'payers' },
       attachmentIds: [],
       attachesLetter: true,
       letter: {
@@ -88,7 +88,7 @@ export async function announceVoidedInvoice(
       ...createPlainContent(notification.getText),
       sourceId: invoice.id,
       permission: 'manage_finance',
-      addressees: { householdIds: [householdId], to: 'residents' },
+      addressees: { householdIds: [householdId], to: 'payers' },
     },
   ]);
 }

@@ -52,7 +52,7 @@ export async function announceCorrection(
       letter: { ...content.letter, subtitle: formatDate(today, 'sv') },
       associationId,
       sourceId: householdId,
-      addressees: { householdIds: [householdId], to: 'residents' },
+      addressees: { householdIds: [householdId], to: 'payers' },
       permission: 'manage_finance',
       category: 'payments',
       path: statementLink.buildPath({}),
