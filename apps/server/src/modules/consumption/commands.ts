@@ -2,6 +2,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { Command } from 'commander';
 import { getOperatorActor } from '../../core/associations/operator.ts';
 import { getAssociation } from '../../core/associations/read-association.ts';
+import { sendNoticeMailJob } from '../../core/delivery/send-notice-mail.ts';
 import { deliverNotificationsJob } from '../../core/notifications/send-notifications.ts';
 import {
   createAssociationOption,
@@ -38,6 +39,7 @@ export function registerConsumptionCommands(program: Command): void {
         }
         await assertConsumptionEnabled(dependencies.database, actor.associationId);
         await dependencies.jobQueue.createQueue(deliverNotificationsJob);
+        await dependencies.jobQueue.createQueue(sendNoticeMailJob);
         const { readings, ...summary } = await importMeterReadings(dependencies, actor, file);
         return { readingCount: readings.length, ...summary };
       }),

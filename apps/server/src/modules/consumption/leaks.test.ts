@@ -5,6 +5,7 @@ import {
   createTestMeteredResident,
   importTestReadings,
 } from '../../../test/factories/consumption.ts';
+import { listTestLetters } from '../../../test/factories/delivery.ts';
 import type { TestResident } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
@@ -50,6 +51,21 @@ test('a reading that the board enters in the app creates an alert', async () => 
   });
 
   expect(await listAlerts(resident)).toHaveLength(1);
+});
+
+test('a household without the app gets the alert as a letter', async () => {
+  const resident = await createTestMeteredResident();
+
+  await importTestReadings(resident, [
+    '2;water;2026-10;4',
+    '2;water;2026-11;4',
+    '2;water;2026-12;4',
+    '2;water;2027-01;20',
+  ]);
+
+  expect(await listTestLetters(resident.association)).toMatchObject([
+    { apartmentNumber: '2', heading: 'Möjlig vattenläcka' },
+  ]);
 });
 
 test('a corrected reading does not alert again', async () => {

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { consumptionLink } from '@brf/contract/modules/consumption';
 import { addMonths } from '@brf/contract/values/dates';
 import type { NotNull } from 'kysely';
-import { sendNotifications } from '../../core/notifications/send-notifications.ts';
+import { deliverNotices } from '../../core/delivery/deliver-notices.ts';
+import { createPlainContent } from '../../core/delivery/notice.ts';
 import type { DatabaseDependencies } from '../../dependencies.ts';
 import { splitIntoBatches } from '../../infrastructure/database/batches.ts';
 import type { Transaction } from '../../infrastructure/database/database.ts';
@@ -94,18 +96,20 @@ export async function sendLeakAlerts(
       .onConflict((conflict) => conflict.doNothing())
       .returning('householdId')
       .execute();
-    await sendNotifications(
+    await deliverNotices(
       transaction,
       dependencies,
       newAlerts.map(({ householdId }) => ({
         associationId,
-        recipients: { householdId },
+        sourceId: randomUUID(),
+        addressees: { householdIds: [householdId], to: 'residents' },
+        permission: 'manage_content',
         category: 'consumption',
         path: consumptionLink.buildPath({}),
-        getText: (language) => ({
+        ...createPlainContent((language) => ({
           title: consumptionTranslations[language].possibleLeak,
           body: consumptionTranslations[language].possibleLeakBody,
-        }),
+        })),
       })),
     );
   }
