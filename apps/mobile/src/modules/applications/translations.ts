@@ -220,7 +220,7 @@ const sv: typeof en = {
   noise: {
     title: 'Bullrande arbete',
     announce: 'Meddela om buller',
-    hint: 'Hushållen i din uppgång får veta dagarna och ditt lägenhetsnummer.',
+    hint: 'Hushållen i din port får veta dagarna och ditt lägenhetsnummer.',
     empty: 'Inget bullrande arbete är aviserat',
     remove: 'Ta bort mitt meddelande',
     removeQuestion: 'Ta bort ditt meddelande?',

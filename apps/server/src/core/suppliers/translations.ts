@@ -7,9 +7,9 @@ const en = {
   onboarding: {
     title: 'Get paid through Min BRF',
     instructions:
-      'Register your company and bank account with our payment provider. Residents can then order from you.',
+      'Register your company and bank account with our payment service. Residents can then order from you.',
     start: 'Register',
-    continue: 'Continue to the payment provider',
+    continue: 'Continue to the payment service',
     completed: 'Registration is complete. Residents can now order from you.',
     formatMail: (associationName: string, name: string, url: string): string =>
       `${associationName} has added ${name} as a supplier in its resident app. Register your company and bank account to receive orders and payments:\n${url}\n\nThe link is valid for 30 days. Do not forward it.`,

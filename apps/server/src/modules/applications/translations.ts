@@ -36,7 +36,7 @@ const en = {
   takeoverDate: 'Takeover',
   transferFee: 'Transfer fee',
   formatApartment: (apartmentNumber: string): string => `Apt ${apartmentNumber}`,
-  formatDecisionDate: (date: string): string => `The board's decision of ${date}`,
+  formatDecisionDate: (date: string): string => `The board’s decision of ${date}`,
   formatSubletScope: (isWhole: boolean): string =>
     isWhole ? 'The whole apartment' : 'Part of the apartment',
   formatSubletFee: (amount: string): string =>
@@ -45,7 +45,7 @@ const en = {
     `${isApproved ? 'Takeover of' : 'Decide membership for'} apt ${apartmentNumber}`,
   formatSubletReminder: (lastDay: string): { title: string; body: string } => ({
     title: 'The sublet ends soon',
-    body: `Its last day is ${lastDay}. The subtenant's access then ends. To extend it, the owner sends a new application.`,
+    body: `Its last day is ${lastDay}. The subtenant’s access then ends. To extend it, the owner sends a new application.`,
   }),
   formatNoiseNotice: (apartmentNumber: string, days: string): { title: string; body: string } => ({
     title: 'Noisy work in your entrance',
@@ -58,11 +58,11 @@ const en = {
     feesElsewhere: 'The fees are kept elsewhere. Ask the board for the fee and any arrears.',
     association: 'The association',
     netDebt: 'Net debt',
-    indirectNetDebt: "The apartment's indirect net debt",
+    indirectNetDebt: 'The apartment’s indirect net debt',
     spaces: 'Parking and storage',
     facts: 'From the board',
     formatHeading: (apartmentNumber: string): string =>
-      `Broker's statement, apartment ${apartmentNumber}`,
+      `Broker’s statement, apartment ${apartmentNumber}`,
     formatDecidedFee: (month: string): string => `Decided fee from ${month}`,
     formatTransferFee: (isOnSeller: boolean): string =>
       `Transfer fee, paid by the ${isOnSeller ? 'seller' : 'buyer'}`,
@@ -119,8 +119,8 @@ const sv: typeof en = {
     body: `Sista dagen är den ${lastDay}. Därefter upphör hyresgästens åtkomst. För att förlänga skickar ägaren en ny ansökan.`,
   }),
   formatNoiseNotice: (apartmentNumber, days) => ({
-    title: 'Bullrande arbete i din uppgång',
-    body: `Arbete i lägenhet ${apartmentNumber} kan låta: ${days}.`,
+    title: 'Bullrande arbete i din port',
+    body: `Arbete i lägenhet ${apartmentNumber} kan bullra: ${days}.`,
   }),
   broker: {
     fees: 'Avgifter',

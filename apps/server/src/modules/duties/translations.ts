@@ -5,7 +5,7 @@ const en = {
 
 const sv: typeof en = {
   reminderTitle: 'En uppgift som du ansvarar för ska snart göras',
-  formatReminder: (title, date) => `${title} ska vara klart senast ${date}.`,
+  formatReminder: (title, date) => `${title} ska göras senast den ${date}.`,
 };
 
 export const dutiesTranslations = { en, sv };

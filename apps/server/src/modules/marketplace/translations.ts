@@ -155,7 +155,7 @@ const sv: typeof en = {
     formatBody: (item) => `Ägaren kan inte längre låna ut ”${item}” till dig.`,
   },
   loanUnreturned: {
-    title: 'Ett lån har stängts',
+    title: 'Ett lån har avslutats',
     formatBody: (item) =>
       `Ingen återlämning av ”${item}” registrerades inom 30 dagar. Annonsen är avslutad tills ägaren publicerar den igen.`,
   },

@@ -11,7 +11,7 @@ const en = {
     `It is your turn in the queue. You can rent the space from ${date} for ${price} a month. Answer in the app or to the board within ${dayCount} days of receiving this. If you decline, you keep your position.`,
   formatGranted: (date: string, price: string): string =>
     `The space is yours from ${date}, for ${price} a month.`,
-  formatEnd: (lastDay: string): string => `The contract's last day is ${lastDay}.`,
+  formatEnd: (lastDay: string): string => `The contract’s last day is ${lastDay}.`,
   formatNewPrice: (price: string, month: string): string =>
     `The rent is ${price} a month from ${month}.`,
   formatAnswerTask: (name: string): string => `Record the answer on ${name}`,

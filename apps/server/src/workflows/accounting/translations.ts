@@ -16,7 +16,7 @@ const en = {
     `Notify the lender of the arrears in apartment ${apartmentNumber}`,
   pledgeNotice: {
     heading: 'Notice of unpaid fees',
-    body: 'You hold a pledge in the apartment below. Its fees are more than two weeks overdue by more than one monthly fee. This notice is given under chapter 7, section 31 of the Tenant-Ownership Act.',
+    body: 'You hold a pledge in the apartment below. An amount that exceeds one monthly fee is more than two weeks overdue. This notice is given under chapter 7, section 31 of the Tenant-Ownership Act.',
     reference: 'Your reference',
     apartment: 'Apartment',
     streetAddress: 'Address',
@@ -74,7 +74,7 @@ const sv: typeof en = {
     review: 'Betalningar att granska',
     arrears: 'Förfallna fakturor',
     failedTransfers: 'Misslyckade åter- och utbetalningar',
-    repayments: 'Tillgodo att betala ut efter flytt',
+    repayments: 'Tillgodohavanden att betala ut efter flytt',
   },
   kinds: { fee: 'Avgift', gym: 'Gym', booking: 'Bokning' },
   formatApartment: (apartmentNumber) => `Lgh ${apartmentNumber}`,

@@ -12,7 +12,7 @@ const en = {
 const sv: typeof en = {
   formatPeriod: (firstDate, lastDate) => ({
     title: 'Styrelsen har registrerat tiden för en andrahandsuthyrning',
-    body: `Hyresgästen har tillgång från ${firstDate} till och med ${lastDate}.`,
+    body: `Hyresgästen har åtkomst från ${firstDate} till och med ${lastDate}.`,
   }),
   cancelled: {
     title: 'En andrahandsuthyrning är borttagen',

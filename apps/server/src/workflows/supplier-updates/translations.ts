@@ -23,7 +23,7 @@ const en = {
   },
   gross: 'Price including VAT, before deduction (kr)',
   labour: 'Of which labour (kr)',
-  formatLabourHint: (percent: number): string => `Left empty, labour is ${percent}% of the price.`,
+  formatLabourHint: (percent: number): string => `Left empty, labour is ${percent} % of the price.`,
   message: 'Message to the customer',
   missingQuestion: 'Is anything missing?',
   formatMissingLabel: (name: string): string => `Number missing: ${name}`,

@@ -1,8 +1,8 @@
 const en = {
   titles: {
-    pending: "Check a change of where the association's money goes",
-    applied: "The change of where the association's money goes has taken effect",
-    cancelled: "The change of where the association's money goes was cancelled",
+    pending: 'Check a change of where the association’s money goes',
+    applied: 'The change of where the association’s money goes has taken effect',
+    cancelled: 'The change of where the association’s money goes was cancelled',
   },
   cancel: 'Cancel the change',
   formatBankgiro: (name: string, bankgiro: string): string =>

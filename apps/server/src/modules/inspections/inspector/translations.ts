@@ -73,10 +73,10 @@ const sv: typeof en = {
   back: 'Tillbaka till listan',
   outcomes: {
     saved: 'Sparat.',
-    announced: 'En avisering är på väg till hushållet. Vänta tills dörren låses upp.',
+    announced: 'En notis är på väg till hushållet. Vänta tills dörren låses upp.',
     remarkMissing: 'Inte sparat. Beskriv anmärkningen.',
     notToday: 'Inte sparat. Besöket är en senare dag.',
-    answerChanged: 'Ingen aviserades. Svaret har ändrats eller gäller en annan dag.',
+    answerChanged: 'Ingen notis skickades. Svaret har ändrats eller gäller en annan dag.',
     tooManyAttempts: 'För många försök. Försök igen senare.',
     photoInvalid: 'Inte sparat. Fotot måste vara en JPEG-, PNG- eller WebP-bild.',
     photoTooLarge: 'Inte sparat. Fotot är för stort.',
