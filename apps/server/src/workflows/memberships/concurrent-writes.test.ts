@@ -1,8 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { getSessionEndpoint, updateNameEndpoint } from '@brf/contract/core/accounts';
 import { changeRoleEndpoint } from '@brf/contract/core/associations';
 import { describe, expect, test } from 'vitest';
-import { createResidentAndResource, createTestBooking } from '../../../test/factories/bookings.ts';
+import { listMatchingTables } from '../../../test/databases/list-matching-tables.ts';
+import {
+  createResidentAndResource,
+  createTestBooking,
+  getTestSlot,
+} from '../../../test/factories/bookings.ts';
 import {
   createTestAssociation,
   createTestOfficer,
@@ -14,17 +18,19 @@ import { deleteTestAccount } from '../../../test/factories/personal-data.ts';
 import { callDuringTransaction } from '../../../test/scenarios/call-during-transaction.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { blockMemberWrites } from '../../core/accounts/member-writes.ts';
+import { deleteAccount } from '../personal-data/delete-account.ts';
 
 const { dependencies } = await setUpTestServer();
 
-/** The write starts this long after the request that ends the membership. */
-const DELAYS_MS = [0, 2, 4, 8, 16, 32];
-
-async function sendDelayed(delayMs: number, sendWrite: () => Promise<unknown>) {
-  await sleep(delayMs);
-  return sendWrite().then(
-    () => 'OK',
-    ({ code }) => code,
+/** The requests are authorised first, and then get the association's lock in the given order. */
+function sendQueuedRequests(
+  { association }: TestResident,
+  ...requests: (() => Promise<unknown>)[]
+) {
+  return callDuringTransaction(
+    dependencies.database,
+    (transaction) => blockMemberWrites(transaction, association.id),
+    ...requests,
   );
 }
 
@@ -32,40 +38,48 @@ describe.each([
   { event: 'an account deletion', endAccess: deleteTestAccount },
   { event: 'a move-out', endAccess: (resident: TestResident) => scheduleTestMoveOut(resident) },
 ])('during $event', ({ endAccess }) => {
-  test.each(DELAYS_MS)('a booking that starts after %i ms does not remain', async (delayMs) => {
+  test('a booking that gets the lock first is cancelled', async () => {
     const { resident, resource } = await createResidentAndResource();
-    const neighbour = await createTestResident(resident.association);
 
-    const [, code] = await Promise.all([
-      endAccess(resident),
-      sendDelayed(delayMs, () => createTestBooking(resident, resource)),
-    ]);
+    await sendQueuedRequests(
+      resident,
+      () => createTestBooking(resident, resource),
+      () => endAccess(resident),
+    );
 
-    expect(['OK', 'FORBIDDEN', 'UNAUTHENTICATED']).toContain(code);
-    await expect(createTestBooking(neighbour, resource)).resolves.toBeDefined();
+    expect(await getTestSlot(resident.association.admin, resource)).toMatchObject({
+      status: 'free',
+    });
+  });
+
+  test('a booking that gets the lock second is refused', async () => {
+    const { resident, resource } = await createResidentAndResource();
+
+    await sendQueuedRequests(
+      resident,
+      () => endAccess(resident),
+      () =>
+        expect(createTestBooking(resident, resource)).rejects.toMatchObject({ code: 'FORBIDDEN' }),
+    );
+
+    expect(await getTestSlot(resident.association.admin, resource)).toMatchObject({
+      status: 'free',
+    });
   });
 });
 
-test.each(DELAYS_MS)(
-  'a name that is saved %i ms into an account deletion does not remain',
-  async (delayMs) => {
-    const resident = await createTestResident();
-    const name = `Late name ${delayMs}`;
+test('a name that is saved during an account deletion does not remain', async () => {
+  const { apiClient } = await createTestResident();
+  const { user } = await apiClient.callEndpoint(getSessionEndpoint, {});
 
-    await Promise.all([
-      deleteTestAccount(resident),
-      sendDelayed(delayMs, () => resident.apiClient.callEndpoint(updateNameEndpoint, { name })),
-    ]);
+  await callDuringTransaction(
+    dependencies.database,
+    (transaction) => deleteAccount(transaction, dependencies, user.id),
+    () => apiClient.sendRequest(updateNameEndpoint, { name: 'Late name' }),
+  );
 
-    expect(
-      await dependencies.database
-        .selectFrom('users')
-        .select('id')
-        .where('name', '=', name)
-        .execute(),
-    ).toEqual([]);
-  },
-);
+  expect(await listMatchingTables(dependencies.database, 'Late name')).toEqual([]);
+});
 
 test("removing an external officer waits for the members' transactions", async () => {
   const association = await createTestAssociation();
