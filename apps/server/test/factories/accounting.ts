@@ -18,8 +18,12 @@ export function importTestBankFile(admin: TestUser, content: string) {
   return admin.apiClient.uploadFile(importBankFileEndpoint, { mode: 'save' }, content);
 }
 
-export function importTestBankPayments(admin: TestUser, transactions: BankFileTransaction[]) {
-  return importTestBankFile(admin, createBankFile([{ transactions }]));
+export function importTestBankPayments(
+  admin: TestUser,
+  transactions: BankFileTransaction[],
+  bookedOn?: string,
+) {
+  return importTestBankFile(admin, createBankFile([{ transactions, bookedOn }]));
 }
 
 export async function listTestReviewItems(admin: TestUser) {

@@ -69,14 +69,9 @@ export async function createTestMeteredPayer() {
   return resident;
 }
 
-export function importTestMeterRows({ association, apartment }: TestResident, ...rows: string[]) {
-  const lines = [
+export function importTestMeterRows(resident: TestResident, ...rows: string[]) {
+  return importTestReadings(resident, [
     'Lägenhetsnummer;Typ;Månad;Värde',
-    ...rows.map((row) => `${apartment.apartmentNumber};${row}`),
-  ];
-  return association.admin.apiClient.uploadFile(
-    importMeterReadingsEndpoint,
-    { mode: 'save' },
-    lines.join('\n'),
-  );
+    ...rows.map((row) => `${resident.apartment.apartmentNumber};${row}`),
+  ]);
 }

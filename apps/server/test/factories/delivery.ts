@@ -2,6 +2,7 @@ import {
   createLetterBatchEndpoint,
   downloadLetterBatchEndpoint,
   listWaitingLettersEndpoint,
+  markLettersDeliveredEndpoint,
 } from '@brf/contract/core/delivery';
 import type { ApartmentFields } from '@brf/contract/core/households';
 import {
@@ -49,4 +50,12 @@ export async function printTestLetters(association: TestAssociation) {
     batch,
   );
   return content;
+}
+
+/** Puts the unprinted letters in a batch, and marks it as delivered. */
+export async function deliverTestLetters(association: TestAssociation) {
+  await association.admin.apiClient.callEndpoint(
+    markLettersDeliveredEndpoint,
+    await createTestLetterBatch(association),
+  );
 }

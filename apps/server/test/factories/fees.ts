@@ -99,16 +99,16 @@ export async function createTestOneOffInvoice(
 ) {
   const { apiClient } = resident.association.admin;
   const { nextMonth } = await apiClient.callEndpoint(getFeeScheduleEndpoint, {});
-  const charge = {
+  const input = {
     id: randomUUID(),
     apartmentId: resident.apartment.id,
     description,
     amountOre,
     dueDate: `${addMonths(nextMonth, 1)}-15`,
   };
-  await apiClient.callEndpoint(createOneOffInvoiceEndpoint, charge);
-  const { ocr } = await getTestInvoice(resident, charge.id);
-  return { ...charge, ocr: String(ocr) };
+  await apiClient.callEndpoint(createOneOffInvoiceEndpoint, input);
+  const { ocr } = await getTestInvoice(resident, input.id);
+  return { ...input, ocr: String(ocr) };
 }
 
 /** Issues the pending notices, and returns the resident's latest open invoice. */

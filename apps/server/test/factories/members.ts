@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { requestSignInCodeEndpoint, signInEndpoint } from '@brf/contract/core/accounts';
+import {
+  getSessionEndpoint,
+  requestSignInCodeEndpoint,
+  signInEndpoint,
+} from '@brf/contract/core/accounts';
 import {
   appointOfficerEndpoint,
   changeRoleEndpoint,
@@ -170,4 +174,8 @@ export async function createTestOfficer(
 export async function addTestHome(resident: TestResident) {
   const invite = await createTestInvite(resident.association);
   return redeemTestInvite(resident, invite);
+}
+
+export async function getTestMembership({ apiClient }: Pick<TestUser, 'apiClient'>) {
+  return (await apiClient.callEndpoint(getSessionEndpoint, {})).membership;
 }

@@ -37,3 +37,8 @@ export async function deliverTestPushes(pushToken: string) {
   const pushes = await listFakeRequests<Push>('pushSender');
   return pushes.filter((push) => push.pushToken === pushToken);
 }
+
+export async function listTestNotificationTitles(member: TestUser) {
+  const notifications = await listTestNotifications(member);
+  return notifications.map(({ title }) => title);
+}

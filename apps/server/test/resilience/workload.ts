@@ -56,7 +56,7 @@ export class Workload {
         this.#createPost(resident),
         this.#bookSlot(resident, bookingIds),
         this.#orderGroceries(resident),
-        this.#chargeAndRecordPayment(resident),
+        this.#issueInvoiceAndRecordPayment(resident),
       ]);
       await sleep(ROUND_DELAY_MS / 2 + randomInt(ROUND_DELAY_MS));
     }
@@ -125,17 +125,17 @@ export class Workload {
   }
 
   /** The amounts differ, so the household alternates between debt and credit. */
-  async #chargeAndRecordPayment({ association, apartment, householdId }: TestResident) {
+  async #issueInvoiceAndRecordPayment({ association, apartment, householdId }: TestResident) {
     const apiClient = this.createRetryingClient(association.admin);
     const today = new Date().toISOString().slice(0, 10);
-    const chargedOre = randomInt(MIN_AMOUNT_ORE, MAX_AMOUNT_ORE);
+    const invoicedOre = randomInt(MIN_AMOUNT_ORE, MAX_AMOUNT_ORE);
     const paidOre = randomInt(MIN_AMOUNT_ORE, MAX_AMOUNT_ORE);
     await Promise.all([
       apiClient.callEndpoint(createOneOffInvoiceEndpoint, {
         id: randomUUID(),
         apartmentId: apartment.id,
         description: 'Extra key',
-        amountOre: chargedOre,
+        amountOre: invoicedOre,
         dueDate: addDays(today, 30),
       }),
       apiClient.callEndpoint(recordHouseholdPaymentEndpoint, {
@@ -147,7 +147,7 @@ export class Workload {
       }),
     ]);
     const previousOre = this.balancesOre.get(householdId) ?? 0;
-    this.balancesOre.set(householdId, previousOre + chargedOre - paidOre);
+    this.balancesOre.set(householdId, previousOre + invoicedOre - paidOre);
   }
 
   async #payInvoice(resident: TestResident, invoiceId: string) {

@@ -1,4 +1,3 @@
-import { getSessionEndpoint } from '@brf/contract/core/accounts';
 import {
   linkBankIdEndpoint,
   signInWithBankIdEndpoint,
@@ -20,6 +19,7 @@ import {
   createTestAssociation,
   createTestResidentAdmin,
   createTestUser,
+  getTestMembership,
   signInWithCode,
   type TestUser,
 } from '../../../test/factories/members.ts';
@@ -39,10 +39,6 @@ async function signIn(result: BankIdResult) {
   return { apiClient: createTestApiClient(token) };
 }
 
-async function getMembership({ apiClient }: Pick<TestUser, 'apiClient'>) {
-  return (await apiClient.callEndpoint(getSessionEndpoint, {})).membership;
-}
-
 function unlinkTestBankId({ apiClient }: Pick<TestUser, 'apiClient'>) {
   return apiClient.callEndpoint(unlinkBankIdEndpoint, {});
 }
@@ -57,7 +53,7 @@ test('a linked officer signs in with BankID and has their role', async () => {
 
   const device = await signIn(await identifyWithTestBankId(visitor, identity));
 
-  expect(await getMembership(device)).toMatchObject({ role: 'admin', needsBankId: false });
+  expect(await getTestMembership(device)).toMatchObject({ role: 'admin', needsBankId: false });
 });
 
 test("an e-mail code alone does not give a linked officer's permissions", async () => {
@@ -65,7 +61,7 @@ test("an e-mail code alone does not give a linked officer's permissions", async 
 
   const device = await signInWithCode(admin.email);
 
-  expect(await getMembership(device)).toMatchObject({ role: 'resident', needsBankId: true });
+  expect(await getTestMembership(device)).toMatchObject({ role: 'resident', needsBankId: true });
   await expect(device.apiClient.callEndpoint(getPaymentSettingsEndpoint, {})).rejects.toMatchObject(
     { code: 'FORBIDDEN' },
   );
@@ -77,7 +73,7 @@ test('a session from an e-mail code gets the role by identifying', async () => {
 
   await linkTestBankId(device, identity);
 
-  expect(await getMembership(device)).toMatchObject({ role: 'admin' });
+  expect(await getTestMembership(device)).toMatchObject({ role: 'admin' });
 });
 
 test('another identity neither verifies a session nor replaces the link', async () => {
@@ -134,8 +130,8 @@ describe("after an intruder's link", () => {
 
     await unlinkTestBankId(owner);
 
-    expect(await getMembership(owner)).toMatchObject({ role: 'admin' });
-    await expect(getMembership(intruder)).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+    expect(await getTestMembership(owner)).toMatchObject({ role: 'admin' });
+    await expect(getTestMembership(intruder)).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
   });
 
   test('an older session cannot undo it after a week', async () => {
@@ -150,7 +146,7 @@ describe("after an intruder's link", () => {
 
     await runCli(['reset-bank-id', '--email', owner.email]);
 
-    expect(await getMembership(owner)).toMatchObject({ role: 'admin' });
+    expect(await getTestMembership(owner)).toMatchObject({ role: 'admin' });
   });
 });
 

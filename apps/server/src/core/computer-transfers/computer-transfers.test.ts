@@ -19,8 +19,10 @@ import {
 import { importMeterReadingsEndpoint } from '@brf/contract/modules/consumption';
 import { idSchema } from '@brf/contract/values/fields';
 import { exportPersonalDataEndpoint } from '@brf/contract/workflows/personal-data';
+import { pino } from 'pino';
 import { beforeEach, expect, test } from 'vitest';
 import { runJobs, setServerTime } from '../../../test/clients/control-client.ts';
+import { listMatchingTables } from '../../../test/databases/list-matching-tables.ts';
 import {
   createTestComputerTransfer,
   createTestComputerUpload,
@@ -40,7 +42,10 @@ import {
 import { readPdfPages } from '../../../test/read-pdf.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 
-const server = await setUpTestServer();
+const logLines: string[] = [];
+const server = await setUpTestServer({
+  logger: pino({ level: 'trace' }, { write: (line) => logLines.push(line) }),
+});
 const { database, fileStorage } = server.dependencies;
 
 // Every test has the same client address.
@@ -291,12 +296,17 @@ test('a code allows five attempts', async () => {
   expect(statuses).toEqual([409, 409, 409, 409, 409, 429]);
 });
 
-test('the code is neither stored nor logged', async () => {
+test('the code is in no table, with or without its separators', async () => {
   const { code } = await createStoredUpload();
 
-  const rows = await database.selectFrom('computerTransfers').selectAll().execute();
+  expect(await listMatchingTables(database, code.replaceAll('-', '-?'))).toEqual([]);
+});
 
-  expect(JSON.stringify([rows, server.logLines])).not.toContain(code);
+test('the code is not logged', async () => {
+  const { code } = await createStoredUpload();
+
+  expect(logLines.join('')).toContain('/pc/upload');
+  expect(logLines.join('')).not.toContain(code);
 });
 
 test('deleting the transfer deletes its file', async () => {

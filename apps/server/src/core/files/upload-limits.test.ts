@@ -1,7 +1,8 @@
 import { writeFileSync } from 'node:fs';
-import { readdir, writeFile, type FileHandle } from 'node:fs/promises';
+import { writeFile, type FileHandle } from 'node:fs/promises';
 import PQueue from 'p-queue';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { countStoredFiles } from '../../../test/count-stored-files.ts';
 import { uploadTestDocument, uploadTestPhoto } from '../../../test/factories/files.ts';
 import { createTestPost } from '../../../test/factories/forum.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
@@ -28,11 +29,6 @@ function simulateFullDisk() {
   onTestFinished(() => void vi.mocked(writeFile).mockReset());
 }
 
-async function countStoredFiles() {
-  const entries = await readdir(fileDirectory, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).length;
-}
-
 async function createResidentWithStoredBytes(sizeBytes: number) {
   const resident = await createTestResident();
   const { id } = await uploadTestDocument(resident);
@@ -49,11 +45,11 @@ test.each([
   ['document', uploadTestDocument],
 ])('a full disk fails a %s upload and leaves no partial file', async (_kind, uploadFile) => {
   const resident = await createTestResident();
-  const fileCount = await countStoredFiles();
+  const fileCount = await countStoredFiles(fileDirectory);
   simulateFullDisk();
 
   await expect(uploadFile(resident)).rejects.toMatchObject({ code: 'STORAGE_FULL' });
-  expect(await countStoredFiles()).toBe(fileCount);
+  expect(await countStoredFiles(fileDirectory)).toBe(fileCount);
 });
 
 test('a full temporary directory fails an upload with STORAGE_FULL', async () => {

@@ -96,7 +96,7 @@ describe('after the cause of a refusal is gone', () => {
   });
 });
 
-test('a status 500 is no refusal, and the repeated call finds its effect', async () => {
+test('status 500 is not a ProviderRefusalError, and the repeated call finds its effect', async () => {
   const { locator, stored } = await createCharge();
   const refund = createTransferInput(locator, 4000);
   router.failsAfterNextEffect = true;

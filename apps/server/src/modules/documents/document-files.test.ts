@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { uploadDocumentFileEndpoint } from '@brf/contract/core/files';
@@ -8,6 +7,7 @@ import { downloadDocumentEndpoint } from '@brf/contract/modules/documents';
 import { UPLOAD_CONTENT_TYPE } from '@brf/contract/uploads';
 import { parse as parseContentDisposition } from 'content-disposition';
 import { expect, test } from 'vitest';
+import { countStoredFiles } from '../../../test/count-stored-files.ts';
 import { createTestAssociationDocument } from '../../../test/factories/documents.ts';
 import { TEST_PDF, uploadTestDocument } from '../../../test/factories/files.ts';
 import { createTestAssociation } from '../../../test/factories/members.ts';
@@ -21,11 +21,6 @@ const LIMIT_BYTES = 20 * 1024 * 1024;
 
 function createPdf(sizeBytes: number) {
   return Buffer.concat([TEST_PDF, randomBytes(sizeBytes - TEST_PDF.length)]);
-}
-
-async function countStoredFiles() {
-  const entries = await readdir(server.fileDirectory, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).length;
 }
 
 async function uploadAndDownload(name: string, content: Buffer) {
@@ -66,18 +61,18 @@ test.each([
   { code: 'FILE_TOO_LARGE', content: createPdf(LIMIT_BYTES + 1) },
   { code: 'DOCUMENT_TYPE_UNSUPPORTED', content: Buffer.from('<!doctype html>') },
 ])('$code leaves nothing on disk', async ({ code, content }) => {
-  const fileCount = await countStoredFiles();
+  const fileCount = await countStoredFiles(server.fileDirectory);
 
   await expect(uploadTestDocument(admin, 'a.pdf', content)).rejects.toMatchObject({ code });
 
-  expect(await countStoredFiles()).toBe(fileCount);
+  expect(await countStoredFiles(server.fileDirectory)).toBe(fileCount);
 });
 
 test('one byte too many without a declared length leaves nothing on disk', async () => {
-  const fileCount = await countStoredFiles();
+  const fileCount = await countStoredFiles(server.fileDirectory);
 
   const [response] = await once(startChunkedUpload(createPdf(LIMIT_BYTES + 1)).end(), 'response');
 
   expect(await json(response)).toMatchObject({ code: 'FILE_TOO_LARGE' });
-  expect(await countStoredFiles()).toBe(fileCount);
+  expect(await countStoredFiles(server.fileDirectory)).toBe(fileCount);
 });

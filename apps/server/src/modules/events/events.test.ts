@@ -10,8 +10,8 @@ import {
   setTestSignUp,
   updateTestEvent,
 } from '../../../test/factories/events.ts';
-import { setTestModuleEnabled, type TestUser } from '../../../test/factories/members.ts';
-import { listTestNotifications } from '../../../test/factories/notifications.ts';
+import { setTestModuleEnabled } from '../../../test/factories/members.ts';
+import { listTestNotificationTitles } from '../../../test/factories/notifications.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { sendEventRemindersJob } from './jobs.ts';
 
@@ -23,11 +23,6 @@ const REMINDER_TIME = '2027-02-05T09:00:00Z';
 async function runReminderJob(time: string) {
   await setServerTime(time);
   await runScheduledJob(sendEventRemindersJob);
-}
-
-async function listTitles(member: TestUser) {
-  const notifications = await listTestNotifications(member);
-  return notifications.map(({ title }) => title);
 }
 
 test("an event's times are in the association's time zone, also in summer", async () => {
@@ -51,7 +46,7 @@ test('a signed-up household gets one reminder', async () => {
   await runReminderJob(REMINDER_TIME);
   await runReminderJob('2027-02-05T09:05:00Z');
 
-  expect(await listTitles(resident)).toEqual([
+  expect(await listTestNotificationTitles(resident)).toEqual([
     'Reminder: Cleaning day',
     'In the calendar: Cleaning day',
   ]);
@@ -62,7 +57,7 @@ test('a household that has not signed up gets no reminder', async () => {
 
   await runReminderJob(REMINDER_TIME);
 
-  expect(await listTitles(resident)).toEqual(['In the calendar: Cleaning day']);
+  expect(await listTestNotificationTitles(resident)).toEqual(['In the calendar: Cleaning day']);
 });
 
 test('every resident is reminded of an event without a sign-up', async () => {
@@ -70,7 +65,7 @@ test('every resident is reminded of an event without a sign-up', async () => {
 
   await runReminderJob(REMINDER_TIME);
 
-  expect(await listTitles(resident)).toContain('Reminder: Cleaning day');
+  expect(await listTestNotificationTitles(resident)).toContain('Reminder: Cleaning day');
 });
 
 test('a disabled module sends no reminder', async () => {
@@ -79,7 +74,7 @@ test('a disabled module sends no reminder', async () => {
 
   await runReminderJob(REMINDER_TIME);
 
-  expect(await listTitles(resident)).toEqual(['In the calendar: Cleaning day']);
+  expect(await listTestNotificationTitles(resident)).toEqual(['In the calendar: Cleaning day']);
 });
 
 test('a moved event replaces its notifications and is reminded again', async () => {
@@ -90,7 +85,7 @@ test('a moved event replaces its notifications and is reminded again', async () 
   await updateTestEvent(admin, eventId, { startDate: '2027-02-13' });
   await runReminderJob('2027-02-12T09:00:00Z');
 
-  expect(await listTitles(resident)).toEqual([
+  expect(await listTestNotificationTitles(resident)).toEqual([
     'Reminder: Cleaning day',
     'New time or place: Cleaning day',
   ]);
@@ -101,7 +96,7 @@ test('a corrected title changes the inbox without a new notification', async () 
 
   await updateTestEvent(admin, eventId, { title: 'Spring cleaning' });
 
-  expect(await listTitles(resident)).toEqual(['In the calendar: Spring cleaning']);
+  expect(await listTestNotificationTitles(resident)).toEqual(['In the calendar: Spring cleaning']);
 });
 
 test('a cancellation is announced and stops the reminder', async () => {
@@ -111,7 +106,7 @@ test('a cancellation is announced and stops the reminder', async () => {
   await admin.apiClient.callEndpoint(cancelEventEndpoint, { eventId });
   await runReminderJob(REMINDER_TIME);
 
-  expect(await listTitles(resident)).toEqual(['Cancelled: Cleaning day']);
+  expect(await listTestNotificationTitles(resident)).toEqual(['Cancelled: Cleaning day']);
 });
 
 async function createEventWithPaperSignUp() {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   getFaultEndpoint,
+  listApartmentFaultsEndpoint,
   listCommonFaultsEndpoint,
   listFaultQueueEndpoint,
   listOwnFaultsEndpoint,
@@ -258,4 +259,18 @@ test('Home has no faults while the module is disabled', async () => {
   await setTestModuleEnabled(resident.association.admin, 'faults', false);
 
   expect((await resident.apiClient.callEndpoint(getHomeEndpoint, {})).faults).toBeNull();
+});
+
+test("an apartment's faults exclude common areas and other apartments", async () => {
+  const resident = await createTestResident();
+  const { id } = await createTestFault(resident);
+  await createTestFault(resident, { location: 'common', locationDetail: 'Attic' });
+  await createTestFault(await createTestResident(resident.association));
+
+  const { items } = await resident.association.admin.apiClient.callEndpoint(
+    listApartmentFaultsEndpoint,
+    { apartmentId: resident.apartment.id },
+  );
+
+  expect(items).toMatchObject([{ id }]);
 });

@@ -9,10 +9,11 @@ import {
   createTestFaultMessage,
   setTestFaultStatus,
 } from '../../../test/factories/faults.ts';
-import { addTestHome, createTestResident, type TestUser } from '../../../test/factories/members.ts';
+import { addTestHome, createTestResident } from '../../../test/factories/members.ts';
 import {
   deliverTestPushes,
   listTestNotifications,
+  listTestNotificationTitles,
   registerTestPushToken,
 } from '../../../test/factories/notifications.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
@@ -20,11 +21,6 @@ import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 await setUpTestServer();
 
 const MESSAGE_TITLE = 'New message about a fault report';
-
-async function listTitles(member: TestUser) {
-  const notifications = await listTestNotifications(member);
-  return notifications.map(({ title }) => title);
-}
 
 test("the board's push for a new report has no details", async () => {
   const resident = await createTestResident();
@@ -54,7 +50,7 @@ test('setting the same status twice notifies the household once', async () => {
   await setTestFaultStatus(resident.association, fault, 'in_progress');
   await setTestFaultStatus(resident.association, fault, 'in_progress');
 
-  expect(await listTitles(resident)).toEqual(['Work on the fault has started']);
+  expect(await listTestNotificationTitles(resident)).toEqual(['Work on the fault has started']);
 });
 
 test('a follower is notified of a status change but not of a message', async () => {
@@ -105,7 +101,7 @@ test('a repeated message from the board notifies the household once', async () =
   await createTestFaultMessage(resident.association.admin, fault, { id: messageId });
   await createTestFaultMessage(resident.association.admin, fault, { id: messageId });
 
-  expect(await listTitles(resident)).toEqual([MESSAGE_TITLE]);
+  expect(await listTestNotificationTitles(resident)).toEqual([MESSAGE_TITLE]);
 });
 
 test("the reporter's message notifies only the assignee", async () => {
@@ -116,8 +112,8 @@ test("the reporter's message notifies only the assignee", async () => {
 
   await createTestFaultMessage(resident, fault);
 
-  expect(await listTitles(caretaker)).toContain(MESSAGE_TITLE);
-  expect(await listTitles(resident.association.admin)).not.toContain(MESSAGE_TITLE);
+  expect(await listTestNotificationTitles(caretaker)).toContain(MESSAGE_TITLE);
+  expect(await listTestNotificationTitles(resident.association.admin)).not.toContain(MESSAGE_TITLE);
 });
 
 test("the board's message on an assigned fault notifies the caretaker", async () => {
@@ -145,7 +141,7 @@ test("the resident's answer notifies the board member who wrote", async () => {
 
   await createTestFaultMessage(resident, fault);
 
-  expect(await listTitles(association.admin)).toContain(MESSAGE_TITLE);
+  expect(await listTestNotificationTitles(association.admin)).toContain(MESSAGE_TITLE);
 });
 
 test('an assignment notifies the household', async () => {
@@ -154,5 +150,7 @@ test('an assignment notifies the household', async () => {
 
   await assignTestFault(resident.association, fault, resident.association.admin);
 
-  expect(await listTitles(resident)).toEqual(['The fault report has been assigned']);
+  expect(await listTestNotificationTitles(resident)).toEqual([
+    'The fault report has been assigned',
+  ]);
 });

@@ -222,9 +222,9 @@ test('an ended extra is not invoiced', async () => {
 
 test('a repeated request issues one one-off invoice', async () => {
   const resident = await createTestFeePayer();
-  const charge = await createTestOneOffInvoice(resident);
+  const input = await createTestOneOffInvoice(resident);
 
-  await resident.association.admin.apiClient.callEndpoint(createOneOffInvoiceEndpoint, charge);
+  await resident.association.admin.apiClient.callEndpoint(createOneOffInvoiceEndpoint, input);
 
   expect(await listTestInvoices(resident)).toMatchObject([
     { description: 'Extra key', amountOre: 25_000 },

@@ -95,14 +95,25 @@ describe('the letter to a subtenant who moves in on 4 February', () => {
 });
 
 describe('asking', () => {
-  test('a household with the app gets a notification, a Home task and a calendar entry', async () => {
+  test('a household with the app gets a notification', async () => {
+    const { resident } = await createTestVisit();
+
+    expect(await listTitles(resident)).toEqual([QUESTION_TITLE]);
+  });
+
+  test('the question is a Home task', async () => {
     const { resident } = await createTestVisit();
 
     const { tasks } = await resident.apiClient.callEndpoint(getHomeEndpoint, {});
+
+    expect(tasks).toMatchObject([{ kind: 'inspection', actionLabel: 'Answer' }]);
+  });
+
+  test('the visit is in the calendar', async () => {
+    const { resident } = await createTestVisit();
+
     const agenda = await resident.apiClient.callEndpoint(getAgendaEndpoint, {});
 
-    expect(await listTitles(resident)).toEqual([QUESTION_TITLE]);
-    expect(tasks).toMatchObject([{ kind: 'inspection', actionLabel: 'Answer' }]);
     expect(agenda).toMatchObject([{ kind: 'inspection', startsAt: '2027-02-08T07:00:00.000Z' }]);
   });
 

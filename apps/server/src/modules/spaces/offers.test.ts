@@ -1,4 +1,3 @@
-import { markLettersDeliveredEndpoint } from '@brf/contract/core/delivery';
 import {
   answerOwnOfferEndpoint,
   getSpaceEndpoint,
@@ -7,7 +6,7 @@ import {
 } from '@brf/contract/modules/spaces';
 import { describe, expect, test } from 'vitest';
 import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
-import { createTestHousehold, createTestLetterBatch } from '../../../test/factories/delivery.ts';
+import { createTestHousehold, deliverTestLetters } from '../../../test/factories/delivery.ts';
 import { createTestResident } from '../../../test/factories/members.ts';
 import { scheduleTestMoveOut } from '../../../test/factories/move-out.ts';
 import {
@@ -97,7 +96,7 @@ describe('an offer', () => {
     expect(counts.OK).toBe(1);
   });
 
-  test('on paper starts its time when the letter is delivered', async () => {
+  test('on paper counts its expiry from the delivery of the letter', async () => {
     const { association } = await createTestSpaceResident();
     const { apiClient } = association.admin;
     const { apartment } = await createTestHousehold(association, [{ name: 'Greta Holm' }]);
@@ -109,10 +108,7 @@ describe('an offer', () => {
     });
     await runOfferJobAt('2027-02-20T08:00:00Z');
 
-    await apiClient.callEndpoint(
-      markLettersDeliveredEndpoint,
-      await createTestLetterBatch(association),
-    );
+    await deliverTestLetters(association);
     await runOfferJobAt('2027-02-20T09:00:00Z');
 
     expect(await apiClient.callEndpoint(getSpaceEndpoint, space)).toMatchObject({
@@ -128,7 +124,7 @@ describe('an offer', () => {
     });
   });
 
-  test('passes on when its household moves out, which also leaves the queue', async () => {
+  test('goes to the next in the queue when a move-out removes its household', async () => {
     const { first, second } = await createQueue();
 
     await scheduleTestMoveOut(first);

@@ -8,10 +8,9 @@ import {
 } from '@brf/contract/workflows/accounting/collection';
 import { listBoardTasksEndpoint } from '@brf/contract/workflows/board';
 import { afterEach, describe, expect, test } from 'vitest';
-import { createBankFile } from '../../../dev/fakes/bank-file.ts';
 import { runScheduledJob, setServerTime } from '../../../test/clients/control-client.ts';
 import { runCli } from '../../../test/clients/run-cli.ts';
-import { importTestBankFile } from '../../../test/factories/accounting.ts';
+import { importTestBankPayments } from '../../../test/factories/accounting.ts';
 import { getTestInvoice, listTestInvoices } from '../../../test/factories/billing.ts';
 import { createTestHousehold, printTestLetters } from '../../../test/factories/delivery.ts';
 import {
@@ -34,10 +33,7 @@ const { dependencies } = await setUpTestServer();
 /** The invoice is due on 28 February. */
 async function runReminders(admin: TestUser, date: string, bankDate = date) {
   await setServerTime(`${date}T09:00:00Z`);
-  await importTestBankFile(
-    admin,
-    createBankFile([{ bookedOn: bankDate, transactions: [{ amountOre: 100 }] }]),
-  );
+  await importTestBankPayments(admin, [{ amountOre: 100 }], bankDate);
   await runScheduledJob(sendOverdueRemindersJob);
 }
 
@@ -97,10 +93,7 @@ test.each([
   async ({ bankDate, hasBalance }) => {
     const association = await createPaperInvoice();
     await setServerTime('2027-03-01T09:00:00Z');
-    await importTestBankFile(
-      association.admin,
-      createBankFile([{ bookedOn: bankDate, transactions: [{ amountOre: 100 }] }]),
-    );
+    await importTestBankPayments(association.admin, [{ amountOre: 100 }], bankDate);
 
     await association.admin.apiClient.callEndpoint(issueFeeInvoicesEndpoint, {});
 
@@ -137,12 +130,7 @@ test('two reminders give one fee, which joins the interest on the next notice', 
   await runReminders(admin, '2027-03-06');
   await setServerTime('2027-03-20T08:00:00Z');
   await admin.apiClient.callEndpoint(sendReminderEndpoint, { invoiceId });
-  await importTestBankFile(
-    admin,
-    createBankFile([
-      { bookedOn: '2027-03-20', transactions: [{ amountOre: 420_000, references: ocr }] },
-    ]),
-  );
+  await importTestBankPayments(admin, [{ amountOre: 420_000, references: ocr }], '2027-03-20');
 
   await admin.apiClient.callEndpoint(issueFeeInvoicesEndpoint, {});
 
@@ -169,10 +157,7 @@ async function createLatePaidInvoice(paidOn: string) {
   const { admin, resident, ocr } = await createTestFeeInvoice();
   await setTestBillingSettings(admin, { interestFrom: '2027-01-01' });
   await setServerTime(`${paidOn}T09:00:00Z`);
-  await importTestBankFile(
-    admin,
-    createBankFile([{ bookedOn: paidOn, transactions: [{ amountOre: 420_000, references: ocr }] }]),
-  );
+  await importTestBankPayments(admin, [{ amountOre: 420_000, references: ocr }], paidOn);
   return { admin, resident };
 }
 

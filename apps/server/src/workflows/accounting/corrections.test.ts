@@ -14,10 +14,9 @@ import {
   undoPaymentEndpoint,
 } from '@brf/contract/workflows/accounting/payments';
 import { describe, expect, test } from 'vitest';
-import { createBankFile, type BankFileTransaction } from '../../../dev/fakes/bank-file.ts';
+import type { BankFileTransaction } from '../../../dev/fakes/bank-file.ts';
 import { setServerTime } from '../../../test/clients/control-client.ts';
 import {
-  importTestBankFile,
   importTestBankPayments,
   listTestReviewItems,
   recordTestPayment,
@@ -55,11 +54,10 @@ async function createPaidInvoice(amountOre = 420_000) {
 
 async function createUnknownPayment(transaction: Partial<BankFileTransaction> = {}) {
   const fixture = await createTestFeeInvoice();
-  await importTestBankFile(
+  await importTestBankPayments(
     fixture.admin,
-    createBankFile([
-      { bookedOn: '2027-01-28', transactions: [{ amountOre: 100_000, ...transaction }] },
-    ]),
+    [{ amountOre: 100_000, ...transaction }],
+    '2027-01-28',
   );
   const [{ id: paymentId }] = await listTestReviewItems(fixture.admin);
   return { ...fixture, paymentId };
@@ -288,12 +286,7 @@ test('arrears are grouped by age, net of part payments', async () => {
 test('receivables at an earlier date ignore a later payment', async () => {
   const { admin, ocr } = await createTestFeeInvoice();
   await setServerTime('2027-02-20T08:00:00Z');
-  await importTestBankFile(
-    admin,
-    createBankFile([
-      { bookedOn: '2027-02-15', transactions: [{ amountOre: 420_000, references: ocr }] },
-    ]),
-  );
+  await importTestBankPayments(admin, [{ amountOre: 420_000, references: ocr }], '2027-02-15');
 
   const totals = await Promise.all(
     ['2027-02-14', '2027-02-15'].map((date) =>
@@ -307,12 +300,7 @@ test('receivables at an earlier date ignore a later payment', async () => {
 test('the debtors at an earlier date include a household that paid later', async () => {
   const { admin, ocr } = await createTestFeeInvoice();
   await setServerTime('2027-02-20T08:00:00Z');
-  await importTestBankFile(
-    admin,
-    createBankFile([
-      { bookedOn: '2027-02-15', transactions: [{ amountOre: 420_000, references: ocr }] },
-    ]),
-  );
+  await importTestBankPayments(admin, [{ amountOre: 420_000, references: ocr }], '2027-02-15');
 
   const pages = await Promise.all(
     ['2027-02-14', '2027-02-15', undefined].map((date) =>

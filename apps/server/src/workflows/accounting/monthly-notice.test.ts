@@ -66,15 +66,20 @@ describe('metered use', () => {
     ]);
   });
 
-  test('has separate prices for hot and cold water, and one total in the chart', async () => {
+  test('has separate prices for hot and cold water', async () => {
     const resident = await createTestMeteredPayer();
-
     await importTestMeterRows(resident, 'Kallvatten;2027-01;3,5', 'Varmvatten;2027-01;1,25');
 
     expect((await issueTestNotice(resident)).lines.slice(1)).toMatchObject([
       { amountOre: 11_250 },
       { amountOre: 14_000 },
     ]);
+  });
+
+  test('of hot and cold water is one total in the chart', async () => {
+    const resident = await createTestMeteredPayer();
+    await importTestMeterRows(resident, 'Kallvatten;2027-01;3,5', 'Varmvatten;2027-01;1,25');
+
     expect(
       (await resident.apiClient.callEndpoint(getConsumptionEndpoint, {})).water.at(-1),
     ).toMatchObject({ value: 4.75, estimatedCostOre: 25_250 });

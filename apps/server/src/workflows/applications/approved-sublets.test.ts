@@ -17,13 +17,14 @@ import {
   decideTestApplication,
   setTestApplicationSettings,
 } from '../../../test/factories/applications.ts';
-import { issueTestNotice, setTestFee } from '../../../test/factories/fees.ts';
+import { setTestFee } from '../../../test/factories/fees.ts';
 import {
   createTestUser,
   redeemTestInvite,
   type TestResident,
 } from '../../../test/factories/members.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
+import { billTestMonth } from '../../../test/factories/spaces.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { reviewSubletsJob } from '../../modules/applications/jobs.ts';
 
@@ -41,9 +42,8 @@ describe('an approved sublet', () => {
   async function billMonths(resident: TestResident, months: string[]) {
     const amounts = [];
     for (const month of months) {
-      await setServerTime(`${month}-01T08:00:00Z`);
-      const { lines } = await issueTestNotice(resident);
-      amounts.push(lines.slice(1).map(({ amountOre }) => amountOre));
+      const lines = await billTestMonth(resident, month);
+      amounts.push(lines.map(([, amountOre]) => amountOre));
     }
     return amounts;
   }

@@ -1,12 +1,5 @@
-import { listApartmentDocumentsEndpoint } from '@brf/contract/modules/documents';
-import { listApartmentFaultsEndpoint } from '@brf/contract/modules/faults';
 import { searchBoardEndpoint } from '@brf/contract/workflows/board';
 import { expect, test } from 'vitest';
-import {
-  createTestApartmentDocument,
-  createTestHouseholdDocument,
-} from '../../../test/factories/documents.ts';
-import { createTestFault } from '../../../test/factories/faults.ts';
 import { createTestResident, type TestResident } from '../../../test/factories/members.ts';
 import { scheduleTestMoveOut } from '../../../test/factories/move-out.ts';
 import { createTestEntry, registerTestOwner } from '../../../test/factories/registers.ts';
@@ -71,32 +64,4 @@ test.each([
   expect(await searchNames(resident, 'alva')).toEqual([]);
   expect(await searchNames(resident, 'box')).toEqual([]);
   expect(await searchNames(resident, '')).toEqual(['1102']);
-});
-
-test("an apartment's documents exclude the household's own and other apartments'", async () => {
-  const resident = await createResident();
-  await createTestApartmentDocument(resident, { title: 'Floor plan' });
-  await createTestHouseholdDocument(resident, { title: 'Mortgage' });
-  await createTestApartmentDocument(await createTestResident(resident.association));
-
-  const { items } = await resident.association.admin.apiClient.callEndpoint(
-    listApartmentDocumentsEndpoint,
-    { apartmentId: resident.apartment.id },
-  );
-
-  expect(items).toMatchObject([{ title: 'Floor plan' }]);
-});
-
-test("an apartment's faults exclude common areas and other apartments", async () => {
-  const resident = await createResident();
-  const { id } = await createTestFault(resident);
-  await createTestFault(resident, { location: 'common', locationDetail: 'Attic' });
-  await createTestFault(await createTestResident(resident.association));
-
-  const { items } = await resident.association.admin.apiClient.callEndpoint(
-    listApartmentFaultsEndpoint,
-    { apartmentId: resident.apartment.id },
-  );
-
-  expect(items).toMatchObject([{ id }]);
 });

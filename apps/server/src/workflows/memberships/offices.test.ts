@@ -1,4 +1,4 @@
-import { getSessionEndpoint, switchMembershipEndpoint } from '@brf/contract/core/accounts';
+import { switchMembershipEndpoint } from '@brf/contract/core/accounts';
 import {
   appointOfficerEndpoint,
   changeRoleEndpoint,
@@ -15,8 +15,8 @@ import {
   createTestResident,
   createTestResidentOfficer,
   createTestUser,
+  getTestMembership,
   type TestAssociation,
-  type TestUser,
 } from '../../../test/factories/members.ts';
 import { scheduleTestMoveOut } from '../../../test/factories/move-out.ts';
 import { listTestNotifications } from '../../../test/factories/notifications.ts';
@@ -25,10 +25,6 @@ import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
 import { endExpiredOfficesJob } from './jobs.ts';
 
 await setUpTestServer();
-
-async function getMembership({ apiClient }: TestUser) {
-  return (await apiClient.callEndpoint(getSessionEndpoint, {})).membership;
-}
 
 async function listMembers({ admin }: TestAssociation, search?: string) {
   return (await admin.apiClient.callEndpoint(listMembersEndpoint, { search })).items;
@@ -40,7 +36,7 @@ test('an office continues after a move within the association', async () => {
 
   await scheduleTestMoveOut(treasurer);
 
-  expect(await getMembership(treasurer)).toMatchObject({ role: 'treasurer', householdId });
+  expect(await getTestMembership(treasurer)).toMatchObject({ role: 'treasurer', householdId });
 });
 
 test('an office that ended with the last household does not return with a new one', async () => {
@@ -49,7 +45,7 @@ test('an office that ended with the last household does not return with a new on
 
   await addTestHome(treasurer);
 
-  expect(await getMembership(treasurer)).toMatchObject({ role: 'resident' });
+  expect(await getTestMembership(treasurer)).toMatchObject({ role: 'resident' });
 });
 
 test("a caretaker's membership does not extend an office past a move-out", async () => {
@@ -61,7 +57,7 @@ test("a caretaker's membership does not extend an office past a move-out", async
 
   await scheduleTestMoveOut(treasurer);
 
-  expect(await getMembership(treasurer)).toMatchObject({ role: 'caretaker' });
+  expect(await getTestMembership(treasurer)).toMatchObject({ role: 'caretaker' });
 });
 
 test('the session opens the remaining home after one of two is sold', async () => {
@@ -73,7 +69,7 @@ test('the session opens the remaining home after one of two is sold', async () =
 
   await scheduleTestMoveOut(resident);
 
-  expect(await getMembership(resident)).toMatchObject({ role: 'resident', householdId });
+  expect(await getTestMembership(resident)).toMatchObject({ role: 'resident', householdId });
 });
 
 test.each([
@@ -84,7 +80,7 @@ test.each([
 
   await setServerTime(time);
 
-  expect((await getMembership(auditor))?.role).toBe(expectedRole);
+  expect((await getTestMembership(auditor))?.role).toBe(expectedRole);
 });
 
 test('the job removes an external officer after the end date', async () => {

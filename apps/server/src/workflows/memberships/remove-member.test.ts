@@ -35,12 +35,12 @@ test('the household stays when one person leaves', async () => {
 test("a person who has left does not see the household's later invoices", async () => {
   const resident = await createTestFeePayer();
   const partner = await createTestHouseholdMember(resident);
-  const earlierCharge = await createTestOneOffInvoice(resident);
+  const earlierInvoice = await createTestOneOffInvoice(resident);
   await partner.apiClient.callEndpoint(leaveHouseholdEndpoint, {});
 
   await createTestOneOffInvoice(resident);
 
-  expect(await listTestInvoices(partner)).toMatchObject([{ id: earlierCharge.id }]);
+  expect(await listTestInvoices(partner)).toMatchObject([{ id: earlierInvoice.id }]);
 });
 
 test('removing a person revokes the guest access that they created', async () => {

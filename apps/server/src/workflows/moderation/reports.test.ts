@@ -196,11 +196,17 @@ describe('resolving a report', () => {
   });
 });
 
-test("the queue and the audit log omit another association's entries", async () => {
+test("the queue omits another association's reports", async () => {
   await createReportedPost();
   const { association } = await createTestResident();
 
   expect(await listTestReports(association.admin)).toEqual([]);
+});
+
+test("the audit log omits another association's events", async () => {
+  await createReportedPost();
+  const { association } = await createTestResident();
+
   expect(await listTestAuditEvents(association.admin)).not.toContainEqual(
     expect.objectContaining({ action: 'module_enabled' }),
   );

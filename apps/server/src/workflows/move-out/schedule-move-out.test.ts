@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { getSessionEndpoint } from '@brf/contract/core/accounts';
 import { getApartmentEndpoint, redeemInviteEndpoint } from '@brf/contract/core/households';
 import { issueFeeInvoicesEndpoint } from '@brf/contract/modules/fees';
 import { previewMoveOutEndpoint, undoMoveOutEndpoint } from '@brf/contract/workflows/move-out';
@@ -24,8 +23,8 @@ import {
   createTestResident,
   createTestResidentAdmin,
   createTestUser,
+  getTestMembership,
   type TestResident,
-  type TestUser,
 } from '../../../test/factories/members.ts';
 import { scheduleTestMoveOut, sellTestApartment } from '../../../test/factories/move-out.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
@@ -35,10 +34,6 @@ await setUpTestServer();
 
 const MOVE_OUT_DATE = '2027-02-15';
 const MOVE_OUT_TIME = '2027-02-14T23:00:00Z';
-
-async function getMembership({ apiClient }: TestUser) {
-  return (await apiClient.callEndpoint(getSessionEndpoint, {})).membership;
-}
 
 function undoMoveOut({ association, apartment }: TestResident) {
   return association.admin.apiClient.callEndpoint(undoMoveOutEndpoint, {
@@ -94,9 +89,10 @@ test.each([
 
     await setServerTime(time);
 
-    expect([(await getMembership(seller))?.role, (await getMembership(buyer))?.role]).toEqual(
-      expectedRoles,
-    );
+    expect([
+      (await getTestMembership(seller))?.role,
+      (await getTestMembership(buyer))?.role,
+    ]).toEqual(expectedRoles);
   },
 );
 
@@ -106,7 +102,7 @@ test('an admin who moves out loses the role without the job', async () => {
 
   await setServerTime(MOVE_OUT_TIME);
 
-  expect(await getMembership(seller)).toMatchObject({ role: 'former_resident' });
+  expect(await getTestMembership(seller)).toMatchObject({ role: 'former_resident' });
 });
 
 test.each([
@@ -121,7 +117,7 @@ test.each([
   await setServerTime(MOVE_OUT_TIME);
   await runJob();
 
-  expect(await getMembership(association.admin)).toMatchObject({
+  expect(await getTestMembership(association.admin)).toMatchObject({
     role: 'admin',
     householdId: null,
   });
@@ -174,8 +170,8 @@ test('after an undo, the seller keeps the household and the buyer gets none', as
   await setServerTime(MOVE_OUT_TIME);
   await runScheduledJob(completeMoveOutsJob);
 
-  expect(await getMembership(seller)).toMatchObject({ householdId: seller.householdId });
-  expect(await getMembership(buyer)).toMatchObject({ householdId: null });
+  expect(await getTestMembership(seller)).toMatchObject({ householdId: seller.householdId });
+  expect(await getTestMembership(buyer)).toMatchObject({ householdId: null });
 });
 
 test("an undo revokes the next household's invite", async () => {

@@ -1,4 +1,3 @@
-import { getSessionEndpoint } from '@brf/contract/core/accounts';
 import { answerJoinRequestEndpoint, sendInviteMailsEndpoint } from '@brf/contract/core/households';
 import { expect, test } from 'vitest';
 import { listMails, runJobs } from '../../../../test/clients/control-client.ts';
@@ -7,6 +6,7 @@ import {
   createTestEmail,
   createTestResident,
   createTestUser,
+  getTestMembership,
   redeemTestInvite,
   type TestUser,
 } from '../../../../test/factories/members.ts';
@@ -32,8 +32,8 @@ async function inviteOwnerByMail() {
   };
 }
 
-async function getHouseholdId({ apiClient }: TestUser) {
-  return (await apiClient.callEndpoint(getSessionEndpoint, {})).membership?.householdId;
+async function getHouseholdId(user: TestUser) {
+  return (await getTestMembership(user))?.householdId;
 }
 
 test('an e-mailed invite links the account to the owner', async () => {
@@ -71,11 +71,23 @@ test('a new member whom the board invited has no access before approval', async 
   expect(await getHouseholdId(newcomer)).toBeUndefined();
 });
 
-test.each([true, false])('a new member joins only if isApproved, here %s', async (isApproved) => {
+test('an approved request adds the member to the household', async () => {
   const resident = await createTestResident();
   const { newcomer, requestId } = await createTestJoinRequest(resident);
 
-  await resident.apiClient.callEndpoint(answerJoinRequestEndpoint, { requestId, isApproved });
+  await resident.apiClient.callEndpoint(answerJoinRequestEndpoint, { requestId, isApproved: true });
 
-  expect(await getHouseholdId(newcomer)).toBe(isApproved ? resident.householdId : undefined);
+  expect(await getHouseholdId(newcomer)).toBe(resident.householdId);
+});
+
+test('a declined request gives no access', async () => {
+  const resident = await createTestResident();
+  const { newcomer, requestId } = await createTestJoinRequest(resident);
+
+  await resident.apiClient.callEndpoint(answerJoinRequestEndpoint, {
+    requestId,
+    isApproved: false,
+  });
+
+  expect(await getHouseholdId(newcomer)).toBeUndefined();
 });

@@ -54,6 +54,9 @@ test('a block cancels the booking and notifies the household of the reason', asy
 
   await createTestBlock(resident.association, resource, [booking.id]);
 
+  expect(
+    await resident.apiClient.callEndpoint(getBookingEndpoint, { bookingId: booking.id }),
+  ).toMatchObject({ status: 'cancelled' });
   expect(await getTestSlot(resident, resource)).toMatchObject({ status: 'blocked' });
   expect(await listTestNotifications(resident)).toMatchObject([
     { body: expect.stringContaining('Heater repair') },

@@ -1,10 +1,9 @@
-import { markLettersDeliveredEndpoint } from '@brf/contract/core/delivery';
 import { markAllNotificationsReadEndpoint } from '@brf/contract/core/notifications';
 import { expect, test } from 'vitest';
 import { listMails, runJobs } from '../../../../test/clients/control-client.ts';
 import {
   createTestHousehold,
-  createTestLetterBatch,
+  deliverTestLetters,
   listTestLetters,
   printTestLetters,
 } from '../../../../test/factories/delivery.ts';
@@ -60,10 +59,7 @@ test('a repeated correction request sends nothing', async () => {
 test('a correction queues a new letter after the first was delivered', async () => {
   const { association } = await createTestHousehold(await createTestAssociation(), []);
   const news = await createTestNews(association, { isImportant });
-  await association.admin.apiClient.callEndpoint(
-    markLettersDeliveredEndpoint,
-    await createTestLetterBatch(association),
-  );
+  await deliverTestLetters(association);
 
   await updateTestNews(association, news, { title: 'New date', isCorrection: true });
 

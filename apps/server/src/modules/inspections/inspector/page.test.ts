@@ -104,13 +104,20 @@ describe('the link', () => {
 });
 
 describe('the list', () => {
-  test('escapes the note and has no name', async () => {
+  test('escapes the note', async () => {
     const { resident, url } = await createVisitToday();
     await answerTestVisit(resident, 'service_key', '<b>Cat</b>');
 
+    expect((await fetchInspectorPage(url)).html).toContain('&lt;b&gt;Cat');
+  });
+
+  test('does not name the resident who answered', async () => {
+    const { resident, url } = await createVisitToday();
+    await answerTestVisit(resident, 'service_key');
+
     const { html } = await fetchInspectorPage(url);
 
-    expect(html).toContain('&lt;b&gt;Cat');
+    expect(html).toContain('You may use the service key.');
     expect(html).not.toContain(resident.name);
   });
 

@@ -23,7 +23,7 @@ await setUpTestServer();
 
 type TestRequest = Awaited<ReturnType<typeof createTestLoanRequest>>;
 
-interface SilenceCase {
+interface TimeoutCase {
   createRequest: () => Promise<TestRequest>;
   expectedStatuses: [request: ListingRequestStatus, listing: string];
 }
@@ -56,7 +56,7 @@ async function passDeadline(trade: TestRequest) {
   return trade;
 }
 
-const cases: Record<ListingRequestStatus, SilenceCase> = {
+const cases: Record<ListingRequestStatus, TimeoutCase> = {
   pending: { createRequest: createTestLoanRequest, expectedStatuses: ['expired', 'active'] },
   approved: { createRequest: createTestLoan, expectedStatuses: ['unreturned', 'closed'] },
   declined: {

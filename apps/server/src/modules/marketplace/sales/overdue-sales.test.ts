@@ -22,7 +22,7 @@ import { payOutDueSalesJob, releaseExpiredReservationsJob } from '../jobs.ts';
 
 await setUpTestServer();
 
-interface SilenceCase {
+interface TimeoutCase {
   createSale: () => Promise<{ neighbour: TestResident; saleId: string }>;
   expectedSale: object;
 }
@@ -42,7 +42,7 @@ const REFUNDED = {
   refunds: [{ status: 'succeeded', amountOre: 50_000 }],
 };
 
-const cases: Record<SaleStatus, SilenceCase> = {
+const cases: Record<SaleStatus, TimeoutCase> = {
   reserved: {
     createSale: createTestReservation,
     expectedSale: { status: 'expired', ...NO_TRANSFER },

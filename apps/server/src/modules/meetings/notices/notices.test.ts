@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { markLettersDeliveredEndpoint } from '@brf/contract/core/delivery';
 import {
   getRegisterEntryEndpoint,
   recordNoticeConsentEndpoint,
@@ -19,7 +18,7 @@ import { expect, test } from 'vitest';
 import { runJobs, runScheduledJob } from '../../../../test/clients/control-client.ts';
 import {
   createTestHousehold,
-  createTestLetterBatch,
+  deliverTestLetters,
   listTestLetters,
   printTestLetters,
   REFUSED_EMAIL,
@@ -51,13 +50,6 @@ const RESOLUTION = { electronicNoticeResolvedOn: '2026-05-12' };
 
 async function listNotices({ admin }: TestAssociation, meeting: TestMeeting) {
   return (await admin.apiClient.callEndpoint(getMeetingNoticesEndpoint, meeting)).notices;
-}
-
-async function deliverLetters(association: TestAssociation) {
-  await association.admin.apiClient.callEndpoint(
-    markLettersDeliveredEndpoint,
-    await createTestLetterBatch(association),
-  );
 }
 
 test.each([
@@ -206,7 +198,7 @@ test('makes the agenda read-only', async () => {
 test('keeps the record of a withdrawn notice', async () => {
   const { association } = await createTestMeetingOwner();
   const meeting = await createTestNotifiedMeeting(association);
-  await deliverLetters(association);
+  await deliverTestLetters(association);
 
   await association.admin.apiClient.callEndpoint(withdrawMeetingNoticeEndpoint, meeting);
   await association.admin.apiClient.callEndpoint(sendMeetingNoticeEndpoint, meeting);
@@ -231,7 +223,7 @@ test('replaces a waiting notice with a letter about the cancellation', async () 
 test('keeps the record after the deliveries have expired', async () => {
   const { association } = await createTestMeetingOwner();
   const meeting = await createTestNotifiedMeeting(association);
-  await deliverLetters(association);
+  await deliverTestLetters(association);
   await runScheduledJob(copyNoticeDeliveriesJob);
 
   await deliveryPersonalDataRules.deleteExpiredRows?.(

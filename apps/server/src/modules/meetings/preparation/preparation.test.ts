@@ -51,12 +51,17 @@ test("lists a meeting's deadlines as board tasks", async () => {
   expect(text).toContain('Send the annual report to Bolagsverket');
 });
 
-test('shows the meeting on Home and in the calendar', async () => {
+test('shows the meeting on Home', async () => {
   const { owner } = await createOwnerAndMeeting();
 
   expect((await owner.apiClient.callEndpoint(getHomeEndpoint, {})).tasks).toMatchObject([
     { kind: 'meeting', dueOn: '2027-03-08' },
   ]);
+});
+
+test('shows the meeting in the calendar', async () => {
+  const { owner } = await createOwnerAndMeeting();
+
   expect(await owner.apiClient.callEndpoint(getAgendaEndpoint, {})).toMatchObject([
     { kind: 'meeting', startsAt: '2027-03-08T17:30:00.000Z' },
   ]);

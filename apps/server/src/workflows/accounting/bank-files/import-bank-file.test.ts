@@ -56,10 +56,10 @@ test('a partial payment leaves the remainder open', async () => {
 
 test('one payment can pay several invoices', async () => {
   const { resident, admin, ocr } = await createTestFeeInvoice();
-  const charge = await createTestOneOffInvoice(resident);
+  const oneOffInvoice = await createTestOneOffInvoice(resident);
 
   const result = await importTestBankPayments(admin, [
-    { amountOre: 445_000, references: { [ocr]: 420_000, [charge.ocr]: 25_000 } },
+    { amountOre: 445_000, references: { [ocr]: 420_000, [oneOffInvoice.ocr]: 25_000 } },
   ]);
 
   expect(result).toMatchObject({ paymentCount: 1, matchedCount: 1 });

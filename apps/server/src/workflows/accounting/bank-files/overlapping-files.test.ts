@@ -145,18 +145,20 @@ test.each([
   expect(await listTestInvoices(resident)).toMatchObject([{ paidOre: 10_000 }, { paidOre: 0 }]);
 });
 
-test.each(['before', 'after'])(
+const PAYMENT = { direction: 'CRDT' } as const;
+const REVERSAL = { direction: 'DBIT', isReversal: true } as const;
+
+test.each([
+  ['before', [REVERSAL, PAYMENT]],
+  ['after', [PAYMENT, REVERSAL]],
+])(
   'a reversal that is imported %s its payment leaves the invoice unpaid',
-  async (order) => {
+  async (_order, entries) => {
     const { admin, resident, invoiceId, ocr } = await createTestFeeInvoice();
     const transactions = [{ amountOre: 420_000, references: ocr }];
-    const entries: BankFileEntry[] = [
-      { transactions },
-      { transactions, direction: 'DBIT', isReversal: true },
-    ];
 
-    for (const entry of order === 'after' ? entries : entries.toReversed()) {
-      await importTestBankFile(admin, createBankFile([entry]));
+    for (const entry of entries) {
+      await importTestBankFile(admin, createBankFile([{ ...entry, transactions }]));
     }
 
     expect(await getTestInvoice(resident, invoiceId)).toMatchObject({

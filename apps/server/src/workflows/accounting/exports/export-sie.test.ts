@@ -8,7 +8,10 @@ import {
 import { expect, test } from 'vitest';
 import { createBankFile } from '../../../../dev/fakes/bank-file.ts';
 import { runCli, writeTemporaryFile } from '../../../../test/clients/run-cli.ts';
-import { importTestBankFile } from '../../../../test/factories/accounting.ts';
+import {
+  importTestBankFile,
+  importTestBankPayments,
+} from '../../../../test/factories/accounting.ts';
 import { createTestFeeInvoice } from '../../../../test/factories/fees.ts';
 import { exportTestSie, sumTestAccounts } from '../../../../test/factories/ledger.ts';
 import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
@@ -52,10 +55,7 @@ test('a payment that is dated in a closed period is posted on the first open day
   const { admin } = await createTestFeeInvoice();
   await admin.apiClient.callEndpoint(closePeriodEndpoint, { endDate: '2027-01-15' });
 
-  await importTestBankFile(
-    admin,
-    createBankFile([{ bookedOn: '2027-01-10', transactions: [{ amountOre: 100 }] }]),
-  );
+  await importTestBankPayments(admin, [{ amountOre: 100 }], '2027-01-10');
 
   expect(await exportTestSie(admin)).toContain('#VER "" "" 20270116 "Bankbetalning"');
 });
