@@ -7,8 +7,9 @@ import { cancelBooking, finishBooking } from '../cancel-booking.ts';
 import { reserveSlot } from '../create-booking.ts';
 import { listSlots, type SlotRow } from '../slots/slots.ts';
 import { describeSlot } from '../translations.ts';
+import { describeError } from './describe-error.ts';
 import { lockWallSession, signIn, type WallSession } from './sessions.ts';
-import { describeError, wallScreenTranslations } from './translations.ts';
+import { wallScreenTranslations } from './translations.ts';
 import {
   findRooms,
   getViewer,

@@ -12,11 +12,12 @@ import { getPageLanguage, loadTemplate } from '../../../infrastructure/http/page
 import { parseInput } from '../../../infrastructure/http/parse-input.ts';
 import type { Router } from '../../../infrastructure/http/router.ts';
 import { runHouseholdAction } from './actions.ts';
+import { describeError } from './describe-error.ts';
 import { pageRequestSchema } from './page-request.ts';
 import { createBookingPin } from './pins.ts';
 import { resumeSession, signOut } from './sessions.ts';
 import { sendStartCodes } from './start-codes.ts';
-import { describeError, wallScreenTranslations } from './translations.ts';
+import { wallScreenTranslations } from './translations.ts';
 import { renderPairing, renderWeek } from './views.ts';
 import {
   createWallScreen,

@@ -1,5 +1,3 @@
-import { ApiError, type ErrorCode } from '@brf/contract/errors';
-import type { Language } from '@brf/contract/values/fields';
 import type { LetterContent } from '../../../core/delivery/notice.ts';
 
 const en = {
@@ -107,16 +105,6 @@ const sv: typeof en = {
 };
 
 export const wallScreenTranslations = { en, sv };
-
-/** Converts a refusal to a message for the page, and rethrows any other error. */
-export function describeError(error: unknown, language: Language): { tone: 'error'; text: string } {
-  if (!(error instanceof ApiError) || error.status >= 500) {
-    throw error;
-  }
-  const texts = wallScreenTranslations[language];
-  const textsByCode: Partial<Record<ErrorCode, string>> = texts.errors;
-  return { tone: 'error', text: textsByCode[error.code] ?? texts.failed };
-}
 
 export function createStartCodeLetter(
   apartmentNumber: string,
