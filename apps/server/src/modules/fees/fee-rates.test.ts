@@ -36,13 +36,13 @@ function raiseFees({ association }: TestResident, mode: ImportMode) {
   });
 }
 
-test('rejects a fee between 0 and 3 kr', async () => {
+test('refuses a fee between 0 and 3 kr', async () => {
   const response = setTestFee(await createTestFeePayer(), { amountOre: 299 });
 
   await expect(response).rejects.toMatchObject({ code: 'INVALID_INPUT' });
 });
 
-test('rejects a change for a month that is invoiced', async () => {
+test('refuses a change for a month that is invoiced', async () => {
   const { resident } = await createTestFeeInvoice();
 
   const response = setTestFee(resident, { amountOre: 430_000, startMonth: '2027-03' });

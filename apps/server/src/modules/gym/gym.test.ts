@@ -105,7 +105,7 @@ test('nothing is invoiced while the module is disabled', async () => {
   expect(await listTestInvoices(resident)).toHaveLength(1);
 });
 
-test('rejects a start at another price than the current one', async () => {
+test('refuses a start at another price than the current one', async () => {
   const resident = await createTestGymResident();
 
   const response = resident.apiClient.callEndpoint(startGymSubscriptionEndpoint, { priceOre: 300 });

@@ -27,6 +27,7 @@ import {
 import { createTestGymResident, startTestGymSubscription } from '../../../test/factories/gym.ts';
 import { createTestReservation } from '../../../test/factories/marketplace.ts';
 import { createTestResident, type TestUser } from '../../../test/factories/members.ts';
+import { listTestAuditEvents } from '../../../test/factories/moderation.ts';
 import { readPdfPages } from '../../../test/read-pdf.ts';
 import { callBilling } from '../../../test/scenarios/billing-operations.ts';
 import { setUpTestServer } from '../../../test/server/set-up-test-server.ts';
@@ -112,7 +113,7 @@ test('a repeated manual payment is recorded once', async () => {
   expect(await getTestInvoice(resident, invoiceId)).toMatchObject({ paidOre: 20_000 });
 });
 
-test('rejects a manual payment above the remainder', async () => {
+test('refuses a manual payment above the remainder', async () => {
   const { admin, invoiceId } = await createTestFeeInvoice();
 
   await expect(recordTestPayment(admin, invoiceId, 420_001)).rejects.toMatchObject({
@@ -120,7 +121,7 @@ test('rejects a manual payment above the remainder', async () => {
   });
 });
 
-test('rejects voiding a paid invoice', async () => {
+test('refuses to void a paid invoice', async () => {
   const { resident, admin, invoiceId } = await createTestFeeInvoice();
   await payTestInvoice(resident, invoiceId);
 
@@ -129,22 +130,30 @@ test('rejects voiding a paid invoice', async () => {
   });
 });
 
-test('a manual payment and a void are recorded in the audit log', async () => {
+test('a manual payment is recorded in the audit log', async () => {
   const { admin, invoiceId } = await createTestFeeInvoice();
 
   await recordTestPayment(admin, invoiceId, 20_000);
+
+  const [latestEvent] = await listTestAuditEvents(admin);
+  expect(latestEvent).toMatchObject({
+    action: 'payment_recorded',
+    subject: '1, 200,00\u00A0kr',
+    actorName: admin.name,
+  });
+});
+
+test('voiding an invoice is recorded in the audit log', async () => {
+  const { admin, invoiceId } = await createTestFeeInvoice();
+
   await voidTestInvoice(admin, invoiceId);
 
-  const events = await server.dependencies.database
-    .selectFrom('auditEvents')
-    .select(['action', 'subject'])
-    .where('actorMembershipId', '=', admin.membershipId)
-    .orderBy('createdAt')
-    .execute();
-  expect(events.slice(-2)).toEqual([
-    { action: 'payment_recorded', subject: '1, 200,00\u00A0kr' },
-    { action: 'invoice_voided', subject: '1, Wrong amount' },
-  ]);
+  const [latestEvent] = await listTestAuditEvents(admin);
+  expect(latestEvent).toMatchObject({
+    action: 'invoice_voided',
+    subject: '1, Wrong amount',
+    actorName: admin.name,
+  });
 });
 
 test('the notices have a page per unpaid invoice, with bankgiro and OCR reference', async () => {

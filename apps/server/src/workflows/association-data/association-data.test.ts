@@ -1,10 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { getSessionEndpoint } from '@brf/contract/core/accounts';
-import {
-  createAssociationDocumentEndpoint,
-  createHouseholdDocumentEndpoint,
-} from '@brf/contract/modules/documents';
 import { exportAssociationEndpoint } from '@brf/contract/workflows/association-data';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
@@ -12,6 +7,10 @@ import { seedDemoDataIfEmpty } from '../../../dev/demo-data/seed-demo-data.ts';
 import { runCli, writeTemporaryFile } from '../../../test/clients/run-cli.ts';
 import { listMatchingTables } from '../../../test/databases/list-matching-tables.ts';
 import { listTestInvoices, startTestPayment } from '../../../test/factories/billing.ts';
+import {
+  createTestAssociationDocument,
+  createTestHouseholdDocument,
+} from '../../../test/factories/documents.ts';
 import { createTestFeeInvoice } from '../../../test/factories/fees.ts';
 import { TEST_PDF, uploadTestDocument } from '../../../test/factories/files.ts';
 import {
@@ -132,21 +131,11 @@ describe('the export', () => {
   test("has the association's document, and not a household's", async () => {
     const resident = await createTestResident();
     const { association } = resident;
-    const fields = { folder: '', staysWithApartment: false };
+
     const ownFile = await uploadTestDocument(association.admin, 'Stadgar.pdf');
-    await association.admin.apiClient.callEndpoint(createAssociationDocumentEndpoint, {
-      ...fields,
-      id: randomUUID(),
-      title: 'Stadgar',
-      fileId: ownFile.id,
-    });
+    await createTestAssociationDocument(association, { title: 'Stadgar', fileId: ownFile.id });
     const privateFile = await uploadTestDocument(resident, 'Testamente.pdf');
-    await resident.apiClient.callEndpoint(createHouseholdDocumentEndpoint, {
-      ...fields,
-      id: randomUUID(),
-      title: 'Testamente',
-      fileId: privateFile.id,
-    });
+    await createTestHouseholdDocument(resident, { title: 'Testamente', fileId: privateFile.id });
 
     const texts = await exportTexts(association);
 

@@ -3,6 +3,7 @@ import type { ImportMode } from '@brf/contract/core/spreadsheets';
 import { expect, test } from 'vitest';
 import { runCli, writeTemporaryFile } from '../../../../test/clients/run-cli.ts';
 import { createTestAssociation, type TestAssociation } from '../../../../test/factories/members.ts';
+import { importTestRegister } from '../../../../test/factories/registers.ts';
 import { setUpTestServer } from '../../../../test/server/set-up-test-server.ts';
 
 await setUpTestServer();
@@ -10,12 +11,8 @@ await setUpTestServer();
 const HEADER = 'Lägenhetsnummer;Adress;Lantmäterinummer;Inflyttningsdatum';
 const ENGLISH_HEADER = 'Apartment number;Street address;National number;Move-in date';
 
-function importRows({ admin }: TestAssociation, rows: string[], mode: ImportMode = 'save') {
-  return admin.apiClient.uploadFile(
-    importApartmentsEndpoint,
-    { mode },
-    [HEADER, ...rows].join('\n'),
-  );
+function importRows(association: TestAssociation, rows: string[], mode?: ImportMode) {
+  return importTestRegister(association, [HEADER, ...rows], mode);
 }
 
 async function listApartments({ admin }: TestAssociation) {

@@ -79,7 +79,7 @@ test.each([
   { startsOn: '2027-01-31', endsOn: '2027-02-02', code: 'LOAN_DATES_INVALID' },
   { startsOn: '2027-02-02', endsOn: '2100-01-01', code: 'LOAN_DATES_INVALID' },
   { startsOn: '2027-02-03', endsOn: '2027-02-02', code: 'INVALID_INPUT' },
-])('rejects a loan from $startsOn to $endsOn', async ({ code, ...loanPeriod }) => {
+])('refuses a loan from $startsOn to $endsOn', async ({ code, ...loanPeriod }) => {
   const { neighbour, listingId } = await createTradersAndListing('lend');
 
   await expect(createTestRequest(neighbour, listingId, loanPeriod)).rejects.toMatchObject({ code });
