@@ -33,7 +33,8 @@ export const registersAuditActions = [
   'pledge_deleted',
 ] as const;
 
-export const personKindSchema = z.enum(['individual', 'company', 'estate']);
+/** `association` is the housing association itself, which can own an apartment but is not a member. */
+export const personKindSchema = z.enum(['individual', 'company', 'estate', 'association']);
 export const editableRelationSchema = z.enum(['owner', 'co_resident']);
 const relationSchema = z.enum([...editableRelationSchema.options, 'subtenant']);
 

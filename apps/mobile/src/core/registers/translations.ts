@@ -36,6 +36,7 @@ const en = {
     individual: 'Individual',
     company: 'Company',
     estate: 'Estate',
+    association: 'The association',
   },
   relation: 'Relation to the apartment',
   relations: {
@@ -139,6 +140,7 @@ const sv: typeof en = {
     individual: 'Privatperson',
     company: 'Företag',
     estate: 'Dödsbo',
+    association: 'Föreningen',
   },
   relation: 'Relation till lägenheten',
   relations: {

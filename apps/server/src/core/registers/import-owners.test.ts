@@ -68,6 +68,19 @@ test.each([
   expect(entries.map(({ effectiveShare }) => effectiveShare)).toEqual(shares);
 });
 
+test.each([
+  ['Anna Ek', 'individual'],
+  ['Fastighets AB Tor', 'company'],
+  ['Bo Eks dödsbo', 'estate'],
+  ['HSB Brf Linden', 'association'],
+  ['Bostadsrättsföreningen Linden', 'association'],
+  ['Föreningen', 'association'],
+])('infers that %s has the kind %s', async (name, kind) => {
+  const { association } = await importOwners([`7;${name};;;`]);
+
+  expect((await getTestRegister(association, '7')).entries).toMatchObject([{ kind }]);
+});
+
 test('refuses shares that do not total 100 percent', async () => {
   await expect(importOwners(['7;Anna Ek;;;60', '7;Bo Ek;;;60'])).rejects.toMatchObject({
     code: 'ROW_SHARES_INVALID',

@@ -31,6 +31,7 @@ export async function downloadMemberRegister(
     .innerJoin('apartments', 'apartments.id', 'entries.apartmentId')
     .select('streetAddress')
     .where('relation', '=', 'owner')
+    .where('kind', '<>', 'association')
     .where('entryDate', '<=', today)
     .orderBy('isProtected')
     .orderBy('name')

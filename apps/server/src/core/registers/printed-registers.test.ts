@@ -186,3 +186,13 @@ test.each([
   );
   expect(entries).toHaveLength(entryCount);
 });
+
+test('the member register omits the association itself', async () => {
+  const association = await createTestAssociation();
+  await importTestRegister(association, ['Lägenhetsnummer;Namn', '7;Anna Ek', '8;Brf Linden']);
+
+  const text = await readPdfText(association.admin, downloadMemberRegisterEndpoint, {});
+
+  expect(text).toContain('Anna Ek');
+  expect(text).not.toContain('Brf Linden');
+});

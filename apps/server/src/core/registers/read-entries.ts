@@ -97,13 +97,22 @@ export function selectCurrentAndFutureOwners(
     .where(hasNotExitedBy(date));
 }
 
-/** Selects the association's legal members on `date`, one row per apartment that they own. */
+/** Selects the owners on `date`, one row per apartment that they own. */
 export function selectOwners(
   database: Database,
   associationId: string,
   date: string,
 ): EntriesQuery {
   return selectCurrentAndFutureOwners(database, associationId, date).where('entryDate', '<=', date);
+}
+
+/** Like `selectOwners`, without the association itself. */
+export function selectLegalMembers(
+  database: Database,
+  associationId: string,
+  date: string,
+): EntriesQuery {
+  return selectOwners(database, associationId, date).where('kind', '<>', 'association');
 }
 
 /** A subtenant's entry follows its sublet, and is not edited. */

@@ -7,6 +7,9 @@ import type { OwnerImportPlan } from './import-owners.ts';
 
 /** A Swedish company's name must state its form. The board can correct the result. */
 function inferPersonKind(name: string): PersonKind {
+  if (/(^| )brf |bostadsrättsförening|^föreningen$/i.test(name)) {
+    return 'association';
+  }
   if (/(^| )(AB|HB|KB)( |$)|[Aa]ktiebolag/.test(name)) {
     return 'company';
   }

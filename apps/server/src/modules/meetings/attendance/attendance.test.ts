@@ -51,6 +51,15 @@ test('refuses the check-in of a co-resident', async () => {
   });
 });
 
+test("the association's own apartment has no vote", async () => {
+  const { association } = await createTestMeetingOwner();
+  await createTestHousehold(association, [{ kind: 'association' }]);
+
+  const { getList } = await startMeeting(association);
+
+  expect(await getList()).toMatchObject({ totalCount: 1 });
+});
+
 test('records one arrival for concurrent check-ins', async () => {
   const { association, entryId } = await createTestMeetingOwner();
   const { meeting, getList } = await startMeeting(association);

@@ -2,7 +2,7 @@ import { ApiError } from '@brf/contract/errors';
 import type { Vote, VotingList } from '@brf/contract/modules/meetings/attendance';
 import { idSchema } from '@brf/contract/values/fields';
 import { sql, type Selectable } from 'kysely';
-import { selectOwners } from '../../../core/registers/read-entries.ts';
+import { selectLegalMembers } from '../../../core/registers/read-entries.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
 import type { DB } from '../../../infrastructure/database/schema.generated.ts';
 import type { MeetingRow } from '../read-meetings.ts';
@@ -18,7 +18,7 @@ export async function loadVotingRights(
   database: Database,
   { associationId, date }: MeetingRow,
 ): Promise<VotingRight[]> {
-  return listVotingRights(await selectOwners(database, associationId, date).execute());
+  return listVotingRights(await selectLegalMembers(database, associationId, date).execute());
 }
 
 export async function loadAttendanceRecords(

@@ -1,7 +1,7 @@
 import { meetingLink } from '@brf/contract/modules/meetings';
 import { deliverNotices } from '../../../core/delivery/deliver-notices.ts';
 import type { Addressees, Notice, NoticeContent } from '../../../core/delivery/notice.ts';
-import { selectOwners, type EntryRow } from '../../../core/registers/read-entries.ts';
+import { selectLegalMembers, type EntryRow } from '../../../core/registers/read-entries.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Database, Transaction } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
@@ -19,7 +19,7 @@ export async function getMeetingAudience(
   { associationId, today }: MemberActor,
 ): Promise<MeetingAudience> {
   const { electronicNoticeResolvedOn } = await getMeetingSettings(database, associationId);
-  const owners = await selectOwners(database, associationId, today)
+  const owners = await selectLegalMembers(database, associationId, today)
     .orderBy('apartmentNumber')
     .execute();
   return {

@@ -5,7 +5,7 @@ import type { EndpointResult } from '@brf/contract/protocol/endpoint';
 import { recordAuditEvent } from '../../../core/audit-log/record-audit-event.ts';
 import { deleteDeliveries } from '../../../core/delivery/deliver-notices.ts';
 import { previewDelivery } from '../../../core/delivery/delivery-report.ts';
-import type { EntryRow } from '../../../core/registers/read-entries.ts';
+import { selectOwners } from '../../../core/registers/read-entries.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Database } from '../../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../../infrastructure/http/actor.ts';
@@ -29,9 +29,9 @@ type MeetingNotices = EndpointResult<typeof getMeetingNoticesEndpoint>;
 
 async function listOwnerlessApartmentNumbers(
   database: Database,
-  associationId: string,
-  owners: EntryRow[],
+  { associationId, today }: MemberActor,
 ): Promise<string[]> {
+  const owners = await selectOwners(database, associationId, today).execute();
   const ownedIds = new Set(owners.map(({ apartmentId }) => apartmentId));
   const apartments = await database
     .selectFrom('apartments')
@@ -52,12 +52,12 @@ async function previewNotice(
   const { database } = dependencies;
   const { associationId, today } = actor;
   const deadlines = await getMeetingDeadlines(database, meeting);
-  const { owners, addressees } = await getMeetingAudience(database, actor);
+  const { addressees } = await getMeetingAudience(database, actor);
   return {
     ...deadlines,
     isWithinWindow: isWithinNoticeWindow(deadlines, today),
     allowsElectronic: addressees.formal?.allowsElectronic === true,
-    ownerlessApartmentNumbers: await listOwnerlessApartmentNumbers(database, associationId, owners),
+    ownerlessApartmentNumbers: await listOwnerlessApartmentNumbers(database, actor),
     preview: await previewDelivery(dependencies, { associationId, addressees }),
   };
 }
@@ -93,11 +93,7 @@ export function sendMeetingNotice(
       throw new ApiError('NOTICE_OUTSIDE_WINDOW', { noticeFirstDay, noticeLastDay });
     }
     const { owners, addressees } = await getMeetingAudience(transaction, actor);
-    const [apartmentNumber] = await listOwnerlessApartmentNumbers(
-      transaction,
-      associationId,
-      owners,
-    );
+    const [apartmentNumber] = await listOwnerlessApartmentNumbers(transaction, actor);
     if (apartmentNumber !== undefined) {
       throw new ApiError('APARTMENT_WITHOUT_OWNER', { apartmentNumber });
     }

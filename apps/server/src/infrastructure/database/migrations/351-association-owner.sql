@@ -1,0 +1,1 @@
+alter type person_kind add value 'association';
