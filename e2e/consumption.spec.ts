@@ -19,5 +19,5 @@ test("an import updates a resident's open chart", async ({ page, context }) => {
   ]);
   await pressButton(adminPage, 'Import');
 
-  await expect(page.getByText('25% below the median')).toBeVisible();
+  await expect(page.getByText('25 % below the median')).toBeVisible();
 });
