@@ -1,5 +1,4 @@
 import { listAuditEventsEndpoint } from '@brf/contract/audit-log';
-import { moduleNameSchema } from '@brf/contract/protocol/module-names';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,18 +10,12 @@ import { useFormatters } from '../../i18n/use-formatters.ts';
 import { ListRow } from '../../ui/lists/list-row.tsx';
 import { PagedList } from '../../ui/lists/paged-list.tsx';
 import { Screen } from '../../ui/screens/screen.tsx';
+import { formatSubject } from './format-subject.ts';
 
 export function AuditLogScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const query = usePagedQuery(listAuditEventsEndpoint, {});
-
-  function translateSubject(action: string, subject: string): string {
-    const module = moduleNameSchema.safeParse(subject).data;
-    return action.startsWith('module_') && module !== undefined
-      ? t(`associations.moduleNames.${module}`)
-      : translateName(t, subject);
-  }
 
   return (
     <Screen>
@@ -37,7 +30,7 @@ export function AuditLogScreen(): ReactNode {
           return (
             <ListRow
               title={t(getLabelKey(`auditActions.${action}`))}
-              subtitle={`${translateSubject(action, subject)}\n${byline}`.trim()}
+              subtitle={`${formatSubject(t, action, subject)}\n${byline}`.trim()}
             />
           );
         }}
