@@ -10,7 +10,7 @@ export async function runDueJobs(
   do {
     const { rows } = await sql<{ name: string; state: string }>`
       select distinct name, state from pgboss.job
-      where state < 'completed' and start_after <= ${new Date(jobClock.now())}
+      where state in ('created', 'retry', 'active') and start_after <= ${new Date(jobClock.now())}
     `.execute(database);
     // A running job can enqueue another and complete before its queue is drained.
     jobCount = rows.filter(({ state }) => state === 'active').length;

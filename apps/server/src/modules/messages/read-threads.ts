@@ -83,9 +83,9 @@ export function selectMessageThreads(
     ])
     .where('messageThreads.associationId', '=', reader.associationId)
     // Without these, a hash join reads the rows of every association.
-    .where('timelines.associationId', '=', reader.associationId)
-    .where('households.associationId', '=', reader.associationId)
-    .where('apartments.associationId', '=', reader.associationId)
+    .whereRef('timelines.associationId', '=', 'messageThreads.associationId')
+    .whereRef('households.associationId', '=', 'messageThreads.associationId')
+    .whereRef('apartments.associationId', '=', 'messageThreads.associationId')
     .where((builder) => builder('householdId', '=', reader.householdId).or(isBoardView(reader)));
   return database.selectFrom(threads.as('threads')).selectAll();
 }
