@@ -12,6 +12,7 @@ import {
 } from '../../core/billing/invoices/invoice-pdf.ts';
 import {
   matchOverdueInvoices,
+  selectApartmentColumn,
   selectInvoices,
   selectInvoiceSummaries,
   type InvoiceResult,
@@ -111,17 +112,7 @@ export async function listAssociationInvoices(
   { month, filter, search, cursor }: ParsedInput<typeof listAssociationInvoicesEndpoint>,
 ): Promise<EndpointResult<typeof listAssociationInvoicesEndpoint>> {
   let query = selectInvoiceSummaries(database, actor)
-    .leftJoin('households', (join) =>
-      join
-        .onRef('households.id', '=', 'invoices.householdId')
-        .on('households.associationId', '=', actor.associationId),
-    )
-    .leftJoin('apartments', (join) =>
-      join
-        .onRef('apartments.id', '=', 'households.apartmentId')
-        .on('apartments.associationId', '=', actor.associationId),
-    )
-    .select('apartmentNumber')
+    .select(selectApartmentColumn('apartmentNumber').as('apartmentNumber'))
     .where(matchAssociationInvoices(actor));
   if (search) {
     query = query.where(await matchInvoiceSearch(database, actor.associationId, search));

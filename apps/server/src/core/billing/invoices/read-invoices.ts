@@ -46,7 +46,7 @@ export function matchOverdueInvoices(today: string | RawBuilder<string>): RawBui
   return sql`(invoices.status = 'open' and invoices.expires_at is null and invoices.due_date < ${today})`;
 }
 
-function selectApartmentColumn(
+export function selectApartmentColumn(
   column: 'apartmentNumber' | 'streetAddress',
 ): RawBuilder<string | null> {
   return sql`(
