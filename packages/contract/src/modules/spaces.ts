@@ -39,6 +39,7 @@ export const spacesAuditActions = [
   'space_assigned',
   'space_contract_changed',
   'space_queue_changed',
+  'space_queue_imported',
   'space_offer_answered',
   'spaces_imported',
   'space_settings_saved',

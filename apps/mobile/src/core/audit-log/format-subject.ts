@@ -58,6 +58,7 @@ const COUNT_ACTIONS: ReadonlySet<string> = new Set<AuditAction>([
   'locks_imported',
   'meter_readings_imported',
   'opening_balances_imported',
+  'space_queue_imported',
   'spaces_imported',
 ]);
 

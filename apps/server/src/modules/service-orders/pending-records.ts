@@ -40,8 +40,10 @@ export function listPendingServiceOrdersRecords(
         .where('associationId', '=', associationId);
       return [
         { kind: 'service_order', query: ownOrders.where(isCancellableOn(today)) },
-        { kind: 'service_order_in_progress', query: ownOrders.where(isInProgressOn(today)) },
-        { kind: 'service_order_in_progress', query: ownOrders.where('status', '=', 'disputed') },
+        {
+          kind: 'service_order_in_progress',
+          query: ownOrders.where(sql<boolean>`(${isInProgressOn(today)} or status = 'disputed')`),
+        },
         { kind: 'service_series', query: series },
       ];
     }

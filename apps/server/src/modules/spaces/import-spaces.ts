@@ -248,7 +248,7 @@ export async function importSpaceQueue(
         transaction,
         dependencies.clock,
         actor,
-        'space_queue_changed',
+        'space_queue_imported',
         String(entries.length),
       );
     });
