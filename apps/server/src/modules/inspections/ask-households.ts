@@ -16,8 +16,8 @@ import { publishChange } from '../../infrastructure/realtime/publish.ts';
 import {
   createCancelledNotice,
   createQuestionNotice,
-  isAsked,
-  type AskedVisit,
+  hasRequest,
+  type VisitWithRequest,
 } from './notices.ts';
 import type { RoundDay } from './rounds.ts';
 import { selectVisits, type VisitRow } from './visits.ts';
@@ -36,7 +36,7 @@ export function listExpectedVisits(database: Database, day: RoundDay): Promise<V
 
 export async function updateRequests(
   transaction: Transaction,
-  visits: AskedVisit[],
+  visits: VisitWithRequest[],
   fields: Updateable<DB['inspectionRequests']>,
 ): Promise<void> {
   await transaction
@@ -87,7 +87,7 @@ export async function askHouseholds(
 ): Promise<void> {
   const { associationId, today } = day;
   const visits = await listExpectedVisits(transaction, day);
-  const currentRequestIds = visits.filter(isAsked).map(({ requestId }) => requestId);
+  const currentRequestIds = visits.filter(hasRequest).map(({ requestId }) => requestId);
   await withdrawRequests(transaction, dependencies, day, visits, currentRequestIds);
 
   const newRequests = visits.flatMap(({ id, householdId, requestId }) =>
@@ -98,7 +98,7 @@ export async function askHouseholds(
   }
 
   const unnotifiedVisits = (await listExpectedVisits(transaction, day))
-    .filter(isAsked)
+    .filter(hasRequest)
     .filter(({ notifiedOn }) => notifiedOn === null);
   if (unnotifiedVisits.length === 0) {
     return;
@@ -122,8 +122,8 @@ export async function remindHouseholds(
     .where('notifiedOn', '<', day.today)
     .where('date', '<=', addDays(day.today, REMINDER_DAY_COUNT))
     .execute();
-  const askedVisits = visits.filter(isAsked);
-  await updateRequests(transaction, askedVisits, { isReminded: true });
-  const notices = askedVisits.map((visit) => createQuestionNotice(visit, 'reminder'));
+  const visitsWithRequest = visits.filter(hasRequest);
+  await updateRequests(transaction, visitsWithRequest, { isReminded: true });
+  const notices = visitsWithRequest.map((visit) => createQuestionNotice(visit, 'reminder'));
   await replaceNotices(transaction, dependencies, day.associationId, notices);
 }

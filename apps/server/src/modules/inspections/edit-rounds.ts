@@ -12,7 +12,7 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { assertSameContent, assertVersion } from '../../infrastructure/write-conflicts.ts';
 import { endInspectorLinks, enqueueInspectorMail } from './inspector/links.ts';
-import { createQuestionNotice, isAsked } from './notices.ts';
+import { createQuestionNotice, hasRequest } from './notices.ts';
 import { getRoundSummary, listWindows } from './read-rounds.ts';
 import {
   assertRoundOpen,
@@ -91,7 +91,7 @@ async function reviseWaitingQuestions(transaction: Transaction, day: RoundDay): 
         .where((builder) => builder.and({ associationId: day.associationId, status: 'pending' })),
     )
     .execute();
-  for (const visit of visits.filter(isAsked)) {
+  for (const visit of visits.filter(hasRequest)) {
     const notice = createQuestionNotice(visit, 'first');
     await reviseDeliveries(transaction, notice, notice);
   }

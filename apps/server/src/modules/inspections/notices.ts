@@ -14,9 +14,9 @@ type Texts = (typeof inspectionsTranslations)['en'];
 type NoticeText = ReturnType<Notice['getText']>;
 
 /** A household that has been asked about a visit. */
-export type AskedVisit = VisitRow & { requestId: string; householdId: string };
+export type VisitWithRequest = VisitRow & { requestId: string; householdId: string };
 
-export function isAsked(visit: VisitRow): visit is AskedVisit {
+export function hasRequest(visit: VisitRow): visit is VisitWithRequest {
   return visit.requestId !== null && visit.householdId !== null;
 }
 
@@ -46,7 +46,7 @@ function createNotice(
 }
 
 function createRequestNotice(
-  visit: AskedVisit,
+  visit: VisitWithRequest,
   getText: (texts: Texts, period: string) => NoticeText,
 ): Notice {
   return createNotice(
@@ -58,7 +58,7 @@ function createRequestNotice(
 
 /** The letter is also the form on which a household without the app answers. */
 export function createQuestionNotice(
-  visit: AskedVisit,
+  visit: VisitWithRequest,
   reason: keyof Texts['questionTitles'],
 ): Notice {
   const notice = createRequestNotice(visit, (texts, period) => ({
@@ -92,14 +92,14 @@ export function createQuestionNotice(
   };
 }
 
-export function createNarrowedNotice(visit: AskedVisit): Notice {
+export function createNarrowedNotice(visit: VisitWithRequest): Notice {
   return createRequestNotice(visit, (texts, period) => ({
     title: texts.questionTitles.moved(visit.title),
     body: texts.formatNarrowed(period),
   }));
 }
 
-export function createRecordedAnswerNotice(visit: AskedVisit): Notice {
+export function createRecordedAnswerNotice(visit: VisitWithRequest): Notice {
   const notice = createRequestNotice(visit, (texts, period) => ({
     title: texts.formatRecordedTitle(visit.title),
     body: texts.formatRecorded(period, texts.answers[visit.answer ?? 'none']),

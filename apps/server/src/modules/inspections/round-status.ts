@@ -8,7 +8,7 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import type { MemberActor } from '../../infrastructure/http/actor.ts';
 import { listExpectedVisits, withdrawRequests } from './ask-households.ts';
 import { endInspectorLinks, enqueueInspectorMail } from './inspector/links.ts';
-import { createResultNotice, isAsked } from './notices.ts';
+import { createResultNotice, hasRequest } from './notices.ts';
 import {
   assertRoundOpen,
   lockRound,
@@ -67,7 +67,7 @@ async function finishRound(
   await saveStatus(transaction, day.roundId, 'finished');
   await endInspectorLinks(transaction, day.roundId);
   // A question that was never delivered is outdated. The notice of a recorded answer is not.
-  const unansweredVisits = visits.filter(isAsked).filter(({ answer }) => answer === null);
+  const unansweredVisits = visits.filter(hasRequest).filter(({ answer }) => answer === null);
   await deleteDeliveriesOfSources(
     transaction,
     day.associationId,

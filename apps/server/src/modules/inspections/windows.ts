@@ -9,7 +9,7 @@ import type { Transaction } from '../../infrastructure/database/database.ts';
 import { matchAnyId } from '../../infrastructure/database/match-any-id.ts';
 import type { DB } from '../../infrastructure/database/schema.generated.ts';
 import { askHouseholds, NO_ANSWER, updateRequests, withdrawRequests } from './ask-households.ts';
-import { createNarrowedNotice, createQuestionNotice, isAsked } from './notices.ts';
+import { createNarrowedNotice, createQuestionNotice, hasRequest } from './notices.ts';
 import { listWindows, type WindowRow } from './read-rounds.ts';
 import { lockRound, type RoundDay } from './rounds.ts';
 import { selectVisits } from './visits.ts';
@@ -146,11 +146,11 @@ async function moveWindow(
   const visits = await selectVisits(transaction, day)
     .where((builder) => builder.and({ windowId: window.id, isInspected: false }))
     .execute();
-  const askedVisits = visits.filter(isAsked);
+  const visitsWithRequest = visits.filter(hasRequest);
 
   const keepsAnswers = isWithinPeriod(period, window);
   if (!keepsAnswers) {
-    await updateRequests(transaction, askedVisits, {
+    await updateRequests(transaction, visitsWithRequest, {
       ...NO_ANSWER,
       notifiedOn: day.today,
       isReminded: false,
@@ -161,7 +161,7 @@ async function moveWindow(
       .where((builder) => builder.and({ windowId: window.id, result: 'no_access' }))
       .execute();
   }
-  const notices = askedVisits.map((visit) =>
+  const notices = visitsWithRequest.map((visit) =>
     keepsAnswers && visit.answer !== null
       ? createNarrowedNotice(visit)
       : createQuestionNotice(visit, 'moved'),
